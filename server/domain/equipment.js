@@ -1,0 +1,21 @@
+/** In display and commissioning order: other devices join the platform through the gateway. */
+export const EQUIPMENT_TYPES = Object.freeze([
+  'gateway',
+  'controller',
+  'thermostat',
+  'refrigeration_unit',
+  'temp_sensor',
+]);
+
+/**
+ * Groups device evaluations in `EQUIPMENT_TYPES` order, omitting types that have no device.
+ * @template {{ device: { equipmentType: string } }} T
+ * @param {T[]} deviceEvaluations
+ * @returns {{ equipmentType: string, devices: T[] }[]}
+ */
+export function groupByEquipmentType(deviceEvaluations) {
+  return EQUIPMENT_TYPES.map((equipmentType) => ({
+    equipmentType,
+    devices: deviceEvaluations.filter(({ device }) => device.equipmentType === equipmentType),
+  })).filter((group) => group.devices.length > 0);
+}

@@ -1,0 +1,188 @@
+import { validateAnswer } from './answer.js';
+import { parseIdentifier } from './identifier.js';
+import { getControllingStepIds, getStepsOfType, getVisibleSteps } from './steps.js';
+import { findWiringWarnings } from './wiring.js';
+
+/**
+ * @typedef {object} StepEvaluation
+ * @property {object} step
+ * @property {unknown} value the answer's value; the photo count for a photo step
+ * @property {string | null} updatedAt when the answer or the newest photo was saved
+ * @property {'empty' | 'valid' | 'invalid'} status
+ * @property {import('./answer.js').Problem | null} problem
+ * @property {boolean} isBlank required with no valid answer, or invalid
+ * @property {object[]} warnings the wiring rules that the answer breaks
+ *
+ * @typedef {object} DeviceEvaluation
+ * @property {object} device
+ * @property {StepEvaluation[]} steps the visible steps, in survey order
+ * @property {string | null} serial the normalized serial, when its answer is valid
+ * @property {StepEvaluation[]} commissionBlockers the steps to fix before commissioning
+ * @property {number} blankCount
+ * @property {number} doneStepCount
+ * @property {number} totalStepCount the visible steps and Commission
+ *
+ * @typedef {object} InstallEvaluation
+ * @property {DeviceEvaluation[]} devices
+ * @property {number} blankCount
+ * @property {number} uncommissionedCount
+ * @property {number} doneStepCount
+ * @property {number} totalStepCount
+ */
+
+const COMMISSIONING_KINDS = ['identifier', 'wiring'];
+
+function readStepValue(step, answers, photos) {
+  if (step.kind === 'photo') {
+    const takenAts = photos
+      .filter(({ stepId }) => stepId === step.id)
+      .map(({ takenAt }) => takenAt);
+    return { value: takenAts.length, updatedAt: takenAts.sort().pop() ?? null };
+  }
+  const answer = answers.find(({ stepId }) => stepId === step.id);
+  return { value: answer?.value ?? null, updatedAt: answer?.updatedAt ?? null };
+}
+
+function evaluateStep(step, { answers, photos, duplicateOfLabel }) {
+  const { value, updatedAt } = readStepValue(step, answers, photos);
+  const { status, problem } =
+    step.isSerial && duplicateOfLabel
+      ? {
+          status: 'invalid',
+          problem: { code: 'serial_duplicate', otherDeviceLabel: duplicateOfLabel },
+        }
+      : validateAnswer(step, value);
+  const isBlank = status === 'invalid' || (status === 'empty' && step.required);
+  const warnings = step.kind === 'wiring' && value ? findWiringWarnings(step, value) : [];
+  return { step, value, updatedAt, status, problem, isBlank, warnings };
+}
+
+/** A blank choice blocks too when it decides which identifier or wiring step applies. */
+function findCommissionBlockers(deviceSteps, stepEvaluations) {
+  const blockingIds = deviceSteps
+    .filter((step) => COMMISSIONING_KINDS.includes(step.kind))
+    .flatMap((step) => [step.id, ...getControllingStepIds(deviceSteps, step.id)]);
+  return stepEvaluations.filter(({ step, isBlank }) => isBlank && blockingIds.includes(step.id));
+}
+
+/** A skipped optional step counts as done once nothing on the device is blank. */
+function countDoneSteps(device, stepEvaluations, blankCount) {
+  const answeredCount =
+    blankCount === 0
+      ? stepEvaluations.length
+      : stepEvaluations.filter(({ status }) => status === 'valid').length;
+  return answeredCount + (device.commissionState === 'commissioned' ? 1 : 0);
+}
+
+/**
+ * Applies every survey rule to one device.
+ * @param {object} input
+ * @param {object} input.device
+ * @param {object[]} input.steps the install's template steps, of any equipment type
+ * @param {object[]} input.answers this device's answers
+ * @param {object[]} input.photos this device's photos
+ * @param {string} [input.duplicateOfLabel] this device's entry in `findDuplicateSerials`
+ * @returns {DeviceEvaluation}
+ */
+export function evaluateDevice({ device, steps, answers, photos, duplicateOfLabel }) {
+  const deviceSteps = getStepsOfType(steps, device.equipmentType);
+  const getValue = (stepId) => answers.find((answer) => answer.stepId === stepId)?.value;
+  const stepEvaluations = getVisibleSteps(deviceSteps, getValue).map((step) =>
+    evaluateStep(step, { answers, photos, duplicateOfLabel }),
+  );
+  const validSerial = stepEvaluations.find(
+    ({ step, status }) => step.isSerial && status === 'valid',
+  );
+  const blankCount = stepEvaluations.filter(({ isBlank }) => isBlank).length;
+
+  return {
+    device,
+    steps: stepEvaluations,
+    serial: validSerial ? parseIdentifier(validSerial.value, validSerial.step.pattern) : null,
+    commissionBlockers: findCommissionBlockers(deviceSteps, stepEvaluations),
+    blankCount,
+    doneStepCount: countDoneSteps(device, stepEvaluations, blankCount),
+    totalStepCount: stepEvaluations.length + 1,
+  };
+}
+
+/**
+ * Finds the devices whose serial an earlier answer already gave to another device.
+ * @param {{ devices: object[], steps: object[], answers: object[] }} install only the answers to
+ *   serial steps are read
+ * @returns {Map<string, string>} the earlier device's label, by the later device's id
+ */
+export function findDuplicateSerials({ devices, steps, answers }) {
+  const serialSteps = new Map(steps.filter((step) => step.isSerial).map((step) => [step.id, step]));
+  const labels = new Map(devices.map((device) => [device.id, device.label]));
+  const serialAnswers = answers
+    .filter(
+      ({ deviceId, stepId, value }) => value && serialSteps.has(stepId) && labels.has(deviceId),
+    )
+    .sort(
+      (first, second) =>
+        Date.parse(first.updatedAt) - Date.parse(second.updatedAt) ||
+        (first.deviceId < second.deviceId ? -1 : 1),
+    );
+
+  const firstLabelsBySerial = new Map();
+  const duplicates = new Map();
+  for (const { deviceId, stepId, value } of serialAnswers) {
+    const serial = parseIdentifier(value, serialSteps.get(stepId).pattern);
+    if (serial === null) continue;
+    if (firstLabelsBySerial.has(serial)) {
+      duplicates.set(deviceId, firstLabelsBySerial.get(serial));
+    } else {
+      firstLabelsBySerial.set(serial, labels.get(deviceId));
+    }
+  }
+  return duplicates;
+}
+
+/**
+ * @param {DeviceEvaluation[]} devices
+ * @returns {InstallEvaluation}
+ */
+export function summarizeEvaluations(devices) {
+  const sumOf = (field) => devices.reduce((sum, evaluation) => sum + evaluation[field], 0);
+  return {
+    devices,
+    blankCount: sumOf('blankCount'),
+    uncommissionedCount: devices.filter(({ device }) => device.commissionState !== 'commissioned')
+      .length,
+    doneStepCount: sumOf('doneStepCount'),
+    totalStepCount: sumOf('totalStepCount'),
+  };
+}
+
+/** Groups answers or photos into a `Map` from device id to records. */
+export function groupByDeviceId(records) {
+  const groups = new Map();
+  for (const record of records) {
+    if (!groups.has(record.deviceId)) groups.set(record.deviceId, []);
+    groups.get(record.deviceId).push(record);
+  }
+  return groups;
+}
+
+/**
+ * Applies every survey rule to an install.
+ * @param {{ steps: object[], devices: object[], answers: object[], photos: object[] }} bundle
+ * @returns {InstallEvaluation}
+ */
+export function evaluateInstall({ steps, devices, answers, photos }) {
+  const duplicates = findDuplicateSerials({ devices, steps, answers });
+  const answersByDeviceId = groupByDeviceId(answers);
+  const photosByDeviceId = groupByDeviceId(photos);
+  return summarizeEvaluations(
+    devices.map((device) =>
+      evaluateDevice({
+        device,
+        steps,
+        answers: answersByDeviceId.get(device.id) ?? [],
+        photos: photosByDeviceId.get(device.id) ?? [],
+        duplicateOfLabel: duplicates.get(device.id),
+      }),
+    ),
+  );
+}

@@ -1,0 +1,33 @@
+/** Identifies the last page of every device survey, which is not a template step. */
+export const COMMISSION_STEP_ID = 'commission';
+
+/** Returns the template steps of one equipment type, in survey order. */
+export function getStepsOfType(steps, equipmentType) {
+  return steps
+    .filter((step) => step.equipmentType === equipmentType)
+    .sort((first, second) => first.order - second.order);
+}
+
+/**
+ * Returns the steps whose condition holds. A step that depends on a hidden step is hidden too.
+ * @param {object[]} deviceSteps one equipment type's steps, in survey order
+ * @param {(stepId: string) => unknown} getValue returns the device's answer to a step
+ */
+export function getVisibleSteps(deviceSteps, getValue) {
+  const visibleSteps = [];
+  for (const step of deviceSteps) {
+    const { showWhen } = step;
+    const isVisible =
+      !showWhen ||
+      (visibleSteps.some(({ id }) => id === showWhen.stepId) &&
+        showWhen.options.includes(getValue(showWhen.stepId)));
+    if (isVisible) visibleSteps.push(step);
+  }
+  return visibleSteps;
+}
+
+/** Returns the ids of the choices that a step depends on, directly or not, nearest first. */
+export function getControllingStepIds(steps, stepId) {
+  const controllingId = steps.find((step) => step.id === stepId)?.showWhen?.stepId;
+  return controllingId ? [controllingId, ...getControllingStepIds(steps, controllingId)] : [];
+}

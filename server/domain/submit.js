@@ -1,0 +1,30 @@
+import { LIMITS } from './limits.js';
+
+export function isManagerNameValid(managerName) {
+  const { length } = [...managerName.trim()];
+  return length >= LIMITS.managerNameMinLength && length <= LIMITS.managerNameMaxLength;
+}
+
+/**
+ * Lists the submit conditions that are not met; an empty list allows the submission.
+ * @param {object} input
+ * @param {import('./evaluation.js').InstallEvaluation} input.evaluation
+ * @param {{ managerName: string } | null} input.signature
+ * @param {string} [input.managerName] the name typed so far; defaults to the signature's
+ * @returns {{ code: 'no_devices' | 'blanks' | 'uncommissioned' | 'signature_missing'
+ *   | 'manager_name_invalid', count?: number }[]}
+ */
+export function findSubmitBlockers({
+  evaluation,
+  signature,
+  managerName = signature?.managerName ?? '',
+}) {
+  const { devices, blankCount, uncommissionedCount } = evaluation;
+  return [
+    devices.length === 0 && { code: 'no_devices' },
+    blankCount > 0 && { code: 'blanks', count: blankCount },
+    uncommissionedCount > 0 && { code: 'uncommissioned', count: uncommissionedCount },
+    !signature && { code: 'signature_missing' },
+    !isManagerNameValid(managerName) && { code: 'manager_name_invalid' },
+  ].filter(Boolean);
+}
