@@ -1,0 +1,9 @@
+@import url('roboto/index.css');
+@import url('styles/tokens.css');
+@import url('styles/base.css');
+@import url('styles/layout.css');
+@import url('styles/forms.css');
+@import url('styles/components.css');
+@import url('styles/tables.css');
+@import url('styles/review.css');
+@import url('styles/guide.css');

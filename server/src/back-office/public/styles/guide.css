@@ -1,0 +1,74 @@
+.guide {
+  display: grid;
+  grid-template-columns: 300px minmax(0, 1fr);
+  align-items: start;
+  gap: 16px;
+}
+.guide-contents {
+  padding: 8px;
+}
+.guide-contents h2 {
+  padding: 12px 12px 4px;
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+}
+.guide-contents a {
+  display: block;
+  padding: 8px 12px;
+  border-radius: var(--radius-small);
+  color: inherit;
+  font-size: 0.875rem;
+  text-decoration: none;
+}
+.guide-contents a:hover,
+.guide-contents a[aria-current] {
+  background: var(--primary-container);
+  color: var(--primary);
+}
+.prose {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  max-width: 760px;
+  padding: 32px;
+  line-height: 1.55;
+}
+.prose > h2:first-child {
+  font-size: 1.25rem;
+}
+.prose img {
+  width: 520px;
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+  background: #ffffff;
+}
+.prose blockquote {
+  padding: 12px 16px;
+  border-radius: var(--radius);
+  background: var(--warning-container);
+  color: var(--warning);
+}
+.prose table {
+  border-collapse: collapse;
+  font-size: 0.9375rem;
+}
+.prose :is(th, td) {
+  padding: 8px 12px;
+  border: 1px solid var(--border);
+  text-align: left;
+}
+.prose th {
+  background: var(--background);
+}
+
+@media (width < 860px) {
+  .guide {
+    grid-template-columns: minmax(0, 1fr);
+  }
+  .guide > nav {
+    order: 1;
+  }
+  .prose {
+    padding: 20px;
+  }
+}
