@@ -1,0 +1,63 @@
+import { readFileSync } from 'node:fs';
+
+const { paths } = JSON.parse(
+  readFileSync(new URL('jsconfig.json', import.meta.url), 'utf8'),
+).compilerOptions;
+
+const moduleNameMapper = {
+  ...Object.fromEntries(
+    Object.entries(paths).map(([alias, [target]]) => [
+      `^${alias.replace('*', '(.*)')}$`,
+      target.replace('./', '<rootDir>/').replace('*', '$1'),
+    ]),
+  ),
+  // The React Native build of axios uses the preset's stubbed network and never reaches a server.
+  '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+};
+
+/** Directories under test/ whose subjects have no React Native import. */
+const NODE_TEST_DIRECTORIES = 'store|sync|repositories|services|simulation|faults|utils|themes';
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@fortawesome/react-native',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+].join('|');
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper,
+};
+
+const createPhoneProject = (platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testPathIgnorePatterns: [`<rootDir>/test/(${NODE_TEST_DIRECTORIES})/`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeModules.js'],
+});
+
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/@(${NODE_TEST_DIRECTORIES})/**/*.test.js`],
+};
+
+export default {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The first test of a file also pays for transpiling React Native on a cold cache.
+  testTimeout: 60_000,
+};
