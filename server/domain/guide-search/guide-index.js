@@ -1,12 +1,16 @@
 import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 import { splitPassages } from './passages.js';
-import { extractTerms, getBigrams } from './terms.js';
+import { extractTerms, getBigrams, getTerm, splitWords } from './terms.js';
+import { COMMON_WORDS } from './vocabulary.js';
 
 /**
  * @typedef {object} GuideIndex
  * @property {MiniSearch} miniSearch One document per section.
  * @property {Map<string, object>} sections Each section's terms and passages, by section id.
  * @property {Map<string, number>} sectionCounts The number of sections that contain each term.
+ * @property {Set<string>} bigrams Every pair of adjacent terms in the guide.
+ * @property {SearchableMap<string>} words The term of each known word, for spelling and prefixes.
  */
 
 function indexPassages(body) {
@@ -25,7 +29,7 @@ function indexSection({ id, title, chapter, body }) {
   const bodyTerms = passages.flatMap((passage) => passage.terms);
   const bigrams = [...getBigrams(titleTerms), ...passages.flatMap((passage) => passage.bigrams)];
   const terms = new Set([...chapterTerms, ...titleTerms, ...bodyTerms]);
-  return { id, passages, titleTerms, chapterTerms, bodyTerms, bigrams, terms };
+  return { id, chapter, passages, titleTerms, chapterTerms, bodyTerms, bigrams, terms };
 }
 
 /**
@@ -49,9 +53,14 @@ export function buildGuideIndex(sections) {
     sectionCounts.set(term, (sectionCounts.get(term) ?? 0) + 1);
   }
 
+  const guideText = sections.map(({ title, body }) => `${title}\n${body}`).join('\n');
+  const knownWords = new Set([...splitWords(guideText), ...COMMON_WORDS]);
+
   return {
     miniSearch,
+    words: SearchableMap.from([...knownWords].map((word) => [word, getTerm(word)])),
     sections: new Map(indexedSections.map((section) => [section.id, section])),
     sectionCounts,
+    bigrams: new Set(indexedSections.flatMap((section) => section.bigrams)),
   };
 }

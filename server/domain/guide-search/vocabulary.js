@@ -114,3 +114,11 @@ export const RELATED_WORDS = [
   'reject refuse',
   'search find',
 ].map(splitWords);
+
+/** Words that are spelled correctly whether or not a guide contains them. */
+export const COMMON_WORDS = [
+  ...STOP_WORDS,
+  ...GENERIC_WORDS,
+  ...RELATED_WORDS.flat(),
+  ...Object.entries(WORD_VARIANTS).flat(2),
+];
