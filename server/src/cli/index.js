@@ -1,0 +1,14 @@
+import { program } from 'commander';
+import { createAdminCommand } from './create-admin.js';
+import { migrateCommand } from './migrate.js';
+
+program.name('npm run cli --').description('Administers a Lineset server.');
+program.addCommand(migrateCommand);
+program.addCommand(createAdminCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A refused connection is an AggregateError, which has a code and an empty message.
+  program.error(error.message || error.code);
+}

@@ -1,0 +1,20 @@
+import { EventEmitter } from 'node:events';
+import { createPool } from './database/pool.js';
+import { createLogger } from './logger.js';
+import { createMediaStore } from './media/media-store.js';
+
+/**
+ * Builds the dependencies that every service takes as its first argument.
+ * Release them with `context.pool.end()`.
+ * @param {ReturnType<import('./config.js').readConfig>} config
+ */
+export function createContext(config) {
+  const logger = createLogger(config.logLevel);
+  return {
+    config,
+    logger,
+    pool: createPool(config.databaseUrl, logger),
+    mediaStore: createMediaStore(config.mediaDirectory),
+    events: new EventEmitter(),
+  };
+}

@@ -1,0 +1,24 @@
+import pg from 'pg';
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// pg would parse a calendar date as local midnight, and return count(*) as a string.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function createPool(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'lineset',
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An 'error' event with no listener ends the process. A lost connection emits one on its client,
+  // and a second one on the pool if that client was idle.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
+  });
+  pool.on('error', (error) => logger.debug({ err: error }, 'idle database client removed'));
+  return pool;
+}

@@ -1,0 +1,16 @@
+import { ConfigError, readConfig } from './config.js';
+import { startServer } from './server.js';
+
+try {
+  const { url, context, close } = await startServer(readConfig(process.env));
+  context.logger.info({ url }, 'server listening');
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, async () => {
+      context.logger.info({ signal }, 'server stopping');
+      await close();
+    });
+  }
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+const WRITE_BUFFER_BYTES = 512 * 1024;
+
+async function syncDirectory(directory) {
+  const handle = await fs.open(directory);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Writes `source` to a new file, and resolves once the file and its directory entry are on disk. */
+async function writeDurably(filePath, source) {
+  const directory = path.dirname(filePath);
+  const file = createWriteStream(filePath, {
+    flags: 'wx',
+    flush: true,
+    highWaterMark: WRITE_BUFFER_BYTES,
+  });
+  const isClosed = new Promise((resolve) => file.once('close', resolve));
+  try {
+    await pipeline(source, file);
+    await syncDirectory(directory);
+    return file.bytesWritten;
+  } catch (error) {
+    await isClosed;
+    await fs.rm(filePath, { force: true });
+    throw error;
+  }
+}
+
+/**
+ * Stores files under `rootDirectory`. An upload gets a random file name and is never rewritten.
+ * It is served only through a database row, which is committed after the file is on disk, so a
+ * partial file is never served.
+ */
+export function createMediaStore(rootDirectory) {
+  const uploadsDirectory = path.join(rootDirectory, 'uploads');
+  const guideDirectory = path.join(rootDirectory, 'guide');
+  const shardDirectories = Array.from({ length: 256 }, (_, index) =>
+    path.join(uploadsDirectory, index.toString(16).padStart(2, '0')),
+  );
+
+  const getUploadPath = (fileName) => path.join(uploadsDirectory, fileName.slice(0, 2), fileName);
+  const getGuideImagePath = (key) => path.join(guideDirectory, key);
+
+  return {
+    getUploadPath,
+    getGuideImagePath,
+    shardDirectories,
+
+    /** Call once before the first upload. */
+    async createDirectories() {
+      await Promise.all(
+        shardDirectories.map((directory) => fs.mkdir(directory, { recursive: true })),
+      );
+      await syncDirectory(uploadsDirectory);
+      await syncDirectory(rootDirectory);
+    },
+
+    checkWritable: () => fs.access(uploadsDirectory, fs.constants.W_OK),
+
+    /**
+     * @param {import('node:stream').Readable | Buffer[]} source
+     * @returns {Promise<{ fileName: string, bytes: number }>}
+     */
+    async saveUpload(source) {
+      const fileName = randomUUID();
+      return { fileName, bytes: await writeDurably(getUploadPath(fileName), source) };
+    },
+
+    removeUpload: (fileName) => fs.rm(getUploadPath(fileName), { force: true }),
+
+    /** @param {string} key a content hash with an extension @param {Buffer} content */
+    async saveGuideImage(key, content) {
+      await fs.mkdir(guideDirectory, { recursive: true });
+      const temporaryPath = getGuideImagePath(`${randomUUID()}.tmp`);
+      await writeDurably(temporaryPath, [content]);
+      await fs.rename(temporaryPath, getGuideImagePath(key));
+      await syncDirectory(guideDirectory);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { readConfig } from '../../src/config.js';
+import { createContext } from '../../src/context.js';
+import { migrateDatabase } from '../../src/database/migrate.js';
+import { createTemporaryDatabase } from './database.js';
+
+export const REDIRECT_URI = 'lineset://sign-in';
+
+/** Creates an empty database and media directory, and the variables that point a server at them. */
+export async function createTestEnvironment(overrides = {}) {
+  const database = await createTemporaryDatabase();
+  const mediaDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'lineset-media-'));
+  return {
+    env: {
+      DATABASE_URL: database.url,
+      TOKEN_SECRET: 'token-secret-for-tests-0123456789',
+      SESSION_SECRET: 'session-secret-for-tests-0123456789',
+      MEDIA_DIRECTORY: mediaDirectory,
+      PUBLIC_URL: 'http://127.0.0.1',
+      REDIRECT_URIS: REDIRECT_URI,
+      PORT: '0',
+      LOG_LEVEL: 'error',
+      ...overrides,
+    },
+    async remove() {
+      await database.drop();
+      await fs.rm(mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Returns a context on a migrated temporary database, for tests that need no HTTP server. */
+export async function createTestContext(overrides) {
+  const { env, remove } = await createTestEnvironment(overrides);
+  await migrateDatabase(env.DATABASE_URL);
+  const context = createContext(readConfig(env));
+  await context.mediaStore.createDirectories();
+  return {
+    context,
+    env,
+    async close() {
+      await context.pool.end();
+      await remove();
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { readConfig } from '../../src/config.js';
+import { startServer } from '../../src/server.js';
+import { createTestEnvironment } from './environment.js';
+
+/**
+ * Starts the real server on a temporary database. A response that breaks openapi.yaml becomes a 500.
+ * @param {Record<string, string>} [overrides] environment variables
+ */
+export async function startTestServer(overrides) {
+  const { env, remove } = await createTestEnvironment(overrides);
+  const server = await startServer({ ...readConfig(env), validateResponses: true });
+  return {
+    url: server.url,
+    context: server.context,
+    env,
+    async close() {
+      await server.close();
+      await remove();
+    },
+  };
+}
