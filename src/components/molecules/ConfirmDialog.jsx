@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import { useStyles } from '@hooks/useStyles';
+
+import { createStyles } from './ConfirmDialog.styles';
+
+/** Asks before an action. Android's back button and the backdrop cancel it. */
+const ConfirmDialog = ({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}) => {
+  const { t } = useTranslation('common');
+  const styles = useStyles(createStyles);
+  if (!isVisible) return null;
+
+  return (
+    <Portal>
+      <Modal visible onDismiss={onCancel} overlayAccessibilityLabel={t('dismiss')}>
+        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.texts}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="textMuted">{message}</AppText>
+          </ScrollView>
+          <View style={styles.actions}>
+            <Button
+              variant="outlined"
+              label={cancelLabel ?? t('cancel')}
+              onPress={onCancel}
+              style={styles.action}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'filled'}
+              label={confirmLabel}
+              onPress={onConfirm}
+              style={styles.action}
+            />
+          </View>
+        </View>
+      </Modal>
+    </Portal>
+  );
+};
+
+export default ConfirmDialog;

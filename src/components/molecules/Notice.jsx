@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import AppText from '@components/atoms/AppText';
+import Icon from '@components/atoms/Icon';
+import { TONE_ICONS } from '@constants/appearance';
+import { useTheme } from '@context/ThemeContext';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useStyles } from '@hooks/useStyles';
+import { TONES } from '@themes/colors';
+
+import { createStyles } from './Notice.styles';
+
+/** A tinted message: a bold `title`, then `message`, then any actions as children. */
+const Notice = ({ tone = 'primary', icon = TONE_ICONS[tone], title, message, style, children }) => {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { color, container } = TONES[tone];
+  useAnnouncement(tone === 'error' && [title, message].filter(Boolean).join(' '));
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[container] }, style]}>
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} />
+      </View>
+      <View style={styles.body}>
+        <AppText color={color}>
+          {title ? (
+            <AppText color={color} style={styles.title}>
+              {title}
+            </AppText>
+          ) : null}
+          {title && message ? ' ' : null}
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+};
+
+export default Notice;

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ spacing, radius }) =>
+  StyleSheet.create({
+    notice: {
+      flexDirection: 'row',
+      gap: spacing.md,
+      paddingHorizontal: 14,
+      paddingVertical: spacing.md,
+      borderRadius: radius.md,
+    },
+    icon: { paddingTop: 3 },
+    body: { flex: 1, gap: spacing.xs },
+    title: { fontWeight: '700' },
+  });

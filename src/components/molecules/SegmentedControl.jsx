@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import AppText from '@components/atoms/AppText';
+import Touchable from '@components/atoms/Touchable';
+import { useStyles } from '@hooks/useStyles';
+
+import { createStyles } from './SegmentedControl.styles';
+
+/** Picks one of a few `options`, each `{ value, label }`. */
+const SegmentedControl = ({ label, options, value, onChange, isDisabled = false, style }) => {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            isDisabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <AppText
+              variant="bodyStrong"
+              color={isSelected ? 'onPrimary' : 'text'}
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export default SegmentedControl;

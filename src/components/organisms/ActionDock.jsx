@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import { useStyles } from '@hooks/useStyles';
+
+import { createStyles } from './ActionDock.styles';
+
+/** The buttons docked at the bottom, above the keyboard. `primary` and `secondary` are Button props. */
+const ActionDock = ({ caption, primary, secondary }) => {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View style={styles.dock}>
+        {caption ? (
+          <AppText variant="caption" color="textMuted" style={styles.caption}>
+            {caption}
+          </AppText>
+        ) : null}
+        <View style={[styles.buttons, { marginBottom: insets.bottom }]}>
+          {secondary && (
+            <Button isLarge variant="outlined" style={styles.secondary} {...secondary} />
+          )}
+          <Button isLarge style={styles.primary} {...primary} />
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+};
+
+export default ActionDock;

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    modal: { marginTop: 0, marginBottom: 0 },
+    viewer: { backgroundColor: colors.viewfinder, overflow: 'hidden' },
+    bar: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      right: 0,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      padding: spacing.xs,
+      backgroundColor: colors.backdrop,
+    },
+    title: { flex: 1 },
+  });

@@ -1,0 +1,45 @@
+import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
+import { faBars } from '@fortawesome/free-solid-svg-icons/faBars';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '@components/atoms/AppText';
+import IconButton from '@components/atoms/IconButton';
+import { useStyles } from '@hooks/useStyles';
+
+import { createStyles } from './ScreenHeader.styles';
+
+/** The navy header. A drawer screen gets the menu button, any other Back. Children go below. */
+const ScreenHeader = ({ title, subtitle, actions, children }) => {
+  const { t } = useTranslation('common');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const leadingButton = navigation.openDrawer
+    ? { icon: faBars, label: t('openMenu'), onPress: () => navigation.openDrawer() }
+    : { icon: faArrowLeft, label: t('goBack'), onPress: () => navigation.goBack() };
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <View style={styles.bar}>
+        <IconButton color="onHeader" {...leadingButton} />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" color="onHeader" numberOfLines={1}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="onHeaderMuted" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {children ? <View style={styles.extension}>{children}</View> : null}
+    </View>
+  );
+};
+
+export default ScreenHeader;

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    header: { backgroundColor: colors.header },
+    bar: {
+      minHeight: 60,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.xs,
+    },
+    titles: { flex: 1, paddingRight: spacing.xs },
+    extension: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  });

@@ -1,0 +1,22 @@
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
+
+/** Leaves room for a docked button and its caption between the focused field and the keyboard. */
+const FOCUSED_FIELD_OFFSET = 140;
+
+/** Padded scrolling content that keeps the focused field above the keyboard. */
+const ScreenScrollView = ({ contentContainerStyle, ...scrollViewProps }) => {
+  const contentStyle = useScreenContentStyle();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={[contentStyle, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+};
+
+export default ScreenScrollView;

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ spacing, radius }) =>
+  StyleSheet.create({
+    toast: {
+      alignSelf: 'stretch',
+      marginHorizontal: spacing.lg,
+      borderRadius: radius.md,
+      boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)',
+    },
+  });

@@ -1,0 +1,47 @@
+import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
+import { faMicrochip } from '@fortawesome/free-solid-svg-icons/faMicrochip';
+import { faPlug } from '@fortawesome/free-solid-svg-icons/faPlug';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { faScrewdriverWrench } from '@fortawesome/free-solid-svg-icons/faScrewdriverWrench';
+import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
+import { faSnowflake } from '@fortawesome/free-solid-svg-icons/faSnowflake';
+import { faTemperatureHalf } from '@fortawesome/free-solid-svg-icons/faTemperatureHalf';
+import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+
+export const EQUIPMENT_ICONS = {
+  gateway: faTowerBroadcast,
+  controller: faSliders,
+  thermostat: faTemperatureHalf,
+  refrigeration_unit: faSnowflake,
+  temp_sensor: faMicrochip,
+};
+
+export const INSTALL_STATUS_APPEARANCE = {
+  assigned: { tone: 'neutral', icon: faCalendarDay },
+  in_progress: { tone: 'primary', icon: faScrewdriverWrench },
+  submitted: { tone: 'warning', icon: faHourglassHalf },
+  approved: { tone: 'success', icon: faCheck },
+  returned: { tone: 'error', icon: faRotateLeft },
+};
+
+export const COMMISSION_STATE_APPEARANCE = {
+  not_started: { tone: 'neutral', icon: faPlug },
+  queued: { tone: 'warning', icon: faClock },
+  commissioned: { tone: 'success', icon: faCheck },
+  failed: { tone: 'error', icon: faTriangleExclamation },
+};
+
+export const TONE_ICONS = {
+  neutral: faCircleInfo,
+  primary: faCircleInfo,
+  success: faCircleCheck,
+  warning: faTriangleExclamation,
+  error: faCircleExclamation,
+};

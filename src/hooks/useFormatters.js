@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@context/AdaptersContext';
+import { formatCalendarDate, formatTime, getLocalDate } from '@utils/dates';
+
+const BYTES_PER_KILOBYTE = 1000;
+const BYTES_PER_MEGABYTE = 1000 * 1000;
+
+/** Returns formatters for dates and sizes in the current language. */
+export function useFormatters() {
+  const { t } = useTranslation('common');
+  const { clock } = useAdapters();
+
+  return useMemo(() => {
+    const formatDate = (calendarDate) =>
+      formatCalendarDate(calendarDate, t('calendar', { returnObjects: true }));
+    const isToday = (instant) => getLocalDate(instant) === getLocalDate(clock.now());
+    const formatDateTime = (instant) =>
+      `${isToday(instant) ? t('today') : formatDate(getLocalDate(instant))}, ${formatTime(instant)}`;
+
+    return {
+      /** "Fri 8 Jan" */
+      formatDate,
+      /** "Today, 14:32" or "Fri 8 Jan, 14:32" */
+      formatDateTime,
+      /** "14:32" today, otherwise "Fri 8 Jan, 14:32" */
+      formatRecentTime: (instant) =>
+        isToday(instant) ? formatTime(instant) : formatDateTime(instant),
+      /** "640 KB" or "3.1 MB" */
+      formatBytes: (bytes) =>
+        bytes < BYTES_PER_MEGABYTE
+          ? t('kilobytes', { size: Math.ceil(bytes / BYTES_PER_KILOBYTE) })
+          : t('megabytes', { size: Math.round((bytes / BYTES_PER_MEGABYTE) * 10) / 10 }),
+    };
+  }, [t, clock]);
+}

@@ -1,0 +1,30 @@
+import { createInstance } from 'i18next';
+
+import en from './locales/en';
+import es from './locales/es';
+
+const RESOURCES = { en, es };
+const FALLBACK_LANGUAGE = 'en';
+
+export const LANGUAGES = Object.keys(RESOURCES);
+
+/** Returns the preferred language, or else the phone's if the app has it, or else English. */
+export function resolveLanguage(preferredLanguage, phoneLanguage) {
+  return (
+    [preferredLanguage, phoneLanguage].find((code) => LANGUAGES.includes(code)) ?? FALLBACK_LANGUAGE
+  );
+}
+
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: FALLBACK_LANGUAGE,
+    resources: RESOURCES,
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders text, not markup.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

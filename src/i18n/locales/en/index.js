@@ -1,0 +1,25 @@
+import assistant from './assistant.json';
+import auth from './auth.json';
+import checkout from './checkout.json';
+import common from './common.json';
+import errors from './errors.json';
+import guide from './guide.json';
+import install from './install.json';
+import questions from './questions.json';
+import settings from './settings.json';
+import sites from './sites.json';
+import survey from './survey.json';
+
+export default {
+  assistant,
+  auth,
+  checkout,
+  common,
+  errors,
+  guide,
+  install,
+  questions,
+  settings,
+  sites,
+  survey,
+};

@@ -1,0 +1,28 @@
+import assistant from './assistant.json';
+import auth from './auth.json';
+import checkout from './checkout.json';
+import common from './common.json';
+import errors from './errors.json';
+import guide from './guide.json';
+import install from './install.json';
+import questions from './questions.json';
+import serverErrors from './serverErrors.json';
+import settings from './settings.json';
+import sites from './sites.json';
+import survey from './survey.json';
+
+// English has no serverErrors namespace: the server's messages are already in English.
+export default {
+  assistant,
+  auth,
+  checkout,
+  common,
+  errors,
+  guide,
+  install,
+  questions,
+  serverErrors,
+  settings,
+  sites,
+  survey,
+};
