@@ -1,10 +1,14 @@
 import { program } from 'commander';
 import { createAdminCommand } from './create-admin.js';
+import { importGuideCommand } from './import-guide.js';
+import { importTemplatesCommand } from './import-templates.js';
 import { migrateCommand } from './migrate.js';
 
 program.name('npm run cli --').description('Administers a Lineset server.');
 program.addCommand(migrateCommand);
 program.addCommand(createAdminCommand);
+program.addCommand(importGuideCommand);
+program.addCommand(importTemplatesCommand);
 
 try {
   await program.parseAsync();

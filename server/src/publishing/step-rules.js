@@ -1,0 +1,126 @@
+import { FIELDS_BY_KIND } from './schemas.js';
+
+// Each rule yields [field, message] for every problem that it finds.
+
+function* findDuplicates(values, getField) {
+  for (const [index, value] of values.entries()) {
+    if (values.indexOf(value) < index) yield [getField(index), `"${value}" is listed twice`];
+  }
+}
+
+function* findIdentifierProblems({ pattern, isSerial, required, showWhen }) {
+  try {
+    new RegExp(pattern ?? '');
+  } catch (error) {
+    yield ['pattern', error.message];
+  }
+  if (isSerial && !required) yield ['required', 'A serial step must be required'];
+  if (isSerial && showWhen) yield ['showWhen', 'A serial step cannot be conditional'];
+}
+
+function* findWiringProblems({ terminals, wiringRules }) {
+  const terminalIds = terminals.map((terminal) => terminal.id);
+  if (terminals.length === 0) yield ['terminals', 'A wiring step needs at least one terminal'];
+  yield* findDuplicates(terminalIds, (index) => `terminals[${index}].id`);
+
+  for (const [index, rule] of wiringRules.entries()) {
+    for (const field of ['terminal', 'needs']) {
+      if (!terminalIds.includes(rule[field])) {
+        yield [`wiringRules[${index}].${field}`, `"${rule[field]}" is not a terminal of this step`];
+      }
+    }
+    if (rule.terminal === rule.needs) {
+      yield [`wiringRules[${index}].needs`, `"${rule.needs}" cannot need itself`];
+    }
+  }
+}
+
+function* findSetpointProblems(step) {
+  const missingFields = FIELDS_BY_KIND.setpoint.filter((field) => step[field] === null);
+  for (const field of missingFields) yield [field, `A setpoint step needs ${field}`];
+  if (missingFields.length === 0 && step.min >= step.max) {
+    yield ['min', `Expected less than max (${step.max}), received ${step.min}`];
+  }
+}
+
+function* findChoiceProblems(step) {
+  const options = step.options ?? [];
+  if (options.length < 2) {
+    yield ['options', `A choice step needs at least 2 options, received ${options.length}`];
+  }
+  yield* findDuplicates(options, (index) => `options[${index}]`);
+}
+
+function isFieldSet(value) {
+  return Array.isArray(value) ? value.length > 0 : value !== null && value !== false;
+}
+
+function* findMisplacedFields(step) {
+  const otherKinds = Object.keys(FIELDS_BY_KIND).filter((kind) => kind !== step.kind);
+  for (const kind of otherKinds) {
+    for (const field of FIELDS_BY_KIND[kind]) {
+      if (isFieldSet(step[field])) yield [field, `Applies to ${kind} steps, not to ${step.kind}`];
+    }
+  }
+}
+
+const RULES_BY_KIND = {
+  identifier: findIdentifierProblems,
+  wiring: findWiringProblems,
+  setpoint: findSetpointProblems,
+  choice: findChoiceProblems,
+};
+
+/** Yields `[field, message]` for each problem within one step that matches the schema. */
+export function* findStepProblems(step) {
+  yield* findMisplacedFields(step);
+  yield* RULES_BY_KIND[step.kind]?.(step) ?? [];
+}
+
+/** Yields `[field, message]` for each conflict with the steps that precede `step` in the file. */
+export function* findConflicts(step, precedingSteps) {
+  if (precedingSteps.some(({ id }) => id === step.id)) {
+    yield ['id', `"${step.id}" is already the id of another step`];
+  }
+  const siblings = precedingSteps.filter((other) => other.equipmentType === step.equipmentType);
+  const stepWithSameOrder = siblings.find(({ order }) => order === step.order);
+  if (stepWithSameOrder) {
+    yield ['order', `${step.order} is already the order of "${stepWithSameOrder.id}"`];
+  }
+  const serialStep = siblings.find(({ isSerial }) => isSerial);
+  if (step.isSerial && serialStep) {
+    yield ['isSerial', `"${serialStep.id}" is already the serial step of ${step.equipmentType}`];
+  }
+}
+
+/** Yields `[field, message]` for each problem of a conditional step's `showWhen`. */
+export function* findConditionProblems({ showWhen, equipmentType, order }, steps) {
+  const choice = steps.find(({ id }) => id === showWhen.stepId);
+  if (
+    choice?.kind !== 'choice' ||
+    choice.equipmentType !== equipmentType ||
+    choice.order >= order
+  ) {
+    yield [
+      'showWhen.stepId',
+      `"${showWhen.stepId}" is not an earlier choice step of ${equipmentType}`,
+    ];
+    return;
+  }
+  for (const [index, option] of showWhen.options.entries()) {
+    if (!choice.options?.includes(option)) {
+      yield [`showWhen.options[${index}]`, `"${option}" is not an option of "${choice.id}"`];
+    }
+  }
+}
+
+/** Returns a step's references to guide sections, as `{ field, sectionId }`. */
+export function getSectionLinks(step) {
+  return [
+    { field: 'guideSectionId', sectionId: step.guideSectionId },
+    ...step.wiringRules.map((rule, index) => ({
+      field: `wiringRules[${index}].guideSectionId`,
+      sectionId: rule.guideSectionId,
+    })),
+  ].filter(({ sectionId }) => sectionId !== null);
+}
