@@ -1,0 +1,74 @@
+import { withGradleProperties } from 'expo/config-plugins.js';
+
+const APPLICATION_ID = 'com.lineset.app';
+const NAVY = '#0B3560';
+
+/** Raises AsyncStorage's total size on Android, which is 6 MB by default, for long offline work. */
+const withAsyncStorageSize = (config) =>
+  withGradleProperties(config, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((property) => property.key !== key),
+      { type: 'property', key, value: '100' },
+    ];
+    return gradleConfig;
+  });
+
+export default withAsyncStorageSize({
+  name: 'Lineset',
+  slug: 'lineset',
+  version: '1.0.0',
+  scheme: 'lineset',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Lineset usa la cámara para fotografiar los equipos y escanear sus códigos de barras.',
+      },
+    },
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    // A restored backup would replay an old outbox on another phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: NAVY,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-background-task',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Lineset uses the camera to photograph equipment and scan its barcodes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },
+    ],
+  ],
+});

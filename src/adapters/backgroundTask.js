@@ -1,0 +1,23 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+
+const TASK_NAME = 'lineset-flush-outbox';
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+/**
+ * Asks the system to call `runTask` periodically while the app is in the background. Call it while
+ * the entry module loads: the system can start the JavaScript runtime without mounting any view.
+ * @param {() => Promise<unknown>} runTask
+ */
+export function registerBackgroundTask(runTask) {
+  TaskManager.defineTask(TASK_NAME, async () => {
+    try {
+      await runTask();
+      return BackgroundTask.BackgroundTaskResult.Success;
+    } catch (error) {
+      console.warn(`Background task ${TASK_NAME} failed`, error);
+      return BackgroundTask.BackgroundTaskResult.Failed;
+    }
+  });
+  return BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+}

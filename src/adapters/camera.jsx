@@ -1,0 +1,50 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useImperativeHandle, useRef } from 'react';
+
+// UPC and EAN are absent: they identify a product, never a unit.
+const SCANNER_SETTINGS = {
+  barcodeTypes: ['code128', 'code39', 'code93', 'datamatrix', 'qr', 'pdf417', 'aztec'],
+};
+
+/** Android reports `denied` after one refusal, although it would show the prompt again. */
+function getPermissionState({ granted, canAskAgain }) {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** The rear camera. It scans only while `onBarcode` is given, and reports a code repeatedly. */
+const CameraPreview = ({ ref, style, isTorchOn = false, onReady, onBarcode }) => {
+  const cameraRef = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const { uri, width, height } = await cameraRef.current.takePictureAsync();
+      return { uri, width, height };
+    },
+  }));
+
+  // On Android `data` is ML Kit's display value, which can omit part of a structured code.
+  const handleBarcodeScanned = ({ raw, data, type }) => onBarcode({ data: raw ?? data, type });
+
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={style}
+      facing="back"
+      enableTorch={isTorchOn}
+      responsiveOrientationWhenOrientationLocked
+      barcodeScannerSettings={SCANNER_SETTINGS}
+      onBarcodeScanned={onBarcode ? handleBarcodeScanned : undefined}
+      onCameraReady={onReady}
+    />
+  );
+};
+
+export const camera = {
+  CameraPreview,
+  getPermission: async () => getPermissionState(await Camera.getCameraPermissionsAsync()),
+  async requestPermission() {
+    const { granted } = await Camera.requestCameraPermissionsAsync();
+    return granted ? 'granted' : 'denied';
+  },
+};
