@@ -20,24 +20,37 @@ function drawPanel({ x, y, width, height, color }) {
 /** @param {Record<string, string>} colorsByTerminal keys of `WIRE_COLORS`, from left to right */
 function drawTerminals(colorsByTerminal, { panelColor = '#FFFFFF', textColor = '#111827' } = {}) {
   const pairs = Object.entries(colorsByTerminal);
+  const spacing = Math.min(46, 296 / pairs.length);
   const terminals = pairs.map(([terminal, color], index) => {
     const offset = index - (pairs.length - 1) / 2;
-    const x = 200 + offset * 46;
+    const x = 200 + offset * spacing;
     const cableX = 200 + offset * 10;
     const wire = `d="M${x} 120C${x} 170 ${cableX} 160 ${cableX} 218" fill="none"`;
     return `<path ${wire} stroke="#94A0B0" stroke-width="9"/>
       <path ${wire} stroke="${WIRE_COLORS[color]}" stroke-width="7"/>
-      <rect x="${x - 18}" y="90" width="36" height="34" rx="4" fill="#1F2937"/>
+      <rect x="${x - 17}" y="90" width="34" height="34" rx="4" fill="#1F2937"/>
       <circle cx="${x}" cy="107" r="9" fill="#CBD5E1"/>
       <path d="M${x - 5} 110l10 -6" stroke="#64748B" stroke-width="2"/>
-      <text x="${x}" y="79" font-size="16" fill="${textColor}">${terminal}</text>`;
+      <text x="${x}" y="79" font-size="${spacing / 3}" fill="${textColor}">${terminal}</text>`;
   });
   return `${drawPanel({ x: 46, y: 36, width: 308, height: 228, color: panelColor })}
     <rect x="156" y="196" width="88" height="48" rx="12" fill="#334155"/>${terminals.join('')}`;
 }
 
+const OLD_THERMOSTAT_COLORS = { panelColor: '#EFE4C8' };
+const CONTROL_BOARD_COLORS = { panelColor: '#2F6B4F', textColor: '#FFFFFF' };
+
 const CONVENTIONAL_WIRING = { C: 'blue', R: 'red', Y1: 'yellow', G: 'green', W1: 'white' };
 const FIELD_WIRING = { C: 'blue', R: 'red', Y: 'yellow', G: 'green', W: 'white' };
+const HEAT_PUMP_WIRING = {
+  C: 'blue',
+  R: 'red',
+  Y1: 'yellow',
+  G: 'green',
+  'O/B': 'orange',
+  AUX: 'white',
+};
+const HEAT_PUMP_FIELD_WIRING = { ...FIELD_WIRING, O: 'orange' };
 const REFRIGERATION_WIRING = {
   L: 'black',
   N: 'white',
@@ -87,13 +100,13 @@ export const SAMPLE_PHOTOS = [
     'old-wiring',
     'Old thermostat wiring',
     '#C9C2B4',
-    drawTerminals(FIELD_WIRING, { panelColor: '#EFE4C8' }),
+    drawTerminals(FIELD_WIRING, OLD_THERMOSTAT_COLORS),
   ),
   createPhoto(
     'control-board',
     'Unit control board',
     '#A9B2BD',
-    drawTerminals(FIELD_WIRING, { panelColor: '#2F6B4F', textColor: '#FFFFFF' }),
+    drawTerminals(FIELD_WIRING, CONTROL_BOARD_COLORS),
   ),
   createPhoto(
     'refrigeration-wiring',
@@ -106,6 +119,25 @@ export const SAMPLE_PHOTOS = [
     'Controller wiring',
     '#B8C0CA',
     drawTerminals({ '24V': 'red', COM: 'black', 'A+': 'white', 'B-': 'blue', REF: 'green' }),
+  ),
+  createPhoto('heat-pump-wiring', 'Heat pump wiring', '#D9D2C5', drawTerminals(HEAT_PUMP_WIRING)),
+  createPhoto(
+    'freezer-wiring',
+    'Freezer wiring',
+    '#C3CAD3',
+    drawTerminals({ ...REFRIGERATION_WIRING, DEF: 'orange', P2: 'gray' }),
+  ),
+  createPhoto(
+    'heat-pump-old-wiring',
+    'Old heat pump wiring',
+    '#C9C2B4',
+    drawTerminals(HEAT_PUMP_FIELD_WIRING, OLD_THERMOSTAT_COLORS),
+  ),
+  createPhoto(
+    'heat-pump-board',
+    'Heat pump control board',
+    '#A9B2BD',
+    drawTerminals(HEAT_PUMP_FIELD_WIRING, CONTROL_BOARD_COLORS),
   ),
   createPhoto('box-probe', 'Box probe', '#C6D3DE', PROBE_SHAPES),
   createPhoto('sensor', 'Sensor on a shelf', '#CFDBE5', SENSOR_SHAPES),

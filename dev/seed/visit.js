@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { evaluateInstall } from '../../server/domain/evaluation.js';
+import { buildReadBack } from '../../server/domain/read-back.js';
+import { getStepsOfType } from '../../server/domain/steps.js';
+import { bindSerial } from '../../server/src/commissioning/queries.js';
+import { getBundle } from '../../server/src/installs/bundle.js';
+import { markInstallSubmitted } from '../../server/src/installs/queries.js';
+import { insertMedia } from '../../server/src/media/queries.js';
+import { insertFlags, insertReview } from '../../server/src/reviews/queries.js';
+
+/**
+ * Writes the records of one past site visit. The server's services stamp the current time, so this
+ * calls their queries and dates each record itself.
+ *
+ * @typedef {object} Visit
+ * @property {import('pg').ClientBase} client
+ * @property {object} mediaStore
+ * @property {{ photosById: Record<string, Buffer>, signature: Buffer }} images
+ * @property {Record<string, { id: string }>} accounts by their key in `ACCOUNTS`
+ * @property {Record<string, string[]>} availableSerials by equipment type; consumed as they are bound
+ * @property {object[]} steps
+ * @property {string} installId
+ * @property {Record<string, string>} deviceIdsByLabel
+ * @property {(minutes: number) => Date} advanceClock moves the visit's time forward and returns it
+ */
+
+/** @param {Visit} visit */
+export async function insertHistoryEvent({ client, installId }, { type, actor, at, text }) {
+  await client.query(
+    `INSERT INTO audit_events (install_id, type, actor_id, created_at, detail)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [installId, type, actor.id, at, JSON.stringify({ text })],
+  );
+}
+
+async function storeMedia({ client, mediaStore, installId }, content, fields) {
+  const file = await mediaStore.saveUpload([content]);
+  await insertMedia(client, { installId, id: randomUUID(), ...file, ...fields });
+}
+
+async function completeDevice(visit, { label, equipmentType, answers, photos }) {
+  const { client, installId, images, advanceClock } = visit;
+  const deviceId = visit.deviceIdsByLabel[label];
+  const serial = visit.availableSerials[equipmentType].shift();
+
+  for (const step of getStepsOfType(visit.steps, equipmentType)) {
+    const value = step.isSerial ? serial : answers[step.id];
+    if (value !== undefined) {
+      await client.query(
+        `INSERT INTO answers (install_id, device_id, step_id, value, updated_at)
+         VALUES ($1, $2, $3, $4, $5)`,
+        [installId, deviceId, step.id, JSON.stringify(value), advanceClock(4)],
+      );
+    }
+    for (const photoId of photos[step.id] ?? []) {
+      await storeMedia(visit, images.photosById[photoId], {
+        kind: 'photo',
+        contentType: 'image/jpeg',
+        capturedAt: advanceClock(2),
+        deviceId,
+        stepId: step.id,
+      });
+    }
+  }
+
+  await bindSerial(client, { installId, deviceId, serial, platformDeviceId: randomUUID() });
+  await client.query(
+    'UPDATE devices SET commission_attempted_at = $3 WHERE install_id = $1 AND id = $2',
+    [installId, deviceId, advanceClock(1)],
+  );
+}
+
+async function insertQuestion(visit, { deviceLabel, stepId, text, reply = null }) {
+  const { client, installId, accounts, advanceClock } = visit;
+  await client.query(
+    `INSERT INTO questions (install_id, id, account_id, device_id, step_id, text, created_at,
+       status, reply, replied_by, replied_at)
+     VALUES ($1, gen_random_uuid(), $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+    [
+      installId,
+      accounts.technician.id,
+      visit.deviceIdsByLabel[deviceLabel],
+      stepId,
+      text,
+      advanceClock(2),
+      reply ? 'replied' : 'open',
+      reply,
+      reply && accounts.reviewer.id,
+      reply && advanceClock(9),
+    ],
+  );
+}
+
+/** @param {Visit} visit */
+export async function recordWork(visit, { devices, questions = [] }) {
+  const { client, installId, accounts, advanceClock } = visit;
+  await insertHistoryEvent(visit, {
+    type: 'started',
+    actor: accounts.technician,
+    at: advanceClock(0),
+  });
+  for (const question of questions) await insertQuestion(visit, question);
+  for (const device of devices) await completeDevice(visit, device);
+  await client.query(
+    "UPDATE installs SET status = 'in_progress', last_contact_at = $2 WHERE id = $1",
+    [installId, advanceClock(0)],
+  );
+}
+
+/** @param {Visit} visit */
+export async function recordSubmission(visit, { site }) {
+  const { client, installId, accounts, images, advanceClock } = visit;
+  const actor = accounts.technician;
+  const signedAt = advanceClock(10);
+  const submittedAt = advanceClock(2);
+
+  await storeMedia(visit, images.signature, {
+    kind: 'signature',
+    contentType: 'image/png',
+    capturedAt: signedAt,
+    managerName: site.contactName,
+    readBack: buildReadBack(evaluateInstall(await getBundle(client, installId))),
+  });
+  await markInstallSubmitted(client, installId);
+  await client.query(
+    `UPDATE installs SET signature_updated_at = $2, submitted_at = $3, last_contact_at = $3
+     WHERE id = $1`,
+    [installId, signedAt, submittedAt],
+  );
+  await insertHistoryEvent(visit, { type: 'signed', actor, at: signedAt, text: site.contactName });
+  await insertHistoryEvent(visit, { type: 'submitted', actor, at: submittedAt });
+}
+
+/** @param {Visit} visit */
+export async function recordReview(visit, { status: decision, review: { comment, flags } }) {
+  const { client, installId, accounts, advanceClock } = visit;
+  const actor = accounts.reviewer;
+  const reviewedAt = advanceClock(50);
+  const { answers, photos } = await getBundle(client, installId);
+
+  const reviewId = await insertReview(client, {
+    installId,
+    reviewerId: actor.id,
+    decision,
+    comment,
+    snapshot: { answers, photos },
+  });
+  await insertFlags(client, {
+    installId,
+    actorId: actor.id,
+    kind: 'return',
+    reviewId,
+    flags: flags.map((flag) => ({ ...flag, deviceId: visit.deviceIdsByLabel[flag.deviceLabel] })),
+  });
+  await client.query(
+    `WITH dated_review AS (UPDATE reviews SET created_at = $2 WHERE install_id = $1),
+          dated_flags AS (UPDATE flags SET created_at = $2 WHERE install_id = $1)
+     UPDATE installs SET reviewed_at = $2 WHERE id = $1`,
+    [installId, reviewedAt],
+  );
+  await insertHistoryEvent(visit, { type: decision, actor, at: reviewedAt, text: comment });
+}
