@@ -1,0 +1,1046 @@
+openapi: 3.1.0
+info:
+  title: Lineset API
+  version: 1.0.0
+  description: |
+    The API of the Lineset phone app. The server validates every request against this file.
+
+    A write from the outbox carries its item id as an idempotency key and returns the install's
+    `revision`. A replay does no work and returns the current state. A refusal is evaluated afresh.
+
+    Any operation on an install can fail with 404 `install_not_found` (unknown, or another
+    technician's) or 403 `install_reassigned`. A write can also fail with 409 `install_read_only`
+    or `step_not_editable`.
+
+    Socket.IO is served on the same origin, with the handshake `auth: { token: accessToken }`. It
+    sends `install:status` `{ id, status, reviewComment }` and `question:reply`
+    `{ id, status, reply }` to the technician's account.
+servers:
+  - url: /
+security:
+  - accessToken: []
+
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Liveness. Does not use the database.
+      security: []
+      responses:
+        '204': { description: The process is running. }
+    head:
+      operationId: headHealth
+      summary: The phone's reachability probe.
+      security: []
+      responses:
+        '204': { description: The process is running. }
+
+  /ready:
+    get:
+      operationId: getReadiness
+      summary: Readiness. Fails with 503 `not_ready`.
+      security: []
+      responses:
+        '204': { description: The database and the media directory are usable. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/authorize:
+    parameters:
+      - { name: response_type, in: query, required: true, schema: { type: string, enum: [code] } }
+      - {
+          name: client_id,
+          in: query,
+          required: true,
+          schema: { type: string, enum: [lineset-app] },
+        }
+      - name: redirect_uri
+        in: query
+        required: true
+        description: One of the server's REDIRECT_URIS.
+        schema: { type: string }
+      - {
+          name: code_challenge,
+          in: query,
+          required: true,
+          schema: { type: string, pattern: '^[\w-]{43}$' },
+        }
+      - {
+          name: code_challenge_method,
+          in: query,
+          required: true,
+          schema: { type: string, enum: [S256] },
+        }
+      - { name: state, in: query, schema: { type: string, maxLength: 512 } }
+    get:
+      operationId: getSignInPage
+      summary: The sign-in page of the authorization code flow with PKCE. Sets no cookie.
+      security: []
+      x-eov-allow-unknown-query-parameters: true
+      responses:
+        default: { $ref: '#/components/responses/SignInPage' }
+    post:
+      operationId: submitSignInPage
+      summary: Verifies the credentials. Rate limited.
+      security: []
+      x-eov-allow-unknown-query-parameters: true
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              required: [email, password]
+              properties:
+                email: { type: string }
+                password: { type: string }
+      responses:
+        '303': { description: Redirects to `redirect_uri` with `code` and `state`. }
+        default: { $ref: '#/components/responses/SignInPage' }
+
+  /auth/session:
+    post:
+      operationId: createSession
+      summary: Exchanges a one-time code. Fails with 400 `invalid_grant` or 403 `no_installer_access`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SessionRequest' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the refresh token. Fails with 401 `invalid_refresh_token`.
+      description: A token is valid until its successor is used, and always yields the same successor.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefreshRequest' }
+      responses:
+        '200':
+          description: The next tokens.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Tokens' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sign-out:
+    post:
+      operationId: endSession
+      summary: Revokes the refresh token's chain.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefreshRequest' }
+      responses:
+        '204': { description: The chain no longer exists. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me:
+    get:
+      operationId: getTechnician
+      summary: The signed-in technician.
+      responses:
+        '200':
+          description: The technician.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Technician' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /installs:
+    get:
+      operationId: listInstalls
+      summary: The technician's installs. An approved one is listed for 30 days.
+      responses:
+        '200':
+          description: The installs, by scheduled date.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InstallList' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /installs/{id}/bundle:
+    get:
+      operationId: getBundle
+      summary: Everything that the phone needs for an install, except the guide.
+      parameters:
+        - $ref: '#/components/parameters/InstallId'
+        - $ref: '#/components/parameters/IfNoneMatch'
+      responses:
+        '200':
+          description: The bundle. Its ETag is the quoted revision.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Bundle' }
+        '304': { description: The revision is unchanged. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /installs/{id}/status:
+    get:
+      operationId: getInstallStatus
+      summary: The install's review status.
+      parameters:
+        - $ref: '#/components/parameters/InstallId'
+      responses:
+        '200':
+          description: The status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InstallState' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /installs/{id}/submit:
+    post:
+      operationId: submitInstall
+      summary: Starts the review. Fails with 422 `uploads_missing` or `submit_conditions_unmet`.
+      parameters:
+        - $ref: '#/components/parameters/InstallId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SubmitRequest' }
+      responses:
+        '200':
+          description: The status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InstallState' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /installs/{id}/devices/{deviceId}:
+    parameters:
+      - $ref: '#/components/parameters/InstallId'
+      - { name: deviceId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+      - $ref: '#/components/parameters/IdempotencyKey'
+    put:
+      operationId: saveDevice
+      summary: Adds or renames a device. The label with the greater `updatedAt` wins.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceRequest' }
+      responses:
+        '200':
+          description: The current device.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeviceResult' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteDevice
+      summary: Deletes a device that a technician added, with its answers and photos.
+      responses:
+        '200':
+          description: The device no longer exists and can't be created again.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /outbox/answers:
+    post:
+      operationId: saveAnswers
+      summary: Saves answers. The greater `updatedAt` wins.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AnswersRequest' }
+      responses:
+        '200':
+          description: One result for each item, in the request's order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AnswersResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /devices/{id}/commission:
+    post:
+      operationId: commissionDevice
+      summary: Binds a serial of the registry to the device.
+      description: |
+        A 422 is a result, with `details.serial` and `details.revision`. `serial_unknown`,
+        `serial_wrong_type`, `serial_already_bound` and `device_incomplete` set the device to
+        `failed`. `serial_changed` leaves it as it is.
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CommissionRequest' }
+      responses:
+        '200':
+          description: The current device.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeviceResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Uploads a photo or a signature, as JPEG or PNG of up to 10 MB and 50 megapixels.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/MediaRequest' }
+      responses:
+        '200':
+          description: What became of the upload.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MediaResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media/{key}:
+    parameters:
+      - { name: key, in: path, required: true, schema: { $ref: '#/components/schemas/MediaKey' } }
+    get:
+      operationId: downloadMedia
+      summary: A photo or a signature.
+      responses:
+        '200': { $ref: '#/components/responses/Image' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteMedia
+      summary: Deletes a photo or a signature, even one that has not arrived yet.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The media no longer exists and can't be uploaded again.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /guide:
+    get:
+      operationId: getGuide
+      summary: The newest guide. Fails with 404 `guide_not_found` until one is published.
+      parameters:
+        - $ref: '#/components/parameters/IfNoneMatch'
+      responses:
+        '200':
+          description: The guide. Its ETag is the quoted version.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Guide' }
+        '304': { description: The version is unchanged. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /guide/images/{key}:
+    get:
+      operationId: downloadGuideImage
+      summary: An image of the guide.
+      parameters:
+        - {
+            name: key,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/GuideImageKey' },
+          }
+      responses:
+        '200': { $ref: '#/components/responses/Image' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /assistant/ask:
+    post:
+      operationId: askAssistant
+      summary: Answers from the guide. With no answer, the question is escalated.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AskRequest' }
+      responses:
+        '200':
+          description: The answer and the stored question.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AskResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /questions:
+    get:
+      operationId: listQuestions
+      summary: The account's 500 newest escalated questions.
+      responses:
+        '200':
+          description: The questions, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QuestionList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: escalateQuestion
+      summary: Sends a question to the install team. The id can be that of an earlier ask.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/QuestionRequest' }
+      responses:
+        '200':
+          description: The current question.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QuestionResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    InstallId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: The id of the outbox item.
+      schema: { $ref: '#/components/schemas/Id' }
+    IfNoneMatch: { name: If-None-Match, in: header, schema: { type: string } }
+
+  responses:
+    Error:
+      description: A refusal or a failure.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    Image:
+      description: The image.
+      content:
+        image/*:
+          schema: { type: string, format: binary }
+    SignInPage:
+      description: The form, with the reason when the request is refused.
+      content:
+        text/html:
+          schema: { type: string }
+
+  schemas:
+    Id:
+      type: string
+      description: A UUID in lower case.
+      pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+    # The `text` pattern excludes what PostgreSQL can't store: NUL and unpaired surrogates.
+    StepId: { type: string, minLength: 1, maxLength: 200, pattern: &text '^[^\x00\p{Cs}]*$' }
+    Instant:
+      type: string
+      description: ISO 8601 in UTC, to the millisecond.
+      format: date-time
+      pattern: '^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{3})?Z$'
+    MediaKey:
+      type: string
+      description: The install's id and the media's id, joined by an underscore.
+      pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+    GuideImageKey:
+      type: string
+      description: The SHA-256 of the content, with an extension.
+      pattern: '^[0-9a-f]{64}\.(png|jpg|jpeg)$'
+    EquipmentType:
+      type: string
+      enum: [gateway, controller, thermostat, refrigeration_unit, temp_sensor]
+    InstallStatus:
+      type: string
+      enum: [assigned, in_progress, submitted, approved, returned]
+    QuestionKind: { type: string, enum: [question, cannot_install] }
+
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, description: Stable. src/errors.js lists every code. }
+        message: { type: string, description: Fit to show to a technician. }
+        details:
+          { type: object, additionalProperties: true, description: The message's parameters. }
+
+    Technician:
+      type: object
+      required: [id, displayName, email, role, orgId]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        displayName: { type: string }
+        email: { type: string }
+        role: { type: string, enum: [technician] }
+        orgId: { type: string }
+
+    Site:
+      type: object
+      required: [id, name, addressLine, city, contactName, contactPhone, accessNotes]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        addressLine: { type: string }
+        city: { type: string }
+        contactName: { type: string }
+        contactPhone: { type: [string, 'null'] }
+        accessNotes: { type: [string, 'null'] }
+
+    Install:
+      type: object
+      required:
+        [
+          id,
+          siteId,
+          site,
+          technicianId,
+          scheduledDate,
+          status,
+          templateVersion,
+          reviewComment,
+          reviewedAt,
+          revision,
+          deviceCount,
+          flagCount,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        siteId: { $ref: '#/components/schemas/Id' }
+        site: { $ref: '#/components/schemas/Site' }
+        technicianId: { $ref: '#/components/schemas/Id' }
+        scheduledDate: { type: string, format: date }
+        status: { $ref: '#/components/schemas/InstallStatus' }
+        templateVersion: { type: integer }
+        reviewComment: { type: [string, 'null'] }
+        reviewedAt: { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
+        revision: { type: integer }
+        deviceCount: { type: integer }
+        flagCount: { type: integer, description: The number of open return flags. }
+
+    StepTemplate:
+      type: object
+      required:
+        [
+          id,
+          equipmentType,
+          order,
+          kind,
+          prompt,
+          label,
+          hint,
+          required,
+          guideSectionId,
+          showWhen,
+          pattern,
+          formatHint,
+          isSerial,
+          min,
+          max,
+          unit,
+          minPhotos,
+          options,
+          isFunctionalCheck,
+          terminals,
+          wiringRules,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/StepId' }
+        equipmentType: { $ref: '#/components/schemas/EquipmentType' }
+        order: { type: integer }
+        kind: { type: string, enum: [identifier, wiring, setpoint, photo, choice, note] }
+        prompt: { type: string }
+        label: { type: string, description: A short name for the read-back. }
+        hint: { type: [string, 'null'] }
+        required: { type: boolean }
+        guideSectionId: { type: [string, 'null'] }
+        showWhen: { anyOf: [{ $ref: '#/components/schemas/StepCondition' }, { type: 'null' }] }
+        pattern: { type: [string, 'null'] }
+        formatHint: { type: [string, 'null'] }
+        isSerial: { type: boolean }
+        min: { type: [number, 'null'] }
+        max: { type: [number, 'null'] }
+        unit: { type: [string, 'null'] }
+        minPhotos: { type: [integer, 'null'] }
+        options: { type: [array, 'null'], items: { type: string } }
+        isFunctionalCheck: { type: boolean }
+        terminals: { type: array, items: { $ref: '#/components/schemas/Terminal' } }
+        wiringRules: { type: array, items: { $ref: '#/components/schemas/WiringRule' } }
+
+    StepCondition:
+      type: object
+      required: [stepId, options]
+      properties:
+        stepId: { $ref: '#/components/schemas/StepId' }
+        options: { type: array, items: { type: string } }
+
+    Terminal:
+      type: object
+      required: [id, description, required, usualColor]
+      properties:
+        id: { type: string }
+        description: { type: string }
+        required: { type: boolean }
+        usualColor: { type: [string, 'null'] }
+
+    WiringRule:
+      type: object
+      required: [terminal, needs, message, guideSectionId]
+      properties:
+        terminal: { type: string }
+        needs: { type: string }
+        message: { type: string }
+        guideSectionId: { type: [string, 'null'] }
+
+    Device:
+      type: object
+      required:
+        [
+          id,
+          installId,
+          equipmentType,
+          label,
+          origin,
+          createdAt,
+          updatedAt,
+          serial,
+          commissionState,
+          commissionError,
+          commissionErrorCode,
+          commissionAttemptedAt,
+          platformDeviceId,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        installId: { $ref: '#/components/schemas/Id' }
+        equipmentType: { $ref: '#/components/schemas/EquipmentType' }
+        label: { type: string }
+        origin: { type: string, enum: [office, technician] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        serial: { type: [string, 'null'], description: The bound serial. }
+        commissionState: { type: string, enum: [not_started, commissioned, failed] }
+        commissionError: { type: [string, 'null'] }
+        commissionErrorCode: { type: [string, 'null'] }
+        commissionAttemptedAt:
+          { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
+        platformDeviceId: { type: [string, 'null'] }
+
+    AnswerValue:
+      description: Text for an identifier, a choice or a note. Null for a deleted answer.
+      anyOf:
+        - { type: [string, 'null'] }
+        - { type: array, items: { $ref: '#/components/schemas/WirePair' } }
+        - { $ref: '#/components/schemas/Setpoint' }
+
+    WirePair:
+      type: object
+      additionalProperties: false
+      required: [terminal, color]
+      properties:
+        terminal: { type: string }
+        color: { type: [string, 'null'] }
+
+    Setpoint:
+      type: object
+      additionalProperties: false
+      required: [text, unit]
+      properties:
+        text: { type: string }
+        unit: { type: string }
+
+    Answer:
+      type: object
+      required: [deviceId, stepId, value, updatedAt]
+      properties:
+        deviceId: { $ref: '#/components/schemas/Id' }
+        stepId: { $ref: '#/components/schemas/StepId' }
+        value: { $ref: '#/components/schemas/AnswerValue' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+
+    Photo:
+      type: object
+      required: [id, deviceId, stepId, remoteKey, bytes, takenAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deviceId: { $ref: '#/components/schemas/Id' }
+        stepId: { $ref: '#/components/schemas/StepId' }
+        remoteKey: { $ref: '#/components/schemas/MediaKey' }
+        bytes: { type: integer }
+        takenAt: { $ref: '#/components/schemas/Instant' }
+
+    ReadBackDevice:
+      type: object
+      additionalProperties: false
+      required: [deviceId, label, equipmentType, items]
+      properties:
+        deviceId: { $ref: '#/components/schemas/Id' }
+        label: { type: string, pattern: *text }
+        equipmentType: { $ref: '#/components/schemas/EquipmentType' }
+        items: { type: array, items: { $ref: '#/components/schemas/ReadBackItem' } }
+
+    ReadBackItem:
+      type: object
+      additionalProperties: false
+      required: [stepId, label, text]
+      properties:
+        stepId: { $ref: '#/components/schemas/StepId' }
+        label: { type: string, pattern: *text }
+        text: { type: [string, 'null'], pattern: *text }
+
+    Signature:
+      type: object
+      required: [id, installId, managerName, remoteKey, signedAt, updatedAt, readBack]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        installId: { $ref: '#/components/schemas/Id' }
+        managerName: { type: string }
+        remoteKey: { $ref: '#/components/schemas/MediaKey' }
+        signedAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        readBack: { type: array, items: { $ref: '#/components/schemas/ReadBackDevice' } }
+
+    Flag:
+      type: object
+      required: [id, deviceId, stepId, comment, kind, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deviceId: { $ref: '#/components/schemas/Id' }
+        stepId: { $ref: '#/components/schemas/StepId' }
+        comment: { type: string }
+        kind: { type: string, enum: [return, advice] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    HistoryEvent:
+      type: object
+      required: [id, type, at, actorName, detail]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        type:
+          type: string
+          enum:
+            [
+              assigned,
+              reassigned,
+              rescheduled,
+              started,
+              signed,
+              submitted,
+              returned,
+              approved,
+              device_removed,
+            ]
+        at: { $ref: '#/components/schemas/Instant' }
+        actorName: { type: [string, 'null'] }
+        detail: { type: [string, 'null'] }
+
+    Bundle:
+      type: object
+      required: [install, steps, devices, answers, photos, signature, flags, history, guideVersion]
+      properties:
+        install: { $ref: '#/components/schemas/Install' }
+        steps: { type: array, items: { $ref: '#/components/schemas/StepTemplate' } }
+        devices: { type: array, items: { $ref: '#/components/schemas/Device' } }
+        answers: { type: array, items: { $ref: '#/components/schemas/Answer' } }
+        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        signature: { anyOf: [{ $ref: '#/components/schemas/Signature' }, { type: 'null' }] }
+        flags: { type: array, items: { $ref: '#/components/schemas/Flag' } }
+        history: { type: array, items: { $ref: '#/components/schemas/HistoryEvent' } }
+        guideVersion: { type: [integer, 'null'] }
+
+    GuideSection:
+      type: object
+      required: [id, title, chapter, body, imageKeys, version]
+      properties:
+        id: { type: string }
+        title: { type: string }
+        chapter: { type: string }
+        body: { type: string, description: Markdown. }
+        imageKeys: { type: array, items: { $ref: '#/components/schemas/GuideImageKey' } }
+        version: { type: integer }
+
+    GuideImage:
+      type: object
+      required: [key, bytes, width, height]
+      properties:
+        key: { $ref: '#/components/schemas/GuideImageKey' }
+        bytes: { type: integer }
+        width: { type: integer }
+        height: { type: integer }
+
+    Guide:
+      type: object
+      required: [version, sections, images]
+      properties:
+        version: { type: integer }
+        sections: { type: array, items: { $ref: '#/components/schemas/GuideSection' } }
+        images: { type: array, items: { $ref: '#/components/schemas/GuideImage' } }
+
+    Question:
+      type: object
+      required:
+        [
+          id,
+          installId,
+          deviceId,
+          stepId,
+          kind,
+          text,
+          answer,
+          citations,
+          escalated,
+          status,
+          reply,
+          repliedAt,
+          createdAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        installId: { $ref: '#/components/schemas/Id' }
+        deviceId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }] }
+        stepId: { anyOf: [{ $ref: '#/components/schemas/StepId' }, { type: 'null' }] }
+        kind: { $ref: '#/components/schemas/QuestionKind' }
+        text: { type: string }
+        answer: { type: [string, 'null'] }
+        citations: { type: array, items: { type: string }, description: Guide section ids. }
+        escalated: { type: boolean }
+        status: { type: string, enum: [answered, open, replied] }
+        reply: { type: [string, 'null'] }
+        repliedAt: { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    SessionRequest:
+      type: object
+      required: [code, codeVerifier, redirectUri]
+      properties:
+        code: { type: string, maxLength: 512 }
+        codeVerifier: { type: string, pattern: '^[\w.~-]{43,128}$' }
+        redirectUri: { type: string, maxLength: 2048 }
+
+    RefreshRequest:
+      type: object
+      required: [refreshToken]
+      properties:
+        refreshToken: { type: string, maxLength: 512 }
+
+    Tokens:
+      type: object
+      required: [accessToken, refreshToken]
+      properties:
+        accessToken: { type: string, description: 'A JWT with sub, role and exp.' }
+        refreshToken: { type: string }
+
+    Session:
+      type: object
+      required: [accessToken, refreshToken, technician]
+      properties:
+        accessToken: { type: string }
+        refreshToken: { type: string }
+        technician: { $ref: '#/components/schemas/Technician' }
+
+    InstallList:
+      type: object
+      required: [installs, guideVersion]
+      properties:
+        installs: { type: array, items: { $ref: '#/components/schemas/Install' } }
+        guideVersion: { type: [integer, 'null'] }
+
+    InstallState:
+      type: object
+      required: [id, status, reviewComment, revision]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/InstallStatus' }
+        reviewComment: { type: [string, 'null'] }
+        revision: { type: integer }
+
+    SubmitRequest:
+      type: object
+      required: [photoIds, signatureId]
+      properties:
+        photoIds:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/Id' },
+            description: The photos that the phone holds.,
+          }
+        signatureId: { $ref: '#/components/schemas/Id' }
+
+    WriteResult:
+      type: object
+      required: [revision]
+      properties:
+        revision: { type: integer }
+
+    DeviceRequest:
+      type: object
+      required: [equipmentType, label, createdAt, updatedAt]
+      properties:
+        equipmentType: { $ref: '#/components/schemas/EquipmentType' }
+        label: { type: string, minLength: 1, maxLength: 80, pattern: *text }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+
+    DeviceResult:
+      type: object
+      required: [revision, device]
+      properties:
+        revision: { type: integer }
+        device:
+          description: Null when the device was deleted, or removed by the office.
+          anyOf: [{ $ref: '#/components/schemas/Device' }, { type: 'null' }]
+
+    AnswerItem:
+      type: object
+      required: [itemId, deviceId, stepId, value, updatedAt]
+      properties:
+        itemId: { $ref: '#/components/schemas/Id' }
+        deviceId: { $ref: '#/components/schemas/Id' }
+        stepId: { $ref: '#/components/schemas/StepId' }
+        value: { $ref: '#/components/schemas/AnswerValue' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+
+    AnswersRequest:
+      type: object
+      required: [installId, items]
+      properties:
+        installId: { $ref: '#/components/schemas/Id' }
+        items:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 500,
+            items: { $ref: '#/components/schemas/AnswerItem' },
+          }
+
+    AnswerResult:
+      type: object
+      required: [itemId, outcome]
+      properties:
+        itemId: { $ref: '#/components/schemas/Id' }
+        outcome:
+          type: string
+          enum: [applied, superseded, refused]
+          description: |
+            `superseded` comes with the current `answer`, and `refused` with an `error`. A replay
+            and an item of a removed device are `applied`.
+        answer: { $ref: '#/components/schemas/Answer' }
+        error: { $ref: '#/components/schemas/Error' }
+
+    AnswersResult:
+      type: object
+      required: [revision, results]
+      properties:
+        revision: { type: integer }
+        results: { type: array, items: { $ref: '#/components/schemas/AnswerResult' } }
+
+    CommissionRequest:
+      type: object
+      required: [installId, serial]
+      properties:
+        installId: { $ref: '#/components/schemas/Id' }
+        serial: { type: string, minLength: 1, maxLength: 512, pattern: *text }
+
+    MediaRequest:
+      type: object
+      required: [installId, mediaId, kind, file]
+      properties:
+        installId: { $ref: '#/components/schemas/Id' }
+        mediaId: { $ref: '#/components/schemas/Id' }
+        kind: { type: string, enum: [photo, signature] }
+        file: { type: string, format: binary }
+        deviceId: { $ref: '#/components/schemas/Id' }
+        stepId: { $ref: '#/components/schemas/StepId' }
+        takenAt: { $ref: '#/components/schemas/Instant' }
+        managerName: { type: string, maxLength: 80, pattern: *text }
+        signedAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        readBack:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ReadBackDevice' },
+            description: Sent as JSON text.,
+          }
+      if: { properties: { kind: { const: signature } } }
+      then: { required: [managerName, signedAt, updatedAt, readBack] }
+      else: { required: [deviceId, stepId, takenAt] }
+
+    MediaResult:
+      type: object
+      required: [revision, remoteKey, outcome]
+      properties:
+        revision: { type: integer }
+        remoteKey: { $ref: '#/components/schemas/MediaKey' }
+        outcome:
+          type: string
+          enum: [applied, superseded, deleted]
+          description: |
+            `superseded`: a signature with a greater `updatedAt` won. `deleted`: the media or its
+            device was deleted or removed.
+
+    AskRequest:
+      type: object
+      required: [installId, text]
+      properties:
+        questionId: { $ref: '#/components/schemas/Id' }
+        installId: { $ref: '#/components/schemas/Id' }
+        deviceId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }] }
+        stepId: { anyOf: [{ $ref: '#/components/schemas/StepId' }, { type: 'null' }] }
+        text: { $ref: '#/components/schemas/QuestionText' }
+
+    QuestionText: { type: string, pattern: *text, description: 1 to 1000 characters. }
+
+    Passage:
+      type: object
+      required: [sectionId, passageIndex]
+      properties:
+        sectionId: { type: string }
+        passageIndex: { type: integer }
+
+    AskResult:
+      type: object
+      required: [answer, citations, passages, question]
+      properties:
+        answer: { type: [string, 'null'] }
+        citations: { type: array, items: { type: string } }
+        passages: { type: array, items: { $ref: '#/components/schemas/Passage' } }
+        question: { $ref: '#/components/schemas/Question' }
+
+    QuestionRequest:
+      type: object
+      required: [id, installId, kind, text, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        installId: { $ref: '#/components/schemas/Id' }
+        deviceId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }] }
+        stepId: { anyOf: [{ $ref: '#/components/schemas/StepId' }, { type: 'null' }] }
+        kind: { $ref: '#/components/schemas/QuestionKind' }
+        text: { $ref: '#/components/schemas/QuestionText' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    QuestionResult:
+      type: object
+      required: [revision, question]
+      properties:
+        revision: { type: integer }
+        question: { $ref: '#/components/schemas/Question' }
+
+    QuestionList:
+      type: object
+      required: [questions]
+      properties:
+        questions: { type: array, items: { $ref: '#/components/schemas/Question' } }
