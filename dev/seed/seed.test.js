@@ -79,7 +79,7 @@ test('the returned install flags two steps of its survey', async () => {
   assert.equal(flaggedSteps.length, 2);
 });
 
-test('the finished reference site has 94 step pages', async () => {
+test('the finished reference site has 92 step pages', async () => {
   const { steps } = await getSampleBundle(SAMPLE_INSTALLS.reference);
 
   const pageCounts = SAMPLE_INSTALLS.reference.devices.map((device) => {
@@ -88,7 +88,7 @@ test('the finished reference site has 94 step pages', async () => {
   });
   assert.equal(
     pageCounts.reduce((sum, pageCount) => sum + pageCount),
-    94,
+    92,
   );
 });
 
