@@ -113,6 +113,8 @@ export default defineConfig([
   {
     files: ['*.config.{js,cjs}', '{bench,dev,e2e,scripts,test}/**'],
     languageOptions: { globals: globals.node },
+    // These rules concern the variables that the bundler inlines, not a Node script's.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['test/**'],

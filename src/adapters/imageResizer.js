@@ -1,7 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+import { runWrite } from './storageErrors';
+
 const MAX_EDGE_PIXELS = 2048;
-const JPEG_QUALITY = 0.8;
+const SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
 
 export const imageResizer = {
   /**
@@ -10,20 +12,23 @@ export const imageResizer = {
    */
   async resizePhoto({ uri }) {
     const context = ImageManipulator.manipulate(uri);
-    const images = [];
+    let image;
     try {
-      images.push(await context.renderAsync());
-      const [{ width, height }] = images;
+      image = await context.renderAsync();
+      const { width, height } = image;
       // `resize` also enlarges, and keeps the aspect ratio only when given one edge.
       if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+        const fullSizeImage = image;
         context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
-        images.unshift(await context.renderAsync());
+        image = await context.renderAsync();
+        fullSizeImage.release();
       }
-      const result = await images[0].saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-      return { uri: result.uri };
+      const savedImage = await runWrite(() => image.saveAsync(SAVE_OPTIONS));
+      return { uri: savedImage.uri };
     } finally {
       // A decoded 12-megapixel photo holds 48 MB until it is released.
-      [...images, context].forEach((nativeObject) => nativeObject.release());
+      image?.release();
+      context.release();
     }
   },
 };
