@@ -1,0 +1,66 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cp, mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { resolveProjectPath, ROOT_DIRECTORY } from './paths.js';
+
+const PUBLIC_DIRECTORY = 'dev/public';
+const FONT_WEIGHTS = [400, 500, 600, 700];
+
+/** Starts the Expo CLI with no account, telemetry or request to Expo's servers. */
+export function spawnExpo(commandArguments, { env, stdio = ['ignore', 'inherit', 'inherit'] }) {
+  return spawn(
+    process.execPath,
+    [resolveProjectPath('node_modules/expo/bin/cli'), ...commandArguments],
+    {
+      cwd: ROOT_DIRECTORY,
+      stdio,
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
+        ...env,
+      },
+    },
+  );
+}
+
+/** Copies Roboto, Android's system font, next to the preview's pages. */
+export async function copyPreviewFonts() {
+  for (const weight of FONT_WEIGHTS) {
+    const fileName = `roboto-latin-${weight}-normal.woff2`;
+    await cp(
+      resolveProjectPath('node_modules/@fontsource/roboto/files', fileName),
+      resolveProjectPath(PUBLIC_DIRECTORY, 'fonts', fileName),
+    );
+  }
+}
+
+/**
+ * Writes the preview's pages and a production-mode web bundle to `outputDirectory`, at the paths
+ * where Metro serves them: `dev/index.js` becomes `dev/index.bundle`.
+ */
+export async function exportStaticPreview({ entryFile, outputDirectory, apiUrl }) {
+  await copyPreviewFonts();
+  await cp(resolveProjectPath(PUBLIC_DIRECTORY), outputDirectory, { recursive: true });
+
+  const bundlePath = path.join(outputDirectory, entryFile.replace(/\.jsx?$/, '.bundle'));
+  await mkdir(path.dirname(bundlePath), { recursive: true });
+  const expoProcess = spawnExpo(
+    [
+      'export:embed',
+      '--platform=web',
+      '--dev=false',
+      '--minify=false',
+      `--entry-file=${entryFile}`,
+      `--bundle-output=${bundlePath}`,
+      `--assets-dest=${outputDirectory}`,
+    ],
+    { env: { EXPO_PUBLIC_API_URL: apiUrl } },
+  );
+  const [exitCode] = await once(expoProcess, 'exit');
+  if (exitCode !== 0) throw new Error(`Bundling ${entryFile} failed with exit code ${exitCode}`);
+}

@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+
+import { assertServerPackages } from './prerequisites.js';
+
+const PHONE_REDIRECT_URI = 'lineset://auth';
+
+export const createSecrets = () => ({
+  TOKEN_SECRET: randomBytes(32).toString('hex'),
+  SESSION_SECRET: randomBytes(32).toString('hex'),
+});
+
+/** Builds the environment of a server that accepts the phone app and the browser preview. */
+export function createServerEnvironment({
+  databaseUrl,
+  mediaDirectory,
+  serverUrl,
+  previewOrigins = [],
+  secrets = createSecrets(),
+}) {
+  const previewRedirectUris = previewOrigins.map((origin) => `${origin}/auth.html`);
+  return {
+    ...secrets,
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: mediaDirectory,
+    PUBLIC_URL: serverUrl,
+    PORT: new URL(serverUrl).port,
+    REDIRECT_URIS: [PHONE_REDIRECT_URI, ...previewRedirectUris].join(','),
+    CORS_ORIGINS: previewOrigins.join(','),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+  };
+}
+
+/** Migrates the database that `environment` names, and adds the sample data if it has none. */
+export async function prepareSampleDatabase(environment) {
+  // Imported after the check, so that missing packages give its message and not a resolution error.
+  assertServerPackages();
+  const { readConfig } = await import('../../server/src/config.js');
+  const { createContext } = await import('../../server/src/context.js');
+  const { migrateDatabase } = await import('../../server/src/database/migrate.js');
+  const { seedDatabase } = await import('../seed/index.js');
+
+  await migrateDatabase(environment.DATABASE_URL);
+  const context = createContext(readConfig(environment));
+  try {
+    await context.mediaStore.createDirectories();
+    await seedDatabase(context);
+  } finally {
+    await context.pool.end();
+  }
+}
