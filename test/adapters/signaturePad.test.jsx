@@ -7,7 +7,7 @@ import { signaturePad } from '@adapters/signaturePad';
 jest.mock('react-native-webview', () => {
   const { Component } = require('react');
   return {
-    WebView: class extends Component {
+    WebView: class WebViewStub extends Component {
       injectJavaScript() {}
       render() {
         return null;
