@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Screen from '@components/organisms/Screen';
+import { selectDeviceEvaluation } from '@store/selectors';
+
+import CameraPermissionView from './camera/CameraPermissionView';
+import CaptureView from './camera/CaptureView';
+import ScanView from './camera/ScanView';
+import { useCameraPermission } from './camera/useCameraPermission';
+import MissingDeviceView from './MissingDeviceView';
+
+/** Scans the barcode of an identifier step, or takes the photos of a photo step. */
+const CameraScreen = ({ navigation, route }) => {
+  const { t } = useTranslation('survey');
+  const { installId, deviceId, stepId } = route.params;
+  const { permission, requestPermission } = useCameraPermission();
+  const evaluation = useSelector((state) => selectDeviceEvaluation(state, installId, deviceId));
+  const stepEvaluation = evaluation?.steps.find(({ step }) => step.id === stepId);
+
+  // A save can finish after the technician has left, and must not close another screen then.
+  const closeCamera = () => navigation.isFocused() && navigation.goBack();
+
+  if (!stepEvaluation) return <MissingDeviceView />;
+  if (permission === null) return <Screen background="viewfinder" />;
+
+  const isScanning = stepEvaluation.step.kind === 'identifier';
+  if (permission !== 'granted') {
+    return (
+      <CameraPermissionView
+        permission={permission}
+        title={evaluation.device.label}
+        closeLabel={isScanning ? t('camera.typeInstead') : t('back')}
+        onRequest={requestPermission}
+        onClose={closeCamera}
+      />
+    );
+  }
+
+  const CameraView = isScanning ? ScanView : CaptureView;
+  return (
+    <CameraView
+      target={{ installId, deviceId, stepId }}
+      device={evaluation.device}
+      stepEvaluation={stepEvaluation}
+      onClose={closeCamera}
+    />
+  );
+};
+
+export default CameraScreen;

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Button from '@components/atoms/Button';
+import { selectInstall } from '@store/selectors';
+
+import CannotInstallSheet from './CannotInstallSheet';
+
+const BOTTOM_ALIGNED_STYLE = { marginTop: 'auto' };
+
+/** Renders nothing once the device is commissioned or the install is closed. */
+const CannotInstallButton = ({ installId, device, stepId }) => {
+  const { t } = useTranslation('survey');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isInstallOpen = useSelector((state) => selectInstall(state, installId).isOpen);
+  if (!isInstallOpen || device.commissionState === 'commissioned') return null;
+
+  return (
+    <>
+      <Button
+        variant="text"
+        label={t('cannotInstall.title')}
+        onPress={() => setIsSheetVisible(true)}
+        style={BOTTOM_ALIGNED_STYLE}
+      />
+      <CannotInstallSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        installId={installId}
+        deviceId={device.id}
+        stepId={stepId}
+      />
+    </>
+  );
+};
+
+export default CannotInstallButton;

@@ -1,0 +1,111 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faPlug } from '@fortawesome/free-solid-svg-icons/faPlug';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import AppText from '@components/atoms/AppText';
+import EmptyState from '@components/molecules/EmptyState';
+import { COMMISSION_STEP_ID } from '@domain/steps';
+import { useAction } from '@hooks/useAction';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { selectInstall, selectIsCommissionSending } from '@store/selectors';
+import { commissionDevice } from '@store/thunks';
+
+import CannotInstallButton from './CannotInstallButton';
+import CommissionChecklist from './CommissionChecklist';
+import { createStyles } from './CommissionPage.styles';
+import { getCommissionStatus } from './commissionStatus';
+import SurveyLayout from './SurveyLayout';
+import { useSurveyNavigation } from './useSurveyNavigation';
+
+const STATUS_APPEARANCE = {
+  blocked: { tone: 'neutral', icon: faListCheck },
+  ready: { tone: 'primary', icon: faPlug },
+  queued: { tone: 'warning', icon: faClock },
+  sending: { tone: 'primary', icon: faTowerBroadcast },
+  commissioned: { tone: 'success', icon: faCheck },
+  failed: { tone: 'error', icon: faTriangleExclamation },
+};
+
+/** The last page of a device: queues its commissioning and shows the state. */
+const CommissionPage = ({ installId, evaluation }) => {
+  const { t } = useTranslation('survey');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const getErrorMessage = useErrorMessage();
+  const { formatRecentTime } = useFormatters();
+  const { device, serial } = evaluation;
+  const target = { installId, deviceId: device.id, stepId: COMMISSION_STEP_ID };
+  const { openStep, openPreviousStep } = useSurveyNavigation(target);
+  const isInstallOpen = useSelector((state) => selectInstall(state, installId).isOpen);
+  const isSending = useSelector((state) => selectIsCommissionSending(state, installId, device.id));
+  const status = getCommissionStatus(evaluation, isSending);
+  const isFailed = status === 'failed';
+  const title = t(`commission.${status}.title`);
+  useAnnouncement(title);
+
+  const getMessage = () => {
+    if (!isFailed) return t(`commission.${status}.message`, { device: device.label });
+    const { commissionErrorCode: code, commissionError: message } = device;
+    return code ? getErrorMessage({ code, message, details: { serial } }) : message;
+  };
+
+  const getPrimaryButton = () => {
+    if (!isInstallOpen || device.commissionState === 'queued' || status === 'commissioned') {
+      return { label: t('common:done'), onPress: () => navigation.goBack() };
+    }
+    return {
+      label: isFailed ? t('common:retry') : t('commission.action'),
+      icon: isFailed ? faRotateRight : faPlug,
+      isDisabled: status === 'blocked',
+      onPress: () => runAction(commissionDevice({ installId, deviceId: device.id })),
+    };
+  };
+
+  return (
+    <SurveyLayout
+      target={target}
+      evaluation={evaluation}
+      onBack={openPreviousStep}
+      primary={getPrimaryButton()}
+    >
+      <EmptyState
+        {...STATUS_APPEARANCE[status]}
+        title={title}
+        message={getMessage()}
+        style={styles.summary}
+      />
+      <CommissionChecklist
+        installId={installId}
+        evaluation={evaluation}
+        isSerialRejected={isFailed && Boolean(device.commissionErrorCode?.startsWith('serial_'))}
+        onOpenStep={openStep}
+      />
+      {isFailed && device.commissionAttemptedAt ? (
+        <AppText variant="caption" color="textMuted" style={styles.footnote}>
+          {t('commission.attemptedAt', { time: formatRecentTime(device.commissionAttemptedAt) })}
+        </AppText>
+      ) : null}
+      {status === 'commissioned' && (
+        <AppText selectable variant="caption" color="textMuted" style={styles.footnote}>
+          {t('commission.platformId', { id: device.platformDeviceId })}
+        </AppText>
+      )}
+      {(isFailed || status === 'blocked') && (
+        <CannotInstallButton installId={installId} device={device} />
+      )}
+    </SurveyLayout>
+  );
+};
+
+export default CommissionPage;

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    heading: { gap: spacing.sm },
+  });

@@ -1,0 +1,52 @@
+import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Button from '@components/atoms/Button';
+import Notice from '@components/molecules/Notice';
+import { useErrorMessage } from '@hooks/useErrorMessage';
+import { selectFlags, selectInstall } from '@store/selectors';
+
+const FLAG_TONES = { return: 'error', advice: 'warning' };
+
+function getReadOnlyReason({ isReassigned, submit, status }) {
+  if (isReassigned) return 'reassigned';
+  if (submit.state !== 'none') return 'submitted';
+  return ['returned', 'approved'].includes(status) ? status : 'submitted';
+}
+
+/** The reviewer's flags on a step, why it is read-only, and a failed save. */
+const StepNotices = ({ target, form, isEditable }) => {
+  const { t } = useTranslation('survey');
+  const getErrorMessage = useErrorMessage();
+  const { installId, deviceId, stepId } = target;
+  const flags = useSelector((state) => selectFlags(state, installId));
+  const readOnlyReason = useSelector((state) => getReadOnlyReason(selectInstall(state, installId)));
+
+  return (
+    <>
+      {flags
+        .filter((flag) => flag.deviceId === deviceId && flag.stepId === stepId)
+        .map(({ id, kind, comment }) => (
+          <Notice
+            key={id}
+            tone={FLAG_TONES[kind]}
+            icon={faFlag}
+            title={t(`flag.${kind}`)}
+            message={comment}
+          />
+        ))}
+      {!isEditable && (
+        <Notice tone="neutral" icon={faLock} message={t(`readOnly.${readOnlyReason}`)} />
+      )}
+      {form.saveError && (
+        <Notice tone="error" message={getErrorMessage(form.saveError)}>
+          <Button variant="outlined" label={t('saveAgain')} onPress={form.retrySave} />
+        </Notice>
+      )}
+    </>
+  );
+};
+
+export default StepNotices;

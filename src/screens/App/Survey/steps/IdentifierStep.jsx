@@ -1,0 +1,62 @@
+import { faBarcode } from '@fortawesome/free-solid-svg-icons/faBarcode';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '@components/atoms/AppText';
+import Icon from '@components/atoms/Icon';
+import Touchable from '@components/atoms/Touchable';
+import TextField from '@components/molecules/TextField';
+import { LIMITS } from '@domain/limits';
+import { useStyles } from '@hooks/useStyles';
+
+import CameraAccessNotice from '../camera/CameraAccessNotice';
+import { useCameraPermission } from '../camera/useCameraPermission';
+import { createStyles } from './IdentifierStep.styles';
+import ProblemNotice from './ProblemNotice';
+
+const IdentifierStep = ({ target, step, form, isEditable, onNext }) => {
+  const { t } = useTranslation('survey');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { permission } = useCameraPermission();
+  const canScan = isEditable && permission !== 'denied';
+  const isValid = form.status === 'valid';
+
+  return (
+    <>
+      {canScan && (
+        <Touchable onPress={() => navigation.navigate('Camera', target)} style={styles.scanTile}>
+          <Icon icon={faBarcode} color="primary" size={44} />
+          <AppText variant="button" color="primary">
+            {t('identifier.scan')}
+          </AppText>
+        </Touchable>
+      )}
+      {isEditable && !canScan && <CameraAccessNotice message={t('identifier.typeInstead')} />}
+      <TextField
+        label={canScan ? t('identifier.orType') : step.label}
+        aria-label={step.label}
+        hint={step.formatHint}
+        value={form.value ?? ''}
+        onChangeText={(text) => form.changeValue(text || null)}
+        onSubmitEditing={isValid ? onNext : undefined}
+        readOnly={!isEditable}
+        isValid={isValid}
+        trailing={isValid && <Icon icon={faCircleCheck} color="success" size={22} />}
+        maxLength={LIMITS.identifierLength}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        keyboardType="ascii-capable"
+        returnKeyType="next"
+        style={styles.field}
+        inputStyle={styles.input}
+      />
+      <ProblemNotice form={form} />
+    </>
+  );
+};
+
+export default IdentifierStep;

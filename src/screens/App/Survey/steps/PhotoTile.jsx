@@ -1,0 +1,91 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
+import { faMobileScreenButton } from '@fortawesome/free-solid-svg-icons/faMobileScreenButton';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Icon from '@components/atoms/Icon';
+import IconButton from '@components/atoms/IconButton';
+import StatusChip from '@components/atoms/StatusChip';
+import Touchable from '@components/atoms/Touchable';
+import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import ImageViewer from '@components/organisms/ImageViewer';
+import { useAction } from '@hooks/useAction';
+import { useMediaSource } from '@hooks/useMediaSource';
+import { useStyles } from '@hooks/useStyles';
+import { deletePhoto } from '@store/thunks';
+
+import { createStyles } from './PhotoTile.styles';
+
+const UPLOAD_STATE_APPEARANCE = {
+  pending: { tone: 'warning', icon: faMobileScreenButton },
+  uploading: { tone: 'primary', icon: faCloudArrowUp },
+  uploaded: { tone: 'success', icon: faCheck },
+  failed: { tone: 'error', icon: faTriangleExclamation },
+};
+
+/** A photo with its upload state. It opens a viewer, from which the photo can be deleted. */
+const PhotoTile = ({ installId, photo, title, isEditable, style }) => {
+  const { t } = useTranslation('survey');
+  const styles = useStyles(createStyles);
+  const runAction = useAction();
+  const source = useMediaSource(photo);
+  const [isViewing, setIsViewing] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const stateLabel = t(`photo.uploadState.${photo.uploadState}`);
+
+  const handleDelete = () => {
+    setIsConfirming(false);
+    runAction(deletePhoto({ installId, photoId: photo.id }));
+  };
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${title}, ${stateLabel}`}
+        onPress={() => setIsViewing(true)}
+        style={[styles.tile, style]}
+      >
+        <Icon icon={faImage} color="outline" size={32} />
+        <Image source={source} alt="" contentFit="cover" style={styles.image} />
+        <StatusChip
+          {...UPLOAD_STATE_APPEARANCE[photo.uploadState]}
+          label={stateLabel}
+          style={styles.chip}
+        />
+      </Touchable>
+      {isViewing && (
+        <ImageViewer
+          source={source}
+          title={title}
+          onClose={() => setIsViewing(false)}
+          actions={
+            isEditable && (
+              <IconButton
+                icon={faTrashCan}
+                label={t('photo.delete')}
+                color="onHeader"
+                onPress={() => setIsConfirming(true)}
+              />
+            )
+          }
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={t('photo.deleteTitle')}
+        message={t('photo.deleteMessage')}
+        confirmLabel={t('common:delete')}
+        onConfirm={handleDelete}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+};
+
+export default PhotoTile;

@@ -1,0 +1,74 @@
+import { useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import Touchable from '@components/atoms/Touchable';
+import TextField from '@components/molecules/TextField';
+import BottomSheet from '@components/organisms/BottomSheet';
+import { LIMITS } from '@domain/limits';
+import { getWireColorHex, WIRE_COLORS } from '@domain/wiring';
+import { useStyles } from '@hooks/useStyles';
+
+import { createStyles } from './WireColorSheet.styles';
+
+const OtherColorField = ({ initialName, onSubmit }) => {
+  const { t } = useTranslation('survey');
+  const formik = useFormik({
+    initialValues: { name: initialName },
+    onSubmit: ({ name }) => onSubmit(name.trim()),
+  });
+  const hasName = formik.values.name.trim() !== '';
+
+  return (
+    <TextField
+      label={t('wiring.otherColor')}
+      placeholder={t('wiring.otherColorPlaceholder')}
+      value={formik.values.name}
+      onChangeText={formik.handleChange('name')}
+      onSubmitEditing={hasName ? formik.submitForm : undefined}
+      maxLength={LIMITS.wireColorLength}
+      returnKeyType="done"
+      trailing={
+        hasName && <Button variant="text" label={t('common:save')} onPress={formik.submitForm} />
+      }
+    />
+  );
+};
+
+/** Picks or types one terminal's wire colour. `onChange(null)` removes the wire. */
+const WireColorSheet = ({ terminal, color, onChange, onClose }) => {
+  const { t } = useTranslation('survey');
+  const styles = useStyles(createStyles);
+
+  return (
+    <BottomSheet isVisible title={`${terminal.id} · ${terminal.description}`} onClose={onClose}>
+      <View role="radiogroup" aria-label={t('wiring.color')} style={styles.palette}>
+        {Object.entries(WIRE_COLORS).map(([name, hex]) => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-checked={name === color}
+            onPress={() => onChange(name)}
+            style={[styles.option, name === color && styles.selectedOption]}
+          >
+            <View style={[styles.swatch, { backgroundColor: hex }]} />
+            <AppText variant="captionStrong" style={styles.name}>
+              {t(`wireColor.${name}`)}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+      <OtherColorField
+        initialName={color && !getWireColorHex(color) ? color : ''}
+        onSubmit={onChange}
+      />
+      {color !== null && (
+        <Button variant="danger" label={t('wiring.removeWire')} onPress={() => onChange(null)} />
+      )}
+    </BottomSheet>
+  );
+};
+
+export default WireColorSheet;

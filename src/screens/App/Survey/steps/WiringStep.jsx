@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Button from '@components/atoms/Button';
+import Card from '@components/atoms/Card';
+import SectionTitle from '@components/atoms/SectionTitle';
+import Notice from '@components/molecules/Notice';
+import { findWiringWarnings } from '@domain/wiring';
+import { useStyles } from '@hooks/useStyles';
+
+import GuideLink from '../GuideLink';
+import ProblemNotice from './ProblemNotice';
+import WireColorSheet from './WireColorSheet';
+import WireRow from './WireRow';
+import { getTerminalColor, partitionTerminals, setTerminalColor } from './wiringPairs';
+import { createStyles } from './WiringStep.styles';
+
+const WiringStep = ({ target, step, form, isEditable }) => {
+  const { t } = useTranslation('survey');
+  const styles = useStyles(createStyles);
+  const [openTerminal, setOpenTerminal] = useState(null);
+  const pairs = form.value ?? [];
+  const { listedTerminals, spareTerminals } = partitionTerminals(step, pairs);
+
+  const handleColorChange = (color) => {
+    form.changeValue(setTerminalColor(step, pairs, openTerminal.id, color));
+    setOpenTerminal(null);
+  };
+
+  return (
+    <>
+      {listedTerminals.length > 0 && (
+        <Card isDivided>
+          {listedTerminals.map((terminal) => (
+            <WireRow
+              key={terminal.id}
+              terminal={terminal}
+              color={getTerminalColor(pairs, terminal.id)}
+              onPress={isEditable ? () => setOpenTerminal(terminal) : undefined}
+            />
+          ))}
+        </Card>
+      )}
+      <ProblemNotice form={form} />
+      {findWiringWarnings(step, pairs).map(({ message, guideSectionId }) => (
+        <Notice key={message} tone="warning" message={message}>
+          <GuideLink target={target} sectionId={guideSectionId} color="warning" />
+        </Notice>
+      ))}
+      {isEditable && spareTerminals.length > 0 && (
+        <>
+          <SectionTitle>{t('wiring.addTerminal')}</SectionTitle>
+          <View style={styles.spareTerminals}>
+            {spareTerminals.map((terminal) => (
+              <Button
+                key={terminal.id}
+                variant="tonal"
+                label={terminal.id}
+                aria-label={t('wiring.addLabel', { replace: terminal })}
+                onPress={() => setOpenTerminal(terminal)}
+                style={styles.spareTerminal}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      {openTerminal && (
+        <WireColorSheet
+          terminal={openTerminal}
+          color={getTerminalColor(pairs, openTerminal.id)}
+          onChange={handleColorChange}
+          onClose={() => setOpenTerminal(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default WiringStep;

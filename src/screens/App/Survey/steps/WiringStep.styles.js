@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    spareTerminals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    spareTerminal: { minWidth: 64, paddingHorizontal: spacing.sm },
+  });

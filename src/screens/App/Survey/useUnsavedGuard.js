@@ -1,0 +1,36 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/**
+ * Asks before the technician leaves a step whose save failed.
+ * @param {ReturnType<import('./useAnswerForm').useAnswerForm>} form
+ * @returns {{ leaveStep: (navigate: () => void) => Promise<void>, dialogProps: object }}
+ *   `dialogProps` is for a ConfirmDialog
+ */
+export function useUnsavedGuard(form) {
+  const { t } = useTranslation('survey');
+  const navigation = useNavigation();
+  const [blockedExit, setBlockedExit] = useState(null);
+
+  usePreventRemove(form.saveState === 'failed' && !blockedExit, ({ data }) =>
+    setBlockedExit({ navigate: () => navigation.dispatch(data.action) }),
+  );
+
+  const leaveStep = async (navigate) => {
+    if (await form.waitForSave()) navigate();
+    else setBlockedExit({ navigate });
+  };
+
+  const dialogProps = {
+    isVisible: blockedExit !== null,
+    isDestructive: true,
+    title: t('unsaved.title'),
+    message: t('unsaved.message'),
+    confirmLabel: t('unsaved.leave'),
+    cancelLabel: t('unsaved.stay'),
+    onConfirm: () => blockedExit.navigate(),
+    onCancel: () => setBlockedExit(null),
+  };
+  return { leaveStep, dialogProps };
+}
