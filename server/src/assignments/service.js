@@ -1,0 +1,111 @@
+import { canChangeDevices, isInstallOpen } from '../../domain/editing.js';
+import { LIMITS } from '../../domain/limits.js';
+import { recordAuditEvent } from '../audit/queries.js';
+import { resetCommissioning } from '../commissioning/queries.js';
+import { withTransaction } from '../database/transaction.js';
+import { publishInstallStatus, publishQuestionReply } from '../events/publish.js';
+import { OfficeError, requireRecord } from '../office-errors.js';
+import { listOpenQuestionsOfInstall, storeReply } from '../replies/queries.js';
+import { findSite } from '../sites/queries.js';
+import { assertStatus, changeInstall } from './change-install.js';
+import { findInstallSummary } from './list-queries.js';
+import {
+  findActiveTechnician,
+  insertInstall,
+  insertPlannedDevices,
+  markDeviceRemoved,
+  updateScheduledDate,
+  updateTechnician,
+} from './queries.js';
+import { canChangeAssignment } from './rules.js';
+
+async function requireTechnician(client, technicianId) {
+  const technician = await findActiveTechnician(client, technicianId);
+  if (!technician) throw new OfficeError('technician_unavailable');
+  return technician;
+}
+
+function assertDeviceCount(deviceCount) {
+  if (deviceCount > LIMITS.devicesPerInstall) {
+    throw new OfficeError('too_many_devices', { limit: LIMITS.devicesPerInstall });
+  }
+}
+
+/**
+ * Creates an install on the newest template version, in the caller's transaction.
+ * @param {{ siteId: string, technicianId: string, scheduledDate: string, actorId?: string,
+ *   devices: { equipmentType: string, label: string }[] }} plan
+ * @returns {Promise<{ id: string, devices: { id: string, equipmentType: string, label: string }[] }>}
+ */
+export async function createInstall(client, { devices, actorId, ...assignment }) {
+  assertDeviceCount(devices.length);
+  requireRecord(await findSite(client, assignment.siteId));
+  const technician = await requireTechnician(client, assignment.technicianId);
+  const installId = await insertInstall(client, assignment);
+  if (!installId) throw new OfficeError('template_missing');
+
+  const detail = { text: technician.displayName };
+  await recordAuditEvent(client, { type: 'assigned', installId, actorId, detail });
+  return { id: installId, devices: await insertPlannedDevices(client, installId, devices) };
+}
+
+/** Runs `createInstall` in its own transaction, and notifies the technician. */
+export async function assignInstall(context, plan) {
+  const install = await withTransaction(context.pool, (client) => createInstall(client, plan));
+  await publishInstallStatus(context, install.id);
+  return install;
+}
+
+export function rescheduleInstall(context, { scheduledDate, ...target }) {
+  return changeInstall(context, target, async (client, install) => {
+    assertStatus(install, canChangeAssignment, 'reschedule it');
+    if (install.scheduledDate === scheduledDate) return null;
+    await updateScheduledDate(client, install.id, scheduledDate);
+    return { type: 'rescheduled', detail: { text: scheduledDate, from: install.scheduledDate } };
+  });
+}
+
+/** Work that has reached the server stays with the install. */
+export function reassignInstall(context, { technicianId, ...target }) {
+  return changeInstall(context, target, async (client, install) => {
+    assertStatus(install, canChangeAssignment, 'reassign it');
+    if (install.technicianId === technicianId) return null;
+    const technician = await requireTechnician(client, technicianId);
+    await updateTechnician(client, install.id, technicianId);
+    const detail = { text: technician.displayName, from: install.technicianId };
+    return { type: 'reassigned', detail };
+  });
+}
+
+export function addPlannedDevice(context, { equipmentType, label, ...target }) {
+  return changeInstall(context, target, async (client, install) => {
+    assertStatus(install, canChangeDevices, 'add a device');
+    assertDeviceCount((await findInstallSummary(client, install.id)).deviceCount + 1);
+    await insertPlannedDevices(client, install.id, [{ equipmentType, label }]);
+    return { type: 'device_added', detail: { text: label } };
+  });
+}
+
+/**
+ * Takes a device out of an install and releases its serial. Its answers and photos are kept. Open
+ * "Can't install this device" questions about it get a reply that says so.
+ */
+export async function removeDevice(context, { installId, deviceId, reason, actorId }) {
+  const repliedQuestions = [];
+  await changeInstall(context, { installId, actorId }, async (client, install) => {
+    assertStatus(install, isInstallOpen, 'remove a device');
+    const device = await markDeviceRemoved(client, { installId, deviceId, reason });
+    if (!device) throw new OfficeError('device_already_removed');
+    await resetCommissioning(client, installId, [deviceId]);
+
+    const reply = `We took ${device.label} out of this install. Checkout no longer waits for it.`;
+    for (const question of await listOpenQuestionsOfInstall(client, installId)) {
+      if (question.kind === 'cannot_install' && question.deviceId === deviceId) {
+        await storeReply(client, { installId, questionId: question.id, actorId, reply });
+        repliedQuestions.push({ ...question, status: 'replied', reply });
+      }
+    }
+    return { type: 'device_removed', detail: { text: `${device.label}: ${reason}`, deviceId } };
+  });
+  repliedQuestions.forEach((question) => publishQuestionReply(context, question));
+}

@@ -1,0 +1,48 @@
+import { ZodError } from 'zod';
+
+import { OfficeError } from '../office-errors.js';
+
+const PAGES_BY_STATUS = {
+  400: {
+    title: 'That request didn’t make sense',
+    text: 'Check the address, or go back and try again.',
+  },
+  403: { title: 'This form has expired', text: 'Go back, reload the page and send it again.' },
+  404: { title: 'We can’t find that page', text: new OfficeError('record_not_found').message },
+  413: { title: 'That was too much to send', text: 'Go back, shorten the text and try again.' },
+  500: {
+    title: 'Something went wrong',
+    text: 'The server couldn’t finish. Try again in a moment.',
+  },
+};
+
+const TITLES_BY_ERROR_CODE = {
+  admin_required: 'Admins only',
+  link_expired: 'This link no longer works',
+};
+
+/** SQLSTATE class 22: a value from the URL, such as an id or a cursor, is not of its column's type. */
+const DATA_EXCEPTION_CODE = /^22[0-9A-Z]{3}$/;
+
+function getStatus(error) {
+  if (error instanceof ZodError) return 400;
+  if (DATA_EXCEPTION_CODE.test(error.code)) return 404;
+  return error.status >= 400 && error.status < 500 ? error.status : 500;
+}
+
+export function createErrorHandler({ logger }) {
+  return (error, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const status = getStatus(error);
+    if (status === 500) logger.error({ err: error }, 'back-office request failed');
+
+    const { title, text } = PAGES_BY_STATUS[status] ?? PAGES_BY_STATUS[400];
+    return response
+      .status(status)
+      .type('html')
+      .render('error', {
+        title: TITLES_BY_ERROR_CODE[error.code] ?? title,
+        text: error instanceof OfficeError ? error.message : text,
+      });
+  };
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { ApiError } from '../errors.js';
+import { OfficeError } from '../office-errors.js';
+
+export const EMPTY_FORM = Object.freeze({ values: {}, fieldErrors: {}, message: null });
+export const MAX_COMMENT_LENGTH = 2000;
+
+/** The field beside which a service's refusal is shown. Other refusals go above the form. */
+const FIELD_NAMES_BY_ERROR_CODE = {
+  email_taken: 'email',
+  site_exists: 'name',
+  technician_unavailable: 'technicianId',
+};
+
+/** Browsers submit line breaks as CRLF, and PostgreSQL cannot store NUL. */
+function normalizeText(text) {
+  return text.replaceAll('\r\n', '\n').replaceAll('\0', '').trim();
+}
+
+export function createTextSchema(maxLength) {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters.`)
+    .prefault('');
+}
+
+export function createRequiredTextSchema(maxLength, emptyMessage) {
+  return createTextSchema(maxLength).refine((text) => text !== '', emptyMessage);
+}
+
+/** Parses empty text as `null`. */
+export function createOptionalTextSchema(maxLength) {
+  return createTextSchema(maxLength).transform((text) => text || null);
+}
+
+/** @returns {{ fieldErrors: object, message: string | null, status: number } | null} */
+function describeRefusal(error) {
+  if (error instanceof z.ZodError) {
+    const entries = error.issues.map(({ path, message }) => [path[0], message]).reverse();
+    const message = 'Nothing was saved. Check the marked fields and try again.';
+    return { status: 422, fieldErrors: Object.fromEntries(entries), message };
+  }
+  if (!(error instanceof OfficeError || error instanceof ApiError)) return null;
+  const fieldName = FIELD_NAMES_BY_ERROR_CODE[error.code];
+  return fieldName
+    ? { status: error.status, fieldErrors: { [fieldName]: error.message }, message: null }
+    : { status: error.status, fieldErrors: {}, message: error.message };
+}
+
+/**
+ * Returns a handler that runs `submitForm`. When a schema or a service refuses the form, it runs
+ * `showPage` instead, with the typed values and the errors in the view's `form`.
+ * @param {import('express').RequestHandler} submitForm
+ * @param {import('express').RequestHandler} showPage
+ */
+export function handleForm(submitForm, showPage) {
+  return async (request, response) => {
+    try {
+      await submitForm(request, response);
+    } catch (error) {
+      const refusal = describeRefusal(error);
+      if (!refusal) throw error;
+      response.locals.form = { ...refusal, values: request.body };
+      await showPage(request, response.status(refusal.status));
+    }
+  };
+}
+
+/** Redirects after a successful post. The next page shows `message` once. */
+export function redirectWithMessage(response, url, message) {
+  response.req.session.flashMessage = message;
+  response.redirect(303, url);
+}

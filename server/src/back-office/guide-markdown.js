@@ -1,0 +1,22 @@
+import MarkdownIt from 'markdown-it';
+
+const markdown = new MarkdownIt({ html: false });
+
+function resolveToken(token, guideUrl) {
+  if (token.type === 'image') {
+    token.attrSet('src', `/office/published/images/${token.attrGet('src')}`);
+  }
+  if (token.type === 'link_open' && token.attrGet('href').startsWith('#')) {
+    token.attrSet('href', `${guideUrl}/${token.attrGet('href').slice(1)}`);
+  }
+  // An aligned table cell gets an inline style, which the content security policy blocks.
+  token.attrs &&= token.attrs.filter(([name]) => name !== 'style');
+  token.children?.forEach((child) => resolveToken(child, guideUrl));
+}
+
+/** Renders a section's Markdown, with image keys and `#section-id` links resolved to URLs. */
+export function renderGuideSection(body, guideUrl) {
+  const tokens = markdown.parse(body, {});
+  tokens.forEach((token) => resolveToken(token, guideUrl));
+  return markdown.renderer.render(tokens, markdown.options, {});
+}

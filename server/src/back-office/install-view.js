@@ -1,0 +1,25 @@
+import { groupByEquipmentType } from '../../domain/equipment.js';
+import { evaluateInstall } from '../../domain/evaluation.js';
+import { findInstallSummary } from '../assignments/list-queries.js';
+import { getBundle } from '../installs/bundle.js';
+import { requireRecord } from '../office-errors.js';
+
+/** Loads what every page of an install shows. `devices` holds the evaluations in display order. */
+export async function loadInstallView(pool, installId) {
+  // The summary is read first, so that its revision and submittedAt are never newer than the work.
+  const summary = requireRecord(await findInstallSummary(pool, installId));
+  const bundle = await getBundle(pool, installId);
+  const evaluation = evaluateInstall(bundle);
+  return {
+    bundle,
+    install: { ...bundle.install, ...summary },
+    installUrl: `/office/installs/${summary.id}`,
+    evaluation,
+    devices: groupByEquipmentType(evaluation.devices).flatMap((group) => group.devices),
+  };
+}
+
+/** Returns the requested install and the acting account, as the services take them. */
+export function getInstallTarget(request, response) {
+  return { installId: request.params.installId, actorId: response.locals.account.id };
+}

@@ -1,0 +1,88 @@
+import { formatNumber } from '../../domain/setpoint.js';
+import { EQUIPMENT_LABELS } from '../assignments/rules.js';
+import { capitalizeText } from './view-helpers.js';
+
+export { EQUIPMENT_LABELS };
+
+export const EQUIPMENT_ICONS = {
+  gateway: 'tower-broadcast',
+  controller: 'microchip',
+  thermostat: 'temperature-half',
+  refrigeration_unit: 'snowflake',
+  temp_sensor: 'temperature-low',
+};
+
+export const STATUSES = {
+  assigned: { label: 'Assigned', icon: 'calendar-day', tone: 'neutral' },
+  in_progress: { label: 'In progress', icon: 'screwdriver-wrench', tone: 'primary' },
+  submitted: { label: 'Awaiting review', icon: 'clock', tone: 'warning' },
+  returned: { label: 'Returned', icon: 'rotate-left', tone: 'error' },
+  approved: { label: 'Approved', icon: 'check', tone: 'success' },
+};
+
+export const COMMISSION_STATES = {
+  not_started: { label: 'Not commissioned', icon: 'minus', tone: 'neutral' },
+  commissioned: { label: 'Commissioned', icon: 'check', tone: 'success' },
+  failed: { label: 'Failed', icon: 'triangle-exclamation', tone: 'error' },
+};
+
+export const ROLES = {
+  technician: { label: 'Technician', description: 'Installs equipment with the Lineset app.' },
+  reviewer: { label: 'Reviewer', description: 'Assigns and reviews installs in the back office.' },
+  admin: { label: 'Admin', description: 'Does what a reviewer does, and manages accounts.' },
+};
+
+const EVENT_LABELS = {
+  signed: 'Signed by the manager',
+  submitted: 'Submitted for review',
+  question_replied: 'Replied to a question',
+};
+
+const EVENT_TONES = {
+  approved: 'success',
+  returned: 'error',
+  device_removed: 'warning',
+  step_flagged: 'warning',
+};
+
+const PROBLEM_MESSAGES = {
+  identifier_mismatch: () => 'Not in the expected format.',
+  serial_duplicate: ({ otherDeviceLabel }) => `Same serial as ${otherDeviceLabel}.`,
+  wiring_color_missing: ({ terminals }) => `No colour on ${terminals.join(', ')}.`,
+  wiring_terminal_missing: ({ terminals }) => `Missing terminal ${terminals.join(', ')}.`,
+  setpoint_not_number: () => 'Not a number.',
+  setpoint_out_of_range: (range) => `Outside ${formatRange(range)}.`,
+  photos_missing: ({ photoCount, minPhotos }) => `${photoCount} of ${minPhotos} photos so far.`,
+  choice_unknown: () => 'Not one of the options.',
+};
+
+export function formatRange({ min, max, unit }) {
+  return `${formatNumber(min)} to ${formatNumber(max)} ${unit}`;
+}
+
+/** @param {import('../../domain/answer.js').Problem} problem */
+export function describeProblem(problem) {
+  return PROBLEM_MESSAGES[problem.code](problem);
+}
+
+/** Returns the label and tone of an audit event's type. Most types read well as they are. */
+export function describeEvent(type) {
+  return {
+    label: EVENT_LABELS[type] ?? capitalizeText(type.replaceAll('_', ' ')),
+    tone: EVENT_TONES[type] ?? 'primary',
+  };
+}
+
+export function getAccountChip({ isActive, hasPassword, linkExpiresAt }) {
+  if (!isActive) return { label: 'Deactivated', icon: 'ban', tone: 'neutral' };
+  if (hasPassword) return { label: 'Active', icon: 'check', tone: 'success' };
+  return linkExpiresAt
+    ? { label: 'Invited', icon: 'envelope', tone: 'primary' }
+    : { label: 'Invitation expired', icon: 'clock', tone: 'warning' };
+}
+
+/** @param {{ doneStepCount: number, totalStepCount: number }} evaluation */
+export function getProgressTone({ doneStepCount, totalStepCount }) {
+  if (doneStepCount === 0) return 'neutral';
+  return doneStepCount === totalStepCount ? 'success' : 'primary';
+}

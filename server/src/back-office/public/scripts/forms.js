@@ -1,0 +1,56 @@
+function hasUnsentText(field) {
+  return field.value.trim() !== '' && field.value !== field.defaultValue;
+}
+
+/** Asks before a navigation, or the submission of another form, discards typed text. */
+function guardUnsentText() {
+  let submittedForm = null;
+  document.addEventListener('submit', (event) => {
+    submittedForm = event.target;
+  });
+  window.addEventListener('beforeunload', (event) => {
+    const fields = [...document.querySelectorAll('textarea')];
+    if (fields.some((field) => field.form !== submittedForm && hasUnsentText(field))) {
+      event.preventDefault();
+    }
+    submittedForm = null;
+  });
+}
+
+function attachCopyButton(button) {
+  button.addEventListener('click', async () => {
+    const input = document.getElementById(button.dataset.copy);
+    input.select();
+    await navigator.clipboard.writeText(input.value);
+    button.querySelector('span').textContent = 'Copied';
+  });
+}
+
+function updateFlagCount() {
+  const counter = document.querySelector('[data-flag-count]');
+  if (!counter) return;
+  const flagCount = document.querySelectorAll('.flag.has-comment').length;
+  counter.textContent = `${flagCount || 'No'} ${flagCount === 1 ? 'step' : 'steps'} flagged`;
+}
+
+function attachFlag(details) {
+  const comment = details.querySelector('textarea');
+  const updateState = () => details.classList.toggle('has-comment', comment.value.trim() !== '');
+  updateState();
+  comment.addEventListener('input', () => {
+    updateState();
+    updateFlagCount();
+  });
+  // The click precedes the toggle, so the field is focused once it is displayed.
+  details.querySelector('summary').addEventListener('click', () => {
+    requestAnimationFrame(() => comment.focus());
+  });
+}
+
+export function enhanceForms() {
+  guardUnsentText();
+  document.querySelectorAll('[data-copy]').forEach(attachCopyButton);
+  document.querySelectorAll('details.flag').forEach(attachFlag);
+  updateFlagCount();
+  document.querySelector('[aria-invalid="true"]')?.focus();
+}

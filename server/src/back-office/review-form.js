@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { createOptionalTextSchema, createRequiredTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
+
+const FLAG_FIELD_NAME = /^flag:([^:]+):(.+)$/;
+
+const optionalCommentSchema = createOptionalTextSchema(MAX_COMMENT_LENGTH);
+const adviceSchema = createRequiredTextSchema(MAX_COMMENT_LENGTH, 'Say what needs attention.');
+
+const decisionSchema = z
+  .object({
+    decision: z.enum(['approve', 'return']),
+    submittedAt: z.iso.datetime(),
+    comment: optionalCommentSchema,
+  })
+  .refine(({ decision, comment }) => decision === 'approve' || comment !== null, {
+    path: ['comment'],
+    message: 'Tell the technician why you are returning it.',
+  });
+
+export function getFlagFieldName(deviceId, stepId) {
+  return `flag:${deviceId}:${stepId}`;
+}
+
+function parseFlags(body, commentSchema) {
+  const fields = Object.entries(body).filter(([name]) => FLAG_FIELD_NAME.test(name));
+  const comments = z.record(z.string(), commentSchema).parse(Object.fromEntries(fields));
+  return Object.entries(comments)
+    .filter(([, comment]) => comment !== null)
+    .map(([name, comment]) => {
+      const [, deviceId, stepId] = FLAG_FIELD_NAME.exec(name);
+      return { deviceId, stepId, comment };
+    });
+}
+
+/** Parses the decision form, in which every step with a comment is a flag. */
+export function parseDecisionForm(body) {
+  return { ...decisionSchema.parse(body), flags: parseFlags(body, optionalCommentSchema) };
+}
+
+/** Parses the form of one step, on an install in progress. */
+export function parseAdviceForm(body) {
+  const [flag] = z.tuple([z.any()]).parse(parseFlags(body, adviceSchema));
+  return flag;
+}
+
+/** Returns the comments typed into a refused form, for a page that no longer has their fields. */
+export function getTypedComments(values) {
+  return Object.entries(values)
+    .filter(([name, text]) => text && (name === 'comment' || FLAG_FIELD_NAME.test(name)))
+    .map(([, text]) => text);
+}

@@ -1,0 +1,98 @@
+import express from 'express';
+
+import { findInstallSummary } from '../../assignments/list-queries.js';
+import { listActiveTechnicians } from '../../assignments/queries.js';
+import { isWorkUnderWay } from '../../assignments/rules.js';
+import {
+  addPlannedDevice,
+  reassignInstall,
+  removeDevice,
+  rescheduleInstall,
+} from '../../assignments/service.js';
+import { OfficeError, requireRecord } from '../../office-errors.js';
+import { listOpenQuestionsOfInstall } from '../../replies/queries.js';
+import { handleForm, redirectWithMessage } from '../forms.js';
+import {
+  deviceSchema,
+  removalSchema,
+  scheduleSchema,
+  technicianSchema,
+} from '../install-schemas.js';
+import { getInstallTarget, loadInstallView } from '../install-view.js';
+
+function redirectToInstall({ params }, response, message) {
+  redirectWithMessage(response, `/office/installs/${params.installId}`, message);
+}
+
+/** The forms that change an existing install, each on a page of its own. */
+export function createInstallChangeRoutes(context) {
+  const { pool } = context;
+
+  async function showReschedule({ params }, response) {
+    response.render('installs/reschedule', await loadInstallView(pool, params.installId));
+  }
+
+  async function submitReschedule(request, response) {
+    const fields = scheduleSchema.parse(request.body);
+    await rescheduleInstall(context, { ...getInstallTarget(request, response), ...fields });
+    redirectToInstall(request, response, 'Install rescheduled.');
+  }
+
+  async function showReassign({ params }, response) {
+    const view = await loadInstallView(pool, params.installId);
+    const technicians = await listActiveTechnicians(pool);
+    response.render('installs/reassign', {
+      ...view,
+      technicians: technicians.filter(({ id }) => id !== view.install.technicianId),
+      isWorkUnderWay: isWorkUnderWay(view.install),
+    });
+  }
+
+  async function submitReassign(request, response) {
+    const fields = technicianSchema.parse(request.body);
+    const install = requireRecord(await findInstallSummary(pool, request.params.installId));
+    if (isWorkUnderWay(install) && !request.body.wasWarned) throw new OfficeError('work_under_way');
+    await reassignInstall(context, { ...getInstallTarget(request, response), ...fields });
+    redirectToInstall(request, response, 'Install reassigned.');
+  }
+
+  async function showAddDevice({ params }, response) {
+    response.render('installs/add-device', await loadInstallView(pool, params.installId));
+  }
+
+  async function submitDevice(request, response) {
+    const fields = deviceSchema.parse(request.body);
+    await addPlannedDevice(context, { ...getInstallTarget(request, response), ...fields });
+    redirectToInstall(request, response, `${fields.label} added.`);
+  }
+
+  async function showRemoveDevice({ params: { installId, deviceId } }, response) {
+    const view = await loadInstallView(pool, installId);
+    const questions = await listOpenQuestionsOfInstall(pool, installId);
+    response.render('installs/remove-device', {
+      ...view,
+      device: view.bundle.devices.find(({ id }) => id === deviceId),
+      question: questions.findLast(
+        (question) => question.kind === 'cannot_install' && question.deviceId === deviceId,
+      ),
+    });
+  }
+
+  async function submitRemoval(request, response) {
+    await removeDevice(context, {
+      ...getInstallTarget(request, response),
+      ...removalSchema.parse(request.body),
+      deviceId: request.params.deviceId,
+    });
+    redirectToInstall(request, response, 'Device removed. Checkout no longer waits for it.');
+  }
+
+  const router = express.Router();
+  const addForm = (path, showPage, submitForm) =>
+    router.route(`/:installId/${path}`).get(showPage).post(handleForm(submitForm, showPage));
+  addForm('reschedule', showReschedule, submitReschedule);
+  addForm('reassign', showReassign, submitReassign);
+  addForm('devices/new', showAddDevice, submitDevice);
+  addForm('devices/:deviceId/remove', showRemoveDevice, submitRemoval);
+  return router;
+}

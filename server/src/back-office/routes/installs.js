@@ -1,0 +1,77 @@
+import express from 'express';
+import { z } from 'zod';
+
+import { canChangeDevices, isInstallOpen } from '../../../domain/editing.js';
+import { findAccount } from '../../account-administration/queries.js';
+import { listInstalls } from '../../assignments/list-queries.js';
+import { listActiveTechnicians } from '../../assignments/queries.js';
+import { canChangeAssignment } from '../../assignments/rules.js';
+import { assignInstall } from '../../assignments/service.js';
+import { listAuditEventsOfInstall } from '../../audit/list-queries.js';
+import { requireRecord } from '../../office-errors.js';
+import { listOpenQuestionsOfInstall } from '../../replies/queries.js';
+import { findSite, listSites } from '../../sites/queries.js';
+import { handleForm, redirectWithMessage } from '../forms.js';
+import { installSchema } from '../install-schemas.js';
+import { loadInstallView } from '../install-view.js';
+import { STATUSES } from '../labels.js';
+import { readListQuery } from '../lists.js';
+
+const FILTER_SCHEMAS = {
+  status: z.enum(Object.keys(STATUSES)).nullable().catch(null),
+  technicianId: z.guid().nullable().catch(null),
+};
+
+export function createInstallRoutes(context) {
+  const { pool } = context;
+
+  async function showList(request, response) {
+    const query = readListQuery(request, response, FILTER_SCHEMAS);
+    response.render('installs/list', {
+      page: await listInstalls(pool, query),
+      technician: query.technicianId && (await findAccount(pool, query.technicianId)),
+    });
+  }
+
+  async function showSiteChoice(request, response) {
+    const page = await listSites(pool, readListQuery(request, response));
+    response.render('installs/choose-site', { page });
+  }
+
+  async function showNewInstall(request, response) {
+    response.render('installs/new', {
+      site: requireRecord(await findSite(pool, request.params.siteId)),
+      technicians: await listActiveTechnicians(pool),
+    });
+  }
+
+  async function submitInstall(request, response) {
+    const { id } = await assignInstall(context, {
+      ...installSchema.parse(request.body),
+      siteId: request.params.siteId,
+      actorId: response.locals.account.id,
+    });
+    redirectWithMessage(response, `/office/installs/${id}`, 'Install created and assigned.');
+  }
+
+  async function showInstall({ params: { installId } }, response) {
+    const view = await loadInstallView(pool, installId);
+    const { status } = view.install;
+    response.render('installs/overview', {
+      ...view,
+      events: await listAuditEventsOfInstall(pool, installId),
+      openQuestions: await listOpenQuestionsOfInstall(pool, installId),
+      canChangeAssignment: canChangeAssignment(status),
+      canAddDevice: canChangeDevices(status),
+      canRemoveDevice: isInstallOpen(status),
+    });
+  }
+
+  return express
+    .Router()
+    .get('/', showList)
+    .get('/new', showSiteChoice)
+    .get('/new/:siteId', showNewInstall)
+    .post('/new/:siteId', handleForm(submitInstall, showNewInstall))
+    .get('/:installId', showInstall);
+}

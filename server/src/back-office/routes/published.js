@@ -1,0 +1,44 @@
+import express from 'express';
+
+import { getMinPhotos } from '../../../domain/answer.js';
+import { getStepsOfType } from '../../../domain/steps.js';
+import { requireRecord } from '../../office-errors.js';
+import {
+  findGuideVersion,
+  findTemplateVersion,
+  listGuideVersions,
+  listTemplateVersions,
+} from '../../published-versions/queries.js';
+import { renderGuideSection } from '../guide-markdown.js';
+
+export function createPublishedRoutes({ pool }) {
+  async function showVersions(_request, response) {
+    response.render('published/versions', {
+      guides: await listGuideVersions(pool),
+      templates: await listTemplateVersions(pool),
+    });
+  }
+
+  async function showGuide({ params: { version, sectionId } }, response) {
+    const guide = requireRecord(
+      await findGuideVersion(pool, version === 'current' ? null : version),
+    );
+    const guideSection = requireRecord(
+      sectionId ? guide.sections.find(({ id }) => id === sectionId) : guide.sections[0],
+    );
+    const guideUrl = `/office/published/guide/${guide.version}`;
+    const bodyHtml = renderGuideSection(guideSection.body, guideUrl);
+    response.render('published/guide', { guide, guideSection, guideUrl, bodyHtml });
+  }
+
+  async function showTemplates({ params }, response) {
+    const template = requireRecord(await findTemplateVersion(pool, params.version));
+    response.render('published/templates', { template, getStepsOfType, getMinPhotos });
+  }
+
+  return express
+    .Router()
+    .get('/', showVersions)
+    .get('/guide/:version{/:sectionId}', showGuide)
+    .get('/templates/:version', showTemplates);
+}

@@ -1,0 +1,40 @@
+import express from 'express';
+import { z } from 'zod';
+
+import { requireRecord } from '../../office-errors.js';
+import { findRegistryEntry, listRegistryEntries } from '../../registry/queries.js';
+import { canReleaseSerial, releaseSerial } from '../../registry/service.js';
+import { handleForm, redirectWithMessage } from '../forms.js';
+import { readListQuery } from '../lists.js';
+
+const releaseSchema = z.object({ installId: z.guid() });
+
+export function createRegistryRoutes(context) {
+  const { pool } = context;
+
+  async function showList(request, response) {
+    const page = await listRegistryEntries(pool, readListQuery(request, response));
+    response.render('registry/list', { page });
+  }
+
+  async function showEntry({ params }, response) {
+    const entry = requireRecord(await findRegistryEntry(pool, params.serial));
+    response.render('registry/show', { entry, canReleaseSerial });
+  }
+
+  async function submitRelease({ params: { serial }, body }, response) {
+    const actorId = response.locals.account.id;
+    await releaseSerial(context, { ...releaseSchema.parse(body), serial, actorId });
+    redirectWithMessage(
+      response,
+      `/office/registry/${encodeURIComponent(serial)}`,
+      'Serial released. It can be commissioned again.',
+    );
+  }
+
+  return express
+    .Router()
+    .get('/', showList)
+    .get('/:serial', showEntry)
+    .post('/:serial', handleForm(submitRelease, showEntry));
+}

@@ -1,0 +1,39 @@
+import express from 'express';
+
+import { findInstall } from '../../installs/queries.js';
+import { findMedia } from '../../media/queries.js';
+import { requireRecord } from '../../office-errors.js';
+
+const GUIDE_IMAGE_KEY = /^[0-9a-f]{64}\.\w+$/;
+
+// The media directory can be under a dot directory. A key always names the same bytes.
+const IMAGE_OPTIONS = {
+  dotfiles: 'allow',
+  headers: { 'Cache-Control': 'private, max-age=3600' },
+};
+
+/** What the pages load after their HTML: images, and the revision that they poll. */
+export function createResourceRoutes({ pool, mediaStore }) {
+  async function sendMedia({ params }, response) {
+    const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
+    response
+      .type(media.contentType)
+      .sendFile(mediaStore.getUploadPath(media.fileName), IMAGE_OPTIONS);
+  }
+
+  function sendGuideImage({ params }, response, next) {
+    if (!GUIDE_IMAGE_KEY.test(params.key)) return next();
+    return response.sendFile(mediaStore.getGuideImagePath(params.key), IMAGE_OPTIONS);
+  }
+
+  async function sendRevision({ params }, response) {
+    const { revision } = requireRecord(await findInstall(pool, params.installId));
+    response.json({ revision });
+  }
+
+  return express
+    .Router()
+    .get('/installs/:installId/media/:mediaId', sendMedia)
+    .get('/installs/:installId/revision', sendRevision)
+    .get('/published/images/:key', sendGuideImage);
+}

@@ -1,0 +1,51 @@
+import { promisify } from 'node:util';
+
+import express from 'express';
+import { z } from 'zod';
+
+import { verifyCredentials } from '../../auth/credentials.js';
+import { OfficeError } from '../../office-errors.js';
+import { createRequiredTextSchema, handleForm } from '../forms.js';
+import { requireAccount, verifyCsrfToken } from '../session.js';
+
+const credentialsSchema = z.object({
+  email: createRequiredTextSchema(254, 'Enter your email.'),
+  password: z.string('Enter your password.').min(1, 'Enter your password.'),
+});
+
+/** Only a back-office path is accepted, so that a crafted link cannot redirect to another site. */
+const returnPathSchema = z.string().startsWith('/office/').catch('/office');
+
+function regenerateSession({ session }) {
+  return promisify(session.regenerate).call(session);
+}
+
+export function createSignInRoutes(context) {
+  function showSignIn(request, response) {
+    const returnTo = returnPathSchema.parse(request.query.returnTo);
+    if (response.locals.account && request.method === 'GET') return response.redirect(returnTo);
+    return response.render('sign-in', { returnTo });
+  }
+
+  async function signIn(request, response) {
+    const credentials = credentialsSchema.parse(request.body);
+    const account = await verifyCredentials(context, { ...credentials, ipAddress: request.ip });
+    if (account.role === 'technician') throw new OfficeError('office_access_denied');
+
+    await regenerateSession(request);
+    request.session.accountId = account.id;
+    request.session.sessionVersion = account.sessionVersion;
+    response.redirect(303, returnPathSchema.parse(request.query.returnTo));
+  }
+
+  async function signOut(request, response) {
+    await regenerateSession(request);
+    response.redirect(303, '/office/sign-in');
+  }
+
+  return express
+    .Router()
+    .get('/sign-in', showSignIn)
+    .post('/sign-in', verifyCsrfToken, handleForm(signIn, showSignIn))
+    .post('/sign-out', requireAccount, verifyCsrfToken, signOut);
+}

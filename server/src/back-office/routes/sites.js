@@ -1,0 +1,72 @@
+import express from 'express';
+import { z } from 'zod';
+
+import { listInstalls } from '../../assignments/list-queries.js';
+import { requireRecord } from '../../office-errors.js';
+import { findSite, listSites } from '../../sites/queries.js';
+import { createSite, SITE_LIMITS, updateSite } from '../../sites/service.js';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  handleForm,
+  redirectWithMessage,
+} from '../forms.js';
+import { readListQuery } from '../lists.js';
+
+const siteSchema = z.object({
+  name: createRequiredTextSchema(SITE_LIMITS.name, 'Enter the site’s name.'),
+  addressLine: createRequiredTextSchema(SITE_LIMITS.addressLine, 'Enter the street address.'),
+  city: createRequiredTextSchema(SITE_LIMITS.city, 'Enter the city.'),
+  contactName: createRequiredTextSchema(SITE_LIMITS.contactName, 'Enter a contact’s name.'),
+  contactPhone: createOptionalTextSchema(SITE_LIMITS.contactPhone).refine(
+    (phone) => phone === null || /(\d.*){3}/.test(phone),
+    'Enter a number that can be dialled, such as +1 253 555 0142.',
+  ),
+  accessNotes: createOptionalTextSchema(SITE_LIMITS.accessNotes),
+});
+
+export function createSiteRoutes(context) {
+  const { pool } = context;
+
+  async function showList(request, response) {
+    const page = await listSites(pool, readListQuery(request, response));
+    response.render('sites/list', { page });
+  }
+
+  function showNewSite(_request, response) {
+    response.render('sites/form', { site: {} });
+  }
+
+  async function submitNewSite(request, response) {
+    const actorId = response.locals.account.id;
+    const { id } = await createSite(context, { ...siteSchema.parse(request.body), actorId });
+    const url =
+      request.query.next === 'install' ? `/office/installs/new/${id}` : `/office/sites/${id}`;
+    redirectWithMessage(response, url, 'Site created.');
+  }
+
+  async function showSite(request, response) {
+    const site = requireRecord(await findSite(pool, request.params.siteId));
+    const page = await listInstalls(pool, { ...readListQuery(request, response), siteId: site.id });
+    response.render('sites/show', { site, page });
+  }
+
+  async function showEditSite({ params }, response) {
+    response.render('sites/form', { site: requireRecord(await findSite(pool, params.siteId)) });
+  }
+
+  async function submitSiteChanges({ params: { siteId }, body }, response) {
+    const actorId = response.locals.account.id;
+    await updateSite(context, { ...siteSchema.parse(body), siteId, actorId });
+    redirectWithMessage(response, `/office/sites/${siteId}`, 'Site saved.');
+  }
+
+  return express
+    .Router()
+    .get('/', showList)
+    .get('/new', showNewSite)
+    .post('/new', handleForm(submitNewSite, showNewSite))
+    .get('/:siteId', showSite)
+    .get('/:siteId/edit', showEditSite)
+    .post('/:siteId/edit', handleForm(submitSiteChanges, showEditSite));
+}

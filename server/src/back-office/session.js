@@ -1,0 +1,57 @@
+import connectPgSimple from 'connect-pg-simple';
+import { csrfSync } from 'csrf-sync';
+import session from 'express-session';
+
+import { findActiveAccount } from '../accounts/queries.js';
+import { OfficeError } from '../office-errors.js';
+
+const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
+const PostgresStore = connectPgSimple(session);
+
+const csrf = csrfSync({ size: 32, getTokenFromRequest: (request) => request.body?._csrf });
+
+export const verifyCsrfToken = csrf.csrfSynchronisedProtection;
+
+export function createSessionMiddleware({ config, pool, logger }) {
+  return session({
+    name: 'lineset_office',
+    secret: config.sessionSecret,
+    store: new PostgresStore({
+      pool,
+      tableName: 'office_sessions',
+      errorLog: (message, error) => logger.warn({ err: error }, message),
+    }),
+    resave: false,
+    saveUninitialized: false,
+    rolling: true,
+    cookie: {
+      path: '/office',
+      httpOnly: true,
+      sameSite: 'lax',
+      secure: config.publicUrl.startsWith('https:'),
+      maxAge: IDLE_TIMEOUT_MS,
+    },
+  });
+}
+
+/** Sets `response.locals.account`, unless the account's sessions were revoked after its sign-in. */
+export function loadAccount({ pool }) {
+  return async (request, response, next) => {
+    const { accountId, sessionVersion } = request.session;
+    const account = accountId ? await findActiveAccount(pool, accountId) : null;
+    response.locals.account = account?.sessionVersion === sessionVersion ? account : null;
+    response.locals.getCsrfToken = () => csrf.generateToken(request);
+    next();
+  };
+}
+
+export function requireAccount(request, response, next) {
+  if (response.locals.account) return next();
+  const returnTo = request.method === 'GET' ? request.originalUrl : '/office';
+  return response.redirect(303, `/office/sign-in?${new URLSearchParams({ returnTo })}`);
+}
+
+export function requireAdmin(_request, response, next) {
+  if (response.locals.account.role !== 'admin') throw new OfficeError('admin_required');
+  next();
+}

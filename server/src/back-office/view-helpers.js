@@ -1,0 +1,57 @@
+import { fas } from '@fortawesome/free-solid-svg-icons';
+import ejs from 'ejs';
+
+const ICONS_BY_NAME = new Map(Object.values(fas).map(({ iconName, icon }) => [iconName, icon]));
+const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' };
+const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { ...DATE_OPTIONS, weekday: 'short' });
+const TIME_FORMAT = new Intl.DateTimeFormat('en-GB', {
+  ...DATE_OPTIONS,
+  hour: '2-digit',
+  minute: '2-digit',
+  timeZoneName: 'short',
+});
+
+/** Returns the inline SVG of a FontAwesome solid icon, such as `circle-check`. */
+export function renderIcon(name) {
+  const [width, height, , , path] = ICONS_BY_NAME.get(name);
+  return `<svg class="icon" viewBox="0 0 ${width} ${height}" aria-hidden="true"><path d="${path}"/></svg>`;
+}
+
+/** Returns escaped HTML attributes. `true` gives a boolean attribute, and `false` omits it. */
+export function renderAttributes(attributes) {
+  return Object.entries(attributes)
+    .filter(([, value]) => value !== false)
+    .map(([name, value]) => (value === true ? name : `${name}="${ejs.escapeXML(value)}"`))
+    .join(' ');
+}
+
+export function renderCurrent(isCurrent) {
+  return isCurrent ? 'aria-current="page"' : '';
+}
+
+/** Returns a `<time>` element in UTC, which the page's script converts to the local time zone. */
+export function renderTime(instant) {
+  const date = new Date(instant);
+  return `<time class="nowrap" datetime="${date.toISOString()}">${TIME_FORMAT.format(date)}</time>`;
+}
+
+/** Formats a `YYYY-MM-DD` calendar date, which never shifts with the time zone. */
+export function formatDate(calendarDate) {
+  return DATE_FORMAT.format(new Date(calendarDate)).replace(',', '');
+}
+
+export function formatCount(count, singularNoun) {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Formats the time since `instant`, such as "35 min", "4 h" or "2 days". */
+export function formatElapsedTime(instant) {
+  const minuteCount = Math.max(1, Math.floor((Date.now() - new Date(instant)) / 60_000));
+  if (minuteCount < 60) return `${minuteCount} min`;
+  const hourCount = Math.floor(minuteCount / 60);
+  return hourCount < 24 ? `${hourCount} h` : formatCount(Math.floor(hourCount / 24), 'day');
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

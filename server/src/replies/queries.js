@@ -1,0 +1,56 @@
+import { selectPage, toSearchPattern } from '../database/pagination.js';
+import { SITE_MATCHES_SEARCH } from '../sites/queries.js';
+
+const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", questions.kind,
+  questions.account_id AS "accountId", questions.device_id AS "deviceId",
+  questions.step_id AS "stepId", questions.text, questions.answer, questions.citations,
+  questions.status, questions.reply, questions.replied_at AS "repliedAt",
+  questions.created_at AS "createdAt",
+  (SELECT display_name FROM accounts WHERE id = questions.account_id) AS "technicianName",
+  (SELECT display_name FROM accounts WHERE id = questions.replied_by) AS "repliedByName",
+  (SELECT json_build_object('label', label, 'isRemoved', removed_at IS NOT NULL) FROM devices
+   WHERE install_id = questions.install_id AND id = questions.device_id) AS device`;
+
+/** Lists open questions oldest first, or replied ones newest first. */
+export function listEscalatedQuestions(client, { search, status, ...position }) {
+  return selectPage(
+    client,
+    {
+      columns: QUESTION_COLUMNS,
+      from: 'questions',
+      where: `escalated AND questions.status = $2 AND ($1::text IS NULL OR questions.text ILIKE $1
+        OR questions.install_id = ANY (ARRAY(
+          SELECT installs.id FROM installs JOIN sites ON sites.id = installs.site_id
+          WHERE ${SITE_MATCHES_SEARCH})))`,
+      values: [toSearchPattern(search), status],
+      sortKeys: ['questions.created_at', 'questions.install_id', 'questions.id'],
+      isDescending: status === 'replied',
+    },
+    position,
+  );
+}
+
+export async function findEscalatedQuestion(client, { installId, questionId }) {
+  const { rows } = await client.query(
+    `SELECT ${QUESTION_COLUMNS} FROM questions WHERE escalated AND install_id = $1 AND id = $2`,
+    [installId, questionId],
+  );
+  return rows[0] ?? null;
+}
+
+export async function listOpenQuestionsOfInstall(client, installId) {
+  const { rows } = await client.query(
+    `SELECT ${QUESTION_COLUMNS} FROM questions
+     WHERE install_id = $1 AND status = 'open' ORDER BY created_at`,
+    [installId],
+  );
+  return rows;
+}
+
+export async function storeReply(client, { installId, questionId, actorId, reply }) {
+  await client.query(
+    `UPDATE questions SET status = 'replied', reply = $3, replied_by = $4, replied_at = now()
+     WHERE install_id = $1 AND id = $2`,
+    [installId, questionId, reply, actorId],
+  );
+}

@@ -1,0 +1,37 @@
+/** Stores a decision, with the work that it applies to, and sets the install's status. */
+export async function insertReview(client, { installId, reviewerId, decision, comment, snapshot }) {
+  const { rows } = await client.query(
+    `WITH decided_install AS (
+       UPDATE installs SET status = $3, review_comment = $4, reviewed_at = now() WHERE id = $1
+     )
+     INSERT INTO reviews (install_id, reviewer_id, decision, comment, snapshot)
+     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
+    [installId, reviewerId, decision, comment, JSON.stringify(snapshot)],
+  );
+  return rows[0].id;
+}
+
+export async function insertFlags(client, { installId, actorId, kind, reviewId = null, flags }) {
+  await client.query(
+    `INSERT INTO flags (install_id, created_by, kind, review_id, device_id, step_id, comment)
+     SELECT $1, $2, $3, $4, "deviceId", "stepId", comment
+     FROM json_to_recordset($5) AS flag ("deviceId" uuid, "stepId" text, comment text)`,
+    [installId, actorId, kind, reviewId, JSON.stringify(flags)],
+  );
+}
+
+/** Lists an install's decisions, oldest first, each with its flags. */
+export async function listReviews(client, installId) {
+  const { rows } = await client.query(
+    `SELECT decision, comment, snapshot, reviews.created_at AS "createdAt",
+       accounts.display_name AS "reviewerName",
+       (SELECT coalesce(json_agg(
+          json_build_object('deviceId', device_id, 'stepId', step_id, 'comment', flags.comment)
+          ORDER BY flags.created_at), '[]')
+        FROM flags WHERE flags.install_id = $1 AND flags.review_id = reviews.id) AS flags
+     FROM reviews JOIN accounts ON accounts.id = reviews.reviewer_id
+     WHERE install_id = $1 ORDER BY reviews.created_at`,
+    [installId],
+  );
+  return rows;
+}
