@@ -1,32 +1,18 @@
+import { isConfident, isQuotable, measureSupport } from './confidence.js';
 import { parseQuestion } from './query.js';
-import { compareScores, measureCoverage, rankSections } from './ranking.js';
-import { P } from './tuning.js';
+import { compareScores, rankSections } from './ranking.js';
 
-const MAX_CITATION_COUNT = 2;
+const STEP_SECTION_BOOST = 1.5;
+const STEP_CHAPTER_BOOST = 1.15;
+
+/** How far a cited section's support may fall below that of the best match. */
+const MAX_SUPPORT_DEFICIT = 0.15;
 const MIN_CITATION_SCORE_RATIO = 0.8;
-
-/** Returns how completely a section, and one passage in it, address the query, from 0 to 1. */
-function measureSupport(query, { section, passageMatch }) {
-  if (!passageMatch?.hasDesignators) return -Infinity;
-  const sectionCoverage = measureCoverage(query, (term) => section.terms.has(term));
-  return (
-    (1 - P.wp) * sectionCoverage + P.wp * passageMatch.coverage + P.wb * passageMatch.bigramCoverage
-  );
-}
-
-function isConfident(guideIndex, query, [best, runnerUp]) {
-  if (!best || query.terms.every((term) => term.isGeneric)) return false;
-  const margin = runnerUp ? 1 - runnerUp.score / best.score : 0;
-  const unknownWeight = 1 - measureCoverage(query, (term) => guideIndex.sectionCounts.has(term));
-  return (
-    measureSupport(query, best) + P.wm * Math.min(margin, P.mcap ?? 0.5) - P.unk * unknownWeight >=
-    P.thr
-  );
-}
+const MAX_CITATION_COUNT = 2;
 
 function getStepBoost(section, stepSection) {
-  if (section === stepSection) return P.step;
-  return section.chapter && section.chapter === stepSection?.chapter ? P.stepChapter : 1;
+  if (section === stepSection) return STEP_SECTION_BOOST;
+  return section.chapter && section.chapter === stepSection?.chapter ? STEP_CHAPTER_BOOST : 1;
 }
 
 /** A passage that ends in a colon is incomplete without the list that it introduces. */
@@ -46,14 +32,16 @@ function quotePassage({ section, passageMatch: { passage } }) {
  */
 export function answerQuestion(guideIndex, { text, stepSectionId }) {
   const query = parseQuestion(guideIndex, text);
-  const matches = rankSections(guideIndex, query);
+  const matches = rankSections(guideIndex, query).filter((match) =>
+    isQuotable(guideIndex, query, match),
+  );
   // Confidence is decided without the step, so the step cannot make a question look answered.
   if (!isConfident(guideIndex, query, matches)) {
     return { answer: null, citations: [], passages: [] };
   }
 
   const stepSection = guideIndex.sections.get(stepSectionId);
-  const minSupport = measureSupport(query, matches[0]) - (P.slack ?? 0.15);
+  const minSupport = measureSupport(query, matches[0]) - MAX_SUPPORT_DEFICIT;
   const candidates = matches
     .filter((match) => measureSupport(query, match) >= minSupport)
     .map((match) => ({ ...match, score: match.score * getStepBoost(match.section, stepSection) }))

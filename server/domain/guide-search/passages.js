@@ -3,7 +3,9 @@ import MarkdownIt from 'markdown-it';
 /**
  * @typedef {object} Passage The unit that the assistant quotes and the Guide highlights.
  * @property {'heading'|'paragraph'|'list'|'callout'|'image'|'tableRow'} kind
- * @property {string} text Plain text. A table row includes its column headings.
+ * @property {string} text Plain text. A table row includes its column headings, and an
+ *   image is its description.
+ * @property {string} subject What it is about: its bold text, or a table row's first cell.
  * @property {string} markdown Source text; empty for a table row.
  * @property {{ index: number, headings: string[], cells: string[] }} [row] A table row's
  *   zero-based index in its table, its plain-text headings and its cells as Markdown.
@@ -30,7 +32,7 @@ function groupBlocks(tokens) {
 
 function getInlineText(inlineToken) {
   return inlineToken.children
-    .filter((child) => child.type !== 'image')
+
     .map((child) => (child.type.endsWith('break') ? ' ' : child.content))
     .join('')
     .trim();
@@ -51,6 +53,14 @@ function getBlockText(block) {
   return lines.join('\n');
 }
 
+function getBoldText(block) {
+  return block
+    .flatMap((token) => token.children ?? [])
+    .filter((_, index, children) => children[index - 1]?.type === 'strong_open')
+    .map((child) => child.content)
+    .join(' ');
+}
+
 function splitTable(block) {
   const rows = [];
   for (const token of block) {
@@ -65,6 +75,7 @@ function splitTable(block) {
       .map((text, column) => (text && headings[column] ? `${headings[column]}: ${text}` : text))
       .filter(Boolean)
       .join('\n'),
+    subject: getInlineText(cells[0]),
     markdown: '',
     row: { index, headings, cells: cells.map((cell) => cell.content) },
   }));
@@ -82,8 +93,14 @@ export function splitPassages(body) {
     const [{ type, map: lineRange }] = block;
     if (type === 'table_open') return splitTable(block);
     const text = getBlockText(block);
-    const isImage = type === 'paragraph_open' && text === '';
+    const isImage =
+      type === 'paragraph_open' && block[1].children.every((child) => child.type === 'image');
     const kind = isImage ? 'image' : (PASSAGE_KINDS[type] ?? 'paragraph');
-    return { kind, text, markdown: lines.slice(...lineRange).join('\n') };
+    return {
+      kind,
+      text,
+      subject: getBoldText(block),
+      markdown: lines.slice(...lineRange).join('\n'),
+    };
   });
 }

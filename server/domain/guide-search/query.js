@@ -1,91 +1,112 @@
+import { EVERYDAY_WORDS, GENERIC_WORDS } from './common-words.js';
+import { findDesignators, replaceModelNames, WIRING_TERMS } from './designators.js';
 import { correctSpelling } from './spelling.js';
 import { getBigrams, getTerm, isStopWord, splitWords } from './terms.js';
-import { GENERIC_WORDS, RELATED_WORDS } from './vocabulary.js';
-import { P } from './tuning.js';
+import { RELATED_WORDS } from './vocabulary.js';
 
 /**
  * @typedef {object} QueryTerm
  * @property {string} term
  * @property {string[]} alternatives Related terms, or completions of a prefix, that also match.
- * @property {number} weight Its share of the query's information. The weights sum to 1.
- * @property {boolean} isGeneric Whether it is an everyday word or a bare number.
- * @property {boolean} isDesignator Whether it names a terminal, an error code or a model.
+ * @property {number} weight How much it says about the subject; 1 for a term of one section.
+ * @property {boolean} isGeneric Whether it is a generic word or a bare number.
  *
- * @typedef {{ terms: QueryTerm[], bigrams: string[] }} Query
+ * @typedef {object} Query
+ * @property {QueryTerm[]} terms
+ * @property {string[]} bigrams
+ * @property {string[]} designators The terms that name terminals, error codes or models.
+ * @property {string[]} stemOnlyTerms Terms whose typed word is not in the guide in that form.
+ * @property {number} totalWeight
  */
 
+const WEIGHTS = {
+  errorCode: 3,
+  designator: 1,
+  absentWithRelatedTerm: 0.6,
+  absentEveryday: 0.2,
+  inEverySection: 0.15,
+  generic: 0.1,
+};
+const EVERYDAY_WEIGHT_FACTOR = 0.7;
 const MAX_COMPLETION_COUNT = 12;
 
 const GENERIC_TERMS = new Set(GENERIC_WORDS.map(getTerm));
+const EVERYDAY_TERMS = new Set(EVERYDAY_WORDS.map(getTerm));
 const RELATED_TERM_GROUPS = RELATED_WORDS.map((words) => words.map(getTerm));
-
-/** A letter ("c"), or letters with a number ("y2", "e4", "r410a"). */
-const DESIGNATOR_PATTERN = /^(?:[a-z]_?|[a-z]{1,3}\d+[a-z]?)$/;
-
-/** Any short word is a designator beside one of these: "terminal 7", "DH wire", "code LP". */
-const DESIGNATOR_NOUN_PATTERN = /^(?:terminals?|term|pin|wire|error|err|code|fault)$/;
-const MAX_DESIGNATOR_LENGTH = 3;
 
 function getRelatedTerms(term) {
   return RELATED_TERM_GROUPS.filter((group) => group.includes(term)).flat();
-}
-
-function isGenericTerm(term) {
-  return GENERIC_TERMS.has(term) || /^[\d.]+$/.test(term);
-}
-
-function isDesignatorAt(words, index) {
-  const word = words[index];
-  if (DESIGNATOR_PATTERN.test(word)) return true;
-  if (/^\d+$/.test(word)) return /^(?:terminals?|pin)$/.test(words[index - 1] ?? '');
-  return (
-    word.length <= MAX_DESIGNATOR_LENGTH &&
-    !isStopWord(word) &&
-    !GENERIC_TERMS.has(word) &&
-    !DESIGNATOR_NOUN_PATTERN.test(word) &&
-    [words[index - 1], words[index + 1]].some((noun) => DESIGNATOR_NOUN_PATTERN.test(noun ?? ''))
-  );
 }
 
 /**
  * Returns the inverse section frequency of a term, scaled to at most 1 so that one confidence
  * threshold suits guides of any size.
  */
-function getRarity(guideIndex, term) {
-  const totalCount = guideIndex.sections.size + 1;
-  const sectionCount = guideIndex.sectionCounts.get(term) ?? 1;
-  return P.floor + ((1 - P.floor) * Math.log(totalCount / sectionCount)) / Math.log(totalCount);
+function getRarity({ sections, sectionCounts }, term) {
+  const totalCount = sections.size + 1;
+  const rarity = Math.log(totalCount / (sectionCounts.get(term) ?? 1)) / Math.log(totalCount);
+  return WEIGHTS.inEverySection + (1 - WEIGHTS.inEverySection) * rarity;
 }
 
-function createQuery(guideIndex, words, completions = []) {
-  const designators = new Set(words.filter((_, index) => isDesignatorAt(words, index)));
-  const correctedWords = correctSpelling(guideIndex, words);
-  const sequence = correctedWords.filter((word) => !isStopWord(word)).map(getTerm);
-  const designatorTerms = new Set([...designators].map(getTerm));
+function getWordWeight(guideIndex, term) {
+  const isInGuide = (candidate) => guideIndex.sectionCounts.has(candidate);
+  if (isInGuide(term)) {
+    return getRarity(guideIndex, term) * (EVERYDAY_TERMS.has(term) ? EVERYDAY_WEIGHT_FACTOR : 1);
+  }
+  if (getRelatedTerms(term).some(isInGuide)) return WEIGHTS.absentWithRelatedTerm;
+  return EVERYDAY_TERMS.has(term) ? WEIGHTS.absentEveryday : 1;
+}
 
-  const terms = [...new Set([...sequence, ...designatorTerms])].map((term) => {
-    const isDesignator = designatorTerms.has(term);
-    const isGeneric = !isDesignator && isGenericTerm(term);
-    const rarity = isDesignator ? 1 : getRarity(guideIndex, term);
-    const weight = isGeneric ? rarity * P.generic : rarity;
-    return { term, alternatives: getRelatedTerms(term), weight, isGeneric, isDesignator };
-  });
+/** @returns {QueryTerm} */
+function createQueryTerm(guideIndex, term, designators) {
+  if (designators.includes(term)) {
+    const weight = /^e\d+$/.test(term) ? WEIGHTS.errorCode : WEIGHTS.designator;
+    return { term, alternatives: [], weight, isGeneric: false };
+  }
+  // "The G wire" and "terminal G" ask the same thing.
+  const namesTerminal = designators.length > 0 && WIRING_TERMS.includes(term);
+  const isGeneric = GENERIC_TERMS.has(term) || /^[\d.]+$/.test(term);
+  return {
+    term,
+    alternatives: namesTerminal ? WIRING_TERMS : getRelatedTerms(term),
+    weight: isGeneric ? WEIGHTS.generic : getWordWeight(guideIndex, term),
+    isGeneric,
+  };
+}
+
+function isKnownWord({ words }, word) {
+  return [word, `${word}s`, word.replace(/s$/, '')].some((form) => words.has(form));
+}
+
+function createQuery(guideIndex, typedWords, completions = []) {
+  const words = replaceModelNames(guideIndex, typedWords);
+  const designators = findDesignators(guideIndex, words).map(getTerm);
+  const searchedWords = correctSpelling(guideIndex, words).filter((word) => !isStopWord(word));
+  const sequence = searchedWords.map(getTerm);
+
+  const terms = [...new Set([...sequence, ...designators])].map((term) =>
+    createQueryTerm(guideIndex, term, designators),
+  );
   if (completions.length > 0) {
     const [term, ...alternatives] = completions;
-    terms.push({ term, alternatives, weight: 1, isGeneric: false, isDesignator: false });
+    terms.push({ term, alternatives, weight: 1, isGeneric: false });
   }
 
-  const totalWeight = terms.reduce((sum, { weight }) => sum + weight, 0);
   return {
-    terms: terms.map((term) => ({ ...term, weight: term.weight / totalWeight })),
+    terms,
     bigrams: [...new Set(getBigrams(sequence))],
+    designators,
+    stemOnlyTerms: searchedWords.filter((word) => !isKnownWord(guideIndex, word)).map(getTerm),
+    totalWeight: terms.reduce((sum, { weight }) => sum + weight, 0),
   };
 }
 
 /** Returns the guide's terms whose words start with `prefix`, most frequent first. */
 function findCompletions({ words, sectionCounts }, prefix) {
-  return [...new Set(words.atPrefix(prefix).values())]
-    .filter((term) => sectionCounts.has(term))
+  // Codes are indexed without leading zeros, so "e0" is the start of "e1" to "e9".
+  const isCodePrefix = /^[a-z]{1,2}0$/.test(prefix);
+  return [...new Set(words.atPrefix(isCodePrefix ? prefix.slice(0, -1) : prefix).values())]
+    .filter((term) => sectionCounts.has(term) && (!isCodePrefix || /^[a-z]+\d$/.test(term)))
     .sort((first, second) => sectionCounts.get(second) - sectionCounts.get(first))
     .slice(0, MAX_COMPLETION_COUNT);
 }
@@ -102,12 +123,11 @@ export function parseQuestion(guideIndex, text) {
 export function parseSearchText(guideIndex, text) {
   const words = splitWords(text);
   const lastWord = words.at(-1);
-  const isPrefix =
-    /[a-z0-9]$/i.test(text) &&
-    lastWord !== undefined &&
-    (isStopWord(lastWord)
-      ? words.every(isStopWord)
-      : !guideIndex.sectionCounts.has(getTerm(lastWord)));
+  if (!lastWord || !/[a-z0-9]$/i.test(text)) return createQuery(guideIndex, words);
+
+  const isPrefix = isStopWord(lastWord)
+    ? words.every(isStopWord)
+    : !guideIndex.sectionCounts.has(getTerm(lastWord));
   const completions = isPrefix ? findCompletions(guideIndex, lastWord) : [];
   return createQuery(guideIndex, completions.length > 0 ? words.slice(0, -1) : words, completions);
 }

@@ -1,77 +1,87 @@
-import { P } from './tuning.js';
+import { hasAllDesignators, isDefinition } from './designators.js';
 
 /**
  * @typedef {object} SectionMatch
  * @property {object} section
- * @property {number} score Comparable only within one query.
  * @property {PassageMatch|null} passageMatch Null when the section has no text to quote.
+ * @property {number} score Comparable only within one query.
  *
  * @typedef {object} PassageMatch
  * @property {object} passage
  * @property {number} coverage Query coverage of the passage with its heading, title and chapter.
- * @property {number} bigramCoverage
- * @property {boolean} hasDesignators Whether it names every terminal and code in the query.
+ * @property {boolean} hasDesignators
  * @property {number} score
  */
 
 const MAX_RANKED_SECTION_COUNT = 20;
 
-export const compareScores = (first, second) => second.score - first.score;
+const BM25_PARAMETERS = { k: 0.7, b: 0.5, d: 0.8 };
+const FIELD_BOOSTS = { titleTerms: 0.9, chapterTerms: 0.3, bodyTerms: 1, bigrams: 0.8 };
+const GENERIC_TERM_BOOST = 0.5;
+const ALTERNATIVE_TERM_BOOST = 0.4;
 
-/** Returns the share of the query's weight that `hasTerm` accepts, from 0 to 1. */
-export function measureCoverage(query, hasTerm) {
-  return query.terms.reduce((sum, { term, alternatives, weight }) => {
-    if (hasTerm(term)) return sum + weight;
-    return alternatives.some(hasTerm) ? sum + weight * P.rc : sum;
-  }, 0);
+/** The share of a term's weight that an alternative covers. */
+const ALTERNATIVE_COVERAGE = 0.8;
+
+const PASSAGE_WEIGHTS = { context: 0.8, text: 0.2, bigrams: 0.1, subject: 0.4, definition: 1.5 };
+const MIN_PASSAGE_FACTOR = 0.2;
+
+export function compareScores(first, second) {
+  return second.score - first.score;
 }
 
-function matchPassage(query, section, passage) {
-  const hasOwnTerm = (term) => passage.terms.includes(term);
-  const hasContextTerm = (term) =>
-    hasOwnTerm(term) ||
-    passage.headingTerms.includes(term) ||
-    section.titleTerms.includes(term) ||
-    section.chapterTerms.includes(term);
+/**
+ * Returns the share of the query's weight that `terms` contains, from 0 to 1.
+ * @param {import('./query.js').Query} query
+ * @param {{ has: (term: string) => boolean }} terms
+ */
+export function measureCoverage(query, terms) {
+  let coveredWeight = 0;
+  for (const { term, alternatives, weight } of query.terms) {
+    if (terms.has(term)) {
+      coveredWeight += weight;
+    } else if (alternatives.some((alternative) => terms.has(alternative))) {
+      coveredWeight += weight * ALTERNATIVE_COVERAGE;
+    }
+  }
+  return coveredWeight / query.totalWeight;
+}
 
-  const coverage = measureCoverage(query, hasContextTerm);
+/** @returns {PassageMatch} */
+function matchPassage(query, passage) {
+  const coverage = measureCoverage(query, passage.contextTerms);
   const bigramCount = query.bigrams.filter((bigram) => passage.bigrams.includes(bigram)).length;
-  const bigramCoverage = bigramCount / Math.max(query.bigrams.length, 1);
-  // A passage that opens with a term is about that term, as a table row is about its first cell.
-  const subjectCoverage = measureCoverage(query, (term) =>
-    passage.terms.slice(0, 3).includes(term),
-  );
-  const hasDesignators = query.terms.every(
-    ({ term, isDesignator }) => !isDesignator || hasContextTerm(term),
-  );
+
   const score =
-    P.ctx * coverage +
-    (1 - P.ctx) * measureCoverage(query, hasOwnTerm) +
-    P.pb * bigramCoverage +
-    P.lead * subjectCoverage;
-  return { passage, coverage, bigramCoverage, hasDesignators, score };
+    PASSAGE_WEIGHTS.context * coverage +
+    PASSAGE_WEIGHTS.text * measureCoverage(query, passage.textTerms) +
+    PASSAGE_WEIGHTS.bigrams * (bigramCount / Math.max(query.bigrams.length, 1)) +
+    PASSAGE_WEIGHTS.subject * measureCoverage(query, passage.subjectTerms) +
+    (isDefinition(query, passage) ? PASSAGE_WEIGHTS.definition : 0);
+  return { passage, coverage, hasDesignators: hasAllDesignators(query, passage), score };
 }
 
 function findBestPassage(query, section) {
   const matches = section.passages
     .filter(({ kind, text }) => kind !== 'heading' && text !== '')
-    .map((passage) => matchPassage(query, section, passage))
+    .map((passage) => matchPassage(query, passage))
     .sort(compareScores);
   return matches.find((match) => match.hasDesignators) ?? matches[0] ?? null;
 }
 
 function searchSections(guideIndex, query) {
+  const getBoost = ({ isGeneric }) => (isGeneric ? GENERIC_TERM_BOOST : 1);
   const termBoosts = new Map([
     ...query.bigrams.map((bigram) => [bigram, 1]),
-    ...query.terms.flatMap(({ alternatives, isGeneric }) =>
-      alternatives.map((term) => [term, P.related * (isGeneric ? P.gq : 1)]),
+    ...query.terms.flatMap((queryTerm) =>
+      queryTerm.alternatives.map((term) => [term, ALTERNATIVE_TERM_BOOST * getBoost(queryTerm)]),
     ),
-    ...query.terms.map(({ term, isGeneric }) => [term, isGeneric ? P.gq : 1]),
+    ...query.terms.map((queryTerm) => [queryTerm.term, getBoost(queryTerm)]),
   ]);
   const results = guideIndex.miniSearch.search([...termBoosts.keys()].join(' '), {
-    boost: { titleTerms: P.title, chapterTerms: P.chapter, bigrams: P.bigram },
+    boost: FIELD_BOOSTS,
     boostTerm: (term) => termBoosts.get(term),
-    bm25: { k: P.k, b: P.b, d: P.d },
+    bm25: BM25_PARAMETERS,
   });
   // MiniSearch multiplies a score by the count of matched query terms, which would reward a
   // section for holding many alternatives of one word.
@@ -89,16 +99,8 @@ export function rankSections(guideIndex, query) {
     .map(({ id, score }) => {
       const section = guideIndex.sections.get(id);
       const passageMatch = findBestPassage(query, section);
-      const cov = measureCoverage(query, (term) => section.terms.has(term));
-      return {
-        section,
-        passageMatch,
-        score:
-          score *
-          (0.1 + cov) ** P.quality *
-          (0.2 + (passageMatch?.score ?? 0)) ** P.passage *
-          (1 + P.len * Math.log(1 + section.bodyTerms.length)),
-      };
+      const passageFactor = MIN_PASSAGE_FACTOR + (passageMatch?.score ?? 0);
+      return { section, passageMatch, score: score * passageFactor };
     })
     .sort(compareScores);
 }

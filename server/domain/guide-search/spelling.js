@@ -1,7 +1,8 @@
 import { getBigrams, getTerm } from './terms.js';
 
 // Short words differ from other real words by one edit ("brake", "break"), so the accepted edits
-// grow with the word's length. A swap of two adjacent letters is accepted at any length.
+// grow with the word's length. A swap of two adjacent letters is accepted at any length. The first
+// letter is never changed.
 const MIN_WORD_LENGTH = 3;
 const MIN_LENGTH_FOR_INSERTION = 5;
 const MIN_LENGTH_FOR_SUBSTITUTION = 7;
@@ -19,7 +20,6 @@ function getTranspositions(word) {
 }
 
 function isLikelyTypo(word, candidate) {
-  if (candidate[0] !== word[0]) return false;
   const minLength =
     candidate.length === word.length ? MIN_LENGTH_FOR_SUBSTITUTION : MIN_LENGTH_FOR_INSERTION;
   return word.length >= minLength;
@@ -33,9 +33,11 @@ function findCorrection(guideIndex, word) {
       isLikelyTypo(word, candidate),
     ),
   ];
-  return candidates.sort(
-    (first, second) => getSectionCount(guideIndex, second) - getSectionCount(guideIndex, first),
-  )[0];
+  return candidates
+    .filter((candidate) => candidate[0] === word[0])
+    .sort(
+      (first, second) => getSectionCount(guideIndex, second) - getSectionCount(guideIndex, first),
+    )[0];
 }
 
 function hasPhrase(guideIndex, words) {

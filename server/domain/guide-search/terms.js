@@ -1,5 +1,6 @@
 import { stem } from 'porter2';
-import { STOP_WORDS, WORD_VARIANTS } from './vocabulary.js';
+import { STOP_WORDS } from './common-words.js';
+import { UNSTEMMED_WORDS, WORD_VARIANTS } from './vocabulary.js';
 
 const STOP_WORD_SET = new Set(STOP_WORDS);
 
@@ -35,6 +36,9 @@ const UNIT_NAMES = {
   psi: 'psi',
   dbm: 'dbm',
   amp: 'amp',
+  amps: 'amp',
+  ohm: 'ohm',
+  ohms: 'ohm',
 };
 const UNIT_PATTERN = new RegExp(`\\b(\\d+) ?(${Object.keys(UNIT_NAMES).join('|')})\\b`, 'g');
 
@@ -46,29 +50,50 @@ const REWRITE_RULES = [
   [/\b(?:e\.g|i\.e)\b|\bw\/o?(?= )/g, ' '],
   [/(?:[°º]|\bdeg(?:rees?)?) ?([cf])\b/g, (_match, unit) => ` ${UNIT_NAMES[unit]}`],
   [/ω/g, ' ohm'],
+  [/\bn[·-]m\b/g, 'nm'],
+  [/\b(?:up to|at most|no more than) (?=\d)/g, 'maximum '],
+  [/\bat least\b/g, 'minimum'],
+  [/\b(\d+)a\b/g, '$1 amp'],
+  [/\b1st\b/g, 'first'],
+  [/\b2nd\b/g, 'second'],
   [/\b(\d+) ?k\b/g, '$1 kilo'],
   [UNIT_PATTERN, (_match, number, unit) => `${number} ${UNIT_NAMES[unit]}`],
   [/\bt[- ]stat/g, 'tstat'],
   [/\b(wi)[- ](fi)\b|\b(set)[- ](point|up)|\b(walk|reach)[- ](in)(?=s?\b)/g, '$1$2$3$4$5$6'],
   [/\b([as])\/([cn])\b/g, '$1$2'],
-  [/\b(?:error|err|fault|alarm|code)(?: code)?[ :#-]*(\d{1,3})\b/g, 'error e$1'],
-  [/\b(e) (\d{1,3})\b/g, '$1$2'],
+  [/\b(?:rs[- ]?)?485\b/g, 'rs485'],
+  [/\b(lock|tag)[- ](out)\b/g, '$1$2'],
+  [/(\w{4}[^w\W])is(e[ds]?|ing|ation)\b/g, '$1iz$2'],
+  [/\b(?:error|err|fault|alarm|code)(?: code)?[ :#-]*(\d+)\b/g, 'error e$1'],
+  [/\b([ewy]) (\d{1,3})\b(?! (?:wire|volt))/g, '$1$2'],
   [/\b([a-z]{1,2})-?0*(\d+[a-z]?)\b/g, '$1$2'],
 ];
 
 const WORD_PATTERN = /\d+(?:\.\d+)+|\b[aiu]_|[a-z0-9\u00df-\u1fff]+/g;
 
-/** A stop word that names a terminal. A trailing underscore keeps it apart from the stop word. */
-const AMBIGUOUS_LETTER_PATTERN = /\b(?:[Tt]erminals?:? ([AIU])\b|the ([AIUaiu]) (?=terminal))/g;
+/**
+ * Applied first, because they depend on letter case. A trailing underscore keeps terminal A apart
+ * from the stop word "a".
+ */
+const CASE_SENSITIVE_RULES = [
+  [/(\d) ?A\b(?!\+)/g, '$1 amp'],
+  [/\bA(?=\+)|\ba(?=\+| and b\b)/g, 'a_'],
+  [/([a-z,] )A(?=\W*$|[,/]| (?:and|or|to|on|is|goes|terminal|wire)\b)/g, '$1a_'],
+  [/\b(terminal )([aiu])(?=\W*$| (?:on|for|of|do|go)\b)/gi, '$1$2_'],
+  [/\b(the )([aiu])(?= terminal| wire)/gi, '$1$2_'],
+];
+
+function applyRules(text, rules) {
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
 
 /** Returns the words of `text` with units, codes and spellings normalized, stop words included. */
 export function splitWords(text) {
-  const markedText = text.replace(AMBIGUOUS_LETTER_PATTERN, 'terminal $1$2_ ');
-  const normalizedText = REWRITE_RULES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    markedText.normalize('NFD').toLowerCase(),
-  );
-  return normalizedText.match(WORD_PATTERN) ?? [];
+  const markedText = applyRules(text.normalize('NFD'), CASE_SENSITIVE_RULES);
+  return applyRules(markedText.toLowerCase(), REWRITE_RULES).match(WORD_PATTERN) ?? [];
 }
 
 export function isStopWord(word) {
@@ -77,9 +102,11 @@ export function isStopWord(word) {
 
 /** Returns the index term of a word from `splitWords`. */
 export function getTerm(word) {
-  return stem(CANONICAL_WORDS.get(word) ?? word);
+  const canonicalWord = CANONICAL_WORDS.get(word) ?? word;
+  return UNSTEMMED_WORDS.includes(canonicalWord) ? canonicalWord : stem(canonicalWord);
 }
 
+/** Returns the index terms of `text`, in order. */
 export function extractTerms(text) {
   return splitWords(text)
     .filter((word) => !isStopWord(word))

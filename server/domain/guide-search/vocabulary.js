@@ -1,33 +1,4 @@
-const splitWords = (text) => text.trim().split(/\s+/);
-
-/** Function words and conversational filler. They are neither indexed nor searched. */
-export const STOP_WORDS = splitWords(`
-  a about actually after again all also am an and another any anybody anyone anything anyway are as
-  at be because been before being both but by can could did do does doing done dont each either else
-  even ever every exactly for from further get gets getting got gonna gotta guys had has have having
-  he hello her here hey hi him his how i idk if im in into is it its itself ive just kindly let lets
-  many may me might mine much must my myself now of oh ok okay on once one ones onto or other our
-  own per please pls plz quick really shall she should so some somebody someone something still such
-  than thank thanks that thats the their them then there theres these they thing things this those
-  thru through to too u um until upon ur us very via vs was we were what whats when whenever where
-  wheres whether which while who whom why will with would yeah yes yet you your
-`);
-
-/**
- * Everyday words that say little about a question's subject. A guide's own term frequencies
- * cannot show that: a short guide lacks most English words, common or not.
- */
-export const GENERIC_WORDS = splitWords(`
-  able acceptable allow allowed already always appear available away back bad best better big bring
-  call case cause change check choose come correct correctly deal define describe detail different
-  down enough expect explain far feature find fine first fix function give go goes good guide handle
-  happen help hook idea info information instead issue job keep kind know land last leave less like
-  list little long look lot make matter mean meant method more most need new next no normal not off
-  often only option out over perform pick possible problem procedure process proper properly provide
-  purpose put question read ready recommend require right run safe same say see seem select set show
-  sit solve sort spec start stay step suppose sure take tell think time today try turn two type
-  typical under understand up use usual usually view want way well without work wrong
-`);
+import { EVERYDAY_WORDS, GENERIC_WORDS, STOP_WORDS } from './common-words.js';
 
 /**
  * Trade slang, abbreviations and spelling variants, keyed by the word that replaces them in both
@@ -40,12 +11,22 @@ export const WORD_VARIANTS = {
   compressor: ['comp'],
   condenser: ['cond'],
   evaporator: ['evap'],
-  controller: ['ctrl', 'ctlr'],
+  controller: ['controllers', 'ctrl', 'ctlr'],
+  terminal: ['terminals', 'lug', 'lugs'],
+  amp: ['amperage', 'ampere', 'amperes'],
+  rooftop: ['rtu', 'rtus'],
+  draft: ['draught'],
+  inch: ['inches'],
+  2: ['two'],
+  3: ['three'],
+  4: ['four'],
+  5: ['five'],
   gateway: ['gw'],
+  lockout: ['loto', 'tagout'],
   battery: ['batt', 'batts'],
   auxiliary: ['aux'],
   emergency: ['emer', 'emerg'],
-  refrigerant: ['freon'],
+  refrigerant: ['refrigerants', 'freon'],
   refrigerator: ['fridge', 'fridges'],
   ground: ['gnd', 'earth'],
   reversing: ['rev'],
@@ -76,7 +57,7 @@ export const WORD_VARIANTS = {
  * reduced score.
  */
 export const RELATED_WORDS = [
-  'install mount fit hang place position locate location',
+  'install mount fit hang place position locate location put',
   'connect hook attach plug join link pair',
   'remove delete erase clear uninstall',
   'replace swap change',
@@ -97,7 +78,11 @@ export const RELATED_WORDS = [
   'label sticker nameplate tag',
   'distance far range',
   'length long',
-  'height high',
+  'height high above',
+  'bigger larger',
+  'meter multimeter voltmeter',
+  'vfd drive',
+  'compatible work',
   'size gauge',
   'maximum limit longest',
   'gap clearance space',
@@ -108,17 +93,62 @@ export const RELATED_WORDS = [
   'cooler refrigerator',
   'internet network online',
   'signature sign',
-  'jumper bridge link',
+  'jumper jump bridge link',
+  'ohm resistance',
+  'common c',
+  'serial id',
+  'cellular cell lte',
+  'life last',
+  'often interval',
+  'faulty defective broken bad dead',
+  'damage torn scratch unreadable',
+  'spare extra unused leftover',
+  'discard dispose toss trash recycle',
+  'outside outdoor exterior',
+  'inside indoor interior',
+  'hot warm',
+  'cold cool chill',
+  'wet water moisture splash',
+  'reverse backwards swap',
+  'show display say read',
+  'start begin kick',
+  'signal reception coverage',
+  'blow pop trip',
+  'share same',
+  'timer clock',
+  'employee staff',
+  'lowest minimum',
+  'highest maximum',
+  'big size rated rating',
+  'seal plug caulk',
+  'waterproof splash submerge',
+  'camera lens',
+  'noise sound',
+  'outage down',
+  'terminate end',
+  'handle serve support',
+  'torch flashlight',
+  'carton box packaging',
+  'disconnect breaker',
+  'vent register diffuser',
+  'blurry blurred',
+  'increase raise',
+  'decrease reduce lower',
+  'unit equipment rooftop',
   'splice extend',
   'offset calibrate',
   'reject refuse',
   'search find',
-].map(splitWords);
+].map((group) => group.split(' '));
+
+/** Words whose stem would merge them with a different thing: "terminal" with "termination". */
+export const UNSTEMMED_WORDS = ['condensate', 'controller', 'refrigerant', 'terminal'];
 
 /** Words that are spelled correctly whether or not a guide contains them. */
 export const COMMON_WORDS = [
   ...STOP_WORDS,
   ...GENERIC_WORDS,
+  ...EVERYDAY_WORDS,
   ...RELATED_WORDS.flat(),
   ...Object.entries(WORD_VARIANTS).flat(2),
 ];

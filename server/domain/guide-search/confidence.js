@@ -1,0 +1,79 @@
+import { getNamedDesignators } from './designators.js';
+import { measureCoverage } from './ranking.js';
+
+// Every measure here is a share or a scaled weight, never a raw BM25 score, so the thresholds do
+// not depend on the size of the guide.
+
+const MIN_SUPPORT = 0.68;
+const PASSAGE_COVERAGE_WEIGHT = 0.6;
+const ABSENT_TERM_PENALTY = 0.35;
+
+/** Matching several rare terms is stronger evidence than matching one, at the same coverage. */
+const EVIDENCE = { weight: 0.15, neutral: 1.2, max: 2.5 };
+
+const MIN_SCORE_SHARE = 0.24;
+const MAX_SHORT_QUERY_WEIGHT = 1.5;
+const MAX_STEM_ONLY_SHARE = 0.7;
+
+/** Whether the passage is about other equipment than the query: a gateway, not a thermostat. */
+function isAboutOtherEquipment({ equipmentTerms }, query, { section, passageMatch }) {
+  const namedTerms = query.terms
+    .filter(({ term }) => equipmentTerms.has(term))
+    .flatMap(({ term, alternatives }) => [term, ...alternatives]);
+  return (
+    namedTerms.length > 0 &&
+    section.chapterTerms.some((term) => equipmentTerms.has(term)) &&
+    !namedTerms.some((term) => passageMatch.passage.contextTerms.has(term))
+  );
+}
+
+/** Whether a section match may be quoted at all, whatever its score. */
+export function isQuotable(guideIndex, query, match) {
+  return (
+    match.passageMatch !== null &&
+    match.passageMatch.hasDesignators &&
+    !isAboutOtherEquipment(guideIndex, query, match)
+  );
+}
+
+/** Returns how completely a section and its best passage address the query; about 1 at best. */
+export function measureSupport(query, { section, passageMatch }) {
+  const matchedWeight = Math.min(passageMatch.coverage * query.totalWeight, EVIDENCE.max);
+  return (
+    PASSAGE_COVERAGE_WEIGHT * passageMatch.coverage +
+    (1 - PASSAGE_COVERAGE_WEIGHT) * measureCoverage(query, section.terms) +
+    EVIDENCE.weight * (matchedWeight - EVIDENCE.neutral)
+  );
+}
+
+/** Whether many sections score about as well as the best. Copies of its passage are not rivals. */
+function isAmbiguous(query, [best, ...others]) {
+  // A terminal recurs through a wiring chapter, and every mention is about the same terminal.
+  if (getNamedDesignators(query).length > 0) return false;
+  const rivalScoreSum = others
+    .filter(({ passageMatch }) => passageMatch.passage.text !== best.passageMatch.passage.text)
+    .reduce((sum, { score }) => sum + (score / best.score) ** 2, 0);
+  return 1 / (1 + rivalScoreSum) < MIN_SCORE_SHARE;
+}
+
+/** Whether a short query rests on a shared stem alone, as "jacking" shares that of "jack". */
+function restsOnStem({ terms, stemOnlyTerms, totalWeight }) {
+  return (
+    totalWeight < MAX_SHORT_QUERY_WEIGHT &&
+    terms.some(
+      ({ term, weight }) =>
+        stemOnlyTerms.includes(term) && weight > totalWeight * MAX_STEM_ONLY_SHARE,
+    )
+  );
+}
+
+/**
+ * Whether the first of `matches` is good enough to answer with.
+ * @param {import('./ranking.js').SectionMatch[]} matches Quotable matches, best first.
+ */
+export function isConfident(guideIndex, query, matches) {
+  if (matches.length === 0 || query.terms.every((term) => term.isGeneric)) return false;
+  const absentShare = 1 - measureCoverage(query, guideIndex.sectionCounts);
+  const support = measureSupport(query, matches[0]) - ABSENT_TERM_PENALTY * absentShare;
+  return support >= MIN_SUPPORT && !isAmbiguous(query, matches) && !restsOnStem(query);
+}

@@ -1,0 +1,89 @@
+import { getBigrams, isStopWord } from './terms.js';
+import { COMMON_WORDS } from './vocabulary.js';
+
+// A designator names a terminal, an error code or a model. It only ever matches exactly, and a
+// passage that lacks it is never quoted: a wrong answer about wiring is worse than none.
+
+export const WIRING_TERMS = ['terminal', 'wire'];
+
+const NEGATION_TERMS = ['no', 'not', 'without'];
+
+/** A letter ("c"), or letters with a number ("y2", "e4", "r410a"). */
+const DESIGNATOR_PATTERN = /^(?:[a-z]_?|[a-z]{1,3}\d+[a-z]?)$/;
+
+/** An uncommon short word beside one of these nouns is a designator: "DH wire", "code LP". */
+const DESIGNATOR_NOUN_PATTERN = /^(?:terminals?|wire|error|err|code|fault)$/;
+const MAX_DESIGNATOR_LENGTH = 3;
+
+const MIN_PRODUCT_SECTION_COUNT = 3;
+
+const isNumber = (word) => /^\d+$/.test(word);
+
+/** A product or standard, such as "T40", recurs through a guide and need not be in the passage. */
+function isProductName(guideIndex, word) {
+  return (
+    /^[a-z]+\d\d/.test(word) && guideIndex.sectionCounts.get(word) >= MIN_PRODUCT_SECTION_COUNT
+  );
+}
+
+/**
+ * Replaces each model name with its equipment ("rc20" with "refrigeration"), because a guide mostly
+ * names the equipment. In a wiring question, a short name such as "S1" stays a terminal.
+ */
+export function replaceModelNames({ equipmentByModel }, words) {
+  const isAboutWiring = words.some((word) => DESIGNATOR_NOUN_PATTERN.test(word));
+  return words.map((word) =>
+    isAboutWiring && word.length <= 2 ? word : (equipmentByModel.get(word) ?? word),
+  );
+}
+
+/** Returns the words that are designators. */
+export function findDesignators(guideIndex, words) {
+  return words.filter((word, index) => {
+    if (isStopWord(word) || isProductName(guideIndex, word)) return false;
+    if (DESIGNATOR_PATTERN.test(word)) return true;
+    const neighbors = [words[index - 1] ?? '', words[index + 1] ?? ''];
+    if (isNumber(word)) return neighbors[0].startsWith('terminal');
+    return (
+      word.length <= MAX_DESIGNATOR_LENGTH &&
+      !COMMON_WORDS.includes(word) &&
+      neighbors.some((neighbor) => DESIGNATOR_NOUN_PATTERN.test(neighbor))
+    );
+  });
+}
+
+/** "Common" is the trade's name for terminal C. */
+export function getNamedDesignators({ terms, designators }) {
+  return designators.length === 0 && terms.some(({ term }) => term === 'common')
+    ? ['c']
+    : designators;
+}
+
+/** Whether the query only asks what a designator is, and the passage is about that designator. */
+export function isDefinition(query, passage) {
+  const designators = getNamedDesignators(query);
+  const isPlainTerm = ({ term, isGeneric }) =>
+    (isGeneric && !NEGATION_TERMS.includes(term)) ||
+    [...designators, ...WIRING_TERMS, 'common'].includes(term);
+  return (
+    designators.length > 0 &&
+    designators.every((term) => passage.subjectTerms.has(term)) &&
+    query.terms.every(isPlainTerm)
+  );
+}
+
+/** Whether the passage, with its heading and titles, names every designator of the query. */
+export function hasAllDesignators(query, passage) {
+  const { designators } = query;
+  const hasTerm = (term) => passage.contextTerms.has(term);
+  if (designators.length === 0) return true;
+  if (!designators.every(hasTerm)) return false;
+  if (!query.terms.some(({ term }) => WIRING_TERMS.includes(term))) return true;
+  // Letters and numbers also occur outside wiring: "A–F" is not terminal F, nor "7 mm" terminal 7.
+  return (
+    WIRING_TERMS.some(hasTerm) &&
+    designators
+      .filter(isNumber)
+      .every((number) => passage.bigrams.includes(getBigrams(['terminal', number])[0]))
+  );
+}
