@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { hashPassword } from '../../server/src/accounts/passwords.js';
 import { insertAccount } from '../../server/src/accounts/queries.js';
-import { insertInstall, insertPlannedDevices } from '../../server/src/assignments/queries.js';
+import { createInstall } from '../../server/src/assignments/service.js';
 import { withTransaction } from '../../server/src/database/transaction.js';
 import { upsertSerials } from '../../server/src/imports/serial-queries.js';
 import {
@@ -14,7 +14,7 @@ import { ACCOUNTS } from './accounts.js';
 import { renderSampleImages } from './images.js';
 import { SAMPLE_INSTALLS } from './installs.js';
 import { SEEDED_SERIALS, UNUSED_SERIALS } from './serials.js';
-import { insertHistoryEvent, recordReview, recordSubmission, recordWork } from './visit.js';
+import { recordReview, recordSubmission, recordWork } from './visit.js';
 
 const GUIDE_DIRECTORY = fileURLToPath(new URL('guide', import.meta.url));
 const TEMPLATES_PATH = fileURLToPath(new URL('templates.json', import.meta.url));
@@ -68,25 +68,24 @@ function insertRegistry(client) {
 async function insertSampleInstall(dependencies, sample) {
   const { client, accounts } = dependencies;
   const site = await insertSite(client, sample.site);
-  const installId = await insertInstall(client, {
+  const { id: installId, devices } = await createInstall(client, {
     siteId: site.id,
     technicianId: accounts.technician.id,
     scheduledDate: getLocalMorning(sample.dayOffset),
+    devices: sample.devices,
+    actorId: accounts.admin.id,
   });
-  const devices = await insertPlannedDevices(client, installId, sample.devices);
+  await client.query('UPDATE audit_events SET created_at = $2 WHERE install_id = $1', [
+    installId,
+    getLocalMorning(sample.dayOffset - ASSIGNMENT_LEAD_DAYS),
+  ]);
+
   const visit = {
     ...dependencies,
     installId,
     deviceIdsByLabel: Object.fromEntries(devices.map(({ id, label }) => [label, id])),
     advanceClock: createVisitClock(sample.dayOffset),
   };
-
-  await insertHistoryEvent(visit, {
-    type: 'assigned',
-    actor: accounts.admin,
-    at: getLocalMorning(sample.dayOffset - ASSIGNMENT_LEAD_DAYS),
-    text: ACCOUNTS.technician.displayName,
-  });
   if (sample.status === 'assigned') return;
   await recordWork(visit, sample);
   if (sample.status === 'in_progress') return;

@@ -24,8 +24,7 @@ import { insertFlags, insertReview } from '../../server/src/reviews/queries.js';
  * @property {(minutes: number) => Date} advanceClock moves the visit's time forward and returns it
  */
 
-/** @param {Visit} visit */
-export async function insertHistoryEvent({ client, installId }, { type, actor, at, text }) {
+async function insertHistoryEvent({ client, installId }, { type, actor, at, text }) {
   await client.query(
     `INSERT INTO audit_events (install_id, type, actor_id, created_at, detail)
      VALUES ($1, $2, $3, $4, $5)`,
