@@ -16,7 +16,9 @@ import { formatNumber, parseSetpoint } from './setpoint.js';
  * @property {string | null} [after]
  */
 
-const SIGNED_KINDS = ['identifier', 'setpoint'];
+export function isReadBackStep(step) {
+  return step.kind === 'identifier' || step.kind === 'setpoint';
+}
 
 function formatSetpoint({ text, unit }) {
   const number = parseSetpoint(text);
@@ -49,7 +51,7 @@ export function buildReadBack(evaluation) {
     label: device.label,
     equipmentType: device.equipmentType,
     items: steps
-      .filter(({ step }) => SIGNED_KINDS.includes(step.kind))
+      .filter(({ step }) => isReadBackStep(step))
       .map(({ step, value, status }) => ({
         stepId: step.id,
         label: step.label,

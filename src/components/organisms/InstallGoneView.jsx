@@ -1,0 +1,33 @@
+import { faStoreSlash } from '@fortawesome/free-solid-svg-icons/faStoreSlash';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '@components/atoms/Button';
+import EmptyState from '@components/molecules/EmptyState';
+
+import Screen from './Screen';
+import ScreenHeader from './ScreenHeader';
+import ScreenScrollView from './ScreenScrollView';
+
+/** Replaces a screen whose install the server no longer lists for this technician. */
+const InstallGoneView = () => {
+  const { t } = useTranslation('install');
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('common:destination.Sites')} />
+      <ScreenScrollView>
+        <EmptyState icon={faStoreSlash} title={t('gone.title')} message={t('gone.message')}>
+          <Button
+            isLarge
+            variant="tonal"
+            label={t('gone.action')}
+            onPress={() => navigation.popToTop()}
+          />
+        </EmptyState>
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default InstallGoneView;

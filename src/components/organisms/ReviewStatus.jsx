@@ -1,0 +1,120 @@
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import Card from '@components/atoms/Card';
+import StatusChip from '@components/atoms/StatusChip';
+import InstallStatusChip from '@components/molecules/InstallStatusChip';
+import Notice from '@components/molecules/Notice';
+import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
+import { canChangeDevices } from '@domain/editing';
+import { useAction } from '@hooks/useAction';
+import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { selectUploadSummary } from '@store/selectors';
+import { cancelSubmit } from '@store/thunks';
+
+import { createStyles } from './ReviewStatus.styles';
+
+const StatusCard = ({ tone, chip, time, message, children }) => {
+  const styles = useStyles(createStyles);
+  return (
+    <Card isPadded stripeTone={tone} style={styles.card}>
+      <View style={styles.chipRow}>
+        {chip}
+        <AppText variant="caption" color="textMuted">
+          {time}
+        </AppText>
+      </View>
+      <AppText>{message}</AppText>
+      {children}
+    </Card>
+  );
+};
+
+const ReassignedCard = ({ install }) => {
+  const { t } = useTranslation('install');
+  const navigation = useNavigation();
+  return (
+    <StatusCard
+      tone="warning"
+      chip={<StatusChip tone="warning" icon={faUserSlash} label={t('sites:reassigned')} />}
+      message={t('status.reassigned', { count: install.unsentCount })}
+    >
+      <Button
+        variant="tonal"
+        label={t('auth:signOutBlocked.action')}
+        onPress={() => navigation.navigate('HeldItems', { installId: install.id })}
+      />
+    </StatusCard>
+  );
+};
+
+const QueuedSubmitCard = ({ install }) => {
+  const { t } = useTranslation('install');
+  const runAction = useAction();
+  const remainingCount = useSelector((state) => {
+    const { totalMediaCount, uploadedMediaCount } = selectUploadSummary(state, install.id);
+    return totalMediaCount - uploadedMediaCount;
+  });
+
+  return (
+    <StatusCard
+      tone="warning"
+      chip={<StatusChip tone="warning" icon={faCloudArrowUp} label={t('status.queued')} />}
+      message={
+        remainingCount > 0
+          ? t('status.queuedWithUploads', { count: remainingCount })
+          : t('status.queuedWithoutUploads')
+      }
+    >
+      {install.submit.canCancel && (
+        <Button
+          variant="outlined"
+          label={t('status.cancelSubmit')}
+          onPress={() => runAction(cancelSubmit({ installId: install.id }))}
+        />
+      )}
+    </StatusCard>
+  );
+};
+
+const VerdictCard = ({ install: { status, reviewComment, reviewedAt } }) => {
+  const { t } = useTranslation('install');
+  const { formatDateTime } = useFormatters();
+  const isDecided = status !== 'submitted';
+  return (
+    <StatusCard
+      tone={INSTALL_STATUS_APPEARANCE[status].tone}
+      chip={<InstallStatusChip status={status} />}
+      time={isDecided && reviewedAt ? formatDateTime(reviewedAt) : null}
+      message={(isDecided && reviewComment) || t(`status.message.${status}`)}
+    />
+  );
+};
+
+/** Where an install stands with the install team. Renders nothing before the first Submit. */
+const ReviewStatus = ({ install }) => {
+  const { t } = useTranslation('install');
+  const getErrorMessage = useErrorMessage();
+  const { status, submit, isReassigned } = install;
+
+  if (isReassigned) return <ReassignedCard install={install} />;
+  if (submit.state !== 'none') return <QueuedSubmitCard install={install} />;
+  return (
+    <>
+      {submit.error && (
+        <Notice tone="error" title={t('status.refused')} message={getErrorMessage(submit.error)} />
+      )}
+      {!canChangeDevices(status) && <VerdictCard install={install} />}
+    </>
+  );
+};
+
+export default ReviewStatus;

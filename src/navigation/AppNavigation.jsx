@@ -1,0 +1,48 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Portal } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+
+import ErrorBoundary from '@components/organisms/ErrorBoundary';
+import FatalErrorView from '@components/organisms/FatalErrorView';
+import { useTheme } from '@context/ThemeContext';
+import { useAction } from '@hooks/useAction';
+import { selectSession } from '@store/selectors';
+import { launchApp, rememberOpenStep } from '@store/thunks';
+
+import RootNavigator from './RootNavigator';
+import SyncFeedback from './SyncFeedback';
+
+/** Shows the screens once the stored session has loaded. */
+const AppNavigation = ({ onReady, initialState }) => {
+  const dispatch = useDispatch();
+  const runAction = useAction();
+  const theme = useTheme();
+  const status = useSelector((state) => selectSession(state).status);
+  const isLoading = status === 'loading';
+  const isSignedIn = status === 'signed_in';
+
+  useEffect(() => {
+    if (!isLoading) onReady?.();
+  }, [isLoading, onReady]);
+
+  // The open step may be what threw, so a restart opens Sites instead.
+  const handleRestart = () => isSignedIn && runAction(rememberOpenStep(null));
+
+  if (isLoading) return null;
+  if (status === 'load_failed') {
+    return <FatalErrorView reason="storage" onRetry={() => dispatch(launchApp())} />;
+  }
+  return (
+    <ErrorBoundary onRestart={handleRestart}>
+      <NavigationContainer theme={theme.navigation} initialState={initialState}>
+        <Portal.Host>
+          <RootNavigator isSignedIn={isSignedIn} />
+        </Portal.Host>
+        {isSignedIn && <SyncFeedback />}
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+};
+
+export default AppNavigation;

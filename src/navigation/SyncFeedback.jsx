@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+
+import { useAdapters } from '@context/AdaptersContext';
+import { selectIsOnline, selectNotices, selectUnsentCount } from '@store/selectors';
+import { dismissNotice } from '@store/thunks';
+import { showToast } from '@utils/toast';
+
+import { describeNotice } from './describeNotice';
+
+function useNoticeToasts() {
+  const { t } = useTranslation('common');
+  const dispatch = useDispatch();
+  const store = useStore();
+  const navigation = useNavigation();
+  const { haptics } = useAdapters();
+  const notice = useSelector((state) => selectNotices(state)[0]);
+
+  const presentNotice = useEffectEvent(() => {
+    if (notice.type === 'device_commissioned') haptics.notifySuccess();
+    if (notice.type === 'commission_failed') haptics.notifyError();
+    const toast = describeNotice(notice, store.getState(), t);
+    if (toast) {
+      const { route, ...content } = toast;
+      showToast({ ...content, onPress: route && (() => navigation.navigate(...route)) });
+    }
+    dispatch(dismissNotice(notice.id));
+  });
+
+  useEffect(() => {
+    if (notice) presentNotice();
+  }, [notice]);
+}
+
+/** Tells a screen reader when coverage goes or returns, and when work held offline has been sent. */
+function useSyncAnnouncements() {
+  const { t } = useTranslation('common');
+  const isOnline = useSelector(selectIsOnline);
+  const hasUnsentItems = useSelector((state) => selectUnsentCount(state) > 0);
+  const previousIsOnline = useRef(isOnline);
+  const hasOfflineBacklog = useRef(false);
+
+  useEffect(() => {
+    if (isOnline !== previousIsOnline.current) {
+      AccessibilityInfo.announceForAccessibility(isOnline ? t('online') : t('offline'));
+    } else if (isOnline && hasOfflineBacklog.current && !hasUnsentItems) {
+      AccessibilityInfo.announceForAccessibility(t('allSent'));
+    }
+    previousIsOnline.current = isOnline;
+    hasOfflineBacklog.current = hasUnsentItems && (hasOfflineBacklog.current || !isOnline);
+  }, [isOnline, hasUnsentItems, t]);
+}
+
+/** Turns what sync reports into toasts, haptics and announcements. It renders nothing. */
+const SyncFeedback = () => {
+  useNoticeToasts();
+  useSyncAnnouncements();
+  return null;
+};
+
+export default SyncFeedback;

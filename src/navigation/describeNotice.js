@@ -1,0 +1,51 @@
+import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
+import { COMMISSION_STEP_ID } from '@domain/steps';
+import { selectDeviceEvaluation, selectInstall } from '@store/selectors';
+
+const REVIEW_OUTCOMES = ['approved', 'returned'];
+
+/**
+ * Returns the toast for a store notice, or `null` when the screens already show the event.
+ * @returns {{ tone: string, message: string, route?: [string, object] } | null} `route` holds the
+ *   arguments of `navigate` for a tap on the toast
+ */
+export function describeNotice({ type, installId, deviceId, stepId, status }, state, t) {
+  const site = selectInstall(state, installId)?.site.name;
+  const installRoute = ['Install', { installId }, { pop: true }];
+
+  switch (type) {
+    case 'answer_superseded':
+      return {
+        tone: 'warning',
+        message: t('notice.answer_superseded', { site }),
+        route: stepId ? ['Survey', { installId, deviceId, stepId }] : installRoute,
+      };
+    case 'question_replied':
+      return {
+        tone: 'primary',
+        message: t('notice.question_replied'),
+        route: ['Questions', { installId }],
+      };
+    case 'status_changed':
+      if (!REVIEW_OUTCOMES.includes(status)) return null;
+      return {
+        tone: INSTALL_STATUS_APPEARANCE[status].tone,
+        message: t('notice.status_changed', { site, status: t(`installStatus.${status}`) }),
+        route: installRoute,
+      };
+    case 'flag_added':
+      return { tone: 'warning', message: t('notice.flag_added', { site }), route: installRoute };
+    case 'commission_failed':
+      return {
+        tone: 'error',
+        message: t('notice.commission_failed', {
+          device: selectDeviceEvaluation(state, installId, deviceId)?.device.label,
+        }),
+        route: ['Survey', { installId, deviceId, stepId: COMMISSION_STEP_ID }],
+      };
+    case 'storage_full':
+      return { tone: 'error', message: t('errors:storage_full') };
+    default:
+      return null;
+  }
+}

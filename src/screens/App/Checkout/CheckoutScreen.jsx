@@ -1,0 +1,110 @@
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import SectionTitle from '@components/atoms/SectionTitle';
+import Notice from '@components/molecules/Notice';
+import OfflineBanner from '@components/molecules/OfflineBanner';
+import PullToRefresh from '@components/molecules/PullToRefresh';
+import InstallGoneView from '@components/organisms/InstallGoneView';
+import ReviewStatus from '@components/organisms/ReviewStatus';
+import Screen from '@components/organisms/Screen';
+import ScreenHeader from '@components/organisms/ScreenHeader';
+import ScreenScrollView from '@components/organisms/ScreenScrollView';
+import { groupByEquipmentType } from '@domain/equipment';
+import { useStyles } from '@hooks/useStyles';
+import { selectEvaluation, selectInstall } from '@store/selectors';
+
+import ChangesSinceSigning from './ChangesSinceSigning';
+import { createStyles } from './CheckoutScreen.styles';
+import ManagerNameField from './ManagerNameField';
+import ReadBackCard from './ReadBackCard';
+import SignatureBox from './SignatureBox';
+import SubmitDock from './SubmitDock';
+import UploadPanel from './UploadPanel';
+
+const INITIAL_CARD_COUNT = 4;
+
+const renderScrollView = (scrollViewProps) => <ScreenScrollView {...scrollViewProps} />;
+
+/** Lists the devices in group order; the first device of each group carries the group. */
+function listReadBackRows(evaluation) {
+  return groupByEquipmentType(evaluation.devices).flatMap((group) =>
+    group.devices.map((deviceEvaluation, index) => ({
+      key: deviceEvaluation.device.id,
+      deviceEvaluation,
+      group: index === 0 ? group : null,
+    })),
+  );
+}
+
+const CheckoutScreen = ({ route, navigation }) => {
+  const { installId } = route.params;
+  const { t } = useTranslation('checkout');
+  const styles = useStyles(createStyles);
+  const listRef = useRef(null);
+  const install = useSelector((state) => selectInstall(state, installId));
+  const evaluation = useSelector((state) => selectEvaluation(state, installId));
+
+  const handleOpenStep = useCallback(
+    (deviceId, stepId) => navigation.navigate('Survey', { installId, deviceId, stepId }),
+    [navigation, installId],
+  );
+
+  if (!install || !evaluation) return <InstallGoneView />;
+
+  const renderRow = ({ item: { group, deviceEvaluation } }) => (
+    <View style={styles.block}>
+      {group && (
+        <SectionTitle>
+          {t(`common:equipmentGroup.${group.equipmentType}`, { total: group.devices.length })}
+        </SectionTitle>
+      )}
+      <ReadBackCard deviceEvaluation={deviceEvaluation} onOpenStep={handleOpenStep} />
+    </View>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} subtitle={install.site.name} />
+      <OfflineBanner />
+      <FlatList
+        ref={listRef}
+        testID="read-back-list"
+        data={listReadBackRows(evaluation)}
+        renderItem={renderRow}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        renderScrollComponent={renderScrollView}
+        ListHeaderComponent={
+          <View style={styles.block}>
+            <ReviewStatus install={install} />
+            {evaluation.blankCount > 0 && (
+              <Notice
+                tone="error"
+                title={t('blanks.title', { count: evaluation.blankCount })}
+                message={t('blanks.message', { count: evaluation.blankCount })}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={styles.block}>
+            <UploadPanel installId={installId} />
+            <SectionTitle>{t('signOff.title')}</SectionTitle>
+            <ManagerNameField installId={installId} isEditable={install.isOpen} />
+            <SignatureBox installId={installId} isEditable={install.isOpen} />
+            <ChangesSinceSigning installId={installId} isEditable={install.isOpen} />
+          </View>
+        }
+        refreshControl={<PullToRefresh />}
+      />
+      <SubmitDock
+        install={install}
+        onSubmitted={() => listRef.current?.scrollToOffset({ offset: 0 })}
+      />
+    </Screen>
+  );
+};
+
+export default CheckoutScreen;

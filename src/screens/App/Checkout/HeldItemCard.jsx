@@ -1,0 +1,124 @@
+import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faPlug } from '@fortawesome/free-solid-svg-icons/faPlug';
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
+import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import Card from '@components/atoms/Card';
+import IconTile from '@components/atoms/IconTile';
+import StatusChip from '@components/atoms/StatusChip';
+import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import ListRow from '@components/molecules/ListRow';
+import { COMMISSION_STEP_ID } from '@domain/steps';
+import { useAction } from '@hooks/useAction';
+import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useStyles } from '@hooks/useStyles';
+import { discardOutboxItem, retryOutboxItems } from '@store/thunks';
+
+import { createStyles } from './HeldItemCard.styles';
+
+const KIND_ICONS = {
+  answer: faPen,
+  photo: faCamera,
+  signature: faSignature,
+  commission: faPlug,
+  question: faComment,
+  submit: faPaperPlane,
+  device: faTag,
+  deletion: faTrashCan,
+};
+
+const STATE_APPEARANCE = {
+  queued: { tone: 'neutral', icon: faClock },
+  uploading: { tone: 'primary', icon: faCloudArrowUp },
+  failed: { tone: 'error', icon: faCircleExclamation },
+};
+
+const FailureActions = ({ item }) => {
+  const { t } = useTranslation('checkout');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const getErrorMessage = useErrorMessage();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { id, installId, deviceId, stepId, lastError } = item;
+
+  const handleOpen = () =>
+    deviceId
+      ? navigation.navigate('Survey', { installId, deviceId, stepId: stepId ?? COMMISSION_STEP_ID })
+      : navigation.navigate('Checkout', { installId }, { pop: true });
+  const handleDiscard = () => {
+    setIsConfirming(false);
+    runAction(discardOutboxItem({ itemId: id }));
+  };
+
+  return (
+    <View style={styles.failure}>
+      <AppText variant="caption" color="error">
+        {getErrorMessage(lastError)}
+      </AppText>
+      <View style={styles.actions}>
+        <Button
+          variant="tonal"
+          label={t('common:retry')}
+          onPress={() => runAction(retryOutboxItems({ installId, itemIds: [id] }))}
+          style={styles.action}
+        />
+        <Button
+          variant="outlined"
+          label={deviceId ? t('held.openStep') : t('title')}
+          onPress={handleOpen}
+          style={styles.action}
+        />
+        <Button
+          variant="danger"
+          label={t('held.discard')}
+          onPress={() => setIsConfirming(true)}
+          style={styles.action}
+        />
+      </View>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={t('held.discardTitle')}
+        message={t('held.discardMessage')}
+        confirmLabel={t('held.discard')}
+        onConfirm={handleDiscard}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+};
+
+/** One unsent item. `siteName` is shown when the list spans several installs. */
+const HeldItemCard = ({ item, siteName }) => {
+  const { t } = useTranslation('checkout');
+  const { kind, state, deviceLabel, stepLabel } = item;
+  const appearance = STATE_APPEARANCE[state];
+
+  return (
+    <Card>
+      <ListRow
+        title={t(`held.kind.${kind}`)}
+        subtitle={[siteName, deviceLabel, stepLabel].filter(Boolean).join(' · ')}
+        leading={<IconTile icon={KIND_ICONS[kind]} tone={appearance.tone} />}
+        trailing={<StatusChip {...appearance} label={t(`itemState.${state}`)} />}
+      />
+      {state === 'failed' && <FailureActions item={item} />}
+    </Card>
+  );
+};
+
+export default HeldItemCard;

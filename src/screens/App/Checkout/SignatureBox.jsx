@@ -1,0 +1,103 @@
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import Card from '@components/atoms/Card';
+import Icon from '@components/atoms/Icon';
+import Touchable from '@components/atoms/Touchable';
+import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import { useAction } from '@hooks/useAction';
+import { useFormatters } from '@hooks/useFormatters';
+import { useMediaSource } from '@hooks/useMediaSource';
+import { useStyles } from '@hooks/useStyles';
+import { selectSignature } from '@store/selectors';
+import { deleteSignature } from '@store/thunks';
+
+import { createStyles } from './SignatureBox.styles';
+
+const SignedCard = ({ installId, signature, isEditable, onSign }) => {
+  const { t } = useTranslation('checkout');
+  const styles = useStyles(createStyles);
+  const runAction = useAction();
+  const { formatRecentTime } = useFormatters();
+  const source = useMediaSource({ localUri: signature.imageUri, remoteKey: signature.remoteKey });
+  const [isConfirming, setIsConfirming] = useState(false);
+  const time = formatRecentTime(signature.signedAt);
+
+  const handleClear = () => {
+    setIsConfirming(false);
+    runAction(deleteSignature({ installId }));
+  };
+
+  return (
+    <Card isDivided>
+      <Touchable
+        aria-label={isEditable ? t('signOff.signAgain') : t('signOff.signature')}
+        isDisabled={!isEditable}
+        onPress={onSign}
+        style={styles.paper}
+      >
+        <Image
+          source={source}
+          alt={t('signOff.signature')}
+          contentFit="contain"
+          style={styles.image}
+        />
+      </Touchable>
+      <View style={styles.footer}>
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
+          {isEditable ? t('signOff.signedEditable', { time }) : t('signOff.signed', { time })}
+        </AppText>
+        {isEditable && (
+          <Button variant="text" label={t('signOff.clear')} onPress={() => setIsConfirming(true)} />
+        )}
+        <ConfirmDialog
+          isVisible={isConfirming}
+          isDestructive
+          title={t('signOff.clearTitle')}
+          message={t('signOff.clearMessage')}
+          confirmLabel={t('signOff.clear')}
+          onConfirm={handleClear}
+          onCancel={() => setIsConfirming(false)}
+        />
+      </View>
+    </Card>
+  );
+};
+
+/** The saved signature, or a tile that opens the pad. */
+const SignatureBox = ({ installId, isEditable }) => {
+  const { t } = useTranslation('checkout');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const signature = useSelector((state) => selectSignature(state, installId));
+  const handleSign = () => navigation.navigate('Signature', { installId });
+
+  if (signature) {
+    return (
+      <SignedCard
+        installId={installId}
+        signature={signature}
+        isEditable={isEditable}
+        onSign={handleSign}
+      />
+    );
+  }
+  if (!isEditable) return null;
+  return (
+    <Touchable onPress={handleSign} style={styles.emptyTile}>
+      <Icon icon={faSignature} color="primary" size={36} />
+      <AppText variant="bodyStrong" color="primary">
+        {t('signOff.sign')}
+      </AppText>
+    </Touchable>
+  );
+};
+
+export default SignatureBox;

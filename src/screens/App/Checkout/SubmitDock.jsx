@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import ActionDock from '@components/organisms/ActionDock';
+import { useAction } from '@hooks/useAction';
+import { selectSubmitBlockers } from '@store/selectors';
+import { submitInstall } from '@store/thunks';
+
+/** Submit, with what it still waits for. After Submit it says whether it is safe to leave. */
+const SubmitDock = ({ install, onSubmitted }) => {
+  const { t } = useTranslation('checkout');
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const blockers = useSelector((state) => selectSubmitBlockers(state, install.id));
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const hasUnsentItems = install.unsentCount > 0;
+
+  const handleSubmit = async () => {
+    setIsSubmitting(true);
+    if (await runAction(submitInstall({ installId: install.id }))) onSubmitted();
+    setIsSubmitting(false);
+  };
+
+  if (!install.isOpen) {
+    return (
+      <ActionDock
+        caption={
+          hasUnsentItems ? t('uploads.held', { count: install.unsentCount }) : t('safeToLeave')
+        }
+        primary={{
+          variant: 'tonal',
+          label: t('install:gone.action'),
+          onPress: () => navigation.popToTop(),
+        }}
+      />
+    );
+  }
+
+  const missing = blockers.map(({ code, count }) => t(`blocker.${code}`, { count })).join(' · ');
+  const readyCaption = hasUnsentItems ? t('submitHint') : t('common:allSent');
+  return (
+    <ActionDock
+      caption={missing || readyCaption}
+      primary={{
+        label: t('submit'),
+        isDisabled: blockers.length > 0,
+        isBusy: isSubmitting,
+        onPress: handleSubmit,
+      }}
+    />
+  );
+};
+
+export default SubmitDock;

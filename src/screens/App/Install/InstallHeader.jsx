@@ -1,0 +1,67 @@
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import AppText from '@components/atoms/AppText';
+import IconButton from '@components/atoms/IconButton';
+import ProgressBar from '@components/atoms/ProgressBar';
+import SyncLine from '@components/molecules/SyncLine';
+import ScreenHeader from '@components/organisms/ScreenHeader';
+import { useStyles } from '@hooks/useStyles';
+
+import { createStyles } from './InstallHeader.styles';
+import SiteDetailsSheet from './SiteDetailsSheet';
+
+const InstallProgress = ({ install }) => {
+  const { t } = useTranslation('install');
+  const styles = useStyles(createStyles);
+  const { doneStepCount, totalStepCount } = install.progress;
+
+  return (
+    <>
+      <View style={styles.syncRow}>
+        <SyncLine install={install} isOnHeader />
+        <AppText variant="captionStrong" color="onHeader">
+          {t('progress', { done: doneStepCount, count: totalStepCount })}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={t('sites:progress')}
+        progress={totalStepCount === 0 ? 0 : doneStepCount / totalStepCount}
+        color="accent"
+        trackColor="headerTrack"
+      />
+    </>
+  );
+};
+
+const InstallHeader = ({ install }) => {
+  const { t } = useTranslation('install');
+  const [isDetailsOpen, setIsDetailsOpen] = useState(false);
+  const { name, addressLine, city, contactName } = install.site;
+
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        subtitle={[`${addressLine}, ${city}`, contactName].filter(Boolean).join(' · ')}
+        actions={
+          <IconButton
+            icon={faCircleInfo}
+            label={t('details.title')}
+            color="onHeader"
+            onPress={() => setIsDetailsOpen(true)}
+          />
+        }
+      >
+        {install.offlineReady && <InstallProgress install={install} />}
+      </ScreenHeader>
+      {isDetailsOpen && (
+        <SiteDetailsSheet install={install} onClose={() => setIsDetailsOpen(false)} />
+      )}
+    </>
+  );
+};
+
+export default InstallHeader;

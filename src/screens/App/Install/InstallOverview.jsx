@@ -1,0 +1,136 @@
+import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
+import { faScrewdriverWrench } from '@fortawesome/free-solid-svg-icons/faScrewdriverWrench';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import SectionTitle from '@components/atoms/SectionTitle';
+import EmptyState from '@components/molecules/EmptyState';
+import OfflineBanner from '@components/molecules/OfflineBanner';
+import PullToRefresh from '@components/molecules/PullToRefresh';
+import ActionDock from '@components/organisms/ActionDock';
+import ReviewStatus from '@components/organisms/ReviewStatus';
+import Screen from '@components/organisms/Screen';
+import { canChangeDevices } from '@domain/editing';
+import { groupByEquipmentType } from '@domain/equipment';
+import { useStyles } from '@hooks/useStyles';
+import { selectEvaluation, selectFlags, selectSteps } from '@store/selectors';
+
+import AddDeviceSheet from './AddDeviceSheet';
+import DeviceMenu from './DeviceMenu';
+import DeviceRow from './DeviceRow';
+import { listFlaggedSteps } from './flaggedSteps';
+import FlagList from './FlagList';
+import InstallHeader from './InstallHeader';
+import InstallHistory from './InstallHistory';
+import InstallLinks from './InstallLinks';
+import { createStyles } from './InstallOverview.styles';
+
+const InstallOverview = ({ install }) => {
+  const { t } = useTranslation('install');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const installId = install.id;
+  const evaluation = useSelector((state) => selectEvaluation(state, installId));
+  const flags = useSelector((state) => selectFlags(state, installId));
+  const steps = useSelector((state) => selectSteps(state, installId));
+  const [isAddingDevice, setIsAddingDevice] = useState(false);
+  const [menuDevice, setMenuDevice] = useState(null);
+
+  const isReturned = install.status === 'returned';
+  const isBeforeReview = canChangeDevices(install.status);
+  const canEditDevices = install.isOpen && isBeforeReview;
+  const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);
+  const nextFix = isReturned && install.isOpen && flaggedSteps.find(({ isUpdated }) => !isUpdated);
+  const sections = groupByEquipmentType(evaluation.devices).map(({ equipmentType, devices }) => ({
+    key: equipmentType,
+    data: devices,
+  }));
+
+  const handleOpenStep = useCallback(
+    ({ deviceId, stepId }) => navigation.navigate('Survey', { installId, deviceId, stepId }),
+    [navigation, installId],
+  );
+  const handleOpenDevice = useCallback(
+    ({ device, steps: [firstStep] }) =>
+      handleOpenStep({ deviceId: device.id, stepId: firstStep.step.id }),
+    [handleOpenStep],
+  );
+  const checkoutButton = {
+    label: t('checkout:title'),
+    onPress: () => navigation.navigate('Checkout', { installId }),
+  };
+
+  return (
+    <Screen>
+      <InstallHeader install={install} />
+      <OfflineBanner />
+      <SectionList
+        testID="device-list"
+        sections={sections}
+        keyExtractor={({ device }) => device.id}
+        renderItem={({ item, index, section }) => (
+          <DeviceRow
+            deviceEvaluation={item}
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+            onOpen={handleOpenDevice}
+            onOpenMenu={canEditDevices ? setMenuDevice : undefined}
+          />
+        )}
+        renderSectionHeader={({ section }) => (
+          <SectionTitle style={styles.sectionTitle}>
+            {t(`common:equipmentGroup.${section.key}`, { total: section.data.length })}
+          </SectionTitle>
+        )}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <ReviewStatus install={install} />
+            <FlagList
+              flaggedSteps={flaggedSteps}
+              isReturned={isReturned}
+              onOpenStep={handleOpenStep}
+            />
+            {!isBeforeReview && <InstallHistory installId={installId} />}
+            <InstallLinks
+              installId={installId}
+              onAddDevice={canEditDevices ? () => setIsAddingDevice(true) : undefined}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={faScrewdriverWrench}
+            title={t('noDevices.title')}
+            message={t('noDevices.message')}
+          />
+        }
+        refreshControl={<PullToRefresh />}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.content}
+      />
+      {nextFix ? (
+        <ActionDock
+          secondary={checkoutButton}
+          primary={{
+            label: t('fixNextStep'),
+            trailingIcon: faArrowRight,
+            onPress: () => handleOpenStep(nextFix.flag),
+          }}
+        />
+      ) : (
+        <ActionDock primary={checkoutButton} />
+      )}
+      {isAddingDevice && (
+        <AddDeviceSheet installId={installId} onClose={() => setIsAddingDevice(false)} />
+      )}
+      {menuDevice && (
+        <DeviceMenu installId={installId} device={menuDevice} onClose={() => setMenuDevice(null)} />
+      )}
+    </Screen>
+  );
+};
+
+export default InstallOverview;

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import InstallGoneView from '@components/organisms/InstallGoneView';
+import { selectInstall, selectIsOnline } from '@store/selectors';
+import { downloadInstall } from '@store/thunks';
+
+import InstallDownloadView from './InstallDownloadView';
+import InstallOverview from './InstallOverview';
+
+const InstallScreen = ({ route }) => {
+  const { installId } = route.params;
+  const dispatch = useDispatch();
+  const install = useSelector((state) => selectInstall(state, installId));
+  const isOnline = useSelector(selectIsOnline);
+
+  useEffect(() => {
+    // The failure is kept in `install.download`, and an earlier copy stays usable.
+    if (isOnline) dispatch(downloadInstall({ installId })).catch(() => {});
+  }, [dispatch, installId, isOnline]);
+
+  if (!install) return <InstallGoneView />;
+  if (!install.offlineReady) return <InstallDownloadView install={install} isOnline={isOnline} />;
+  return <InstallOverview install={install} />;
+};
+
+export default InstallScreen;

@@ -1,0 +1,24 @@
+/**
+ * Pairs each flag with its device and step. Flags on a removed device are left out. A step counts as
+ * updated when it was edited after the flag and is not blank, or when a changed choice now hides it.
+ * @param {object[]} flags
+ * @param {object[]} steps the install's template steps
+ * @param {import('@domain/evaluation').InstallEvaluation} evaluation
+ * @returns {{ flag: object, device: object, step: object, updatedAt: string | null,
+ *   isUpdated: boolean }[]}
+ */
+export function listFlaggedSteps(flags, steps, evaluation) {
+  return flags.flatMap((flag) => {
+    const deviceEvaluation = evaluation.devices.find(({ device }) => device.id === flag.deviceId);
+    if (!deviceEvaluation) return [];
+    const visibleStep = deviceEvaluation.steps.find(({ step }) => step.id === flag.stepId);
+    const updatedAt = visibleStep?.updatedAt ?? null;
+    return {
+      flag,
+      device: deviceEvaluation.device,
+      step: steps.find(({ id }) => id === flag.stepId),
+      updatedAt,
+      isUpdated: !visibleStep || (updatedAt > flag.createdAt && !visibleStep.isBlank),
+    };
+  });
+}

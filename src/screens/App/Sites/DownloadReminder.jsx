@@ -1,0 +1,42 @@
+import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
+import { useTranslation } from 'react-i18next';
+
+import Button from '@components/atoms/Button';
+import Notice from '@components/molecules/Notice';
+import { useAction } from '@hooks/useAction';
+import { useStyles } from '@hooks/useStyles';
+import { downloadInstall } from '@store/thunks';
+
+import { createStyles } from './SitesScreen.styles';
+
+/** Points out the `installs` that are due soon and not downloaded, and downloads them all. */
+const DownloadReminder = ({ installs, isOnline }) => {
+  const { t } = useTranslation('sites');
+  const styles = useStyles(createStyles);
+  const runAction = useAction();
+
+  const handleDownloadAll = () => {
+    for (const { id } of installs) runAction(downloadInstall({ installId: id }));
+  };
+
+  return (
+    <Notice
+      icon={faCloudArrowDown}
+      title={t('reminder.title', { count: installs.length })}
+      message={isOnline ? t('reminder.message') : t('reminder.offlineMessage')}
+    >
+      {isOnline && (
+        <Button
+          icon={faDownload}
+          label={t('reminder.action')}
+          isBusy={installs.every(({ download }) => download.state === 'downloading')}
+          onPress={handleDownloadAll}
+          style={styles.reminderButton}
+        />
+      )}
+    </Notice>
+  );
+};
+
+export default DownloadReminder;

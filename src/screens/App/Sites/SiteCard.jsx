@@ -1,0 +1,121 @@
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
+import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import Card from '@components/atoms/Card';
+import IconButton from '@components/atoms/IconButton';
+import ProgressBar from '@components/atoms/ProgressBar';
+import Spinner from '@components/atoms/Spinner';
+import StatusChip from '@components/atoms/StatusChip';
+import Touchable from '@components/atoms/Touchable';
+import InstallStatusChip from '@components/molecules/InstallStatusChip';
+import SyncLine from '@components/molecules/SyncLine';
+import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
+import { useAction } from '@hooks/useAction';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { downloadInstall } from '@store/thunks';
+
+import { createStyles } from './SiteCard.styles';
+
+const DownloadAction = ({ install, isOnline }) => {
+  const { t } = useTranslation('sites');
+  const styles = useStyles(createStyles);
+  const runAction = useAction();
+  const buttonProps = {
+    icon: faDownload,
+    'aria-label': t('downloadSite', { site: install.site.name }),
+    onPress: () => runAction(downloadInstall({ installId: install.id })),
+  };
+
+  if (install.download.state === 'downloading') {
+    return (
+      <View style={styles.spinner}>
+        <Spinner />
+      </View>
+    );
+  }
+  if (install.offlineReady) return <IconButton size={16} {...buttonProps} />;
+  return (
+    <Button
+      variant="text"
+      label={install.download.state === 'failed' ? t('common:retry') : t('download')}
+      isDisabled={!isOnline}
+      {...buttonProps}
+    />
+  );
+};
+
+const SiteCard = ({ install, isOnline }) => {
+  const { t } = useTranslation('sites');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { site, status, progress, unsentCount, isReassigned } = install;
+  const isUnavailable = !isOnline && !install.offlineReady;
+  const workload =
+    status === 'returned'
+      ? t('stepsToFix', { count: install.flagCount })
+      : t('devices', { count: install.deviceCount });
+  const statusTone = isReassigned ? 'warning' : INSTALL_STATUS_APPEARANCE[status].tone;
+
+  return (
+    <Card
+      isDivided
+      stripeTone={isUnavailable ? 'neutral' : statusTone}
+      style={isUnavailable && styles.unavailableCard}
+      testID={`site-${site.name}`}
+    >
+      <Touchable
+        onPress={() => navigation.navigate('Install', { installId: install.id })}
+        style={styles.summary}
+      >
+        <View style={styles.titleRow}>
+          <AppText
+            variant="subtitle"
+            color={isUnavailable ? 'textMuted' : 'text'}
+            style={styles.title}
+          >
+            {site.name}
+          </AppText>
+          {isReassigned ? (
+            <StatusChip tone="warning" icon={faUserSlash} label={t('reassigned')} />
+          ) : (
+            <InstallStatusChip status={status} isMuted={isUnavailable} />
+          )}
+        </View>
+        <AppText variant="caption" color="textMuted">
+          {[site.city, formatDate(install.scheduledDate), workload].join(' · ')}
+        </AppText>
+        {status === 'in_progress' && progress?.totalStepCount > 0 && (
+          <ProgressBar
+            label={t('progress')}
+            progress={progress.doneStepCount / progress.totalStepCount}
+            style={styles.progress}
+          />
+        )}
+      </Touchable>
+      <View style={styles.footer}>
+        <SyncLine install={install} />
+        {unsentCount > 0 && (
+          <StatusChip
+            accessible
+            tone="warning"
+            icon={faCloudArrowUp}
+            label={String(unsentCount)}
+            aria-label={t('unsent', { count: unsentCount })}
+          />
+        )}
+        <DownloadAction install={install} isOnline={isOnline} />
+      </View>
+    </Card>
+  );
+};
+
+export default memo(SiteCard);

@@ -1,0 +1,99 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import Icon from '@components/atoms/Icon';
+import IconButton from '@components/atoms/IconButton';
+import SectionTitle from '@components/atoms/SectionTitle';
+import OfflineBanner from '@components/molecules/OfflineBanner';
+import PullToRefresh from '@components/molecules/PullToRefresh';
+import TextField from '@components/molecules/TextField';
+import Screen from '@components/organisms/Screen';
+import ScreenHeader from '@components/organisms/ScreenHeader';
+import { useAdapters } from '@context/AdaptersContext';
+import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
+import { useStyles } from '@hooks/useStyles';
+import { selectInstalls, selectIsOnline } from '@store/selectors';
+import { getLocalDate } from '@utils/dates';
+
+import DownloadReminder from './DownloadReminder';
+import SiteCard from './SiteCard';
+import { filterInstalls, findDueDownloads, groupInstalls } from './siteList';
+import SitesPlaceholder from './SitesPlaceholder';
+import { createStyles } from './SitesScreen.styles';
+
+const SitesScreen = () => {
+  const { t } = useTranslation('sites');
+  const styles = useStyles(createStyles);
+  const contentStyle = useScreenContentStyle();
+  const { clock } = useAdapters();
+  const installs = useSelector(selectInstalls);
+  const isOnline = useSelector(selectIsOnline);
+  const [isSearching, setIsSearching] = useState(false);
+  const [query, setQuery] = useState('');
+
+  const sections = groupInstalls(filterInstalls(installs, query), getLocalDate(clock.now()));
+  const dueDownloads = findDueDownloads(installs, getLocalDate(clock.now(), 1));
+
+  const handleToggleSearch = () => {
+    setIsSearching(!isSearching);
+    setQuery('');
+  };
+
+  const searchButton = (
+    <IconButton
+      icon={isSearching ? faXmark : faMagnifyingGlass}
+      label={isSearching ? t('search.close') : t('search.open')}
+      color="onHeader"
+      onPress={handleToggleSearch}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('common:destination.Sites')}
+        actions={(installs.length > 0 || isSearching) && searchButton}
+      >
+        {isSearching && (
+          <TextField
+            autoFocus
+            isLabelHidden
+            label={t('search.label')}
+            placeholder={t('search.label')}
+            leading={<Icon icon={faMagnifyingGlass} color="textMuted" />}
+            autoCorrect={false}
+            enterKeyHint="search"
+            value={query}
+            onChangeText={setQuery}
+          />
+        )}
+      </ScreenHeader>
+      <OfflineBanner />
+      <SectionList
+        testID="site-list"
+        sections={sections}
+        renderItem={({ item }) => <SiteCard install={item} isOnline={isOnline} />}
+        renderSectionHeader={({ section }) => (
+          <SectionTitle style={styles.sectionTitle}>{t(`group.${section.key}`)}</SectionTitle>
+        )}
+        ListHeaderComponent={
+          dueDownloads.length > 0 && !isSearching ? (
+            <DownloadReminder installs={dueDownloads} isOnline={isOnline} />
+          ) : null
+        }
+        ListEmptyComponent={<SitesPlaceholder unmatchedQuery={query.trim()} />}
+        refreshControl={<PullToRefresh />}
+        stickySectionHeadersEnabled={false}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      />
+    </Screen>
+  );
+};
+
+export default SitesScreen;

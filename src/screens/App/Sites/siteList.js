@@ -1,0 +1,47 @@
+import { canChangeDevices, isInstallOpen } from '@domain/editing';
+
+const GROUP_ORDER = ['attention', 'overdue', 'today', 'upcoming', 'submitted', 'approved'];
+
+function getGroup(install, today) {
+  const { status, scheduledDate, isReassigned, submit } = install;
+  if (status === 'returned' || isReassigned || submit.error) return 'attention';
+  if (!canChangeDevices(status)) return status;
+  if (scheduledDate === today) return 'today';
+  return scheduledDate < today ? 'overdue' : 'upcoming';
+}
+
+/**
+ * Groups installs into the sections of the Sites list, each in date order.
+ * @param {object[]} installs
+ * @param {string} today `YYYY-MM-DD`
+ * @returns {{ key: string, data: object[] }[]}
+ */
+export function groupInstalls(installs, today) {
+  const sorted = [...installs].sort(
+    (first, second) => Date.parse(first.scheduledDate) - Date.parse(second.scheduledDate),
+  );
+  return GROUP_ORDER.map((key) => ({
+    key,
+    data: sorted.filter((install) => getGroup(install, today) === key),
+  })).filter((section) => section.data.length > 0);
+}
+
+const foldText = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** Keeps the installs whose site has every word of `query`, ignoring case and accents. */
+export function filterInstalls(installs, query) {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return installs;
+  return installs.filter(({ site }) => {
+    const siteText = foldText([site.name, site.addressLine, site.city, site.contactName].join(' '));
+    return words.every((word) => siteText.includes(word));
+  });
+}
+
+/** Returns the open installs due by `lastDate` (`YYYY-MM-DD`) that are not ready offline. */
+export function findDueDownloads(installs, lastDate) {
+  return installs.filter(
+    ({ status, scheduledDate, offlineReady, isReassigned }) =>
+      isInstallOpen(status) && scheduledDate <= lastDate && !offlineReady && !isReassigned,
+  );
+}
