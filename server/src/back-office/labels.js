@@ -81,8 +81,21 @@ export function getAccountChip({ isActive, hasPassword, linkExpiresAt }) {
     : { label: 'Invitation expired', icon: 'clock', tone: 'warning' };
 }
 
-/** @param {{ doneStepCount: number, totalStepCount: number }} evaluation */
-export function getProgressTone({ doneStepCount, totalStepCount }) {
-  if (doneStepCount === 0) return 'neutral';
-  return doneStepCount === totalStepCount ? 'success' : 'primary';
+export function getProgressTone(doneCount, totalCount) {
+  if (doneCount === 0) return 'neutral';
+  return doneCount === totalCount ? 'success' : 'primary';
+}
+
+/** @param {import('../../domain/read-back.js').ReadBackChange} change */
+export function describeReadBackChange({ type, deviceLabel, stepLabel, before, after }) {
+  if (type === 'device_added') return `${deviceLabel} was added`;
+  if (type === 'device_removed') return `${deviceLabel} was removed`;
+  if (type === 'device_renamed') return `${before} was renamed to ${after}`;
+  return `${deviceLabel} · ${stepLabel}: was ${before ?? 'blank'}, now ${after ?? 'blank'}`;
+}
+
+export function getBindingChip({ binding }) {
+  return binding
+    ? { label: 'Bound', icon: 'link', tone: 'success' }
+    : { label: 'Available', icon: 'box', tone: 'neutral' };
 }

@@ -219,3 +219,39 @@ progress::-moz-progress-bar {
 .disclosure[open] > summary {
   margin-bottom: 16px;
 }
+
+.progress {
+  display: inline-flex;
+  align-items: center;
+  gap: 8px;
+  white-space: nowrap;
+}
+
+.live-region {
+  position: absolute;
+}
+
+.facts-wide {
+  grid-column: 1 / -1;
+}
+
+.question {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 300px;
+}
+
+.question > dl {
+  align-content: start;
+  border-left: 1px solid var(--border);
+}
+
+@media (width < 1180px) {
+  .question {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .question > dl {
+    border-top: 1px solid var(--border);
+    border-left: 0;
+  }
+}

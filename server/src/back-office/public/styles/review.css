@@ -238,3 +238,13 @@
     max-height: none;
   }
 }
+
+.device-error {
+  width: 100%;
+}
+
+.decision-buttons {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}

@@ -66,3 +66,8 @@
     min-width: 180px;
   }
 }
+
+.table-fixed {
+  min-width: 600px;
+  table-layout: fixed;
+}
