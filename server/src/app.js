@@ -1,8 +1,46 @@
+import cors from 'cors';
 import express from 'express';
+import { createSignInPageRouter } from './auth/sign-in-page.js';
+import { createAssetsRouter } from './back-office/assets.js';
+import { createBackOfficeRouter } from './back-office/router.js';
+import { ApiError } from './errors.js';
+import { createHealthRouter } from './health/routes.js';
+import { createApiRouter } from './http/api-router.js';
+import { handleError } from './http/error-handler.js';
+import { createRequestLogger } from './http/request-logger.js';
+import { createSecurityHeaders } from './http/security-headers.js';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+function rejectUnknownPath() {
+  throw new ApiError('not_found');
+}
 
 export function createApp(context) {
+  const { config, logger } = context;
   const app = express();
-  app.set('trust proxy', context.config.trustedProxyCount);
-  app.get('/health', (request, response) => response.status(204).end());
+  app.set('trust proxy', config.trustedProxyCount);
+  // The bundle and the guide set their own ETags. Hashing every other response would be wasted.
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger));
+  app.use('/auth/authorize', createSignInPageRouter(context));
+  app.use(createSecurityHeaders(config));
+
+  app.get('/', (request, response) => response.redirect('/office'));
+  app.use('/assets', createAssetsRouter(), rejectUnknownPath);
+  app.use('/office', createBackOfficeRouter(context));
+
+  app.use(
+    cors({
+      origin: config.corsOrigins,
+      exposedHeaders: ['ETag', 'X-Request-Id'],
+      maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+    }),
+  );
+  app.use(createHealthRouter(context));
+  app.use(createApiRouter(context));
+  app.use(rejectUnknownPath);
+  app.use(handleError);
   return app;
 }

@@ -16,5 +16,8 @@ export function createContext(config) {
     pool: createPool(config.databaseUrl, logger),
     mediaStore: createMediaStore(config.mediaDirectory),
     events: new EventEmitter(),
+    // Published versions are immutable, so these caches are never stale.
+    templatesByVersion: new Map(),
+    guideIndexesByVersion: new Map(),
   };
 }

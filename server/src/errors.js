@@ -45,11 +45,15 @@ const ERROR_CATALOGUE = {
     422,
     ({ limit }) => `This step already has ${limit} photos. Delete one to add another.`,
   ],
-  text_too_long: [422, ({ limit }) => `The text is longer than the limit of ${limit} characters.`],
+  answer_too_long: [422, ({ maxLength }) => `The answer can have at most ${maxLength} characters.`],
+  answer_not_storable: [422, 'The answer has a character that can’t be saved. Type it again.'],
   step_not_found: [422, 'This step isn’t part of the device’s survey.'],
-  invalid_answer: [422, 'The value doesn’t fit this kind of step.'],
+  answer_malformed: [422, 'The value doesn’t fit this kind of step.'],
   question_empty: [422, 'Type a question first.'],
-  question_too_long: [422, ({ limit }) => `A question can have at most ${limit} characters.`],
+  question_too_long: [
+    422,
+    ({ maxLength }) => `A question can have at most ${maxLength} characters.`,
+  ],
 
   serial_unknown: [
     422,

@@ -8,6 +8,7 @@ try {
     process.once(signal, async () => {
       context.logger.info({ signal }, 'server stopping');
       await close();
+      process.exit(0);
     });
   }
 } catch (error) {

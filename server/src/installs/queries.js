@@ -67,8 +67,36 @@ export async function listAssignedInstalls(client, technicianId) {
   return rows.map(({ install }) => install);
 }
 
+/** Records a pull, to the minute, so that most pulls write nothing. */
 export async function updateLastContact(client, installId) {
-  await client.query('UPDATE installs SET last_contact_at = now() WHERE id = $1', [installId]);
+  await client.query(
+    `UPDATE installs SET last_contact_at = now()
+     WHERE id = $1 AND (last_contact_at IS NULL OR last_contact_at < now() - interval '1 minute')`,
+    [installId],
+  );
+}
+
+/** Increments the revision, records the contact, and starts an install that is only assigned. */
+export async function markInstallEdited(client, installId) {
+  const { rows } = await client.query({
+    name: 'mark-install-edited',
+    text: `UPDATE installs
+           SET revision = revision + 1, last_contact_at = now(),
+             status = CASE status WHEN 'assigned' THEN 'in_progress' ELSE status END
+           WHERE id = $1
+           RETURNING revision`,
+    values: [installId],
+  });
+  return rows[0].revision;
+}
+
+export async function listOpenFlags(client, installId) {
+  const { rows } = await client.query(
+    `SELECT device_id AS "deviceId", step_id AS "stepId", kind
+     FROM flags WHERE install_id = $1 AND closed_at IS NULL`,
+    [installId],
+  );
+  return rows;
 }
 
 /** Moves the install to review and closes its flags. */

@@ -33,3 +33,58 @@ export async function insertMedia(client, media) {
   });
   return getMediaKey(media.installId, media.id);
 }
+
+/** Reads, in one statement, what an upload needs to know about its id and its step. */
+export async function getPhotoUploadState(client, { installId, id, deviceId, stepId }) {
+  const { rows } = await client.query({
+    name: 'get-photo-upload-state',
+    text: `SELECT
+             (SELECT kind FROM media WHERE install_id = $1 AND id = $2) AS "storedKind",
+             EXISTS (SELECT FROM tombstones WHERE install_id = $1 AND record_id = $2) AS "isDeleted",
+             (SELECT count(*) FROM media WHERE install_id = $1 AND device_id = $3 AND step_id = $4)
+               AS "stepPhotoCount"`,
+    values: [installId, id, deviceId, stepId],
+  });
+  return rows[0];
+}
+
+export async function deleteMediaRow(client, installId, mediaId) {
+  await client.query('DELETE FROM media WHERE install_id = $1 AND id = $2', [installId, mediaId]);
+}
+
+/** Replaces the install's signature. Returns the file names that are no longer referenced. */
+export async function replaceSignature(client, signature) {
+  const { rows } = await client.query(
+    `WITH updated_install AS (UPDATE installs SET signature_updated_at = $2 WHERE id = $1)
+     DELETE FROM media WHERE install_id = $1 AND kind = 'signature'
+     RETURNING file_name AS "fileName"`,
+    [signature.installId, signature.updatedAt],
+  );
+  await insertMedia(client, signature);
+  return rows.map(({ fileName }) => fileName);
+}
+
+/** Returns the ids that have neither arrived nor been deleted. */
+export async function listMissingMediaIds(client, installId, mediaIds) {
+  const { rows } = await client.query(
+    `SELECT unnest($2::uuid[]) AS id
+     EXCEPT SELECT id FROM media WHERE install_id = $1
+     EXCEPT SELECT record_id FROM tombstones WHERE install_id = $1`,
+    [installId, mediaIds],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function hasAnyMedia(client) {
+  const { rowCount } = await client.query('SELECT FROM media LIMIT 1');
+  return rowCount > 0;
+}
+
+export async function listUnreferencedFileNames(client, fileNames) {
+  const { rows } = await client.query(
+    `SELECT name FROM unnest($1::uuid[]) AS name
+     WHERE NOT EXISTS (SELECT FROM media WHERE file_name = name)`,
+    [fileNames],
+  );
+  return rows.map(({ name }) => name);
+}

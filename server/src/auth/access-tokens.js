@@ -1,0 +1,55 @@
+import { createSecretKey } from 'node:crypto';
+import { SignJWT, errors, jwtVerify } from 'jose';
+import { findActiveAccount } from '../accounts/queries.js';
+import { ApiError } from '../errors.js';
+
+const ALGORITHM = 'HS256';
+const ACCESS_TOKEN_LIFETIME = '15m';
+
+/** Returns the API's Technician, or null if the account is missing or has another role. */
+export function toTechnician(account) {
+  if (account?.role !== 'technician') {
+    return null;
+  }
+  const { id, displayName, email, role, orgId } = account;
+  return { id, displayName, email, role, orgId };
+}
+
+export function createAccessToken({ config }, { id, role }, lifetime = ACCESS_TOKEN_LIFETIME) {
+  return new SignJWT({ role })
+    .setProtectedHeader({ alg: ALGORITHM })
+    .setSubject(id)
+    .setIssuedAt()
+    .setExpirationTime(lifetime)
+    .sign(createSecretKey(config.tokenSecret, 'utf8'));
+}
+
+/**
+ * Returns a function that resolves an access token to its technician, or rejects with
+ * `unauthenticated`. It reads the account each time, so that a deactivation applies at once.
+ */
+export function createTokenVerifier({ config, pool }) {
+  const key = createSecretKey(config.tokenSecret, 'utf8');
+
+  return async (token) => {
+    const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM] }).catch((error) => {
+      throw error instanceof errors.JOSEError ? new ApiError('unauthenticated') : error;
+    });
+    const technician = toTechnician(await findActiveAccount(pool, payload.sub));
+    if (!technician) {
+      throw new ApiError('unauthenticated');
+    }
+    return technician;
+  };
+}
+
+/** Returns middleware that sets `request.account` from the Bearer token. */
+export function createAuthenticator(context) {
+  const verifyToken = createTokenVerifier(context);
+
+  return async (request, response, next) => {
+    const [, token = ''] = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
+    request.account = await verifyToken(token);
+    next();
+  };
+}

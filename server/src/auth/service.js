@@ -1,0 +1,72 @@
+import { createHmac, randomUUID } from 'node:crypto';
+import { findActiveAccount } from '../accounts/queries.js';
+import { withTransaction } from '../database/transaction.js';
+import { ApiError } from '../errors.js';
+import { createAccessToken, toTechnician } from './access-tokens.js';
+import {
+  consumeAuthorizationCode,
+  deleteEarlierRefreshTokens,
+  deleteRefreshTokenChain,
+  insertAuthorizationCode,
+  insertRefreshToken,
+  lockRefreshToken,
+} from './queries.js';
+import { createSecret, hashSecret } from './secrets.js';
+
+/** @param {{ accountId: string, codeChallenge: string, redirectUri: string }} grant */
+export async function issueAuthorizationCode({ pool }, grant) {
+  const code = createSecret();
+  await insertAuthorizationCode(pool, { ...grant, codeHash: hashSecret(code) });
+  return code;
+}
+
+/** Exchanges an authorization code for tokens, and starts a refresh token chain. */
+export async function createSession(context, { code, codeVerifier, redirectUri }) {
+  const { pool } = context;
+  const grant = await consumeAuthorizationCode(pool, hashSecret(code));
+  if (grant?.codeChallenge !== hashSecret(codeVerifier) || grant.redirectUri !== redirectUri) {
+    throw new ApiError('invalid_grant');
+  }
+  const technician = toTechnician(await findActiveAccount(pool, grant.accountId));
+  if (!technician) {
+    throw new ApiError('no_installer_access');
+  }
+
+  const refreshToken = createSecret();
+  await insertRefreshToken(pool, {
+    tokenHash: hashSecret(refreshToken),
+    accountId: technician.id,
+    chainId: randomUUID(),
+    generation: 0,
+  });
+  return { accessToken: await createAccessToken(context, technician), refreshToken, technician };
+}
+
+/** The successor is derived, so that a repeated refresh yields it again with only hashes stored. */
+function getSuccessorToken({ tokenSecret }, refreshToken) {
+  return createHmac('sha256', `refresh:${tokenSecret}`).update(refreshToken).digest('base64url');
+}
+
+/** Rotates a refresh token. It stays valid until its successor is used. */
+export function refreshSession(context, refreshToken) {
+  return withTransaction(context.pool, async (client) => {
+    const stored = await lockRefreshToken(client, hashSecret(refreshToken));
+    const technician = stored && toTechnician(await findActiveAccount(client, stored.accountId));
+    if (!technician) {
+      throw new ApiError('invalid_refresh_token');
+    }
+
+    const successor = getSuccessorToken(context.config, refreshToken);
+    await deleteEarlierRefreshTokens(client, stored);
+    await insertRefreshToken(client, {
+      ...stored,
+      tokenHash: hashSecret(successor),
+      generation: stored.generation + 1,
+    });
+    return { accessToken: await createAccessToken(context, technician), refreshToken: successor };
+  });
+}
+
+export function endSession({ pool }, refreshToken) {
+  return deleteRefreshTokenChain(pool, hashSecret(refreshToken));
+}

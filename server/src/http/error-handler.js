@@ -1,0 +1,63 @@
+import { LIMITS } from '../../domain/limits.js';
+import { ApiError } from '../errors.js';
+
+const CODES_BY_STATUS = {
+  404: 'not_found',
+  405: 'method_not_allowed',
+  415: 'unsupported_media_type',
+};
+
+export function formatMegabytes(bytes) {
+  return `${bytes / 1024 / 1024} MB`;
+}
+
+/** Turns the validator's `/body/items/3/updatedAt` into `items.3.updatedAt`. */
+function getFieldName(errorPath) {
+  const [location, ...names] = errorPath.split('/').filter(Boolean);
+  return names.join('.') || location;
+}
+
+function toValidationError({ path, message, errorCode }) {
+  // A regular expression would mean nothing to the person who reads the message.
+  const reason = errorCode?.startsWith('pattern') ? 'has an invalid format or character' : message;
+  return new ApiError('invalid_request', { field: getFieldName(path), reason });
+}
+
+/** Translates the errors of Express, its body parser and the OpenAPI validator. */
+function toApiError(error) {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.status === 413) {
+    return new ApiError('body_too_large', { limit: formatMegabytes(LIMITS.jsonBodyBytes) });
+  }
+  if (error.status in CODES_BY_STATUS) {
+    return new ApiError(CODES_BY_STATUS[error.status]);
+  }
+  if (error.status === 400 && error.errors) {
+    return toValidationError(error.errors[0]);
+  }
+  if (error.status >= 400 && error.status < 500) {
+    const field = error instanceof URIError ? 'path' : 'body';
+    return new ApiError('invalid_request', { field, reason: 'is malformed' });
+  }
+  return new ApiError('internal_error');
+}
+
+export function handleError(error, request, response, _next) {
+  const apiError = toApiError(error);
+  // The request logger reads these. A refused request's error is not logged: it can quote the body.
+  response.locals.errorCode = apiError.code;
+  if (apiError.status >= 500) {
+    response.err = error;
+  }
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  if (apiError.status === 401) {
+    response.set('WWW-Authenticate', 'Bearer');
+  }
+  response.status(apiError.status).type('json').set('Cache-Control', 'no-store');
+  response.json(apiError.toJSON());
+}

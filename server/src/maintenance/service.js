@@ -1,0 +1,27 @@
+import { removeOrphanedUploads } from '../media/cleanup.js';
+import { deleteExpiredRows } from './queries.js';
+
+const FIRST_RUN_DELAY_MS = 5 * 60 * 1000;
+const RUN_INTERVAL_MS = 6 * 60 * 60 * 1000;
+
+/** Removes expired rows and orphaned files. Safe to run on several instances at once. */
+export async function runMaintenance(context) {
+  await deleteExpiredRows(context.pool);
+  const orphanCount = await removeOrphanedUploads(context);
+  context.logger.info({ orphanCount }, 'maintenance finished');
+}
+
+/** Runs maintenance shortly after the start and then periodically. Returns a function to stop. */
+export function scheduleMaintenance(context) {
+  let timer;
+  function scheduleRun(delayMs) {
+    timer = setTimeout(() => {
+      scheduleRun(RUN_INTERVAL_MS);
+      runMaintenance(context).catch((error) => {
+        context.logger.error({ err: error }, 'maintenance failed');
+      });
+    }, delayMs);
+  }
+  scheduleRun(FIRST_RUN_DELAY_MS);
+  return () => clearTimeout(timer);
+}

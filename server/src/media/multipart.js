@@ -1,0 +1,68 @@
+import { callbackify } from 'node:util';
+import multer from 'multer';
+import { LIMITS } from '../../domain/limits.js';
+import { ApiError } from '../errors.js';
+import { formatMegabytes } from '../http/error-handler.js';
+import { removeUploads } from './cleanup.js';
+
+const MAX_FIELD_COUNT = 16;
+
+function toUploadError(error) {
+  if (error.code === 'LIMIT_FILE_SIZE') {
+    const limit = formatMegabytes(LIMITS.mediaBytes);
+    return new ApiError('file_too_large', { field: 'file', limit });
+  }
+  if (error.code === 'LIMIT_FIELD_VALUE') {
+    const limit = formatMegabytes(LIMITS.jsonBodyBytes);
+    return new ApiError('body_too_large', { field: error.field, limit });
+  }
+  const isFileSystemError = Boolean(error.syscall);
+  if (isFileSystemError) {
+    return error;
+  }
+  const reason = `is not valid multipart content (${error.message})`;
+  return new ApiError('invalid_request', { field: error.field ?? 'body', reason });
+}
+
+/** Returns middleware that streams the `file` part to disk and sets `request.file`. */
+export function createUploadReceiver({ mediaStore }) {
+  const parseMultipart = multer({
+    storage: {
+      _handleFile: callbackify((request, file) => mediaStore.saveUpload(file.stream)),
+      _removeFile: callbackify((request, file) => mediaStore.removeUpload(file.fileName)),
+    },
+    limits: {
+      fileSize: LIMITS.mediaBytes,
+      fieldSize: LIMITS.jsonBodyBytes,
+      fields: MAX_FIELD_COUNT,
+      fieldNestingDepth: 0,
+    },
+  }).single('file');
+
+  return (request, response, next) => {
+    parseMultipart(request, response, (error) => {
+      if (error) {
+        next(toUploadError(error));
+        return;
+      }
+      // The OpenAPI validator looks for the required part in the body.
+      if (request.body) {
+        request.body.file = request.file && '';
+      }
+      next();
+    });
+  };
+}
+
+/**
+ * Returns error middleware that removes the file of a refused upload. After any other failure the
+ * commit may have happened, so the file is left to the orphan cleanup.
+ */
+export function createUploadDiscarder(context) {
+  return async (error, request, response, next) => {
+    if (request.file && error.status < 500) {
+      await removeUploads(context, [request.file.fileName]);
+    }
+    next(error);
+  };
+}

@@ -1,0 +1,72 @@
+import { isInstallOpen } from '../../domain/editing.js';
+import { getMediaKey } from '../../domain/media-key.js';
+import { findDeviceState } from '../devices/queries.js';
+import { ApiError } from '../errors.js';
+import { createLockedError, getAssignedInstall } from '../installs/access.js';
+import { withInstallWrite } from '../outbox/install-write.js';
+import { insertTombstone } from '../outbox/queries.js';
+import { removeUploads } from './cleanup.js';
+import { checkImage } from './image-check.js';
+import { applyPhoto, assertPhotoStepEditable } from './photos.js';
+import { deleteMediaRow, findMedia } from './queries.js';
+import { applySignature } from './signatures.js';
+
+/**
+ * Records an upload whose file is already on disk, so the install's lock is held only for SQL.
+ * @param {object} fields the API's MediaRequest
+ * @param {{ fileName: string, bytes: number }} file
+ */
+export async function saveMedia(context, sender, fields, { fileName, bytes }) {
+  const { installId, mediaId: id, kind } = fields;
+  const contentType = await checkImage(context.mediaStore.getUploadPath(fileName));
+  const media = { installId, id, kind, fileName, bytes, contentType };
+
+  const { unusedFileNames, ...result } = await withInstallWrite(context, sender, (write) => {
+    if (kind === 'photo') {
+      const { deviceId, stepId, takenAt } = fields;
+      return applyPhoto(context, write, { ...media, deviceId, stepId, capturedAt: takenAt });
+    }
+    const { managerName, readBack, signedAt: capturedAt, updatedAt } = fields;
+    return applySignature(write, { ...media, managerName, readBack, capturedAt, updatedAt });
+  });
+  await removeUploads(context, unusedFileNames);
+  return { ...result, remoteKey: getMediaKey(installId, id) };
+}
+
+/** Deletes the row unless its device was removed. Returns the file names no longer referenced. */
+async function deleteStoredMedia(context, write, media) {
+  const { client, install } = write;
+  if (media.kind === 'photo') {
+    const device = await findDeviceState(client, install.id, media.deviceId);
+    if (device.isRemoved) {
+      return [];
+    }
+    await assertPhotoStepEditable(context, write, device, media.stepId);
+  } else if (!isInstallOpen(install.status)) {
+    throw createLockedError(install);
+  }
+  await deleteMediaRow(client, install.id, media.id);
+  await write.markEdited();
+  return [media.fileName];
+}
+
+/** Deletes a photo or a signature. An id that is not known yet gets a tombstone too. */
+export async function deleteMedia(context, sender, mediaId) {
+  const { revision, fileNames } = await withInstallWrite(context, sender, async (write) => {
+    await insertTombstone(write.client, sender.installId, mediaId);
+    const media = await findMedia(write.client, sender.installId, mediaId);
+    return { fileNames: media ? await deleteStoredMedia(context, write, media) : [] };
+  });
+  await removeUploads(context, fileNames);
+  return { revision };
+}
+
+/** Returns the file of a photo or signature of an install that is assigned to the account. */
+export async function getAssignedMediaFile({ pool, mediaStore }, sender, mediaId) {
+  const install = await getAssignedInstall(pool, sender);
+  const media = await findMedia(pool, install.id, mediaId);
+  if (!media) {
+    throw new ApiError('media_not_found');
+  }
+  return { filePath: mediaStore.getUploadPath(media.fileName), contentType: media.contentType };
+}

@@ -1,0 +1,32 @@
+/** Records an outbox item's id. Returns false if it was recorded before. */
+export async function insertIdempotencyKey(client, installId, itemId) {
+  const { rowCount } = await client.query({
+    name: 'insert-idempotency-key',
+    text: `INSERT INTO idempotency_keys (install_id, item_id) VALUES ($1, $2)
+           ON CONFLICT DO NOTHING`,
+    values: [installId, itemId],
+  });
+  return rowCount === 1;
+}
+
+export async function deleteIdempotencyKey(client, installId, itemId) {
+  await client.query('DELETE FROM idempotency_keys WHERE install_id = $1 AND item_id = $2', [
+    installId,
+    itemId,
+  ]);
+}
+
+export async function insertTombstone(client, installId, recordId) {
+  await client.query(
+    'INSERT INTO tombstones (install_id, record_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [installId, recordId],
+  );
+}
+
+export async function hasTombstone(client, installId, recordId) {
+  const { rowCount } = await client.query(
+    'SELECT FROM tombstones WHERE install_id = $1 AND record_id = $2',
+    [installId, recordId],
+  );
+  return rowCount === 1;
+}
