@@ -1,0 +1,39 @@
+import { ApiError } from './errors.js';
+
+export function getAuthorizationHeader(accessToken) {
+  return { Authorization: `Bearer ${accessToken}` };
+}
+
+/** The server does the work of an outbox item once, however often its id arrives. */
+export function getIdempotencyHeader(itemId) {
+  return { 'Idempotency-Key': itemId };
+}
+
+/** Adds the Bearer token to the transport's calls, and repeats a call once after a 401. */
+export function createAuthorizedClient({ transport, tokenStore }) {
+  const withToken = (send) => async (options) => {
+    const sendWith = (accessToken) =>
+      send({ ...options, headers: { ...options.headers, ...getAuthorizationHeader(accessToken) } });
+
+    const accessToken = await tokenStore.getAccessToken();
+    try {
+      return await sendWith(accessToken);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+    }
+
+    try {
+      return await sendWith(await tokenStore.renewAccessToken(accessToken));
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      // Only a rejected refresh ends the session, and a 401 is no verdict on the request itself.
+      throw new ApiError('server_error', error.message, { cause: error });
+    }
+  };
+
+  return {
+    request: withToken(transport.request),
+    upload: withToken(transport.upload),
+    download: withToken(transport.download),
+  };
+}

@@ -1,0 +1,20 @@
+/**
+ * A failed call to the server. `code` is the API's own when it refused the request, and otherwise
+ * `offline`, `timeout`, `server_error`, `token_unavailable` or `session_expired`.
+ */
+export class ApiError extends Error {
+  /**
+   * @param {string} code
+   * @param {string} message
+   * @param {{ status?: number, details?: object, isRefusal?: boolean, cause?: unknown }} [options]
+   *   `isRefusal` is true for a 4xx that our API itself sent
+   */
+  constructor(code, message, { status = null, details = null, isRefusal = false, cause } = {}) {
+    super(message);
+    Object.assign(this, { name: 'ApiError', code, status, details, isRefusal, cause });
+  }
+}
+
+export function createOfflineError() {
+  return new ApiError('offline', 'The server is unreachable');
+}

@@ -1,0 +1,34 @@
+import { createAuthApi } from './auth.js';
+import { createAuthorizedClient } from './client.js';
+import { createDevicesApi } from './devices.js';
+import { createGuideApi } from './guide.js';
+import { createInstallsApi } from './installs.js';
+import { createMediaApi } from './media.js';
+import { createQuestionsApi } from './questions.js';
+import { createTokenStore } from './tokens.js';
+import { createTransport } from './transport.js';
+
+/**
+ * Creates the client of the Lineset server. Its calls reject with an `ApiError`.
+ * @param {object} options
+ * @param {string} options.baseUrl without a trailing slash
+ * @param {import('axios').AxiosAdapter} [options.httpAdapter] defaults to the platform's own
+ */
+export function createApi({ baseUrl, secureStorage, transfer, clock, httpAdapter }) {
+  const transport = createTransport({ baseUrl, transfer, clock, httpAdapter });
+  const tokenStore = createTokenStore({ secureStorage, transport, clock });
+  const client = createAuthorizedClient({ transport, tokenStore });
+  const dependencies = { baseUrl, transport, tokenStore, client };
+
+  return {
+    checkHealth: transport.checkHealth,
+    getAccessToken: tokenStore.getAccessToken,
+    subscribeToSessionExpiry: tokenStore.subscribeToSessionExpiry,
+    ...createAuthApi(dependencies),
+    ...createInstallsApi(dependencies),
+    ...createDevicesApi(dependencies),
+    ...createMediaApi(dependencies),
+    ...createGuideApi(dependencies),
+    ...createQuestionsApi(dependencies),
+  };
+}

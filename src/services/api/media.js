@@ -1,0 +1,62 @@
+import { getMediaKey } from '@domain/media-key.js';
+
+import { getAuthorizationHeader, getIdempotencyHeader } from './client.js';
+
+/** @typedef {{ revision: number, remoteKey: string, outcome: 'applied' | 'superseded' | 'deleted' }} UploadResult */
+
+export function createMediaApi({ baseUrl, client, transport, tokenStore }) {
+  const getMediaPath = (installId, mediaId) => `/media/${getMediaKey(installId, mediaId)}`;
+
+  const uploadMedia = (
+    { itemId, installId, mediaId, path, onProgress, signal },
+    mimeType,
+    fields,
+  ) =>
+    client.upload({
+      path: '/media',
+      file: { path, mimeType },
+      fields: { installId, mediaId, ...fields },
+      headers: getIdempotencyHeader(itemId),
+      expectedField: 'revision',
+      onProgress,
+      signal,
+    });
+
+  return {
+    /** @returns {Promise<UploadResult>} */
+    uploadPhoto: ({ deviceId, stepId, takenAt, ...upload }) =>
+      uploadMedia(upload, 'image/jpeg', { kind: 'photo', deviceId, stepId, takenAt }),
+
+    /** @returns {Promise<UploadResult>} */
+    uploadSignature: ({ managerName, signedAt, updatedAt, readBack, ...upload }) =>
+      uploadMedia(upload, 'image/png', {
+        kind: 'signature',
+        managerName,
+        signedAt,
+        updatedAt,
+        readBack: JSON.stringify(readBack),
+      }),
+
+    /** The file's size is unknown, so a health check rules out a captive portal's page. */
+    downloadMedia: ({ installId, mediaId, path }) =>
+      client.download({
+        path: getMediaPath(installId, mediaId),
+        filePath: path,
+        isValid: transport.checkHealth,
+      }),
+
+    deleteMedia: ({ itemId, installId, mediaId }) =>
+      client.request({
+        method: 'DELETE',
+        path: getMediaPath(installId, mediaId),
+        headers: getIdempotencyHeader(itemId),
+        expectedField: 'revision',
+      }),
+
+    /** Returns an image source for expo-image that loads the server's copy. */
+    getMediaSource: async (remoteKey) => ({
+      uri: `${baseUrl}/media/${remoteKey}`,
+      headers: getAuthorizationHeader(await tokenStore.getAccessToken()),
+    }),
+  };
+}
