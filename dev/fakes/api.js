@@ -1,0 +1,129 @@
+import { createOfflineError } from '@services/api/errors.js';
+import { writeSession } from '@repositories/settings.js';
+
+import { createBundleWrites, createRefusal } from './apiWrites.js';
+import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from './images.js';
+
+export { createRefusal };
+
+export const FAKE_TECHNICIAN = {
+  id: '00000000-0000-4000-8000-000000000001',
+  displayName: 'Dana Whitfield',
+  email: 'dana@example.com',
+  role: 'technician',
+  orgId: '00000000-0000-4000-8000-000000000002',
+};
+
+const NO_ANSWER = { answer: null, citations: [], passages: [] };
+
+const copyJson = (value) => JSON.parse(JSON.stringify(value ?? null));
+const mapValues = (object, mapValue) =>
+  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, mapValue(value)]));
+
+/** Stores a session, so that the next `launchApp` starts signed in. */
+export function storeFakeSession({ keyValueStorage }, technician = FAKE_TECHNICIAN) {
+  return writeSession(keyValueStorage, { technician });
+}
+
+/**
+ * Creates an API client with canned responses. It remembers writes, so that a pull returns them.
+ * Assign to any method to override it.
+ * @param {object} options
+ * @param {object} options.adapters while its `connectivity` is offline, so is the fake
+ * @param {string[]} [options.rejectedSerials] the serials that commissioning refuses
+ * @param {(request: object) => object} [options.answerQuestion] returns the assistant's
+ *   `{ answer, citations, passages }`; by default it has no answer
+ * @param {(key: string) => string} [options.getGuideImageBase64]
+ * @param {(remoteKey: string) => string} [options.getMediaUri]
+ */
+export function createFakeApi({
+  adapters: { connectivity, files, clock },
+  technician = FAKE_TECHNICIAN,
+  bundles = [],
+  guide = null,
+  questions = [],
+  rejectedSerials = [],
+  answerQuestion = () => NO_ANSWER,
+  getGuideImageBase64 = () => SAMPLE_SIGNATURE.base64Png,
+  getMediaUri = () => SAMPLE_PICTURE.uri,
+}) {
+  const server = copyJson({ bundles, guide, questions });
+  const expiryListeners = new Set();
+  const getNow = () => new Date(clock.now()).toISOString();
+  const getGuideVersion = () => server.guide?.version ?? null;
+
+  function findBundle(installId) {
+    const bundle = server.bundles.find(({ install }) => install.id === installId);
+    if (bundle) return bundle;
+    throw createRefusal(404, 'install_not_found', 'This install isn’t assigned to you.');
+  }
+
+  /** Lets `changeBundle` change the server's copy in place, as a new revision. */
+  function updateBundle(installId, changeBundle) {
+    const bundle = findBundle(installId);
+    bundle.install.revision += 1;
+    return { ...changeBundle(bundle), revision: bundle.install.revision };
+  }
+
+  const createWrite = (write) => (request) =>
+    updateBundle(request.installId, (bundle) => {
+      if (bundle.install.status === 'assigned') bundle.install.status = 'in_progress';
+      return write(bundle, request);
+    });
+
+  function saveQuestion({ id, installId, deviceId, stepId, kind = 'question', text }) {
+    const unanswered = { answer: null, citations: [], reply: null, repliedAt: null };
+    const question = { id, installId, deviceId, stepId, kind, text, createdAt: getNow() };
+    server.questions.push({ ...question, ...unanswered, escalated: true, status: 'open' });
+    return server.questions[server.questions.length - 1];
+  }
+
+  const calls = {
+    ...mapValues(createBundleWrites({ rejectedSerials, getNow }), createWrite),
+    createSession: () => technician,
+    getTechnician: () => technician,
+    getInstalls: () => ({
+      installs: server.bundles.map(({ install }) => install),
+      guideVersion: getGuideVersion(),
+    }),
+    getBundle: (installId) => ({ ...findBundle(installId), guideVersion: getGuideVersion() }),
+    getInstallStatus: (installId) => findBundle(installId).install,
+    getGuide() {
+      if (server.guide) return server.guide;
+      throw createRefusal(404, 'guide_not_found', 'The install guide hasn’t been published yet.');
+    },
+    downloadGuideImage: ({ key, path }) => files.writeBase64(path, getGuideImageBase64(key)),
+    downloadMedia: ({ path }) => files.writeBase64(path, SAMPLE_SIGNATURE.base64Png),
+    getQuestions: () => ({ questions: server.questions }),
+    escalateQuestion: (request) => ({ question: saveQuestion(request) }),
+    askAssistant(request) {
+      const result = answerQuestion(request);
+      const id = request.questionId;
+      const question = result.answer ? { id, escalated: false } : saveQuestion({ ...request, id });
+      return { ...result, question };
+    },
+  };
+
+  const requireConnection = (call) => async (request) => {
+    if (!(await connectivity.checkIsOnline())) throw createOfflineError();
+    return copyJson(await call(request));
+  };
+
+  return {
+    ...mapValues(calls, requireConnection),
+    checkHealth: () => connectivity.checkIsOnline(),
+    getAuthorizationUrl: () => 'https://lineset.example/auth/authorize',
+    getAccessToken: async () => 'fake-access-token',
+    getMediaSource: async (remoteKey) => ({ uri: getMediaUri(remoteKey) }),
+    endSession: async () => {},
+    subscribeToSessionExpiry(listener) {
+      expiryListeners.add(listener);
+      return () => expiryListeners.delete(listener);
+    },
+
+    // The real client has none of these. They let a test act as the office.
+    server,
+    updateBundle,
+    expireSession: () => expiryListeners.forEach((listener) => listener()),
+  };
+}

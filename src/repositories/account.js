@@ -1,0 +1,76 @@
+import { createDatabase } from './database.js';
+import { accessStorage } from './errors.js';
+import { removeExpiredUploads, removeOrphanedFiles } from './mediaFiles.js';
+import { createAccountPaths } from './paths.js';
+import { createOutboxItem, isUnsent } from './records.js';
+import { putRow } from './tables.js';
+
+/**
+ * What the repositories need to read and write one account's data.
+ * @typedef {object} Account
+ * @property {ReturnType<typeof createDatabase>} database
+ * @property {ReturnType<typeof createAccountPaths>} paths
+ * @property {Set<string>} inFlightItemIds the outbox items that are being sent
+ * @property {object} files
+ * @property {object} clock
+ * @property {() => string} createId
+ */
+
+/** @returns {Account} */
+export function createAccount({ accountId, keyValueStorage, getTables, onChange, ...adapters }) {
+  return {
+    database: createDatabase({ accountId, keyValueStorage, getTables, onChange }),
+    paths: createAccountPaths(accountId),
+    inFlightItemIds: new Set(),
+    ...adapters,
+  };
+}
+
+const getRows = (changes, table) =>
+  changes.filter((change) => change.table === table).map(({ row }) => row);
+
+/** Gives an outbox item to every unsent record that a termination left without one. */
+function recoverOutboxItems(changes) {
+  const itemIds = new Set(getRows(changes, 'outbox').map(({ id }) => id));
+  return getRows(changes, 'records')
+    .filter((record) => isUnsent(record) && !itemIds.has(record.itemId))
+    .map((record) => putRow('outbox', createOutboxItem(record)));
+}
+
+function listDocumentPaths(changes) {
+  const guidePath = getRows(changes, 'values').find(({ id }) => id === 'guidePath')?.value;
+  const bundlePaths = getRows(changes, 'installs').map(({ bundlePath }) => bundlePath);
+  return [guidePath, ...bundlePaths].filter(Boolean);
+}
+
+/** The server has a copy of every document, so one that is unreadable costs only a download. */
+async function readDocuments({ files }, paths) {
+  const results = await Promise.allSettled(
+    paths.map(async (path) => ({ id: path, content: JSON.parse(await files.readText(path)) })),
+  );
+  return results
+    .filter(({ status }) => status === 'fulfilled')
+    .map(({ value }) => putRow('documents', value));
+}
+
+/**
+ * Reads the account's stored data, without overwriting any of it.
+ * @param {Account} account
+ * @returns {Promise<import('./tables.js').Change[]>} the changes that fill empty tables
+ */
+export async function readAccountData(account) {
+  const changes = await account.database.readAllRows();
+  const documents = await readDocuments(account, listDocumentPaths(changes));
+  return [...changes, ...recoverOutboxItems(changes), ...documents];
+}
+
+/** Call after `readAccountData` and before any edit. The next launch repeats what fails. */
+export function cleanUpAccountFiles(account) {
+  return Promise.allSettled([removeOrphanedFiles(account), removeExpiredUploads(account)]);
+}
+
+/** Removes the rows first, so that none is left pointing at a missing file. */
+export async function removeAccountData({ database, files, paths }) {
+  await database.removeAllRows();
+  await accessStorage(() => files.remove(paths.root));
+}

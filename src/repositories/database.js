@@ -1,0 +1,114 @@
+import { accessStorage, createCodedError } from './errors.js';
+import { GROUPED_TABLES, putRow, putValue } from './tables.js';
+
+/** Raising this needs a migration: every release must open the data of every earlier one. */
+const FORMAT_VERSION = 1;
+
+/**
+ * One account's rows in key-value storage, one key each. Writes run one at a time, and reach the
+ * store only after they have succeeded.
+ * @param {object} options
+ * @param {() => import('./tables.js').Tables} options.getTables
+ * @param {(changes: import('./tables.js').Change[]) => void} options.onChange
+ */
+export function createDatabase({ accountId, keyValueStorage, getTables, onChange }) {
+  const keyPrefix = `lineset/accounts/${accountId}/`;
+  let lastTransaction = Promise.resolve();
+  let isClosed = false;
+
+  function getKey({ table, row }) {
+    const group = GROUPED_TABLES.includes(table) ? `${row.installId}/` : '';
+    return `${keyPrefix}${table}/${group}${row.id}`;
+  }
+
+  async function listKeys() {
+    return (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  }
+
+  async function writePuts(changes) {
+    const puts = changes.filter(({ isRemoval }) => !isRemoval);
+    if (puts.length === 0) return;
+    await keyValueStorage.setItems(puts.map((put) => [getKey(put), JSON.stringify(put.row)]));
+  }
+
+  async function writeRemovals(changes) {
+    const removals = changes.filter(({ isRemoval }) => isRemoval);
+    if (removals.length > 0) await keyValueStorage.removeItems(removals.map(getKey));
+  }
+
+  /**
+   * The storage has no transactions, so the order of writes is what makes termination safe: it can
+   * leave an unsent record without its outbox item, which launch repairs, and never the reverse.
+   * For the same reason an edit is saved once its record is, even if its item fails to write.
+   */
+  async function commit(changes) {
+    if (changes.length === 0) return;
+    const outboxChanges = changes.filter(({ table }) => table === 'outbox');
+    const rowChanges = changes.filter(({ table }) => table !== 'outbox' && table !== 'documents');
+    await accessStorage(async () => {
+      await writeRemovals(outboxChanges);
+      await writePuts(rowChanges);
+      await writeRemovals(rowChanges);
+    });
+    await writePuts(outboxChanges).catch(() => {});
+    onChange(changes);
+  }
+
+  async function readChanges() {
+    const entries = await keyValueStorage.getItems(await listKeys());
+    return entries.map(([key, json]) => {
+      const [table] = key.slice(keyPrefix.length).split('/');
+      const row = JSON.parse(json);
+      if (row === null) throw new Error(`The listed key ${key} has no value`);
+      return putRow(table, row);
+    });
+  }
+
+  async function checkFormatVersion(changes) {
+    const version = changes.find(({ row }) => row.id === 'formatVersion')?.row.value;
+    if (version === undefined) return writePuts([putValue('formatVersion', FORMAT_VERSION)]);
+    if (version !== FORMAT_VERSION) {
+      throw new Error(`formatVersion must be ${FORMAT_VERSION}, received ${version}`);
+    }
+  }
+
+  /**
+   * Runs `operation` after every earlier one has finished, so the tables that it reads stay
+   * current until it commits.
+   * @template T
+   * @param {(tables: import('./tables.js').Tables, commit: Function) => Promise<T> | T} operation
+   * @returns {Promise<T>}
+   */
+  function runTransaction(operation) {
+    const transaction = lastTransaction.then(() => {
+      if (isClosed) throw createCodedError('signed_out', `Account ${accountId} is closed`);
+      return operation(getTables(), commit);
+    });
+    lastTransaction = transaction.catch(() => {});
+    return transaction;
+  }
+
+  return {
+    getTables,
+    runTransaction,
+
+    /** Runs a transaction that commits the changes that `getChanges(tables)` returns. */
+    update: (getChanges) => runTransaction((tables) => commit(getChanges(tables))),
+
+    /** Reads every row, as changes to empty tables. Rejects when any row is unreadable. */
+    readAllRows: () =>
+      accessStorage(async () => {
+        const changes = await readChanges();
+        await checkFormatVersion(changes);
+        return changes;
+      }),
+
+    /** Refuses further transactions, and resolves when the running one has finished. */
+    close() {
+      isClosed = true;
+      return lastTransaction;
+    },
+
+    removeAllRows: () => accessStorage(async () => keyValueStorage.removeItems(await listKeys())),
+  };
+}

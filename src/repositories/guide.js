@@ -1,0 +1,36 @@
+import { accessStorage } from './errors.js';
+import { createFile, removeUnusedFiles } from './mediaFiles.js';
+import { getValue, putRow, putValue, removeRow } from './tables.js';
+
+async function listImageFiles({ files, paths }) {
+  return accessStorage(() => files.list(paths.guideImageDirectory));
+}
+
+/** An image's key is its content hash, so a complete file with that name never needs a transfer. */
+export async function findMissingImages(account, guide) {
+  const entries = await listImageFiles(account);
+  const bytesByPath = new Map(entries.map(({ path, bytes }) => [path, bytes]));
+  return guide.images
+    .map(({ key, bytes }) => ({ key, bytes, path: account.paths.getGuideImagePath(key) }))
+    .filter(({ path, bytes }) => bytesByPath.get(path) !== bytes);
+}
+
+/** Switches to `guide`, whose images must be on the phone, and removes the earlier version. */
+export function storeGuide(account, guide) {
+  return account.database.runTransaction(async (tables, commit) => {
+    const path = account.paths.getGuidePath(account.createId());
+    await createFile(account, path, () => account.files.writeText(path, JSON.stringify(guide)));
+
+    const earlierPath = getValue(tables, 'guidePath');
+    await commit([
+      putRow('documents', { id: path, content: guide }),
+      putValue('guidePath', path),
+      ...(earlierPath ? [removeRow('documents', { id: earlierPath })] : []),
+    ]);
+
+    const usedPaths = new Set(guide.images.map(({ key }) => account.paths.getGuideImagePath(key)));
+    const imagePaths = (await listImageFiles(account)).map((entry) => entry.path);
+    const unusedPaths = imagePaths.filter((imagePath) => !usedPaths.has(imagePath));
+    await removeUnusedFiles(account, [earlierPath, ...unusedPaths]);
+  });
+}

@@ -1,0 +1,193 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { groupByDeviceId } from '@domain/evaluation.js';
+import { getMediaKey } from '@domain/media-key.js';
+
+import { isUnsent, RECORD_IDS } from './records.js';
+import {
+  compareByCreatedAt,
+  EMPTY_OBJECT,
+  getBundle,
+  getOwnerRows,
+  INSTALL_OWNER_ID,
+} from './tables.js';
+
+// The local view is the downloaded bundle with the records laid over it. A pull replaces only the
+// bundle, so it cannot overwrite an edit. Each device is memoized, so an edit rebuilds one.
+
+/** @typedef {{ device: object, answers: object[], photos: object[] }} DeviceView */
+
+const NOT_COMMISSIONED = {
+  serial: null,
+  commissionState: 'not_started',
+  commissionError: null,
+  commissionErrorCode: null,
+  commissionAttemptedAt: null,
+  platformDeviceId: null,
+};
+
+const NO_SERVER_COPY = { device: null, answers: [], photos: [] };
+
+const indexBundle = weakMapMemoize(({ devices, answers, photos }) => {
+  const answersByDeviceId = groupByDeviceId(answers);
+  const photosByDeviceId = groupByDeviceId(photos);
+  return new Map(
+    devices.map((device) => [
+      device.id,
+      {
+        device,
+        answers: answersByDeviceId.get(device.id) ?? [],
+        photos: photosByDeviceId.get(device.id) ?? [],
+      },
+    ]),
+  );
+});
+
+/** An acknowledged record applies until a bundle of its revision has been pulled. */
+function listApplicableRecords(bundle, recordsById) {
+  return Object.values(recordsById).filter(
+    (record) => isUnsent(record) || record.revision > bundle.install.revision,
+  );
+}
+
+const filterByKind = (records, kind) => records.filter((record) => record.kind === kind);
+
+/** Changing the serial resets the device, and voids any request made for the earlier serial. */
+function getCommissionFields(records) {
+  const serialChangedAt = records.find((record) => record.serialChangedAt)?.serialChangedAt;
+  const [request] = filterByKind(records, 'commission');
+  if (request && (!serialChangedAt || request.createdAt > serialChangedAt)) {
+    return isUnsent(request) ? { ...NOT_COMMISSIONED, commissionState: 'queued' } : request.result;
+  }
+  return serialChangedAt ? NOT_COMMISSIONED : null;
+}
+
+function mergeDevice({ installId, deviceId, serverDevice, records }) {
+  const record = records.find(({ id }) => id === RECORD_IDS.device(deviceId));
+  if (record?.kind === 'deletion' || (!serverDevice && !record)) return null;
+  return {
+    ...(serverDevice ?? { id: deviceId, installId, ...NOT_COMMISSIONED }),
+    ...record?.payload,
+    ...getCommissionFields(records),
+  };
+}
+
+const toSyncedAnswer = weakMapMemoize((answer) => ({
+  ...answer,
+  id: `${answer.deviceId}:${answer.stepId}`,
+  syncState: 'synced',
+}));
+
+const toEditedAnswer = weakMapMemoize((record) => ({
+  ...toSyncedAnswer({ deviceId: record.deviceId, ...record.payload }),
+  syncState: isUnsent(record) ? 'local' : 'synced',
+}));
+
+function mergeAnswers(serverAnswers, records) {
+  const answers = [
+    ...serverAnswers.map((answer) => toSyncedAnswer(answer)),
+    ...filterByKind(records, 'answer').map((record) => toEditedAnswer(record)),
+  ];
+  return [...new Map(answers.map((answer) => [answer.stepId, answer])).values()];
+}
+
+/** Adds where a photo's or a signature's file is. `record` is undefined for the server's copy. */
+function locateMedia({ installId, mediaId, record, uploads }) {
+  if (record && isUnsent(record)) {
+    return { path: record.payload.path, remoteKey: null, uploadState: 'pending' };
+  }
+  return {
+    path: uploads[mediaId]?.path ?? null,
+    remoteKey: getMediaKey(installId, mediaId),
+    uploadState: 'uploaded',
+  };
+}
+
+function mergePhotos({ installId, deviceId, serverPhotos, records, uploads }) {
+  const toPhoto = (id, { stepId, bytes, takenAt }, record) => {
+    const { path, ...location } = locateMedia({ installId, mediaId: id, record, uploads });
+    return { id, deviceId, stepId, bytes, takenAt, localUri: path, attempts: 0, ...location };
+  };
+  const recordIds = new Set(records.map(({ id }) => id));
+  return [
+    ...serverPhotos
+      .filter((photo) => !recordIds.has(RECORD_IDS.media(photo.id)))
+      .map((photo) => toPhoto(photo.id, photo)),
+    ...filterByKind(records, 'photo').map((record) =>
+      toPhoto(record.payload.mediaId, record.payload, record),
+    ),
+  ].sort((first, second) => (first.takenAt < second.takenAt ? -1 : 1));
+}
+
+const buildDeviceView = weakMapMemoize((bundle, deviceId, recordsById, uploads) => {
+  const installId = bundle.install.id;
+  const serverCopy = indexBundle(bundle).get(deviceId) ?? NO_SERVER_COPY;
+  const records = listApplicableRecords(bundle, recordsById);
+  const device = mergeDevice({ installId, deviceId, serverDevice: serverCopy.device, records });
+  if (!device) return null;
+  return {
+    device,
+    answers: mergeAnswers(serverCopy.answers, records),
+    photos: mergePhotos({ installId, deviceId, serverPhotos: serverCopy.photos, records, uploads }),
+  };
+});
+
+const buildDeviceViews = weakMapMemoize((bundle, records, uploads) => {
+  const serverCopies = indexBundle(bundle);
+  const addedIds = Object.keys(records).filter((ownerId) => !serverCopies.has(ownerId));
+  return [...serverCopies.keys(), ...addedIds]
+    .map((id) =>
+      buildDeviceView(bundle, id, records[id] ?? EMPTY_OBJECT, uploads[id] ?? EMPTY_OBJECT),
+    )
+    .filter(Boolean)
+    .sort((first, second) => compareByCreatedAt(first.device, second.device));
+});
+
+/** The newest signature counts; when that one is deleted, an older one does not come back. */
+const buildSignature = weakMapMemoize((bundle, recordsById, uploads) => {
+  const installId = bundle.install.id;
+  const records = listApplicableRecords(bundle, recordsById).filter(
+    ({ payload }) => payload.mediaId,
+  );
+  const candidates = new Map([
+    ...(bundle.signature ? [[bundle.signature.id, { fields: bundle.signature }]] : []),
+    ...records.map((record) => [record.payload.mediaId, { fields: record.payload, record }]),
+  ]);
+  if (candidates.size === 0) return null;
+
+  const [id, { fields, record }] = [...candidates].reduce((newest, candidate) =>
+    candidate[1].fields.updatedAt > newest[1].fields.updatedAt ? candidate : newest,
+  );
+  if (record?.kind === 'deletion') return null;
+  const { managerName, signedAt, updatedAt, readBack } = fields;
+  const { path, ...location } = locateMedia({ installId, mediaId: id, record, uploads });
+  return { id, installId, managerName, signedAt, updatedAt, readBack, imageUri: path, ...location };
+});
+
+/** @returns {DeviceView | null} null for an unknown or deleted device */
+export function getDeviceView(tables, installId, deviceId) {
+  const bundle = getBundle(tables, installId);
+  const records = getOwnerRows(tables.records, installId, deviceId);
+  const uploads = getOwnerRows(tables.uploads, installId, deviceId);
+  return bundle && buildDeviceView(bundle, deviceId, records, uploads);
+}
+
+/** @returns {DeviceView[] | null} null until the install is downloaded */
+export function getDeviceViews(tables, installId) {
+  const bundle = getBundle(tables, installId);
+  const records = tables.records[installId] ?? EMPTY_OBJECT;
+  return bundle && buildDeviceViews(bundle, records, tables.uploads[installId] ?? EMPTY_OBJECT);
+}
+
+export function getSignature(tables, installId) {
+  const bundle = getBundle(tables, installId);
+  const records = getOwnerRows(tables.records, installId, INSTALL_OWNER_ID);
+  const uploads = getOwnerRows(tables.uploads, installId, INSTALL_OWNER_ID);
+  return bundle && buildSignature(bundle, records, uploads);
+}
+
+/** The name is a draft until there is a signature to carry it. */
+export function getManagerName(tables, installId) {
+  const signature = getSignature(tables, installId);
+  return signature?.managerName ?? tables.installs[installId]?.managerNameDraft ?? '';
+}

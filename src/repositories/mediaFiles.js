@@ -1,0 +1,69 @@
+import { accessStorage } from './errors.js';
+import { getValue, listAllRows, removeRow } from './tables.js';
+
+const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+
+/**
+ * Removes the files of rows that are gone. A failure is harmless, because the next launch removes
+ * every file that no row refers to.
+ * @param {(string | null | undefined)[]} paths
+ */
+export async function removeUnusedFiles({ files }, paths) {
+  await Promise.allSettled(paths.filter(Boolean).map((path) => files.remove(path)));
+}
+
+/** Returns the path of a record's or an upload row's file, if it has one. */
+export function getFilePath(row) {
+  return row.path ?? row.payload?.path;
+}
+
+/** Writes a new file, and leaves no partial one behind. */
+export async function createFile(account, path, writeFile) {
+  try {
+    return await accessStorage(() => writeFile(path));
+  } catch (error) {
+    await removeUnusedFiles(account, [path]);
+    throw error;
+  }
+}
+
+/** Removes the files that a termination left between writing a file and writing its row. */
+export function removeOrphanedFiles(account) {
+  const { database, files, paths } = account;
+  return database.runTransaction(async (tables) => {
+    const usedPaths = new Set([
+      getValue(tables, 'guidePath'),
+      ...Object.values(tables.installs).map(({ bundlePath }) => bundlePath),
+      ...[...listAllRows(tables.records), ...listAllRows(tables.uploads)].map(getFilePath),
+    ]);
+    // Guide images stay, so that an interrupted download resumes.
+    const orphanedPaths = (await files.list(paths.root))
+      .map(({ path }) => path)
+      .filter((path) => !usedPaths.has(path) && !path.startsWith(paths.guideImageDirectory));
+    await removeUnusedFiles(account, orphanedPaths);
+  });
+}
+
+/** Removes local copies 7 days after their upload. A file that has not uploaded has no such row. */
+export function removeExpiredUploads(account) {
+  return account.database.runTransaction(async (tables, commit) => {
+    const expiredUploads = listAllRows(tables.uploads).filter(
+      ({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS,
+    );
+    await commit(expiredUploads.map((upload) => removeRow('uploads', upload)));
+    await removeUnusedFiles(account, expiredUploads.map(getFilePath));
+  });
+}
+
+export async function measureAccountFiles({ files, paths }) {
+  const entries = await accessStorage(() => files.list(paths.root));
+  const sumBytes = (directory) =>
+    entries
+      .filter(({ path }) => path.startsWith(directory))
+      .reduce((sum, { bytes }) => sum + bytes, 0);
+  return {
+    photoBytes: sumBytes(paths.mediaDirectory),
+    guideBytes: sumBytes(paths.guideDirectory),
+    totalBytes: sumBytes(paths.root),
+  };
+}

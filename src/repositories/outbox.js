@@ -1,0 +1,77 @@
+import { serializeError } from './errors.js';
+import { getFilePath, removeUnusedFiles } from './mediaFiles.js';
+import { findRecord, findSubmitRecord, getRecordRemovals, isUnsent } from './records.js';
+import { getOutboxItems, getOwnerRows, putRow, removeRow } from './tables.js';
+
+const FAILED_ATTEMPT_COUNT = 5;
+
+/** A failed item shows Retry. Unless the server refused it, it also keeps retrying by itself. */
+export function isItemFailed(item) {
+  return item.isRefused || item.attempts >= FAILED_ATTEMPT_COUNT;
+}
+
+/** Returns the current state of those of `items`, all of one install, that are still queued. */
+export function findQueuedItems(tables, items) {
+  const itemIds = new Set(items.map(({ id }) => id));
+  return getOutboxItems(tables, items[0].installId).filter(({ id }) => itemIds.has(id));
+}
+
+export function putFailedAttempt(item, error, isRefused) {
+  const lastError = serializeError(error);
+  return putRow('outbox', { ...item, attempts: item.attempts + 1, lastError, isRefused });
+}
+
+export function recordFailedAttempt(account, items, { error, isRefused }) {
+  return account.database.update((tables) =>
+    findQueuedItems(tables, items).map((item) => putFailedAttempt(item, error, isRefused)),
+  );
+}
+
+/**
+ * Makes items eligible to be sent again, with a new count of attempts.
+ * @param {{ installId?: string, itemIds?: string[] }} filter an omitted field matches every item
+ */
+export function resetOutboxItems(account, { installId, itemIds } = {}) {
+  return account.database.update((tables) =>
+    (installId ? getOutboxItems(tables, installId) : Object.values(tables.outbox).flat())
+      .filter((item) => item.attempts > 0 && (!itemIds || itemIds.includes(item.id)))
+      .map((item) => putRow('outbox', { ...item, attempts: 0, lastError: null, isRefused: false })),
+  );
+}
+
+/** Lists the unsent records that the server could not accept without `record`. */
+function findDependentRecords(tables, record) {
+  if (record.kind === 'question' || record.kind === 'submit') return [];
+  const deviceRecords = Object.values(
+    getOwnerRows(tables.records, record.installId, record.deviceId),
+  ).filter((other) => record.deviceId && other !== record && isUnsent(other));
+
+  const dependsOnRecord = (other) =>
+    record.isNew ||
+    (record.kind === 'answer' && other.kind === 'commission' && other.createdAt > record.createdAt);
+  const submitRecord = findSubmitRecord(tables, record.installId);
+  return [...(submitRecord ? [submitRecord] : []), ...deviceRecords.filter(dependsOnRecord)];
+}
+
+/** Drops an item and what depended on it. The view falls back to the server's copy. */
+export function discardOutboxItem(account, itemId) {
+  return account.database.runTransaction(async (tables, commit) => {
+    const item = Object.values(tables.outbox)
+      .flat()
+      .find(({ id }) => id === itemId);
+    if (!item) return;
+
+    const record = findRecord(tables, item, item.refId);
+    const isReplacedByNewerEdit = record.itemId !== item.id && !record.isNew;
+    if (isReplacedByNewerEdit) {
+      await commit([removeRow('outbox', item)]);
+      return;
+    }
+
+    const records = [...findDependentRecords(tables, record), record];
+    await commit(getRecordRemovals(tables, item.installId, records));
+    // A signature that was only renamed shares its file with the uploaded copy.
+    const photoRecords = records.filter(({ kind }) => kind === 'photo');
+    await removeUnusedFiles(account, photoRecords.map(getFilePath));
+  });
+}

@@ -1,0 +1,130 @@
+import {
+  getOutboxItems,
+  getOwnerId,
+  getOwnerRows,
+  getValue,
+  putRow,
+  putValue,
+  removeRow,
+} from './tables.js';
+
+/**
+ * @typedef {'answer' | 'device' | 'photo' | 'signature' | 'deletion' | 'commission' | 'question'
+ *   | 'submit'} Kind
+ *
+ * @typedef {object} LocalRecord the newest local edit of one thing, laid over the bundle
+ * @property {string} id from `RECORD_IDS`; a deletion takes the id of what it deletes
+ * @property {string} installId
+ * @property {string | null} deviceId
+ * @property {Kind} kind
+ * @property {object} payload
+ * @property {string} itemId the outbox item that carries this edit
+ * @property {string} createdAt
+ * @property {number | null} revision the install's revision at acknowledgement; null while unsent
+ * @property {boolean} [isNew] the server has not yet acknowledged the device's creation
+ * @property {string | null} [serialChangedAt] when this answer last changed the device's serial
+ * @property {object} [result] the device's commissioning fields, as the server returned them
+ * @property {boolean} [isStarted] the submit's first attempt has started
+ *
+ * @typedef {object} OutboxItem
+ * @property {string} id the idempotency key
+ * @property {string} refId the record's id
+ * @property {string} installId
+ * @property {string | null} deviceId
+ * @property {Kind} kind
+ * @property {object} payload never changes
+ * @property {string} createdAt
+ * @property {number} attempts
+ * @property {{ code: string, message: string, details: object | null } | null} lastError
+ * @property {boolean} isRefused the item is sent again only on Retry
+ */
+
+export const RECORD_IDS = {
+  answer: (deviceId, stepId) => `answer:${deviceId}:${stepId}`,
+  device: (deviceId) => `device:${deviceId}`,
+  media: (mediaId) => `media:${mediaId}`,
+  commission: (deviceId) => `commission:${deviceId}`,
+  question: (questionId) => `question:${questionId}`,
+  submit: () => 'submit',
+};
+
+export function isUnsent(record) {
+  return record.revision === null;
+}
+
+export function isMediaKind(kind) {
+  return kind === 'photo' || kind === 'signature';
+}
+
+export function findRecord(tables, { installId, deviceId }, recordId) {
+  return getOwnerRows(tables.records, installId, getOwnerId({ deviceId }))[recordId];
+}
+
+export function findDeviceRecord(tables, { installId, deviceId }) {
+  return findRecord(tables, { installId, deviceId }, RECORD_IDS.device(deviceId));
+}
+
+export function findSubmitRecord(tables, installId) {
+  return findRecord(tables, { installId }, RECORD_IDS.submit());
+}
+
+export function hasOutboxItem(tables, item) {
+  return getOutboxItems(tables, item.installId).some(({ id }) => id === item.id);
+}
+
+/** @returns {OutboxItem} */
+export function createOutboxItem({ id, installId, deviceId, kind, payload, itemId, createdAt }) {
+  const state = { attempts: 0, lastError: null, isRefused: false };
+  return { id: itemId, refId: id, installId, deviceId, kind, payload, createdAt, ...state };
+}
+
+/**
+ * Returns an instant later than every earlier edit and than `replacedAt`, so that a clock change
+ * can neither reorder the outbox nor let an old value win.
+ * @param {string} [replacedAt] the `updatedAt` of the value that the edit replaces
+ */
+export function getNextTimestamp(tables, clock, replacedAt) {
+  const previousMs = [getValue(tables, 'lastTimestamp'), replacedAt]
+    .filter(Boolean)
+    .map((instant) => Date.parse(instant) + 1);
+  return new Date(Math.max(clock.now(), ...previousMs)).toISOString();
+}
+
+export function addMilliseconds(instant, milliseconds) {
+  return new Date(Date.parse(instant) + milliseconds).toISOString();
+}
+
+/** Items between two edits of an answer or a device can depend on the earlier, so that one stays. */
+function findReplacedItems({ inFlightItemIds }, tables, record) {
+  const items = getOutboxItems(tables, record.installId);
+  if (record.id === RECORD_IDS.device(record.deviceId)) return [];
+  if (record.kind !== 'answer') return items.filter(({ refId }) => refId === record.id);
+  return items.slice(-1).filter(({ id, refId }) => refId === record.id && !inFlightItemIds.has(id));
+}
+
+/**
+ * Returns the changes that save edits: each one's record and its outbox item.
+ * @param {Omit<LocalRecord, 'itemId' | 'revision'>[]} edits oldest first
+ */
+export function getEditChanges(account, tables, edits) {
+  const records = edits.map((edit) => ({ ...edit, itemId: account.createId(), revision: null }));
+  return [
+    putValue('lastTimestamp', records[records.length - 1].createdAt),
+    ...records.flatMap((record) => [
+      ...findReplacedItems(account, tables, record).map((item) => removeRow('outbox', item)),
+      putRow('records', record),
+      putRow('outbox', createOutboxItem(record)),
+    ]),
+  ];
+}
+
+/** Returns the changes that remove records of one install, with their outbox items. */
+export function getRecordRemovals(tables, installId, records) {
+  const recordIds = new Set(records.map(({ id }) => id));
+  return [
+    ...getOutboxItems(tables, installId)
+      .filter(({ refId }) => recordIds.has(refId))
+      .map((item) => removeRow('outbox', item)),
+    ...records.map((record) => removeRow('records', record)),
+  ];
+}

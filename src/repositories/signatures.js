@@ -1,0 +1,117 @@
+import { LIMITS } from '@domain/limits.js';
+import { buildReadBack } from '@domain/read-back.js';
+
+import { createCodedError } from './errors.js';
+import { assertInstallEditable } from './guards.js';
+import { getEvaluation } from './localEvaluation.js';
+import { getManagerName, getSignature } from './localView.js';
+import { createFile, removeUnusedFiles } from './mediaFiles.js';
+import { getUploadRemovals } from './photos.js';
+import { addMilliseconds, getEditChanges, getNextTimestamp, RECORD_IDS } from './records.js';
+import { getBundle, getOwnerRows, INSTALL_OWNER_ID, putRow } from './tables.js';
+
+/** Base64 encodes 3 bytes in 4 characters. */
+const countDecodedBytes = (base64) => Math.floor((base64.length * 3) / 4);
+
+function getSignatureChanges(account, tables, installId, payload) {
+  const id = RECORD_IDS.media(payload.mediaId);
+  return getEditChanges(account, tables, [
+    { id, installId, deviceId: null, kind: 'signature', payload, createdAt: payload.updatedAt },
+  ]);
+}
+
+function putManagerNameDraft(tables, installId, managerNameDraft) {
+  return putRow('installs', { ...tables.installs[installId], managerNameDraft });
+}
+
+/** Saves the signature with the read-back that the manager saw. It replaces any earlier one. */
+export function saveSignature(account, { installId, base64Png }) {
+  return account.database.runTransaction(async (tables, commit) => {
+    assertInstallEditable(tables, installId);
+    const mediaId = account.createId();
+    const path = account.paths.getSignaturePath(mediaId);
+    await createFile(account, path, () => account.files.writeBase64(path, base64Png));
+
+    const replacedAt = getSignature(tables, installId)?.updatedAt;
+    const signedAt = getNextTimestamp(tables, account.clock, replacedAt);
+    await commit(
+      getSignatureChanges(account, tables, installId, {
+        mediaId,
+        managerName: getManagerName(tables, installId),
+        signedAt,
+        updatedAt: signedAt,
+        readBack: buildReadBack(getEvaluation(tables, installId)),
+        path,
+        bytes: countDecodedBytes(base64Png),
+      }),
+    );
+  });
+}
+
+/** Saves a draft before signing. After signing, the signature is sent again with the new name. */
+export function saveManagerName(account, { installId, managerName }) {
+  return account.database.update((tables) => {
+    assertInstallEditable(tables, installId);
+    const limit = LIMITS.managerNameMaxLength;
+    const { length } = [...managerName];
+    if (length > limit) {
+      const message = `managerName must have at most ${limit} characters, received ${length}`;
+      throw createCodedError('text_too_long', message, { limit });
+    }
+    if (managerName === getManagerName(tables, installId)) return [];
+
+    const signature = getSignature(tables, installId);
+    if (!signature) return [putManagerNameDraft(tables, installId, managerName)];
+    return getSignatureChanges(account, tables, installId, {
+      mediaId: signature.id,
+      managerName,
+      signedAt: signature.signedAt,
+      updatedAt: getNextTimestamp(tables, account.clock, signature.updatedAt),
+      readBack: signature.readBack,
+      path: account.paths.getSignaturePath(signature.id),
+      bytes: 0,
+    });
+  });
+}
+
+/** Lists every signature that the server has or is about to get, oldest first. */
+function listSignatures(tables, installId) {
+  const { signature } = getBundle(tables, installId);
+  const payloads = Object.values(getOwnerRows(tables.records, installId, INSTALL_OWNER_ID))
+    .filter(({ kind }) => kind === 'signature')
+    .map(({ payload }) => payload);
+  const signatures = [...(signature ? [{ ...signature, mediaId: signature.id }] : []), ...payloads]
+    .map(({ mediaId, updatedAt }) => ({ mediaId, updatedAt }))
+    .sort((first, second) => (first.updatedAt < second.updatedAt ? -1 : 1));
+  return [...new Map(signatures.map((entry) => [entry.mediaId, entry])).values()];
+}
+
+/**
+ * Deletes the earlier signatures too: the server still counts one of them as current if the newest
+ * never uploaded. The manager's name stays as a draft.
+ */
+export function deleteSignature(account, { installId }) {
+  return account.database.runTransaction(async (tables, commit) => {
+    assertInstallEditable(tables, installId);
+    if (!getSignature(tables, installId)) return;
+
+    const signatures = listSignatures(tables, installId);
+    const newestAt = getSignature(tables, installId).updatedAt;
+    const firstCreatedAt = getNextTimestamp(tables, account.clock, newestAt);
+    const deletions = signatures.map((payload, index) => ({
+      id: RECORD_IDS.media(payload.mediaId),
+      installId,
+      deviceId: null,
+      kind: 'deletion',
+      payload,
+      createdAt: addMilliseconds(firstCreatedAt, index),
+    }));
+    await commit([
+      putManagerNameDraft(tables, installId, getManagerName(tables, installId)),
+      ...getEditChanges(account, tables, deletions),
+      ...signatures.flatMap(({ mediaId }) => getUploadRemovals(tables, { installId, mediaId })),
+    ]);
+    const paths = signatures.map(({ mediaId }) => account.paths.getSignaturePath(mediaId));
+    await removeUnusedFiles(account, paths);
+  });
+}

@@ -1,0 +1,65 @@
+import { createCodedError } from './errors.js';
+import { assertInstallEditable } from './guards.js';
+import { getSubmitBlockers } from './localEvaluation.js';
+import { getDeviceViews, getSignature } from './localView.js';
+import {
+  findSubmitRecord,
+  getEditChanges,
+  getNextTimestamp,
+  getRecordRemovals,
+  RECORD_IDS,
+} from './records.js';
+import { putRow } from './tables.js';
+
+/** Queues the submit, with the media that the server must have before it accepts. */
+export function submitInstall(account, { installId }) {
+  return account.database.update((tables) => {
+    if (findSubmitRecord(tables, installId)) return [];
+    assertInstallEditable(tables, installId);
+    const blockers = getSubmitBlockers(tables, installId);
+    if (blockers.length > 0) {
+      const message = `Unmet submit conditions: ${blockers.map(({ code }) => code).join(', ')}`;
+      throw createCodedError('submit_conditions_unmet', message, { blockers });
+    }
+
+    const photos = getDeviceViews(tables, installId).flatMap((view) => view.photos);
+    const edit = {
+      id: RECORD_IDS.submit(),
+      installId,
+      deviceId: null,
+      kind: 'submit',
+      payload: {
+        photoIds: photos.map(({ id }) => id),
+        signatureId: getSignature(tables, installId).id,
+      },
+      createdAt: getNextTimestamp(tables, account.clock),
+      isStarted: false,
+    };
+    return [
+      putRow('installs', { ...tables.installs[installId], submitError: null }),
+      ...getEditChanges(account, tables, [edit]),
+    ];
+  });
+}
+
+/** Rejects once the first attempt has started, because the server may have accepted it. */
+export function cancelSubmit(account, { installId }) {
+  return account.database.update((tables) => {
+    const record = findSubmitRecord(tables, installId);
+    if (!record) return [];
+    if (record.isStarted) {
+      throw createCodedError('submit_started', `The submit of install ${installId} has started`);
+    }
+    return getRecordRemovals(tables, installId, [record]);
+  });
+}
+
+/** @returns {Promise<boolean>} false when the submit was cancelled first, and must not be sent */
+export function markSubmitStarted(account, item) {
+  return account.database.runTransaction(async (tables, commit) => {
+    const record = findSubmitRecord(tables, item.installId);
+    if (record?.itemId !== item.id) return false;
+    if (!record.isStarted) await commit([putRow('records', { ...record, isStarted: true })]);
+    return true;
+  });
+}

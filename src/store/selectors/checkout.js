@@ -1,0 +1,105 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import { buildReadBack, diffReadBacks } from '@domain/read-back.js';
+import { COMMISSION_STEP_ID } from '@domain/steps.js';
+import { getEvaluation, getSubmitBlockers } from '@repositories/localEvaluation.js';
+import {
+  getDeviceView,
+  getDeviceViews,
+  getManagerName,
+  getSignature,
+} from '@repositories/localView.js';
+import { findDeviceRecord } from '@repositories/records.js';
+import { compareByCreatedAt, EMPTY_ARRAY, getOutboxItems } from '@repositories/tables.js';
+
+import { getItemState, selectMediaWithUploadState, selectSteps } from './survey.js';
+
+export function selectSignature(state, installId) {
+  const signature = getSignature(state.tables, installId);
+  return signature && selectMediaWithUploadState(state, installId, signature);
+}
+
+export function selectManagerName({ tables }, installId) {
+  return getManagerName(tables, installId);
+}
+
+export function selectSubmitBlockers({ tables }, installId) {
+  return getSubmitBlockers(tables, installId) ?? EMPTY_ARRAY;
+}
+
+export const selectChangesSinceSigning = createSelector(
+  [
+    ({ tables }, installId) => getEvaluation(tables, installId),
+    ({ tables }, installId) => getSignature(tables, installId)?.readBack,
+  ],
+  (evaluation, signedReadBack) =>
+    signedReadBack ? diffReadBacks(signedReadBack, buildReadBack(evaluation)) : EMPTY_ARRAY,
+);
+
+export const selectUploadSummary = createSelector(
+  [
+    ({ tables }, installId) => getOutboxItems(tables, installId),
+    ({ activity }) => activity.sendProgress,
+    ({ tables }, installId) => getDeviceViews(tables, installId) ?? EMPTY_ARRAY,
+    ({ tables }, installId) => getSignature(tables, installId),
+  ],
+  (items, sendProgress, deviceViews, signature) => {
+    const countItems = (itemState) =>
+      items.filter((item) => getItemState(item, sendProgress) === itemState).length;
+    const getRemainingBytes = ({ id, payload }) =>
+      (payload.bytes ?? 0) * (1 - (sendProgress[id] ?? 0));
+    const media = [...deviceViews.flatMap(({ photos }) => photos), signature].filter(Boolean);
+    return {
+      queuedCount: countItems('queued'),
+      uploadingCount: countItems('uploading'),
+      failedCount: countItems('failed'),
+      uploadedMediaCount: media.filter(({ uploadState }) => uploadState === 'uploaded').length,
+      totalMediaCount: media.length,
+      remainingBytes: Math.round(items.reduce((sum, item) => sum + getRemainingBytes(item), 0)),
+    };
+  },
+);
+
+/** A deleted device has no view, so its label comes from the deletion's record. */
+function findDeviceLabel(tables, installId, deviceId) {
+  if (!deviceId) return null;
+  const label = getDeviceView(tables, installId, deviceId)?.device.label;
+  return label ?? findDeviceRecord(tables, { installId, deviceId })?.payload.label ?? null;
+}
+
+const getDeviceId = (item) => item.deviceId ?? item.payload.deviceId ?? null;
+
+const toHeldItem = weakMapMemoize((item, steps, itemState, deviceLabel) => {
+  const stepId = item.kind === 'commission' ? COMMISSION_STEP_ID : (item.payload.stepId ?? null);
+  return {
+    id: item.id,
+    installId: item.installId,
+    kind: item.kind,
+    state: itemState,
+    deviceId: getDeviceId(item),
+    deviceLabel,
+    stepId,
+    stepLabel: steps.find(({ id }) => id === stepId)?.label ?? null,
+    createdAt: item.createdAt,
+    attempts: item.attempts,
+    lastError: item.lastError,
+  };
+});
+
+/** Lists the outbox, oldest first: one install's, or every install's without `installId`. */
+export const selectHeldItems = createSelector(
+  [({ tables }) => tables, ({ activity }) => activity.sendProgress, (_state, id) => id],
+  (tables, sendProgress, installId) => {
+    const items = installId
+      ? getOutboxItems(tables, installId)
+      : Object.values(tables.outbox).flat().sort(compareByCreatedAt);
+    return items.map((item) =>
+      toHeldItem(
+        item,
+        selectSteps({ tables }, item.installId),
+        getItemState(item, sendProgress),
+        findDeviceLabel(tables, item.installId, getDeviceId(item)),
+      ),
+    );
+  },
+);

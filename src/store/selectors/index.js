@@ -1,0 +1,5 @@
+export * from './app.js';
+export * from './checkout.js';
+export * from './installs.js';
+export * from './questions.js';
+export * from './survey.js';

@@ -1,0 +1,99 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import { canEditInstall, getEvaluation } from '@repositories/localEvaluation.js';
+import { findSubmitRecord } from '@repositories/records.js';
+import {
+  EMPTY_ARRAY,
+  getBundle,
+  getGuide,
+  getOutboxItems,
+  getValue,
+} from '@repositories/tables.js';
+
+import { selectInstallDownload } from './app.js';
+import { getStableArray } from './stableArray.js';
+
+/**
+ * An install as the screens show it: the server's summary, with these fields.
+ * @typedef {object} InstallView
+ * @property {boolean} offlineReady
+ * @property {string | null} lastSyncedAt
+ * @property {{ state: 'idle' | 'downloading' | 'failed', progress: number, error: object | null }} download
+ * @property {number} unsentCount
+ * @property {boolean} isReassigned
+ * @property {boolean} isOpen the technician may edit something
+ * @property {{ state: 'none' | 'queued' | 'sending', canCancel: boolean, error: object | null }} submit
+ * @property {{ doneStepCount: number, totalStepCount: number } | null} progress
+ */
+
+function selectSubmitState({ tables, activity }, installId) {
+  const record = findSubmitRecord(tables, installId);
+  if (!record) return 'none';
+  return record.itemId in activity.sendProgress ? 'sending' : 'queued';
+}
+
+function selectIsOfflineReady({ tables }, installId) {
+  const bundle = getBundle(tables, installId);
+  return bundle !== null && (bundle.guideVersion === null || getGuide(tables) !== null);
+}
+
+const selectInstallView = createSelector(
+  [
+    ({ tables }, installId) => tables.installs[installId],
+    ({ tables }, installId) => getEvaluation(tables, installId),
+    ({ tables }, installId) => getOutboxItems(tables, installId),
+    ({ tables }, installId) => findSubmitRecord(tables, installId),
+    ({ tables }, installId) => canEditInstall(tables, installId),
+    selectSubmitState,
+    selectIsOfflineReady,
+    selectInstallDownload,
+  ],
+  (install, evaluation, items, submitRecord, isOpen, submitState, offlineReady, download) => ({
+    ...install.summary,
+    deviceCount: evaluation?.devices.length ?? install.summary.deviceCount,
+    offlineReady,
+    lastSyncedAt: install.lastSyncedAt,
+    download,
+    unsentCount: items.length,
+    isReassigned: !install.isListed,
+    isOpen,
+    submit: {
+      state: submitState,
+      canCancel: submitRecord?.isStarted === false,
+      error: install.submitError,
+    },
+    progress: evaluation && {
+      doneStepCount: evaluation.doneStepCount,
+      totalStepCount: evaluation.totalStepCount,
+    },
+  }),
+);
+
+/** @returns {InstallView | undefined} */
+export function selectInstall(state, installId) {
+  return state.tables.installs[installId] && selectInstallView(state, installId);
+}
+
+const getSortKey = ({ summary }) => summary.scheduledDate + summary.id;
+
+const sortInstallIds = weakMapMemoize((installs) =>
+  Object.values(installs)
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+    .map(({ id }) => id),
+);
+
+/** @returns {InstallView[]} in scheduled order */
+export function selectInstalls(state) {
+  const installIds = sortInstallIds(state.tables.installs);
+  return getStableArray(installIds.map((installId) => selectInstallView(state, installId)));
+}
+
+/** @returns {'loading' | 'failed' | 'loaded'} `loaded` once any list has been stored */
+export function selectSiteListState({ tables, activity }) {
+  if (getValue(tables, 'hasInstallList')) return 'loaded';
+  return activity.hasPullFailed || !activity.isOnline ? 'failed' : 'loading';
+}
+
+export function selectHistory({ tables }, installId) {
+  return getBundle(tables, installId)?.history ?? EMPTY_ARRAY;
+}

@@ -1,0 +1,67 @@
+import { createSlice, nanoid } from '@reduxjs/toolkit';
+
+import { sessionEnded } from './sessionSlice.js';
+
+const initialState = {
+  isOnline: true,
+  hasPullFailed: false,
+  /** The share of each in-flight item that has been sent, from 0 to 1, by item id. */
+  sendProgress: {},
+  /** Running and failed downloads, by install id or `GUIDE_DOWNLOAD_ID`. */
+  downloads: {},
+  notices: [],
+};
+
+/** What sync is doing now. None of it is stored. */
+const activitySlice = createSlice({
+  name: 'activity',
+  initialState,
+  reducers: {
+    connectionChanged(activity, { payload: isOnline }) {
+      activity.isOnline = isOnline;
+      if (isOnline) activity.hasPullFailed = false;
+    },
+    pullSucceeded(activity) {
+      activity.hasPullFailed = false;
+    },
+    pullFailed(activity) {
+      activity.hasPullFailed = true;
+    },
+
+    itemsStarted(activity, { payload: itemIds }) {
+      for (const itemId of itemIds) activity.sendProgress[itemId] = 0;
+    },
+    uploadProgressed(activity, { payload: { itemId, progress } }) {
+      if (itemId in activity.sendProgress) activity.sendProgress[itemId] = progress;
+    },
+    itemsFinished(activity, { payload: itemIds }) {
+      for (const itemId of itemIds) delete activity.sendProgress[itemId];
+    },
+
+    downloadProgressed(activity, { payload: { id, progress } }) {
+      activity.downloads[id] = { state: 'downloading', progress, error: null };
+    },
+    downloadFailed(activity, { payload: { id, error } }) {
+      activity.downloads[id] = { state: 'failed', progress: 0, error };
+    },
+    downloadFinished(activity, { payload: id }) {
+      delete activity.downloads[id];
+    },
+
+    noticeAdded: {
+      prepare: (notice) => ({ payload: { id: nanoid(), ...notice } }),
+      reducer({ notices }, { payload: notice }) {
+        const isRepeat =
+          notice.type === 'storage_full' && notices.some(({ type }) => type === notice.type);
+        if (!isRepeat) notices.push(notice);
+      },
+    },
+    noticeDismissed(activity, { payload: noticeId }) {
+      activity.notices = activity.notices.filter(({ id }) => id !== noticeId);
+    },
+  },
+  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+});
+
+export const activityActions = activitySlice.actions;
+export default activitySlice.reducer;

@@ -1,0 +1,51 @@
+import * as answers from '@repositories/answers.js';
+import * as devices from '@repositories/devices.js';
+import { accessStorage } from '@repositories/errors.js';
+import * as photos from '@repositories/photos.js';
+import * as questions from '@repositories/questions.js';
+import * as signatures from '@repositories/signatures.js';
+import * as submits from '@repositories/submits.js';
+
+import { createAccountThunk } from './accountThunk.js';
+
+// Each thunk resolves once its edit is stored, and rejects, with nothing shown, when it is not.
+
+function createEditThunk(saveEdit) {
+  return createAccountThunk(async ({ account, sync }, edit) => {
+    const result = await saveEdit(account, edit);
+    sync.sendNow();
+    return result;
+  });
+}
+
+/** For edits that a text field saves on every keystroke. */
+function createTypingThunk(saveEdit) {
+  return createAccountThunk(async ({ account, sync }, edit) => {
+    await saveEdit(account, edit);
+    sync.sendAfterTypingPause();
+  });
+}
+
+export const saveAnswer = createTypingThunk(answers.saveAnswer);
+export const saveManagerName = createTypingThunk(signatures.saveManagerName);
+
+export const addDevices = createEditThunk(devices.addDevices);
+export const renameDevice = createEditThunk(devices.renameDevice);
+export const deleteDevice = createEditThunk(devices.deleteDevice);
+export const commissionDevice = createEditThunk(devices.commissionDevice);
+export const deletePhoto = createEditThunk(photos.deletePhoto);
+export const saveSignature = createEditThunk(signatures.saveSignature);
+export const deleteSignature = createEditThunk(signatures.deleteSignature);
+export const submitInstall = createEditThunk(submits.submitInstall);
+export const cancelSubmit = createEditThunk(submits.cancelSubmit);
+export const escalateQuestion = createEditThunk(questions.escalateQuestion);
+
+/** Takes `{ installId, deviceId, stepId, picture }`, and resolves to the photo's id. */
+export const addPhoto = createAccountThunk(
+  async ({ account, sync, imageResizer }, { picture, ...step }) => {
+    const { uri } = await accessStorage(() => imageResizer.resizePhoto(picture));
+    const photoId = await photos.addPhoto(account, { ...step, sourceUri: uri });
+    sync.sendNow();
+    return photoId;
+  },
+);

@@ -1,0 +1,155 @@
+import {
+  cleanUpAccountFiles,
+  createAccount,
+  readAccountData,
+  removeAccountData,
+} from '@repositories/account.js';
+import { createCodedError } from '@repositories/errors.js';
+import { readSettings, removeSession, writeSession } from '@repositories/settings.js';
+import { countOutboxItems } from '@repositories/tables.js';
+import { startSync } from '@sync/index.js';
+
+import { activityActions } from '../slices/activitySlice.js';
+import { preferencesChanged } from '../slices/preferencesSlice.js';
+import {
+  loadFailed,
+  loadStarted,
+  sessionEnded,
+  sessionStarted,
+  signInStateChanged,
+} from '../slices/sessionSlice.js';
+import { rowsChanged } from '../slices/tablesSlice.js';
+
+const SIGN_IN_STATES_BY_ERROR_CODE = { no_installer_access: 'no_access', offline: 'offline' };
+const STORAGE_ERROR_CODES = ['storage_full', 'storage_failed'];
+
+/** Work that is still in flight when its account closes must not show in the next account. */
+function bindActivityActions(dispatch, isAccountOpen) {
+  const bindAction = (createAction) => (payload) => {
+    if (isAccountOpen()) dispatch(createAction(payload));
+  };
+  return Object.fromEntries(
+    Object.entries(activityActions).map(([name, action]) => [name, bindAction(action)]),
+  );
+}
+
+/** Stops syncing, and resolves when the account's last write has finished. */
+export const closeAccount =
+  () =>
+  async (_dispatch, _getState, { runtime }) => {
+    const { openAccount } = runtime;
+    if (!openAccount) return;
+    runtime.openAccount = null;
+    openAccount.unsubscribeFromExpiry();
+    openAccount.sync.stop();
+    await openAccount.account.database.close();
+  };
+
+/** Asks for sign-in again. The account's data stays, and uploads when that account returns. */
+const expireSession =
+  () =>
+  async (dispatch, getState, { keyValueStorage }) => {
+    await dispatch(closeAccount());
+    const session = { technician: null, expiredUnsentCount: countOutboxItems(getState().tables) };
+    // If this write fails, the next launch finds the refresh token rejected and ends up here again.
+    await writeSession(keyValueStorage, session).catch(() => {});
+    dispatch(sessionEnded(session));
+  };
+
+const openAccount = (technician) => async (dispatch, getState, dependencies) => {
+  const { api, keyValueStorage, files, clock, createId, runtime } = dependencies;
+  const account = createAccount({
+    accountId: technician.id,
+    keyValueStorage,
+    files,
+    clock,
+    createId,
+    getTables: () => getState().tables,
+    onChange: (changes) => dispatch(rowsChanged(changes)),
+  });
+  dispatch(rowsChanged(await readAccountData(account)));
+  cleanUpAccountFiles(account);
+
+  const report = bindActivityActions(dispatch, () => runtime.openAccount?.account === account);
+  runtime.openAccount = {
+    account,
+    sync: startSync({ ...dependencies, account, report }),
+    unsubscribeFromExpiry: api.subscribeToSessionExpiry(() => dispatch(expireSession())),
+  };
+  dispatch(sessionStarted(technician));
+};
+
+const loadStoredSession =
+  () =>
+  async (dispatch, _getState, { keyValueStorage }) => {
+    dispatch(loadStarted());
+    const { session, preferences } = await readSettings(keyValueStorage);
+    dispatch(preferencesChanged(preferences));
+    if (session?.technician) await dispatch(openAccount(session.technician));
+    else dispatch(sessionEnded(session));
+  };
+
+/**
+ * Loads the stored session and data, with no network, and starts syncing. Later calls share the
+ * first, unless it ended in `load_failed`: then they try again.
+ */
+export const launchApp =
+  () =>
+  (dispatch, _getState, { runtime }) => {
+    runtime.launch ??= dispatch(loadStoredSession()).catch(() => {
+      runtime.launch = null;
+      dispatch(loadFailed());
+    });
+    return runtime.launch;
+  };
+
+/** Resolves to the technician, or to null when they closed the browser. */
+async function authenticate({ api, browserSignIn }) {
+  if (!(await api.checkHealth())) throw createCodedError('offline', 'The server is unreachable');
+  const authorization = await browserSignIn.authorize(api.getAuthorizationUrl());
+  return authorization.type === 'success' ? api.createSession(authorization) : null;
+}
+
+/** Reports its outcome in `signInState`, and rejects only when the phone's storage fails. */
+export const signIn = () => async (dispatch, getState, dependencies) => {
+  const { status, signInState } = getState().session;
+  if (status !== 'signed_out' || signInState === 'waiting') return;
+  dispatch(signInStateChanged('waiting'));
+  try {
+    const technician = await authenticate(dependencies);
+    if (!technician) {
+      dispatch(signInStateChanged('cancelled'));
+      return;
+    }
+    await writeSession(dependencies.keyValueStorage, { technician });
+    await dispatch(openAccount(technician));
+  } catch (error) {
+    const isStorageError = STORAGE_ERROR_CODES.includes(error.code);
+    const failedState = SIGN_IN_STATES_BY_ERROR_CODE[error.code] ?? 'server_error';
+    dispatch(signInStateChanged(isStorageError ? 'idle' : failedState));
+    if (isStorageError) throw error;
+  }
+};
+
+export const dismissSignInState = () => async (dispatch) => {
+  dispatch(signInStateChanged('idle'));
+};
+
+/** Removes the account's data from the phone. Rejects with `unsent_items` while any is unsent. */
+export const signOut =
+  () =>
+  async (dispatch, _getState, { api, keyValueStorage, runtime }) => {
+    const account = runtime.openAccount?.account;
+    if (!account) return dispatch(dismissSignInState());
+
+    await account.database.runTransaction(async (tables) => {
+      const count = countOutboxItems(tables);
+      if (count > 0) throw createCodedError('unsent_items', `${count} items are unsent`, { count });
+      await removeSession(keyValueStorage);
+      // Closing inside the transaction lets no edit in between the check and the removal.
+      dispatch(closeAccount());
+    });
+    // The session has ended either way. Whatever a failure leaves is visible to this account only.
+    await Promise.allSettled([api.endSession(), removeAccountData(account)]);
+    dispatch(sessionEnded(null));
+  };

@@ -1,0 +1,27 @@
+import { getBundle } from '@repositories/tables.js';
+
+const VERDICT_STATUSES = ['approved', 'returned'];
+
+function findStatusNotices(previousTables, { id: installId, summary: { status } }) {
+  const previousStatus = previousTables.installs[installId]?.summary.status ?? status;
+  const isNewVerdict = status !== previousStatus && VERDICT_STATUSES.includes(status);
+  return isNewVerdict ? [{ type: 'status_changed', installId, status }] : [];
+}
+
+/** A return's flags need no notice of their own, because its status change has one. */
+function findFlagNotices(previousTables, tables, installId) {
+  const previousFlags = getBundle(previousTables, installId)?.flags;
+  const flags = getBundle(tables, installId)?.flags;
+  if (!previousFlags || !flags) return [];
+  return flags
+    .filter(({ id, kind }) => kind === 'advice' && !previousFlags.some((flag) => flag.id === id))
+    .map(({ deviceId, stepId }) => ({ type: 'flag_added', installId, deviceId, stepId }));
+}
+
+/** Lists what the office did between two states of the tables that the technician should hear. */
+export function findPullNotices(previousTables, tables) {
+  return Object.values(tables.installs).flatMap((install) => [
+    ...findStatusNotices(previousTables, install),
+    ...findFlagNotices(previousTables, tables, install.id),
+  ]);
+}

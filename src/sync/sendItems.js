@@ -1,0 +1,56 @@
+import { markSubmitStarted } from '@repositories/submits.js';
+
+function toRequest({ id, installId, deviceId, payload }) {
+  return { itemId: id, installId, deviceId, ...payload };
+}
+
+/** Makes a refusal with one of `statuses` a result, which takes the item out of the outbox. */
+function acceptRefusal(statuses) {
+  return (error) => {
+    if (!error.isRefusal || !statuses.includes(error.status)) throw error;
+    return { refusal: error, revision: error.details?.revision ?? 0 };
+  };
+}
+
+async function sendAnswers({ api }, items) {
+  const { revision, results } = await api.sendAnswers({
+    installId: items[0].installId,
+    items: items.map(({ id, deviceId, payload }) => ({ itemId: id, deviceId, ...payload })),
+  });
+  return new Map(results.map((result) => [result.itemId, { ...result, revision }]));
+}
+
+/** A name corrected on a signature whose file is not on this phone needs the server's file. */
+async function sendSignature({ api, account }, item, uploadOptions) {
+  const request = toRequest(item);
+  if (!(await account.files.exists(request.path))) await api.downloadMedia(request);
+  return api.uploadSignature({ ...request, ...uploadOptions });
+}
+
+async function sendSubmit({ api, account }, item) {
+  if (!(await markSubmitStarted(account, item))) return null;
+  return api.submitInstall(toRequest(item)).catch(acceptRefusal([409, 422]));
+}
+
+const SENDERS = {
+  device: ({ api }, item) => api.saveDevice(toRequest(item)),
+  photo: ({ api }, item, uploadOptions) =>
+    api.uploadPhoto({ ...toRequest(item), ...uploadOptions }),
+  signature: sendSignature,
+  deletion: ({ api }, item) =>
+    item.payload.mediaId ? api.deleteMedia(toRequest(item)) : api.deleteDevice(toRequest(item)),
+  commission: ({ api }, item) => api.commissionDevice(toRequest(item)).catch(acceptRefusal([422])),
+  question: ({ api }, item) => api.escalateQuestion(toRequest(item)),
+  submit: sendSubmit,
+};
+
+/**
+ * Sends one request: a batch of answers, or one item of another kind.
+ * @param {{ onProgress: Function, signal: AbortSignal }} uploadOptions
+ * @returns {Promise<Map<string, object>>} the response to each item, by item id
+ */
+export async function sendItems(context, items, uploadOptions) {
+  const [item] = items;
+  if (item.kind === 'answer') return sendAnswers(context, items);
+  return new Map([[item.id, await SENDERS[item.kind](context, item, uploadOptions)]]);
+}
