@@ -277,6 +277,13 @@ CREATE TABLE import_uploads (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- The back office's lists and searches
+
+CREATE INDEX ON accounts (display_name, id);
+CREATE INDEX ON installs (technician_id, scheduled_date, id);
+CREATE INDEX ON questions USING gin (text gin_trgm_ops) WHERE escalated;
+CREATE INDEX ON audit_events USING gin (coalesce(detail ->> 'text', detail ->> 'email') gin_trgm_ops);
+
 -- Down Migration
 
 DROP TABLE import_uploads, audit_events, questions, flags, reviews, idempotency_keys, tombstones, media, answers,

@@ -93,7 +93,7 @@ export async function changeRole(context, { accountId, role, actorId }) {
   const isChanged = await withTransaction(context.pool, async (client) => {
     const account = requireRecord(await findAccount(client, accountId));
     if (account.role === role) return false;
-    await assertNotLastAdmin(client, accountId);
+    await assertNotLastAdmin(client, account.id);
     await updateRole(client, accountId, role);
     await revokeAccountSessions(client, accountId);
     const text = `${account.email}: ${account.role} to ${role}`;
@@ -108,7 +108,7 @@ export async function deactivateAccount(context, { accountId, actorId }) {
     const account = requireRecord(await findAccount(client, accountId));
     if (!account.isActive) return;
     await deleteLinks(client, accountId);
-    await assertNotLastAdmin(client, accountId);
+    await assertNotLastAdmin(client, account.id);
     await updateIsActive(client, accountId, false);
     await revokeAccountSessions(client, accountId);
     await recordAccountEvent(client, { type: 'account_deactivated', actorId, account });

@@ -39,7 +39,7 @@ export function createOptionalTextSchema(maxLength) {
 function describeRefusal(error) {
   if (error instanceof z.ZodError) {
     const entries = error.issues.map(({ path, message }) => [path[0], message]).reverse();
-    const message = 'Nothing was saved. Check the marked fields and try again.';
+    const message = 'Check the marked fields and try again.';
     return { status: 422, fieldErrors: Object.fromEntries(entries), message };
   }
   if (!(error instanceof OfficeError || error instanceof ApiError)) return null;

@@ -15,7 +15,7 @@ export async function listTemplateVersions(client) {
   return rows;
 }
 
-/** Returns the given guide version, or the newest one when `version` is omitted. */
+/** Returns the given guide version, or the newest one when `version` is `null`. */
 export async function findGuideVersion(client, version) {
   const { rows } = await client.query(
     `SELECT version, sections, created_at AS "createdAt" FROM guide_versions

@@ -1,5 +1,6 @@
 function hasUnsentText(field) {
-  return field.value.trim() !== '' && field.value !== field.defaultValue;
+  const isEdited = field.value !== field.defaultValue || field.hasAttribute('data-refused');
+  return isEdited && field.value.trim() !== '';
 }
 
 /** Asks before a navigation, or the submission of another form, discards typed text. */

@@ -3,7 +3,18 @@ import { watchRevision } from './live-updates.js';
 import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
 
+/** Centres the current link of a navigation that scrolls, without scrolling the page. */
+function revealCurrentLink(link) {
+  const list = link.parentElement;
+  const [linkBounds, listBounds] = [link, list].map((element) => element.getBoundingClientRect());
+  list.scrollBy(
+    linkBounds.left - listBounds.left - (listBounds.width - linkBounds.width) / 2,
+    linkBounds.top - listBounds.top - (listBounds.height - linkBounds.height) / 2,
+  );
+}
+
 localizeTimes();
+document.querySelectorAll('nav > [aria-current]').forEach(revealCurrentLink);
 enhanceForms();
 document.querySelectorAll('dialog.viewer').forEach(attachPhotoViewer);
 document.querySelectorAll('[data-revision-url]').forEach(watchRevision);

@@ -17,6 +17,9 @@
   padding: 8px 20px;
   border-bottom: 1px solid var(--border);
 }
+.card-header:has(.tile) {
+  padding-block: 12px;
+}
 .card-footer {
   padding: 16px 20px;
   border-top: 1px solid var(--border);
@@ -148,6 +151,7 @@
   overflow-wrap: anywhere;
 }
 progress {
+  min-width: 0;
   width: 88px;
   height: 8px;
   overflow: hidden;
@@ -221,6 +225,7 @@ progress::-moz-progress-bar {
 }
 
 .progress {
+  max-width: 100%;
   display: inline-flex;
   align-items: center;
   gap: 8px;
@@ -254,4 +259,10 @@ progress::-moz-progress-bar {
     border-top: 1px solid var(--border);
     border-left: 0;
   }
+}
+
+.summary-title {
+  display: block;
+  font-size: 1.0625rem;
+  font-weight: 600;
 }

@@ -92,6 +92,7 @@ select[aria-invalid='true'],
 textarea[aria-invalid='true'] {
   border-color: var(--error);
   box-shadow: 0 0 0 1px var(--error);
+  outline-color: var(--error);
 }
 ::file-selector-button {
   margin-right: 12px;
@@ -163,6 +164,10 @@ legend {
   grid-template-columns: 44px 150px minmax(0, 1fr);
   align-items: start;
   gap: 16px;
+}
+.planned-devices textarea {
+  max-height: 240px;
+  field-sizing: content;
 }
 .planned-devices .tile {
   margin-top: 24px;

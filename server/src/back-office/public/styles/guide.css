@@ -5,6 +5,10 @@
   gap: 16px;
 }
 .guide-contents {
+  position: sticky;
+  top: 16px;
+  max-height: calc(100vh - 176px);
+  overflow-y: auto;
   padding: 8px;
 }
 .guide-contents h2 {
@@ -29,9 +33,11 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  max-width: 760px;
   padding: 32px;
   line-height: 1.55;
+}
+.prose > * {
+  max-width: 700px;
 }
 .prose > h2:first-child {
   font-size: 1.25rem;
@@ -66,6 +72,8 @@
     grid-template-columns: minmax(0, 1fr);
   }
   .guide > nav {
+    position: relative;
+    top: 0;
     order: 1;
   }
   .prose {

@@ -4,6 +4,7 @@
   min-height: 100vh;
 }
 .sidebar {
+  border-right: 1px solid light-dark(transparent, var(--border));
   background: var(--header);
   color: var(--on-header);
 }

@@ -37,9 +37,6 @@
 .device {
   container-type: inline-size;
 }
-.device > .card-header {
-  padding-block: 12px;
-}
 .device-body {
   display: grid;
   gap: 0 32px;
@@ -92,7 +89,7 @@
   width: 36px;
   height: 36px;
   border-radius: var(--radius-small);
-  color: var(--text-muted);
+  color: var(--input-border);
   font-size: 0.875rem;
   list-style: none;
   cursor: pointer;
@@ -160,6 +157,11 @@
   padding: 4px 0 0;
   list-style: none;
 }
+/* Photos that are compared with the wiring get the column's full width where they can. */
+.device-body:has(.wiring) .photos li:first-child:nth-last-child(odd) {
+  grid-column: 1 / -1;
+}
+
 .photos a {
   position: relative;
   display: block;
