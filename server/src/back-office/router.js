@@ -11,6 +11,8 @@ import { MAX_SEARCH_LENGTH } from './lists.js';
 import { loadNavigation } from './navigation.js';
 import { createAccountRoutes } from './routes/accounts.js';
 import { createAuditRoutes } from './routes/audit.js';
+import { createDownloadRoutes } from './routes/downloads.js';
+import { createImportRoutes, parseImportUpload } from './routes/imports.js';
 import { createInstallChangeRoutes } from './routes/install-changes.js';
 import { createInstallRoutes } from './routes/installs.js';
 import { createPublishedRoutes } from './routes/published.js';
@@ -57,10 +59,12 @@ export function createBackOfficeRouter(context) {
   office.use(requireAccount);
   office.use(createResourceRoutes(context));
   office.use(loadNavigation(context));
+  office.post('/imports/:kind', parseImportUpload);
   office.use(verifyCsrfToken);
 
   office.get('/', (_request, response) => response.redirect('/office/reviews'));
-  office.use(createReviewRoutes(context));
+  office.use(createReviewRoutes(context), createDownloadRoutes(context));
+  office.use('/imports', createImportRoutes(context));
   office.use('/installs', createInstallRoutes(context), createInstallChangeRoutes(context));
   office.use('/questions', createQuestionRoutes(context));
   office.use('/sites', createSiteRoutes(context));

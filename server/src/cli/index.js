@@ -1,6 +1,8 @@
 import { program } from 'commander';
 import { createAdminCommand } from './create-admin.js';
 import { importGuideCommand } from './import-guide.js';
+import { importInstallsCommand } from './import-installs.js';
+import { importSerialsCommand } from './import-serials.js';
 import { importTemplatesCommand } from './import-templates.js';
 import { migrateCommand } from './migrate.js';
 
@@ -9,6 +11,8 @@ program.addCommand(migrateCommand);
 program.addCommand(createAdminCommand);
 program.addCommand(importGuideCommand);
 program.addCommand(importTemplatesCommand);
+program.addCommand(importInstallsCommand);
+program.addCommand(importSerialsCommand);
 
 try {
   await program.parseAsync();

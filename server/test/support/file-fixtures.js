@@ -1,7 +1,8 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
 import { runImport } from '../../src/imports/service.js';
+import { createSerial } from './factories.js';
 
 const STEP_DEFAULTS = {
   equipmentType: 'thermostat',
@@ -59,10 +60,6 @@ export async function insertFileTemplate({ pool }) {
   await pool.query('INSERT INTO template_versions (version, steps) VALUES (1, $1)', [
     JSON.stringify(STEPS),
   ]);
-}
-
-export function createSerial() {
-  return `A${randomBytes(6).toString('hex').slice(1).toUpperCase()}`;
 }
 
 /** Returns an installs CSV line for a site that no other test uses. */

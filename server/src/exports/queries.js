@@ -1,0 +1,34 @@
+const BEFORE_EVERY_INSTALL = {
+  scheduledDate: '-infinity',
+  id: '00000000-0000-0000-0000-000000000000',
+};
+
+/** Lists the next installs in date order. `after` is the last install of the previous page. */
+export async function listInstallPage(client, { after = BEFORE_EVERY_INSTALL, pageSize }) {
+  const { rows } = await client.query(
+    `SELECT id, scheduled_date AS "scheduledDate" FROM installs
+     WHERE (scheduled_date, id) > ($1, $2) ORDER BY scheduled_date, id LIMIT $3`,
+    [after.scheduledDate, after.id, pageSize],
+  );
+  return rows;
+}
+
+export async function listCommissionedDevices(client, installIds) {
+  const { rows } = await client.query(
+    `SELECT sites.name AS "siteName", address_line AS "addressLine", city,
+       scheduled_date AS "scheduledDate", status, display_name AS "technicianName",
+       email AS "technicianEmail", label, devices.equipment_type AS "equipmentType", devices.serial,
+       (SELECT model FROM registry_serials WHERE serial = devices.serial) AS model,
+       platform_device_id AS "platformDeviceId", installs.id AS "installId",
+       format_instant(commission_attempted_at) AS "commissionedAt"
+     FROM installs
+     JOIN sites ON sites.id = installs.site_id
+     JOIN accounts ON accounts.id = installs.technician_id
+     JOIN devices ON devices.install_id = installs.id
+     WHERE installs.id = ANY ($1) AND devices.install_id = ANY ($1)
+       AND commission_state = 'commissioned' AND removed_at IS NULL
+     ORDER BY scheduled_date, installs.id, devices.created_at, devices.id`,
+    [installIds],
+  );
+  return rows;
+}

@@ -1,0 +1,46 @@
+const MAX_QUOTED_LENGTH = 60;
+
+/** A cell that cannot be imported. The message is for the person who imports the file. */
+export class CellError extends Error {}
+
+export function quoteCell(text) {
+  return text.length > MAX_QUOTED_LENGTH ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${text}”`;
+}
+
+/** Removes the `'` prefix or the `="…"` wrapper that makes a spreadsheet keep a value as text. */
+export function removeTextMarker(text) {
+  return /^="(.*)"$/.exec(text)?.[1] ?? text.replace(/^'/, '');
+}
+
+/** Refuses the marks that a spreadsheet writes in place of a value that it could not keep. */
+export function assertIntactText(text) {
+  if (/^#(N\/A|NAME\?|REF!|VALUE!|DIV\/0!|NUM!|ERROR!|#{2,})$/.test(text)) {
+    throw new CellError(`${quoteCell(text)} is a spreadsheet error. Type the value again.`);
+  }
+  if (/^\d([.,]\d+E[+-]?|E\+)\d+$/i.test(text)) {
+    throw new CellError(
+      `A spreadsheet turned this into the number ${text}, which loses digits. ` +
+        'Format the column as Text and enter the original again.',
+    );
+  }
+}
+
+/** @returns {string | null} `null` for an empty cell */
+export function parseTextCell(text, { maxLength, isMultiline = false }) {
+  assertIntactText(text);
+  const value = isMultiline ? text : text.replace(/\s+/g, ' ');
+  if (value.length > maxLength) {
+    throw new CellError(`This has ${value.length} characters. Shorten it to ${maxLength}.`);
+  }
+  return value || null;
+}
+
+/** An empty cell and a dash mean none. `1.000` is refused: it is one or a thousand by locale. */
+export function parseCountCell(text) {
+  if (/^\p{Pd}?$/u.test(text)) return 0;
+  const digits = /^\+?(\d+)([.,]0{1,2})?$/.exec(text)?.[1];
+  if (!digits) {
+    throw new CellError(`${quoteCell(text)} is not a number of devices. Write a whole number.`);
+  }
+  return Number(digits);
+}

@@ -1,0 +1,32 @@
+/** Makes imports of one kind run one at a time, across server instances and the CLI. */
+export async function lockImports(client, kind) {
+  await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`import:${kind}`]);
+}
+
+/** @returns {Promise<{ version: number, steps: object[] } | null>} */
+export async function findLatestTemplate(client) {
+  const { rows } = await client.query(
+    'SELECT version, steps FROM template_versions ORDER BY version DESC LIMIT 1',
+  );
+  return rows[0] ?? null;
+}
+
+/** Keeps a previewed file until it is confirmed, and returns its id. */
+export async function insertUpload(client, { accountId, kind, fileName, content }) {
+  const { rows } = await client.query(
+    `INSERT INTO import_uploads (account_id, kind, file_name, content)
+     VALUES ($1, $2, $3, $4) RETURNING id`,
+    [accountId, kind, fileName, content],
+  );
+  return rows[0].id;
+}
+
+/** @returns {Promise<{ fileName: string, content: Buffer } | null>} */
+export async function findUpload(client, { uploadId, accountId, kind }) {
+  const { rows } = await client.query(
+    `SELECT file_name AS "fileName", content FROM import_uploads
+     WHERE id = $1 AND account_id = $2 AND kind = $3`,
+    [uploadId, accountId, kind],
+  );
+  return rows[0] ?? null;
+}
