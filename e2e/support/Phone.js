@@ -34,7 +34,7 @@ export class Phone {
     if (!this.page.url().startsWith(this.previewUrl)) await this.openApp();
     const [popup] = await Promise.all([
       this.page.waitForEvent('popup'),
-      this.page.getByRole('button', { name: /^(Sign in|Inicia)/ }).click(),
+      this.page.getByRole('button', { name: /^(Sign in|Entrar)/ }).click(),
     ]);
     await Promise.all([popup.waitForEvent('close'), submitCredentials(popup, account)]);
   }

@@ -1,0 +1,61 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { closeAccount } from '@store/thunks';
+
+import App from '../../App';
+import { createNavigationState, launchFakeApp } from '../../dev/fakes/app';
+
+const openStores = [];
+
+afterEach(async () => {
+  for (const store of openStores.splice(0)) await act(() => store.dispatch(closeAccount()));
+});
+
+/** Lets pending promises, and the renders that they cause, finish. */
+export function settle() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+}
+
+/**
+ * Renders the whole app over fakes. Other options go to `launchFakeApp`.
+ * @param {object} [options]
+ * @param {{ name: string, params?: object }[]} [options.routes] the screens stacked on Sites
+ * @param {(app: object) => Promise<void>} [options.prepare] runs after launch, before the render
+ * @returns {Promise<{ store: object, adapters: object, api: object, socket: object }>}
+ */
+export async function renderApp({ routes, prepare, ...launchOptions } = {}) {
+  const app = await launchFakeApp(launchOptions);
+  openStores.push(app.store);
+  await prepare?.(app);
+  render(
+    <App
+      store={app.store}
+      adapters={app.adapters}
+      initialNavigationState={routes && createNavigationState(routes)}
+    />,
+  );
+  await settle();
+  return app;
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
+
+export async function setOnline({ adapters }, isOnline) {
+  await act(async () => adapters.connectivity.setOnline(isOnline));
+  await settle();
+}
+
+/** Changes an install on the fake server and announces it, as the back office does. */
+export async function changeInOffice({ api, socket }, installId, changeBundle) {
+  api.updateBundle(installId, changeBundle);
+  await act(async () => socket.emitChange());
+  await settle();
+}
