@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import StatusChip from '@components/atoms/StatusChip';
+import BottomSheet from '@components/organisms/BottomSheet';
+import { EQUIPMENT_ICONS } from '@constants/appearance';
+import { useStepContext } from '@hooks/useStepContext';
+import { useStyles } from '@hooks/useStyles';
+
+import { createStyles } from './AssistantSheet.styles';
+import AssistantIntro from './AssistantIntro';
+import ExchangeView from './ExchangeView';
+import QuestionComposer from './QuestionComposer';
+import { useConversation } from './useConversation';
+
+const StepAssistantSheet = ({ isVisible, onClose, target }) => {
+  const { t } = useTranslation('assistant');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const stepContext = useStepContext(target);
+  const { exchanges, askQuestion, retryExchange, escalateExchange } = useConversation(
+    target,
+    stepContext?.step?.guideSectionId,
+  );
+  const [draft, setDraft] = useState('');
+  const scrollViewRef = useRef(null);
+
+  const leaveSheet = (routeName, params) => {
+    onClose();
+    navigation.navigate(routeName, params);
+  };
+  const handleOpenCitation = (citation) => leaveSheet('GuideSection', { ...target, ...citation });
+  const handleOpenQuestions = () => leaveSheet('Questions', { installId: target.installId });
+  const scrollToLastExchange = () => {
+    if (exchanges.length > 0) scrollViewRef.current?.scrollToEnd();
+  };
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('title')}
+      onClose={onClose}
+      scrollViewProps={{
+        ref: scrollViewRef,
+        onContentSizeChange: scrollToLastExchange,
+        onLayout: scrollToLastExchange,
+      }}
+      footer={
+        <QuestionComposer
+          initialText={draft}
+          placeholder={exchanges.length > 0 ? t('followUpPlaceholder') : t('placeholder')}
+          onDraftChange={setDraft}
+          onSubmit={askQuestion}
+        />
+      }
+    >
+      {stepContext && (
+        <StatusChip
+          icon={EQUIPMENT_ICONS[stepContext.device.equipmentType]}
+          label={stepContext.label}
+          style={styles.contextChip}
+        />
+      )}
+      {exchanges.length === 0 && (
+        <AssistantIntro
+          step={stepContext?.step}
+          onAsk={askQuestion}
+          onOpenCitation={handleOpenCitation}
+        />
+      )}
+      {exchanges.map((exchange) => (
+        <ExchangeView
+          key={exchange.questionId}
+          exchange={exchange}
+          installId={target.installId}
+          onRetry={() => retryExchange(exchange)}
+          onEscalate={() => escalateExchange(exchange)}
+          onOpenCitation={handleOpenCitation}
+          onOpenQuestions={handleOpenQuestions}
+        />
+      ))}
+    </BottomSheet>
+  );
+};
+
+/** The conversation and any unsent text outlast closing the sheet, and reset with the step. */
+const AssistantSheet = ({ isVisible, onClose, installId, deviceId, stepId }) => (
+  <StepAssistantSheet
+    key={`${deviceId}:${stepId}`}
+    isVisible={isVisible}
+    onClose={onClose}
+    target={{ installId, deviceId, stepId }}
+  />
+);
+
+export default AssistantSheet;

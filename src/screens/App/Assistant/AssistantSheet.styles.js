@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ colors, spacing, radius, sizes }) =>
+  StyleSheet.create({
+    contextChip: { alignSelf: 'flex-start' },
+    exchange: { gap: spacing.md },
+    questionBubble: {
+      alignSelf: 'flex-end',
+      maxWidth: '85%',
+      paddingHorizontal: 14,
+      paddingVertical: 10,
+      borderRadius: spacing.lg,
+      borderBottomRightRadius: spacing.xs,
+      backgroundColor: colors.primary,
+    },
+    answerBubble: {
+      gap: spacing.sm,
+      marginRight: spacing.xl,
+      padding: 14,
+      borderRadius: spacing.lg,
+      borderBottomLeftRadius: spacing.xs,
+      backgroundColor: colors.background,
+    },
+    waitingBubble: {
+      alignSelf: 'flex-start',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+    },
+    subject: { fontWeight: '700' },
+    citation: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingHorizontal: 14,
+      paddingVertical: spacing.sm,
+      borderRadius: radius.md,
+      backgroundColor: colors.primaryContainer,
+    },
+    citationTitle: { flex: 1 },
+    textButton: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -spacing.sm },
+    wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    growingButton: { flexGrow: 1 },
+    composer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+    composerField: { flex: 1 },
+    sendButton: {
+      width: sizes.primaryButton,
+      height: sizes.primaryButton,
+      borderRadius: radius.md,
+      backgroundColor: colors.primary,
+    },
+  });

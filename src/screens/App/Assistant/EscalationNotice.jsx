@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '@components/atoms/Button';
+import Notice from '@components/molecules/Notice';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useStyles } from '@hooks/useStyles';
+import { QUESTION_STATUS_APPEARANCE } from '@screens/App/Questions/questionStatus';
+import TeamReply from '@screens/App/Questions/TeamReply';
+
+import { createStyles } from './AssistantSheet.styles';
+
+/** Follows an escalated question from waiting to send, through open, to the team's reply. */
+const EscalationNotice = ({ question: { status, reply, repliedAt }, onOpenQuestions }) => {
+  const { t } = useTranslation('assistant');
+  const styles = useStyles(createStyles);
+  const title = status === 'replied' ? null : t(`escalation.${status}.title`);
+  useAnnouncement(title);
+  if (status === 'replied') return <TeamReply reply={reply} repliedAt={repliedAt} />;
+
+  return (
+    <>
+      <Notice
+        {...QUESTION_STATUS_APPEARANCE[status]}
+        title={title}
+        message={t(`escalation.${status}.message`)}
+      />
+      <Button
+        variant="text"
+        label={t('openQuestions')}
+        onPress={onOpenQuestions}
+        style={styles.textButton}
+      />
+    </>
+  );
+};
+
+export default EscalationNotice;

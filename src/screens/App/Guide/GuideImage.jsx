@@ -1,0 +1,77 @@
+import { faMagnifyingGlassPlus } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlassPlus';
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppText from '@components/atoms/AppText';
+import IconTile from '@components/atoms/IconTile';
+import Touchable from '@components/atoms/Touchable';
+import ImageViewer from '@components/organisms/ImageViewer';
+import { useStyles } from '@hooks/useStyles';
+import { selectGuide } from '@store/selectors';
+import { getGuideImageSource } from '@store/thunks';
+
+import { createStyles } from './GuideImage.styles';
+
+function useCachedImageSource(imageKey) {
+  const dispatch = useDispatch();
+  const [source, setSource] = useState(null);
+  useEffect(() => {
+    // An unreadable file leaves the frame empty, and the description still shows.
+    dispatch(getGuideImageSource(imageKey)).then(setSource, () => setSource(null));
+  }, [dispatch, imageKey]);
+  return source;
+}
+
+const ZoomableImage = ({ image, description }) => {
+  const { t } = useTranslation('guide');
+  const styles = useStyles(createStyles);
+  const source = useCachedImageSource(image.key);
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('enlargeImage', { description })}
+        isDisabled={!source}
+        onPress={() => setIsZoomed(true)}
+        style={styles.frame}
+      >
+        <Image
+          source={source}
+          contentFit="contain"
+          style={{ aspectRatio: image.width / image.height }}
+        />
+        <View style={styles.zoomHint}>
+          <IconTile icon={faMagnifyingGlassPlus} size={32} isRound />
+        </View>
+      </Touchable>
+      {isZoomed && (
+        <ImageViewer source={source} title={description} onClose={() => setIsZoomed(false)} />
+      )}
+    </>
+  );
+};
+
+/** Shows an image only when it is one of the downloaded guide's, so nothing loads from a network. */
+const GuideImage = ({ imageKey, description }) => {
+  const styles = useStyles(createStyles);
+  const image = useSelector((state) =>
+    selectGuide(state)?.images.find(({ key }) => key === imageKey),
+  );
+
+  return (
+    <View style={styles.figure}>
+      {image && <ZoomableImage image={image} description={description} />}
+      {description ? (
+        <AppText variant="caption" color="textMuted">
+          {description}
+        </AppText>
+      ) : null}
+    </View>
+  );
+};
+
+export default GuideImage;

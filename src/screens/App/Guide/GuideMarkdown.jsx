@@ -1,0 +1,63 @@
+import { memo, useMemo } from 'react';
+import { Text, View } from 'react-native';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+
+import { useTheme } from '@context/ThemeContext';
+
+import GuideImage from './GuideImage';
+import { createMarkdownStyles } from './GuideMarkdown.styles';
+import { useGuideNavigation } from './useGuideNavigation';
+
+const SECTION_LINK_PREFIX = '#';
+
+const blockParser = new MarkdownIt();
+
+// A table cell holds inline Markdown: a cell of "-" or "> 10 V" is text, not a list or a quote.
+const inlineParser = new MarkdownIt().disable(['blockquote', 'heading', 'hr', 'list']);
+
+const SectionLink = ({ sectionId, style, children }) => {
+  const { openSection } = useGuideNavigation();
+  return (
+    <Text role="link" style={style} onPress={() => openSection(sectionId)}>
+      {children}
+    </Text>
+  );
+};
+
+/** The guide links only to its own sections. Any other link is shown as plain text. */
+const RULES = {
+  link: ({ key, attributes: { href } }, children, _parents, styles) =>
+    href.startsWith(SECTION_LINK_PREFIX) ? (
+      <SectionLink key={key} sectionId={href.slice(SECTION_LINK_PREFIX.length)} style={styles.link}>
+        {children}
+      </SectionLink>
+    ) : (
+      <Text key={key}>{children}</Text>
+    ),
+  blocklink: ({ key }, children, _parents, styles) => (
+    <View key={key} style={styles.image}>
+      {children}
+    </View>
+  ),
+  image: ({ key, attributes: { src, alt } }) => (
+    <GuideImage key={key} imageKey={src} description={alt} />
+  ),
+  softbreak: ({ key }) => <Text key={key}> </Text>,
+};
+
+/** `variant` is a typography token and `color` a colour token. */
+const GuideMarkdown = ({ markdown, variant = 'body', color = 'text', isInline = false }) => {
+  const theme = useTheme();
+  const styles = useMemo(
+    () => createMarkdownStyles(theme, variant, color),
+    [theme, variant, color],
+  );
+  return (
+    <Markdown markdownit={isInline ? inlineParser : blockParser} rules={RULES} style={styles}>
+      {markdown}
+    </Markdown>
+  );
+};
+
+// The library gives every node a new key on each render, which would remount the images.
+export default memo(GuideMarkdown);

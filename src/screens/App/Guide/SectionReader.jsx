@@ -1,0 +1,80 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import AppText from '@components/atoms/AppText';
+import Card from '@components/atoms/Card';
+import ListRow from '@components/molecules/ListRow';
+import { splitPassages } from '@domain/guide-search/index';
+import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
+import { useStyles } from '@hooks/useStyles';
+
+import GuideCallout from './GuideCallout';
+import GuideMarkdown from './GuideMarkdown';
+import GuideTableRow from './GuideTableRow';
+import { createStyles } from './SectionReader.styles';
+import { useGuideNavigation } from './useGuideNavigation';
+
+/** The height of preceding content that stays in view above a cited passage. */
+const CITED_PASSAGE_OFFSET = 160;
+
+const Passage = ({ passage, passages, isCited }) => {
+  const styles = useStyles(createStyles);
+  if (passage.kind === 'tableRow') {
+    // The rows of one table share their headings array.
+    const tableRows = passages
+      .map(({ row }) => row)
+      .filter((row) => row?.headings === passage.row.headings);
+    return <GuideTableRow row={passage.row} tableRows={tableRows} isCited={isCited} />;
+  }
+  return (
+    <View style={[styles.block, isCited && styles.citedBlock]}>
+      {passage.kind === 'callout' ? (
+        <GuideCallout markdown={passage.markdown} />
+      ) : (
+        <GuideMarkdown markdown={passage.markdown} />
+      )}
+    </View>
+  );
+};
+
+/** A section's text, scrolled to its cited passage and with that passage highlighted. */
+const SectionReader = ({ section, nextSection, citedPassageIndex }) => {
+  const { t } = useTranslation('guide');
+  const styles = useStyles(createStyles);
+  const contentStyle = useScreenContentStyle();
+  const { replaceSection } = useGuideNavigation();
+  const passages = useMemo(() => splitPassages(section.body), [section.body]);
+  const scrollViewRef = useRef(null);
+
+  const citedProps = {
+    testID: 'cited-passage',
+    onLayout: ({ nativeEvent: { layout } }) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(layout.y - CITED_PASSAGE_OFFSET, 0) }),
+  };
+
+  return (
+    <ScrollView ref={scrollViewRef} contentContainerStyle={[contentStyle, styles.content]}>
+      <AppText role="heading" variant="headline" style={styles.block}>
+        {section.title}
+      </AppText>
+      {passages.map((passage, index) => (
+        <View key={index} {...(index === citedPassageIndex && citedProps)}>
+          <Passage passage={passage} passages={passages} isCited={index === citedPassageIndex} />
+        </View>
+      ))}
+      {nextSection && (
+        <Card style={styles.nextSection}>
+          <ListRow
+            title={nextSection.title}
+            titleColor="primary"
+            subtitle={t('nextSection')}
+            onPress={() => replaceSection(nextSection.id)}
+          />
+        </Card>
+      )}
+    </ScrollView>
+  );
+};
+
+export default SectionReader;
