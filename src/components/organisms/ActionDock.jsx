@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
+import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './ActionDock.styles';
@@ -11,17 +12,19 @@ import { createStyles } from './ActionDock.styles';
 /** The buttons docked at the bottom, above the keyboard. `primary` and `secondary` are Button props. */
 const ActionDock = ({ caption, primary, secondary }) => {
   const styles = useStyles(createStyles);
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const homeBarSpace = Math.max(insets.bottom - spacing.md, 0);
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    <KeyboardStickyView offset={{ opened: homeBarSpace }}>
       <View style={styles.dock}>
         {caption ? (
           <AppText variant="caption" color="textMuted" style={styles.caption}>
             {caption}
           </AppText>
         ) : null}
-        <View style={[styles.buttons, { marginBottom: insets.bottom }]}>
+        <View style={[styles.buttons, { marginBottom: homeBarSpace }]}>
           {secondary && (
             <Button isLarge variant="outlined" style={styles.secondary} {...secondary} />
           )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import AppText from '@components/atoms/AppText';
 import SectionTitle from '@components/atoms/SectionTitle';
 import Notice from '@components/molecules/Notice';
 import OfflineBanner from '@components/molecules/OfflineBanner';
@@ -91,7 +92,9 @@ const CheckoutScreen = ({ route, navigation }) => {
         ListFooterComponent={
           <View style={styles.block}>
             <UploadPanel installId={installId} />
-            <SectionTitle>{t('signOff.title')}</SectionTitle>
+            <AppText role="heading" variant="subtitle" style={styles.signOffTitle}>
+              {t('signOff.title')}
+            </AppText>
             <ManagerNameField installId={installId} isEditable={install.isOpen} />
             <SignatureBox installId={installId} isEditable={install.isOpen} />
             <ChangesSinceSigning installId={installId} isEditable={install.isOpen} />

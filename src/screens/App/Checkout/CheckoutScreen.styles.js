@@ -2,5 +2,6 @@ import { StyleSheet } from 'react-native';
 
 export const createStyles = ({ spacing }) =>
   StyleSheet.create({
+    signOffTitle: { marginTop: spacing.sm },
     block: { gap: spacing.md },
   });

@@ -26,9 +26,7 @@ const ManagerNameField = ({ installId, isEditable }) => {
 
   return (
     <TextField
-      isLabelHidden
       label={t('signOff.name')}
-      placeholder={t('signOff.name')}
       error={
         hasError &&
         t('signOff.nameInvalid', {

@@ -13,8 +13,8 @@ export const createStyles = ({ colors, spacing, radius, sizes }) =>
       borderRadius: radius.md,
       backgroundColor: colors.primaryContainer,
     },
-    paper: { padding: spacing.sm, backgroundColor: colors.paper },
-    image: { height: 150 },
+    paper: { padding: spacing.xl, backgroundColor: colors.paper },
+    image: { height: 110 },
     footer: {
       minHeight: sizes.touchTarget,
       flexDirection: 'row',

@@ -15,15 +15,20 @@ import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './DeviceRow.styles';
 
+/** Green is kept for a device that needs nothing more. */
+function getTone({ device: { commissionState }, blankCount }) {
+  const isUnfinished =
+    commissionState === 'not_started' || (commissionState === 'commissioned' && blankCount > 0);
+  return isUnfinished ? 'primary' : COMMISSION_STATE_APPEARANCE[commissionState].tone;
+}
+
 /** One row of an equipment group's card. Without `onOpenMenu` it has no menu button. */
 const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) => {
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
   const { device, doneStepCount, totalStepCount } = deviceEvaluation;
   const isCommissionStarted = device.commissionState !== 'not_started';
-  const tone = isCommissionStarted
-    ? COMMISSION_STATE_APPEARANCE[device.commissionState].tone
-    : 'primary';
+  const tone = getTone(deviceEvaluation);
   const counts = { done: doneStepCount, total: totalStepCount };
   const progressText = isCommissionStarted
     ? t('device.progressWithState', {
