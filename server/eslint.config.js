@@ -46,8 +46,9 @@ export default [
         {
           patterns: [
             {
-              regex: '^(?!\\.|minisearch$|porter2$)|/(src|test|dev)/',
-              message: 'domain/ also runs on the phone: import only domain/, minisearch, porter2.',
+              regex: '^(?!\\.|(markdown-it|minisearch|porter2)(/|$))|/(src|test|dev)/',
+              message:
+                'domain/ also runs on the phone: import only libraries that the app lists too.',
             },
           ],
         },

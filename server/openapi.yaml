@@ -75,14 +75,12 @@ paths:
       operationId: getSignInPage
       summary: The sign-in page of the authorization code flow with PKCE. Sets no cookie.
       security: []
-      x-eov-allow-unknown-query-parameters: true
       responses:
         default: { $ref: '#/components/responses/SignInPage' }
     post:
       operationId: submitSignInPage
       summary: Verifies the credentials. Rate limited.
       security: []
-      x-eov-allow-unknown-query-parameters: true
       requestBody:
         required: true
         content:

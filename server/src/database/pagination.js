@@ -22,7 +22,8 @@ export function toSearchPattern(search) {
  * @param {object} query SQL fragments, which never hold user input
  * @param {string} query.columns
  * @param {string} query.from
- * @param {string} [query.where]
+ * @param {string | string[]} [query.where] a list holds alternatives, each planned with its own
+ *   index, which an OR across tables prevents
  * @param {unknown[]} [query.values] the parameters of `where`
  * @param {string[]} query.sortKeys non-null columns that are unique together
  * @param {boolean} [query.isDescending]
@@ -34,13 +35,16 @@ export async function selectPage(client, query, { after, before }) {
   const cursor = before ?? after;
   const [operator, direction] = isDescending === Boolean(before) ? ['>', 'ASC'] : ['<', 'DESC'];
   const cursorParameters = sortKeys.map((_key, index) => `$${values.length + index + 1}`);
+  const cursorCondition = cursor ? `(${sortKeys}) ${operator} (${cursorParameters})` : 'true';
+  const ordering = `ORDER BY ${sortKeys.map((key) => `${key} ${direction}`)} LIMIT ${PAGE_SIZE + 1}`;
+  const selectKeys = (condition) =>
+    `(SELECT ${sortKeys} FROM ${from} WHERE (${condition}) AND ${cursorCondition} ${ordering})`;
 
   const result = await client.query(
     `SELECT ${columns}, ARRAY[${sortKeys.map((key) => `${key}::text`)}] AS cursor
      FROM ${from}
-     WHERE (${where}) ${cursor ? `AND (${sortKeys}) ${operator} (${cursorParameters})` : ''}
-     ORDER BY ${sortKeys.map((key) => `${key} ${direction}`)}
-     LIMIT ${PAGE_SIZE + 1}`,
+     WHERE (${sortKeys}) IN (${[where].flat().map(selectKeys).join(' UNION ')})
+     ${ordering}`,
     cursor ? [...values, ...sortKeys.map((_key, index) => cursor[index])] : values,
   );
   const hasMoreRows = result.rows.length > PAGE_SIZE;

@@ -29,6 +29,7 @@ export function createApiRouter(context) {
       ajvFormats: { mode: 'full' },
       fileUploader: false,
       validateSecurity: false,
+      validateRequests: { allowUnknownQueryParameters: true },
       validateResponses: context.config.validateResponses ?? false,
     }),
   ];

@@ -19,7 +19,7 @@ function getFieldName(errorPath) {
 
 function toValidationError({ path, message, errorCode }) {
   // A regular expression would mean nothing to the person who reads the message.
-  const reason = errorCode?.startsWith('pattern') ? 'has an invalid format or character' : message;
+  const reason = errorCode.startsWith('pattern') ? 'has an invalid format or character' : message;
   return new ApiError('invalid_request', { field: getFieldName(path), reason });
 }
 
@@ -34,11 +34,12 @@ function toApiError(error) {
   if (error.status in CODES_BY_STATUS) {
     return new ApiError(CODES_BY_STATUS[error.status]);
   }
-  if (error.status === 400 && error.errors) {
+  if (error.status === 400 && error.errors?.[0].errorCode) {
     return toValidationError(error.errors[0]);
   }
   if (error.status >= 400 && error.status < 500) {
-    const field = error instanceof URIError ? 'path' : 'body';
+    // The body parser's errors have a `type`. The rest come from decoding the path.
+    const field = error.type ? 'body' : 'path';
     return new ApiError('invalid_request', { field, reason: 'is malformed' });
   }
   return new ApiError('internal_error');

@@ -3,8 +3,6 @@ import { pinoHttp } from 'pino-http';
 import { LOG_SERIALIZERS } from '../logger.js';
 
 const REQUEST_ID_PATTERN = /^[\w-]{1,64}$/;
-// The path of an invitation or password-reset link holds a value from `createSecret`.
-const SECRET_SEGMENT = /\/[\w-]{43}(?=\/|$)/g;
 
 function assignRequestId(request, response) {
   const proxyId = request.get('X-Request-Id') ?? '';
@@ -18,7 +16,7 @@ function serializeRequest(request) {
   return {
     id: request.id,
     method: request.method,
-    path: request.originalUrl.split('?')[0].replace(SECRET_SEGMENT, '/[secret]'),
+    path: request.originalUrl.split('?')[0],
     ip: request.ip,
   };
 }

@@ -6,7 +6,7 @@ import { createContext } from '../../src/context.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { createTemporaryDatabase } from './database.js';
 
-export const REDIRECT_URI = 'lineset://sign-in';
+export const REDIRECT_URI = 'lineset://auth';
 
 /** Creates an empty database and media directory, and the variables that point a server at them. */
 export async function createTestEnvironment(overrides = {}) {

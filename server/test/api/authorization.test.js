@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import { after, test } from 'node:test';
+import YAML from 'yaml';
+import { createAccessToken } from '../../src/auth/access-tokens.js';
+import { assertRefusal } from '../support/assertions.js';
+import { createTestAccount } from '../support/factories.js';
+import { createPhone } from '../support/phone.js';
+import { createCompleteInstall, deactivateAccount, reassignInstall } from '../support/scenarios.js';
+import { connectSocket } from '../support/socket.js';
+import { startTestServer } from '../support/test-server.js';
+
+const server = await startTestServer();
+after(server.close);
+const { url, context } = server;
+
+const owner = await createCompleteInstall(server);
+const { installId, deviceId, photoId, serial, uploads } = owner;
+await owner.phone.escalate('Where is terminal C?').expect(200);
+
+const PUBLIC_OPERATION_IDS = [
+  'getHealth',
+  'headHealth',
+  'getReadiness',
+  'getSignInPage',
+  'submitSignInPage',
+  'createSession',
+  'refreshSession',
+  'endSession',
+];
+
+const ACCOUNT_OPERATIONS = {
+  getTechnician: (phone) => phone.send('get', '/me'),
+  listInstalls: (phone) => phone.send('get', '/installs'),
+  listQuestions: (phone) => phone.send('get', '/questions'),
+  getGuide: (phone) => phone.send('get', '/guide'),
+  downloadGuideImage: (phone) => phone.send('get', `/guide/images/${'0'.repeat(64)}.png`),
+};
+
+const INSTALL_OPERATIONS = {
+  getBundle: (phone) => phone.send('get', `/installs/${installId}/bundle`),
+  getInstallStatus: (phone) => phone.send('get', `/installs/${installId}/status`),
+  submitInstall: (phone) => phone.submit(uploads),
+  saveDevice: (phone) => phone.saveDevice(deviceId),
+  deleteDevice: (phone) => phone.deleteDevice(deviceId),
+  saveAnswers: (phone) => phone.saveAnswer('note', 'text'),
+  commissionDevice: (phone) => phone.commission(serial),
+  uploadMedia: (phone) => phone.uploadPhoto(),
+  downloadMedia: (phone) => phone.downloadMedia(photoId),
+  deleteMedia: (phone) => phone.deleteMedia(photoId),
+  askAssistant: (phone) => phone.ask('Where is terminal C?'),
+  escalateQuestion: (phone) => phone.escalate('Where is terminal C?'),
+};
+const PROTECTED_OPERATIONS = { ...ACCOUNT_OPERATIONS, ...INSTALL_OPERATIONS };
+
+const deactivated = await createTestAccount(context);
+await deactivateAccount(context, deactivated.id);
+const reviewer = await createTestAccount(context, { role: 'reviewer' });
+const otherTechnician = await createTestAccount(context);
+const formerAssignee = await createTestAccount(context);
+await reassignInstall(context, installId, formerAssignee.id);
+await reassignInstall(context, installId, owner.technician.id);
+
+const REJECTED_TOKENS = {
+  'no token': undefined,
+  'an expired token': await createAccessToken(context, owner.technician, '-1s'),
+  'a token signed with another secret': await createAccessToken(
+    { config: { tokenSecret: 'x'.repeat(32) } },
+    owner.technician,
+  ),
+  'a deactivated account': await createAccessToken(context, deactivated),
+  'an account that is no longer a technician': await createAccessToken(context, {
+    id: reviewer.id,
+    role: 'technician',
+  }),
+};
+
+const createPhoneWithToken = (accessToken) =>
+  createPhone({ url, accessToken, installId, deviceId });
+const otherPhone = createPhoneWithToken(await createAccessToken(context, otherTechnician));
+const formerPhone = createPhoneWithToken(await createAccessToken(context, formerAssignee));
+
+test('has an entry for every operation in openapi.yaml', async () => {
+  const { paths } = YAML.parse(
+    await fs.readFile(new URL('../../openapi.yaml', import.meta.url), 'utf8'),
+  );
+  const operations = Object.values(paths)
+    .flatMap(Object.values)
+    .filter((entry) => entry.responses);
+  const getSortedIds = (isPublic) =>
+    operations
+      .filter(({ security }) => (security?.length === 0) === isPublic)
+      .map(({ operationId }) => operationId)
+      .sort();
+
+  assert.deepEqual(getSortedIds(true), PUBLIC_OPERATION_IDS.toSorted());
+  assert.deepEqual(getSortedIds(false), Object.keys(PROTECTED_OPERATIONS).sort());
+});
+
+for (const [description, token] of Object.entries(REJECTED_TOKENS)) {
+  for (const [operationId, sendRequest] of Object.entries(PROTECTED_OPERATIONS)) {
+    test(`${operationId} rejects ${description}`, async () => {
+      assertRefusal(await sendRequest(createPhoneWithToken(token)), 401, 'unauthenticated');
+    });
+  }
+
+  test(`the socket rejects ${description}`, async (t) => {
+    await assert.rejects(connectSocket(t, url, token), { message: 'unauthenticated' });
+  });
+}
+
+for (const [operationId, sendRequest] of Object.entries(INSTALL_OPERATIONS)) {
+  test(`${operationId} hides another technician’s install`, async () => {
+    assertRefusal(await sendRequest(otherPhone), 404, 'install_not_found');
+  });
+
+  test(`${operationId} tells a former assignee of the reassignment`, async () => {
+    assertRefusal(await sendRequest(formerPhone), 403, 'install_reassigned');
+  });
+}
+
+test('lists nothing of another technician’s', async () => {
+  assert.deepEqual((await otherPhone.send('get', '/installs')).body.installs, []);
+  assert.deepEqual((await otherPhone.send('get', '/questions')).body.questions, []);
+});
+
+test('does not reach another install’s records through the caller’s own install', async () => {
+  const { phone } = await createCompleteInstall(server);
+  const bundle = await owner.phone.readBundle();
+
+  assertRefusal(await phone.downloadMedia(photoId), 404, 'media_not_found');
+  assertRefusal(await phone.commission(serial, { id: deviceId }), 404, 'device_not_found');
+  await phone.deleteMedia(photoId);
+  await phone.deleteDevice(deviceId);
+
+  assert.deepEqual(await owner.phone.readBundle(), bundle);
+});
+
+test('accepts writes again once the install is assigned back', async () => {
+  await owner.phone.saveAnswer('note', 'text').expect(200);
+});
