@@ -38,8 +38,16 @@ export async function renderApp({ routes, prepare, ...launchOptions } = {}) {
   return app;
 }
 
-export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function press(name, role = 'button', scope = screen) {
+  fireEvent.press(await scope.findByRole(role, { name }));
+  await settle();
+}
+
+/** Opens the drawer and presses one of its controls. */
+export async function pressInDrawer(name, role) {
+  await press('Open menu');
+  // The drawer reveals itself through animated props, which do not update under Jest.
+  fireEvent.press(screen.getByRole(role, { name, includeHiddenElements: true }));
   await settle();
 }
 

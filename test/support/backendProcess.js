@@ -1,0 +1,79 @@
+import fs from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+import { revokeAccountSessions } from '../../server/src/accounts/queries.js';
+import { reassignInstall, removeDevice } from '../../server/src/assignments/service.js';
+import { createAccessToken } from '../../server/src/auth/access-tokens.js';
+import { createSecret, hashSecret } from '../../server/src/auth/secrets.js';
+import { issueAuthorizationCode } from '../../server/src/auth/service.js';
+import { getBundle } from '../../server/src/installs/bundle.js';
+import { findMedia } from '../../server/src/media/queries.js';
+import { publishGuide } from '../../server/src/publishing/index.js';
+import { replyToQuestion } from '../../server/src/replies/service.js';
+import { approveInstall, flagStep, returnInstall } from '../../server/src/reviews/service.js';
+import { REDIRECT_URI } from '../../server/test/support/environment.js';
+import * as factories from '../../server/test/support/factories.js';
+import { startTestServer } from '../../server/test/support/test-server.js';
+
+// Runs the real server on a temporary database, and the commands that backend.js sends it.
+
+const { url, context, close } = await startTestServer();
+const { pool } = context;
+await publishGuide(context, fileURLToPath(new URL('../fixtures/guide', import.meta.url)));
+const reviewer = await factories.createTestAccount(context, { role: 'reviewer' });
+
+const asReviewer = (service) => (input) => service(context, { ...input, actorId: reviewer.id });
+
+const COMMANDS = {
+  createAccount: (fields) => factories.createTestAccount(context, fields),
+  registerSerial: () => factories.registerSerial(context),
+
+  async createInstall({ technicianId, deviceCount = 2 }) {
+    const installId = await factories.createInstall(context, technicianId);
+    const deviceIds = [];
+    while (deviceIds.length < deviceCount) {
+      deviceIds.push(await factories.createOfficeDevice(context, installId));
+    }
+    return { installId, deviceIds };
+  },
+
+  /** Returns what the browser hands back after the account has signed in. */
+  async authorize(accountId) {
+    const grant = { codeVerifier: createSecret(), redirectUri: REDIRECT_URI };
+    const codeChallenge = hashSecret(grant.codeVerifier);
+    const code = await issueAuthorizationCode(context, { ...grant, accountId, codeChallenge });
+    return { type: 'success', code, ...grant };
+  },
+  createExpiredToken: (account) => createAccessToken(context, account, '-1m'),
+  revokeSessions: (accountId) => revokeAccountSessions(pool, accountId),
+
+  approveInstall: asReviewer(approveInstall),
+  returnInstall: asReviewer(returnInstall),
+  flagStep: asReviewer(flagStep),
+  reassignInstall: asReviewer(reassignInstall),
+  removeDevice: asReviewer(removeDevice),
+  replyToQuestion: asReviewer(replyToQuestion),
+
+  getBundle: (installId) => getBundle(pool, installId),
+
+  async listQuestions(installId) {
+    const query = 'SELECT id, text, status FROM questions WHERE install_id = $1 ORDER BY text';
+    return (await pool.query(query, [installId])).rows;
+  },
+
+  /** Returns the stored file in Base64, or null when the server has no such media. */
+  async readMedia({ installId, mediaId }) {
+    const media = await findMedia(pool, installId, mediaId);
+    return media ? fs.readFile(context.mediaStore.getUploadPath(media.fileName), 'base64') : null;
+  },
+};
+
+process.on('message', async ({ id, name, input }) => {
+  try {
+    process.send({ id, result: await COMMANDS[name](input) });
+  } catch (error) {
+    process.send({ id, error: { name: error.name, code: error.code, message: error.message } });
+  }
+});
+process.once('disconnect', close);
+process.send({ url, commandNames: Object.keys(COMMANDS) });
