@@ -13,21 +13,25 @@ export async function listInstallPage(client, { after = BEFORE_EVERY_INSTALL, pa
   return rows;
 }
 
+/** The ordered lateral subquery keeps the planner on the index instead of scanning every device. */
 export async function listCommissionedDevices(client, installIds) {
   const { rows } = await client.query(
     `SELECT sites.name AS "siteName", address_line AS "addressLine", city,
        scheduled_date AS "scheduledDate", status, display_name AS "technicianName",
-       email AS "technicianEmail", label, devices.equipment_type AS "equipmentType", devices.serial,
-       (SELECT model FROM registry_serials WHERE serial = devices.serial) AS model,
+       email AS "technicianEmail", label, equipment_type AS "equipmentType", device.serial,
+       (SELECT model FROM registry_serials WHERE serial = device.serial) AS model,
        platform_device_id AS "platformDeviceId", installs.id AS "installId",
        format_instant(commission_attempted_at) AS "commissionedAt"
      FROM installs
      JOIN sites ON sites.id = installs.site_id
      JOIN accounts ON accounts.id = installs.technician_id
-     JOIN devices ON devices.install_id = installs.id
-     WHERE installs.id = ANY ($1) AND devices.install_id = ANY ($1)
-       AND commission_state = 'commissioned' AND removed_at IS NULL
-     ORDER BY scheduled_date, installs.id, devices.created_at, devices.id`,
+     CROSS JOIN LATERAL (
+       SELECT * FROM devices
+       WHERE install_id = installs.id AND commission_state = 'commissioned' AND removed_at IS NULL
+       ORDER BY created_at, id
+     ) AS device
+     WHERE installs.id = ANY ($1)
+     ORDER BY scheduled_date, installs.id, device.created_at, device.id`,
     [installIds],
   );
   return rows;

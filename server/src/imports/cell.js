@@ -1,10 +1,13 @@
 const MAX_QUOTED_LENGTH = 60;
+const COUNT = /^\+?\d+([.,]0{1,2}|([.,]\d+)?E\+\d+)?$/i;
 
 /** A cell that cannot be imported. The message is for the person who imports the file. */
 export class CellError extends Error {}
 
+/** Replaces control characters, which would break a message's line or drive the terminal. */
 export function quoteCell(text) {
-  return text.length > MAX_QUOTED_LENGTH ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${text}”`;
+  const excerpt = text.slice(0, MAX_QUOTED_LENGTH).replace(/\p{Cc}/gu, ' ');
+  return text.length > MAX_QUOTED_LENGTH ? `“${excerpt}…”` : `“${excerpt}”`;
 }
 
 /** Removes the `'` prefix or the `="…"` wrapper that makes a spreadsheet keep a value as text. */
@@ -36,11 +39,12 @@ export function parseTextCell(text, { maxLength, isMultiline = false }) {
 }
 
 /** An empty cell and a dash mean none. `1.000` is refused: it is one or a thousand by locale. */
-export function parseCountCell(text) {
+export function parseCountCell(cellText) {
+  const text = cellText.normalize('NFKC');
   if (/^\p{Pd}?$/u.test(text)) return 0;
-  const digits = /^\+?(\d+)([.,]0{1,2})?$/.exec(text)?.[1];
-  if (!digits) {
-    throw new CellError(`${quoteCell(text)} is not a number of devices. Write a whole number.`);
+  const count = COUNT.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (!Number.isInteger(count)) {
+    throw new CellError(`${quoteCell(cellText)} is not a number of devices. Write a whole number.`);
   }
-  return Number(digits);
+  return count;
 }

@@ -1,9 +1,16 @@
+/**
+ * `LIMIT 1` keeps each lookup on its index. Without it, the planner scans the whole registry for
+ * every batch.
+ */
 export async function findRegisteredSerials(client, serials) {
   const { rows } = await client.query(
-    `SELECT serial, equipment_type AS "equipmentType", model,
-       EXISTS (SELECT FROM devices WHERE devices.serial = registry_serials.serial) AS "isBound"
-     FROM registry_serials WHERE serial = ANY ($1)`,
-    [serials],
+    `SELECT registered.*,
+       coalesce((SELECT true FROM devices WHERE serial = registered.serial), false) AS "isBound"
+     FROM json_array_elements_text($1) AS imported (serial), LATERAL (
+       SELECT serial, equipment_type AS "equipmentType", model FROM registry_serials
+       WHERE serial = imported.serial LIMIT 1
+     ) AS registered`,
+    [JSON.stringify(serials)],
   );
   return rows;
 }

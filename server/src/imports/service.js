@@ -83,11 +83,11 @@ export async function previewImport({ pool }, file) {
  */
 export async function runImport(context, { kind, content, fileName, actorId = null }) {
   const importer = IMPORTERS[kind];
-  const { plan, installIds = [] } = await withTransaction(context.pool, async (client) => {
+  const result = await withTransaction(context.pool, async (client) => {
     await lockImports(client, kind);
     const template = await findLatestTemplate(client);
     const plan = await planImport(client, { kind, content }, template);
-    if (plan.errors.length > 0) return { plan };
+    if (plan.errors.length > 0) return { plan, installIds: [] };
 
     const installIds = await importer.applyImport(client, plan.rows, { actorId, template });
     if (plan.counts.skip < plan.rows.length) {
@@ -100,6 +100,6 @@ export async function runImport(context, { kind, content, fileName, actorId = nu
     }
     return { plan, installIds };
   });
-  for (const installId of installIds) await publishInstallStatus(context, installId);
-  return plan;
+  for (const installId of result.installIds) await publishInstallStatus(context, installId);
+  return result.plan;
 }

@@ -23,7 +23,10 @@ export class UnreadableFileError extends Error {}
 
 /** Reduces a name to its letters and digits, so that case, spacing and punctuation do not count. */
 export function normalizeName(text) {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 function decodeText(content) {

@@ -18,23 +18,27 @@ const PHOTO_GAP = 8;
 const PHOTO_WIDTH = (PAGE.contentWidth - (PHOTOS_PER_ROW - 1) * PHOTO_GAP) / PHOTOS_PER_ROW;
 const PHOTO_HEIGHT = PHOTO_WIDTH * 0.75;
 const HEADER_INSET = 10;
-const STATE_WIDTH = 200;
+const STATE_WIDTH = 220;
 
-function createHeader(document, { label, equipmentType, commissionState }) {
-  const state = commissionState === 'commissioned' ? 'Commissioned' : 'Not commissioned';
+function createHeader(document, { label, equipmentType, commissionState, platformDeviceId }) {
+  const state =
+    commissionState === 'commissioned'
+      ? { text: 'Commissioned', style: { ...TEXT_STYLES.strong, color: COLORS.success } }
+      : { text: 'Not commissioned', style: TEXT_STYLES.muted };
+  const platformId = platformDeviceId ? `Platform ID ${platformDeviceId}` : '';
   const cells = [
     {
       width: PAGE.contentWidth - 2 * HEADER_INSET - STATE_WIDTH,
-      lines: [{ text: label, style: { ...TEXT_STYLES.subheading, color: COLORS.header } }],
+      lines: [
+        { text: label, style: { ...TEXT_STYLES.subheading, color: COLORS.header } },
+        { text: EQUIPMENT_LABELS[equipmentType], style: TEXT_STYLES.caption },
+      ],
     },
     {
       width: STATE_WIDTH,
       lines: [
-        {
-          text: `${EQUIPMENT_LABELS[equipmentType]} · ${state}`,
-          style: TEXT_STYLES.muted,
-          align: 'right',
-        },
+        { ...state, align: 'right' },
+        { text: platformId, style: TEXT_STYLES.caption, align: 'right' },
       ],
     },
   ];
@@ -47,14 +51,11 @@ function isDrawn({ step, status }) {
   return ['wiring', 'photo'].includes(step.kind) && status !== 'empty';
 }
 
-function getFacts({ device, steps }) {
-  const facts = steps
+function getFacts(steps) {
+  return steps
     .filter((evaluation) => !isDrawn(evaluation))
     .filter(({ step, status, isBlank }) => isBlank || (status === 'valid' && step.kind !== 'note'))
     .map((evaluation) => ({ label: evaluation.step.label, ...formatStepValue(evaluation) }));
-  return device.platformDeviceId
-    ? [...facts, { label: 'Platform ID', text: device.platformDeviceId }]
-    : facts;
 }
 
 function createWiring(document, { step, value }) {
@@ -103,7 +104,7 @@ export function createDeviceBlocks(document, evaluation, photos) {
   const notes = steps.filter(({ step, status }) => step.kind === 'note' && status === 'valid');
   return [
     createHeader(document, device),
-    ...createFactRows(document, getFacts(evaluation), FACT_COLUMN_COUNT),
+    ...createFactRows(document, getFacts(steps), FACT_COLUMN_COUNT),
     ...wirings.flatMap((wiring) => createWiring(document, wiring)),
     ...createPhotoRows(document, steps, photos),
     ...notes.map(({ step, value }) =>

@@ -12,6 +12,8 @@ import { CORNER_RADIUS, COLORS, PAGE, TEXT_STYLES } from './theme.js';
 const LINE_GAP = 1.5;
 const CELL_GAP = 12;
 const OPENING_BLOCK_COUNT = 2;
+const PAGE_HEIGHT = PAGE.bottom - PAGE.top;
+const MAX_UNBROKEN_HEIGHT = PAGE_HEIGHT / 2;
 
 function applyStyle(document, { font, size, color } = TEXT_STYLES.body) {
   return document.font(font).fontSize(size).fillColor(color);
@@ -78,16 +80,17 @@ export function createRow(document, cells, { padding = 4, inset = 0, fill, hasRu
     nextX += width;
     return { ...cell, height: measureCell(document, cell) };
   });
-  // The tallest cell is drawn last, because only it can continue on the next page.
-  placedCells.sort((first, second) => first.height - second.height);
-  const height = placedCells.at(-1).height + 2 * padding;
+  const height = Math.max(...placedCells.map((cell) => cell.height)) + 2 * padding;
+  const isLong = height > MAX_UNBROKEN_HEIGHT;
+  // Only the cell that is drawn last can continue on the next page.
+  if (isLong) placedCells.sort((first, second) => first.height - second.height);
 
   const draw = (y) => {
     if (fill) {
       document.roundedRect(PAGE.left, y, PAGE.contentWidth, height, CORNER_RADIUS).fill(fill);
     }
     for (const cell of placedCells) drawCell(document, cell, cell.x, y + padding);
-    if (hasRule) drawRule(document, document.y + padding);
+    if (hasRule) drawRule(document, isLong ? document.y + padding : y + height);
   };
   return { height, draw };
 }
@@ -146,26 +149,28 @@ function sumHeights(blocks) {
   return blocks.reduce((height, block) => height + block.height, 0);
 }
 
+/** Only text is ever long. It starts wherever a quarter of a page is free, and runs on. */
+function getOpeningHeight(blocks) {
+  return blocks.reduce(
+    (sum, { height }) => sum + (height > MAX_UNBROKEN_HEIGHT ? PAGE_HEIGHT / 4 : height),
+    0,
+  );
+}
+
 /** Places blocks down the pages of `document`. */
 export function createFlow(document) {
-  const pageHeight = PAGE.bottom - PAGE.top;
   const getPageCount = () => document.bufferedPageRange().count;
   const continuedTitles = new Map();
   let y = PAGE.top;
 
-  function startPage() {
+  function reserveHeight(height) {
+    if (y + height <= PAGE.bottom) return;
     document.addPage();
     y = PAGE.top;
   }
 
-  /** A block taller than a page is text, which starts here if a few lines fit, and runs on. */
-  function reserveHeight(height) {
-    const neededHeight = height > pageHeight ? pageHeight / 4 : height;
-    if (y + neededHeight > PAGE.bottom) startPage();
-  }
-
   function addBlock(block) {
-    reserveHeight(block.height);
+    reserveHeight(getOpeningHeight([block]));
     const pageCount = getPageCount();
     block.draw(y);
     y = getPageCount() === pageCount ? y + block.height : document.y + CELL_GAP;
@@ -186,10 +191,11 @@ export function createFlow(document) {
      */
     addSection(blocks, { title, gap = 18, isKeptTogether = false }) {
       y += gap;
-      const fitsOnOnePage = sumHeights(blocks) <= pageHeight;
-      const firstBlocks =
-        isKeptTogether && fitsOnOnePage ? blocks : blocks.slice(0, OPENING_BLOCK_COUNT);
-      reserveHeight(sumHeights(firstBlocks));
+      const fitsOnOnePage = sumHeights(blocks) <= PAGE_HEIGHT;
+      const openingBlocks = blocks.slice(0, OPENING_BLOCK_COUNT);
+      reserveHeight(
+        isKeptTogether && fitsOnOnePage ? sumHeights(blocks) : getOpeningHeight(openingBlocks),
+      );
       const firstPageCount = getPageCount();
       blocks.forEach(addBlock);
       for (let pageIndex = firstPageCount; pageIndex < getPageCount(); pageIndex += 1) {

@@ -44,7 +44,7 @@ function createStatusNotice(document, { install, reviews }) {
     return createNotice(document, { tone: 'warning', title: 'Draft: not yet approved', text });
   }
   const reviewer = reviews.at(-1)?.reviewerName ?? 'The install team';
-  const text = `Every device is commissioned. ${reviewer} reviewed the wiring and photos.`;
+  const text = `${reviewer} reviewed the wiring and photos, and approved this install.`;
   return createNotice(document, { tone: 'success', title: 'Approved', text });
 }
 

@@ -37,7 +37,7 @@ export const TEXT_STYLES = {
   strong: { font: 'bold', size: 10, color: COLORS.text },
   muted: { font: 'regular', size: 10, color: COLORS.textMuted },
   caption: { font: 'regular', size: 8, color: COLORS.textMuted },
-  identifier: { font: 'mono', size: 9.5, color: COLORS.text },
+  identifier: { font: 'mono', size: 9, color: COLORS.text },
   missing: { font: 'bold', size: 10, color: COLORS.error },
 };
 

@@ -1,0 +1,104 @@
+import { readFile } from 'node:fs/promises';
+
+import { ACCOUNTS } from '../../dev/seed/accounts.js';
+import { SAMPLE_INSTALLS } from '../../dev/seed/installs.js';
+import { expect, test } from '../support/fixtures.js';
+
+async function downloadFile(page, linkName) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('link', { name: linkName }).click();
+  const download = await downloadEvent;
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
+}
+
+async function previewFile(page, content) {
+  const file = { name: 'march.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  await page.getByLabel('CSV file').setInputFiles(file);
+  await page.getByRole('button', { name: 'Preview import' }).click();
+}
+
+async function openPage(openBackOffice, path) {
+  const page = await openBackOffice();
+  await page.goto(path);
+  return page;
+}
+
+async function downloadInstallsSample(page) {
+  const { content } = await downloadFile(page, 'Download sample');
+  return content.toString().replaceAll('technician@example.com', ACCOUNTS.technician.email);
+}
+
+test('imports the installs sample after a preview', async ({ openBackOffice }) => {
+  const page = await openPage(openBackOffice, '/office/installs');
+  await page.getByRole('link', { name: 'Import CSV' }).click();
+
+  await previewFile(page, await downloadInstallsSample(page));
+  await expect(page.getByRole('row', { name: /Café Olé #12/ })).toContainText('10 devices');
+  await page.getByRole('button', { name: 'Import 3 installs' }).click();
+
+  await expect(page.getByRole('status')).toHaveText('3 installs added.');
+  await expect(page.getByRole('link', { name: 'Café Olé #12' })).toBeVisible();
+});
+
+test('offers nothing to import for a file that was imported', async ({ openBackOffice }) => {
+  const page = await openPage(openBackOffice, '/office/imports/serials');
+  const { content } = await downloadFile(page, 'Download sample');
+  await previewFile(page, content);
+  await page.getByRole('button', { name: 'Import 6 serials' }).click();
+  await page.getByRole('link', { name: 'Import CSV' }).click();
+
+  await previewFile(page, content);
+
+  await expect(page.getByRole('status')).toContainText('Nothing changes');
+  await expect(page.getByRole('button', { name: /^Import/ })).toHaveCount(0);
+});
+
+test('names an ambiguous date, and takes the corrected file', async ({ openBackOffice }) => {
+  const page = await openPage(openBackOffice, '/office/imports/installs');
+  const sample = await downloadInstallsSample(page);
+
+  await previewFile(page, sample.replace('2027-03-16', '03/04/2027'));
+  await expect(page.getByRole('row', { name: /Row 3 Date/ })).toContainText(
+    '3 April 2027 or 4 March 2027',
+  );
+  await previewFile(page, sample);
+
+  await expect(page.getByRole('button', { name: 'Import 3 installs' })).toBeVisible();
+});
+
+test('says how to save a file that is not UTF-8', async ({ openBackOffice }) => {
+  const page = await openPage(openBackOffice, '/office/imports/installs');
+
+  await previewFile(page, Buffer.from(await downloadInstallsSample(page), 'latin1'));
+
+  await expect(page.getByRole('alert')).toContainText('choose Save As, then “CSV UTF-8”');
+});
+
+test('asks for a file when none is chosen', async ({ openBackOffice }) => {
+  const page = await openPage(openBackOffice, '/office/imports/serials');
+
+  await page.getByRole('button', { name: 'Preview import' }).click();
+
+  await expect(page.getByLabel('CSV file')).toHaveAccessibleDescription(/Choose a CSV file/);
+});
+
+test('exports the installed devices', async ({ openBackOffice }) => {
+  const page = await openPage(openBackOffice, '/office/installs');
+
+  const { content } = await downloadFile(page, 'Export devices');
+
+  const { site, devices } = SAMPLE_INSTALLS.approved;
+  const lines = content.toString().split('\r\n');
+  expect(lines.filter((line) => line.startsWith(`"${site.name}"`))).toHaveLength(devices.length);
+});
+
+test('downloads the handover report', async ({ openBackOffice }) => {
+  const { site } = SAMPLE_INSTALLS.submitted;
+  const page = await openPage(openBackOffice, '/office/installs');
+  await page.getByRole('link', { name: site.name }).click();
+
+  const { name, content } = await downloadFile(page, 'Handover report');
+
+  expect(name).toContain(`Handover report - ${site.name}`);
+  expect(content.toString('latin1', 0, 5)).toBe('%PDF-');
+});
