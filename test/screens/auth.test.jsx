@@ -58,7 +58,7 @@ test('lets another account sign in after "no installer access"', async () => {
 
 test('signs out after a confirmation', async () => {
   await renderApp();
-  await pressInDrawer('Sign out', 'button');
+  await pressInDrawer('Sign out');
 
   await press('Sign out', 'button', within(screen.getByLabelText('Sign out?')));
 
@@ -68,7 +68,7 @@ test('signs out after a confirmation', async () => {
 test('blocks sign-out with the count of unsent items', async () => {
   await renderWithUnsentAnswer();
 
-  await pressInDrawer('Sign out', 'button');
+  await pressInDrawer('Sign out');
 
   expect(screen.getByText(/^1 item hasn't been sent/)).toBeOnTheScreen();
 });

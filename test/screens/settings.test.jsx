@@ -12,7 +12,7 @@ const createSpanishPhone = () => ({ system: createFakeSystem({ languageCode: 'es
 
 async function openSettings() {
   await renderApp();
-  await pressInDrawer('Settings', 'link');
+  await pressInDrawer('Settings');
 }
 
 test("starts in the phone's language", async () => {

@@ -44,10 +44,10 @@ export async function press(name, role = 'button', scope = screen) {
 }
 
 /** Opens the drawer and presses one of its controls. */
-export async function pressInDrawer(name, role) {
+export async function pressInDrawer(label) {
   await press('Open menu');
   // The drawer reveals itself through animated props, which do not update under Jest.
-  fireEvent.press(screen.getByRole(role, { name, includeHiddenElements: true }));
+  fireEvent.press(screen.getByText(label, { includeHiddenElements: true }));
   await settle();
 }
 
