@@ -81,19 +81,6 @@ export function storeInstallList(account, summaries) {
   });
 }
 
-/** Lists the local copies of media that the server no longer has, as after a device's removal. */
-function findObsoleteUploads(tables, bundle) {
-  const { id: installId } = bundle.install;
-  const usedIds = new Set([
-    bundle.signature?.id,
-    ...bundle.photos.map(({ id }) => id),
-    ...listInstallRows(tables.records, installId)
-      .filter(isUnsent)
-      .map(({ payload }) => payload.mediaId),
-  ]);
-  return listInstallRows(tables.uploads, installId).filter(({ id }) => !usedIds.has(id));
-}
-
 /**
  * Writes the bundle to a new file and then points the install at it, so that an interrupted write
  * leaves the earlier copy. Ignores a bundle that is older than the last revision seen.
@@ -112,33 +99,48 @@ export function storeBundle(account, bundle) {
       putRow('documents', { id: bundlePath, content: bundle }),
       putRow('installs', { ...mergeSummary(stored, bundle.install), bundlePath }),
       ...getDocumentRemovals(stored?.bundlePath),
-      ...findObsoleteUploads(tables, bundle).map((upload) => removeRow('uploads', upload)),
     ];
     await commit(changes);
     await removeUnusedFiles(account, listRemovedPaths(changes));
   });
 }
 
-function getPulledChanges(tables, installId, pulledAt) {
-  const { revision } = getBundle(tables, installId).install;
-  const removals = listInstallRows(tables.records, installId)
-    .filter((record) => !isUnsent(record) && record.revision <= revision)
+/** Lists the local copies of media that the server no longer has, as after a device's removal. */
+function findObsoleteUploads(tables, bundle) {
+  const { id: installId } = bundle.install;
+  const usedIds = new Set([
+    bundle.signature?.id,
+    ...bundle.photos.map(({ id }) => id),
+    ...listInstallRows(tables.records, installId)
+      .filter(isUnsent)
+      .map(({ payload }) => payload.mediaId),
+  ]);
+  return listInstallRows(tables.uploads, installId).filter(({ id }) => !usedIds.has(id));
+}
+
+function getPulledChanges(tables, installId, lastSyncedAt) {
+  const bundle = getBundle(tables, installId);
+  const recordRemovals = listInstallRows(tables.records, installId)
+    .filter((record) => !isUnsent(record) && record.revision <= bundle.install.revision)
     .map((record) => removeRow('records', record));
-  const isSynced =
-    getOutboxItems(tables, installId).length === 0 && isBundleCurrent(tables, installId);
-  if (!isSynced) return removals;
+  if (!isBundleCurrent(tables, installId)) return recordRemovals;
+
+  const isSynced = getOutboxItems(tables, installId).length === 0;
   return [
-    ...removals,
-    putRow('installs', { ...tables.installs[installId], lastSyncedAt: pulledAt }),
+    ...recordRemovals,
+    ...findObsoleteUploads(tables, bundle).map((upload) => removeRow('uploads', upload)),
+    ...(isSynced ? [putRow('installs', { ...tables.installs[installId], lastSyncedAt })] : []),
   ];
 }
 
-/** Drops the records that the bundles now contain, and sets `lastSyncedAt` where none is unsent. */
+/** Drops what the bundles have made obsolete, and sets `lastSyncedAt` where nothing is unsent. */
 export function markInstallsPulled(account, installIds) {
   const pulledAt = new Date(account.clock.now()).toISOString();
-  return account.database.update((tables) =>
-    installIds
+  return account.database.runTransaction(async (tables, commit) => {
+    const changes = installIds
       .filter((installId) => getBundle(tables, installId))
-      .flatMap((installId) => getPulledChanges(tables, installId, pulledAt)),
-  );
+      .flatMap((installId) => getPulledChanges(tables, installId, pulledAt));
+    await commit(changes);
+    await removeUnusedFiles(account, listRemovedPaths(changes));
+  });
 }

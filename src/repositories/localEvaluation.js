@@ -86,7 +86,9 @@ export function canEditInstall(tables, installId) {
 
 export function canEditStep(tables, { installId, deviceId, stepId }) {
   if (!canEditInstall(tables, installId)) return false;
-  const { flags, steps } = getBundle(tables, installId);
-  const { status } = tables.installs[installId].summary;
+  const { steps, ...bundle } = getBundle(tables, installId);
+  const { status, reviewedAt } = tables.installs[installId].summary;
+  // The list can announce a second return while the bundle still has the flags of the first.
+  const flags = bundle.install.reviewedAt === reviewedAt ? bundle.flags : [];
   return isStepEditable({ status, flags, steps }, deviceId, stepId);
 }

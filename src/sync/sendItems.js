@@ -1,3 +1,4 @@
+import { removeUnusedFiles } from '@repositories/mediaFiles.js';
 import { markSubmitStarted } from '@repositories/submits.js';
 
 function toRequest({ id, installId, deviceId, payload }) {
@@ -23,7 +24,12 @@ async function sendAnswers({ api }, items) {
 /** A name corrected on a signature whose file is not on this phone needs the server's file. */
 async function sendSignature({ api, account }, item, uploadOptions) {
   const request = toRequest(item);
-  if (!(await account.files.exists(request.path))) await api.downloadMedia(request);
+  if (!(await account.files.exists(request.path))) {
+    await api.downloadMedia(request).catch(async (error) => {
+      await removeUnusedFiles(account, [request.path]);
+      throw error;
+    });
+  }
   return api.uploadSignature({ ...request, ...uploadOptions });
 }
 
