@@ -1,0 +1,234 @@
+import * as selectors from '@store/selectors/index.js';
+import * as thunks from '@store/thunks/index.js';
+
+import { loseRequest } from '../fakes/faultyNetwork.js';
+import { startBackend } from '../support/backend.js';
+import { MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
+
+let backend;
+beforeAll(async () => {
+  backend = await startBackend();
+});
+afterAll(() => backend.stop());
+
+const refreshAll = ({ phone }) => phone.dispatch(thunks.refreshAll());
+
+async function reassignAway({ installId }) {
+  const { id: technicianId } = await backend.createAccount();
+  await backend.reassignInstall({ installId, technicianId });
+}
+
+describe('when the install is reassigned', () => {
+  async function reassignWithUnsentWork() {
+    const visit = await startVisit(backend);
+    await visit.phone.setOnline(false);
+    await visit.saveAnswer('note', 'Unsent');
+    const photo = await visit.addPhoto();
+    await reassignAway(visit);
+    await visit.phone.setOnline(true);
+    return { visit, photo };
+  }
+
+  test('unsent items fail with that reason, and the install stays listed', async () => {
+    const { visit } = await reassignWithUnsentWork();
+
+    await visit.phone.launch();
+
+    const failedItem = { state: 'failed', lastError: { code: 'install_reassigned' } };
+    expect(visit.getHeldItems()).toMatchObject([failedItem, failedItem]);
+    expect(visit.getInstall()).toMatchObject({ isReassigned: true, isOpen: false });
+  });
+
+  test('the items upload on Retry once it is assigned back', async () => {
+    const { visit, photo } = await reassignWithUnsentWork();
+    await backend.reassignInstall({
+      installId: visit.installId,
+      technicianId: visit.technician.id,
+    });
+
+    await visit.run(thunks.retryOutboxItems);
+    await visit.waitForSync();
+
+    expect(await visit.getServerValue('note')).toBe('Unsent');
+    expect(await visit.readServerMedia(photo.id)).toBe(photo.base64);
+    expect(visit.getInstall()).toMatchObject({ isReassigned: false, unsentCount: 0 });
+  });
+
+  test('discarding its last item removes it from the phone', async () => {
+    const { visit } = await reassignWithUnsentWork();
+
+    for (const { id: itemId } of visit.getHeldItems()) {
+      await visit.run(thunks.discardOutboxItem, { itemId });
+    }
+    await visit.waitForSync();
+
+    expect(visit.getInstall()).toBeUndefined();
+  });
+
+  test('with nothing unsent, its rows and files are pruned', async () => {
+    const visit = await startVisit(backend);
+    await visit.completeInstall();
+    await reassignAway(visit);
+
+    await refreshAll(visit);
+
+    const { entries, contents } = visit.phone.disk;
+    expect([...entries.keys()].join()).not.toContain(visit.installId);
+    expect([...contents.keys()].filter((path) => !path.includes('/guide/'))).toEqual([]);
+  });
+});
+
+describe('when the office removes a device', () => {
+  test('its unsent items drain, and it leaves the phone with its photos', async () => {
+    const visit = await startVisit(backend, { deviceCount: 2 });
+    const { installId, deviceId, phone } = visit;
+    await phone.setOnline(false);
+    await visit.identifyDevice();
+    await visit.run(thunks.commissionDevice);
+    const photo = await visit.addPhoto();
+    await backend.removeDevice({ installId, deviceId, reason: 'Not on site' });
+
+    await phone.setOnline(true);
+
+    expect(visit.getInstall()).toMatchObject({ deviceCount: 1, unsentCount: 0 });
+    expect([...phone.disk.contents.keys()].join()).not.toContain(photo.id);
+  });
+
+  test('a submit that the server then refuses reopens the install, with the reason', async () => {
+    const visit = await startVisit(backend);
+    const { installId, deviceId, phone } = visit;
+    await visit.completeInstall();
+    await phone.setOnline(false);
+    await visit.run(thunks.submitInstall);
+    await backend.removeDevice({ installId, deviceId, reason: 'Not on site' });
+
+    await phone.setOnline(true);
+
+    expect(visit.getInstall()).toMatchObject({
+      isOpen: true,
+      submit: { state: 'none', error: { code: 'submit_conditions_unmet' } },
+    });
+  });
+});
+
+describe('review', () => {
+  const isEditable = ({ phone, installId, deviceId }, stepId) =>
+    phone.select(selectors.selectIsStepEditable, installId, stepId, deviceId);
+
+  async function submitAndReturn(visit, stepId) {
+    const { installId, deviceId } = visit;
+    await visit.run(thunks.submitInstall);
+    await visit.waitForSync();
+    const flags = [{ deviceId, stepId, comment: 'Check this' }];
+    await backend.returnInstall({ installId, comment: 'One fix', flags });
+    await visit.phone.socket.emitChange();
+  }
+
+  test('a return is announced, and reopens only the flagged step', async () => {
+    const visit = await startVisit(backend);
+    await visit.completeInstall();
+
+    await submitAndReturn(visit, 'wiring');
+
+    expect(visit.getNoticeTypes()).toContain('status_changed');
+    expect([isEditable(visit, 'wiring'), isEditable(visit, 'setpoint')]).toEqual([true, false]);
+  });
+
+  test("a second return does not reopen the first one's steps while its bundle is late", async () => {
+    const visit = await startVisit(backend);
+    await visit.completeInstall();
+    await submitAndReturn(visit, 'wiring');
+    visit.phone.network.addRule(/bundle/, loseRequest);
+
+    await submitAndReturn(visit, 'setpoint');
+
+    expect(visit.getInstall().status).toBe('returned');
+    expect(isEditable(visit, 'wiring')).toBe(false);
+  });
+
+  test('advice on a step is announced once', async () => {
+    const visit = await startVisit(backend);
+    const { installId, deviceId } = visit;
+    await visit.completeInstall();
+    await backend.flagStep({ installId, deviceId, stepId: 'wiring', comment: 'Check R' });
+
+    await refreshAll(visit);
+    await refreshAll(visit);
+
+    expect(visit.getNoticeTypes().filter((type) => type === 'flag_added')).toHaveLength(1);
+  });
+
+  test('a serial that the registry rejects fails the device and leaves the outbox', async () => {
+    const visit = await startVisit(backend);
+    await visit.identifyDevice();
+    await visit.saveAnswer('serial', '000000000000');
+
+    await visit.run(thunks.commissionDevice);
+    await visit.waitForSync();
+
+    expect(visit.getEvaluation().device).toMatchObject({
+      commissionState: 'failed',
+      commissionErrorCode: 'serial_unknown',
+    });
+    expect(visit.getHeldItems()).toEqual([]);
+  });
+});
+
+describe("when the technician's other phone has edited too", () => {
+  test('its newer answer wins, and the technician is told', async () => {
+    const visit = await startVisit(backend);
+    const otherVisit = await startSecondPhone(backend, visit);
+    await visit.phone.setOnline(false);
+    await visit.saveAnswer('note', 'older');
+    await otherVisit.phone.advanceTime(MINUTE_MS);
+    await otherVisit.saveAnswer('note', 'newer');
+    await otherVisit.waitForSync();
+
+    await visit.phone.setOnline(true);
+
+    expect(visit.getValue('note')).toBe('newer');
+    expect(visit.getNoticeTypes()).toEqual(['answer_superseded']);
+  });
+
+  test('the name on its signature can be corrected here', async () => {
+    const visit = await startVisit(backend);
+    await visit.sign();
+    await visit.waitForSync();
+    const otherVisit = await startSecondPhone(backend, visit);
+
+    await otherVisit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
+    await otherVisit.waitForSync();
+
+    expect((await visit.getServerBundle()).signature.managerName).toBe('Dana Ortiz-Lee');
+  });
+});
+
+describe('a pull', () => {
+  async function recordRequests({ phone }, act) {
+    const earlierCount = phone.network.requestNames.length;
+    await act();
+    return phone.network.requestNames.slice(earlierCount);
+  }
+
+  test('with nothing new transfers no bundle and no guide', async () => {
+    const visit = await startVisit(backend);
+
+    const requestNames = await recordRequests(visit, async () => {
+      await refreshAll(visit);
+      await visit.run(thunks.downloadInstall);
+    });
+
+    expect(requestNames.filter((name) => /bundle|guide/.test(name))).toEqual([]);
+  });
+
+  test('of a second site transfers only its bundle', async () => {
+    const visit = await startVisit(backend);
+    const { installId } = await backend.createInstall({ technicianId: visit.technician.id });
+
+    const requestNames = await recordRequests(visit, () =>
+      visit.run(thunks.downloadInstall, { installId }),
+    );
+
+    expect(requestNames).toEqual([`GET /installs/${installId}/bundle`]);
+  });
+});

@@ -1,0 +1,71 @@
+import { MINUTE_MS } from '../support/visit.js';
+import { pickElement } from './technicianSteps.js';
+
+const FLAGGABLE_STEP_IDS = ['serial', 'wiring', 'setpoint', 'photos', 'note'];
+
+/** Resolves to whether the office's action was allowed in the install's present state. */
+function attemptAction(action) {
+  return action.then(
+    () => true,
+    (error) => (error.name === 'OfficeError' ? false : Promise.reject(error)),
+  );
+}
+
+async function pickFlag({ visit }, choice) {
+  const deviceId = pickElement((await visit.getServerBundle()).devices, choice)?.id;
+  return (
+    deviceId && { deviceId, stepId: pickElement(FLAGGABLE_STEP_IDS, choice), comment: 'Check' }
+  );
+}
+
+async function reviewInstall(world, choice) {
+  const { backend, visit, model } = world;
+  const { installId } = visit;
+  const flag = await pickFlag(world, choice);
+  if (!flag || !model.isAssigned) return;
+  const decision =
+    choice % 8 === 7
+      ? backend.approveInstall({ installId })
+      : backend.returnInstall({ installId, comment: 'One fix', flags: [flag] });
+  if (await attemptAction(decision)) world.phone.socket.emitChange();
+}
+
+async function flagStep(world, choice) {
+  const flag = await pickFlag(world, choice);
+  const { installId } = world.visit;
+  if (flag) await attemptAction(world.backend.flagStep({ installId, ...flag }));
+}
+
+async function removeDevice(world, choice) {
+  const { deviceId } = (await pickFlag(world, choice)) ?? {};
+  const removal = { installId: world.visit.installId, deviceId, reason: 'Not on site' };
+  if (deviceId && (await attemptAction(world.backend.removeDevice(removal)))) {
+    world.model.removedDeviceIds.add(deviceId);
+  }
+}
+
+async function replyToQuestion({ backend, visit: { installId } }, choice) {
+  const questionId = pickElement(await backend.listQuestions(installId), choice)?.id;
+  const reply = { installId, questionId, reply: 'Use breaker 4' };
+  if (questionId) await attemptAction(backend.replyToQuestion(reply));
+}
+
+/** Takes the install away from the technician, or, a minute later at least, gives it back. */
+export async function toggleAssignment(world) {
+  const { backend, visit, model } = world;
+  if (!model.isAssigned) await world.advanceTime(MINUTE_MS);
+  const { id: technicianId } = model.isAssigned ? await backend.createAccount() : visit.technician;
+  if (await attemptAction(backend.reassignInstall({ installId: visit.installId, technicianId }))) {
+    model.isAssigned = !model.isAssigned;
+    model.wasReassigned = true;
+  }
+}
+
+/** By name: `[weight, step]`. */
+export const OFFICE_STEPS = {
+  reviewInstall: [7, reviewInstall],
+  flagStep: [1, flagStep],
+  removeDevice: [1, removeDevice],
+  replyToQuestion: [1, replyToQuestion],
+  toggleAssignment: [1, toggleAssignment],
+};

@@ -1,0 +1,3 @@
+import { register } from 'node:module';
+
+register('./aliasHooks.js', import.meta.url);
