@@ -72,6 +72,8 @@ export function createFakeApi({
     });
 
   function saveQuestion({ id, installId, deviceId, stepId, kind = 'question', text }) {
+    const knownQuestion = server.questions.find((question) => question.id === id);
+    if (knownQuestion) return knownQuestion;
     const unanswered = { answer: null, citations: [], reply: null, repliedAt: null };
     const question = { id, installId, deviceId, stepId, kind, text, createdAt: getNow() };
     server.questions.push({ ...question, ...unanswered, escalated: true, status: 'open' });

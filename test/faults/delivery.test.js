@@ -148,11 +148,11 @@ describe('when the server commits and its response is lost', () => {
 
   test('escalating an ask under its question id opens one question', async () => {
     const visit = await startVisit(backend);
-    const text = 'Where do I park the van?';
+    const question = { questionId: crypto.randomUUID(), text: 'Where do I park the van?' };
     visit.phone.network.addRule(/ask/, loseResponse, 1);
-    const { questionId } = await visit.run(thunks.askAssistant, { text }).catch((error) => error);
+    await expect(visit.run(thunks.askAssistant, question)).rejects.toThrow();
 
-    await visit.run(thunks.escalateQuestion, { questionId, text });
+    await visit.run(thunks.escalateQuestion, question);
     await visit.waitForSync();
 
     expect(await backend.listQuestions(visit.installId)).toHaveLength(1);

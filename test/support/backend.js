@@ -7,7 +7,9 @@ import { once } from 'node:events';
  * backendProcess.js, which act as the office and read what the server has stored.
  */
 export async function startBackend() {
-  const child = fork('test/support/backendProcess.js', { execArgv: [] });
+  // Nothing here outlives a PostgreSQL crash, so no commit needs to wait for the disk.
+  const env = { ...process.env, PGOPTIONS: '-c synchronous_commit=off' };
+  const child = fork('test/support/backendProcess.js', { env, execArgv: [] });
   const exit = once(child, 'exit');
   const failure = exit.then(([code]) => {
     throw new Error(`The server process exited with code ${code}`);

@@ -3,21 +3,20 @@ import * as questions from '@repositories/questions.js';
 import { createAccountThunk } from './accountThunk.js';
 
 /**
- * Asks the server, which escalates a question that it cannot answer. A rejection has `questionId`:
- * escalating under that id cannot duplicate a question whose response was lost.
+ * Asks the server, which escalates a question that it cannot answer. Passing the same `questionId`
+ * to a retry or to `escalateQuestion` cannot duplicate a question whose response was lost.
  */
-export const askAssistant = createAccountThunk(
-  async ({ account, api, sync }, { installId, deviceId = null, stepId = null, text }) => {
-    questions.assertQuestionValid(text);
-    const questionId = account.createId();
-    const { answer, citations, passages, question } = await sync
-      .runOnline(() => api.askAssistant({ questionId, installId, deviceId, stepId, text }))
-      .catch((error) => Promise.reject(Object.assign(error, { questionId })));
+export const askAssistant = createAccountThunk(async ({ account, api, sync }, request) => {
+  const { questionId = account.createId(), installId, text } = request;
+  const { deviceId = null, stepId = null } = request;
+  questions.assertQuestionValid(text);
+  const { answer, citations, passages, question } = await sync.runOnline(() =>
+    api.askAssistant({ questionId, installId, deviceId, stepId, text }),
+  );
 
-    if (question.escalated) await questions.storeQuestion(account, question);
-    return { questionId, answer, citations, passages, isEscalated: question.escalated };
-  },
-);
+  if (question.escalated) await questions.storeQuestion(account, question);
+  return { questionId, answer, citations, passages, isEscalated: question.escalated };
+});
 
 export const markRepliesRead = createAccountThunk(({ account }, filter) =>
   questions.markRepliesRead(account, filter),
