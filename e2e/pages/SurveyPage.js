@@ -1,5 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { expect } from '@playwright/test';
 
+import { getUsualWiring } from '../../server/domain/wiring.js';
 import en from '../../src/i18n/locales/en/survey.json' with { type: 'json' };
 
 /** The device survey and its camera. Each method is a technician's action on the open page. */
@@ -45,15 +48,51 @@ export class SurveyPage {
     return this.getButton('Go back').click();
   }
 
+  /** Scans a valid identifier, which moves on to the next step. */
   async scanBarcode(data) {
     await this.getButton('Scan barcode').click();
+    await this.getButton('Type it instead').waitFor();
     await this.phone.showBarcode(data);
-    await this.getButton('Close camera').waitFor();
-    await this.getButton('Close camera').waitFor({ state: 'detached' });
+    await this.getButton('Type it instead').waitFor({ state: 'detached' });
+    await this.getButton('Scan barcode').waitFor({ state: 'hidden' });
   }
 
+  /** Shows each device's label to an open batch scanner, when it names that device. */
+  async scanBatch(devices) {
+    for (const { label, serial } of devices) {
+      await this.getText(`Now scan: ${label}`).waitFor();
+      await this.phone.showBarcode(serial);
+    }
+    await this.getButton('Skip this device').waitFor({ state: 'detached' });
+  }
+
+  /** Chooses an option, which moves on to the next step. */
   chooseOption(option) {
-    return this.page.getByRole('radio', { name: option, exact: true }).click();
+    return this.#changePage(() =>
+      this.page.getByRole('radio', { name: option, exact: true }).click(),
+    );
+  }
+
+  /** Copies every answer that "Same as" offers, from the device that it suggests. */
+  copyAllAnswers() {
+    return this.#changePage(async () => {
+      await this.page.getByRole('button', { name: /^Same as / }).click();
+      await this.page.getByRole('button', { name: /^Copy (all|this)/ }).click();
+    });
+  }
+
+  async jumpToStep(label) {
+    await this.page.getByRole('button', { name: /^All steps/ }).click();
+    await this.page.getByRole('dialog').getByText(label, { exact: true }).click();
+  }
+
+  /** Fills the usual wiring, then sets the pairs that differ from it. */
+  async enterWiring(step, pairs) {
+    await this.getButton('Usual wiring').click();
+    const usualPairs = getUsualWiring(step);
+    for (const pair of pairs) {
+      if (!usualPairs.some((usual) => isDeepStrictEqual(usual, pair))) await this.setWire(pair);
+    }
   }
 
   /** @param {{ terminal: string, color: string }} pair `color` is a key of WIRE_COLORS */
@@ -72,31 +111,46 @@ export class SurveyPage {
     if (text.startsWith('-')) await this.page.getByRole('switch', { name: 'Below zero' }).click();
   }
 
-  /** @param {string[]} photoIds ids from SAMPLE_PHOTOS */
+  /**
+   * Takes the photos that the step still needs, opening the camera unless it opened by itself.
+   * @param {string[]} photoIds ids from SAMPLE_PHOTOS
+   */
   async takePhotos(photoIds) {
+    const shutter = this.getButton('Shutter');
+    await shutter.or(this.getButton('Take photo')).waitFor();
+    if (!(await shutter.isVisible())) await this.getButton('Take photo').click();
     for (const photoId of photoIds) {
       await this.phone.selectPhoto(photoId);
-      await this.getButton('Take photo').click();
-      await this.getButton('Shutter').click();
-      await this.getButton('Close camera').waitFor({ state: 'detached' });
+      const position = await this.getText(/ · Photo \d/).textContent();
+      await shutter.click();
+      await this.getText(position).waitFor({ state: 'hidden' });
     }
   }
 
   /**
-   * Answers every step of the open device from its first, and stops on the Commission page.
-   * @param {import('../support/sampleSurvey.js').SurveyEntry[]} entries
+   * Answers the open step and moves on from it.
+   * @param {import('../support/sampleSurvey.js').SurveyEntry} entry
    */
+  async answerStep({ step, value }) {
+    if (step.kind === 'photo') await this.takePhotos(value);
+    await expect(this.getHeading(step.prompt)).toBeVisible();
+    if (step.kind === 'identifier') return this.scanBarcode(value);
+    if (step.kind === 'choice') return this.chooseOption(value);
+    if (step.kind === 'setpoint') await this.enterSetpoint(step, value.text);
+    if (step.kind === 'wiring') await this.enterWiring(step, value);
+    if (step.kind === 'note' && value) await this.page.getByRole('textbox').fill(value);
+    return this.pressNext();
+  }
+
+  /** Answers consecutive steps. All of a device's entries end on its Commission page. */
   async answerSteps(entries) {
-    for (const { step, value } of entries) {
-      await expect(this.getHeading(step.prompt)).toBeVisible();
-      if (step.kind === 'identifier') await this.scanBarcode(value);
-      if (step.kind === 'choice') await this.chooseOption(value);
-      if (step.kind === 'photo') await this.takePhotos(value);
-      if (step.kind === 'setpoint') await this.enterSetpoint(step, value.text);
-      if (step.kind === 'wiring') for (const pair of value) await this.setWire(pair);
-      if (step.kind === 'note' && value) await this.page.getByRole('textbox').fill(value);
-      await this.pressNext();
-    }
+    for (const entry of entries) await this.answerStep(entry);
+  }
+
+  /** Presses Commission and waits until the request is stored. */
+  async commissionDevice() {
+    await this.getButton('Commission').click();
+    await this.getButton('Commission').waitFor({ state: 'hidden' });
   }
 
   async #changePage(action) {

@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
@@ -10,6 +9,7 @@ import { useAction } from '@hooks/useAction';
 import { selectSession } from '@store/selectors';
 import { launchApp, rememberOpenStep } from '@store/thunks';
 
+import ResumingNavigationContainer from './ResumingNavigationContainer';
 import RootNavigator from './RootNavigator';
 import SyncFeedback from './SyncFeedback';
 
@@ -35,12 +35,12 @@ const AppNavigation = ({ onReady, initialState }) => {
   }
   return (
     <ErrorBoundary onRestart={handleRestart}>
-      <NavigationContainer theme={theme.navigation} initialState={initialState}>
+      <ResumingNavigationContainer theme={theme.navigation} initialState={initialState}>
         <Portal.Host>
           <RootNavigator isSignedIn={isSignedIn} />
         </Portal.Host>
         {isSignedIn && <SyncFeedback />}
-      </NavigationContainer>
+      </ResumingNavigationContainer>
     </ErrorBoundary>
   );
 };

@@ -10,8 +10,8 @@ class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
-  handleRestart = () => {
-    this.props.onRestart();
+  handleRestart = async () => {
+    await this.props.onRestart();
     this.setState({ hasError: false });
   };
 

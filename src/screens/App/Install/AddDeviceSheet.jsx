@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -14,10 +15,12 @@ import { selectEvaluation, selectSteps } from '@store/selectors';
 import { addDevices } from '@store/thunks';
 
 import { suggestDeviceLabels } from './deviceLabels';
+import QuantityStepper from './QuantityStepper';
 
 const AddDeviceSheet = ({ installId, onClose }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();
+  const [quantity, setQuantity] = useState(1);
   const steps = useSelector((state) => selectSteps(state, installId));
   const evaluation = useSelector((state) => selectEvaluation(state, installId));
   const devices = evaluation.devices.map(({ device }) => device);
@@ -27,7 +30,7 @@ const AddDeviceSheet = ({ installId, onClose }) => {
 
   const handleAdd = (equipmentType) => {
     const typeName = t(`common:equipment.${equipmentType}`);
-    const labels = suggestDeviceLabels({ devices, equipmentType, typeName, count: 1 });
+    const labels = suggestDeviceLabels({ devices, equipmentType, typeName, count: quantity });
     onClose();
     runAction(addDevices({ installId, equipmentType, labels }));
   };
@@ -37,16 +40,23 @@ const AddDeviceSheet = ({ installId, onClose }) => {
       {devices.length >= LIMITS.devicesPerInstall ? (
         <Notice tone="warning" message={t('addDevice.full', { limit: LIMITS.devicesPerInstall })} />
       ) : (
-        <Card isDivided>
-          {equipmentTypes.map((equipmentType) => (
-            <ListRow
-              key={equipmentType}
-              title={t(`common:equipment.${equipmentType}`)}
-              leading={<IconTile icon={EQUIPMENT_ICONS[equipmentType]} />}
-              onPress={() => handleAdd(equipmentType)}
-            />
-          ))}
-        </Card>
+        <>
+          <QuantityStepper
+            quantity={quantity}
+            maxQuantity={LIMITS.devicesPerInstall - devices.length}
+            onChange={setQuantity}
+          />
+          <Card isDivided>
+            {equipmentTypes.map((equipmentType) => (
+              <ListRow
+                key={equipmentType}
+                title={t(`common:equipment.${equipmentType}`)}
+                leading={<IconTile icon={EQUIPMENT_ICONS[equipmentType]} />}
+                onPress={() => handleAdd(equipmentType)}
+              />
+            ))}
+          </Card>
+        </>
       )}
     </BottomSheet>
   );

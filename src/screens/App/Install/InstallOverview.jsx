@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import SectionTitle from '@components/atoms/SectionTitle';
 import EmptyState from '@components/molecules/EmptyState';
 import OfflineBanner from '@components/molecules/OfflineBanner';
 import PullToRefresh from '@components/molecules/PullToRefresh';
@@ -16,13 +15,16 @@ import Screen from '@components/organisms/Screen';
 import { canChangeDevices } from '@domain/editing';
 import { groupByEquipmentType } from '@domain/equipment';
 import { useStyles } from '@hooks/useStyles';
+import { findIncompleteStepId, findNextIncompleteStep } from '@screens/App/Survey/surveyOrder';
 import { selectEvaluation, selectFlags, selectSteps } from '@store/selectors';
 
 import AddDeviceSheet from './AddDeviceSheet';
+import CommissionAllButton from './CommissionAllButton';
 import DeviceMenu from './DeviceMenu';
 import DeviceRow from './DeviceRow';
 import { listFlaggedSteps } from './flaggedSteps';
 import FlagList from './FlagList';
+import GroupHeader from './GroupHeader';
 import InstallHeader from './InstallHeader';
 import InstallHistory from './InstallHistory';
 import InstallLinks from './InstallLinks';
@@ -44,6 +46,7 @@ const InstallOverview = ({ install }) => {
   const canEditDevices = install.isOpen && isBeforeReview;
   const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);
   const nextFix = isReturned && install.isOpen && flaggedSteps.find(({ isUpdated }) => !isUpdated);
+  const nextStep = install.isOpen && findNextIncompleteStep(evaluation);
   const sections = groupByEquipmentType(evaluation.devices).map(({ equipmentType, devices }) => ({
     key: equipmentType,
     data: devices,
@@ -54,8 +57,11 @@ const InstallOverview = ({ install }) => {
     [navigation, installId],
   );
   const handleOpenDevice = useCallback(
-    ({ device, steps: [firstStep] }) =>
-      handleOpenStep({ deviceId: device.id, stepId: firstStep.step.id }),
+    (deviceEvaluation) =>
+      handleOpenStep({
+        deviceId: deviceEvaluation.device.id,
+        stepId: findIncompleteStepId(deviceEvaluation) ?? deviceEvaluation.steps[0].step.id,
+      }),
     [handleOpenStep],
   );
   const checkoutButton = {
@@ -81,9 +87,12 @@ const InstallOverview = ({ install }) => {
           />
         )}
         renderSectionHeader={({ section }) => (
-          <SectionTitle style={styles.sectionTitle}>
-            {t(`common:equipmentGroup.${section.key}`, { total: section.data.length })}
-          </SectionTitle>
+          <GroupHeader
+            installId={installId}
+            equipmentType={section.key}
+            devices={section.data}
+            isEditable={canEditDevices}
+          />
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>
@@ -98,6 +107,9 @@ const InstallOverview = ({ install }) => {
               installId={installId}
               onAddDevice={canEditDevices ? () => setIsAddingDevice(true) : undefined}
             />
+            {install.isOpen && (
+              <CommissionAllButton installId={installId} evaluation={evaluation} />
+            )}
           </View>
         }
         ListEmptyComponent={
@@ -111,13 +123,16 @@ const InstallOverview = ({ install }) => {
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.content}
       />
-      {nextFix ? (
+      {nextFix || nextStep ? (
         <ActionDock
           secondary={checkoutButton}
           primary={{
-            label: t('fixNextStep'),
+            label: nextFix ? t('fixNextStep') : t('continue'),
             trailingIcon: faArrowRight,
-            onPress: () => handleOpenStep(nextFix.flag),
+            onPress: () =>
+              handleOpenStep(
+                nextFix ? nextFix.flag : { deviceId: nextStep.device.id, stepId: nextStep.stepId },
+              ),
           }}
         />
       ) : (

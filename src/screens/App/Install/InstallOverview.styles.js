@@ -4,5 +4,4 @@ export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     content: { flexGrow: 1, padding: spacing.lg },
     listHeader: { gap: spacing.md },
-    sectionTitle: { marginTop: spacing.lg, marginBottom: 10 },
   });

@@ -1,4 +1,5 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -6,6 +7,8 @@ import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import { selectIsStepEditable } from '@store/selectors';
 
 import CannotInstallButton from './CannotInstallButton';
+import { isStepCopyable } from './sameAs/copyPlan';
+import SameAsButton from './sameAs/SameAsButton';
 import StepHeading from './StepHeading';
 import StepNotices from './StepNotices';
 import ChoiceStep from './steps/ChoiceStep';
@@ -28,6 +31,8 @@ const STEP_COMPONENTS = {
   note: NoteStep,
 };
 
+const AUTO_ADVANCE_DELAYS_MS = { choice: 300, identifier: 900 };
+
 /** The page of one template step. */
 const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const { t } = useTranslation('survey');
@@ -39,9 +44,24 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   );
   const form = useAnswerForm(target, stepEvaluation);
   const { leaveStep, dialogProps } = useUnsavedGuard(form);
-  const { openPreviousStep, openNextStep } = useSurveyNavigation(target);
+  const { openStep, openPreviousStep, openNextStep, openNextUnansweredStep } =
+    useSurveyNavigation(target);
+  const [wasBlank] = useState(stepEvaluation.isBlank);
+  const [advanceRequest, setAdvanceRequest] = useState(null);
   const StepComponent = STEP_COMPONENTS[step.kind];
-  const handleNext = () => leaveStep(openNextStep);
+  const isValid = form.status === 'valid';
+
+  // Filling in a blank leads to the next one; reviewing or skipping goes page by page.
+  const handleNext = () => leaveStep(wasBlank && isValid ? openNextUnansweredStep : openNextStep);
+
+  /** While enabled, a saved choice or a newly scanned identifier moves on by itself. */
+  const setAutoAdvance = (isEnabled) =>
+    setAdvanceRequest(isEnabled ? { previousUpdatedAt: stepEvaluation.updatedAt } : null);
+  const shouldAdvance =
+    advanceRequest !== null &&
+    (step.kind === 'choice' || advanceRequest.previousUpdatedAt !== stepEvaluation.updatedAt) &&
+    form.saveState === 'saved' &&
+    isValid;
 
   return (
     <SurveyLayout
@@ -49,6 +69,10 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
       evaluation={evaluation}
       saveState={form.saveState}
       onBack={() => leaveStep(openPreviousStep)}
+      onOpenStep={(stepId) => leaveStep(() => openStep(stepId))}
+      autoAdvance={
+        shouldAdvance ? { delayMs: AUTO_ADVANCE_DELAYS_MS[step.kind], onAdvance: handleNext } : null
+      }
       primary={{ label: t('next'), trailingIcon: faArrowRight, onPress: handleNext }}
     >
       <StepHeading target={target} step={step} />
@@ -59,7 +83,16 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
         form={form}
         isEditable={isEditable}
         onNext={handleNext}
+        setAutoAdvance={setAutoAdvance}
       />
+      {isEditable && isStepCopyable(step) && (
+        <SameAsButton
+          target={target}
+          evaluation={evaluation}
+          form={form}
+          onCopiedAll={openNextUnansweredStep}
+        />
+      )}
       {stepEvaluation === evaluation.steps[0] && (
         <CannotInstallButton installId={installId} device={evaluation.device} stepId={step.id} />
       )}

@@ -10,10 +10,13 @@ import ScanView from './camera/ScanView';
 import { useCameraPermission } from './camera/useCameraPermission';
 import MissingDeviceView from './MissingDeviceView';
 
-/** Scans the barcode of an identifier step, or takes the photos of a photo step. */
+/**
+ * Takes the photos of a photo step, or scans the barcode of an identifier step. With the param
+ * `nextDeviceIds`, it goes on to scan the same step of those devices.
+ */
 const CameraScreen = ({ navigation, route }) => {
   const { t } = useTranslation('survey');
-  const { installId, deviceId, stepId } = route.params;
+  const { installId, deviceId, stepId, nextDeviceIds } = route.params;
   const { permission, requestPermission } = useCameraPermission();
   const evaluation = useSelector((state) => selectDeviceEvaluation(state, installId, deviceId));
   const stepEvaluation = evaluation?.steps.find(({ step }) => step.id === stepId);
@@ -43,6 +46,7 @@ const CameraScreen = ({ navigation, route }) => {
       target={{ installId, deviceId, stepId }}
       device={evaluation.device}
       stepEvaluation={stepEvaluation}
+      nextDeviceIds={nextDeviceIds}
       onClose={closeCamera}
     />
   );

@@ -1,3 +1,4 @@
+import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
@@ -6,6 +7,7 @@ import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -17,14 +19,20 @@ import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { selectInstall, selectIsCommissionSending } from '@store/selectors';
+import {
+  selectEvaluation,
+  selectInstall,
+  selectIsCommissionSending,
+  selectIsOnline,
+} from '@store/selectors';
 import { commissionDevice } from '@store/thunks';
 
 import CannotInstallButton from './CannotInstallButton';
 import CommissionChecklist from './CommissionChecklist';
 import { createStyles } from './CommissionPage.styles';
-import { getCommissionStatus } from './commissionStatus';
+import { getCommissionStatus, needsCommissioning } from './commissionStatus';
 import SurveyLayout from './SurveyLayout';
+import { findNextIncompleteStep } from './surveyOrder';
 import { useSurveyNavigation } from './useSurveyNavigation';
 
 const STATUS_APPEARANCE = {
@@ -36,7 +44,9 @@ const STATUS_APPEARANCE = {
   failed: { tone: 'error', icon: faTriangleExclamation },
 };
 
-/** The last page of a device: queues its commissioning and shows the state. */
+const NEXT_DEVICE_DELAY_MS = 2000;
+
+/** The last page of a device: queues its commissioning, shows the state, then opens the next one. */
 const CommissionPage = ({ installId, evaluation }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
@@ -49,6 +59,10 @@ const CommissionPage = ({ installId, evaluation }) => {
   const { openStep, openPreviousStep } = useSurveyNavigation(target);
   const isInstallOpen = useSelector((state) => selectInstall(state, installId).isOpen);
   const isSending = useSelector((state) => selectIsCommissionSending(state, installId, device.id));
+  const isOnline = useSelector(selectIsOnline);
+  const installEvaluation = useSelector((state) => selectEvaluation(state, installId));
+  const [isFirstAttempt, setIsFirstAttempt] = useState(false);
+  const nextStep = findNextIncompleteStep(installEvaluation, device.id);
   const status = getCommissionStatus(evaluation, isSending);
   const isFailed = status === 'failed';
   const title = t(`commission.${status}.title`);
@@ -60,15 +74,38 @@ const CommissionPage = ({ installId, evaluation }) => {
     return code ? getErrorMessage({ code, message, details: { serial } }) : message;
   };
 
+  const handleCommission = () => {
+    setIsFirstAttempt(!isFailed);
+    runAction(commissionDevice({ installId, deviceId: device.id }));
+  };
+
+  const openNextDevice = () =>
+    navigation.setParams({ deviceId: nextStep.device.id, stepId: nextStep.stepId });
+
+  const isRequested = !needsCommissioning(device);
+  const hasNextDevice = isInstallOpen && isRequested && nextStep !== null;
+  // Online, the page waits for the platform's verdict, so that a rejection is seen at the device.
+  const isSettled = status === 'commissioned' || (status === 'queued' && !isOnline);
+  const shouldAdvance = hasNextDevice && isFirstAttempt && isSettled && evaluation.blankCount === 0;
+
   const getPrimaryButton = () => {
-    if (!isInstallOpen || device.commissionState === 'queued' || status === 'commissioned') {
-      return { label: t('common:done'), onPress: () => navigation.goBack() };
+    if (!isInstallOpen) return { label: t('common:done'), onPress: () => navigation.goBack() };
+    if (hasNextDevice) {
+      return {
+        label: t('commission.nextDevice'),
+        trailingIcon: faArrowRight,
+        onPress: openNextDevice,
+      };
+    }
+    if (isRequested) {
+      const openCheckout = () => navigation.popTo('Checkout', { installId });
+      return { label: t('commission.checkout'), trailingIcon: faArrowRight, onPress: openCheckout };
     }
     return {
       label: isFailed ? t('common:retry') : t('commission.action'),
       icon: isFailed ? faRotateRight : faPlug,
       isDisabled: status === 'blocked',
-      onPress: () => runAction(commissionDevice({ installId, deviceId: device.id })),
+      onPress: handleCommission,
     };
   };
 
@@ -77,7 +114,12 @@ const CommissionPage = ({ installId, evaluation }) => {
       target={target}
       evaluation={evaluation}
       onBack={openPreviousStep}
+      onOpenStep={openStep}
       primary={getPrimaryButton()}
+      dockCaption={hasNextDevice && t('commission.upNext', { device: nextStep.device.label })}
+      autoAdvance={
+        shouldAdvance ? { delayMs: NEXT_DEVICE_DELAY_MS, onAdvance: openNextDevice } : null
+      }
     >
       <EmptyState
         {...STATUS_APPEARANCE[status]}

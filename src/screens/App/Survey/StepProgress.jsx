@@ -1,11 +1,14 @@
+import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { View } from 'react-native';
 
+import Icon from '@components/atoms/Icon';
+import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './StepProgress.styles';
 
 /** One segment a page: the open one in the accent colour, finished ones in white. */
-const StepProgress = ({ evaluation, pageIndex, label }) => {
+const StepProgress = ({ evaluation, pageIndex, label, onPress }) => {
   const styles = useStyles(createStyles);
   const doneFlags = [
     ...evaluation.steps.map(({ status }) => status === 'valid' || evaluation.blankCount === 0),
@@ -13,22 +16,17 @@ const StepProgress = ({ evaluation, pageIndex, label }) => {
   ];
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={1}
-      aria-valuemax={doneFlags.length}
-      aria-valuenow={pageIndex + 1}
-      style={styles.bar}
-    >
-      {doneFlags.map((isDone, index) => (
-        <View
-          key={index}
-          style={[styles.segment, isDone && styles.done, index === pageIndex && styles.open]}
-        />
-      ))}
-    </View>
+    <Touchable aria-label={label} onPress={onPress} style={styles.control}>
+      <View style={styles.bar}>
+        {doneFlags.map((isDone, index) => (
+          <View
+            key={index}
+            style={[styles.segment, isDone && styles.done, index === pageIndex && styles.open]}
+          />
+        ))}
+      </View>
+      <Icon icon={faListUl} color="onHeader" size={18} />
+    </Touchable>
   );
 };
 

@@ -11,24 +11,41 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { useStyles } from '@hooks/useStyles';
 import AssistantSheet from '@screens/App/Assistant/AssistantSheet';
 
+import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { createStyles } from './SurveyLayout.styles';
 import { getPageIndex } from './surveyOrder';
 import { useAndroidBack } from './useAndroidBack';
+import { useAutoAdvance } from './useAutoAdvance';
 
-/** The header, assistant and docked buttons around a survey page. `primary` is Button props. */
-const SurveyLayout = ({ target, evaluation, saveState = 'saved', onBack, primary, children }) => {
+/**
+ * The header, sheets and docked buttons around a survey page. `primary` is Button props, and
+ * `autoAdvance` is for `useAutoAdvance`; an open sheet suspends it.
+ */
+const SurveyLayout = ({
+  target,
+  evaluation,
+  saveState = 'saved',
+  onBack,
+  onOpenStep,
+  primary,
+  dockCaption,
+  autoAdvance,
+  children,
+}) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
-  const [isAssistantVisible, setIsAssistantVisible] = useState(false);
+  const [openSheet, setOpenSheet] = useState(null);
   const pageIndex = getPageIndex(evaluation, target.stepId);
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
   useAndroidBack(onBack);
+  useAutoAdvance(openSheet ? null : autoAdvance);
 
-  const handleAsk = () => {
+  const showSheet = (sheetName) => {
     Keyboard.dismiss();
-    setIsAssistantVisible(true);
+    setOpenSheet(sheetName);
   };
+  const closeSheet = () => setOpenSheet(null);
 
   return (
     <Screen>
@@ -40,19 +57,31 @@ const SurveyLayout = ({ target, evaluation, saveState = 'saved', onBack, primary
             variant="onHeader"
             icon={faCommentDots}
             label={t('ask')}
-            onPress={handleAsk}
+            onPress={() => showSheet('assistant')}
             style={styles.askButton}
           />
         }
       >
-        <StepProgress evaluation={evaluation} pageIndex={pageIndex} label={position} />
+        <StepProgress
+          evaluation={evaluation}
+          pageIndex={pageIndex}
+          label={`${t('stepList')}, ${position}`}
+          onPress={() => showSheet('steps')}
+        />
       </ScreenHeader>
       <ScreenScrollView>{children}</ScreenScrollView>
-      <ActionDock secondary={{ label: t('back'), onPress: onBack }} primary={primary} />
-      <AssistantSheet
-        isVisible={isAssistantVisible}
-        onClose={() => setIsAssistantVisible(false)}
-        {...target}
+      <ActionDock
+        caption={dockCaption}
+        secondary={{ label: t('back'), onPress: onBack }}
+        primary={primary}
+      />
+      <AssistantSheet isVisible={openSheet === 'assistant'} onClose={closeSheet} {...target} />
+      <StepListSheet
+        isVisible={openSheet === 'steps'}
+        evaluation={evaluation}
+        openStepId={target.stepId}
+        onOpenStep={onOpenStep}
+        onClose={closeSheet}
       />
     </Screen>
   );

@@ -1,3 +1,8 @@
+/** Whether the device's commissioning has yet to be requested, or must be requested again. */
+export function needsCommissioning({ commissionState }) {
+  return commissionState === 'not_started' || commissionState === 'failed';
+}
+
 /**
  * Returns what the Commission page shows.
  * @param {import('@domain/evaluation').DeviceEvaluation} evaluation

@@ -1,4 +1,7 @@
+import { groupByEquipmentType } from '@domain/equipment';
 import { COMMISSION_STEP_ID } from '@domain/steps';
+
+import { needsCommissioning } from './commissionStatus';
 
 /** Returns the step ids of a device's pages: its visible steps, then Commission. */
 export function getPageIds(evaluation) {
@@ -13,4 +16,47 @@ export function getPageIndex(evaluation, stepId) {
 /** Returns the step id `offset` pages from `stepId`, or `undefined` past either end. */
 export function getAdjacentStepId(evaluation, stepId, offset) {
   return getPageIds(evaluation)[getPageIndex(evaluation, stepId) + offset];
+}
+
+/**
+ * Returns the page after `stepId` that still needs the technician: the adjacent step if it is empty,
+ * optional or not; otherwise the next blank step; otherwise Commission.
+ */
+export function getNextUnansweredStepId(evaluation, stepId) {
+  const unanswered = evaluation.steps
+    .slice(getPageIndex(evaluation, stepId) + 1)
+    .find(({ isBlank, status }, index) => isBlank || (index === 0 && status === 'empty'));
+  return unanswered?.step.id ?? COMMISSION_STEP_ID;
+}
+
+/** Returns a device's first blank step, or Commission if only that remains, or else `null`. */
+export function findIncompleteStepId({ device, steps }) {
+  const blank = steps.find(({ isBlank }) => isBlank);
+  if (blank) return blank.step.id;
+  return needsCommissioning(device) ? COMMISSION_STEP_ID : null;
+}
+
+/** Returns an install's device evaluations in the overview's order, which starts at the gateway. */
+export function getOrderedDevices(installEvaluation) {
+  return groupByEquipmentType(installEvaluation.devices).flatMap(({ devices }) => devices);
+}
+
+/** Returns the other devices, starting after `deviceId` and wrapping around. */
+export function getDevicesAfter(installEvaluation, deviceId) {
+  const devices = getOrderedDevices(installEvaluation);
+  const index = devices.findIndex(({ device }) => device.id === deviceId);
+  return [...devices.slice(index + 1), ...devices.slice(0, Math.max(index, 0))];
+}
+
+/**
+ * Finds the next incomplete step of an install.
+ * @param {import('@domain/evaluation').InstallEvaluation} installEvaluation
+ * @param {string} [afterDeviceId] a device to start after and leave out
+ * @returns {{ device: object, stepId: string } | null}
+ */
+export function findNextIncompleteStep(installEvaluation, afterDeviceId) {
+  const evaluation = getDevicesAfter(installEvaluation, afterDeviceId).find(findIncompleteStepId);
+  return evaluation
+    ? { device: evaluation.device, stepId: findIncompleteStepId(evaluation) }
+    : null;
 }

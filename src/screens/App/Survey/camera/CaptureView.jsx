@@ -15,6 +15,7 @@ import { showToast } from '@utils/toast';
 import { createStyles } from './CaptureView.styles';
 import Viewfinder from './Viewfinder';
 
+/** Takes photos, and stays open until the step has its minimum. */
 const CaptureView = ({ target, device, stepEvaluation, onClose }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
@@ -40,12 +41,13 @@ const CaptureView = ({ target, device, stepEvaluation, onClose }) => {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setIsSaving(true);
-    if (await capturePhoto()) {
-      haptics.notifySuccess();
+    const isSaved = await capturePhoto();
+    if (isSaved) haptics.notifySuccess();
+    else haptics.notifyError();
+    if (isSaved && photoCount + 1 >= minPhotos) {
       onClose();
       return;
     }
-    haptics.notifyError();
     isLockedRef.current = false;
     setIsSaving(false);
   };

@@ -1,57 +1,84 @@
+import { faForward } from '@fortawesome/free-solid-svg-icons/faForward';
 import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useStyles } from '@hooks/useStyles';
+import { selectEvaluation } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
 
+import { findSerialOwner } from '../scanBatch';
 import { createStyles } from './ScanView.styles';
 import { useBarcodeScan } from './useBarcodeScan';
 import Viewfinder from './Viewfinder';
 
-const ScanView = ({ target, device, stepEvaluation, onClose }) => {
+/** Scans one identifier or, with `nextDeviceIds`, the serials of a batch of devices in turn. */
+const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onClose }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
-  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const store = useStore();
   const getErrorMessage = useErrorMessage();
+  const [lastScan, setLastScan] = useState(null);
   const { step } = stepEvaluation;
+  const isBatch = nextDeviceIds !== undefined;
+  const batchPrompt = isBatch && t('batch.prompt', { device: device.label });
+  useAnnouncement(batchPrompt);
 
-  const { handleBarcode, refusal } = useBarcodeScan(step, async (identifier) => {
+  const moveOn = () => {
+    const [deviceId, ...remainingIds] = nextDeviceIds ?? [];
+    if (deviceId) navigation.setParams({ deviceId, nextDeviceIds: remainingIds });
+    else onClose();
+  };
+
+  // A single scan saves a duplicate, as typing does, so that two devices can swap serials.
+  const saveIdentifier = async (identifier) => {
+    const installEvaluation = selectEvaluation(store.getState(), target.installId);
+    const owner = isBatch && findSerialOwner(installEvaluation, identifier, device.id);
+    if (owner) return t('common:problem.serial_duplicate.long', { otherDeviceLabel: owner.label });
     try {
-      await dispatch(saveAnswer({ ...target, value: identifier }));
+      await store.dispatch(saveAnswer({ ...target, value: identifier }));
     } catch (error) {
       return getErrorMessage(error);
     }
-    onClose();
+    setLastScan({ title: device.label, message: identifier });
+    moveOn();
     return null;
-  });
+  };
+
+  const { handleBarcode, refusal } = useBarcodeScan(step, saveIdentifier);
+  const notice = refusal ? { tone: 'error', message: refusal } : lastScan;
 
   return (
     <Viewfinder
-      title={device.label}
-      subtitle={step.prompt}
+      title={isBatch ? t('batch.title') : device.label}
+      subtitle={isBatch ? t('batch.remaining', { count: nextDeviceIds.length + 1 }) : step.prompt}
       previewProps={{ onBarcode: handleBarcode }}
-      overlay={<View style={styles.frame} />}
+      overlay={
+        <>
+          <View style={styles.frame} />
+          {notice && <Notice tone="success" {...notice} style={styles.notice} />}
+        </>
+      }
       onClose={onClose}
     >
-      {refusal ? (
-        <Notice tone="error" message={refusal} />
-      ) : (
-        <AppText color="onHeader" style={styles.hint}>
-          {step.hint ?? t('camera.aim')}
-        </AppText>
-      )}
+      <AppText variant={isBatch ? 'title' : 'body'} color="onHeader" style={styles.hint}>
+        {batchPrompt || step.hint || t('camera.aim')}
+      </AppText>
       <Button
         isLarge
         variant="onHeader"
-        icon={faKeyboard}
-        label={t('camera.typeInstead')}
-        onPress={onClose}
+        icon={isBatch ? faForward : faKeyboard}
+        label={isBatch ? t('batch.skip') : t('camera.typeInstead')}
+        onPress={moveOn}
       />
     </Viewfinder>
   );

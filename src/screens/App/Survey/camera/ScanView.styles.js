@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, radius }) =>
+export const createStyles = ({ colors, spacing, radius }) =>
   StyleSheet.create({
     frame: {
       width: '78%',
@@ -10,5 +10,6 @@ export const createStyles = ({ colors, radius }) =>
       borderRadius: radius.sheet,
       pointerEvents: 'none',
     },
+    notice: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.lg },
     hint: { textAlign: 'center' },
   });

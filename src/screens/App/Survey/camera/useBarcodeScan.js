@@ -5,8 +5,11 @@ import { useAdapters } from '@context/AdaptersContext';
 import { isRetailBarcodeType } from '@domain/barcode';
 import { parseIdentifier } from '@domain/identifier';
 
+/** A code reported again within this interval has stayed in front of the camera. */
+const REPEAT_INTERVAL_MS = 2000;
+
 /**
- * Turns the camera's repeated barcode callbacks into one `saveIdentifier` call for each code.
+ * Turns the camera's repeated barcode callbacks into one `saveIdentifier` call for each sighting.
  * @param {object} step the identifier step
  * @param {(identifier: string) => Promise<string | null>} saveIdentifier resolves to the reason
  *   for a refusal, or `null` once saved
@@ -14,14 +17,19 @@ import { parseIdentifier } from '@domain/identifier';
  */
 export function useBarcodeScan(step, saveIdentifier) {
   const { t } = useTranslation('survey');
-  const { haptics } = useAdapters();
+  const { clock, haptics } = useAdapters();
   const [refusal, setRefusal] = useState(null);
-  const seenCodesRef = useRef(new Set());
+  const reportTimesRef = useRef(new Map());
   const isSavingRef = useRef(false);
 
+  const isRepeatedReport = (data) => {
+    const previousMs = reportTimesRef.current.get(data) ?? -Infinity;
+    reportTimesRef.current.set(data, clock.now());
+    return clock.now() - previousMs < REPEAT_INTERVAL_MS;
+  };
+
   const handleBarcode = async ({ data, type }) => {
-    if (isSavingRef.current || isRetailBarcodeType(type) || seenCodesRef.current.has(data)) return;
-    seenCodesRef.current.add(data);
+    if (isSavingRef.current || isRetailBarcodeType(type) || isRepeatedReport(data)) return;
     isSavingRef.current = true;
     const identifier = parseIdentifier(data, step.pattern);
     const reason = identifier ? await saveIdentifier(identifier) : t('camera.mismatch');

@@ -10,13 +10,14 @@ import { useStyles } from '@hooks/useStyles';
 import { createStyles } from './ChoiceStep.styles';
 import ProblemNotice from './ProblemNotice';
 
-const ChoiceStep = ({ step, form, isEditable }) => {
+const ChoiceStep = ({ step, form, isEditable, setAutoAdvance }) => {
   const styles = useStyles(createStyles);
   const { haptics } = useAdapters();
 
   const handleSelect = (option) => {
     haptics.notifySelection();
     const isClearing = option === form.value && !step.required;
+    setAutoAdvance(true);
     form.changeValue(isClearing ? null : option);
   };
 

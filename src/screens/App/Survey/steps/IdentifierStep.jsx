@@ -14,8 +14,9 @@ import CameraAccessNotice from '../camera/CameraAccessNotice';
 import { useCameraPermission } from '../camera/useCameraPermission';
 import { createStyles } from './IdentifierStep.styles';
 import ProblemNotice from './ProblemNotice';
+import ScanBatchButton from './ScanBatchButton';
 
-const IdentifierStep = ({ target, step, form, isEditable, onNext }) => {
+const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -23,10 +24,20 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext }) => {
   const canScan = isEditable && permission !== 'denied';
   const isValid = form.status === 'valid';
 
+  const openScanner = (cameraParams) => {
+    setAutoAdvance(true);
+    navigation.navigate('Camera', cameraParams);
+  };
+
+  const handleChangeText = (text) => {
+    setAutoAdvance(false);
+    form.changeValue(text || null);
+  };
+
   return (
     <>
       {canScan && (
-        <Touchable onPress={() => navigation.navigate('Camera', target)} style={styles.scanTile}>
+        <Touchable onPress={() => openScanner(target)} style={styles.scanTile}>
           <Icon icon={faBarcode} color="primary" size={44} />
           <AppText variant="button" color="primary">
             {t('identifier.scan')}
@@ -39,7 +50,7 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext }) => {
         aria-label={step.label}
         hint={step.formatHint}
         value={form.value ?? ''}
-        onChangeText={(text) => form.changeValue(text || null)}
+        onChangeText={handleChangeText}
         onSubmitEditing={isValid ? onNext : undefined}
         readOnly={!isEditable}
         isValid={isValid}
@@ -55,6 +66,7 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext }) => {
         inputStyle={styles.input}
       />
       <ProblemNotice form={form} />
+      {canScan && step.isSerial && <ScanBatchButton target={target} onScan={openScanner} />}
     </>
   );
 };

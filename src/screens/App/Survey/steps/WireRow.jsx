@@ -7,14 +7,14 @@ import { getWireColorHex } from '@domain/wiring';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './WireRow.styles';
+import { getColorName } from './wiringPairs';
 
 /** A terminal block, its wire, and the colour's name. `color` is `null` without a wire. */
 const WireRow = ({ terminal, color, onPress }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const hex = getWireColorHex(color);
-  const colorName = hex ? t(`wireColor.${color}`) : color;
-  const title = colorName ?? (onPress ? t('wiring.chooseColor') : t('wiring.noWire'));
+  const title = getColorName(color, t) ?? (onPress ? t('wiring.chooseColor') : t('wiring.noWire'));
 
   return (
     <ListRow

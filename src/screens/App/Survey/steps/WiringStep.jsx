@@ -1,3 +1,4 @@
+import { faWandMagicSparkles } from '@fortawesome/free-solid-svg-icons/faWandMagicSparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,14 +7,19 @@ import Button from '@components/atoms/Button';
 import Card from '@components/atoms/Card';
 import SectionTitle from '@components/atoms/SectionTitle';
 import Notice from '@components/molecules/Notice';
-import { findWiringWarnings } from '@domain/wiring';
+import { findWiringWarnings, getUsualWiring } from '@domain/wiring';
 import { useStyles } from '@hooks/useStyles';
 
 import GuideLink from '../GuideLink';
 import ProblemNotice from './ProblemNotice';
 import WireColorSheet from './WireColorSheet';
 import WireRow from './WireRow';
-import { getTerminalColor, partitionTerminals, setTerminalColor } from './wiringPairs';
+import {
+  fillUsualWiring,
+  getTerminalColor,
+  partitionTerminals,
+  setTerminalColor,
+} from './wiringPairs';
 import { createStyles } from './WiringStep.styles';
 
 const WiringStep = ({ target, step, form, isEditable }) => {
@@ -22,6 +28,7 @@ const WiringStep = ({ target, step, form, isEditable }) => {
   const [openTerminal, setOpenTerminal] = useState(null);
   const pairs = form.value ?? [];
   const { listedTerminals, spareTerminals } = partitionTerminals(step, pairs);
+  const canFillUsual = isEditable && form.status !== 'valid' && getUsualWiring(step).length > 0;
 
   const handleColorChange = (color) => {
     form.changeValue(setTerminalColor(step, pairs, openTerminal.id, color));
@@ -41,6 +48,14 @@ const WiringStep = ({ target, step, form, isEditable }) => {
             />
           ))}
         </Card>
+      )}
+      {canFillUsual && (
+        <Button
+          variant="tonal"
+          icon={faWandMagicSparkles}
+          label={t('wiring.usual')}
+          onPress={() => form.changeValue(fillUsualWiring(step, pairs))}
+        />
       )}
       <ProblemNotice form={form} />
       {findWiringWarnings(step, pairs).map(({ message, guideSectionId }) => (

@@ -1,3 +1,10 @@
+import { getUsualWiring, getWireColorHex } from '@domain/wiring';
+
+/** Translates a palette colour with the survey namespace's `t`; a typed name stays as typed. */
+export function getColorName(color, t) {
+  return getWireColorHex(color) ? t(`wireColor.${color}`) : color;
+}
+
 /** Returns the colour on a terminal, or `null` when it has no wire. */
 export function getTerminalColor(pairs, terminalId) {
   return pairs.find((pair) => pair.terminal === terminalId)?.color ?? null;
@@ -15,6 +22,15 @@ export function setTerminalColor(step, pairs, terminalId, color) {
     }))
     .filter((pair) => pair.color !== null);
   return newPairs.length > 0 ? newPairs : null;
+}
+
+/** Adds the template's usual pairs, and keeps the colours that are already chosen. */
+export function fillUsualWiring(step, pairs) {
+  return pairs.reduce(
+    (filledPairs, { terminal, color }) =>
+      setTerminalColor(step, filledPairs, terminal, color) ?? [],
+    getUsualWiring(step),
+  );
 }
 
 /** Splits the terminals into those that get a row (required or wired) and those that can be added. */

@@ -1,0 +1,56 @@
+import { getVisibleSteps } from '@domain/steps';
+
+import { getDevicesAfter } from '../surveyOrder';
+
+const COPYABLE_KINDS = ['wiring', 'setpoint', 'choice'];
+
+/** Identifiers, photos, notes and the results of functional checks belong to one device. */
+export function isStepCopyable(step) {
+  return COPYABLE_KINDS.includes(step.kind) && !step.isFunctionalCheck;
+}
+
+function findValidStep(evaluation, stepId) {
+  return evaluation.steps.find(({ step, status }) => step.id === stepId && status === 'valid');
+}
+
+/** Returns the other finished devices that answered `stepId`, nearest preceding device first. */
+export function findCopySources(installEvaluation, deviceId, stepId) {
+  return getDevicesAfter(installEvaluation, deviceId)
+    .filter((evaluation) => evaluation.blankCount === 0 && findValidStep(evaluation, stepId))
+    .reverse();
+}
+
+/**
+ * Returns the source's step evaluations to copy, in survey order. The destination's valid answers
+ * are kept, and a step that they hide is left out.
+ * @param {import('@domain/evaluation').DeviceEvaluation} source
+ * @param {import('@domain/evaluation').DeviceEvaluation} destination
+ */
+export function planCopy(source, destination) {
+  const candidates = source.steps.filter(
+    ({ step, status }) =>
+      status === 'valid' && isStepCopyable(step) && !findValidStep(destination, step.id),
+  );
+  const getValue = (stepId) =>
+    (findValidStep(destination, stepId) ?? candidates.find(({ step }) => step.id === stepId))
+      ?.value;
+  const visibleSteps = getVisibleSteps(
+    source.steps.map(({ step }) => step),
+    getValue,
+  );
+  return candidates.filter(({ step }) => visibleSteps.includes(step));
+}
+
+/**
+ * Returns one plan for each distinct set of values, from the first source that has it.
+ * @returns {{ device: object, copies: import('@domain/evaluation').StepEvaluation[] }[]}
+ */
+export function planDistinctCopies(sources, destination) {
+  const plansByValues = new Map();
+  for (const source of sources) {
+    const copies = planCopy(source, destination);
+    const key = JSON.stringify(copies.map(({ step, value }) => [step.id, value]));
+    if (!plansByValues.has(key)) plansByValues.set(key, { device: source.device, copies });
+  }
+  return [...plansByValues.values()];
+}
