@@ -1,4 +1,3 @@
-import { createSecretKey } from 'node:crypto';
 import { SignJWT, errors, jwtVerify } from 'jose';
 import { findActiveAccount } from '../accounts/queries.js';
 import { ApiError } from '../errors.js';
@@ -21,7 +20,7 @@ export function createAccessToken({ config }, { id, role }, lifetime = ACCESS_TO
     .setSubject(id)
     .setIssuedAt()
     .setExpirationTime(lifetime)
-    .sign(createSecretKey(config.tokenSecret, 'utf8'));
+    .sign(Buffer.from(config.tokenSecret));
 }
 
 /**
@@ -29,9 +28,17 @@ export function createAccessToken({ config }, { id, role }, lifetime = ACCESS_TO
  * `unauthenticated`. It reads the account each time, so that a deactivation applies at once.
  */
 export function createTokenVerifier({ config, pool }) {
-  const key = createSecretKey(config.tokenSecret, 'utf8');
+  // Given the secret's bytes, jose would import them for every request.
+  const keyPromise = crypto.subtle.importKey(
+    'raw',
+    Buffer.from(config.tokenSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['verify'],
+  );
 
   return async (token) => {
+    const key = await keyPromise;
     const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM] }).catch((error) => {
       throw error instanceof errors.JOSEError ? new ApiError('unauthenticated') : error;
     });

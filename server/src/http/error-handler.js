@@ -7,6 +7,12 @@ const CODES_BY_STATUS = {
   415: 'unsupported_media_type',
 };
 
+// Replacements for the validator's messages that repeat the field or quote a regular expression.
+const REASONS_BY_KEYWORD = {
+  required: 'is required',
+  pattern: 'has an invalid format or character',
+};
+
 export function formatMegabytes(bytes) {
   return `${bytes / 1024 / 1024} MB`;
 }
@@ -18,8 +24,8 @@ function getFieldName(errorPath) {
 }
 
 function toValidationError({ path, message, errorCode }) {
-  // A regular expression would mean nothing to the person who reads the message.
-  const reason = errorCode.startsWith('pattern') ? 'has an invalid format or character' : message;
+  const [keyword] = errorCode.split('.');
+  const reason = REASONS_BY_KEYWORD[keyword] ?? message;
   return new ApiError('invalid_request', { field: getFieldName(path), reason });
 }
 
