@@ -2,7 +2,7 @@ import { isConfident, isQuotable, measureSupport } from './confidence.js';
 import { parseQuestion } from './query.js';
 import { compareScores, rankSections } from './ranking.js';
 
-const STEP_SECTION_BOOST = 1.5;
+const STEP_SECTION_BOOST = 3;
 const STEP_CHAPTER_BOOST = 1.15;
 
 /** How far a cited section's support may fall below that of the best match. */

@@ -41,7 +41,7 @@ export const EVERYDAY_WORDS = splitWords(`
   extra face fact fail fall fast feel felt few figure finish follow force forget forgot found free
   front full gave general given going gone grab great guess guy half hand hard hear heard held high
   hit hold hookup hour huge ideal identify immediately important include increase initial inside
-  instruction keeps kept kick knew large late later learn least left let likely live lose lost low
+  instruction keeps kept kick knew large late later learn least left length let likely live lose lost low
   made main manage manually maybe mention mess middle mind minute miss mode moment morning move
   multiple near nearby necessary needed neither never nice night none normally nothing notice number
   obtain occur old operate opposite order original otherwise outside owner part particular pass past

@@ -13,7 +13,7 @@ export function buildSnippet(query, text) {
   );
   const isMatchingWord = (word) => extractTerms(word).some((term) => queryTerms.has(term));
 
-  const words = text.replace(/\n/g, ' · ').split(/\s+/);
+  const words = text.replace(/([^.])\n/g, '$1 · ').split(/\s+/);
   const firstMatchIndex = words.findIndex(isMatchingWord);
   const lastStartIndex = words.length - SNIPPET_WORD_COUNT;
   const startIndex = Math.max(Math.min(firstMatchIndex - WORDS_BEFORE_MATCH, lastStartIndex), 0);

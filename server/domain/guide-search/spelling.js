@@ -4,6 +4,7 @@ import { getBigrams, getTerm } from './terms.js';
 // grow with the word's length. A swap of two adjacent letters is accepted at any length. The first
 // letter is never changed.
 const MIN_WORD_LENGTH = 3;
+const MAX_WORD_LENGTH = 24;
 const MIN_LENGTH_FOR_INSERTION = 5;
 const MIN_LENGTH_FOR_SUBSTITUTION = 7;
 const MIN_LENGTH_FOR_TWO_EDITS = 10;
@@ -68,7 +69,8 @@ function joinCompounds(guideIndex, words) {
 
 function correctWord(guideIndex, word) {
   const isKnown = guideIndex.words.has(word) || getSectionCount(guideIndex, word) > 0;
-  if (isKnown || word.length < MIN_WORD_LENGTH || /\d/.test(word)) return word;
+  const hasCorrectableLength = word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH;
+  if (isKnown || !hasCorrectableLength || /\d/.test(word)) return word;
   return splitCompound(guideIndex, word) ?? findCorrection(guideIndex, word) ?? word;
 }
 

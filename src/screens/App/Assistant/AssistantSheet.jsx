@@ -32,20 +32,16 @@ const StepAssistantSheet = ({ isVisible, onClose, target }) => {
   };
   const handleOpenCitation = (citation) => leaveSheet('GuideSection', { ...target, ...citation });
   const handleOpenQuestions = () => leaveSheet('Questions', { installId: target.installId });
-  const scrollToLastExchange = () => {
-    if (exchanges.length > 0) scrollViewRef.current?.scrollToEnd();
-  };
+  // Scrolls to the question rather than the end, so that a long answer is read from its start.
+  const handleLastExchangeLayout = ({ nativeEvent: { layout } }) =>
+    scrollViewRef.current?.scrollTo({ y: layout.y });
 
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('title')}
       onClose={onClose}
-      scrollViewProps={{
-        ref: scrollViewRef,
-        onContentSizeChange: scrollToLastExchange,
-        onLayout: scrollToLastExchange,
-      }}
+      scrollViewProps={{ ref: scrollViewRef }}
       footer={
         <QuestionComposer
           initialText={draft}
@@ -71,8 +67,9 @@ const StepAssistantSheet = ({ isVisible, onClose, target }) => {
       )}
       {exchanges.map((exchange) => (
         <ExchangeView
-          key={exchange.questionId}
+          key={exchange.key}
           exchange={exchange}
+          onLayout={exchange === exchanges.at(-1) ? handleLastExchangeLayout : undefined}
           installId={target.installId}
           onRetry={() => retryExchange(exchange)}
           onEscalate={() => escalateExchange(exchange)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useAnnouncement } from '@hooks/useAnnouncement';
@@ -19,11 +20,9 @@ const EscalationNotice = ({ question: { status, reply, repliedAt }, onOpenQuesti
 
   return (
     <>
-      <Notice
-        {...QUESTION_STATUS_APPEARANCE[status]}
-        title={title}
-        message={t(`escalation.${status}.message`)}
-      />
+      <Notice {...QUESTION_STATUS_APPEARANCE[status]} title={title}>
+        <AppText variant="caption">{t(`escalation.${status}.message`)}</AppText>
+      </Notice>
       <Button
         variant="text"
         label={t('openQuestions')}

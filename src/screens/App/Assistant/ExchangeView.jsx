@@ -63,6 +63,7 @@ const ExchangeActions = ({ exchange: { source, answer, error }, onRetry, onEscal
 const ExchangeView = ({
   exchange,
   installId,
+  onLayout,
   onRetry,
   onEscalate,
   onOpenCitation,
@@ -76,7 +77,7 @@ const ExchangeView = ({
   );
 
   return (
-    <View style={styles.exchange}>
+    <View style={styles.exchange} onLayout={onLayout}>
       <View style={styles.questionBubble}>
         <AppText color="onPrimary">{text}</AppText>
       </View>

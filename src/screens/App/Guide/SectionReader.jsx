@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -14,9 +14,7 @@ import GuideMarkdown from './GuideMarkdown';
 import GuideTableRow from './GuideTableRow';
 import { createStyles } from './SectionReader.styles';
 import { useGuideNavigation } from './useGuideNavigation';
-
-/** The height of preceding content that stays in view above a cited passage. */
-const CITED_PASSAGE_OFFSET = 160;
+import { useScrollToPassage } from './useScrollToPassage';
 
 const Passage = ({ passage, passages, isCited }) => {
   const styles = useStyles(createStyles);
@@ -45,16 +43,11 @@ const SectionReader = ({ section, nextSection, citedPassageIndex }) => {
   const contentStyle = useScreenContentStyle();
   const { replaceSection } = useGuideNavigation();
   const passages = useMemo(() => splitPassages(section.body), [section.body]);
-  const scrollViewRef = useRef(null);
-
-  const citedProps = {
-    testID: 'cited-passage',
-    onLayout: ({ nativeEvent: { layout } }) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(layout.y - CITED_PASSAGE_OFFSET, 0) }),
-  };
+  const { scrollViewProps, onPassageLayout } = useScrollToPassage();
+  const citedProps = { testID: 'cited-passage', onLayout: onPassageLayout };
 
   return (
-    <ScrollView ref={scrollViewRef} contentContainerStyle={[contentStyle, styles.content]}>
+    <ScrollView {...scrollViewProps} contentContainerStyle={[contentStyle, styles.content]}>
       <AppText role="heading" variant="headline" style={styles.block}>
         {section.title}
       </AppText>

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectUnreadReplyCount } from '@store/selectors';
+
+import { buildBundle } from '../../dev/fakes/bundles';
+import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
+import { press, renderApp, setOnline } from '../support/renderApp';
+
+const pharmacy = buildBundle(SAMPLE_INSTALLS.small);
+const grill = buildBundle(SAMPLE_INSTALLS.reference);
+
+const REPLY = {
+  status: 'replied',
+  reply: 'Use **port 7**.',
+  repliedAt: '2027-01-08T10:00:00.000Z',
+};
+
+function buildQuestion({ install, devices }, fields) {
+  return {
+    id: crypto.randomUUID(),
+    installId: install.id,
+    deviceId: devices[0].id,
+    stepId: 'gateway-id',
+    kind: 'question',
+    text: `Which port at ${install.site.city}?`,
+    answer: null,
+    citations: [],
+    escalated: true,
+    status: 'open',
+    reply: null,
+    repliedAt: null,
+    createdAt: '2027-01-08T09:00:00.000Z',
+    ...fields,
+  };
+}
+
+function renderQuestions(questions, params) {
+  return renderApp({
+    bundles: [pharmacy, grill],
+    questions,
+    routes: [{ name: 'Questions', params }],
+  });
+}
+
+test('explains how to ask when there are no questions', async () => {
+  await renderQuestions([]);
+
+  expect(screen.getByRole('heading', { name: 'No questions yet' })).toBeOnTheScreen();
+});
+
+test('shows an unanswered question as Open', async () => {
+  await renderQuestions([buildQuestion(pharmacy)]);
+
+  expect(screen.getByText('Open')).toBeOnTheScreen();
+});
+
+test("lists only the install's questions when opened from an install", async () => {
+  await renderQuestions([buildQuestion(pharmacy), buildQuestion(grill)], {
+    installId: grill.install.id,
+  });
+
+  expect(screen.getByText('Which port at Tacoma?')).toBeOnTheScreen();
+  expect(screen.queryByText('Which port at Seattle?')).toBeNull();
+});
+
+test('shows a reply offline, with its markup as text', async () => {
+  await setOnline(await renderQuestions([buildQuestion(pharmacy, REPLY)]), false);
+
+  expect(screen.getByText('Use **port 7**.')).toBeOnTheScreen();
+});
+
+test('marks a reply read but shows it as new during the visit', async () => {
+  const { store } = await renderQuestions([buildQuestion(pharmacy, REPLY)]);
+
+  expect(selectUnreadReplyCount(store.getState())).toBe(0);
+  expect(screen.getByText('New reply')).toBeOnTheScreen();
+});
+
+test('a reply is no longer new on the next visit', async () => {
+  await renderQuestions([buildQuestion(pharmacy, REPLY)]);
+  await press('Back office · ID', 'link');
+
+  await press('Go back');
+
+  expect(screen.getByText('Replied')).toBeOnTheScreen();
+});
+
+test("labels a report that a device can't be installed", async () => {
+  await renderQuestions([buildQuestion(pharmacy, { kind: 'cannot_install' })]);
+
+  expect(screen.getByText("Northgate Pharmacy · Can't install")).toBeOnTheScreen();
+});
