@@ -11,6 +11,13 @@ const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", que
   (SELECT json_build_object('label', label, 'isRemoved', removed_at IS NOT NULL) FROM devices
    WHERE install_id = questions.install_id AND id = questions.device_id) AS device`;
 
+const SEARCH_CONDITIONS = [
+  'questions.text ILIKE $1',
+  `questions.install_id IN (
+    SELECT installs.id FROM installs JOIN sites ON sites.id = installs.site_id
+    WHERE ${SITE_MATCHES_SEARCH})`,
+];
+
 /** Lists open questions oldest first, or replied ones newest first. */
 export function listEscalatedQuestions(client, { search, status, ...position }) {
   return selectPage(
@@ -18,10 +25,9 @@ export function listEscalatedQuestions(client, { search, status, ...position }) 
     {
       columns: QUESTION_COLUMNS,
       from: 'questions',
-      where: `escalated AND questions.status = $2 AND ($1::text IS NULL OR questions.text ILIKE $1
-        OR questions.install_id = ANY (ARRAY(
-          SELECT installs.id FROM installs JOIN sites ON sites.id = installs.site_id
-          WHERE ${SITE_MATCHES_SEARCH})))`,
+      where: (search ? SEARCH_CONDITIONS : ['$1::text IS NULL']).map(
+        (condition) => `escalated AND questions.status = $2 AND ${condition}`,
+      ),
       values: [toSearchPattern(search), status],
       sortKeys: ['questions.created_at', 'questions.install_id', 'questions.id'],
       isDescending: status === 'replied',

@@ -11,18 +11,24 @@ function toSiteValues({ name, addressLine, city, contactName, contactPhone, acce
   return [name, addressLine, city, contactName, contactPhone, accessNotes];
 }
 
-export function listSites(client, { search, ...position }) {
-  return selectPage(
+/**
+ * Lists sites by name. A search is paginated by id and sorted within each page instead: a chain's
+ * sites are adjacent in name order, so that scan would read every site that precedes them.
+ */
+export async function listSites(client, { search, ...position }) {
+  const page = await selectPage(
     client,
     {
       columns: SITE_COLUMNS,
       from: 'sites',
       where: SITE_MATCHES_SEARCH,
       values: [toSearchPattern(search)],
-      sortKeys: ['name', 'id'],
+      sortKeys: search ? ['id'] : ['name', 'id'],
     },
     position,
   );
+  if (search) page.rows.sort((first, second) => first.name.localeCompare(second.name));
+  return page;
 }
 
 export async function findSite(client, siteId) {

@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+
+import {
+  countWaitingWork,
+  listInstalls,
+  listReviewQueue,
+} from '../../src/assignments/list-queries.js';
+import { PAGE_SIZE } from '../../src/database/pagination.js';
+import { listSites } from '../../src/sites/queries.js';
+import { createTestContext } from '../support/environment.js';
+import { createInstall, createTestAccount } from '../support/factories.js';
+
+const INSTALL_COUNT = 2 * PAGE_SIZE + 3;
+
+let database;
+let pool;
+
+before(async () => {
+  database = await createTestContext();
+  ({ pool } = database.context);
+  const technician = await createTestAccount(database.context);
+  for (let index = 0; index < INSTALL_COUNT; index += 1) {
+    await createInstall(database.context, technician.id);
+  }
+  await pool.query(
+    `UPDATE installs SET status = 'submitted', submitted_at = now() - random() * interval '1 day'`,
+  );
+});
+
+after(() => database.close());
+
+async function readAllRows(listPage, query = {}) {
+  const page = await listPage(pool, query);
+  if (!page.nextCursor) return page.rows;
+  return [...page.rows, ...(await readAllRows(listPage, { ...query, after: page.nextCursor }))];
+}
+
+test('pages through installs of one date without a gap or a repeat', async () => {
+  const ids = (await readAllRows(listInstalls)).map(({ id }) => id);
+
+  assert.deepEqual([ids.length, new Set(ids).size], [INSTALL_COUNT, INSTALL_COUNT]);
+});
+
+test('pages through every site that matches a search', async () => {
+  const rows = await readAllRows(listSites, { search: 'grill' });
+
+  assert.equal(new Set(rows.map(({ id }) => id)).size, INSTALL_COUNT);
+});
+
+test('goes back to the same page', async () => {
+  const firstPage = await listInstalls(pool, {});
+  const secondPage = await listInstalls(pool, { after: firstPage.nextCursor });
+  const thirdPage = await listInstalls(pool, { after: secondPage.nextCursor });
+
+  assert.deepEqual(await listInstalls(pool, { before: thirdPage.previousCursor }), secondPage);
+  assert.deepEqual(await listInstalls(pool, { before: secondPage.previousCursor }), firstPage);
+});
+
+test('shows the first page when no row follows the cursor', async () => {
+  const { cursor } = (await readAllRows(listReviewQueue)).at(-1);
+
+  assert.deepEqual(await listReviewQueue(pool, { after: cursor }), await listReviewQueue(pool, {}));
+});
+
+test('orders the review queue by longest wait', async () => {
+  const times = (await readAllRows(listReviewQueue)).map(({ submittedAt }) => submittedAt);
+
+  assert.deepEqual(
+    times,
+    times.toSorted((first, second) => first - second),
+  );
+});
+
+test('matches a wildcard character literally', async () => {
+  assert.deepEqual((await listInstalls(pool, { search: 'Har%' })).rows, []);
+});
+
+test('stops counting waiting work at the limit', async () => {
+  assert.deepEqual(await countWaitingWork(pool, 10), { reviewCount: 10, questionCount: 0 });
+});

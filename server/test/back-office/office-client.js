@@ -1,0 +1,62 @@
+import { after, before } from 'node:test';
+
+import supertest from 'supertest';
+
+import { createTestAccount } from '../support/factories.js';
+import { startTestServer } from '../support/test-server.js';
+
+export const PASSWORD = 'correct horse battery';
+
+export function readFieldValue(html, name) {
+  return new RegExp(`name="${name}" value="([^"]*)"`).exec(html)?.[1];
+}
+
+/** A browser's requests to the back office: it keeps cookies, and posts forms with their token. */
+export function createOfficeClient(url) {
+  const agent = supertest.agent(url);
+  const getPage = (path) => agent.get(`/office${path}`);
+
+  async function postForm(path, fields = {}) {
+    const { text } = await getPage('/sign-in').redirects(2);
+    const form = { _csrf: readFieldValue(text, '_csrf'), ...fields };
+    return agent.post(`/office${path}`).type('form').send(form);
+  }
+
+  return {
+    agent,
+    getPage,
+    postForm,
+    readPage: async (path) => (await getPage(path).expect(200)).text,
+    signIn: (email, password = PASSWORD) => postForm('/sign-in', { email, password }),
+    isSignedIn: async () => (await getPage('/reviews')).status === 200,
+  };
+}
+
+/** Creates an account, a reviewer unless `overrides` says otherwise, and signs it in. */
+export async function signInToOffice({ url, context }, overrides) {
+  const fields = { role: 'reviewer', password: PASSWORD, ...overrides };
+  const account = await createTestAccount(context, fields);
+  const client = createOfficeClient(url);
+  await client.signIn(account.email);
+  return { ...client, account };
+}
+
+/** Starts one server for the test file. `office` is a signed-in admin. */
+export function setUpOffice() {
+  const fixture = {};
+  before(async () => {
+    Object.assign(fixture, await startTestServer());
+    fixture.office = await signInToOffice(fixture, { role: 'admin', displayName: 'Ada Admin' });
+  });
+  after(() => fixture.close());
+  return fixture;
+}
+
+/** Returns a list that collects the socket notifications for one account from now on. */
+export function collectNotifications({ context }, accountId) {
+  const notifications = [];
+  context.events.on('notification', ({ accountId: recipientId, name, payload }) => {
+    if (recipientId === accountId) notifications.push({ name, ...payload });
+  });
+  return notifications;
+}

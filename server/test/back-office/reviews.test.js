@@ -1,0 +1,237 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import {
+  createAnsweredInstall,
+  createCompleteInstall,
+  createSubmittedInstall,
+} from '../support/scenarios.js';
+import {
+  collectNotifications,
+  readFieldValue,
+  setUpOffice,
+  signInToOffice,
+} from './office-client.js';
+
+const server = setUpOffice();
+
+const readReview = ({ installId }) => server.office.readPage(`/installs/${installId}/review`);
+const getStatus = async ({ phone }) => (await phone.readBundle()).install.status;
+
+/** Opens the review page, and returns a function that posts its decision form. */
+async function openReview({ installId }, office = server.office) {
+  const path = `/installs/${installId}/review`;
+  const submittedAt = readFieldValue(await office.readPage(path), 'submittedAt');
+  return (fields) => office.postForm(path, { submittedAt, ...fields });
+}
+
+async function postDecision(scenario, fields) {
+  return (await openReview(scenario))(fields);
+}
+
+function getReturnFields({ deviceId }, stepId = 'setpoint') {
+  return { decision: 'return', comment: 'One fix', [`flag:${deviceId}:${stepId}`]: 'Redo this' };
+}
+
+function postAdvice({ installId, deviceId }, comment = 'Check R') {
+  return server.office.postForm(`/installs/${installId}/flags`, {
+    [`flag:${deviceId}:wiring`]: comment,
+  });
+}
+
+test('records who approved an install', async () => {
+  const scenario = await createSubmittedInstall(server);
+
+  await postDecision(scenario, { decision: 'approve' });
+
+  const { install, history } = await scenario.phone.readBundle();
+  assert.equal(install.status, 'approved');
+  assert.deepEqual([history.at(-1).type, history.at(-1).actorName], ['approved', 'Ada Admin']);
+});
+
+test('notifies the technician of a return, with its comment', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const notifications = collectNotifications(server, scenario.technician.id);
+
+  await postDecision(scenario, getReturnFields(scenario));
+
+  assert.deepEqual(notifications, [
+    {
+      name: 'install:status',
+      id: scenario.installId,
+      status: 'returned',
+      reviewComment: 'One fix',
+    },
+  ]);
+});
+
+test('reopens only the flagged step', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const { phone } = scenario;
+  await postDecision(scenario, getReturnFields(scenario));
+
+  const { body } = await phone.saveAnswers([
+    phone.createAnswerItem('setpoint', { text: '22', unit: '°C' }),
+    phone.createAnswerItem('note', 'Not flagged'),
+  ]);
+
+  assert.deepEqual(
+    body.results.map(({ outcome }) => outcome),
+    ['applied', 'refused'],
+  );
+});
+
+test('refuses a return with no flag', async () => {
+  const scenario = await createSubmittedInstall(server);
+
+  const response = await postDecision(scenario, { decision: 'return', comment: 'One fix' });
+
+  assert.match(response.text, /Flag at least one step/);
+  assert.equal(await getStatus(scenario), 'submitted');
+});
+
+test('keeps the typed flags when a return has no comment', async () => {
+  const scenario = await createSubmittedInstall(server);
+
+  const response = await postDecision(scenario, { ...getReturnFields(scenario), comment: ' ' });
+
+  assert.match(response.text, /id="comment-error"/);
+  assert.match(response.text, />Redo this<\/textarea>/);
+});
+
+test('refuses an approval that has flags', async () => {
+  const scenario = await createSubmittedInstall(server);
+
+  await postDecision(scenario, { ...getReturnFields(scenario), decision: 'approve' });
+
+  assert.equal(await getStatus(scenario), 'submitted');
+});
+
+test('refuses a flag on a hidden step', async () => {
+  const scenario = await createSubmittedInstall(server);
+
+  const response = await postDecision(scenario, getReturnFields(scenario, 'valve'));
+
+  assert.equal(response.status, 409);
+});
+
+test('accepts one of two simultaneous decisions, and tells the other reviewer', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const postFirst = await openReview(scenario);
+  const postSecond = await openReview(scenario, await signInToOffice(server));
+
+  const responses = await Promise.all([
+    postFirst({ decision: 'approve' }),
+    postSecond(getReturnFields(scenario)),
+  ]);
+
+  const [accepted, refused] = responses.sort((first, second) => first.status - second.status);
+  assert.deepEqual([accepted.status, refused.status], [303, 409]);
+  assert.match(refused.text, new RegExp(`already ${await getStatus(scenario)} this install`));
+});
+
+test('refuses a decision on an earlier submission', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const postStaleDecision = await openReview(scenario);
+  await postDecision(scenario, getReturnFields(scenario));
+  await scenario.phone.submit(scenario.uploads).expect(200);
+
+  const response = await postStaleDecision({ decision: 'approve' });
+
+  assert.match(response.text, /submitted this install again/);
+  assert.equal(await getStatus(scenario), 'submitted');
+});
+
+test('accepts a decision although a question arrived during the review', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const postOpenDecision = await openReview(scenario);
+  await scenario.phone.escalate('May I leave?').expect(200);
+
+  await postOpenDecision({ decision: 'approve' });
+
+  assert.equal(await getStatus(scenario), 'approved');
+});
+
+test('shows an answer that changed since the return', async () => {
+  const scenario = await createSubmittedInstall(server);
+  await postDecision(scenario, getReturnFields(scenario));
+
+  await scenario.phone.saveAnswer('setpoint', { text: '22', unit: '°C' });
+
+  assert.match(await readReview(scenario), /22 °C<\/span>\s*<small[^>]*>Was 21 °C/);
+});
+
+test('shows a photo that was replaced since the return', async () => {
+  const scenario = await createSubmittedInstall(server);
+  await postDecision(scenario, getReturnFields(scenario, 'photos'));
+
+  await scenario.phone.deleteMedia(scenario.photoId).expect(200);
+  await scenario.phone.uploadPhoto({ mediaId: randomUUID() }).expect(200);
+
+  assert.match(await readReview(scenario), /1 photo added, 1 removed/);
+});
+
+test('points out a flagged step that was resubmitted unchanged', async () => {
+  const scenario = await createSubmittedInstall(server);
+  await postDecision(scenario, getReturnFields(scenario));
+
+  await scenario.phone.submit(scenario.uploads).expect(200);
+
+  assert.match(await readReview(scenario), /Not changed/);
+});
+
+test('lists a setpoint that changed after signing', async () => {
+  const scenario = await createAnsweredInstall(server);
+  const items = [{ stepId: 'setpoint', label: 'setpoint', text: '19 °C' }];
+  const device = { deviceId: scenario.deviceId, label: 'Dining room', equipmentType: 'thermostat' };
+
+  await scenario.phone
+    .uploadSignature({ readBack: JSON.stringify([{ ...device, items }]) })
+    .expect(200);
+
+  assert.match(await readReview(scenario), /setpoint: was 19 °C, now 21 °C/);
+});
+
+test('shows markup in an answer as text', async () => {
+  const scenario = await createAnsweredInstall(server);
+
+  await scenario.phone.saveAnswer('note', '<b>Bold</b>');
+
+  assert.match(await readReview(scenario), /&lt;b&gt;Bold&lt;\/b&gt;/);
+});
+
+test('sends advice to the phone under a new revision', async () => {
+  const scenario = await createCompleteInstall(server);
+  const { install: earlierInstall } = await scenario.phone.readBundle();
+
+  await postAdvice(scenario);
+
+  const { install, flags } = await scenario.phone.readBundle();
+  assert.equal(install.revision, earlierInstall.revision + 1);
+  assert.deepEqual([flags[0].kind, flags[0].comment], ['advice', 'Check R']);
+});
+
+test('does not block Submit with advice', async () => {
+  const scenario = await createCompleteInstall(server);
+  await postAdvice(scenario);
+
+  const response = await scenario.phone.submit(scenario.uploads);
+
+  assert.equal(response.body.status, 'submitted');
+});
+
+test('refuses advice on a commissioned device whose photos are not up', async () => {
+  const scenario = await createAnsweredInstall(server);
+  await scenario.phone.commission(scenario.serial).expect(200);
+
+  assert.equal((await postAdvice(scenario)).status, 409);
+});
+
+test('shows the error beside empty advice', async () => {
+  const scenario = await createCompleteInstall(server);
+
+  const response = await postAdvice(scenario, '');
+
+  assert.match(response.text, /:wiring-error">Say what needs attention/);
+});
