@@ -1,0 +1,65 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+
+/**
+ * Preloading copies stylesheets into inline styles, which the content security policy blocks.
+ * Legacy mode skips cross-origin frames, which these pages do not have, and opens no extra page.
+ */
+function createAxeBuilder(page) {
+  return new AxeBuilder({ page }).options({ preload: false }).setLegacyMode();
+}
+
+/** What every back-office page has: the navigation, notices, a search and rows. */
+export class OfficePage {
+  constructor(page) {
+    this.page = page;
+    this.content = page.getByRole('main');
+    this.heading = page.getByRole('heading', { level: 1 });
+    this.successNotice = this.content.locator('> [role="status"].notice');
+    this.errorNotice = page.getByRole('alert');
+  }
+
+  async openSection(name) {
+    await this.page.getByRole('navigation', { name: 'Main' }).getByRole('link', { name }).click();
+    await expect(this.heading).toHaveText(name);
+  }
+
+  followLink(name) {
+    return this.content.getByRole('link', { name, exact: true }).first().click();
+  }
+
+  pressButton(name) {
+    return this.content.getByRole('button', { name, exact: true }).click();
+  }
+
+  getField(label) {
+    return this.content.getByLabel(label);
+  }
+
+  getRow(text) {
+    return this.content.getByRole('row').filter({ hasText: text });
+  }
+
+  async searchList(text) {
+    await this.page.getByRole('searchbox').fill(text);
+    await this.page.keyboard.press('Enter');
+    await this.page.waitForURL((url) => url.searchParams.get('search') === text);
+  }
+
+  /** Runs axe in the light theme, and its contrast rule in the dark one too. */
+  async expectAccessible() {
+    const { page } = this;
+    await page.waitForLoadState();
+    await page.emulateMedia({ colorScheme: 'dark' });
+    const dark = await createAxeBuilder(page).withRules('color-contrast').analyze();
+    await page.emulateMedia({ colorScheme: 'light' });
+    const light = await createAxeBuilder(page).analyze();
+
+    const findings = [...light.violations, ...dark.violations]
+      .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+    expect(findings, `axe findings on ${page.url()}`).toEqual([]);
+  }
+}

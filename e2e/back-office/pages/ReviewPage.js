@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+
+import { OfficePage } from './OfficePage.js';
+
+export class ReviewPage extends OfficePage {
+  /** Opens the review of an install in any status. */
+  async openReview(siteName) {
+    await this.openSection('Installs');
+    await this.followLink(siteName);
+    await this.followLink('Review');
+    await this.page.waitForURL('**/review');
+  }
+
+  getStep(deviceLabel, stepLabel) {
+    return this.page.getByRole('group', { name: `${deviceLabel}: ${stepLabel}`, exact: true });
+  }
+
+  getChangesSinceReturn() {
+    return this.page.getByRole('region', { name: 'Since the return' });
+  }
+
+  async flagStep({ deviceLabel, stepLabel, comment }) {
+    const step = this.getStep(deviceLabel, stepLabel);
+    await step.getByTitle('Flag this step').click();
+    await step.getByRole('textbox').fill(comment);
+  }
+
+  /** Flags a step of an install in progress. */
+  async sendAdvice(flag) {
+    await this.flagStep(flag);
+    const step = this.getStep(flag.deviceLabel, flag.stepLabel);
+    await step.getByRole('button', { name: 'Send to the phone' }).click();
+    await expect(step).toContainText(`Advice sent: ${flag.comment}`);
+  }
+
+  /** @param {{ deviceLabel: string, stepLabel: string, comment: string }[]} flags */
+  async returnInstall(comment, flags) {
+    for (const flag of flags) await this.flagStep(flag);
+    await this.getField('Comment for the technician').fill(comment);
+    await this.pressButton('Return');
+    await expect(this.successNotice).toHaveText('Returned to the technician.');
+  }
+
+  async approveInstall() {
+    await this.pressButton('Approve');
+    await expect(this.successNotice).toHaveText('Install approved.');
+  }
+}
