@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { isInstallOpen, isStepEditable } from '@domain/editing.js';
 import { evaluateDevice, findDuplicateSerials, summarizeEvaluations } from '@domain/evaluation.js';
+import { parseIdentifier } from '@domain/identifier.js';
 import { findSubmitBlockers } from '@domain/submit.js';
 
 import { getDeviceView, getDeviceViews, getManagerName, getSignature } from './localView.js';
@@ -10,31 +11,21 @@ import { getBundle } from './tables.js';
 
 // The domain rules, applied to the local view and memoized per device.
 
-const getSerialStepIds = weakMapMemoize(
-  (steps) => new Set(steps.filter((step) => step.isSerial).map((step) => step.id)),
-);
+const readSerial = weakMapMemoize(({ device, answers }, steps) => {
+  const step = steps.find((each) => each.isSerial && each.equipmentType === device.equipmentType);
+  const text = answers.find(({ stepId }) => stepId === step?.id)?.value;
+  return text ? parseIdentifier(text, step.pattern) : null;
+});
 
-const findSerialAnswer = weakMapMemoize((deviceView, steps) =>
-  deviceView.answers.find(({ stepId }) => getSerialStepIds(steps).has(stepId)),
-);
-
-/** The last result for each bundle's steps. Most edits change no serial and no label. */
-const duplicateCache = new WeakMap();
-
+/** Applies the rule only to devices that share a serial, since it parses each serial again. */
 const findDuplicates = weakMapMemoize((deviceViews, steps) => {
-  const devices = deviceViews.map(({ device }) => device);
-  const answers = deviceViews.map((view) => findSerialAnswer(view, steps)).filter(Boolean);
-  const inputs = [...answers, ...devices.map(({ label }) => label)];
+  const serials = deviceViews.map((view) => readSerial(view, steps));
+  const counts = new Map();
+  for (const serial of serials) counts.set(serial, (counts.get(serial) ?? 0) + 1);
 
-  const cached = duplicateCache.get(steps);
-  const isUnchanged =
-    cached?.inputs.length === inputs.length &&
-    inputs.every((input, index) => input === cached.inputs[index]);
-  if (isUnchanged) return cached.duplicates;
-
-  const duplicates = findDuplicateSerials({ devices, steps, answers });
-  duplicateCache.set(steps, { inputs, duplicates });
-  return duplicates;
+  const views = deviceViews.filter((_, index) => serials[index] && counts.get(serials[index]) > 1);
+  const answers = views.flatMap((view) => view.answers);
+  return findDuplicateSerials({ devices: views.map(({ device }) => device), steps, answers });
 });
 
 const evaluateDeviceView = weakMapMemoize((deviceView, steps, duplicateOfLabel) =>

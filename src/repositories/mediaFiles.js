@@ -1,4 +1,5 @@
 import { accessStorage } from './errors.js';
+import { findRecord, isUnsent, RECORD_IDS } from './records.js';
 import { getValue, listAllRows, removeRow } from './tables.js';
 
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
@@ -44,12 +45,18 @@ export function removeOrphanedFiles(account) {
   });
 }
 
+/** A signature whose name was corrected after its upload needs its file for another one. */
+function isAwaitingUpload(tables, upload) {
+  const record = findRecord(tables, upload, RECORD_IDS.media(upload.id));
+  return record !== undefined && isUnsent(record);
+}
+
 /** Removes local copies 7 days after their upload. A file that has not uploaded has no such row. */
 export function removeExpiredUploads(account) {
   return account.database.runTransaction(async (tables, commit) => {
-    const expiredUploads = listAllRows(tables.uploads).filter(
-      ({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS,
-    );
+    const expiredUploads = listAllRows(tables.uploads)
+      .filter(({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS)
+      .filter((upload) => !isAwaitingUpload(tables, upload));
     await commit(expiredUploads.map((upload) => removeRow('uploads', upload)));
     await removeUnusedFiles(account, expiredUploads.map(getFilePath));
   });

@@ -7,7 +7,7 @@ import {
 import { storeQuestionList } from '@repositories/questions.js';
 import { getBundle, getGuide, getValue } from '@repositories/tables.js';
 
-import { createGuideDownloader } from './guideDownload.js';
+import { createGuideDownloader, GUIDE_DOWNLOAD_ID } from './guideDownload.js';
 import { coalesceRuns, settleAll } from './promises.js';
 import { findPullNotices } from './pullNotices.js';
 
@@ -73,6 +73,7 @@ export function createPuller(context) {
       ...outdatedIds.map(pullInstall),
       hasGuide && guideVersion !== null && ensureGuide(guideVersion),
     ]);
+    report.downloadsPulled(hasGuide ? [...downloadedIds, GUIDE_DOWNLOAD_ID] : downloadedIds);
   }
 
   async function pullQuestions() {

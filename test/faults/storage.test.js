@@ -294,6 +294,18 @@ describe('photo retention', () => {
     expect(Buffer.from(await response.arrayBuffer()).toString('base64')).toBe(photo.base64);
   });
 
+  test('keeps the file of an old signature whose corrected name is unsent', async () => {
+    const visit = await startVisit(backend);
+    await visit.sign();
+    await visit.waitForSync();
+    await visit.phone.setOnline(false);
+    await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
+
+    await relaunchAfter(visit, 8 * DAY_MS);
+
+    expect(listPaths(visit, 'media')).toHaveLength(1);
+  });
+
   test('keeps unsent photos past 7 days, and review starts only after they upload', async () => {
     const visit = await startVisit(backend);
     await visit.completeInstall();

@@ -47,6 +47,10 @@ const activitySlice = createSlice({
     downloadFinished(activity, { payload: id }) {
       delete activity.downloads[id];
     },
+    /** A pull has brought these up to date, so an earlier failure no longer applies. */
+    downloadsPulled({ downloads }, { payload: ids }) {
+      for (const id of ids) if (downloads[id]?.state === 'failed') delete downloads[id];
+    },
 
     noticeAdded: {
       prepare: (notice) => ({ payload: { id: nanoid(), ...notice } }),

@@ -24,12 +24,21 @@ const sessionSlice = createSlice({
       status: 'signed_out',
       ...(expiry && { signInState: 'expired', expiredUnsentCount: expiry.expiredUnsentCount }),
     }),
+    technicianChanged(session, { payload: technician }) {
+      session.technician = technician;
+    },
     signInStateChanged(session, { payload: signInState }) {
       session.signInState = signInState;
     },
   },
 });
 
-export const { loadStarted, loadFailed, sessionStarted, sessionEnded, signInStateChanged } =
-  sessionSlice.actions;
+export const {
+  loadStarted,
+  loadFailed,
+  sessionStarted,
+  sessionEnded,
+  technicianChanged,
+  signInStateChanged,
+} = sessionSlice.actions;
 export default sessionSlice.reducer;

@@ -24,13 +24,20 @@ function applyRowChange(tables, change) {
   else parent[change.row.id] = change.row;
 }
 
-/** Builds the new array from plain values: searching an Immer draft would proxy every item. */
+/**
+ * Rebuilds the queue from the oldest changed item on, so a new edit costs the same however many
+ * wait before it. `items` is a plain array: searching an Immer draft would proxy every item.
+ */
 function applyOutboxChanges(items, changes) {
-  const changedIds = new Set(changes.map(({ row }) => row.id));
-  const removedIds = new Set(changes.filter(({ isRemoval }) => isRemoval).map(({ row }) => row.id));
-  const putItems = changes.map(({ row }) => row).filter(({ id }) => !removedIds.has(id));
-  const keptItems = items.filter(({ id }) => !changedIds.has(id));
-  return Object.freeze([...keptItems, ...putItems].sort(compareByCreatedAt));
+  const changedItems = changes.map(({ row }) => row).sort(compareByCreatedAt);
+  const startIndex = items.findLastIndex((item) => item.createdAt < changedItems[0].createdAt) + 1;
+
+  const itemsById = new Map(items.slice(startIndex).map((item) => [item.id, item]));
+  for (const item of changedItems) itemsById.set(item.id, item);
+  for (const { row, isRemoval } of changes) if (isRemoval) itemsById.delete(row.id);
+
+  const laterItems = [...itemsById.values()].sort(compareByCreatedAt);
+  return Object.freeze(items.slice(0, startIndex).concat(laterItems));
 }
 
 /** The in-memory copy of the signed-in account's stored rows. */

@@ -17,6 +17,7 @@ import {
   sessionEnded,
   sessionStarted,
   signInStateChanged,
+  technicianChanged,
 } from '../slices/sessionSlice.js';
 import { rowsChanged } from '../slices/tablesSlice.js';
 
@@ -51,8 +52,10 @@ const expireSession =
   async (dispatch, getState, { keyValueStorage }) => {
     await dispatch(closeAccount());
     const session = { technician: null, expiredUnsentCount: countOutboxItems(getState().tables) };
-    // If this write fails, the next launch finds the refresh token rejected and ends up here again.
-    await writeSession(keyValueStorage, session).catch(() => {});
+    // A full disk can refuse the write, but the stored session must not outlive its tokens.
+    await Promise.allSettled([
+      writeSession(keyValueStorage, session).catch(() => removeSession(keyValueStorage)),
+    ]);
     dispatch(sessionEnded(session));
   };
 
@@ -79,14 +82,32 @@ const openAccount = (technician) => async (dispatch, getState, dependencies) => 
   dispatch(sessionStarted(technician));
 };
 
+/** Picks up a name or an email that the office has changed since sign-in. */
+const refreshTechnician =
+  () =>
+  async (dispatch, _getState, { api, keyValueStorage, runtime }) => {
+    const { account, sync } = runtime.openAccount;
+    const technician = await sync.runOnline(api.getTechnician);
+    // The transaction fails once the account has closed, so this cannot undo a sign-out.
+    await account.database.runTransaction(async () => {
+      await writeSession(keyValueStorage, { technician });
+      dispatch(technicianChanged(technician));
+    });
+  };
+
 const loadStoredSession =
   () =>
   async (dispatch, _getState, { keyValueStorage }) => {
     dispatch(loadStarted());
     const { session, preferences } = await readSettings(keyValueStorage);
     dispatch(preferencesChanged(preferences));
-    if (session?.technician) await dispatch(openAccount(session.technician));
-    else dispatch(sessionEnded(session));
+    if (!session?.technician) {
+      dispatch(sessionEnded(session));
+      return;
+    }
+    await dispatch(openAccount(session.technician));
+    // The stored session stays usable offline, so launch neither waits for this nor fails with it.
+    dispatch(refreshTechnician()).catch(() => {});
   };
 
 /**
