@@ -1,23 +1,5 @@
 import { NOT_COMMISSIONED } from '../../dev/fakes/apiWrites.js';
-
-const STEP_DEFAULTS = {
-  equipmentType: 'thermostat',
-  hint: null,
-  required: true,
-  guideSectionId: null,
-  showWhen: null,
-  pattern: null,
-  formatHint: null,
-  isSerial: false,
-  min: null,
-  max: null,
-  unit: null,
-  minPhotos: null,
-  options: null,
-  isFunctionalCheck: false,
-  terminals: [],
-  wiringRules: [],
-};
+import { STEP_DEFAULTS } from '../../dev/fakes/bundles.js';
 
 /** A short thermostat survey. */
 export const SAMPLE_STEPS = [
@@ -25,7 +7,13 @@ export const SAMPLE_STEPS = [
   { id: 'setpoint', kind: 'setpoint', label: 'Setpoint', min: -30, max: 30, unit: '°C' },
   { id: 'photo', kind: 'photo', label: 'Installed photo', minPhotos: 1 },
   { id: 'note', kind: 'note', label: 'Note', required: false },
-].map((step, index) => ({ ...STEP_DEFAULTS, prompt: step.label, order: index + 1, ...step }));
+].map((step, index) => ({
+  ...STEP_DEFAULTS,
+  equipmentType: 'thermostat',
+  prompt: step.label,
+  order: index + 1,
+  ...step,
+}));
 
 export const SAMPLE_GUIDE = {
   version: 1,

@@ -11,7 +11,23 @@ import { OFFICE_STEPS, toggleAssignment } from './officeSteps.js';
 import { TECHNICIAN_STEPS } from './technicianSteps.js';
 import { World } from './World.js';
 
-const STEPS = { ...TECHNICIAN_STEPS, ...OFFICE_STEPS, ...ENVIRONMENT_STEPS };
+const BASIC_STEPS = { ...TECHNICIAN_STEPS, ...OFFICE_STEPS, ...ENVIRONMENT_STEPS };
+
+/** A verdict needs these in a row, which random steps seldom are. */
+const REVIEW_STEP_NAMES = [
+  'recoverEnvironment',
+  'finishInstall',
+  'duplicateWrites',
+  'reviewInstall',
+];
+
+const runReviewRound = (world, choice) =>
+  runSteps(
+    world,
+    REVIEW_STEP_NAMES.map((name) => [name, choice]),
+  );
+
+const STEPS = { ...BASIC_STEPS, reviewRound: [2, runReviewRound] };
 
 /** The longest backoff is 10 minutes, and a device's items wait for its creation first. */
 const MAX_RECOVERY_MINUTES = 25;
@@ -64,14 +80,13 @@ async function stopFaultsAndCheck(world) {
   await assertConverged(world);
 }
 
-async function runScenario(world, steps) {
+async function runSteps(world, steps) {
   for (const [name, choice] of steps) {
     const [, step] = STEPS[name];
     await step(world, choice);
     await world.settle();
     assertPhoneShowsModel(world);
   }
-  await stopFaultsAndCheck(world);
 }
 
 /**
@@ -83,7 +98,8 @@ export async function runSimulation(backend, { seed, runCount, isShrinking }) {
   const totals = { faultCount: 0, reviewCount: 0 };
   const property = fc.asyncProperty(scenarioArbitrary, async ({ deviceCount, steps }) => {
     const world = await World.create(backend, { deviceCount });
-    await runScenario(world, steps);
+    await runSteps(world, steps);
+    await stopFaultsAndCheck(world);
     totals.faultCount += world.faultCount;
     totals.reviewCount += world.submissionCount;
   });
