@@ -67,7 +67,7 @@ const StepAssistantSheet = ({ isVisible, onClose, target }) => {
       )}
       {exchanges.map((exchange) => (
         <ExchangeView
-          key={exchange.key}
+          key={exchange.questionId}
           exchange={exchange}
           onLayout={exchange === exchanges.at(-1) ? handleLastExchangeLayout : undefined}
           installId={target.installId}

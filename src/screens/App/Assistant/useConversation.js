@@ -10,7 +10,6 @@ import { askAssistant, escalateQuestion } from '@store/thunks';
 
 /**
  * @typedef {object} Exchange One question and what became of it.
- * @property {string} key
  * @property {string} questionId Shared by the ask, its retries and its escalation.
  * @property {string} text
  * @property {'waiting' | 'server' | 'offline' | 'failed'} source When offline or failed, the answer
@@ -36,30 +35,30 @@ export function useConversation(target, stepSectionId) {
   const requestAnswer = async ({ questionId, text }) => {
     if (!selectIsOnline(store.getState())) return { source: 'offline', ...answerOnPhone(text) };
     try {
-      return {
-        source: 'server',
-        ...(await dispatch(askAssistant({ ...target, questionId, text }))),
-      };
+      const { answer, passages } = await dispatch(askAssistant({ ...target, questionId, text }));
+      return { source: 'server', answer, passages };
     } catch (error) {
       const source = error.code === 'offline' ? 'offline' : 'failed';
-      return { source, error, questionId: error.questionId ?? questionId, ...answerOnPhone(text) };
+      return { source, error, ...answerOnPhone(text) };
     }
   };
 
-  const sendQuestion = async ({ key, questionId, text }) => {
+  const sendQuestion = async ({ questionId, text }) => {
     setExchanges((current) => [
-      ...current.filter((exchange) => exchange.key !== key),
-      { key, questionId, text, source: 'waiting' },
+      ...current.filter((exchange) => exchange.questionId !== questionId),
+      { questionId, text, source: 'waiting' },
     ]);
     const result = await requestAnswer({ questionId, text });
     setExchanges((current) =>
-      current.map((exchange) => (exchange.key === key ? { ...exchange, ...result } : exchange)),
+      current.map((exchange) =>
+        exchange.questionId === questionId ? { ...exchange, ...result } : exchange,
+      ),
     );
   };
 
   return {
     exchanges,
-    askQuestion: (text) => sendQuestion({ key: createId(), questionId: createId(), text }),
+    askQuestion: (text) => sendQuestion({ questionId: createId(), text }),
     retryExchange: sendQuestion,
     escalateExchange: ({ questionId, text }) =>
       runAction(escalateQuestion({ ...target, questionId, kind: 'question', text })),
