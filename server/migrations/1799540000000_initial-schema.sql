@@ -20,7 +20,7 @@ CREATE TABLE accounts (
   role text NOT NULL CHECK (role IN ('technician', 'reviewer', 'admin')),
   password_hash text, -- NULL until the invitation is accepted.
   is_active boolean NOT NULL DEFAULT true,
-  session_version integer NOT NULL DEFAULT 0, -- Incremented to end the back-office sessions.
+  session_version integer NOT NULL DEFAULT 0, -- Incremented to end sessions and access tokens.
   created_at timestamptz NOT NULL DEFAULT now()
 );
 

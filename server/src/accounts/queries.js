@@ -45,7 +45,7 @@ export async function findAccountWithPassword(client, email) {
   return rows[0] ?? null;
 }
 
-/** Ends every session of the account: back-office sessions, refresh tokens and unused codes. */
+/** Ends every session of the account: back-office sessions, tokens and unused codes. */
 export async function revokeAccountSessions(client, accountId) {
   await client.query(
     `WITH deleted_codes AS (DELETE FROM authorization_codes WHERE account_id = $1),

@@ -14,8 +14,9 @@ export function toTechnician(account) {
   return { id, displayName, email, role, orgId };
 }
 
-export function createAccessToken({ config }, { id, role }, lifetime = ACCESS_TOKEN_LIFETIME) {
-  return new SignJWT({ role })
+export function createAccessToken({ config }, account, lifetime = ACCESS_TOKEN_LIFETIME) {
+  const { id, role, sessionVersion } = account;
+  return new SignJWT({ role, sessionVersion })
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(id)
     .setIssuedAt()
@@ -25,7 +26,8 @@ export function createAccessToken({ config }, { id, role }, lifetime = ACCESS_TO
 
 /**
  * Returns a function that resolves an access token to its technician, or rejects with
- * `unauthenticated`. It reads the account each time, so that a deactivation applies at once.
+ * `unauthenticated`. It reads the account each time, so that a deactivation or a password reset
+ * applies at once.
  */
 export function createTokenVerifier({ config, pool }) {
   // Given the secret's bytes, jose would import them for every request.
@@ -42,8 +44,9 @@ export function createTokenVerifier({ config, pool }) {
     const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM] }).catch((error) => {
       throw error instanceof errors.JOSEError ? new ApiError('unauthenticated') : error;
     });
-    const technician = toTechnician(await findActiveAccount(pool, payload.sub));
-    if (!technician) {
+    const account = await findActiveAccount(pool, payload.sub);
+    const technician = toTechnician(account);
+    if (!technician || account.sessionVersion !== payload.sessionVersion) {
       throw new ApiError('unauthenticated');
     }
     return technician;

@@ -27,7 +27,8 @@ export async function createSession(context, { code, codeVerifier, redirectUri }
   if (grant?.codeChallenge !== hashSecret(codeVerifier) || grant.redirectUri !== redirectUri) {
     throw new ApiError('invalid_grant');
   }
-  const technician = toTechnician(await findActiveAccount(pool, grant.accountId));
+  const account = await findActiveAccount(pool, grant.accountId);
+  const technician = toTechnician(account);
   if (!technician) {
     throw new ApiError('no_installer_access');
   }
@@ -39,7 +40,7 @@ export async function createSession(context, { code, codeVerifier, redirectUri }
     chainId: randomUUID(),
     generation: 0,
   });
-  return { accessToken: await createAccessToken(context, technician), refreshToken, technician };
+  return { accessToken: await createAccessToken(context, account), refreshToken, technician };
 }
 
 /** The successor is derived, so that a repeated refresh yields it again with only hashes stored. */
@@ -51,8 +52,8 @@ function getSuccessorToken({ tokenSecret }, refreshToken) {
 export function refreshSession(context, refreshToken) {
   return withTransaction(context.pool, async (client) => {
     const stored = await lockRefreshToken(client, hashSecret(refreshToken));
-    const technician = stored && toTechnician(await findActiveAccount(client, stored.accountId));
-    if (!technician) {
+    const account = stored && (await findActiveAccount(client, stored.accountId));
+    if (!toTechnician(account)) {
       throw new ApiError('invalid_refresh_token');
     }
 
@@ -63,7 +64,7 @@ export function refreshSession(context, refreshToken) {
       tokenHash: hashSecret(successor),
       generation: stored.generation + 1,
     });
-    return { accessToken: await createAccessToken(context, technician), refreshToken: successor };
+    return { accessToken: await createAccessToken(context, account), refreshToken: successor };
   });
 }
 

@@ -70,7 +70,7 @@ const REJECTED_TOKENS = {
   ),
   'a deactivated account': await createAccessToken(context, deactivated),
   'an account that is no longer a technician': await createAccessToken(context, {
-    id: reviewer.id,
+    ...reviewer,
     role: 'technician',
   }),
 };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import supertest from 'supertest';
+import { createPasswordLink, setPasswordByLink } from '../../src/account-administration/service.js';
 import { revokeAccountSessions } from '../../src/accounts/queries.js';
 import { createSecret } from '../../src/auth/secrets.js';
 import { assertRefusal } from '../support/assertions.js';
@@ -33,6 +34,15 @@ const createCode = async (fields) =>
 async function signIn(account) {
   const { email } = account ?? (await createLogin());
   return (await exchangeCode(url, await requestAuthorizationCode(url, email)).expect(200)).body;
+}
+
+async function resetPassword({ id }) {
+  const { token } = await createPasswordLink(context, { accountId: id, actorId: null });
+  await setPasswordByLink(context, { token, password: PASSWORD });
+}
+
+function getTechnician(accessToken) {
+  return supertest(url).get('/me').auth(accessToken, { type: 'bearer' });
 }
 
 function attemptFrom(forwardedFor, email, password) {
@@ -183,6 +193,25 @@ test('rejects a refresh token after the account’s sessions are revoked', async
   await revokeAccountSessions(context.pool, technician.id);
 
   assertRefusal(await refresh(refreshToken), 401, 'invalid_refresh_token');
+});
+
+test('rejects an access token that was issued before a password reset', async () => {
+  const account = await createLogin();
+  const { accessToken } = await signIn(account);
+
+  await resetPassword(account);
+
+  assertRefusal(await getTechnician(accessToken), 401, 'unauthenticated');
+});
+
+test('accepts the access tokens of a sign-in after a password reset', async () => {
+  const account = await createLogin();
+  await resetPassword(account);
+
+  const { accessToken, refreshToken } = await signIn(account);
+
+  await getTechnician(accessToken).expect(200);
+  await getTechnician((await refresh(refreshToken)).body.accessToken).expect(200);
 });
 
 test('refuses even the right password after ten failures from one address', async () => {
