@@ -1,15 +1,20 @@
+import { createServer } from 'node:http';
 import { readConfig } from '../config.js';
 import { createContext } from '../context.js';
 import { migrateDatabase } from '../database/migrate.js';
+import { attachSocketServer } from '../events/socket-server.js';
 
 /** Runs a command's `callback` against the migrated database, and then closes the connections. */
 export async function withContext(callback) {
   const config = readConfig(process.env);
   await migrateDatabase(config.databaseUrl);
   const context = createContext(config);
+  // This HTTP server never listens: the command's events reach phones through the running instances.
+  const socketServer = await attachSocketServer(context, createServer());
   try {
     return await callback(context);
   } finally {
+    await socketServer.close();
     await context.pool.end();
   }
 }

@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createPool } from '../database/pool.js';
+
+const DRAIN_POLL_INTERVAL_MS = 10;
 
 /**
  * Creates the pool of Socket.IO's PostgreSQL adapter, which holds one client for LISTEN.
- * @returns {{ pool: import('pg').Pool, listening: Promise<void> }} `listening` resolves once the
- *   adapter receives other instances' events
+ * @returns {{ pool: import('pg').Pool, listening: Promise<void>, endPool: () => Promise<void> }}
+ *   `listening` resolves once the adapter receives other instances' events
  */
 export function createAdapterPool({ config, logger }) {
   const pool = createPool(config.databaseUrl, logger);
@@ -22,5 +25,14 @@ export function createAdapterPool({ config, logger }) {
       client.once('drain', () => client.listenerCount('notification') > 0 && resolve());
     });
   });
-  return { pool, listening };
+
+  // `pool.end()` drops the queries that still wait for a client, and with them their events.
+  async function endPool() {
+    while (pool.waitingCount > 0) {
+      await sleep(DRAIN_POLL_INTERVAL_MS);
+    }
+    await pool.end();
+  }
+
+  return { pool, listening, endPool };
 }

@@ -34,11 +34,12 @@ function createHandshakeGuard(context) {
 
 /**
  * Relays `context.events` to the phones that are connected to any instance.
- * @returns {Promise<{ close: () => Promise<void> }>} `close` also closes `httpServer`
+ * @returns {Promise<{ close: () => Promise<void> }>} `close` sends the pending events, and also
+ *   closes `httpServer`
  */
 export async function attachSocketServer(context, httpServer) {
   const { config, events, logger } = context;
-  const { pool, listening } = createAdapterPool(context);
+  const { pool, listening, endPool } = createAdapterPool(context);
   const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
@@ -61,7 +62,7 @@ export async function attachSocketServer(context, httpServer) {
   return {
     async close() {
       await io.close();
-      await pool.end();
+      await endPool();
     },
   };
 }

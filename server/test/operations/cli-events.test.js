@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { createAccessToken } from '../../src/auth/access-tokens.js';
+import { createTestAccount } from '../support/factories.js';
+import {
+  INSTALLS_HEADER,
+  createInstallLine,
+  insertFileTemplate,
+} from '../support/file-fixtures.js';
+import { connectSocket, waitForEvent } from '../support/socket.js';
+import { startTestServer } from '../support/test-server.js';
+
+const CLI_PATH = fileURLToPath(new URL('../../src/cli/index.js', import.meta.url));
+const TEST_TIMEOUT_MS = 60_000;
+
+const { url, context, env, close } = await startTestServer();
+after(close);
+await insertFileTemplate(context);
+
+async function importInstallsThroughCli(lines) {
+  const filePath = path.join(env.MEDIA_DIRECTORY, 'installs.csv');
+  await fs.writeFile(filePath, [INSTALLS_HEADER, ...lines].join('\n'));
+  await promisify(execFile)(process.execPath, [CLI_PATH, 'import-installs', filePath], { env });
+}
+
+test('notifies every technician of a CLI import', { timeout: TEST_TIMEOUT_MS }, async (t) => {
+  const technicians = await Promise.all(
+    Array.from({ length: 40 }, () => createTestAccount(context)),
+  );
+  const events = [];
+  for (const technician of technicians) {
+    const socket = await connectSocket(t, url, await createAccessToken(context, technician));
+    events.push(waitForEvent(socket, 'install:status'));
+  }
+
+  await importInstallsThroughCli(technicians.map(({ email }) => createInstallLine(email)));
+
+  const statuses = (await Promise.all(events)).map(({ status }) => status);
+  assert.deepEqual(statuses, Array(technicians.length).fill('assigned'));
+});
