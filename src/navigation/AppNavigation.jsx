@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ErrorBoundary from '@components/organisms/ErrorBoundary';
 import FatalErrorView from '@components/organisms/FatalErrorView';
+import OverlayHost from '@components/organisms/OverlayHost';
 import { useTheme } from '@context/ThemeContext';
 import { useAction } from '@hooks/useAction';
 import { selectSession } from '@store/selectors';
@@ -36,9 +36,9 @@ const AppNavigation = ({ onReady, initialState }) => {
   return (
     <ErrorBoundary onRestart={handleRestart}>
       <ResumingNavigationContainer theme={theme.navigation} initialState={initialState}>
-        <Portal.Host>
+        <OverlayHost>
           <RootNavigator isSignedIn={isSignedIn} />
-        </Portal.Host>
+        </OverlayHost>
         {isSignedIn && <SyncFeedback />}
       </ResumingNavigationContainer>
     </ErrorBoundary>

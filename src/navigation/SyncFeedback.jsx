@@ -2,14 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useAdapters } from '@context/AdaptersContext';
+import { COMMISSION_STEP_ID } from '@domain/steps';
 import { selectIsOnline, selectNotices, selectUnsentCount } from '@store/selectors';
 import { dismissNotice } from '@store/thunks';
 import { showToast } from '@utils/toast';
 
 import { describeNotice } from './describeNotice';
+
+/** A device's Commission page shows its own failure, which a toast would only cover. */
+function isCommissionPageOpen(navigation, { type, installId, deviceId }) {
+  const pageParams = { installId, deviceId, stepId: COMMISSION_STEP_ID };
+  return (
+    type === 'commission_failed' && shallowEqual(navigation.getCurrentRoute()?.params, pageParams)
+  );
+}
 
 function useNoticeToasts() {
   const { t } = useTranslation('common');
@@ -23,7 +32,7 @@ function useNoticeToasts() {
     if (notice.type === 'device_commissioned') haptics.notifySuccess();
     if (notice.type === 'commission_failed') haptics.notifyError();
     const toast = describeNotice(notice, store.getState(), t);
-    if (toast) {
+    if (toast && !isCommissionPageOpen(navigation, notice)) {
       const { route, ...content } = toast;
       showToast({ ...content, onPress: route && (() => navigation.navigate(...route)) });
     }

@@ -15,7 +15,8 @@ import Screen from '@components/organisms/Screen';
 import { canChangeDevices } from '@domain/editing';
 import { groupByEquipmentType } from '@domain/equipment';
 import { useStyles } from '@hooks/useStyles';
-import { findIncompleteStepId, findNextIncompleteStep } from '@screens/App/Survey/surveyOrder';
+import { findIncompleteStepId } from '@screens/App/Survey/surveyOrder';
+import { useNextIncompleteStep } from '@screens/App/Survey/useNextIncompleteStep';
 import { selectEvaluation, selectFlags, selectSteps } from '@store/selectors';
 
 import AddDeviceSheet from './AddDeviceSheet';
@@ -38,6 +39,7 @@ const InstallOverview = ({ install }) => {
   const evaluation = useSelector((state) => selectEvaluation(state, installId));
   const flags = useSelector((state) => selectFlags(state, installId));
   const steps = useSelector((state) => selectSteps(state, installId));
+  const nextIncompleteStep = useNextIncompleteStep(installId);
   const [isAddingDevice, setIsAddingDevice] = useState(false);
   const [menuDevice, setMenuDevice] = useState(null);
 
@@ -46,7 +48,7 @@ const InstallOverview = ({ install }) => {
   const canEditDevices = install.isOpen && isBeforeReview;
   const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);
   const nextFix = isReturned && install.isOpen && flaggedSteps.find(({ isUpdated }) => !isUpdated);
-  const nextStep = install.isOpen && findNextIncompleteStep(evaluation);
+  const nextStep = install.isOpen && nextIncompleteStep;
   const sections = groupByEquipmentType(evaluation.devices).map(({ equipmentType, devices }) => ({
     key: equipmentType,
     data: devices,

@@ -19,12 +19,7 @@ import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import {
-  selectEvaluation,
-  selectInstall,
-  selectIsCommissionSending,
-  selectIsOnline,
-} from '@store/selectors';
+import { selectInstall, selectIsCommissionSending, selectIsOnline } from '@store/selectors';
 import { commissionDevice } from '@store/thunks';
 
 import CannotInstallButton from './CannotInstallButton';
@@ -32,7 +27,7 @@ import CommissionChecklist from './CommissionChecklist';
 import { createStyles } from './CommissionPage.styles';
 import { getCommissionStatus, needsCommissioning } from './commissionStatus';
 import SurveyLayout from './SurveyLayout';
-import { findNextIncompleteStep } from './surveyOrder';
+import { useNextIncompleteStep } from './useNextIncompleteStep';
 import { useSurveyNavigation } from './useSurveyNavigation';
 
 const STATUS_APPEARANCE = {
@@ -60,9 +55,8 @@ const CommissionPage = ({ installId, evaluation }) => {
   const isInstallOpen = useSelector((state) => selectInstall(state, installId).isOpen);
   const isSending = useSelector((state) => selectIsCommissionSending(state, installId, device.id));
   const isOnline = useSelector(selectIsOnline);
-  const installEvaluation = useSelector((state) => selectEvaluation(state, installId));
   const [isFirstAttempt, setIsFirstAttempt] = useState(false);
-  const nextStep = findNextIncompleteStep(installEvaluation, device.id);
+  const nextStep = useNextIncompleteStep(installId, device.id);
   const status = getCommissionStatus(evaluation, isSending);
   const isFailed = status === 'failed';
   const title = t(`commission.${status}.title`);

@@ -20,7 +20,7 @@ const StepHeading = ({ target, step }) => {
         {step.prompt}
       </AppText>
       {step.hint && step.kind === 'photo' ? (
-        <Notice icon={faLightbulb} message={step.hint} />
+        <Notice icon={faLightbulb} message={step.hint} style={styles.photoHint} />
       ) : null}
       {step.hint && step.kind !== 'photo' ? <AppText color="textMuted">{step.hint}</AppText> : null}
       <GuideLink target={target} sectionId={step.guideSectionId} />

@@ -4,7 +4,7 @@ import { COMMISSION_STEP_ID } from '@domain/steps';
 import { needsCommissioning } from './commissionStatus';
 
 /** Returns the step ids of a device's pages: its visible steps, then Commission. */
-export function getPageIds(evaluation) {
+function getPageIds(evaluation) {
   return [...evaluation.steps.map(({ step }) => step.id), COMMISSION_STEP_ID];
 }
 
@@ -41,22 +41,9 @@ export function getOrderedDevices(installEvaluation) {
   return groupByEquipmentType(installEvaluation.devices).flatMap(({ devices }) => devices);
 }
 
-/** Returns the other devices, starting after `deviceId` and wrapping around. */
+/** Returns the other devices, starting after `deviceId` and wrapping around; without one, all. */
 export function getDevicesAfter(installEvaluation, deviceId) {
   const devices = getOrderedDevices(installEvaluation);
   const index = devices.findIndex(({ device }) => device.id === deviceId);
   return [...devices.slice(index + 1), ...devices.slice(0, Math.max(index, 0))];
-}
-
-/**
- * Finds the next incomplete step of an install.
- * @param {import('@domain/evaluation').InstallEvaluation} installEvaluation
- * @param {string} [afterDeviceId] a device to start after and leave out
- * @returns {{ device: object, stepId: string } | null}
- */
-export function findNextIncompleteStep(installEvaluation, afterDeviceId) {
-  const evaluation = getDevicesAfter(installEvaluation, afterDeviceId).find(findIncompleteStepId);
-  return evaluation
-    ? { device: evaluation.device, stepId: findIncompleteStepId(evaluation) }
-    : null;
 }

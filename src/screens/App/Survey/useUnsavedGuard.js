@@ -13,7 +13,7 @@ export function useUnsavedGuard(form) {
   const navigation = useNavigation();
   const [blockedExit, setBlockedExit] = useState(null);
 
-  usePreventRemove(form.saveState === 'failed' && !blockedExit, ({ data }) =>
+  usePreventRemove(form.saveError !== null && !blockedExit, ({ data }) =>
     setBlockedExit({ navigate: () => navigation.dispatch(data.action) }),
   );
 

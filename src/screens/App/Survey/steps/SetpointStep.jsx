@@ -1,7 +1,7 @@
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faPlusMinus } from '@fortawesome/free-solid-svg-icons/faPlusMinus';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -19,7 +19,7 @@ import { selectPreferences } from '@store/selectors';
 import { setPreference } from '@store/thunks';
 
 import ProblemNotice from './ProblemNotice';
-import { createStyles, getInputWidth } from './SetpointStep.styles';
+import { createStyles, getInputSize } from './SetpointStep.styles';
 import { getDefaultUnit, hasMinusSign, incrementSetpoint, toggleMinusSign } from './setpointText';
 
 const BORDER_COLORS = { empty: 'outline', valid: 'success', invalid: 'error' };
@@ -30,6 +30,7 @@ const SetpointStep = ({ step, form, isEditable }) => {
   const styles = useStyles(createStyles);
   const runAction = useAction();
   const inputRef = useRef(null);
+  const [readingWidth, setReadingWidth] = useState(Infinity);
   const preferredUnit = useSelector((state) => selectPreferences(state).temperatureUnit);
   const { text, unit } = form.value ?? { text: '', unit: getDefaultUnit(step, preferredUnit) };
   const units = getSetpointUnits(step);
@@ -64,7 +65,10 @@ const SetpointStep = ({ step, form, isEditable }) => {
       <View style={[styles.card, { borderColor: colors[BORDER_COLORS[form.status]] }]}>
         <View style={styles.controls}>
           {renderStepper(faMinus, t('setpoint.decrease'), -1)}
-          <View style={styles.reading}>
+          <View
+            style={styles.reading}
+            onLayout={({ nativeEvent }) => setReadingWidth(nativeEvent.layout.width)}
+          >
             <TextInput
               ref={inputRef}
               aria-label={step.label}
@@ -76,9 +80,14 @@ const SetpointStep = ({ step, form, isEditable }) => {
               inputMode="decimal"
               maxLength={LIMITS.setpointLength}
               allowFontScaling={false}
-              style={[styles.input, { width: getInputWidth(text) }]}
+              style={[styles.input, getInputSize(text, readingWidth)]}
             />
-            <AppText variant="headline" color="textMuted" style={styles.unit}>
+            <AppText
+              variant="headline"
+              color="textMuted"
+              maxFontSizeMultiplier={1.2}
+              style={styles.unit}
+            >
               {unit}
             </AppText>
           </View>

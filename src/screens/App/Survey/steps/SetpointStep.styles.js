@@ -1,11 +1,21 @@
 import { StyleSheet } from 'react-native';
 
-const DIGIT_FONT_SIZE = 56;
-const DIGIT_WIDTH = DIGIT_FONT_SIZE * 0.64;
+const MAX_FONT_SIZE = 56;
+const MIN_FONT_SIZE = 17;
+const CHARACTER_WIDTH_RATIO = 0.62;
+const UNIT_WIDTH = 36;
 
-/** A text input does not grow with its content, so its width is set to keep the unit beside it. */
-export function getInputWidth(text) {
-  return Math.max(text.length, 2) * DIGIT_WIDTH;
+/**
+ * A text input does not grow with its content, so its width is set to keep the unit beside it, and
+ * its font shrinks until the text fits.
+ * @param {string} text
+ * @param {number} availableWidth the width between the steppers
+ */
+export function getInputSize(text, availableWidth) {
+  const widthPerFontSize = Math.max(text.length, 2) * CHARACTER_WIDTH_RATIO;
+  const fittingFontSize = (availableWidth - UNIT_WIDTH) / widthPerFontSize;
+  const fontSize = Math.max(Math.min(fittingFontSize, MAX_FONT_SIZE), MIN_FONT_SIZE);
+  return { fontSize, width: fontSize * widthPerFontSize };
 }
 
 export const createStyles = ({ colors, spacing, radius }) =>
@@ -26,20 +36,19 @@ export const createStyles = ({ colors, spacing, radius }) =>
       borderRadius: radius.md,
       backgroundColor: colors.primaryContainer,
     },
-    reading: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
+    reading: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
     input: {
       flexShrink: 1,
       minWidth: 0,
       height: 72,
       padding: 0,
-      fontSize: DIGIT_FONT_SIZE,
       fontWeight: '600',
       textAlign: 'center',
       color: colors.text,
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
-    unit: { marginLeft: spacing.xs, marginBottom: spacing.md, fontWeight: '500' },
+    unit: { marginLeft: spacing.xs, fontWeight: '500' },
     range: { textAlign: 'center' },
     options: { flexDirection: 'row', gap: spacing.md },
     signKey: { flex: 1 },

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     spareTerminals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    spareTerminal: { minWidth: 64, paddingHorizontal: spacing.sm },
+    spareTerminal: { minWidth: 52, paddingHorizontal: spacing.sm },
   });
