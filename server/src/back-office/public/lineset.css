@@ -6,4 +6,5 @@
 @import url('styles/components.css');
 @import url('styles/tables.css');
 @import url('styles/review.css');
+@import url('styles/questions.css');
 @import url('styles/guide.css');

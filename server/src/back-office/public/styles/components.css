@@ -20,6 +20,9 @@
 .card-header:has(.tile) {
   padding-block: 12px;
 }
+.card-header > .media {
+  flex: 1 1 160px;
+}
 .card-footer {
   padding: 16px 20px;
   border-top: 1px solid var(--border);
@@ -238,27 +241,6 @@ progress::-moz-progress-bar {
 
 .facts-wide {
   grid-column: 1 / -1;
-}
-
-.question {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) 300px;
-}
-
-.question > dl {
-  align-content: start;
-  border-left: 1px solid var(--border);
-}
-
-@media (width < 1180px) {
-  .question {
-    grid-template-columns: minmax(0, 1fr);
-  }
-
-  .question > dl {
-    border-top: 1px solid var(--border);
-    border-left: 0;
-  }
 }
 
 .summary-title {
