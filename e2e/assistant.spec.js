@@ -1,3 +1,4 @@
+import { QuestionsPage } from './back-office/pages/QuestionsPage.js';
 import { AssistantPage } from './pages/AssistantPage.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -13,9 +14,9 @@ test.beforeEach(async ({ phone }) => {
 });
 
 async function findOfficeQuestion(openBackOffice, text) {
-  const office = await openBackOffice();
-  await office.goto('/office/questions');
-  return office.getByRole('article').filter({ hasText: text });
+  const office = new QuestionsPage(await openBackOffice());
+  await office.openSection('Questions');
+  return office.getQuestion(text);
 }
 
 test('a reply from the back office arrives live, with its markup as text', async ({
@@ -24,10 +25,8 @@ test('a reply from the back office arrives live, with its markup as text', async
   const reply = 'No. Cap the <b>HUM</b> wire and **note it**.';
   await assistant.askQuestion(OFF_GUIDE_QUESTION);
   await assistant.openQuestions();
-  const officeQuestion = await findOfficeQuestion(openBackOffice, OFF_GUIDE_QUESTION);
 
-  await officeQuestion.getByLabel('Your reply').fill(reply);
-  await officeQuestion.getByRole('button', { name: 'Send reply' }).click();
+  await new QuestionsPage(await openBackOffice()).replyToQuestion(OFF_GUIDE_QUESTION, reply);
 
   await expect(assistant.getText(reply)).toBeVisible();
   await expect(assistant.getText('New reply')).toBeVisible();
