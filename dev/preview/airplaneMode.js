@@ -40,6 +40,11 @@ window.WebSocket = class extends WebSocket {
     if (isBlocked(url)) this.close();
     else if (isServerUrl(url)) trackConnection(this, 'close', () => this.close());
   }
+
+  // The socket library sends until the close event arrives, and Chromium logs each send as an error.
+  send(data) {
+    if (this.readyState === WebSocket.OPEN) super.send(data);
+  }
 };
 
 subscribeToControl('isAirplaneMode', (isAirplaneMode) => {
