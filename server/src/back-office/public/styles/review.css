@@ -157,8 +157,8 @@
   padding: 4px 0 0;
   list-style: none;
 }
-/* Photos that are compared with the wiring get the column's full width where they can. */
-.device-body:has(.wiring) .photos li:first-child:nth-last-child(odd) {
+/* Photos that are compared with the wiring get the column's full width. */
+.device-body:has(.wiring) .step:first-child .photos li:nth-child(-n + 2) {
   grid-column: 1 / -1;
 }
 
