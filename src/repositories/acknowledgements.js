@@ -4,7 +4,7 @@ import { mergeSummary } from './installs.js';
 import { getFilePath, removeUnusedFiles } from './mediaFiles.js';
 import { findQueuedItems, putFailedAttempt } from './outbox.js';
 import { getQuestionChanges } from './questions.js';
-import { findRecord, getRecordRemovals } from './records.js';
+import { findRecord, getRecordRemovals, isUnsent } from './records.js';
 import { getOutboxItems, getOwnerRows, INSTALL_OWNER_ID, putRow, removeRow } from './tables.js';
 
 // Each function here turns the server's response to one item into the changes that record it,
@@ -68,21 +68,31 @@ function acknowledgeDeletion(context, { revision }) {
   };
 }
 
-/** An older signature from this phone is superseded by design, which is no news. */
-function isNewestSignature({ tables, item }) {
-  return Object.values(getOwnerRows(tables.records, item.installId, INSTALL_OWNER_ID)).every(
-    ({ payload, createdAt }) => !payload.mediaId || createdAt <= item.createdAt,
-  );
-}
-
-function acknowledgeMedia(context, { revision, outcome }) {
+function acknowledgeUpload(context, { revision }) {
   const { item, now } = context;
   const { installId, deviceId, payload } = item;
   const upload = { id: payload.mediaId, installId, deviceId, path: payload.path, uploadedAt: now };
-  const isOverwritten =
-    item.kind === 'signature' && outcome === 'superseded' && isNewestSignature(context);
+  return { changes: [putRow('uploads', upload), ...getSyncedChanges(context, { revision })] };
+}
+
+/** Earlier signatures that have not uploaded no longer need to, and must not hold up a submit. */
+function acknowledgeSignature(context, response) {
+  const { tables, item } = context;
+  const otherRecords = Object.values(
+    getOwnerRows(tables.records, item.installId, INSTALL_OWNER_ID),
+  ).filter(({ payload, itemId }) => payload.mediaId && itemId !== item.id);
+  const isEarlier = ({ createdAt }) => createdAt < item.createdAt;
+  const replacedRecords = otherRecords.filter(
+    (record) => record.kind === 'signature' && isUnsent(record) && isEarlier(record),
+  );
+
+  // Losing to a later signature from this same phone is no news.
+  const isOverwritten = response.outcome === 'superseded' && otherRecords.every(isEarlier);
   return {
-    changes: [putRow('uploads', upload), ...getSyncedChanges(context, { revision })],
+    changes: [
+      ...acknowledgeUpload(context, response).changes,
+      ...getRecordRemovals(tables, item.installId, replacedRecords),
+    ],
     notice: isOverwritten && { type: 'answer_superseded', subject: 'signature' },
   };
 }
@@ -148,8 +158,8 @@ const ACKNOWLEDGERS = {
   answer: acknowledgeAnswer,
   device: acknowledgeDevice,
   deletion: acknowledgeDeletion,
-  photo: acknowledgeMedia,
-  signature: acknowledgeMedia,
+  photo: acknowledgeUpload,
+  signature: acknowledgeSignature,
   commission: acknowledgeCommission,
   question: acknowledgeQuestion,
   submit: acknowledgeSubmit,

@@ -201,6 +201,22 @@ describe("when the technician's other phone has edited too", () => {
 
     expect((await visit.getServerBundle()).signature.managerName).toBe('Dana Ortiz-Lee');
   });
+
+  test('correcting the name on a signature that it has deleted fails with that reason', async () => {
+    const visit = await startVisit(backend);
+    await visit.sign();
+    await visit.waitForSync();
+    const otherVisit = await startSecondPhone(backend, visit);
+    await visit.run(thunks.deleteSignature);
+    await visit.waitForSync();
+
+    await otherVisit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
+    await otherVisit.waitForSync();
+
+    expect(otherVisit.getHeldItems()).toMatchObject([
+      { state: 'failed', lastError: { code: 'media_not_found' } },
+    ]);
+  });
 });
 
 describe('a pull', () => {

@@ -13,6 +13,7 @@ const { values } = parseArgs({
   options: {
     seed: { type: 'string', default: String(randomInt(2 ** 31)) },
     runs: { type: 'string', default: '100' },
+    path: { type: 'string' },
     shrink: { type: 'boolean', default: false },
   },
 });
@@ -21,7 +22,7 @@ const runCount = parseCount('runs', values.runs);
 
 const backend = await startBackend();
 try {
-  const options = { seed, runCount, isShrinking: values.shrink };
+  const options = { seed, path: values.path, runCount, isShrinking: values.shrink };
   const { report, ...summary } = await runSimulation(backend, options);
   if (report) console.log(report);
   console.log(JSON.stringify({ seed, ...summary }));

@@ -64,6 +64,11 @@ async function stopFaultsAndCheck(world) {
   await waitForDrain(world);
   assertOnlyRefusalsRemain(world);
 
+  // A revoked session shows only at the next refresh, so this forces one.
+  world.isTokenExpired = true;
+  await world.runOnline(thunks.refreshAll());
+  await world.reopenInstall();
+
   if (!world.model.isAssigned) await toggleAssignment(world);
   if (world.model.wasReassigned) {
     await world.runOnline(thunks.refreshAll());
@@ -94,7 +99,7 @@ async function runSteps(world, steps) {
  * @returns {Promise<{ runCount: number, faultCount: number, reviewCount: number,
  *   violationCount: number, report: string | undefined }>} `report` has the shrunk scenario
  */
-export async function runSimulation(backend, { seed, runCount, isShrinking }) {
+export async function runSimulation(backend, { seed, path, runCount, isShrinking }) {
   const totals = { faultCount: 0, reviewCount: 0 };
   const property = fc.asyncProperty(scenarioArbitrary, async ({ deviceCount, steps }) => {
     const world = await World.create(backend, { deviceCount });
@@ -106,6 +111,7 @@ export async function runSimulation(backend, { seed, runCount, isShrinking }) {
 
   const result = await fc.check(property, {
     seed,
+    path,
     numRuns: runCount,
     unbiased: true,
     endOnFailure: !isShrinking,

@@ -3,6 +3,7 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { createRefusal } from '../../dev/fakes/api.js';
+import { SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
 import { waitForever } from '../fakes/faultyDisk.js';
 import { launchSampleApp, SERIAL } from '../support/sampleApp.js';
 
@@ -217,6 +218,18 @@ describe('retrying', () => {
 
     expect(app.getHeldItems()).toEqual([]);
   });
+});
+
+test('a refused signature is dropped once a newer one is acknowledged', async () => {
+  const app = await launchSampleApp();
+  jest.spyOn(app.api, 'uploadSignature').mockRejectedValueOnce(REFUSAL);
+  await app.run(thunks.saveSignature, SAMPLE_SIGNATURE);
+  await app.setOnline(true);
+
+  await app.run(thunks.saveSignature, SAMPLE_SIGNATURE);
+  await app.clock.advanceTime(0);
+
+  expect(app.getHeldItems()).toEqual([]);
 });
 
 describe('discarding', () => {

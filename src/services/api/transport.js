@@ -77,23 +77,24 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
     throw new ApiError(body.code, body.message, { status, details: body.details, isRefusal: true });
   }
 
+  async function request({ method = 'GET', path, body, headers, expectedField }) {
+    const send = ({ signal, restartTimeout }) =>
+      http.request({
+        method,
+        url: path,
+        data: body,
+        headers,
+        signal,
+        onUploadProgress: restartTimeout,
+        onDownloadProgress: restartTimeout,
+      });
+    const { status, data } = await sendOrDiagnose(send, { timeoutMs: REQUEST_TIMEOUT_MS });
+    return readResponse({ status, text: data }, expectedField);
+  }
+
   return {
     checkHealth,
-
-    async request({ method = 'GET', path, body, headers, expectedField }) {
-      const send = ({ signal, restartTimeout }) =>
-        http.request({
-          method,
-          url: path,
-          data: body,
-          headers,
-          signal,
-          onUploadProgress: restartTimeout,
-          onDownloadProgress: restartTimeout,
-        });
-      const { status, data } = await sendOrDiagnose(send, { timeoutMs: REQUEST_TIMEOUT_MS });
-      return readResponse({ status, text: data }, expectedField);
-    },
+    request,
 
     async upload({ path, file, fields, headers, expectedField, onProgress, signal }) {
       const send = (controls) =>
@@ -118,7 +119,13 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
     async download({ path, filePath, headers, isValid }) {
       const send = ({ signal }) =>
         transfer.download({ url: baseUrl + path, path: filePath, headers, signal });
-      const { bytes } = await sendOrDiagnose(send, { timeoutMs: DOWNLOAD_TIMEOUT_MS });
+      const { bytes } = await sendOrDiagnose(send, { timeoutMs: DOWNLOAD_TIMEOUT_MS }).catch(
+        async (error) => {
+          // A failed download has no body, so a plain request fetches the API's reason.
+          if (error.status >= 400 && error.status < 500) await request({ path, headers });
+          throw error;
+        },
+      );
       if (await isValid(bytes)) return;
       throw await diagnoseFailure(
         new ApiError('server_error', `GET ${path} returned an unexpected file of ${bytes} bytes`),
