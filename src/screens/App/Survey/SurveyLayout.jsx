@@ -1,19 +1,15 @@
-import { faCommentDots } from '@fortawesome/free-solid-svg-icons/faCommentDots';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import Button from '@components/atoms/Button';
 import ActionDock from '@components/organisms/ActionDock';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
-import { useStyles } from '@hooks/useStyles';
 import AssistantSheet from '@screens/App/Assistant/AssistantSheet';
 
+import AskButton from './AskButton';
 import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
-import { createStyles } from './SurveyLayout.styles';
 import { getPageIndex } from './surveyOrder';
 import { useAndroidBack } from './useAndroidBack';
 import { useAutoAdvance } from './useAutoAdvance';
@@ -34,17 +30,12 @@ const SurveyLayout = ({
   children,
 }) => {
   const { t } = useTranslation('survey');
-  const styles = useStyles(createStyles);
   const [openSheet, setOpenSheet] = useState(null);
   const pageIndex = getPageIndex(evaluation, target.stepId);
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
   useAndroidBack(onBack);
   useAutoAdvance(openSheet ? null : autoAdvance);
 
-  const showSheet = (sheetName) => {
-    Keyboard.dismiss();
-    setOpenSheet(sheetName);
-  };
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -52,21 +43,13 @@ const SurveyLayout = ({
       <ScreenHeader
         title={evaluation.device.label}
         subtitle={`${position} · ${t(`saveState.${saveState}`)}`}
-        actions={
-          <Button
-            variant="onHeader"
-            icon={faCommentDots}
-            label={t('ask')}
-            onPress={() => showSheet('assistant')}
-            style={styles.askButton}
-          />
-        }
+        actions={<AskButton onPress={() => setOpenSheet('assistant')} />}
       >
         <StepProgress
           evaluation={evaluation}
           pageIndex={pageIndex}
           label={`${t('stepList')}, ${position}`}
-          onPress={() => showSheet('steps')}
+          onPress={() => setOpenSheet('steps')}
         />
       </ScreenHeader>
       <ScreenScrollView>{children}</ScreenScrollView>

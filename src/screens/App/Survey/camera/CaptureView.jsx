@@ -75,7 +75,7 @@ const CaptureView = ({ target, device, stepEvaluation, onClose }) => {
         style={styles.shutter}
       >
         <View style={styles.shutterFace}>
-          {(isSaving || !isReady) && <Spinner color="brand" size={24} />}
+          {(isSaving || !isReady) && <Spinner aria-hidden color="brand" />}
         </View>
       </Touchable>
     </Viewfinder>

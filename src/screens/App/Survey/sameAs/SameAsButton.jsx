@@ -1,7 +1,6 @@
 import { faClone } from '@fortawesome/free-solid-svg-icons/faClone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
@@ -23,7 +22,6 @@ const SameAsButton = ({ target, evaluation, form, onCopiedAll }) => {
     form.status === 'valid' ? [] : findCopySources(installEvaluation, deviceId, stepId);
 
   const handleOpen = () => {
-    Keyboard.dismiss();
     setPlans(planDistinctCopies(sources, evaluation));
   };
 
