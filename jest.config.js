@@ -42,7 +42,11 @@ const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-  testPathIgnorePatterns: [`<rootDir>/test/(${NODE_TEST_DIRECTORIES})/`],
+  // A file named like `x.android.test.jsx` runs on that platform only.
+  testPathIgnorePatterns: [
+    `<rootDir>/test/(${NODE_TEST_DIRECTORIES})/`,
+    `\\.(?!${platform})(ios|android)\\.test\\.`,
+  ],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES})`,
     '/node_modules/@react-native/babel-preset/',

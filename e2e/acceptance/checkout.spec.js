@@ -15,11 +15,11 @@ test('10. Submit is disabled until the signature and the name are given', async 
   await survey.takePhotos(['thermostat-wiring']);
   await survey.leaveSurvey();
 
-  await expect(checkout.getStatus('signature needed · name needed')).toBeVisible();
+  await expect(checkout.getStatus('Signature needed · name needed')).toBeVisible();
   await expect(checkout.submitButton).toBeDisabled();
 
   await checkout.sign();
-  await expect(checkout.getStatus('name needed')).toBeVisible();
+  await expect(checkout.getStatus('Name needed')).toBeVisible();
   await expect(checkout.submitButton).toBeDisabled();
 
   await checkout.enterManagerName('Noor Haddad');

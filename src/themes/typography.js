@@ -2,6 +2,15 @@ import { Platform } from 'react-native';
 
 export const monospaceFontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
+/** Text follows the system font size up to 200%. */
+export const MAX_FONT_SCALE = 2;
+
+/** Headers, docked buttons and icons grow less, so that the content keeps most of the screen. */
+export const COMPACT_FONT_SCALE = 1.4;
+
+/** Styles that are already large grow less, so that a long word still fits on a line. */
+export const fontScaleLimits = { display: 1.3, headline: 1.6, title: 1.7 };
+
 export const typography = {
   display: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
   headline: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

@@ -185,3 +185,17 @@ test('discards a failed upload after a confirmation', async () => {
 
   expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
 });
+
+test('offers a jump to the sign-off when nothing else is missing', async () => {
+  await renderCheckout(buildCompleteBundle());
+
+  expect(screen.getByRole('button', { name: 'Sign-off' })).toBeEnabled();
+});
+
+test('opens a flagged step of a returned install', async () => {
+  await renderCheckout(buildBundle(SAMPLE_INSTALLS.returned));
+
+  await press(/^Sales floor · Wiring/);
+
+  expect(screen.getByText('To fix:')).toBeOnTheScreen();
+});

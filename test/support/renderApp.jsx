@@ -5,6 +5,11 @@ import { closeAccount } from '@store/thunks';
 import App from '../../App';
 import { createNavigationState, launchFakeApp } from '../../dev/fakes/app';
 
+/** A virtualized list updates itself 50 ms after each render, which must happen inside `act`. */
+const LIST_BATCH_DELAY_MS = 55;
+
+const waitInAct = (delayMs) => act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+
 const openStores = [];
 
 afterEach(async () => {
@@ -12,8 +17,9 @@ afterEach(async () => {
 });
 
 /** Lets pending promises, and the renders that they cause, finish. */
-export function settle() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+export async function settle() {
+  await waitInAct(0);
+  await waitInAct(LIST_BATCH_DELAY_MS);
 }
 
 /**

@@ -1,11 +1,21 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
 
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useTheme } from '@context/ThemeContext';
+import { fontScaleLimits } from '@themes/typography';
 
 /** `variant` is a typography token and `color` a colour token. */
 const AppText = ({ variant = 'body', color = 'text', style, ...textProps }) => {
   const { colors, typography } = useTheme();
-  return <Text style={[typography[variant], { color: colors[color] }, style]} {...textProps} />;
+  const contextLimit = useContext(FontScaleLimitContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.min(contextLimit, fontScaleLimits[variant] ?? contextLimit)}
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
 };
 
 export default AppText;

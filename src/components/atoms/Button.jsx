@@ -52,7 +52,7 @@ const Button = ({
       style={[styles.button, isLarge && styles.large, colorStyle, style]}
       {...touchableProps}
     >
-      {isBusy && <Spinner color={color} />}
+      {isBusy && <Spinner aria-hidden color={color} />}
       {icon && !isBusy && <Icon icon={icon} color={color} />}
       <AppText variant={isLarge ? 'button' : 'bodyStrong'} color={color} style={styles.label}>
         {label}

@@ -9,7 +9,7 @@ export const createStyles = ({ spacing, radius, sizes }) =>
       justifyContent: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.xs,
+      paddingVertical: spacing.sm,
       borderRadius: radius.md,
       borderWidth: 1,
     },

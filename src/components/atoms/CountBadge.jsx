@@ -11,7 +11,7 @@ const CountBadge = ({ count, style }) => {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="chip" color="surface">
+      <AppText variant="chip" color="surface" maxFontSizeMultiplier={1.2}>
         {count}
       </AppText>
     </View>

@@ -2,11 +2,13 @@ import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
 import { memo } from 'react';
 
 import { useTheme } from '@context/ThemeContext';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
-/** `icon` is a FontAwesome definition and `color` a colour token. */
+/** `icon` is a FontAwesome definition and `color` a colour token. It grows with the text. */
 const Icon = ({ icon, size = 16, color = 'text' }) => {
-  const { colors } = useTheme();
-  return <FontAwesomeIcon icon={icon} size={size} color={colors[color]} />;
+  const { colors, fontScale } = useTheme();
+  const scaledSize = size * Math.min(fontScale, COMPACT_FONT_SCALE);
+  return <FontAwesomeIcon icon={icon} size={scaledSize} color={colors[color]} />;
 };
 
 export default memo(Icon);

@@ -5,7 +5,10 @@ import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './ProgressBar.styles';
 
-/** `progress` runs from 0 to 1; `color` and `trackColor` are colour tokens. */
+/**
+ * `progress` runs from 0 to 1; `color` and `trackColor` are colour tokens. Without a `label` it is
+ * hidden from screen readers, as it must be inside a control.
+ */
 const ProgressBar = ({
   progress,
   label,
@@ -20,6 +23,7 @@ const ProgressBar = ({
   return (
     <View
       accessible
+      aria-hidden={!label}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '@context/ThemeContext';
 
-const Spinner = ({ size = 18, color = 'primary' }) => {
+const Spinner = ({ color = 'primary', ...viewProps }) => {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
-  return <ActivityIndicator size={size} color={colors[color]} aria-label={t('working')} />;
+  return <ActivityIndicator color={colors[color]} aria-label={t('working')} {...viewProps} />;
 };
 
 export default Spinner;

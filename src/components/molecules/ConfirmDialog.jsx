@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
+import Overlay from '@components/atoms/Overlay';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './ConfirmDialog.styles';
@@ -24,32 +24,30 @@ const ConfirmDialog = ({
   if (!isVisible) return null;
 
   return (
-    <Portal>
-      <Modal visible onDismiss={onCancel} overlayAccessibilityLabel={t('dismiss')}>
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.texts}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            <AppText color="textMuted">{message}</AppText>
-          </ScrollView>
-          <View style={styles.actions}>
-            <Button
-              variant="outlined"
-              label={cancelLabel ?? t('cancel')}
-              onPress={onCancel}
-              style={styles.action}
-            />
-            <Button
-              variant={isDestructive ? 'danger' : 'filled'}
-              label={confirmLabel}
-              onPress={onConfirm}
-              style={styles.action}
-            />
-          </View>
+    <Overlay title={title} onDismiss={onCancel} contentContainerStyle={styles.container}>
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.texts}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="textMuted">{message}</AppText>
+        </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant="outlined"
+            label={cancelLabel ?? t('cancel')}
+            onPress={onCancel}
+            style={styles.action}
+          />
+          <Button
+            variant={isDestructive ? 'danger' : 'filled'}
+            label={confirmLabel}
+            onPress={onConfirm}
+            style={styles.action}
+          />
         </View>
-      </Modal>
-    </Portal>
+      </View>
+    </Overlay>
   );
 };
 

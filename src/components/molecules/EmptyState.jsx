@@ -22,7 +22,7 @@ const EmptyState = ({ icon, tone = 'primary', title, message, style, children })
           </AppText>
         ) : null}
       </View>
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 };

@@ -11,11 +11,19 @@ import { TONES } from '@themes/colors';
 import { createStyles } from './Notice.styles';
 
 /** A tinted message: a bold `title`, then `message`, then any actions as children. */
-const Notice = ({ tone = 'primary', icon = TONE_ICONS[tone], title, message, style, children }) => {
+const Notice = ({
+  tone = 'primary',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  isAnnounced = tone === 'error',
+  style,
+  children,
+}) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { color, container } = TONES[tone];
-  useAnnouncement(tone === 'error' && [title, message].filter(Boolean).join(' '));
+  useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(' '));
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[container] }, style]}>

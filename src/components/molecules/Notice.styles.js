@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ spacing, radius }) =>
+export const createStyles = ({ spacing, radius, typography, fontScale }) =>
   StyleSheet.create({
     notice: {
       flexDirection: 'row',
@@ -9,7 +9,7 @@ export const createStyles = ({ spacing, radius }) =>
       paddingVertical: spacing.md,
       borderRadius: radius.md,
     },
-    icon: { paddingTop: 3 },
+    icon: { height: typography.body.lineHeight * fontScale, justifyContent: 'center' },
     body: { flex: 1, gap: spacing.xs },
     title: { fontWeight: '700' },
   });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './SegmentedControl.styles';
 
@@ -24,6 +25,7 @@ const SegmentedControl = ({ label, options, value, onChange, isDisabled = false,
           >
             <AppText
               variant="bodyStrong"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               color={isSelected ? 'onPrimary' : 'text'}
               style={styles.label}
             >

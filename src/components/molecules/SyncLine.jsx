@@ -37,12 +37,12 @@ function useSyncLineContent({ offlineReady, lastSyncedAt, download }) {
 }
 
 /** Says whether an install is ready offline and when it last synced. Only a ready one `isOnHeader`. */
-const SyncLine = ({ install, isOnHeader = false }) => {
+const SyncLine = ({ install, isOnHeader = false, style }) => {
   const styles = useStyles(createStyles);
   const { icon, iconColor, color, text } = useSyncLineContent(install);
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, style]}>
       <Icon icon={icon} size={14} color={isOnHeader ? 'onHeaderSuccess' : iconColor} />
       <AppText variant="caption" color={isOnHeader ? 'onHeader' : color} style={styles.text}>
         {text}

@@ -5,11 +5,12 @@ import AppText from '@components/atoms/AppText';
 import { useTheme } from '@context/ThemeContext';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
+import { MAX_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './TextField.styles';
 
-function getBorderToken({ error, isValid, isFocused }) {
-  if (error) return 'error';
+function getBorderToken({ isInvalid, isValid, isFocused }) {
+  if (isInvalid) return 'error';
   if (isValid) return 'success';
   return isFocused ? 'primary' : 'outline';
 }
@@ -21,6 +22,7 @@ const TextField = ({
   hint,
   error,
   isValid = false,
+  isInvalid = Boolean(error),
   leading,
   trailing,
   style,
@@ -32,7 +34,7 @@ const TextField = ({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
-  const borderColor = colors[getBorderToken({ error, isValid, isFocused })];
+  const borderColor = colors[getBorderToken({ isInvalid, isValid, isFocused })];
   useAnnouncement(error);
 
   const handleFocus = (event) => {
@@ -55,6 +57,7 @@ const TextField = ({
         {leading}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
           onFocus={handleFocus}

@@ -24,5 +24,9 @@ export const createStyles = ({ colors, spacing, radius, sizes, typography }) =>
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
-    multilineInput: { textAlignVertical: 'top', paddingVertical: spacing.lg },
+    multilineInput: {
+      lineHeight: typography.body.lineHeight,
+      textAlignVertical: 'top',
+      paddingVertical: spacing.lg,
+    },
   });

@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './ActionDock.styles';
 
@@ -18,19 +20,21 @@ const ActionDock = ({ caption, primary, secondary }) => {
 
   return (
     <KeyboardStickyView offset={{ opened: homeBarSpace }}>
-      <View style={styles.dock}>
-        {caption ? (
-          <AppText variant="caption" color="textMuted" style={styles.caption}>
-            {caption}
-          </AppText>
-        ) : null}
-        <View style={[styles.buttons, { marginBottom: homeBarSpace }]}>
-          {secondary && (
-            <Button isLarge variant="outlined" style={styles.secondary} {...secondary} />
-          )}
-          <Button isLarge style={styles.primary} {...primary} />
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+        <View style={styles.dock}>
+          {caption ? (
+            <AppText variant="caption" color="textMuted" style={styles.caption}>
+              {caption}
+            </AppText>
+          ) : null}
+          <View style={[styles.buttons, { marginBottom: homeBarSpace }]}>
+            {secondary && (
+              <Button isLarge variant="outlined" style={styles.secondary} {...secondary} />
+            )}
+            <Button isLarge style={styles.primary} {...primary} />
+          </View>
         </View>
-      </View>
+      </FontScaleLimitContext>
     </KeyboardStickyView>
   );
 };

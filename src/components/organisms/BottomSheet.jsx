@@ -1,13 +1,14 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@components/atoms/AppText';
 import IconButton from '@components/atoms/IconButton';
+import Overlay from '@components/atoms/Overlay';
+import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './BottomSheet.styles';
@@ -19,9 +20,11 @@ const MIN_BACKDROP_HEIGHT = 24;
 const SheetPanel = ({ title, onClose, footer, scrollViewProps, children }) => {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const scrollViewRef = useRef(null);
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
   useEffect(() => {
@@ -31,9 +34,15 @@ const SheetPanel = ({ title, onClose, footer, scrollViewProps, children }) => {
     return () => animation.stop();
   }, [translateY]);
 
+  // The keyboard shrinks the content, and in a sheet with no footer the field is at its end.
+  const handleContentLayout = () => {
+    if (keyboardHeight > 0 && !footer) scrollViewRef.current.scrollToEnd();
+  };
+
+  const bottomStyle = { paddingBottom: spacing.md + (keyboardHeight > 0 ? 0 : insets.bottom) };
   const frameStyle = {
     maxHeight: frame.height - insets.top - MIN_BACKDROP_HEIGHT,
-    paddingBottom: Math.max(insets.bottom, keyboardHeight),
+    paddingBottom: keyboardHeight,
     transform: [{ translateY }],
   };
 
@@ -46,13 +55,15 @@ const SheetPanel = ({ title, onClose, footer, scrollViewProps, children }) => {
         <IconButton icon={faXmark} label={t('close')} onPress={onClose} />
       </View>
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={handleContentLayout}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !footer && bottomStyle]}
         {...scrollViewProps}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, bottomStyle]}>{footer}</View> : null}
     </Animated.View>
   );
 };
@@ -62,21 +73,13 @@ const SheetPanel = ({ title, onClose, footer, scrollViewProps, children }) => {
  * Android's back button and the backdrop close it. Close it before navigating.
  */
 const BottomSheet = ({ isVisible, ...panelProps }) => {
-  const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
   if (!isVisible) return null;
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={panelProps.onClose}
-        overlayAccessibilityLabel={t('dismiss')}
-        style={styles.modal}
-      >
-        <SheetPanel {...panelProps} />
-      </Modal>
-    </Portal>
+    <Overlay title={panelProps.title} onDismiss={panelProps.onClose} style={styles.modal}>
+      <SheetPanel {...panelProps} />
+    </Overlay>
   );
 };
 

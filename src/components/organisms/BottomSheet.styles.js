@@ -12,10 +12,11 @@ export const createStyles = ({ colors, spacing, radius }) =>
       flexDirection: 'row',
       alignItems: 'center',
       paddingTop: spacing.md,
+      paddingBottom: spacing.xs,
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
     },
     title: { flex: 1, fontWeight: '700' },
-    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   });

@@ -4,27 +4,38 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
+import LinesetMark from '@components/atoms/LinesetMark';
 import EmptyState from '@components/molecules/EmptyState';
-import { useTheme } from '@context/ThemeContext';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useStyles } from '@hooks/useStyles';
 
+import { createStyles } from './FatalErrorView.styles';
 import Screen from './Screen';
 import ScreenScrollView from './ScreenScrollView';
 
 /** Replaces the whole app after a render error (`crash`) or an unreadable store (`storage`). */
 const FatalErrorView = ({ reason, onRetry }) => {
   const { t } = useTranslation('common');
-  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const title = t(`fatalError.${reason}.title`);
+  useAnnouncement(title);
 
   return (
     <Screen>
-      <View style={{ height: insets.top, backgroundColor: colors.header }} />
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <LinesetMark size={60} />
+        <AppText variant="title" color="onHeader">
+          {t('appName')}
+        </AppText>
+      </View>
       <ScreenScrollView>
         <EmptyState
           icon={faTriangleExclamation}
           tone="error"
-          title={t(`fatalError.${reason}.title`)}
+          title={title}
           message={t(`fatalError.${reason}.message`)}
         >
           <Button

@@ -2,12 +2,13 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import AppText from '@components/atoms/AppText';
 import IconButton from '@components/atoms/IconButton';
+import Overlay from '@components/atoms/Overlay';
+import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './ImageViewer.styles';
@@ -19,30 +20,24 @@ const ImageViewer = ({ source, title, actions, onClose }) => {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
   const { width, height } = useSafeAreaFrame();
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('dismiss')}
-        style={styles.modal}
-      >
-        <View role="dialog" aria-label={title} style={[styles.viewer, { width, height }]}>
-          <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
-            <Image source={source} alt={title} contentFit="contain" style={{ width, height }} />
-          </ResumableZoom>
-          <View style={[styles.bar, { paddingTop: insets.top }]}>
-            <IconButton icon={faXmark} label={t('close')} color="onHeader" onPress={onClose} />
-            <AppText variant="bodyStrong" color="onHeader" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            {actions}
-          </View>
+    <Overlay title={title} onDismiss={onClose} style={styles.modal}>
+      <View role="dialog" aria-label={title} style={[styles.viewer, { width, height }]}>
+        <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
+          <Image source={source} alt={title} contentFit="contain" style={{ width, height }} />
+        </ResumableZoom>
+        <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+          <IconButton icon={faXmark} label={t('close')} color="onHeader" onPress={onClose} />
+          <AppText variant="bodyStrong" color="onHeader" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {actions}
         </View>
-      </Modal>
-    </Portal>
+      </View>
+    </Overlay>
   );
 };
 

@@ -15,5 +15,5 @@ export const createStyles = ({ colors, spacing }) =>
       padding: spacing.xs,
       backgroundColor: colors.backdrop,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingRight: spacing.md },
   });

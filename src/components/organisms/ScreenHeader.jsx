@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@components/atoms/AppText';
 import IconButton from '@components/atoms/IconButton';
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useStyles } from '@hooks/useStyles';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './ScreenHeader.styles';
 
@@ -23,21 +25,23 @@ const ScreenHeader = ({ title, subtitle, actions, children }) => {
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.bar}>
-        <IconButton color="onHeader" {...leadingButton} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="title" color="onHeader" numberOfLines={1}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="onHeaderMuted" numberOfLines={1}>
-              {subtitle}
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+        <View style={styles.bar}>
+          <IconButton color="onHeader" {...leadingButton} />
+          <View style={styles.titles}>
+            <AppText role="heading" variant="title" color="onHeader" numberOfLines={1}>
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText variant="caption" color="onHeaderMuted" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {actions}
         </View>
-        {actions}
-      </View>
-      {children ? <View style={styles.extension}>{children}</View> : null}
+        {children ? <View style={styles.extension}>{children}</View> : null}
+      </FontScaleLimitContext>
     </View>
   );
 };

@@ -9,7 +9,7 @@ export const createStyles = ({ colors, spacing }) =>
       alignItems: 'center',
       gap: spacing.xs,
       paddingHorizontal: spacing.xs,
-      paddingVertical: spacing.xs,
+      paddingVertical: 6,
     },
     titles: { flex: 1, paddingRight: spacing.xs },
     extension: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

@@ -11,7 +11,7 @@ const ToastMessage = ({ text1, props, onPress }) => {
   const styles = useStyles(createStyles);
   return (
     <Touchable onPress={onPress} style={styles.toast}>
-      <Notice tone={props.tone} message={text1} />
+      <Notice tone={props.tone} message={text1} isAnnounced={false} />
     </Touchable>
   );
 };
@@ -23,7 +23,7 @@ const TOAST_CONFIG = {
 /** Renders the messages of `showToast`, below the header bar so that Back stays reachable. */
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + 64} />;
+  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + 68} />;
 };
 
 export default ToastHost;

@@ -7,10 +7,12 @@ import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import LinesetMark from '@components/atoms/LinesetMark';
 import Notice from '@components/molecules/Notice';
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
 import { selectSession } from '@store/selectors';
 import { dismissSignInState, signIn } from '@store/thunks';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './SignInScreen.styles';
 
@@ -21,52 +23,56 @@ const NOTICE_TONES = {
   server_error: 'error',
 };
 
-const NoAccessPanel = () => {
+const SignInNotice = ({ signInState, expiredUnsentCount }) => {
   const { t } = useTranslation('auth');
-  const runAction = useAction();
-  return (
-    <>
+  const tone = NOTICE_TONES[signInState];
+  const hasHeldWork = signInState === 'expired' && expiredUnsentCount > 0;
+
+  if (signInState === 'no_access') {
+    return (
       <Notice tone="error" title={t('noAccess.title')}>
         <AppText color="error">{t('noAccess.message')}</AppText>
       </Notice>
+    );
+  }
+  if (!tone) return null;
+  return (
+    <Notice
+      isAnnounced
+      tone={tone}
+      title={t(`state.${signInState}.title`)}
+      message={
+        hasHeldWork
+          ? t('heldWork', { count: expiredUnsentCount })
+          : t(`state.${signInState}.message`)
+      }
+    />
+  );
+};
+
+const SignInButton = ({ signInState }) => {
+  const { t } = useTranslation('auth');
+  const runAction = useAction();
+  const isWaiting = signInState === 'waiting';
+
+  if (signInState === 'no_access') {
+    return (
       <Button
         isLarge
         variant="onHeader"
         label={t('signOut')}
         onPress={() => runAction(dismissSignInState())}
       />
-    </>
-  );
-};
-
-const SignInPanel = ({ signInState, expiredUnsentCount }) => {
-  const { t } = useTranslation('auth');
-  const runAction = useAction();
-  const isWaiting = signInState === 'waiting';
-  const tone = NOTICE_TONES[signInState];
-  const hasHeldWork = signInState === 'expired' && expiredUnsentCount > 0;
-
+    );
+  }
   return (
-    <>
-      {tone && (
-        <Notice
-          tone={tone}
-          title={t(`state.${signInState}.title`)}
-          message={
-            hasHeldWork
-              ? t('heldWork', { count: expiredUnsentCount })
-              : t(`state.${signInState}.message`)
-          }
-        />
-      )}
-      <Button
-        isLarge
-        variant="inverse"
-        isBusy={isWaiting}
-        label={isWaiting ? t('waiting') : t('signIn')}
-        onPress={() => runAction(signIn())}
-      />
-    </>
+    <Button
+      isLarge
+      variant="inverse"
+      isBusy={isWaiting}
+      label={isWaiting ? t('waiting') : t('signIn')}
+      onPress={() => runAction(signIn())}
+    />
   );
 };
 
@@ -78,28 +84,28 @@ const SignInScreen = () => {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.topSpace} />
-        <View style={styles.mark}>
-          <LinesetMark size={88} />
-        </View>
-        <AppText role="heading" variant="display" color="onHeader">
-          {t('common:appName')}
-        </AppText>
-        <AppText color="onHeaderMuted" style={styles.tagline}>
-          {t('tagline')}
-        </AppText>
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.mark}>
+            <LinesetMark size={88} />
+          </View>
+          <AppText role="heading" variant="display" color="onHeader">
+            {t('common:appName')}
+          </AppText>
+          <AppText color="onHeaderMuted" style={styles.tagline}>
+            {t('tagline')}
+          </AppText>
+          <View style={styles.notice}>
+            <SignInNotice signInState={signInState} expiredUnsentCount={expiredUnsentCount} />
+          </View>
+        </ScrollView>
         <View style={styles.actions}>
-          {signInState === 'no_access' ? (
-            <NoAccessPanel />
-          ) : (
-            <SignInPanel signInState={signInState} expiredUnsentCount={expiredUnsentCount} />
-          )}
+          <SignInButton signInState={signInState} />
           <AppText variant="caption" color="onHeaderMuted" style={styles.audience}>
             {t('audience')}
           </AppText>
         </View>
-      </ScrollView>
+      </FontScaleLimitContext>
     </View>
   );
 };

@@ -7,6 +7,7 @@ import IconButton from '@components/atoms/IconButton';
 import TextField from '@components/molecules/TextField';
 import { findQuestionError } from '@domain/question';
 import { useStyles } from '@hooks/useStyles';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './AssistantSheet.styles';
 
@@ -42,6 +43,7 @@ const QuestionComposer = ({ initialText, placeholder, onDraftChange, onSubmit })
       <TextField
         label={t('questionLabel')}
         isLabelHidden
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         placeholder={placeholder}
         value={text}
         error={error && t(`error.${error.code}`, error)}

@@ -17,7 +17,7 @@ const ChangesSinceSigning = ({ installId, isEditable }) => {
       message={isEditable ? t('changes.message') : null}
     >
       {changes.map(({ type, deviceId, deviceLabel, stepId, stepLabel, before, after }) => (
-        <AppText key={`${deviceId}:${stepId ?? type}`} variant="caption" color="warning">
+        <AppText key={`${deviceId}:${stepId ?? type}`} variant="captionStrong" color="warning">
           {t(`changes.type.${type}`, {
             deviceLabel,
             stepLabel,

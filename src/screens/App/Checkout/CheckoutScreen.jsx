@@ -13,10 +13,13 @@ import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
+import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { groupByEquipmentType } from '@domain/equipment';
 import { useStyles } from '@hooks/useStyles';
-import { selectEvaluation, selectInstall } from '@store/selectors';
+import { selectEvaluation, selectFlags, selectInstall, selectSteps } from '@store/selectors';
 
+import { listFlaggedSteps } from '../Install/flaggedSteps';
+import FlagList from '../Install/FlagList';
 import ChangesSinceSigning from './ChangesSinceSigning';
 import { createStyles } from './CheckoutScreen.styles';
 import ManagerNameField from './ManagerNameField';
@@ -47,6 +50,8 @@ const CheckoutScreen = ({ route, navigation }) => {
   const listRef = useRef(null);
   const install = useSelector((state) => selectInstall(state, installId));
   const evaluation = useSelector((state) => selectEvaluation(state, installId));
+  const flags = useSelector((state) => selectFlags(state, installId));
+  const steps = useSelector((state) => selectSteps(state, installId));
 
   const handleOpenStep = useCallback(
     (deviceId, stepId) => navigation.navigate('Survey', { installId, deviceId, stepId }),
@@ -76,13 +81,20 @@ const CheckoutScreen = ({ route, navigation }) => {
         data={listReadBackRows(evaluation)}
         renderItem={renderRow}
         initialNumToRender={INITIAL_CARD_COUNT}
+        windowSize={LIST_WINDOW_SIZE}
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={
           <View style={styles.block}>
             <ReviewStatus install={install} />
+            <FlagList
+              flaggedSteps={listFlaggedSteps(flags, steps, evaluation)}
+              isReturned={install.status === 'returned'}
+              onOpenStep={({ deviceId, stepId }) => handleOpenStep(deviceId, stepId)}
+            />
             {evaluation.blankCount > 0 && (
               <Notice
                 tone="error"
+                isAnnounced={false}
                 title={t('blanks.title', { count: evaluation.blankCount })}
                 message={t('blanks.message', { count: evaluation.blankCount })}
               />
@@ -104,6 +116,7 @@ const CheckoutScreen = ({ route, navigation }) => {
       />
       <SubmitDock
         install={install}
+        onOpenSignOff={() => listRef.current?.scrollToEnd()}
         onSubmitted={() => listRef.current?.scrollToOffset({ offset: 0 })}
       />
     </Screen>

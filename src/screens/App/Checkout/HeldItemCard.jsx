@@ -21,6 +21,7 @@ import IconTile from '@components/atoms/IconTile';
 import StatusChip from '@components/atoms/StatusChip';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ListRow from '@components/molecules/ListRow';
+import { useTheme } from '@context/ThemeContext';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
@@ -106,7 +107,10 @@ const FailureActions = ({ item }) => {
 const HeldItemCard = ({ item, siteName }) => {
   const { t } = useTranslation('checkout');
   const { kind, state, deviceLabel, stepLabel } = item;
+  const styles = useStyles(createStyles);
+  const { isNarrow } = useTheme();
   const appearance = STATE_APPEARANCE[state];
+  const stateChip = <StatusChip {...appearance} label={t(`itemState.${state}`)} />;
 
   return (
     <Card>
@@ -114,8 +118,10 @@ const HeldItemCard = ({ item, siteName }) => {
         title={t(`held.kind.${kind}`)}
         subtitle={[siteName, deviceLabel, stepLabel].filter(Boolean).join(' · ')}
         leading={<IconTile icon={KIND_ICONS[kind]} tone={appearance.tone} />}
-        trailing={<StatusChip {...appearance} label={t(`itemState.${state}`)} />}
-      />
+        trailing={!isNarrow && stateChip}
+      >
+        {isNarrow && <View style={styles.stackedChip}>{stateChip}</View>}
+      </ListRow>
       {state === 'failed' && <FailureActions item={item} />}
     </Card>
   );

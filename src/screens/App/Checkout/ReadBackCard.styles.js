@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, sizes }) =>
+export const createStyles = ({ colors, spacing, sizes, fontScale }) =>
   StyleSheet.create({
     titleRow: {
       minHeight: sizes.touchTarget,
@@ -13,7 +13,7 @@ export const createStyles = ({ colors, spacing, sizes }) =>
       paddingTop: 14,
       paddingBottom: 6,
     },
-    title: { flexGrow: 1, flexBasis: 120 },
+    title: { flexGrow: 1, flexBasis: 90 * fontScale },
     values: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: 14 },
     valueRow: {
       flexDirection: 'row',

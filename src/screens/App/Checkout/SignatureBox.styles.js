@@ -21,5 +21,5 @@ export const createStyles = ({ colors, spacing, radius, sizes }) =>
       alignItems: 'center',
       paddingLeft: spacing.lg,
     },
-    caption: { flex: 1 },
+    caption: { flex: 1, paddingVertical: spacing.sm },
   });

@@ -8,12 +8,14 @@ import ActionDock from '@components/organisms/ActionDock';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import { useAdapters } from '@context/AdaptersContext';
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useTheme } from '@context/ThemeContext';
 import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
 import { selectInstall, selectManagerName } from '@store/selectors';
 import { saveSignature } from '@store/thunks';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './SignatureScreen.styles';
 import { isSignatureDrawn } from './signatureStrokes';
@@ -56,29 +58,31 @@ const SignatureScreen = ({ route, navigation }) => {
   return (
     <Screen>
       <ScreenHeader title={t('signOff.title')} subtitle={siteName} />
-      <View style={styles.content}>
-        <AppText color="textMuted">{t('pad.statement')}</AppText>
-        <View testID="signature-pad" style={[styles.frame, isRefused && styles.refusedFrame]}>
-          <SignaturePad
-            ref={padRef}
-            penColor={colors.ink}
-            onStrokeEnd={() => setIsRefused(false)}
-            style={styles.pad}
-          />
-          <View style={styles.baseline}>
-            <AppText variant="caption" color="brand" numberOfLines={1}>
-              {managerName.trim() || t('pad.signHere')}
-            </AppText>
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+        <View style={styles.content}>
+          <AppText color="textMuted">{t('pad.statement')}</AppText>
+          <View testID="signature-pad" style={[styles.frame, isRefused && styles.refusedFrame]}>
+            <SignaturePad
+              ref={padRef}
+              penColor={colors.ink}
+              onStrokeEnd={() => setIsRefused(false)}
+              style={styles.pad}
+            />
+            <View style={styles.baseline}>
+              <AppText variant="caption" color="brand" numberOfLines={1}>
+                {managerName.trim() || t('pad.signHere')}
+              </AppText>
+            </View>
           </View>
+          <AppText
+            variant="captionStrong"
+            color={isRefused ? 'error' : 'textMuted'}
+            style={styles.hint}
+          >
+            {isRefused ? t('pad.refused') : t('pad.hint')}
+          </AppText>
         </View>
-        <AppText
-          variant="captionStrong"
-          color={isRefused ? 'error' : 'textMuted'}
-          style={styles.hint}
-        >
-          {isRefused ? t('pad.refused') : t('pad.hint')}
-        </AppText>
-      </View>
+      </FontScaleLimitContext>
       <ActionDock
         secondary={{ label: t('signOff.clear'), onPress: handleClear }}
         primary={{ label: t('common:done'), isBusy: isSaving, onPress: handleDone }}

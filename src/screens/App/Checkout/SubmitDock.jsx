@@ -8,8 +8,12 @@ import { useAction } from '@hooks/useAction';
 import { selectSubmitBlockers } from '@store/selectors';
 import { submitInstall } from '@store/thunks';
 
+const SIGN_OFF_BLOCKER_CODES = ['signature_missing', 'manager_name_invalid'];
+
+const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** Submit, with what it still waits for. After Submit it says whether it is safe to leave. */
-const SubmitDock = ({ install, onSubmitted }) => {
+const SubmitDock = ({ install, onOpenSignOff, onSubmitted }) => {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
   const runAction = useAction();
@@ -39,10 +43,13 @@ const SubmitDock = ({ install, onSubmitted }) => {
   }
 
   const missing = blockers.map(({ code, count }) => t(`blocker.${code}`, { count })).join(' · ');
+  const needsOnlySignOff =
+    blockers.length > 0 && blockers.every(({ code }) => SIGN_OFF_BLOCKER_CODES.includes(code));
   const readyCaption = hasUnsentItems ? t('submitHint') : t('common:allSent');
   return (
     <ActionDock
-      caption={missing || readyCaption}
+      caption={capitalizeText(missing) || readyCaption}
+      secondary={needsOnlySignOff && { label: t('signOff.open'), onPress: onOpenSignOff }}
       primary={{
         label: t('submit'),
         isDisabled: blockers.length > 0,

@@ -10,6 +10,12 @@ export const createStyles = ({ spacing }) =>
       justifyContent: 'space-between',
       columnGap: spacing.md,
     },
-    counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    counts: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: spacing.sm,
+      marginTop: spacing.xs,
+    },
     count: { flexGrow: 1 },
   });

@@ -1,30 +1,28 @@
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import ProgressBar from '@components/atoms/ProgressBar';
 import EmptyState from '@components/molecules/EmptyState';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
-import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
-import { useStyles } from '@hooks/useStyles';
 import { selectGuideDownload, selectIsOnline } from '@store/selectors';
 import { downloadGuide } from '@store/thunks';
-
-import { createStyles } from './GuideScreen.styles';
 
 /** What a guide screen shows until the guide is on the phone. */
 const GuideDownloadView = () => {
   const { t } = useTranslation('guide');
-  const styles = useStyles(createStyles);
-  const runAction = useAction();
+  const dispatch = useDispatch();
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
   const { state, progress, error } = useSelector(selectGuideDownload);
   const hasFailed = state === 'failed';
   const idleMessage = isOnline ? t('download.message') : t('download.offlineMessage');
+
+  // A failure is kept in the download's state, which this view shows.
+  const handleDownload = () => dispatch(downloadGuide()).catch(() => {});
 
   return (
     <ScreenScrollView>
@@ -38,7 +36,7 @@ const GuideDownloadView = () => {
           <ProgressBar
             progress={progress}
             label={t('download.title.downloading')}
-            style={styles.downloadProgress}
+            trackColor="border"
           />
         ) : (
           <Button
@@ -47,7 +45,7 @@ const GuideDownloadView = () => {
             icon={faDownload}
             label={hasFailed ? t('common:retry') : t('download.action')}
             isDisabled={!isOnline}
-            onPress={() => runAction(downloadGuide())}
+            onPress={handleDownload}
           />
         )}
       </EmptyState>

@@ -7,5 +7,4 @@ export const createStyles = ({ colors, spacing, sizes }) =>
     chapter: { gap: spacing.sm, marginBottom: spacing.xs },
     snippet: { marginTop: 2 },
     match: { fontWeight: '700', color: colors.text },
-    downloadProgress: { alignSelf: 'stretch' },
   });

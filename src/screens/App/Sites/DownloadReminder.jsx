@@ -2,6 +2,7 @@ import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrow
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { useTranslation } from 'react-i18next';
 
+import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
@@ -21,11 +22,10 @@ const DownloadReminder = ({ installs, isOnline }) => {
   };
 
   return (
-    <Notice
-      icon={faCloudArrowDown}
-      title={t('reminder.title', { count: installs.length })}
-      message={isOnline ? t('reminder.message') : t('reminder.offlineMessage')}
-    >
+    <Notice icon={faCloudArrowDown} title={t('reminder.title', { count: installs.length })}>
+      <AppText color="primary">
+        {isOnline ? t('reminder.message') : t('reminder.offlineMessage')}
+      </AppText>
       {isOnline && (
         <Button
           icon={faDownload}

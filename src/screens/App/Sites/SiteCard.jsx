@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
@@ -20,6 +21,7 @@ import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { selectInstall } from '@store/selectors';
 import { downloadInstall } from '@store/thunks';
 
 import { createStyles } from './SiteCard.styles';
@@ -52,17 +54,19 @@ const DownloadAction = ({ install, isOnline }) => {
   );
 };
 
-const SiteCard = ({ install, isOnline }) => {
+const SiteCard = ({ installId, isOnline }) => {
   const { t } = useTranslation('sites');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+  const install = useSelector((state) => selectInstall(state, installId));
   const { site, status, progress, unsentCount, isReassigned } = install;
   const isUnavailable = !isOnline && !install.offlineReady;
   const workload =
     status === 'returned'
       ? t('stepsToFix', { count: install.flagCount })
       : t('devices', { count: install.deviceCount });
+  const hasProgress = status === 'in_progress' && progress?.totalStepCount > 0;
   const statusTone = isReassigned ? 'warning' : INSTALL_STATUS_APPEARANCE[status].tone;
 
   return (
@@ -73,7 +77,15 @@ const SiteCard = ({ install, isOnline }) => {
       testID={`site-${site.name}`}
     >
       <Touchable
-        onPress={() => navigation.navigate('Install', { installId: install.id })}
+        onPress={() => navigation.navigate('Install', { installId })}
+        accessibilityHint={
+          hasProgress
+            ? t('install:progress', {
+                done: progress.doneStepCount,
+                count: progress.totalStepCount,
+              })
+            : undefined
+        }
         style={styles.summary}
       >
         <View style={styles.titleRow}>
@@ -93,16 +105,15 @@ const SiteCard = ({ install, isOnline }) => {
         <AppText variant="caption" color="textMuted">
           {[site.city, formatDate(install.scheduledDate), workload].join(' · ')}
         </AppText>
-        {status === 'in_progress' && progress?.totalStepCount > 0 && (
+        {hasProgress && (
           <ProgressBar
-            label={t('progress')}
             progress={progress.doneStepCount / progress.totalStepCount}
             style={styles.progress}
           />
         )}
       </Touchable>
       <View style={styles.footer}>
-        <SyncLine install={install} />
+        <SyncLine install={install} style={styles.syncLine} />
         {unsentCount > 0 && (
           <StatusChip
             accessible

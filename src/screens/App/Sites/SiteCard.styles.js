@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, sizes }) =>
+export const createStyles = ({ colors, spacing, sizes, fontScale }) =>
   StyleSheet.create({
     unavailableCard: { backgroundColor: colors.background },
     summary: { gap: 2, padding: 14, paddingLeft: 20 },
@@ -12,8 +12,15 @@ export const createStyles = ({ colors, spacing, sizes }) =>
       columnGap: spacing.sm,
       rowGap: spacing.xs,
     },
-    title: { flexGrow: 1, flexBasis: 140 },
+    title: { flexGrow: 1, flexBasis: 120 * fontScale },
     progress: { marginTop: spacing.sm },
-    footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: 20, paddingVertical: 2 },
+    footer: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      alignItems: 'center',
+      paddingLeft: 20,
+    },
+    syncLine: { flexBasis: 110 * fontScale, paddingVertical: spacing.md },
     spinner: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
   });

@@ -13,7 +13,9 @@ import PullToRefresh from '@components/molecules/PullToRefresh';
 import TextField from '@components/molecules/TextField';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
+import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { useAdapters } from '@context/AdaptersContext';
+import { useAndroidBack } from '@hooks/useAndroidBack';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { useStyles } from '@hooks/useStyles';
 import { selectInstalls, selectIsOnline } from '@store/selectors';
@@ -42,6 +44,7 @@ const SitesScreen = () => {
     setIsSearching(!isSearching);
     setQuery('');
   };
+  useAndroidBack(handleToggleSearch, isSearching);
 
   const searchButton = (
     <IconButton
@@ -65,10 +68,12 @@ const SitesScreen = () => {
             label={t('search.label')}
             placeholder={t('search.label')}
             leading={<Icon icon={faMagnifyingGlass} color="textMuted" />}
+            autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
             value={query}
             onChangeText={setQuery}
+            inputStyle={styles.searchInput}
           />
         )}
       </ScreenHeader>
@@ -76,9 +81,10 @@ const SitesScreen = () => {
       <SectionList
         testID="site-list"
         sections={sections}
-        renderItem={({ item }) => <SiteCard install={item} isOnline={isOnline} />}
+        windowSize={LIST_WINDOW_SIZE}
+        renderItem={({ item }) => <SiteCard installId={item.id} isOnline={isOnline} />}
         renderSectionHeader={({ section }) => (
-          <SectionTitle style={styles.sectionTitle}>{t(`group.${section.key}`)}</SectionTitle>
+          <SectionTitle>{t(`group.${section.key}`)}</SectionTitle>
         )}
         ListHeaderComponent={
           dueDownloads.length > 0 && !isSearching ? (

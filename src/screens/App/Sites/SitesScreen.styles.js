@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ spacing }) =>
+export const createStyles = ({ spacing, sizes }) =>
   StyleSheet.create({
-    sectionTitle: { marginTop: spacing.xs },
+    searchInput: { minHeight: sizes.touchTarget },
     reminderButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
   });

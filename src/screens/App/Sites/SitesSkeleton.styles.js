@@ -7,8 +7,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
     bar: { height: 12, borderRadius: radius.pill, backgroundColor: colors.neutralContainer },
     sectionTitle: {
       width: 72,
-      marginTop: spacing.sm,
-      marginBottom: spacing.xs,
+      marginVertical: spacing.xs,
       backgroundColor: colors.border,
     },
     title: { height: 16 },

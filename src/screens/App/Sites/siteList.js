@@ -11,14 +11,16 @@ function getGroup(install, today) {
 }
 
 /**
- * Groups installs into the sections of the Sites list, each in date order.
+ * Groups installs into the sections of the Sites list, each by date and then name.
  * @param {object[]} installs
  * @param {string} today `YYYY-MM-DD`
  * @returns {{ key: string, data: object[] }[]}
  */
 export function groupInstalls(installs, today) {
   const sorted = [...installs].sort(
-    (first, second) => Date.parse(first.scheduledDate) - Date.parse(second.scheduledDate),
+    (first, second) =>
+      Date.parse(first.scheduledDate) - Date.parse(second.scheduledDate) ||
+      first.site.name.localeCompare(second.site.name),
   );
   return GROUP_ORDER.map((key) => ({
     key,
