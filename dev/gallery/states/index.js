@@ -1,0 +1,59 @@
+import { APP_STATES, SETTINGS_STATES } from './app';
+import { ASSISTANT_STATES, QUESTION_STATES } from './assistant';
+import { CAMERA_STATES } from './camera';
+import { CHECKOUT_STATES } from './checkout';
+import { COMMISSION_STATES } from './commission';
+import { GUIDE_STATES } from './guide';
+import { INSTALL_STATES } from './install';
+import { SIGN_IN_STATES } from './signIn';
+import { SITES_STATES } from './sites';
+import { STEP_KIND_STATES } from './stepKinds';
+import { SURVEY_STATES } from './survey';
+
+/** A state is a function that takes an `AppDriver` and brings the app into that state. */
+export const STATE_GROUPS = {
+  'Sign-in': SIGN_IN_STATES,
+  Sites: SITES_STATES,
+  'Install overview': INSTALL_STATES,
+  'Step kinds': STEP_KIND_STATES,
+  Survey: SURVEY_STATES,
+  Camera: CAMERA_STATES,
+  Commission: COMMISSION_STATES,
+  Assistant: ASSISTANT_STATES,
+  Questions: QUESTION_STATES,
+  Guide: GUIDE_STATES,
+  Checkout: CHECKOUT_STATES,
+  Settings: SETTINGS_STATES,
+  App: APP_STATES,
+};
+
+export const STATES = Object.assign({}, ...Object.values(STATE_GROUPS));
+
+/** The states that are captured in every variant. */
+export const MAIN_STATE_IDS = [
+  'sign-in-expired',
+  'sites-list',
+  'install-in-progress',
+  'install-returned',
+  'install-site-details',
+  'step-identifier-valid',
+  'step-wiring-valid',
+  'step-setpoint-invalid',
+  'step-photo-invalid',
+  'step-choice-valid',
+  'survey-wire-color',
+  'survey-same-as',
+  'camera-batch-scan',
+  'commission-failed',
+  'commission-done',
+  'assistant-answer',
+  'questions-list',
+  'guide-cited-passage',
+  'checkout-blanks',
+  'checkout-uploading',
+  'checkout-held-items',
+  'checkout-signature-pad',
+  'settings',
+  'settings-sign-out-blocked',
+  'app-drawer',
+];

@@ -1,0 +1,110 @@
+import { addDevices, commissionDevice, flushOutbox, submitInstall } from '@store/thunks';
+
+import { REJECTED_SERIAL } from '../../seed/serials';
+import { failWithServerError, stallGuideDownload } from './faults';
+import { addFlag, completeDevice, signInstall } from './preparations';
+
+const NOT_DOWNLOADED = { downloadedNames: [] };
+
+/** Returns the state in which the overview opens after `prepare`. */
+const createOverviewState = (launchOptions, prepare) => async (app) => {
+  await app.launch(launchOptions);
+  await prepare?.(app);
+  await app.showScreen('Install');
+};
+
+const showOverview = createOverviewState();
+
+async function openDeviceMenu(app) {
+  await showOverview(app);
+  await app.tap('install:device.menu', { device: app.getDevice('Dining room').label });
+}
+
+function unassignInstall({ api, socket, installId }) {
+  api.server.bundles = api.server.bundles.filter(({ install }) => install.id !== installId);
+  return socket.emitChange();
+}
+
+export const INSTALL_STATES = {
+  'install-downloading': createOverviewState(NOT_DOWNLOADED, stallGuideDownload),
+  'install-download-failed': createOverviewState(NOT_DOWNLOADED, ({ api }) => {
+    api.getBundle = failWithServerError;
+  }),
+  'install-not-downloaded': createOverviewState(NOT_DOWNLOADED, (app) => app.setOnline(false)),
+  'install-no-devices': createOverviewState({ installName: 'small' }, (app) =>
+    app.changeInOffice((bundle) => {
+      bundle.devices = [];
+    }),
+  ),
+  'install-in-progress': createOverviewState({}, (app) =>
+    app.saveAnswers('Dining room', {
+      'thermostat-id': 'A4C1380F72B9',
+      'thermostat-system': 'Conventional',
+    }),
+  ),
+  async 'install-device-states'(app) {
+    await app.launch({ completedCount: 5 });
+    await completeDevice(app, 'Walk-in cooler', REJECTED_SERIAL);
+    await completeDevice(app, 'Walk-in freezer');
+    await app.dispatch(commissionDevice(app.getTarget('Walk-in cooler')));
+    await app.dispatch(flushOutbox());
+    app.setOnline(false);
+    await app.dispatch(commissionDevice(app.getTarget('Walk-in freezer')));
+    await app.showScreen('Install');
+    await app.scrollToEnd();
+  },
+  'install-commission-all': createOverviewState({ completedCount: 0 }, async (app) => {
+    await completeDevice(app, 'Network closet');
+    await completeDevice(app, 'Electrical room');
+  }),
+  'install-advice-flag': createOverviewState({}, (app) =>
+    addFlag(app, {
+      label: 'Kitchen',
+      stepId: 'thermostat-photos',
+      kind: 'advice',
+      comment: 'The C terminal is hidden. Take one more before the cover goes on.',
+    }),
+  ),
+  async 'install-site-details'(app) {
+    await showOverview(app);
+    await app.tap('install:details.title');
+  },
+  async 'install-add-device'(app) {
+    await showOverview(app);
+    await app.tap('install:addDevice.title');
+  },
+  'install-device-menu': openDeviceMenu,
+  async 'install-rename'(app) {
+    await openDeviceMenu(app);
+    await app.tap('install:rename.title');
+  },
+  async 'install-cannot-install'(app) {
+    await openDeviceMenu(app);
+    await app.tap('install:cannotInstall');
+  },
+  async 'install-delete-device'(app) {
+    await app.launch();
+    const { installId } = app;
+    await app.dispatch(addDevices({ installId, equipmentType: 'gateway', labels: ['Patio'] }));
+    await app.showScreen('Install');
+    await app.tap('install:device.menu', { device: 'Patio' });
+    await app.tap('install:deleteDevice.action');
+  },
+  'install-submit-queued': createOverviewState({ completedCount: 13 }, async (app) => {
+    app.setOnline(false);
+    await signInstall(app);
+    await app.dispatch(submitInstall({ installId: app.installId }));
+  }),
+  'install-awaiting-review': createOverviewState({ installName: 'submitted' }),
+  'install-approved': createOverviewState({ installName: 'approved' }),
+  'install-returned': createOverviewState({ installName: 'returned' }),
+  'install-reassigned': createOverviewState({}, async (app) => {
+    app.api.uploadPhoto = failWithServerError;
+    await app.addPhoto('Dining room', 'thermostat-photos', 'thermostat-wiring');
+    await unassignInstall(app);
+  }),
+  async 'install-gone'(app) {
+    await showOverview(app);
+    await unassignInstall(app);
+  },
+};
