@@ -9,4 +9,9 @@ config.resolver.blockList = [
   /[\\/]server[\\/]node_modules[\\/].*/,
 ].flat();
 
+// A module loads on first use, so launch does not evaluate the camera, the guide or the forms.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

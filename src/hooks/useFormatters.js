@@ -9,12 +9,13 @@ const BYTES_PER_MEGABYTE = 1000 * 1000;
 
 /** Returns formatters for dates and sizes in the current language. */
 export function useFormatters() {
-  const { t } = useTranslation('common');
+  const { t, i18n } = useTranslation('common');
   const { clock } = useAdapters();
 
   return useMemo(() => {
-    const formatDate = (calendarDate) =>
-      formatCalendarDate(calendarDate, t('calendar', { returnObjects: true }));
+    // `t` with `returnObjects` would translate all 19 names again for each row of a list.
+    const calendar = i18n.getResource(i18n.language, 'common', 'calendar');
+    const formatDate = (calendarDate) => formatCalendarDate(calendarDate, calendar);
     const isToday = (instant) => getLocalDate(instant) === getLocalDate(clock.now());
     const formatDateTime = (instant) =>
       `${isToday(instant) ? t('today') : formatDate(getLocalDate(instant))}, ${formatTime(instant)}`;
@@ -33,5 +34,5 @@ export function useFormatters() {
           ? t('kilobytes', { size: Math.ceil(bytes / BYTES_PER_KILOBYTE) })
           : t('megabytes', { size: Math.round((bytes / BYTES_PER_MEGABYTE) * 10) / 10 }),
     };
-  }, [t, clock]);
+  }, [t, i18n, clock]);
 }

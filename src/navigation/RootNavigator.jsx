@@ -11,6 +11,7 @@ import CameraScreen from '@screens/App/Survey/CameraScreen';
 import SurveyScreen from '@screens/App/Survey/SurveyScreen';
 import SignInScreen from '@screens/Auth/SignInScreen';
 
+import FocusedStoreProvider from './FocusedStoreProvider';
 import MainDrawer from './MainDrawer';
 
 const Stack = createNativeStackNavigator();
@@ -18,15 +19,17 @@ const Stack = createNativeStackNavigator();
 // A back swipe would take the first stroke of a signature.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
 
+const renderListLayout = (layoutProps) => <FocusedStoreProvider {...layoutProps} />;
+
 const RootNavigator = ({ isSignedIn }) => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     {isSignedIn ? (
       <>
-        <Stack.Screen name="Main" component={MainDrawer} />
-        <Stack.Screen name="Install" component={InstallScreen} />
+        <Stack.Screen name="Main" component={MainDrawer} layout={renderListLayout} />
+        <Stack.Screen name="Install" component={InstallScreen} layout={renderListLayout} />
         <Stack.Screen name="Survey" component={SurveyScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} options={FULL_SCREEN_OPTIONS} />
-        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} layout={renderListLayout} />
         <Stack.Screen name="Signature" component={SignatureScreen} options={FULL_SCREEN_OPTIONS} />
         <Stack.Screen name="HeldItems" component={HeldItemsScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />

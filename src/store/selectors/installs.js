@@ -37,24 +37,20 @@ function selectIsOfflineReady({ tables }, installId) {
   return bundle !== null && (bundle.guideVersion === null || getGuide(tables) !== null);
 }
 
-const selectInstallView = createSelector(
+const selectListedInstall = createSelector(
   [
     ({ tables }, installId) => tables.installs[installId],
-    ({ tables }, installId) => getEvaluation(tables, installId),
-    ({ tables }, installId) => getOutboxItems(tables, installId),
     ({ tables }, installId) => findSubmitRecord(tables, installId),
     ({ tables }, installId) => canEditInstall(tables, installId),
     selectSubmitState,
     selectIsOfflineReady,
     selectInstallDownload,
   ],
-  (install, evaluation, items, submitRecord, isOpen, submitState, offlineReady, download) => ({
+  (install, submitRecord, isOpen, submitState, offlineReady, download) => ({
     ...install.summary,
-    deviceCount: evaluation?.devices.length ?? install.summary.deviceCount,
     offlineReady,
     lastSyncedAt: install.lastSyncedAt,
     download,
-    unsentCount: items.length,
     isReassigned: !install.isListed,
     isOpen,
     submit: {
@@ -62,6 +58,19 @@ const selectInstallView = createSelector(
       canCancel: submitRecord?.isStarted === false,
       error: install.submitError,
     },
+  }),
+);
+
+const selectInstallView = createSelector(
+  [
+    selectListedInstall,
+    ({ tables }, installId) => getEvaluation(tables, installId),
+    ({ tables }, installId) => getOutboxItems(tables, installId).length,
+  ],
+  (install, evaluation, unsentCount) => ({
+    ...install,
+    deviceCount: evaluation?.devices.length ?? install.deviceCount,
+    unsentCount,
     progress: evaluation && {
       doneStepCount: evaluation.doneStepCount,
       totalStepCount: evaluation.totalStepCount,
@@ -82,10 +91,13 @@ const sortInstallIds = weakMapMemoize((installs) =>
     .map(({ id }) => id),
 );
 
-/** @returns {InstallView[]} in scheduled order */
+/**
+ * Leaves out the counts, so that listing the installs at launch evaluates none of them.
+ * @returns {Omit<InstallView, 'unsentCount' | 'progress'>[]} in scheduled order
+ */
 export function selectInstalls(state) {
   const installIds = sortInstallIds(state.tables.installs);
-  return getStableArray(installIds.map((installId) => selectInstallView(state, installId)));
+  return getStableArray(installIds.map((installId) => selectListedInstall(state, installId)));
 }
 
 /** @returns {'loading' | 'failed' | 'loaded'} `loaded` once any list has been stored */

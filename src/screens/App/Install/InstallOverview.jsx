@@ -12,6 +12,7 @@ import PullToRefresh from '@components/molecules/PullToRefresh';
 import ActionDock from '@components/organisms/ActionDock';
 import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
+import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { canChangeDevices } from '@domain/editing';
 import { groupByEquipmentType } from '@domain/equipment';
 import { useStyles } from '@hooks/useStyles';
@@ -78,6 +79,7 @@ const InstallOverview = ({ install }) => {
       <SectionList
         testID="device-list"
         sections={sections}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({ device }) => device.id}
         renderItem={({ item, index, section }) => (
           <DeviceRow
