@@ -25,7 +25,7 @@ import {
   waitForStableDocument,
   waitUntil,
 } from './dom';
-import { scaleText, setWindowFontScale } from './fontScale';
+import { setFontScale } from './fontScale';
 import { buildSampleBundles, createTechnician, NOW_MS } from './sampleData';
 
 /** Longer than a sheet's slide and a list's batch of rows. */
@@ -42,7 +42,7 @@ export class AppDriver {
     this.#variant = variant;
     this.#renderApp = renderApp;
     this.translate = createI18n(variant.languageCode).t;
-    setWindowFontScale(variant.fontScale);
+    setFontScale(variant.fontScale);
   }
 
   /**
@@ -175,6 +175,10 @@ export class AppDriver {
     await waitUntil(() => document.body.innerText.includes(text), `the text "${text}"`);
   }
 
+  async scrollToControl(name) {
+    (await waitForControl(name)).scrollIntoView({ block: 'center' });
+  }
+
   /** Scrolls twice, because a virtualized list grows as it renders its last rows. */
   async scrollToEnd() {
     scrollListsToEnd();
@@ -182,9 +186,8 @@ export class AppDriver {
     scrollListsToEnd();
   }
 
-  async waitForLayout() {
-    await waitForStableDocument(STABLE_DURATION_MS);
-    if (this.#variant.fontScale !== 1) scaleText(this.#variant.fontScale);
+  waitForLayout() {
+    return waitForStableDocument(STABLE_DURATION_MS);
   }
 
   #getMediaUri(remoteKey) {

@@ -16,7 +16,10 @@ export async function waitUntil(getResult, description) {
 /** Leaves out the closed drawer and the screens below the open one. */
 export function findVisibleElements(selector) {
   return [...document.querySelectorAll(`#root :is(${selector})`)].filter(
-    (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+    (element) =>
+      element.checkVisibility() &&
+      element.getBoundingClientRect().right > 0 &&
+      !element.closest('[aria-hidden=true]'),
   );
 }
 
@@ -56,16 +59,19 @@ function loadImage(image) {
   return image.decode();
 }
 
-/** Resolves once the document has not changed for `durationMs`, and its images have loaded. */
+/** Resolves once the document has not changed or scrolled for `durationMs`, and its images have loaded. */
 export async function waitForStableDocument(durationMs) {
   let changedAtMs = Date.now();
-  const observer = new MutationObserver(() => {
+  const handleChange = () => {
     changedAtMs = Date.now();
-  });
+  };
+  const observer = new MutationObserver(handleChange);
+  addEventListener('scroll', handleChange, true);
   observer.observe(document.body, { childList: true, characterData: true, subtree: true });
   await waitForFrame();
   await waitForFrame();
   await waitUntil(() => Date.now() - changedAtMs >= durationMs, 'a stable document');
   observer.disconnect();
+  removeEventListener('scroll', handleChange, true);
   await Promise.allSettled([document.fonts.ready, ...[...document.images].map(loadImage)]);
 }

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 // A browser has no system font size, so the gallery enlarges the rendered text as a phone would.
 
 const scaledElements = new WeakSet();
+let observer = null;
 
 /** react-native-web drops the scaling props, so they are read from React's tree. */
 function getScaleLimit(element) {
@@ -15,13 +16,7 @@ function getScaleLimit(element) {
   return Infinity;
 }
 
-/** Sets the `fontScale` that `useWindowDimensions` returns. */
-export function setWindowFontScale(fontScale) {
-  Dimensions.get('window').fontScale = fontScale;
-}
-
-/** Enlarges the text that has been rendered since the last call. */
-export function scaleText(fontScale) {
+function scaleNewText(fontScale) {
   const measurements = [...document.querySelectorAll('#root :is([dir=auto], [dir=auto] span)')]
     .filter((element) => !scaledElements.has(element))
     .map((element) => {
@@ -35,4 +30,13 @@ export function scaleText(fontScale) {
     if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
     scaledElements.add(element);
   }
+}
+
+/** Applies `fontScale` to the text that is rendered from now on, and to `useWindowDimensions`. */
+export function setFontScale(fontScale) {
+  Dimensions.get('window').fontScale = fontScale;
+  observer?.disconnect();
+  if (fontScale === 1) return;
+  observer = new MutationObserver(() => scaleNewText(fontScale));
+  observer.observe(document.body, { childList: true, subtree: true });
 }

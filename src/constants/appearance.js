@@ -9,18 +9,18 @@ import { faMicrochip } from '@fortawesome/free-solid-svg-icons/faMicrochip';
 import { faPlug } from '@fortawesome/free-solid-svg-icons/faPlug';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faScrewdriverWrench } from '@fortawesome/free-solid-svg-icons/faScrewdriverWrench';
-import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { faSnowflake } from '@fortawesome/free-solid-svg-icons/faSnowflake';
 import { faTemperatureHalf } from '@fortawesome/free-solid-svg-icons/faTemperatureHalf';
+import { faTemperatureLow } from '@fortawesome/free-solid-svg-icons/faTemperatureLow';
 import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 
 export const EQUIPMENT_ICONS = {
   gateway: faTowerBroadcast,
-  controller: faSliders,
+  controller: faMicrochip,
   thermostat: faTemperatureHalf,
   refrigeration_unit: faSnowflake,
-  temp_sensor: faMicrochip,
+  temp_sensor: faTemperatureLow,
 };
 
 export const INSTALL_STATUS_APPEARANCE = {

@@ -9,10 +9,18 @@ export function useAndroidBack(onBack, isEnabled = true) {
 
   useEffect(() => {
     if (!isActive || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
+    let subscription;
+    // The newest listener runs first. When the app starts on this screen, the navigation container
+    // adds its own after this effect.
+    const timerId = setTimeout(() => {
+      subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        handleBack();
+        return true;
+      });
     });
-    return () => subscription.remove();
+    return () => {
+      clearTimeout(timerId);
+      subscription?.remove();
+    };
   }, [isActive]);
 }

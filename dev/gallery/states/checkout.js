@@ -52,7 +52,10 @@ export const CHECKOUT_STATES = {
   ),
   'checkout-not-started': createTopState({ installName: 'small' }),
   'checkout-complete': createTopState(COMPLETE),
-  'checkout-everything-uploaded': createEndState(),
+  async 'checkout-everything-uploaded'(app) {
+    await createTopState(COMPLETE)(app);
+    await app.tap('checkout:signOff.open');
+  },
   'checkout-uploading': createEndState(stallUploads),
   'checkout-failed-uploads': createEndState(refusePhoto),
   async 'checkout-held-items'(app) {

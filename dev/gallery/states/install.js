@@ -51,7 +51,7 @@ export const INSTALL_STATES = {
     app.setOnline(false);
     await app.dispatch(commissionDevice(app.getTarget('Walk-in freezer')));
     await app.showScreen('Install');
-    await app.scrollToEnd();
+    await app.scrollToControl(app.getDevice('Walk-in cooler').label);
   },
   'install-commission-all': createOverviewState({ completedCount: 0 }, async (app) => {
     await completeDevice(app, 'Network closet');

@@ -7,6 +7,7 @@ import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import { useStyles } from '@hooks/useStyles';
 import { selectIsOnline, selectUnsentCount } from '@store/selectors';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './OfflineBanner.styles';
 
@@ -21,7 +22,12 @@ const OfflineBanner = () => {
   return (
     <View style={styles.banner}>
       <Icon icon={faPlaneUp} color="warning" />
-      <AppText variant="captionStrong" color="warning" style={styles.text}>
+      <AppText
+        variant="captionStrong"
+        color="warning"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.text}
+      >
         {unsentCount > 0 ? t('offlineWithItems', { count: unsentCount }) : t('offline')}
       </AppText>
     </View>

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import AppText from '@components/atoms/AppText';
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useTheme } from '@context/ThemeContext';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
-import { MAX_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './TextField.styles';
 
@@ -33,6 +33,7 @@ const TextField = ({
 }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = colors[getBorderToken({ isInvalid, isValid, isFocused })];
   useAnnouncement(error);
@@ -57,7 +58,7 @@ const TextField = ({
         {leading}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={fontScaleLimit}
           placeholderTextColor={colors.textMuted}
           style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
           onFocus={handleFocus}

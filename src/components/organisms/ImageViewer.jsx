@@ -10,6 +10,7 @@ import IconButton from '@components/atoms/IconButton';
 import Overlay from '@components/atoms/Overlay';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './ImageViewer.styles';
 
@@ -31,7 +32,13 @@ const ImageViewer = ({ source, title, actions, onClose }) => {
         </ResumableZoom>
         <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
           <IconButton icon={faXmark} label={t('close')} color="onHeader" onPress={onClose} />
-          <AppText variant="bodyStrong" color="onHeader" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="bodyStrong"
+            color="onHeader"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {actions}

@@ -2,7 +2,11 @@ import { StyleSheet } from 'react-native';
 
 export const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
-    header: { backgroundColor: colors.header },
+    header: {
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: colors.headerContainer,
+      backgroundColor: colors.header,
+    },
     bar: {
       minHeight: 60,
       flexDirection: 'row',

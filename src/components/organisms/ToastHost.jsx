@@ -3,14 +3,18 @@ import Toast from 'react-native-toast-message';
 
 import Touchable from '@components/atoms/Touchable';
 import Notice from '@components/molecules/Notice';
+import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
+import { TONES } from '@themes/colors';
 
 import { createStyles } from './ToastHost.styles';
 
 const ToastMessage = ({ text1, props, onPress }) => {
   const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const borderColor = colors[TONES[props.tone].color];
   return (
-    <Touchable onPress={onPress} style={styles.toast}>
+    <Touchable onPress={onPress} style={[styles.toast, { borderColor }]}>
       <Notice tone={props.tone} message={text1} isAnnounced={false} />
     </Touchable>
   );

@@ -5,7 +5,8 @@ export const createStyles = ({ spacing, radius }) =>
     toast: {
       alignSelf: 'stretch',
       marginHorizontal: spacing.lg,
-      borderRadius: radius.md,
+      borderWidth: 1,
+      borderRadius: radius.md + 1,
       boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)',
     },
   });

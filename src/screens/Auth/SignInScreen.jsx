@@ -84,21 +84,25 @@ const SignInScreen = () => {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.mark}>
+          <LinesetMark size={88} />
+        </View>
+        <AppText role="heading" variant="display" color="onHeader">
+          {t('common:appName')}
+        </AppText>
+        <AppText
+          color="onHeaderMuted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.tagline}
+        >
+          {t('tagline')}
+        </AppText>
+        <View style={styles.notice}>
+          <SignInNotice signInState={signInState} expiredUnsentCount={expiredUnsentCount} />
+        </View>
+      </ScrollView>
       <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <View style={styles.mark}>
-            <LinesetMark size={88} />
-          </View>
-          <AppText role="heading" variant="display" color="onHeader">
-            {t('common:appName')}
-          </AppText>
-          <AppText color="onHeaderMuted" style={styles.tagline}>
-            {t('tagline')}
-          </AppText>
-          <View style={styles.notice}>
-            <SignInNotice signInState={signInState} expiredUnsentCount={expiredUnsentCount} />
-          </View>
-        </ScrollView>
         <View style={styles.actions}>
           <SignInButton signInState={signInState} />
           <AppText variant="caption" color="onHeaderMuted" style={styles.audience}>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 export const createStyles = ({ colors, spacing, isNarrow }) =>
   StyleSheet.create({
-    screen: { flex: 1, backgroundColor: colors.brand },
+    screen: { flex: 1, backgroundColor: colors.header },
     content: {
       flexGrow: 1,
       paddingHorizontal: spacing.xl,

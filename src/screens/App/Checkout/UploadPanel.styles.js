@@ -14,7 +14,7 @@ export const createStyles = ({ spacing }) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      gap: spacing.sm,
+      gap: spacing.md,
       marginTop: spacing.xs,
     },
     count: { flexGrow: 1 },

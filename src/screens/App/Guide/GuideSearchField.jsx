@@ -7,7 +7,6 @@ import IconButton from '@components/atoms/IconButton';
 import TextField from '@components/molecules/TextField';
 import { LIMITS } from '@domain/limits';
 import { useStyles } from '@hooks/useStyles';
-import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './GuideScreen.styles';
 
@@ -28,7 +27,6 @@ const GuideSearchField = ({ value, onChangeText, autoFocus }) => {
     <TextField
       label={t('search')}
       isLabelHidden
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       placeholder={t('searchPlaceholder')}
       value={value}
       onChangeText={onChangeText}
