@@ -32,7 +32,7 @@ CREATE TABLE account_links (
   created_at timestamptz NOT NULL DEFAULT now(),
   expires_at timestamptz NOT NULL
 );
-CREATE INDEX ON account_links (account_id);
+CREATE UNIQUE INDEX ON account_links (account_id);
 
 CREATE TABLE authorization_codes (
   code_hash text PRIMARY KEY,

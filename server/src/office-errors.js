@@ -22,6 +22,10 @@ const ERROR_CATALOGUE = {
   ],
   work_under_way: [409, 'The technician has picked up this install. Read the warning first.'],
   device_already_removed: [409, 'This device is no longer part of the install.'],
+  last_device: [
+    409,
+    'This is the only device left, and a returned install can’t be submitted again without one.',
+  ],
 
   already_decided: [
     409,
@@ -37,6 +41,7 @@ const ERROR_CATALOGUE = {
   flags_on_approval: [422, 'You flagged steps. Return the install, or clear them to approve it.'],
   flagged_step_missing: [409, 'A step that you flagged is no longer part of this install.'],
   device_not_ready: [409, 'Flag this device once it is commissioned and its photos have arrived.'],
+  advice_closed: [409, 'This advice is no longer on the phone, so there is nothing to withdraw.'],
 
   already_replied: [
     409,

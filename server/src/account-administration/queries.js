@@ -2,7 +2,7 @@ import { selectPage, toSearchPattern } from '../database/pagination.js';
 
 const ACCOUNT_COLUMNS = `id, email, display_name AS "displayName", role, is_active AS "isActive",
   password_hash IS NOT NULL AS "hasPassword", created_at AS "createdAt",
-  (SELECT max(expires_at) FROM account_links WHERE account_id = accounts.id AND expires_at > now())
+  (SELECT expires_at FROM account_links WHERE account_id = accounts.id AND expires_at > now())
     AS "linkExpiresAt"`;
 
 export function listAccounts(client, { search, ...position }) {
@@ -22,9 +22,8 @@ export function listAccounts(client, { search, ...position }) {
 export async function findAccount(client, accountId) {
   const { rows } = await client.query(
     `SELECT ${ACCOUNT_COLUMNS},
-       (SELECT count(*) FROM installs
-        WHERE technician_id = $1 AND status IN ('assigned', 'in_progress', 'returned'))
-         AS "openInstallCount"
+       (SELECT count(*) FROM installs WHERE technician_id = $1 AND status <> 'approved')
+         AS "unfinishedInstallCount"
      FROM accounts WHERE id = $1`,
     [accountId],
   );
@@ -55,14 +54,17 @@ export async function updatePasswordHash(client, accountId, passwordHash) {
   ]);
 }
 
-export async function deleteLinks(client, accountId) {
+export async function deleteLink(client, accountId) {
   await client.query('DELETE FROM account_links WHERE account_id = $1', [accountId]);
 }
 
-export async function insertLink(client, { tokenHash, accountId, kind, actorId, lifetimeHours }) {
+export async function upsertLink(client, { tokenHash, accountId, kind, actorId, lifetimeHours }) {
   await client.query(
     `INSERT INTO account_links (token_hash, account_id, kind, created_by, expires_at)
-     VALUES ($1, $2, $3, $4, now() + make_interval(hours => $5))`,
+     VALUES ($1, $2, $3, $4, now() + make_interval(hours => $5))
+     ON CONFLICT (account_id) DO UPDATE
+       SET token_hash = excluded.token_hash, kind = excluded.kind, created_by = excluded.created_by,
+         created_at = excluded.created_at, expires_at = excluded.expires_at`,
     [tokenHash, accountId, kind, actorId, lifetimeHours],
   );
 }

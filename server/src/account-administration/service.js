@@ -6,14 +6,14 @@ import { withTransaction } from '../database/transaction.js';
 import { publishAccessRevoked } from '../events/publish.js';
 import { OfficeError, requireRecord } from '../office-errors.js';
 import {
-  deleteLinks,
+  deleteLink,
   findAccount,
-  insertLink,
   lockAdminIds,
   lockUsableLink,
   updateIsActive,
   updatePasswordHash,
   updateRole,
+  upsertLink,
 } from './queries.js';
 
 const LINK_LIFETIME_HOURS = { invitation: 7 * 24, password_reset: 24 };
@@ -30,8 +30,7 @@ function recordAccountEvent(client, { type, actorId, account, ...detail }) {
 async function issueLink(client, { account, actorId }) {
   const kind = account.hasPassword ? 'password_reset' : 'invitation';
   const token = createSecret();
-  await deleteLinks(client, account.id);
-  await insertLink(client, {
+  await upsertLink(client, {
     tokenHash: hashSecret(token),
     accountId: account.id,
     kind,
@@ -79,7 +78,7 @@ export async function setPasswordByLink(context, { token, password }) {
   const link = await withTransaction(context.pool, async (client) => {
     const usedLink = await getPasswordLink(client, token);
     const account = { id: usedLink.accountId, email: usedLink.email };
-    await deleteLinks(client, account.id);
+    await deleteLink(client, account.id);
     await updatePasswordHash(client, account.id, await hashPassword(password));
     await revokeAccountSessions(client, account.id);
     await recordAccountEvent(client, { type: 'password_set', actorId: account.id, account });
@@ -107,7 +106,7 @@ export async function deactivateAccount(context, { accountId, actorId }) {
   await withTransaction(context.pool, async (client) => {
     const account = requireRecord(await findAccount(client, accountId));
     if (!account.isActive) return;
-    await deleteLinks(client, accountId);
+    await deleteLink(client, accountId);
     await assertNotLastAdmin(client, account.id);
     await updateIsActive(client, accountId, false);
     await revokeAccountSessions(client, accountId);

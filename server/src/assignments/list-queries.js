@@ -8,6 +8,9 @@ const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   installs.last_contact_at AS "lastContactAt", sites.name AS "siteName", sites.city,
   installs.reviewed_at IS NOT NULL AS "wasReviewed",
   (SELECT display_name FROM accounts WHERE id = installs.technician_id) AS "technicianName",
+  installs.status <> 'approved' AND NOT EXISTS (
+    SELECT FROM accounts WHERE id = installs.technician_id AND role = 'technician' AND is_active
+  ) AS "needsReassignment",
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL}) AS "deviceCount",
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL} AND commission_state = 'commissioned')
     AS "commissionedCount"`;

@@ -17,12 +17,13 @@ export async function findActiveTechnician(client, accountId) {
 }
 
 /** @returns {Promise<string | null>} the install's id, or `null` when no template is published */
-export async function insertInstall(client, { siteId, technicianId, scheduledDate }) {
+export async function insertInstall(client, { id, siteId, technicianId, scheduledDate }) {
   const { rows } = await client.query(
-    `INSERT INTO installs (site_id, technician_id, scheduled_date, template_version)
-     SELECT $1, $2, $3, version FROM template_versions ORDER BY version DESC LIMIT 1
+    `INSERT INTO installs (id, site_id, technician_id, scheduled_date, template_version)
+     SELECT coalesce($1, gen_random_uuid()), $2, $3, $4, version
+     FROM template_versions ORDER BY version DESC LIMIT 1
      RETURNING id`,
-    [siteId, technicianId, scheduledDate],
+    [id, siteId, technicianId, scheduledDate],
   );
   return rows[0]?.id ?? null;
 }

@@ -3,12 +3,13 @@ import { LIMITS } from '../../domain/limits.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { resetCommissioning } from '../commissioning/queries.js';
 import { withTransaction } from '../database/transaction.js';
+import { countDevices } from '../devices/queries.js';
 import { publishInstallStatus, publishQuestionReply } from '../events/publish.js';
+import { findInstall } from '../installs/queries.js';
 import { OfficeError, requireRecord } from '../office-errors.js';
 import { listOpenQuestionsOfInstall, storeReply } from '../replies/queries.js';
-import { findSite } from '../sites/queries.js';
+import { findSite, lockSite } from '../sites/queries.js';
 import { assertStatus, changeInstall } from './change-install.js';
-import { findInstallSummary } from './list-queries.js';
 import {
   findActiveTechnician,
   insertInstall,
@@ -34,7 +35,7 @@ function assertDeviceCount(deviceCount) {
 /**
  * Creates an install on the newest template version, in the caller's transaction.
  * @param {{ siteId: string, technicianId: string, scheduledDate: string, actorId?: string,
- *   devices: { equipmentType: string, label: string }[] }} plan
+ *   id?: string, devices: { equipmentType: string, label: string }[] }} plan
  * @returns {Promise<{ id: string, devices: { id: string, equipmentType: string, label: string }[] }>}
  */
 export async function createInstall(client, { devices, actorId, ...assignment }) {
@@ -49,11 +50,18 @@ export async function createInstall(client, { devices, actorId, ...assignment })
   return { id: installId, devices: await insertPlannedDevices(client, installId, devices) };
 }
 
-/** Runs `createInstall` in its own transaction, and notifies the technician. */
+/**
+ * Runs `createInstall` in its own transaction, and notifies the technician. A plan whose `id`
+ * already exists is a repeated request, and creates nothing.
+ * @returns {Promise<{ id: string }>}
+ */
 export async function assignInstall(context, plan) {
-  const install = await withTransaction(context.pool, (client) => createInstall(client, plan));
-  await publishInstallStatus(context, install.id);
-  return install;
+  const { id } = await withTransaction(context.pool, async (client) => {
+    await lockSite(client, plan.siteId);
+    return (await findInstall(client, plan.id)) ?? createInstall(client, plan);
+  });
+  await publishInstallStatus(context, id);
+  return { id };
 }
 
 export function rescheduleInstall(context, { scheduledDate, ...target }) {
@@ -80,7 +88,7 @@ export function reassignInstall(context, { technicianId, ...target }) {
 export function addPlannedDevice(context, { equipmentType, label, ...target }) {
   return changeInstall(context, target, async (client, install) => {
     assertStatus(install, canChangeDevices, 'add a device');
-    assertDeviceCount((await findInstallSummary(client, install.id)).deviceCount + 1);
+    assertDeviceCount((await countDevices(client, install.id)) + 1);
     await insertPlannedDevices(client, install.id, [{ equipmentType, label }]);
     return { type: 'device_added', detail: { text: label } };
   });
@@ -90,12 +98,17 @@ export function addPlannedDevice(context, { equipmentType, label, ...target }) {
  * Takes a device out of an install and releases its serial. Its answers and photos are kept. Open
  * "Can't install this device" questions about it get a reply that says so.
  */
-export async function removeDevice(context, { installId, deviceId, reason, actorId }) {
+export async function removeDevice(context, { deviceId, reason, ...target }) {
+  const { installId, actorId } = target;
   const repliedQuestions = [];
-  await changeInstall(context, { installId, actorId }, async (client, install) => {
+  await changeInstall(context, target, async (client, install) => {
     assertStatus(install, isInstallOpen, 'remove a device');
     const device = await markDeviceRemoved(client, { installId, deviceId, reason });
     if (!device) throw new OfficeError('device_already_removed');
+    // Submit needs a device, and nobody can add one to a returned install.
+    if (!canChangeDevices(install.status) && (await countDevices(client, installId)) === 0) {
+      throw new OfficeError('last_device');
+    }
     await resetCommissioning(client, installId, [deviceId]);
 
     const reply = `We took ${device.label} out of this install. Checkout no longer waits for it.`;

@@ -1,3 +1,4 @@
+import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 
 import { ApiError } from '../errors.js';
@@ -5,6 +6,11 @@ import { OfficeError } from '../office-errors.js';
 
 export const EMPTY_FORM = Object.freeze({ values: {}, fieldErrors: {}, message: null });
 export const MAX_COMMENT_LENGTH = 2000;
+
+/** Returns the view's `form` for values that were typed, and neither checked nor saved. */
+export function createDraftForm(values, message = null) {
+  return { ...EMPTY_FORM, isDraft: true, values, message };
+}
 
 /** The field beside which a service's refusal is shown. Other refusals go above the form. */
 const FIELD_NAMES_BY_ERROR_CODE = {
@@ -66,6 +72,15 @@ export function handleForm(submitForm, showPage) {
       await showPage(request, response.status(refusal.status));
     }
   };
+}
+
+/**
+ * Returns a UUID that is the same only when one rendering of a form is posted again with the same
+ * values. Each rendering has its own `_formId`, and a post without one is never a repeat.
+ */
+export function getIdempotencyKey({ body }) {
+  const { success, data: formId } = z.uuid().safeParse(body._formId);
+  return success ? createNameBasedUuid(JSON.stringify(body), formId) : undefined;
 }
 
 /** Redirects after a successful post. The next page shows `message` once. */

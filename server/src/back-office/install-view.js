@@ -3,6 +3,7 @@ import { evaluateInstall } from '../../domain/evaluation.js';
 import { findInstallSummary } from '../assignments/list-queries.js';
 import { getBundle } from '../installs/bundle.js';
 import { requireRecord } from '../office-errors.js';
+import { getIdempotencyKey } from './forms.js';
 
 /** Loads what every page of an install shows. `devices` holds the evaluations in display order. */
 export async function loadInstallView(pool, installId) {
@@ -19,7 +20,11 @@ export async function loadInstallView(pool, installId) {
   };
 }
 
-/** Returns the requested install and the acting account, as the services take them. */
+/** Returns the `target` of `changeInstall` for a posted form. */
 export function getInstallTarget(request, response) {
-  return { installId: request.params.installId, actorId: response.locals.account.id };
+  return {
+    installId: request.params.installId,
+    actorId: response.locals.account.id,
+    idempotencyKey: getIdempotencyKey(request),
+  };
 }

@@ -44,6 +44,29 @@ export function parseAdviceForm(body) {
   return flag;
 }
 
+function getStepLabelsByFieldName(devices) {
+  return new Map(
+    devices.flatMap(({ device, steps }) =>
+      steps.map(({ step }) => [
+        getFlagFieldName(device.id, step.id),
+        `${device.label} · ${step.label}`,
+      ]),
+    ),
+  );
+}
+
+/** Returns a field for each typed flag whose step is not among `pageDevices`. */
+export function getOtherFlagFields(values, devices, pageDevices) {
+  const labels = getStepLabelsByFieldName(devices);
+  const pageLabels = getStepLabelsByFieldName(pageDevices);
+  return Object.keys(values)
+    .filter((name) => FLAG_FIELD_NAME.test(name) && values[name] && !pageLabels.has(name))
+    .map((name) => ({
+      name,
+      label: labels.get(name) ?? 'A step that is no longer in this install',
+    }));
+}
+
 /** Returns the comments typed into a refused form, for a page that no longer has their fields. */
 export function getTypedComments(values) {
   return Object.entries(values)

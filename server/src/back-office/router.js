@@ -9,6 +9,7 @@ import { EMPTY_FORM } from './forms.js';
 import * as labels from './labels.js';
 import { MAX_SEARCH_LENGTH } from './lists.js';
 import { loadNavigation } from './navigation.js';
+import { getReviewUrl } from './review-pages.js';
 import { createAccountRoutes } from './routes/accounts.js';
 import { createAuditRoutes } from './routes/audit.js';
 import { createDownloadRoutes } from './routes/downloads.js';
@@ -30,11 +31,12 @@ import {
   requireAdmin,
   verifyCsrfToken,
 } from './session.js';
+import { holdUnsentForm, keepStaleForm, restoreUnsentForm } from './unsent-form.js';
 import * as viewHelpers from './view-helpers.js';
 
 const VIEWS_DIRECTORY = fileURLToPath(new URL('views', import.meta.url));
 
-// A review posts one field for every step of every device.
+// A review can post a flag for every step of every device.
 const FORM_LIMITS = { limit: '2mb', parameterLimit: 25_000 };
 
 function renderView(filePath, data, callback) {
@@ -50,17 +52,21 @@ function preventCaching(_request, response, next) {
 export function createBackOfficeRouter(context) {
   const office = express().disable('x-powered-by').enable('view cache');
   office.engine('ejs', renderView).set('view engine', 'ejs').set('views', VIEWS_DIRECTORY);
-  Object.assign(office.locals, viewHelpers, labels, { form: EMPTY_FORM, MAX_SEARCH_LENGTH });
+  Object.assign(office.locals, viewHelpers, labels, {
+    form: EMPTY_FORM,
+    getReviewUrl,
+    MAX_SEARCH_LENGTH,
+  });
 
   office.use(preventCaching, express.urlencoded(FORM_LIMITS));
   office.use(createSessionMiddleware(context), loadAccount(context));
   office.use(createSignInRoutes(context), createSetPasswordRoutes(context));
 
-  office.use(requireAccount);
+  office.use(holdUnsentForm, requireAccount);
   office.use(createResourceRoutes(context));
-  office.use(loadNavigation(context));
+  office.use(loadNavigation(context), restoreUnsentForm);
   office.post('/imports/:kind', parseImportUpload);
-  office.use(verifyCsrfToken);
+  office.use(keepStaleForm, verifyCsrfToken);
 
   office.get('/', (_request, response) => response.redirect('/office/reviews'));
   office.use(createReviewRoutes(context), createDownloadRoutes(context));

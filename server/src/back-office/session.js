@@ -8,7 +8,7 @@ import { OfficeError } from '../office-errors.js';
 const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 const PostgresStore = connectPgSimple(session);
 
-const csrf = csrfSync({ size: 32, getTokenFromRequest: (request) => request.body?._csrf });
+export const csrf = csrfSync({ size: 32, getTokenFromRequest: (request) => request.body?._csrf });
 
 export const verifyCsrfToken = csrf.csrfSynchronisedProtection;
 

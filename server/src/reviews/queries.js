@@ -20,6 +20,18 @@ export async function insertFlags(client, { installId, actorId, kind, reviewId =
   );
 }
 
+/** @returns {Promise<{ comment: string, deviceLabel: string } | null>} `null` unless it was open advice */
+export async function closeAdviceFlag(client, installId, flagId) {
+  const { rows } = await client.query(
+    `UPDATE flags SET closed_at = now()
+     WHERE install_id = $1 AND id = $2 AND kind = 'advice' AND closed_at IS NULL
+     RETURNING comment,
+       (SELECT label FROM devices WHERE install_id = $1 AND id = flags.device_id) AS "deviceLabel"`,
+    [installId, flagId],
+  );
+  return rows[0] ?? null;
+}
+
 /** Lists an install's decisions, oldest first, each with its flags. */
 export async function listReviews(client, installId) {
   const { rows } = await client.query(

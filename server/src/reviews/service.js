@@ -3,7 +3,7 @@ import { assertStatus, changeInstall } from '../assignments/change-install.js';
 import { findInstallSummary } from '../assignments/list-queries.js';
 import { getBundle } from '../installs/bundle.js';
 import { OfficeError } from '../office-errors.js';
-import { insertFlags, insertReview, listReviews } from './queries.js';
+import { closeAdviceFlag, insertFlags, insertReview, listReviews } from './queries.js';
 import { canAdviseOnDevice } from './rules.js';
 
 /**
@@ -37,8 +37,9 @@ function requireFlaggedDevice(evaluation, { deviceId, stepId }) {
   return deviceEvaluation;
 }
 
-function decideInstall(context, { installId, actorId, submittedAt, decision, comment, flags }) {
-  return changeInstall(context, { installId, actorId }, async (client, install) => {
+function decideInstall(context, { submittedAt, decision, comment, flags, ...target }) {
+  const { installId, actorId } = target;
+  return changeInstall(context, target, async (client, install) => {
     await assertAwaitingDecision(client, install, submittedAt);
     const bundle = await getBundle(client, installId);
     const evaluation = evaluateInstall(bundle);
@@ -71,8 +72,10 @@ export async function returnInstall(context, rejection) {
  * Sends advice on one step while the technician is on site. It does not block Submit.
  * @param {Flag & { installId: string, actorId: string }} advice
  */
-export function flagStep(context, { installId, actorId, ...flag }) {
-  return changeInstall(context, { installId, actorId }, async (client, install) => {
+export function flagStep(context, { deviceId, stepId, comment, ...target }) {
+  const { installId, actorId } = target;
+  const flag = { deviceId, stepId, comment };
+  return changeInstall(context, target, async (client, install) => {
     assertStatus(install, (status) => status === 'in_progress', 'send advice');
     const evaluation = evaluateInstall(await getBundle(client, installId));
     const deviceEvaluation = requireFlaggedDevice(evaluation, flag);
@@ -80,7 +83,16 @@ export function flagStep(context, { installId, actorId, ...flag }) {
       throw new OfficeError('device_not_ready');
     }
     await insertFlags(client, { installId, actorId, kind: 'advice', flags: [flag] });
-    const text = `${deviceEvaluation.device.label}: ${flag.comment}`;
+    const text = `${deviceEvaluation.device.label}: ${comment}`;
     return { type: 'step_flagged', detail: { text } };
+  });
+}
+
+/** Takes advice off the phone. The flags of a return cannot be withdrawn. */
+export function withdrawAdvice(context, { flagId, ...target }) {
+  return changeInstall(context, target, async (client, install) => {
+    const flag = await closeAdviceFlag(client, install.id, flagId);
+    if (!flag) throw new OfficeError('advice_closed');
+    return { type: 'advice_withdrawn', detail: { text: `${flag.deviceLabel}: ${flag.comment}` } };
   });
 }

@@ -11,29 +11,27 @@ function toSiteValues({ name, addressLine, city, contactName, contactPhone, acce
   return [name, addressLine, city, contactName, contactPhone, accessNotes];
 }
 
-/**
- * Lists sites by name. A search is paginated by id and sorted within each page instead: a chain's
- * sites are adjacent in name order, so that scan would read every site that precedes them.
- */
-export async function listSites(client, { search, ...position }) {
-  const page = await selectPage(
+export function listSites(client, { search, ...position }) {
+  return selectPage(
     client,
     {
       columns: SITE_COLUMNS,
       from: 'sites',
       where: SITE_MATCHES_SEARCH,
       values: [toSearchPattern(search)],
-      sortKeys: search ? ['id'] : ['name', 'id'],
+      sortKeys: ['name', 'id'],
     },
     position,
   );
-  if (search) page.rows.sort((first, second) => first.name.localeCompare(second.name));
-  return page;
 }
 
 export async function findSite(client, siteId) {
   const { rows } = await client.query(`SELECT ${SITE_COLUMNS} FROM sites WHERE id = $1`, [siteId]);
   return rows[0] ?? null;
+}
+
+export async function lockSite(client, siteId) {
+  await client.query('SELECT FROM sites WHERE id = $1 FOR NO KEY UPDATE', [siteId]);
 }
 
 /** Finds a site by the name, address and city that identify it, ignoring letter case. */

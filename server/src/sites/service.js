@@ -1,6 +1,7 @@
 import { recordAuditEvent } from '../audit/queries.js';
 import { withTransaction } from '../database/transaction.js';
 import { publishInstallStatus } from '../events/publish.js';
+import { lockImports } from '../imports/queries.js';
 import { incrementRevision } from '../installs/queries.js';
 import { OfficeError, requireRecord } from '../office-errors.js';
 import { findSiteIdByAddress, insertSite, listInstallIdsOfSite, updateSiteRow } from './queries.js';
@@ -15,7 +16,9 @@ export const SITE_LIMITS = Object.freeze({
   accessNotes: 2000,
 });
 
+/** Takes the install import's lock, because an import also creates the sites that it does not find. */
 async function assertAddressUnused(client, fields, ownSiteId = null) {
+  await lockImports(client, 'installs');
   const siteId = await findSiteIdByAddress(client, fields);
   if (siteId !== null && siteId !== ownSiteId) throw new OfficeError('site_exists');
 }

@@ -10,7 +10,9 @@ import {
   createAnsweredInstall,
   createAssignedInstall,
   createCompleteInstall,
+  createReturnedInstall,
   createSubmittedInstall,
+  returnInstall,
 } from '../support/scenarios.js';
 import { collectNotifications, setUpOffice } from './office-client.js';
 
@@ -185,3 +187,32 @@ test('refuses to remove a device from a submission', async () => {
 
   assert.match((await postRemoval(scenario)).text, /is awaiting review, so you can’t remove/);
 });
+
+test('refuses to remove the last device of a returned install', async () => {
+  const scenario = await createReturnedInstall(server, 'wiring');
+
+  const response = await postRemoval(scenario);
+
+  assert.match(response.text, /the only device left/);
+  assert.equal((await scenario.phone.submit(scenario.uploads)).status, 200);
+});
+
+test('lets a returned install be submitted after its flagged device is removed', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const deviceId = await createOfficeDevice(server.context, scenario.installId);
+  await returnInstall(server.context, { ...scenario, deviceId }, 'wiring');
+
+  await postRemoval(scenario, deviceId);
+
+  assert.equal((await scenario.phone.submit(scenario.uploads)).status, 200);
+});
+
+for (const [action, fields] of [['deactivate'], ['role', { role: 'reviewer' }]]) {
+  test(`asks for a reassignment after "${action}" on the technician’s account`, async () => {
+    const { installId, technician } = await createSubmittedInstall(server);
+
+    await server.office.postForm(`/accounts/${technician.id}/${action}`, fields);
+
+    assert.match(await server.office.readPage(`/installs/${installId}/review`), /Reassign it/);
+  });
+}

@@ -42,10 +42,14 @@ test('pages through installs of one date without a gap or a repeat', async () =>
   assert.deepEqual([ids.length, new Set(ids).size], [INSTALL_COUNT, INSTALL_COUNT]);
 });
 
-test('pages through every site that matches a search', async () => {
+test('pages through every site that matches a search, in name order', async () => {
+  await pool.query(`UPDATE sites SET name = 'Grill ' || 1000 + floor(random() * 9000)`);
+
   const rows = await readAllRows(listSites, { search: 'grill' });
 
+  const names = rows.map(({ name }) => name);
   assert.equal(new Set(rows.map(({ id }) => id)).size, INSTALL_COUNT);
+  assert.deepEqual(names, names.toSorted());
 });
 
 test('goes back to the same page', async () => {

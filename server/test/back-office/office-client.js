@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 
 import supertest from 'supertest';
@@ -13,12 +14,12 @@ export function readFieldValue(html, name) {
 
 /** A browser's requests to the back office: it keeps cookies, and posts forms with their token. */
 export function createOfficeClient(url) {
-  const agent = supertest.agent(url);
+  const agent = supertest.agent(url).set('Sec-Fetch-Site', 'same-origin');
   const getPage = (path) => agent.get(`/office${path}`);
 
   async function postForm(path, fields = {}) {
     const { text } = await getPage('/sign-in').redirects(2);
-    const form = { _csrf: readFieldValue(text, '_csrf'), ...fields };
+    const form = { _csrf: readFieldValue(text, '_csrf'), _formId: randomUUID(), ...fields };
     return agent.post(`/office${path}`).type('form').send(form);
   }
 
@@ -39,6 +40,12 @@ export async function signInToOffice({ url, context }, overrides) {
   const client = createOfficeClient(url);
   await client.signIn(account.email);
   return { ...client, account };
+}
+
+/** Posts one rendering of a form twice at once, as a repeated click does. */
+export function postFormTwice(office, path, fields) {
+  const form = { _formId: randomUUID(), ...fields };
+  return Promise.all([office.postForm(path, form), office.postForm(path, form)]);
 }
 
 /** Starts one server for the test file. `office` is a signed-in admin. */

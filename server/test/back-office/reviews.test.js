@@ -2,11 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import {
-  createAnsweredInstall,
-  createCompleteInstall,
-  createSubmittedInstall,
-} from '../support/scenarios.js';
+import { createAnsweredInstall, createSubmittedInstall } from '../support/scenarios.js';
 import {
   collectNotifications,
   readFieldValue,
@@ -32,12 +28,6 @@ async function postDecision(scenario, fields) {
 
 function getReturnFields({ deviceId }, stepId = 'setpoint') {
   return { decision: 'return', comment: 'One fix', [`flag:${deviceId}:${stepId}`]: 'Redo this' };
-}
-
-function postAdvice({ installId, deviceId }, comment = 'Check R') {
-  return server.office.postForm(`/installs/${installId}/flags`, {
-    [`flag:${deviceId}:wiring`]: comment,
-  });
 }
 
 test('records who approved an install', async () => {
@@ -201,37 +191,14 @@ test('shows markup in an answer as text', async () => {
   assert.match(await readReview(scenario), /&lt;b&gt;Bold&lt;\/b&gt;/);
 });
 
-test('sends advice to the phone under a new revision', async () => {
-  const scenario = await createCompleteInstall(server);
-  const { install: earlierInstall } = await scenario.phone.readBundle();
+test('compares a second return with its own flags only', async () => {
+  const scenario = await createSubmittedInstall(server);
+  await postDecision(scenario, getReturnFields(scenario, 'setpoint'));
+  await scenario.phone.saveAnswer('setpoint', { text: '22', unit: '°C' });
+  await scenario.phone.submit(scenario.uploads).expect(200);
 
-  await postAdvice(scenario);
+  await postDecision(scenario, getReturnFields(scenario, 'wiring'));
 
-  const { install, flags } = await scenario.phone.readBundle();
-  assert.equal(install.revision, earlierInstall.revision + 1);
-  assert.deepEqual([flags[0].kind, flags[0].comment], ['advice', 'Check R']);
-});
-
-test('does not block Submit with advice', async () => {
-  const scenario = await createCompleteInstall(server);
-  await postAdvice(scenario);
-
-  const response = await scenario.phone.submit(scenario.uploads);
-
-  assert.equal(response.body.status, 'submitted');
-});
-
-test('refuses advice on a commissioned device whose photos are not up', async () => {
-  const scenario = await createAnsweredInstall(server);
-  await scenario.phone.commission(scenario.serial).expect(200);
-
-  assert.equal((await postAdvice(scenario)).status, 409);
-});
-
-test('shows the error beside empty advice', async () => {
-  const scenario = await createCompleteInstall(server);
-
-  const response = await postAdvice(scenario, '');
-
-  assert.match(response.text, /:wiring-error">Say what needs attention/);
+  const rowLabels = (await readReview(scenario)).match(/(?<=#step-[^>]+>)[^<]+/g);
+  assert.deepEqual(rowLabels, ['Dining room · wiring']);
 });

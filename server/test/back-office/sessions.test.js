@@ -70,6 +70,28 @@ test('refuses a technician', async () => {
   assert.equal(await technician.isSignedIn(), false);
 });
 
+test('extends the session on each request', async () => {
+  const reviewer = await signInToOffice(server);
+  const { pool } = server.context;
+  const condition = `sess ->> 'accountId' = '${reviewer.account.id}'`;
+  await pool.query(
+    `UPDATE office_sessions SET expire = now() + interval '1 minute' WHERE ${condition}`,
+  );
+
+  await reviewer.readPage('/sites');
+
+  const { rowCount } = await pool.query(
+    `SELECT FROM office_sessions WHERE ${condition} AND expire > now() + interval '11 hours'`,
+  );
+  assert.equal(rowCount, 1);
+});
+
+test('ignores a technician’s access token', async () => {
+  const { installId, phone } = await createCompleteInstall(server);
+
+  assert.equal((await phone.send('get', `/office/installs/${installId}`)).status, 303);
+});
+
 test('ends the session at sign-out', async () => {
   const reviewer = await signInToOffice(server);
 

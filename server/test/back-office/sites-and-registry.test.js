@@ -7,6 +7,7 @@ import {
   createAnsweredInstall,
   createAssignedInstall,
   createCompleteInstall,
+  createReturnedInstall,
   createSubmittedInstall,
 } from '../support/scenarios.js';
 import { setUpOffice } from './office-client.js';
@@ -87,4 +88,14 @@ test('refuses to release a serial of a submission', async () => {
   const scenario = await createSubmittedInstall(server);
 
   assert.equal((await postRelease(scenario)).status, 409);
+});
+
+test('lets the technician replace a serial that was released from a returned install', async () => {
+  const scenario = await createReturnedInstall(server, 'setpoint');
+  const otherSerial = await registerSerial(server.context);
+
+  await postRelease(scenario);
+
+  await scenario.phone.saveAnswer('serial', otherSerial);
+  assert.equal((await scenario.phone.commission(otherSerial)).status, 200);
 });

@@ -94,7 +94,7 @@ export function createAccountRoutes(context) {
     .get('/', showList)
     .get('/new', showInvitation)
     .post('/new', handleForm(submitInvitation, showInvitation))
-    .get('/:accountId', showAccount)
+    .get('/:accountId{/role}', showAccount)
     .post('/:accountId/link', handleForm(submitLink, showAccount))
     .post('/:accountId/role', handleForm(submitRole, showAccount))
     .post('/:accountId/deactivate', handleForm(submitDeactivation, showAccount))

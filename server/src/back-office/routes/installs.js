@@ -11,7 +11,7 @@ import { listAuditEventsOfInstall } from '../../audit/list-queries.js';
 import { requireRecord } from '../../office-errors.js';
 import { listOpenQuestionsOfInstall } from '../../replies/queries.js';
 import { findSite, listSites } from '../../sites/queries.js';
-import { handleForm, redirectWithMessage } from '../forms.js';
+import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { installSchema } from '../install-schemas.js';
 import { loadInstallView } from '../install-view.js';
 import { STATUSES } from '../labels.js';
@@ -48,6 +48,7 @@ export function createInstallRoutes(context) {
   async function submitInstall(request, response) {
     const { id } = await assignInstall(context, {
       ...installSchema.parse(request.body),
+      id: getIdempotencyKey(request),
       siteId: request.params.siteId,
       actorId: response.locals.account.id,
     });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { requireRecord } from '../../office-errors.js';
 import { findRegistryEntry, listRegistryEntries } from '../../registry/queries.js';
 import { canReleaseSerial, releaseSerial } from '../../registry/service.js';
-import { handleForm, redirectWithMessage } from '../forms.js';
+import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { readListQuery } from '../lists.js';
 
 const releaseSchema = z.object({ installId: z.guid() });
@@ -22,9 +22,14 @@ export function createRegistryRoutes(context) {
     response.render('registry/show', { entry, canReleaseSerial });
   }
 
-  async function submitRelease({ params: { serial }, body }, response) {
-    const actorId = response.locals.account.id;
-    await releaseSerial(context, { ...releaseSchema.parse(body), serial, actorId });
+  async function submitRelease(request, response) {
+    const { serial } = request.params;
+    await releaseSerial(context, {
+      ...releaseSchema.parse(request.body),
+      serial,
+      actorId: response.locals.account.id,
+      idempotencyKey: getIdempotencyKey(request),
+    });
     redirectWithMessage(
       response,
       `/office/registry/${encodeURIComponent(serial)}`,

@@ -6,11 +6,10 @@ import { requireRecord } from '../../office-errors.js';
 
 const GUIDE_IMAGE_KEY = /^[0-9a-f]{64}\.\w+$/;
 
-// The media directory can be under a dot directory. A key always names the same bytes.
-const IMAGE_OPTIONS = {
-  dotfiles: 'allow',
-  headers: { 'Cache-Control': 'private, max-age=3600' },
-};
+// A key always names the same bytes.
+const IMAGE_HEADERS = { 'Cache-Control': 'private, max-age=3600' };
+// The media directory can be under a dot directory.
+const IMAGE_OPTIONS = { dotfiles: 'allow', headers: IMAGE_HEADERS };
 
 /** What the pages load after their HTML: images, and the revision that they poll. */
 export function createResourceRoutes({ pool, mediaStore }) {
@@ -19,6 +18,14 @@ export function createResourceRoutes({ pool, mediaStore }) {
     response
       .type(media.contentType)
       .sendFile(mediaStore.getUploadPath(media.fileName), IMAGE_OPTIONS);
+  }
+
+  async function sendThumbnail({ params }, response) {
+    const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
+    // Loaded on first use, so that an instance that serves only phones does not hold libvips.
+    const { createThumbnail } = await import('../../media/thumbnail.js');
+    const thumbnail = await createThumbnail(mediaStore.getUploadPath(media.fileName));
+    response.type('jpeg').set(IMAGE_HEADERS).send(thumbnail);
   }
 
   function sendGuideImage({ params }, response, next) {
@@ -34,6 +41,7 @@ export function createResourceRoutes({ pool, mediaStore }) {
   return express
     .Router()
     .get('/installs/:installId/media/:mediaId', sendMedia)
+    .get('/installs/:installId/media/:mediaId/thumbnail', sendThumbnail)
     .get('/installs/:installId/revision', sendRevision)
     .get('/published/images/:key', sendGuideImage);
 }

@@ -8,16 +8,18 @@ import { listInstalls, listReviewQueue } from '../../assignments/list-queries.js
 import { OfficeError } from '../../office-errors.js';
 import { listReviews } from '../../reviews/queries.js';
 import { canAdviseOnDevice, findChangesSinceReturn } from '../../reviews/rules.js';
-import { approveInstall, flagStep, returnInstall } from '../../reviews/service.js';
-import { handleForm, redirectWithMessage } from '../forms.js';
+import { approveInstall, flagStep, returnInstall, withdrawAdvice } from '../../reviews/service.js';
+import { createDraftForm, handleForm, redirectWithMessage } from '../forms.js';
 import { getInstallTarget, loadInstallView } from '../install-view.js';
 import { readListQuery } from '../lists.js';
 import {
   getFlagFieldName,
+  getOtherFlagFields,
   getTypedComments,
   parseAdviceForm,
   parseDecisionForm,
 } from '../review-form.js';
+import { getDevicePage, getReviewUrl } from '../review-pages.js';
 
 const QUEUE_FILTER_SCHEMAS = { status: z.literal('in_progress').nullable().catch(null) };
 
@@ -25,9 +27,14 @@ const VIEW_FUNCTIONS = {
   canAdviseOnDevice,
   formatAnswer,
   getFlagFieldName,
+  getOtherFlagFields,
   getTypedComments,
   getWireColorHex,
 };
+
+function redirectToDevice(response, installId, deviceId) {
+  response.redirect(303, `${getReviewUrl(installId, deviceId)}#device-${deviceId}`);
+}
 
 export function createReviewRoutes(context) {
   const { pool } = context;
@@ -38,7 +45,7 @@ export function createReviewRoutes(context) {
     response.render('reviews/queue', { page });
   }
 
-  async function showReview({ params: { installId } }, response) {
+  async function showReview({ params: { installId }, query }, response) {
     const view = await loadInstallView(pool, installId);
     const { bundle, evaluation } = view;
     const lastReview = (await listReviews(pool, installId)).at(-1);
@@ -46,6 +53,8 @@ export function createReviewRoutes(context) {
     response.render('reviews/review', {
       ...view,
       ...VIEW_FUNCTIONS,
+      reviewUrl: query.device ? getReviewUrl(installId, query.device) : `${view.installUrl}/review`,
+      devicePage: getDevicePage(view.devices, query.device),
       lastReview,
       lastReturn,
       photosByDeviceId: groupByDeviceId(bundle.photos),
@@ -55,6 +64,13 @@ export function createReviewRoutes(context) {
         ? diffReadBacks(bundle.signature.readBack, buildReadBack(evaluation))
         : [],
     });
+  }
+
+  /** Previous and Next post the decision form, so that its flags continue on the other page. */
+  function changePage(request, response, next) {
+    if (!request.body._isPageChange) return next();
+    response.locals.form = createDraftForm(request.body);
+    return showReview(request, response);
   }
 
   async function submitDecision(request, response) {
@@ -74,13 +90,21 @@ export function createReviewRoutes(context) {
   async function submitAdvice(request, response) {
     const advice = { ...getInstallTarget(request, response), ...parseAdviceForm(request.body) };
     await flagStep(context, advice);
-    response.redirect(303, `/office/installs/${advice.installId}/review#device-${advice.deviceId}`);
+    redirectToDevice(response, advice.installId, advice.deviceId);
+  }
+
+  async function submitWithdrawal(request, response) {
+    const { installId, flagId } = request.params;
+    await withdrawAdvice(context, { ...getInstallTarget(request, response), flagId });
+    redirectToDevice(response, installId, request.query.device);
   }
 
   return express
     .Router()
     .get('/reviews', showQueue)
     .get('/installs/:installId/review', showReview)
-    .post('/installs/:installId/review', handleForm(submitDecision, showReview))
-    .post('/installs/:installId/flags', handleForm(submitAdvice, showReview));
+    .post('/installs/:installId/review', changePage, handleForm(submitDecision, showReview))
+    .get('/installs/:installId/flags', showReview)
+    .post('/installs/:installId/flags', handleForm(submitAdvice, showReview))
+    .post('/installs/:installId/flags/:flagId/withdraw', handleForm(submitWithdrawal, showReview));
 }

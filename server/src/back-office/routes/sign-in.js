@@ -8,9 +8,10 @@ import { OfficeError } from '../../office-errors.js';
 import { createRequiredTextSchema, handleForm } from '../forms.js';
 import { requireAccount, verifyCsrfToken } from '../session.js';
 
-const credentialsSchema = z.object({
+const signInSchema = z.object({
   email: createRequiredTextSchema(254, 'Enter your email.'),
   password: z.string('Enter your password.').min(1, 'Enter your password.'),
+  unsentForm: z.string().optional(),
 });
 
 /** Only a back-office path is accepted, so that a crafted link cannot redirect to another site. */
@@ -28,14 +29,16 @@ export function createSignInRoutes(context) {
   }
 
   async function signIn(request, response) {
-    const credentials = credentialsSchema.parse(request.body);
+    const { unsentForm, ...credentials } = signInSchema.parse(request.body);
     const account = await verifyCredentials(context, { ...credentials, ipAddress: request.ip });
     if (account.role === 'technician') throw new OfficeError('office_access_denied');
 
     await regenerateSession(request);
     request.session.accountId = account.id;
     request.session.sessionVersion = account.sessionVersion;
-    response.redirect(303, returnPathSchema.parse(request.query.returnTo));
+    const returnTo = returnPathSchema.parse(request.query.returnTo);
+    if (unsentForm) request.session.unsentForm = { url: returnTo, query: unsentForm };
+    response.redirect(303, returnTo);
   }
 
   async function signOut(request, response) {

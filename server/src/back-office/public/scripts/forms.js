@@ -1,5 +1,5 @@
 function hasUnsentText(field) {
-  const isEdited = field.value !== field.defaultValue || field.hasAttribute('data-refused');
+  const isEdited = field.value !== field.defaultValue || field.hasAttribute('data-unsent');
   return isEdited && field.value.trim() !== '';
 }
 
@@ -18,6 +18,13 @@ function guardUnsentText() {
   });
 }
 
+/** A second post would replace the first one's result with a refusal, such as "already used". */
+function ignoreDoubleClicks() {
+  document.addEventListener('click', (event) => {
+    if (event.detail > 1 && event.target.closest('button')?.form) event.preventDefault();
+  });
+}
+
 function attachCopyButton(button) {
   button.addEventListener('click', async () => {
     const input = document.getElementById(button.dataset.copy);
@@ -30,7 +37,8 @@ function attachCopyButton(button) {
 function updateFlagCount() {
   const counter = document.querySelector('[data-flag-count]');
   if (!counter) return;
-  const flagCount = document.querySelectorAll('.flag.has-comment').length;
+  const comments = [...document.querySelectorAll('textarea[name^="flag:"]')];
+  const flagCount = comments.filter(({ value }) => value.trim() !== '').length;
   counter.textContent = `${flagCount || 'No'} ${flagCount === 1 ? 'step' : 'steps'} flagged`;
 }
 
@@ -38,10 +46,7 @@ function attachFlag(details) {
   const comment = details.querySelector('textarea');
   const updateState = () => details.classList.toggle('has-comment', comment.value.trim() !== '');
   updateState();
-  comment.addEventListener('input', () => {
-    updateState();
-    updateFlagCount();
-  });
+  comment.addEventListener('input', updateState);
   // The click precedes the toggle, so the field is focused once it is displayed.
   details.querySelector('summary').addEventListener('click', () => {
     requestAnimationFrame(() => comment.focus());
@@ -50,8 +55,10 @@ function attachFlag(details) {
 
 export function enhanceForms() {
   guardUnsentText();
+  ignoreDoubleClicks();
   document.querySelectorAll('[data-copy]').forEach(attachCopyButton);
   document.querySelectorAll('details.flag').forEach(attachFlag);
   updateFlagCount();
+  document.addEventListener('input', updateFlagCount);
   document.querySelector('[aria-invalid="true"]')?.focus();
 }

@@ -77,6 +77,10 @@
   border-radius: var(--radius-small);
   font-size: 0.875rem;
 }
+.notice-action {
+  flex: none;
+  margin: -8px -8px -8px auto;
+}
 .flag:not([open]) {
   margin-top: -8px;
 }

@@ -1,0 +1,47 @@
+import querystring from 'node:querystring';
+
+import { createDraftForm } from './forms.js';
+import { csrf } from './session.js';
+
+// A form that is posted after its session ended is not applied. Its page is shown again with the
+// typed values, after a sign-in if one is needed.
+
+/** Returns the typed values of a post from one of our pages as a query string, or ''. */
+function serializeTypedValues(request) {
+  if (request.get('Sec-Fetch-Site') !== 'same-origin') return '';
+  const fields = Object.entries(request.body ?? {});
+  const typedFields = fields.filter(([name]) => !name.startsWith('_'));
+  return querystring.stringify(Object.fromEntries(typedFields));
+}
+
+/** Answers a signed-out post with the sign-in page, whose form carries the typed values. */
+export function holdUnsentForm(request, response, next) {
+  const unsentForm = !response.locals.account && serializeTypedValues(request);
+  if (!unsentForm) return next();
+  const form = createDraftForm(
+    { unsentForm },
+    'You were signed out. Sign in to get back to what you typed.',
+  );
+  return response.status(401).render('sign-in', { form, returnTo: request.originalUrl });
+}
+
+/** Handles a form of an earlier session, posted after a sign-in in another tab. */
+export function keepStaleForm(request, response, next) {
+  const unsentForm = !csrf.isRequestValid(request) && serializeTypedValues(request);
+  if (!unsentForm) return next();
+  request.session.unsentForm = { url: request.originalUrl, query: unsentForm };
+  return response.redirect(303, request.originalUrl);
+}
+
+export function restoreUnsentForm({ session, originalUrl }, response, next) {
+  const { unsentForm } = session;
+  delete session.unsentForm;
+  if (unsentForm?.url === originalUrl) {
+    const values = querystring.parse(unsentForm.query, '&', '=', { maxKeys: 0 });
+    response.locals.form = createDraftForm(
+      values,
+      'This wasn’t saved, because you had been signed out. Check it and send it again.',
+    );
+  }
+  next();
+}
