@@ -1,41 +1,41 @@
-import fs from 'node:fs/promises';
-import sharp from 'sharp';
+import { imageDimensionsFromData } from 'image-dimensions';
 import { LIMITS } from '../../domain/limits.js';
 import { ApiError } from '../errors.js';
 
-const MAGIC_NUMBERS = { 'image/jpeg': 'ffd8ff', 'image/png': '89504e470d0a1a0a' };
-const MAGIC_NUMBER_BYTES = 8;
+const CONTENT_TYPES = { jpeg: 'image/jpeg', png: 'image/png' };
+// A JPEG's dimensions follow its metadata, which is rarely over 64 KB.
+const MAX_HEADER_BYTES = 1024 * 1024;
 
-// Each upload is read once, so libvips' cache would only hold memory and file descriptors.
-sharp.cache(false);
+/** @typedef {{ type: string, width: number, height: number }} ImageHeader */
 
-async function detectContentType(filePath) {
-  const file = await fs.open(filePath);
-  try {
-    const { buffer } = await file.read(Buffer.alloc(MAGIC_NUMBER_BYTES));
-    const prefix = buffer.toString('hex');
-    return Object.keys(MAGIC_NUMBERS).find((type) => prefix.startsWith(MAGIC_NUMBERS[type]));
-  } finally {
-    await file.close();
-  }
+/**
+ * Parses an image's header as `stream` flows to its consumer, which must be attached in the same
+ * tick. No decoder reads the image.
+ * @returns {() => ImageHeader | undefined} call after the stream ends
+ */
+export function watchImageHeader(stream) {
+  let prefix = Buffer.alloc(0);
+  let header;
+  stream.on('data', (chunk) => {
+    if (!header && prefix.length < MAX_HEADER_BYTES) {
+      prefix = Buffer.concat([prefix, chunk]);
+      header = imageDimensionsFromData(prefix);
+    }
+  });
+  return () => header;
 }
 
 /**
- * Checks the file's format and size in pixels, from its header alone, and returns its content type.
- * The magic number is checked first so that no decoder of another format reads an upload.
+ * Checks an image's format and size in pixels, and returns its content type.
+ * @param {ImageHeader | undefined} header
  * @throws {ApiError} unsupported_image or image_too_large
  */
-export async function checkImage(filePath) {
-  const contentType = await detectContentType(filePath);
-  const metadata =
-    contentType &&
-    (await sharp(filePath, { limitInputPixels: false })
-      .metadata()
-      .catch(() => null));
-  if (!metadata) {
+export function checkImage(header) {
+  const contentType = CONTENT_TYPES[header?.type];
+  if (!contentType || header.width === 0 || header.height === 0) {
     throw new ApiError('unsupported_image', { field: 'file' });
   }
-  if (metadata.width * metadata.height > LIMITS.mediaPixels) {
+  if (header.width * header.height > LIMITS.mediaPixels) {
     const limit = `${LIMITS.mediaPixels / 1e6} megapixels`;
     throw new ApiError('image_too_large', { field: 'file', limit });
   }

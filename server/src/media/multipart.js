@@ -4,6 +4,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { ApiError } from '../errors.js';
 import { formatMegabytes } from '../http/error-handler.js';
 import { removeUploads } from './cleanup.js';
+import { watchImageHeader } from './image-check.js';
 
 const MAX_FIELD_COUNT = 16;
 
@@ -26,9 +27,15 @@ function toUploadError(error) {
 
 /** Returns middleware that streams the `file` part to disk and sets `request.file`. */
 export function createUploadReceiver({ mediaStore }) {
+  async function saveFile(request, { stream }) {
+    const getImageHeader = watchImageHeader(stream);
+    const upload = await mediaStore.saveUpload(stream);
+    return { ...upload, imageHeader: getImageHeader() };
+  }
+
   const parseMultipart = multer({
     storage: {
-      _handleFile: callbackify((request, file) => mediaStore.saveUpload(file.stream)),
+      _handleFile: callbackify(saveFile),
       _removeFile: callbackify((request, file) => mediaStore.removeUpload(file.fileName)),
     },
     limits: {

@@ -14,11 +14,11 @@ import { applySignature } from './signatures.js';
 /**
  * Records an upload whose file is already on disk, so the install's lock is held only for SQL.
  * @param {object} fields the API's MediaRequest
- * @param {{ fileName: string, bytes: number }} file
+ * @param {{ fileName: string, bytes: number, imageHeader?: object }} file
  */
-export async function saveMedia(context, sender, fields, { fileName, bytes }) {
+export async function saveMedia(context, sender, fields, { fileName, bytes, imageHeader }) {
   const { installId, mediaId: id, kind } = fields;
-  const contentType = await checkImage(context.mediaStore.getUploadPath(fileName));
+  const contentType = checkImage(imageHeader);
   const media = { installId, id, kind, fileName, bytes, contentType };
 
   const { unusedFileNames, ...result } = await withInstallWrite(context, sender, (write) => {

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
 
+import { LIMITS } from '../../domain/limits.js';
 import { splitIntoRows } from './layout.js';
 import { COLORS } from './theme.js';
 
@@ -13,8 +14,11 @@ const MAX_LARGE_PHOTO_COUNT = 80;
 const PHOTO_PIXELS = { large: 800, small: 400 };
 const SIGNATURE_PIXELS = 900;
 
+// A report reads each file once, so libvips' cache would only hold memory and file descriptors.
+sharp.cache(false);
+
 function resizeImage(filePath, pixels) {
-  return sharp(filePath)
+  return sharp(filePath, { limitInputPixels: LIMITS.mediaPixels })
     .autoOrient()
     .resize(pixels, pixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#FFFFFF' });

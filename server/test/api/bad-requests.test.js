@@ -145,6 +145,13 @@ test('refuses a JSON body over 1 MB, naming the limit', async () => {
   assert.match(response.body.message, /1 MB/);
 });
 
+test('accepts a JPEG whose dimensions follow 256 KB of metadata', async () => {
+  const commentSegment = Buffer.concat([Buffer.from('fffeffff', 'hex')], 0xffff + 2);
+  const segments = [JPEG.subarray(0, 2), ...Array(4).fill(commentSegment), JPEG.subarray(2)];
+
+  await uploadFile(Buffer.concat(segments)).expect(200);
+});
+
 test('accepts a file of exactly 10 MB', async () => {
   await uploadFile(createPaddedJpeg(LIMITS.mediaBytes)).expect(200);
 });

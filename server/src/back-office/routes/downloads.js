@@ -4,7 +4,6 @@ import express from 'express';
 
 import { generateDeviceCsv } from '../../exports/device-export.js';
 import { requireRecord } from '../../office-errors.js';
-import { createHandoverReport } from '../../reports/service.js';
 
 export function createDownloadRoutes(context) {
   // A failure destroys the response, so the browser reports it instead of saving a partial file.
@@ -19,6 +18,8 @@ export function createDownloadRoutes(context) {
   }
 
   async function sendReport({ params }, response) {
+    // Loaded on first use: pdfkit and sharp take 25 MiB that an instance for phones never needs.
+    const { createHandoverReport } = await import('../../reports/service.js');
     const report = requireRecord(await createHandoverReport(context, params.installId));
     response.attachment(report.fileName).send(report.content);
   }
