@@ -102,10 +102,10 @@ export function saveAnswers(context, { accountId, installId }, items) {
     }
 
     // In the usual case every item was written, and the stored answers need not be read.
-    const storedByKey =
-      writtenCount === liveItems.length
-        ? new Map()
-        : await getStoredAnswersByKey(client, installId, liveItems);
+    if (writtenCount === liveItems.length) {
+      return { results: items.map(({ itemId }) => ({ itemId, outcome: 'applied' })) };
+    }
+    const storedByKey = await getStoredAnswersByKey(client, installId, liveItems);
     const batchItemIds = new Set(items.map(({ itemId }) => itemId));
     const results = items.map((item) =>
       getResult(item, {

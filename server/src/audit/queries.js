@@ -9,8 +9,9 @@ export async function recordAuditEvent(
   client,
   { type, actorId = null, installId = null, detail = {} },
 ) {
-  await client.query(
-    'INSERT INTO audit_events (type, actor_id, install_id, detail) VALUES ($1, $2, $3, $4)',
-    [type, actorId, installId, JSON.stringify(detail)],
-  );
+  await client.query({
+    name: 'insert-audit-event',
+    text: 'INSERT INTO audit_events (type, actor_id, install_id, detail) VALUES ($1, $2, $3, $4)',
+    values: [type, actorId, installId, JSON.stringify(detail)],
+  });
 }

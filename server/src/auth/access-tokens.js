@@ -1,9 +1,11 @@
 import { SignJWT, errors, jwtVerify } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { findActiveAccount } from '../accounts/queries.js';
 import { ApiError } from '../errors.js';
 
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_LIFETIME = '15m';
+const VERIFIED_TOKEN_CACHE_SIZE = 5000;
 
 /** Returns the API's Technician, or null if the account is missing or has another role. */
 export function toTechnician(account) {
@@ -25,25 +27,36 @@ export function createAccessToken({ config }, account, lifetime = ACCESS_TOKEN_L
 }
 
 /**
+ * Returns a function that resolves an unexpired token to its payload. Verified tokens are cached,
+ * because Web Crypto runs on the thread pool, where it waits behind the uploads' fsync calls.
+ */
+function createPayloadReader({ tokenSecret }) {
+  const key = Buffer.from(tokenSecret);
+  const payloadsByToken = new LRUCache({ max: VERIFIED_TOKEN_CACHE_SIZE });
+
+  return async (token) => {
+    const cachedPayload = payloadsByToken.get(token);
+    if (cachedPayload && Date.now() < cachedPayload.exp * 1000) {
+      return cachedPayload;
+    }
+    const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM] }).catch((error) => {
+      throw error instanceof errors.JOSEError ? new ApiError('unauthenticated') : error;
+    });
+    payloadsByToken.set(token, payload);
+    return payload;
+  };
+}
+
+/**
  * Returns a function that resolves an access token to its technician, or rejects with
  * `unauthenticated`. It reads the account each time, so that a deactivation or a password reset
  * applies at once.
  */
 export function createTokenVerifier({ config, pool }) {
-  // Given the secret's bytes, jose would import them for every request.
-  const keyPromise = crypto.subtle.importKey(
-    'raw',
-    Buffer.from(config.tokenSecret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['verify'],
-  );
+  const readPayload = createPayloadReader(config);
 
   return async (token) => {
-    const key = await keyPromise;
-    const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM] }).catch((error) => {
-      throw error instanceof errors.JOSEError ? new ApiError('unauthenticated') : error;
-    });
+    const payload = await readPayload(token);
     const account = await findActiveAccount(pool, payload.sub);
     const technician = toTechnician(account);
     if (!technician || account.sessionVersion !== payload.sessionVersion) {

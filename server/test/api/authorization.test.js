@@ -119,6 +119,15 @@ for (const [operationId, sendRequest] of Object.entries(INSTALL_OPERATIONS)) {
   });
 }
 
+test('rejects a token that expires after it was accepted', async (t) => {
+  const phone = createPhoneWithToken(await createAccessToken(context, owner.technician, '1m'));
+  await phone.send('get', '/me').expect(200);
+
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 60_000 });
+
+  assertRefusal(await phone.send('get', '/me'), 401, 'unauthenticated');
+});
+
 test('lists nothing of another technician’s', async () => {
   assert.deepEqual((await otherPhone.send('get', '/installs')).body.installs, []);
   assert.deepEqual((await otherPhone.send('get', '/questions')).body.questions, []);
