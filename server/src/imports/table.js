@@ -71,15 +71,22 @@ function findDelimiter(text, columns) {
   return DELIMITERS[matchCounts.indexOf(Math.max(...matchCounts))];
 }
 
-function parseRecords(text, columns) {
-  const { data, errors } = Papa.parse(text, { delimiter: findDelimiter(text, columns) });
-  if (errors.length > 0) {
-    throw new UnreadableFileError(
-      `Row ${errors[0].row + 1} has a quotation mark (") that is not closed or not doubled. ` +
-        'Correct it, or save the file again from a spreadsheet.',
-    );
+/** Yields `{ records, firstRowNumber }` in batches, so that a large file is never held as cells. */
+function* parseRecordBatches(text, delimiter) {
+  // papaparse's fast mode splits the whole text before it applies `preview`.
+  const options = { delimiter, newline: '\n', preview: BATCH_ROW_COUNT, fastMode: false };
+  let remainingText = text;
+  for (let firstRowNumber = 1; remainingText !== ''; firstRowNumber += BATCH_ROW_COUNT) {
+    const { data, errors, meta } = Papa.parse(remainingText, options);
+    if (errors.length > 0) {
+      throw new UnreadableFileError(
+        `Row ${firstRowNumber + errors[0].row} has a quotation mark (") that is not closed or not doubled. ` +
+          'Correct it, or save the file again from a spreadsheet.',
+      );
+    }
+    yield { records: data, firstRowNumber };
+    remainingText = meta.truncated ? remainingText.slice(meta.cursor) : '';
   }
-  return data;
 }
 
 /** Returns each known column with the header's `name` and `index` for it, and the other names. */
@@ -162,25 +169,31 @@ export async function readTable(content, columns) {
   const text = decodeText(content).replace(/\r\n?/g, '\n').normalize('NFC');
   if (text.trim() === '') throw new UnreadableFileError('This file is empty.');
 
-  const records = parseRecords(text, columns);
-  const headerIndex = findHeader(records, columns).index;
-  const header = records[headerIndex];
+  const delimiter = findDelimiter(text, columns);
+  const [{ records: firstRecords }] = parseRecordBatches(text, delimiter);
+  const headerIndex = findHeader(firstRecords, columns).index;
+  const header = firstRecords[headerIndex];
   const { fields, ignoredNames } = readHeader(header, columns);
 
   const rows = [];
   const errors = createProblemList();
-  for (let index = headerIndex + 1; index < records.length && !errors.isFull(); index += 1) {
-    // The server keeps answering phones while it reads a large file.
-    if (index % BATCH_ROW_COUNT === 0) await setImmediate();
-    const record = records[index];
+  function addRecord(record, rowNumber) {
     const isRepeatedHeader = fields.every((field) => record[field.index]?.trim() === field.name);
-    if (isBlank(record) || isRepeatedHeader) continue;
+    if (rowNumber <= headerIndex + 1 || isBlank(record) || isRepeatedHeader) return;
 
-    const rowNumber = index + 1;
     const message = findWidthError(record, header.length, fields);
     if (message) errors.add({ rowNumber, column: null, message });
     const row = message ? null : parseRow(record, rowNumber, fields, errors);
     if (row) rows.push(row);
+  }
+
+  for (const { records, firstRowNumber } of parseRecordBatches(text, delimiter)) {
+    for (let index = 0; index < records.length && !errors.isFull(); index += 1) {
+      addRecord(records[index], firstRowNumber + index);
+    }
+    if (errors.isFull()) break;
+    // The server keeps answering phones while it reads a large file.
+    await setImmediate();
   }
   if (rows.length + errors.getAll().length === 0) {
     throw new UnreadableFileError('This file has a header but no rows to import.');

@@ -85,3 +85,20 @@ test('stops after 100 errors', async () => {
 
   assert.equal(errors.getAll().length, 100);
 });
+
+test('keeps every row and its number in a file of several batches', async () => {
+  const names = Array.from({ length: 12_000 }, (_, index) => `Store\n${index + 2}`);
+
+  const { rows } = await readText(`Site name\n${names.map((name) => `"${name}"`).join('\n')}`);
+
+  assert.deepEqual(
+    rows,
+    names.map((name, index) => ({ rowNumber: index + 2, name })),
+  );
+});
+
+test('names the row of an unclosed quotation mark in a later batch', async () => {
+  const text = `Site name\n${'Store\n'.repeat(7000)}"Store\n`;
+
+  await assert.rejects(readText(text), /Row 7002 has a quotation mark/);
+});
