@@ -1,0 +1,98 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { NOT_COMMISSIONED } from '../../../dev/fakes/apiWrites';
+import { buildBundle } from '../../../dev/fakes/bundles';
+import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
+import { press, setOnline } from '../../support/renderApp';
+import { findHeading, queryButton, renderStep, waitForMilliseconds } from './support';
+
+const PAST_NEXT_DEVICE_DELAY_MS = 2500;
+
+/** Renders the Commission page of the small site's last answered device. */
+function renderReadyDevice({ completedCount = 1, isRejected = false, ...options } = {}) {
+  const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount });
+  const device = bundle.devices[completedCount - 1];
+  const rejectedSerials = isRejected ? [device.serial] : [];
+  Object.assign(device, NOT_COMMISSIONED);
+  return renderStep(device.label, 'commission', { bundle, rejectedSerials, ...options });
+}
+
+test('a blocked device links to the step that it needs', async () => {
+  await renderStep('Network closet', 'commission');
+  expect(queryButton('Commission')).toBeDisabled();
+
+  await press(/^ID/);
+
+  expect(await findHeading('Scan the gateway ID')).toBeOnTheScreen();
+});
+
+test('shows Queued while offline', async () => {
+  await setOnline(await renderReadyDevice({ completedCount: 2 }), false);
+
+  await press('Commission');
+
+  expect(await findHeading('Queued')).toBeOnTheScreen();
+});
+
+test('shows no success while the request is in flight', async () => {
+  await renderReadyDevice({ apiOverrides: { commissionDevice: () => new Promise(() => {}) } });
+
+  await press('Commission');
+
+  expect(await findHeading('Commissioning…')).toBeOnTheScreen();
+});
+
+test('shows Commissioned, with a haptic, once the server confirms', async () => {
+  const { adapters } = await renderReadyDevice({ completedCount: 2 });
+
+  await press('Commission');
+
+  expect(await findHeading('Commissioned')).toBeOnTheScreen();
+  expect(adapters.haptics.events).toEqual(['success']);
+});
+
+test('a rejection stays on the page with its error and Retry', async () => {
+  await renderReadyDevice({ isRejected: true });
+
+  await press('Commission');
+  await waitForMilliseconds(PAST_NEXT_DEVICE_DELAY_MS);
+
+  expect(await findHeading('Commissioning failed')).toBeOnTheScreen();
+  expect(screen.getByText(/registry/)).toBeOnTheScreen();
+  expect(queryButton('Retry')).toBeEnabled();
+});
+
+test.each([
+  ['online', true],
+  ['offline', false],
+])('the next device opens by itself after Commission, %s', async (_name, isOnline) => {
+  await setOnline(await renderReadyDevice(), isOnline);
+
+  await press('Commission');
+
+  expect(await findHeading('Scan the thermostat ID')).toBeOnTheScreen();
+});
+
+test('the page stays while the assistant is open', async () => {
+  const { api } = await renderReadyDevice();
+  const { commissionDevice } = api;
+  let respond;
+  api.commissionDevice = (request) =>
+    new Promise((resolve) => (respond = () => resolve(commissionDevice(request))));
+  await press('Commission');
+  await press('Ask');
+
+  await act(async () => respond());
+  await waitForMilliseconds(PAST_NEXT_DEVICE_DELAY_MS);
+
+  expect(screen.getByText('Ask about this step')).toBeOnTheScreen();
+});
+
+test('the last device leads to Checkout', async () => {
+  await renderReadyDevice({ completedCount: 2 });
+  await press('Commission');
+
+  await press('Checkout');
+
+  expect(await findHeading('Checkout')).toBeOnTheScreen();
+});

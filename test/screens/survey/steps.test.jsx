@@ -1,0 +1,333 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { flushOutbox } from '@store/thunks';
+
+import { buildBundle } from '../../../dev/fakes/bundles';
+import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
+import { createWiring } from '../../../dev/seed/surveys';
+import { changeInOffice, press, settle, typeText } from '../../support/renderApp';
+import { fillStorage, findHeading, queryButton, renderStep } from './support';
+
+const SERIAL = 'A4C1380F72B9';
+const CONVENTIONAL = { 'thermostat-system': 'Conventional' };
+const TERMINALS_GUIDE = {
+  version: 1,
+  images: [],
+  sections: [
+    {
+      id: 'two-stage',
+      title: 'Two stages',
+      chapter: 'Wiring',
+      body: 'Y2 follows Y1.',
+      imageKeys: [],
+    },
+  ],
+};
+
+describe('saving', () => {
+  test('saves a note on every change', async () => {
+    const { getValue } = await renderStep('Kitchen', 'thermostat-note');
+
+    await typeText('Note (optional)', 'Spare wire');
+
+    expect(getValue()).toBe('Spare wire');
+  });
+
+  test('says Saved only once the write has finished', async () => {
+    const { adapters } = await renderStep('Kitchen', 'thermostat-note');
+    let finishWrite;
+    jest
+      .spyOn(adapters.keyValueStorage, 'setItems')
+      .mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+
+    await typeText('Note (optional)', 'Spare wire');
+    expect(screen.getByText(/· Saving$/)).toBeOnTheScreen();
+    await act(async () => finishWrite());
+
+    expect(await screen.findByText(/· Saved$/)).toBeOnTheScreen();
+  });
+
+  test('shows a failed save and keeps the typed text', async () => {
+    fillStorage(await renderStep('Kitchen', 'thermostat-note'));
+
+    await typeText('Note (optional)', 'Spare wire');
+
+    expect(screen.getByText(/· Not saved$/)).toBeOnTheScreen();
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Spare wire')).toBeOnTheScreen();
+  });
+
+  test('"Save again" writes the text that failed to save', async () => {
+    const app = await renderStep('Kitchen', 'thermostat-note');
+    const freeStorage = fillStorage(app);
+    await typeText('Note (optional)', 'Spare wire');
+    freeStorage();
+
+    await press('Save again');
+
+    expect(app.getValue()).toBe('Spare wire');
+  });
+
+  test.each(['Next', 'Go back'])('asks before "%s" drops an unsaved change', async (button) => {
+    fillStorage(await renderStep('Kitchen', 'thermostat-note'));
+    await typeText('Note (optional)', 'Spare wire');
+
+    await press(button);
+    await press('Stay');
+
+    expect(screen.getByDisplayValue('Spare wire')).toBeOnTheScreen();
+  });
+
+  test('leaves an unsaved change once that is confirmed', async () => {
+    fillStorage(await renderStep('Kitchen', 'thermostat-note', { hasOverview: true }));
+    await typeText('Note (optional)', 'Spare wire');
+
+    await press('Go back');
+    await press('Leave');
+
+    expect(await findHeading('Harbor Grill #214')).toBeOnTheScreen();
+  });
+
+  test('shows an answer that arrives from another phone', async () => {
+    const app = await renderStep('Kitchen', 'thermostat-note');
+    const updatedAt = new Date().toISOString();
+    const answer = { deviceId: app.deviceId, stepId: 'thermostat-note', value: 'Hi', updatedAt };
+
+    await changeInOffice(app, app.installId, ({ answers }) => void answers.push(answer));
+
+    expect(await screen.findByDisplayValue('Hi')).toBeOnTheScreen();
+  });
+});
+
+describe('identifier', () => {
+  test('saves an invalid identifier and says that it counts as blank', async () => {
+    const { getValue } = await renderStep('Kitchen', 'thermostat-id');
+
+    await typeText('ID', 'A4C1');
+
+    expect(getValue()).toBe('A4C1');
+    expect(screen.getByText(/counts as blank/)).toBeOnTheScreen();
+  });
+
+  test('names the device that already has the serial', async () => {
+    const bundle = buildBundle(SAMPLE_INSTALLS.reference);
+    const updatedAt = new Date(0).toISOString();
+    const deviceId = bundle.devices[3].id;
+    bundle.answers.push({ deviceId, stepId: 'thermostat-id', value: SERIAL, updatedAt });
+    await renderStep('Kitchen', 'thermostat-id', { bundle });
+
+    await typeText('ID', SERIAL);
+
+    expect(screen.getByText('Dining room already has this serial.')).toBeOnTheScreen();
+  });
+});
+
+describe('setpoint', () => {
+  const renderFreezer = () =>
+    renderStep('Walk-in freezer', 'refrigeration-freezer-setpoint', {
+      answers: { 'refrigeration-box-type': 'Freezer' },
+    });
+
+  test("shows the freezer's own range for a value outside it", async () => {
+    await renderFreezer();
+
+    await typeText('Box setpoint', '3');
+
+    expect(screen.getByText('Enter −30 to −10 °C.')).toBeOnTheScreen();
+  });
+
+  test('the sign key makes the value negative', async () => {
+    const { getValue } = await renderFreezer();
+    await typeText('Box setpoint', '18,5');
+
+    await press('Below zero', 'switch');
+
+    expect(getValue()).toEqual({ text: '−18,5', unit: '°C' });
+  });
+
+  test('a stepper stops at the end of the range', async () => {
+    const { getValue } = await renderFreezer();
+    await typeText('Box setpoint', '-10.5');
+
+    await press('Increase');
+
+    expect(getValue().text).toBe('−10');
+  });
+
+  test('remembers the unit for the next setpoint', async () => {
+    const { getValue } = await renderStep('Kitchen', 'thermostat-heat-setpoint');
+    await press('°F', 'radio');
+    await press('Next');
+
+    await typeText('Cool', '74');
+
+    expect(getValue('thermostat-cool-setpoint')).toEqual({ text: '74', unit: '°F' });
+  });
+});
+
+describe('wiring', () => {
+  test('sets a pair in two taps', async () => {
+    const { getValue } = await renderStep('Kitchen', 'thermostat-wiring', {
+      answers: CONVENTIONAL,
+    });
+
+    await press(/^R, /);
+    await press('Red', 'radio');
+
+    expect(getValue()).toEqual(createWiring({ R: 'red' }));
+  });
+
+  test('accepts a typed colour', async () => {
+    const { getValue } = await renderStep('Kitchen', 'thermostat-wiring', {
+      answers: CONVENTIONAL,
+    });
+
+    await press(/^C, /);
+    await typeText('Another colour', ' Tan ');
+    await press('Save');
+
+    expect(getValue()).toEqual(createWiring({ C: 'Tan' }));
+  });
+
+  test('names the required terminal whose wire was removed', async () => {
+    const answers = { ...CONVENTIONAL, 'thermostat-wiring': createWiring({ R: 'red', C: 'blue' }) };
+    await renderStep('Kitchen', 'thermostat-wiring', { answers });
+
+    await press(/^C, /);
+    await press('Remove this wire');
+
+    expect(screen.getByText('This device needs a wire on C.')).toBeOnTheScreen();
+  });
+
+  test("a warning links to its rule's guide section", async () => {
+    const answers = { ...CONVENTIONAL, 'thermostat-wiring': createWiring({ Y2: 'brown' }) };
+    await renderStep('Kitchen', 'thermostat-wiring', { answers, guide: TERMINALS_GUIDE });
+    expect(screen.getByText(/^Y2 needs Y1/)).toBeOnTheScreen();
+
+    await press('Two stages', 'link');
+
+    expect(await screen.findByText('Y2 follows Y1.')).toBeOnTheScreen();
+  });
+});
+
+describe('navigation', () => {
+  test('Next opens the step that the choice just revealed', async () => {
+    await renderStep('Kitchen', 'thermostat-system');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Heat pump' }));
+    await press('Next');
+
+    expect(queryButton(/^O\/B, /)).toBeOnTheScreen();
+  });
+
+  test('Back on the first step returns to the overview', async () => {
+    await renderStep('Kitchen', 'thermostat-id', { hasOverview: true });
+
+    await press('Back');
+
+    expect(await findHeading('Harbor Grill #214')).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'android') {
+    test("Android's back button opens the previous step", async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderStep('Kitchen', 'thermostat-heat-setpoint');
+      await press('Next');
+      const [, newestListener] = addListener.mock.lastCall;
+
+      await act(async () => newestListener());
+      await settle();
+
+      expect(await findHeading('What is the heating setpoint?')).toBeOnTheScreen();
+    });
+  }
+
+  test('says so when the office removes the open device', async () => {
+    const app = await renderStep('Kitchen', 'thermostat-id');
+
+    await changeInOffice(app, app.installId, (bundle) => {
+      bundle.devices = bundle.devices.filter(({ id }) => id !== app.deviceId);
+    });
+
+    expect(await findHeading('This device was removed')).toBeOnTheScreen();
+  });
+});
+
+describe('review', () => {
+  test('a submitted step is read-only', async () => {
+    await renderStep('Pantry', 'gateway-id', { bundle: buildBundle(SAMPLE_INSTALLS.submitted) });
+
+    expect(screen.getByText(/is submitted/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('ID')).toHaveProp('readOnly', true);
+    expect(queryButton('Scan barcode')).toBeNull();
+  });
+
+  test("a flagged step shows the reviewer's comment and is editable", async () => {
+    const bundle = buildBundle(SAMPLE_INSTALLS.returned);
+    await renderStep('Sales floor', 'thermostat-wiring', { bundle });
+
+    expect(screen.getByText(/^To fix: The photo shows green on G/)).toBeOnTheScreen();
+    expect(queryButton(/^G, add/)).toBeOnTheScreen();
+  });
+
+  test('an unflagged step of a returned install is read-only', async () => {
+    const bundle = buildBundle(SAMPLE_INSTALLS.returned);
+    await renderStep('Sales floor', 'thermostat-system', { bundle });
+
+    expect(screen.getByRole('radio', { name: 'Heat pump' })).toBeDisabled();
+  });
+
+  test('advice reaches the open step', async () => {
+    const app = await renderStep('Kitchen', 'thermostat-photos');
+    const flag = {
+      id: 'flag',
+      kind: 'advice',
+      deviceId: app.deviceId,
+      stepId: 'thermostat-photos',
+      comment: 'Too dark.',
+      createdAt: new Date().toISOString(),
+    };
+
+    await changeInOffice(app, app.installId, ({ flags }) => void flags.push(flag));
+
+    expect(await screen.findByText('Advice from the install team: Too dark.')).toBeOnTheScreen();
+  });
+});
+
+describe("Can't install this device", () => {
+  async function sendReason(reason) {
+    await press("Can't install this device");
+    await typeText('Reason', reason);
+    await press('Send to the install team');
+  }
+
+  test('sends the reason to the install team', async () => {
+    const { api, store, deviceId } = await renderStep('Bar', 'thermostat-id');
+
+    await sendReason('Cracked screen');
+    await act(() => store.dispatch(flushOutbox()));
+
+    expect(api.server.questions).toMatchObject([
+      { kind: 'cannot_install', deviceId, text: 'Cracked screen' },
+    ]);
+  });
+
+  test('needs a reason', async () => {
+    await renderStep('Bar', 'thermostat-id');
+
+    await sendReason(' ');
+
+    expect(await screen.findByText("Say why it can't be installed.")).toBeOnTheScreen();
+  });
+
+  test('Continue passes over the device while the request is unanswered', async () => {
+    await renderStep('Network closet', 'gateway-id', { hasOverview: true });
+    await sendReason('Not delivered');
+    await press('Go back');
+
+    await press('Continue');
+
+    expect(await findHeading('Electrical room')).toBeOnTheScreen();
+  });
+});

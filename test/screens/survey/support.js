@@ -1,0 +1,85 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createCodedError } from '@repositories/errors';
+import { selectDeviceEvaluation } from '@store/selectors';
+import { saveAnswer } from '@store/thunks';
+
+import { buildBundle } from '../../../dev/fakes/bundles';
+import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
+import { renderApp, settle } from '../../support/renderApp';
+
+/** Longer than the longest delay before a page moves on by itself. */
+const ADVANCE_TIMEOUT_MS = 10_000;
+
+/**
+ * Renders one step of a device. Other options go to `renderApp`.
+ * @param {string} label the device's label
+ * @param {string} stepId
+ * @param {object} [options]
+ * @param {object} [options.bundle] by default the reference site, not started
+ * @param {Record<string, unknown>} [options.answers] the device's answers so far, by step id
+ * @param {boolean} [options.hasOverview] whether the install overview is below the step
+ */
+export async function renderStep(
+  label,
+  stepId,
+  {
+    bundle = buildBundle(SAMPLE_INSTALLS.reference),
+    answers = {},
+    hasOverview = false,
+    ...options
+  } = {},
+) {
+  const installId = bundle.install.id;
+  const findDeviceId = (deviceLabel) =>
+    bundle.devices.find((each) => each.label === deviceLabel).id;
+  const deviceId = findDeviceId(label);
+  const app = await renderApp({
+    bundles: [bundle],
+    routes: [
+      ...(hasOverview ? [{ name: 'Install', params: { installId } }] : []),
+      { name: 'Survey', params: { installId, deviceId, stepId } },
+    ],
+    prepare: async ({ store }) => {
+      for (const [answeredStepId, value] of Object.entries(answers)) {
+        await store.dispatch(saveAnswer({ installId, deviceId, stepId: answeredStepId, value }));
+      }
+    },
+    ...options,
+  });
+
+  /** Returns a stored value; by default that of the rendered step. */
+  const getValue = (valueStepId = stepId, deviceLabel = label) =>
+    selectDeviceEvaluation(app.store.getState(), installId, findDeviceId(deviceLabel)).steps.find(
+      ({ step }) => step.id === valueStepId,
+    )?.value;
+
+  return { ...app, installId, deviceId, getValue };
+}
+
+export function findHeading(name) {
+  return screen.findByRole('heading', { name }, { timeout: ADVANCE_TIMEOUT_MS });
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
+
+/** Lets real time pass, to show that a page does not move on by itself. */
+export function waitForMilliseconds(durationMs) {
+  return act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
+}
+
+export async function scanBarcode({ adapters }, data, type) {
+  await waitFor(() => expect(adapters.camera.getPreviewProps()).not.toBeNull());
+  await act(async () => adapters.camera.scanBarcode({ data, type }));
+  await settle();
+}
+
+/** Makes every write fail as on a full disk, and returns a function that restores writing. */
+export function fillStorage({ adapters }) {
+  const spy = jest
+    .spyOn(adapters.keyValueStorage, 'setItems')
+    .mockRejectedValue(createCodedError('storage_full', 'The disk is full'));
+  return () => spy.mockRestore();
+}
