@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import compression from 'compression';
 import express, { Router } from 'express';
 import { middleware as createValidator } from 'express-openapi-validator';
 import { LIMITS } from '../../domain/limits.js';
@@ -14,6 +15,7 @@ import { createMediaRouter } from '../media/routes.js';
 import { createQuestionsRouter } from '../questions/routes.js';
 
 const API_SPEC_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
+const COMPRESSED_PATHS = ['/installs', '/installs/:id/bundle', '/guide', '/questions'];
 
 function disableCaching(request, response, next) {
   response.set('Cache-Control', 'no-store');
@@ -40,6 +42,7 @@ export function createApiRouter(context) {
 
   router.use(createAuthenticator(context));
   router.post('/media', createUploadReceiver(context));
+  router.get(COMPRESSED_PATHS, compression());
   router.use(validateRequest);
   router.get('/me', (request, response) => response.json(request.account));
   router.use(

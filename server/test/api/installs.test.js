@@ -157,3 +157,14 @@ test('accepts a question about a submitted install', async () => {
 
   assert.equal((await phone.escalate('When is the review?')).body.question.status, 'open');
 });
+
+test('compresses the bundle for a client that accepts gzip', async () => {
+  const { phone, installId } = await createAssignedInstall(server);
+
+  const response = await phone
+    .send('get', `/installs/${installId}/bundle`)
+    .set('Accept-Encoding', 'gzip');
+
+  assert.equal(response.headers['content-encoding'], 'gzip');
+  assert.equal(response.body.install.id, installId);
+});
