@@ -5,16 +5,11 @@ import { InstallsPage } from './pages/InstallsPage.js';
 
 const SITE = { name: 'Pine Deli', addressLine: '9 Pine St', city: 'Kent', contactName: 'Lee Wu' };
 
-async function openInstallInProgress(page) {
-  const installs = new InstallsPage(page);
-  await installs.openInstall(SAMPLE_INSTALLS.inProgress.site.name);
-  return installs;
-}
-
 test('creates an install with planned devices at a new site', async ({ openBackOffice }) => {
   const installs = new InstallsPage(await openBackOffice());
   await installs.openSection('Installs');
   await installs.followLink('New install');
+  await installs.expectAccessible();
   await installs.followLink('New site');
   await installs.fillSite(SITE);
   await installs.pressButton('Create site');
@@ -29,7 +24,7 @@ test('creates an install with planned devices at a new site', async ({ openBackO
 
   await expect(installs.content).toContainText('Mon 4 Mar 2030 · Priya Nair');
   await expect(installs.getRow('Thermostat 2')).toBeVisible();
-  await installs.expectAccessible();
+  await installs.expectAccessible('dark');
 });
 
 test('a search keeps the status filter', async ({ openBackOffice }) => {
@@ -45,26 +40,27 @@ test('a search keeps the status filter', async ({ openBackOffice }) => {
   await expect(installs.getRow('Maple Market')).toBeVisible();
 });
 
-test('reassigning warns that work is under way', async ({ openBackOffice }) => {
-  const installs = await openInstallInProgress(await openBackOffice());
+test('the history lists each change', async ({ openBackOffice }) => {
+  const installs = new InstallsPage(await openBackOffice());
+  await installs.openInstall(SAMPLE_INSTALLS.inProgress.site.name);
 
   await installs.followLink('Reassign');
-
   await expect(installs.content).toContainText('Work is under way.');
   await installs.expectAccessible();
-});
-
-test('the history lists each change', async ({ openBackOffice }) => {
-  const installs = await openInstallInProgress(await openBackOffice());
-
-  await installs.reassignInstall(ACCOUNTS.unassignedTechnician);
+  await installs.chooseTechnician(ACCOUNTS.unassignedTechnician);
+  await installs.pressButton('Reassign anyway');
   await installs.followLink('Reschedule');
+  await installs.expectAccessible();
   await installs.getField('New date').fill('2030-03-04');
   await installs.pressButton('Reschedule');
   await installs.followLink('Add device');
+  await installs.expectAccessible();
   await installs.getField('Name').fill('Proofing cabinet');
   await installs.pressButton('Add device');
-  await installs.removeDevice('Dough cooler', 'The cooler was sold.');
+  await installs.followLink('Remove Dough cooler');
+  await installs.expectAccessible();
+  await installs.getField('Reason').fill('The cooler was sold.');
+  await installs.pressButton('Remove device');
 
   await expect(installs.getHistory().getByRole('listitem')).toContainText([
     /Device removed\s+Dough cooler: The cooler was sold/,
@@ -89,5 +85,5 @@ test('a refused site keeps its text and focuses the error', async ({ openBackOff
   await expect(sites.getField('City')).toHaveAccessibleDescription('Enter the city.');
   await expect(sites.getField('City')).toBeFocused();
   await expect(sites.getField('Access notes')).toHaveValue('Ring twice.');
-  await sites.expectAccessible();
+  await sites.expectAccessible('dark');
 });

@@ -46,5 +46,14 @@ test('a template step links to its guide section, with its image', async ({ open
 
   const image = published.content.getByRole('article').getByRole('img');
   await expect.poll(() => image.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
-  await published.expectAccessible();
+  await published.expectAccessible('dark');
+});
+
+test('an unknown guide section is not found', async ({ openBackOffice }) => {
+  const office = new OfficePage(await openBackOffice());
+
+  await office.page.goto('/office/published/guide/current/unknown');
+
+  await expect(office.heading).toHaveText('We can’t find that page');
+  await office.expectAccessible();
 });

@@ -3,15 +3,14 @@ import { expect } from '@playwright/test';
 import { OfficePage } from './OfficePage.js';
 
 export class AccountsPage extends OfficePage {
-  async openAccount(displayName) {
+  async openInvitationForm() {
     await this.openSection('Accounts');
-    await this.followLink(displayName);
+    await this.followLink('Invite someone');
   }
 
   /** Resolves with the invitation's URL. */
   async inviteAccount({ displayName, email, role }) {
-    await this.openSection('Accounts');
-    await this.followLink('Invite someone');
+    await this.openInvitationForm();
     await this.getField('Name').fill(displayName);
     await this.getField('Email').fill(email);
     await this.content.getByRole('radio', { name: new RegExp(`^${role}`, 'i') }).check();

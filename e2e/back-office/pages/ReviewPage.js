@@ -33,6 +33,10 @@ export class ReviewPage extends OfficePage {
     await expect(step).toContainText(`Advice sent: ${flag.comment}`);
   }
 
+  withdrawAdvice({ deviceLabel, stepLabel }) {
+    return this.getStep(deviceLabel, stepLabel).getByRole('button', { name: 'Withdraw' }).click();
+  }
+
   /** @param {{ deviceLabel: string, stepLabel: string, comment: string }[]} flags */
   async returnInstall(comment, flags) {
     for (const flag of flags) await this.flagStep(flag);

@@ -9,7 +9,7 @@ export const MAX_COMMENT_LENGTH = 2000;
 
 /** Returns the view's `form` for values that were typed, and neither checked nor saved. */
 export function createDraftForm(values, message = null) {
-  return { ...EMPTY_FORM, isDraft: true, values, message };
+  return { ...EMPTY_FORM, values, message };
 }
 
 /** The field beside which a service's refusal is shown. Other refusals go above the form. */

@@ -70,3 +70,11 @@ test('refuses to withdraw the flag of a return', async () => {
 
   assert.equal((await postWithdrawal(scenario)).status, 409);
 });
+
+test('offers no advice form on a device that is not commissioned', async () => {
+  const { installId } = await createAnsweredInstall(server);
+
+  const html = await server.office.readPage(`/installs/${installId}/review`);
+
+  assert.doesNotMatch(html, /Flag this step/);
+});

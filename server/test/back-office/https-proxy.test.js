@@ -13,9 +13,8 @@ after(() => server.close());
 /** A cookie jar would withhold a secure cookie from this plain connection, so it is set by hand. */
 function sendThroughProxy(method, path, previousResponse) {
   const cookie = previousResponse?.headers['set-cookie'][0].split(';')[0] ?? '';
-  return supertest(server.url)
-    [method](`/office${path}`)
-    .set({ 'X-Forwarded-Proto': 'https', Cookie: cookie });
+  const request = supertest(server.url)[method](`/office${path}`);
+  return request.set({ 'X-Forwarded-Proto': 'https', Cookie: cookie });
 }
 
 test('signs in with a secure cookie behind an HTTPS proxy', async () => {

@@ -121,6 +121,16 @@ test('accepts one of two simultaneous decisions, and tells the other reviewer', 
   assert.match(refused.text, new RegExp(`already ${await getStatus(scenario)} this install`));
 });
 
+test('shows the slower reviewer what they typed', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const postSlowerDecision = await openReview(scenario);
+  await postDecision(scenario, { decision: 'approve' });
+
+  const response = await postSlowerDecision(getReturnFields(scenario));
+
+  assert.match(response.text, /What you typed[^]*Redo this/);
+});
+
 test('refuses a decision on an earlier submission', async () => {
   const scenario = await createSubmittedInstall(server);
   const postStaleDecision = await openReview(scenario);

@@ -28,8 +28,9 @@ async function previewInstall(name) {
   await createAssignedInstall(server);
   const technician = await createTestAccount(server.context);
   const line = createInstallLine(technician.email, { name, counts: '0,2' });
-  const { text } = await uploadInstalls(`${INSTALLS_HEADER}\n${line}`);
-  return { html: text, technician, uploadId: readFieldValue(text, 'uploadId') };
+  const content = `${INSTALLS_HEADER}\n${line}`;
+  const { text } = await uploadInstalls(content);
+  return { html: text, content, technician, uploadId: readFieldValue(text, 'uploadId') };
 }
 
 function confirmImport(uploadId, office = server.office) {
@@ -61,6 +62,28 @@ test('confirming twice imports once', async () => {
     [303, 303],
   );
   assert.equal(await countInstalls(technician), 1);
+});
+
+test('the preview of an imported file offers nothing to import', async () => {
+  const { uploadId, content } = await previewInstall();
+  await confirmImport(uploadId);
+
+  const { text } = await uploadInstalls(content);
+
+  assert.match(text, /Nothing changes/);
+  assert.equal(readFieldValue(text, 'uploadId'), undefined);
+});
+
+test('the page says how to save a file that is not UTF-8', async () => {
+  const { text } = await uploadInstalls(Buffer.from(`${INSTALLS_HEADER}\nCafé`, 'latin1'));
+
+  assert.match(text, /choose Save As, then “CSV UTF-8”/);
+});
+
+test('an upload without a file asks for one', async () => {
+  const { text } = await server.office.postForm('/imports/installs');
+
+  assert.match(text, /id="file-error">Choose a CSV file/);
 });
 
 test('the confirmation checks the file again', async () => {

@@ -1,0 +1,91 @@
+import { ACCOUNTS } from '../../dev/seed/accounts.js';
+import { SAMPLE_INSTALLS } from '../../dev/seed/installs.js';
+import { CheckoutPage } from '../pages/CheckoutPage.js';
+import { SitesPage } from '../pages/SitesPage.js';
+import { SurveyPage } from '../pages/SurveyPage.js';
+import { expect, test } from '../support/fixtures.js';
+import { InstallsPage } from './pages/InstallsPage.js';
+import { QuestionsPage } from './pages/QuestionsPage.js';
+import { ReviewPage } from './pages/ReviewPage.js';
+
+// The install's only blank is the second wiring photo of "Shop front".
+const SITE_NAME = SAMPLE_INSTALLS.inProgress.site.name;
+const SAFE_TO_LEAVE = 'Safe to leave. Everything has reached the server.';
+
+let survey;
+let checkout;
+
+test.beforeEach(async ({ phone }) => {
+  survey = new SurveyPage(phone);
+  checkout = new CheckoutPage(phone);
+  await phone.signIn();
+  await new SitesPage(phone).openSite(SITE_NAME);
+});
+
+/** Ends on Checkout. */
+async function takeMissingPhoto() {
+  await checkout.openCheckout();
+  await checkout.getBlankItem('Shop front', 'Wiring photos').click();
+  await survey.takePhotos(['thermostat-wiring']);
+  await survey.leaveSurvey();
+}
+
+test('advice shows on the phone until it is withdrawn', async ({ openBackOffice }) => {
+  const advice = { deviceLabel: 'Office shelf', stepLabel: 'ID', comment: 'Recheck the label.' };
+  const review = new ReviewPage(await openBackOffice());
+  await review.openReview(SITE_NAME);
+
+  await review.sendAdvice(advice);
+  await expect(survey.getText(advice.comment)).toBeVisible();
+  await review.expectAccessible();
+
+  await review.withdrawAdvice(advice);
+  await expect(survey.getText(advice.comment)).toBeHidden();
+});
+
+test('a device that can’t be installed leaves Checkout while its photo is unsent', async ({
+  phone,
+  openBackOffice,
+}) => {
+  await survey.getButton('Options for Shop front').click();
+  await survey.getText("Can't install this device").click();
+  await survey.getField('Reason').fill('The wall is being rebuilt.');
+  await survey.getButton('Send to the install team').click();
+  const questions = new QuestionsPage(await openBackOffice());
+  await questions.openSection('Questions');
+  await expect(questions.getQuestion('The wall is being rebuilt.')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await takeMissingPhoto();
+  await checkout.enterManagerName('Noor Haddad');
+  await checkout.sign();
+
+  await questions.removeDeviceOfQuestion('The wall is being rebuilt.');
+  await phone.setAirplaneMode(false);
+
+  await expect(survey.getText('Shop front was removed')).toBeVisible();
+  await checkout.submitButton.click();
+  await expect(checkout.getStatus('Awaiting review')).toBeVisible();
+  await expect(survey.getText(SAFE_TO_LEAVE)).toBeVisible();
+});
+
+test('a photo taken offline survives a reassignment, and uploads once the install is back', async ({
+  phone,
+  openBackOffice,
+}) => {
+  const officePage = await openBackOffice();
+  const installs = new InstallsPage(officePage);
+  await installs.openInstall(SITE_NAME);
+  await phone.setAirplaneMode(true);
+  await takeMissingPhoto();
+
+  await installs.reassignInstall(ACCOUNTS.unassignedTechnician);
+  await phone.setAirplaneMode(false);
+  await expect(survey.getText(/Your 1 unsent item stays on this phone/)).toBeVisible();
+  await installs.reassignInstall(ACCOUNTS.technician);
+  await checkout.uploadPanel.getByRole('button', { name: /^Retry/ }).click();
+
+  await expect(survey.getText(/still on this phone/)).toBeHidden();
+  const review = new ReviewPage(officePage);
+  await review.openReview(SITE_NAME);
+  await expect(review.getStep('Shop front', 'Wiring photos').locator('img')).toHaveCount(2);
+});
