@@ -7,6 +7,11 @@ import { sendItems } from './sendItems.js';
 
 const PROGRESS_INTERVAL_MS = 500;
 const LOCAL_FAILURE_DELAY_MS = 30_000;
+/**
+ * Photos of one size that start together end together, and the link then idles until the responses
+ * arrive. An offset between the first two carries over to every later pair.
+ */
+const UPLOAD_OFFSET_MS = 500;
 
 /** The item is sent again as soon as the phone can, so these failures need no backoff. */
 const INTERRUPTION_CODES = ['offline', 'aborted', 'session_expired', 'signed_out'];
@@ -70,8 +75,17 @@ export function createOutboxRunner(context, onDrained) {
     };
   }
 
-  async function sendRequest(items, signal) {
+  /** Resolves after `UPLOAD_OFFSET_MS`, or when `upload` completes if that is earlier. */
+  function waitForOffset(upload) {
+    return new Promise((resolve) => {
+      const timerId = clock.setTimeout(resolve, UPLOAD_OFFSET_MS);
+      upload.completion.then(() => resolve(clock.clearTimeout(timerId)));
+    });
+  }
+
+  async function sendRequest(items, signal, leadingUpload) {
     try {
+      if (leadingUpload) await waitForOffset(leadingUpload);
       const onProgress = createProgressReporter(items[0].id);
       const responses = await sendItems(context, items, { onProgress, signal });
       const notices = await acknowledgeItems(account, items, responses);
@@ -81,20 +95,29 @@ export function createOutboxRunner(context, onDrained) {
     }
   }
 
-  function startRequest(items) {
+  function startRequest(items, leadingUpload) {
     const itemIds = items.map(({ id }) => id);
     const request = { item: items[0], controller: new AbortController() };
     activeRequests.add(request);
     itemIds.forEach((id) => inFlightItemIds.add(id));
     report.itemsStarted(itemIds);
 
-    request.completion = sendRequest(items, request.controller.signal).then(() => {
+    request.completion = sendRequest(items, request.controller.signal, leadingUpload).then(() => {
       activeRequests.delete(request);
       itemIds.forEach((id) => inFlightItemIds.delete(id));
       attemptedInstallIds.add(request.item.installId);
       report.itemsFinished(itemIds);
       sendReadyItems();
     });
+    return request;
+  }
+
+  function startRequests(plannedRequests) {
+    let leadingUpload = null;
+    for (const items of plannedRequests) {
+      if (isMediaKind(items[0].kind)) leadingUpload = startRequest(items, leadingUpload);
+      else startRequest(items);
+    }
   }
 
   function abortObsoleteUploads(tables) {
@@ -108,7 +131,7 @@ export function createOutboxRunner(context, onDrained) {
     const tables = database.getTables();
     abortObsoleteUploads(tables);
     const activeKinds = [...activeRequests].map(({ item }) => item.kind);
-    planRequests(tables, { inFlightItemIds, backoffItemIds, activeKinds }).forEach(startRequest);
+    startRequests(planRequests(tables, { inFlightItemIds, backoffItemIds, activeKinds }));
 
     if (activeRequests.size === 0 && attemptedInstallIds.size > 0) {
       const installIds = [...attemptedInstallIds];

@@ -27,7 +27,9 @@ export function runWithIdleTimeout(send, { clock, timeoutMs, signal }) {
       );
     };
 
-    signal?.addEventListener('abort', () => abortWith('aborted', 'The request was aborted'));
+    const handleAbort = () => abortWith('aborted', 'The request was aborted');
+    if (signal?.aborted) return handleAbort();
+    signal?.addEventListener('abort', handleAbort);
     restartTimeout();
     send({ signal: controller.signal, restartTimeout }).then(resolve, reject);
   }).finally(() => {
