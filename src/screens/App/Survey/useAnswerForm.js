@@ -16,12 +16,9 @@ export function useAnswerForm(target, stepEvaluation) {
   const [save, setSave] = useState({ state: 'saved', error: null });
   const latestSaveRef = useRef(null);
   const isSaved = save.state === 'saved';
-  const formik = useFormik({
-    initialValues: { value: stepEvaluation.value },
-    enableReinitialize: isSaved,
-    validateOnChange: false,
-  });
-  const { value } = formik.values;
+  // Formik's `enableReinitialize` resets in an effect, which can undo a keystroke made before it runs.
+  const formik = useFormik({ initialValues: { value: null }, validateOnChange: false });
+  const { value } = isSaved ? stepEvaluation : formik.values;
 
   /** Resolves to whether the newest value is written. */
   const waitForSave = async () => !(await latestSaveRef.current);
