@@ -32,6 +32,7 @@ async function printReport(file) {
     ['Coverage (answerable, answered)', formatRatio(metrics.coverage)],
     ['Precision of those answers', formatRatio(metrics.precision)],
     ['Answered with the right section', formatRatio(metrics.correctAnswers)],
+    ['Answered with the right passage', formatRatio(metrics.correctPassages)],
     ['False-answer rate (unanswerable)', formatRatio(metrics.falseAnswers)],
     ['Answered with its fold removed', formatRatio(measureRemovedFolds(sections, questions))],
     ['Latency p95', `${metrics.p95Ms.toFixed(2)} ms`],

@@ -4,6 +4,7 @@ import { answerQuestion, buildGuideIndex, searchGuide } from '../domain/guide-se
  * @typedef {object} LabelledQuestion
  * @property {string} text
  * @property {string[]} sectionIds The sections that answer it; empty when none does.
+ * @property {string[]} [excerpts] An answer has the right passage when it contains one of these.
  * @property {string} [stepSectionId] The section of the step on which it is asked.
  *
  * @typedef {{ count: number, total: number }} Ratio
@@ -20,6 +21,7 @@ function runQuestion(guideIndex, question) {
     isAnswerable: question.sectionIds.length > 0,
     isAnswered: answer !== null,
     isCorrect: question.sectionIds.includes(citations[0]),
+    hasExcerpt: question.excerpts?.some((excerpt) => answer?.includes(excerpt)),
     rank: rank === -1 ? Infinity : rank + 1,
     durationMs,
   };
@@ -46,6 +48,10 @@ export function measureQuestions(sections, questions) {
     coverage: getRatio(answerable, (result) => result.isAnswered),
     precision: getRatio(answered, (result) => result.isCorrect),
     correctAnswers: getRatio(answerable, (result) => result.isCorrect),
+    correctPassages: getRatio(
+      results.filter((result) => result.hasExcerpt !== undefined),
+      (result) => result.isCorrect && result.hasExcerpt,
+    ),
     falseAnswers: getRatio(unanswerable, (result) => result.isAnswered),
     p95Ms: durationsMs[Math.ceil(durationsMs.length * 0.95) - 1],
   };

@@ -1,16 +1,17 @@
 import { getNamedDesignators } from './designators.js';
-import { measureCoverage } from './ranking.js';
+import { hasTerm, measureCoverage } from './ranking.js';
 
 // Every measure here is a share or a scaled weight, never a raw BM25 score, so the thresholds do
 // not depend on the size of the guide.
 
-const MIN_SUPPORT = 0.68;
+const MIN_SUPPORT = 0.64;
 const PASSAGE_COVERAGE_WEIGHT = 0.6;
 const ABSENT_TERM_PENALTY = 0.35;
 
 /** Matching several rare terms is stronger evidence than matching one, at the same coverage. */
 const EVIDENCE = { weight: 0.15, neutral: 1.2, max: 2.5 };
 
+const MAX_COINCIDENTAL_TERM_COUNT = 2;
 const MIN_SCORE_SHARE = 0.24;
 const MAX_SHORT_QUERY_WEIGHT = 1.5;
 const MAX_STEM_ONLY_SHARE = 0.7;
@@ -31,7 +32,7 @@ function isAboutOtherEquipment({ equipmentTerms }, query, { section, passageMatc
 export function isQuotable(guideIndex, query, match) {
   return (
     match.passageMatch !== null &&
-    match.passageMatch.hasDesignators &&
+    match.passageMatch.isEligible &&
     !isAboutOtherEquipment(guideIndex, query, match)
   );
 }
@@ -68,6 +69,22 @@ function restsOnStem({ terms, stemOnlyTerms, totalWeight }) {
 }
 
 /**
+ * Whether a passage about another subject contains a few of the query's terms by coincidence, as
+ * "heats with gas or oil, and uses its compressor" contains "compressor oil".
+ */
+function isCoincidence(query, { titleTerms, subjectTerms, contextTerms, bigrams }) {
+  const specificTerms = query.terms.filter(({ isGeneric }) => !isGeneric);
+  const matchedTerms = specificTerms.filter((term) => hasTerm(contextTerms, term));
+  const isOnSubject = matchedTerms.some(
+    (term) => hasTerm(titleTerms, term) || hasTerm(subjectTerms, term),
+  );
+  if (isOnSubject || matchedTerms.length > MAX_COINCIDENTAL_TERM_COUNT) return false;
+  const hasPhrase =
+    specificTerms.length === 1 || query.bigrams.some((bigram) => bigrams.includes(bigram));
+  return matchedTerms.length < specificTerms.length || !hasPhrase;
+}
+
+/**
  * Whether the first of `matches` is good enough to answer with.
  * @param {import('./ranking.js').SectionMatch[]} matches Quotable matches, best first.
  */
@@ -75,5 +92,10 @@ export function isConfident(guideIndex, query, matches) {
   if (matches.length === 0 || query.terms.every((term) => term.isGeneric)) return false;
   const absentShare = 1 - measureCoverage(query, guideIndex.sectionCounts);
   const support = measureSupport(query, matches[0]) - ABSENT_TERM_PENALTY * absentShare;
-  return support >= MIN_SUPPORT && !isAmbiguous(query, matches) && !restsOnStem(query);
+  return (
+    support >= MIN_SUPPORT &&
+    !isCoincidence(query, matches[0].passageMatch.passage) &&
+    !isAmbiguous(query, matches) &&
+    !restsOnStem(query)
+  );
 }

@@ -15,16 +15,7 @@ const DESIGNATOR_PATTERN = /^(?:[a-z]_?|[a-z]{1,3}\d+[a-z]?)$/;
 const DESIGNATOR_NOUN_PATTERN = /^(?:terminals?|wire|error|err|code|fault)$/;
 const MAX_DESIGNATOR_LENGTH = 3;
 
-const MIN_PRODUCT_SECTION_COUNT = 3;
-
 const isNumber = (word) => /^\d+$/.test(word);
-
-/** A product or standard, such as "T40", recurs through a guide and need not be in the passage. */
-function isProductName(guideIndex, word) {
-  return (
-    /^[a-z]+\d\d/.test(word) && guideIndex.sectionCounts.get(word) >= MIN_PRODUCT_SECTION_COUNT
-  );
-}
 
 /**
  * Replaces each model name with its equipment ("rc20" with "refrigeration"), because a guide mostly
@@ -38,9 +29,9 @@ export function replaceModelNames({ equipmentByModel }, words) {
 }
 
 /** Returns the words that are designators. */
-export function findDesignators(guideIndex, words) {
+export function findDesignators(words) {
   return words.filter((word, index) => {
-    if (isStopWord(word) || isProductName(guideIndex, word)) return false;
+    if (isStopWord(word)) return false;
     if (DESIGNATOR_PATTERN.test(word)) return true;
     const neighbors = [words[index - 1] ?? '', words[index + 1] ?? ''];
     if (isNumber(word)) return neighbors[0].startsWith('terminal');

@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
 import SearchableMap from 'minisearch/SearchableMap';
 import { splitPassages } from './passages.js';
+import { findCountedTerms } from './quantities.js';
 import { extractTerms, getBigrams, getTerm, splitWords } from './terms.js';
 import { COMMON_WORDS } from './vocabulary.js';
 
@@ -19,19 +20,25 @@ const OPENING_TERM_COUNT = 3;
 
 function indexPassages(body, sectionTitleTerms) {
   let headingTerms = [];
-  return splitPassages(body).map(({ kind, text, subject }, passageIndex) => {
+  return splitPassages(body).map(({ kind, text, subject, row }, passageIndex) => {
     const terms = extractTerms(text);
     if (kind === 'heading') headingTerms = terms;
+    const titleTerms = new Set([...sectionTitleTerms, ...headingTerms]);
+    // Without bold text or a first cell, a passage's opening words name its subject.
+    const subjectTerms = subject ? extractTerms(subject) : terms.slice(0, OPENING_TERM_COUNT);
     return {
       passageIndex,
       kind,
       text,
+      row,
       terms,
       bigrams: getBigrams(terms),
+      titleTerms,
       textTerms: new Set(terms),
-      contextTerms: new Set([...sectionTitleTerms, ...headingTerms, ...terms]),
-      // Without bold text or a first cell, a passage's opening words name its subject.
-      subjectTerms: new Set(subject ? extractTerms(subject) : terms.slice(0, OPENING_TERM_COUNT)),
+      contextTerms: new Set([...titleTerms, ...terms]),
+      // A term of the title does not tell one passage of the section from another.
+      subjectTerms: new Set(subjectTerms.filter((term) => !titleTerms.has(term))),
+      countedTerms: findCountedTerms(text),
     };
   });
 }
@@ -43,7 +50,7 @@ function indexSection({ id, title, chapter, body }) {
   const bodyTerms = passages.flatMap((passage) => passage.terms);
   const bigrams = [...getBigrams(titleTerms), ...passages.flatMap((passage) => passage.bigrams)];
   const terms = new Set([...chapterTerms, ...titleTerms, ...bodyTerms]);
-  return { id, chapter, passages, titleTerms, chapterTerms, bodyTerms, bigrams, terms };
+  return { id, passages, titleTerms, chapterTerms, bodyTerms, bigrams, terms };
 }
 
 /** A chapter is about a piece of equipment when its name recurs in one of its section titles. */
@@ -77,7 +84,7 @@ export function buildGuideIndex(sections) {
   const indexedSections = sections.map(indexSection);
 
   const miniSearch = new MiniSearch({
-    fields: ['titleTerms', 'chapterTerms', 'bodyTerms', 'bigrams'],
+    fields: ['titleTerms', 'bodyTerms', 'bigrams'],
     stringifyField: (terms) => terms.join(' '),
     tokenize: (text) => text.split(' ').filter(Boolean),
     processTerm: (term) => term,

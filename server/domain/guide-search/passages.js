@@ -32,7 +32,6 @@ function groupBlocks(tokens) {
 
 function getInlineText(inlineToken) {
   return inlineToken.children
-
     .map((child) => (child.type.endsWith('break') ? ' ' : child.content))
     .join('')
     .trim();

@@ -1,5 +1,6 @@
 import { EVERYDAY_WORDS, GENERIC_WORDS } from './common-words.js';
 import { findDesignators, replaceModelNames, WIRING_TERMS } from './designators.js';
+import { findAskedQuantity, getUnits } from './quantities.js';
 import { correctSpelling } from './spelling.js';
 import { getBigrams, getTerm, isStopWord, splitWords } from './terms.js';
 import { RELATED_WORDS } from './vocabulary.js';
@@ -8,6 +9,7 @@ import { RELATED_WORDS } from './vocabulary.js';
  * @typedef {object} QueryTerm
  * @property {string} term
  * @property {string[]} alternatives Related terms, or completions of a prefix, that also match.
+ * @property {number} alternativeShare The share of `weight` that an alternative earns.
  * @property {number} weight How much it says about the subject; 1 for a term of one section.
  * @property {boolean} isGeneric Whether it is a generic word or a bare number.
  *
@@ -15,6 +17,7 @@ import { RELATED_WORDS } from './vocabulary.js';
  * @property {QueryTerm[]} terms
  * @property {string[]} bigrams
  * @property {string[]} designators The terms that name terminals, error codes or models.
+ * @property {{ term: string, units: string[] }|null} quantity What "how far" or the like asks for.
  * @property {string[]} stemOnlyTerms Terms whose typed word is not in the guide in that form.
  * @property {number} totalWeight
  */
@@ -30,12 +33,16 @@ const WEIGHTS = {
 const EVERYDAY_WEIGHT_FACTOR = 0.7;
 const MAX_COMPLETION_COUNT = 12;
 
+/** A related term counts for less when the guide also uses the typed term: they may differ. */
+const ALTERNATIVE_SHARES = { distinct: 0.6, equivalent: 0.9 };
+
 const GENERIC_TERMS = new Set(GENERIC_WORDS.map(getTerm));
 const EVERYDAY_TERMS = new Set(EVERYDAY_WORDS.map(getTerm));
 const RELATED_TERM_GROUPS = RELATED_WORDS.map((words) => words.map(getTerm));
 
 function getRelatedTerms(term) {
-  return RELATED_TERM_GROUPS.filter((group) => group.includes(term)).flat();
+  const groups = RELATED_TERM_GROUPS.filter((group) => group.includes(term));
+  return [...groups.flat(), ...getUnits(term)];
 }
 
 /**
@@ -58,17 +65,19 @@ function getWordWeight(guideIndex, term) {
 }
 
 /** @returns {QueryTerm} */
-function createQueryTerm(guideIndex, term, designators) {
+function createQueryTerm(guideIndex, term, { designators, quantity }) {
   if (designators.includes(term)) {
     const weight = /^e\d+$/.test(term) ? WEIGHTS.errorCode : WEIGHTS.designator;
-    return { term, alternatives: [], weight, isGeneric: false };
+    return { term, alternatives: [], alternativeShare: 0, weight, isGeneric: false };
   }
   // "The G wire" and "terminal G" ask the same thing.
   const namesTerminal = designators.length > 0 && WIRING_TERMS.includes(term);
-  const isGeneric = GENERIC_TERMS.has(term) || /^[\d.]+$/.test(term);
+  const isDistinct = guideIndex.sectionCounts.has(term) && !namesTerminal;
+  const isGeneric = GENERIC_TERMS.has(term) || term === quantity?.term || /^[\d.]+$/.test(term);
   return {
     term,
     alternatives: namesTerminal ? WIRING_TERMS : getRelatedTerms(term),
+    alternativeShare: isDistinct ? ALTERNATIVE_SHARES.distinct : ALTERNATIVE_SHARES.equivalent,
     weight: isGeneric ? WEIGHTS.generic : getWordWeight(guideIndex, term),
     isGeneric,
   };
@@ -80,22 +89,25 @@ function isKnownWord({ words }, word) {
 
 function createQuery(guideIndex, typedWords, completions = []) {
   const words = replaceModelNames(guideIndex, typedWords);
-  const designators = findDesignators(guideIndex, words).map(getTerm);
-  const searchedWords = correctSpelling(guideIndex, words).filter((word) => !isStopWord(word));
+  const designators = findDesignators(words).map(getTerm);
+  const correctedWords = correctSpelling(guideIndex, words);
+  const quantity = findAskedQuantity(correctedWords);
+  const searchedWords = correctedWords.filter((word) => !isStopWord(word));
   const sequence = searchedWords.map(getTerm);
 
   const terms = [...new Set([...sequence, ...designators])].map((term) =>
-    createQueryTerm(guideIndex, term, designators),
+    createQueryTerm(guideIndex, term, { designators, quantity }),
   );
   if (completions.length > 0) {
     const [term, ...alternatives] = completions;
-    terms.push({ term, alternatives, weight: 1, isGeneric: false });
+    terms.push({ term, alternatives, alternativeShare: 1, weight: 1, isGeneric: false });
   }
 
   return {
     terms,
     bigrams: [...new Set(getBigrams(sequence))],
     designators,
+    quantity,
     stemOnlyTerms: searchedWords.filter((word) => !isKnownWord(guideIndex, word)).map(getTerm),
     totalWeight: terms.reduce((sum, { weight }) => sum + weight, 0),
   };

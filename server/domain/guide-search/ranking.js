@@ -1,4 +1,5 @@
 import { hasAllDesignators, isDefinition } from './designators.js';
+import { hasAskedQuantity } from './quantities.js';
 
 /**
  * @typedef {object} SectionMatch
@@ -9,25 +10,30 @@ import { hasAllDesignators, isDefinition } from './designators.js';
  * @typedef {object} PassageMatch
  * @property {object} passage
  * @property {number} coverage Query coverage of the passage with its heading, title and chapter.
- * @property {boolean} hasDesignators
+ * @property {boolean} isEligible Whether it has the designators and the quantity that the query needs.
  * @property {number} score
  */
 
 const MAX_RANKED_SECTION_COUNT = 20;
 
 const BM25_PARAMETERS = { k: 0.7, b: 0.5, d: 0.8 };
-const FIELD_BOOSTS = { titleTerms: 0.9, chapterTerms: 0.3, bodyTerms: 1, bigrams: 0.8 };
+const FIELD_BOOSTS = { titleTerms: 0.8, bodyTerms: 1, bigrams: 0.8 };
 const GENERIC_TERM_BOOST = 0.5;
-const ALTERNATIVE_TERM_BOOST = 0.4;
 
-/** The share of a term's weight that an alternative covers. */
-const ALTERNATIVE_COVERAGE = 0.8;
+const PASSAGE_WEIGHTS = { context: 0.8, text: 0.2, bigrams: 0.1, subject: 0.4, definition: 0.5 };
 
-const PASSAGE_WEIGHTS = { context: 0.8, text: 0.2, bigrams: 0.1, subject: 0.4, definition: 1.5 };
+/** An image's description and a safety callout lose to prose that matches as well. */
+const ASIDE_KINDS = ['image', 'callout'];
+const ASIDE_FACTOR = 0.8;
 const MIN_PASSAGE_FACTOR = 0.2;
 
 export function compareScores(first, second) {
   return second.score - first.score;
+}
+
+/** Whether `terms` contains a query term or one of its alternatives. */
+export function hasTerm(terms, { term, alternatives }) {
+  return terms.has(term) || alternatives.some((alternative) => terms.has(alternative));
 }
 
 /**
@@ -37,12 +43,10 @@ export function compareScores(first, second) {
  */
 export function measureCoverage(query, terms) {
   let coveredWeight = 0;
-  for (const { term, alternatives, weight } of query.terms) {
-    if (terms.has(term)) {
-      coveredWeight += weight;
-    } else if (alternatives.some((alternative) => terms.has(alternative))) {
-      coveredWeight += weight * ALTERNATIVE_COVERAGE;
-    }
+  for (const queryTerm of query.terms) {
+    const { term, weight, alternativeShare } = queryTerm;
+    if (hasTerm(terms, queryTerm))
+      coveredWeight += weight * (terms.has(term) ? 1 : alternativeShare);
   }
   return coveredWeight / query.totalWeight;
 }
@@ -58,7 +62,12 @@ function matchPassage(query, passage) {
     PASSAGE_WEIGHTS.bigrams * (bigramCount / Math.max(query.bigrams.length, 1)) +
     PASSAGE_WEIGHTS.subject * measureCoverage(query, passage.subjectTerms) +
     (isDefinition(query, passage) ? PASSAGE_WEIGHTS.definition : 0);
-  return { passage, coverage, hasDesignators: hasAllDesignators(query, passage), score };
+  return {
+    passage,
+    coverage,
+    isEligible: hasAllDesignators(query, passage) && hasAskedQuantity(query, passage),
+    score: ASIDE_KINDS.includes(passage.kind) ? score * ASIDE_FACTOR : score,
+  };
 }
 
 function findBestPassage(query, section) {
@@ -66,7 +75,7 @@ function findBestPassage(query, section) {
     .filter(({ kind, text }) => kind !== 'heading' && text !== '')
     .map((passage) => matchPassage(query, passage))
     .sort(compareScores);
-  return matches.find((match) => match.hasDesignators) ?? matches[0] ?? null;
+  return matches.find((match) => match.isEligible) ?? matches[0] ?? null;
 }
 
 function searchSections(guideIndex, query) {
@@ -74,7 +83,10 @@ function searchSections(guideIndex, query) {
   const termBoosts = new Map([
     ...query.bigrams.map((bigram) => [bigram, 1]),
     ...query.terms.flatMap((queryTerm) =>
-      queryTerm.alternatives.map((term) => [term, ALTERNATIVE_TERM_BOOST * getBoost(queryTerm)]),
+      queryTerm.alternatives.map((term) => [
+        term,
+        queryTerm.alternativeShare ** 2 * getBoost(queryTerm),
+      ]),
     ),
     ...query.terms.map((queryTerm) => [queryTerm.term, getBoost(queryTerm)]),
   ]);

@@ -1,13 +1,11 @@
-import { getBigrams, getTerm } from './terms.js';
+import { getBigrams, getTerm, isStopWord } from './terms.js';
 
-// Short words differ from other real words by one edit ("brake", "break"), so the accepted edits
-// grow with the word's length. A swap of two adjacent letters is accepted at any length. The first
-// letter is never changed.
+// A correction is one edit, and never changes the first letter. Short words differ from other real
+// words by one edit ("brake", "break"), so they accept fewer kinds of edit than long ones.
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
 const MIN_LENGTH_FOR_INSERTION = 5;
 const MIN_LENGTH_FOR_SUBSTITUTION = 7;
-const MIN_LENGTH_FOR_TWO_EDITS = 10;
 
 function getSectionCount(guideIndex, word) {
   return guideIndex.sectionCounts.get(getTerm(word)) ?? 0;
@@ -21,16 +19,18 @@ function getTranspositions(word) {
 }
 
 function isLikelyTypo(word, candidate) {
+  // "wher" is "where".
+  const isTruncatedStopWord = isStopWord(candidate) && candidate.length > word.length;
+  if (isTruncatedStopWord && word.length > MIN_WORD_LENGTH) return true;
   const minLength =
     candidate.length === word.length ? MIN_LENGTH_FOR_SUBSTITUTION : MIN_LENGTH_FOR_INSERTION;
   return word.length >= minLength;
 }
 
 function findCorrection(guideIndex, word) {
-  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   const candidates = [
     ...getTranspositions(word).filter((candidate) => guideIndex.words.has(candidate)),
-    ...[...guideIndex.words.fuzzyGet(word, maxEditCount).keys()].filter((candidate) =>
+    ...[...guideIndex.words.fuzzyGet(word, 1).keys()].filter((candidate) =>
       isLikelyTypo(word, candidate),
     ),
   ];
@@ -68,9 +68,8 @@ function joinCompounds(guideIndex, words) {
 }
 
 function correctWord(guideIndex, word) {
-  const isKnown = guideIndex.words.has(word) || getSectionCount(guideIndex, word) > 0;
   const hasCorrectableLength = word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH;
-  if (isKnown || !hasCorrectableLength || /\d/.test(word)) return word;
+  if (guideIndex.words.has(word) || !hasCorrectableLength || /\d/.test(word)) return word;
   return splitCompound(guideIndex, word) ?? findCorrection(guideIndex, word) ?? word;
 }
 

@@ -21,6 +21,8 @@ export const WORD_VARIANTS = {
   3: ['three'],
   4: ['four'],
   5: ['five'],
+  6: ['six'],
+  10: ['ten'],
   gateway: ['gw'],
   lockout: ['loto', 'tagout'],
   battery: ['batt', 'batts'],
@@ -57,6 +59,7 @@ export const WORD_VARIANTS = {
  * reduced score.
  */
 export const RELATED_WORDS = [
+  'no not without',
   'install mount fit hang place position locate location put',
   'connect hook attach plug join link pair',
   'remove delete erase clear uninstall',
@@ -67,7 +70,7 @@ export const RELATED_WORDS = [
   'update upgrade',
   'check test verify confirm',
   'error fault alarm code',
-  'fail failure fault error',
+  'fail failure fault error reject refuse',
   'blank dead dark',
   'screen display',
   'light led indicator lamp',
@@ -137,7 +140,6 @@ export const RELATED_WORDS = [
   'unit equipment rooftop',
   'splice extend',
   'offset calibrate',
-  'reject refuse',
   'search find',
 ].map((group) => group.split(' '));
 

@@ -13,6 +13,16 @@ test('computes precision over answered questions only', () => {
   assert.deepEqual(precision, { count: 1, total: 2 });
 });
 
+test('counts a passage as right only when the answer contains a labelled excerpt', () => {
+  const { correctPassages } = measureQuestions(SECTIONS, [
+    { text: 'E04', sectionIds: ['error-codes'], excerpts: ['E04'] },
+    { text: 'E04', sectionIds: ['error-codes'], excerpts: ['E07'] },
+    { text: 'E04', sectionIds: ['error-codes'] },
+  ]);
+
+  assert.deepEqual(correctPassages, { count: 1, total: 2 });
+});
+
 test('counts an answer to an unanswerable question as false', () => {
   const { falseAnswers } = measureQuestions(SECTIONS, [
     { text: 'E04', sectionIds: [] },
