@@ -57,7 +57,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         return { device };
       }
       const code = 'serial_unknown';
-      const message = `Serial ${serial} isn’t in the device registry.`;
+      const message = `Serial ${serial} isn’t in the device registry. Check it against the label and try again.`;
       Object.assign(device, {
         commissionState: 'failed',
         commissionError: message,

@@ -11,7 +11,9 @@ function* findControlProblems(control) {
   const { width, height } = control.getBoundingClientRect();
   if (!control.role && !control.matches('button, input, textarea')) yield `"${name}" has no role`;
   if (!name) yield `A control has no accessible name: ${control.cloneNode().outerHTML}`;
-  if (Math.min(width, height) < sizes.touchTarget - ROUNDING_TOLERANCE) {
+  // A link inside a sentence cannot be taller than its line.
+  const isInlineLink = getComputedStyle(control).display === 'inline';
+  if (!isInlineLink && Math.min(width, height) < sizes.touchTarget - ROUNDING_TOLERANCE) {
     yield `"${name}" measures ${Math.round(width)}×${Math.round(height)}`;
   }
   if (control.parentElement.closest('[tabindex]')) yield `"${name}" is inside another control`;

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -27,6 +27,7 @@ import ReadBackCard from './ReadBackCard';
 import SignatureBox from './SignatureBox';
 import SubmitDock from './SubmitDock';
 import UploadPanel from './UploadPanel';
+import { useScrollToEnd } from './useScrollToEnd';
 
 const INITIAL_CARD_COUNT = 4;
 
@@ -47,7 +48,7 @@ const CheckoutScreen = ({ route, navigation }) => {
   const { installId } = route.params;
   const { t } = useTranslation('checkout');
   const styles = useStyles(createStyles);
-  const listRef = useRef(null);
+  const { listProps, scrollToEnd, scrollToTop } = useScrollToEnd();
   const install = useSelector((state) => selectInstall(state, installId));
   const evaluation = useSelector((state) => selectEvaluation(state, installId));
   const flags = useSelector((state) => selectFlags(state, installId));
@@ -76,7 +77,7 @@ const CheckoutScreen = ({ route, navigation }) => {
       <ScreenHeader title={t('title')} subtitle={install.site.name} />
       <OfflineBanner />
       <FlatList
-        ref={listRef}
+        {...listProps}
         testID="read-back-list"
         data={listReadBackRows(evaluation)}
         renderItem={renderRow}
@@ -114,11 +115,7 @@ const CheckoutScreen = ({ route, navigation }) => {
         }
         refreshControl={<PullToRefresh />}
       />
-      <SubmitDock
-        install={install}
-        onOpenSignOff={() => listRef.current?.scrollToEnd()}
-        onSubmitted={() => listRef.current?.scrollToOffset({ offset: 0 })}
-      />
+      <SubmitDock install={install} onOpenSignOff={scrollToEnd} onSubmitted={scrollToTop} />
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { faArrowRotateRight } from '@fortawesome/free-solid-svg-icons/faArrowRotateRight';
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,7 @@ const GuideDownloadView = () => {
           <Button
             isLarge
             variant="tonal"
-            icon={faDownload}
+            icon={hasFailed ? faArrowRotateRight : faDownload}
             label={hasFailed ? t('common:retry') : t('download.action')}
             isDisabled={!isOnline}
             onPress={handleDownload}

@@ -10,13 +10,12 @@ import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ListRow from '@components/molecules/ListRow';
 import BottomSheet from '@components/organisms/BottomSheet';
 import { useAction } from '@hooks/useAction';
-import CannotInstallSheet from '@screens/App/Survey/CannotInstallSheet';
 import { deleteDevice } from '@store/thunks';
 
 import RenameDeviceSheet from './RenameDeviceSheet';
 
 /** A device's actions. Only the install team can take out a device that the office planned. */
-const DeviceMenu = ({ installId, device, onClose }) => {
+const DeviceMenu = ({ installId, device, onCannotInstall, onClose }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();
   const [action, setAction] = useState(null);
@@ -26,13 +25,13 @@ const DeviceMenu = ({ installId, device, onClose }) => {
     runAction(deleteDevice({ installId, deviceId: device.id }));
   };
 
+  const handleCannotInstall = () => {
+    onClose();
+    onCannotInstall(device.id);
+  };
+
   if (action === 'rename') {
     return <RenameDeviceSheet installId={installId} device={device} onClose={onClose} />;
-  }
-  if (action === 'cannotInstall') {
-    return (
-      <CannotInstallSheet isVisible installId={installId} deviceId={device.id} onClose={onClose} />
-    );
   }
   if (action === 'delete') {
     return (
@@ -66,7 +65,7 @@ const DeviceMenu = ({ installId, device, onClose }) => {
           <ListRow
             title={t('cannotInstall')}
             leading={<IconTile icon={faBan} tone="warning" />}
-            onPress={() => setAction('cannotInstall')}
+            onPress={handleCannotInstall}
           />
         )}
       </Card>

@@ -49,7 +49,6 @@ const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) =>
       >
         <View style={styles.progressRow}>
           <ProgressBar
-            label={progressText}
             progress={doneStepCount / totalStepCount}
             color={tone}
             style={styles.progressBar}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius }) =>
+export const createStyles = ({ colors, spacing, radius, isNarrow }) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
@@ -23,7 +23,6 @@ export const createStyles = ({ colors, spacing, radius }) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.md,
-      rowGap: 2,
     },
-    progressBar: { width: 72 },
+    progressBar: { width: isNarrow ? '100%' : 72, marginVertical: spacing.xs },
   });

@@ -7,8 +7,10 @@ export const createStyles = ({ spacing, sizes }) =>
       marginTop: spacing.xs,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
+      flexWrap: 'wrap',
+      alignContent: 'center',
+      columnGap: spacing.sm,
     },
-    title: { flex: 1 },
-    button: { maxWidth: '60%', paddingHorizontal: 0 },
+    title: { flexGrow: 1, flexShrink: 1 },
+    button: { paddingHorizontal: 0 },
   });

@@ -15,8 +15,6 @@ import { downloadInstall } from '@store/thunks';
 
 import InstallHeader from './InstallHeader';
 
-const PROGRESS_BAR_STYLE = { width: 220 };
-
 const DownloadState = ({ install: { id, download }, isOnline }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();
@@ -52,12 +50,7 @@ const DownloadState = ({ install: { id, download }, isOnline }) => {
   }
   return (
     <EmptyState icon={faCloudArrowDown} title={t('download.title')} message={t('download.message')}>
-      <ProgressBar
-        label={t('download.title')}
-        progress={download.progress}
-        trackColor="border"
-        style={PROGRESS_BAR_STYLE}
-      />
+      <ProgressBar label={t('download.title')} progress={download.progress} trackColor="border" />
     </EmptyState>
   );
 };

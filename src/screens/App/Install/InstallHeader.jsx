@@ -19,20 +19,23 @@ const InstallProgress = ({ install }) => {
   const { doneStepCount, totalStepCount } = install.progress;
 
   return (
-    <>
-      <View style={styles.syncRow}>
-        <SyncLine install={install} isOnHeader />
-        <AppText variant="captionStrong" color="onHeader">
-          {t('progress', { done: doneStepCount, count: totalStepCount })}
-        </AppText>
-      </View>
-      <ProgressBar
-        label={t('sites:progress')}
-        progress={totalStepCount === 0 ? 0 : doneStepCount / totalStepCount}
-        color="accent"
-        trackColor="headerTrack"
-      />
-    </>
+    <View style={styles.progress}>
+      <SyncLine install={install} isOnHeader />
+      {totalStepCount > 0 && (
+        <>
+          <AppText variant="captionStrong" color="onHeader">
+            {t('progress', { done: doneStepCount, count: totalStepCount })}
+          </AppText>
+          <ProgressBar
+            label={t('sites:progress')}
+            progress={doneStepCount / totalStepCount}
+            color="accent"
+            trackColor="headerTrack"
+            style={styles.progressBar}
+          />
+        </>
+      )}
+    </View>
   );
 };
 

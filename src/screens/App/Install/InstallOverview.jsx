@@ -16,6 +16,7 @@ import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { canChangeDevices } from '@domain/editing';
 import { groupByEquipmentType } from '@domain/equipment';
 import { useStyles } from '@hooks/useStyles';
+import CannotInstallSheet from '@screens/App/Survey/CannotInstallSheet';
 import { findIncompleteStepId } from '@screens/App/Survey/surveyOrder';
 import { useNextIncompleteStep } from '@screens/App/Survey/useNextIncompleteStep';
 import { selectEvaluation, selectFlags, selectSteps } from '@store/selectors';
@@ -43,6 +44,7 @@ const InstallOverview = ({ install }) => {
   const nextIncompleteStep = useNextIncompleteStep(installId);
   const [isAddingDevice, setIsAddingDevice] = useState(false);
   const [menuDevice, setMenuDevice] = useState(null);
+  const [cannotInstallDeviceId, setCannotInstallDeviceId] = useState(null);
 
   const isReturned = install.status === 'returned';
   const isBeforeReview = canChangeDevices(install.status);
@@ -67,6 +69,7 @@ const InstallOverview = ({ install }) => {
       }),
     [handleOpenStep],
   );
+  const isReadyForCheckout = install.isOpen && sections.length > 0;
   const checkoutButton = {
     label: t('checkout:title'),
     onPress: () => navigation.navigate('Checkout', { installId }),
@@ -140,14 +143,27 @@ const InstallOverview = ({ install }) => {
           }}
         />
       ) : (
-        <ActionDock primary={checkoutButton} />
+        <ActionDock
+          primary={{ ...checkoutButton, variant: isReadyForCheckout ? 'filled' : 'tonal' }}
+        />
       )}
       {isAddingDevice && (
         <AddDeviceSheet installId={installId} onClose={() => setIsAddingDevice(false)} />
       )}
       {menuDevice && (
-        <DeviceMenu installId={installId} device={menuDevice} onClose={() => setMenuDevice(null)} />
+        <DeviceMenu
+          installId={installId}
+          device={menuDevice}
+          onCannotInstall={setCannotInstallDeviceId}
+          onClose={() => setMenuDevice(null)}
+        />
       )}
+      <CannotInstallSheet
+        isVisible={cannotInstallDeviceId !== null}
+        installId={installId}
+        deviceId={cannotInstallDeviceId}
+        onClose={() => setCannotInstallDeviceId(null)}
+      />
     </Screen>
   );
 };

@@ -75,8 +75,9 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
       }
       primary={{ label: t('next'), trailingIcon: faArrowRight, onPress: handleNext }}
     >
-      <StepHeading target={target} step={step} />
-      <StepNotices target={target} form={form} isEditable={isEditable} />
+      <StepHeading target={target} step={step}>
+        <StepNotices target={target} form={form} isEditable={isEditable} />
+      </StepHeading>
       <StepComponent
         target={target}
         step={step}

@@ -9,8 +9,8 @@ import { useStyles } from '@hooks/useStyles';
 import GuideLink from './GuideLink';
 import { createStyles } from './StepHeading.styles';
 
-/** A step's prompt, hint and guide link. */
-const StepHeading = ({ target, step }) => {
+/** A step's prompt, then any notices as children, then its hint and guide link. */
+const StepHeading = ({ target, step, children }) => {
   const styles = useStyles(createStyles);
   useAnnouncement(step.prompt);
 
@@ -19,6 +19,7 @@ const StepHeading = ({ target, step }) => {
       <AppText role="heading" variant="headline">
         {step.prompt}
       </AppText>
+      {children}
       {step.hint && step.kind === 'photo' ? (
         <Notice icon={faLightbulb} message={step.hint} style={styles.photoHint} />
       ) : null}

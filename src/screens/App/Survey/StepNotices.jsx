@@ -7,7 +7,9 @@ import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { selectFlags, selectInstall } from '@store/selectors';
+import { spacing } from '@themes/metrics';
 
+const RETRY_BUTTON_STYLE = { alignSelf: 'flex-start', marginTop: spacing.xs };
 const FLAG_TONES = { return: 'error', advice: 'warning' };
 
 function getReadOnlyReason({ isReassigned, submit, status }) {
@@ -42,7 +44,12 @@ const StepNotices = ({ target, form, isEditable }) => {
       )}
       {form.saveError && (
         <Notice tone="error" message={getErrorMessage(form.saveError)}>
-          <Button variant="outlined" label={t('saveAgain')} onPress={form.retrySave} />
+          <Button
+            variant="outlined"
+            label={t('saveAgain')}
+            onPress={form.retrySave}
+            style={RETRY_BUTTON_STYLE}
+          />
         </Notice>
       )}
     </>

@@ -5,13 +5,13 @@ import ActionDock from '@components/organisms/ActionDock';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
+import { useAndroidBack } from '@hooks/useAndroidBack';
 import AssistantSheet from '@screens/App/Assistant/AssistantSheet';
 
 import AskButton from './AskButton';
 import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
-import { useAndroidBack } from './useAndroidBack';
 import { useAutoAdvance } from './useAutoAdvance';
 
 /**

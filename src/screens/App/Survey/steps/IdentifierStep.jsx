@@ -9,6 +9,7 @@ import Touchable from '@components/atoms/Touchable';
 import TextField from '@components/molecules/TextField';
 import { LIMITS } from '@domain/limits';
 import { useStyles } from '@hooks/useStyles';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
 import { useCameraPermission } from '../camera/useCameraPermission';
@@ -54,6 +55,8 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance
         onSubmitEditing={isValid ? onNext : undefined}
         readOnly={!isEditable}
         isValid={isValid}
+        isInvalid={form.status === 'invalid'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         trailing={isValid && <Icon icon={faCircleCheck} color="success" size={22} />}
         maxLength={LIMITS.identifierLength}
         autoCapitalize="characters"

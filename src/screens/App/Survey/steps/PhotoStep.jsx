@@ -66,7 +66,7 @@ const PhotoStep = ({ target, step, isEditable }) => {
         {isEditable && !isFull && permission !== 'denied' && (
           <Touchable
             onPress={() => navigation.navigate('Camera', target)}
-            style={[styles.tile, styles.addTile]}
+            style={[styles.addTile, photos.length > 0 ? styles.tile : styles.firstAddTile]}
           >
             <Icon icon={faCamera} color="primary" size={32} />
             <AppText variant="bodyStrong" color="primary">

@@ -12,6 +12,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
       rowGap: spacing.md,
     },
     tile: { width: '48.3%', aspectRatio: 1, borderRadius: radius.md },
+    firstAddTile: { width: '100%', minHeight: 172, borderRadius: radius.md },
     addTile: {
       alignItems: 'center',
       justifyContent: 'center',

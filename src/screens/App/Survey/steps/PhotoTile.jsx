@@ -14,10 +14,12 @@ import StatusChip from '@components/atoms/StatusChip';
 import Touchable from '@components/atoms/Touchable';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ImageViewer from '@components/organisms/ImageViewer';
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useAction } from '@hooks/useAction';
 import { useMediaSource } from '@hooks/useMediaSource';
 import { useStyles } from '@hooks/useStyles';
 import { deletePhoto } from '@store/thunks';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './PhotoTile.styles';
 
@@ -52,11 +54,13 @@ const PhotoTile = ({ installId, photo, title, isEditable, style }) => {
       >
         <Icon icon={faImage} color="outline" size={32} />
         <Image source={source} alt="" contentFit="cover" style={styles.image} />
-        <StatusChip
-          {...UPLOAD_STATE_APPEARANCE[photo.uploadState]}
-          label={stateLabel}
-          style={styles.chip}
-        />
+        <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
+          <StatusChip
+            {...UPLOAD_STATE_APPEARANCE[photo.uploadState]}
+            label={stateLabel}
+            style={styles.chip}
+          />
+        </FontScaleLimitContext>
       </Touchable>
       {isViewing && (
         <ImageViewer

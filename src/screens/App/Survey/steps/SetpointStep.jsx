@@ -32,12 +32,18 @@ const SetpointStep = ({ step, form, isEditable }) => {
   const inputRef = useRef(null);
   const [readingWidth, setReadingWidth] = useState(Infinity);
   const preferredUnit = useSelector((state) => selectPreferences(state).temperatureUnit);
-  const { text, unit } = form.value ?? { text: '', unit: getDefaultUnit(step, preferredUnit) };
+  // An empty answer stores no unit, and clearing the number must not change it.
+  const [emptyUnit, setEmptyUnit] = useState(getDefaultUnit(step, preferredUnit));
+  const { text, unit } = form.value ?? { text: '', unit: emptyUnit };
   const units = getSetpointUnits(step);
   const range = getSetpointRange(step, unit);
+  const isInvalid = form.status === 'invalid';
   const isTemperature = units.length > 1;
 
-  const changeText = (newText) => form.changeValue(newText ? { text: newText, unit } : null);
+  const changeText = (newText) => {
+    setEmptyUnit(unit);
+    form.changeValue(newText ? { text: newText, unit } : null);
+  };
 
   const handleToggleSign = () => {
     changeText(toggleMinusSign(text));
@@ -45,6 +51,7 @@ const SetpointStep = ({ step, form, isEditable }) => {
   };
 
   const handleUnitChange = (newUnit) => {
+    setEmptyUnit(newUnit);
     runAction(setPreference({ name: 'temperatureUnit', value: newUnit }));
     if (text) form.changeValue({ text, unit: newUnit });
   };
@@ -62,7 +69,12 @@ const SetpointStep = ({ step, form, isEditable }) => {
 
   return (
     <>
-      <View style={[styles.card, { borderColor: colors[BORDER_COLORS[form.status]] }]}>
+      <View
+        style={[
+          styles.card,
+          { borderColor: colors[form.saveError ? 'error' : BORDER_COLORS[form.status]] },
+        ]}
+      >
         <View style={styles.controls}>
           {renderStepper(faMinus, t('setpoint.decrease'), -1)}
           <View
@@ -93,7 +105,11 @@ const SetpointStep = ({ step, form, isEditable }) => {
           </View>
           {renderStepper(faPlus, t('setpoint.increase'), 1)}
         </View>
-        <AppText variant="caption" color="textMuted" style={styles.range}>
+        <AppText
+          variant={isInvalid ? 'captionStrong' : 'caption'}
+          color={isInvalid ? 'error' : 'textMuted'}
+          style={styles.range}
+        >
           {t('setpoint.range', {
             min: formatNumber(range.min),
             max: formatNumber(range.max),

@@ -50,7 +50,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
     },
     unit: { marginLeft: spacing.xs, fontWeight: '500' },
     range: { textAlign: 'center' },
-    options: { flexDirection: 'row', gap: spacing.md },
-    signKey: { flex: 1 },
-    units: { width: '42%' },
+    options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    signKey: { flexGrow: 1 },
+    units: { flexGrow: 1, minWidth: 120 },
   });

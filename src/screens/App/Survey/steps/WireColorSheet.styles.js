@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius }) =>
+export const createStyles = ({ colors, spacing, radius, fontScale }) =>
   StyleSheet.create({
     palette: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     option: {
       flexGrow: 1,
       flexBasis: '22%',
+      minWidth: 56 * fontScale,
       alignItems: 'center',
       gap: spacing.xs,
       paddingVertical: spacing.sm,

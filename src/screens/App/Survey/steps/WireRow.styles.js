@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius }) =>
+export const createStyles = ({ colors, spacing, radius, isNarrow }) =>
   StyleSheet.create({
     row: { paddingVertical: spacing.sm },
-    drawing: { width: '44%', flexDirection: 'row', alignItems: 'center' },
+    drawing: { width: isNarrow ? 92 : '44%', flexDirection: 'row', alignItems: 'center' },
     terminal: {
       minWidth: 52,
       minHeight: 40,
