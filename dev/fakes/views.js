@@ -18,14 +18,14 @@ export function createFakeCamera({
   let currentPermission = permission;
   let previewProps = null;
 
-  const CameraPreview = ({ ref, isTorchOn, onReady, onBarcode }) => {
+  const CameraPreview = ({ ref, isTorchOn, onReady, onError, onBarcode }) => {
     useImperativeHandle(ref, () => ({ takePicture: async () => picture }));
     useEffect(() => {
-      previewProps = { isTorchOn, onBarcode };
+      previewProps = { isTorchOn, onError, onBarcode };
       return () => {
         previewProps = null;
       };
-    }, [isTorchOn, onBarcode]);
+    }, [isTorchOn, onError, onBarcode]);
     useEffect(() => {
       onReady?.();
     }, [onReady]);

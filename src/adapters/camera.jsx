@@ -13,7 +13,7 @@ function getPermissionState({ granted, canAskAgain }) {
 }
 
 /** The rear camera. It scans only while `onBarcode` is given, and reports a code repeatedly. */
-const CameraPreview = ({ ref, style, isTorchOn = false, onReady, onBarcode }) => {
+const CameraPreview = ({ ref, style, isTorchOn = false, onReady, onError, onBarcode }) => {
   const cameraRef = useRef(null);
 
   useImperativeHandle(ref, () => ({
@@ -36,6 +36,7 @@ const CameraPreview = ({ ref, style, isTorchOn = false, onReady, onBarcode }) =>
       barcodeScannerSettings={SCANNER_SETTINGS}
       onBarcodeScanned={onBarcode ? handleBarcodeScanned : undefined}
       onCameraReady={onReady}
+      onMountError={onError}
     />
   );
 };

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { runWrite } from './storageErrors';
@@ -7,8 +8,9 @@ const SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
 
 export const imageResizer = {
   /**
-   * Writes an upright JPEG of at most 2048 px on its long edge to the cache directory. It measures
-   * the decoded image, because a camera can report the size before EXIF rotation.
+   * Writes an upright JPEG of at most 2048 px on its long edge to the cache directory, and deletes
+   * the original at `uri`. It measures the decoded image, because a camera can report the size
+   * before EXIF rotation.
    */
   async resizePhoto({ uri }) {
     const context = ImageManipulator.manipulate(uri);
@@ -29,6 +31,8 @@ export const imageResizer = {
       // A decoded 12-megapixel photo holds 48 MB until it is released.
       image?.release();
       context.release();
+      const original = new File(uri);
+      if (original.exists) original.delete();
     }
   },
 };

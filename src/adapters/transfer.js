@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths, UploadType } from 'expo-file-system';
 
+import { isBackgroundTaskRunning } from './backgroundTask';
 import { files, getDocumentFile } from './files';
 import { runWrite } from './storageErrors';
 
@@ -17,6 +18,9 @@ export const transfer = {
     }
     const { status, body } = await file.upload(url, {
       uploadType: UploadType.MULTIPART,
+      // A background session outlives locking the phone, but iOS may defer a transfer that starts
+      // in the background until after the task has ended.
+      sessionType: isBackgroundTaskRunning() ? 'foreground' : 'background',
       fieldName,
       mimeType,
       parameters: fields,

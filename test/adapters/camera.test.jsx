@@ -67,6 +67,15 @@ describe('preview', () => {
     expect(getCameraProps().barcodeScannerSettings.barcodeTypes.join()).not.toMatch(/upc|ean/);
   });
 
+  test('reports a camera that cannot start', () => {
+    const onError = jest.fn();
+    render(<CameraPreview onError={onError} />);
+
+    getCameraProps().onMountError({ message: 'Camera could not be started' });
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
   test('turns the torch on', () => {
     render(<CameraPreview isTorchOn />);
 

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { imageResizer } from '@adapters/imageResizer';
@@ -65,6 +66,16 @@ test('saves a JPEG at quality 0.8', async () => {
   const savedImage = await resizePicture({ width: 800, height: 600 });
 
   expect(savedImage).toMatchObject({ format: 'jpeg', compress: 0.8 });
+});
+
+test("deletes the camera's full-size original", async () => {
+  stubManipulator({ width: 4032, height: 3024 });
+  const original = new File(Paths.cache, 'capture.jpg');
+  original.write('pixels');
+
+  await imageResizer.resizePhoto({ uri: original.uri });
+
+  expect(original.exists).toBe(false);
 });
 
 test('releases every native image when saving fails', async () => {

@@ -1,9 +1,16 @@
 import { File, Paths, UploadType } from 'expo-file-system';
+import { defineTask } from 'expo-task-manager';
 
+import { registerBackgroundTask } from '@adapters/backgroundTask';
 import { files } from '@adapters/files';
 import { transfer } from '@adapters/transfer';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'temporary' }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: {},
+  registerTaskAsync: jest.fn(),
+}));
 
 const UPLOAD = {
   url: 'https://lineset.example/media',
@@ -46,6 +53,18 @@ describe('upload', () => {
         headers: UPLOAD.headers,
       }),
     );
+  });
+
+  test('uses a foreground session only while the background task runs', async () => {
+    const upload = jest.spyOn(File.prototype, 'upload');
+    registerBackgroundTask(() => transfer.upload(UPLOAD));
+    const [, runTask] = defineTask.mock.lastCall;
+
+    await runTask();
+    await transfer.upload(UPLOAD);
+
+    const sessionTypes = upload.mock.calls.map(([, options]) => options.sessionType);
+    expect(sessionTypes).toEqual(['foreground', 'background']);
   });
 
   test('resolves with the status and body of a refusal', async () => {

@@ -218,3 +218,12 @@ describe('photos', () => {
     expect(screen.queryByText('Take photo')).toBeNull();
   });
 });
+
+test('says so when the camera cannot start', async () => {
+  const { adapters } = await renderStep('Kitchen', 'thermostat-id');
+  await press('Scan barcode');
+
+  await act(async () => adapters.camera.getPreviewProps().onError());
+
+  expect(screen.getByText(/^The camera didn't start/)).toBeOnTheScreen();
+});
