@@ -19,7 +19,10 @@ const Stack = createNativeStackNavigator();
 // A back swipe would take the first stroke of a signature.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
 
-const renderListLayout = (layoutProps) => <FocusedStoreProvider {...layoutProps} />;
+// Navigating back to a route can give it another install, which must not inherit its state.
+const renderListLayout = (layoutProps) => (
+  <FocusedStoreProvider key={layoutProps.route.params?.installId} {...layoutProps} />
+);
 
 const RootNavigator = ({ isSignedIn }) => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -6,7 +6,7 @@ import { createRefusal } from '../../dev/fakes/api';
 import { buildBundle, signBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_PICTURE } from '../../dev/fakes/images';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, renderApp, setOnline, typeText } from '../support/renderApp';
+import { changeInOffice, press, renderApp, setOnline, typeText } from '../support/renderApp';
 
 const SUBMIT = 'Submit for review';
 
@@ -198,4 +198,17 @@ test('opens a flagged step of a returned install', async () => {
   await press(/^Sales floor · Wiring/);
 
   expect(screen.getByText('To fix:')).toBeOnTheScreen();
+});
+
+test("shows the stored manager's name when another phone replaces the typed one", async () => {
+  const bundle = buildSignedBundle();
+  const app = await renderCheckout(bundle);
+  await typeText("Manager's name", 'Dana Ortiz');
+  await app.runThunk(flushOutbox());
+
+  await changeInOffice(app, bundle.install.id, ({ signature }) => {
+    signature.managerName = 'Renée Roy';
+  });
+
+  expect(screen.getByLabelText("Manager's name")).toHaveDisplayValue('Renée Roy');
 });

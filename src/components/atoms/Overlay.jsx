@@ -1,4 +1,5 @@
-import { useContext, useId, useLayoutEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect, useId, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -8,10 +9,12 @@ import { useAnnouncement } from '@hooks/useAnnouncement';
 
 /**
  * The base of sheets, dialogs and viewers. Opening it closes the keyboard and announces `title`;
- * Android's back button and the backdrop call `onDismiss`. Render it only while it is open.
+ * Android's back button, the backdrop and leaving the screen call `onDismiss`. Render it only while
+ * it is open.
  */
 const Overlay = ({ title, onDismiss, style, contentContainerStyle, children }) => {
   const { t } = useTranslation('common');
+  const navigation = useNavigation();
   const id = useId();
   const { openIds, setOpenIds } = useContext(OverlayContext);
   const isCovered = openIds.slice(0, -1).includes(id);
@@ -23,6 +26,9 @@ const Overlay = ({ title, onDismiss, style, contentContainerStyle, children }) =
     setOpenIds((ids) => [...ids, id]);
     return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
   }, [id, setOpenIds]);
+
+  // The portal is above every screen, so it would cover the one that a toast opens.
+  useEffect(() => navigation.addListener('blur', onDismiss), [navigation, onDismiss]);
 
   return (
     <Portal>

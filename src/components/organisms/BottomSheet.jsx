@@ -70,7 +70,7 @@ const SheetPanel = ({ title, onClose, footer, scrollViewProps, children }) => {
 
 /**
  * A sheet over the whole app, with scrolling children and a `footer` that stays above the keyboard.
- * Android's back button and the backdrop close it. Close it before navigating.
+ * Android's back button and the backdrop close it.
  */
 const BottomSheet = ({ isVisible, ...panelProps }) => {
   const styles = useStyles(createStyles);

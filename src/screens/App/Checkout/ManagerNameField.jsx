@@ -19,9 +19,10 @@ const ManagerNameField = ({ installId, isEditable }) => {
   const name = typedName ?? savedName;
   const hasError = name !== '' && !isTyping && !isManagerNameValid(name);
 
-  const handleChange = (managerName) => {
+  const handleChange = async (managerName) => {
     setTypedName(managerName);
-    runAction(saveManagerName({ installId, managerName }));
+    const isSaved = await runAction(saveManagerName({ installId, managerName }));
+    if (isSaved) setTypedName((latestName) => (latestName === managerName ? null : latestName));
   };
 
   return (
