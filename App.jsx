@@ -9,6 +9,7 @@ import ToastHost from '@components/organisms/ToastHost';
 import { AdaptersContext } from '@context/AdaptersContext';
 import LanguageProvider from '@context/LanguageProvider';
 import { ThemeProvider } from '@context/ThemeContext';
+import { TodayProvider } from '@context/TodayContext';
 import AppNavigation from '@navigation/AppNavigation';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
@@ -23,7 +24,9 @@ const App = ({ store, adapters, onReady, initialNavigationState }) => (
             <LanguageProvider>
               <ThemeProvider>
                 <StatusBar style="light" />
-                <AppNavigation onReady={onReady} initialState={initialNavigationState} />
+                <TodayProvider>
+                  <AppNavigation onReady={onReady} initialState={initialNavigationState} />
+                </TodayProvider>
                 <ToastHost />
               </ThemeProvider>
             </LanguageProvider>

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@context/AdaptersContext';
+import { useToday } from '@context/TodayContext';
 import { formatCalendarDate, formatTime, getLocalDate } from '@utils/dates';
 
 const BYTES_PER_KILOBYTE = 1000;
@@ -10,13 +10,13 @@ const BYTES_PER_MEGABYTE = 1000 * 1000;
 /** Returns formatters for dates and sizes in the current language. */
 export function useFormatters() {
   const { t, i18n } = useTranslation('common');
-  const { clock } = useAdapters();
+  const today = useToday();
 
   return useMemo(() => {
     // `t` with `returnObjects` would translate all 19 names again for each row of a list.
     const calendar = i18n.getResource(i18n.language, 'common', 'calendar');
     const formatDate = (calendarDate) => formatCalendarDate(calendarDate, calendar);
-    const isToday = (instant) => getLocalDate(instant) === getLocalDate(clock.now());
+    const isToday = (instant) => getLocalDate(instant) === today;
     const formatDateTime = (instant) =>
       `${isToday(instant) ? t('today') : formatDate(getLocalDate(instant))}, ${formatTime(instant)}`;
 
@@ -34,5 +34,5 @@ export function useFormatters() {
           ? t('kilobytes', { size: Math.ceil(bytes / BYTES_PER_KILOBYTE) })
           : t('megabytes', { size: Math.round((bytes / BYTES_PER_MEGABYTE) * 10) / 10 }),
     };
-  }, [t, i18n, clock]);
+  }, [t, i18n, today]);
 }

@@ -15,5 +15,9 @@ export async function accessStorage(operation) {
 
 /** Returns the part of an error that can be stored and shown. */
 export function serializeError(error) {
-  return { code: error.code ?? 'unknown', message: error.message, details: error.details ?? null };
+  return {
+    code: error.code ?? 'unexpected',
+    message: error.message,
+    details: error.details ?? null,
+  };
 }

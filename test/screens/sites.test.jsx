@@ -101,3 +101,27 @@ test('search says when nothing matches', async () => {
 
   expect(screen.getByText('No matching sites')).toBeOnTheScreen();
 });
+
+test("adds the date to yesterday's sync time when the app returns, still offline", async () => {
+  const app = await renderApp({ bundles: buildBundles('reference') });
+  const { clock, appLifecycle } = app.adapters;
+  await setOnline(app, false);
+  clock.setNow(clock.now() + 25 * 60 * 60 * 1000);
+
+  await act(async () => appLifecycle.setActive(true));
+
+  expect(screen.getByText(/^Ready offline · synced \w{3} \d+ \w{3}, /)).toBeOnTheScreen();
+});
+
+test("shows no programmer's text when a download fails unexpectedly", async () => {
+  const getBundle = () => Promise.reject(new TypeError('undefined is not a function'));
+  await renderApp({
+    bundles: buildBundles('small'),
+    isDownloaded: false,
+    apiOverrides: { getBundle },
+  });
+
+  await press('Download Northgate Pharmacy');
+
+  expect(getCard('Northgate Pharmacy').getByText(/That didn't work/)).toBeOnTheScreen();
+});

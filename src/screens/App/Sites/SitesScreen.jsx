@@ -15,6 +15,7 @@ import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { useAdapters } from '@context/AdaptersContext';
+import { useToday } from '@context/TodayContext';
 import { useAndroidBack } from '@hooks/useAndroidBack';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { useStyles } from '@hooks/useStyles';
@@ -32,12 +33,13 @@ const SitesScreen = () => {
   const styles = useStyles(createStyles);
   const contentStyle = useScreenContentStyle();
   const { clock } = useAdapters();
+  const today = useToday();
   const installs = useSelector(selectInstalls);
   const isOnline = useSelector(selectIsOnline);
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
 
-  const sections = groupInstalls(filterInstalls(installs, query), getLocalDate(clock.now()));
+  const sections = groupInstalls(filterInstalls(installs, query), today);
   const dueDownloads = findDueDownloads(installs, getLocalDate(clock.now(), 1));
 
   const handleToggleSearch = () => {
