@@ -123,3 +123,18 @@ test('offers no Add device once the install is submitted', async () => {
   expect(screen.getByText('Awaiting review')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add device' })).toBeNull();
 });
+
+test('keeps the typed reason when the sheet of a device that cannot be installed closes', async () => {
+  await renderInstall(buildBundle(SAMPLE_INSTALLS.small));
+  const openSheet = async () => {
+    await press('Options for Sales floor');
+    await press("Can't install this device");
+  };
+  await openSheet();
+  await typeText('Reason', 'The wall is not built yet');
+  await press('Close');
+
+  await openSheet();
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The wall is not built yet');
+});

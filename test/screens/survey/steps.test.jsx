@@ -155,6 +155,17 @@ describe('setpoint', () => {
     expect(getValue().text).toBe('−10');
   });
 
+  test("keeps an answer's unit when its number is cleared and typed again", async () => {
+    const { getValue } = await renderStep('Kitchen', 'thermostat-cool-setpoint', {
+      answers: { 'thermostat-cool-setpoint': { text: '74', unit: '°F' } },
+    });
+    await typeText('Cool', '');
+
+    await typeText('Cool', '76');
+
+    expect(getValue()).toEqual({ text: '76', unit: '°F' });
+  });
+
   test('remembers the unit for the next setpoint', async () => {
     const { getValue } = await renderStep('Kitchen', 'thermostat-heat-setpoint');
     await press('°F', 'radio');
