@@ -2,6 +2,8 @@ import pg from 'pg';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection costs PostgreSQL a process, and must prepare every statement again.
+const IDLE_TIMEOUT_MS = 60_000;
 
 // pg would parse a calendar date as local midnight, and return count(*) as a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
@@ -13,6 +15,7 @@ export function createPool(databaseUrl, logger) {
     application_name: 'lineset',
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   // An 'error' event with no listener ends the process. A lost connection emits one on its client,
   // and a second one on the pool if that client was idle.
