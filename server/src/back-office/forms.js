@@ -79,8 +79,9 @@ export function handleForm(submitForm, showPage) {
  * values. Each rendering has its own `_formId`, and a post without one is never a repeat.
  */
 export function getIdempotencyKey({ body }) {
-  const { success, data: formId } = z.uuid().safeParse(body._formId);
-  return success ? createNameBasedUuid(JSON.stringify(body), formId) : undefined;
+  const { _csrf, _formId, ...values } = body;
+  const { success, data: formId } = z.uuid().safeParse(_formId);
+  return success ? createNameBasedUuid(JSON.stringify(values), formId) : undefined;
 }
 
 /** Redirects after a successful post. The next page shows `message` once. */

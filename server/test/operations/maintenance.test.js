@@ -55,17 +55,17 @@ test('keeps every file when the database has no media, as before a restore', asy
 });
 
 for (const [table, values] of Object.entries({
-  authorization_codes: `label, $1, 'challenge', 'uri', expiry`,
-  refresh_tokens: 'label, $1, gen_random_uuid(), 0, expiry',
-  account_links: `label, $1, 'invitation', NULL, now(), expiry`,
+  authorization_codes: `label, account_id, 'challenge', 'uri', expiry`,
+  refresh_tokens: 'label, account_id, gen_random_uuid(), 0, expiry',
+  account_links: `label, account_id, 'invitation', NULL, now(), expiry`,
 })) {
   test(`deletes only the expired rows of ${table}`, async () => {
-    const account = await createTestAccount(context);
+    const accounts = [await createTestAccount(context), await createTestAccount(context)];
     await context.pool.query(
       `INSERT INTO ${table} SELECT ${values}
-       FROM (VALUES ('expired', now() - interval '1 second'), ('valid', now() + interval '1 hour'))
-         AS sample (label, expiry)`,
-      [account.id],
+       FROM (VALUES ('expired', $1::uuid, now() - interval '1 second'),
+         ('valid', $2, now() + interval '1 hour')) AS sample (label, account_id, expiry)`,
+      accounts.map(({ id }) => id),
     );
 
     await runMaintenance(context);
