@@ -13,3 +13,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// Makes Animated finish at once, instead of on frames outside `act`.
+require('react-native').Platform.constants.isDisableAnimations = true;

@@ -1,14 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { VirtualizedList } from 'react-native';
 
 import { closeAccount } from '@store/thunks';
 
 import App from '../../App';
 import { createNavigationState, launchFakeApp } from '../../dev/fakes/app';
 
-/** A virtualized list updates itself 50 ms after each render, which must happen inside `act`. */
-const LIST_BATCH_DELAY_MS = 55;
-
-const waitInAct = (delayMs) => act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+// A list recomputes its window on a timer after each render, outside `act`. Jest has no layout, so
+// the window never changes, and the timer is put off until the list has unmounted.
+VirtualizedList.defaultProps = { updateCellsBatchingPeriod: 10 * 60_000 };
 
 const openStores = [];
 
@@ -17,9 +17,8 @@ afterEach(async () => {
 });
 
 /** Lets pending promises, and the renders that they cause, finish. */
-export async function settle() {
-  await waitInAct(0);
-  await waitInAct(LIST_BATCH_DELAY_MS);
+export function settle() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
 /**
