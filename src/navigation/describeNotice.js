@@ -6,7 +6,7 @@ const REVIEW_OUTCOMES = ['approved', 'returned'];
 
 /**
  * Returns the toast for a store notice, or `null` when the screens already show the event.
- * @returns {{ tone: string, message: string, route?: [string, object] } | null} `route` holds the
+ * @returns {{ tone: string, message: string, route?: unknown[] } | null} `route` holds the
  *   arguments of `navigate` for a tap on the toast
  */
 export function describeNotice({ type, installId, deviceId, stepId, status }, state, t) {
@@ -24,7 +24,7 @@ export function describeNotice({ type, installId, deviceId, stepId, status }, st
       return {
         tone: 'primary',
         message: t('notice.question_replied'),
-        route: ['Questions', { installId }],
+        route: ['Questions'],
       };
     case 'status_changed':
       if (!REVIEW_OUTCOMES.includes(status)) return null;
