@@ -2,6 +2,7 @@ import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faStore } from '@fortawesome/free-solid-svg-icons/faStore';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -69,4 +70,4 @@ const DrawerMenu = ({ state, navigation }) => {
   );
 };
 
-export default DrawerMenu;
+export default memo(DrawerMenu);

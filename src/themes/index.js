@@ -1,16 +1,18 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 
 import { colorsByScheme } from './colors';
 import { radius, sizes, spacing } from './metrics';
 import { typography } from './typography';
 
-function buildPaperTheme(baseTheme, colors) {
+/** Importing `MD3DarkTheme` would bundle all of Paper: its Babel plugin does not map that name. */
+function buildPaperTheme(colors, isDark) {
   const { primary, onPrimary, primaryContainer, background, surface, error, backdrop } = colors;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary,
       onPrimary,
       primaryContainer,
@@ -32,19 +34,19 @@ function buildNavigationTheme(baseTheme, { primary, background, surface, text, b
   };
 }
 
-function buildTheme(colors, paperBaseTheme, navigationBaseTheme) {
+function buildTheme(colors, navigationBaseTheme) {
   return {
     colors,
     spacing,
     radius,
     sizes,
     typography,
-    paper: buildPaperTheme(paperBaseTheme, colors),
+    paper: buildPaperTheme(colors, navigationBaseTheme.dark),
     navigation: buildNavigationTheme(navigationBaseTheme, colors),
   };
 }
 
 export const themes = {
-  light: buildTheme(colorsByScheme.light, MD3LightTheme, DefaultTheme),
-  dark: buildTheme(colorsByScheme.dark, MD3DarkTheme, DarkTheme),
+  light: buildTheme(colorsByScheme.light, DefaultTheme),
+  dark: buildTheme(colorsByScheme.dark, DarkTheme),
 };
