@@ -1,3 +1,4 @@
+import { createFakeCamera } from '../../fakes/views';
 import { previewCommands } from '../../preview/controls';
 
 const PHOTO_STEP_ID = 'thermostat-photos';
@@ -37,6 +38,12 @@ export const CAMERA_STATES = {
     await app.tap('survey:batch.scan', { total: 2 });
     previewCommands.showBarcode('A4C1380F72B9');
     await app.waitForText('survey:batch.prompt', { device: app.getDevice('Bar').label });
+  },
+  async 'camera-start-failed'(app) {
+    const camera = createFakeCamera();
+    await app.launch({ adapters: { camera } });
+    await app.showScreen('Camera', app.getTarget('Dining room', PHOTO_STEP_ID));
+    camera.getPreviewProps().onError();
   },
   'camera-permission-prompt': createCameraState(IDENTIFIER_STEP_ID, 'undetermined'),
   'camera-denied': createCameraState(IDENTIFIER_STEP_ID, 'denied'),

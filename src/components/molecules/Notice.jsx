@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import { TONE_ICONS } from '@constants/appearance';
+import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useTheme } from '@context/ThemeContext';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
@@ -20,14 +22,16 @@ const Notice = ({
   style,
   children,
 }) => {
-  const { colors } = useTheme();
+  const { colors, typography, fontScale } = useTheme();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, fontScaleLimit);
   const styles = useStyles(createStyles);
   const { color, container } = TONES[tone];
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join(' '));
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[container] }, style]}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} color={color} />
       </View>
       <View style={styles.body}>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ spacing, radius, typography, fontScale }) =>
+export const createStyles = ({ spacing, radius }) =>
   StyleSheet.create({
     notice: {
       flexDirection: 'row',
@@ -9,7 +9,7 @@ export const createStyles = ({ spacing, radius, typography, fontScale }) =>
       paddingVertical: spacing.md,
       borderRadius: radius.md,
     },
-    icon: { height: typography.body.lineHeight * fontScale, justifyContent: 'center' },
+    icon: { justifyContent: 'center' },
     body: { flex: 1, gap: spacing.xs },
     title: { fontWeight: '700' },
   });

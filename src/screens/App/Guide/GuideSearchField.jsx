@@ -37,6 +37,7 @@ const GuideSearchField = ({ value, onChangeText, autoFocus }) => {
       enterKeyHint="search"
       leading={<Icon icon={faMagnifyingGlass} color="textMuted" />}
       trailing={value ? clearButton : null}
+      style={styles.searchField}
       inputStyle={styles.searchInput}
     />
   );

@@ -22,7 +22,11 @@ const DownloadReminder = ({ installs, isOnline }) => {
   };
 
   return (
-    <Notice icon={faCloudArrowDown} title={t('reminder.title', { count: installs.length })}>
+    <Notice
+      icon={faCloudArrowDown}
+      style={styles.reminder}
+      title={t('reminder.title', { count: installs.length })}
+    >
       <AppText color="primary">
         {isOnline ? t('reminder.message') : t('reminder.offlineMessage')}
       </AppText>

@@ -75,9 +75,8 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
       }
       primary={{ label: t('next'), trailingIcon: faArrowRight, onPress: handleNext }}
     >
-      <StepHeading target={target} step={step}>
-        <StepNotices target={target} form={form} isEditable={isEditable} />
-      </StepHeading>
+      <StepNotices target={target} form={form} isEditable={isEditable} />
+      <StepHeading target={target} step={step} />
       <StepComponent
         target={target}
         step={step}

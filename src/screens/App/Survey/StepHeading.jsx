@@ -9,8 +9,8 @@ import { useStyles } from '@hooks/useStyles';
 import GuideLink from './GuideLink';
 import { createStyles } from './StepHeading.styles';
 
-/** A step's prompt, then any notices as children, then its hint and guide link. */
-const StepHeading = ({ target, step, children }) => {
+/** A step's prompt, hint and guide link. */
+const StepHeading = ({ target, step }) => {
   const styles = useStyles(createStyles);
   useAnnouncement(step.prompt);
 
@@ -19,7 +19,6 @@ const StepHeading = ({ target, step, children }) => {
       <AppText role="heading" variant="headline">
         {step.prompt}
       </AppText>
-      {children}
       {step.hint && step.kind === 'photo' ? (
         <Notice icon={faLightbulb} message={step.hint} style={styles.photoHint} />
       ) : null}
