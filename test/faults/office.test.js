@@ -113,7 +113,7 @@ describe('when the office removes a device', () => {
 
 describe('review', () => {
   const isEditable = ({ phone, installId, deviceId }, stepId) =>
-    phone.select(selectors.selectIsStepEditable, installId, stepId, deviceId);
+    phone.select(selectors.selectIsStepEditable, installId, deviceId, stepId);
 
   async function submitAndReturn(visit, stepId) {
     const { installId, deviceId } = visit;

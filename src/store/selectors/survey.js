@@ -24,7 +24,7 @@ export function selectFlags({ tables }, installId) {
   return getBundle(tables, installId)?.flags ?? EMPTY_ARRAY;
 }
 
-export function selectIsStepEditable({ tables }, installId, stepId, deviceId) {
+export function selectIsStepEditable({ tables }, installId, deviceId, stepId) {
   return canEditStep(tables, { installId, deviceId, stepId });
 }
 

@@ -40,7 +40,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const deviceId = evaluation.device.id;
   const target = { installId, deviceId, stepId: step.id };
   const isEditable = useSelector((state) =>
-    selectIsStepEditable(state, installId, step.id, deviceId),
+    selectIsStepEditable(state, installId, deviceId, step.id),
   );
   const form = useAnswerForm(target, stepEvaluation);
   const { leaveStep, dialogProps } = useUnsavedGuard(form);

@@ -14,7 +14,7 @@ const ChecklistRow = ({ installId, deviceId, stepEvaluation, isRejected, onOpenS
   const { t } = useTranslation('survey');
   const stepId = stepEvaluation.step.id;
   const isEditable = useSelector((state) =>
-    selectIsStepEditable(state, installId, stepId, deviceId),
+    selectIsStepEditable(state, installId, deviceId, stepId),
   );
   return (
     <StepRow
