@@ -6,6 +6,7 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faMicrochip } from '@fortawesome/free-solid-svg-icons/faMicrochip';
+import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 import { faPlug } from '@fortawesome/free-solid-svg-icons/faPlug';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faScrewdriverWrench } from '@fortawesome/free-solid-svg-icons/faScrewdriverWrench';
@@ -36,6 +37,12 @@ export const COMMISSION_STATE_APPEARANCE = {
   queued: { tone: 'warning', icon: faClock },
   commissioned: { tone: 'success', icon: faCheck },
   failed: { tone: 'error', icon: faTriangleExclamation },
+};
+
+export const QUESTION_STATUS_APPEARANCE = {
+  pending_send: { tone: 'warning', icon: faClock },
+  open: { tone: 'primary', icon: faPaperPlane },
+  replied: { tone: 'success', icon: faCheck },
 };
 
 export const TONE_ICONS = {

@@ -19,6 +19,9 @@ export const selectUnsentCount = (state) => countOutboxItems(state.tables);
 export const selectNotices = (state) => state.activity.notices;
 export const selectGuide = (state) => getGuide(state.tables);
 
+export const selectGuideSection = (state, sectionId) =>
+  selectGuide(state)?.sections.find(({ id }) => id === sectionId);
+
 /** A path whose document did not load at launch shows as a failed download. */
 function selectDownload({ activity, tables }, downloadId, documentPath) {
   const isUnreadable = documentPath && !tables.documents[documentPath];

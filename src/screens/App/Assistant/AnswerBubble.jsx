@@ -6,16 +6,14 @@ import AppText from '@components/atoms/AppText';
 import { splitPassages } from '@domain/guide-search/index';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
-import { selectGuide } from '@store/selectors';
+import { selectGuideSection } from '@store/selectors';
 
 import { createStyles } from './AssistantSheet.styles';
 import CitationChip from './CitationChip';
 
 /** Returns the words that the guide emphasizes in a passage, or '' when the phone lacks it. */
 function useCitedSubject({ sectionId, passageIndex }) {
-  const body = useSelector(
-    (state) => selectGuide(state)?.sections.find(({ id }) => id === sectionId)?.body,
-  );
+  const body = useSelector((state) => selectGuideSection(state, sectionId)?.body);
   return splitPassages(body ?? '')[passageIndex]?.subject ?? '';
 }
 

@@ -7,16 +7,14 @@ import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
-import { selectGuide } from '@store/selectors';
+import { selectGuideSection } from '@store/selectors';
 
 import { createStyles } from './AssistantSheet.styles';
 
 const CitationChip = ({ sectionId, onPress }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
-  const sectionTitle = useSelector(
-    (state) => selectGuide(state)?.sections.find(({ id }) => id === sectionId)?.title,
-  );
+  const sectionTitle = useSelector((state) => selectGuideSection(state, sectionId)?.title);
   const title = sectionTitle ?? t('guide:title');
 
   return (

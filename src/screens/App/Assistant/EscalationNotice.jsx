@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
+import { QUESTION_STATUS_APPEARANCE } from '@constants/appearance';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
-import { QUESTION_STATUS_APPEARANCE } from '@screens/App/Questions/questionStatus';
 import TeamReply from '@screens/App/Questions/TeamReply';
 
 import { createStyles } from './AssistantSheet.styles';

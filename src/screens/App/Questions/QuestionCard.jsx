@@ -9,14 +9,13 @@ import Card from '@components/atoms/Card';
 import Icon from '@components/atoms/Icon';
 import StatusChip from '@components/atoms/StatusChip';
 import Touchable from '@components/atoms/Touchable';
-import { EQUIPMENT_ICONS } from '@constants/appearance';
+import { EQUIPMENT_ICONS, QUESTION_STATUS_APPEARANCE } from '@constants/appearance';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
 import { selectInstall } from '@store/selectors';
 
 import { createStyles } from './QuestionCard.styles';
-import { QUESTION_STATUS_APPEARANCE } from './questionStatus';
 import TeamReply from './TeamReply';
 
 /** Opens the step that a question was asked on. Renders nothing when its device is not on the phone. */

@@ -6,7 +6,7 @@ import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
-import { selectGuide } from '@store/selectors';
+import { selectGuideSection } from '@store/selectors';
 
 import { createStyles } from './GuideLink.styles';
 
@@ -14,9 +14,7 @@ import { createStyles } from './GuideLink.styles';
 const GuideLink = ({ target, sectionId, color = 'primary' }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const section = useSelector((state) =>
-    selectGuide(state)?.sections.find(({ id }) => id === sectionId),
-  );
+  const section = useSelector((state) => selectGuideSection(state, sectionId));
   if (!section) return null;
 
   return (
