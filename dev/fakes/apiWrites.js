@@ -1,14 +1,6 @@
 import { getMediaKey } from '@domain/media-key.js';
+import { NOT_COMMISSIONED } from '@repositories/localView.js';
 import { ApiError } from '@services/api/errors.js';
-
-export const NOT_COMMISSIONED = {
-  serial: null,
-  commissionState: 'not_started',
-  commissionError: null,
-  commissionErrorCode: null,
-  commissionAttemptedAt: null,
-  platformDeviceId: null,
-};
 
 /** Creates the error that the real client rejects with when the API answers 4xx. */
 export function createRefusal(status, code, message, details) {

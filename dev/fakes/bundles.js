@@ -1,11 +1,11 @@
 import { evaluateInstall } from '@domain/evaluation.js';
 import { getMediaKey } from '@domain/media-key.js';
 import { buildReadBack } from '@domain/read-back.js';
+import { NOT_COMMISSIONED } from '@repositories/localView.js';
 import { getLocalDate } from '@utils/dates.js';
 
 import { SEEDED_SERIALS } from '../seed/serials.js';
 import templates from '../seed/templates.json';
-import { NOT_COMMISSIONED } from './apiWrites.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 const PHOTO_BYTES = 620_000;

@@ -17,7 +17,7 @@ import {
 
 /** @typedef {{ device: object, answers: object[], photos: object[] }} DeviceView */
 
-const NOT_COMMISSIONED = {
+export const NOT_COMMISSIONED = {
   serial: null,
   commissionState: 'not_started',
   commissionError: null,

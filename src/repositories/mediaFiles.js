@@ -1,6 +1,6 @@
 import { accessStorage } from './errors.js';
 import { findRecord, isUnsent, RECORD_IDS } from './records.js';
-import { getValue, listAllRows, removeRow } from './tables.js';
+import { getOwnerId, getOwnerRows, getValue, listAllRows, removeRow } from './tables.js';
 
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -16,6 +16,12 @@ export async function removeUnusedFiles({ files }, paths) {
 /** Returns the path of a record's or an upload row's file, if it has one. */
 export function getFilePath(row) {
   return row.path ?? row.payload?.path;
+}
+
+/** Returns the removal of a photo's or a signature's upload row, if it has one. */
+export function getUploadRemovals(tables, { installId, deviceId, mediaId }) {
+  const upload = getOwnerRows(tables.uploads, installId, getOwnerId({ deviceId }))[mediaId];
+  return upload ? [removeRow('uploads', upload)] : [];
 }
 
 /** Writes a new file, and leaves no partial one behind. */

@@ -1,7 +1,7 @@
 import { serializeError } from './errors.js';
 import { getFilePath, removeUnusedFiles } from './mediaFiles.js';
 import { findRecord, findSubmitRecord, getRecordRemovals, isUnsent } from './records.js';
-import { getOutboxItems, getOwnerRows, putRow, removeRow } from './tables.js';
+import { getOutboxItems, getOwnerRows, listAllOutboxItems, putRow, removeRow } from './tables.js';
 
 const FAILED_ATTEMPT_COUNT = 5;
 
@@ -33,7 +33,7 @@ export function recordFailedAttempt(account, items, { error, isRefused }) {
  */
 export function resetOutboxItems(account, { installId, itemIds } = {}) {
   return account.database.update((tables) =>
-    (installId ? getOutboxItems(tables, installId) : Object.values(tables.outbox).flat())
+    (installId ? getOutboxItems(tables, installId) : listAllOutboxItems(tables))
       .filter((item) => item.attempts > 0 && (!itemIds || itemIds.includes(item.id)))
       .map((item) => putRow('outbox', { ...item, attempts: 0, lastError: null, isRefused: false })),
   );
@@ -56,9 +56,7 @@ function findDependentRecords(tables, record) {
 /** Drops an item and what depended on it. The view falls back to the server's copy. */
 export function discardOutboxItem(account, itemId) {
   return account.database.runTransaction(async (tables, commit) => {
-    const item = Object.values(tables.outbox)
-      .flat()
-      .find(({ id }) => id === itemId);
+    const item = listAllOutboxItems(tables).find(({ id }) => id === itemId);
     if (!item) return;
 
     const record = findRecord(tables, item, item.refId);

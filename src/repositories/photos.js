@@ -3,15 +3,8 @@ import { LIMITS } from '@domain/limits.js';
 import { createCodedError } from './errors.js';
 import { requireEditableStep } from './guards.js';
 import { getDeviceViews } from './localView.js';
-import { createFile, removeUnusedFiles } from './mediaFiles.js';
+import { createFile, getUploadRemovals, removeUnusedFiles } from './mediaFiles.js';
 import { getEditChanges, getNextTimestamp, RECORD_IDS } from './records.js';
-import { getOwnerId, getOwnerRows, removeRow } from './tables.js';
-
-/** Returns the removal of a photo's or a signature's upload row, if it has one. */
-export function getUploadRemovals(tables, { installId, deviceId, mediaId }) {
-  const upload = getOwnerRows(tables.uploads, installId, getOwnerId({ deviceId }))[mediaId];
-  return upload ? [removeRow('uploads', upload)] : [];
-}
 
 /**
  * Moves the image at `sourceUri` out of the cache directory, and then saves its record.

@@ -5,8 +5,7 @@ import { createCodedError } from './errors.js';
 import { assertInstallEditable } from './guards.js';
 import { getEvaluation } from './localEvaluation.js';
 import { getManagerName, getSignature } from './localView.js';
-import { createFile, removeUnusedFiles } from './mediaFiles.js';
-import { getUploadRemovals } from './photos.js';
+import { createFile, getUploadRemovals, removeUnusedFiles } from './mediaFiles.js';
 import { addMilliseconds, getEditChanges, getNextTimestamp, RECORD_IDS } from './records.js';
 import { getBundle, getOwnerRows, INSTALL_OWNER_ID, putRow } from './tables.js';
 

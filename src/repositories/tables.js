@@ -87,6 +87,10 @@ export function getOutboxItems(tables, installId) {
   return tables.outbox[installId] ?? EMPTY_ARRAY;
 }
 
+export function listAllOutboxItems(tables) {
+  return Object.values(tables.outbox).flat();
+}
+
 export function countOutboxItems(tables) {
   return Object.values(tables.outbox).reduce((count, items) => count + items.length, 0);
 }

@@ -1,5 +1,6 @@
-import { createCodedError, serializeError } from '@repositories/errors.js';
+import { serializeError } from '@repositories/errors.js';
 import { removeExpiredUploads } from '@repositories/mediaFiles.js';
+import { createOfflineError } from '@services/api/errors.js';
 
 import { createConnectionMonitor } from './connection.js';
 import { GUIDE_DOWNLOAD_ID } from './guideDownload.js';
@@ -96,7 +97,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
   async function runOnline(operation) {
     try {
       if (await connection.checkIsOnline()) return await operation();
-      throw createCodedError('offline', 'The server is unreachable');
+      throw createOfflineError();
     } catch (error) {
       connection.reportError(error);
       throw error;

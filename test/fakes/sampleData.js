@@ -1,4 +1,5 @@
-import { NOT_COMMISSIONED } from '../../dev/fakes/apiWrites.js';
+import { NOT_COMMISSIONED } from '@repositories/localView.js';
+
 import { STEP_DEFAULTS } from '../../dev/fakes/bundles.js';
 
 /** A short thermostat survey. */

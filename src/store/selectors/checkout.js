@@ -10,7 +10,12 @@ import {
   getSignature,
 } from '@repositories/localView.js';
 import { findDeviceRecord } from '@repositories/records.js';
-import { compareByCreatedAt, EMPTY_ARRAY, getOutboxItems } from '@repositories/tables.js';
+import {
+  compareByCreatedAt,
+  EMPTY_ARRAY,
+  getOutboxItems,
+  listAllOutboxItems,
+} from '@repositories/tables.js';
 
 import { getItemState, selectMediaWithUploadState, selectSteps } from './survey.js';
 
@@ -92,7 +97,7 @@ export const selectHeldItems = createSelector(
   (tables, sendProgress, installId) => {
     const items = installId
       ? getOutboxItems(tables, installId)
-      : Object.values(tables.outbox).flat().sort(compareByCreatedAt);
+      : listAllOutboxItems(tables).sort(compareByCreatedAt);
     return items.map((item) =>
       toHeldItem(
         item,

@@ -7,6 +7,7 @@ import {
 import { createCodedError } from '@repositories/errors.js';
 import { readSettings, removeSession, writeSession } from '@repositories/settings.js';
 import { countOutboxItems } from '@repositories/tables.js';
+import { createOfflineError } from '@services/api/errors.js';
 import { startSync } from '@sync/index.js';
 
 import { activityActions } from '../slices/activitySlice.js';
@@ -126,7 +127,7 @@ export const launchApp =
 
 /** Resolves to the technician, or to null when they closed the browser. */
 async function authenticate({ api, browserSignIn }) {
-  if (!(await api.checkHealth())) throw createCodedError('offline', 'The server is unreachable');
+  if (!(await api.checkHealth())) throw createOfflineError();
   const authorization = await browserSignIn.authorize(api.getAuthorizationUrl());
   return authorization.type === 'success' ? api.createSession(authorization) : null;
 }

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { NOT_COMMISSIONED } from '../../../dev/fakes/apiWrites';
+import { NOT_COMMISSIONED } from '@repositories/localView';
+
 import { buildBundle } from '../../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { press, setOnline } from '../../support/renderApp';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { NOT_COMMISSIONED } from '@repositories/localView';
 import { selectEvaluation } from '@store/selectors';
 import { closeAccount, flushOutbox } from '@store/thunks';
 
-import { NOT_COMMISSIONED } from '../../../dev/fakes/apiWrites';
 import { buildBundle } from '../../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { UNUSED_SERIALS } from '../../../dev/seed/serials';
