@@ -2,8 +2,6 @@ import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { selectDeviceEvaluation, selectInstall } from '@store/selectors';
 
-const REVIEW_OUTCOMES = ['approved', 'returned'];
-
 /**
  * Returns the toast for a store notice, or `null` when the screens already show the event.
  * @returns {{ tone: string, message: string, route?: unknown[] } | null} `route` holds the
@@ -27,7 +25,6 @@ export function describeNotice({ type, installId, deviceId, stepId, status }, st
         route: ['Questions'],
       };
     case 'status_changed':
-      if (!REVIEW_OUTCOMES.includes(status)) return null;
       return {
         tone: INSTALL_STATUS_APPEARANCE[status].tone,
         message: t('notice.status_changed', { site, status: t(`installStatus.${status}`) }),

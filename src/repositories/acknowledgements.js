@@ -33,7 +33,7 @@ function acknowledgeAnswer(context, { revision, outcome, answer, error }) {
   const isOverwritten = record.itemId === item.id && !isSameValue(value, item.payload.value);
   return {
     changes: getSyncedChanges(context, { revision, payload: { stepId, value, updatedAt } }),
-    notice: isOverwritten && { type: 'answer_superseded', subject: 'answer', stepId },
+    notice: isOverwritten && { type: 'answer_superseded', stepId },
   };
 }
 
@@ -47,7 +47,7 @@ function acknowledgeDevice(context, { revision, device }) {
   const payload = { ...item.payload, label, updatedAt };
   return {
     changes: getSyncedChanges(context, { revision, payload, isNew: false }),
-    notice: label !== item.payload.label && { type: 'answer_superseded', subject: 'label' },
+    notice: label !== item.payload.label && { type: 'answer_superseded' },
   };
 }
 
@@ -93,7 +93,7 @@ function acknowledgeSignature(context, response) {
       ...acknowledgeUpload(context, response).changes,
       ...getRecordRemovals(tables, item.installId, replacedRecords),
     ],
-    notice: isOverwritten && { type: 'answer_superseded', subject: 'signature' },
+    notice: isOverwritten && { type: 'answer_superseded' },
   };
 }
 

@@ -17,7 +17,7 @@ const NEW_INSTALL = {
 };
 
 /** Returns the greatest revision that any response has carried for a stored install. */
-export function getLastSeenRevision(tables, installId) {
+function getLastSeenRevision(tables, installId) {
   return listInstallRows(tables.records, installId).reduce(
     (revision, record) => Math.max(revision, record.revision ?? 0),
     tables.installs[installId].summary.revision,

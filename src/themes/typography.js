@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-export const monospaceFontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
+const MONOSPACE_FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 /** Text follows the system font size up to 200%. */
 export const MAX_FONT_SCALE = 2;
@@ -22,5 +22,5 @@ export const typography = {
   caption: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   captionStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   chip: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-  code: { fontSize: 15, lineHeight: 22, fontFamily: monospaceFontFamily },
+  code: { fontSize: 15, lineHeight: 22, fontFamily: MONOSPACE_FONT_FAMILY },
 };

@@ -8,7 +8,7 @@ import { COMPACT_FONT_SCALE } from '@themes/typography';
 import { createStyles } from './SegmentedControl.styles';
 
 /** Picks one of a few `options`, each `{ value, label }`. */
-const SegmentedControl = ({ label, options, value, onChange, isDisabled = false, style }) => {
+const SegmentedControl = ({ label, options, value, onChange, style }) => {
   const styles = useStyles(createStyles);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
@@ -19,7 +19,6 @@ const SegmentedControl = ({ label, options, value, onChange, isDisabled = false,
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >

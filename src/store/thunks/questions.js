@@ -7,15 +7,14 @@ import { createAccountThunk } from './accountThunk.js';
  * to a retry or to `escalateQuestion` cannot duplicate a question whose response was lost.
  */
 export const askAssistant = createAccountThunk(async ({ account, api, sync }, request) => {
-  const { questionId = account.createId(), installId, text } = request;
-  const { deviceId = null, stepId = null } = request;
+  const { questionId, installId, deviceId = null, stepId = null, text } = request;
   questions.assertQuestionValid(text);
-  const { answer, citations, passages, question } = await sync.runOnline(() =>
+  const { answer, passages, question } = await sync.runOnline(() =>
     api.askAssistant({ questionId, installId, deviceId, stepId, text }),
   );
 
   if (question.escalated) await questions.storeQuestion(account, question);
-  return { questionId, answer, citations, passages, isEscalated: question.escalated };
+  return { answer, passages };
 });
 
 export const markRepliesRead = createAccountThunk(({ account }, filter) =>

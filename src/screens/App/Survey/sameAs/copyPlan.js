@@ -26,7 +26,7 @@ export function findCopySources(installEvaluation, deviceId, stepId) {
  * @param {import('@domain/evaluation').DeviceEvaluation} source
  * @param {import('@domain/evaluation').DeviceEvaluation} destination
  */
-export function planCopy(source, destination) {
+function planCopy(source, destination) {
   const candidates = source.steps.filter(
     ({ step, status }) =>
       status === 'valid' && isStepCopyable(step) && !findValidStep(destination, step.id),
