@@ -86,7 +86,7 @@ function acknowledgeSignature(context, response) {
     (record) => record.kind === 'signature' && isUnsent(record) && isEarlier(record),
   );
 
-  // Losing to a later signature from this same phone is no news.
+  // A signature superseded by a later one from this phone needs no notice.
   const isOverwritten = response.outcome === 'superseded' && otherRecords.every(isEarlier);
   return {
     changes: [

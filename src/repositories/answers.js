@@ -10,7 +10,7 @@ export function isSameValue(first, second) {
 }
 
 /** Retyping a serial in another case, or with separators, does not change it. */
-function changesSerial(step, previousValue, value) {
+function isSerialChange(step, previousValue, value) {
   const parseSerial = (text) => (text === null ? null : parseIdentifier(text, step.pattern));
   return step.isSerial && parseSerial(previousValue) !== parseSerial(value);
 }
@@ -34,7 +34,7 @@ export function saveAnswer(account, { installId, deviceId, stepId, value }) {
 
     const id = RECORD_IDS.answer(deviceId, stepId);
     const updatedAt = getNextTimestamp(tables, account.clock, previous?.updatedAt);
-    const serialChangedAt = changesSerial(step, previousValue, value)
+    const serialChangedAt = isSerialChange(step, previousValue, value)
       ? updatedAt
       : findRecord(tables, { installId, deviceId }, id)?.serialChangedAt;
     const payload = { stepId, value, updatedAt };

@@ -94,7 +94,10 @@ export function addMilliseconds(instant, milliseconds) {
   return new Date(Date.parse(instant) + milliseconds).toISOString();
 }
 
-/** Items between two edits of an answer or a device can depend on the earlier, so that one stays. */
+/**
+ * Lists the queued items that `record` makes obsolete. A later item can depend on an earlier edit,
+ * so a device's items are never replaced, and an answer's only while it is last and not in flight.
+ */
 function findReplacedItems({ inFlightItemIds }, tables, record) {
   const items = getOutboxItems(tables, record.installId);
   if (record.id === RECORD_IDS.device(record.deviceId)) return [];

@@ -4,7 +4,7 @@ const PROBE_INTERVAL_MS = 15_000;
 
 /**
  * Tracks whether the server can be reached. The OS reports most changes, but misses some
- * reconnections and every captive portal, so failed requests and health probes have a say too.
+ * reconnections and every captive portal, so failed requests and health probes also set the state.
  * @param {{ api: object, connectivity: object, clock: object, onChange: (isOnline: boolean) => void }} options
  */
 export function createConnectionMonitor({ api, connectivity, clock, onChange }) {

@@ -18,7 +18,7 @@ function findFlagNotices(previousTables, tables, installId) {
     .map(({ deviceId, stepId }) => ({ type: 'flag_added', installId, deviceId, stepId }));
 }
 
-/** Lists what the office did between two states of the tables that the technician should hear. */
+/** Lists the notices for the verdicts and advice that arrived between two states of the tables. */
 export function findPullNotices(previousTables, tables) {
   return Object.values(tables.installs).flatMap((install) => [
     ...findStatusNotices(previousTables, install),

@@ -36,7 +36,10 @@ function useSyncLineContent({ offlineReady, lastSyncedAt, download }) {
   return { icon: faCloud, iconColor: 'textMuted', color: 'textMuted', text };
 }
 
-/** Says whether an install is ready offline and when it last synced. Only a ready one `isOnHeader`. */
+/**
+ * Says whether an install is ready offline and when it last synced. `isOnHeader` always uses the
+ * success colour, so pass it only for an install that is ready.
+ */
 const SyncLine = ({ install, isOnHeader = false, style }) => {
   const styles = useStyles(createStyles);
   const { icon, iconColor, color, text } = useSyncLineContent(install);

@@ -11,7 +11,7 @@ export function getIdempotencyHeader(itemId) {
 
 /** Adds the Bearer token to the transport's calls, and repeats a call once after a 401. */
 export function createAuthorizedClient({ transport, tokenStore }) {
-  const withToken = (send) => async (options) => {
+  const authorizeCall = (send) => async (options) => {
     const sendWith = (accessToken) =>
       send({ ...options, headers: { ...options.headers, ...getAuthorizationHeader(accessToken) } });
 
@@ -26,14 +26,14 @@ export function createAuthorizedClient({ transport, tokenStore }) {
       return await sendWith(await tokenStore.renewAccessToken(accessToken));
     } catch (error) {
       if (error.status !== 401) throw error;
-      // Only a rejected refresh ends the session, and a 401 is no verdict on the request itself.
+      // Only a rejected refresh ends the session, and the request itself has not been refused.
       throw new ApiError('server_error', error.message, { cause: error });
     }
   };
 
   return {
-    request: withToken(transport.request),
-    upload: withToken(transport.upload),
-    download: withToken(transport.download),
+    request: authorizeCall(transport.request),
+    upload: authorizeCall(transport.upload),
+    download: authorizeCall(transport.download),
   };
 }

@@ -42,7 +42,7 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
     );
   }
 
-  /** Blames the request only when the server is reachable. */
+  /** Returns `error` when the server is reachable, and otherwise an `offline` error. */
   async function diagnoseFailure(error) {
     return (await checkHealth()) ? error : createOfflineError();
   }

@@ -31,12 +31,12 @@ function selectDownload({ activity, tables }, downloadId, documentPath) {
 export const selectGuideDownload = (state) =>
   selectDownload(state, GUIDE_DOWNLOAD_ID, getValue(state.tables, 'guidePath'));
 
-const withProgressOf = weakMapMemoize((download, { progress }) => ({ ...download, progress }));
+const replaceProgress = weakMapMemoize((download, { progress }) => ({ ...download, progress }));
 
 /** The guide's images are most of a first download, so their progress stands for the install's. */
 export function selectInstallDownload(state, installId) {
   const download = selectDownload(state, installId, state.tables.installs[installId]?.bundlePath);
   const guideDownload = selectGuideDownload(state);
   const isWaitingForGuide = [download, guideDownload].every((each) => each.state === 'downloading');
-  return isWaitingForGuide ? withProgressOf(download, guideDownload) : download;
+  return isWaitingForGuide ? replaceProgress(download, guideDownload) : download;
 }

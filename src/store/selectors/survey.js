@@ -39,7 +39,7 @@ export function getItemState(item, sendProgress) {
   return isItemFailed(item) ? 'failed' : 'queued';
 }
 
-const withUploadState = weakMapMemoize((media, attempts, itemState) => ({
+const addUploadState = weakMapMemoize((media, attempts, itemState) => ({
   ...media,
   attempts,
   uploadState: itemState === 'queued' ? 'pending' : itemState,
@@ -50,7 +50,7 @@ export function selectMediaWithUploadState({ tables, activity }, installId, medi
   if (media.uploadState === 'uploaded') return media;
   const recordId = RECORD_IDS.media(media.id);
   const item = getOutboxItems(tables, installId).find(({ refId }) => refId === recordId);
-  return withUploadState(media, item.attempts, getItemState(item, activity.sendProgress));
+  return addUploadState(media, item.attempts, getItemState(item, activity.sendProgress));
 }
 
 export function selectStepPhotos(state, installId, deviceId, stepId) {

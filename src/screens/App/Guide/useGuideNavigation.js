@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-/** Returns the moves between guide screens. Each passes on the step that the reader came from. */
+/** Returns the guide's navigation actions. Each passes on the step that the reader came from. */
 export function useGuideNavigation() {
   const navigation = useNavigation();
   const { installId, deviceId, stepId } = useRoute().params ?? {};

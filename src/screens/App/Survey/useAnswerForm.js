@@ -20,7 +20,7 @@ export function useAnswerForm(target, stepEvaluation) {
   const formik = useFormik({ initialValues: { value: null }, validateOnChange: false });
   const { value } = isSaved ? stepEvaluation : formik.values;
 
-  /** Resolves to whether the newest value is written. */
+  /** Resolves to whether the newest value is written. A save resolves to its error, or null. */
   const waitForSave = async () => !(await latestSaveRef.current);
 
   const changeValue = async (newValue) => {

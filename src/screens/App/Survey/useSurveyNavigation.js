@@ -6,7 +6,7 @@ import { selectDeviceEvaluation } from '@store/selectors';
 
 import { getAdjacentStepId, getNextUnansweredStepId } from './surveyOrder';
 
-/** Returns the moves from one page of a survey to another. */
+/** Returns the navigation actions between the pages of a survey. */
 export function useSurveyNavigation({ installId, deviceId, stepId }) {
   const navigation = useNavigation();
   const store = useStore();

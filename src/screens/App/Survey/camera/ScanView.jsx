@@ -33,7 +33,7 @@ const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onClose }) =>
   const batchPrompt = isBatch && t('batch.prompt', { device: device.label });
   useAnnouncement(batchPrompt);
 
-  const moveOn = () => {
+  const openNextDeviceOrClose = () => {
     const [deviceId, ...remainingIds] = nextDeviceIds ?? [];
     if (deviceId) navigation.setParams({ deviceId, nextDeviceIds: remainingIds });
     else onClose();
@@ -50,7 +50,7 @@ const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onClose }) =>
       return getErrorMessage(error);
     }
     setLastScan({ title: device.label, message: identifier });
-    moveOn();
+    openNextDeviceOrClose();
     return null;
   };
 
@@ -78,7 +78,7 @@ const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onClose }) =>
         variant="onHeader"
         icon={isBatch ? faForward : faKeyboard}
         label={isBatch ? t('batch.skip') : t('camera.typeInstead')}
-        onPress={moveOn}
+        onPress={openNextDeviceOrClose}
       />
     </Viewfinder>
   );
