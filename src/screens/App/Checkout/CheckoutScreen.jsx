@@ -16,10 +16,10 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { groupByEquipmentType } from '@domain/equipment';
 import { useStyles } from '@hooks/useStyles';
+import { listFlaggedSteps } from '@screens/App/Install/flaggedSteps';
+import FlagList from '@screens/App/Install/FlagList';
 import { selectEvaluation, selectFlags, selectInstall, selectSteps } from '@store/selectors';
 
-import { listFlaggedSteps } from '../Install/flaggedSteps';
-import FlagList from '../Install/FlagList';
 import ChangesSinceSigning from './ChangesSinceSigning';
 import { createStyles } from './CheckoutScreen.styles';
 import ManagerNameField from './ManagerNameField';

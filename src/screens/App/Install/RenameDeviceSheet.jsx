@@ -11,7 +11,7 @@ import { renameDevice } from '@store/thunks';
 const RenameForm = ({ installId, device, onClose }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();
-  const form = useFormik({
+  const formik = useFormik({
     initialValues: { label: device.label },
     validate: ({ label }) => (label.trim() ? {} : { label: t('rename.required') }),
     onSubmit: async ({ label }) => {
@@ -27,18 +27,18 @@ const RenameForm = ({ installId, device, onClose }) => {
         selectTextOnFocus
         label={t('rename.label')}
         hint={t('rename.hint')}
-        error={form.submitCount > 0 && form.errors.label}
+        error={formik.submitCount > 0 && formik.errors.label}
         maxLength={LIMITS.deviceLabelLength}
         enterKeyHint="done"
-        value={form.values.label}
-        onChangeText={form.handleChange('label')}
-        onSubmitEditing={form.submitForm}
+        value={formik.values.label}
+        onChangeText={formik.handleChange('label')}
+        onSubmitEditing={formik.submitForm}
       />
       <Button
         isLarge
         label={t('common:save')}
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
+        isBusy={formik.isSubmitting}
+        onPress={formik.submitForm}
       />
     </>
   );

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import Card from '@components/atoms/Card';
-import { useAdapters } from '@context/AdaptersContext';
 import IconTile from '@components/atoms/IconTile';
+import { useAdapters } from '@context/AdaptersContext';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './CameraAccessNotice.styles';

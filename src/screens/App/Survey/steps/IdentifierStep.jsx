@@ -64,7 +64,7 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance
         autoCorrect={false}
         spellCheck={false}
         keyboardType="ascii-capable"
-        returnKeyType="next"
+        enterKeyHint="next"
         style={styles.field}
         inputStyle={styles.input}
       />

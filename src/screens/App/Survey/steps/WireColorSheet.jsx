@@ -29,7 +29,7 @@ const OtherColorField = ({ initialName, onSubmit }) => {
       onChangeText={formik.handleChange('name')}
       onSubmitEditing={hasName ? formik.submitForm : undefined}
       maxLength={LIMITS.wireColorLength}
-      returnKeyType="done"
+      enterKeyHint="done"
       trailing={
         hasName && <Button variant="text" label={t('common:save')} onPress={formik.submitForm} />
       }
