@@ -1,6 +1,6 @@
 /**
  * Creates a clock whose time moves only when a test moves it. Timers count elapsed time, as a
- * phone's do, so `setNow` changes the wall clock without firing or postponing them.
+ * phone's do, so `shiftWallClock` neither fires nor postpones them.
  * @param {number} [startMs] the initial wall-clock time, in epoch milliseconds
  */
 export function createManualClock(startMs = Date.now()) {
@@ -29,21 +29,21 @@ export function createManualClock(startMs = Date.now()) {
       timers.delete(id);
     },
 
-    /** Runs the timers due within `durationMs` in order, settling promises after each. */
-    async advanceTime(durationMs) {
+    /** Runs the timers due within `durationMs` in order, and awaits `settle` around each. */
+    async advanceTime(durationMs, settle = flushPromises) {
       const limitMs = elapsedMs + durationMs;
-      await flushPromises();
+      await settle();
       for (let timer = findNextTimer(limitMs); timer; timer = findNextTimer(limitMs)) {
         timers.delete(timer.id);
         elapsedMs = timer.dueMs;
         timer.callback();
-        await flushPromises();
+        await settle();
       }
       elapsedMs = limitMs;
     },
 
-    setNow(nowMs) {
-      originMs = nowMs - elapsedMs;
+    shiftWallClock(offsetMs) {
+      originMs += offsetMs;
     },
 
     getTimerCount: () => timers.size,

@@ -106,7 +106,7 @@ test("adds the date to yesterday's sync time when the app returns, still offline
   const app = await renderApp({ bundles: buildBundles('reference') });
   const { clock, appLifecycle } = app.adapters;
   await setOnline(app, false);
-  clock.setNow(clock.now() + 25 * 60 * 60 * 1000);
+  clock.shiftWallClock(25 * 60 * 60 * 1000);
 
   await act(async () => appLifecycle.setActive(true));
 

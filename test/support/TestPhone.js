@@ -4,13 +4,13 @@ import { createApi } from '@services/api/index.js';
 import { createStore } from '@store/index.js';
 import { launchApp } from '@store/thunks/index.js';
 
+import { createManualClock } from '../../dev/fakes/clock.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
 import { createFakeSocket } from '../../dev/fakes/socket.js';
 import { createFakeAppLifecycle, createFakeConnectivity } from '../../dev/fakes/subscriptions.js';
 import { createFakeTransfer } from '../../dev/fakes/transfer.js';
 import { createFaultyDisk, waitForever } from '../fakes/faultyDisk.js';
 import { createFaultyNetwork, createHttpAdapter, loseRequest } from '../fakes/faultyNetwork.js';
-import { createSteppedClock } from '../fakes/steppedClock.js';
 
 /** Decoders ignore what follows an image's end marker, so a random suffix makes it unique. */
 function appendRandomBytes(base64) {
@@ -42,7 +42,7 @@ function createAppProcess() {
 export class TestPhone {
   disk = createFaultyDisk();
   network = createFaultyNetwork();
-  clock = createSteppedClock(Date.now());
+  clock = createManualClock(Date.now());
   isOnline = true;
   /** The account that signs in on the browser's page. */
   accountId = null;
@@ -81,7 +81,7 @@ export class TestPhone {
   async launch() {
     this.appProcess?.terminate();
     this.appProcess = createAppProcess();
-    this.clock = createSteppedClock(this.clock.now());
+    this.clock = createManualClock(this.clock.now());
     this.connectivity = createFakeConnectivity(this.isOnline);
     this.appLifecycle = createFakeAppLifecycle();
     this.socket = createFakeSocket();
@@ -106,9 +106,8 @@ export class TestPhone {
     return this.network.settle();
   }
 
-  async advanceTime(durationMs) {
-    await this.settle();
-    await this.clock.advanceTime(durationMs, () => this.settle());
+  advanceTime(durationMs) {
+    return this.clock.advanceTime(durationMs, () => this.settle());
   }
 
   /** `isSilent` changes the coverage without the OS reporting it. */
