@@ -1,10 +1,9 @@
+import { waitForever } from '../../dev/fakes/faults.js';
 import { createFakeFiles } from '../../dev/fakes/files.js';
 import { createFakeKeyValueStorage, createFakeSecureStorage } from '../../dev/fakes/storage.js';
 
 const ANDROID_TOTAL_BYTES = 6 * 1024 * 1024;
 const ANDROID_ENTRY_BYTES = 2 * 1024 * 1024;
-
-export const waitForever = () => new Promise(() => {});
 
 function createFullError() {
   return Object.assign(new Error('No space left on device'), { code: 'storage_full' });
@@ -14,7 +13,7 @@ function createFullError() {
 const countEntryBytes = ([key, value]) => 2 * Buffer.byteLength(key) + Buffer.byteLength(value);
 
 /**
- * Creates a phone's persistent storage, with the worst of both platforms: Android's size limits,
+ * Creates a phone's persistent storage, with the worst of both platforms: Android's default limits,
  * and iOS's multi-key writes that are not atomic. It outlives the processes that `mount` it.
  */
 export function createFaultyDisk() {

@@ -1,4 +1,4 @@
-import { waitForever } from './faultyDisk.js';
+import { waitForever } from '../../dev/fakes/faults.js';
 
 /**
  * @typedef {{ name: string, url: string, init: RequestInit }} Request `name` is like "POST /media"

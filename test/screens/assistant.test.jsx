@@ -5,6 +5,7 @@ import { LIMITS } from '@domain/limits';
 import { flushOutbox } from '@store/thunks';
 
 import { buildBundle } from '../../dev/fakes/bundles';
+import { failWithServerError, waitForever } from '../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { GUIDE } from '../support/guide';
 import { press, renderApp, setOnline, settle, typeText } from '../support/renderApp';
@@ -13,7 +14,6 @@ const ANSWER = 'C is the 24 V common.';
 const CITATION = 'Open in the guide: Thermostat terminals';
 
 const guideIndex = buildGuideIndex(GUIDE.sections);
-const createServerError = () => Object.assign(new Error('status 500'), { code: 'server_error' });
 
 async function renderSheet(options) {
   const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 });
@@ -60,7 +60,7 @@ describe('online', () => {
 
   test('shows that it is waiting for the server', async () => {
     const { api } = await renderSheet();
-    api.askAssistant = () => new Promise(() => {});
+    api.askAssistant = waitForever;
 
     await askQuestion('c wire');
 
@@ -195,7 +195,7 @@ describe('offline', () => {
 describe('after a server error', () => {
   test('shows the error beside the answer from the downloaded guide', async () => {
     const { api } = await renderSheet();
-    api.askAssistant = () => Promise.reject(createServerError());
+    api.askAssistant = failWithServerError;
 
     await askQuestion('c wire');
 
@@ -203,14 +203,15 @@ describe('after a server error', () => {
     expect(screen.getByText(ANSWER)).toBeOnTheScreen();
   });
 
-  for (const buttonName of ['Retry', 'Ask the install team']) {
-    test(`"${buttonName}" does not duplicate a question whose response was lost`, async () => {
+  test.each(['Retry', 'Ask the install team'])(
+    '"%s" does not duplicate a question whose response was lost',
+    async (buttonName) => {
       const app = await renderSheet();
       const { askAssistant } = app.api;
       app.api.askAssistant = async (request) => {
         app.api.askAssistant = askAssistant;
         await askAssistant(request);
-        throw createServerError();
+        return failWithServerError();
       };
       await askQuestion('Where do I park?');
 
@@ -218,6 +219,6 @@ describe('after a server error', () => {
       await sendOutbox(app);
 
       expect(app.api.server.questions).toHaveLength(1);
-    });
-  }
+    },
+  );
 });

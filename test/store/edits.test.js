@@ -1,8 +1,8 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { waitForever } from '../../dev/fakes/faults.js';
 import { SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
-import { waitForever } from '../fakes/faultyDisk.js';
 import { launchSampleApp, SERIAL } from '../support/sampleApp.js';
 
 async function launchCompletedApp() {

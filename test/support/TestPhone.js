@@ -5,11 +5,12 @@ import { createStore } from '@store/index.js';
 import { launchApp } from '@store/thunks/index.js';
 
 import { createManualClock } from '../../dev/fakes/clock.js';
+import { waitForever } from '../../dev/fakes/faults.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
 import { createFakeSocket } from '../../dev/fakes/socket.js';
 import { createFakeAppLifecycle, createFakeConnectivity } from '../../dev/fakes/subscriptions.js';
 import { createFakeTransfer } from '../../dev/fakes/transfer.js';
-import { createFaultyDisk, waitForever } from '../fakes/faultyDisk.js';
+import { createFaultyDisk } from '../fakes/faultyDisk.js';
 import { createFaultyNetwork, createHttpAdapter, loseRequest } from '../fakes/faultyNetwork.js';
 
 /** Decoders ignore what follows an image's end marker, so a random suffix makes it unique. */

@@ -3,8 +3,8 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { createRefusal } from '../../dev/fakes/api.js';
+import { waitForever } from '../../dev/fakes/faults.js';
 import { SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
-import { waitForever } from '../fakes/faultyDisk.js';
 import { launchSampleApp, SERIAL } from '../support/sampleApp.js';
 
 const SERVER_ERROR = new ApiError('server_error', 'Server error');

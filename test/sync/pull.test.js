@@ -1,13 +1,12 @@
-import { ApiError } from '@services/api/errors.js';
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { createRefusal, FAKE_TECHNICIAN } from '../../dev/fakes/api.js';
 import { launchFakeApp } from '../../dev/fakes/app.js';
+import { failWithServerError } from '../../dev/fakes/faults.js';
 import { SAMPLE_GUIDE } from '../fakes/sampleData.js';
 import { launchSampleApp } from '../support/sampleApp.js';
 
-const failWithServerError = () => Promise.reject(new ApiError('server_error', 'Server error'));
 const NEW_GUIDE = { ...SAMPLE_GUIDE, version: 2, images: [{ key: 'new.png', bytes: 1 }] };
 
 const getInstall = (app) => app.select(selectors.selectInstall);

@@ -1,6 +1,6 @@
+import { failWithFullDisk } from '../../fakes/faults';
 import { createFakeKeyValueStorage } from '../../fakes/storage';
 import { launchWithQuestions } from './assistant';
-import { failWithFullDisk } from './faults';
 import { addFlag } from './preparations';
 
 export const SIMULATED_ERROR_MESSAGE = 'Simulated render error';

@@ -1,7 +1,7 @@
 import { escalateQuestion, markRepliesRead } from '@store/thunks';
 
+import { failWithServerError, waitForever } from '../../fakes/faults';
 import { createQuestion, getInstant } from '../sampleData';
-import { failWithServerError, waitForever } from './faults';
 
 const GUIDE_QUESTION = 'What goes on terminal C?';
 const OFF_GUIDE_QUESTION = 'Can I park the van in the loading bay?';

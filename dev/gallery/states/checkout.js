@@ -1,7 +1,7 @@
 import { flushOutbox, submitInstall } from '@store/thunks';
 
 import { createRefusal } from '../../fakes/api';
-import { waitForever } from './faults';
+import { waitForever } from '../../fakes/faults';
 import { signInstall } from './preparations';
 
 const COMPLETE = { completedCount: 13 };

@@ -1,8 +1,8 @@
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { commissionDevice, flushOutbox } from '@store/thunks';
 
+import { waitForever } from '../../fakes/faults';
 import { REJECTED_SERIAL } from '../../seed/serials';
-import { waitForever } from './faults';
 import { completeDevice } from './preparations';
 
 const DEVICE = 'Walk-in cooler';

@@ -1,15 +1,4 @@
-import { ApiError } from '@services/api/errors';
-
-/** A request that stays in flight. */
-export const waitForever = () => new Promise(() => {});
-
-export async function failWithServerError() {
-  throw new ApiError('server_error', 'The server answered 503', { status: 503 });
-}
-
-export async function failWithFullDisk() {
-  throw Object.assign(new Error('No space left on device'), { code: 'storage_full' });
-}
+import { waitForever } from '../../fakes/faults';
 
 /** Lets the first images of the guide download, and leaves the others in flight. */
 export function stallGuideDownload({ api }) {

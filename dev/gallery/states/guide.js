@@ -1,5 +1,6 @@
+import { failWithServerError } from '../../fakes/faults';
 import { showAnswer } from './assistant';
-import { failWithServerError, stallGuideDownload } from './faults';
+import { stallGuideDownload } from './faults';
 
 async function showContents(app, launchOptions) {
   await app.launch(launchOptions);

@@ -1,7 +1,8 @@
 import { addDevices, commissionDevice, flushOutbox, submitInstall } from '@store/thunks';
 
+import { failWithServerError } from '../../fakes/faults';
 import { REJECTED_SERIAL } from '../../seed/serials';
-import { failWithServerError, stallGuideDownload } from './faults';
+import { stallGuideDownload } from './faults';
 import { addFlag, completeDevice, signInstall } from './preparations';
 
 const NOT_DOWNLOADED = { downloadedNames: [] };

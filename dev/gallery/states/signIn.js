@@ -1,5 +1,5 @@
 import { createRefusal } from '../../fakes/api';
-import { failWithServerError, waitForever } from './faults';
+import { failWithServerError, waitForever } from '../../fakes/faults';
 
 const SIGNED_OUT = { isSignedIn: false, downloadedNames: [] };
 

@@ -1,6 +1,7 @@
 import { downloadInstall } from '@store/thunks';
 
-import { failWithServerError, stallGuideDownload, waitForever } from './faults';
+import { failWithServerError, waitForever } from '../../fakes/faults';
+import { stallGuideDownload } from './faults';
 
 const NOTHING_DOWNLOADED = { downloadedNames: [] };
 const MOSTLY_DOWNLOADED = { downloadedNames: ['reference', 'inProgress', 'returned', 'submitted'] };

@@ -1,5 +1,5 @@
+import { failWithFullDisk } from '../../fakes/faults';
 import { createWiring } from '../../seed/surveys';
-import { failWithFullDisk } from './faults';
 import { addFlag } from './preparations';
 
 async function showBlankWiring(app) {

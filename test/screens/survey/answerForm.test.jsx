@@ -8,6 +8,7 @@ import { closeAccount } from '@store/thunks';
 
 import { launchFakeApp } from '../../../dev/fakes/app';
 import { buildBundle } from '../../../dev/fakes/bundles';
+import { waitForever } from '../../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { settle } from '../../support/renderApp';
 
@@ -21,7 +22,7 @@ test('keeps a keystroke that arrives just as the previous one is saved', async (
     // A layout effect falls between a commit and its passive effects, as a native event can.
     useLayoutEffect(() => {
       if (form.saveState !== 'saved' || steps[0].value !== 'A') return;
-      adapters.keyValueStorage.setItems = () => new Promise(() => {});
+      adapters.keyValueStorage.setItems = waitForever;
       form.changeValue('A4');
     });
     return form;

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { NOT_COMMISSIONED } from '@repositories/localView';
 
 import { buildBundle } from '../../../dev/fakes/bundles';
+import { waitForever } from '../../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { press, setOnline } from '../../support/renderApp';
 import { findHeading, queryButton, renderStep, waitForMilliseconds } from './support';
@@ -36,7 +37,7 @@ test('shows Queued while offline', async () => {
 });
 
 test('shows no success while the request is in flight', async () => {
-  await renderReadyDevice({ apiOverrides: { commissionDevice: () => new Promise(() => {}) } });
+  await renderReadyDevice({ apiOverrides: { commissionDevice: waitForever } });
 
   await press('Commission');
 

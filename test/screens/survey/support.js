@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createCodedError } from '@repositories/errors';
 import { selectDeviceEvaluation } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
 
 import { buildBundle } from '../../../dev/fakes/bundles';
+import { failWithFullDisk } from '../../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { renderApp, settle } from '../../support/renderApp';
 
@@ -78,8 +78,6 @@ export async function scanBarcode({ adapters }, data, type) {
 
 /** Makes every write fail as on a full disk, and returns a function that restores writing. */
 export function fillStorage({ adapters }) {
-  const spy = jest
-    .spyOn(adapters.keyValueStorage, 'setItems')
-    .mockRejectedValue(createCodedError('storage_full', 'The disk is full'));
+  const spy = jest.spyOn(adapters.keyValueStorage, 'setItems').mockImplementation(failWithFullDisk);
   return () => spy.mockRestore();
 }
