@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, pressInDrawer, renderApp, setOnline, typeText } from '../support/renderApp';
-import { fillStorage, queryButton, renderStep } from './survey/support';
+import { fillStorage, queryButton, renderStep } from '../support/survey';
 
 const getAnnouncements = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 

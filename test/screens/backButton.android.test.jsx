@@ -4,7 +4,7 @@ import { DeviceEventEmitter } from 'react-native';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, pressInDrawer, renderApp, settle } from '../support/renderApp';
-import { queryButton, renderStep } from './survey/support';
+import { queryButton, renderStep } from '../support/survey';
 
 async function pressBackButton() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));

@@ -4,21 +4,17 @@ import { flushOutbox } from '@store/thunks';
 
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { changeInOffice, press, renderApp, setOnline, typeText } from '../support/renderApp';
-
-function renderInstall(bundle, options) {
-  const routes = [{ name: 'Install', params: { installId: bundle.install.id } }];
-  return renderApp({ bundles: [bundle], routes, ...options });
-}
+import { changeInOffice, press, setOnline, typeText } from '../support/renderApp';
+import { renderOverview } from '../support/survey';
 
 test('downloads a site that is opened while online', async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.small), { isDownloaded: false });
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.small), { isDownloaded: false });
 
   expect(await screen.findByText('Thermostats · 1')).toBeOnTheScreen();
 });
 
 test('downloads an open site when the connection returns', async () => {
-  const app = await renderInstall(buildBundle(SAMPLE_INSTALLS.small), {
+  const app = await renderOverview(buildBundle(SAMPLE_INSTALLS.small), {
     isDownloaded: false,
     prepare: ({ adapters }) => adapters.connectivity.setOnline(false),
   });
@@ -30,7 +26,7 @@ test('downloads an open site when the connection returns', async () => {
 });
 
 test("shows each device's progress", async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.small, { completedCount: 1 }));
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.small, { completedCount: 1 }));
 
   expect(
     screen.getByRole('button', { name: 'Back office, 5 / 5 · Commissioned' }),
@@ -38,7 +34,7 @@ test("shows each device's progress", async () => {
 });
 
 test('renames a device', async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.small));
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.small));
 
   await press('Options for Sales floor');
   await press('Rename');
@@ -49,7 +45,7 @@ test('renames a device', async () => {
 });
 
 test('refuses an empty device name', async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.small));
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.small));
 
   await press('Options for Sales floor');
   await press('Rename');
@@ -62,7 +58,7 @@ test('refuses an empty device name', async () => {
 test('deletes a device that the technician added, on the server too', async () => {
   const bundle = buildBundle(SAMPLE_INSTALLS.small);
   bundle.devices[1].origin = 'technician';
-  const { api, store } = await renderInstall(bundle);
+  const { api, store } = await renderOverview(bundle);
 
   await press('Options for Sales floor');
   await press('Delete device');
@@ -74,7 +70,7 @@ test('deletes a device that the technician added, on the server too', async () =
 });
 
 test('offers no Delete for a device that the office planned', async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.small));
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.small));
 
   await press('Options for Sales floor');
 
@@ -83,7 +79,7 @@ test('offers no Delete for a device that the office planned', async () => {
 });
 
 test('calls the site contact while offline', async () => {
-  const app = await renderInstall(buildBundle(SAMPLE_INSTALLS.small));
+  const app = await renderOverview(buildBundle(SAMPLE_INSTALLS.small));
   await setOnline(app, false);
 
   await press('Site details');
@@ -94,7 +90,7 @@ test('calls the site contact while offline', async () => {
 
 test('shows a flag that the reviewer raises during the visit', async () => {
   const bundle = buildBundle(SAMPLE_INSTALLS.inProgress);
-  const app = await renderInstall(bundle);
+  const app = await renderOverview(bundle);
   const flag = {
     id: 'flag',
     kind: 'advice',
@@ -110,7 +106,7 @@ test('shows a flag that the reviewer raises during the visit', async () => {
 });
 
 test('"Fix next step" opens the first flagged step of a returned install', async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.returned));
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.returned));
 
   await press('Fix next step');
 
@@ -118,14 +114,14 @@ test('"Fix next step" opens the first flagged step of a returned install', async
 });
 
 test('offers no Add device once the install is submitted', async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.submitted));
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.submitted));
 
   expect(screen.getByText('Awaiting review')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add device' })).toBeNull();
 });
 
 test('keeps the typed reason when the sheet of a device that cannot be installed closes', async () => {
-  await renderInstall(buildBundle(SAMPLE_INSTALLS.small));
+  await renderOverview(buildBundle(SAMPLE_INSTALLS.small));
   const openSheet = async () => {
     await press('Options for Sales floor');
     await press("Can't install this device");

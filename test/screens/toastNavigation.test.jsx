@@ -5,7 +5,7 @@ import { activityActions } from '@store/slices/activitySlice';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, renderApp, settle, typeText } from '../support/renderApp';
-import { renderStep } from './survey/support';
+import { renderStep } from '../support/survey';
 
 async function showNotice({ store }, notice) {
   await act(async () => store.dispatch(activityActions.noticeAdded(notice)));

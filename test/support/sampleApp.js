@@ -3,7 +3,7 @@ import * as thunks from '@store/thunks/index.js';
 
 import { launchFakeApp } from '../../dev/fakes/app.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
-import { createSampleBundle, SAMPLE_GUIDE } from '../fakes/sampleData.js';
+import { createSampleBundle, SAMPLE_GUIDE } from './sampleData.js';
 
 export const SERIAL = 'A4C1380F72B9';
 

@@ -4,8 +4,8 @@ import * as thunks from '@store/thunks/index.js';
 import { createRefusal, FAKE_TECHNICIAN } from '../../dev/fakes/api.js';
 import { launchFakeApp } from '../../dev/fakes/app.js';
 import { failWithServerError } from '../../dev/fakes/faults.js';
-import { SAMPLE_GUIDE } from '../fakes/sampleData.js';
 import { launchSampleApp } from '../support/sampleApp.js';
+import { SAMPLE_GUIDE } from '../support/sampleData.js';
 
 const NEW_GUIDE = { ...SAMPLE_GUIDE, version: 2, images: [{ key: 'new.png', bytes: 1 }] };
 

@@ -7,7 +7,13 @@ import { addPhoto } from '@store/thunks';
 import { SAMPLE_PICTURE } from '../../../dev/fakes/images';
 import { createFakeCamera } from '../../../dev/fakes/views';
 import { press, setOnline, settle, typeText } from '../../support/renderApp';
-import { fillStorage, findHeading, queryButton, renderStep, scanBarcode } from './support';
+import {
+  fillStorage,
+  findHeading,
+  queryButton,
+  renderStep,
+  scanBarcode,
+} from '../../support/survey';
 
 const SERIAL = 'A4C1380F72B9';
 

@@ -6,7 +6,7 @@ import { buildBundle } from '../../../dev/fakes/bundles';
 import { waitForever } from '../../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { press, setOnline } from '../../support/renderApp';
-import { findHeading, queryButton, renderStep, waitForMilliseconds } from './support';
+import { findHeading, queryButton, renderStep, waitForMilliseconds } from '../../support/survey';
 
 const PAST_NEXT_DEVICE_DELAY_MS = 2500;
 

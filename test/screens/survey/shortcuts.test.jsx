@@ -9,18 +9,20 @@ import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { UNUSED_SERIALS } from '../../../dev/seed/serials';
 import { createWiring, SURVEYS } from '../../../dev/seed/surveys';
 import { press, renderApp, typeText } from '../../support/renderApp';
-import { findHeading, queryButton, renderStep, scanBarcode, waitForMilliseconds } from './support';
+import {
+  findHeading,
+  queryButton,
+  renderOverview,
+  renderStep,
+  scanBarcode,
+  waitForMilliseconds,
+} from '../../support/survey';
 
 const PAST_SCAN_DELAY_MS = 1200;
 const [FIRST_SERIAL, SECOND_SERIAL, THIRD_SERIAL] = UNUSED_SERIALS.thermostat;
 
 const buildReference = (completedCount) =>
   buildBundle(SAMPLE_INSTALLS.reference, { completedCount });
-
-function renderOverview(bundle) {
-  const routes = [{ name: 'Install', params: { installId: bundle.install.id } }];
-  return renderApp({ bundles: [bundle], routes });
-}
 
 describe('Same as', () => {
   const renderAfterKitchen = (stepId, answers) =>

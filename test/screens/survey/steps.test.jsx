@@ -7,7 +7,7 @@ import { buildBundle } from '../../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { createWiring } from '../../../dev/seed/surveys';
 import { changeInOffice, press, settle, typeText } from '../../support/renderApp';
-import { fillStorage, findHeading, queryButton, renderStep } from './support';
+import { fillStorage, findHeading, queryButton, renderStep } from '../../support/survey';
 
 const SERIAL = 'A4C1380F72B9';
 const CONVENTIONAL = { 'thermostat-system': 'Conventional' };

@@ -3,7 +3,7 @@ import { NOT_COMMISSIONED } from '@repositories/localView.js';
 import { STEP_DEFAULTS } from '../../dev/fakes/bundles.js';
 
 /** A short thermostat survey. */
-export const SAMPLE_STEPS = [
+const SAMPLE_STEPS = [
   { id: 'serial', kind: 'identifier', label: 'Serial', pattern: '[0-9A-F]{12}', isSerial: true },
   { id: 'setpoint', kind: 'setpoint', label: 'Setpoint', min: -30, max: 30, unit: '°C' },
   { id: 'photo', kind: 'photo', label: 'Installed photo', minPhotos: 1 },

@@ -3,10 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectDeviceEvaluation } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
 
-import { buildBundle } from '../../../dev/fakes/bundles';
-import { failWithFullDisk } from '../../../dev/fakes/faults';
-import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
-import { renderApp, settle } from '../../support/renderApp';
+import { buildBundle } from '../../dev/fakes/bundles';
+import { failWithFullDisk } from '../../dev/fakes/faults';
+import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
+import { renderApp, settle } from './renderApp';
 
 /** Longer than the longest delay before a page moves on by itself. */
 const ADVANCE_TIMEOUT_MS = 10_000;
@@ -55,6 +55,12 @@ export async function renderStep(
     )?.value;
 
   return { ...app, installId, deviceId, getValue };
+}
+
+/** Renders the overview of `bundle`'s install. `options` go to `renderApp`. */
+export function renderOverview(bundle, options) {
+  const routes = [{ name: 'Install', params: { installId: bundle.install.id } }];
+  return renderApp({ bundles: [bundle], routes, ...options });
 }
 
 export function findHeading(name) {
