@@ -16,8 +16,7 @@ const moduleNameMapper = {
 };
 
 /** Directories under test/ whose subjects have no React Native import. */
-const NODE_TEST_DIRECTORIES =
-  'store|sync|repositories|services|simulation|faults|utils|themes|i18n';
+const NODE_TEST_DIRECTORIES = 'store|sync|repositories|simulation|faults|utils|themes|i18n';
 
 const UNTRANSPILED_PACKAGES = [
   'react-native',

@@ -71,7 +71,7 @@ describe('when one photo always fails', () => {
     expect(await visit.readServerMedia(otherPhoto.id)).toBe(otherPhoto.base64);
   });
 
-  test('a missing file fails it at once, and later items upload', async () => {
+  test('a missing file fails that item alone, at once', async () => {
     const visit = await startVisit(backend);
     await visit.phone.setOnline(false);
     await visit.addPhoto();

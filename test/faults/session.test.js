@@ -1,5 +1,5 @@
-import { createSocket } from '@services/api/socket.js';
 import { createApi } from '@services/api/index.js';
+import { createSocket } from '@services/api/socket.js';
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 

@@ -281,7 +281,7 @@ describe('photo retention', () => {
     expect(listPaths(visit, 'media')).toEqual([visit.getPhotos()[0].localUri]);
   });
 
-  test('then removes the file, and displays the photo from the server', async () => {
+  test('displays a photo from the server once its file has expired', async () => {
     const visit = await startVisit(backend);
     const photo = await visit.addPhoto();
     await visit.waitForSync();

@@ -29,6 +29,7 @@ test('offers Retry when the first load fails', async () => {
   await renderApp({ apiOverrides: { getInstalls } });
 
   expect(await screen.findByText("Couldn't load your sites")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
 });
 
 test('pull to refresh shows a return with its comment', async () => {
@@ -74,12 +75,19 @@ test('Download all fetches the sites due by tomorrow and no later one', async ()
   expect(getCard('Cedar Street Bakery').getByText('Not downloaded')).toBeOnTheScreen();
 });
 
-test('shows the offline banner and disables Download without a connection', async () => {
-  const app = await renderApp({ bundles: buildBundles('small'), isDownloaded: false });
+test('shows the offline banner without a connection', async () => {
+  const app = await renderApp();
 
   await setOnline(app, false);
 
   expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
+});
+
+test('disables Download without a connection', async () => {
+  const app = await renderApp({ bundles: buildBundles('small'), isDownloaded: false });
+
+  await setOnline(app, false);
+
   expect(screen.getByRole('button', { name: 'Download Northgate Pharmacy' })).toBeDisabled();
 });
 
