@@ -7,14 +7,17 @@ import { formatCalendarDate, formatTime, getLocalDate } from '@utils/dates';
 const BYTES_PER_KILOBYTE = 1000;
 const BYTES_PER_MEGABYTE = 1000 * 1000;
 
+/** `returnObjects` translates all 19 names, which is too slow to repeat for each row of a list. */
+const calendarsByLanguage = {};
+
 /** Returns formatters for dates and sizes in the current language. */
 export function useFormatters() {
   const { t, i18n } = useTranslation('common');
   const today = useToday();
 
   return useMemo(() => {
-    // `t` with `returnObjects` would translate all 19 names again for each row of a list.
-    const calendar = i18n.getResource(i18n.language, 'common', 'calendar');
+    calendarsByLanguage[i18n.language] ??= t('calendar', { returnObjects: true });
+    const calendar = calendarsByLanguage[i18n.language];
     const formatDate = (calendarDate) => formatCalendarDate(calendarDate, calendar);
     const isToday = (instant) => getLocalDate(instant) === today;
     const formatDateTime = (instant) =>
