@@ -8,8 +8,6 @@ let assistant;
 
 test.beforeEach(async ({ phone }) => {
   assistant = new AssistantPage(phone);
-  await phone.signIn();
-  await assistant.openWiringStep();
   await assistant.openSheet();
 });
 

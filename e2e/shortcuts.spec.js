@@ -1,4 +1,5 @@
 import { SAMPLE_INSTALLS } from '../dev/seed/installs.js';
+import { SitesPage } from './pages/SitesPage.js';
 import { SurveyPage } from './pages/SurveyPage.js';
 import { expect, test } from './support/fixtures.js';
 import { getSampleSurveys } from './support/sampleSurvey.js';
@@ -10,12 +11,10 @@ const SENSORS = getSampleSurveys(SAMPLE_INSTALLS.reference).filter(
 );
 
 async function openSiteOffline(phone) {
-  const survey = new SurveyPage(phone);
   await phone.signIn();
-  await survey.getText(site.name).click();
-  await survey.getButton('Continue').waitFor();
+  await new SitesPage(phone).openSite(site.name);
   await phone.setAirplaneMode(true);
-  return survey;
+  return new SurveyPage(phone);
 }
 
 test('a batch scanned and commissioned offline reaches the server', async ({ phone, server }) => {

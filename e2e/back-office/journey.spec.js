@@ -107,7 +107,7 @@ test('a maker goes from an empty database to a handover report', async ({
   await test.step('fix the flagged step and submit again', async () => {
     await survey.getButton('Go back').click();
     await survey.getButton('Fix next step').click();
-    await survey.enterSetpoint('Heat', '19');
+    await survey.getField('Heat').fill('19');
     await survey.leaveSurvey();
     await checkout.openCheckout();
     await checkout.submitButton.click();

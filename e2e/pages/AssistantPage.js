@@ -1,5 +1,6 @@
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs.js';
-import { getSampleSurveys } from '../support/sampleSurvey.js';
+import { findSampleSurvey } from '../support/sampleSurvey.js';
+import { SitesPage } from './SitesPage.js';
 import { SurveyPage } from './SurveyPage.js';
 
 /** The assistant sheet over the wiring step of a sample thermostat, labelled "Sales floor". */
@@ -8,24 +9,15 @@ export class AssistantPage extends SurveyPage {
     return this.page.getByRole('dialog', { name: 'Ask about this step' });
   }
 
-  /** Goes from Sites to the wiring step, which also downloads the guide. */
-  async openWiringStep() {
-    const { small } = SAMPLE_INSTALLS;
-    const { label, entries } = getSampleSurveys(small).find(
-      (survey) => survey.label === 'Sales floor',
-    );
-    await this.getText(small.site.name).click();
+  /** Signs in, opens the site, which downloads the guide, and opens the sheet on the step. */
+  async openSheet() {
+    const { label, entries } = findSampleSurvey(SAMPLE_INSTALLS.small, 'Sales floor');
+    const wiringIndex = entries.findIndex(({ step }) => step.kind === 'wiring');
+    await this.phone.signIn();
+    await new SitesPage(this.phone).openSite(SAMPLE_INSTALLS.small.site.name);
     await this.openDevice(label);
-    await this.answerSteps(
-      entries.slice(
-        0,
-        entries.findIndex(({ step }) => step.kind === 'wiring'),
-      ),
-    );
-  }
-
-  openSheet() {
-    return this.getButton('Ask').click();
+    await this.answerSteps(entries.slice(0, wiringIndex));
+    await this.getButton('Ask').click();
   }
 
   async askQuestion(text) {

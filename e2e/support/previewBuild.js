@@ -18,9 +18,7 @@ const CONTENT_TYPES = {
   '.woff2': 'font/woff2',
 };
 
-export const PREVIEW_DIRECTORY = resolveProjectPath(
-  process.env.PREVIEW_DIRECTORY ?? 'dist/preview',
-);
+const PREVIEW_DIRECTORY = resolveProjectPath(process.env.PREVIEW_DIRECTORY ?? 'dist/preview');
 
 export function buildPreview({
   entryFile = 'dev/index.js',

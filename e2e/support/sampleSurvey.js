@@ -20,3 +20,7 @@ export function getSampleSurveys({ devices }) {
     return { label, equipmentType, serial, entries };
   });
 }
+
+export function findSampleSurvey(sampleInstall, label) {
+  return getSampleSurveys(sampleInstall).find((survey) => survey.label === label);
+}
