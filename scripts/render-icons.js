@@ -1,8 +1,5 @@
-import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
-
-// sharp is one of the server's packages.
-const sharp = createRequire(new URL('../server/', import.meta.url))('sharp');
+import { resolveProjectPath } from '../dev/support/paths.js';
+import { sharp } from '../dev/support/sharp.js';
 
 const CANVAS_PIXELS = 1024;
 const TRANSPARENT = '#00000000';
@@ -14,7 +11,7 @@ const ICONS = [
   { fileName: 'splash-icon.png', markPixels: 640, background: TRANSPARENT, channels: 4 },
 ];
 
-const getAssetPath = (fileName) => fileURLToPath(new URL(`../assets/${fileName}`, import.meta.url));
+const getAssetPath = (fileName) => resolveProjectPath('assets', fileName);
 
 for (const { fileName, markPixels, background, channels } of ICONS) {
   const mark = await sharp(getAssetPath('mark.svg')).resize({ height: markPixels }).toBuffer();

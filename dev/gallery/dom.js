@@ -1,6 +1,6 @@
 const WAIT_TIMEOUT_MS = 10_000;
 
-export const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
 
 /** Resolves to the first truthy result of `getResult`, which it calls once a frame. */
 export async function waitUntil(getResult, description) {

@@ -1,8 +1,5 @@
-import { createRequire } from 'node:module';
+import { sharp } from '../support/sharp.js';
 import { SAMPLE_PHOTOS } from './photos.js';
-
-// sharp is a dependency of the server's package, not of the app's.
-const sharp = createRequire(new URL('../../server/package.json', import.meta.url))('sharp');
 
 const SIGNATURE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="360" viewBox="0 0 300 120">
   <rect width="300" height="120" fill="#FFFFFF"/>

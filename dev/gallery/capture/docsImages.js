@@ -1,13 +1,10 @@
 import { mkdir } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { resolveProjectPath } from '../../support/paths.js';
+import { sharp } from '../../support/sharp.js';
 import { VARIANTS } from '../variants.js';
 import { getScreenshotPath } from './output.js';
-
-// sharp is one of the server's packages.
-const sharp = createRequire(resolveProjectPath('server/package.json'))('sharp');
 
 const IMAGE_DIRECTORY = resolveProjectPath('docs/images');
 const STRIP_SCREENSHOTS = [
