@@ -1,8 +1,9 @@
-import { createOfflineError } from '@services/api/errors.js';
 import { writeSession } from '@repositories/settings.js';
+import { createOfflineError } from '@services/api/errors.js';
 
 import { createBundleWrites, createRefusal } from './apiWrites.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from './images.js';
+import { buildQuestion } from './questions.js';
 
 export { createRefusal };
 
@@ -74,10 +75,17 @@ export function createFakeApi({
   function saveQuestion({ id, installId, deviceId, stepId, kind = 'question', text }) {
     const knownQuestion = server.questions.find((question) => question.id === id);
     if (knownQuestion) return knownQuestion;
-    const unanswered = { answer: null, citations: [], reply: null, repliedAt: null };
-    const question = { id, installId, deviceId, stepId, kind, text, createdAt: getNow() };
-    server.questions.push({ ...question, ...unanswered, escalated: true, status: 'open' });
-    return server.questions[server.questions.length - 1];
+    const question = buildQuestion({
+      id,
+      installId,
+      deviceId,
+      stepId,
+      kind,
+      text,
+      createdAt: getNow(),
+    });
+    server.questions.push(question);
+    return question;
   }
 
   const calls = {

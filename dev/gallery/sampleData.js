@@ -47,20 +47,3 @@ function lengthenNames({ install: { site }, devices, signature }) {
     if (signature) signature.readBack[index].label = device.label;
   });
 }
-
-/** Returns an open question about a step of `target`. `fields` replace its defaults. */
-export function createQuestion(target, fields) {
-  return {
-    ...target,
-    id: crypto.randomUUID(),
-    kind: 'question',
-    answer: null,
-    citations: [],
-    escalated: true,
-    status: 'open',
-    reply: null,
-    repliedAt: null,
-    createdAt: getInstant(45),
-    ...fields,
-  };
-}

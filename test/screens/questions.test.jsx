@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectUnreadReplyCount } from '@store/selectors';
 
 import { buildBundle } from '../../dev/fakes/bundles';
+import { buildQuestion } from '../../dev/fakes/questions';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, renderApp, setOnline } from '../support/renderApp';
 
@@ -15,23 +16,15 @@ const REPLY = {
   repliedAt: '2027-01-08T10:00:00.000Z',
 };
 
-function buildQuestion({ install, devices }, fields) {
-  return {
-    id: crypto.randomUUID(),
+function buildGatewayQuestion({ install, devices }, fields) {
+  return buildQuestion({
     installId: install.id,
     deviceId: devices[0].id,
     stepId: 'gateway-id',
-    kind: 'question',
     text: `Which port at ${install.site.city}?`,
-    answer: null,
-    citations: [],
-    escalated: true,
-    status: 'open',
-    reply: null,
-    repliedAt: null,
     createdAt: '2027-01-08T09:00:00.000Z',
     ...fields,
-  };
+  });
 }
 
 function renderQuestions(questions, params) {
@@ -49,13 +42,13 @@ test('explains how to ask when there are no questions', async () => {
 });
 
 test('shows an unanswered question as Open', async () => {
-  await renderQuestions([buildQuestion(pharmacy)]);
+  await renderQuestions([buildGatewayQuestion(pharmacy)]);
 
   expect(screen.getByText('Open')).toBeOnTheScreen();
 });
 
 test("lists only the install's questions when opened from an install", async () => {
-  await renderQuestions([buildQuestion(pharmacy), buildQuestion(grill)], {
+  await renderQuestions([buildGatewayQuestion(pharmacy), buildGatewayQuestion(grill)], {
     installId: grill.install.id,
   });
 
@@ -64,20 +57,20 @@ test("lists only the install's questions when opened from an install", async () 
 });
 
 test('shows a reply offline, with its markup as text', async () => {
-  await setOnline(await renderQuestions([buildQuestion(pharmacy, REPLY)]), false);
+  await setOnline(await renderQuestions([buildGatewayQuestion(pharmacy, REPLY)]), false);
 
   expect(screen.getByText('Use **port 7**.')).toBeOnTheScreen();
 });
 
 test('marks a reply read but shows it as new during the visit', async () => {
-  const { store } = await renderQuestions([buildQuestion(pharmacy, REPLY)]);
+  const { store } = await renderQuestions([buildGatewayQuestion(pharmacy, REPLY)]);
 
   expect(selectUnreadReplyCount(store.getState())).toBe(0);
   expect(screen.getByText('New reply')).toBeOnTheScreen();
 });
 
 test('a reply is no longer new on the next visit', async () => {
-  await renderQuestions([buildQuestion(pharmacy, REPLY)]);
+  await renderQuestions([buildGatewayQuestion(pharmacy, REPLY)]);
   await press('Back office · ID', 'link');
 
   await press('Go back');
@@ -86,7 +79,7 @@ test('a reply is no longer new on the next visit', async () => {
 });
 
 test("labels a report that a device can't be installed", async () => {
-  await renderQuestions([buildQuestion(pharmacy, { kind: 'cannot_install' })]);
+  await renderQuestions([buildGatewayQuestion(pharmacy, { kind: 'cannot_install' })]);
 
   expect(screen.getByText("Northgate Pharmacy · Can't install")).toBeOnTheScreen();
 });

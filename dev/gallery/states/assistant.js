@@ -1,7 +1,8 @@
 import { escalateQuestion, markRepliesRead } from '@store/thunks';
 
 import { failWithServerError, waitForever } from '../../fakes/faults';
-import { createQuestion, getInstant } from '../sampleData';
+import { buildQuestion } from '../../fakes/questions';
+import { getInstant } from '../sampleData';
 
 const GUIDE_QUESTION = 'What goes on terminal C?';
 const OFF_GUIDE_QUESTION = 'Can I park the van in the loading bay?';
@@ -41,10 +42,13 @@ export const ASSISTANT_STATES = {
 /** Launches with an open question, and a replied one whose reply is unread. */
 export async function launchWithQuestions(app) {
   await app.launch();
-  const replied = createQuestion(app.getTarget('Network closet', 'gateway-uplink'), {
+  const replied = buildQuestion({
+    ...app.getTarget('Network closet', 'gateway-uplink'),
+    createdAt: getInstant(45),
     text: 'The switch has two free ports. Which one did their IT set up for us?',
   });
-  const open = createQuestion(app.getTarget('Bar', 'thermostat-id'), {
+  const open = buildQuestion({
+    ...app.getTarget('Bar', 'thermostat-id'),
     kind: 'cannot_install',
     text: 'The bar is closed for a private event until Thursday.',
     createdAt: getInstant(90),
