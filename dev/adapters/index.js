@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { appLifecycle } from '@adapters/appLifecycle';
 import { createBrowserSignIn } from '@adapters/browserSignIn';
 import { clock } from '@adapters/clock';
-import { imageResizer } from '@adapters/imageResizer';
+import { writeResizedPhoto } from '@adapters/imageResizer';
 import { keyValueStorage } from '@adapters/keyValueStorage';
 import { system } from '@adapters/system';
 
@@ -65,7 +65,8 @@ export function createBrowserAdapters() {
     transfer,
     browserSignIn: createBrowserSignIn({ redirectUri: `${location.origin}/auth.html` }),
     camera,
-    imageResizer,
+    // A browser has no original file to delete.
+    imageResizer: { resizePhoto: writeResizedPhoto },
     signaturePad,
     haptics: createFakeHaptics(),
     system: { ...system, openSettings },
