@@ -9,9 +9,10 @@ const PROGRESS_INTERVAL_MS = 500;
 const LOCAL_FAILURE_DELAY_MS = 30_000;
 /**
  * Photos of one size that start together end together, and the link then idles until the responses
- * arrive. An offset between the first two carries over to every later pair.
+ * arrive. An offset between the first two carries over to later pairs, and covers a response that
+ * takes up to this long.
  */
-const UPLOAD_OFFSET_MS = 500;
+const UPLOAD_OFFSET_MS = 800;
 
 /** The item is sent again as soon as the phone can, so these failures need no backoff. */
 const INTERRUPTION_CODES = ['offline', 'aborted', 'session_expired', 'signed_out'];

@@ -99,14 +99,14 @@ describe('sending', () => {
     expect(states).toEqual(['uploading', 'uploading', 'queued', 'uploading', 'queued']);
   });
 
-  test('the second of two uploads starts 500 ms after the first', async () => {
+  test('the second of two uploads starts 800 ms after the first', async () => {
     const app = await launchSampleApp();
     app.api.uploadPhoto = jest.fn(waitForever);
     for (let count = 0; count < 2; count += 1) await app.addPhoto();
     await app.setOnline(true);
     expect(app.api.uploadPhoto).toHaveBeenCalledTimes(1);
 
-    await app.clock.advanceTime(500);
+    await app.clock.advanceTime(800);
 
     expect(app.api.uploadPhoto).toHaveBeenCalledTimes(2);
   });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -30,4 +31,4 @@ const ChangesSinceSigning = ({ installId, isEditable }) => {
   );
 };
 
-export default ChangesSinceSigning;
+export default memo(ChangesSinceSigning);

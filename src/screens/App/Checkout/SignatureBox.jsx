@@ -1,7 +1,7 @@
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -100,4 +100,4 @@ const SignatureBox = ({ installId, isEditable }) => {
   );
 };
 
-export default SignatureBox;
+export default memo(SignatureBox);
