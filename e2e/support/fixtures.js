@@ -13,7 +13,7 @@ export const test = baseTest.extend({
   /** `test.use({ isSeeded: false })` starts from an empty database. */
   isSeeded: [true, { option: true }],
 
-  /** This test's own server: `{ url, previewUrl, env, context, stop(), start() }`. */
+  /** This test's own server: `{ url, previewUrl, env, context }`. */
   async server({ isSeeded }, use) {
     const stack = await startStack({ isSeeded });
     await use(stack);

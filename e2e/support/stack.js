@@ -30,35 +30,20 @@ export async function startStack({ isSeeded }) {
     serverUrl: url,
     previewOrigins: [previewServer.url],
   });
-  let runningServer = null;
+  const server = await startServer(readConfig(env));
 
-  const stack = {
+  return {
     url,
     env,
     previewUrl: previewServer.url,
-
-    /** The running server's `{ config, pool, ... }`, for calling its services and queries. */
-    get context() {
-      return runningServer.context;
-    },
-
-    async start() {
-      runningServer = await startServer(readConfig(env));
-    },
-
-    /** Stops the server and keeps its data, as an outage does. */
-    async stop() {
-      await runningServer?.close();
-      runningServer = null;
-    },
+    /** The server's `{ config, pool, ... }`, for calling its services and queries. */
+    context: server.context,
 
     async dispose() {
       await previewServer.close();
-      await stack.stop();
+      await server.close();
       await dropDatabase(databaseName);
       await rm(mediaDirectory, { recursive: true });
     },
   };
-  await stack.start();
-  return stack;
 }
