@@ -9,6 +9,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
 const MAX_COLUMN_COUNT = 500;
 const BATCH_ROW_COUNT = 5000;
+/** More than fit in the size limit as real rows. It bounds the time that nearly empty rows take. */
+const MAX_ROW_COUNT = 1_100_000;
+/** One row is parsed in one turn of the event loop, so its length is bounded too. */
+const OVERLONG_LINE = /^.{100001}/m;
 
 /**
  * @typedef {object} Column
@@ -77,6 +81,12 @@ function* parseRecordBatches(text, delimiter) {
   const options = { delimiter, newline: '\n', preview: BATCH_ROW_COUNT, fastMode: false };
   let remainingText = text;
   for (let firstRowNumber = 1; remainingText !== ''; firstRowNumber += BATCH_ROW_COUNT) {
+    if (firstRowNumber > MAX_ROW_COUNT) {
+      throw new UnreadableFileError(
+        `This file has more than ${MAX_ROW_COUNT.toLocaleString('en')} rows, counting empty ones. ` +
+          'Delete the empty rows, or split the file.',
+      );
+    }
     const { data, errors, meta } = Papa.parse(remainingText, options);
     if (errors.length > 0) {
       throw new UnreadableFileError(
@@ -168,6 +178,11 @@ function parseRow(record, rowNumber, fields, errors) {
 export async function readTable(content, columns) {
   const text = decodeText(content).replace(/\r\n?/g, '\n').normalize('NFC');
   if (text.trim() === '') throw new UnreadableFileError('This file is empty.');
+  if (OVERLONG_LINE.test(text)) {
+    throw new UnreadableFileError(
+      'This file has a line of more than 100,000 characters. Check that it is a CSV file.',
+    );
+  }
 
   const delimiter = findDelimiter(text, columns);
   const [{ records: firstRecords }] = parseRecordBatches(text, delimiter);

@@ -46,6 +46,8 @@ const UNREADABLE_FILES = [
   ['only a header', 'Site name,Count\n', /no rows/],
   ['a missing column', 'Count\n2', /no column named “Site name”/],
   ['a duplicate column', 'Site name,Count,count\nA,1,2', /mean the same/],
+  ['too many rows', `Site name\nA${'\n'.repeat(1_100_000)}`, /more than 1,100,000 rows/],
+  ['an overlong line', `Site name\nA${','.repeat(100_000)}`, /more than 100,000 characters/],
   ['an unclosed quotation mark', 'Site name,Count\nA,1\n"B,2\nC,3', /Row 3 has a quotation mark/],
 ];
 
