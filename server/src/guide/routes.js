@@ -3,13 +3,13 @@ import { Router } from 'express';
 import { ApiError } from '../errors.js';
 import { hasClientVersion, setVersionTag } from '../http/entity-tag.js';
 import { sendImage } from '../http/send-image.js';
-import { findGuideVersion, getGuide } from './queries.js';
+import { findGuide, findLatestGuideVersion } from './queries.js';
 
 export function createGuideRouter({ pool, mediaStore }) {
   const router = Router();
 
   router.get('/guide', async (request, response) => {
-    const version = await findGuideVersion(pool);
+    const version = await findLatestGuideVersion(pool);
     if (version === null) {
       throw new ApiError('guide_not_found');
     }
@@ -17,7 +17,7 @@ export function createGuideRouter({ pool, mediaStore }) {
       setVersionTag(response, version).status(304).end();
       return;
     }
-    const guide = await getGuide(pool, version);
+    const guide = await findGuide(pool, version);
     setVersionTag(response, version).json(guide);
   });
 

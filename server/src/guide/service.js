@@ -1,14 +1,14 @@
 import { buildGuideIndex } from '../../domain/guide-search/index.js';
-import { findGuideVersion, getGuide } from './queries.js';
+import { findGuide, findLatestGuideVersion } from './queries.js';
 
 /** Returns the search index of the newest guide, built once per version, or null with no guide. */
 export async function findGuideIndex({ pool, guideIndexesByVersion }) {
-  const version = await findGuideVersion(pool);
+  const version = await findLatestGuideVersion(pool);
   if (version === null) {
     return null;
   }
   if (!guideIndexesByVersion.has(version)) {
-    const { sections } = await getGuide(pool, version);
+    const { sections } = await findGuide(pool, version);
     guideIndexesByVersion.clear();
     guideIndexesByVersion.set(version, buildGuideIndex(sections));
   }

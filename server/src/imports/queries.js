@@ -3,14 +3,6 @@ export async function lockImports(client, kind) {
   await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`import:${kind}`]);
 }
 
-/** @returns {Promise<{ version: number, steps: object[] } | null>} */
-export async function findLatestTemplate(client) {
-  const { rows } = await client.query(
-    'SELECT version, steps FROM template_versions ORDER BY version DESC LIMIT 1',
-  );
-  return rows[0] ?? null;
-}
-
 /** Keeps a previewed file until it is confirmed, and returns its id. */
 export async function insertUpload(client, { accountId, kind, fileName, content }) {
   const { rows } = await client.query(

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { findGuideVersion } from '../guide/queries.js';
+import { findLatestGuideVersion } from '../guide/queries.js';
 import { hasClientVersion, setVersionTag } from '../http/entity-tag.js';
 import { getSender } from '../outbox/install-write.js';
 import { getAssignedInstall } from './access.js';
@@ -14,7 +14,7 @@ export function createInstallsRouter(context) {
   router.get('/installs', async (request, response) => {
     response.json({
       installs: await listAssignedInstalls(pool, request.account.id),
-      guideVersion: await findGuideVersion(pool),
+      guideVersion: await findLatestGuideVersion(pool),
     });
   });
 

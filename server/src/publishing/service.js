@@ -1,16 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { recordAuditEvent } from '../audit/queries.js';
 import { withTransaction } from '../database/transaction.js';
+import { findLatestGuide, insertGuide } from '../guide/queries.js';
+import { findLatestTemplate, insertTemplate, listTemplatesInUse } from '../templates/queries.js';
 import { inspectGuideDirectory } from './guide-directory.js';
 import { assertNoProblems } from './problems.js';
-import {
-  findLatestGuide,
-  findLatestTemplates,
-  insertGuide,
-  insertTemplates,
-  listTemplatesInUse,
-  lockPublishing,
-} from './queries.js';
+import { lockPublishing } from './queries.js';
 import { getSectionLinks } from './step-rules.js';
 import { inspectTemplateFile } from './template-file.js';
 
@@ -40,12 +35,12 @@ export async function publishTemplates({ pool }, filePath) {
     const guide = await findLatestGuide(client);
     assertNoProblems([...problems, ...findBrokenLinks(filePath, sectionLinks, guide)]);
 
-    const latest = await findLatestTemplates(client);
+    const latest = await findLatestTemplate(client);
     if (JSON.stringify(steps) === JSON.stringify(latest?.steps)) {
       return { version: latest.version, isChanged: false, stepCount: steps.length };
     }
     const version = (latest?.version ?? 0) + 1;
-    await insertTemplates(client, { version, steps });
+    await insertTemplate(client, { version, steps });
     await recordAuditEvent(client, { type: 'templates_published', detail: { version } });
     return { version, isChanged: true, stepCount: steps.length };
   });

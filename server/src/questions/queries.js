@@ -44,7 +44,7 @@ export async function findQuestion(client, { installId, id, accountId }) {
   return rows[0] ?? null;
 }
 
-export async function listEscalatedQuestions(client, accountId) {
+export async function listEscalatedQuestionsOfAccount(client, accountId) {
   const { rows } = await client.query(
     `SELECT ${QUESTION_COLUMNS} FROM questions
      WHERE account_id = $1 AND escalated

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { getSender } from '../outbox/install-write.js';
-import { listEscalatedQuestions } from './queries.js';
+import { listEscalatedQuestionsOfAccount } from './queries.js';
 import { askAssistant, escalateQuestion } from './service.js';
 
 export function createQuestionsRouter(context) {
@@ -14,7 +14,9 @@ export function createQuestionsRouter(context) {
   router
     .route('/questions')
     .get(async (request, response) => {
-      response.json({ questions: await listEscalatedQuestions(context.pool, request.account.id) });
+      response.json({
+        questions: await listEscalatedQuestionsOfAccount(context.pool, request.account.id),
+      });
     })
     .post(async (request, response) => {
       const sender = getSender(request, request.body.installId);

@@ -1,10 +1,10 @@
+import { findTemplate } from './queries.js';
+
 /** Returns the steps of a published template version. */
 export async function getTemplateSteps({ templatesByVersion }, client, version) {
   if (!templatesByVersion.has(version)) {
-    const { rows } = await client.query('SELECT steps FROM template_versions WHERE version = $1', [
-      version,
-    ]);
-    templatesByVersion.set(version, rows[0].steps);
+    const { steps } = await findTemplate(client, version);
+    templatesByVersion.set(version, steps);
   }
   return templatesByVersion.get(version);
 }

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { afterEach, beforeEach, test } from 'node:test';
+import { findLatestGuide } from '../../src/guide/queries.js';
 import { publishGuide, publishTemplates, readGuideDirectory } from '../../src/publishing/index.js';
-import { findLatestGuide, findLatestTemplates } from '../../src/publishing/queries.js';
+import { findLatestTemplate } from '../../src/templates/queries.js';
 import { createTestContext } from '../support/environment.js';
 import {
   captureProblems,
@@ -52,7 +53,7 @@ test('publishes changed templates as the next version', async () => {
 
   await publishSteps(createStep());
 
-  const { version, steps } = await findLatestTemplates(context.pool);
+  const { version, steps } = await findLatestTemplate(context.pool);
   assert.deepEqual([version, steps.length], [2, 6]);
 });
 
@@ -101,7 +102,7 @@ test('checks the guide link of a wiring rule', async () => {
 test('stores no templates when the file has a problem', async () => {
   await captureProblems(publishSteps(createStep({ min: 1 })));
 
-  assert.equal(await findLatestTemplates(context.pool), null);
+  assert.equal(await findLatestTemplate(context.pool), null);
 });
 
 test('stores each guide image under its key', async () => {

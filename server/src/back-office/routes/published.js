@@ -2,13 +2,9 @@ import express from 'express';
 
 import { getMinPhotos } from '../../../domain/answer.js';
 import { getStepsOfType } from '../../../domain/steps.js';
+import { findGuide, findLatestGuide, listGuideVersions } from '../../guide/queries.js';
 import { requireRecord } from '../../office-errors.js';
-import {
-  findGuideVersion,
-  findTemplateVersion,
-  listGuideVersions,
-  listTemplateVersions,
-} from '../../published-versions/queries.js';
+import { findTemplate, listTemplateVersions } from '../../templates/queries.js';
 import { renderGuideSection } from '../guide-markdown.js';
 
 export function createPublishedRoutes({ pool }) {
@@ -21,7 +17,7 @@ export function createPublishedRoutes({ pool }) {
 
   async function showGuide({ params: { version, sectionId } }, response) {
     const guide = requireRecord(
-      await findGuideVersion(pool, version === 'current' ? null : version),
+      version === 'current' ? await findLatestGuide(pool) : await findGuide(pool, version),
     );
     const guideSection = requireRecord(
       sectionId ? guide.sections.find(({ id }) => id === sectionId) : guide.sections[0],
@@ -32,7 +28,7 @@ export function createPublishedRoutes({ pool }) {
   }
 
   async function showTemplates({ params }, response) {
-    const template = requireRecord(await findTemplateVersion(pool, params.version));
+    const template = requireRecord(await findTemplate(pool, params.version));
     response.render('published/templates', { template, getStepsOfType, getMinPhotos });
   }
 
