@@ -1,10 +1,4 @@
-const EQUIPMENT_NAMES = {
-  gateway: 'gateway',
-  controller: 'controller',
-  thermostat: 'thermostat',
-  refrigeration_unit: 'refrigeration unit',
-  temp_sensor: 'temperature sensor',
-};
+import { getEquipmentNoun } from './equipment-labels.js';
 
 /** Every error that the API sends: code → [HTTP status, message or function of the details]. */
 const ERROR_CATALOGUE = {
@@ -63,8 +57,8 @@ const ERROR_CATALOGUE = {
   serial_wrong_type: [
     422,
     ({ serial, registeredType, equipmentType }) =>
-      `Serial ${serial} belongs to a ${EQUIPMENT_NAMES[registeredType]}, not a ` +
-      `${EQUIPMENT_NAMES[equipmentType]}. Check that you read the right label.`,
+      `Serial ${serial} belongs to a ${getEquipmentNoun(registeredType)}, not a ` +
+      `${getEquipmentNoun(equipmentType)}. Check that you read the right label.`,
   ],
   serial_already_bound: [
     422,

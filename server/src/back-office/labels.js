@@ -1,8 +1,5 @@
 import { formatNumber } from '../../domain/setpoint.js';
-import { EQUIPMENT_LABELS } from '../assignments/rules.js';
-import { capitalizeText } from './view-helpers.js';
-
-export { EQUIPMENT_LABELS };
+import { capitalizeText } from '../text-format.js';
 
 export const EQUIPMENT_ICONS = {
   gateway: 'tower-broadcast',

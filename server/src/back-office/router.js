@@ -3,7 +3,9 @@ import { fileURLToPath } from 'node:url';
 import ejs from 'ejs';
 import express from 'express';
 
+import { EQUIPMENT_LABELS } from '../equipment-labels.js';
 import { OfficeError } from '../office-errors.js';
+import { capitalizeText, formatCount } from '../text-format.js';
 import { createErrorHandler } from './error-page.js';
 import { EMPTY_FORM } from './forms.js';
 import * as labels from './labels.js';
@@ -53,7 +55,10 @@ export function createBackOfficeRouter(context) {
   const office = express().disable('x-powered-by').enable('view cache');
   office.engine('ejs', renderView).set('view engine', 'ejs').set('views', VIEWS_DIRECTORY);
   Object.assign(office.locals, viewHelpers, labels, {
+    capitalizeText,
+    EQUIPMENT_LABELS,
     form: EMPTY_FORM,
+    formatCount,
     getReviewUrl,
     MAX_SEARCH_LENGTH,
   });

@@ -1,6 +1,8 @@
 import { fas } from '@fortawesome/free-solid-svg-icons';
 import ejs from 'ejs';
 
+import { formatCount } from '../text-format.js';
+
 const ICONS_BY_NAME = new Map(Object.values(fas).map(({ iconName, icon }) => [iconName, icon]));
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' };
 const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { ...DATE_OPTIONS, weekday: 'short' });
@@ -40,18 +42,10 @@ export function formatDate(calendarDate) {
   return DATE_FORMAT.format(new Date(calendarDate)).replace(',', '');
 }
 
-export function formatCount(count, singularNoun) {
-  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
-}
-
 /** Formats the time since `instant`, such as "35 min", "4 h" or "2 days". */
 export function formatElapsedTime(instant) {
   const minuteCount = Math.max(1, Math.floor((Date.now() - new Date(instant)) / 60_000));
   if (minuteCount < 60) return `${minuteCount} min`;
   const hourCount = Math.floor(minuteCount / 60);
   return hourCount < 24 ? `${hourCount} h` : formatCount(Math.floor(hourCount / 24), 'day');
-}
-
-export function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

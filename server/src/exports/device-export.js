@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { EQUIPMENT_LABELS, STATUSES } from '../back-office/labels.js';
+import { STATUSES } from '../back-office/labels.js';
+import { EQUIPMENT_LABELS } from '../equipment-labels.js';
 import { escapeNumber, formatCsvLines } from './csv.js';
 import { listCommissionedDevices, listInstallPage } from './queries.js';
 

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../domain/limits.js';
 import { ApiError } from '../errors.js';
+import { formatMegabytes } from '../text-format.js';
 
 const CODES_BY_STATUS = {
   404: 'not_found',
@@ -12,10 +13,6 @@ const REASONS_BY_KEYWORD = {
   required: 'is required',
   pattern: 'has an invalid format or character',
 };
-
-export function formatMegabytes(bytes) {
-  return `${bytes / 1024 / 1024} MB`;
-}
 
 /** Turns the validator's `/body/items/3/updatedAt` into `items.3.updatedAt`. */
 function getFieldName(errorPath) {

@@ -1,4 +1,4 @@
-import { EQUIPMENT_LABELS } from '../assignments/rules.js';
+import { EQUIPMENT_LABELS } from '../equipment-labels.js';
 
 const ALIASES = { refrigeration_unit: ['Refrigeration'], temp_sensor: ['Temp sensor', 'Sensor'] };
 

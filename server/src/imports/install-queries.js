@@ -1,4 +1,4 @@
-import { getDefaultDeviceLabel } from '../assignments/rules.js';
+import { getDefaultDeviceLabel } from '../equipment-labels.js';
 
 function getPlannedDevices(deviceCounts) {
   return Object.entries(deviceCounts).flatMap(([equipmentType, length]) =>

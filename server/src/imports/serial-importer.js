@@ -1,4 +1,5 @@
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
+import { getEquipmentNoun } from '../equipment-labels.js';
 import { CellError, parseTextCell, quoteCell } from './cell.js';
 import { getEquipmentNames } from './equipment-names.js';
 import { checkSerial, parseSerialCell } from './serial-cell.js';
@@ -13,14 +14,10 @@ const EQUIPMENT_TYPES_BY_NAME = new Map(
   ),
 );
 
-function getTypeName(equipmentType) {
-  return getEquipmentNames(equipmentType)[0].toLowerCase();
-}
-
 function parseEquipmentTypeCell(text) {
   const equipmentType = EQUIPMENT_TYPES_BY_NAME.get(normalizeName(text));
   if (!equipmentType) {
-    const names = EQUIPMENT_TYPES.map(getTypeName).join(', ');
+    const names = EQUIPMENT_TYPES.map(getEquipmentNoun).join(', ');
     throw new CellError(`${quoteCell(text)} is not an equipment type. Use one of: ${names}.`);
   }
   return equipmentType;
@@ -50,7 +47,7 @@ const COLUMNS = [
 function checkRow(row, { table, serialSteps, rowsBySerial }) {
   const serialStep = serialSteps.get(row.equipmentType);
   if (!serialStep) {
-    const message = `The published templates have no ${getTypeName(row.equipmentType)}.`;
+    const message = `The published templates have no ${getEquipmentNoun(row.equipmentType)}.`;
     table.errors.add(createProblem(table, row, 'equipmentType', message));
     return null;
   }
@@ -81,12 +78,12 @@ function compareWithRegistry(row, registered, table) {
   if (equipmentType === registered.equipmentType) {
     return model === null || model === registered.model ? 'skip' : 'update';
   }
-  const fact = `${serial} is registered as a ${getTypeName(registered.equipmentType)}`;
+  const fact = `${serial} is registered as a ${getEquipmentNoun(registered.equipmentType)}`;
   if (registered.isBound) {
     const message = `${fact} and is commissioned. Release it in the registry before changing its type.`;
     table.errors.add(createProblem(table, row, 'equipmentType', message));
   } else {
-    const message = `${fact}. It becomes a ${getTypeName(equipmentType)}.`;
+    const message = `${fact}. It becomes a ${getEquipmentNoun(equipmentType)}.`;
     table.warnings.add(createProblem(table, row, 'equipmentType', message));
   }
   return 'update';

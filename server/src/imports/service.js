@@ -3,6 +3,7 @@ import { recordAuditEvent } from '../audit/queries.js';
 import { withTransaction } from '../database/transaction.js';
 import { publishInstallStatus } from '../events/publish.js';
 import { findLatestTemplate } from '../templates/queries.js';
+import { formatMegabytes } from '../text-format.js';
 import { installImporter } from './install-importer.js';
 import { lockImports } from './queries.js';
 import { serialImporter } from './serial-importer.js';
@@ -30,7 +31,7 @@ import { UnreadableFileError } from './table.js';
 
 const IMPORTERS = { installs: installImporter, serials: serialImporter };
 
-export const FILE_TOO_LARGE_MESSAGE = `This file is larger than the limit of ${LIMITS.csvBytes / 2 ** 20} MB. Split it, and import each part.`;
+export const FILE_TOO_LARGE_MESSAGE = `This file is larger than the limit of ${formatMegabytes(LIMITS.csvBytes)}. Split it, and import each part.`;
 
 /** @returns {ImportPlan} */
 export function createRefusedPlan(message) {

@@ -1,8 +1,10 @@
-const NOUNS = { installs: ['install', 'installs'], serials: ['serial', 'serials'] };
+import { formatCount } from '../text-format.js';
+
+const ROW_NOUNS = { installs: 'install', serials: 'serial' };
 
 /** Formats a number of an import's rows, such as "1,200 serials". */
 export function formatRowCount(kind, count) {
-  return `${count.toLocaleString('en')} ${NOUNS[kind][count === 1 ? 0 : 1]}`;
+  return formatCount(count, ROW_NOUNS[kind]);
 }
 
 /** Describes what an import changed or, with `isPreview`, will change. */

@@ -2,7 +2,7 @@ import { callbackify } from 'node:util';
 import multer from 'multer';
 import { LIMITS } from '../../domain/limits.js';
 import { ApiError } from '../errors.js';
-import { formatMegabytes } from '../http/error-handler.js';
+import { formatMegabytes } from '../text-format.js';
 import { removeUploads } from './cleanup.js';
 import { watchImageHeader } from './image-check.js';
 

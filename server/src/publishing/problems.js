@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatCount } from '../text-format.js';
+
 /**
  * @typedef {object} Problem
  * @property {string} file
@@ -15,7 +17,7 @@ function formatProblem({ file, field, message }) {
 export class ContentError extends Error {
   /** @param {Problem[]} problems */
   constructor(problems) {
-    const count = problems.length === 1 ? '1 problem' : `${problems.length} problems`;
+    const count = formatCount(problems.length, 'problem');
     super([`Found ${count}. Nothing was published.`, ...problems.map(formatProblem)].join('\n'));
     this.name = 'ContentError';
     this.problems = problems;

@@ -1,4 +1,4 @@
-import { EQUIPMENT_LABELS } from '../back-office/labels.js';
+import { EQUIPMENT_LABELS } from '../equipment-labels.js';
 import { formatStepValue } from './format.js';
 import {
   createFactRows,

@@ -1,5 +1,6 @@
 import { groupByEquipmentType } from '../../domain/equipment.js';
-import { EQUIPMENT_LABELS, describeReadBackChange } from '../back-office/labels.js';
+import { describeReadBackChange } from '../back-office/labels.js';
+import { EQUIPMENT_LABELS } from '../equipment-labels.js';
 import { formatDate, formatInstant, formatStepValue } from './format.js';
 import {
   createFactRows,

@@ -1,5 +1,5 @@
 import { getWireColorHex } from '../../domain/wiring.js';
-import { capitalizeText } from '../back-office/view-helpers.js';
+import { capitalizeText } from '../text-format.js';
 import { MISSING_TEXT } from './format.js';
 import { drawCell, drawSingleLine, measureCell, splitIntoRows } from './layout.js';
 import { COLORS, PAGE, TEXT_STYLES } from './theme.js';
