@@ -1,6 +1,7 @@
+import { CatalogueError } from './catalogue-error.js';
 import { getEquipmentNoun } from './equipment-labels.js';
 
-/** Every error that the API sends: code → [HTTP status, message or function of the details]. */
+/** Every error that the API sends, as [HTTP status, message] by code. */
 const ERROR_CATALOGUE = {
   invalid_request: [400, ({ field, reason }) => `The request is not valid: ${field} ${reason}.`],
   invalid_grant: [400, 'This sign-in has expired. Sign in again.'],
@@ -82,19 +83,11 @@ const ERROR_CATALOGUE = {
   not_ready: [503, 'The server can’t reach its database or media directory.'],
 };
 
-/** A refusal with a stable code from the catalogue, and a message that is fit to show to users. */
-export class ApiError extends Error {
-  /**
-   * @param {keyof typeof ERROR_CATALOGUE} code
-   * @param {object} [details] the message's parameters, so that the app can translate it
-   */
+/** An error of the API. Its `details` are sent too, so that the app can translate the message. */
+export class ApiError extends CatalogueError {
+  /** @param {keyof typeof ERROR_CATALOGUE} code */
   constructor(code, details) {
-    const [status, message] = ERROR_CATALOGUE[code];
-    super(typeof message === 'function' ? message(details) : message);
-    this.name = 'ApiError';
-    this.status = status;
-    this.code = code;
-    this.details = details;
+    super(ERROR_CATALOGUE, code, details);
   }
 
   toJSON() {

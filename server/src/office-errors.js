@@ -1,3 +1,5 @@
+import { CatalogueError } from './catalogue-error.js';
+
 const STATUS_PHRASES = {
   assigned: 'hasn’t been started',
   in_progress: 'is still in progress',
@@ -6,7 +8,7 @@ const STATUS_PHRASES = {
   approved: 'has been approved',
 };
 
-/** Every refusal of the back office: code → [HTTP status, message or function of the details]. */
+/** Every refusal of the back office, as [HTTP status, message] by code. */
 const ERROR_CATALOGUE = {
   record_not_found: [404, 'It may have been removed, or the address may be mistyped.'],
   admin_required: [403, 'Only admins can open this page. Ask an admin if you need access.'],
@@ -54,18 +56,11 @@ const ERROR_CATALOGUE = {
   link_expired: [410, 'This link has expired or was already used. Ask an admin for a new one.'],
 };
 
-/** A refusal with a stable code, and a message that is fit to show to the install team. */
-export class OfficeError extends Error {
-  /**
-   * @param {keyof typeof ERROR_CATALOGUE} code
-   * @param {object} [details] the message's parameters
-   */
+/** A refusal that the back office shows to the install team. */
+export class OfficeError extends CatalogueError {
+  /** @param {keyof typeof ERROR_CATALOGUE} code */
   constructor(code, details) {
-    const [status, message] = ERROR_CATALOGUE[code];
-    super(typeof message === 'function' ? message(details) : message);
-    this.name = 'OfficeError';
-    this.status = status;
-    this.code = code;
+    super(ERROR_CATALOGUE, code, details);
   }
 }
 

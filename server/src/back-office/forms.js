@@ -1,8 +1,7 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 
-import { ApiError } from '../errors.js';
-import { OfficeError } from '../office-errors.js';
+import { CatalogueError } from '../catalogue-error.js';
 
 export const EMPTY_FORM = Object.freeze({ values: {}, fieldErrors: {}, message: null });
 export const MAX_COMMENT_LENGTH = 2000;
@@ -48,7 +47,7 @@ function describeRefusal(error) {
     const message = 'Check the marked fields and try again.';
     return { status: 422, fieldErrors: Object.fromEntries(entries), message };
   }
-  if (!(error instanceof OfficeError || error instanceof ApiError)) return null;
+  if (!(error instanceof CatalogueError)) return null;
   const fieldName = FIELD_NAMES_BY_ERROR_CODE[error.code];
   return fieldName
     ? { status: error.status, fieldErrors: { [fieldName]: error.message }, message: null }
