@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import ejs from 'ejs';
 import express, { Router } from 'express';
 import { ApiError } from '../errors.js';
+import { disableCaching } from '../http/cache-control.js';
 import { createSignInSecurityHeaders } from '../http/security-headers.js';
 import { verifyCredentials } from './credentials.js';
 import { issueAuthorizationCode } from './service.js';
@@ -41,14 +42,16 @@ function getRedirectUrl({ redirect_uri: redirectUri, state }, code) {
 async function renderPage(response, status, { email = '', errorMessage, invalidParameter }) {
   const locals = { email, errorMessage, invalidParameter };
   const html = await ejs.renderFile(VIEW_PATH, locals, { cache: true });
-  response.status(status).set('Cache-Control', 'no-store').send(html);
+  response.status(status).send(html);
 }
 
 /** The authorization endpoint of RFC 8252. It keeps no session, so every sign-in asks who it is. */
 export function createSignInPageRouter(context) {
   const router = Router();
 
-  router.use(createSignInSecurityHeaders(context.config), async (request, response, next) => {
+  router.use(disableCaching, createSignInSecurityHeaders(context.config));
+
+  router.use(async (request, response, next) => {
     const invalidParameter = findInvalidParameter(request.query, context.config);
     if (invalidParameter) {
       await renderPage(response, 400, { invalidParameter });

@@ -30,19 +30,18 @@ function getStatus(error) {
   return error.status >= 400 && error.status < 500 ? error.status : 500;
 }
 
-export function createErrorHandler({ logger }) {
-  return (error, _request, response, next) => {
-    if (response.headersSent) return next(error);
-    const status = getStatus(error);
-    if (status === 500) logger.error({ err: error }, 'back-office request failed');
+export function showErrorPage(error, _request, response, next) {
+  if (response.headersSent) return next(error);
+  const status = getStatus(error);
+  // The request logger reads `response.err`.
+  if (status === 500) response.err = error;
 
-    const { title, text } = PAGES_BY_STATUS[status] ?? PAGES_BY_STATUS[400];
-    return response
-      .status(status)
-      .type('html')
-      .render('error', {
-        title: TITLES_BY_ERROR_CODE[error.code] ?? title,
-        text: error instanceof OfficeError ? error.message : text,
-      });
-  };
+  const { title, text } = PAGES_BY_STATUS[status] ?? PAGES_BY_STATUS[400];
+  return response
+    .status(status)
+    .type('html')
+    .render('error', {
+      title: TITLES_BY_ERROR_CODE[error.code] ?? title,
+      text: error instanceof OfficeError ? error.message : text,
+    });
 }

@@ -4,9 +4,10 @@ import ejs from 'ejs';
 import express from 'express';
 
 import { EQUIPMENT_LABELS } from '../equipment-labels.js';
+import { disableCaching } from '../http/cache-control.js';
 import { OfficeError } from '../office-errors.js';
 import { capitalizeText, formatCount } from '../text-format.js';
-import { createErrorHandler } from './error-page.js';
+import { showErrorPage } from './error-page.js';
 import { EMPTY_FORM } from './forms.js';
 import * as labels from './labels.js';
 import { MAX_SEARCH_LENGTH } from './lists.js';
@@ -45,11 +46,6 @@ function renderView(filePath, data, callback) {
   ejs.renderFile(filePath, data, { root: VIEWS_DIRECTORY, cache: true }, callback);
 }
 
-function preventCaching(_request, response, next) {
-  response.set('Cache-Control', 'no-store');
-  next();
-}
-
 /** Returns the install team's pages, as a sub-application with its own views. Mount at `/office`. */
 export function createBackOfficeRouter(context) {
   const office = express().disable('x-powered-by').enable('view cache');
@@ -63,7 +59,7 @@ export function createBackOfficeRouter(context) {
     MAX_SEARCH_LENGTH,
   });
 
-  office.use(preventCaching, express.urlencoded(FORM_LIMITS));
+  office.use(disableCaching, express.urlencoded(FORM_LIMITS));
   office.use(createSessionMiddleware(context), loadAccount(context));
   office.use(createSignInRoutes(context), createSetPasswordRoutes(context));
 
@@ -85,6 +81,6 @@ export function createBackOfficeRouter(context) {
   office.use('/audit', requireAdmin, createAuditRoutes(context));
 
   office.use((_request, _response, next) => next(new OfficeError('record_not_found')));
-  office.use(createErrorHandler(context));
+  office.use(showErrorPage);
   return office;
 }

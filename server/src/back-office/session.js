@@ -12,15 +12,12 @@ export const csrf = csrfSync({ size: 32, getTokenFromRequest: (request) => reque
 
 export const verifyCsrfToken = csrf.csrfSynchronisedProtection;
 
-export function createSessionMiddleware({ config, pool, logger }) {
+export function createSessionMiddleware({ config, pool }) {
   return session({
     name: 'lineset_office',
     secret: config.sessionSecret,
-    store: new PostgresStore({
-      pool,
-      tableName: 'office_sessions',
-      errorLog: (message, error) => logger.warn({ err: error }, message),
-    }),
+    // `runMaintenance` deletes expired sessions.
+    store: new PostgresStore({ pool, tableName: 'office_sessions', pruneSessionInterval: false }),
     resave: false,
     saveUninitialized: false,
     rolling: true,

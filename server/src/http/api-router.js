@@ -13,14 +13,10 @@ import { createInstallsRouter } from '../installs/routes.js';
 import { createUploadDiscarder, createUploadReceiver } from '../media/multipart.js';
 import { createMediaRouter } from '../media/routes.js';
 import { createQuestionsRouter } from '../questions/routes.js';
+import { disableCaching } from './cache-control.js';
 
 const API_SPEC_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
 const COMPRESSED_PATHS = ['/installs', '/installs/:id/bundle', '/guide', '/questions'];
-
-function disableCaching(request, response, next) {
-  response.set('Cache-Control', 'no-store');
-  next();
-}
 
 /** The JSON API of openapi.yaml. A request is authenticated before its body is read. */
 export function createApiRouter(context) {

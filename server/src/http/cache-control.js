@@ -1,0 +1,4 @@
+export function disableCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
