@@ -7,7 +7,10 @@ export default [
     rules: {
       eqeqeq: 'error',
       'no-shadow': 'error',
-      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-unused-vars': [
+        'error',
+        { args: 'all', argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       'prefer-const': 'error',
     },
   },

@@ -27,7 +27,7 @@ export function createApp(context) {
   app.use('/auth/authorize', createSignInPageRouter(context));
   app.use(createSecurityHeaders(config));
 
-  app.get('/', (request, response) => response.redirect('/office'));
+  app.get('/', (_request, response) => response.redirect('/office'));
   app.use('/assets', createAssetsRouter(), rejectUnknownPath);
   app.use('/office', createBackOfficeRouter(context));
 

@@ -70,7 +70,7 @@ export function createTokenVerifier({ config, pool }) {
 export function createAuthenticator(context) {
   const verifyToken = createTokenVerifier(context);
 
-  return async (request, response, next) => {
+  return async (request, _response, next) => {
     const [, token = ''] = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
     request.account = await verifyToken(token);
     next();

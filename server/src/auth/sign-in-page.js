@@ -60,7 +60,7 @@ export function createSignInPageRouter(context) {
     }
   });
 
-  router.get('/', (request, response) => renderPage(response, 200, {}));
+  router.get('/', (_request, response) => renderPage(response, 200, {}));
 
   router.post('/', express.urlencoded({ limit: MAX_FORM_BYTES }), async (request, response) => {
     const account = await verifyCredentials(context, {

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import express from 'express';
+import express, { Router } from 'express';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));
 const FONT_DIRECTORY = path.dirname(
@@ -11,8 +11,7 @@ const FONT_DIRECTORY = path.dirname(
 
 /** Serves the styles, scripts, logo and font of the server-rendered pages. Mount at `/assets`. */
 export function createAssetsRouter() {
-  return express
-    .Router()
+  return Router()
     .use('/roboto', express.static(FONT_DIRECTORY, { maxAge: '7d' }))
     .use(express.static(PUBLIC_DIRECTORY));
 }

@@ -13,20 +13,20 @@ import * as labels from './labels.js';
 import { MAX_SEARCH_LENGTH } from './lists.js';
 import { loadNavigation } from './navigation.js';
 import { getReviewUrl } from './review-pages.js';
-import { createAccountRoutes } from './routes/accounts.js';
-import { createAuditRoutes } from './routes/audit.js';
-import { createDownloadRoutes } from './routes/downloads.js';
-import { createImportRoutes, parseImportUpload } from './routes/imports.js';
-import { createInstallChangeRoutes } from './routes/install-changes.js';
-import { createInstallRoutes } from './routes/installs.js';
-import { createPublishedRoutes } from './routes/published.js';
-import { createQuestionRoutes } from './routes/questions.js';
-import { createRegistryRoutes } from './routes/registry.js';
-import { createResourceRoutes } from './routes/resources.js';
-import { createReviewRoutes } from './routes/reviews.js';
-import { createSetPasswordRoutes } from './routes/set-password.js';
-import { createSignInRoutes } from './routes/sign-in.js';
-import { createSiteRoutes } from './routes/sites.js';
+import { createAccountRouter } from './routes/accounts.js';
+import { createAuditRouter } from './routes/audit.js';
+import { createDownloadRouter } from './routes/downloads.js';
+import { createImportRouter, parseImportUpload } from './routes/imports.js';
+import { createInstallChangeRouter } from './routes/install-changes.js';
+import { createInstallRouter } from './routes/installs.js';
+import { createPublishedRouter } from './routes/published.js';
+import { createQuestionRouter } from './routes/questions.js';
+import { createRegistryRouter } from './routes/registry.js';
+import { createResourceRouter } from './routes/resources.js';
+import { createReviewRouter } from './routes/reviews.js';
+import { createSetPasswordRouter } from './routes/set-password.js';
+import { createSignInRouter } from './routes/sign-in.js';
+import { createSiteRouter } from './routes/sites.js';
 import {
   createSessionMiddleware,
   loadAccount,
@@ -61,24 +61,24 @@ export function createBackOfficeRouter(context) {
 
   office.use(disableCaching, express.urlencoded(FORM_LIMITS));
   office.use(createSessionMiddleware(context), loadAccount(context));
-  office.use(createSignInRoutes(context), createSetPasswordRoutes(context));
+  office.use(createSignInRouter(context), createSetPasswordRouter(context));
 
   office.use(holdUnsentForm, requireAccount);
-  office.use(createResourceRoutes(context));
+  office.use(createResourceRouter(context));
   office.use(loadNavigation(context), restoreUnsentForm);
   office.post('/imports/:kind', parseImportUpload);
   office.use(keepStaleForm, verifyCsrfToken);
 
   office.get('/', (_request, response) => response.redirect('/office/reviews'));
-  office.use(createReviewRoutes(context), createDownloadRoutes(context));
-  office.use('/imports', createImportRoutes(context));
-  office.use('/installs', createInstallRoutes(context), createInstallChangeRoutes(context));
-  office.use('/questions', createQuestionRoutes(context));
-  office.use('/sites', createSiteRoutes(context));
-  office.use('/registry', createRegistryRoutes(context));
-  office.use('/published', createPublishedRoutes(context));
-  office.use('/accounts', requireAdmin, createAccountRoutes(context));
-  office.use('/audit', requireAdmin, createAuditRoutes(context));
+  office.use(createReviewRouter(context), createDownloadRouter(context));
+  office.use('/imports', createImportRouter(context));
+  office.use('/installs', createInstallRouter(context), createInstallChangeRouter(context));
+  office.use('/questions', createQuestionRouter(context));
+  office.use('/sites', createSiteRouter(context));
+  office.use('/registry', createRegistryRouter(context));
+  office.use('/published', createPublishedRouter(context));
+  office.use('/accounts', requireAdmin, createAccountRouter(context));
+  office.use('/audit', requireAdmin, createAuditRouter(context));
 
   office.use((_request, _response, next) => next(new OfficeError('record_not_found')));
   office.use(showErrorPage);

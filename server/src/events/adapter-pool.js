@@ -15,7 +15,7 @@ export function createAdapterPool({ config, logger }) {
   // Each database restart would otherwise use up a slot, and `pool.end()` would never resolve.
   const acquiredClients = new Set();
   pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (error, client) => acquiredClients.delete(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
   pool.on('connect', (client) => {
     client.once('end', () => acquiredClients.has(client) && client.release(true));
   });

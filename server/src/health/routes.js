@@ -5,7 +5,7 @@ import { disableCaching } from '../http/cache-control.js';
 export function createHealthRouter({ pool, mediaStore }) {
   const router = Router();
 
-  router.get('/health', disableCaching, (request, response) => {
+  router.get('/health', disableCaching, (_request, response) => {
     response.status(204).end();
   });
 

@@ -48,7 +48,7 @@ function toApiError(error) {
   return new ApiError('internal_error');
 }
 
-export function handleError(error, request, response, _next) {
+export function handleError(error, _request, response, _next) {
   const apiError = toApiError(error);
   // The request logger reads these. A refused request's error is not logged: it can quote the body.
   response.locals.errorCode = apiError.code;

@@ -35,7 +35,7 @@ export function createRequestLogger(logger) {
     genReqId: assignRequestId,
     wrapSerializers: false,
     serializers: { ...LOG_SERIALIZERS, req: serializeRequest, res: serializeResponse },
-    customLogLevel: (request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
+    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
     autoLogging: { ignore: (request) => request.path === '/health' },
   });
 }

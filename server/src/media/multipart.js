@@ -27,7 +27,7 @@ function toUploadError(error) {
 
 /** Returns middleware that streams the `file` part to disk and sets `request.file`. */
 export function createUploadReceiver({ mediaStore }) {
-  async function saveFile(request, { stream }) {
+  async function saveFile(_request, { stream }) {
     const getImageHeader = watchImageHeader(stream);
     const upload = await mediaStore.saveUpload(stream);
     return { ...upload, imageHeader: getImageHeader() };
@@ -36,7 +36,7 @@ export function createUploadReceiver({ mediaStore }) {
   const parseMultipart = multer({
     storage: {
       _handleFile: callbackify(saveFile),
-      _removeFile: callbackify((request, file) => mediaStore.removeUpload(file.fileName)),
+      _removeFile: callbackify((_request, file) => mediaStore.removeUpload(file.fileName)),
     },
     limits: {
       fileSize: LIMITS.mediaBytes,
@@ -66,7 +66,7 @@ export function createUploadReceiver({ mediaStore }) {
  * commit may have happened, so the file is left to the orphan cleanup.
  */
 export function createUploadDiscarder(context) {
-  return async (error, request, response, next) => {
+  return async (error, request, _response, next) => {
     if (request.file && error.status < 500) {
       await removeUploads(context, [request.file.fileName]);
     }

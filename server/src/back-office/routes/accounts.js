@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { findAccount, listAccounts } from '../../account-administration/queries.js';
@@ -34,7 +34,7 @@ function redirectToAccount(response, { accountId }, message) {
   redirectWithMessage(response, `/office/accounts/${accountId}`, message);
 }
 
-export function createAccountRoutes(context) {
+export function createAccountRouter(context) {
   const { pool, config } = context;
 
   async function showList(request, response) {
@@ -89,8 +89,7 @@ export function createAccountRoutes(context) {
     redirectToAccount(response, request.params, 'Account reactivated.');
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/', showList)
     .get('/new', showInvitation)
     .post('/new', handleForm(submitInvitation, showInvitation))

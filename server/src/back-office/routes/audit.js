@@ -1,10 +1,10 @@
-import express from 'express';
+import { Router } from 'express';
 
 import { listAuditEvents } from '../../audit/list-queries.js';
 import { readListQuery } from '../lists.js';
 
-export function createAuditRoutes({ pool }) {
-  return express.Router().get('/', async (request, response) => {
+export function createAuditRouter({ pool }) {
+  return Router().get('/', async (request, response) => {
     const page = await listAuditEvents(pool, readListQuery(request, response));
     response.render('audit', { page });
   });

@@ -1,11 +1,11 @@
 import { pipeline } from 'node:stream/promises';
 
-import express from 'express';
+import { Router } from 'express';
 
 import { generateDeviceCsv } from '../../exports/device-export.js';
 import { requireRecord } from '../../office-errors.js';
 
-export function createDownloadRoutes(context) {
+export function createDownloadRouter(context) {
   // A failure destroys the response, so the browser reports it instead of saving a partial file.
   async function sendDeviceCsv(_request, response) {
     response.attachment(`lineset-devices-${new Date().toISOString().slice(0, 10)}.csv`);
@@ -24,8 +24,7 @@ export function createDownloadRoutes(context) {
     response.attachment(report.fileName).send(report.content);
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/exports/devices.csv', sendDeviceCsv)
     .get('/installs/:installId/report.pdf', sendReport);
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import express from 'express';
+import { Router } from 'express';
 import multer from 'multer';
 import Papa from 'papaparse';
 import { z } from 'zod';
@@ -40,7 +40,7 @@ function getPreviewRows(rows) {
   return changedRows.concat(skippedRows).slice(0, PREVIEW_ROW_COUNT);
 }
 
-function createKindRoutes(context, kind) {
+function createKindRouter(context, kind) {
   const { pool } = context;
   const viewData = { ...PAGES[kind], kind, importUrl: `/office/imports/${kind}` };
 
@@ -100,8 +100,7 @@ function createKindRoutes(context, kind) {
     );
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/', showForm)
     .get('/sample.csv', sendSample)
     .post('/', submitUpload)
@@ -109,8 +108,8 @@ function createKindRoutes(context, kind) {
     .get('/confirm', (_request, response) => response.redirect(viewData.importUrl));
 }
 
-export function createImportRoutes(context) {
-  const router = express.Router();
-  for (const kind of Object.keys(PAGES)) router.use(`/${kind}`, createKindRoutes(context, kind));
+export function createImportRouter(context) {
+  const router = Router();
+  for (const kind of Object.keys(PAGES)) router.use(`/${kind}`, createKindRouter(context, kind));
   return router;
 }

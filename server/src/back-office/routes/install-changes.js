@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 
 import { findInstallSummary } from '../../assignments/list-queries.js';
 import { listActiveTechnicians } from '../../assignments/queries.js';
@@ -25,7 +25,7 @@ function redirectToInstall({ params }, response, message) {
 }
 
 /** The forms that change an existing install, each on a page of its own. */
-export function createInstallChangeRoutes(context) {
+export function createInstallChangeRouter(context) {
   const { pool } = context;
 
   async function showReschedule({ params }, response) {
@@ -87,7 +87,7 @@ export function createInstallChangeRoutes(context) {
     redirectToInstall(request, response, 'Device removed. Checkout no longer waits for it.');
   }
 
-  const router = express.Router();
+  const router = Router();
   const addForm = (path, showPage, submitForm) =>
     router.route(`/:installId/${path}`).get(showPage).post(handleForm(submitForm, showPage));
   addForm('reschedule', showReschedule, submitReschedule);

@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { canChangeDevices, isInstallOpen } from '../../../domain/editing.js';
@@ -22,7 +22,7 @@ const FILTER_SCHEMAS = {
   technicianId: z.guid().nullable().catch(null),
 };
 
-export function createInstallRoutes(context) {
+export function createInstallRouter(context) {
   const { pool } = context;
 
   async function showList(request, response) {
@@ -68,8 +68,7 @@ export function createInstallRoutes(context) {
     });
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/', showList)
     .get('/new', showSiteChoice)
     .get('/new/:siteId', showNewInstall)

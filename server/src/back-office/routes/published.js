@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 
 import { getMinPhotos } from '../../../domain/answer.js';
 import { getStepsOfType } from '../../../domain/steps.js';
@@ -7,7 +7,7 @@ import { requireRecord } from '../../office-errors.js';
 import { findTemplate, listTemplateVersions } from '../../templates/queries.js';
 import { renderGuideSection } from '../guide-markdown.js';
 
-export function createPublishedRoutes({ pool }) {
+export function createPublishedRouter({ pool }) {
   async function showVersions(_request, response) {
     response.render('published/versions', {
       guides: await listGuideVersions(pool),
@@ -32,8 +32,7 @@ export function createPublishedRoutes({ pool }) {
     response.render('published/templates', { template, getStepsOfType, getMinPhotos });
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/', showVersions)
     .get('/guide/:version{/:sectionId}', showGuide)
     .get('/templates/:version', showTemplates);

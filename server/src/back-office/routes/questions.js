@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { isInstallOpen } from '../../../domain/editing.js';
@@ -53,7 +53,7 @@ async function describeQuestions(pool, questions) {
   });
 }
 
-export function createQuestionRoutes(context) {
+export function createQuestionRouter(context) {
   const { pool } = context;
 
   async function showList(request, response) {
@@ -79,8 +79,7 @@ export function createQuestionRoutes(context) {
     redirectWithMessage(response, '/office/questions', 'Reply sent.');
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/', showList)
     .get('/:installId/:questionId', showQuestion)
     .post('/:installId/:questionId', handleForm(submitReply, showQuestion));

@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { requireRecord } from '../../office-errors.js';
@@ -9,7 +9,7 @@ import { readListQuery } from '../lists.js';
 
 const releaseSchema = z.object({ installId: z.guid() });
 
-export function createRegistryRoutes(context) {
+export function createRegistryRouter(context) {
   const { pool } = context;
 
   async function showList(request, response) {
@@ -37,8 +37,7 @@ export function createRegistryRoutes(context) {
     );
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/', showList)
     .get('/:serial', showEntry)
     .post('/:serial', handleForm(submitRelease, showEntry));

@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 
 import { findInstall } from '../../installs/queries.js';
 import { findMedia } from '../../media/queries.js';
@@ -12,7 +12,7 @@ const IMAGE_HEADERS = { 'Cache-Control': 'private, max-age=3600' };
 const IMAGE_OPTIONS = { dotfiles: 'allow', headers: IMAGE_HEADERS };
 
 /** What the pages load after their HTML: images, and the revision that they poll. */
-export function createResourceRoutes({ pool, mediaStore }) {
+export function createResourceRouter({ pool, mediaStore }) {
   async function sendMedia({ params }, response) {
     const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
     response
@@ -38,8 +38,7 @@ export function createResourceRoutes({ pool, mediaStore }) {
     response.json({ revision });
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/installs/:installId/media/:mediaId', sendMedia)
     .get('/installs/:installId/media/:mediaId/thumbnail', sendThumbnail)
     .get('/installs/:installId/revision', sendRevision)

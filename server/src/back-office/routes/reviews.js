@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { groupByDeviceId } from '../../../domain/evaluation.js';
@@ -36,7 +36,7 @@ function redirectToDevice(response, installId, deviceId) {
   response.redirect(303, `${getReviewUrl(installId, deviceId)}#device-${deviceId}`);
 }
 
-export function createReviewRoutes(context) {
+export function createReviewRouter(context) {
   const { pool } = context;
 
   async function showQueue(request, response) {
@@ -99,8 +99,7 @@ export function createReviewRoutes(context) {
     redirectToDevice(response, installId, request.query.device);
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/reviews', showQueue)
     .get('/installs/:installId/review', showReview)
     .post('/installs/:installId/review', changePage, handleForm(submitDecision, showReview))

@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { getPasswordLink, setPasswordByLink } from '../../account-administration/service.js';
@@ -22,7 +22,7 @@ const passwordSchema = z
   });
 
 /** The page behind invitation and password reset links, for every role. */
-export function createSetPasswordRoutes(context) {
+export function createSetPasswordRouter(context) {
   async function showForm(request, response) {
     const link = await getPasswordLink(context.pool, tokenSchema.parse(request.query.token));
     response.render('set-password', { link, minLength: MIN_PASSWORD_LENGTH });
@@ -35,8 +35,7 @@ export function createSetPasswordRoutes(context) {
     response.render('password-set', { link });
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/set-password', showForm)
     .post('/set-password', verifyCsrfToken, handleForm(setPassword, showForm));
 }

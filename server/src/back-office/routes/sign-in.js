@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { verifyCredentials } from '../../auth/credentials.js';
@@ -21,7 +21,7 @@ function regenerateSession({ session }) {
   return promisify(session.regenerate).call(session);
 }
 
-export function createSignInRoutes(context) {
+export function createSignInRouter(context) {
   function showSignIn(request, response) {
     const returnTo = returnPathSchema.parse(request.query.returnTo);
     if (response.locals.account && request.method === 'GET') return response.redirect(returnTo);
@@ -46,8 +46,7 @@ export function createSignInRoutes(context) {
     response.redirect(303, '/office/sign-in');
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/sign-in', showSignIn)
     .post('/sign-in', verifyCsrfToken, handleForm(signIn, showSignIn))
     .post('/sign-out', requireAccount, verifyCsrfToken, signOut);

@@ -1,4 +1,4 @@
-import express from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import { listInstalls } from '../../assignments/list-queries.js';
@@ -25,7 +25,7 @@ const siteSchema = z.object({
   accessNotes: createOptionalTextSchema(SITE_LIMITS.accessNotes),
 });
 
-export function createSiteRoutes(context) {
+export function createSiteRouter(context) {
   const { pool } = context;
 
   async function showList(request, response) {
@@ -61,8 +61,7 @@ export function createSiteRoutes(context) {
     redirectWithMessage(response, `/office/sites/${siteId}`, 'Site saved.');
   }
 
-  return express
-    .Router()
+  return Router()
     .get('/', showList)
     .get('/new', showNewSite)
     .post('/new', handleForm(submitNewSite, showNewSite))
