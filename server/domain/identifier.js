@@ -7,6 +7,11 @@ const SEPARATORS = /[\s:.-]/g;
 const CAPTION =
   /^(?:S\/N|SN|SERIAL(?: NO\.?| NUMBER)?|MAC(?: ID| ADDRESS)?|(?:DEVICE )?ID|(?:DEV ?)?EUI)[\s:#=]+/;
 
+/** Removes the spaces, colons, dots and hyphens that group an identifier's characters. */
+export function removeSeparators(text) {
+  return text.replace(SEPARATORS, '');
+}
+
 /**
  * Normalizes typed or scanned text and matches all of it against the template's pattern. It never
  * substitutes look-alike characters and never truncates a longer value.
@@ -20,7 +25,7 @@ export function parseIdentifier(text, pattern) {
 
   const value = field.replace(CONTROL_CHARACTERS, '').replace(DASHES, '-').trim().toUpperCase();
   const uncaptioned = value.replace(CAPTION, '');
-  const candidates = [uncaptioned, uncaptioned.replace(SEPARATORS, ''), value];
+  const candidates = [uncaptioned, removeSeparators(uncaptioned), value];
   const expression = new RegExp(`^(?:${pattern ?? '.+'})$`, 'i');
   return candidates.find((candidate) => candidate !== '' && expression.test(candidate)) ?? null;
 }

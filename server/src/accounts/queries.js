@@ -1,12 +1,9 @@
 import { ApiError } from '../errors.js';
+import { normalizeEmail } from './email.js';
 
 const DEFAULT_ORG_ID = 'staff';
 const ACCOUNT_COLUMNS = `id, org_id AS "orgId", email, display_name AS "displayName", role,
   session_version AS "sessionVersion"`;
-
-export function normalizeEmail(email) {
-  return email.trim().toLowerCase();
-}
 
 /** @throws {ApiError} email_taken */
 export async function insertAccount(

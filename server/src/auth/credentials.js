@@ -1,6 +1,7 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { normalizeEmail } from '../accounts/email.js';
 import { hashPassword, verifyPassword } from '../accounts/passwords.js';
-import { findAccountWithPassword, normalizeEmail } from '../accounts/queries.js';
+import { findAccountWithPassword } from '../accounts/queries.js';
 import { ApiError } from '../errors.js';
 import { hashSecret } from './secrets.js';
 

@@ -1,12 +1,13 @@
 import { text } from 'node:stream/consumers';
 import { Command, InvalidArgumentError } from 'commander';
+import { isEmailAddress } from '../accounts/email.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../accounts/passwords.js';
 import { createAccount } from '../accounts/service.js';
 import { createSecret } from '../auth/secrets.js';
 import { withContext } from './with-context.js';
 
 function parseEmail(email) {
-  if (!/^[^\s@]+@[^\s@]+$/.test(email)) {
+  if (!isEmailAddress(email)) {
     throw new InvalidArgumentError('Expected an address such as name@example.com.');
   }
   return email;

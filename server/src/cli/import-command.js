@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Command } from 'commander';
+import { getBatches } from '../imports/batches.js';
 import { formatLocation } from '../imports/problem-list.js';
 import { previewImport, runImport } from '../imports/service.js';
 import { formatSummary } from '../imports/summary.js';
-import { getBatches } from '../imports/table.js';
 import { withContext } from './with-context.js';
 
 function formatProblem(problem) {

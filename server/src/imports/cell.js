@@ -1,6 +1,8 @@
 const MAX_QUOTED_LENGTH = 60;
 const COUNT = /^\+?\d+([.,]0{1,2}|([.,]\d+)?E\+\d+)?$/i;
 
+export const FORMAT_ADVICE = 'Format the column as Text and enter the original again.';
+
 /** A cell that cannot be imported. The message is for the person who imports the file. */
 export class CellError extends Error {}
 
@@ -22,8 +24,7 @@ export function assertIntactText(text) {
   }
   if (/^\d([.,]\d+E[+-]?|E\+)\d+$/i.test(text)) {
     throw new CellError(
-      `A spreadsheet turned this into the number ${text}, which loses digits. ` +
-        'Format the column as Text and enter the original again.',
+      `A spreadsheet turned this into the number ${text}, which loses digits. ${FORMAT_ADVICE}`,
     );
   }
 }

@@ -1,4 +1,5 @@
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
+import { isEmailAddress } from '../accounts/email.js';
 import { SITE_LIMITS } from '../sites/service.js';
 import { CellError, parseCountCell, parseTextCell, quoteCell, removeTextMarker } from './cell.js';
 import { parseDateCell } from './date-cell.js';
@@ -26,7 +27,7 @@ function createCountColumn(equipmentType) {
 /** Accepts `Name <address>`, as mail programs copy it. */
 function parseEmailCell(text) {
   const email = (/<(.*)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '').toLowerCase();
-  if (!/^[^\s@]+@[^\s@]+$/.test(email)) {
+  if (!isEmailAddress(email)) {
     throw new CellError(`${quoteCell(text)} is not an email address.`);
   }
   return email;

@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
 import { LIMITS } from '../../domain/limits.js';
 import { listActiveTechnicians } from '../assignments/queries.js';
+import { getBatches } from './batches.js';
 import { createInstallColumns } from './install-columns.js';
 import {
   findExistingRecords,
@@ -11,7 +12,8 @@ import {
   insertSites,
   linkImportKeys,
 } from './install-queries.js';
-import { UnreadableFileError, createProblem, getBatches, readTable } from './table.js';
+import { createProblem } from './problem-list.js';
+import { UnreadableFileError, readTable } from './table.js';
 
 function getSiteKey({ name, addressLine, city }) {
   return [name, addressLine, city].join('\n').toLowerCase();

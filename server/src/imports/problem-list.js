@@ -28,3 +28,8 @@ export function formatLocation({ rowNumber, column }) {
     .filter(Boolean)
     .join(', ');
 }
+
+/** Returns a problem in the column `key` of `row`, or in the whole row when `key` is `null`. */
+export function createProblem(table, row, key, message) {
+  return { rowNumber: row.rowNumber, column: table.columnNames[key] ?? null, message };
+}

@@ -1,13 +1,19 @@
 import { parseIdentifier } from '../../domain/identifier.js';
 import { LIMITS } from '../../domain/limits.js';
-import { CellError, assertIntactText, parseTextCell, quoteCell, removeTextMarker } from './cell.js';
+import {
+  assertIntactText,
+  CellError,
+  FORMAT_ADVICE,
+  parseTextCell,
+  quoteCell,
+  removeTextMarker,
+} from './cell.js';
 
 const MAX_LOST_ZERO_COUNT = 16;
 const DIGITS = /^\d+$/;
 const DECIMAL_NUMBER = /^\d+[.,]\d{1,2}$/;
 // A spreadsheet keeps 15 significant digits and writes zeros for the rest.
 const ROUNDED_NUMBER = /^[1-9]\d{14}0+$/;
-const FORMAT_ADVICE = 'Format the column as Text and enter the original again.';
 
 function matchesWithLeadingZeros(text, pattern) {
   if (!DIGITS.test(text)) return false;

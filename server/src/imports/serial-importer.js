@@ -1,10 +1,12 @@
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
 import { getEquipmentNoun } from '../equipment-labels.js';
+import { getBatches } from './batches.js';
 import { CellError, parseTextCell, quoteCell } from './cell.js';
 import { getEquipmentNames } from './equipment-names.js';
+import { createProblem } from './problem-list.js';
 import { checkSerial, parseSerialCell } from './serial-cell.js';
 import { findRegisteredSerials, upsertSerials } from './serial-queries.js';
-import { createProblem, getBatches, normalizeName, readTable } from './table.js';
+import { normalizeName, readTable } from './table.js';
 
 const MAX_MODEL_LENGTH = 120;
 

@@ -2,13 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 
 import Papa from 'papaparse';
 
+import { BATCH_ROW_COUNT } from './batches.js';
 import { CellError } from './cell.js';
 import { createProblemList } from './problem-list.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
 const MAX_COLUMN_COUNT = 500;
-const BATCH_ROW_COUNT = 5000;
 /** More than fit in the size limit as real rows. It bounds the time that nearly empty rows take. */
 const MAX_ROW_COUNT = 1_100_000;
 /** One row is parsed in one turn of the event loop, so its length is bounded too. */
@@ -221,16 +221,4 @@ export async function readTable(content, columns) {
   }
   const columnNames = Object.fromEntries(fields.map((field) => [field.key, field.name]));
   return { rows, errors, warnings, columnNames };
-}
-
-/** Splits rows so that no statement and no turn of the event loop grows with the file. */
-export function* getBatches(rows) {
-  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    yield rows.slice(index, index + BATCH_ROW_COUNT);
-  }
-}
-
-/** Returns a problem in the column `key` of `row`, or in the whole row when `key` is `null`. */
-export function createProblem(table, row, key, message) {
-  return { rowNumber: row.rowNumber, column: table.columnNames[key] ?? null, message };
 }

@@ -1,3 +1,4 @@
+import { removeSeparators } from '../../domain/identifier.js';
 import { escapeLikePattern, selectPage } from '../database/pagination.js';
 
 const ENTRY_COLUMNS = `registry_serials.serial, registry_serials.equipment_type AS "equipmentType",
@@ -15,7 +16,7 @@ const ENTRY_COLUMNS = `registry_serials.serial, registry_serials.equipment_type 
 /** Finds the serials that start with the search, typed in any case and with or without separators. */
 export function listRegistryEntries(client, { search, ...position }) {
   const typedPrefix = search.toUpperCase();
-  const prefixes = [typedPrefix, typedPrefix.replace(/[\s:.-]/g, '') || typedPrefix];
+  const prefixes = [typedPrefix, removeSeparators(typedPrefix) || typedPrefix];
   return selectPage(
     client,
     {

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../chunks.js';
 import { EQUIPMENT_LABELS } from '../equipment-labels.js';
 import { formatStepValue } from './format.js';
 import {
@@ -7,7 +8,6 @@ import {
   createSpacer,
   drawSingleLine,
   joinBlocks,
-  splitIntoRows,
 } from './layout.js';
 import { COLORS, PAGE, TEXT_STYLES } from './theme.js';
 import { createWiringDiagram } from './wiring-diagram.js';
@@ -84,7 +84,7 @@ function createPhotoRows(document, steps, photos) {
       .filter(({ stepId }) => stepId === step.id)
       .map((photo) => ({ ...photo, caption: step.label })),
   );
-  return splitIntoRows(captionedPhotos, PHOTOS_PER_ROW).map((row) => ({
+  return splitIntoChunks(captionedPhotos, PHOTOS_PER_ROW).map((row) => ({
     height: PHOTO_HEIGHT + 20,
     draw: (y) =>
       row.forEach((photo, index) =>

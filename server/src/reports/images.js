@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 import { LIMITS } from '../../domain/limits.js';
-import { splitIntoRows } from './layout.js';
+import { splitIntoChunks } from '../chunks.js';
 import { COLORS } from './theme.js';
 
 const LOGO_PATH = fileURLToPath(new URL('../back-office/public/logo.svg', import.meta.url));
@@ -55,7 +55,7 @@ export async function loadPhotoImages(context, photos) {
     };
   };
   const loadedPhotos = [];
-  for (const batch of splitIntoRows(photos, CONCURRENT_PHOTO_COUNT)) {
+  for (const batch of splitIntoChunks(photos, CONCURRENT_PHOTO_COUNT)) {
     loadedPhotos.push(...(await Promise.all(batch.map(loadPhoto))));
   }
   return loadedPhotos;

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../chunks.js';
 import { CORNER_RADIUS, COLORS, PAGE, TEXT_STYLES } from './theme.js';
 
 /**
@@ -114,12 +115,6 @@ export function createNotice(document, { tone, title, text }) {
   });
 }
 
-export function splitIntoRows(items, columnCount) {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
 /**
  * @param {({ label: string } & Line)[]} facts
  * @returns {Block[]} a grid of labelled values
@@ -129,7 +124,7 @@ export function createFactRows(document, facts, columnCount) {
     width: PAGE.contentWidth / columnCount,
     lines: [{ text: label, style: TEXT_STYLES.caption }, value],
   }));
-  return splitIntoRows(cells, columnCount).map((rowCells) => createRow(document, rowCells));
+  return splitIntoChunks(cells, columnCount).map((rowCells) => createRow(document, rowCells));
 }
 
 /** @returns {Block} */

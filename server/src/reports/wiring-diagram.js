@@ -1,7 +1,8 @@
 import { getWireColorHex } from '../../domain/wiring.js';
+import { splitIntoChunks } from '../chunks.js';
 import { capitalizeText } from '../text-format.js';
 import { MISSING_TEXT } from './format.js';
-import { drawCell, drawSingleLine, measureCell, splitIntoRows } from './layout.js';
+import { drawCell, drawSingleLine, measureCell } from './layout.js';
 import { COLORS, PAGE, TEXT_STYLES } from './theme.js';
 
 const TERMINALS_PER_ROW = 8;
@@ -69,5 +70,5 @@ export function createWiringDiagram(document, step, pairs) {
       ...pair,
       label: createLabel(pair, step.terminals[findIndex(pair)]?.description),
     }));
-  return splitIntoRows(wires, TERMINALS_PER_ROW).map((row) => createStrip(document, row));
+  return splitIntoChunks(wires, TERMINALS_PER_ROW).map((row) => createStrip(document, row));
 }

@@ -9,6 +9,7 @@ import {
   inviteAccount,
   reactivateAccount,
 } from '../../account-administration/service.js';
+import { MAX_EMAIL_LENGTH } from '../../accounts/email.js';
 import { requireRecord } from '../../office-errors.js';
 import {
   createRequiredTextSchema,
@@ -23,7 +24,9 @@ const roleSchema = z.object({ role: z.enum(Object.keys(ROLES), 'Choose a role.')
 
 const invitationSchema = roleSchema.extend({
   displayName: createRequiredTextSchema(80, 'Enter the person’s name.'),
-  email: createTextSchema(254).pipe(z.email('Enter an address such as name@example.com.')),
+  email: createTextSchema(MAX_EMAIL_LENGTH).pipe(
+    z.email('Enter an address such as name@example.com.'),
+  ),
 });
 
 function getAccountTarget({ params }, response) {

@@ -3,13 +3,14 @@ import { promisify } from 'node:util';
 import { Router } from 'express';
 import { z } from 'zod';
 
+import { MAX_EMAIL_LENGTH } from '../../accounts/email.js';
 import { verifyCredentials } from '../../auth/credentials.js';
 import { OfficeError } from '../../office-errors.js';
 import { createRequiredTextSchema, handleForm } from '../forms.js';
 import { requireAccount, verifyCsrfToken } from '../session.js';
 
 const signInSchema = z.object({
-  email: createRequiredTextSchema(254, 'Enter your email.'),
+  email: createRequiredTextSchema(MAX_EMAIL_LENGTH, 'Enter your email.'),
   password: z.string('Enter your password.').min(1, 'Enter your password.'),
   unsentForm: z.string().optional(),
 });
