@@ -21,7 +21,7 @@ export function getSetpointUnits(step) {
 }
 
 /** Converts between °C and °F, to two decimals, so that a converted range end is itself valid. */
-export function convertTemperature(temperature, fromUnit, toUnit) {
+function convertTemperature(temperature, fromUnit, toUnit) {
   if (fromUnit === toUnit) return temperature;
   const converted = toUnit === '°F' ? (temperature * 9) / 5 + 32 : ((temperature - 32) * 5) / 9;
   return Math.round(converted * 100) / 100;

@@ -23,6 +23,7 @@ CREATE TABLE accounts (
   session_version integer NOT NULL DEFAULT 0, -- Incremented to end sessions and access tokens.
   created_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX ON accounts (display_name, id);
 
 CREATE TABLE account_links (
   token_hash text PRIMARY KEY,
@@ -134,6 +135,7 @@ CREATE TABLE installs (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON installs (technician_id, status, reviewed_at);
+CREATE INDEX ON installs (technician_id, scheduled_date, id);
 CREATE INDEX ON installs (site_id);
 CREATE INDEX ON installs (scheduled_date, id);
 CREATE INDEX ON installs (status, scheduled_date, id);
@@ -255,6 +257,7 @@ CREATE TABLE questions (
 );
 CREATE INDEX ON questions (account_id, created_at) WHERE escalated;
 CREATE INDEX ON questions (status, created_at) WHERE escalated;
+CREATE INDEX ON questions USING gin (text gin_trgm_ops) WHERE escalated;
 
 CREATE TABLE audit_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -266,6 +269,7 @@ CREATE TABLE audit_events (
 );
 CREATE INDEX ON audit_events (install_id, created_at);
 CREATE INDEX ON audit_events (created_at);
+CREATE INDEX ON audit_events USING gin (coalesce(detail ->> 'text', detail ->> 'email') gin_trgm_ops);
 
 -- A CSV file between its preview and its confirmation.
 CREATE TABLE import_uploads (
@@ -276,13 +280,6 @@ CREATE TABLE import_uploads (
   content bytea NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-
--- The back office's lists and searches
-
-CREATE INDEX ON accounts (display_name, id);
-CREATE INDEX ON installs (technician_id, scheduled_date, id);
-CREATE INDEX ON questions USING gin (text gin_trgm_ops) WHERE escalated;
-CREATE INDEX ON audit_events USING gin (coalesce(detail ->> 'text', detail ->> 'email') gin_trgm_ops);
 
 -- Down Migration
 

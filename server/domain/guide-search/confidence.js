@@ -47,18 +47,18 @@ export function measureSupport(query, { section, passageMatch }) {
   );
 }
 
-/** Whether many sections score about as well as the best. Copies of its passage are not rivals. */
+/** Whether many sections score about as well as the best. Copies of its passage do not count. */
 function isAmbiguous(query, [best, ...others]) {
   // A terminal recurs through a wiring chapter, and every mention is about the same terminal.
   if (getNamedDesignators(query).length > 0) return false;
-  const rivalScoreSum = others
+  const otherScoreSum = others
     .filter(({ passageMatch }) => passageMatch.passage.text !== best.passageMatch.passage.text)
     .reduce((sum, { score }) => sum + (score / best.score) ** 2, 0);
-  return 1 / (1 + rivalScoreSum) < MIN_SCORE_SHARE;
+  return 1 / (1 + otherScoreSum) < MIN_SCORE_SHARE;
 }
 
-/** Whether a short query rests on a shared stem alone, as "jacking" shares that of "jack". */
-function restsOnStem({ terms, stemOnlyTerms, totalWeight }) {
+/** Whether a short query matches by a shared stem alone, as "jacking" shares that of "jack". */
+function matchesByStemOnly({ terms, stemOnlyTerms, totalWeight }) {
   return (
     totalWeight < MAX_SHORT_QUERY_WEIGHT &&
     terms.some(
@@ -96,6 +96,6 @@ export function isConfident(guideIndex, query, matches) {
     support >= MIN_SUPPORT &&
     !isCoincidence(query, matches[0].passageMatch.passage) &&
     !isAmbiguous(query, matches) &&
-    !restsOnStem(query)
+    !matchesByStemOnly(query)
   );
 }

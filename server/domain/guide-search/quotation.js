@@ -12,7 +12,7 @@ function getTableRows(section, { row }) {
  * Returns the other rows that the question may equally mean. "Blinking red" matches both "Blinking
  * green" and "Solid red", and either row alone would mislead.
  */
-function findRivalRows(query, section, bestRow) {
+function findAlternativeRows(query, section, bestRow) {
   if (query.designators.length > 0) return [];
   const getMatchedTerms = (row) => query.terms.filter((term) => hasTerm(row.contextTerms, term));
   const bestTerms = getMatchedTerms(bestRow);
@@ -34,7 +34,7 @@ function findIntroducedPassages(section, passage) {
 /** Returns the text of a match's best passage, followed by the passages that complete it. */
 export function quoteMatch(query, { section, passageMatch: { passage } }) {
   const additions = passage.row
-    ? findRivalRows(query, section, passage)
+    ? findAlternativeRows(query, section, passage)
     : findIntroducedPassages(section, passage);
   if (additions.length > MAX_QUOTED_ROW_COUNT) return passage.text;
   const separator = additions[0]?.row ? '\n\n' : '\n';

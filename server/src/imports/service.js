@@ -34,7 +34,7 @@ const IMPORTERS = { installs: installImporter, serials: serialImporter };
 export const FILE_TOO_LARGE_MESSAGE = `This file is larger than the limit of ${formatMegabytes(LIMITS.csvBytes)}. Split it, and import each part.`;
 
 /** @returns {ImportPlan} */
-export function createRefusedPlan(message) {
+function createRefusedPlan(message) {
   return {
     rows: [],
     counts: { add: 0, update: 0, skip: 0 },

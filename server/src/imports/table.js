@@ -106,10 +106,10 @@ function readHeader(cells, columns) {
   cells.slice(0, MAX_COLUMN_COUNT).forEach((cell, index) => {
     const name = cell.trim();
     const column = findColumn(name, columns);
-    const twin = fields.find((field) => field.key === column?.key);
-    if (twin) {
+    const duplicateField = fields.find((field) => field.key === column?.key);
+    if (duplicateField) {
       throw new UnreadableFileError(
-        `The columns “${twin.name}” and “${name}” mean the same. Remove or rename one of them.`,
+        `The columns “${duplicateField.name}” and “${name}” mean the same. Remove or rename one of them.`,
       );
     }
     if (column) fields.push({ ...column, name, index });

@@ -23,13 +23,13 @@ async function writeDurably(filePath, source) {
     flush: true,
     highWaterMark: WRITE_BUFFER_BYTES,
   });
-  const isClosed = new Promise((resolve) => file.once('close', resolve));
+  const closePromise = new Promise((resolve) => file.once('close', resolve));
   try {
     await pipeline(source, file);
     await syncDirectory(directory);
     return file.bytesWritten;
   } catch (error) {
-    await isClosed;
+    await closePromise;
     await fs.rm(filePath, { force: true });
     throw error;
   }
@@ -77,7 +77,10 @@ export function createMediaStore(rootDirectory) {
 
     removeUpload: (fileName) => fs.rm(getUploadPath(fileName), { force: true }),
 
-    /** @param {string} key a content hash with an extension @param {Buffer} content */
+    /**
+     * @param {string} key a content hash with an extension
+     * @param {Buffer} content
+     */
     async saveGuideImage(key, content) {
       await fs.mkdir(guideDirectory, { recursive: true });
       const temporaryPath = getGuideImagePath(`${randomUUID()}.tmp`);

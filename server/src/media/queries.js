@@ -1,5 +1,3 @@
-import { getMediaKey } from '../../domain/media-key.js';
-
 export async function findMedia(client, installId, mediaId) {
   const { rows } = await client.query(
     `SELECT id, kind, file_name AS "fileName", content_type AS "contentType",
@@ -10,7 +8,7 @@ export async function findMedia(client, installId, mediaId) {
   return rows[0] ?? null;
 }
 
-/** Inserts a photo or a signature, and returns its remote key. */
+/** Inserts a photo or a signature. */
 export async function insertMedia(client, media) {
   await client.query({
     name: 'insert-media',
@@ -31,7 +29,6 @@ export async function insertMedia(client, media) {
       media.readBack && JSON.stringify(media.readBack),
     ],
   });
-  return getMediaKey(media.installId, media.id);
 }
 
 /** Reads, in one statement, what an upload needs to know about its id and its step. */

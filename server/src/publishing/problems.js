@@ -24,7 +24,10 @@ export class ContentError extends Error {
   }
 }
 
-/** @param {Problem[]} problems @throws {ContentError} when there is at least one */
+/**
+ * @param {Problem[]} problems
+ * @throws {ContentError} when there is at least one
+ */
 export function assertNoProblems(problems) {
   if (problems.length > 0) throw new ContentError(problems);
 }

@@ -28,7 +28,7 @@ function toPrintableText(text) {
     .replace(/[^\P{Cc}\n]/gu, ' ');
 }
 
-export function measureText(document, { text, style = TEXT_STYLES.body }, width) {
+function measureText(document, { text, style = TEXT_STYLES.body }, width) {
   return document
     .font(style.font)
     .fontSize(style.size)
@@ -36,7 +36,7 @@ export function measureText(document, { text, style = TEXT_STYLES.body }, width)
 }
 
 /** Draws wrapped text. Text that passes the bottom margin continues on a new page. */
-export function drawText(document, { text, style, align }, x, y, width) {
+function drawText(document, { text, style, align }, x, y, width) {
   applyStyle(document, style).text(toPrintableText(text), x, y, {
     width,
     align,

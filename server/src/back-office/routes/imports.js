@@ -20,7 +20,7 @@ const PAGES = {
 const confirmationSchema = z.object({ uploadId: z.guid() });
 
 const parseMultipartForm = multer({
-  limits: { fileSize: LIMITS.csvBytes + 1, files: 1, fields: 5 },
+  limits: { fileSize: LIMITS.csvBytes, files: 1, fields: 5 },
   defParamCharset: 'utf8',
 }).single('file');
 
