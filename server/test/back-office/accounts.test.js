@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { changeRole } from '../../src/account-administration/service.js';
 import { createTestAccount } from '../support/factories.js';
+import { createOfficeClient, signInToOffice, startOfficeServer } from '../support/office-client.js';
 import { createAssignedInstall } from '../support/scenarios.js';
 import { createTestContext } from '../support/environment.js';
-import { createOfficeClient, PASSWORD, setUpOffice, signInToOffice } from './office-client.js';
+import { PASSWORD } from '../support/sign-in.js';
 
 const NEW_PASSWORD = 'a brand new password';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 const postAccountForm = (accountId, action, fields) =>
   server.office.postForm(`/accounts/${accountId}/${action}`, fields);

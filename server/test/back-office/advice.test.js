@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
+import { startOfficeServer } from '../support/office-client.js';
 import {
   createAnsweredInstall,
   createCompleteInstall,
   createReturnedInstall,
 } from '../support/scenarios.js';
-import { setUpOffice } from './office-client.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 function postAdvice({ installId, deviceId }, comment = 'Check R') {
   return server.office.postForm(`/installs/${installId}/flags`, {

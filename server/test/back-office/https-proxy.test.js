@@ -4,8 +4,9 @@ import { after, test } from 'node:test';
 import supertest from 'supertest';
 
 import { createTestAccount } from '../support/factories.js';
+import { readFieldValue } from '../support/office-client.js';
+import { PASSWORD } from '../support/sign-in.js';
 import { startTestServer } from '../support/test-server.js';
-import { PASSWORD, readFieldValue } from './office-client.js';
 
 const server = await startTestServer({ PUBLIC_URL: 'https://lineset.example', TRUST_PROXY: '1' });
 after(() => server.close());

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { getBundle } from '../../src/installs/bundle.js';
 import { findRegistryEntry } from '../../src/registry/queries.js';
 import { assertRefusal } from '../support/assertions.js';
 import { createOfficeDevice, createTestAccount } from '../support/factories.js';
+import { collectNotifications, startOfficeServer } from '../support/office-client.js';
 import {
   createAnsweredInstall,
   createAssignedInstall,
@@ -14,9 +15,9 @@ import {
   createSubmittedInstall,
   returnInstall,
 } from '../support/scenarios.js';
-import { collectNotifications, setUpOffice } from './office-client.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 const readBundle = ({ installId }) => getBundle(server.context.pool, installId);
 const postChange = ({ installId }, path, fields) =>

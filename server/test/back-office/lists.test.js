@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
 import {
   countWaitingWork,
@@ -13,22 +13,17 @@ import { createInstall, createTestAccount } from '../support/factories.js';
 
 const INSTALL_COUNT = 2 * PAGE_SIZE + 3;
 
-let database;
-let pool;
+const { context, close } = await createTestContext();
+after(close);
+const { pool } = context;
 
-before(async () => {
-  database = await createTestContext();
-  ({ pool } = database.context);
-  const technician = await createTestAccount(database.context);
-  for (let index = 0; index < INSTALL_COUNT; index += 1) {
-    await createInstall(database.context, technician.id);
-  }
-  await pool.query(
-    `UPDATE installs SET status = 'submitted', submitted_at = now() - random() * interval '1 day'`,
-  );
-});
-
-after(() => database.close());
+const technician = await createTestAccount(context);
+for (let index = 0; index < INSTALL_COUNT; index += 1) {
+  await createInstall(context, technician.id);
+}
+await pool.query(
+  `UPDATE installs SET status = 'submitted', submitted_at = now() - random() * interval '1 day'`,
+);
 
 async function readAllRows(listPage, query = {}) {
   const page = await listPage(pool, query);

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
+import { collectNotifications, startOfficeServer } from '../support/office-client.js';
 import { createAnsweredInstall } from '../support/scenarios.js';
-import { collectNotifications, setUpOffice } from './office-client.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 async function createQuestion(text, fields) {
   const scenario = await createAnsweredInstall(server);

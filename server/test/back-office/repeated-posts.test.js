@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { createTestAccount } from '../support/factories.js';
+import { postFormTwice, readFieldValue, startOfficeServer } from '../support/office-client.js';
 import { createAssignedInstall, createSubmittedInstall } from '../support/scenarios.js';
-import { postFormTwice, readFieldValue, setUpOffice } from './office-client.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 const getStatuses = (responses) => responses.map(({ status }) => status).sort();
 

@@ -1,16 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import sharp from 'sharp';
 
 import { DEVICES_PER_PAGE } from '../../src/back-office/review-pages.js';
 import { createOfficeDevice } from '../support/factories.js';
 import { createImage } from '../support/images.js';
+import { readFieldValue, startOfficeServer } from '../support/office-client.js';
 import { createAssignedInstall, createSubmittedInstall } from '../support/scenarios.js';
-import { readFieldValue, setUpOffice } from './office-client.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 const getDeviceIds = (html) => html.match(/(?<=id="device-)[^"]+/g);
 

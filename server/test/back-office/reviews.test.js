@@ -1,16 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
-import { createAnsweredInstall, createSubmittedInstall } from '../support/scenarios.js';
 import {
   collectNotifications,
   readFieldValue,
-  setUpOffice,
   signInToOffice,
-} from './office-client.js';
+  startOfficeServer,
+} from '../support/office-client.js';
+import { createAnsweredInstall, createSubmittedInstall } from '../support/scenarios.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 const readReview = ({ installId }) => server.office.readPage(`/installs/${installId}/review`);
 const getStatus = async ({ phone }) => (await phone.readBundle()).install.status;

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { createTestAccount } from '../support/factories.js';
+import { createOfficeClient, signInToOffice, startOfficeServer } from '../support/office-client.js';
 import { createCompleteInstall } from '../support/scenarios.js';
-import { createOfficeClient, PASSWORD, setUpOffice, signInToOffice } from './office-client.js';
+import { PASSWORD } from '../support/sign-in.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 const createReviewer = () =>
   createTestAccount(server.context, { role: 'reviewer', password: PASSWORD });

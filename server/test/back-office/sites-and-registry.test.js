@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { registerSerial } from '../support/factories.js';
+import { startOfficeServer } from '../support/office-client.js';
 import {
   createAnsweredInstall,
   createAssignedInstall,
@@ -10,9 +11,9 @@ import {
   createReturnedInstall,
   createSubmittedInstall,
 } from '../support/scenarios.js';
-import { setUpOffice } from './office-client.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 function getSiteFields(overrides) {
   const address = { name: randomUUID(), addressLine: '1 Main St', city: 'Tacoma' };

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import {
   createOfficeClient,
-  PASSWORD,
   readFieldValue,
-  setUpOffice,
   signInToOffice,
-} from './office-client.js';
+  startOfficeServer,
+} from '../support/office-client.js';
+import { PASSWORD } from '../support/sign-in.js';
 
 const SITE = {
   name: 'Deli',
@@ -18,7 +18,8 @@ const SITE = {
 };
 const RESTORED_NOTES = />Ring &lt;twice&gt; &amp; wait<\/textarea>/;
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 function postStaleSite({ agent }) {
   return agent

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { text } from 'node:stream/consumers';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
 import Papa from 'papaparse';
 
@@ -15,15 +15,11 @@ import {
 } from '../support/file-fixtures.js';
 
 const EMAIL = 'technician@example.com';
-let context;
-let close;
 
-before(async () => {
-  ({ context, close } = await createTestContext());
-  await insertFileTemplate(context);
-  await insertAccount(context.pool, { email: EMAIL, displayName: 'Zoë Reyes', role: 'technician' });
-});
-after(() => close());
+const { context, close } = await createTestContext();
+after(close);
+await insertFileTemplate(context);
+await insertAccount(context.pool, { email: EMAIL, displayName: 'Zoë Reyes', role: 'technician' });
 
 /** A page size of one makes every test cross page boundaries. */
 function exportText() {

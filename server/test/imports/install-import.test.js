@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { LIMITS } from '../../domain/limits.js';
 import { insertAccount } from '../../src/accounts/queries.js';
@@ -21,20 +21,15 @@ import {
 } from '../support/file-fixtures.js';
 
 const EMAIL = 'technician@example.com';
-let context;
-let close;
-let technician;
 
 function createTechnician(email) {
   return insertAccount(context.pool, { email, displayName: 'Sam Reyes', role: 'technician' });
 }
 
-before(async () => {
-  ({ context, close } = await createTestContext());
-  await insertFileTemplate(context);
-  technician = await createTechnician(EMAIL);
-});
-after(() => close());
+const { context, close } = await createTestContext();
+after(close);
+await insertFileTemplate(context);
+const technician = await createTechnician(EMAIL);
 
 async function countRows() {
   const { rows } = await context.pool.query(

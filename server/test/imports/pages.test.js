@@ -1,19 +1,20 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { LIMITS } from '../../domain/limits.js';
+import { createTestAccount } from '../support/factories.js';
+import { INSTALLS_HEADER, createInstallLine } from '../support/file-fixtures.js';
 import {
   createOfficeClient,
   readFieldValue,
-  setUpOffice,
   signInToOffice,
-} from '../back-office/office-client.js';
-import { createTestAccount } from '../support/factories.js';
-import { INSTALLS_HEADER, createInstallLine } from '../support/file-fixtures.js';
+  startOfficeServer,
+} from '../support/office-client.js';
 import { createAssignedInstall } from '../support/scenarios.js';
 
-const server = setUpOffice();
+const server = await startOfficeServer();
+after(server.close);
 
 async function uploadInstalls(content, token) {
   const csrfToken =

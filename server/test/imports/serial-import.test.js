@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { insertAccount } from '../../src/accounts/queries.js';
 import { runImport } from '../../src/imports/service.js';
@@ -13,14 +13,9 @@ import {
   insertFileTemplate,
 } from '../support/file-fixtures.js';
 
-let context;
-let close;
-
-before(async () => {
-  ({ context, close } = await createTestContext());
-  await insertFileTemplate(context);
-});
-after(() => close());
+const { context, close } = await createTestContext();
+after(close);
+await insertFileTemplate(context);
 
 async function findRegistryRow(serial) {
   const { rows } = await context.pool.query(

@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { createAccessToken } from '../../src/auth/access-tokens.js';
+import { runCli } from '../support/cli.js';
 import { createTestAccount } from '../support/factories.js';
 import {
   INSTALLS_HEADER,
@@ -15,7 +13,6 @@ import {
 import { connectSocket, waitForEvent } from '../support/socket.js';
 import { startTestServer } from '../support/test-server.js';
 
-const CLI_PATH = fileURLToPath(new URL('../../src/cli/index.js', import.meta.url));
 const TEST_TIMEOUT_MS = 60_000;
 
 const { url, context, env, close } = await startTestServer();
@@ -25,7 +22,8 @@ await insertFileTemplate(context);
 async function importInstallsThroughCli(lines) {
   const filePath = path.join(env.MEDIA_DIRECTORY, 'installs.csv');
   await fs.writeFile(filePath, [INSTALLS_HEADER, ...lines].join('\n'));
-  await promisify(execFile)(process.execPath, [CLI_PATH, 'import-installs', filePath], { env });
+  const { status, stderr } = runCli(env, ['import-installs', filePath]);
+  assert.equal(status, 0, stderr);
 }
 
 test('notifies every technician of a CLI import', { timeout: TEST_TIMEOUT_MS }, async (t) => {

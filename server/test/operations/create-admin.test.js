@@ -1,18 +1,15 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import { after, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { verifyCredentials } from '../../src/auth/credentials.js';
+import { runCli } from '../support/cli.js';
 import { createTestContext } from '../support/environment.js';
 import { createTestAccount } from '../support/factories.js';
 
-const CLI_PATH = fileURLToPath(new URL('../../src/cli/index.js', import.meta.url));
 const { context, env, close } = await createTestContext();
 after(close);
 
 function createAdmin(email, { options = [], input } = {}) {
-  const cliArguments = [CLI_PATH, 'create-admin', '--email', email, '--name', 'Ada', ...options];
-  return spawnSync(process.execPath, cliArguments, { env, input, encoding: 'utf8' });
+  return runCli(env, ['create-admin', '--email', email, '--name', 'Ada', ...options], input);
 }
 
 test('creates an admin who can sign in with the printed password', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
@@ -18,20 +18,15 @@ import { importThermostatInstall, insertFileTemplate } from '../support/file-fix
 
 const EMAIL = 'technician@example.com';
 const LOCKOUT = { system: 'Heat pump', lockout: { text: '-18', unit: '°C' } };
-let context;
-let close;
-let account;
 
-before(async () => {
-  ({ context, close } = await createTestContext());
-  await insertFileTemplate(context);
-  account = await insertAccount(context.pool, {
-    email: EMAIL,
-    displayName: 'Łukasz Nguyễn',
-    role: 'technician',
-  });
+const { context, close } = await createTestContext();
+after(close);
+await insertFileTemplate(context);
+const account = await insertAccount(context.pool, {
+  email: EMAIL,
+  displayName: 'Łukasz Nguyễn',
+  role: 'technician',
 });
-after(() => close());
 
 async function saveAnswers({ installId, deviceIds }, valuesByStepId) {
   await context.pool.query(

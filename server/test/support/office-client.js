@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { after, before } from 'node:test';
 
 import supertest from 'supertest';
 
-import { createTestAccount } from '../support/factories.js';
-import { startTestServer } from '../support/test-server.js';
-
-export const PASSWORD = 'correct horse battery';
+import { createTestAccount } from './factories.js';
+import { PASSWORD } from './sign-in.js';
+import { startTestServer } from './test-server.js';
 
 export function readFieldValue(html, name) {
   return new RegExp(`name="${name}" value="([^"]*)"`).exec(html)?.[1];
@@ -48,15 +46,11 @@ export function postFormTwice(office, path, fields) {
   return Promise.all([office.postForm(path, form), office.postForm(path, form)]);
 }
 
-/** Starts one server for the test file. `office` is a signed-in admin. */
-export function setUpOffice() {
-  const fixture = {};
-  before(async () => {
-    Object.assign(fixture, await startTestServer());
-    fixture.office = await signInToOffice(fixture, { role: 'admin', displayName: 'Ada Admin' });
-  });
-  after(() => fixture.close());
-  return fixture;
+/** Starts a test server. Its `office` is the client of a signed-in admin. */
+export async function startOfficeServer() {
+  const server = await startTestServer();
+  const office = await signInToOffice(server, { role: 'admin', displayName: 'Ada Admin' });
+  return { ...server, office };
 }
 
 /** Returns a list that collects the socket notifications for one account from now on. */
