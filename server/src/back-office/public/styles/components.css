@@ -234,6 +234,11 @@ progress::-moz-progress-bar {
   gap: 8px;
   white-space: nowrap;
 }
+td .progress {
+  flex-direction: column-reverse;
+  align-items: flex-start;
+  gap: 4px;
+}
 
 .live-region {
   position: absolute;
