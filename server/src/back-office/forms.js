@@ -2,6 +2,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 
 import { CatalogueError } from '../catalogue-error.js';
+import { redirectWithSession } from './session.js';
 
 export const EMPTY_FORM = Object.freeze({ values: {}, fieldErrors: {}, message: null });
 export const MAX_COMMENT_LENGTH = 2000;
@@ -86,5 +87,5 @@ export function getIdempotencyKey({ body }) {
 /** Redirects after a successful post. The next page shows `message` once. */
 export function redirectWithMessage(response, url, message) {
   response.req.session.flashMessage = message;
-  response.redirect(303, url);
+  return redirectWithSession(response, url);
 }

@@ -1,3 +1,5 @@
+import { promisify } from 'node:util';
+
 import connectPgSimple from 'connect-pg-simple';
 import { csrfSync } from 'csrf-sync';
 import session from 'express-session';
@@ -29,6 +31,16 @@ export function createSessionMiddleware({ config, pool }) {
       maxAge: IDLE_TIMEOUT_MS,
     },
   });
+}
+
+/**
+ * Redirects once the changed session is stored. express-session otherwise sends the headers first,
+ * and the browser's next request can read the session as it was.
+ */
+export async function redirectWithSession(response, url) {
+  const { session: requestSession } = response.req;
+  await promisify(requestSession.save).call(requestSession);
+  response.redirect(303, url);
 }
 
 /** Sets `response.locals.account`, unless the account's sessions were revoked after its sign-in. */

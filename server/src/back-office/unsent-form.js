@@ -1,7 +1,7 @@
 import querystring from 'node:querystring';
 
 import { createDraftForm } from './forms.js';
-import { csrf } from './session.js';
+import { csrf, redirectWithSession } from './session.js';
 
 // A form that is posted after its session ended is not applied. Its page is shown again with the
 // typed values, after a sign-in if one is needed.
@@ -30,7 +30,7 @@ export function keepStaleForm(request, response, next) {
   const unsentForm = !csrf.isRequestValid(request) && serializeTypedValues(request);
   if (!unsentForm) return next();
   request.session.unsentForm = { url: request.originalUrl, query: unsentForm };
-  return response.redirect(303, request.originalUrl);
+  return redirectWithSession(response, request.originalUrl);
 }
 
 export function restoreUnsentForm({ session, originalUrl }, response, next) {

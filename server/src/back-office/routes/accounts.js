@@ -34,7 +34,7 @@ function getAccountTarget({ params }, response) {
 }
 
 function redirectToAccount(response, { accountId }, message) {
-  redirectWithMessage(response, `/office/accounts/${accountId}`, message);
+  return redirectWithMessage(response, `/office/accounts/${accountId}`, message);
 }
 
 export function createAccountRouter(context) {
@@ -65,7 +65,7 @@ export function createAccountRouter(context) {
   async function submitInvitation({ body, session }, response) {
     const actorId = response.locals.account.id;
     session.newLink = await inviteAccount(context, { ...invitationSchema.parse(body), actorId });
-    redirectToAccount(response, session.newLink, 'Account created.');
+    await redirectToAccount(response, session.newLink, 'Account created.');
   }
 
   async function submitLink(request, response) {
@@ -73,23 +73,27 @@ export function createAccountRouter(context) {
       context,
       getAccountTarget(request, response),
     );
-    redirectToAccount(response, request.params, 'Link created. Earlier links no longer work.');
+    await redirectToAccount(
+      response,
+      request.params,
+      'Link created. Earlier links no longer work.',
+    );
   }
 
   async function submitRole(request, response) {
     const { role } = roleSchema.parse(request.body);
     await changeRole(context, { ...getAccountTarget(request, response), role });
-    redirectToAccount(response, request.params, 'Role saved.');
+    await redirectToAccount(response, request.params, 'Role saved.');
   }
 
   async function submitDeactivation(request, response) {
     await deactivateAccount(context, getAccountTarget(request, response));
-    redirectToAccount(response, request.params, 'Account deactivated.');
+    await redirectToAccount(response, request.params, 'Account deactivated.');
   }
 
   async function submitReactivation(request, response) {
     await reactivateAccount(context, getAccountTarget(request, response));
-    redirectToAccount(response, request.params, 'Account reactivated.');
+    await redirectToAccount(response, request.params, 'Account reactivated.');
   }
 
   return Router()

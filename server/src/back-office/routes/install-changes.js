@@ -21,7 +21,7 @@ import {
 import { getInstallTarget, loadInstallView } from '../install-view.js';
 
 function redirectToInstall({ params }, response, message) {
-  redirectWithMessage(response, `/office/installs/${params.installId}`, message);
+  return redirectWithMessage(response, `/office/installs/${params.installId}`, message);
 }
 
 /** The forms that change an existing install, each on a page of its own. */
@@ -35,7 +35,7 @@ export function createInstallChangeRouter(context) {
   async function submitReschedule(request, response) {
     const fields = scheduleSchema.parse(request.body);
     await rescheduleInstall(context, { ...getInstallTarget(request, response), ...fields });
-    redirectToInstall(request, response, 'Install rescheduled.');
+    await redirectToInstall(request, response, 'Install rescheduled.');
   }
 
   async function showReassign({ params }, response) {
@@ -53,7 +53,7 @@ export function createInstallChangeRouter(context) {
     const install = requireRecord(await findInstallSummary(pool, request.params.installId));
     if (isWorkUnderWay(install) && !request.body.wasWarned) throw new OfficeError('work_under_way');
     await reassignInstall(context, { ...getInstallTarget(request, response), ...fields });
-    redirectToInstall(request, response, 'Install reassigned.');
+    await redirectToInstall(request, response, 'Install reassigned.');
   }
 
   async function showAddDevice({ params }, response) {
@@ -63,7 +63,7 @@ export function createInstallChangeRouter(context) {
   async function submitDevice(request, response) {
     const fields = deviceSchema.parse(request.body);
     await addPlannedDevice(context, { ...getInstallTarget(request, response), ...fields });
-    redirectToInstall(request, response, `${fields.label} added.`);
+    await redirectToInstall(request, response, `${fields.label} added.`);
   }
 
   async function showRemoveDevice({ params: { installId, deviceId } }, response) {
@@ -84,7 +84,7 @@ export function createInstallChangeRouter(context) {
       ...removalSchema.parse(request.body),
       deviceId: request.params.deviceId,
     });
-    redirectToInstall(request, response, 'Device removed. Checkout no longer waits for it.');
+    await redirectToInstall(request, response, 'Device removed. Checkout no longer waits for it.');
   }
 
   const router = Router();

@@ -52,7 +52,7 @@ export function createInstallRouter(context) {
       siteId: request.params.siteId,
       actorId: response.locals.account.id,
     });
-    redirectWithMessage(response, `/office/installs/${id}`, 'Install created and assigned.');
+    await redirectWithMessage(response, `/office/installs/${id}`, 'Install created and assigned.');
   }
 
   async function showInstall({ params: { installId } }, response) {

@@ -76,7 +76,7 @@ export function createQuestionRouter(context) {
     const fieldName = getReplyFieldName(questionId);
     const { [fieldName]: reply } = z.object({ [fieldName]: replySchema }).parse(request.body);
     await replyToQuestion(context, { ...getInstallTarget(request, response), questionId, reply });
-    redirectWithMessage(response, '/office/questions', 'Reply sent.');
+    await redirectWithMessage(response, '/office/questions', 'Reply sent.');
   }
 
   return Router()

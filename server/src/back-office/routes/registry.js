@@ -30,7 +30,7 @@ export function createRegistryRouter(context) {
       actorId: response.locals.account.id,
       idempotencyKey: getIdempotencyKey(request),
     });
-    redirectWithMessage(
+    await redirectWithMessage(
       response,
       `/office/registry/${encodeURIComponent(serial)}`,
       'Serial released. It can be commissioned again.',

@@ -84,7 +84,7 @@ export function createReviewRouter(context) {
       await approveInstall(context, review);
     }
     const message = decision === 'return' ? 'Returned to the technician.' : 'Install approved.';
-    redirectWithMessage(response, `/office/installs/${review.installId}/review`, message);
+    await redirectWithMessage(response, `/office/installs/${review.installId}/review`, message);
   }
 
   async function submitAdvice(request, response) {

@@ -7,7 +7,7 @@ import { MAX_EMAIL_LENGTH } from '../../accounts/email.js';
 import { verifyCredentials } from '../../auth/credentials.js';
 import { OfficeError } from '../../office-errors.js';
 import { createRequiredTextSchema, handleForm } from '../forms.js';
-import { requireAccount, verifyCsrfToken } from '../session.js';
+import { redirectWithSession, requireAccount, verifyCsrfToken } from '../session.js';
 
 const signInSchema = z.object({
   email: createRequiredTextSchema(MAX_EMAIL_LENGTH, 'Enter your email.'),
@@ -39,7 +39,7 @@ export function createSignInRouter(context) {
     request.session.sessionVersion = account.sessionVersion;
     const returnTo = returnPathSchema.parse(request.query.returnTo);
     if (unsentForm) request.session.unsentForm = { url: returnTo, query: unsentForm };
-    response.redirect(303, returnTo);
+    await redirectWithSession(response, returnTo);
   }
 
   async function signOut(request, response) {

@@ -42,7 +42,7 @@ export function createSiteRouter(context) {
     const { id } = await createSite(context, { ...siteSchema.parse(request.body), actorId });
     const url =
       request.query.next === 'install' ? `/office/installs/new/${id}` : `/office/sites/${id}`;
-    redirectWithMessage(response, url, 'Site created.');
+    await redirectWithMessage(response, url, 'Site created.');
   }
 
   async function showSite(request, response) {
@@ -58,7 +58,7 @@ export function createSiteRouter(context) {
   async function submitSiteChanges({ params: { siteId }, body }, response) {
     const actorId = response.locals.account.id;
     await updateSite(context, { ...siteSchema.parse(body), siteId, actorId });
-    redirectWithMessage(response, `/office/sites/${siteId}`, 'Site saved.');
+    await redirectWithMessage(response, `/office/sites/${siteId}`, 'Site saved.');
   }
 
   return Router()
