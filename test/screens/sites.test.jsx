@@ -121,8 +121,11 @@ test("adds the date to yesterday's sync time when the app returns, still offline
   expect(screen.getByText(/^Ready offline · synced \w{3} \d+ \w{3}, /)).toBeOnTheScreen();
 });
 
-test("shows no programmer's text when a download fails unexpectedly", async () => {
-  const getBundle = () => Promise.reject(new TypeError('undefined is not a function'));
+test.each([
+  ['an error with no code', new TypeError('undefined is not a function')],
+  ["a native module's error", Object.assign(new Error('Call rejected'), { code: 'ERR_NATIVE' })],
+])("shows no programmer's text when a download fails with %s", async (_description, error) => {
+  const getBundle = () => Promise.reject(error);
   await renderApp({
     bundles: buildBundles('small'),
     isDownloaded: false,
