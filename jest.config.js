@@ -25,7 +25,6 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@fortawesome/react-native',
   '@reduxjs',
   'react-redux',
   'immer',
@@ -62,6 +61,8 @@ const nodeProject = {
 
 export default {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The default leaves a core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // The first test of a file also pays for transpiling React Native on a cold cache.
   testTimeout: 60_000,
 };
