@@ -1,6 +1,7 @@
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { faBars } from '@fortawesome/free-solid-svg-icons/faBars';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,21 +14,25 @@ import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './ScreenHeader.styles';
 
-/** The navy header. A drawer screen gets the menu button, any other Back. Children go below. */
-const ScreenHeader = ({ title, subtitle, actions, children }) => {
+const LeadingButton = memo(function LeadingButton() {
   const { t } = useTranslation('common');
-  const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const leadingButton = navigation.openDrawer
+  const buttonProps = navigation.openDrawer
     ? { icon: faBars, label: t('openMenu'), onPress: () => navigation.openDrawer() }
     : { icon: faArrowLeft, label: t('goBack'), onPress: () => navigation.goBack() };
+  return <IconButton color="onHeader" {...buttonProps} />;
+});
+
+/** The navy header. A drawer screen gets the menu button, any other Back. Children go below. */
+const ScreenHeader = ({ title, subtitle, actions, children }) => {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
         <View style={styles.bar}>
-          <IconButton color="onHeader" {...leadingButton} />
+          <LeadingButton />
           <View style={styles.titles}>
             <AppText role="heading" variant="title" color="onHeader" numberOfLines={1}>
               {title}

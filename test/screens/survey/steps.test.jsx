@@ -88,6 +88,17 @@ describe('saving', () => {
     expect(await findHeading('Harbor Grill #214')).toBeOnTheScreen();
   });
 
+  test('a failed save does not carry over to the next step', async () => {
+    fillStorage(await renderStep('Kitchen', 'thermostat-id'));
+    await typeText('ID', 'A4C1');
+    await press('Next');
+    await press('Leave');
+
+    await press('Next');
+
+    expect(await screen.findByText(/^Step 3 of \d+ · Saved$/)).toBeOnTheScreen();
+  });
+
   test('shows an answer that arrives from another phone', async () => {
     const app = await renderStep('Kitchen', 'thermostat-note');
     const updatedAt = new Date().toISOString();

@@ -14,7 +14,8 @@ import ExchangeView from './ExchangeView';
 import QuestionComposer from './QuestionComposer';
 import { useConversation } from './useConversation';
 
-const StepAssistantSheet = ({ isVisible, onClose, target }) => {
+/** The assistant for the step `target`. The conversation and any unsent text last until unmount. */
+const AssistantSheet = ({ isVisible, onClose, target }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -80,15 +81,5 @@ const StepAssistantSheet = ({ isVisible, onClose, target }) => {
     </BottomSheet>
   );
 };
-
-/** The conversation and any unsent text outlast closing the sheet, and reset with the step. */
-const AssistantSheet = ({ isVisible, onClose, installId, deviceId, stepId }) => (
-  <StepAssistantSheet
-    key={`${deviceId}:${stepId}`}
-    isVisible={isVisible}
-    onClose={onClose}
-    target={{ installId, deviceId, stepId }}
-  />
-);
 
 export default AssistantSheet;

@@ -1,5 +1,5 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -19,6 +19,7 @@ import SetpointStep from './steps/SetpointStep';
 import WiringStep from './steps/WiringStep';
 import SurveyLayout from './SurveyLayout';
 import { useAnswerForm } from './useAnswerForm';
+import { usePageState } from './usePageState';
 import { useSurveyNavigation } from './useSurveyNavigation';
 import { useUnsavedGuard } from './useUnsavedGuard';
 
@@ -33,21 +34,24 @@ const STEP_COMPONENTS = {
 
 const AUTO_ADVANCE_DELAYS_MS = { choice: 300, identifier: 900 };
 
-/** The page of one template step. */
+/** The page of a template step. It stays mounted between steps, so it uses `usePageState`. */
 const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const { t } = useTranslation('survey');
   const { step } = stepEvaluation;
   const deviceId = evaluation.device.id;
-  const target = { installId, deviceId, stepId: step.id };
+  const target = useMemo(
+    () => ({ installId, deviceId, stepId: step.id }),
+    [installId, deviceId, step.id],
+  );
   const isEditable = useSelector((state) =>
     selectIsStepEditable(state, installId, deviceId, step.id),
   );
   const form = useAnswerForm(target, stepEvaluation);
-  const { leaveStep, dialogProps } = useUnsavedGuard(form);
+  const { leaveStep, dialogProps } = useUnsavedGuard(target, form);
   const { openStep, openPreviousStep, openNextStep, openNextUnansweredStep } =
     useSurveyNavigation(target);
-  const [wasBlank] = useState(stepEvaluation.isBlank);
-  const [advanceRequest, setAdvanceRequest] = useState(null);
+  const [wasBlank] = usePageState(target, stepEvaluation.isBlank);
+  const [advanceRequest, setAdvanceRequest] = usePageState(target, null);
   const StepComponent = STEP_COMPONENTS[step.kind];
   const isValid = form.status === 'valid';
 

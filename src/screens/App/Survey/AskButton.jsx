@@ -1,4 +1,5 @@
 import { faCommentDots } from '@fortawesome/free-solid-svg-icons/faCommentDots';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -24,4 +25,4 @@ const AskButton = ({ onPress }) => {
   );
 };
 
-export default AskButton;
+export default memo(AskButton);

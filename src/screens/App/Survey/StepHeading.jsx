@@ -1,4 +1,5 @@
 import { faLightbulb } from '@fortawesome/free-solid-svg-icons/faLightbulb';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@components/atoms/AppText';
@@ -28,4 +29,4 @@ const StepHeading = ({ target, step }) => {
   );
 };
 
-export default StepHeading;
+export default memo(StepHeading);

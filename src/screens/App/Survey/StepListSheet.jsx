@@ -12,7 +12,7 @@ import { TONES } from '@themes/colors';
 import StepRow from './StepRow';
 
 /** Lists a device's pages with their answers, and jumps to any of them. */
-const StepListSheet = ({ isVisible, evaluation, openStepId, onOpenStep, onClose }) => {
+const StepListSheet = ({ evaluation, openStepId, onOpenStep, onClose }) => {
   const { t } = useTranslation('survey');
   const { colors } = useTheme();
   const { commissionState } = evaluation.device;
@@ -27,7 +27,7 @@ const StepListSheet = ({ isVisible, evaluation, openStepId, onOpenStep, onClose 
   });
 
   return (
-    <BottomSheet isVisible={isVisible} title={t('stepList')} onClose={onClose}>
+    <BottomSheet isVisible title={t('stepList')} onClose={onClose}>
       <Card isDivided>
         {evaluation.steps.map((stepEvaluation) => (
           <StepRow

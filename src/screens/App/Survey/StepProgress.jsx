@@ -1,4 +1,5 @@
 import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import Icon from '@components/atoms/Icon';
@@ -30,4 +31,4 @@ const StepProgress = ({ evaluation, pageIndex, label, onPress }) => {
   );
 };
 
-export default StepProgress;
+export default memo(StepProgress);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionDock from '@components/organisms/ActionDock';
@@ -13,10 +13,12 @@ import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
 import { useAutoAdvance } from './useAutoAdvance';
+import { getPageKey, usePageState } from './usePageState';
 
 /**
  * The header, sheets and docked buttons around a survey page. `primary` is Button props, and
- * `autoAdvance` is for `useAutoAdvance`; an open sheet suspends it.
+ * `autoAdvance` is for `useAutoAdvance`; an open sheet suspends it. The header and the dock stay
+ * mounted when `target` changes; the children and the scroll position reset.
  */
 const SurveyLayout = ({
   target,
@@ -30,42 +32,55 @@ const SurveyLayout = ({
   children,
 }) => {
   const { t } = useTranslation('survey');
-  const [openSheet, setOpenSheet] = useState(null);
+  const [openSheet, setOpenSheet] = usePageState(target, null);
+  const [hasOpenedAssistant, setHasOpenedAssistant] = usePageState(target, false);
   const pageIndex = getPageIndex(evaluation, target.stepId);
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
   useAndroidBack(onBack);
   useAutoAdvance(openSheet ? null : autoAdvance);
 
   const closeSheet = () => setOpenSheet(null);
+  const openStepList = useCallback(() => setOpenSheet('steps'), [setOpenSheet]);
+  const openAssistant = useCallback(() => {
+    setHasOpenedAssistant(true);
+    setOpenSheet('assistant');
+  }, [setHasOpenedAssistant, setOpenSheet]);
 
   return (
     <Screen>
       <ScreenHeader
         title={evaluation.device.label}
         subtitle={`${position} · ${t(`saveState.${saveState}`)}`}
-        actions={<AskButton onPress={() => setOpenSheet('assistant')} />}
+        actions={<AskButton onPress={openAssistant} />}
       >
         <StepProgress
           evaluation={evaluation}
           pageIndex={pageIndex}
           label={`${t('stepList')}, ${position}`}
-          onPress={() => setOpenSheet('steps')}
+          onPress={openStepList}
         />
       </ScreenHeader>
-      <ScreenScrollView>{children}</ScreenScrollView>
+      <ScreenScrollView key={getPageKey(target)}>{children}</ScreenScrollView>
       <ActionDock
         caption={dockCaption}
         secondary={{ label: t('back'), onPress: onBack }}
         primary={primary}
       />
-      <AssistantSheet isVisible={openSheet === 'assistant'} onClose={closeSheet} {...target} />
-      <StepListSheet
-        isVisible={openSheet === 'steps'}
-        evaluation={evaluation}
-        openStepId={target.stepId}
-        onOpenStep={onOpenStep}
-        onClose={closeSheet}
-      />
+      {hasOpenedAssistant && (
+        <AssistantSheet
+          isVisible={openSheet === 'assistant'}
+          onClose={closeSheet}
+          target={target}
+        />
+      )}
+      {openSheet === 'steps' && (
+        <StepListSheet
+          evaluation={evaluation}
+          openStepId={target.stepId}
+          onOpenStep={onOpenStep}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 };

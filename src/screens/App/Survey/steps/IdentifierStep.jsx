@@ -12,7 +12,7 @@ import { useStyles } from '@hooks/useStyles';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
-import { useCameraPermission } from '../camera/useCameraPermission';
+import { useIsCameraDenied } from '../camera/useCameraPermission';
 import { createStyles } from './IdentifierStep.styles';
 import ProblemNotice from './ProblemNotice';
 import ScanBatchButton from './ScanBatchButton';
@@ -21,8 +21,8 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { permission } = useCameraPermission();
-  const canScan = isEditable && permission !== 'denied';
+  const isCameraDenied = useIsCameraDenied();
+  const canScan = isEditable && !isCameraDenied;
   const isValid = form.status === 'valid';
 
   const openScanner = (cameraParams) => {

@@ -16,7 +16,7 @@ import { useStyles } from '@hooks/useStyles';
 import { selectStepPhotos } from '@store/selectors';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
-import { useCameraPermission } from '../camera/useCameraPermission';
+import { useIsCameraDenied } from '../camera/useCameraPermission';
 import { createStyles } from './PhotoStep.styles';
 import PhotoTile from './PhotoTile';
 
@@ -24,7 +24,7 @@ const PhotoStep = ({ target, step, isEditable }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { permission } = useCameraPermission();
+  const isCameraDenied = useIsCameraDenied();
   const { installId, deviceId, stepId } = target;
   const photos = useSelector((state) => selectStepPhotos(state, installId, deviceId, stepId));
   const minPhotos = getMinPhotos(step);
@@ -46,9 +46,7 @@ const PhotoStep = ({ target, step, isEditable }) => {
           style={styles.progress}
         />
       </View>
-      {isEditable && permission === 'denied' && (
-        <CameraAccessNotice message={t('photo.accessMessage')} />
-      )}
+      {isEditable && isCameraDenied && <CameraAccessNotice message={t('photo.accessMessage')} />}
       {isEditable && isFull && (
         <Notice tone="warning" message={t('photo.limit', { limit: LIMITS.photosPerStep })} />
       )}
@@ -63,7 +61,7 @@ const PhotoStep = ({ target, step, isEditable }) => {
             style={styles.tile}
           />
         ))}
-        {isEditable && !isFull && permission !== 'denied' && (
+        {isEditable && !isFull && !isCameraDenied && (
           <Touchable
             onPress={() => navigation.navigate('Camera', target)}
             style={[styles.addTile, photos.length > 0 ? styles.tile : styles.firstAddTile]}
