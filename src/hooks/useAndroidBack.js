@@ -1,19 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Calls `onBack` instead of closing the focused screen. An open sheet still closes first. */
 export function useAndroidBack(onBack, isEnabled = true) {
-  const isActive = useIsFocused() && isEnabled;
+  const navigation = useNavigation();
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     let subscription;
     // The newest listener runs first. When the app starts on this screen, the navigation container
     // adds its own after this effect.
     const timerId = setTimeout(() => {
       subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (!navigation.isFocused()) return false;
         handleBack();
         return true;
       });
@@ -22,5 +23,5 @@ export function useAndroidBack(onBack, isEnabled = true) {
       clearTimeout(timerId);
       subscription?.remove();
     };
-  }, [isActive]);
+  }, [isEnabled, navigation]);
 }

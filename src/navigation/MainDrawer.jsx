@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 
+import Deferred from '@components/atoms/Deferred';
 import GuideScreen from '@screens/App/Guide/GuideScreen';
 import QuestionsScreen from '@screens/App/Questions/QuestionsScreen';
 import SettingsScreen from '@screens/App/Settings/SettingsScreen';
@@ -15,7 +16,11 @@ const SCREEN_OPTIONS = {
   drawerStyle: { overflow: 'hidden' },
 };
 
-const renderMenu = ({ state, navigation }) => <DrawerMenu state={state} navigation={navigation} />;
+const renderMenu = ({ state, navigation }) => (
+  <Deferred>
+    <DrawerMenu state={state} navigation={navigation} />
+  </Deferred>
+);
 
 const MainDrawer = () => (
   <Drawer.Navigator drawerContent={renderMenu} screenOptions={SCREEN_OPTIONS}>

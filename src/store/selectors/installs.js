@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { canEditInstall, getEvaluation } from '@repositories/localEvaluation.js';
+import { canEditInstall } from '@repositories/localEvaluation.js';
+import { getDeviceViews } from '@repositories/localView.js';
 import { findSubmitRecord } from '@repositories/records.js';
 import {
   EMPTY_ARRAY,
@@ -23,7 +24,6 @@ import { getStableArray } from './stableArray.js';
  * @property {boolean} isReassigned
  * @property {boolean} isOpen the technician may edit something
  * @property {{ state: 'none' | 'queued' | 'sending', canCancel: boolean, error: object | null }} submit
- * @property {{ doneStepCount: number, totalStepCount: number } | null} progress
  */
 
 function selectSubmitState({ tables, activity }, installId) {
@@ -64,17 +64,13 @@ const selectListedInstall = createSelector(
 const selectInstallView = createSelector(
   [
     selectListedInstall,
-    ({ tables }, installId) => getEvaluation(tables, installId),
+    ({ tables }, installId) => getDeviceViews(tables, installId)?.length,
     ({ tables }, installId) => getOutboxItems(tables, installId).length,
   ],
-  (install, evaluation, unsentCount) => ({
+  (install, deviceCount, unsentCount) => ({
     ...install,
-    deviceCount: evaluation?.devices.length ?? install.deviceCount,
+    deviceCount: deviceCount ?? install.deviceCount,
     unsentCount,
-    progress: evaluation && {
-      doneStepCount: evaluation.doneStepCount,
-      totalStepCount: evaluation.totalStepCount,
-    },
   }),
 );
 
@@ -92,8 +88,8 @@ const sortInstallIds = weakMapMemoize((installs) =>
 );
 
 /**
- * Leaves out the counts, so that listing the installs at launch evaluates none of them.
- * @returns {Omit<InstallView, 'unsentCount' | 'progress'>[]} in scheduled order
+ * Leaves out the counts, so that listing the installs at launch reads none of their devices.
+ * @returns {Omit<InstallView, 'unsentCount'>[]} in scheduled order
  */
 export function selectInstalls(state) {
   const installIds = sortInstallIds(state.tables.installs);

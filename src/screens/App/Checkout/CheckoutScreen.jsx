@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
+import Deferred from '@components/atoms/Deferred';
 import SectionTitle from '@components/atoms/SectionTitle';
 import Notice from '@components/molecules/Notice';
 import OfflineBanner from '@components/molecules/OfflineBanner';
@@ -104,13 +105,15 @@ const CheckoutScreen = ({ route, navigation }) => {
         }
         ListFooterComponent={
           <View style={styles.block}>
-            <UploadPanel installId={installId} />
-            <AppText role="heading" variant="subtitle" style={styles.signOffTitle}>
-              {t('signOff.title')}
-            </AppText>
-            <ManagerNameField installId={installId} isEditable={install.isOpen} />
-            <SignatureBox installId={installId} isEditable={install.isOpen} />
-            <ChangesSinceSigning installId={installId} isEditable={install.isOpen} />
+            <Deferred>
+              <UploadPanel installId={installId} />
+              <AppText role="heading" variant="subtitle" style={styles.signOffTitle}>
+                {t('signOff.title')}
+              </AppText>
+              <ManagerNameField installId={installId} isEditable={install.isOpen} />
+              <SignatureBox installId={installId} isEditable={install.isOpen} />
+              <ChangesSinceSigning installId={installId} isEditable={install.isOpen} />
+            </Deferred>
           </View>
         }
         refreshControl={<PullToRefresh />}

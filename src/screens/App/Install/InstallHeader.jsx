@@ -2,6 +2,7 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import IconButton from '@components/atoms/IconButton';
@@ -9,6 +10,7 @@ import ProgressBar from '@components/atoms/ProgressBar';
 import SyncLine from '@components/molecules/SyncLine';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import { useStyles } from '@hooks/useStyles';
+import { selectEvaluation } from '@store/selectors';
 
 import { createStyles } from './InstallHeader.styles';
 import SiteDetailsSheet from './SiteDetailsSheet';
@@ -16,7 +18,9 @@ import SiteDetailsSheet from './SiteDetailsSheet';
 const InstallProgress = ({ install }) => {
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
-  const { doneStepCount, totalStepCount } = install.progress;
+  const { doneStepCount, totalStepCount } = useSelector((state) =>
+    selectEvaluation(state, install.id),
+  );
 
   return (
     <View style={styles.progress}>

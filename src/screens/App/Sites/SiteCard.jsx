@@ -21,7 +21,7 @@ import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { selectInstall } from '@store/selectors';
+import { selectEvaluation, selectInstall } from '@store/selectors';
 import { downloadInstall } from '@store/thunks';
 
 import { createStyles } from './SiteCard.styles';
@@ -60,13 +60,17 @@ const SiteCard = ({ installId, isOnline }) => {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const install = useSelector((state) => selectInstall(state, installId));
-  const { site, status, progress, unsentCount, isReassigned } = install;
+  const { site, status, unsentCount, isReassigned } = install;
+  // Evaluating validates every answer, so only a card that shows progress does it.
+  const evaluation = useSelector((state) =>
+    status === 'in_progress' ? selectEvaluation(state, installId) : null,
+  );
   const isUnavailable = !isOnline && !install.offlineReady;
   const workload =
     status === 'returned'
       ? t('stepsToFix', { count: install.flagCount })
       : t('devices', { count: install.deviceCount });
-  const hasProgress = status === 'in_progress' && progress?.totalStepCount > 0;
+  const hasProgress = evaluation?.totalStepCount > 0;
   const statusTone = isReassigned ? 'warning' : INSTALL_STATUS_APPEARANCE[status].tone;
 
   return (
@@ -81,8 +85,8 @@ const SiteCard = ({ installId, isOnline }) => {
         accessibilityHint={
           hasProgress
             ? t('install:progress', {
-                done: progress.doneStepCount,
-                count: progress.totalStepCount,
+                done: evaluation.doneStepCount,
+                count: evaluation.totalStepCount,
               })
             : undefined
         }
@@ -107,7 +111,7 @@ const SiteCard = ({ installId, isOnline }) => {
         </AppText>
         {hasProgress && (
           <ProgressBar
-            progress={progress.doneStepCount / progress.totalStepCount}
+            progress={evaluation.doneStepCount / evaluation.totalStepCount}
             style={styles.progress}
           />
         )}
