@@ -43,7 +43,12 @@ export async function copyPreviewFonts() {
  * Writes the preview's pages and a production-mode web bundle to `outputDirectory`, at the paths
  * where Metro serves them: `dev/index.js` becomes `dev/index.bundle`.
  */
-export async function exportStaticPreview({ entryFile, outputDirectory, apiUrl }) {
+export async function exportStaticPreview({
+  entryFile,
+  outputDirectory,
+  apiUrl,
+  isMinified = false,
+}) {
   await copyPreviewFonts();
   await cp(resolveProjectPath(PUBLIC_DIRECTORY), outputDirectory, { recursive: true });
 
@@ -54,7 +59,7 @@ export async function exportStaticPreview({ entryFile, outputDirectory, apiUrl }
       'export:embed',
       '--platform=web',
       '--dev=false',
-      '--minify=false',
+      `--minify=${isMinified}`,
       `--entry-file=${entryFile}`,
       `--bundle-output=${bundlePath}`,
       `--assets-dest=${outputDirectory}`,

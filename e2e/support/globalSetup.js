@@ -12,7 +12,7 @@ import {
 import { buildPreview } from './previewBuild.js';
 
 /** Seeds the database and media directory that each test copies, and builds the preview. */
-export default async function setUpTestRun() {
+export default async function setUpTestRun({ isMinified = false } = {}) {
   assertServerPackages();
   const databaseName = `lineset_e2e_template_${randomUUID().slice(0, 8)}`;
   await createDatabase(databaseName);
@@ -31,7 +31,7 @@ export default async function setUpTestRun() {
         serverUrl: 'http://127.0.0.1:3000',
       }),
     );
-    if (!process.env.SKIP_PREVIEW_BUILD) await buildPreview();
+    if (!process.env.SKIP_PREVIEW_BUILD) await buildPreview({ isMinified });
   } catch (error) {
     await tearDownTestRun();
     throw error;

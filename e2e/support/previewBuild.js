@@ -23,8 +23,14 @@ const PREVIEW_DIRECTORY = resolveProjectPath(process.env.PREVIEW_DIRECTORY ?? 'd
 export function buildPreview({
   entryFile = 'dev/index.js',
   outputDirectory = PREVIEW_DIRECTORY,
+  isMinified,
 } = {}) {
-  return exportStaticPreview({ entryFile, outputDirectory, apiUrl: API_URL_PLACEHOLDER });
+  return exportStaticPreview({
+    entryFile,
+    outputDirectory,
+    apiUrl: API_URL_PLACEHOLDER,
+    isMinified,
+  });
 }
 
 /** Serves a built preview on a free loopback port, with `apiUrl` as its server's address. */
