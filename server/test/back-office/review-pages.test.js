@@ -5,6 +5,7 @@ import { after, test } from 'node:test';
 import sharp from 'sharp';
 
 import { DEVICES_PER_PAGE } from '../../src/back-office/review-pages.js';
+import { getBundle } from '../../src/installs/bundle.js';
 import { createOfficeDevice } from '../support/factories.js';
 import { createImage } from '../support/images.js';
 import { readFieldValue, startOfficeServer } from '../support/office-client.js';
@@ -18,10 +19,12 @@ const getDeviceIds = (html) => html.match(/(?<=id="device-)[^"]+/g);
 /** A submitted install whose last device is alone on the second page. */
 async function createTwoPageReview() {
   const scenario = await createSubmittedInstall(server);
-  let lastDeviceId;
   for (let index = 0; index < DEVICES_PER_PAGE; index += 1) {
-    lastDeviceId = await createOfficeDevice(server.context, scenario.installId);
+    await createOfficeDevice(server.context, scenario.installId);
   }
+  // Devices created within one millisecond are ordered by id, not by insertion.
+  const { devices } = await getBundle(server.context.pool, scenario.installId);
+  const lastDeviceId = devices.at(-1).id;
   const path = `/installs/${scenario.installId}/review`;
   return { ...scenario, lastDeviceId, path, secondPagePath: `${path}?device=${lastDeviceId}` };
 }
