@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -13,5 +15,8 @@ config.resolver.blockList = [
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// The default uses one worker on a two-core machine.
+config.maxWorkers = availableParallelism();
 
 module.exports = config;
