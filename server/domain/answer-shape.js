@@ -35,7 +35,7 @@ const ERROR_FINDERS = {
 
 /**
  * Checks that `value` has the type that the step's kind stores, within the limits. A value with a
- * shape error is refused, unlike an invalid one, and the other rules assume that there is none.
+ * shape error is rejected, unlike an invalid one, and the other rules assume that there is none.
  * @returns {{ code: 'answer_malformed' } | { code: 'answer_too_long', maxLength: number } | null}
  */
 export function findAnswerShapeError(step, value) {

@@ -1,14 +1,7 @@
+import { canChangeDevices, isInstallReturned } from './install-status.js';
 import { getControllingStepIds } from './steps.js';
 
-/** Devices can be added, renamed and deleted until the first submission. */
-export function canChangeDevices(status) {
-  return status === 'assigned' || status === 'in_progress';
-}
-
-/** An open install can be commissioned, signed and submitted. */
-export function isInstallOpen(status) {
-  return canChangeDevices(status) || status === 'returned';
-}
+export { canChangeDevices, isInstallOpen } from './install-status.js';
 
 /**
  * In a returned install, only the flagged steps and the steps that depend on them are editable.
@@ -17,7 +10,7 @@ export function isInstallOpen(status) {
  * @param {string} stepId
  */
 export function isStepEditable({ status, flags, steps }, deviceId, stepId) {
-  if (status !== 'returned') return canChangeDevices(status);
+  if (!isInstallReturned(status)) return canChangeDevices(status);
   const reopeningIds = [stepId, ...getControllingStepIds(steps, stepId)];
   return flags.some(
     (flag) =>

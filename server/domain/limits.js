@@ -1,4 +1,4 @@
-/** The app keeps users inside these limits, and the server refuses anything past them. */
+/** The app keeps users inside these limits, and the server rejects values that exceed them. */
 export const LIMITS = Object.freeze({
   jsonBodyBytes: 1024 * 1024,
   answersPerRequest: 500,

@@ -8,6 +8,11 @@ export function getStepsOfType(steps, equipmentType) {
     .sort((first, second) => first.order - second.order);
 }
 
+/** Returns the step with `stepId` in the device's survey, or `undefined`. */
+export function findDeviceStep(steps, { equipmentType }, stepId) {
+  return steps.find((step) => step.id === stepId && step.equipmentType === equipmentType);
+}
+
 /**
  * Returns the steps whose condition holds. A step that depends on a hidden step is hidden too.
  * @param {object[]} deviceSteps one equipment type's steps, in survey order
