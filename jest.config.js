@@ -16,7 +16,8 @@ const moduleNameMapper = {
 };
 
 /** Directories under test/ whose subjects have no React Native import. */
-const NODE_TEST_DIRECTORIES = 'store|sync|repositories|simulation|faults|utils|themes|i18n';
+const NODE_TEST_DIRECTORIES =
+  'contract|faults|i18n|repositories|simulation|store|sync|themes|utils';
 
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -35,16 +36,11 @@ const sharedOptions = {
   moduleNameMapper,
 };
 
-const createPhoneProject = (platform) => ({
+const createPhoneProject = (platform, testOptions) => ({
   ...sharedOptions,
+  ...testOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-  // A file named like `x.android.test.jsx` runs on that platform only.
-  testPathIgnorePatterns: [
-    `<rootDir>/test/(${NODE_TEST_DIRECTORIES})/`,
-    `\\.(?!${platform})(ios|android)\\.test\\.`,
-  ],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES})`,
     '/node_modules/@react-native/babel-preset/',
@@ -59,8 +55,21 @@ const nodeProject = {
   testMatch: [`<rootDir>/test/@(${NODE_TEST_DIRECTORIES})/**/*.test.js`],
 };
 
+// Screens have no platform branch except the back button, so they run under one preset.
+const iosProject = createPhoneProject('ios', {
+  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testPathIgnorePatterns: [`<rootDir>/test/(${NODE_TEST_DIRECTORIES})/`, '\\.android\\.test\\.'],
+});
+
+const androidProject = createPhoneProject('android', {
+  testMatch: [
+    '<rootDir>/test/adapters/**/*.test.{js,jsx}',
+    '<rootDir>/test/**/*.android.test.{js,jsx}',
+  ],
+});
+
 export default {
-  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  projects: [nodeProject, iosProject, androidProject],
   // The default leaves a core idle, which is half of a two-core machine.
   maxWorkers: '100%',
   // The first test of a file also pays for transpiling React Native on a cold cache.

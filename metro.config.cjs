@@ -16,6 +16,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Babel inlines the server's address, but Metro's cache key ignores the environment.
+config.cacheVersion = `${config.cacheVersion}:${process.env.EXPO_PUBLIC_API_URL}`;
+
 // The default uses one worker on a two-core machine.
 config.maxWorkers = availableParallelism();
 
