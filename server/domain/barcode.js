@@ -16,7 +16,7 @@ const GS1_FIXED_LENGTHS = [
   [/^41/, 16],
 ];
 
-/** UPC and EAN codes name the product, not the unit, although their digits can fit a pattern. */
+/** Detects UPC and EAN, which encode a product number whose digits can match a serial pattern. */
 export function isRetailBarcodeType(barcodeType) {
   return /upc|ean/i.test(barcodeType);
 }

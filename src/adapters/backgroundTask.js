@@ -9,7 +9,7 @@ let isTaskRunning = false;
 export const isBackgroundTaskRunning = () => isTaskRunning;
 
 /**
- * Asks the system to call `runTask` periodically while the app is in the background. Call it while
+ * Schedules `runTask` to run periodically while the app is in the background. Call it while
  * the entry module loads: the system can start the JavaScript runtime without mounting any view.
  * @param {() => Promise<unknown>} runTask
  */

@@ -1,12 +1,12 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 
-// UPC and EAN are absent: they identify a product, never a unit.
+// UPC and EAN are omitted, because they encode a product number and not a serial.
 const SCANNER_SETTINGS = {
   barcodeTypes: ['code128', 'code39', 'code93', 'datamatrix', 'qr', 'pdf417', 'aztec'],
 };
 
-/** Android reports `denied` after one refusal, although it would show the prompt again. */
+/** Maps a permission response to a state. Android reports `denied` even when it can prompt again. */
 function getPermissionState({ granted, canAskAgain }) {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { runWrite } from './storageErrors';
+import { wrapWriteErrors } from './storageErrors';
 
 /** Resolves `path` on every use, because an iOS app update moves the document directory. */
 export const getDocumentFile = (path) => new File(Paths.document, path);
@@ -27,14 +27,14 @@ function listFilesRecursively(directory, pathPrefix) {
 export const files = {
   readText: async (path) => getDocumentFile(path).text(),
 
-  writeText: (path, text) => runWrite(() => prepareDestination(path).write(text)),
+  writeText: (path, text) => wrapWriteErrors(() => prepareDestination(path).write(text)),
 
   writeBase64: (path, base64) =>
-    runWrite(() => prepareDestination(path).write(base64, { encoding: 'base64' })),
+    wrapWriteErrors(() => prepareDestination(path).write(base64, { encoding: 'base64' })),
 
   /** Moves a file out of the cache directory, which the system may purge. */
   importFile: (sourceUri, path) =>
-    runWrite(async () => {
+    wrapWriteErrors(async () => {
       await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
       return { bytes: getDocumentFile(path).size };
     }),

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { runWrite } from './storageErrors';
+import { wrapWriteErrors } from './storageErrors';
 
 const MAX_EDGE_PIXELS = 2048;
 const SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
@@ -23,10 +23,10 @@ export async function writeResizedPhoto({ uri }) {
       image = await context.renderAsync();
       fullSizeImage.release();
     }
-    const savedImage = await runWrite(() => image.saveAsync(SAVE_OPTIONS));
+    const savedImage = await wrapWriteErrors(() => image.saveAsync(SAVE_OPTIONS));
     return { uri: savedImage.uri };
   } finally {
-    // A decoded 12-megapixel photo holds 48 MB until it is released.
+    // A decoded 12-megapixel photo occupies 48 MB until it is released.
     image?.release();
     context.release();
   }

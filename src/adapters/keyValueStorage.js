@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { runWrite } from './storageErrors';
+import { wrapWriteErrors } from './storageErrors';
 
 // AsyncStorage's batch writes reject an empty array.
 export const keyValueStorage = {
@@ -11,10 +11,10 @@ export const keyValueStorage = {
 
   /** Writes `[key, value]` pairs: in one transaction on Android, not atomically on iOS. */
   async setItems(pairs) {
-    if (pairs.length > 0) await runWrite(() => AsyncStorage.multiSet(pairs));
+    if (pairs.length > 0) await wrapWriteErrors(() => AsyncStorage.multiSet(pairs));
   },
 
   async removeItems(keys) {
-    if (keys.length > 0) await runWrite(() => AsyncStorage.multiRemove(keys));
+    if (keys.length > 0) await wrapWriteErrors(() => AsyncStorage.multiRemove(keys));
   },
 };

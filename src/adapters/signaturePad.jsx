@@ -35,7 +35,7 @@ const SignaturePad = ({ ref, style, penColor, onStrokeEnd }) => {
     onStrokeEnd?.();
   };
 
-  // The WebView answers in messages: the strokes first, then the image.
+  // The WebView responds in two messages: the strokes first, then the image.
   const handleStrokeData = (json) => {
     strokesRef.current = parseStrokes(json);
     canvasRef.current.readSignature();
@@ -50,7 +50,7 @@ const SignaturePad = ({ ref, style, penColor, onStrokeEnd }) => {
       handleEmpty();
     },
     async readSignature() {
-      // A WebView that is still loading never answers.
+      // A WebView that is still loading never responds.
       if (!hasStrokesRef.current) return null;
       return new Promise((resolve) => {
         pendingReadsRef.current.push(resolve);

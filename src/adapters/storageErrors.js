@@ -4,7 +4,7 @@ import { LIMITS } from '@domain/limits';
 
 const STORAGE_FULL_PATTERN = /ENOSPC|SQLITE_FULL|disk is full|no space left|Code=640/i;
 
-// iOS localizes its file errors, so the free space is the only sign that holds in every language.
+// iOS localizes its file errors, so the available disk space is the only locale-independent check.
 const isStorageFull = (error) =>
   STORAGE_FULL_PATTERN.test(error.message) || Paths.availableDiskSpace < LIMITS.mediaBytes;
 
@@ -14,7 +14,7 @@ const isStorageFull = (error) =>
  * @param {() => Result | Promise<Result>} write
  * @returns {Promise<Result>}
  */
-export async function runWrite(write) {
+export async function wrapWriteErrors(write) {
   try {
     return await write();
   } catch (rejection) {

@@ -3,7 +3,7 @@ import { File, Paths, UploadType } from 'expo-file-system';
 
 import { isBackgroundTaskRunning } from './backgroundTask';
 import { files, getDocumentFile } from './files';
-import { runWrite } from './storageErrors';
+import { wrapWriteErrors } from './storageErrors';
 
 // expo-file-system reports a download's HTTP status only in its error message.
 const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
@@ -18,7 +18,7 @@ export const transfer = {
     }
     const { status, body } = await file.upload(url, {
       uploadType: UploadType.MULTIPART,
-      // A background session outlives locking the phone, but iOS may defer a transfer that starts
+      // A background session continues while the phone is locked, but iOS may defer one that starts
       // in the background until after the task has ended.
       sessionType: isBackgroundTaskRunning() ? 'foreground' : 'background',
       fieldName,
@@ -35,7 +35,7 @@ export const transfer = {
   async download({ url, path, headers, signal }) {
     const temporaryFile = new File(Paths.cache, `${randomUUID()}.download`);
     try {
-      await runWrite(() => File.downloadFileAsync(url, temporaryFile, { headers, signal }));
+      await wrapWriteErrors(() => File.downloadFileAsync(url, temporaryFile, { headers, signal }));
       return await files.importFile(temporaryFile.uri, path);
     } catch (error) {
       if (temporaryFile.exists) temporaryFile.delete();

@@ -1,6 +1,6 @@
 import { parseApiUrl } from '@adapters/apiUrl';
 
-test('a release refuses an HTTP address', () => {
+test('a release rejects an HTTP address', () => {
   expect(() => parseApiUrl('http://lineset.example', { isRelease: true })).toThrow(
     'EXPO_PUBLIC_API_URL must be an HTTPS URL in a release build, received http://lineset.example',
   );
@@ -10,7 +10,7 @@ test('a debug build accepts an HTTP address', () => {
   expect(parseApiUrl('http://10.0.0.5:3000', { isRelease: false })).toBe('http://10.0.0.5:3000');
 });
 
-test('a missing address is refused by name', () => {
+test('the error for a missing address names the variable', () => {
   expect(() => parseApiUrl(undefined, { isRelease: false })).toThrow('EXPO_PUBLIC_API_URL');
 });
 

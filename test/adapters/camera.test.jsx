@@ -21,7 +21,7 @@ describe('permission', () => {
     expect(await camera.getPermission()).toBe(expected);
   });
 
-  test('reports a refused prompt as denied', async () => {
+  test('reports a declined prompt as denied', async () => {
     jest
       .spyOn(Camera, 'requestCameraPermissionsAsync')
       .mockResolvedValue({ granted: false, canAskAgain: true });

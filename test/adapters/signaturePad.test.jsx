@@ -16,7 +16,7 @@ jest.mock('react-native-webview', () => {
   };
 });
 
-// What the library's page posts in answer to each injected call.
+// What the library's page posts in response to each injected call.
 const PAGE_REPLIES = {
   'getData();true;': JSON.stringify([
     {

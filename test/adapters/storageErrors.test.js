@@ -26,7 +26,7 @@ test('reports a localized error as storage_full when the disk has no space', asy
   await expect(files.writeText('a.json', '{}')).rejects.toMatchObject({ code: 'storage_full' });
 });
 
-test('passes on any other write error unchanged', async () => {
+test('rethrows any other write error unchanged', async () => {
   failFileWrites({ message: 'Permission denied', availableBytes: 1e9 });
 
   await expect(files.writeText('a.json', '{}')).rejects.toThrow(/^Permission denied$/);

@@ -67,7 +67,7 @@ describe('upload', () => {
     expect(sessionTypes).toEqual(['foreground', 'background']);
   });
 
-  test('resolves with the status and body of a refusal', async () => {
+  test('resolves with the status and body of an error response', async () => {
     jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 413, body: '<html>' });
 
     expect(await transfer.upload(UPLOAD)).toEqual({ status: 413, body: '<html>' });
