@@ -2,12 +2,8 @@ import { readConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
 import { createTestEnvironment } from './environment.js';
 
-/**
- * Starts the real server on a temporary database. A response that breaks openapi.yaml becomes a 500.
- * @param {Record<string, string>} [overrides] environment variables
- */
-export async function startTestServer(overrides) {
-  const { env, remove } = await createTestEnvironment(overrides);
+/** Starts the real server in a test environment. A response that breaks openapi.yaml becomes a 500. */
+export async function startTestServerIn({ env, remove }) {
   const server = await startServer({ ...readConfig(env), validateResponses: true });
   return {
     url: server.url,
@@ -18,4 +14,12 @@ export async function startTestServer(overrides) {
       await remove();
     },
   };
+}
+
+/**
+ * Starts the real server on a temporary database.
+ * @param {Record<string, string>} [overrides] environment variables
+ */
+export async function startTestServer(overrides) {
+  return startTestServerIn(await createTestEnvironment(overrides));
 }
