@@ -2,6 +2,8 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
+import { HERMES_RESTRICTED_PROPERTIES, HERMES_RESTRICTED_SYNTAX } from './server/eslint.hermes.js';
+
 const DEVICE_LIBRARIES = {
   group: [
     '@react-native-async-storage/*',
@@ -90,6 +92,8 @@ export default defineConfig([
   {
     files: ['App.jsx', 'src/**'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTED_PROPERTIES],
       'no-restricted-globals': [
         'error',
         '__DEV__',
@@ -103,6 +107,7 @@ export default defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        ...HERMES_RESTRICTED_SYNTAX,
         {
           selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
           message: 'src/ is written for the phone. Put browser behaviour in dev/adapters.',

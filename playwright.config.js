@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/support/prerequisites.js';
@@ -8,7 +10,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 2,
+  // Each worker runs a server, and more than four could exceed PostgreSQL's connection limit.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   // The server is plain ES modules, which Playwright has no need to transpile.

@@ -1,18 +1,18 @@
-import { once } from 'node:events';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { spawnExpo } from '../dev/support/expo.js';
+import { exportWebBundle, runExpo } from '../dev/support/expo.js';
 import { resolveProjectPath } from '../dev/support/paths.js';
 
-// Exports the iOS and Android bundles, and fails if either holds code that must not ship.
+// Exports the iOS and Android bundles. Fails if either contains development code, or if Metro's
+// cache can give a bundle the server address of an earlier export.
 
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = resolveProjectPath('dist/phone');
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|e2e|bench|server(?!\/domain\/))\//;
 
-async function exportBundles() {
-  const expoProcess = spawnExpo(
+function exportBundles() {
+  return runExpo(
     [
       'export',
       ...PLATFORMS.map((platform) => `--platform=${platform}`),
@@ -21,10 +21,8 @@ async function exportBundles() {
       // The Hermes compiler that React Native ships for Linux runs only on x64.
       ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
     ],
-    { env: { EXPO_PUBLIC_API_URL: 'https://lineset.example', EXPO_PUBLIC_FOLDER: 'public' } },
+    { EXPO_PUBLIC_API_URL: 'https://lineset.example', EXPO_PUBLIC_FOLDER: 'public' },
   );
-  const [exitCode] = await once(expoProcess, 'exit');
-  if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
 }
 
 async function checkBundle(platform) {
@@ -38,7 +36,7 @@ async function checkBundle(platform) {
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0) {
-    throw new Error(`The ${platform} bundle must not hold ${forbiddenSources.join(', ')}`);
+    throw new Error(`The ${platform} bundle must not contain ${forbiddenSources.join(', ')}`);
   }
   const { size } = await stat(mapPath.replace(/\.map$/, ''));
   console.log(
@@ -46,5 +44,20 @@ async function checkBundle(platform) {
   );
 }
 
+async function checkCacheKeyIncludesApiUrl() {
+  for (const apiUrl of ['https://staging.example', 'https://production.example']) {
+    const bundlePath = await exportWebBundle({
+      entryFile: 'test/fixtures/print-api-url.js',
+      outputDirectory: resolveProjectPath('dist/cache-check'),
+      apiUrl,
+    });
+    if (!(await readFile(bundlePath, 'utf8')).includes(apiUrl)) {
+      throw new Error(`${bundlePath} was exported with ${apiUrl}, but does not contain it`);
+    }
+  }
+  console.log('Each export contains its own server address');
+}
+
+await checkCacheKeyIncludesApiUrl();
 await exportBundles();
 for (const platform of PLATFORMS) await checkBundle(platform);

@@ -28,6 +28,12 @@ export function spawnExpo(commandArguments, { env, stdio = ['ignore', 'inherit',
   );
 }
 
+/** Runs an Expo command to its end, and throws if it fails. */
+export async function runExpo(commandArguments, env) {
+  const [exitCode] = await once(spawnExpo(commandArguments, { env }), 'exit');
+  if (exitCode !== 0) throw new Error(`expo ${commandArguments[0]} exited with code ${exitCode}`);
+}
+
 /** Copies Roboto, Android's system font, next to the preview's pages. */
 export async function copyPreviewFonts() {
   for (const weight of FONT_WEIGHTS) {
@@ -40,21 +46,14 @@ export async function copyPreviewFonts() {
 }
 
 /**
- * Writes the preview's pages and a production-mode web bundle to `outputDirectory`, at the paths
- * where Metro serves them: `dev/index.js` becomes `dev/index.bundle`.
+ * Writes a production-mode web bundle to `outputDirectory`, at the path where Metro serves it:
+ * `dev/index.js` becomes `dev/index.bundle`.
+ * @returns {Promise<string>} the bundle's path
  */
-export async function exportStaticPreview({
-  entryFile,
-  outputDirectory,
-  apiUrl,
-  isMinified = false,
-}) {
-  await copyPreviewFonts();
-  await cp(resolveProjectPath(PUBLIC_DIRECTORY), outputDirectory, { recursive: true });
-
+export async function exportWebBundle({ entryFile, outputDirectory, apiUrl, isMinified = false }) {
   const bundlePath = path.join(outputDirectory, entryFile.replace(/\.jsx?$/, '.bundle'));
   await mkdir(path.dirname(bundlePath), { recursive: true });
-  const expoProcess = spawnExpo(
+  await runExpo(
     [
       'export:embed',
       '--platform=web',
@@ -64,8 +63,14 @@ export async function exportStaticPreview({
       `--bundle-output=${bundlePath}`,
       `--assets-dest=${outputDirectory}`,
     ],
-    { env: { EXPO_PUBLIC_API_URL: apiUrl } },
+    { EXPO_PUBLIC_API_URL: apiUrl },
   );
-  const [exitCode] = await once(expoProcess, 'exit');
-  if (exitCode !== 0) throw new Error(`Bundling ${entryFile} failed with exit code ${exitCode}`);
+  return bundlePath;
+}
+
+/** Writes the preview's pages and its bundle. `options` are those of `exportWebBundle`. */
+export async function exportStaticPreview(options) {
+  await copyPreviewFonts();
+  await cp(resolveProjectPath(PUBLIC_DIRECTORY), options.outputDirectory, { recursive: true });
+  await exportWebBundle(options);
 }
