@@ -13,7 +13,7 @@ export const STOP_WORDS = splitWords(`
   wheres whether which while who whom why will with would yeah yes yet you your
 `);
 
-/** Words that say little about a question's subject in any guide. */
+/** Words that are indexed but have a low query weight, because they do not identify a subject. */
 export const GENERIC_WORDS = splitWords(`
   able acceptable allow allowed already always appear available away back bad best better big bring
   call case cause change check choose come correct correctly deal define describe detail different

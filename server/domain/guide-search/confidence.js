@@ -8,10 +8,10 @@ const MIN_SUPPORT = 0.64;
 const PASSAGE_COVERAGE_WEIGHT = 0.6;
 const ABSENT_TERM_PENALTY = 0.35;
 
-/** Matching several rare terms is stronger evidence than matching one, at the same coverage. */
-const EVIDENCE = { weight: 0.15, neutral: 1.2, max: 2.5 };
+/** Raises support by the total matched weight, so several rare terms outscore one. */
+const MATCHED_WEIGHT_BONUS = { weight: 0.15, neutral: 1.2, max: 2.5 };
 
-const MAX_COINCIDENTAL_TERM_COUNT = 2;
+const MAX_INCIDENTAL_TERM_COUNT = 2;
 const MIN_SCORE_SHARE = 0.24;
 const MAX_SHORT_QUERY_WEIGHT = 1.5;
 const MAX_STEM_ONLY_SHARE = 0.7;
@@ -39,17 +39,20 @@ export function isQuotable(guideIndex, query, match) {
 
 /** Returns how completely a section and its best passage address the query; about 1 at best. */
 export function measureSupport(query, { section, passageMatch }) {
-  const matchedWeight = Math.min(passageMatch.coverage * query.totalWeight, EVIDENCE.max);
+  const matchedWeight = Math.min(
+    passageMatch.coverage * query.totalWeight,
+    MATCHED_WEIGHT_BONUS.max,
+  );
   return (
     PASSAGE_COVERAGE_WEIGHT * passageMatch.coverage +
     (1 - PASSAGE_COVERAGE_WEIGHT) * measureCoverage(query, section.terms) +
-    EVIDENCE.weight * (matchedWeight - EVIDENCE.neutral)
+    MATCHED_WEIGHT_BONUS.weight * (matchedWeight - MATCHED_WEIGHT_BONUS.neutral)
   );
 }
 
 /** Whether many sections score about as well as the best. Copies of its passage do not count. */
 function isAmbiguous(query, [best, ...others]) {
-  // A terminal recurs through a wiring chapter, and every mention is about the same terminal.
+  // A designator is exempt, because all sections that contain it refer to the same terminal.
   if (getNamedDesignators(query).length > 0) return false;
   const otherScoreSum = others
     .filter(({ passageMatch }) => passageMatch.passage.text !== best.passageMatch.passage.text)
@@ -72,20 +75,20 @@ function matchesByStemOnly({ terms, stemOnlyTerms, totalWeight }) {
  * Whether a passage about another subject contains a few of the query's terms by coincidence, as
  * "heats with gas or oil, and uses its compressor" contains "compressor oil".
  */
-function isCoincidence(query, { titleTerms, subjectTerms, contextTerms, bigrams }) {
+function isIncidentalMatch(query, { titleTerms, subjectTerms, contextTerms, bigrams }) {
   const specificTerms = query.terms.filter(({ isGeneric }) => !isGeneric);
   const matchedTerms = specificTerms.filter((term) => hasTerm(contextTerms, term));
   const isOnSubject = matchedTerms.some(
     (term) => hasTerm(titleTerms, term) || hasTerm(subjectTerms, term),
   );
-  if (isOnSubject || matchedTerms.length > MAX_COINCIDENTAL_TERM_COUNT) return false;
+  if (isOnSubject || matchedTerms.length > MAX_INCIDENTAL_TERM_COUNT) return false;
   const hasPhrase =
     specificTerms.length === 1 || query.bigrams.some((bigram) => bigrams.includes(bigram));
   return matchedTerms.length < specificTerms.length || !hasPhrase;
 }
 
 /**
- * Whether the first of `matches` is good enough to answer with.
+ * Whether the first of `matches` meets the confidence threshold.
  * @param {import('./ranking.js').SectionMatch[]} matches Quotable matches, best first.
  */
 export function isConfident(guideIndex, query, matches) {
@@ -94,7 +97,7 @@ export function isConfident(guideIndex, query, matches) {
   const support = measureSupport(query, matches[0]) - ABSENT_TERM_PENALTY * absentShare;
   return (
     support >= MIN_SUPPORT &&
-    !isCoincidence(query, matches[0].passageMatch.passage) &&
+    !isIncidentalMatch(query, matches[0].passageMatch.passage) &&
     !isAmbiguous(query, matches) &&
     !matchesByStemOnly(query)
   );

@@ -1,8 +1,8 @@
 import { getBigrams, isStopWord } from './terms.js';
 import { COMMON_WORDS } from './vocabulary.js';
 
-// A designator names a terminal, an error code or a model. It only ever matches exactly, and a
-// passage that lacks it is never quoted: a wrong answer about wiring is worse than none.
+// A designator names a terminal, an error code or a model. It matches only exactly, and a passage
+// that lacks it is never quoted, because it would describe a different terminal or code.
 
 export const WIRING_TERMS = ['terminal', 'wire'];
 
@@ -43,7 +43,7 @@ export function findDesignators(words) {
   });
 }
 
-/** "Common" is the trade's name for terminal C. */
+/** Returns the query's designators, or terminal C when it has only the word "common". */
 export function getNamedDesignators({ terms, designators }) {
   return designators.length === 0 && terms.some(({ term }) => term === 'common')
     ? ['c']

@@ -36,7 +36,7 @@ function indexPassages(body, sectionTitleTerms) {
       titleTerms,
       textTerms: new Set(terms),
       contextTerms: new Set([...titleTerms, ...terms]),
-      // A term of the title does not tell one passage of the section from another.
+      // Title terms are excluded, because every passage of the section shares them.
       subjectTerms: new Set(subjectTerms.filter((term) => !titleTerms.has(term))),
       countedTerms: findCountedTerms(text),
     };

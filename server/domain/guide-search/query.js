@@ -9,8 +9,8 @@ import { RELATED_WORDS } from './vocabulary.js';
  * @typedef {object} QueryTerm
  * @property {string} term
  * @property {string[]} alternatives Related terms, or completions of a prefix, that also match.
- * @property {number} alternativeShare The share of `weight` that an alternative earns.
- * @property {number} weight How much it says about the subject; 1 for a term of one section.
+ * @property {number} alternativeShare The share of `weight` that a matched alternative contributes.
+ * @property {number} weight The scaled inverse section frequency; 1 for a term of one section.
  * @property {boolean} isGeneric Whether it is a generic word or a bare number.
  *
  * @typedef {object} Query
@@ -33,7 +33,7 @@ const WEIGHTS = {
 const EVERYDAY_WEIGHT_FACTOR = 0.7;
 const MAX_COMPLETION_COUNT = 12;
 
-/** A related term counts for less when the guide also uses the typed term: they may differ. */
+/** An alternative's share is lower when the guide also contains the typed term. */
 const ALTERNATIVE_SHARES = { distinct: 0.6, equivalent: 0.9 };
 
 const GENERIC_TERMS = new Set(GENERIC_WORDS.map(getTerm));
@@ -70,7 +70,7 @@ function createQueryTerm(guideIndex, term, { designators, quantity }) {
     const weight = /^e\d+$/.test(term) ? WEIGHTS.errorCode : WEIGHTS.designator;
     return { term, alternatives: [], alternativeShare: 0, weight, isGeneric: false };
   }
-  // "The G wire" and "terminal G" ask the same thing.
+  // Beside a designator, "wire" and "terminal" are alternatives of each other.
   const namesTerminal = designators.length > 0 && WIRING_TERMS.includes(term);
   const isDistinct = guideIndex.sectionCounts.has(term) && !namesTerminal;
   const isGeneric = GENERIC_TERMS.has(term) || term === quantity?.term || /^[\d.]+$/.test(term);

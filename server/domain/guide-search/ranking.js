@@ -22,9 +22,9 @@ const GENERIC_TERM_BOOST = 0.5;
 
 const PASSAGE_WEIGHTS = { context: 0.8, text: 0.2, bigrams: 0.1, subject: 0.4, definition: 0.5 };
 
-/** An image's description and a safety callout lose to prose that matches as well. */
-const ASIDE_KINDS = ['image', 'callout'];
-const ASIDE_FACTOR = 0.8;
+/** Passage kinds that rank below a paragraph with the same coverage. */
+const SECONDARY_KINDS = ['image', 'callout'];
+const SECONDARY_KIND_FACTOR = 0.8;
 const MIN_PASSAGE_FACTOR = 0.2;
 
 export function compareScores(first, second) {
@@ -66,7 +66,7 @@ function matchPassage(query, passage) {
     passage,
     coverage,
     isEligible: hasAllDesignators(query, passage) && hasAskedQuantity(query, passage),
-    score: ASIDE_KINDS.includes(passage.kind) ? score * ASIDE_FACTOR : score,
+    score: SECONDARY_KINDS.includes(passage.kind) ? score * SECONDARY_KIND_FACTOR : score,
   };
 }
 
@@ -96,7 +96,7 @@ function searchSections(guideIndex, query) {
     bm25: BM25_PARAMETERS,
   });
   // MiniSearch multiplies a score by the count of matched query terms, which would reward a
-  // section for holding many alternatives of one word.
+  // section for containing many alternatives of one word.
   return results.map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length }));
 }
 
