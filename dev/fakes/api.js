@@ -1,11 +1,11 @@
-import { writeSession } from '@repositories/settings.js';
+import { writeSession } from '@repositories/storage/settings.js';
 import { createOfflineError } from '@services/api/errors.js';
 
-import { createBundleWrites, createRefusal } from './apiWrites.js';
+import { createBundleWrites, createClientError } from './apiWrites.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from './images.js';
 import { buildQuestion } from './questions.js';
 
-export { createRefusal };
+export { createClientError };
 
 export const FAKE_TECHNICIAN = {
   id: '00000000-0000-4000-8000-000000000001',
@@ -56,7 +56,7 @@ export function createFakeApi({
   function findBundle(installId) {
     const bundle = server.bundles.find(({ install }) => install.id === installId);
     if (bundle) return bundle;
-    throw createRefusal(404, 'install_not_found', 'This install isn’t assigned to you.');
+    throw createClientError(404, 'install_not_found', 'This install isn’t assigned to you.');
   }
 
   /** Lets `changeBundle` change the server's copy in place, as a new revision. */
@@ -100,7 +100,11 @@ export function createFakeApi({
     getInstallStatus: (installId) => findBundle(installId).install,
     getGuide() {
       if (server.guide) return server.guide;
-      throw createRefusal(404, 'guide_not_found', 'The install guide hasn’t been published yet.');
+      throw createClientError(
+        404,
+        'guide_not_found',
+        'The install guide hasn’t been published yet.',
+      );
     },
     downloadGuideImage: ({ key, path }) => files.writeBase64(path, getGuideImageBase64(key)),
     downloadMedia: ({ path }) => files.writeBase64(path, SAMPLE_SIGNATURE.base64Png),

@@ -1,10 +1,10 @@
 import { getMediaKey } from '@domain/media-key.js';
-import { NOT_COMMISSIONED } from '@repositories/localView.js';
+import { NOT_COMMISSIONED } from '@domain/commissioning.js';
 import { ApiError } from '@services/api/errors.js';
 
 /** Creates the error that the real client rejects with when the API answers 4xx. */
-export function createRefusal(status, code, message, details) {
-  return new ApiError(code, message, { status, details, isRefusal: true });
+export function createClientError(status, code, message, details) {
+  return new ApiError(code, message, { status, details, isClientError: true });
 }
 
 const findDevice = (bundle, deviceId) => bundle.devices.find(({ id }) => id === deviceId);
@@ -55,7 +55,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         commissionError: message,
         commissionErrorCode: code,
       });
-      throw createRefusal(422, code, message, { serial, revision: bundle.install.revision });
+      throw createClientError(422, code, message, { serial, revision: bundle.install.revision });
     },
 
     uploadPhoto(bundle, { installId, mediaId: id, deviceId, stepId, bytes, takenAt }) {

@@ -1,7 +1,7 @@
 import { evaluateInstall } from '@domain/evaluation.js';
 import { getMediaKey } from '@domain/media-key.js';
 import { buildReadBack } from '@domain/read-back.js';
-import { NOT_COMMISSIONED } from '@repositories/localView.js';
+import { NOT_COMMISSIONED } from '@domain/commissioning.js';
 import { getLocalDate } from '@utils/dates.js';
 
 import { SEEDED_SERIALS } from '../seed/serials.js';

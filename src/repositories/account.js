@@ -1,9 +1,9 @@
-import { createDatabase } from './database.js';
-import { accessStorage } from './errors.js';
-import { removeExpiredUploads, removeOrphanedFiles } from './mediaFiles.js';
-import { createAccountPaths } from './paths.js';
-import { createOutboxItem, isUnsent } from './records.js';
-import { putRow } from './tables.js';
+import { createDatabase } from './storage/database.js';
+import { wrapStorageErrors } from './errors.js';
+import { removeExpiredUploads, removeOrphanedFiles } from './storage/mediaFiles.js';
+import { createAccountPaths } from './storage/paths.js';
+import { createOutboxItem, isUnsent } from './storage/records.js';
+import { putRow } from './storage/tables.js';
 
 /**
  * What the repositories need to read and write one account's data.
@@ -56,7 +56,7 @@ async function readDocuments({ files }, paths) {
 /**
  * Reads the account's stored data, without overwriting any of it.
  * @param {Account} account
- * @returns {Promise<import('./tables.js').Change[]>} the changes that fill empty tables
+ * @returns {Promise<import('./storage/tables.js').Change[]>} the changes that fill empty tables
  */
 export async function readAccountData(account) {
   const changes = await account.database.readAllRows();
@@ -72,5 +72,5 @@ export function cleanUpAccountFiles(account) {
 /** Removes the rows first, so that none is left pointing at a missing file. */
 export async function removeAccountData({ database, files, paths }) {
   await database.removeAllRows();
-  await accessStorage(() => files.remove(paths.root));
+  await wrapStorageErrors(() => files.remove(paths.root));
 }

@@ -4,7 +4,7 @@ export function createCodedError(code, message, details = null) {
 }
 
 /** Runs a storage operation, which then rejects with `storage_full` or `storage_failed` only. */
-export async function accessStorage(operation) {
+export async function wrapStorageErrors(operation) {
   try {
     return await operation();
   } catch (cause) {

@@ -1,6 +1,6 @@
 import { serializeError } from '@repositories/errors.js';
-import { findMissingImages, storeGuide } from '@repositories/guide.js';
-import { getGuide } from '@repositories/tables.js';
+import { findMissingImages, storeGuide } from '@repositories/storage/guide.js';
+import { getGuide } from '@repositories/storage/tables.js';
 
 import { coalesceRuns, settleAll } from './promises.js';
 

@@ -1,5 +1,5 @@
 import { serializeError } from '@repositories/errors.js';
-import { removeExpiredUploads } from '@repositories/mediaFiles.js';
+import { removeExpiredUploads } from '@repositories/storage/mediaFiles.js';
 import { createOfflineError } from '@services/api/errors.js';
 
 import { createConnectionMonitor } from './connection.js';
@@ -61,7 +61,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     const pulls = installIds.map((installId) =>
       puller
         .pullInstall(installId)
-        .catch((error) => (error.isRefusal ? pullAll() : handlePullFailure(error))),
+        .catch((error) => (error.isClientError ? pullAll() : handlePullFailure(error))),
     );
     trackPull(Promise.all(pulls));
   }

@@ -1,6 +1,6 @@
-import { acknowledgeItems } from '@repositories/acknowledgements.js';
-import { recordFailedAttempt } from '@repositories/outbox.js';
-import { hasOutboxItem, isMediaKind } from '@repositories/records.js';
+import { acknowledgeItems } from '@repositories/edits/responses.js';
+import { recordFailedAttempt } from '@repositories/edits/outbox.js';
+import { hasOutboxItem, isMediaKind } from '@repositories/storage/records.js';
 
 import { getBackoffMs, planRequests } from './outboxSchedule.js';
 import { sendItems } from './sendItems.js';
@@ -62,7 +62,7 @@ export function createOutboxRunner(context, onDrained) {
     if (INTERRUPTION_CODES.includes(error.code)) return;
     if (LOCAL_FAILURE_CODES.includes(error.code)) return handleLocalFailure(items, error);
 
-    const isRefused = error.isRefusal === true || error.code === 'file_missing';
+    const isRefused = error.isClientError === true || error.code === 'file_missing';
     await recordFailedAttempt(account, items, { error, isRefused });
     if (!isRefused) startBackoff(items, getBackoffMs(items[0].attempts + 1));
   }

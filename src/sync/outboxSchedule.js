@@ -1,6 +1,6 @@
 import { LIMITS } from '@domain/limits.js';
-import { findDeviceRecord, isMediaKind } from '@repositories/records.js';
-import { compareByCreatedAt } from '@repositories/tables.js';
+import { findDeviceRecord, isMediaKind } from '@repositories/storage/records.js';
+import { compareByCreatedAt } from '@repositories/storage/tables.js';
 
 const MAX_UPLOAD_COUNT = 2;
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
@@ -64,12 +64,12 @@ function takeJsonRequest(jsonItems) {
 
 /**
  * Decides what to send next: one JSON request at a time, with up to two uploads beside it.
- * @param {import('@repositories/tables.js').Tables} tables
+ * @param {import('@repositories/storage/tables.js').Tables} tables
  * @param {object} activity
  * @param {Set<string>} activity.inFlightItemIds
  * @param {Set<string>} activity.backoffItemIds
  * @param {string[]} activity.activeKinds the item kind of each request in flight
- * @returns {import('@repositories/records.js').OutboxItem[][]} the items of each request to start
+ * @returns {import('@repositories/storage/records.js').OutboxItem[][]} the items of each request to start
  */
 export function planRequests(tables, activity) {
   const readyItems = Object.values(tables.outbox)

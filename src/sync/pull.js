@@ -3,9 +3,9 @@ import {
   markInstallsPulled,
   storeBundle,
   storeInstallList,
-} from '@repositories/installs.js';
-import { storeQuestionList } from '@repositories/questions.js';
-import { getBundle, getGuide, getValue } from '@repositories/tables.js';
+} from '@repositories/storage/installs.js';
+import { storeQuestionList } from '@repositories/edits/questions.js';
+import { getBundle, getGuide, getValue } from '@repositories/storage/tables.js';
 
 import { createGuideDownloader, GUIDE_DOWNLOAD_ID } from './guideDownload.js';
 import { coalesceRuns, settleAll } from './promises.js';

@@ -1,4 +1,4 @@
-import { getBundle } from '@repositories/tables.js';
+import { getBundle } from '@repositories/storage/tables.js';
 
 const VERDICT_STATUSES = ['approved', 'returned'];
 

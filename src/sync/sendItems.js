@@ -1,5 +1,5 @@
-import { removeUnusedFiles } from '@repositories/mediaFiles.js';
-import { markSubmitStarted } from '@repositories/submits.js';
+import { removeUnusedFiles } from '@repositories/storage/mediaFiles.js';
+import { markSubmitStarted } from '@repositories/edits/submits.js';
 
 function toRequest({ id, installId, deviceId, payload }) {
   return { itemId: id, installId, deviceId, ...payload };
@@ -8,7 +8,7 @@ function toRequest({ id, installId, deviceId, payload }) {
 /** Makes a refusal with one of `statuses` a result, which takes the item out of the outbox. */
 function acceptRefusal(statuses) {
   return (error) => {
-    if (!error.isRefusal || !statuses.includes(error.status)) throw error;
+    if (!error.isClientError || !statuses.includes(error.status)) throw error;
     return { refusal: error, revision: error.details?.revision ?? 0 };
   };
 }

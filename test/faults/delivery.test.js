@@ -32,7 +32,7 @@ describe('when the server commits and its response is lost', () => {
     await act();
     await visit.phone.advanceTime(10 * SECOND_MS);
     expect(countRequests(visit, pattern) - earlierCount).toBe(2);
-    expect(visit.getHeldItems()).toEqual([]);
+    expect(visit.getOutboxItems()).toEqual([]);
     return visit.getServerBundle();
   }
 
@@ -278,7 +278,7 @@ describe('when the clock goes back a day', () => {
     visit.phone.clock.shiftWallClock(-DAY_MS);
     await visit.phone.advanceTime(5 * SECOND_MS);
 
-    expect(visit.getHeldItems()).toEqual([]);
+    expect(visit.getOutboxItems()).toEqual([]);
   });
 
   test('a signature that follows a deleted one is accepted', async () => {

@@ -44,7 +44,7 @@ describe('when one photo always fails', () => {
   test('its failed row names the device and the step', async () => {
     const { visit } = await submitWithFailingPhoto(answerServerError);
 
-    expect(visit.getHeldItems()).toMatchObject([
+    expect(visit.getOutboxItems()).toMatchObject([
       { kind: 'photo', state: 'failed', deviceLabel: 'Dining room', stepLabel: 'photos' },
       { kind: 'submit', state: 'queued' },
     ]);
@@ -63,7 +63,7 @@ describe('when one photo always fails', () => {
   test("a proxy's HTML 413 fails it in the end, with the status as the reason", async () => {
     const { visit, otherPhoto } = await submitWithFailingPhoto(createPageFault(413));
 
-    expect(visit.getHeldItems()[0]).toMatchObject({
+    expect(visit.getOutboxItems()[0]).toMatchObject({
       state: 'failed',
       attempts: 5,
       lastError: { code: 'server_error', details: { status: 413 } },
@@ -80,7 +80,7 @@ describe('when one photo always fails', () => {
 
     await visit.phone.setOnline(true);
 
-    expect(visit.getHeldItems()).toMatchObject([
+    expect(visit.getOutboxItems()).toMatchObject([
       { kind: 'photo', state: 'failed', lastError: { code: 'file_missing' } },
     ]);
   });
@@ -92,7 +92,7 @@ describe('when the server is slow', () => {
     visit.phone.network.addRule(/answers/, neverAnswer, 1);
     await visit.saveAnswer('note', 'A');
     await visit.phone.advanceTime(31 * SECOND_MS);
-    expect(visit.getHeldItems()).toMatchObject([{ attempts: 1, lastError: { code: 'timeout' } }]);
+    expect(visit.getOutboxItems()).toMatchObject([{ attempts: 1, lastError: { code: 'timeout' } }]);
 
     await visit.phone.advanceTime(5 * SECOND_MS);
 
@@ -131,11 +131,11 @@ describe('when the server recovers', () => {
     visit.phone.network.addRule(/answers/, neverAnswer, 5);
     await visit.saveAnswer('note', 'A');
     await visit.phone.advanceTime(FIVE_ATTEMPTS_MS + 5 * 30 * SECOND_MS);
-    expect(visit.getHeldItems()).toMatchObject([{ state: 'failed', attempts: 5 }]);
+    expect(visit.getOutboxItems()).toMatchObject([{ state: 'failed', attempts: 5 }]);
 
     await visit.phone.advanceTime(10 * MINUTE_MS);
 
-    expect(visit.getHeldItems()).toEqual([]);
+    expect(visit.getOutboxItems()).toEqual([]);
   });
 
   test('the outbox drains although the OS still reports offline', async () => {
@@ -157,7 +157,7 @@ test('losing coverage that the OS does not report costs no attempt', async () =>
   await visit.saveAnswer('note', 'A');
   await visit.phone.advanceTime(FIVE_ATTEMPTS_MS);
 
-  expect(visit.getHeldItems()).toMatchObject([{ state: 'queued', attempts: 0 }]);
+  expect(visit.getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 0 }]);
 });
 
 describe.each([200, 302, 401, 403])('behind a captive portal that answers %i', (status) => {
@@ -171,7 +171,7 @@ describe.each([200, 302, 401, 403])('behind a captive portal that answers %i', (
     await phone.advanceTime(30 * MINUTE_MS);
 
     const queuedItem = { state: 'queued', attempts: 0 };
-    expect(visit.getHeldItems()).toMatchObject([queuedItem, queuedItem]);
+    expect(visit.getOutboxItems()).toMatchObject([queuedItem, queuedItem]);
     expect(phone.select(selectors.selectSession).status).toBe('signed_in');
     expect(phone.select(selectors.selectIsOnline)).toBe(false);
   });

@@ -35,7 +35,7 @@ describe('when the install is reassigned', () => {
     await visit.phone.launch();
 
     const failedItem = { state: 'failed', lastError: { code: 'install_reassigned' } };
-    expect(visit.getHeldItems()).toMatchObject([failedItem, failedItem]);
+    expect(visit.getOutboxItems()).toMatchObject([failedItem, failedItem]);
     expect(visit.getInstall()).toMatchObject({ isReassigned: true, isOpen: false });
   });
 
@@ -57,7 +57,7 @@ describe('when the install is reassigned', () => {
   test('discarding its last item removes it from the phone', async () => {
     const { visit } = await reassignWithUnsentWork();
 
-    for (const { id: itemId } of visit.getHeldItems()) {
+    for (const { id: itemId } of visit.getOutboxItems()) {
       await visit.run(thunks.discardOutboxItem, { itemId });
     }
     await visit.waitForSync();
@@ -170,7 +170,7 @@ describe('review', () => {
       commissionState: 'failed',
       commissionErrorCode: 'serial_unknown',
     });
-    expect(visit.getHeldItems()).toEqual([]);
+    expect(visit.getOutboxItems()).toEqual([]);
   });
 });
 
@@ -213,7 +213,7 @@ describe("when the technician's other phone has edited too", () => {
     await otherVisit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
     await otherVisit.waitForSync();
 
-    expect(otherVisit.getHeldItems()).toMatchObject([
+    expect(otherVisit.getOutboxItems()).toMatchObject([
       { state: 'failed', lastError: { code: 'media_not_found' } },
     ]);
   });

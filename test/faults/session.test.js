@@ -64,7 +64,7 @@ describe('when the access token has expired', () => {
     await visit.phone.setOnline(true);
 
     expect(network.requestNames.filter((name) => name.includes('refresh'))).toHaveLength(1);
-    expect(visit.getHeldItems()).toEqual([]);
+    expect(visit.getOutboxItems()).toEqual([]);
   });
 });
 
@@ -125,7 +125,7 @@ test('a locked keychain keeps the session, and the upload resumes', async () => 
   await phone.launch();
   phone.disk.lockedKeychainReadCount = Infinity;
   await phone.setOnline(true);
-  expect(visit.getHeldItems()).toMatchObject([{ state: 'queued', attempts: 0 }]);
+  expect(visit.getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 0 }]);
 
   phone.disk.lockedKeychainReadCount = 0;
   await phone.advanceTime(MINUTE_MS);

@@ -96,7 +96,7 @@ describe('when the process is terminated', () => {
     await visit.phone.launch();
 
     expect(visit.getValue('note')).toBe('Door seal worn');
-    expect(visit.getHeldItems()).toMatchObject([{ kind: 'answer', stepId: 'note' }]);
+    expect(visit.getOutboxItems()).toMatchObject([{ kind: 'answer', stepId: 'note' }]);
   });
 
   test('a record without its outbox item gets one at launch', async () => {
@@ -236,7 +236,7 @@ describe('when the disk is full', () => {
     await visit.phone.launch();
 
     expect(visit.getValue('note')).toBe('Saved');
-    expect(visit.getHeldItems()).toHaveLength(1);
+    expect(visit.getOutboxItems()).toHaveLength(1);
   });
 
   test('a download fails with the reason, and the install is not ready', async () => {
@@ -261,7 +261,7 @@ describe('when the disk is full', () => {
     visit.phone.disk.writesUntilFull = Infinity;
     await visit.phone.advanceTime(MINUTE_MS);
 
-    expect(visit.getHeldItems()).toEqual([]);
+    expect(visit.getOutboxItems()).toEqual([]);
   });
 });
 

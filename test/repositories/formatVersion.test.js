@@ -79,7 +79,7 @@ describe('a version 1 store', () => {
 
   test('sends its outbox, which holds every kind of item', async () => {
     const { select, store, adapters } = await launchOnFixture();
-    expect(new Set(select(selectors.selectHeldItems).map(({ kind }) => kind)).size).toBe(8);
+    expect(new Set(select(selectors.selectOutboxItems).map(({ kind }) => kind)).size).toBe(8);
 
     adapters.connectivity.setOnline(true);
     await store.dispatch(thunks.flushOutbox());

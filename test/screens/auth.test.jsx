@@ -3,7 +3,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { saveAnswer } from '@store/thunks';
 
 import { createFakeBrowserSignIn } from '../../dev/fakes/adapters';
-import { createRefusal } from '../../dev/fakes/api';
+import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, pressInDrawer, renderApp, setOnline, settle } from '../support/renderApp';
@@ -46,7 +46,8 @@ test('says that signing in needs a connection', async () => {
 });
 
 test('lets another account sign in after "no installer access"', async () => {
-  const createSession = () => Promise.reject(createRefusal(403, 'no_installer_access', 'Refused'));
+  const createSession = () =>
+    Promise.reject(createClientError(403, 'no_installer_access', 'Refused'));
   await renderApp({ isSignedIn: false, apiOverrides: { createSession } });
   await press(SIGN_IN);
   expect(screen.getByText('This account has no installer access')).toBeOnTheScreen();

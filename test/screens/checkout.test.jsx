@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { addPhoto, flushOutbox, saveAnswer } from '@store/thunks';
 
-import { createRefusal } from '../../dev/fakes/api';
+import { createClientError } from '../../dev/fakes/api';
 import { buildBundle, signBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_PICTURE } from '../../dev/fakes/images';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
@@ -33,7 +33,7 @@ async function renderWithRefusedPhoto() {
   const app = await renderCheckout(buildCompleteBundle());
   const { uploadPhoto } = app.api;
   app.api.uploadPhoto = () =>
-    Promise.reject(createRefusal(415, 'unsupported_image', 'Not a JPEG.'));
+    Promise.reject(createClientError(415, 'unsupported_image', 'Not a JPEG.'));
   await app.runThunk(
     addPhoto({ ...app.thermostat, stepId: 'thermostat-photos', picture: SAMPLE_PICTURE }),
   );

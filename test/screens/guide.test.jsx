@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { createRefusal } from '../../dev/fakes/api';
+import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { GUIDE } from '../support/guide';
@@ -77,7 +77,8 @@ describe('before the guide is downloaded', () => {
   });
 
   test('a failed download offers Retry', async () => {
-    const getGuide = () => Promise.reject(createRefusal(404, 'guide_not_found', 'No guide yet.'));
+    const getGuide = () =>
+      Promise.reject(createClientError(404, 'guide_not_found', 'No guide yet.'));
     await renderContents({ isDownloaded: false, apiOverrides: { getGuide } });
 
     await press('Download guide');

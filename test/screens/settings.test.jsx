@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { colorsByScheme } from '@themes/colors';
 
 import { createFakeSystem } from '../../dev/fakes/adapters';
-import { createRefusal } from '../../dev/fakes/api';
+import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, pressInDrawer, renderApp } from '../support/renderApp';
@@ -29,7 +29,7 @@ test("starts in English when the phone's language is not translated", async () =
 
 test("translates a server's error by its code", async () => {
   const bundles = [buildBundle(SAMPLE_INSTALLS.small)];
-  const getGuide = () => Promise.reject(createRefusal(404, 'guide_not_found', 'No guide yet.'));
+  const getGuide = () => Promise.reject(createClientError(404, 'guide_not_found', 'No guide yet.'));
   await renderApp({
     bundles,
     isDownloaded: false,

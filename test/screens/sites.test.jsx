@@ -1,7 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createRefusal } from '../../dev/fakes/api';
+import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, renderApp, setOnline, settle, typeText } from '../support/renderApp';
@@ -24,7 +24,7 @@ test('shows "No sites assigned" for an empty list', async () => {
 });
 
 test('offers Retry when the first load fails', async () => {
-  const getInstalls = () => Promise.reject(createRefusal(400, 'invalid_request', 'Refused'));
+  const getInstalls = () => Promise.reject(createClientError(400, 'invalid_request', 'Refused'));
 
   await renderApp({ apiOverrides: { getInstalls } });
 
@@ -55,7 +55,7 @@ test('Download makes a site ready offline', async () => {
 
 test('a failed download shows its reason', async () => {
   const { api } = await renderApp({ bundles: buildBundles('small'), isDownloaded: false });
-  api.getGuide = () => Promise.reject(createRefusal(404, 'guide_not_found', 'No guide yet.'));
+  api.getGuide = () => Promise.reject(createClientError(404, 'guide_not_found', 'No guide yet.'));
 
   await press('Download Northgate Pharmacy');
 

@@ -69,14 +69,14 @@ export function assertReviewIsComplete({ model }, bundle) {
 
 /** Holds once the faults have stopped, before any manual Retry. */
 export function assertOnlyRefusalsRemain({ visit, model }) {
-  const [firstItem, ...laterItems] = visit.getHeldItems();
+  const [firstItem, ...laterItems] = visit.getOutboxItems();
   if (!firstItem) return;
   const isRefused = ({ lastError }) => lastError?.code === 'install_reassigned';
   // An item that depends on a refused one is never attempted.
   const isExplained = (item) => isRefused(item) || item.state === 'queued';
   assert.ok(
     model.wasReassigned && isRefused(firstItem) && laterItems.every(isExplained),
-    `Items are stuck in the outbox: ${JSON.stringify(visit.getHeldItems())}`,
+    `Items are stuck in the outbox: ${JSON.stringify(visit.getOutboxItems())}`,
   );
 }
 
@@ -119,7 +119,7 @@ async function assertQuestionsMatch({ backend, phone, visit, model }) {
 export async function assertConverged(world) {
   const { visit, model } = world;
   const bundle = await visit.getServerBundle();
-  assert.deepEqual(visit.getHeldItems(), []);
+  assert.deepEqual(visit.getOutboxItems(), []);
   assert.deepEqual(summarizeBundle(bundle), summarizeModel(model));
   assert.deepEqual(summarizePhone(world), summarizeModel(model));
   assert.equal(visit.getInstall().status, bundle.install.status);

@@ -50,7 +50,7 @@ async function waitForDrain(world) {
     await world.deliverAll();
     await world.reopenInstall();
     const isRefused = ({ lastError }) => lastError?.code === 'install_reassigned';
-    if (world.isSignedIn() && world.visit.getHeldItems().every(isRefused)) return;
+    if (world.isSignedIn() && world.visit.getOutboxItems().every(isRefused)) return;
     for (let index = 0; index < 12; index += 1) {
       await world.advanceTime(MINUTE_MS / 12);
       await world.deliverAll();
@@ -75,7 +75,7 @@ async function stopFaultsAndCheck(world) {
     await world.reopenInstall();
     await world.runOnline(thunks.retryOutboxItems());
     await waitForDrain(world);
-    assert.deepEqual(world.visit.getHeldItems(), []);
+    assert.deepEqual(world.visit.getOutboxItems(), []);
   }
 
   await deliverLateRequests(world);

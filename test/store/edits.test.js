@@ -131,7 +131,7 @@ describe('the signature', () => {
 
     for (const managerName of ['A', 'Al']) await app.run(thunks.saveManagerName, { managerName });
 
-    expect(app.getHeldItems()).toMatchObject([{ kind: 'signature' }]);
+    expect(app.getOutboxItems()).toMatchObject([{ kind: 'signature' }]);
     expect(app.select(selectors.selectSignature).managerName).toBe('Al');
   });
 

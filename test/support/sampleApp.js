@@ -62,7 +62,7 @@ export async function launchSampleApp({ installCount = 1, deviceCount = 2 } = {}
     completeInstall,
     addDevice: async () =>
       (await run(thunks.addDevices, { equipmentType: 'thermostat', labels: ['Patio'] }))[0],
-    getHeldItems: () => selectors.selectHeldItems(store.getState()),
+    getOutboxItems: () => selectors.selectOutboxItems(store.getState()),
     getEvaluation: (id = deviceId) => select(selectors.selectDeviceEvaluation, id),
   };
 }

@@ -1,4 +1,4 @@
-import { NOT_COMMISSIONED } from '@repositories/localView.js';
+import { NOT_COMMISSIONED } from '@domain/commissioning.js';
 
 import { STEP_DEFAULTS } from '../../dev/fakes/bundles.js';
 

@@ -72,7 +72,7 @@ export function createVisit({ backend, phone, technician, installId, deviceIds }
     waitForSync: () => phone.advanceTime(SECOND_MS),
 
     getInstall: () => phone.select(selectors.selectInstall, installId),
-    getHeldItems: () => phone.select(selectors.selectHeldItems, installId),
+    getOutboxItems: () => phone.select(selectors.selectOutboxItems, installId),
     getEvaluation: (deviceId = firstDeviceId) =>
       phone.select(selectors.selectDeviceEvaluation, installId, deviceId),
     getValue: (stepId) => visit.getEvaluation().steps.find(({ step }) => step.id === stepId).value,

@@ -2,15 +2,15 @@ import { ApiError } from '@services/api/errors.js';
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
-import { createRefusal } from '../../dev/fakes/api.js';
+import { createClientError } from '../../dev/fakes/api.js';
 import { waitForever } from '../../dev/fakes/faults.js';
 import { SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
 import { launchSampleApp, SERIAL } from '../support/sampleApp.js';
 
 const SERVER_ERROR = new ApiError('server_error', 'Server error');
-const REFUSAL = createRefusal(409, 'install_read_only', 'This install can’t be changed.');
+const REFUSAL = createClientError(409, 'install_read_only', 'This install can’t be changed.');
 
-const listHeldKinds = (app) => app.getHeldItems().map(({ kind }) => kind);
+const listOutboxKinds = (app) => app.getOutboxItems().map(({ kind }) => kind);
 const getLastCallInput = (spy) => spy.mock.lastCall[0];
 
 describe('queueing', () => {
@@ -19,7 +19,7 @@ describe('queueing', () => {
 
     for (const text of ['D', 'Do', 'Door']) await app.saveAnswer('note', text);
 
-    expect(app.getHeldItems()).toHaveLength(1);
+    expect(app.getOutboxItems()).toHaveLength(1);
   });
 
   test('an edit does not replace an item that another item follows', async () => {
@@ -29,7 +29,7 @@ describe('queueing', () => {
 
     await app.saveAnswer('serial', 'A4C1380F72BA');
 
-    expect(listHeldKinds(app)).toEqual(['answer', 'commission', 'answer']);
+    expect(listOutboxKinds(app)).toEqual(['answer', 'commission', 'answer']);
   });
 
   test('an edit does not replace an item that is in flight', async () => {
@@ -40,7 +40,7 @@ describe('queueing', () => {
 
     await app.saveAnswer('note', 'second');
 
-    expect(app.getHeldItems()).toMatchObject([{ state: 'uploading' }, { state: 'queued' }]);
+    expect(app.getOutboxItems()).toMatchObject([{ state: 'uploading' }, { state: 'queued' }]);
   });
 });
 
@@ -95,7 +95,7 @@ describe('sending', () => {
 
     await app.setOnline(true);
 
-    const states = app.getHeldItems().map(({ state }) => state);
+    const states = app.getOutboxItems().map(({ state }) => state);
     expect(states).toEqual(['uploading', 'uploading', 'queued', 'uploading', 'queued']);
   });
 
@@ -120,7 +120,7 @@ describe('sending', () => {
 
     await app.setOnline(true);
 
-    expect(app.getHeldItems().map(({ attempts }) => attempts)).toEqual([1, 0, 0]);
+    expect(app.getOutboxItems().map(({ attempts }) => attempts)).toEqual([1, 0, 0]);
   });
 
   test('a submit does not wait for a refused question', async () => {
@@ -183,7 +183,7 @@ describe('retrying', () => {
 
     await app.setOnline(true);
 
-    expect(app.getHeldItems().map(({ installId }) => installId)).toEqual([
+    expect(app.getOutboxItems().map(({ installId }) => installId)).toEqual([
       app.installId,
       app.installId,
     ]);
@@ -196,7 +196,7 @@ describe('retrying', () => {
     app.adapters.appLifecycle.setActive(true);
     await app.clock.advanceTime(0);
 
-    expect(app.getHeldItems()).toEqual([]);
+    expect(app.getOutboxItems()).toEqual([]);
   });
 
   test("the background task's flush ends the backoff, and waits for the drain", async () => {
@@ -206,7 +206,7 @@ describe('retrying', () => {
     await app.store.dispatch(thunks.launchApp());
     await app.store.dispatch(thunks.flushOutbox());
 
-    expect(app.getHeldItems()).toEqual([]);
+    expect(app.getOutboxItems()).toEqual([]);
   });
 
   test("a refusal fails the item at once with the server's message, until Retry", async () => {
@@ -215,7 +215,7 @@ describe('retrying', () => {
     await app.setOnline(true);
     await app.clock.advanceTime(60 * 60_000);
 
-    expect(app.getHeldItems()).toMatchObject([
+    expect(app.getOutboxItems()).toMatchObject([
       { state: 'failed', attempts: 1, lastError: { message: REFUSAL.message } },
     ]);
   });
@@ -228,7 +228,7 @@ describe('retrying', () => {
     await app.saveAnswer('note', 'B');
     await app.clock.advanceTime(1000);
 
-    expect(app.getHeldItems()).toEqual([]);
+    expect(app.getOutboxItems()).toEqual([]);
   });
 });
 
@@ -241,12 +241,12 @@ test('a refused signature is dropped once a newer one is acknowledged', async ()
   await app.run(thunks.saveSignature, SAMPLE_SIGNATURE);
   await app.clock.advanceTime(0);
 
-  expect(app.getHeldItems()).toEqual([]);
+  expect(app.getOutboxItems()).toEqual([]);
 });
 
 describe('discarding', () => {
   const discardFirstItem = (app) =>
-    app.run(thunks.discardOutboxItem, { itemId: app.getHeldItems()[0].id });
+    app.run(thunks.discardOutboxItem, { itemId: app.getOutboxItems()[0].id });
 
   test("restores the server's value", async () => {
     const app = await launchSampleApp();
@@ -266,7 +266,7 @@ describe('discarding', () => {
 
     await discardFirstItem(app);
 
-    expect(app.getHeldItems()).toEqual([]);
+    expect(app.getOutboxItems()).toEqual([]);
     expect([...app.adapters.files.contents.keys()].join()).not.toContain(photoId);
   });
 
@@ -277,7 +277,7 @@ describe('discarding', () => {
 
     await discardFirstItem(app);
 
-    expect(app.getHeldItems()).toEqual([]);
+    expect(app.getOutboxItems()).toEqual([]);
   });
 
   test('a photo cancels the submit that waits for it', async () => {

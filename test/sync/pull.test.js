@@ -1,7 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
-import { createRefusal, FAKE_TECHNICIAN } from '../../dev/fakes/api.js';
+import { createClientError, FAKE_TECHNICIAN } from '../../dev/fakes/api.js';
 import { launchFakeApp } from '../../dev/fakes/app.js';
 import { failWithServerError } from '../../dev/fakes/faults.js';
 import { launchSampleApp } from '../support/sampleApp.js';
@@ -39,7 +39,8 @@ describe('lastSyncedAt', () => {
   test('stays while the install has an item in the outbox', async () => {
     const app = await launchSampleApp();
     const { lastSyncedAt } = getInstall(app);
-    app.api.sendAnswers = () => Promise.reject(createRefusal(409, 'install_read_only', 'Locked'));
+    app.api.sendAnswers = () =>
+      Promise.reject(createClientError(409, 'install_read_only', 'Locked'));
     await app.saveAnswer('note', 'A');
     await app.clock.advanceTime(60_000);
 

@@ -1,6 +1,6 @@
 import { flushOutbox, submitInstall } from '@store/thunks';
 
-import { createRefusal } from '../../fakes/api';
+import { createClientError } from '../../fakes/api';
 import { waitForever } from '../../fakes/faults';
 import { signInstall } from './preparations';
 
@@ -21,7 +21,11 @@ const createEndState = (prepare) => async (app) => {
 const addPhoto = (app, photoId) => app.addPhoto('Kitchen', 'thermostat-photos', photoId);
 
 async function refusePhoto(app) {
-  const refusal = createRefusal(415, 'unsupported_image', 'This file isn’t a JPEG or PNG image.');
+  const refusal = createClientError(
+    415,
+    'unsupported_image',
+    'This file isn’t a JPEG or PNG image.',
+  );
   app.api.uploadPhoto = () => Promise.reject(refusal);
   await addPhoto(app, 'thermostat-wiring');
   await app.dispatch(flushOutbox());

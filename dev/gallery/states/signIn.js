@@ -1,4 +1,4 @@
-import { createRefusal } from '../../fakes/api';
+import { createClientError } from '../../fakes/api';
 import { failWithServerError, waitForever } from '../../fakes/faults';
 
 const SIGNED_OUT = { isSignedIn: false, downloadedNames: [] };
@@ -27,7 +27,8 @@ export const SIGN_IN_STATES = {
     api.createSession = failWithServerError;
   }),
   'sign-in-no-access': createAttemptState(({ api }) => {
-    api.createSession = () => Promise.reject(createRefusal(403, 'no_installer_access', 'Refused'));
+    api.createSession = () =>
+      Promise.reject(createClientError(403, 'no_installer_access', 'Refused'));
   }),
   async 'sign-in-expired'(app) {
     await app.launch();

@@ -6,12 +6,12 @@ export class ApiError extends Error {
   /**
    * @param {string} code
    * @param {string} message
-   * @param {{ status?: number, details?: object, isRefusal?: boolean, cause?: unknown }} [options]
-   *   `isRefusal` is true for a 4xx that our API itself sent
+   * @param {{ status?: number, details?: object, isClientError?: boolean, cause?: unknown }} [options]
+   *   `isClientError` is true for a 4xx that our API itself sent
    */
-  constructor(code, message, { status = null, details = null, isRefusal = false, cause } = {}) {
+  constructor(code, message, { status = null, details = null, isClientError = false, cause } = {}) {
     super(message);
-    Object.assign(this, { name: 'ApiError', code, status, details, isRefusal, cause });
+    Object.assign(this, { name: 'ApiError', code, status, details, isClientError, cause });
   }
 }
 

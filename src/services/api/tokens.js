@@ -49,7 +49,7 @@ export function createTokenStore({ secureStorage, transport, clock }) {
       });
       if (isSameSession()) await saveTokens(tokens);
     } catch (error) {
-      if (!error.isRefusal) throw error;
+      if (!error.isClientError) throw error;
       if (REJECTED_STATUSES.includes(error.status) && isSameSession()) expireSession(error);
       throw new ApiError('server_error', error.message, { cause: error });
     }

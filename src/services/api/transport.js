@@ -47,7 +47,7 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
     return (await checkHealth()) ? error : createOfflineError();
   }
 
-  async function sendOrDiagnose(send, options) {
+  async function sendWithHealthCheck(send, options) {
     try {
       return await runWithIdleTimeout(send, { clock, ...options });
     } catch (cause) {
@@ -74,7 +74,11 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
       );
     }
     if (status >= 500) throw new ApiError('server_error', body.message, { status });
-    throw new ApiError(body.code, body.message, { status, details: body.details, isRefusal: true });
+    throw new ApiError(body.code, body.message, {
+      status,
+      details: body.details,
+      isClientError: true,
+    });
   }
 
   async function request({ method = 'GET', path, body, headers, expectedField }) {
@@ -88,7 +92,7 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
         onUploadProgress: restartTimeout,
         onDownloadProgress: restartTimeout,
       });
-    const { status, data } = await sendOrDiagnose(send, { timeoutMs: REQUEST_TIMEOUT_MS });
+    const { status, data } = await sendWithHealthCheck(send, { timeoutMs: REQUEST_TIMEOUT_MS });
     return readResponse({ status, text: data }, expectedField);
   }
 
@@ -111,7 +115,10 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
             onProgress?.(progress);
           },
         });
-      const { status, body } = await sendOrDiagnose(send, { timeoutMs: UPLOAD_TIMEOUT_MS, signal });
+      const { status, body } = await sendWithHealthCheck(send, {
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+        signal,
+      });
       return readResponse({ status, text: body }, expectedField);
     },
 
@@ -119,7 +126,7 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
     async download({ path, filePath, headers, isValid }) {
       const send = ({ signal }) =>
         transfer.download({ url: baseUrl + path, path: filePath, headers, signal });
-      const { bytes } = await sendOrDiagnose(send, { timeoutMs: DOWNLOAD_TIMEOUT_MS }).catch(
+      const { bytes } = await sendWithHealthCheck(send, { timeoutMs: DOWNLOAD_TIMEOUT_MS }).catch(
         async (error) => {
           // A failed download has no body, so a plain request fetches the API's reason.
           if (error.status >= 400 && error.status < 500) await request({ path, headers });

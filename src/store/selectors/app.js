@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createCodedError, serializeError } from '@repositories/errors.js';
-import { countOutboxItems, getGuide, getValue } from '@repositories/tables.js';
+import { countOutboxItems, getGuide, getValue } from '@repositories/storage/tables.js';
 import { GUIDE_DOWNLOAD_ID } from '@sync/guideDownload.js';
 
 const IDLE_DOWNLOAD = { state: 'idle', progress: 0, error: null };

@@ -2,20 +2,20 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { buildReadBack, diffReadBacks } from '@domain/read-back.js';
 import { COMMISSION_STEP_ID } from '@domain/steps.js';
-import { getEvaluation, getSubmitBlockers } from '@repositories/localEvaluation.js';
+import { getEvaluation, getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
 import {
   getDeviceView,
   getDeviceViews,
   getManagerName,
   getSignature,
-} from '@repositories/localView.js';
-import { findDeviceRecord } from '@repositories/records.js';
+} from '@repositories/readModels/localView.js';
+import { findDeviceRecord } from '@repositories/storage/records.js';
 import {
   compareByCreatedAt,
   EMPTY_ARRAY,
   getOutboxItems,
   listAllOutboxItems,
-} from '@repositories/tables.js';
+} from '@repositories/storage/tables.js';
 
 import { getItemState, selectMediaWithUploadState, selectSteps } from './survey.js';
 
@@ -74,7 +74,7 @@ function findDeviceLabel(tables, installId, deviceId) {
 
 const getDeviceId = (item) => item.deviceId ?? item.payload.deviceId ?? null;
 
-const toHeldItem = weakMapMemoize((item, steps, itemState, deviceLabel) => {
+const toOutboxItemView = weakMapMemoize((item, steps, itemState, deviceLabel) => {
   const stepId = item.kind === 'commission' ? COMMISSION_STEP_ID : (item.payload.stepId ?? null);
   return {
     id: item.id,
@@ -92,14 +92,14 @@ const toHeldItem = weakMapMemoize((item, steps, itemState, deviceLabel) => {
 });
 
 /** Lists the outbox, oldest first: one install's, or every install's without `installId`. */
-export const selectHeldItems = createSelector(
+export const selectOutboxItems = createSelector(
   [({ tables }) => tables, ({ activity }) => activity.sendProgress, (_state, id) => id],
   (tables, sendProgress, installId) => {
     const items = installId
       ? getOutboxItems(tables, installId)
       : listAllOutboxItems(tables).sort(compareByCreatedAt);
     return items.map((item) =>
-      toHeldItem(
+      toOutboxItemView(
         item,
         selectSteps({ tables }, item.installId),
         getItemState(item, sendProgress),

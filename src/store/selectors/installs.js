@@ -1,15 +1,15 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { canEditInstall } from '@repositories/localEvaluation.js';
-import { getDeviceViews } from '@repositories/localView.js';
-import { findSubmitRecord } from '@repositories/records.js';
+import { canEditInstall } from '@repositories/readModels/localEvaluation.js';
+import { getDeviceViews } from '@repositories/readModels/localView.js';
+import { findSubmitRecord } from '@repositories/storage/records.js';
 import {
   EMPTY_ARRAY,
   getBundle,
   getGuide,
   getOutboxItems,
   getValue,
-} from '@repositories/tables.js';
+} from '@repositories/storage/tables.js';
 
 import { selectInstallDownload } from './app.js';
 import { getStableArray } from './stableArray.js';

@@ -1,7 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { isReplyUnread } from '@repositories/questions.js';
-import { compareByCreatedAt, getOwnerRows, INSTALL_OWNER_ID } from '@repositories/tables.js';
+import { isReplyUnread } from '@repositories/edits/questions.js';
+import {
+  compareByCreatedAt,
+  getOwnerRows,
+  INSTALL_OWNER_ID,
+} from '@repositories/storage/tables.js';
 
 import { getStableArray } from './stableArray.js';
 

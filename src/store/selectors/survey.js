@@ -1,10 +1,14 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { canEditStep, getDeviceEvaluation, getEvaluation } from '@repositories/localEvaluation.js';
-import { getDeviceView } from '@repositories/localView.js';
-import { isItemFailed } from '@repositories/outbox.js';
-import { findRecord, RECORD_IDS } from '@repositories/records.js';
-import { EMPTY_ARRAY, getBundle, getOutboxItems } from '@repositories/tables.js';
+import {
+  canEditStep,
+  getDeviceEvaluation,
+  getEvaluation,
+} from '@repositories/readModels/localEvaluation.js';
+import { getDeviceView } from '@repositories/readModels/localView.js';
+import { isItemFailed } from '@repositories/edits/outbox.js';
+import { findRecord, RECORD_IDS } from '@repositories/storage/records.js';
+import { EMPTY_ARRAY, getBundle, getOutboxItems } from '@repositories/storage/tables.js';
 
 import { getStableArray } from './stableArray.js';
 

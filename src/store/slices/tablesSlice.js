@@ -6,7 +6,7 @@ import {
   getOutboxItems,
   getOwnerId,
   GROUPED_TABLES,
-} from '@repositories/tables.js';
+} from '@repositories/storage/tables.js';
 
 import { sessionEnded } from './sessionSlice.js';
 
@@ -45,7 +45,7 @@ const tablesSlice = createSlice({
   name: 'tables',
   initialState: EMPTY_TABLES,
   reducers: {
-    /** @param {{ payload: import('@repositories/tables.js').Change[] }} action */
+    /** @param {{ payload: import('@repositories/storage/tables.js').Change[] }} action */
     rowsChanged(tables, { payload: changes }) {
       const outboxChanges = changes.filter(({ table }) => table === 'outbox');
       for (const installId of new Set(outboxChanges.map(({ row }) => row.installId))) {

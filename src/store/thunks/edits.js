@@ -1,10 +1,10 @@
-import * as answers from '@repositories/answers.js';
-import * as devices from '@repositories/devices.js';
-import { accessStorage } from '@repositories/errors.js';
-import * as photos from '@repositories/photos.js';
-import * as questions from '@repositories/questions.js';
-import * as signatures from '@repositories/signatures.js';
-import * as submits from '@repositories/submits.js';
+import * as answers from '@repositories/edits/answers.js';
+import * as devices from '@repositories/edits/devices.js';
+import { wrapStorageErrors } from '@repositories/errors.js';
+import * as photos from '@repositories/edits/photos.js';
+import * as questions from '@repositories/edits/questions.js';
+import * as signatures from '@repositories/edits/signatures.js';
+import * as submits from '@repositories/edits/submits.js';
 
 import { createAccountThunk } from './accountThunk.js';
 
@@ -43,7 +43,7 @@ export const escalateQuestion = createEditThunk(questions.escalateQuestion);
 /** Takes `{ installId, deviceId, stepId, picture }`, and resolves to the photo's id. */
 export const addPhoto = createAccountThunk(
   async ({ account, sync, imageResizer }, { picture, ...step }) => {
-    const { uri } = await accessStorage(() => imageResizer.resizePhoto(picture));
+    const { uri } = await wrapStorageErrors(() => imageResizer.resizePhoto(picture));
     const photoId = await photos.addPhoto(account, { ...step, sourceUri: uri });
     sync.sendNow();
     return photoId;

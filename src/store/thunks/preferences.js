@@ -1,6 +1,6 @@
-import { measureAccountFiles } from '@repositories/mediaFiles.js';
-import { writePreferences } from '@repositories/settings.js';
-import { putValue } from '@repositories/tables.js';
+import { measureAccountFiles } from '@repositories/storage/mediaFiles.js';
+import { writePreferences } from '@repositories/storage/settings.js';
+import { putValue } from '@repositories/storage/tables.js';
 
 import { preferencesChanged } from '../slices/preferencesSlice.js';
 import { createAccountThunk } from './accountThunk.js';

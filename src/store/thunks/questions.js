@@ -1,4 +1,4 @@
-import * as questions from '@repositories/questions.js';
+import * as questions from '@repositories/edits/questions.js';
 
 import { createAccountThunk } from './accountThunk.js';
 

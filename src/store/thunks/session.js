@@ -5,8 +5,8 @@ import {
   removeAccountData,
 } from '@repositories/account.js';
 import { createCodedError } from '@repositories/errors.js';
-import { readSettings, removeSession, writeSession } from '@repositories/settings.js';
-import { countOutboxItems } from '@repositories/tables.js';
+import { readSettings, removeSession, writeSession } from '@repositories/storage/settings.js';
+import { countOutboxItems } from '@repositories/storage/tables.js';
 import { createOfflineError } from '@services/api/errors.js';
 import { startSync } from '@sync/index.js';
 
@@ -90,7 +90,7 @@ const refreshTechnician =
     const { account, sync } = runtime.openAccount;
     const technician = await sync.runOnline(api.getTechnician);
     // The transaction fails once the account has closed, so this cannot undo a sign-out.
-    await account.database.runTransaction(async () => {
+    await account.database.runExclusive(async () => {
       await writeSession(keyValueStorage, { technician });
       dispatch(technicianChanged(technician));
     });
@@ -164,7 +164,7 @@ export const signOut =
     const account = runtime.openAccount?.account;
     if (!account) return dispatch(dismissSignInState());
 
-    await account.database.runTransaction(async (tables) => {
+    await account.database.runExclusive(async (tables) => {
       const count = countOutboxItems(tables);
       if (count > 0) throw createCodedError('unsent_items', `${count} items are unsent`, { count });
       await removeSession(keyValueStorage);

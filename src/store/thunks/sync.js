@@ -1,4 +1,4 @@
-import * as outbox from '@repositories/outbox.js';
+import * as outbox from '@repositories/edits/outbox.js';
 
 import { activityActions } from '../slices/activitySlice.js';
 import { createAccountThunk } from './accountThunk.js';

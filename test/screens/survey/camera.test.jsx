@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { LIMITS } from '@domain/limits';
-import { selectHeldItems } from '@store/selectors';
+import { selectOutboxItems } from '@store/selectors';
 import { addPhoto } from '@store/thunks';
 
 import { SAMPLE_PICTURE } from '../../../dev/fakes/images';
@@ -194,7 +194,7 @@ describe('photos', () => {
     await setOnline(app, true);
 
     expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
-    expect(selectHeldItems(app.store.getState())).toEqual([]);
+    expect(selectOutboxItems(app.store.getState())).toEqual([]);
   });
 
   test('deletes a photo only after confirmation', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { NOT_COMMISSIONED } from '@repositories/localView';
+import { NOT_COMMISSIONED } from '@domain/commissioning';
 import { selectEvaluation } from '@store/selectors';
 import { closeAccount, flushOutbox } from '@store/thunks';
 

@@ -8,7 +8,7 @@ import OfflineBanner from '@components/molecules/OfflineBanner';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
-import { selectHeldItems, selectInstalls } from '@store/selectors';
+import { selectOutboxItems, selectInstalls } from '@store/selectors';
 
 import HeldItemCard from './HeldItemCard';
 
@@ -17,7 +17,7 @@ const HeldItemsScreen = ({ route }) => {
   const installId = route.params?.installId;
   const { t } = useTranslation('checkout');
   const contentStyle = useScreenContentStyle();
-  const items = useSelector((state) => selectHeldItems(state, installId));
+  const items = useSelector((state) => selectOutboxItems(state, installId));
   const installs = useSelector(selectInstalls);
   const getSiteName = (id) => installs.find((install) => install.id === id)?.site.name;
   const failedFirst = [

@@ -3,14 +3,14 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupByDeviceId } from '@domain/evaluation.js';
 import { getMediaKey } from '@domain/media-key.js';
 
-import { isUnsent, RECORD_IDS } from './records.js';
+import { isUnsent, RECORD_IDS } from '../storage/records.js';
 import {
   compareByCreatedAt,
   EMPTY_OBJECT,
   getBundle,
   getOwnerRows,
   INSTALL_OWNER_ID,
-} from './tables.js';
+} from '../storage/tables.js';
 
 // The local view is the downloaded bundle with the records laid over it. A pull replaces only the
 // bundle, so it cannot overwrite an edit. Each device is memoized, so an edit rebuilds one.

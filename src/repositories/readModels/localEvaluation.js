@@ -6,8 +6,8 @@ import { parseIdentifier } from '@domain/identifier.js';
 import { findSubmitBlockers } from '@domain/submit.js';
 
 import { getDeviceView, getDeviceViews, getManagerName, getSignature } from './localView.js';
-import { findSubmitRecord } from './records.js';
-import { getBundle } from './tables.js';
+import { findSubmitRecord } from '../storage/records.js';
+import { getBundle } from '../storage/tables.js';
 
 // The domain rules, applied to the local view and memoized per device.
 

@@ -1,16 +1,16 @@
 import { LIMITS } from '@domain/limits.js';
 
-import { createCodedError } from './errors.js';
+import { createCodedError } from '../errors.js';
 import { assertDevicesChangeable, assertInstallEditable, requireDeviceView } from './guards.js';
-import { getDeviceEvaluation } from './localEvaluation.js';
-import { getDeviceViews } from './localView.js';
+import { getDeviceEvaluation } from '../readModels/localEvaluation.js';
+import { getDeviceViews } from '../readModels/localView.js';
 import {
   addMilliseconds,
   findDeviceRecord,
   getEditChanges,
   getNextTimestamp,
   RECORD_IDS,
-} from './records.js';
+} from '../storage/records.js';
 
 function parseLabel(text) {
   const label = text.trim();
@@ -30,7 +30,7 @@ function getDeviceEditChanges(account, tables, { installId, deviceId, ...edit })
 
 /** @returns {Promise<string[]>} the new devices' ids, in the order of `labels` */
 export function addDevices(account, { installId, equipmentType, labels }) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     assertDevicesChangeable(tables, installId);
     const limit = LIMITS.devicesPerInstall;
     const deviceCount = getDeviceViews(tables, installId).length + labels.length;

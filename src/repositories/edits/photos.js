@@ -1,17 +1,17 @@
 import { LIMITS } from '@domain/limits.js';
 
-import { createCodedError } from './errors.js';
+import { createCodedError } from '../errors.js';
 import { requireEditableStep } from './guards.js';
-import { getDeviceViews } from './localView.js';
-import { createFile, getUploadRemovals, removeUnusedFiles } from './mediaFiles.js';
-import { getEditChanges, getNextTimestamp, RECORD_IDS } from './records.js';
+import { getDeviceViews } from '../readModels/localView.js';
+import { createFile, getUploadRemovals, removeUnusedFiles } from '../storage/mediaFiles.js';
+import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
 
 /**
  * Moves the image at `sourceUri` out of the cache directory, and then saves its record.
  * @returns {Promise<string>} the photo's id
  */
 export function addPhoto(account, { installId, deviceId, stepId, sourceUri }) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const { deviceView } = requireEditableStep(tables, { installId, deviceId, stepId });
     const stepPhotos = deviceView.photos.filter((photo) => photo.stepId === stepId);
     const limit = LIMITS.photosPerStep;
@@ -39,7 +39,7 @@ export function addPhoto(account, { installId, deviceId, stepId, sourceUri }) {
 
 /** The deletion is sent even for a photo that seems unsent, because its upload may have arrived. */
 export function deletePhoto(account, { installId, photoId: mediaId }) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const photo = getDeviceViews(tables, installId)
       ?.flatMap(({ photos }) => photos)
       .find(({ id }) => id === mediaId);

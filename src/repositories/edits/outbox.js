@@ -1,7 +1,13 @@
-import { serializeError } from './errors.js';
-import { getFilePath, removeUnusedFiles } from './mediaFiles.js';
-import { findRecord, findSubmitRecord, getRecordRemovals, isUnsent } from './records.js';
-import { getOutboxItems, getOwnerRows, listAllOutboxItems, putRow, removeRow } from './tables.js';
+import { serializeError } from '../errors.js';
+import { getFilePath, removeUnusedFiles } from '../storage/mediaFiles.js';
+import { findRecord, findSubmitRecord, getRecordRemovals, isUnsent } from '../storage/records.js';
+import {
+  getOutboxItems,
+  getOwnerRows,
+  listAllOutboxItems,
+  putRow,
+  removeRow,
+} from '../storage/tables.js';
 
 const FAILED_ATTEMPT_COUNT = 5;
 
@@ -55,7 +61,7 @@ function findDependentRecords(tables, record) {
 
 /** Drops an item and what depended on it. The view falls back to the server's copy. */
 export function discardOutboxItem(account, itemId) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const item = listAllOutboxItems(tables).find(({ id }) => id === itemId);
     if (!item) return;
 

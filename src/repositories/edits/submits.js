@@ -1,15 +1,15 @@
-import { createCodedError } from './errors.js';
+import { createCodedError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
-import { getSubmitBlockers } from './localEvaluation.js';
-import { getDeviceViews, getSignature } from './localView.js';
+import { getSubmitBlockers } from '../readModels/localEvaluation.js';
+import { getDeviceViews, getSignature } from '../readModels/localView.js';
 import {
   findSubmitRecord,
   getEditChanges,
   getNextTimestamp,
   getRecordRemovals,
   RECORD_IDS,
-} from './records.js';
-import { putRow } from './tables.js';
+} from '../storage/records.js';
+import { putRow } from '../storage/tables.js';
 
 /** Queues the submit, with the media that the server must have before it accepts. */
 export function submitInstall(account, { installId }) {
@@ -56,7 +56,7 @@ export function cancelSubmit(account, { installId }) {
 
 /** @returns {Promise<boolean>} false when the submit was cancelled first, and must not be sent */
 export function markSubmitStarted(account, item) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const record = findSubmitRecord(tables, item.installId);
     if (record?.itemId !== item.id) return false;
     if (!record.isStarted) await commit([putRow('records', { ...record, isStarted: true })]);

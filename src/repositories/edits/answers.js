@@ -1,9 +1,9 @@
 import { findAnswerShapeError } from '@domain/answer-shape.js';
 import { parseIdentifier } from '@domain/identifier.js';
 
-import { createCodedError } from './errors.js';
+import { createCodedError } from '../errors.js';
 import { requireEditableStep } from './guards.js';
-import { findRecord, getEditChanges, getNextTimestamp, RECORD_IDS } from './records.js';
+import { findRecord, getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
 
 export function isSameValue(first, second) {
   return JSON.stringify(first) === JSON.stringify(second);
@@ -17,7 +17,7 @@ function isSerialChange(step, previousValue, value) {
 
 /**
  * Saves an answer, valid or not. A `value` of null deletes it.
- * @param {import('./account.js').Account} account
+ * @param {import('../account.js').Account} account
  */
 export function saveAnswer(account, { installId, deviceId, stepId, value }) {
   return account.database.update((tables) => {

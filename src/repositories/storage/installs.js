@@ -67,7 +67,7 @@ function listRemovedPaths(changes) {
 
 /** Stores the list of assigned installs, and prunes those that it no longer has. */
 export function storeInstallList(account, summaries) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const listedIds = new Set(summaries.map(({ id }) => id));
     const changes = [
       ...summaries.flatMap((summary) => getListedChanges(tables, summary)),
@@ -87,7 +87,7 @@ export function storeInstallList(account, summaries) {
  */
 export function storeBundle(account, bundle) {
   const { id: installId, revision } = bundle.install;
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const stored = tables.installs[installId];
     if (getBundle(tables, installId) && revision < getLastSeenRevision(tables, installId)) return;
 
@@ -136,7 +136,7 @@ function getPulledChanges(tables, installId, lastSyncedAt) {
 /** Drops what the bundles have made obsolete, and sets `lastSyncedAt` where nothing is unsent. */
 export function markInstallsPulled(account, installIds) {
   const pulledAt = new Date(account.clock.now()).toISOString();
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const changes = installIds
       .filter((installId) => getBundle(tables, installId))
       .flatMap((installId) => getPulledChanges(tables, installId, pulledAt));

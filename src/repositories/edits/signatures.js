@@ -1,13 +1,18 @@
 import { LIMITS } from '@domain/limits.js';
 import { buildReadBack } from '@domain/read-back.js';
 
-import { createCodedError } from './errors.js';
+import { createCodedError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
-import { getEvaluation } from './localEvaluation.js';
-import { getManagerName, getSignature } from './localView.js';
-import { createFile, getUploadRemovals, removeUnusedFiles } from './mediaFiles.js';
-import { addMilliseconds, getEditChanges, getNextTimestamp, RECORD_IDS } from './records.js';
-import { getBundle, getOwnerRows, INSTALL_OWNER_ID, putRow } from './tables.js';
+import { getEvaluation } from '../readModels/localEvaluation.js';
+import { getManagerName, getSignature } from '../readModels/localView.js';
+import { createFile, getUploadRemovals, removeUnusedFiles } from '../storage/mediaFiles.js';
+import {
+  addMilliseconds,
+  getEditChanges,
+  getNextTimestamp,
+  RECORD_IDS,
+} from '../storage/records.js';
+import { getBundle, getOwnerRows, INSTALL_OWNER_ID, putRow } from '../storage/tables.js';
 
 /** Base64 encodes 3 bytes in 4 characters. */
 const countDecodedBytes = (base64) => Math.floor((base64.length * 3) / 4);
@@ -25,7 +30,7 @@ function putManagerNameDraft(tables, installId, managerNameDraft) {
 
 /** Saves the signature with the read-back that the manager saw. It replaces any earlier one. */
 export function saveSignature(account, { installId, base64Png }) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     assertInstallEditable(tables, installId);
     const mediaId = account.createId();
     const path = account.paths.getSignaturePath(mediaId);
@@ -90,7 +95,7 @@ function listSignatures(tables, installId) {
  * never uploaded. The manager's name stays as a draft.
  */
 export function deleteSignature(account, { installId }) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     assertInstallEditable(tables, installId);
     if (!getSignature(tables, installId)) return;
 

@@ -1,4 +1,4 @@
-import { accessStorage, createCodedError } from './errors.js';
+import { wrapStorageErrors, createCodedError } from '../errors.js';
 import { GROUPED_TABLES, putRow, putValue } from './tables.js';
 
 /** Raising this needs a migration: every release must open the data of every earlier one. */
@@ -45,7 +45,7 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
     if (changes.length === 0) return;
     const outboxChanges = changes.filter(({ table }) => table === 'outbox');
     const rowChanges = changes.filter(({ table }) => table !== 'outbox' && table !== 'documents');
-    await accessStorage(async () => {
+    await wrapStorageErrors(async () => {
       await writeRemovals(outboxChanges);
       await writePuts(rowChanges);
       await writeRemovals(rowChanges);
@@ -79,7 +79,7 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
    * @param {(tables: import('./tables.js').Tables, commit: Function) => Promise<T> | T} operation
    * @returns {Promise<T>}
    */
-  function runTransaction(operation) {
+  function runExclusive(operation) {
     const transaction = lastTransaction.then(() => {
       if (isClosed) throw createCodedError('signed_out', `Account ${accountId} is closed`);
       return operation(getTables(), commit);
@@ -90,14 +90,14 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
 
   return {
     getTables,
-    runTransaction,
+    runExclusive,
 
     /** Runs a transaction that commits the changes that `getChanges(tables)` returns. */
-    update: (getChanges) => runTransaction((tables) => commit(getChanges(tables))),
+    update: (getChanges) => runExclusive((tables) => commit(getChanges(tables))),
 
     /** Reads every row, as changes to empty tables. Rejects when any row is unreadable. */
     readAllRows: () =>
-      accessStorage(async () => {
+      wrapStorageErrors(async () => {
         const changes = await readChanges();
         await checkFormatVersion(changes);
         return changes;
@@ -109,6 +109,7 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
       return lastTransaction;
     },
 
-    removeAllRows: () => accessStorage(async () => keyValueStorage.removeItems(await listKeys())),
+    removeAllRows: () =>
+      wrapStorageErrors(async () => keyValueStorage.removeItems(await listKeys())),
   };
 }

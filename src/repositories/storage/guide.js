@@ -1,9 +1,9 @@
-import { accessStorage } from './errors.js';
+import { wrapStorageErrors } from '../errors.js';
 import { createFile, removeUnusedFiles } from './mediaFiles.js';
 import { getValue, putRow, putValue, removeRow } from './tables.js';
 
 async function listImageFiles({ files, paths }) {
-  return accessStorage(() => files.list(paths.guideImageDirectory));
+  return wrapStorageErrors(() => files.list(paths.guideImageDirectory));
 }
 
 /** An image's key is its content hash, so a complete file with that name never needs a transfer. */
@@ -17,7 +17,7 @@ export async function findMissingImages(account, guide) {
 
 /** Switches to `guide`, whose images must be on the phone, and removes the earlier version. */
 export function storeGuide(account, guide) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const path = account.paths.getGuidePath(account.createId());
     await createFile(account, path, () => account.files.writeText(path, JSON.stringify(guide)));
 

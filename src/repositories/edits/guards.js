@@ -1,9 +1,9 @@
 import { canChangeDevices } from '@domain/editing.js';
 
-import { createCodedError } from './errors.js';
-import { canEditInstall, canEditStep } from './localEvaluation.js';
-import { getDeviceView } from './localView.js';
-import { getBundle } from './tables.js';
+import { createCodedError } from '../errors.js';
+import { canEditInstall, canEditStep } from '../readModels/localEvaluation.js';
+import { getDeviceView } from '../readModels/localView.js';
+import { getBundle } from '../storage/tables.js';
 
 // An edit that the server would refuse is refused here first, with the server's error code.
 

@@ -1,4 +1,4 @@
-import { accessStorage } from './errors.js';
+import { wrapStorageErrors } from '../errors.js';
 
 // These two entries belong to the phone, not to an account, and are read before any account opens.
 const SESSION_KEY = 'lineset/session';
@@ -9,7 +9,7 @@ const PREFERENCES_KEY = 'lineset/preferences';
  * @returns {Promise<{ session: StoredSession | null, preferences: object | null }>}
  */
 export function readSettings(keyValueStorage) {
-  return accessStorage(async () => {
+  return wrapStorageErrors(async () => {
     const entries = new Map(await keyValueStorage.getItems([SESSION_KEY, PREFERENCES_KEY]));
     return {
       session: JSON.parse(entries.get(SESSION_KEY)),
@@ -19,7 +19,7 @@ export function readSettings(keyValueStorage) {
 }
 
 function writeEntry(keyValueStorage, key, value) {
-  return accessStorage(() => keyValueStorage.setItems([[key, JSON.stringify(value)]]));
+  return wrapStorageErrors(() => keyValueStorage.setItems([[key, JSON.stringify(value)]]));
 }
 
 /** @param {StoredSession} session */
@@ -28,7 +28,7 @@ export function writeSession(keyValueStorage, session) {
 }
 
 export function removeSession(keyValueStorage) {
-  return accessStorage(() => keyValueStorage.removeItems([SESSION_KEY]));
+  return wrapStorageErrors(() => keyValueStorage.removeItems([SESSION_KEY]));
 }
 
 export function writePreferences(keyValueStorage, preferences) {

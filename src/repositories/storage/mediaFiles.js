@@ -1,4 +1,4 @@
-import { accessStorage } from './errors.js';
+import { wrapStorageErrors } from '../errors.js';
 import { findRecord, isUnsent, RECORD_IDS } from './records.js';
 import { getOwnerId, getOwnerRows, getValue, listAllRows, removeRow } from './tables.js';
 
@@ -27,7 +27,7 @@ export function getUploadRemovals(tables, { installId, deviceId, mediaId }) {
 /** Writes a new file, and leaves no partial one behind. */
 export async function createFile(account, path, writeFile) {
   try {
-    return await accessStorage(() => writeFile(path));
+    return await wrapStorageErrors(() => writeFile(path));
   } catch (error) {
     await removeUnusedFiles(account, [path]);
     throw error;
@@ -37,7 +37,7 @@ export async function createFile(account, path, writeFile) {
 /** Removes the files that a termination left between writing a file and writing its row. */
 export function removeOrphanedFiles(account) {
   const { database, files, paths } = account;
-  return database.runTransaction(async (tables) => {
+  return database.runExclusive(async (tables) => {
     const usedPaths = new Set([
       getValue(tables, 'guidePath'),
       ...Object.values(tables.installs).map(({ bundlePath }) => bundlePath),
@@ -59,7 +59,7 @@ function isAwaitingUpload(tables, upload) {
 
 /** Removes local copies 7 days after their upload. A file that has not uploaded has no such row. */
 export function removeExpiredUploads(account) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const expiredUploads = listAllRows(tables.uploads)
       .filter(({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS)
       .filter((upload) => !isAwaitingUpload(tables, upload));
@@ -69,7 +69,7 @@ export function removeExpiredUploads(account) {
 }
 
 export async function measureAccountFiles({ files, paths }) {
-  const entries = await accessStorage(() => files.list(paths.root));
+  const entries = await wrapStorageErrors(() => files.list(paths.root));
   const sumBytes = (directory) =>
     entries
       .filter(({ path }) => path.startsWith(directory))

@@ -1,8 +1,8 @@
 import { findQuestionError } from '@domain/question.js';
 
-import { createCodedError } from './errors.js';
-import { getEditChanges, getNextTimestamp, RECORD_IDS } from './records.js';
-import { putRow, removeRow } from './tables.js';
+import { createCodedError } from '../errors.js';
+import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import { putRow, removeRow } from '../storage/tables.js';
 
 export function assertQuestionValid(text) {
   const error = findQuestionError(text);
@@ -61,7 +61,7 @@ export function storeQuestion(account, question) {
  * @returns {Promise<object[]>} the questions that have a new reply
  */
 export function storeQuestionList(account, questions) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const listedIds = new Set(questions.map(({ id }) => id));
     const puts = questions.flatMap((question) => getQuestionChanges(tables, question));
     const removals = Object.values(tables.questions)

@@ -1,16 +1,22 @@
 import { isSameValue } from './answers.js';
-import { serializeError } from './errors.js';
-import { mergeSummary } from './installs.js';
-import { getFilePath, removeUnusedFiles } from './mediaFiles.js';
+import { serializeError } from '../errors.js';
+import { mergeSummary } from '../storage/installs.js';
+import { getFilePath, removeUnusedFiles } from '../storage/mediaFiles.js';
 import { findQueuedItems, putFailedAttempt } from './outbox.js';
 import { getQuestionChanges } from './questions.js';
-import { findRecord, getRecordRemovals, isUnsent } from './records.js';
-import { getOutboxItems, getOwnerRows, INSTALL_OWNER_ID, putRow, removeRow } from './tables.js';
+import { findRecord, getRecordRemovals, isUnsent } from '../storage/records.js';
+import {
+  getOutboxItems,
+  getOwnerRows,
+  INSTALL_OWNER_ID,
+  putRow,
+  removeRow,
+} from '../storage/tables.js';
 
 // Each function here turns the server's response to one item into the changes that record it,
 // and the notice, if any, that tells the technician.
 
-/** @typedef {{ changes: import('./tables.js').Change[], notice?: object | false }} Outcome */
+/** @typedef {{ changes: import('../storage/tables.js').Change[], notice?: object | false }} Outcome */
 
 /**
  * Removes the item, and any earlier one for the same record. Marks the record synced, with
@@ -168,12 +174,12 @@ const ACKNOWLEDGERS = {
 /**
  * Records the server's responses. An item that left the outbox while in flight is ignored: its
  * record was deleted, discarded or replaced.
- * @param {import('./records.js').OutboxItem[]} items one request's items
+ * @param {import('../storage/records.js').OutboxItem[]} items one request's items
  * @param {Map<string, object>} responses by item id
  * @returns {Promise<object[]>} the notices to show
  */
 export function acknowledgeItems(account, items, responses) {
-  return account.database.runTransaction(async (tables, commit) => {
+  return account.database.runExclusive(async (tables, commit) => {
     const now = new Date(account.clock.now()).toISOString();
     const outcomes = findQueuedItems(tables, items).map((item) => {
       const context = { tables, item, record: findRecord(tables, item, item.refId), now };
