@@ -31,7 +31,7 @@ export function storeFakeSession({ keyValueStorage }, technician = FAKE_TECHNICI
  * Assign to any method to override it.
  * @param {object} options
  * @param {object} options.adapters while its `connectivity` is offline, so is the fake
- * @param {string[]} [options.rejectedSerials] the serials that commissioning refuses
+ * @param {string[]} [options.rejectedSerials] the serials that commissioning rejects
  * @param {(request: object) => object} [options.answerQuestion] returns the assistant's
  *   `{ answer, citations, passages }`; by default it has no answer
  * @param {(key: string) => string} [options.getGuideImageBase64]
@@ -63,14 +63,13 @@ export function createFakeApi({
   function updateBundle(installId, changeBundle) {
     const bundle = findBundle(installId);
     bundle.install.revision += 1;
-    return { ...changeBundle(bundle), revision: bundle.install.revision };
+    changeBundle(bundle);
   }
 
-  const createWrite = (write) => (request) =>
-    updateBundle(request.installId, (bundle) => {
-      if (bundle.install.status === 'assigned') bundle.install.status = 'in_progress';
-      return write(bundle, request);
-    });
+  const createWrite = (write) => (request) => {
+    const bundle = findBundle(request.installId);
+    return { ...write(bundle, request), revision: bundle.install.revision };
+  };
 
   function saveQuestion({ id, installId, deviceId, stepId, kind = 'question', text }) {
     const knownQuestion = server.questions.find((question) => question.id === id);

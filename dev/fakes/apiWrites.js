@@ -1,28 +1,62 @@
+import { isSerialChange, NOT_COMMISSIONED } from '@domain/commissioning.js';
+import { evaluateInstall } from '@domain/evaluation.js';
+import { getNextStatus, isInstallOpen } from '@domain/install-status.js';
 import { getMediaKey } from '@domain/media-key.js';
-import { NOT_COMMISSIONED } from '@domain/commissioning.js';
+import { findDeviceStep } from '@domain/steps.js';
+import { findSubmitBlockers } from '@domain/submit.js';
+import * as guards from '@domain/write-guards.js';
 import { ApiError } from '@services/api/errors.js';
+
+/** The HTTP status of each write error that is not a 422. */
+const ERROR_STATUSES = {
+  device_not_found: 404,
+  device_not_deletable: 409,
+  install_read_only: 409,
+  step_not_editable: 409,
+};
 
 /** Creates the error that the real client rejects with when the API answers 4xx. */
 export function createClientError(status, code, message, details) {
   return new ApiError(code, message, { status, details, isClientError: true });
 }
 
+/** Throws the result of a write guard. The app has its own text for every guard's code. */
+function throwIfError(error) {
+  if (!error) return;
+  const { code, details } = error;
+  throw createClientError(ERROR_STATUSES[code] ?? 422, code, code, details);
+}
+
 const findDevice = (bundle, deviceId) => bundle.devices.find(({ id }) => id === deviceId);
 const omitId = (rows, id) => rows.filter((row) => row.id !== id);
+const getEditingState = ({ install, steps, flags }) => ({ status: install.status, steps, flags });
+
+function markEdited({ install }) {
+  install.revision += 1;
+  install.status = getNextStatus(install.status, 'edit');
+}
 
 function saveAnswer(bundle, { itemId, ...answer }) {
-  const { deviceId, stepId } = answer;
-  const others = bundle.answers.filter((row) => row.deviceId !== deviceId || row.stepId !== stepId);
-  bundle.answers = [...others, answer];
+  const { deviceId, stepId, value, updatedAt } = answer;
+  const stored = bundle.answers.find((row) => row.deviceId === deviceId && row.stepId === stepId);
+  if (stored?.updatedAt > updatedAt) return { itemId, outcome: 'superseded', answer: stored };
+
   const device = findDevice(bundle, deviceId);
-  const isSerial = bundle.steps.some((step) => step.id === stepId && step.isSerial);
-  if (device && isSerial) Object.assign(device, NOT_COMMISSIONED);
+  const error = guards.findSaveAnswerError(getEditingState(bundle), device, answer);
+  if (error) return { itemId, outcome: 'refused', error: { ...error, message: error.code } };
+
+  if (isSerialChange(findDeviceStep(bundle.steps, device, stepId), stored?.value, value)) {
+    Object.assign(device, NOT_COMMISSIONED);
+  }
+  bundle.answers = [...bundle.answers.filter((row) => row !== stored), answer];
+  markEdited(bundle);
   return { itemId, outcome: 'applied' };
 }
 
 /**
  * The fake server's writes. Each changes a bundle in place and returns its response, without the
- * revision. They apply none of the real server's checks, except to refuse `rejectedSerials`.
+ * revision. They run the domain's rules, and test/contract compares them with the real server.
+ * The fake has no device registry, idempotency keys or tombstones.
  */
 export function createBundleWrites({ rejectedSerials, getNow }) {
   return {
@@ -31,18 +65,32 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
     }),
 
     saveDevice(bundle, { installId, deviceId: id, equipmentType, label, createdAt, updatedAt }) {
-      const newDevice = { id, installId, equipmentType, origin: 'technician', createdAt };
-      if (!findDevice(bundle, id)) bundle.devices.push({ ...newDevice, ...NOT_COMMISSIONED });
+      if (findDevice(bundle, id)) {
+        throwIfError(guards.findRenameDeviceError(bundle.install));
+      } else {
+        throwIfError(guards.findAddDevicesError(bundle.install, bundle.devices.length + 1));
+        const newDevice = { id, installId, equipmentType, origin: 'technician', createdAt };
+        bundle.devices.push({ ...newDevice, ...NOT_COMMISSIONED });
+      }
+      markEdited(bundle);
       return { device: Object.assign(findDevice(bundle, id), { label, updatedAt }) };
     },
 
     deleteDevice(bundle, { deviceId }) {
+      const device = findDevice(bundle, deviceId);
+      if (!device) return;
+      throwIfError(guards.findDeleteDeviceError(bundle.install, device));
       bundle.devices = omitId(bundle.devices, deviceId);
+      bundle.answers = bundle.answers.filter((answer) => answer.deviceId !== deviceId);
+      bundle.photos = bundle.photos.filter((photo) => photo.deviceId !== deviceId);
+      markEdited(bundle);
     },
 
     commissionDevice(bundle, { deviceId, serial }) {
+      throwIfError(guards.findInstallWriteError(bundle.install));
       const device = findDevice(bundle, deviceId);
       Object.assign(device, NOT_COMMISSIONED, { commissionAttemptedAt: getNow() });
+      markEdited(bundle);
       if (!rejectedSerials.includes(serial)) {
         const platformDeviceId = `DEV-${serial.slice(-6)}`;
         Object.assign(device, { commissionState: 'commissioned', serial, platformDeviceId });
@@ -61,26 +109,51 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
     uploadPhoto(bundle, { installId, mediaId: id, deviceId, stepId, bytes, takenAt }) {
       const remoteKey = getMediaKey(installId, id);
       const photo = { id, deviceId, stepId, remoteKey, bytes, takenAt };
-      bundle.photos = [...omitId(bundle.photos, id), photo];
+      const photos = [...omitId(bundle.photos, id), photo];
+      const { length } = photos.filter((row) => row.deviceId === deviceId && row.stepId === stepId);
+      const device = findDevice(bundle, deviceId);
+      throwIfError(guards.findAddPhotoError(getEditingState(bundle), device, photo, length));
+      bundle.photos = photos;
+      markEdited(bundle);
       return { remoteKey, outcome: 'applied' };
     },
 
     uploadSignature(bundle, { installId, mediaId: id, ...fields }) {
+      throwIfError(guards.findInstallWriteError(bundle.install));
       const { managerName, signedAt, updatedAt, readBack } = fields;
       const remoteKey = getMediaKey(installId, id);
       bundle.signature = { id, installId, managerName, remoteKey, signedAt, updatedAt, readBack };
+      markEdited(bundle);
       return { remoteKey, outcome: 'applied' };
     },
 
     deleteMedia(bundle, { mediaId }) {
-      bundle.photos = omitId(bundle.photos, mediaId);
-      if (bundle.signature?.id === mediaId) bundle.signature = null;
+      const photo = bundle.photos.find(({ id }) => id === mediaId);
+      if (photo) {
+        const device = findDevice(bundle, photo.deviceId);
+        throwIfError(guards.findDeletePhotoError(getEditingState(bundle), device, photo));
+        bundle.photos = omitId(bundle.photos, mediaId);
+        markEdited(bundle);
+      } else if (bundle.signature?.id === mediaId) {
+        throwIfError(guards.findInstallWriteError(bundle.install));
+        bundle.signature = null;
+        markEdited(bundle);
+      }
     },
 
     submitInstall(bundle, { installId }) {
-      Object.assign(bundle.install, { status: 'submitted', reviewComment: null, flagCount: 0 });
-      bundle.flags = [];
-      return { id: installId, status: 'submitted', reviewComment: null };
+      const { install, signature } = bundle;
+      if (isInstallOpen(install.status)) {
+        const blockers = findSubmitBlockers({ evaluation: evaluateInstall(bundle), signature });
+        if (blockers.length > 0) {
+          throwIfError({ code: 'submit_conditions_unmet', details: { blockers } });
+        }
+        markEdited(bundle);
+        const status = getNextStatus(install.status, 'submit');
+        Object.assign(install, { status, reviewComment: null, flagCount: 0 });
+        bundle.flags = [];
+      }
+      return { id: installId, status: install.status, reviewComment: install.reviewComment };
     },
   };
 }

@@ -1,0 +1,64 @@
+export function defineInstallTests(openClient) {
+  test("lists the technician's install", async () => {
+    const { api, installId } = await openClient();
+
+    expect((await api.getInstalls()).installs).toMatchObject([
+      { id: installId, status: 'assigned' },
+    ]);
+  });
+
+  test('rejects an unknown install id', async () => {
+    const { api } = await openClient();
+
+    await expect(api.getBundle(crypto.randomUUID())).rejects.toMatchObject({
+      status: 404,
+      code: 'install_not_found',
+    });
+  });
+
+  test('starts the install at its first edit', async () => {
+    const { sendAnswer, getStatus } = await openClient();
+
+    await sendAnswer('note', 'Arrived');
+
+    expect(await getStatus()).toBe('in_progress');
+  });
+
+  test("gives the bundle the revision of the last write's response", async () => {
+    const { saveDevice, getBundle } = await openClient();
+    const previousRevision = (await getBundle()).install.revision;
+
+    const { revision } = await saveDevice();
+
+    expect(revision).toBeGreaterThan(previousRevision);
+    expect((await getBundle()).install.revision).toBe(revision);
+  });
+
+  test('changes nothing when it rejects a write', async () => {
+    const { deleteDevice, getBundle, deviceId } = await openClient();
+    const previousBundle = await getBundle();
+
+    await expect(deleteDevice(deviceId)).rejects.toThrow();
+
+    expect(await getBundle()).toEqual(previousBundle);
+  });
+
+  test('submits a complete install', async () => {
+    const { completeInstall, submitInstall, getStatus } = await openClient();
+
+    const response = await submitInstall(await completeInstall());
+
+    expect(response.status).toBe('submitted');
+    expect(await getStatus()).toBe('submitted');
+  });
+
+  test('rejects the submit of an incomplete install', async () => {
+    const { uploadSignature, submitInstall } = await openClient();
+    const { mediaId: signatureId } = await uploadSignature();
+
+    await expect(submitInstall({ photoIds: [], signatureId })).rejects.toMatchObject({
+      status: 422,
+      code: 'submit_conditions_unmet',
+    });
+  });
+}

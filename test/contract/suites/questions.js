@@ -1,0 +1,29 @@
+export function defineQuestionTests(openClient) {
+  test('lists an escalated question as open', async () => {
+    const { api, escalateQuestion } = await openClient();
+
+    const { question } = await escalateQuestion({ text: 'Which wire?' });
+
+    expect((await api.getQuestions()).questions).toMatchObject([
+      { id: question.id, text: 'Which wire?', status: 'open', reply: null },
+    ]);
+  });
+
+  test('stores a repeated question once', async () => {
+    const { api, escalateQuestion } = await openClient();
+    const { question } = await escalateQuestion();
+
+    await escalateQuestion({ id: question.id });
+
+    expect((await api.getQuestions()).questions).toHaveLength(1);
+  });
+
+  test('escalates a question that the guide does not answer', async () => {
+    const { api, installId, deviceId } = await openClient();
+    const request = { questionId: crypto.randomUUID(), installId, deviceId, stepId: 'note' };
+
+    const response = await api.askAssistant({ ...request, text: 'Where can I park?' });
+
+    expect(response).toMatchObject({ answer: null, question: { escalated: true, status: 'open' } });
+  });
+}
