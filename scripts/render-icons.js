@@ -17,6 +17,6 @@ for (const { fileName, markPixels, background, channels } of ICONS) {
   const mark = await sharp(getAssetPath('mark.svg')).resize({ height: markPixels }).toBuffer();
   const canvas = { width: CANVAS_PIXELS, height: CANVAS_PIXELS, background, channels };
   const icon = sharp({ create: canvas }).composite([{ input: mark }]);
-  // The App Store refuses an icon with an alpha channel.
+  // The App Store rejects an icon with an alpha channel.
   await (channels === 3 ? icon.removeAlpha() : icon).toFile(getAssetPath(fileName));
 }

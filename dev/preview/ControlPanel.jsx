@@ -125,7 +125,7 @@ const ControlPanel = ({ backOfficeUrl }) => {
   );
 };
 
-/** Renders the panel into dev.html when that page holds the app in its frame. */
+/** Renders the panel into dev.html when that page embeds the app in its frame. */
 export function mountControlPanel({ backOfficeUrl }) {
   const slot = window.parent.document.getElementById('controls');
   if (!slot) return;

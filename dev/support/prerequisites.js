@@ -13,7 +13,7 @@ const MACOS_CHROMIUM_PATHS = [
 export class PrerequisiteError extends Error {
   constructor(problem, remedy) {
     super(`${problem}\n${remedy}`);
-    // A stack trace would bury the two lines that matter.
+    // The message alone tells the developer what to do, so the stack trace is omitted.
     this.stack = this.message;
   }
 }
