@@ -1,8 +1,7 @@
 import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { buildPreview } from '../../e2e/support/previewBuild.js';
-import { readGuideDirectory } from '../../server/src/publishing/index.js';
+import { readGuideDirectory } from '../../server/src/features/publishing/index.js';
 import { renderSampleImages } from '../seed/images.js';
 import { resolveProjectPath } from '../support/paths.js';
 

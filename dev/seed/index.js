@@ -1,15 +1,15 @@
 import { fileURLToPath } from 'node:url';
-import { hashPassword } from '../../server/src/accounts/passwords.js';
-import { insertAccount } from '../../server/src/accounts/queries.js';
-import { createInstall } from '../../server/src/assignments/service.js';
-import { withTransaction } from '../../server/src/database/transaction.js';
-import { upsertSerials } from '../../server/src/imports/serial-queries.js';
+import { hashPassword } from '../../server/src/features/accounts/passwords.js';
+import { insertAccount } from '../../server/src/features/accounts/queries.js';
 import {
   publishGuide,
   publishTemplates,
   readTemplateFile,
-} from '../../server/src/publishing/index.js';
-import { insertSite } from '../../server/src/sites/queries.js';
+} from '../../server/src/features/publishing/index.js';
+import { upsertSerials } from '../../server/src/features/registry/queries.js';
+import { createInstall } from '../../server/src/features/scheduling/service.js';
+import { insertSite } from '../../server/src/features/sites/queries.js';
+import { withTransaction } from '../../server/src/infrastructure/database/transaction.js';
 import { ACCOUNTS } from './accounts.js';
 import { renderSampleImages } from './images.js';
 import { SAMPLE_INSTALLS } from './installs.js';

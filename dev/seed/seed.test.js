@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { evaluateDevice, evaluateInstall } from '../../server/domain/evaluation.js';
 import { parseIdentifier } from '../../server/domain/identifier.js';
 import { findSubmitBlockers } from '../../server/domain/submit.js';
-import { getBundle } from '../../server/src/installs/bundle.js';
+import { getBundle } from '../../server/src/features/installs/bundle.js';
 import { createTestContext } from '../../server/test/support/environment.js';
 import { seedDatabase } from './index.js';
 import { SAMPLE_INSTALLS } from './installs.js';

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { evaluateInstall } from '../../server/domain/evaluation.js';
 import { buildReadBack } from '../../server/domain/read-back.js';
 import { getStepsOfType } from '../../server/domain/steps.js';
-import { bindSerial } from '../../server/src/commissioning/queries.js';
-import { getBundle } from '../../server/src/installs/bundle.js';
-import { markInstallSubmitted } from '../../server/src/installs/queries.js';
-import { insertMedia } from '../../server/src/media/queries.js';
-import { insertFlags, insertReview } from '../../server/src/reviews/queries.js';
+import { bindSerial } from '../../server/src/features/devices/commission-queries.js';
+import { getBundle } from '../../server/src/features/installs/bundle.js';
+import { markInstallSubmitted } from '../../server/src/features/installs/queries.js';
+import { insertMedia } from '../../server/src/features/media/queries.js';
+import { insertFlags, insertReview } from '../../server/src/features/reviews/queries.js';
 
 /**
  * Writes the records of one past site visit. The server's services stamp the current time, so this

@@ -36,7 +36,7 @@ export async function prepareSampleDatabase(environment) {
   assertServerPackages();
   const { readConfig } = await import('../../server/src/config.js');
   const { createContext } = await import('../../server/src/context.js');
-  const { migrateDatabase } = await import('../../server/src/database/migrate.js');
+  const { migrateDatabase } = await import('../../server/src/infrastructure/database/migrate.js');
   const { seedDatabase } = await import('../seed/index.js');
 
   await migrateDatabase(environment.DATABASE_URL);

@@ -1,7 +1,7 @@
 import { ACCOUNTS } from '../../dev/seed/accounts.js';
-import { createAccount } from '../../server/src/accounts/service.js';
-import { expect, test } from '../support/fixtures.js';
+import { createAccount } from '../../server/src/features/accounts/service.js';
 import { submitCredentials } from '../support/Phone.js';
+import { expect, test } from '../support/fixtures.js';
 import { AccountsPage } from './pages/AccountsPage.js';
 import { OfficePage } from './pages/OfficePage.js';
 

@@ -1,4 +1,4 @@
-import { getBundle } from '../../server/src/installs/bundle.js';
+import { getBundle } from '../../server/src/features/installs/bundle.js';
 
 /** Returns what the server holds for the install at a site. */
 export async function getServerBundle(server, siteName) {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { program } from 'commander';
-import { readGuideDirectory } from '../src/publishing/index.js';
+import { readGuideDirectory } from '../src/features/publishing/index.js';
 import { measureQuestions, measureRemovedFolds } from './metrics.js';
 
 /** Reads `{ questions, sections }`, or `{ questions, guideDirectory }` relative to the file. */

@@ -1,19 +1,19 @@
 import cors from 'cors';
 import express from 'express';
-import { createSignInPageRouter } from './auth/sign-in-page.js';
+import { handleError } from './api/error-handler.js';
+import { createApiRouter } from './api/router.js';
+import { createHealthRouter } from './api/routes/health.js';
+import { createSignInPageRouter } from './api/sign-in-page.js';
 import { createAssetsRouter } from './back-office/assets.js';
 import { createBackOfficeRouter } from './back-office/router.js';
-import { ApiError } from './errors.js';
-import { createHealthRouter } from './health/routes.js';
-import { createApiRouter } from './http/api-router.js';
-import { handleError } from './http/error-handler.js';
-import { createRequestLogger } from './http/request-logger.js';
-import { createSecurityHeaders } from './http/security-headers.js';
+import { AppError } from './infrastructure/errors.js';
+import { createRequestLogger } from './infrastructure/http/request-logger.js';
+import { createSecurityHeaders } from './infrastructure/http/security-headers.js';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 function rejectUnknownPath() {
-  throw new ApiError('not_found');
+  throw new AppError('not_found');
 }
 
 export function createApp(context) {

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
-import { createPool } from './database/pool.js';
-import { createLogger } from './logger.js';
-import { createMediaStore } from './media/media-store.js';
+import { createPool } from './infrastructure/database/pool.js';
+import { createLogger } from './infrastructure/logger.js';
+import { createMediaStore } from './infrastructure/media-store.js';
 
 /**
  * Builds the dependencies that every service takes as its first argument.

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
+import { attachSocketServer } from './api/socket-server.js';
 import { createApp } from './app.js';
 import { createContext } from './context.js';
-import { migrateDatabase } from './database/migrate.js';
-import { attachSocketServer } from './events/socket-server.js';
-import { createHttpServer } from './http/http-server.js';
-import { scheduleMaintenance } from './maintenance/service.js';
+import { scheduleMaintenance } from './features/maintenance/service.js';
+import { migrateDatabase } from './infrastructure/database/migrate.js';
+import { createHttpServer } from './infrastructure/http/http-server.js';
 
 /**
  * Migrates the database and starts listening.

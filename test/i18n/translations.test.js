@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { API_ERRORS } from '../../server/src/infrastructure/errors.js';
 
 import en from '@i18n/locales/en';
 import es from '@i18n/locales/es';
@@ -97,8 +98,7 @@ test('each plural has both forms', () => {
 });
 
 test("Spanish translates every code in the server's error catalogue", () => {
-  const catalogue = readFileSync(path.join(ROOT_DIRECTORY, 'server/src/errors.js'), 'utf8');
-  const codes = [...catalogue.matchAll(/(\w+): \[\s*\d{3},/g)].map(([, code]) => code);
+  const codes = Object.keys(API_ERRORS);
 
   expect(codes).toContain('serial_unknown');
   expect(codes.filter((code) => !(code in es.errors || code in es.serverErrors))).toEqual([]);

@@ -7,7 +7,7 @@ const FLAGGABLE_STEP_IDS = ['serial', 'wiring', 'setpoint', 'photos', 'note'];
 function attemptAction(action) {
   return action.then(
     () => true,
-    (error) => (error.name === 'OfficeError' ? false : Promise.reject(error)),
+    (error) => (error.name === 'AppError' ? false : Promise.reject(error)),
   );
 }
 

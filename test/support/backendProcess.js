@@ -1,16 +1,20 @@
 import fs from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-
-import { revokeAccountSessions } from '../../server/src/accounts/queries.js';
-import { reassignInstall, removeDevice } from '../../server/src/assignments/service.js';
-import { createAccessToken } from '../../server/src/auth/access-tokens.js';
-import { createSecret, hashSecret } from '../../server/src/auth/secrets.js';
-import { issueAuthorizationCode } from '../../server/src/auth/service.js';
-import { getBundle } from '../../server/src/installs/bundle.js';
-import { findMedia } from '../../server/src/media/queries.js';
-import { publishGuide } from '../../server/src/publishing/index.js';
-import { replyToQuestion } from '../../server/src/replies/service.js';
-import { approveInstall, flagStep, returnInstall } from '../../server/src/reviews/service.js';
+import { createAccessToken } from '../../server/src/features/accounts/access-tokens.js';
+import { revokeAccountSessions } from '../../server/src/features/accounts/queries.js';
+import { createSecret, hashSecret } from '../../server/src/features/accounts/secrets.js';
+import { issueAuthorizationCode } from '../../server/src/features/accounts/sessions.js';
+import { removeDevice } from '../../server/src/features/device-removal/service.js';
+import { getBundle } from '../../server/src/features/installs/bundle.js';
+import { findMedia } from '../../server/src/features/media/queries.js';
+import { publishGuide } from '../../server/src/features/publishing/index.js';
+import { replyToQuestion } from '../../server/src/features/questions/service.js';
+import {
+  approveInstall,
+  flagStep,
+  returnInstall,
+} from '../../server/src/features/reviews/service.js';
+import { reassignInstall } from '../../server/src/features/scheduling/service.js';
 import { REDIRECT_URI } from '../../server/test/support/environment.js';
 import * as factories from '../../server/test/support/factories.js';
 import { startTestServer } from '../../server/test/support/test-server.js';

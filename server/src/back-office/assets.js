@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-
 import express, { Router } from 'express';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));

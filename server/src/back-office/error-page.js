@@ -1,6 +1,5 @@
 import { ZodError } from 'zod';
-
-import { OfficeError } from '../office-errors.js';
+import { AppError } from '../infrastructure/errors.js';
 
 const PAGES_BY_STATUS = {
   400: {
@@ -8,7 +7,7 @@ const PAGES_BY_STATUS = {
     text: 'Check the address, or go back and try again.',
   },
   403: { title: 'This form has expired', text: 'Go back, reload the page and send it again.' },
-  404: { title: 'We can’t find that page', text: new OfficeError('record_not_found').message },
+  404: { title: 'We can’t find that page', text: new AppError('record_not_found').message },
   413: { title: 'That was too much to send', text: 'Go back, shorten the text and try again.' },
   500: {
     title: 'Something went wrong',
@@ -42,6 +41,6 @@ export function showErrorPage(error, _request, response, next) {
     .type('html')
     .render('error', {
       title: TITLES_BY_ERROR_CODE[error.code] ?? title,
-      text: error instanceof OfficeError ? error.message : text,
+      text: error instanceof AppError ? error.message : text,
     });
 }

@@ -1,7 +1,6 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
-
-import { CatalogueError } from '../catalogue-error.js';
+import { AppError } from '../infrastructure/errors.js';
 import { redirectWithSession } from './session.js';
 
 export const EMPTY_FORM = Object.freeze({ values: {}, fieldErrors: {}, message: null });
@@ -48,7 +47,7 @@ function describeRefusal(error) {
     const message = 'Check the marked fields and try again.';
     return { status: 422, fieldErrors: Object.fromEntries(entries), message };
   }
-  if (!(error instanceof CatalogueError)) return null;
+  if (!(error instanceof AppError)) return null;
   const fieldName = FIELD_NAMES_BY_ERROR_CODE[error.code];
   return fieldName
     ? { status: error.status, fieldErrors: { [fieldName]: error.message }, message: null }

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
 import { LIMITS } from '../../domain/limits.js';
-import { getDefaultDeviceLabel } from '../equipment-labels.js';
+import { getDefaultDeviceLabel } from '../infrastructure/labels.js';
 import { createRequiredTextSchema, createTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
 
 const COUNT_MESSAGE = `Enter a number from 0 to ${LIMITS.devicesPerInstall}.`;

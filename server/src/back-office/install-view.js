@@ -1,8 +1,8 @@
 import { groupByEquipmentType } from '../../domain/equipment.js';
 import { evaluateInstall } from '../../domain/evaluation.js';
-import { findInstallSummary } from '../assignments/list-queries.js';
-import { getBundle } from '../installs/bundle.js';
-import { requireRecord } from '../office-errors.js';
+import { getBundle } from '../features/installs/bundle.js';
+import { findInstallSummary } from '../features/installs/list-queries.js';
+import { requireRecord } from '../infrastructure/errors.js';
 import { getIdempotencyKey } from './forms.js';
 
 /** Loads what every page of an install shows. `devices` holds the evaluations in display order. */

@@ -1,5 +1,5 @@
 import { formatNumber } from '../../domain/setpoint.js';
-import { capitalizeText } from '../text-format.js';
+import { capitalizeText } from '../infrastructure/text-format.js';
 
 export const EQUIPMENT_ICONS = {
   gateway: 'tower-broadcast',
@@ -81,14 +81,6 @@ export function getAccountChip({ isActive, hasPassword, linkExpiresAt }) {
 export function getProgressTone(doneCount, totalCount) {
   if (doneCount === 0) return 'neutral';
   return doneCount === totalCount ? 'success' : 'primary';
-}
-
-/** @param {import('../../domain/read-back.js').ReadBackChange} change */
-export function describeReadBackChange({ type, deviceLabel, stepLabel, before, after }) {
-  if (type === 'device_added') return `${deviceLabel} was added`;
-  if (type === 'device_removed') return `${deviceLabel} was removed`;
-  if (type === 'device_renamed') return `${before} was renamed to ${after}`;
-  return `${deviceLabel} · ${stepLabel}: was ${before ?? 'blank'}, now ${after ?? 'blank'}`;
 }
 
 export function getBindingChip({ binding }) {

@@ -1,4 +1,4 @@
-import { countWaitingWork } from '../assignments/list-queries.js';
+import { getQueueCounts } from '../features/installs/list-queries.js';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -20,7 +20,7 @@ function formatBadge(count) {
 /** Gives the layout its navigation items and the message of the preceding redirect. */
 export function loadNavigation({ pool }) {
   return async (request, response, next) => {
-    const counts = await countWaitingWork(pool, MAX_BADGE_COUNT + 1);
+    const counts = await getQueueCounts(pool, MAX_BADGE_COUNT + 1);
     const isAdmin = response.locals.account.role === 'admin';
     response.locals.navigationItems = ITEMS.filter((item) => isAdmin || !item.isAdminOnly).map(
       (item) => ({ ...item, badge: formatBadge(counts[item.countName]) }),

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { createOptionalTextSchema, createRequiredTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
 
 const FLAG_FIELD_NAME = /^flag:([^:]+):(.+)$/;

@@ -1,12 +1,10 @@
 import { fileURLToPath } from 'node:url';
-
 import ejs from 'ejs';
 import express from 'express';
-
-import { EQUIPMENT_LABELS } from '../equipment-labels.js';
-import { disableCaching } from '../http/cache-control.js';
-import { OfficeError } from '../office-errors.js';
-import { capitalizeText, formatCount } from '../text-format.js';
+import { AppError } from '../infrastructure/errors.js';
+import { disableCaching } from '../infrastructure/http/cache-control.js';
+import { describeReadBackChange, EQUIPMENT_LABELS } from '../infrastructure/labels.js';
+import { capitalizeText, formatCount } from '../infrastructure/text-format.js';
 import { showErrorPage } from './error-page.js';
 import { EMPTY_FORM } from './forms.js';
 import * as labels from './labels.js';
@@ -52,6 +50,7 @@ export function createBackOfficeRouter(context) {
   office.engine('ejs', renderView).set('view engine', 'ejs').set('views', VIEWS_DIRECTORY);
   Object.assign(office.locals, viewHelpers, labels, {
     capitalizeText,
+    describeReadBackChange,
     EQUIPMENT_LABELS,
     form: EMPTY_FORM,
     formatCount,
@@ -80,7 +79,7 @@ export function createBackOfficeRouter(context) {
   office.use('/accounts', requireAdmin, createAccountRouter(context));
   office.use('/audit', requireAdmin, createAuditRouter(context));
 
-  office.use((_request, _response, next) => next(new OfficeError('record_not_found')));
+  office.use((_request, _response, next) => next(new AppError('record_not_found')));
   office.use(showErrorPage);
   return office;
 }

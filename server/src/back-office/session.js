@@ -1,11 +1,9 @@
 import { promisify } from 'node:util';
-
 import connectPgSimple from 'connect-pg-simple';
 import { csrfSync } from 'csrf-sync';
 import session from 'express-session';
-
-import { findActiveAccount } from '../accounts/queries.js';
-import { OfficeError } from '../office-errors.js';
+import { findActiveAccount } from '../features/accounts/queries.js';
+import { AppError } from '../infrastructure/errors.js';
 
 const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 const PostgresStore = connectPgSimple(session);
@@ -61,6 +59,6 @@ export function requireAccount(request, response, next) {
 }
 
 export function requireAdmin(_request, response, next) {
-  if (response.locals.account.role !== 'admin') throw new OfficeError('admin_required');
+  if (response.locals.account.role !== 'admin') throw new AppError('admin_required');
   next();
 }

@@ -1,5 +1,4 @@
 import querystring from 'node:querystring';
-
 import { createDraftForm } from './forms.js';
 import { csrf, redirectWithSession } from './session.js';
 

@@ -1,7 +1,6 @@
 import { fas } from '@fortawesome/free-solid-svg-icons';
 import ejs from 'ejs';
-
-import { formatCount } from '../text-format.js';
+import { formatCount } from '../infrastructure/text-format.js';
 
 const ICONS_BY_NAME = new Map(Object.values(fas).map(({ iconName, icon }) => [iconName, icon]));
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' };

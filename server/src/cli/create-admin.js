@@ -1,9 +1,9 @@
 import { text } from 'node:stream/consumers';
 import { Command, InvalidArgumentError } from 'commander';
-import { isEmailAddress } from '../accounts/email.js';
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../accounts/passwords.js';
-import { createAccount } from '../accounts/service.js';
-import { createSecret } from '../auth/secrets.js';
+import { isEmailAddress } from '../features/accounts/email.js';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../features/accounts/passwords.js';
+import { createSecret } from '../features/accounts/secrets.js';
+import { createAccount } from '../features/accounts/service.js';
 import { withContext } from './with-context.js';
 
 function parseEmail(email) {

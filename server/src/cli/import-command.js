@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Command } from 'commander';
-import { getBatches } from '../imports/batches.js';
-import { formatLocation } from '../imports/problem-list.js';
-import { previewImport, runImport } from '../imports/service.js';
-import { formatSummary } from '../imports/summary.js';
+import { getBatches } from '../features/imports/batches.js';
+import { formatLocation } from '../features/imports/problem-list.js';
+import { previewImport, runImport } from '../features/imports/service.js';
+import { formatSummary } from '../features/imports/summary.js';
 import { withContext } from './with-context.js';
 
 function formatProblem(problem) {

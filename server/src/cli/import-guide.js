@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { publishGuide } from '../publishing/index.js';
+import { publishGuide } from '../features/publishing/index.js';
 import { withContext } from './with-context.js';
 
 export const importGuideCommand = new Command('import-guide')

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { publishTemplates } from '../publishing/index.js';
+import { publishTemplates } from '../features/publishing/index.js';
 import { withContext } from './with-context.js';
 
 export const importTemplatesCommand = new Command('import-templates')

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { readConfig } from '../config.js';
-import { migrateDatabase } from '../database/migrate.js';
+import { migrateDatabase } from '../infrastructure/database/migrate.js';
 
 export const migrateCommand = new Command('migrate')
   .description('apply pending database migrations, as the server does when it starts')

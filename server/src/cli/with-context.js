@@ -1,8 +1,8 @@
 import { createServer } from 'node:http';
+import { attachSocketServer } from '../api/socket-server.js';
 import { readConfig } from '../config.js';
 import { createContext } from '../context.js';
-import { migrateDatabase } from '../database/migrate.js';
-import { attachSocketServer } from '../events/socket-server.js';
+import { migrateDatabase } from '../infrastructure/database/migrate.js';
 
 /** Runs a command's `callback` against the migrated database, and then closes the connections. */
 export async function withContext(callback) {

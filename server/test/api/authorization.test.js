@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, test } from 'node:test';
 import YAML from 'yaml';
-import { createAccessToken } from '../../src/auth/access-tokens.js';
+import { createAccessToken } from '../../src/features/accounts/access-tokens.js';
 import { assertRefusal } from '../support/assertions.js';
 import { createTestAccount } from '../support/factories.js';
 import { createPhone } from '../support/phone.js';

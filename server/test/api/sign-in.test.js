@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import supertest from 'supertest';
-import { createPasswordLink, setPasswordByLink } from '../../src/account-administration/service.js';
-import { revokeAccountSessions } from '../../src/accounts/queries.js';
-import { createSecret } from '../../src/auth/secrets.js';
+import { revokeAccountSessions } from '../../src/features/accounts/queries.js';
+import { createSecret } from '../../src/features/accounts/secrets.js';
+import { createPasswordLink, setPasswordByLink } from '../../src/features/accounts/service.js';
 import { assertRefusal } from '../support/assertions.js';
 import { REDIRECT_URI } from '../support/environment.js';
 import { createTestAccount } from '../support/factories.js';
 import { deactivateAccount } from '../support/scenarios.js';
 import {
-  PASSWORD,
   exchangeCode,
   getAuthorizePath,
+  PASSWORD,
   requestAuthorizationCode,
   submitSignInForm,
 } from '../support/sign-in.js';

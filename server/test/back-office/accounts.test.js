@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-
-import { changeRole } from '../../src/account-administration/service.js';
+import { changeRole } from '../../src/features/accounts/service.js';
+import { createTestContext } from '../support/environment.js';
 import { createTestAccount } from '../support/factories.js';
 import { createOfficeClient, signInToOffice, startOfficeServer } from '../support/office-client.js';
 import { createAssignedInstall } from '../support/scenarios.js';
-import { createTestContext } from '../support/environment.js';
 import { PASSWORD } from '../support/sign-in.js';
 
 const NEW_PASSWORD = 'a brand new password';

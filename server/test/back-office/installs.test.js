@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-
-import { getBundle } from '../../src/installs/bundle.js';
-import { findRegistryEntry } from '../../src/registry/queries.js';
+import { getBundle } from '../../src/features/installs/bundle.js';
+import { findRegistryEntry } from '../../src/features/registry/queries.js';
 import { assertRefusal } from '../support/assertions.js';
 import { createOfficeDevice, createTestAccount } from '../support/factories.js';
 import { collectNotifications, startOfficeServer } from '../support/office-client.js';

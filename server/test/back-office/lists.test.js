@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-
 import {
-  countWaitingWork,
+  getQueueCounts,
   listInstalls,
   listReviewQueue,
-} from '../../src/assignments/list-queries.js';
-import { PAGE_SIZE } from '../../src/database/pagination.js';
-import { listSites } from '../../src/sites/queries.js';
+} from '../../src/features/installs/list-queries.js';
+import { listSites } from '../../src/features/sites/queries.js';
+import { PAGE_SIZE } from '../../src/infrastructure/database/pagination.js';
 import { createTestContext } from '../support/environment.js';
 import { createInstall, createTestAccount } from '../support/factories.js';
 
@@ -76,5 +75,5 @@ test('matches a wildcard character literally', async () => {
 });
 
 test('stops counting waiting work at the limit', async () => {
-  assert.deepEqual(await countWaitingWork(pool, 10), { reviewCount: 10, questionCount: 0 });
+  assert.deepEqual(await getQueueCounts(pool, 10), { reviewCount: 10, questionCount: 0 });
 });

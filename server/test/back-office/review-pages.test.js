@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-
 import sharp from 'sharp';
-
 import { DEVICES_PER_PAGE } from '../../src/back-office/review-pages.js';
-import { getBundle } from '../../src/installs/bundle.js';
+import { getBundle } from '../../src/features/installs/bundle.js';
 import { createOfficeDevice } from '../support/factories.js';
 import { createImage } from '../support/images.js';
 import { readFieldValue, startOfficeServer } from '../support/office-client.js';

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { readConfig } from '../../src/config.js';
 import { createContext } from '../../src/context.js';
-import { migrateDatabase } from '../../src/database/migrate.js';
+import { migrateDatabase } from '../../src/infrastructure/database/migrate.js';
 import { createTemporaryDatabase } from './database.js';
 
 export const REDIRECT_URI = 'lineset://auth';

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { hashPassword } from '../../src/accounts/passwords.js';
-import { insertAccount } from '../../src/accounts/queries.js';
+import { hashPassword } from '../../src/features/accounts/passwords.js';
+import { insertAccount } from '../../src/features/accounts/queries.js';
 import { TEMPLATE_STEPS } from './template.js';
 
 /** Creates a technician, unless `role` says otherwise. Only an account with a password can sign in. */

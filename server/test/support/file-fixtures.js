@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
-import { runImport } from '../../src/imports/service.js';
+import { runImport } from '../../src/features/imports/service.js';
 import { createSerial } from './factories.js';
 
 const STEP_DEFAULTS = {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createAccessToken } from '../../src/auth/access-tokens.js';
+import { createAccessToken } from '../../src/features/accounts/access-tokens.js';
 import {
   createInstall,
   createOfficeDevice,

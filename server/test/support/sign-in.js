@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { createSecret, hashSecret } from '../../src/auth/secrets.js';
+import { createSecret, hashSecret } from '../../src/features/accounts/secrets.js';
 import { REDIRECT_URI } from './environment.js';
 
 export const PASSWORD = 'correct horse battery';

@@ -1,16 +1,15 @@
 import { Router } from 'express';
 import { z } from 'zod';
-
-import { findAccount, listAccounts } from '../../account-administration/queries.js';
+import { MAX_EMAIL_LENGTH } from '../../features/accounts/email.js';
+import { findAccount, listAccounts } from '../../features/accounts/list-queries.js';
 import {
   changeRole,
   createPasswordLink,
   deactivateAccount,
   inviteAccount,
   reactivateAccount,
-} from '../../account-administration/service.js';
-import { MAX_EMAIL_LENGTH } from '../../accounts/email.js';
-import { requireRecord } from '../../office-errors.js';
+} from '../../features/accounts/service.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import {
   createRequiredTextSchema,
   createTextSchema,

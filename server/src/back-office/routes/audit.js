@@ -1,6 +1,5 @@
 import { Router } from 'express';
-
-import { listAuditEvents } from '../../audit/list-queries.js';
+import { listAuditEvents } from '../../features/audit/list-queries.js';
 import { readListQuery } from '../lists.js';
 
 export function createAuditRouter({ pool }) {

@@ -1,9 +1,7 @@
 import { pipeline } from 'node:stream/promises';
-
 import { Router } from 'express';
-
-import { generateDeviceCsv } from '../../exports/device-export.js';
-import { requireRecord } from '../../office-errors.js';
+import { generateDeviceCsv } from '../../features/exports/device-export.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 
 export function createDownloadRouter(context) {
   // A failure destroys the response, so the browser reports it instead of saving a partial file.
@@ -19,7 +17,7 @@ export function createDownloadRouter(context) {
 
   async function sendReport({ params }, response) {
     // Loaded on first use: pdfkit and sharp take 25 MiB that an instance for phones never needs.
-    const { createHandoverReport } = await import('../../reports/service.js');
+    const { createHandoverReport } = await import('../../features/reports/service.js');
     const report = requireRecord(await createHandoverReport(context, params.installId));
     response.attachment(report.fileName).send(report.content);
   }

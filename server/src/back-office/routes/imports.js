@@ -1,14 +1,16 @@
 import { readFile } from 'node:fs/promises';
-
 import { Router } from 'express';
 import multer from 'multer';
 import Papa from 'papaparse';
 import { z } from 'zod';
-
 import { LIMITS } from '../../../domain/limits.js';
-import { findUpload, insertUpload } from '../../imports/queries.js';
-import { FILE_TOO_LARGE_MESSAGE, previewImport, runImport } from '../../imports/service.js';
-import { formatRowCount, formatSummary } from '../../imports/summary.js';
+import { findUpload, insertUpload } from '../../features/imports/queries.js';
+import {
+  FILE_TOO_LARGE_MESSAGE,
+  previewImport,
+  runImport,
+} from '../../features/imports/service.js';
+import { formatRowCount, formatSummary } from '../../features/imports/summary.js';
 import { EMPTY_FORM, redirectWithMessage } from '../forms.js';
 
 const PREVIEW_ROW_COUNT = 50;
@@ -58,7 +60,9 @@ function createKindRouter(context, kind) {
   }
 
   async function sendSample(_request, response) {
-    const sample = await readFile(new URL(`../../imports/samples/${kind}.csv`, import.meta.url));
+    const sample = await readFile(
+      new URL(`../../features/imports/samples/${kind}.csv`, import.meta.url),
+    );
     response.attachment(`lineset-${kind}-sample.csv`).send(Papa.BYTE_ORDER_MARK + sample);
   }
 

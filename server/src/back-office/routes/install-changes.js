@@ -1,16 +1,15 @@
 import { Router } from 'express';
-
-import { findInstallSummary } from '../../assignments/list-queries.js';
-import { listActiveTechnicians } from '../../assignments/queries.js';
-import { isWorkUnderWay } from '../../assignments/rules.js';
+import { listActiveTechnicians } from '../../features/accounts/list-queries.js';
+import { removeDevice } from '../../features/device-removal/service.js';
+import { findInstallSummary } from '../../features/installs/list-queries.js';
+import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
+import { mayHaveUnsyncedEdits } from '../../features/scheduling/rules.js';
 import {
   addPlannedDevice,
   reassignInstall,
-  removeDevice,
   rescheduleInstall,
-} from '../../assignments/service.js';
-import { OfficeError, requireRecord } from '../../office-errors.js';
-import { listOpenQuestionsOfInstall } from '../../replies/queries.js';
+} from '../../features/scheduling/service.js';
+import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { handleForm, redirectWithMessage } from '../forms.js';
 import {
   deviceSchema,
@@ -44,14 +43,15 @@ export function createInstallChangeRouter(context) {
     response.render('installs/reassign', {
       ...view,
       technicians: technicians.filter(({ id }) => id !== view.install.technicianId),
-      isWorkUnderWay: isWorkUnderWay(view.install),
+      mayHaveUnsyncedEdits: mayHaveUnsyncedEdits(view.install),
     });
   }
 
   async function submitReassign(request, response) {
     const fields = technicianSchema.parse(request.body);
     const install = requireRecord(await findInstallSummary(pool, request.params.installId));
-    if (isWorkUnderWay(install) && !request.body.wasWarned) throw new OfficeError('work_under_way');
+    if (mayHaveUnsyncedEdits(install) && !request.body.wasWarned)
+      throw new AppError('work_under_way');
     await reassignInstall(context, { ...getInstallTarget(request, response), ...fields });
     await redirectToInstall(request, response, 'Install reassigned.');
   }

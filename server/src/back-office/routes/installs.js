@@ -1,16 +1,14 @@
 import { Router } from 'express';
 import { z } from 'zod';
-
 import { canChangeDevices, isInstallOpen } from '../../../domain/editing.js';
-import { findAccount } from '../../account-administration/queries.js';
-import { listInstalls } from '../../assignments/list-queries.js';
-import { listActiveTechnicians } from '../../assignments/queries.js';
-import { canChangeAssignment } from '../../assignments/rules.js';
-import { assignInstall } from '../../assignments/service.js';
-import { listAuditEventsOfInstall } from '../../audit/list-queries.js';
-import { requireRecord } from '../../office-errors.js';
-import { listOpenQuestionsOfInstall } from '../../replies/queries.js';
-import { findSite, listSites } from '../../sites/queries.js';
+import { findAccount, listActiveTechnicians } from '../../features/accounts/list-queries.js';
+import { listAuditEventsOfInstall } from '../../features/audit/list-queries.js';
+import { listInstalls } from '../../features/installs/list-queries.js';
+import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
+import { canChangeAssignment } from '../../features/scheduling/rules.js';
+import { assignInstall } from '../../features/scheduling/service.js';
+import { findSite, listSites } from '../../features/sites/queries.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { installSchema } from '../install-schemas.js';
 import { loadInstallView } from '../install-view.js';

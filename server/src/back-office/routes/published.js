@@ -1,10 +1,9 @@
 import { Router } from 'express';
-
 import { getMinPhotos } from '../../../domain/answer.js';
 import { getStepsOfType } from '../../../domain/steps.js';
-import { findGuide, findLatestGuide, listGuideVersions } from '../../guide/queries.js';
-import { requireRecord } from '../../office-errors.js';
-import { findTemplate, listTemplateVersions } from '../../templates/queries.js';
+import { findGuide, findLatestGuide, listGuideVersions } from '../../features/guide/queries.js';
+import { findTemplate, listTemplateVersions } from '../../features/templates/queries.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import { renderGuideSection } from '../guide-markdown.js';
 
 export function createPublishedRouter({ pool }) {

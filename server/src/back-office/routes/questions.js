@@ -1,12 +1,14 @@
 import { Router } from 'express';
 import { z } from 'zod';
-
 import { isInstallOpen } from '../../../domain/editing.js';
 import { formatAnswer } from '../../../domain/read-back.js';
-import { getBundle } from '../../installs/bundle.js';
-import { requireRecord } from '../../office-errors.js';
-import { findEscalatedQuestion, listEscalatedQuestions } from '../../replies/queries.js';
-import { replyToQuestion } from '../../replies/service.js';
+import { getBundle } from '../../features/installs/bundle.js';
+import {
+  findEscalatedQuestion,
+  listEscalatedQuestions,
+} from '../../features/questions/list-queries.js';
+import { replyToQuestion } from '../../features/questions/service.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import {
   createRequiredTextSchema,
   handleForm,

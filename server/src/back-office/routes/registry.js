@@ -1,9 +1,8 @@
 import { Router } from 'express';
 import { z } from 'zod';
-
-import { requireRecord } from '../../office-errors.js';
-import { findRegistryEntry, listRegistryEntries } from '../../registry/queries.js';
-import { canReleaseSerial, releaseSerial } from '../../registry/service.js';
+import { canReleaseSerial, releaseSerial } from '../../features/commissioning/release.js';
+import { findRegistryEntry, listRegistryEntries } from '../../features/registry/queries.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { readListQuery } from '../lists.js';
 

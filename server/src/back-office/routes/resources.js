@@ -1,8 +1,7 @@
 import { Router } from 'express';
-
-import { findInstall } from '../../installs/queries.js';
-import { findMedia } from '../../media/queries.js';
-import { requireRecord } from '../../office-errors.js';
+import { findInstall } from '../../features/installs/queries.js';
+import { findMedia } from '../../features/media/queries.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 
 const GUIDE_IMAGE_KEY = /^[0-9a-f]{64}\.\w+$/;
 
@@ -23,7 +22,7 @@ export function createResourceRouter({ pool, mediaStore }) {
   async function sendThumbnail({ params }, response) {
     const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
     // Loaded on first use, so that an instance that serves only phones does not hold libvips.
-    const { createThumbnail } = await import('../../media/thumbnail.js');
+    const { createThumbnail } = await import('../../features/media/thumbnail.js');
     const thumbnail = await createThumbnail(mediaStore.getUploadPath(media.fileName));
     response.type('jpeg').set(IMAGE_HEADERS).send(thumbnail);
   }

@@ -1,14 +1,18 @@
 import { Router } from 'express';
 import { z } from 'zod';
-
 import { groupByDeviceId } from '../../../domain/evaluation.js';
 import { buildReadBack, diffReadBacks, formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
-import { listInstalls, listReviewQueue } from '../../assignments/list-queries.js';
-import { OfficeError } from '../../office-errors.js';
-import { listReviews } from '../../reviews/queries.js';
-import { canAdviseOnDevice, findChangesSinceReturn } from '../../reviews/rules.js';
-import { approveInstall, flagStep, returnInstall, withdrawAdvice } from '../../reviews/service.js';
+import { listInstalls, listReviewQueue } from '../../features/installs/list-queries.js';
+import { listReviews } from '../../features/reviews/queries.js';
+import { canAdviseOnDevice, findChangesSinceReturn } from '../../features/reviews/rules.js';
+import {
+  approveInstall,
+  flagStep,
+  returnInstall,
+  withdrawAdvice,
+} from '../../features/reviews/service.js';
+import { AppError } from '../../infrastructure/errors.js';
 import { createDraftForm, handleForm, redirectWithMessage } from '../forms.js';
 import { getInstallTarget, loadInstallView } from '../install-view.js';
 import { readListQuery } from '../lists.js';
@@ -79,7 +83,7 @@ export function createReviewRouter(context) {
     if (decision === 'return') {
       await returnInstall(context, review);
     } else if (fields.flags.length > 0) {
-      throw new OfficeError('flags_on_approval');
+      throw new AppError('flags_on_approval');
     } else {
       await approveInstall(context, review);
     }

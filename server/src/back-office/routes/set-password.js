@@ -1,8 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
-
-import { getPasswordLink, setPasswordByLink } from '../../account-administration/service.js';
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../accounts/passwords.js';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../features/accounts/passwords.js';
+import { getPasswordLink, setPasswordByLink } from '../../features/accounts/service.js';
 import { handleForm } from '../forms.js';
 import { verifyCsrfToken } from '../session.js';
 

@@ -1,11 +1,9 @@
 import { promisify } from 'node:util';
-
 import { Router } from 'express';
 import { z } from 'zod';
-
-import { MAX_EMAIL_LENGTH } from '../../accounts/email.js';
-import { verifyCredentials } from '../../auth/credentials.js';
-import { OfficeError } from '../../office-errors.js';
+import { verifyCredentials } from '../../features/accounts/credentials.js';
+import { MAX_EMAIL_LENGTH } from '../../features/accounts/email.js';
+import { AppError } from '../../infrastructure/errors.js';
 import { createRequiredTextSchema, handleForm } from '../forms.js';
 import { redirectWithSession, requireAccount, verifyCsrfToken } from '../session.js';
 
@@ -32,7 +30,7 @@ export function createSignInRouter(context) {
   async function signIn(request, response) {
     const { unsentForm, ...credentials } = signInSchema.parse(request.body);
     const account = await verifyCredentials(context, { ...credentials, ipAddress: request.ip });
-    if (account.role === 'technician') throw new OfficeError('office_access_denied');
+    if (account.role === 'technician') throw new AppError('office_access_denied');
 
     await regenerateSession(request);
     request.session.accountId = account.id;

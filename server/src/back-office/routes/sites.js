@@ -1,10 +1,10 @@
 import { Router } from 'express';
 import { z } from 'zod';
-
-import { listInstalls } from '../../assignments/list-queries.js';
-import { requireRecord } from '../../office-errors.js';
-import { findSite, listSites } from '../../sites/queries.js';
-import { createSite, SITE_LIMITS, updateSite } from '../../sites/service.js';
+import { listInstalls } from '../../features/installs/list-queries.js';
+import { updateSite } from '../../features/scheduling/site-changes.js';
+import { findSite, listSites } from '../../features/sites/queries.js';
+import { createSite, SITE_LIMITS } from '../../features/sites/service.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,

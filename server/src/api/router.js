@@ -1,0 +1,56 @@
+import { fileURLToPath } from 'node:url';
+import compression from 'compression';
+import express, { Router } from 'express';
+import { middleware as createValidator } from 'express-openapi-validator';
+import { LIMITS } from '../../domain/limits.js';
+import { disableCaching } from '../infrastructure/http/cache-control.js';
+import { createAuthenticator } from './authentication.js';
+import { createUploadDiscarder, createUploadReceiver } from './multipart.js';
+import { createAnswersRouter } from './routes/answers.js';
+import { createCommissioningRouter } from './routes/commissioning.js';
+import { createDevicesRouter } from './routes/devices.js';
+import { createGuideRouter } from './routes/guide.js';
+import { createInstallsRouter } from './routes/installs.js';
+import { createMediaRouter } from './routes/media.js';
+import { createQuestionsRouter } from './routes/questions.js';
+import { createSessionRouter } from './routes/sessions.js';
+
+const API_SPEC_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
+const COMPRESSED_PATHS = ['/installs', '/installs/:id/bundle', '/guide', '/questions'];
+
+/** The JSON API of openapi.yaml. A request is authenticated before its body is read. */
+export function createApiRouter(context) {
+  const validateRequest = [
+    express.json({ limit: LIMITS.jsonBodyBytes }),
+    createValidator({
+      apiSpec: API_SPEC_PATH,
+      ajvFormats: { mode: 'full' },
+      fileUploader: false,
+      validateSecurity: false,
+      validateRequests: { allowUnknownQueryParameters: true },
+      validateResponses: context.config.validateResponses ?? false,
+    }),
+  ];
+  const router = Router();
+
+  router.use(disableCaching);
+  router.use(createSessionRouter(context, validateRequest));
+
+  router.use(createAuthenticator(context));
+  router.post('/media', createUploadReceiver(context));
+  router.get(COMPRESSED_PATHS, compression());
+  router.use(validateRequest);
+  router.get('/me', (request, response) => response.json(request.account));
+  router.use(
+    createAnswersRouter(context),
+    createMediaRouter(context),
+    createInstallsRouter(context),
+    createDevicesRouter(context),
+    createCommissioningRouter(context),
+    createGuideRouter(context),
+    createQuestionsRouter(context),
+  );
+  router.use(createUploadDiscarder(context));
+
+  return router;
+}

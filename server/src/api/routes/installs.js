@@ -1,0 +1,44 @@
+import { Router } from 'express';
+import { findLatestGuideVersion } from '../../features/guide/queries.js';
+import { getAssignedInstall } from '../../features/installs/access.js';
+import { getBundle } from '../../features/installs/bundle.js';
+import { listAssignedInstalls, updateLastContact } from '../../features/installs/queries.js';
+import { submitInstall } from '../../features/reviews/submit.js';
+import { getRequestContext } from '../authentication.js';
+import { hasClientVersion, setVersionTag } from '../entity-tag.js';
+
+export function createInstallsRouter(context) {
+  const { pool } = context;
+  const router = Router();
+
+  router.get('/installs', async (request, response) => {
+    response.json({
+      installs: await listAssignedInstalls(pool, request.account.id),
+      guideVersion: await findLatestGuideVersion(pool),
+    });
+  });
+
+  router.get('/installs/:id/bundle', async (request, response) => {
+    const install = await getAssignedInstall(pool, getRequestContext(request, request.params.id));
+    await updateLastContact(pool, install.id);
+    if (hasClientVersion(request, install.revision)) {
+      setVersionTag(response, install.revision).status(304).end();
+      return;
+    }
+    const bundle = await getBundle(pool, install.id);
+    setVersionTag(response, bundle.install.revision).json(bundle);
+  });
+
+  router.get('/installs/:id/status', async (request, response) => {
+    const requestContext = getRequestContext(request, request.params.id);
+    const { id, status, reviewComment, revision } = await getAssignedInstall(pool, requestContext);
+    response.json({ id, status, reviewComment, revision });
+  });
+
+  router.post('/installs/:id/submit', async (request, response) => {
+    const requestContext = getRequestContext(request, request.params.id);
+    response.json(await submitInstall(context, requestContext, request.body));
+  });
+
+  return router;
+}

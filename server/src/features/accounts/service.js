@@ -1,0 +1,141 @@
+import { withTransaction } from '../../infrastructure/database/transaction.js';
+import { AppError, requireRecord } from '../../infrastructure/errors.js';
+import { publishAccessRevoked } from '../../infrastructure/events/publish.js';
+import { recordAuditEvent } from '../audit/queries.js';
+import { deleteLink, lockUsableLink, upsertLink } from './link-queries.js';
+import { findAccount } from './list-queries.js';
+import { hashPassword } from './passwords.js';
+import {
+  insertAccount,
+  lockAdminIds,
+  revokeAccountSessions,
+  updateIsActive,
+  updatePasswordHash,
+  updateRole,
+} from './queries.js';
+import { createSecret, hashSecret } from './secrets.js';
+
+/**
+ * Creates an account that can sign in at once.
+ * @param {{ email: string, displayName: string, role: string, password: string, orgId?: string }} fields
+ * @throws {import('../../infrastructure/errors.js').AppError} email_taken
+ */
+export async function createAccount({ pool }, { password, ...fields }) {
+  const passwordHash = await hashPassword(password);
+  return withTransaction(pool, async (client) => {
+    const account = await insertAccount(client, { ...fields, passwordHash });
+    await recordAuditEvent(client, {
+      type: 'account_created',
+      detail: { accountId: account.id, email: account.email, role: account.role },
+    });
+    return account;
+  });
+}
+
+const LINK_LIFETIME_HOURS = { invitation: 7 * 24, password_reset: 24 };
+
+function recordAccountEvent(client, { type, actorId, account, ...detail }) {
+  return recordAuditEvent(client, {
+    type,
+    actorId,
+    detail: { accountId: account.id, email: account.email, ...detail },
+  });
+}
+
+/** Replaces the account's earlier link. Only the hash of the returned token is stored. */
+async function issueLink(client, { account, actorId }) {
+  const kind = account.hasPassword ? 'password_reset' : 'invitation';
+  const token = createSecret();
+  await upsertLink(client, {
+    tokenHash: hashSecret(token),
+    accountId: account.id,
+    kind,
+    actorId,
+    lifetimeHours: LINK_LIFETIME_HOURS[kind],
+  });
+  await recordAccountEvent(client, { type: `${kind}_created`, actorId, account });
+  return { accountId: account.id, token };
+}
+
+async function assertNotLastAdmin(client, accountId) {
+  const adminIds = await lockAdminIds(client);
+  if (adminIds.length === 1 && adminIds[0] === accountId) throw new AppError('last_admin');
+}
+
+/** @returns {Promise<{ accountId: string, token: string }>} */
+export function inviteAccount({ pool }, { actorId, ...fields }) {
+  return withTransaction(pool, async (client) =>
+    issueLink(client, { account: await insertAccount(client, fields), actorId }),
+  );
+}
+
+/**
+ * Creates a password reset link, or a new invitation for an account that has no password yet. The
+ * current password works until the link is used, so a lost link locks nobody out.
+ * @returns {Promise<{ accountId: string, token: string }>}
+ */
+export function createPasswordLink({ pool }, { accountId, actorId }) {
+  return withTransaction(pool, async (client) => {
+    const account = requireRecord(await findAccount(client, accountId));
+    if (!account.isActive) throw new AppError('account_inactive');
+    return issueLink(client, { account, actorId });
+  });
+}
+
+/** @throws {AppError} link_expired */
+export async function getPasswordLink(client, token) {
+  const link = await lockUsableLink(client, hashSecret(token));
+  if (!link) throw new AppError('link_expired');
+  return link;
+}
+
+/** Uses up a link, and ends the account's sessions. Returns the link. */
+export async function setPasswordByLink(context, { token, password }) {
+  const link = await withTransaction(context.pool, async (client) => {
+    const usedLink = await getPasswordLink(client, token);
+    const account = { id: usedLink.accountId, email: usedLink.email };
+    await deleteLink(client, account.id);
+    await updatePasswordHash(client, account.id, await hashPassword(password));
+    await revokeAccountSessions(client, account.id);
+    await recordAccountEvent(client, { type: 'password_set', actorId: account.id, account });
+    return usedLink;
+  });
+  publishAccessRevoked(context, link.accountId);
+  return link;
+}
+
+export async function changeRole(context, { accountId, role, actorId }) {
+  const isChanged = await withTransaction(context.pool, async (client) => {
+    const account = requireRecord(await findAccount(client, accountId));
+    if (account.role === role) return false;
+    await assertNotLastAdmin(client, account.id);
+    await updateRole(client, accountId, role);
+    await revokeAccountSessions(client, accountId);
+    const text = `${account.email}: ${account.role} to ${role}`;
+    await recordAccountEvent(client, { type: 'role_changed', actorId, account, text });
+    return true;
+  });
+  if (isChanged) publishAccessRevoked(context, accountId);
+}
+
+export async function deactivateAccount(context, { accountId, actorId }) {
+  await withTransaction(context.pool, async (client) => {
+    const account = requireRecord(await findAccount(client, accountId));
+    if (!account.isActive) return;
+    await deleteLink(client, accountId);
+    await assertNotLastAdmin(client, account.id);
+    await updateIsActive(client, accountId, false);
+    await revokeAccountSessions(client, accountId);
+    await recordAccountEvent(client, { type: 'account_deactivated', actorId, account });
+  });
+  publishAccessRevoked(context, accountId);
+}
+
+export function reactivateAccount({ pool }, { accountId, actorId }) {
+  return withTransaction(pool, async (client) => {
+    const account = requireRecord(await findAccount(client, accountId));
+    if (account.isActive) return;
+    await updateIsActive(client, accountId, true);
+    await recordAccountEvent(client, { type: 'account_reactivated', actorId, account });
+  });
+}

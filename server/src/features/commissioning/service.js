@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { isInstallOpen } from '../../../domain/editing.js';
+import { evaluateInstall } from '../../../domain/evaluation.js';
+import { parseIdentifier } from '../../../domain/identifier.js';
+import { AppError } from '../../infrastructure/errors.js';
+import { bindSerial, isSerialBound, markCommissionFailed } from '../devices/commission-queries.js';
+import { findDevice, findDeviceState } from '../devices/queries.js';
+import { createLockedError } from '../installs/access.js';
+import { getBundle } from '../installs/bundle.js';
+import { deleteIdempotencyKey } from '../installs/write-queries.js';
+import { withInstallWrite } from '../installs/write.js';
+import { lockRegistrySerial } from '../registry/queries.js';
+
+async function getDeviceEvaluation(client, installId, deviceId) {
+  const { devices } = evaluateInstall(await getBundle(client, installId));
+  return devices.find(({ device }) => device.id === deviceId);
+}
+
+/** Unlike `evaluation.serial`, this is also set when another device has the same serial. */
+function getAnsweredSerial(evaluation) {
+  const { step, value } = evaluation.steps.find((entry) => entry.step.isSerial);
+  return parseIdentifier(value ?? '', step.pattern);
+}
+
+async function findRejection(client, { device, commissionBlockers }, serial) {
+  if (commissionBlockers.length > 0) {
+    const stepIds = commissionBlockers.map(({ step }) => step.id);
+    return new AppError('device_incomplete', { serial, stepIds });
+  }
+  const entry = await lockRegistrySerial(client, serial);
+  if (!entry) {
+    return new AppError('serial_unknown', { serial });
+  }
+  const { equipmentType } = device;
+  if (entry.equipmentType !== equipmentType) {
+    const registeredType = entry.equipmentType;
+    return new AppError('serial_wrong_type', { serial, registeredType, equipmentType });
+  }
+  const isBound = await isSerialBound(client, serial);
+  return isBound ? new AppError('serial_already_bound', { serial }) : null;
+}
+
+/** Binds the serial, or stores and returns the rejection. */
+async function attemptBinding({ client, install, markEdited }, deviceId, serial) {
+  const installId = install.id;
+  const state = await findDeviceState(client, installId, deviceId);
+  if (!state) {
+    throw new AppError('device_not_found', { deviceId });
+  }
+  if (state.isRemoved || state.serial === serial) {
+    return null;
+  }
+  if (!isInstallOpen(install.status)) {
+    throw createLockedError(install);
+  }
+  const evaluation = await getDeviceEvaluation(client, installId, deviceId);
+  if (getAnsweredSerial(evaluation) !== serial) {
+    throw new AppError('serial_changed', { serial, revision: install.revision });
+  }
+
+  const rejection = await findRejection(client, evaluation, serial);
+  if (rejection) {
+    await markCommissionFailed(client, { installId, deviceId, error: rejection });
+  } else {
+    await bindSerial(client, { installId, deviceId, serial, platformDeviceId: randomUUID() });
+  }
+  await markEdited();
+  return rejection;
+}
+
+/**
+ * Commissions the device with `serial`, which must still be its answer. A rejection is committed
+ * as the device's state before it is thrown, and a retry of the same item is evaluated afresh.
+ */
+export async function commissionDevice(context, requestContext, { deviceId, serial }) {
+  const { installId, itemId } = requestContext;
+  const { revision, device, error } = await withInstallWrite(
+    context,
+    requestContext,
+    async (write) => {
+      const rejection = write.isReplay ? null : await attemptBinding(write, deviceId, serial);
+      if (rejection) {
+        await deleteIdempotencyKey(write.client, installId, itemId);
+        return { error: rejection };
+      }
+      return { device: await findDevice(write.client, installId, deviceId) };
+    },
+  );
+  if (error) {
+    throw new AppError(error.code, { ...error.details, revision });
+  }
+  return { revision, device };
+}

@@ -1,0 +1,8 @@
+import { splitIntoChunks } from '../../infrastructure/chunks.js';
+
+export const BATCH_ROW_COUNT = 5000;
+
+/** Splits rows so that no statement and no turn of the event loop grows with the file. */
+export function getBatches(rows) {
+  return splitIntoChunks(rows, BATCH_ROW_COUNT);
+}

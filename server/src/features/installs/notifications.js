@@ -1,0 +1,13 @@
+import { findInstall } from './queries.js';
+
+// Call these after the commit. The socket server relays them to the phones on every instance.
+
+/** Tells the install's current assignee that it changed, which makes their phone pull. */
+export async function publishInstallStatus({ pool, events }, installId) {
+  const { id, technicianId, status, reviewComment } = await findInstall(pool, installId);
+  events.emit('notification', {
+    accountId: technicianId,
+    name: 'install:status',
+    payload: { id, status, reviewComment },
+  });
+}

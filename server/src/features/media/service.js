@@ -1,0 +1,76 @@
+import { isInstallOpen } from '../../../domain/editing.js';
+import { getMediaKey } from '../../../domain/media-key.js';
+import { AppError } from '../../infrastructure/errors.js';
+import { findDeviceState } from '../devices/queries.js';
+import { createLockedError, getAssignedInstall } from '../installs/access.js';
+import { insertTombstone } from '../installs/write-queries.js';
+import { withInstallWrite } from '../installs/write.js';
+import { removeUploads } from './cleanup.js';
+import { checkImage } from './image-check.js';
+import { applyPhoto, assertPhotoStepEditable } from './photos.js';
+import { deleteMediaRow, findMedia } from './queries.js';
+import { applySignature } from './signatures.js';
+
+/**
+ * Records an upload whose file is already on disk, so the install's lock is held only for SQL.
+ * @param {object} fields the API's MediaRequest
+ * @param {{ fileName: string, bytes: number, imageHeader?: object }} file
+ */
+export async function saveMedia(context, requestContext, fields, { fileName, bytes, imageHeader }) {
+  const { installId, mediaId: id, kind } = fields;
+  const contentType = checkImage(imageHeader);
+  const media = { installId, id, kind, fileName, bytes, contentType };
+
+  const { unusedFileNames, ...result } = await withInstallWrite(
+    context,
+    requestContext,
+    (write) => {
+      if (kind === 'photo') {
+        const { deviceId, stepId, takenAt } = fields;
+        return applyPhoto(context, write, { ...media, deviceId, stepId, capturedAt: takenAt });
+      }
+      const { managerName, readBack, signedAt: capturedAt, updatedAt } = fields;
+      return applySignature(write, { ...media, managerName, readBack, capturedAt, updatedAt });
+    },
+  );
+  await removeUploads(context, unusedFileNames);
+  return { ...result, remoteKey: getMediaKey(installId, id) };
+}
+
+/** Deletes the row unless its device was removed. Returns the file names no longer referenced. */
+async function deleteStoredMedia(context, write, media) {
+  const { client, install } = write;
+  if (media.kind === 'photo') {
+    const device = await findDeviceState(client, install.id, media.deviceId);
+    if (device.isRemoved) {
+      return [];
+    }
+    await assertPhotoStepEditable(context, write, device, media.stepId);
+  } else if (!isInstallOpen(install.status)) {
+    throw createLockedError(install);
+  }
+  await deleteMediaRow(client, install.id, media.id);
+  await write.markEdited();
+  return [media.fileName];
+}
+
+/** Deletes a photo or a signature. An id that is not known yet gets a tombstone too. */
+export async function deleteMedia(context, requestContext, mediaId) {
+  const { revision, fileNames } = await withInstallWrite(context, requestContext, async (write) => {
+    await insertTombstone(write.client, requestContext.installId, mediaId);
+    const media = await findMedia(write.client, requestContext.installId, mediaId);
+    return { fileNames: media ? await deleteStoredMedia(context, write, media) : [] };
+  });
+  await removeUploads(context, fileNames);
+  return { revision };
+}
+
+/** Returns the file of a photo or signature of an install that is assigned to the account. */
+export async function getAssignedMediaFile({ pool, mediaStore }, requestContext, mediaId) {
+  const install = await getAssignedInstall(pool, requestContext);
+  const media = await findMedia(pool, install.id, mediaId);
+  if (!media) {
+    throw new AppError('media_not_found');
+  }
+  return { filePath: mediaStore.getUploadPath(media.fileName), contentType: media.contentType };
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { COMMISSION_STEP_ID } from '../../../domain/steps.js';
+import { WIRE_COLORS } from '../../../domain/wiring.js';
+
+/** The fields that only one kind of step may set. */
+export const FIELDS_BY_KIND = {
+  identifier: ['pattern', 'formatHint', 'isSerial'],
+  wiring: ['terminals', 'wiringRules'],
+  setpoint: ['min', 'max', 'unit'],
+  photo: ['minPhotos'],
+  choice: ['options', 'isFunctionalCheck'],
+  note: [],
+};
+
+const createTextSchema = (maxLength) => z.string().trim().min(1).max(maxLength);
+const defaultToNull = (schema) => schema.nullable().default(null);
+
+const slugSchema = z
+  .string()
+  .max(64)
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected lower-case letters and digits joined by hyphens');
+const terminalIdSchema = createTextSchema(8);
+const shortTextSchema = createTextSchema(80);
+const longTextSchema = createTextSchema(300);
+
+const terminalSchema = z.strictObject({
+  id: terminalIdSchema,
+  description: shortTextSchema,
+  required: z.boolean().default(false),
+  usualColor: defaultToNull(z.enum(Object.keys(WIRE_COLORS))),
+});
+
+const wiringRuleSchema = z.strictObject({
+  terminal: terminalIdSchema,
+  needs: terminalIdSchema,
+  message: longTextSchema,
+  guideSectionId: defaultToNull(slugSchema),
+});
+
+export const stepSchema = z
+  .strictObject({
+    id: slugSchema.refine(
+      (id) => id !== COMMISSION_STEP_ID,
+      `"${COMMISSION_STEP_ID}" is reserved for the last page of every device`,
+    ),
+    equipmentType: z.enum(EQUIPMENT_TYPES),
+    order: z.int(),
+    kind: z.enum(Object.keys(FIELDS_BY_KIND)),
+    prompt: longTextSchema,
+    label: shortTextSchema,
+    hint: defaultToNull(longTextSchema),
+    required: z.boolean(),
+    guideSectionId: defaultToNull(slugSchema),
+    showWhen: defaultToNull(
+      z.strictObject({ stepId: slugSchema, options: z.array(shortTextSchema).min(1) }),
+    ),
+    pattern: defaultToNull(longTextSchema),
+    formatHint: defaultToNull(shortTextSchema),
+    isSerial: z.boolean().default(false),
+    min: defaultToNull(z.number()),
+    max: defaultToNull(z.number()),
+    unit: defaultToNull(createTextSchema(12)),
+    minPhotos: defaultToNull(z.int().min(1).max(LIMITS.photosPerStep)),
+    options: defaultToNull(z.array(shortTextSchema)),
+    isFunctionalCheck: z.boolean().default(false),
+    terminals: z.array(terminalSchema).default([]),
+    wiringRules: z.array(wiringRuleSchema).default([]),
+  })
+  .transform((step) =>
+    step.kind === 'photo' ? { ...step, minPhotos: step.minPhotos ?? 1 } : step,
+  );
+
+/** Steps are parsed one by one, so that one malformed step does not hide the others' problems. */
+export const templateFileSchema = z.strictObject({ steps: z.array(z.unknown()).min(1) });
+
+export const frontMatterSchema = z.strictObject({
+  id: slugSchema,
+  title: createTextSchema(120),
+  chapter: shortTextSchema,
+});

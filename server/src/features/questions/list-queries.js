@@ -1,0 +1,54 @@
+import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
+import { SITE_MATCHES_SEARCH } from '../sites/queries.js';
+
+const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", questions.kind,
+  questions.account_id AS "accountId", questions.device_id AS "deviceId",
+  questions.step_id AS "stepId", questions.text, questions.answer, questions.citations,
+  questions.status, questions.reply, questions.replied_at AS "repliedAt",
+  questions.created_at AS "createdAt",
+  (SELECT display_name FROM accounts WHERE id = questions.account_id) AS "technicianName",
+  (SELECT display_name FROM accounts WHERE id = questions.replied_by) AS "repliedByName",
+  (SELECT json_build_object('label', label, 'isRemoved', removed_at IS NOT NULL) FROM devices
+   WHERE install_id = questions.install_id AND id = questions.device_id) AS device`;
+
+const SEARCH_CONDITIONS = [
+  'questions.text ILIKE $1',
+  `questions.install_id IN (
+    SELECT installs.id FROM installs JOIN sites ON sites.id = installs.site_id
+    WHERE ${SITE_MATCHES_SEARCH})`,
+];
+
+/** Lists open questions oldest first, or replied ones newest first. */
+export function listEscalatedQuestions(client, { search, status, ...position }) {
+  return selectPage(
+    client,
+    {
+      columns: QUESTION_COLUMNS,
+      from: 'questions',
+      where: (search ? SEARCH_CONDITIONS : ['$1::text IS NULL']).map(
+        (condition) => `escalated AND questions.status = $2 AND ${condition}`,
+      ),
+      values: [toSearchPattern(search), status],
+      sortKeys: ['questions.created_at', 'questions.install_id', 'questions.id'],
+      isDescending: status === 'replied',
+    },
+    position,
+  );
+}
+
+export async function findEscalatedQuestion(client, { installId, questionId }) {
+  const { rows } = await client.query(
+    `SELECT ${QUESTION_COLUMNS} FROM questions WHERE escalated AND install_id = $1 AND id = $2`,
+    [installId, questionId],
+  );
+  return rows[0] ?? null;
+}
+
+export async function listOpenQuestionsOfInstall(client, installId) {
+  const { rows } = await client.query(
+    `SELECT ${QUESTION_COLUMNS} FROM questions
+     WHERE install_id = $1 AND status = 'open' ORDER BY created_at`,
+    [installId],
+  );
+  return rows;
+}

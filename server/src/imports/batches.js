@@ -1,8 +1,0 @@
-import { splitIntoChunks } from '../chunks.js';
-
-export const BATCH_ROW_COUNT = 5000;
-
-/** Splits rows so that no statement and no turn of the event loop grows with the file. */
-export function getBatches(rows) {
-  return splitIntoChunks(rows, BATCH_ROW_COUNT);
-}

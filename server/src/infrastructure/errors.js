@@ -1,0 +1,167 @@
+import { getEquipmentNoun } from './labels.js';
+
+const STATUS_PHRASES = {
+  assigned: 'hasn’t been started',
+  in_progress: 'is still in progress',
+  submitted: 'is awaiting review',
+  returned: 'has been returned to the technician',
+  approved: 'has been approved',
+};
+
+// The error catalogue: [HTTP status, message] by code. Users read these messages.
+
+/** The codes that the API can send. The app translates each of them. */
+export const API_ERRORS = {
+  invalid_request: [400, ({ field, reason }) => `The request is not valid: ${field} ${reason}.`],
+  invalid_grant: [400, 'This sign-in has expired. Sign in again.'],
+
+  unauthenticated: [401, 'Sign in to continue.'],
+  invalid_credentials: [401, 'That email and password don’t match an active account.'],
+  invalid_refresh_token: [401, 'Your session has ended. Sign in again.'],
+
+  no_installer_access: [403, 'This account has no installer access'],
+  install_reassigned: [
+    403,
+    'This install was reassigned to someone else. Your work stays on this phone.',
+  ],
+
+  not_found: [404, 'There is nothing at this address.'],
+  install_not_found: [404, 'This install isn’t assigned to you.'],
+  device_not_found: [404, 'This device isn’t part of the install.'],
+  media_not_found: [404, 'This image is no longer on the server.'],
+  guide_not_found: [404, 'The install guide hasn’t been published yet.'],
+  method_not_allowed: [405, 'This address doesn’t accept that method.'],
+
+  install_read_only: [409, 'This install has been submitted and can’t be changed.'],
+  step_not_editable: [409, 'Only the steps that the reviewer flagged can be changed.'],
+  device_not_deletable: [409, 'Only the install team can remove a device that they planned.'],
+  id_conflict: [409, ({ field }) => `The ${field} already belongs to a different record.`],
+  email_taken: [409, ({ email }) => `An account with the email ${email} already exists.`],
+
+  body_too_large: [413, ({ limit }) => `The request is larger than the limit of ${limit}.`],
+  file_too_large: [413, ({ limit }) => `The image is larger than the limit of ${limit}.`],
+  unsupported_media_type: [415, 'The request’s Content-Type or encoding isn’t supported.'],
+  unsupported_image: [415, 'The file isn’t a JPEG or PNG image.'],
+
+  image_too_large: [422, ({ limit }) => `The image is larger than the limit of ${limit}.`],
+  too_many_devices: [422, ({ limit }) => `An install can have at most ${limit} devices.`],
+  too_many_photos: [
+    422,
+    ({ limit }) => `This step already has ${limit} photos. Delete one to add another.`,
+  ],
+  answer_too_long: [422, ({ maxLength }) => `The answer can have at most ${maxLength} characters.`],
+  answer_not_storable: [422, 'The answer has a character that can’t be saved. Type it again.'],
+  step_not_found: [422, 'This step isn’t part of the device’s survey.'],
+  answer_malformed: [422, 'The value doesn’t fit this kind of step.'],
+  question_empty: [422, 'Type a question first.'],
+  question_too_long: [
+    422,
+    ({ maxLength }) => `A question can have at most ${maxLength} characters.`,
+  ],
+
+  serial_unknown: [
+    422,
+    ({ serial }) =>
+      `Serial ${serial} isn’t in the device registry. Check it against the label and try again.`,
+  ],
+  serial_wrong_type: [
+    422,
+    ({ serial, registeredType, equipmentType }) =>
+      `Serial ${serial} belongs to a ${getEquipmentNoun(registeredType)}, not a ` +
+      `${getEquipmentNoun(equipmentType)}. Check that you read the right label.`,
+  ],
+  serial_already_bound: [
+    422,
+    ({ serial }) =>
+      `Serial ${serial} is already commissioned on another device. Check the label, or ask the ` +
+      'install team to release it.',
+  ],
+  serial_changed: [422, 'The serial changed after this request. Commission the device again.'],
+  device_incomplete: [422, 'Finish this device’s identifier and wiring steps first.'],
+
+  submit_conditions_unmet: [422, 'This install isn’t complete yet. Checkout lists what’s missing.'],
+  uploads_missing: [422, 'Some photos or the signature haven’t reached the server yet.'],
+
+  too_many_attempts: [
+    429,
+    ({ retryAfterSeconds }) =>
+      `Too many sign-in attempts. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`,
+  ],
+
+  internal_error: [500, 'Something went wrong on the server. Try again shortly.'],
+  not_ready: [503, 'The server can’t reach its database or media directory.'],
+};
+
+const ERROR_CATALOGUE = {
+  ...API_ERRORS,
+  // Only the back office and the CLI show the remaining codes.
+  record_not_found: [404, 'It may have been removed, or the address may be mistyped.'],
+  admin_required: [403, 'Only admins can open this page. Ask an admin if you need access.'],
+  office_access_denied: [403, 'This account has no back-office access. Use the Lineset app.'],
+
+  template_missing: [409, 'Publish the survey templates before you create an install.'],
+  site_exists: [409, 'A site with this name, address and city already exists.'],
+  technician_unavailable: [422, 'Choose an active technician.'],
+  status_conflict: [
+    409,
+    ({ status, action }) => `This install ${STATUS_PHRASES[status]}, so you can’t ${action}.`,
+  ],
+  work_under_way: [409, 'The technician has picked up this install. Read the warning first.'],
+  device_already_removed: [409, 'This device is no longer part of the install.'],
+  last_device: [
+    409,
+    'This is the only device left, and a returned install can’t be submitted again without one.',
+  ],
+
+  already_decided: [
+    409,
+    ({ reviewerName, decision }) =>
+      `${reviewerName} already ${decision} this install. Your decision was not saved.`,
+  ],
+  submission_changed: [
+    409,
+    'The technician submitted this install again after you opened it. Check the new submission, ' +
+      'then decide.',
+  ],
+  flag_required: [422, 'Flag at least one step, so that the technician can edit it.'],
+  flags_on_approval: [422, 'You flagged steps. Return the install, or clear them to approve it.'],
+  flagged_step_missing: [409, 'A step that you flagged is no longer part of this install.'],
+  device_not_ready: [409, 'Flag this device once it is commissioned and its photos have arrived.'],
+  advice_closed: [409, 'This advice is no longer on the phone, so there is nothing to withdraw.'],
+
+  already_replied: [
+    409,
+    ({ repliedByName }) => `${repliedByName} already replied. Your reply was not sent.`,
+  ],
+  binding_changed: [409, 'This serial’s binding changed after you opened the page.'],
+
+  last_admin: [409, 'This is the only admin who can sign in. Make someone else an admin first.'],
+  account_inactive: [409, 'Reactivate this account first.'],
+  link_expired: [410, 'This link has expired or was already used. Ask an admin for a new one.'],
+};
+
+/** An error with a stable code, an HTTP status, and a message for users. */
+export class AppError extends Error {
+  /**
+   * @param {keyof typeof ERROR_CATALOGUE} code
+   * @param {object} [details] the message's parameters; the API sends them for translation
+   */
+  constructor(code, details) {
+    const [status, message] = ERROR_CATALOGUE[code];
+    super(typeof message === 'function' ? message(details) : message);
+    this.name = 'AppError';
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, details: this.details };
+  }
+}
+
+/** Returns the result of a lookup, or throws `record_not_found` when there is none. */
+export function requireRecord(record) {
+  if (!record) throw new AppError('record_not_found');
+  return record;
+}

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readConfig } from '../src/config.js';
+
+const ENV = {
+  DATABASE_URL: 'postgres://127.0.0.1/lineset',
+  TOKEN_SECRET: 't'.repeat(32),
+  SESSION_SECRET: 's'.repeat(32),
+  MEDIA_DIRECTORY: '/var/lib/lineset',
+  PUBLIC_URL: 'https://lineset.example.com/',
+  REDIRECT_URIS: 'lineset://auth',
+};
+
+test('by default listens on loopback, trusts no proxy and allows no other origin', () => {
+  const { host, trustedProxyCount, corsOrigins } = readConfig(ENV);
+
+  assert.deepEqual([host, trustedProxyCount, corsOrigins], ['127.0.0.1', 0, []]);
+});
+
+test('names every missing variable', () => {
+  assert.throws(() => readConfig({}), new RegExp(Object.keys(ENV).join(', ')));
+});
+
+for (const [name, value] of Object.entries({
+  TOKEN_SECRET: 'short',
+  PUBLIC_URL: 'https://example.com/lineset',
+  REDIRECT_URIS: 'sign-in',
+  PORT: '70000',
+  TRUST_PROXY: 'true',
+  CORS_ORIGINS: '*',
+  LOG_LEVEL: 'verbose',
+})) {
+  test(`refuses ${name}=${value}, naming the variable`, () => {
+    assert.throws(() => readConfig({ ...ENV, [name]: value }), new RegExp(`${name} must`));
+  });
+}
