@@ -1,4 +1,4 @@
-import MarkdownIt from 'markdown-it';
+import { markdownParser } from '../markdown.js';
 
 /**
  * @typedef {object} Passage The unit that the assistant quotes and the Guide highlights.
@@ -10,8 +10,6 @@ import MarkdownIt from 'markdown-it';
  * @property {{ index: number, headings: string[], cells: string[] }} [row] A table row's
  *   zero-based index in its table, its plain-text headings and its cells as Markdown.
  */
-
-const parser = new MarkdownIt();
 
 const PASSAGE_KINDS = {
   heading_open: 'heading',
@@ -88,7 +86,7 @@ function splitTable(block) {
  */
 export function splitPassages(body) {
   const lines = body.split(/\r\n?|\n/);
-  return groupBlocks(parser.parse(body, {})).flatMap((block) => {
+  return groupBlocks(markdownParser.parse(body, {})).flatMap((block) => {
     const [{ type, map: lineRange }] = block;
     if (type === 'table_open') return splitTable(block);
     const text = getBlockText(block);

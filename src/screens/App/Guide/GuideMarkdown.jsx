@@ -1,8 +1,9 @@
 import { memo, useMemo } from 'react';
 import { Text, View } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import Markdown from 'react-native-markdown-display';
 
 import { useTheme } from '@context/ThemeContext';
+import { createMarkdownParser, markdownParser } from '@domain/markdown';
 
 import GuideImage from './GuideImage';
 import { createMarkdownStyles } from './GuideMarkdown.styles';
@@ -10,10 +11,8 @@ import { useGuideNavigation } from './useGuideNavigation';
 
 const SECTION_LINK_PREFIX = '#';
 
-const blockParser = new MarkdownIt();
-
 // A table cell holds inline Markdown: a cell of "-" or "> 10 V" is text, not a list or a quote.
-const inlineParser = new MarkdownIt().disable(['blockquote', 'heading', 'hr', 'list']);
+const inlineParser = createMarkdownParser().disable(['blockquote', 'heading', 'hr', 'list']);
 
 const SectionLink = ({ sectionId, style, children }) => {
   const { openSection } = useGuideNavigation();
@@ -53,7 +52,7 @@ const GuideMarkdown = ({ markdown, variant = 'body', color = 'text', isInline = 
     [theme, variant, color],
   );
   return (
-    <Markdown markdownit={isInline ? inlineParser : blockParser} rules={RULES} style={styles}>
+    <Markdown markdownit={isInline ? inlineParser : markdownParser} rules={RULES} style={styles}>
       {markdown}
     </Markdown>
   );
