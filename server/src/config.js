@@ -1,84 +1,82 @@
 import path from 'node:path';
+import { z } from 'zod';
 
-const REQUIRED_VARIABLES = [
-  'DATABASE_URL',
-  'TOKEN_SECRET',
-  'SESSION_SECRET',
-  'MEDIA_DIRECTORY',
-  'PUBLIC_URL',
-  'REDIRECT_URIS',
-];
 const MIN_SECRET_LENGTH = 32;
 const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'];
 
 export class ConfigError extends Error {}
 
-function parseList(text = '') {
-  return text
-    .split(',')
-    .map((entry) => entry.trim())
-    .filter(Boolean);
+function createErrorOption(requirement) {
+  return { abort: true, error: ({ input }) => `must ${requirement}, received "${input}"` };
 }
 
-function parseSecret(name, text) {
-  if (text.length < MIN_SECRET_LENGTH) {
-    throw new ConfigError(
-      `${name} must have at least ${MIN_SECRET_LENGTH} characters, received ${text.length}`,
-    );
-  }
-  return text;
+function createIntegerSchema(max) {
+  const option = createErrorOption(`be an integer from 0 to ${max}`);
+  return z.string().regex(/^\d+$/, option).transform(Number).pipe(z.number().max(max, option));
 }
 
-function parseInteger(name, text, max) {
-  if (!/^\d+$/.test(text) || Number(text) > max) {
-    throw new ConfigError(`${name} must be an integer from 0 to ${max}, received "${text}"`);
-  }
-  return Number(text);
+function createListSchema(entrySchema) {
+  return z
+    .string()
+    .transform((text) => text.split(',').flatMap((entry) => entry.trim() || []))
+    .pipe(z.array(entrySchema));
 }
 
-function parseUrl(name, text) {
-  if (!URL.canParse(text)) {
-    throw new ConfigError(`${name} must hold absolute URLs, received "${text}"`);
-  }
-  return text;
-}
+const secretSchema = z.string().min(MIN_SECRET_LENGTH, {
+  error: ({ input }) =>
+    `must have at least ${MIN_SECRET_LENGTH} characters, received ${input.length}`,
+});
 
-function parseOrigin(name, text) {
-  const url = new URL(parseUrl(name, text));
-  if (!['http:', 'https:'].includes(url.protocol) || url.pathname !== '/') {
-    throw new ConfigError(`${name} must be an http(s) address with no path, received "${text}"`);
-  }
-  return url.origin;
-}
+const originOption = createErrorOption('be an http(s) address with no path');
+const originSchema = z
+  .url({ protocol: /^https?$/, ...originOption })
+  .refine((text) => new URL(text).pathname === '/', originOption)
+  .transform((text) => new URL(text).origin);
 
-function parseLogLevel(text) {
-  if (!LOG_LEVELS.includes(text)) {
-    throw new ConfigError(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}, received "${text}"`);
-  }
-  return text;
+const environmentSchema = z.object({
+  DATABASE_URL: z.string(),
+  TOKEN_SECRET: secretSchema,
+  SESSION_SECRET: secretSchema,
+  MEDIA_DIRECTORY: z.string(),
+  PUBLIC_URL: originSchema,
+  REDIRECT_URIS: createListSchema(z.url(createErrorOption('hold absolute URLs'))),
+  PORT: createIntegerSchema(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  CORS_ORIGINS: createListSchema(originSchema).default([]),
+  TRUST_PROXY: createIntegerSchema(10).default(0),
+  LOG_LEVEL: z
+    .enum(LOG_LEVELS, createErrorOption(`be one of ${LOG_LEVELS.join(', ')}`))
+    .default('info'),
+});
+
+function formatIssues(issues, variables) {
+  const missingNames = issues.map((issue) => issue.path[0]).filter((name) => !variables[name]);
+  return missingNames.length > 0
+    ? `Missing environment variable: ${missingNames.join(', ')}`
+    : issues.map((issue) => `${issue.path[0]} ${issue.message}`).join('\n');
 }
 
 /**
- * Reads the settings from environment variables, which .env.example describes.
+ * Reads the settings from environment variables, which .env.example describes. An empty variable
+ * counts as unset.
  * @param {Record<string, string | undefined>} env
- * @throws {ConfigError} naming the variable that is missing or invalid
+ * @throws {ConfigError} naming the variables that are missing or invalid
  */
 export function readConfig(env) {
-  const missingNames = REQUIRED_VARIABLES.filter((name) => !env[name]);
-  if (missingNames.length > 0) {
-    throw new ConfigError(`Missing environment variable: ${missingNames.join(', ')}`);
-  }
+  const variables = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const { data, error } = environmentSchema.safeParse(variables);
+  if (error) throw new ConfigError(formatIssues(error.issues, variables));
   return {
-    databaseUrl: env.DATABASE_URL,
-    tokenSecret: parseSecret('TOKEN_SECRET', env.TOKEN_SECRET),
-    sessionSecret: parseSecret('SESSION_SECRET', env.SESSION_SECRET),
-    mediaDirectory: path.resolve(env.MEDIA_DIRECTORY),
-    publicUrl: parseOrigin('PUBLIC_URL', env.PUBLIC_URL),
-    redirectUris: parseList(env.REDIRECT_URIS).map((uri) => parseUrl('REDIRECT_URIS', uri)),
-    port: parseInteger('PORT', env.PORT || '3000', 65535),
-    host: env.HOST || '127.0.0.1',
-    corsOrigins: parseList(env.CORS_ORIGINS).map((origin) => parseOrigin('CORS_ORIGINS', origin)),
-    trustedProxyCount: parseInteger('TRUST_PROXY', env.TRUST_PROXY || '0', 10),
-    logLevel: parseLogLevel(env.LOG_LEVEL || 'info'),
+    databaseUrl: data.DATABASE_URL,
+    tokenSecret: data.TOKEN_SECRET,
+    sessionSecret: data.SESSION_SECRET,
+    mediaDirectory: path.resolve(data.MEDIA_DIRECTORY),
+    publicUrl: data.PUBLIC_URL,
+    redirectUris: data.REDIRECT_URIS,
+    port: data.PORT,
+    host: data.HOST,
+    corsOrigins: data.CORS_ORIGINS,
+    trustedProxyCount: data.TRUST_PROXY,
+    logLevel: data.LOG_LEVEL,
   };
 }

@@ -11,10 +11,20 @@ const ENV = {
   REDIRECT_URIS: 'lineset://auth',
 };
 
-test('by default listens on loopback, trusts no proxy and allows no other origin', () => {
-  const { host, trustedProxyCount, corsOrigins } = readConfig(ENV);
+test('listens on loopback by default', () => {
+  assert.equal(readConfig(ENV).host, '127.0.0.1');
+});
 
-  assert.deepEqual([host, trustedProxyCount, corsOrigins], ['127.0.0.1', 0, []]);
+test('trusts no proxy by default', () => {
+  assert.equal(readConfig(ENV).trustedProxyCount, 0);
+});
+
+test('allows no other origin by default', () => {
+  assert.deepEqual(readConfig(ENV).corsOrigins, []);
+});
+
+test('treats an empty variable as unset', () => {
+  assert.equal(readConfig({ ...ENV, PORT: '' }).port, 3000);
 });
 
 test('names every missing variable', () => {
@@ -30,7 +40,7 @@ for (const [name, value] of Object.entries({
   CORS_ORIGINS: '*',
   LOG_LEVEL: 'verbose',
 })) {
-  test(`refuses ${name}=${value}, naming the variable`, () => {
+  test(`rejects ${name}=${value}, naming the variable`, () => {
     assert.throws(() => readConfig({ ...ENV, [name]: value }), new RegExp(`${name} must`));
   });
 }

@@ -7,7 +7,7 @@ import { publishInstallStatus } from '../src/features/installs/notifications.js'
 import { lockInstall } from '../src/features/installs/queries.js';
 import { withTransaction } from '../src/infrastructure/database/transaction.js';
 import { startServer } from '../src/server.js';
-import { assertRefusal, waitUntil } from './support/assertions.js';
+import { assertErrorResponse, waitUntil } from './support/assertions.js';
 import { startDatabaseProxy } from './support/database-proxy.js';
 import { createAssignedInstall } from './support/scenarios.js';
 import { connectSocket } from './support/socket.js';
@@ -25,7 +25,7 @@ after(async () => {
   await stable.close();
 });
 
-async function duringOutage(callback) {
+async function runWithDatabaseDown(callback) {
   proxy.stop();
   try {
     return await callback();
@@ -44,23 +44,38 @@ function waitForBlockedBackend() {
   });
 }
 
-test('is healthy but not ready while the database is down', async () => {
-  await duringOutage(async () => {
-    await supertest(server.url).get('/health').expect(204);
-    assertRefusal(await supertest(server.url).get('/ready'), 503, 'not_ready');
-  });
+test('stays healthy while the database is down', async () => {
+  await runWithDatabaseDown(() => supertest(server.url).get('/health').expect(204));
+});
+
+test('is ready only while the database is up', async () => {
+  assertErrorResponse(
+    await runWithDatabaseDown(() => supertest(server.url).get('/ready')),
+    503,
+    'not_ready',
+  );
 
   await supertest(server.url).get('/ready').expect(204);
 });
 
-test('answers 500, not 401, during an outage, and accepts the retry afterwards', async () => {
+test('responds with 500, not 401, while the database is down', async () => {
+  const { phone } = await createAssignedInstall(server);
+
+  assertErrorResponse(
+    await runWithDatabaseDown(() => phone.saveAnswer('note', 'text')),
+    500,
+    'internal_error',
+  );
+});
+
+test('accepts the retry of a write that failed while the database was down', async () => {
   const { phone } = await createAssignedInstall(server);
   await phone.saveAnswer('system', 'Furnace').expect(200);
   const item = phone.createAnswerItem('note', 'text');
-
-  assertRefusal(await duringOutage(() => phone.saveAnswers([item])), 500, 'internal_error');
+  await runWithDatabaseDown(() => phone.saveAnswers([item]).expect(500));
 
   await phone.saveAnswers([item]).expect(200);
+
   assert.equal((await phone.readBundle()).answers.length, 2);
 });
 
@@ -77,7 +92,7 @@ test('applies a retried upload once after its backend was terminated mid-transac
     return response;
   });
 
-  assertRefusal(failure, 500, 'internal_error');
+  assertErrorResponse(failure, 500, 'internal_error');
   await phone.uploadPhoto(fields).expect(200);
   assert.equal((await phone.readBundle()).photos.length, 1);
 });
@@ -88,7 +103,7 @@ test('receives the other instance’s events again after an outage', async (t) =
   const events = [];
   socket.on('install:status', (event) => events.push(event));
 
-  await duringOutage(() => supertest(server.url).get('/ready').expect(503));
+  await runWithDatabaseDown(() => supertest(server.url).get('/ready').expect(503));
 
   const event = await waitUntil(async () => {
     await publishInstallStatus(stable.context, installId);

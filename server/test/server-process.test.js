@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import supertest from 'supertest';
 import { createSecret } from '../src/features/accounts/secrets.js';
-import { assertRefusal, waitUntil } from './support/assertions.js';
+import { assertErrorResponse, waitUntil } from './support/assertions.js';
 import { createTestContext } from './support/environment.js';
 import { createTestAccount } from './support/factories.js';
 import { JPEG } from './support/images.js';
@@ -25,14 +25,14 @@ after(close);
 
 const startServer = async (t) => ({ ...(await startServerProcess(t, env)), context });
 
-test('refuses to start without a required variable, naming it', async (t) => {
+test('rejects to start without a required variable, naming it', async (t) => {
   const server = spawnServer(t, { ...env, TOKEN_SECRET: '' });
 
   assert.equal(await server.exited, 1);
   assert.equal(server.getOutput(), 'Missing environment variable: TOKEN_SECRET\n');
 });
 
-test('after kill -9 during an upload, keeps what it acknowledged and serves no partial file', async (t) => {
+test('stores only complete uploads across a kill -9', async (t) => {
   const killed = await startServer(t);
   const scenario = await createAssignedInstall(killed);
   const partial = await startPartialUpload(killed, scenario);
@@ -44,12 +44,12 @@ test('after kill -9 during an upload, keeps what it acknowledged and serves no p
 
   const phone = createPhone({ ...scenario, url: (await startServer(t)).url });
   assert.deepEqual((await phone.downloadMedia(mediaId)).body, JPEG);
-  assertRefusal(await phone.downloadMedia(partial.mediaId), 404, 'media_not_found');
+  assertErrorResponse(await phone.downloadMedia(partial.mediaId), 404, 'media_not_found');
   await phone.uploadPhoto({ mediaId: partial.mediaId, file: partial.photo }).expect(200);
   assert.deepEqual((await phone.downloadMedia(partial.mediaId)).body, partial.photo);
 });
 
-test('on SIGTERM, refuses new connections and lets an upload finish', async (t) => {
+test('drains connections on SIGTERM', async (t) => {
   const server = await startServer(t);
   const scenario = await createAssignedInstall(server);
   await connectSocket(t, server.url, scenario.accessToken);
@@ -67,7 +67,7 @@ test('on SIGTERM, refuses new connections and lets an upload finish', async (t) 
   assert.equal(await server.exited, 0);
 });
 
-test('logs requests with their ids, and no token, password or barcode', async (t) => {
+test('keeps secrets out of the request log', async (t) => {
   const server = await startServer(t);
   const { url } = server;
   const barcode = ']C1010952123454321321A1B2C3D4E5F6';

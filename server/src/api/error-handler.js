@@ -50,7 +50,7 @@ function toApiError(error) {
 
 export function handleError(error, _request, response, _next) {
   const apiError = toApiError(error);
-  // The request logger reads these. A refused request's error is not logged: it can quote the body.
+  // The request logger reads these. A rejected request's error is not logged: it can quote the body.
   response.locals.errorCode = apiError.code;
   if (apiError.status >= 500) {
     response.err = error;

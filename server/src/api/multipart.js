@@ -62,7 +62,7 @@ export function createUploadReceiver({ mediaStore }) {
 }
 
 /**
- * Returns error middleware that removes the file of a refused upload. After any other failure the
+ * Returns error middleware that removes the file of a rejected upload. After any other failure the
  * commit may have happened, so the file is left to the orphan cleanup.
  */
 export function createUploadDiscarder(context) {

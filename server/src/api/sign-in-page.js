@@ -77,15 +77,15 @@ export function createSignInPageRouter(context) {
   });
 
   router.use(async (error, request, response, _next) => {
-    const isRefusal = error.status < 500;
-    if (!isRefusal) {
+    const isClientError = error.status < 500;
+    if (!isClientError) {
       response.err = error;
     }
     const { message } = error instanceof AppError ? error : new AppError('internal_error');
     if (error.code === 'too_many_attempts') {
       response.set('Retry-After', error.details.retryAfterSeconds);
     }
-    await renderPage(response, isRefusal ? error.status : 500, {
+    await renderPage(response, isClientError ? error.status : 500, {
       email: getFormText(request, 'email'),
       errorMessage: message,
     });

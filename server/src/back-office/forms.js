@@ -11,7 +11,7 @@ export function createDraftForm(values, message = null) {
   return { ...EMPTY_FORM, values, message };
 }
 
-/** The field beside which a service's refusal is shown. Other refusals go above the form. */
+/** Maps an error code to the field that shows its message. Other errors go above the form. */
 const FIELD_NAMES_BY_ERROR_CODE = {
   email_taken: 'email',
   site_exists: 'name',
@@ -41,7 +41,7 @@ export function createOptionalTextSchema(maxLength) {
 }
 
 /** @returns {{ fieldErrors: object, message: string | null, status: number } | null} */
-function describeRefusal(error) {
+function mapErrorToForm(error) {
   if (error instanceof z.ZodError) {
     const entries = error.issues.map(({ path, message }) => [path[0], message]).reverse();
     const message = 'Check the marked fields and try again.';
@@ -55,7 +55,7 @@ function describeRefusal(error) {
 }
 
 /**
- * Returns a handler that runs `submitForm`. When a schema or a service refuses the form, it runs
+ * Returns a handler that runs `submitForm`. When a schema or a service rejects the form, it runs
  * `showPage` instead, with the typed values and the errors in the view's `form`.
  * @param {import('express').RequestHandler} submitForm
  * @param {import('express').RequestHandler} showPage
@@ -65,10 +65,10 @@ export function handleForm(submitForm, showPage) {
     try {
       await submitForm(request, response);
     } catch (error) {
-      const refusal = describeRefusal(error);
-      if (!refusal) throw error;
-      response.locals.form = { ...refusal, values: request.body };
-      await showPage(request, response.status(refusal.status));
+      const formErrors = mapErrorToForm(error);
+      if (!formErrors) throw error;
+      response.locals.form = { ...formErrors, values: request.body };
+      await showPage(request, response.status(formErrors.status));
     }
   };
 }

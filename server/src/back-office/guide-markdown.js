@@ -1,6 +1,4 @@
-import MarkdownIt from 'markdown-it';
-
-const markdown = new MarkdownIt({ html: false });
+import { markdownParser } from '../../domain/markdown.js';
 
 function resolveToken(token, guideUrl) {
   if (token.type === 'image') {
@@ -16,7 +14,7 @@ function resolveToken(token, guideUrl) {
 
 /** Renders a section's Markdown, with image keys and `#section-id` links resolved to URLs. */
 export function renderGuideSection(body, guideUrl) {
-  const tokens = markdown.parse(body, {});
+  const tokens = markdownParser.parse(body, {});
   tokens.forEach((token) => resolveToken(token, guideUrl));
-  return markdown.renderer.render(tokens, markdown.options, {});
+  return markdownParser.renderer.render(tokens, markdownParser.options, {});
 }

@@ -66,7 +66,7 @@ export function getOtherFlagFields(values, devices, pageDevices) {
     }));
 }
 
-/** Returns the comments typed into a refused form, for a page that no longer has their fields. */
+/** Returns the comments typed into a rejected form, for a page that no longer has their fields. */
 export function getTypedComments(values) {
   return Object.entries(values)
     .filter(([name, text]) => text && (name === 'comment' || FLAG_FIELD_NAME.test(name)))

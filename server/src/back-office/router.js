@@ -32,7 +32,7 @@ import {
   requireAdmin,
   verifyCsrfToken,
 } from './session.js';
-import { holdUnsentForm, keepStaleForm, restoreUnsentForm } from './unsent-form.js';
+import { preserveFormValues, preserveStaleFormValues, restoreFormValues } from './unsent-form.js';
 import * as viewHelpers from './view-helpers.js';
 
 const VIEWS_DIRECTORY = fileURLToPath(new URL('views', import.meta.url));
@@ -62,11 +62,11 @@ export function createBackOfficeRouter(context) {
   office.use(createSessionMiddleware(context), loadAccount(context));
   office.use(createSignInRouter(context), createSetPasswordRouter(context));
 
-  office.use(holdUnsentForm, requireAccount);
+  office.use(preserveFormValues, requireAccount);
   office.use(createResourceRouter(context));
-  office.use(loadNavigation(context), restoreUnsentForm);
+  office.use(loadNavigation(context), restoreFormValues);
   office.post('/imports/:kind', parseImportUpload);
-  office.use(keepStaleForm, verifyCsrfToken);
+  office.use(preserveStaleFormValues, verifyCsrfToken);
 
   office.get('/', (_request, response) => response.redirect('/office/reviews'));
   office.use(createReviewRouter(context), createDownloadRouter(context));

@@ -14,7 +14,7 @@ function serializeTypedValues(request) {
 }
 
 /** Answers a signed-out post with the sign-in page, whose form carries the typed values. */
-export function holdUnsentForm(request, response, next) {
+export function preserveFormValues(request, response, next) {
   const unsentForm = !response.locals.account && serializeTypedValues(request);
   if (!unsentForm) return next();
   const form = createDraftForm(
@@ -25,14 +25,14 @@ export function holdUnsentForm(request, response, next) {
 }
 
 /** Handles a form of an earlier session, posted after a sign-in in another tab. */
-export function keepStaleForm(request, response, next) {
+export function preserveStaleFormValues(request, response, next) {
   const unsentForm = !csrf.isRequestValid(request) && serializeTypedValues(request);
   if (!unsentForm) return next();
   request.session.unsentForm = { url: request.originalUrl, query: unsentForm };
   return redirectWithSession(response, request.originalUrl);
 }
 
-export function restoreUnsentForm({ session, originalUrl }, response, next) {
+export function restoreFormValues({ session, originalUrl }, response, next) {
   const { unsentForm } = session;
   delete session.unsentForm;
   if (unsentForm?.url === originalUrl) {

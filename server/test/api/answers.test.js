@@ -70,7 +70,7 @@ test('answers a replay with the same result and revision', async () => {
   assert.deepEqual(replay.body, first.body);
 });
 
-test('keeps the newer value when an older request arrives late, and returns it', async () => {
+test('reports an older edit that arrives late as superseded', async () => {
   const { phone } = await createAssignedInstall(server);
   const olderItem = phone.createAnswerItem('note', 'older');
   await phone.saveAnswer('note', 'newer');
@@ -82,7 +82,7 @@ test('keeps the newer value when an older request arrives late, and returns it',
   assert.equal(await readValue(phone, 'note'), 'newer');
 });
 
-test('applies two edits of one answer in a batch, and keeps the later', async () => {
+test('keeps the later of two edits of one answer in a batch', async () => {
   const { phone } = await createAssignedInstall(server);
   const items = ['first', 'second'].map((text) => phone.createAnswerItem('note', text));
 
@@ -102,7 +102,7 @@ test('applies the same edit under a new item id', async () => {
   assert.deepEqual(getOutcomes(response), ['applied']);
 });
 
-test('saves the rest of a batch when one item is refused', async () => {
+test('saves the rest of a batch when one item is rejected', async () => {
   const { phone } = await createAssignedInstall(server);
 
   const response = await phone.saveAnswers([
@@ -123,7 +123,7 @@ for (const [description, stepId, value, code] of [
   ['a NUL character', 'note', 'a\0b', 'answer_not_storable'],
   ['an unpaired surrogate', 'wiring', [{ terminal: 'R', color: '\uD83D' }], 'answer_not_storable'],
 ]) {
-  test(`refuses ${description}`, async () => {
+  test(`rejects ${description}`, async () => {
     const { phone } = await createAssignedInstall(server);
 
     const response = await phone.saveAnswer(stepId, value);
@@ -133,7 +133,7 @@ for (const [description, stepId, value, code] of [
   });
 }
 
-test('evaluates a refused item afresh', async () => {
+test('evaluates a rejected item afresh', async () => {
   const { phone } = await createAssignedInstall(server);
   const deviceId = randomUUID();
   const item = phone.createAnswerItem('note', 'text', { deviceId });
@@ -153,7 +153,7 @@ test('accepts an answer for a removed device without effect', async () => {
   assert.equal(response.body.revision, 1);
 });
 
-test('refuses an answer to a submitted install', async () => {
+test('rejects an answer to a submitted install', async () => {
   const { phone } = await createSubmittedInstall(server);
 
   assert.deepEqual(getOutcomes(await phone.saveAnswer('note', 'late')), ['install_read_only']);

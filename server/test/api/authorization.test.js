@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import { after, test } from 'node:test';
 import YAML from 'yaml';
 import { createAccessToken } from '../../src/features/accounts/access-tokens.js';
-import { assertRefusal } from '../support/assertions.js';
+import { assertErrorResponse } from '../support/assertions.js';
 import { createTestAccount } from '../support/factories.js';
 import { createPhone } from '../support/phone.js';
 import { createCompleteInstall, deactivateAccount, reassignInstall } from '../support/scenarios.js';
@@ -100,7 +100,7 @@ test('has an entry for every operation in openapi.yaml', async () => {
 for (const [description, token] of Object.entries(REJECTED_TOKENS)) {
   for (const [operationId, sendRequest] of Object.entries(PROTECTED_OPERATIONS)) {
     test(`${operationId} rejects ${description}`, async () => {
-      assertRefusal(await sendRequest(createPhoneWithToken(token)), 401, 'unauthenticated');
+      assertErrorResponse(await sendRequest(createPhoneWithToken(token)), 401, 'unauthenticated');
     });
   }
 
@@ -111,11 +111,11 @@ for (const [description, token] of Object.entries(REJECTED_TOKENS)) {
 
 for (const [operationId, sendRequest] of Object.entries(INSTALL_OPERATIONS)) {
   test(`${operationId} hides another technician’s install`, async () => {
-    assertRefusal(await sendRequest(otherPhone), 404, 'install_not_found');
+    assertErrorResponse(await sendRequest(otherPhone), 404, 'install_not_found');
   });
 
   test(`${operationId} tells a former assignee of the reassignment`, async () => {
-    assertRefusal(await sendRequest(formerPhone), 403, 'install_reassigned');
+    assertErrorResponse(await sendRequest(formerPhone), 403, 'install_reassigned');
   });
 }
 
@@ -125,7 +125,7 @@ test('rejects a token that expires after it was accepted', async (t) => {
 
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 60_000 });
 
-  assertRefusal(await phone.send('get', '/me'), 401, 'unauthenticated');
+  assertErrorResponse(await phone.send('get', '/me'), 401, 'unauthenticated');
 });
 
 test('lists nothing of another technician’s', async () => {
@@ -137,8 +137,8 @@ test('does not reach another install’s records through the caller’s own inst
   const { phone } = await createCompleteInstall(server);
   const bundle = await owner.phone.readBundle();
 
-  assertRefusal(await phone.downloadMedia(photoId), 404, 'media_not_found');
-  assertRefusal(await phone.commission(serial, { id: deviceId }), 404, 'device_not_found');
+  assertErrorResponse(await phone.downloadMedia(photoId), 404, 'media_not_found');
+  assertErrorResponse(await phone.commission(serial, { id: deviceId }), 404, 'device_not_found');
   await phone.deleteMedia(photoId);
   await phone.deleteDevice(deviceId);
 

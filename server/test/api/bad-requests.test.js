@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { LIMITS } from '../../domain/limits.js';
 import {
   assertInvalidField,
-  assertRefusal,
+  assertErrorResponse,
   listUploadedFiles,
   waitUntil,
 } from '../support/assertions.js';
@@ -74,7 +74,7 @@ for (const [description, field, sendRequest] of [
   ],
   ['multipart with no boundary', 'body', () => postMediaBody('multipart/form-data', 'abc')],
 ]) {
-  test(`refuses ${description}, naming ${field}`, async () => {
+  test(`rejects ${description}, naming ${field}`, async () => {
     assertInvalidField(await sendRequest(), field);
   });
 }
@@ -111,8 +111,8 @@ for (const [description, status, code, sendRequest] of [
     () => phone.escalate('x'.repeat(1001)),
   ],
 ]) {
-  test(`refuses ${description} with ${code}`, async () => {
-    assertRefusal(await sendLeavingNoFile(sendRequest), status, code);
+  test(`rejects ${description} with ${code}`, async () => {
+    assertErrorResponse(await sendLeavingNoFile(sendRequest), status, code);
   });
 }
 
@@ -120,7 +120,7 @@ test('removes the file of an upload whose fields are invalid', async () => {
   assertInvalidField(await sendLeavingNoFile(() => phone.uploadPhoto({ mediaId: '1' })), 'mediaId');
 });
 
-test('refuses truncated multipart, and removes its partial file', async () => {
+test('leaves no file after truncated multipart', async () => {
   const { length } = await listUploadedFiles(server.context);
 
   assertInvalidField(await postMediaBody(MULTIPART_TYPE, UNTERMINATED_PART), 'body');
@@ -138,10 +138,10 @@ test('accepts a label of the greatest length that the app allows', async () => {
     .expect(200);
 });
 
-test('refuses a JSON body over 1 MB, naming the limit', async () => {
+test('rejects a JSON body over 1 MB, naming the limit', async () => {
   const response = await phone.saveAnswer('note', 'x'.repeat(LIMITS.jsonBodyBytes));
 
-  assertRefusal(response, 413, 'body_too_large');
+  assertErrorResponse(response, 413, 'body_too_large');
   assert.match(response.body.message, /1 MB/);
 });
 
@@ -156,21 +156,21 @@ test('accepts a file of exactly 10 MB', async () => {
   await uploadFile(createPaddedJpeg(LIMITS.mediaBytes)).expect(200);
 });
 
-test('refuses a file over 10 MB, naming the limit', async () => {
+test('rejects a file over 10 MB, naming the limit', async () => {
   const response = await sendLeavingNoFile(() =>
     uploadFile(createPaddedJpeg(LIMITS.mediaBytes + 1)),
   );
 
-  assertRefusal(response, 413, 'file_too_large');
+  assertErrorResponse(response, 413, 'file_too_large');
   assert.match(response.body.message, /10 MB/);
 });
 
-test('refuses an image that is small on disk and over 50 megapixels', async () => {
+test('rejects an image that is small on disk and over 50 megapixels', async () => {
   const file = await createImage(7100, 7100).png().toBuffer();
 
   const response = await sendLeavingNoFile(() => uploadFile(file));
 
-  assertRefusal(response, 422, 'image_too_large');
+  assertErrorResponse(response, 422, 'image_too_large');
   assert.match(response.body.message, /50 megapixels/);
 });
 
@@ -180,5 +180,5 @@ test('removes the partial file of an upload that the phone abandons', async () =
   upload.abort();
 
   await waitUntil(async () => !(await listUploadedFiles(server.context)).includes(upload.filePath));
-  assertRefusal(await phone.downloadMedia(upload.mediaId), 404, 'media_not_found');
+  assertErrorResponse(await phone.downloadMedia(upload.mediaId), 404, 'media_not_found');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { assertRefusal } from '../support/assertions.js';
+import { assertErrorResponse } from '../support/assertions.js';
 import { createSerial, registerSerial } from '../support/factories.js';
 import {
   VALID_WIRING,
@@ -47,7 +47,7 @@ test('sets the device to failed for an unknown serial', async () => {
 
   const response = await phone.commission(serial);
 
-  assertRefusal(response, 422, 'serial_unknown');
+  assertErrorResponse(response, 422, 'serial_unknown');
   const { install, devices } = await phone.readBundle();
   assert.deepEqual(response.body.details, { serial, revision: install.revision });
   assert.equal(devices[0].commissionState, 'failed');
@@ -71,7 +71,7 @@ test('rejects a serial of another equipment type', async () => {
   const serial = await registerSerial(server.context, 'gateway');
   const { phone } = await createAnsweredInstall(server, serial);
 
-  assertRefusal(await phone.commission(serial), 422, 'serial_wrong_type');
+  assertErrorResponse(await phone.commission(serial), 422, 'serial_wrong_type');
 });
 
 test('binds a serial to only one of two installs that commission it at once', async () => {
@@ -90,14 +90,14 @@ test('rejects a device whose wiring is blank', async () => {
   const { phone, serial } = await createAnsweredInstall(server);
   await phone.saveAnswer('wiring', null);
 
-  assertRefusal(await phone.commission(serial), 422, 'device_incomplete');
+  assertErrorResponse(await phone.commission(serial), 422, 'device_incomplete');
 });
 
 test('ignores a request for a serial that was corrected since', async () => {
   const { phone, serial } = await createAnsweredInstall(server);
   await phone.saveAnswer('serial', createSerial());
 
-  assertRefusal(await phone.commission(serial), 422, 'serial_changed');
+  assertErrorResponse(await phone.commission(serial), 422, 'serial_changed');
   assert.equal((await readDevice(phone)).commissionState, 'not_started');
 });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { assertRefusal, listUploadedFiles } from '../support/assertions.js';
+import { assertErrorResponse, listUploadedFiles } from '../support/assertions.js';
 import { createTimestamp } from '../support/phone.js';
 import {
   createAssignedInstall,
@@ -42,10 +42,14 @@ test('scopes a device id to its install', async () => {
   assert.equal((await first.phone.readBundle()).devices[0].label, 'Dining room');
 });
 
-test('refuses to change an equipment type', async () => {
+test('rejects to change an equipment type', async () => {
   const { phone, deviceId } = await createAssignedInstall(server);
 
-  assertRefusal(await phone.saveDevice(deviceId, { equipmentType: 'gateway' }), 409, 'id_conflict');
+  assertErrorResponse(
+    await phone.saveDevice(deviceId, { equipmentType: 'gateway' }),
+    409,
+    'id_conflict',
+  );
 });
 
 test('deletes a device with its answers, photos and files', async () => {
@@ -85,19 +89,19 @@ test('does not restore a device that the office removed', async () => {
   assert.deepEqual(body, { revision: 1, device: null });
 });
 
-test('refuses to delete a device that the office planned', async () => {
+test('rejects to delete a device that the office planned', async () => {
   const { phone, deviceId } = await createAssignedInstall(server);
 
-  assertRefusal(await phone.deleteDevice(deviceId), 409, 'device_not_deletable');
+  assertErrorResponse(await phone.deleteDevice(deviceId), 409, 'device_not_deletable');
 });
 
-test('refuses a new device in a returned install', async () => {
+test('rejects a new device in a returned install', async () => {
   const { phone } = await createReturnedInstall(server, 'photos');
 
-  assertRefusal(await phone.saveDevice(randomUUID()), 409, 'step_not_editable');
+  assertErrorResponse(await phone.saveDevice(randomUUID()), 409, 'step_not_editable');
 });
 
-test('refuses the 501st device, naming the limit', async () => {
+test('rejects the 501st device, naming the limit', async () => {
   const { phone, installId } = await createAssignedInstall(server);
   await server.context.pool.query(
     `INSERT INTO devices (install_id, equipment_type, label, origin)
@@ -108,6 +112,6 @@ test('refuses the 501st device, naming the limit', async () => {
 
   const response = await phone.saveDevice(randomUUID());
 
-  assertRefusal(response, 422, 'too_many_devices');
+  assertErrorResponse(response, 422, 'too_many_devices');
   assert.match(response.body.message, /500/);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { assertRefusal } from '../support/assertions.js';
+import { assertErrorResponse } from '../support/assertions.js';
 import { PNG } from '../support/images.js';
 import { createAssignedInstall } from '../support/scenarios.js';
 import { startTestServer } from '../support/test-server.js';
@@ -42,14 +42,19 @@ async function publishGuide(idPrefix = 'section') {
 const removeGuides = () => pool.query('DELETE FROM guide_versions');
 const listQuestions = async (phone) => (await phone.send('get', '/questions')).body.questions;
 
-test('serves the newest guide, and 304 for its ETag', async () => {
+test('serves the newest guide', async () => {
   const { phone } = await createAssignedInstall(server);
   await publishGuide();
   const version = await publishGuide();
 
-  const { body, headers } = await phone.send('get', '/guide');
+  assert.equal((await phone.send('get', '/guide')).body.version, version);
+});
 
-  assert.equal(body.version, version);
+test('responds with 304 to the guide’s ETag', async () => {
+  const { phone } = await createAssignedInstall(server);
+  await publishGuide();
+  const { headers } = await phone.send('get', '/guide');
+
   await phone.send('get', '/guide').set('If-None-Match', headers.etag).expect(304);
 });
 
@@ -67,7 +72,7 @@ test('reports an unknown guide image as an uncached JSON error', async () => {
 
   const response = await phone.send('get', `/guide/images/${'b'.repeat(64)}.png`);
 
-  assertRefusal(response, 404, 'media_not_found');
+  assertErrorResponse(response, 404, 'media_not_found');
   assert.equal(response.headers['cache-control'], 'no-store');
 });
 
@@ -75,7 +80,7 @@ test('reports that no guide is published', async () => {
   const { phone } = await createAssignedInstall(server);
   await removeGuides();
 
-  assertRefusal(await phone.send('get', '/guide'), 404, 'guide_not_found');
+  assertErrorResponse(await phone.send('get', '/guide'), 404, 'guide_not_found');
 });
 
 test('escalates every question while no guide is published', async () => {
@@ -85,7 +90,7 @@ test('escalates every question while no guide is published', async () => {
   assert.equal((await phone.ask(GUIDE_QUESTION)).body.question.status, 'open');
 });
 
-test('answers with a citation, and does not escalate', async () => {
+test('answers with a citation', async () => {
   const { phone } = await createAssignedInstall(server);
   await publishGuide();
 
@@ -93,6 +98,14 @@ test('answers with a citation, and does not escalate', async () => {
 
   assert.match(body.answer, /common wire/);
   assert.equal(body.citations[0], 'section-3');
+});
+
+test('does not escalate a question that it answers', async () => {
+  const { phone } = await createAssignedInstall(server);
+  await publishGuide();
+
+  await phone.ask(GUIDE_QUESTION, { stepId: 'wiring' }).expect(200);
+
   assert.deepEqual(await listQuestions(phone), []);
 });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { assertRefusal } from '../support/assertions.js';
+import { assertErrorResponse } from '../support/assertions.js';
 import { createOfficeDevice } from '../support/factories.js';
 import {
   createAssignedInstall,
@@ -19,16 +19,22 @@ const { context } = server;
 
 const listInstalls = async (phone) => (await phone.send('get', '/installs')).body.installs;
 
-test('lists only the technician’s installs, with the date as scheduled', async () => {
+test('lists only the technician’s installs', async () => {
   await createAssignedInstall(server);
   const { phone, installId } = await createAssignedInstall(server);
 
   const installs = await listInstalls(phone);
 
   assert.deepEqual(
-    installs.map(({ id, scheduledDate }) => [id, scheduledDate]),
-    [[installId, '2027-01-11']],
+    installs.map(({ id }) => id),
+    [installId],
   );
+});
+
+test('lists the scheduled date as a calendar date', async () => {
+  const { phone } = await createAssignedInstall(server);
+
+  assert.equal((await listInstalls(phone))[0].scheduledDate, '2027-01-11');
 });
 
 for (const [dayCount, expectedCount] of [
@@ -107,20 +113,20 @@ test('does not resubmit when a replay arrives after a return', async () => {
   assert.equal((await scenario.phone.submit(request)).body.status, 'returned');
 });
 
-test('refuses to submit before every photo has arrived, and accepts the same item later', async () => {
+test('accepts a submit only once every photo has arrived', async () => {
   const { phone, signatureId } = await createCompleteInstall(server);
   const mediaId = randomUUID();
   const request = { itemId: randomUUID(), photoIds: [mediaId], signatureId };
 
-  assertRefusal(await phone.submit(request), 422, 'uploads_missing');
+  assertErrorResponse(await phone.submit(request), 422, 'uploads_missing');
   await phone.uploadPhoto({ mediaId });
   assert.equal((await phone.submit(request)).body.status, 'submitted');
 });
 
-test('refuses to submit before the phone’s signature has arrived', async () => {
+test('rejects to submit before the phone’s signature has arrived', async () => {
   const { phone } = await createCompleteInstall(server);
 
-  assertRefusal(await phone.submit({ signatureId: randomUUID() }), 422, 'uploads_missing');
+  assertErrorResponse(await phone.submit({ signatureId: randomUUID() }), 422, 'uploads_missing');
 });
 
 test('does not wait for a photo of a device that the office removed', async () => {
@@ -133,17 +139,17 @@ test('does not wait for a photo of a device that the office removed', async () =
   await phone.submit({ photoIds: [mediaId], signatureId }).expect(200);
 });
 
-test('refuses to submit with a setpoint out of range', async () => {
+test('rejects to submit with a setpoint out of range', async () => {
   const { phone, uploads } = await createCompleteInstall(server);
   await phone.saveAnswer('setpoint', { text: '45', unit: '°C' });
 
   const response = await phone.submit(uploads);
 
-  assertRefusal(response, 422, 'submit_conditions_unmet');
+  assertErrorResponse(response, 422, 'submit_conditions_unmet');
   assert.deepEqual(response.body.details.blockers, [{ code: 'blanks', count: 1 }]);
 });
 
-test('closes the flags on resubmission, with no new signature', async () => {
+test('clears the review on resubmission', async () => {
   const { phone, uploads } = await createReturnedInstall(server, 'photos');
 
   await phone.submit(uploads).expect(200);

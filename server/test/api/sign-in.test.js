@@ -4,7 +4,7 @@ import supertest from 'supertest';
 import { revokeAccountSessions } from '../../src/features/accounts/queries.js';
 import { createSecret } from '../../src/features/accounts/secrets.js';
 import { createPasswordLink, setPasswordByLink } from '../../src/features/accounts/service.js';
-import { assertRefusal } from '../support/assertions.js';
+import { assertErrorResponse } from '../support/assertions.js';
 import { REDIRECT_URI } from '../support/environment.js';
 import { createTestAccount } from '../support/factories.js';
 import { deactivateAccount } from '../support/scenarios.js';
@@ -55,12 +55,19 @@ async function failTenTimes(getForwardedFor, email) {
   }
 }
 
-test('redirects to the app with the state, and sets no cookie', async () => {
+test('redirects to the app with the state', async () => {
   const { email } = await createLogin();
 
   const { headers } = await submitSignInForm(url, ` ${email.toUpperCase()} `).expect(303);
 
   assert.match(headers.location, /^lineset:\/\/auth\?code=[\w-]{43}&state=state-1$/);
+});
+
+test('sets no cookie at sign-in', async () => {
+  const { email } = await createLogin();
+
+  const { headers } = await submitSignInForm(url, email).expect(303);
+
   assert.equal(headers['set-cookie'], undefined);
 });
 
@@ -72,10 +79,10 @@ test('issues an access token that identifies the technician', async () => {
   assert.deepEqual(response.body, technician);
 });
 
-test('refuses a session to an account without the technician role', async () => {
+test('rejects a session to an account without the technician role', async () => {
   const code = await createCode({ role: 'reviewer' });
 
-  assertRefusal(await exchangeCode(url, code), 403, 'no_installer_access');
+  assertErrorResponse(await exchangeCode(url, code), 403, 'no_installer_access');
 });
 
 test('shows the form again, with the email as text, after a wrong password', async () => {
@@ -85,7 +92,7 @@ test('shows the form again, with the email as text, after a wrong password', asy
   assert.match(response.text, /value="&#34;&gt;&lt;b&gt;/);
 });
 
-test('refuses the password of a deactivated account', async () => {
+test('rejects the password of a deactivated account', async () => {
   const { id, email } = await createLogin();
   await deactivateAccount(context, id);
 
@@ -98,7 +105,7 @@ for (const [name, value] of Object.entries({
   code_challenge: '',
   code_challenge_method: 'plain',
 })) {
-  test(`refuses an invalid ${name} without redirecting`, async () => {
+  test(`rejects an invalid ${name} without redirecting`, async () => {
     const { email } = await createLogin();
 
     const response = await supertest(url)
@@ -111,12 +118,17 @@ for (const [name, value] of Object.entries({
   });
 }
 
-test('lets the form redirect to the app and to a popup’s opener', async () => {
+test('lets the form redirect to the app', async () => {
   const { headers } = await supertest(url).get(getAuthorizePath()).expect(200);
 
   assert.ok(
     headers['content-security-policy'].includes(`form-action 'self' lineset: ${PREVIEW_ORIGIN};`),
   );
+});
+
+test('lets a sign-in popup reach its opener', async () => {
+  const { headers } = await supertest(url).get(getAuthorizePath()).expect(200);
+
   assert.equal(headers['cross-origin-opener-policy'], 'unsafe-none');
 });
 
@@ -134,20 +146,24 @@ test('accepts a code once', async () => {
   const code = await createCode();
   await exchangeCode(url, code).expect(200);
 
-  assertRefusal(await exchangeCode(url, code), 400, 'invalid_grant');
+  assertErrorResponse(await exchangeCode(url, code), 400, 'invalid_grant');
 });
 
 for (const overrides of [{ codeVerifier: createSecret() }, { redirectUri: 'lineset://other' }]) {
-  test(`refuses a code with another ${Object.keys(overrides)}`, async () => {
-    assertRefusal(await exchangeCode(url, await createCode(), overrides), 400, 'invalid_grant');
+  test(`rejects a code with another ${Object.keys(overrides)}`, async () => {
+    assertErrorResponse(
+      await exchangeCode(url, await createCode(), overrides),
+      400,
+      'invalid_grant',
+    );
   });
 }
 
-test('refuses an expired code', async () => {
+test('rejects an expired code', async () => {
   const code = await createCode();
   await context.pool.query('UPDATE authorization_codes SET expires_at = now()');
 
-  assertRefusal(await exchangeCode(url, code), 400, 'invalid_grant');
+  assertErrorResponse(await exchangeCode(url, code), 400, 'invalid_grant');
 });
 
 test('yields the same successor to repeated and concurrent refreshes', async () => {
@@ -165,7 +181,7 @@ test('rejects a refresh token once its successor is used', async () => {
   const { body } = await refresh(refreshToken);
   await refresh(body.refreshToken).expect(200);
 
-  assertRefusal(await refresh(refreshToken), 401, 'invalid_refresh_token');
+  assertErrorResponse(await refresh(refreshToken), 401, 'invalid_refresh_token');
 });
 
 test('signs out one phone and leaves the other signed in', async () => {
@@ -185,14 +201,14 @@ test('rejects the refresh token of a deactivated account', async () => {
   const { technician, refreshToken } = await signIn();
   await deactivateAccount(context, technician.id);
 
-  assertRefusal(await refresh(refreshToken), 401, 'invalid_refresh_token');
+  assertErrorResponse(await refresh(refreshToken), 401, 'invalid_refresh_token');
 });
 
 test('rejects a refresh token after the account’s sessions are revoked', async () => {
   const { technician, refreshToken } = await signIn();
   await revokeAccountSessions(context.pool, technician.id);
 
-  assertRefusal(await refresh(refreshToken), 401, 'invalid_refresh_token');
+  assertErrorResponse(await refresh(refreshToken), 401, 'invalid_refresh_token');
 });
 
 test('rejects an access token that was issued before a password reset', async () => {
@@ -201,7 +217,7 @@ test('rejects an access token that was issued before a password reset', async ()
 
   await resetPassword(account);
 
-  assertRefusal(await getTechnician(accessToken), 401, 'unauthenticated');
+  assertErrorResponse(await getTechnician(accessToken), 401, 'unauthenticated');
 });
 
 test('accepts the access tokens of a sign-in after a password reset', async () => {
@@ -214,7 +230,7 @@ test('accepts the access tokens of a sign-in after a password reset', async () =
   await getTechnician((await refresh(refreshToken)).body.accessToken).expect(200);
 });
 
-test('refuses even the right password after ten failures from one address', async () => {
+test('rejects even the right password after ten failures from one address', async () => {
   const { email } = await createLogin();
   await failTenTimes(() => '192.0.2.1', email);
 

@@ -59,7 +59,7 @@ test('accepts one of two simultaneous uses of a link', async () => {
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 410]);
 });
 
-test('refuses an expired link', async () => {
+test('rejects an expired link', async () => {
   const invitation = await invite();
   await server.context.pool.query(
     'UPDATE account_links SET expires_at = now() WHERE account_id = $1',
@@ -101,12 +101,19 @@ test('shows the error beside an email that is taken', async () => {
   assert.match(response.text, /id="email-error">An account with the email/);
 });
 
-test('ends sessions and the old password when a reset link is used', async () => {
+test('ends sessions when a reset link is used', async () => {
   const reviewer = await signInToOffice(server);
 
   await postPassword(await readLink(await postAccountForm(reviewer.account.id, 'link')));
 
   assert.equal(await reviewer.isSignedIn(), false);
+});
+
+test('rejects the old password once a reset link is used', async () => {
+  const reviewer = await signInToOffice(server);
+
+  await postPassword(await readLink(await postAccountForm(reviewer.account.id, 'link')));
+
   assert.equal(await canSignIn(reviewer.account.email, PASSWORD), false);
 });
 
@@ -146,7 +153,7 @@ test('records who deactivated an account', async () => {
 });
 
 for (const [action, fields] of [['deactivate'], ['role', { role: 'reviewer' }]]) {
-  test(`refuses "${action}" for the last admin, although another is invited`, async () => {
+  test(`rejects "${action}" for the last admin, although another is invited`, async () => {
     await invite('admin');
 
     const response = await postAccountForm(server.office.account.id.toUpperCase(), action, fields);

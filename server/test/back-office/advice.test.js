@@ -42,7 +42,7 @@ test('does not block Submit with advice', async () => {
   assert.equal(response.body.status, 'submitted');
 });
 
-test('refuses advice on a commissioned device whose photos are not up', async () => {
+test('rejects advice on a commissioned device whose photos are not up', async () => {
   const scenario = await createAnsweredInstall(server);
   await scenario.phone.commission(scenario.serial).expect(200);
 
@@ -66,7 +66,7 @@ test('takes withdrawn advice off the phone', async () => {
   assert.deepEqual((await scenario.phone.readBundle()).flags, []);
 });
 
-test('refuses to withdraw the flag of a return', async () => {
+test('rejects to withdraw the flag of a return', async () => {
   const scenario = await createReturnedInstall(server, 'wiring');
 
   assert.equal((await postWithdrawal(scenario)).status, 409);

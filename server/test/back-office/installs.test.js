@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { getBundle } from '../../src/features/installs/bundle.js';
 import { findRegistryEntry } from '../../src/features/registry/queries.js';
-import { assertRefusal } from '../support/assertions.js';
+import { assertErrorResponse } from '../support/assertions.js';
 import { createOfficeDevice, createTestAccount } from '../support/factories.js';
 import { collectNotifications, startOfficeServer } from '../support/office-client.js';
 import {
@@ -68,13 +68,13 @@ for (const [fieldName, value] of [
   });
 }
 
-test('refuses more devices in total than the limit', async () => {
+test('rejects more devices in total than the limit', async () => {
   const response = await postInstall({ gatewayCount: '300', thermostatCount: '201' });
 
   assert.match(response.text, /at most 500 devices/);
 });
 
-test('reschedules under a new revision, with a history event', async () => {
+test('records a new date in the bundle', async () => {
   const scenario = await createAssignedInstall(server);
 
   await postChange(scenario, 'reschedule', { scheduledDate: '2027-05-06' });
@@ -113,12 +113,12 @@ test('warns before reassigning an install whose work began after the form opened
   assert.equal((await readBundle(scenario)).install.technicianId, scenario.technician.id);
 });
 
-test('tells the former technician’s phone that the install was reassigned', async () => {
+test('rejects the former technician’s write with install_reassigned', async () => {
   const scenario = await createAnsweredInstall(server);
 
   await postReassignment(scenario, { wasWarned: 'true' });
 
-  assertRefusal(await scenario.phone.saveAnswer('note', 'Late'), 403, 'install_reassigned');
+  assertErrorResponse(await scenario.phone.saveAnswer('note', 'Late'), 403, 'install_reassigned');
 });
 
 test('accepts held work once the install is assigned back', async () => {
@@ -175,20 +175,20 @@ test('accepts a late photo of a removed device', async () => {
   assert.equal(response.status, 200);
 });
 
-test('refuses to remove a device twice', async () => {
+test('rejects to remove a device twice', async () => {
   const scenario = await createAssignedInstall(server);
   await postRemoval(scenario);
 
   assert.equal((await postRemoval(scenario)).status, 409);
 });
 
-test('refuses to remove a device from a submission', async () => {
+test('rejects to remove a device from a submission', async () => {
   const scenario = await createSubmittedInstall(server);
 
   assert.match((await postRemoval(scenario)).text, /is awaiting review, so you can’t remove/);
 });
 
-test('refuses to remove the last device of a returned install', async () => {
+test('rejects to remove the last device of a returned install', async () => {
   const scenario = await createReturnedInstall(server, 'wiring');
 
   const response = await postRemoval(scenario);

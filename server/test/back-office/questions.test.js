@@ -54,17 +54,25 @@ test('sends a reply to the phone', async () => {
   });
 });
 
-test('keeps the first reply, and shows the second reviewer what they typed', async () => {
-  const { postReply, readQuestion } = await createQuestion('Which port?');
+test('shows the second of two repliers what they typed', async () => {
+  const { postReply } = await createQuestion('Which port?');
   await postReply('Port 7');
 
   const response = await postReply('Port 8');
 
   assert.match(response.text, /Ada Admin already replied[^]*Port 8/);
+});
+
+test('keeps the first of two replies', async () => {
+  const { postReply, readQuestion } = await createQuestion('Which port?');
+  await postReply('Port 7');
+
+  await postReply('Port 8');
+
   assert.equal((await readQuestion()).reply, 'Port 7');
 });
 
-test('refuses an empty reply', async () => {
+test('rejects an empty reply', async () => {
   const { postReply } = await createQuestion('Which port?');
 
   assert.match((await postReply(' ')).text, /Type a reply first/);

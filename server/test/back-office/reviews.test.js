@@ -73,7 +73,7 @@ test('reopens only the flagged step', async () => {
   );
 });
 
-test('refuses a return with no flag', async () => {
+test('rejects a return with no flag', async () => {
   const scenario = await createSubmittedInstall(server);
 
   const response = await postDecision(scenario, { decision: 'return', comment: 'One fix' });
@@ -91,7 +91,7 @@ test('keeps the typed flags when a return has no comment', async () => {
   assert.match(response.text, />Redo this<\/textarea>/);
 });
 
-test('refuses an approval that has flags', async () => {
+test('rejects an approval that has flags', async () => {
   const scenario = await createSubmittedInstall(server);
 
   await postDecision(scenario, { ...getReturnFields(scenario), decision: 'approve' });
@@ -99,7 +99,7 @@ test('refuses an approval that has flags', async () => {
   assert.equal(await getStatus(scenario), 'submitted');
 });
 
-test('refuses a flag on a hidden step', async () => {
+test('rejects a flag on a hidden step', async () => {
   const scenario = await createSubmittedInstall(server);
 
   const response = await postDecision(scenario, getReturnFields(scenario, 'valve'));
@@ -107,7 +107,7 @@ test('refuses a flag on a hidden step', async () => {
   assert.equal(response.status, 409);
 });
 
-test('accepts one of two simultaneous decisions, and tells the other reviewer', async () => {
+test('rejects the second of two simultaneous decisions', async () => {
   const scenario = await createSubmittedInstall(server);
   const postFirst = await openReview(scenario);
   const postSecond = await openReview(scenario, await signInToOffice(server));
@@ -117,9 +117,9 @@ test('accepts one of two simultaneous decisions, and tells the other reviewer', 
     postSecond(getReturnFields(scenario)),
   ]);
 
-  const [accepted, refused] = responses.sort((first, second) => first.status - second.status);
-  assert.deepEqual([accepted.status, refused.status], [303, 409]);
-  assert.match(refused.text, new RegExp(`already ${await getStatus(scenario)} this install`));
+  const [accepted, rejected] = responses.sort((first, second) => first.status - second.status);
+  assert.deepEqual([accepted.status, rejected.status], [303, 409]);
+  assert.match(rejected.text, new RegExp(`already ${await getStatus(scenario)} this install`));
 });
 
 test('shows the slower reviewer what they typed', async () => {
@@ -132,7 +132,7 @@ test('shows the slower reviewer what they typed', async () => {
   assert.match(response.text, /What you typed[^]*Redo this/);
 });
 
-test('refuses a decision on an earlier submission', async () => {
+test('rejects a decision on an earlier submission', async () => {
   const scenario = await createSubmittedInstall(server);
   const postStaleDecision = await openReview(scenario);
   await postDecision(scenario, getReturnFields(scenario));

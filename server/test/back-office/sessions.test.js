@@ -66,7 +66,7 @@ test('keeps the email, and not the password, after a wrong password', async () =
   assert.doesNotMatch(response.text, /wrong-password/);
 });
 
-test('refuses a technician', async () => {
+test('rejects a technician', async () => {
   const technician = await signInToOffice(server, { role: 'technician' });
 
   assert.equal(await technician.isSignedIn(), false);
@@ -103,7 +103,7 @@ test('ends the session at sign-out', async () => {
 });
 
 for (const path of ['/sign-in', '/sign-out', '/set-password', '/sites/new', '/accounts/new']) {
-  test(`refuses a post to ${path} without the CSRF token`, async () => {
+  test(`rejects a post to ${path} without the CSRF token`, async () => {
     const response = await server.office.agent.post(`/office${path}`).type('form').send({});
 
     assert.equal(response.status, 403);

@@ -24,7 +24,7 @@ function postRelease({ serial, installId }) {
   return server.office.postForm(`/registry/${serial}`, { installId });
 }
 
-test('keeps the typed text of a refused site', async () => {
+test('keeps the typed text of a rejected site', async () => {
   const fields = getSiteFields({ city: '', accessNotes: 'Ring twice' });
 
   const response = await server.office.postForm('/sites/new', fields);
@@ -33,7 +33,7 @@ test('keeps the typed text of a refused site', async () => {
   assert.match(response.text, />Ring twice<\/textarea>/);
 });
 
-test('refuses a second site with the same name and address', async () => {
+test('rejects a second site with the same name and address', async () => {
   const fields = getSiteFields();
   await server.office.postForm('/sites/new', fields);
 
@@ -76,7 +76,7 @@ test('lets a released serial be commissioned elsewhere', async () => {
   assert.equal((await phone.commission(scenario.serial)).status, 200);
 });
 
-test('refuses a release when the serial has since been bound elsewhere', async () => {
+test('rejects a release when the serial has since been bound elsewhere', async () => {
   const scenario = await createCompleteInstall(server);
   await postRelease(scenario);
   const { phone } = await createAnsweredInstall(server, scenario.serial);
@@ -85,7 +85,7 @@ test('refuses a release when the serial has since been bound elsewhere', async (
   assert.equal((await postRelease(scenario)).status, 409);
 });
 
-test('refuses to release a serial of a submission', async () => {
+test('rejects to release a serial of a submission', async () => {
   const scenario = await createSubmittedInstall(server);
 
   assert.equal((await postRelease(scenario)).status, 409);

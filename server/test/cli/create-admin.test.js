@@ -21,14 +21,14 @@ test('creates an admin who can sign in with the printed password', async () => {
   assert.equal(account.role, 'admin');
 });
 
-test('refuses a short password', () => {
+test('rejects a short password', () => {
   const result = createAdmin('bo@example.com', { options: ['--password-stdin'], input: 'short\n' });
 
   assert.equal(result.status, 1);
   assert.match(result.stderr, /12 to 256 characters, received 5/);
 });
 
-test('refuses an email that has an account', async () => {
+test('rejects an email that has an account', async () => {
   const { email } = await createTestAccount(context);
 
   const result = createAdmin(email.toUpperCase());

@@ -24,7 +24,7 @@ test('--dry-run prints the parsed rows and leaves them for the real import', () 
   assert.equal(realRun.stdout, '6 serials added.\n');
 });
 
-test('an error names its row and column, and exits with status 1', () => {
+test('fails with the row and column of an error', () => {
   const { status, stderr } = runCli(env, [
     'import-installs',
     'src/features/imports/samples/installs.csv',

@@ -83,7 +83,7 @@ test('treats a note of whitespace as empty', () => {
   assert.equal(validateAnswer(buildStep('note', 'note'), ' \n').status, 'empty');
 });
 
-test('refuses a note over the limit', () => {
+test('rejects a note over the limit', () => {
   const error = findAnswerShapeError(buildStep('note', 'note'), 'x'.repeat(4001));
 
   assert.deepEqual(error, { code: 'answer_too_long', maxLength: 4000 });
@@ -105,7 +105,7 @@ const MALFORMED_ANSWERS = {
 };
 
 for (const [description, [step, value]] of Object.entries(MALFORMED_ANSWERS)) {
-  test(`refuses ${description} as malformed`, () => {
+  test(`rejects ${description} as malformed`, () => {
     assert.deepEqual(findAnswerShapeError(step, value), { code: 'answer_malformed' });
   });
 }

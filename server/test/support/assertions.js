@@ -6,12 +6,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const WAIT_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 20;
 
-export function assertRefusal(response, status, code) {
+export function assertErrorResponse(response, status, code) {
   assert.deepEqual({ status: response.status, code: response.body.code }, { status, code });
 }
 
 export function assertInvalidField(response, field) {
-  assertRefusal(response, 400, 'invalid_request');
+  assertErrorResponse(response, 400, 'invalid_request');
   assert.equal(response.body.details.field, field);
 }
 

@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { generateDeviceCsv } from '../../features/exports/device-export.js';
+import { createHandoverReport } from '../../features/reports/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 
 export function createDownloadRouter(context) {
@@ -16,8 +17,6 @@ export function createDownloadRouter(context) {
   }
 
   async function sendReport({ params }, response) {
-    // Loaded on first use: pdfkit and sharp take 25 MiB that an instance for phones never needs.
-    const { createHandoverReport } = await import('../../features/reports/service.js');
     const report = requireRecord(await createHandoverReport(context, params.installId));
     response.attachment(report.fileName).send(report.content);
   }

@@ -50,7 +50,7 @@ function createKindRouter(context, kind) {
     response.render('imports/upload', viewData);
   }
 
-  function refuseFile(response, status, message) {
+  function showFileError(response, status, message) {
     const form = { ...EMPTY_FORM, fieldErrors: { file: message } };
     response.status(status).render('imports/upload', { ...viewData, form });
   }
@@ -67,8 +67,8 @@ function createKindRouter(context, kind) {
   }
 
   async function submitUpload({ file }, response) {
-    if (response.locals.isFileTooLarge) return refuseFile(response, 413, FILE_TOO_LARGE_MESSAGE);
-    if (!file) return refuseFile(response, 422, 'Choose a CSV file.');
+    if (response.locals.isFileTooLarge) return showFileError(response, 413, FILE_TOO_LARGE_MESSAGE);
+    if (!file) return showFileError(response, 422, 'Choose a CSV file.');
 
     const upload = { kind, fileName: file.originalname, content: file.buffer };
     const plan = await previewImport(context, upload);
@@ -93,7 +93,7 @@ function createKindRouter(context, kind) {
     const actorId = response.locals.account.id;
     const upload = await findUpload(pool, { uploadId, accountId: actorId, kind });
     if (!upload)
-      return refuseFile(response, 410, 'That preview has expired. Choose the file again.');
+      return showFileError(response, 410, 'That preview has expired. Choose the file again.');
 
     const plan = await runImport(context, { ...upload, kind, actorId });
     if (plan.errors.length > 0) return showErrors(response, upload.fileName, plan);

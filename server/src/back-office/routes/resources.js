@@ -1,16 +1,17 @@
 import { Router } from 'express';
 import { findInstall } from '../../features/installs/queries.js';
 import { findMedia } from '../../features/media/queries.js';
+import { createThumbnail } from '../../features/media/thumbnail.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 
 const GUIDE_IMAGE_KEY = /^[0-9a-f]{64}\.\w+$/;
 
-// A key always names the same bytes.
+// Images are immutable, so the response is cacheable.
 const IMAGE_HEADERS = { 'Cache-Control': 'private, max-age=3600' };
 // The media directory can be under a dot directory.
 const IMAGE_OPTIONS = { dotfiles: 'allow', headers: IMAGE_HEADERS };
 
-/** What the pages load after their HTML: images, and the revision that they poll. */
+/** Serves the images that pages load, and the install revision that they poll. */
 export function createResourceRouter({ pool, mediaStore }) {
   async function sendMedia({ params }, response) {
     const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
@@ -21,8 +22,6 @@ export function createResourceRouter({ pool, mediaStore }) {
 
   async function sendThumbnail({ params }, response) {
     const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
-    // Loaded on first use, so that an instance that serves only phones does not hold libvips.
-    const { createThumbnail } = await import('../../features/media/thumbnail.js');
     const thumbnail = await createThumbnail(mediaStore.getUploadPath(media.fileName));
     response.type('jpeg').set(IMAGE_HEADERS).send(thumbnail);
   }

@@ -1,8 +1,9 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { replaceImageUrls } from '../../../domain/markdown-references.js';
 import { renderGuideImage } from './guide-image.js';
 import { assertNoProblems } from './problems.js';
-import { parseSectionFile, replaceImagePaths } from './section-file.js';
+import { parseSectionFile } from './section-file.js';
 
 const REMOTE_URL = /^([a-z][a-z0-9+.-]*:|\/\/)/i;
 const naturalOrder = new Intl.Collator('en', { numeric: true });
@@ -64,8 +65,9 @@ function* findReferenceProblems({ file, frontMatter, links, images }, sourcesByI
 }
 
 function createSection({ frontMatter: { id, title, chapter }, markdown, images }) {
-  const body = replaceImagePaths(markdown, images).trim();
-  return { id, title, chapter, body, imageKeys: [...new Set(images.map(({ key }) => key))] };
+  const keys = images.map(({ key }) => key);
+  const body = replaceImageUrls(markdown, keys).trim();
+  return { id, title, chapter, body, imageKeys: [...new Set(keys)] };
 }
 
 /**

@@ -15,12 +15,12 @@ for (const text of ['', '-']) {
 }
 
 for (const text of ['1.5', '-1', '1.000', '2 units']) {
-  test(`refuses the count ${text}`, () => {
+  test(`rejects the count ${text}`, () => {
     assert.throws(() => parseCountCell(text), /not a number of devices/);
   });
 }
 
-test('refuses a spreadsheet error in a text cell', () => {
+test('rejects a spreadsheet error in a text cell', () => {
   assert.throws(() => parseTextCell('#N/A', { maxLength: 80 }), /spreadsheet error/);
 });
 

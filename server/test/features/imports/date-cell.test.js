@@ -35,7 +35,7 @@ test('names both meanings of an ambiguous date', () => {
   assert.throws(() => parseDateCell('03/04/2027', TODAY), /3 April 2027 or 4 March 2027/);
 });
 
-test('refuses a date in which either end could be the year', () => {
+test('rejects a date in which either end could be the year', () => {
   assert.throws(() => parseDateCell('27/01/28', TODAY), /could be/);
 });
 
@@ -44,7 +44,7 @@ test('explains a spreadsheet day number', () => {
 });
 
 for (const text of ['2027-02-30', '15 March', 'March 2027', '0227-03-15', '2027-03-15T23:00:00Z']) {
-  test(`refuses ${text}`, () => {
+  test(`rejects ${text}`, () => {
     assert.throws(() => parseDateCell(text, TODAY), /is not a date/);
   });
 }

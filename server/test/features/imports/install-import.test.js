@@ -182,7 +182,7 @@ test('two dates at one site share the site', async () => {
   assert.deepEqual([sites, installs], [countsBefore.sites + 1, countsBefore.installs + 2]);
 });
 
-test('refuses two different rows for one site and date', async () => {
+test('rejects two different rows for one site and date', async () => {
   const { errors } = await importInstallLines(context, [
     createInstallLine(EMAIL, { name: 'Twin' }),
     createInstallLine(EMAIL, { name: 'Twin', counts: '1,9' }),
@@ -191,7 +191,7 @@ test('refuses two different rows for one site and date', async () => {
   assert.match(errors[0].message, /Row 2 has the same site and date/);
 });
 
-test('refuses more devices than an install can have', async () => {
+test('rejects more devices than an install can have', async () => {
   const { errors } = await importInstallLines(context, [
     createInstallLine(EMAIL, { counts: '1,500' }),
   ]);
@@ -199,7 +199,7 @@ test('refuses more devices than an install can have', async () => {
   assert.match(errors[0].message, /501 devices. The limit is 500/);
 });
 
-test('refuses a file past the size limit', async () => {
+test('rejects a file past the size limit', async () => {
   const content = Buffer.alloc(LIMITS.csvBytes + 1, 'a');
 
   const { errors } = await previewImport(context, { kind: 'installs', content });

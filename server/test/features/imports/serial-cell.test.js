@@ -13,7 +13,7 @@ test('accepts a hex serial that resembles scientific notation', () => {
 });
 
 for (const text of ['1.23E+11', '1,23E+11', '1E+11', '1.23456789E11', '123456789012.0']) {
-  test(`refuses ${text}, which a spreadsheet wrote as a number`, () => {
+  test(`rejects ${text}, which a spreadsheet wrote as a number`, () => {
     assert.throws(() => readSerial(text), /A spreadsheet turned this into the number/);
   });
 }
@@ -24,7 +24,7 @@ for (const text of ["'001234567890", '="001234567890"', '00:12:34:56:78:90']) {
   });
 }
 
-test('refuses a fixed-length serial that lost its leading zeros', () => {
+test('rejects a fixed-length serial that lost its leading zeros', () => {
   assert.match(readSerial('1234567890').error, /leading zeros/);
 });
 

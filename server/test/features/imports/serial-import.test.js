@@ -81,7 +81,7 @@ test('imports a repeated row once', async () => {
   assert.match(warnings[0].message, /also in row 2/);
 });
 
-test('refuses one serial with two types', async () => {
+test('rejects one serial with two types', async () => {
   const serial = createSerial();
 
   const { errors } = await importSerialLines(context, [
@@ -101,7 +101,7 @@ test('corrects the type of an unused serial and keeps its model', async () => {
   assert.deepEqual(await findRegistryRow(serial), { equipmentType: 'controller', model: 'GW-200' });
 });
 
-test('refuses to change the type of a commissioned serial', async () => {
+test('rejects to change the type of a commissioned serial', async () => {
   const email = 'technician@example.com';
   await insertAccount(context.pool, { email, displayName: 'Sam Reyes', role: 'technician' });
   const { deviceIds } = await importThermostatInstall(context, email);

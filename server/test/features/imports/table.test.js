@@ -51,7 +51,7 @@ const UNREADABLE_FILES = [
 ];
 
 for (const [description, content, expectedMessage] of UNREADABLE_FILES) {
-  test(`refuses a file with ${description}`, async () => {
+  test(`rejects a file with ${description}`, async () => {
     await assert.rejects(readText(content), expectedMessage);
   });
 }
@@ -63,13 +63,13 @@ test('locates an error by spreadsheet row and by the file’s own column name', 
   assert.deepEqual([rowNumber, column], [5, 'COUNT']);
 });
 
-test('refuses a row that an unquoted delimiter has shifted', async () => {
+test('rejects a row that an unquoted delimiter has shifted', async () => {
   const { errors } = await readText('Site name,Count\nStore,12,3');
 
   assert.match(errors.getAll()[0].message, /header has 2 cells, but this row has 3/);
 });
 
-test('refuses a truncated row', async () => {
+test('rejects a truncated row', async () => {
   const { errors } = await readText('Site name,Count\nStore');
 
   assert.match(errors.getAll()[0].message, /this row has 1/);

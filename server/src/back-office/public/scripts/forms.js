@@ -18,7 +18,7 @@ function guardUnsentText() {
   });
 }
 
-/** A second post would replace the first one's result with a refusal, such as "already used". */
+/** Prevents a second submit, whose error (such as "already used") would replace the first result. */
 function ignoreDoubleClicks() {
   document.addEventListener('click', (event) => {
     if (event.detail > 1 && event.target.closest('button')?.form) event.preventDefault();
