@@ -1,5 +1,9 @@
+import { fileURLToPath } from 'node:url';
 import js from '@eslint/js';
+import { importX } from 'eslint-plugin-import-x';
 import globals from 'globals';
+import { HERMES_RESTRICTED_PROPERTIES, HERMES_RESTRICTED_SYNTAX } from './eslint.hermes.js';
+import { IMPORT_ZONES } from './eslint.layers.js';
 
 export default [
   js.configs.recommended,
@@ -38,12 +42,25 @@ export default [
     },
   },
   {
+    files: ['src/**', 'domain/**'],
+    plugins: { 'import-x': importX },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: fileURLToPath(new URL('.', import.meta.url)), zones: IMPORT_ZONES },
+      ],
+    },
+  },
+  {
     files: ['src/back-office/public/**'],
     languageOptions: { globals: globals.browser },
   },
   {
     files: ['domain/**'],
     rules: {
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTED_PROPERTIES],
+      'no-restricted-syntax': ['error', ...HERMES_RESTRICTED_SYNTAX],
       'no-restricted-imports': [
         'error',
         {

@@ -4,7 +4,10 @@ import { buildReadBack } from '../../server/domain/read-back.js';
 import { getStepsOfType } from '../../server/domain/steps.js';
 import { bindSerial } from '../../server/src/features/devices/commission-queries.js';
 import { getBundle } from '../../server/src/features/installs/bundle.js';
-import { markInstallSubmitted } from '../../server/src/features/installs/queries.js';
+import {
+  markInstallReviewed,
+  markInstallSubmitted,
+} from '../../server/src/features/installs/queries.js';
 import { insertMedia } from '../../server/src/features/media/queries.js';
 import { insertFlags, insertReview } from '../../server/src/features/reviews/queries.js';
 
@@ -137,6 +140,7 @@ export async function recordReview(visit, { status: decision, review: { comment,
   const reviewedAt = advanceClock(50);
   const { answers, photos } = await getBundle(client, installId);
 
+  await markInstallReviewed(client, { installId, decision, comment });
   const reviewId = await insertReview(client, {
     installId,
     reviewerId: actor.id,

@@ -1,4 +1,5 @@
 import { formatNumber } from '../../domain/setpoint.js';
+import { STATUS_LABELS } from '../infrastructure/labels.js';
 import { capitalizeText } from '../infrastructure/text-format.js';
 
 export const EQUIPMENT_ICONS = {
@@ -10,11 +11,11 @@ export const EQUIPMENT_ICONS = {
 };
 
 export const STATUSES = {
-  assigned: { label: 'Assigned', icon: 'calendar-day', tone: 'neutral' },
-  in_progress: { label: 'In progress', icon: 'screwdriver-wrench', tone: 'primary' },
-  submitted: { label: 'Awaiting review', icon: 'clock', tone: 'warning' },
-  returned: { label: 'Returned', icon: 'rotate-left', tone: 'error' },
-  approved: { label: 'Approved', icon: 'check', tone: 'success' },
+  assigned: { label: STATUS_LABELS.assigned, icon: 'calendar-day', tone: 'neutral' },
+  in_progress: { label: STATUS_LABELS.in_progress, icon: 'screwdriver-wrench', tone: 'primary' },
+  submitted: { label: STATUS_LABELS.submitted, icon: 'clock', tone: 'warning' },
+  returned: { label: STATUS_LABELS.returned, icon: 'rotate-left', tone: 'error' },
+  approved: { label: STATUS_LABELS.approved, icon: 'check', tone: 'success' },
 };
 
 export const COMMISSION_STATES = {

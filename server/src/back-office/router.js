@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import ejs from 'ejs';
 import express from 'express';
+import * as installStatus from '../../domain/install-status.js';
 import { AppError } from '../infrastructure/errors.js';
 import { disableCaching } from '../infrastructure/http/cache-control.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../infrastructure/labels.js';
@@ -48,7 +49,7 @@ function renderView(filePath, data, callback) {
 export function createBackOfficeRouter(context) {
   const office = express().disable('x-powered-by').enable('view cache');
   office.engine('ejs', renderView).set('view engine', 'ejs').set('views', VIEWS_DIRECTORY);
-  Object.assign(office.locals, viewHelpers, labels, {
+  Object.assign(office.locals, viewHelpers, labels, installStatus, {
     capitalizeText,
     describeReadBackChange,
     EQUIPMENT_LABELS,

@@ -1,8 +1,8 @@
 import { createServer } from 'node:http';
-import { attachSocketServer } from '../api/socket-server.js';
 import { readConfig } from '../config.js';
 import { createContext } from '../context.js';
 import { migrateDatabase } from '../infrastructure/database/migrate.js';
+import { attachEventRelay } from '../infrastructure/events/relay.js';
 
 /** Runs a command's `callback` against the migrated database, and then closes the connections. */
 export async function withContext(callback) {
@@ -10,11 +10,11 @@ export async function withContext(callback) {
   await migrateDatabase(config.databaseUrl);
   const context = createContext(config);
   // This HTTP server never listens: the command's events reach phones through the running instances.
-  const socketServer = await attachSocketServer(context, createServer());
+  const relay = await attachEventRelay(context, createServer());
   try {
     return await callback(context);
   } finally {
-    await socketServer.close();
+    await relay.close();
     await context.pool.end();
   }
 }

@@ -165,3 +165,8 @@ export function requireRecord(record) {
   if (!record) throw new AppError('record_not_found');
   return record;
 }
+
+/** Throws the error that a domain check returned, if any. */
+export function assertNoError(error) {
+  if (error) throw new AppError(error.code, error.details);
+}

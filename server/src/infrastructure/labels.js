@@ -23,3 +23,11 @@ export function getEquipmentNoun(equipmentType) {
 export function getDefaultDeviceLabel(equipmentType, ordinal) {
   return `${EQUIPMENT_LABELS[equipmentType]} ${ordinal}`;
 }
+
+export const STATUS_LABELS = Object.freeze({
+  assigned: 'Assigned',
+  in_progress: 'In progress',
+  submitted: 'Awaiting review',
+  returned: 'Returned',
+  approved: 'Approved',
+});

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { pingDatabase } from '../../infrastructure/database/pool.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { disableCaching } from '../../infrastructure/http/cache-control.js';
 
@@ -11,7 +12,7 @@ export function createHealthRouter({ pool, mediaStore }) {
 
   router.get('/ready', disableCaching, async (request, response) => {
     try {
-      await Promise.all([pool.query('SELECT 1'), mediaStore.checkWritable()]);
+      await Promise.all([pingDatabase(pool), mediaStore.checkWritable()]);
     } catch (error) {
       request.log.warn({ err: error }, 'readiness check failed');
       throw new AppError('not_ready');

@@ -1,11 +1,9 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { canChangeDevices, isInstallOpen } from '../../../domain/editing.js';
 import { findAccount, listActiveTechnicians } from '../../features/accounts/list-queries.js';
 import { listAuditEventsOfInstall } from '../../features/audit/list-queries.js';
 import { listInstalls } from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
-import { canChangeAssignment } from '../../features/scheduling/rules.js';
 import { assignInstall } from '../../features/scheduling/service.js';
 import { findSite, listSites } from '../../features/sites/queries.js';
 import { requireRecord } from '../../infrastructure/errors.js';
@@ -55,14 +53,10 @@ export function createInstallRouter(context) {
 
   async function showInstall({ params: { installId } }, response) {
     const view = await loadInstallView(pool, installId);
-    const { status } = view.install;
     response.render('installs/overview', {
       ...view,
       events: await listAuditEventsOfInstall(pool, installId),
       openQuestions: await listOpenQuestionsOfInstall(pool, installId),
-      canChangeAssignment: canChangeAssignment(status),
-      canAddDevice: canChangeDevices(status),
-      canRemoveDevice: isInstallOpen(status),
     });
   }
 

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { isInstallOpen } from '../../../domain/editing.js';
+import { isInstallOpen } from '../../../domain/install-status.js';
 import { formatAnswer } from '../../../domain/read-back.js';
 import { getBundle } from '../../features/installs/bundle.js';
 import {

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { canReleaseSerial, releaseSerial } from '../../features/commissioning/release.js';
+import { releaseSerial } from '../../features/commissioning/release.js';
 import { findRegistryEntry, listRegistryEntries } from '../../features/registry/queries.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
@@ -18,7 +18,7 @@ export function createRegistryRouter(context) {
 
   async function showEntry({ params }, response) {
     const entry = requireRecord(await findRegistryEntry(pool, params.serial));
-    response.render('registry/show', { entry, canReleaseSerial });
+    response.render('registry/show', { entry });
   }
 
   async function submitRelease(request, response) {

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { groupByDeviceId } from '../../../domain/evaluation.js';
+import { INSTALL_STATUS, isInstallReturned } from '../../../domain/install-status.js';
 import { buildReadBack, diffReadBacks, formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
 import { listInstalls, listReviewQueue } from '../../features/installs/list-queries.js';
@@ -25,7 +26,9 @@ import {
 } from '../review-form.js';
 import { getDevicePage, getReviewUrl } from '../review-pages.js';
 
-const QUEUE_FILTER_SCHEMAS = { status: z.literal('in_progress').nullable().catch(null) };
+const QUEUE_FILTER_SCHEMAS = {
+  status: z.literal(INSTALL_STATUS.IN_PROGRESS).nullable().catch(null),
+};
 
 const VIEW_FUNCTIONS = {
   canAdviseOnDevice,
@@ -53,7 +56,7 @@ export function createReviewRouter(context) {
     const view = await loadInstallView(pool, installId);
     const { bundle, evaluation } = view;
     const lastReview = (await listReviews(pool, installId)).at(-1);
-    const lastReturn = lastReview?.decision === 'returned' ? lastReview : null;
+    const lastReturn = isInstallReturned(lastReview?.decision) ? lastReview : null;
     response.render('reviews/review', {
       ...view,
       ...VIEW_FUNCTIONS,

@@ -7,7 +7,7 @@ import { hashSecret } from './secrets.js';
 
 const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
-// Higher, because a crew shares one address, and so that a stranger can't easily lock an account.
+// These are higher: a crew shares one IP address, and a low limit would let anyone lock an account.
 const MAX_FAILURES_PER_EMAIL = 100;
 const MAX_FAILURES_PER_ADDRESS = 100;
 

@@ -1,3 +1,4 @@
+import { ACTIVE_STATUSES } from '../../../domain/install-status.js';
 import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
 
 const ACCOUNT_COLUMNS = `id, email, display_name AS "displayName", role, is_active AS "isActive",
@@ -22,10 +23,10 @@ export function listAccounts(client, { search, ...position }) {
 export async function findAccount(client, accountId) {
   const { rows } = await client.query(
     `SELECT ${ACCOUNT_COLUMNS},
-       (SELECT count(*) FROM installs WHERE technician_id = $1 AND status <> 'approved')
+       (SELECT count(*) FROM installs WHERE technician_id = $1 AND status = ANY ($2))
          AS "unfinishedInstallCount"
      FROM accounts WHERE id = $1`,
-    [accountId],
+    [accountId, ACTIVE_STATUSES],
   );
   return rows[0] ?? null;
 }
@@ -37,13 +38,4 @@ export async function listActiveTechnicians(client) {
      WHERE role = 'technician' AND is_active ORDER BY display_name, id`,
   );
   return rows;
-}
-
-export async function findActiveTechnician(client, accountId) {
-  const { rows } = await client.query(
-    `SELECT id, display_name AS "displayName" FROM accounts
-     WHERE id = $1 AND role = 'technician' AND is_active`,
-    [accountId],
-  );
-  return rows[0] ?? null;
 }

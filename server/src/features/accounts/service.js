@@ -71,7 +71,7 @@ export function inviteAccount({ pool }, { actorId, ...fields }) {
 
 /**
  * Creates a password reset link, or a new invitation for an account that has no password yet. The
- * current password works until the link is used, so a lost link locks nobody out.
+ * current password works until the link is used, so losing the link does not lock the account.
  * @returns {Promise<{ accountId: string, token: string }>}
  */
 export function createPasswordLink({ pool }, { accountId, actorId }) {
@@ -89,7 +89,7 @@ export async function getPasswordLink(client, token) {
   return link;
 }
 
-/** Uses up a link, and ends the account's sessions. Returns the link. */
+/** Consumes a link, and ends the account's sessions. Returns the link. */
 export async function setPasswordByLink(context, { token, password }) {
   const link = await withTransaction(context.pool, async (client) => {
     const usedLink = await getPasswordLink(client, token);

@@ -53,3 +53,14 @@ export async function deleteRefreshTokenChain(client, tokenHash) {
     [tokenHash],
   );
 }
+
+/** Deletes the codes, links, tokens, office sessions and sign-in counters that have expired. */
+export async function deleteExpiredCredentials(client) {
+  await client.query(`
+    DELETE FROM authorization_codes WHERE expires_at < now();
+    DELETE FROM account_links WHERE expires_at < now();
+    DELETE FROM refresh_tokens WHERE expires_at < now();
+    DELETE FROM office_sessions WHERE expire < now();
+    DELETE FROM rate_limits WHERE expire < extract(epoch FROM now()) * 1000;
+  `);
+}

@@ -5,13 +5,16 @@
  * @param {{ type: string, actorId?: string | null, installId?: string | null,
  *   detail?: { text?: string } & Record<string, unknown> }} event
  */
-export async function recordAuditEvent(
-  client,
-  { type, actorId = null, installId = null, detail = {} },
-) {
-  await client.query({
-    name: 'insert-audit-event',
-    text: 'INSERT INTO audit_events (type, actor_id, install_id, detail) VALUES ($1, $2, $3, $4)',
-    values: [type, actorId, installId, JSON.stringify(detail)],
-  });
+export function recordAuditEvent(client, event) {
+  return recordAuditEvents(client, [event]);
+}
+
+/** Records many events in one statement. Each has the fields of `recordAuditEvent`. */
+export async function recordAuditEvents(client, events) {
+  await client.query(
+    `INSERT INTO audit_events (type, actor_id, install_id, detail)
+     SELECT type, "actorId", "installId", coalesce(detail, '{}') FROM json_to_recordset($1)
+       AS event (type text, "actorId" uuid, "installId" uuid, detail jsonb)`,
+    [JSON.stringify(events)],
+  );
 }

@@ -1,3 +1,4 @@
+import { canReleaseSerial, isInstallReturned } from '../../../domain/install-status.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import { assertStatus } from '../installs/access.js';
@@ -6,12 +7,7 @@ import { findRegistryEntry } from '../registry/queries.js';
 import { insertFlags } from '../reviews/queries.js';
 import { getTemplateSteps } from '../templates/service.js';
 
-/** A submission stays as it is until it is decided. */
-export function canReleaseSerial(status) {
-  return status !== 'submitted';
-}
-
-/** A returned install locks unflagged steps, and the serial may now be bound to another device. */
+/** Flags the device's serial step, because only flagged steps of a returned install are editable. */
 async function reopenSerialStep(context, client, { install, entry, actorId }) {
   const steps = await getTemplateSteps(context, client, install.templateVersion);
   const step = steps.find(
@@ -28,7 +24,7 @@ async function reopenSerialStep(context, client, { install, entry, actorId }) {
 /**
  * Unbinds a serial, so that it can be commissioned on another device.
  * @param {{ serial: string, installId: string, actorId: string }} release `installId` is the
- *   install that the user saw holding the serial
+ *   install that the page showed the serial bound to
  */
 export function releaseSerial(context, { serial, ...target }) {
   return changeInstall(context, target, async (client, install) => {
@@ -37,7 +33,7 @@ export function releaseSerial(context, { serial, ...target }) {
     if (binding?.installId !== install.id) throw new AppError('binding_changed');
     assertStatus(install, canReleaseSerial, 'release its serials');
     await resetCommissioning(client, install.id, [binding.deviceId]);
-    if (install.status === 'returned') {
+    if (isInstallReturned(install.status)) {
       await reopenSerialStep(context, client, { install, entry, actorId: target.actorId });
     }
     const { deviceLabel, platformDeviceId } = binding;

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { isInstallOpen } from '../../../domain/editing.js';
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { parseIdentifier } from '../../../domain/identifier.js';
-import { AppError } from '../../infrastructure/errors.js';
+import { findInstallWriteError } from '../../../domain/write-guards.js';
+import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { bindSerial, isSerialBound, markCommissionFailed } from '../devices/commission-queries.js';
 import { findDevice, findDeviceState } from '../devices/queries.js';
-import { createLockedError } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
 import { deleteIdempotencyKey } from '../installs/write-queries.js';
 import { withInstallWrite } from '../installs/write.js';
@@ -22,7 +21,7 @@ function getAnsweredSerial(evaluation) {
   return parseIdentifier(value ?? '', step.pattern);
 }
 
-async function findRejection(client, { device, commissionBlockers }, serial) {
+async function findBindingError(client, { device, commissionBlockers }, serial) {
   if (commissionBlockers.length > 0) {
     const stepIds = commissionBlockers.map(({ step }) => step.id);
     return new AppError('device_incomplete', { serial, stepIds });
@@ -50,15 +49,13 @@ async function attemptBinding({ client, install, markEdited }, deviceId, serial)
   if (state.isRemoved || state.serial === serial) {
     return null;
   }
-  if (!isInstallOpen(install.status)) {
-    throw createLockedError(install);
-  }
+  assertNoError(findInstallWriteError(install));
   const evaluation = await getDeviceEvaluation(client, installId, deviceId);
   if (getAnsweredSerial(evaluation) !== serial) {
     throw new AppError('serial_changed', { serial, revision: install.revision });
   }
 
-  const rejection = await findRejection(client, evaluation, serial);
+  const rejection = await findBindingError(client, evaluation, serial);
   if (rejection) {
     await markCommissionFailed(client, { installId, deviceId, error: rejection });
   } else {
@@ -70,7 +67,7 @@ async function attemptBinding({ client, install, markEdited }, deviceId, serial)
 
 /**
  * Commissions the device with `serial`, which must still be its answer. A rejection is committed
- * as the device's state before it is thrown, and a retry of the same item is evaluated afresh.
+ * as the device's state before it is thrown, and a retry of the same item is evaluated again.
  */
 export async function commissionDevice(context, requestContext, { deviceId, serial }) {
   const { installId, itemId } = requestContext;

@@ -1,21 +1,24 @@
-import { canChangeDevices, isInstallOpen } from '../../../domain/editing.js';
-import { AppError } from '../../infrastructure/errors.js';
+import { canChangeDevices, isInstallOpen } from '../../../domain/install-status.js';
+import { findDeleteDeviceError } from '../../../domain/write-guards.js';
+import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { publishQuestionReply } from '../../infrastructure/events/publish.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import {
   countDevices,
-  deleteDeviceRows,
+  deleteDeviceRow,
   findDevice,
   markDeviceRemoved,
 } from '../devices/queries.js';
-import { assertDevicesChangeable, assertStatus } from '../installs/access.js';
+import { assertStatus } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { changeInstall, withInstallWrite } from '../installs/write.js';
 import { removeUploads } from '../media/cleanup.js';
+import { deleteDevicePhotos } from '../media/queries.js';
 import { listOpenQuestionsOfInstall } from '../questions/list-queries.js';
 import { storeReply } from '../questions/queries.js';
+import { closeFlags } from '../reviews/queries.js';
 
-/** Deletes the device and releases its serial. An id that is not known yet gets a tombstone too. */
+/** Deletes the device and releases its serial. An unknown id also gets a tombstone. */
 export async function deleteDevice(context, requestContext, deviceId) {
   const { revision, fileNames } = await withInstallWrite(context, requestContext, async (write) => {
     const { client, install } = write;
@@ -24,19 +27,18 @@ export async function deleteDevice(context, requestContext, deviceId) {
     if (!device) {
       return { fileNames: [] };
     }
-    assertDevicesChangeable(install);
-    if (device.origin === 'office') {
-      throw new AppError('device_not_deletable');
-    }
+    assertNoError(findDeleteDeviceError(install, device));
+    const photoFileNames = await deleteDevicePhotos(client, install.id, deviceId);
+    await deleteDeviceRow(client, install.id, deviceId);
     await write.markEdited();
-    return { fileNames: await deleteDeviceRows(client, install.id, deviceId) };
+    return { fileNames: photoFileNames };
   });
   await removeUploads(context, fileNames);
   return { revision };
 }
 
 /**
- * Takes a device out of an install and releases its serial. Its answers and photos are kept. Open
+ * Marks a device as removed by the office, and releases its serial. Its answers and photos are kept. Open
  * "Can't install this device" questions about it get a reply that says so.
  */
 export async function removeDevice(context, { deviceId, reason, ...target }) {
@@ -46,10 +48,11 @@ export async function removeDevice(context, { deviceId, reason, ...target }) {
     assertStatus(install, isInstallOpen, 'remove a device');
     const device = await markDeviceRemoved(client, { installId, deviceId, reason });
     if (!device) throw new AppError('device_already_removed');
-    // Submit needs a device, and nobody can add one to a returned install.
+    // Submit requires a device, and a returned install accepts no new devices.
     if (!canChangeDevices(install.status) && (await countDevices(client, installId)) === 0) {
       throw new AppError('last_device');
     }
+    await closeFlags(client, installId, deviceId);
     await resetCommissioning(client, installId, [deviceId]);
 
     const reply = `We took ${device.label} out of this install. Checkout no longer waits for it.`;

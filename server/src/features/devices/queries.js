@@ -52,46 +52,37 @@ export async function upsertTechnicianDevice(client, installId, device) {
   );
 }
 
-/** Deletes a device with its answers, photos and flags. Returns the photos' file names. */
-export async function deleteDeviceRows(client, installId, deviceId) {
-  const { rows } = await client.query(
-    `WITH deleted_answers AS (DELETE FROM answers WHERE install_id = $1 AND device_id = $2),
-          deleted_device AS (DELETE FROM devices WHERE install_id = $1 AND id = $2)
-     DELETE FROM media WHERE install_id = $1 AND device_id = $2
-     RETURNING file_name AS "fileName"`,
-    [installId, deviceId],
-  );
-  return rows.map(({ fileName }) => fileName);
-}
-
-/** Devices are listed by `created_at`, so each gets its own millisecond, the last one being now. */
-export async function insertPlannedDevices(client, installId, devices) {
-  const { rows } = await client.query(
-    `INSERT INTO devices (install_id, equipment_type, label, origin, created_at)
-     SELECT $1, equipment_type, label, 'office',
-       now() - (cardinality($3::text[]) - ordinal) * interval '1 millisecond'
-     FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS planned (equipment_type, label, ordinal)
-     RETURNING id, equipment_type AS "equipmentType", label`,
-    [
-      installId,
-      devices.map(({ equipmentType }) => equipmentType),
-      devices.map(({ label }) => label),
-    ],
-  );
-  return rows;
+/** Deletes a device that has no photos. Its answers and flags are deleted by cascade. */
+export async function deleteDeviceRow(client, installId, deviceId) {
+  await client.query('DELETE FROM devices WHERE install_id = $1 AND id = $2', [
+    installId,
+    deviceId,
+  ]);
 }
 
 /**
- * Marks a device as removed and closes its flags.
- * @returns {Promise<{ label: string } | null>} `null` when the install has no such device
+ * Inserts the devices that the office planned. Devices are listed by `created_at`, so those of one
+ * install are dated a millisecond apart, the last one now.
+ * @param {{ id: string, devices: { id?: string, equipmentType: string, label: string }[] }[]} installs
  */
+export async function insertPlannedDevices(client, installs) {
+  const rows = installs.flatMap(({ id: installId, devices }) =>
+    devices.map((device, index) => ({ ...device, installId, ageMs: devices.length - 1 - index })),
+  );
+  await client.query(
+    `INSERT INTO devices (install_id, id, equipment_type, label, origin, created_at)
+     SELECT "installId", coalesce(id, gen_random_uuid()), "equipmentType", label, 'office',
+       now() - "ageMs" * interval '1 millisecond'
+     FROM json_to_recordset($1) AS device (
+       "installId" uuid, id uuid, "equipmentType" text, label text, "ageMs" integer)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** @returns {Promise<{ label: string } | null>} `null` when the install has no such device */
 export async function markDeviceRemoved(client, { installId, deviceId, reason }) {
   const { rows } = await client.query(
-    `WITH closed_flags AS (
-       UPDATE flags SET closed_at = now()
-       WHERE install_id = $1 AND device_id = $2 AND closed_at IS NULL
-     )
-     UPDATE devices SET removed_at = now(), removal_reason = $3
+    `UPDATE devices SET removed_at = now(), removal_reason = $3
      WHERE install_id = $1 AND id = $2 AND removed_at IS NULL
      RETURNING label`,
     [installId, deviceId, reason],

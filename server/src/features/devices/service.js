@@ -1,6 +1,5 @@
-import { LIMITS } from '../../../domain/limits.js';
-import { AppError } from '../../infrastructure/errors.js';
-import { assertDevicesChangeable } from '../installs/access.js';
+import { findAddDevicesError, findRenameDeviceError } from '../../../domain/write-guards.js';
+import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { withInstallWrite } from '../installs/write.js';
 import { countDevices, findDevice, findDeviceState, upsertTechnicianDevice } from './queries.js';
 
@@ -9,10 +8,7 @@ async function addDevice({ client, install, markEdited }, device) {
   if (state?.isRemoved) {
     return;
   }
-  assertDevicesChangeable(install);
-  if ((await countDevices(client, install.id)) >= LIMITS.devicesPerInstall) {
-    throw new AppError('too_many_devices', { limit: LIMITS.devicesPerInstall });
-  }
+  assertNoError(findAddDevicesError(install, (await countDevices(client, install.id)) + 1));
   await upsertTechnicianDevice(client, install.id, device);
   await markEdited();
 }
@@ -24,7 +20,7 @@ async function renameDevice({ client, install, markEdited }, storedDevice, devic
   if (Date.parse(device.updatedAt) <= Date.parse(storedDevice.updatedAt)) {
     return;
   }
-  assertDevicesChangeable(install);
+  assertNoError(findRenameDeviceError(install));
   await upsertTechnicianDevice(client, install.id, device);
   await markEdited();
 }

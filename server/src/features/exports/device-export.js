@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
-import { STATUSES } from '../../back-office/labels.js';
-import { EQUIPMENT_LABELS } from '../../infrastructure/labels.js';
+import { EQUIPMENT_LABELS, STATUS_LABELS } from '../../infrastructure/labels.js';
 import { escapeNumber, formatCsvLines } from './csv.js';
 import { listCommissionedDevices, listInstallPage } from './queries.js';
 
@@ -11,7 +10,7 @@ const COLUMNS = {
   Address: (device) => device.addressLine,
   City: (device) => device.city,
   'Install date': (device) => device.scheduledDate,
-  'Install status': (device) => STATUSES[device.status].label,
+  'Install status': (device) => STATUS_LABELS[device.status],
   Technician: (device) => device.technicianName,
   'Technician email': (device) => device.technicianEmail,
   Device: (device) => device.label,

@@ -17,7 +17,7 @@ export function removeTextMarker(text) {
   return /^="(.*)"$/.exec(text)?.[1] ?? text.replace(/^'/, '');
 }
 
-/** Refuses the marks that a spreadsheet writes in place of a value that it could not keep. */
+/** Rejects the marks that a spreadsheet writes in place of a value that it could not keep. */
 export function assertIntactText(text) {
   if (/^#(N\/A|NAME\?|REF!|VALUE!|DIV\/0!|NUM!|ERROR!|#{2,})$/.test(text)) {
     throw new CellError(`${quoteCell(text)} is a spreadsheet error. Type the value again.`);
@@ -39,7 +39,7 @@ export function parseTextCell(text, { maxLength, isMultiline = false }) {
   return value || null;
 }
 
-/** An empty cell and a dash mean none. `1.000` is refused: it is one or a thousand by locale. */
+/** An empty cell and a dash mean none. `1.000` is rejected: it is one or a thousand by locale. */
 export function parseCountCell(cellText) {
   const text = cellText.normalize('NFKC');
   if (/^\p{Pd}?$/u.test(text)) return 0;

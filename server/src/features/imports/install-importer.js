@@ -2,15 +2,14 @@ import { createHash, randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { getDefaultDeviceLabel } from '../../infrastructure/labels.js';
 import { listActiveTechnicians } from '../accounts/list-queries.js';
+import { linkImportKeys } from '../installs/schedule-queries.js';
+import { createInstalls } from '../scheduling/service.js';
+import { insertSites, lockSiteIdentities } from '../sites/queries.js';
 import { getBatches } from './batches.js';
 import { createInstallColumns } from './install-columns.js';
-import {
-  findExistingRecords,
-  insertInstalls,
-  insertSites,
-  linkImportKeys,
-} from './install-queries.js';
+import { findExistingRecords } from './install-queries.js';
 import { createProblem } from './problem-list.js';
 import { readTable, UnreadableFileError } from './table.js';
 
@@ -102,9 +101,20 @@ function assignSite(row, table, newSitesByKey) {
   }
 }
 
+function toInstallPlan({ siteId, importKey, technician, values: { scheduledDate, deviceCounts } }) {
+  const devices = Object.entries(deviceCounts).flatMap(([equipmentType, length]) =>
+    Array.from({ length }, (_, index) => ({
+      equipmentType,
+      label: getDefaultDeviceLabel(equipmentType, index + 1),
+    })),
+  );
+  return { siteId, importKey, technicianId: technician.id, scheduledDate, devices };
+}
+
 /** @type {import('./service.js').Importer} */
 export const installImporter = {
   auditEventType: 'installs_imported',
+  acquireLock: lockSiteIdentities,
 
   async planImport(client, content, template) {
     const table = await readTable(content, createInstallColumns(new Date()));
@@ -133,22 +143,20 @@ export const installImporter = {
     return { ...table, rows };
   },
 
-  async applyImport(client, rows, { actorId, template }) {
+  async applyImport(client, rows, { actorId }) {
     const notifiedInstallIds = new Map();
     for (const batch of getBatches(rows)) {
-      const newRows = batch
-        .filter((row) => row.action === 'add')
-        .map((row) => ({ ...row, installId: randomUUID() }));
-      await linkImportKeys(
-        client,
-        batch.filter((row) => row.action === 'skip'),
-      );
-      await insertSites(
-        client,
-        newRows.filter((row) => row.isNewSite),
-      );
-      await insertInstalls(client, newRows, { actorId, templateVersion: template.version });
-      for (const row of newRows) notifiedInstallIds.set(row.technician.id, row.installId);
+      const newRows = batch.filter((row) => row.action === 'add');
+      const links = batch
+        .filter((row) => row.action === 'skip')
+        .map((row) => ({ installId: row.existingInstallId, importKey: row.importKey }));
+      const sites = newRows
+        .filter((row) => row.isNewSite)
+        .map((row) => ({ ...row.values.site, id: row.siteId }));
+      await linkImportKeys(client, links);
+      await insertSites(client, sites);
+      const installs = await createInstalls(client, newRows.map(toInstallPlan), actorId);
+      for (const { technicianId, id } of installs) notifiedInstallIds.set(technicianId, id);
     }
     // One event makes a phone pull its whole list, so each technician gets one.
     return [...notifiedInstallIds.values()];

@@ -1,8 +1,3 @@
-/** Makes imports of one kind run one at a time, across server instances and the CLI. */
-export async function lockImports(client, kind) {
-  await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`import:${kind}`]);
-}
-
 /** Keeps a previewed file until it is confirmed, and returns its id. */
 export async function insertUpload(client, { accountId, kind, fileName, content }) {
   const { rows } = await client.query(
@@ -21,4 +16,8 @@ export async function findUpload(client, { uploadId, accountId, kind }) {
     [uploadId, accountId, kind],
   );
   return rows[0] ?? null;
+}
+
+export async function deleteExpiredUploads(client) {
+  await client.query("DELETE FROM import_uploads WHERE created_at < now() - interval '1 day'");
 }

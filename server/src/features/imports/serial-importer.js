@@ -1,4 +1,5 @@
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
+import { acquireAdvisoryLock } from '../../infrastructure/database/transaction.js';
 import { getEquipmentNoun } from '../../infrastructure/labels.js';
 import { findRegisteredSerials, upsertSerials } from '../registry/queries.js';
 import { getBatches } from './batches.js';
@@ -94,6 +95,7 @@ function compareWithRegistry(row, registered, table) {
 /** @type {import('./service.js').Importer} */
 export const serialImporter = {
   auditEventType: 'serials_imported',
+  acquireLock: (client) => acquireAdvisoryLock(client, 'registry'),
 
   async planImport(client, content, template) {
     const table = await readTable(content, COLUMNS);

@@ -5,7 +5,6 @@ import { recordAuditEvent } from '../audit/queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { findLatestTemplate } from '../templates/queries.js';
 import { installImporter } from './install-importer.js';
-import { lockImports } from './queries.js';
 import { serialImporter } from './serial-importer.js';
 import { formatSummary } from './summary.js';
 import { UnreadableFileError } from './table.js';
@@ -16,6 +15,7 @@ import { UnreadableFileError } from './table.js';
  *
  * @typedef {object} Importer
  * @property {string} auditEventType
+ * @property {(client: object) => Promise<void>} acquireLock Serializes imports of this kind.
  * @property {(client: object, content: Buffer, template: object) =>
  *   Promise<import('./table.js').Table>} planImport Writes nothing; `rows` are `PlannedRow`s.
  * @property {(client: object, rows: PlannedRow[], options: object) => Promise<string[]>}
@@ -34,7 +34,7 @@ const IMPORTERS = { installs: installImporter, serials: serialImporter };
 export const FILE_TOO_LARGE_MESSAGE = `This file is larger than the limit of ${formatMegabytes(LIMITS.csvBytes)}. Split it, and import each part.`;
 
 /** @returns {ImportPlan} */
-function createRefusedPlan(message) {
+function createRejectedPlan(message) {
   return {
     rows: [],
     counts: { add: 0, update: 0, skip: 0 },
@@ -45,9 +45,9 @@ function createRefusedPlan(message) {
 }
 
 async function planImport(client, { kind, content }, template) {
-  if (content.length > LIMITS.csvBytes) return createRefusedPlan(FILE_TOO_LARGE_MESSAGE);
+  if (content.length > LIMITS.csvBytes) return createRejectedPlan(FILE_TOO_LARGE_MESSAGE);
   if (!template) {
-    return createRefusedPlan('No survey templates are published yet. Publish them, then import.');
+    return createRejectedPlan('No survey templates are published yet. Publish them, then import.');
   }
   try {
     const { rows, errors, warnings } = await IMPORTERS[kind].planImport(client, content, template);
@@ -61,7 +61,7 @@ async function planImport(client, { kind, content }, template) {
       warnings: warnings.getAll(),
     };
   } catch (error) {
-    if (error instanceof UnreadableFileError) return createRefusedPlan(error.message);
+    if (error instanceof UnreadableFileError) return createRejectedPlan(error.message);
     throw error;
   }
 }
@@ -86,12 +86,12 @@ export async function previewImport({ pool }, file) {
 export async function runImport(context, { kind, content, fileName, actorId = null }) {
   const importer = IMPORTERS[kind];
   const result = await withTransaction(context.pool, async (client) => {
-    await lockImports(client, kind);
+    await importer.acquireLock(client);
     const template = await findLatestTemplate(client);
     const plan = await planImport(client, { kind, content }, template);
     if (plan.errors.length > 0) return { plan, installIds: [] };
 
-    const installIds = await importer.applyImport(client, plan.rows, { actorId, template });
+    const installIds = await importer.applyImport(client, plan.rows, { actorId });
     if (plan.counts.skip < plan.rows.length) {
       const detail = {
         text: `${fileName}: ${formatSummary(kind, plan.counts)}`,

@@ -17,7 +17,7 @@ const OVERLONG_LINE = /^.{100001}/m;
  * @property {string} key
  * @property {string[]} names Accepted header names; messages use the first.
  * @property {boolean} [isRequired] The header must have this column, and no cell may be empty.
- * @property {(text: string) => unknown} parse Throws a `CellError` for a value that it refuses.
+ * @property {(text: string) => unknown} parse Throws a `CellError` for a value that it rejects.
  */
 
 /** A problem that makes the whole file unreadable. */
@@ -140,7 +140,7 @@ function findWidthError(cells, headerWidth, fields) {
   return `The header has ${headerWidth} cells, but this row has ${cells.length}. ${advice}`;
 }
 
-/** @returns {object | null} `null` when a cell was refused, which adds to `errors` */
+/** @returns {object | null} `null` when a cell was rejected, which adds to `errors` */
 function parseRow(record, rowNumber, fields, errors) {
   const row = { rowNumber };
   let isValid = true;
@@ -205,7 +205,7 @@ export async function readTable(content, columns) {
       addRecord(records[index], firstRowNumber + index);
     }
     if (errors.isFull()) break;
-    // The server keeps answering phones while it reads a large file.
+    // Yields to the event loop, so that a large file does not block other requests.
     await setImmediate();
   }
   if (rows.length + errors.getAll().length === 0) {

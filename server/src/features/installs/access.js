@@ -1,15 +1,9 @@
-import { canChangeDevices, isInstallOpen } from '../../../domain/editing.js';
+import { isInstallReturned } from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { getTemplateSteps } from '../templates/service.js';
 import { findInstall, listOpenFlags } from './queries.js';
 
-export function assertDevicesChangeable(install) {
-  if (!canChangeDevices(install.status)) {
-    throw createLockedError(install);
-  }
-}
-
-/** Only a former assignee learns that an install that isn't theirs exists. */
+/** Throws unless the account is the assignee. Only a former assignee is told that the install exists. */
 export function assertAssignee(install, accountId) {
   if (install?.technicianId === accountId) {
     return;
@@ -24,17 +18,12 @@ export async function getAssignedInstall(client, { accountId, installId }) {
   return install;
 }
 
-/** Returns the refusal for an edit that the install's status does not allow. */
-export function createLockedError({ status }) {
-  return new AppError(isInstallOpen(status) ? 'step_not_editable' : 'install_read_only');
-}
-
-/** Returns the first argument of `isStepEditable`, which reads flags only of a returned install. */
+/** Returns the `EditingState` of the write guards. Only a returned install's flags affect them. */
 export async function getEditingState(context, client, install) {
   return {
     status: install.status,
     steps: await getTemplateSteps(context, client, install.templateVersion),
-    flags: install.status === 'returned' ? await listOpenFlags(client, install.id) : [],
+    flags: isInstallReturned(install.status) ? await listOpenFlags(client, install.id) : [],
   };
 }
 

@@ -1,6 +1,13 @@
+import {
+  ACTIVE_STATUSES,
+  INSTALL_STATUS,
+  isInstallActive,
+} from '../../../domain/install-status.js';
 import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
 import { SITE_MATCHES_SEARCH } from '../sites/queries.js';
 
+const IS_ACTIVE = `installs.status = ANY ('{${ACTIVE_STATUSES}}')`;
+const IS_AWAITING_REVIEW = `installs.status = '${INSTALL_STATUS.SUBMITTED}'`;
 const DEVICES_OF_INSTALL = 'devices WHERE install_id = installs.id AND removed_at IS NULL';
 
 const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
@@ -8,7 +15,7 @@ const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   installs.last_contact_at AS "lastContactAt", sites.name AS "siteName", sites.city,
   installs.reviewed_at IS NOT NULL AS "wasReviewed",
   (SELECT display_name FROM accounts WHERE id = installs.technician_id) AS "technicianName",
-  installs.status <> 'approved' AND NOT EXISTS (
+  ${IS_ACTIVE} AND NOT EXISTS (
     SELECT FROM accounts WHERE id = installs.technician_id AND role = 'technician' AND is_active
   ) AS "needsReassignment",
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL}) AS "deviceCount",
@@ -30,7 +37,7 @@ export function listInstalls(client, { search, status, technicianId, siteId, ...
         AND ($4::uuid IS NULL OR installs.site_id = $4)`,
       values: [toSearchPattern(search), status, technicianId, siteId],
       sortKeys: ['installs.scheduled_date', 'installs.id'],
-      isDescending: !status || status === 'approved',
+      isDescending: !isInstallActive(status),
     },
     position,
   );
@@ -43,7 +50,7 @@ export function listReviewQueue(client, { search, ...position }) {
     {
       columns: SUMMARY_COLUMNS,
       from: INSTALLS_WITH_SITES,
-      where: `installs.status = 'submitted' AND ${SITE_MATCHES_SEARCH}`,
+      where: `${IS_AWAITING_REVIEW} AND ${SITE_MATCHES_SEARCH}`,
       values: [toSearchPattern(search)],
       sortKeys: ['installs.submitted_at', 'installs.id'],
     },
@@ -64,7 +71,7 @@ export async function getQueueCounts(client, limit) {
   const { rows } = await client.query(
     `SELECT
        (SELECT count(*)::int FROM (
-          SELECT FROM installs WHERE status = 'submitted' ORDER BY submitted_at LIMIT $1
+          SELECT FROM installs WHERE ${IS_AWAITING_REVIEW} ORDER BY submitted_at LIMIT $1
         ) AS queue) AS "reviewCount",
        (SELECT count(*)::int FROM (
           SELECT FROM questions WHERE escalated AND status = 'open' ORDER BY created_at LIMIT $1

@@ -1,9 +1,11 @@
+import { ACTIVE_STATUSES, INSTALL_STATUS } from '../../../domain/install-status.js';
+
 const APPROVED_INSTALL_LISTING_DAYS = 30;
 
 const INSTALL_COLUMNS = `id, site_id AS "siteId", technician_id AS "technicianId",
   former_technician_ids AS "formerTechnicianIds", scheduled_date AS "scheduledDate", status,
   template_version AS "templateVersion", revision, review_comment AS "reviewComment",
-  signature_updated_at AS "signatureUpdatedAt"`;
+  submitted_at AS "submittedAt", signature_updated_at AS "signatureUpdatedAt"`;
 
 /** SQL for the API's Install, given `installs i`. */
 export const INSTALL_JSON = `json_build_object(
@@ -31,10 +33,7 @@ export async function findInstall(client, installId) {
   return rows[0] ?? null;
 }
 
-/**
- * Returns the install, or null, and locks it until the transaction ends. Every write to an install
- * or its records takes this lock first, so writes to one install run one at a time.
- */
+/** Returns the install, or null, and locks it until the transaction ends. */
 export async function lockInstall(client, installId) {
   const { rows } = await client.query({
     name: 'lock-install',
@@ -59,10 +58,10 @@ export async function listAssignedInstalls(client, technicianId) {
     `SELECT ${INSTALL_JSON} AS install
      FROM installs i
      WHERE i.technician_id = $1
-       AND (i.status IN ('assigned', 'in_progress', 'submitted', 'returned')
-         OR i.status = 'approved' AND i.reviewed_at > now() - make_interval(days => $2))
+       AND (i.status = ANY ($2)
+         OR i.status = $3 AND i.reviewed_at > now() - make_interval(days => $4))
      ORDER BY i.scheduled_date, i.id`,
-    [technicianId, APPROVED_INSTALL_LISTING_DAYS],
+    [technicianId, ACTIVE_STATUSES, INSTALL_STATUS.APPROVED, APPROVED_INSTALL_LISTING_DAYS],
   );
   return rows.map(({ install }) => install);
 }
@@ -76,16 +75,13 @@ export async function updateLastContact(client, installId) {
   );
 }
 
-/** Increments the revision, records the contact, and starts an install that is only assigned. */
-export async function markInstallEdited(client, installId) {
+/** Sets the status, records the contact, and returns the new revision. */
+export async function markInstallEdited(client, installId, status) {
   const { rows } = await client.query({
     name: 'mark-install-edited',
-    text: `UPDATE installs
-           SET revision = revision + 1, last_contact_at = now(),
-             status = CASE status WHEN 'assigned' THEN 'in_progress' ELSE status END
-           WHERE id = $1
-           RETURNING revision`,
-    values: [installId],
+    text: `UPDATE installs SET status = $2, revision = revision + 1, last_contact_at = now()
+           WHERE id = $1 RETURNING revision`,
+    values: [installId, status],
   });
   return rows[0].revision;
 }
@@ -99,13 +95,23 @@ export async function listOpenFlags(client, installId) {
   return rows;
 }
 
-/** Moves the install to review and closes its flags. */
 export async function markInstallSubmitted(client, installId) {
   await client.query(
-    `WITH closed_flags AS (
-       UPDATE flags SET closed_at = now() WHERE install_id = $1 AND closed_at IS NULL)
-     UPDATE installs SET status = 'submitted', submitted_at = now(), review_comment = NULL
-     WHERE id = $1`,
-    [installId],
+    'UPDATE installs SET status = $2, submitted_at = now(), review_comment = NULL WHERE id = $1',
+    [installId, INSTALL_STATUS.SUBMITTED],
   );
+}
+
+export async function markInstallReviewed(client, { installId, decision, comment }) {
+  await client.query(
+    'UPDATE installs SET status = $2, review_comment = $3, reviewed_at = now() WHERE id = $1',
+    [installId, decision, comment],
+  );
+}
+
+export async function updateSignatureTime(client, installId, updatedAt) {
+  await client.query('UPDATE installs SET signature_updated_at = $2 WHERE id = $1', [
+    installId,
+    updatedAt,
+  ]);
 }

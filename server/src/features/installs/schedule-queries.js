@@ -1,13 +1,20 @@
-/** @returns {Promise<string | null>} the install's id, or `null` when no template is published */
-export async function insertInstall(client, { id, siteId, technicianId, scheduledDate }) {
-  const { rows } = await client.query(
-    `INSERT INTO installs (id, site_id, technician_id, scheduled_date, template_version)
-     SELECT coalesce($1, gen_random_uuid()), $2, $3, $4, version
-     FROM template_versions ORDER BY version DESC LIMIT 1
-     RETURNING id`,
-    [id, siteId, technicianId, scheduledDate],
+export async function insertInstalls(client, installs, templateVersion) {
+  await client.query(
+    `INSERT INTO installs (id, site_id, technician_id, scheduled_date, import_key, template_version)
+     SELECT install.*, $2 FROM json_to_recordset($1) AS install (
+       id uuid, "siteId" uuid, "technicianId" uuid, "scheduledDate" date, "importKey" text)`,
+    [JSON.stringify(installs), templateVersion],
   );
-  return rows[0]?.id ?? null;
+}
+
+/** Sets the import key of each install that has none, such as one that was created in the office. */
+export async function linkImportKeys(client, links) {
+  await client.query(
+    `UPDATE installs SET import_key = "importKey"
+     FROM json_to_recordset($1) AS link ("installId" uuid, "importKey" text)
+     WHERE id = "installId" AND import_key IS NULL`,
+    [JSON.stringify(links)],
+  );
 }
 
 export async function updateTechnician(client, installId, technicianId) {

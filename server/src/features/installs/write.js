@@ -1,3 +1,4 @@
+import { getNextStatus, isInstallStarted } from '../../../domain/install-status.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
@@ -10,29 +11,49 @@ import { insertIdempotencyKey } from './write-queries.js';
  * @typedef {object} InstallWrite
  * @property {import('pg').PoolClient} client in the transaction that holds the install's lock
  * @property {object} install as it was before the write
- * @property {boolean} isReplay the item was applied before: do no work, and return the current state
- * @property {() => Promise<void>} markEdited call when the write changes what the bundle holds
+ * @property {boolean} isReplay the key was applied before: write nothing, and return the current state
+ * @property {() => Promise<void>} markEdited call when a technician's write changes the bundle
+ *
+ * @typedef {{ accountId: string, installId: string, itemId?: string }} RequestContext `itemId` is
+ *   omitted when the written rows record it themselves
+ * @typedef {{ installId: string, actorId: string, idempotencyKey?: string }} ChangeTarget
+ * @typedef {(client: import('pg').PoolClient, install: object) =>
+ *   Promise<{ type: string, detail?: object } | null>} ApplyChange resolves with the audit event, or
+ *   with `null` when there was nothing to change
  */
 
 /**
- * Runs a technician's write in one transaction: locks the install, authorizes, records the item's
- * id, and calls `applyWrite`. A refusal that `applyWrite` throws rolls the item's id back too.
+ * Locks the install, authorizes, and records the idempotency key, in the caller's transaction. Every
+ * write to an install or its records starts here, so writes to one install run one at a time.
+ */
+async function beginInstallWrite(client, { installId, idempotencyKey, authorize }) {
+  const install = await lockInstall(client, installId);
+  authorize(install);
+  const isReplay =
+    Boolean(idempotencyKey) && !(await insertIdempotencyKey(client, installId, idempotencyKey));
+  return { install, isReplay };
+}
+
+/**
+ * Runs a technician's write in one transaction. An error from `applyWrite` also rolls back the
+ * item's id, so a retry is evaluated again.
  * @template T
- * @param {{ accountId: string, installId: string, itemId?: string }} requestContext `itemId` is omitted
- *   when the written rows record it themselves
+ * @param {RequestContext} requestContext
  * @param {(write: InstallWrite) => Promise<T>} applyWrite
  * @returns {Promise<T & { revision: number }>}
  */
 export function withInstallWrite({ pool }, { accountId, installId, itemId }, applyWrite) {
   return withTransaction(pool, async (client) => {
-    const install = await lockInstall(client, installId);
-    assertAssignee(install, accountId);
-    const isReplay = Boolean(itemId) && !(await insertIdempotencyKey(client, installId, itemId));
+    const { install, isReplay } = await beginInstallWrite(client, {
+      installId,
+      idempotencyKey: itemId,
+      authorize: (lockedInstall) => assertAssignee(lockedInstall, accountId),
+    });
 
     let { revision } = install;
     async function markEdited() {
-      revision = await markInstallEdited(client, installId);
-      if (install.status === 'assigned') {
+      revision = await markInstallEdited(client, installId, getNextStatus(install.status, 'edit'));
+      if (!isInstallStarted(install.status)) {
         await recordAuditEvent(client, { type: 'started', actorId: accountId, installId });
       }
     }
@@ -43,24 +64,29 @@ export function withInstallWrite({ pool }, { accountId, installId, itemId }, app
 }
 
 /**
- * Runs one change by the office under the install's lock. The revision and the audit row commit
- * with it, and the technician's phone is notified after the commit.
- * @param {{ installId: string, actorId: string, idempotencyKey?: string }} target a key that was
- *   applied before changes nothing
- * @param {(client: import('pg').PoolClient, install: object) =>
- *   Promise<{ type: string, detail?: object } | null>} applyChange resolves with the audit event,
- *   or with `null` when there was nothing to change
+ * Applies a change by the office in the caller's transaction, with a new revision and an audit event.
+ * @param {ChangeTarget} target
+ * @param {ApplyChange} applyChange
+ * @returns {Promise<boolean>} whether the install changed; if so, publish its status after the commit
  */
-export async function changeInstall(context, { installId, actorId, idempotencyKey }, applyChange) {
-  const isChanged = await withTransaction(context.pool, async (client) => {
-    const install = requireRecord(await lockInstall(client, installId));
-    const isReplay =
-      idempotencyKey && !(await insertIdempotencyKey(client, installId, idempotencyKey));
-    const event = isReplay ? null : await applyChange(client, install);
-    if (!event) return false;
-    await incrementRevision(client, installId);
-    await recordAuditEvent(client, { ...event, installId, actorId });
-    return true;
+export async function applyInstallChange(client, { actorId, ...target }, applyChange) {
+  const { install, isReplay } = await beginInstallWrite(client, {
+    ...target,
+    authorize: requireRecord,
   });
-  if (isChanged) await publishInstallStatus(context, installId);
+  const event = isReplay ? null : await applyChange(client, install);
+  if (!event) return false;
+
+  await incrementRevision(client, install.id);
+  await recordAuditEvent(client, { ...event, installId: install.id, actorId });
+  return true;
+}
+
+/** Runs `applyInstallChange` in its own transaction, and then notifies the technician's phone. */
+export async function changeInstall(context, target, applyChange) {
+  const isChanged = await withTransaction(context.pool, (client) =>
+    applyInstallChange(client, target, applyChange),
+  );
+  if (isChanged) await publishInstallStatus(context, target.installId);
+  return isChanged;
 }

@@ -1,12 +1,14 @@
+import { deleteExpiredCredentials } from '../accounts/session-queries.js';
+import { deleteExpiredUploads } from '../imports/queries.js';
 import { removeOrphanedUploads } from '../media/cleanup.js';
-import { deleteExpiredRows } from './queries.js';
 
 const FIRST_RUN_DELAY_MS = 5 * 60 * 1000;
 const RUN_INTERVAL_MS = 6 * 60 * 60 * 1000;
 
 /** Removes expired rows and orphaned files. Safe to run on several instances at once. */
 export async function runMaintenance(context) {
-  await deleteExpiredRows(context.pool);
+  await deleteExpiredCredentials(context.pool);
+  await deleteExpiredUploads(context.pool);
   const orphanCount = await removeOrphanedUploads(context);
   context.logger.info({ orphanCount }, 'maintenance finished');
 }

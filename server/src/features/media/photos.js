@@ -1,22 +1,9 @@
-import { isStepEditable } from '../../../domain/editing.js';
-import { LIMITS } from '../../../domain/limits.js';
-import { AppError } from '../../infrastructure/errors.js';
+import { findAddPhotoError } from '../../../domain/write-guards.js';
+import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { findDeviceState } from '../devices/queries.js';
-import { createLockedError, getEditingState } from '../installs/access.js';
+import { getEditingState } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
-import { findDeviceStep } from '../templates/service.js';
 import { getPhotoUploadState, insertMedia } from './queries.js';
-
-/** @param {object} device from `findDeviceState` */
-export async function assertPhotoStepEditable(context, { client, install }, device, stepId) {
-  const editingState = await getEditingState(context, client, install);
-  if (findDeviceStep(editingState.steps, device, stepId)?.kind !== 'photo') {
-    throw new AppError('step_not_found', { stepId });
-  }
-  if (!isStepEditable(editingState, device.id, stepId)) {
-    throw createLockedError(install);
-  }
-}
 
 /** Stores a photo. A photo never changes, so an id that is already stored is a replay. */
 export async function applyPhoto(context, write, photo) {
@@ -36,13 +23,8 @@ export async function applyPhoto(context, write, photo) {
     await insertTombstone(client, installId, photo.id);
     return { outcome: 'deleted', unusedFileNames: [fileName] };
   }
-  if (!device) {
-    throw new AppError('device_not_found', { deviceId });
-  }
-  await assertPhotoStepEditable(context, write, device, photo.stepId);
-  if (stepPhotoCount >= LIMITS.photosPerStep) {
-    throw new AppError('too_many_photos', { limit: LIMITS.photosPerStep });
-  }
+  const editingState = await getEditingState(context, client, write.install);
+  assertNoError(findAddPhotoError(editingState, device, photo, stepPhotoCount + 1));
 
   await insertMedia(client, photo);
   await write.markEdited();

@@ -31,7 +31,7 @@ export async function insertMedia(client, media) {
   });
 }
 
-/** Reads, in one statement, what an upload needs to know about its id and its step. */
+/** Reads, in one statement, the stored state of an upload's id, and its step's photo count. */
 export async function getPhotoUploadState(client, { installId, id, deviceId, stepId }) {
   const { rows } = await client.query({
     name: 'get-photo-upload-state',
@@ -49,13 +49,21 @@ export async function deleteMediaRow(client, installId, mediaId) {
   await client.query('DELETE FROM media WHERE install_id = $1 AND id = $2', [installId, mediaId]);
 }
 
+/** Returns the file names that are no longer referenced. */
+export async function deleteDevicePhotos(client, installId, deviceId) {
+  const { rows } = await client.query(
+    'DELETE FROM media WHERE install_id = $1 AND device_id = $2 RETURNING file_name AS "fileName"',
+    [installId, deviceId],
+  );
+  return rows.map(({ fileName }) => fileName);
+}
+
 /** Replaces the install's signature. Returns the file names that are no longer referenced. */
 export async function replaceSignature(client, signature) {
   const { rows } = await client.query(
-    `WITH updated_install AS (UPDATE installs SET signature_updated_at = $2 WHERE id = $1)
-     DELETE FROM media WHERE install_id = $1 AND kind = 'signature'
+    `DELETE FROM media WHERE install_id = $1 AND kind = 'signature'
      RETURNING file_name AS "fileName"`,
-    [signature.installId, signature.updatedAt],
+    [signature.installId],
   );
   await insertMedia(client, signature);
   return rows.map(({ fileName }) => fileName);

@@ -1,13 +1,13 @@
-import { isInstallOpen } from '../../../domain/editing.js';
 import { getMediaKey } from '../../../domain/media-key.js';
-import { AppError } from '../../infrastructure/errors.js';
+import { findDeletePhotoError, findInstallWriteError } from '../../../domain/write-guards.js';
+import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { findDeviceState } from '../devices/queries.js';
-import { createLockedError, getAssignedInstall } from '../installs/access.js';
+import { getAssignedInstall, getEditingState } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { withInstallWrite } from '../installs/write.js';
 import { removeUploads } from './cleanup.js';
 import { checkImage } from './image-check.js';
-import { applyPhoto, assertPhotoStepEditable } from './photos.js';
+import { applyPhoto } from './photos.js';
 import { deleteMediaRow, findMedia } from './queries.js';
 import { applySignature } from './signatures.js';
 
@@ -45,16 +45,17 @@ async function deleteStoredMedia(context, write, media) {
     if (device.isRemoved) {
       return [];
     }
-    await assertPhotoStepEditable(context, write, device, media.stepId);
-  } else if (!isInstallOpen(install.status)) {
-    throw createLockedError(install);
+    const editingState = await getEditingState(context, client, install);
+    assertNoError(findDeletePhotoError(editingState, device, media));
+  } else {
+    assertNoError(findInstallWriteError(install));
   }
   await deleteMediaRow(client, install.id, media.id);
   await write.markEdited();
   return [media.fileName];
 }
 
-/** Deletes a photo or a signature. An id that is not known yet gets a tombstone too. */
+/** Deletes a photo or a signature. An unknown id also gets a tombstone. */
 export async function deleteMedia(context, requestContext, mediaId) {
   const { revision, fileNames } = await withInstallWrite(context, requestContext, async (write) => {
     await insertTombstone(write.client, requestContext.installId, mediaId);

@@ -1,7 +1,7 @@
-import { isInstallOpen } from '../../../domain/editing.js';
-import { AppError } from '../../infrastructure/errors.js';
+import { findInstallWriteError } from '../../../domain/write-guards.js';
+import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { createLockedError } from '../installs/access.js';
+import { updateSignatureTime } from '../installs/queries.js';
 import { hasTombstone } from '../installs/write-queries.js';
 import { findMedia, replaceSignature } from './queries.js';
 
@@ -22,11 +22,10 @@ export async function applySignature({ client, install, markEdited }, signature)
   if (signatureUpdatedAt && new Date(signature.updatedAt) <= signatureUpdatedAt) {
     return { outcome: stored ? 'applied' : 'superseded', unusedFileNames };
   }
-  if (!isInstallOpen(install.status)) {
-    throw createLockedError(install);
-  }
+  assertNoError(findInstallWriteError(install));
 
   const replacedFileNames = await replaceSignature(client, signature);
+  await updateSignatureTime(client, install.id, signature.updatedAt);
   await markEdited();
   if (!stored) {
     await recordAuditEvent(client, {

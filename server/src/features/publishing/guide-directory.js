@@ -90,7 +90,7 @@ export async function inspectGuideDirectory(directory) {
       return { ...source, images: await renderImages(directory, source) };
     }),
   );
-  // Reversed, so that the first file with an id keeps it.
+  // Reversed, so that the map holds the first file with each id.
   const sourcesById = new Map(
     sources.toReversed().map((source) => [source.frontMatter.id, source]),
   );

@@ -12,7 +12,7 @@ function formatProblem({ file, field, message }) {
   return [file, field, message].filter(Boolean).join(': ');
 }
 
-/** Refuses a publication. Its message lists every problem, one per line. */
+/** Rejects a publication. Its message lists every problem, one per line. */
 export class ContentError extends Error {
   /** @param {Problem[]} problems */
   constructor(problems) {

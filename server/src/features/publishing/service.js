@@ -1,13 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { withTransaction } from '../../infrastructure/database/transaction.js';
+import { acquireAdvisoryLock, withTransaction } from '../../infrastructure/database/transaction.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { findLatestGuide, insertGuide } from '../guide/queries.js';
 import { findLatestTemplate, insertTemplate, listTemplatesInUse } from '../templates/queries.js';
 import { inspectGuideDirectory } from './guide-directory.js';
 import { assertNoProblems } from './problems.js';
-import { lockPublishing } from './queries.js';
 import { getSectionLinks } from './step-rules.js';
 import { inspectTemplateFile } from './template-file.js';
+
+/** Serializes publications, because the guide and the templates are checked against each other. */
+function lockPublishing(client) {
+  return acquireAdvisoryLock(client, 'publishing');
+}
 
 function findBrokenLinks(file, sectionLinks, guide) {
   if (!guide && sectionLinks.length > 0) {

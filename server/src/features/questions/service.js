@@ -71,7 +71,7 @@ export function escalateQuestion(context, requestContext, question) {
   });
 }
 
-/** Replies to an open question. Of two replies at once, the second is refused. */
+/** Replies to an open question. Of two concurrent replies, the second is rejected. */
 export async function replyToQuestion(context, { questionId, reply, ...target }) {
   const { installId, actorId } = target;
   await changeInstall(context, target, async (client) => {

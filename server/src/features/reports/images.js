@@ -22,7 +22,7 @@ function resizeImage(filePath, pixels) {
     .flatten({ background: '#FFFFFF' });
 }
 
-/** One damaged file leaves a marked gap in the report instead of preventing it. */
+/** Resolves with `null` for a file that cannot be decoded, which the report marks as missing. */
 async function encodeImage({ logger }, pipeline, fileName) {
   try {
     return await pipeline.toBuffer();

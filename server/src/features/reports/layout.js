@@ -144,7 +144,7 @@ function sumHeights(blocks) {
   return blocks.reduce((height, block) => height + block.height, 0);
 }
 
-/** Only text is ever long. It starts wherever a quarter of a page is free, and runs on. */
+/** Only a text block exceeds a page. It starts where a quarter of a page is free, and then overflows. */
 function getOpeningHeight(blocks) {
   return blocks.reduce(
     (sum, { height }) => sum + (height > MAX_UNBROKEN_HEIGHT ? PAGE_HEIGHT / 4 : height),

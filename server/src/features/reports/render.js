@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { groupByEquipmentType } from '../../../domain/equipment.js';
+import { isInstallApproved } from '../../../domain/install-status.js';
 import { createDeviceBlocks } from './device-section.js';
 import { formatDate, formatInstant } from './format.js';
 import { createFlow, createSpacer, drawRule, drawSingleLine, joinBlocks } from './layout.js';
@@ -72,7 +73,7 @@ function drawMarginLine(document, y, leftText, rightText) {
 function drawHeadersAndFooters(document, { install, createdAt }, continuedTitles) {
   const pageCount = document.bufferedPageRange().count;
   const header = `${install.site.name} · ${formatDate(install.scheduledDate)}`;
-  const name = install.status === 'approved' ? 'handover report' : 'draft handover report';
+  const name = isInstallApproved(install.status) ? 'handover report' : 'draft handover report';
   const footer = `Lineset ${name} · Created ${formatInstant(createdAt)}`;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     document.switchToPage(pageIndex);
@@ -99,7 +100,7 @@ async function addDeviceSections(document, flow, { evaluation, photosByDeviceId 
       ]);
     }
     flow.addSection(blocks, { title: label, gap: 14, isKeptTogether: true });
-    // The server keeps answering phones while it renders a large install.
+    // Yields to the event loop, so that a large install does not block other requests.
     await setImmediate();
   }
 }

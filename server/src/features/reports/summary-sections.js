@@ -1,4 +1,5 @@
 import { groupByEquipmentType } from '../../../domain/equipment.js';
+import { isInstallApproved } from '../../../domain/install-status.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../../infrastructure/labels.js';
 import { formatDate, formatInstant, formatStepValue } from './format.js';
 import {
@@ -39,7 +40,7 @@ function createLabelledRow(document, labelLines, valueLines) {
 }
 
 function createStatusNotice(document, { install, reviews }) {
-  if (install.status !== 'approved') {
+  if (!isInstallApproved(install.status)) {
     const text = DRAFT_REASONS[install.status];
     return createNotice(document, { tone: 'warning', title: 'Draft: not yet approved', text });
   }
@@ -182,7 +183,7 @@ export function createReviewBlocks(document, { reviews }) {
     return [createMutedParagraph(document, 'The install team has not reviewed this install yet.')];
   }
   return reviews.map(({ decision, comment, reviewerName, createdAt }) => {
-    const isApproved = decision === 'approved';
+    const isApproved = isInstallApproved(decision);
     const style = { ...TEXT_STYLES.strong, color: isApproved ? COLORS.success : COLORS.text };
     return createLabelledRow(
       document,

@@ -1,10 +1,7 @@
-/** Stores a decision, with the work that it applies to, and sets the install's status. */
+/** Stores a decision, with a snapshot of the answers and photos that it applies to. */
 export async function insertReview(client, { installId, reviewerId, decision, comment, snapshot }) {
   const { rows } = await client.query(
-    `WITH decided_install AS (
-       UPDATE installs SET status = $3, review_comment = $4, reviewed_at = now() WHERE id = $1
-     )
-     INSERT INTO reviews (install_id, reviewer_id, decision, comment, snapshot)
+    `INSERT INTO reviews (install_id, reviewer_id, decision, comment, snapshot)
      VALUES ($1, $2, $3, $4, $5) RETURNING id`,
     [installId, reviewerId, decision, comment, JSON.stringify(snapshot)],
   );
@@ -17,6 +14,15 @@ export async function insertFlags(client, { installId, actorId, kind, reviewId =
      SELECT $1, $2, $3, $4, "deviceId", "stepId", comment
      FROM json_to_recordset($5) AS flag ("deviceId" uuid, "stepId" text, comment text)`,
     [installId, actorId, kind, reviewId, JSON.stringify(flags)],
+  );
+}
+
+/** Closes the open flags of an install, or of one of its devices. */
+export async function closeFlags(client, installId, deviceId = null) {
+  await client.query(
+    `UPDATE flags SET closed_at = now()
+     WHERE install_id = $1 AND ($2::uuid IS NULL OR device_id = $2) AND closed_at IS NULL`,
+    [installId, deviceId],
   );
 }
 

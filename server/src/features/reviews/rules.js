@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { evaluateInstall } from '../../../domain/evaluation.js';
+import { canSendAdvice } from '../../../domain/install-status.js';
 
 /**
  * A device can get advice while the technician is on site, once it is commissioned and its photos
@@ -9,7 +10,7 @@ import { evaluateInstall } from '../../../domain/evaluation.js';
  */
 export function canAdviseOnDevice(status, { device, steps }) {
   return (
-    status === 'in_progress' &&
+    canSendAdvice(status) &&
     device.commissionState === 'commissioned' &&
     !steps.some(({ step, isBlank }) => step.kind === 'photo' && isBlank)
   );

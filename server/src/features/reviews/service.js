@@ -1,8 +1,14 @@
 import { evaluateInstall } from '../../../domain/evaluation.js';
+import {
+  canSendAdvice,
+  getNextStatus,
+  isAwaitingReview,
+  isReviewDecided,
+} from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { assertStatus } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
-import { findInstallSummary } from '../installs/list-queries.js';
+import { markInstallReviewed } from '../installs/queries.js';
 import { changeInstall } from '../installs/write.js';
 import { closeAdviceFlag, insertFlags, insertReview, listReviews } from './queries.js';
 import { canAdviseOnDevice } from './rules.js';
@@ -14,17 +20,16 @@ import { canAdviseOnDevice } from './rules.js';
  * @property {string} installId
  * @property {string} actorId
  * @property {string | null} [comment]
- * @property {string} [submittedAt] the ISO instant of the submission that the reviewer looked at;
- *   when given, a decision on any other submission is refused
+ * @property {string} [submittedAt] the ISO instant of the submission that the reviewer's page showed;
+ *   when given, a decision on any other submission is rejected
  */
 
 async function assertAwaitingDecision(client, install, submittedAt) {
-  if (install.status === 'approved' || install.status === 'returned') {
+  if (isReviewDecided(install.status)) {
     throw new AppError('already_decided', (await listReviews(client, install.id)).at(-1));
   }
-  assertStatus(install, (status) => status === 'submitted', 'approve or return it');
-  const summary = await findInstallSummary(client, install.id);
-  if (submittedAt && submittedAt !== summary.submittedAt.toISOString()) {
+  assertStatus(install, isAwaitingReview, 'approve or return it');
+  if (submittedAt && submittedAt !== install.submittedAt.toISOString()) {
     throw new AppError('submission_changed');
   }
 }
@@ -38,7 +43,7 @@ function requireFlaggedDevice(evaluation, { deviceId, stepId }) {
   return deviceEvaluation;
 }
 
-function decideInstall(context, { submittedAt, decision, comment, flags, ...target }) {
+function decideInstall(context, { submittedAt, event, comment, flags, ...target }) {
   const { installId, actorId } = target;
   return changeInstall(context, target, async (client, install) => {
     await assertAwaitingDecision(client, install, submittedAt);
@@ -46,6 +51,8 @@ function decideInstall(context, { submittedAt, decision, comment, flags, ...targ
     const evaluation = evaluateInstall(bundle);
     flags.forEach((flag) => requireFlaggedDevice(evaluation, flag));
 
+    const decision = getNextStatus(install.status, event);
+    await markInstallReviewed(client, { installId, decision, comment });
     const reviewId = await insertReview(client, {
       installId,
       reviewerId: actorId,
@@ -60,13 +67,13 @@ function decideInstall(context, { submittedAt, decision, comment, flags, ...targ
 
 /** @param {Decision} approval */
 export function approveInstall(context, { comment = null, ...approval }) {
-  return decideInstall(context, { ...approval, decision: 'approved', comment, flags: [] });
+  return decideInstall(context, { ...approval, event: 'approve', comment, flags: [] });
 }
 
 /** @param {Decision & { comment: string, flags: Flag[] }} rejection */
 export async function returnInstall(context, rejection) {
   if (rejection.flags.length === 0) throw new AppError('flag_required');
-  await decideInstall(context, { ...rejection, decision: 'returned' });
+  await decideInstall(context, { ...rejection, event: 'return' });
 }
 
 /**
@@ -77,7 +84,7 @@ export function flagStep(context, { deviceId, stepId, comment, ...target }) {
   const { installId, actorId } = target;
   const flag = { deviceId, stepId, comment };
   return changeInstall(context, target, async (client, install) => {
-    assertStatus(install, (status) => status === 'in_progress', 'send advice');
+    assertStatus(install, canSendAdvice, 'send advice');
     const evaluation = evaluateInstall(await getBundle(client, installId));
     const deviceEvaluation = requireFlaggedDevice(evaluation, flag);
     if (!canAdviseOnDevice(install.status, deviceEvaluation)) {
@@ -89,7 +96,7 @@ export function flagStep(context, { deviceId, stepId, comment, ...target }) {
   });
 }
 
-/** Takes advice off the phone. The flags of a return cannot be withdrawn. */
+/** Closes an advice flag. The flags of a return cannot be withdrawn. */
 export function withdrawAdvice(context, { flagId, ...target }) {
   return changeInstall(context, target, async (client, install) => {
     const flag = await closeAdviceFlag(client, install.id, flagId);

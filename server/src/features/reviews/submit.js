@@ -1,5 +1,5 @@
-import { isInstallOpen } from '../../../domain/editing.js';
 import { evaluateInstall } from '../../../domain/evaluation.js';
+import { INSTALL_STATUS, isInstallOpen } from '../../../domain/install-status.js';
 import { findSubmitBlockers } from '../../../domain/submit.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
@@ -8,6 +8,7 @@ import { publishInstallStatus } from '../installs/notifications.js';
 import { markInstallSubmitted } from '../installs/queries.js';
 import { withInstallWrite } from '../installs/write.js';
 import { listMissingMediaIds } from '../media/queries.js';
+import { closeFlags } from './queries.js';
 
 async function assertSubmittable(client, installId, { photoIds, signatureId }) {
   const bundle = await getBundle(client, installId);
@@ -36,8 +37,9 @@ export async function submitInstall(context, requestContext, uploads) {
     await assertSubmittable(client, installId, uploads);
     await write.markEdited();
     await markInstallSubmitted(client, installId);
+    await closeFlags(client, installId);
     await recordAuditEvent(client, { type: 'submitted', actorId: accountId, installId });
-    return { status: 'submitted', reviewComment: null };
+    return { status: INSTALL_STATUS.SUBMITTED, reviewComment: null };
   });
   await publishInstallStatus(context, installId);
   return { id: installId, ...state };

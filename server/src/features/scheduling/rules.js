@@ -1,9 +1,6 @@
-/** A submitted install can still be reassigned, so that a return reaches someone else. */
-export function canChangeAssignment(status) {
-  return status !== 'approved';
-}
+import { isInstallStarted } from '../../../domain/install-status.js';
 
-/** Once a phone has downloaded the install, it may hold work that the server has not received. */
+/** Returns whether a phone has downloaded the install, and so may have edits that the server lacks. */
 export function mayHaveUnsyncedEdits({ status, lastContactAt }) {
-  return status !== 'assigned' || lastContactAt !== null;
+  return isInstallStarted(status) || lastContactAt !== null;
 }

@@ -1,26 +1,36 @@
-import { canChangeDevices } from '../../../domain/editing.js';
+import { randomUUID } from 'node:crypto';
+import { canChangeAssignment, canChangeDevices } from '../../../domain/install-status.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
-import { findActiveTechnician } from '../accounts/list-queries.js';
-import { recordAuditEvent } from '../audit/queries.js';
+import { listActiveTechnicians } from '../accounts/list-queries.js';
+import { recordAuditEvents } from '../audit/queries.js';
 import { countDevices, insertPlannedDevices } from '../devices/queries.js';
 import { assertStatus } from '../installs/access.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { findInstall } from '../installs/queries.js';
 import {
-  insertInstall,
+  insertInstalls,
   updateScheduledDate,
   updateTechnician,
 } from '../installs/schedule-queries.js';
 import { changeInstall } from '../installs/write.js';
-import { findSite, lockSite } from '../sites/queries.js';
-import { canChangeAssignment } from './rules.js';
+import { lockSite } from '../sites/queries.js';
+import { findLatestTemplate } from '../templates/queries.js';
 
-async function requireTechnician(client, technicianId) {
-  const technician = await findActiveTechnician(client, technicianId);
-  if (!technician) throw new AppError('technician_unavailable');
-  return technician;
+/**
+ * @typedef {{ id?: string, siteId: string, technicianId: string, scheduledDate: string,
+ *   importKey?: string, devices: { equipmentType: string, label: string }[] }} InstallPlan
+ */
+
+/** Returns a function from an account id to its name, which throws unless it is an active technician. */
+async function loadTechnicianNames(client) {
+  const technicians = await listActiveTechnicians(client);
+  const namesById = new Map(technicians.map(({ id, displayName }) => [id, displayName]));
+  return (technicianId) => {
+    if (!namesById.has(technicianId)) throw new AppError('technician_unavailable');
+    return namesById.get(technicianId);
+  };
 }
 
 function assertDeviceCount(deviceCount) {
@@ -30,21 +40,42 @@ function assertDeviceCount(deviceCount) {
 }
 
 /**
- * Creates an install on the newest template version, in the caller's transaction.
- * @param {{ siteId: string, technicianId: string, scheduledDate: string, actorId?: string,
- *   id?: string, devices: { equipmentType: string, label: string }[] }} plan
- * @returns {Promise<{ id: string, devices: { id: string, equipmentType: string, label: string }[] }>}
+ * Creates installs on the newest template version, in the caller's transaction.
+ * @param {InstallPlan[]} plans
+ * @param {string | null} actorId
+ * @returns {Promise<InstallPlan[]>} the plans, with the ids of each install and device
  */
-export async function createInstall(client, { devices, actorId, ...assignment }) {
-  assertDeviceCount(devices.length);
-  requireRecord(await findSite(client, assignment.siteId));
-  const technician = await requireTechnician(client, assignment.technicianId);
-  const installId = await insertInstall(client, assignment);
-  if (!installId) throw new AppError('template_missing');
+export async function createInstalls(client, plans, actorId) {
+  plans.forEach(({ devices }) => assertDeviceCount(devices.length));
+  const getTechnicianName = await loadTechnicianNames(client);
+  const installs = plans.map(({ id = randomUUID(), devices, ...plan }) => ({
+    ...plan,
+    id,
+    devices: devices.map(({ equipmentType, label }) => ({
+      id: randomUUID(),
+      equipmentType,
+      label,
+    })),
+  }));
+  const events = installs.map(({ id: installId, technicianId }) => ({
+    type: 'assigned',
+    installId,
+    actorId,
+    detail: { text: getTechnicianName(technicianId) },
+  }));
+  const template = await findLatestTemplate(client);
+  if (!template) throw new AppError('template_missing');
 
-  const detail = { text: technician.displayName };
-  await recordAuditEvent(client, { type: 'assigned', installId, actorId, detail });
-  return { id: installId, devices: await insertPlannedDevices(client, installId, devices) };
+  await insertInstalls(client, installs, template.version);
+  await insertPlannedDevices(client, installs);
+  await recordAuditEvents(client, events);
+  return installs;
+}
+
+/** @param {InstallPlan & { actorId?: string }} plan */
+export async function createInstall(client, { actorId, ...plan }) {
+  const [install] = await createInstalls(client, [plan], actorId);
+  return install;
 }
 
 /**
@@ -54,7 +85,7 @@ export async function createInstall(client, { devices, actorId, ...assignment })
  */
 export async function assignInstall(context, plan) {
   const { id } = await withTransaction(context.pool, async (client) => {
-    await lockSite(client, plan.siteId);
+    requireRecord(await lockSite(client, plan.siteId));
     return (await findInstall(client, plan.id)) ?? createInstall(client, plan);
   });
   await publishInstallStatus(context, id);
@@ -70,14 +101,14 @@ export function rescheduleInstall(context, { scheduledDate, ...target }) {
   });
 }
 
-/** Work that has reached the server stays with the install. */
+/** Changes the assignee. The answers and media that the server has are kept. */
 export function reassignInstall(context, { technicianId, ...target }) {
   return changeInstall(context, target, async (client, install) => {
     assertStatus(install, canChangeAssignment, 'reassign it');
     if (install.technicianId === technicianId) return null;
-    const technician = await requireTechnician(client, technicianId);
+    const getTechnicianName = await loadTechnicianNames(client);
+    const detail = { text: getTechnicianName(technicianId), from: install.technicianId };
     await updateTechnician(client, install.id, technicianId);
-    const detail = { text: technician.displayName, from: install.technicianId };
     return { type: 'reassigned', detail };
   });
 }
@@ -86,7 +117,7 @@ export function addPlannedDevice(context, { equipmentType, label, ...target }) {
   return changeInstall(context, target, async (client, install) => {
     assertStatus(install, canChangeDevices, 'add a device');
     assertDeviceCount((await countDevices(client, install.id)) + 1);
-    await insertPlannedDevices(client, install.id, [{ equipmentType, label }]);
+    await insertPlannedDevices(client, [{ id: install.id, devices: [{ equipmentType, label }] }]);
     return { type: 'device_added', detail: { text: label } };
   });
 }

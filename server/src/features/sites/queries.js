@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
+import { acquireAdvisoryLock } from '../../infrastructure/database/transaction.js';
 
 const SITE_COLUMNS = `id, name, address_line AS "addressLine", city, contact_name AS "contactName",
   contact_phone AS "contactPhone", access_notes AS "accessNotes"`;
@@ -30,8 +32,18 @@ export async function findSite(client, siteId) {
   return rows[0] ?? null;
 }
 
+/** Returns the site, or null, and locks it until the transaction ends. */
 export async function lockSite(client, siteId) {
-  await client.query('SELECT FROM sites WHERE id = $1 FOR NO KEY UPDATE', [siteId]);
+  const { rows } = await client.query(
+    `SELECT ${SITE_COLUMNS} FROM sites WHERE id = $1 FOR NO KEY UPDATE`,
+    [siteId],
+  );
+  return rows[0] ?? null;
+}
+
+/** Serializes the transactions that create or rename sites, so that none creates a duplicate. */
+export function lockSiteIdentities(client) {
+  return acquireAdvisoryLock(client, 'sites');
 }
 
 /** Finds a site by the name, address and city that identify it, ignoring letter case. */
@@ -44,13 +56,20 @@ export async function findSiteIdByAddress(client, { name, addressLine, city }) {
   return rows[0]?.id ?? null;
 }
 
-export async function insertSite(client, site) {
+export async function insertSites(client, sites) {
   const { rows } = await client.query(
-    `INSERT INTO sites (name, address_line, city, contact_name, contact_phone, access_notes)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${SITE_COLUMNS}`,
-    toSiteValues(site),
+    `INSERT INTO sites (id, name, address_line, city, contact_name, contact_phone, access_notes)
+     SELECT * FROM json_to_recordset($1) AS site (id uuid, name text, "addressLine" text,
+       city text, "contactName" text, "contactPhone" text, "accessNotes" text)
+     RETURNING ${SITE_COLUMNS}`,
+    [JSON.stringify(sites)],
   );
-  return rows[0];
+  return rows;
+}
+
+export async function insertSite(client, fields) {
+  const [site] = await insertSites(client, [{ ...fields, id: randomUUID() }]);
+  return site;
 }
 
 /** @returns {Promise<object | null>} `null` when the site does not exist */

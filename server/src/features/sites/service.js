@@ -1,8 +1,7 @@
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { lockImports } from '../imports/queries.js';
-import { findSiteIdByAddress, insertSite } from './queries.js';
+import { findSiteIdByAddress, insertSite, lockSiteIdentities } from './queries.js';
 
 /** The maximum length of each text field of a site. */
 export const SITE_LIMITS = Object.freeze({
@@ -14,9 +13,9 @@ export const SITE_LIMITS = Object.freeze({
   accessNotes: 2000,
 });
 
-/** Takes the install import's lock, because an import also creates the sites that it does not find. */
+/** Throws `site_exists` if another site has the same name, address and city. */
 export async function assertAddressUnused(client, fields, ownSiteId = null) {
-  await lockImports(client, 'installs');
+  await lockSiteIdentities(client);
   const siteId = await findSiteIdByAddress(client, fields);
   if (siteId !== null && siteId !== ownSiteId) throw new AppError('site_exists');
 }

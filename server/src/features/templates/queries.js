@@ -1,3 +1,5 @@
+import { ACTIVE_STATUSES } from '../../../domain/install-status.js';
+
 /** @returns {Promise<{ version: number, steps: object[] } | null>} */
 export async function findTemplate(client, version) {
   const { rows } = await client.query(
@@ -23,13 +25,14 @@ export async function listTemplateVersions(client) {
   return rows;
 }
 
-/** Returns the latest template version and those of unapproved installs, oldest first. */
+/** Returns the latest template version and those of active installs, oldest first. */
 export async function listTemplatesInUse(client) {
   const { rows } = await client.query(
     `SELECT version, steps FROM template_versions
      WHERE version = (SELECT max(version) FROM template_versions)
-        OR version IN (SELECT template_version FROM installs WHERE status <> 'approved')
+        OR version IN (SELECT template_version FROM installs WHERE status = ANY ($1))
      ORDER BY version`,
+    [ACTIVE_STATUSES],
   );
   return rows;
 }

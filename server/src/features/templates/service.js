@@ -8,7 +8,3 @@ export async function getTemplateSteps({ templatesByVersion }, client, version) 
   }
   return templatesByVersion.get(version);
 }
-
-export function findDeviceStep(steps, { equipmentType }, stepId) {
-  return steps.find((step) => step.id === stepId && step.equipmentType === equipmentType);
-}

@@ -25,3 +25,7 @@ export function createPool(databaseUrl, logger) {
   pool.on('error', (error) => logger.debug({ err: error }, 'idle database client removed'));
   return pool;
 }
+
+export async function pingDatabase(pool) {
+  await pool.query('SELECT 1');
+}

@@ -23,3 +23,8 @@ export async function withTransaction(pool, callback) {
     client.release(rollbackError);
   }
 }
+
+/** Waits for the lock with this name, across all instances, and holds it until the transaction ends. */
+export async function acquireAdvisoryLock(client, name) {
+  await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);
+}

@@ -7,7 +7,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { insertAccount } from '../../../src/features/accounts/queries.js';
 import { previewImport, runImport } from '../../../src/features/imports/service.js';
 import { getBundle } from '../../../src/features/installs/bundle.js';
-import { insertInstall } from '../../../src/features/installs/schedule-queries.js';
+import { createInstall } from '../../../src/features/scheduling/service.js';
 import { insertSite } from '../../../src/features/sites/queries.js';
 import { createTestContext } from '../../support/environment.js';
 import {
@@ -147,7 +147,8 @@ test('skips an install that was created in the office, also after it is reschedu
     city: 'TACOMA',
     contactName: 'Dana Ortiz',
   });
-  const installId = await insertInstall(context.pool, {
+  const { id: installId } = await createInstall(context.pool, {
+    devices: [],
     siteId: site.id,
     technicianId: technician.id,
     scheduledDate: '2027-03-15',

@@ -8,6 +8,7 @@ import { buildReadBack } from '../../../domain/read-back.js';
 import { insertAccount } from '../../../src/features/accounts/queries.js';
 import { markDeviceRemoved } from '../../../src/features/devices/queries.js';
 import { getBundle } from '../../../src/features/installs/bundle.js';
+import { markInstallReviewed } from '../../../src/features/installs/queries.js';
 import { insertMedia } from '../../../src/features/media/queries.js';
 import { createHandoverReport } from '../../../src/features/reports/service.js';
 import { insertReview } from '../../../src/features/reviews/queries.js';
@@ -146,6 +147,7 @@ test('is a draft before approval', async () => {
 test('shows the approval and its comment', async () => {
   const { installId } = await createInstall();
   const review = { decision: 'approved', comment: 'Tidy work.', snapshot: {} };
+  await markInstallReviewed(context.pool, { installId, ...review });
   await insertReview(context.pool, { installId, reviewerId: account.id, ...review });
 
   const { text } = await readReport({ installId });
