@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createPool } from '../database/pool.js';
 
-const DRAIN_POLL_INTERVAL_MS = 10;
+const POLL_INTERVAL_MS = 20;
 
 /**
  * Creates the pool of Socket.IO's PostgreSQL adapter, which holds one client for LISTEN.
- * @returns {{ pool: import('pg').Pool, listening: Promise<void>, endPool: () => Promise<void> }}
- *   `listening` resolves once the adapter receives other instances' events
+ * @returns {{ pool: import('pg').Pool, endPool: () => Promise<void>,
+ *   waitUntilListening: (publishProbe: () => void) => Promise<void> }} The adapter has no ready
+ *   event, so `waitUntilListening` calls `publishProbe` until pg reports a notification.
  */
 export function createAdapterPool({ config, logger }) {
   const pool = createPool(config.databaseUrl, logger);
@@ -20,19 +21,27 @@ export function createAdapterPool({ config, logger }) {
     client.once('end', () => acquiredClients.has(client) && client.release(true));
   });
 
-  const listening = new Promise((resolve) => {
-    pool.on('connect', (client) => {
-      client.once('drain', () => client.listenerCount('notification') > 0 && resolve());
+  let isListening = false;
+  pool.on('connect', (client) => {
+    client.once('notification', () => {
+      isListening = true;
     });
   });
+
+  async function waitUntilListening(publishProbe) {
+    while (!isListening) {
+      publishProbe();
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
 
   // `pool.end()` drops the queries that still wait for a client, and with them their events.
   async function endPool() {
     while (pool.waitingCount > 0) {
-      await sleep(DRAIN_POLL_INTERVAL_MS);
+      await sleep(POLL_INTERVAL_MS);
     }
     await pool.end();
   }
 
-  return { pool, listening, endPool };
+  return { pool, waitUntilListening, endPool };
 }

@@ -16,7 +16,7 @@ function getAccountRoom(accountId) {
  */
 export async function attachEventRelay(context, httpServer) {
   const { config, events, logger } = context;
-  const { pool, listening, endPool } = createAdapterPool(context);
+  const { pool, waitUntilListening, endPool } = createAdapterPool(context);
   const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
@@ -34,7 +34,7 @@ export async function attachEventRelay(context, httpServer) {
     io.in(getAccountRoom(accountId)).disconnectSockets(true);
   });
 
-  await listening;
+  await waitUntilListening(() => io.serverSideEmit('probe'));
   return {
     io,
     async close() {
