@@ -29,15 +29,15 @@ export function createManualClock(startMs = Date.now()) {
       timers.delete(id);
     },
 
-    /** Runs the timers due within `durationMs` in order, and awaits `settle` around each. */
-    async advanceTime(durationMs, settle = flushPromises) {
+    /** Runs the timers due within `durationMs` in order, and awaits `waitUntilIdle` around each. */
+    async advanceTime(durationMs, waitUntilIdle = flushPromises) {
       const limitMs = elapsedMs + durationMs;
-      await settle();
+      await waitUntilIdle();
       for (let timer = findNextTimer(limitMs); timer; timer = findNextTimer(limitMs)) {
         timers.delete(timer.id);
         elapsedMs = timer.dueMs;
         timer.callback();
-        await settle();
+        await waitUntilIdle();
       }
       elapsedMs = limitMs;
     },

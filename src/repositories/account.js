@@ -43,7 +43,7 @@ function listDocumentPaths(changes) {
   return [guidePath, ...bundlePaths].filter(Boolean);
 }
 
-/** The server has a copy of every document, so one that is unreadable costs only a download. */
+/** Skips an unreadable document, which the next pull downloads again. */
 async function readDocuments({ files }, paths) {
   const results = await Promise.allSettled(
     paths.map(async (path) => ({ id: path, content: JSON.parse(await files.readText(path)) })),
@@ -64,7 +64,7 @@ export async function readAccountData(account) {
   return [...changes, ...recoverOutboxItems(changes), ...documents];
 }
 
-/** Call after `readAccountData` and before any edit. The next launch repeats what fails. */
+/** Call after `readAccountData` and before any edit. A failure is retried at the next launch. */
 export function cleanUpAccountFiles(account) {
   return Promise.allSettled([removeOrphanedFiles(account), removeExpiredUploads(account)]);
 }

@@ -2,7 +2,7 @@ import { serializeError } from '@repositories/errors.js';
 import { findMissingImages, storeGuide } from '@repositories/storage/guide.js';
 import { getGuide } from '@repositories/storage/tables.js';
 
-import { coalesceRuns, settleAll } from './promises.js';
+import { coalesceRuns, waitForAll } from './promises.js';
 
 export const GUIDE_DOWNLOAD_ID = 'guide';
 
@@ -24,7 +24,7 @@ export function createGuideDownloader({ account, api, report }) {
     for (let index = 0; index < images.length; index += CONCURRENT_IMAGE_COUNT) {
       report.downloadProgressed({ id: GUIDE_DOWNLOAD_ID, progress: index / images.length });
       const group = images.slice(index, index + CONCURRENT_IMAGE_COUNT);
-      await settleAll(group.map((image) => api.downloadGuideImage(image)));
+      await waitForAll(group.map((image) => api.downloadGuideImage(image)));
     }
   }
 

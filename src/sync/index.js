@@ -16,7 +16,7 @@ import { createTimer } from './timer.js';
  * @property {Record<string, Function>} report the store's activity actions, bound to `dispatch`
  */
 
-/** Waiting for a pause in typing sends one item for a field, not one for each keystroke. */
+/** Debounces typing, so that a field sends one item and not one for each keystroke. */
 const TYPING_PAUSE_MS = 600;
 const PULL_INTERVAL_MS = 5 * 60_000;
 const PULL_RETRY_MS = 30_000;
@@ -56,7 +56,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     await trackPull(puller.pullAll().then(handlePullSuccess).catch(handlePullFailure));
   }
 
-  /** A refusal means that the install has left the technician's list, so the list is pulled. */
+  /** A client error means that the install is no longer assigned, so the list is pulled. */
   function pullAfterDrain(installIds) {
     const pulls = installIds.map((installId) =>
       puller

@@ -1,4 +1,4 @@
-import { acknowledgeItems } from '@repositories/edits/responses.js';
+import { storeResponses } from '@repositories/edits/responses.js';
 import { recordFailedAttempt } from '@repositories/edits/outbox.js';
 import { hasOutboxItem, isMediaKind } from '@repositories/storage/records.js';
 
@@ -7,16 +7,10 @@ import { sendItems } from './sendItems.js';
 
 const PROGRESS_INTERVAL_MS = 500;
 const LOCAL_FAILURE_DELAY_MS = 30_000;
-/**
- * Photos of one size that start together end together, and the link then idles until the responses
- * arrive. An offset between the first two carries over to later pairs, and covers a response that
- * takes up to this long.
- */
-const UPLOAD_OFFSET_MS = 800;
 
-/** The item is sent again as soon as the phone can, so these failures need no backoff. */
+/** An interrupted item is resent on reconnection or sign-in, without backoff. */
 const INTERRUPTION_CODES = ['offline', 'aborted', 'session_expired', 'signed_out'];
-/** The phone failed, not the item, so these failures cost no attempt. */
+/** A local error does not increment `attempts`. */
 const LOCAL_FAILURE_CODES = ['token_unavailable', 'storage_full', 'storage_failed'];
 
 /**
@@ -76,49 +70,31 @@ export function createOutboxRunner(context, onDrained) {
     };
   }
 
-  /** Resolves after `UPLOAD_OFFSET_MS`, or when `upload` completes if that is earlier. */
-  function waitForOffset(upload) {
-    return new Promise((resolve) => {
-      const timerId = clock.setTimeout(resolve, UPLOAD_OFFSET_MS);
-      upload.completion.then(() => resolve(clock.clearTimeout(timerId)));
-    });
-  }
-
-  async function sendRequest(items, signal, leadingUpload) {
+  async function sendRequest(items, signal) {
     try {
-      if (leadingUpload) await waitForOffset(leadingUpload);
       const onProgress = createProgressReporter(items[0].id);
       const responses = await sendItems(context, items, { onProgress, signal });
-      const notices = await acknowledgeItems(account, items, responses);
+      const notices = await storeResponses(account, items, responses);
       notices.forEach((notice) => report.noticeAdded(notice));
     } catch (error) {
       await handleFailure(items, error).catch((cause) => handleLocalFailure(items, cause));
     }
   }
 
-  function startRequest(items, leadingUpload) {
+  function startRequest(items) {
     const itemIds = items.map(({ id }) => id);
     const request = { item: items[0], controller: new AbortController() };
     activeRequests.add(request);
     itemIds.forEach((id) => inFlightItemIds.add(id));
     report.itemsStarted(itemIds);
 
-    request.completion = sendRequest(items, request.controller.signal, leadingUpload).then(() => {
+    request.completion = sendRequest(items, request.controller.signal).then(() => {
       activeRequests.delete(request);
       itemIds.forEach((id) => inFlightItemIds.delete(id));
       attemptedInstallIds.add(request.item.installId);
       report.itemsFinished(itemIds);
       sendReadyItems();
     });
-    return request;
-  }
-
-  function startRequests(plannedRequests) {
-    let leadingUpload = null;
-    for (const items of plannedRequests) {
-      if (isMediaKind(items[0].kind)) leadingUpload = startRequest(items, leadingUpload);
-      else startRequest(items);
-    }
   }
 
   function abortObsoleteUploads(tables) {
@@ -132,7 +108,7 @@ export function createOutboxRunner(context, onDrained) {
     const tables = database.getTables();
     abortObsoleteUploads(tables);
     const activeKinds = [...activeRequests].map(({ item }) => item.kind);
-    startRequests(planRequests(tables, { inFlightItemIds, backoffItemIds, activeKinds }));
+    planRequests(tables, { inFlightItemIds, backoffItemIds, activeKinds }).forEach(startRequest);
 
     if (activeRequests.size === 0 && attemptedInstallIds.size > 0) {
       const installIds = [...attemptedInstallIds];

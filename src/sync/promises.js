@@ -27,7 +27,7 @@ export function coalesceRuns(task) {
 }
 
 /** Waits for every promise, so that one failure stops no other work, and then rethrows the first. */
-export async function settleAll(promises) {
+export async function waitForAll(promises) {
   const failure = (await Promise.allSettled(promises)).find(({ status }) => status === 'rejected');
   if (failure) throw failure.reason;
 }

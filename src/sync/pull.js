@@ -8,11 +8,11 @@ import { storeQuestionList } from '@repositories/edits/questions.js';
 import { getBundle, getGuide, getValue } from '@repositories/storage/tables.js';
 
 import { createGuideDownloader, GUIDE_DOWNLOAD_ID } from './guideDownload.js';
-import { coalesceRuns, settleAll } from './promises.js';
+import { coalesceRuns, waitForAll } from './promises.js';
 import { findPullNotices } from './pullNotices.js';
 
 /**
- * Brings the server's changes to the phone. Transfers no bundle or guide that is unchanged.
+ * Pulls the server's changes. Transfers no bundle or guide that is unchanged.
  * @param {import('./index.js').SyncContext} context
  */
 export function createPuller(context) {
@@ -68,7 +68,7 @@ export function createPuller(context) {
     const currentIds = downloadedIds.filter((id) => isBundleCurrent(tables, id));
     const outdatedIds = downloadedIds.filter((id) => !currentIds.includes(id));
     const hasGuide = getValue(tables, 'guidePath') !== null;
-    await settleAll([
+    await waitForAll([
       markInstallsPulled(account, currentIds),
       ...outdatedIds.map(pullInstall),
       hasGuide && guideVersion !== null && ensureGuide(guideVersion),
@@ -87,6 +87,6 @@ export function createPuller(context) {
     ensureGuide,
     pullInstall,
     /** Pulls the install list, the questions, and whatever is downloaded and has changed. */
-    pullAll: coalesceRuns(() => settleAll([pullInstalls(), pullQuestions()])),
+    pullAll: coalesceRuns(() => waitForAll([pullInstalls(), pullQuestions()])),
   };
 }

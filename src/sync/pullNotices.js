@@ -1,11 +1,10 @@
+import { isReviewDecided } from '@domain/install-status.js';
 import { getBundle } from '@repositories/storage/tables.js';
-
-const VERDICT_STATUSES = ['approved', 'returned'];
 
 function findStatusNotices(previousTables, { id: installId, summary: { status } }) {
   const previousStatus = previousTables.installs[installId]?.summary.status ?? status;
-  const isNewVerdict = status !== previousStatus && VERDICT_STATUSES.includes(status);
-  return isNewVerdict ? [{ type: 'status_changed', installId, status }] : [];
+  const isNewDecision = status !== previousStatus && isReviewDecided(status);
+  return isNewDecision ? [{ type: 'status_changed', installId, status }] : [];
 }
 
 /** A return's flags need no notice of their own, because its status change has one. */
@@ -18,7 +17,7 @@ function findFlagNotices(previousTables, tables, installId) {
     .map(({ deviceId, stepId }) => ({ type: 'flag_added', installId, deviceId, stepId }));
 }
 
-/** Lists the notices for the verdicts and advice that arrived between two states of the tables. */
+/** Lists the notices for the decisions and advice that arrived between two states of the tables. */
 export function findPullNotices(previousTables, tables) {
   return Object.values(tables.installs).flatMap((install) => [
     ...findStatusNotices(previousTables, install),

@@ -5,11 +5,11 @@ function toRequest({ id, installId, deviceId, payload }) {
   return { itemId: id, installId, deviceId, ...payload };
 }
 
-/** Makes a refusal with one of `statuses` a result, which takes the item out of the outbox. */
-function acceptRefusal(statuses) {
+/** Converts a client error with one of `statuses` to a result, which completes the item. */
+function mapErrorToResult(statuses) {
   return (error) => {
     if (!error.isClientError || !statuses.includes(error.status)) throw error;
-    return { refusal: error, revision: error.details?.revision ?? 0 };
+    return { error, revision: error.details?.revision ?? 0 };
   };
 }
 
@@ -35,17 +35,18 @@ async function sendSignature({ api, account }, item, uploadOptions) {
 
 async function sendSubmit({ api, account }, item) {
   if (!(await markSubmitStarted(account, item))) return null;
-  return api.submitInstall(toRequest(item)).catch(acceptRefusal([409, 422]));
+  return api.submitInstall(toRequest(item)).catch(mapErrorToResult([409, 422]));
 }
 
-const SENDERS = {
+const SEND_FUNCTIONS = {
   device: ({ api }, item) => api.saveDevice(toRequest(item)),
   photo: ({ api }, item, uploadOptions) =>
     api.uploadPhoto({ ...toRequest(item), ...uploadOptions }),
   signature: sendSignature,
   deletion: ({ api }, item) =>
     item.payload.mediaId ? api.deleteMedia(toRequest(item)) : api.deleteDevice(toRequest(item)),
-  commission: ({ api }, item) => api.commissionDevice(toRequest(item)).catch(acceptRefusal([422])),
+  commission: ({ api }, item) =>
+    api.commissionDevice(toRequest(item)).catch(mapErrorToResult([422])),
   question: ({ api }, item) => api.escalateQuestion(toRequest(item)),
   submit: sendSubmit,
 };
@@ -58,5 +59,5 @@ const SENDERS = {
 export async function sendItems(context, items, uploadOptions) {
   const [item] = items;
   if (item.kind === 'answer') return sendAnswers(context, items);
-  return new Map([[item.id, await SENDERS[item.kind](context, item, uploadOptions)]]);
+  return new Map([[item.id, await SEND_FUNCTIONS[item.kind](context, item, uploadOptions)]]);
 }

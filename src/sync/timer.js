@@ -15,7 +15,7 @@ export function createTimer(clock, callback) {
       if (!isDisposed) timerId = clock.setTimeout(callback, delayMs);
     },
 
-    /** Cancels the timer for good, so that work still in flight cannot start it again. */
+    /** Cancels the timer permanently, so that work still in flight cannot start it again. */
     dispose() {
       isDisposed = true;
       cancel();

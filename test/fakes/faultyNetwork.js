@@ -9,21 +9,21 @@ import { waitForever } from '../../dev/fakes/faults.js';
 const createReply = (status, text) => ({ status, bytes: Buffer.from(text) });
 
 /** @type {Fault} */
-export async function loseRequest() {
+export async function dropRequest() {
   throw new TypeError('Network request failed');
 }
 
 /** @type {Fault} */
-export async function loseResponse(request, forward) {
+export async function dropResponse(request, forward) {
   await forward(request);
-  return loseRequest();
+  return dropRequest();
 }
 
 /** @type {Fault} */
-export const neverAnswer = waitForever;
+export const neverRespond = waitForever;
 
 /** @type {Fault} */
-export async function answerServerError() {
+export async function respondWithServerError() {
   return createReply(500, JSON.stringify({ code: 'internal_error', message: 'Server error' }));
 }
 
@@ -99,7 +99,7 @@ export function createFaultyNetwork() {
     },
 
     /** Resolves when the server has answered all it was sent, and the phone has sent no more. */
-    async settle() {
+    async waitUntilIdle() {
       do {
         await Promise.allSettled([...activeForwards]);
         await new Promise(setImmediate);

@@ -1,7 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
-import { createDelayFault, loseResponse } from '../fakes/faultyNetwork.js';
+import { createDelayFault, dropResponse } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS, startVisit } from '../support/visit.js';
 
@@ -28,7 +28,7 @@ describe('when the server commits and its response is lost', () => {
   async function actWithLostResponse(visit, pattern, act) {
     await visit.waitForSync();
     const earlierCount = countRequests(visit, pattern);
-    visit.phone.network.addRule(pattern, loseResponse, 1);
+    visit.phone.network.addRule(pattern, dropResponse, 1);
     await act();
     await visit.phone.advanceTime(10 * SECOND_MS);
     expect(countRequests(visit, pattern) - earlierCount).toBe(2);
@@ -94,7 +94,7 @@ describe('when the server commits and its response is lost', () => {
   test('a repeated commissioning returns the first platformDeviceId', async () => {
     const visit = await startVisit(backend);
     await visit.identifyDevice();
-    visit.phone.network.addRule(/commission/, loseResponse, 1);
+    visit.phone.network.addRule(/commission/, dropResponse, 1);
     await visit.run(thunks.commissionDevice);
     await visit.waitForSync();
     const [{ platformDeviceId }] = (await visit.getServerBundle()).devices;
@@ -122,7 +122,7 @@ describe('when the server commits and its response is lost', () => {
     const visit = await startVisit(backend);
     const { installId, deviceId, phone } = visit;
     await visit.completeInstall();
-    phone.network.addRule(/submit/, loseResponse, 1);
+    phone.network.addRule(/submit/, dropResponse, 1);
     await visit.run(thunks.submitInstall);
     await visit.waitForSync();
     const flags = [{ deviceId, stepId: 'wiring', comment: 'Check R' }];
@@ -135,7 +135,7 @@ describe('when the server commits and its response is lost', () => {
 
   test('an answer that is edited again offline ends with the second value', async () => {
     const visit = await startVisit(backend);
-    visit.phone.network.addRule(/answers/, loseResponse, 1);
+    visit.phone.network.addRule(/answers/, dropResponse, 1);
     await visit.saveAnswer('note', 'first');
     await visit.waitForSync();
     await visit.phone.setOnline(false);
@@ -149,7 +149,7 @@ describe('when the server commits and its response is lost', () => {
   test('escalating an ask under its question id opens one question', async () => {
     const visit = await startVisit(backend);
     const question = { questionId: crypto.randomUUID(), text: 'Where do I park the van?' };
-    visit.phone.network.addRule(/ask/, loseResponse, 1);
+    visit.phone.network.addRule(/ask/, dropResponse, 1);
     await expect(visit.run(thunks.askAssistant, question)).rejects.toThrow();
 
     await visit.run(thunks.escalateQuestion, question);
@@ -271,7 +271,7 @@ describe('when the clock goes back a day', () => {
 
   test('a retry is not postponed', async () => {
     const visit = await startVisit(backend);
-    visit.phone.network.addRule(/answers/, loseResponse, 1);
+    visit.phone.network.addRule(/answers/, dropResponse, 1);
     await visit.saveAnswer('note', 'A');
     await visit.waitForSync();
 

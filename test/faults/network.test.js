@@ -2,10 +2,10 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import {
-  answerServerError,
+  respondWithServerError,
   createPageFault,
-  loseRequest,
-  neverAnswer,
+  dropRequest,
+  neverRespond,
 } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { MINUTE_MS, SECOND_MS, startVisit } from '../support/visit.js';
@@ -20,7 +20,7 @@ afterAll(() => backend.stop());
 const FIVE_ATTEMPTS_MS = 13 * MINUTE_MS;
 
 describe('when one photo always fails', () => {
-  /** Queues a submit behind two photos, the first of which meets `fault`. */
+  /** Queues a submit behind two photos, the first of which fails with `fault`. */
   async function submitWithFailingPhoto(fault) {
     const visit = await startVisit(backend);
     await visit.completeInstall();
@@ -34,15 +34,20 @@ describe('when one photo always fails', () => {
     return { visit, otherPhoto };
   }
 
-  test('the other items upload, and review does not start', async () => {
-    const { visit, otherPhoto } = await submitWithFailingPhoto(answerServerError);
+  test('the other items upload', async () => {
+    const { visit, otherPhoto } = await submitWithFailingPhoto(respondWithServerError);
 
     expect(await visit.readServerMedia(otherPhoto.id)).toBe(otherPhoto.base64);
+  });
+
+  test('review does not start', async () => {
+    const { visit } = await submitWithFailingPhoto(respondWithServerError);
+
     expect((await visit.getServerBundle()).install.status).toBe('in_progress');
   });
 
   test('its failed row names the device and the step', async () => {
-    const { visit } = await submitWithFailingPhoto(answerServerError);
+    const { visit } = await submitWithFailingPhoto(respondWithServerError);
 
     expect(visit.getOutboxItems()).toMatchObject([
       { kind: 'photo', state: 'failed', deviceLabel: 'Dining room', stepLabel: 'photos' },
@@ -51,7 +56,7 @@ describe('when one photo always fails', () => {
   });
 
   test('what the reviewer sends still arrives', async () => {
-    const { visit } = await submitWithFailingPhoto(answerServerError);
+    const { visit } = await submitWithFailingPhoto(respondWithServerError);
     const { installId, deviceId } = visit;
     await backend.flagStep({ installId, deviceId, stepId: 'wiring', comment: 'Check R' });
 
@@ -89,7 +94,7 @@ describe('when one photo always fails', () => {
 describe('when the server is slow', () => {
   test('a request that is never answered times out and is retried', async () => {
     const visit = await startVisit(backend);
-    visit.phone.network.addRule(/answers/, neverAnswer, 1);
+    visit.phone.network.addRule(/answers/, neverRespond, 1);
     await visit.saveAnswer('note', 'A');
     await visit.phone.advanceTime(31 * SECOND_MS);
     expect(visit.getOutboxItems()).toMatchObject([{ attempts: 1, lastError: { code: 'timeout' } }]);
@@ -126,9 +131,9 @@ describe('when the server is slow', () => {
 });
 
 describe('when the server recovers', () => {
-  test('an item that failed five times drains with no tap', async () => {
+  test('an item that failed five times is sent without Retry', async () => {
     const visit = await startVisit(backend);
-    visit.phone.network.addRule(/answers/, neverAnswer, 5);
+    visit.phone.network.addRule(/answers/, neverRespond, 5);
     await visit.saveAnswer('note', 'A');
     await visit.phone.advanceTime(FIVE_ATTEMPTS_MS + 5 * 30 * SECOND_MS);
     expect(visit.getOutboxItems()).toMatchObject([{ state: 'failed', attempts: 5 }]);
@@ -150,9 +155,9 @@ describe('when the server recovers', () => {
   });
 });
 
-test('losing coverage that the OS does not report costs no attempt', async () => {
+test('losing coverage that the OS does not report does not increment attempts', async () => {
   const visit = await startVisit(backend);
-  visit.phone.network.addRule(/./, loseRequest);
+  visit.phone.network.addRule(/./, dropRequest);
 
   await visit.saveAnswer('note', 'A');
   await visit.phone.advanceTime(FIVE_ATTEMPTS_MS);

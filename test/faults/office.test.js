@@ -1,7 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
-import { loseRequest } from '../fakes/faultyNetwork.js';
+import { dropRequest } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
 
@@ -124,13 +124,21 @@ describe('review', () => {
     await visit.phone.socket.emitChange();
   }
 
-  test('a return is announced, and reopens only the flagged step', async () => {
+  test('a return is announced', async () => {
     const visit = await startVisit(backend);
     await visit.completeInstall();
 
     await submitAndReturn(visit, 'wiring');
 
     expect(visit.getNoticeTypes()).toContain('status_changed');
+  });
+
+  test('a return reopens only the flagged step', async () => {
+    const visit = await startVisit(backend);
+    await visit.completeInstall();
+
+    await submitAndReturn(visit, 'wiring');
+
     expect([isEditable(visit, 'wiring'), isEditable(visit, 'setpoint')]).toEqual([true, false]);
   });
 
@@ -138,7 +146,7 @@ describe('review', () => {
     const visit = await startVisit(backend);
     await visit.completeInstall();
     await submitAndReturn(visit, 'wiring');
-    visit.phone.network.addRule(/bundle/, loseRequest);
+    visit.phone.network.addRule(/bundle/, dropRequest);
 
     await submitAndReturn(visit, 'setpoint');
 

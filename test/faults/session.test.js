@@ -4,7 +4,7 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { createFakeAdapters } from '../../dev/fakes/adapters.js';
-import { loseResponse } from '../fakes/faultyNetwork.js';
+import { dropResponse } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { TestPhone } from '../support/TestPhone.js';
 import { DAY_MS, MINUTE_MS, signInAs, startVisit } from '../support/visit.js';
@@ -38,7 +38,7 @@ test('an account without the technician role is told that it has no access', asy
 describe('when the access token has expired', () => {
   test('work uploads although the first refresh response is lost', async () => {
     const visit = await startVisitWithExpiredToken();
-    visit.phone.network.addRule(/refresh/, loseResponse, 1);
+    visit.phone.network.addRule(/refresh/, dropResponse, 1);
 
     await visit.phone.setOnline(true);
     await visit.phone.advanceTime(MINUTE_MS);
@@ -148,7 +148,7 @@ describe('sign-out', () => {
     await visit.completeInstall();
 
     await visit.phone.dispatch(thunks.signOut());
-    await visit.phone.settle();
+    await visit.phone.waitUntilIdle();
 
     expect([...visit.phone.disk.entries.keys()]).toEqual([]);
     expect([...visit.phone.disk.contents.keys()]).toEqual([]);

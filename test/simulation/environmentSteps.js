@@ -1,85 +1,85 @@
-import { answerServerError, createPageFault } from '../fakes/faultyNetwork.js';
+import { respondWithServerError, createPageFault } from '../fakes/faultyNetwork.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../support/visit.js';
 import { pickElement } from './technicianSteps.js';
 
 const WAIT_DURATIONS_MS = [SECOND_MS, SECOND_MS, 6 * SECOND_MS, 45 * SECOND_MS, 3 * MINUTE_MS];
 const CLOCK_JUMPS_MS = [-DAY_MS, -MINUTE_MS, 20 * MINUTE_MS, 8 * DAY_MS];
 
-const asFault = (step) => (world, choice) => {
-  world.faultCount += 1;
-  return step(world, choice);
+const asFault = (step) => (context, choice) => {
+  context.faultCount += 1;
+  return step(context, choice);
 };
 
 /** Runs `step` on one of the requests that the phone is waiting for, if there is any. */
-const onRequest = (step) => async (world, choice) => {
-  const pending = world.takePendingRequest(choice);
-  if (pending) await step(world, pending);
+const onRequest = (step) => async (context, choice) => {
+  const pending = context.takePendingRequest(choice);
+  if (pending) await step(context, pending);
 };
 
 const onRequestAsFault = (step) => onRequest(asFault(step));
 
 const failRequest = ({ reject }) => reject(new TypeError('Network request failed'));
 
-async function loseResponse(world, pending) {
-  if (!pending.reply) await world.forward(pending.request);
+async function dropResponse(context, pending) {
+  if (!pending.reply) await context.forward(pending.request);
   failRequest(pending);
 }
 
-async function delayResponse(world, pending) {
-  const reply = pending.reply ?? (await world.forward(pending.request));
-  world.pendingRequests.push({ ...pending, reply });
+async function delayResponse(context, pending) {
+  const reply = pending.reply ?? (await context.forward(pending.request));
+  context.pendingRequests.push({ ...pending, reply });
 }
 
 /** Delivers everything, and keeps a copy of each write to arrive again later. */
-async function duplicateWrites(world) {
-  for (let pending; (pending = world.takePendingRequest(0));) {
-    if (!/^(GET|HEAD)/.test(pending.request.name)) world.lateRequests.push(pending.request);
-    await world.deliver(pending);
+async function duplicateWrites(context) {
+  for (let pending; (pending = context.takePendingRequest(0));) {
+    if (!/^(GET|HEAD)/.test(pending.request.name)) context.lateRequests.push(pending.request);
+    await context.deliver(pending);
   }
 }
 
-export async function deliverLateRequests(world) {
-  for (const request of world.lateRequests.splice(0).reverse()) await world.forward(request);
+export async function deliverLateRequests(context) {
+  for (const request of context.lateRequests.splice(0).reverse()) await context.forward(request);
 }
 
 /** Ends every fault that lasts. */
-export async function recoverEnvironment(world, choice) {
-  const { phone } = world;
-  world.portalStatus = null;
+export async function recoverEnvironment(context, choice) {
+  const { phone } = context;
+  context.portalStatus = null;
   phone.disk.writesUntilFull = Infinity;
   phone.disk.lockedKeychainReadCount = 0;
   if (!phone.isOnline) await phone.setOnline(true, { isSilent: choice % 2 === 0 });
 }
 
-const setOnDisk = (field, limit) => (world, choice) => {
-  world.phone.disk[field] = choice % limit;
+const setOnDisk = (field, limit) => (context, choice) => {
+  context.phone.disk[field] = choice % limit;
 };
 
-function expireToken(world) {
-  world.isTokenExpired = true;
+function expireToken(context) {
+  context.isTokenExpired = true;
 }
 
-function revokeSession(world) {
-  expireToken(world);
-  return world.backend.revokeSessions(world.visit.technician.id);
+function revokeSession(context) {
+  expireToken(context);
+  return context.backend.revokeSessions(context.visit.technician.id);
 }
 
 /** By name: `[weight, step]`. */
 export const ENVIRONMENT_STEPS = {
-  deliverOne: [14, onRequest((world, pending) => world.deliver(pending))],
-  deliverAll: [8, (world) => world.deliverAll()],
-  wait: [9, (world, choice) => world.advanceTime(pickElement(WAIT_DURATIONS_MS, choice))],
+  deliverOne: [14, onRequest((context, pending) => context.deliver(pending))],
+  deliverAll: [8, (context) => context.deliverAll()],
+  wait: [9, (context, choice) => context.advanceTime(pickElement(WAIT_DURATIONS_MS, choice))],
   returnToForeground: [2, ({ phone }) => phone.appLifecycle.setActive(true)],
   recoverEnvironment: [10, recoverEnvironment],
 
-  loseRequest: [2, onRequestAsFault((_world, pending) => failRequest(pending))],
-  loseResponse: [6, onRequestAsFault(loseResponse)],
-  delayRequest: [3, onRequestAsFault((world, { request }) => world.lateRequests.push(request))],
+  dropRequest: [2, onRequestAsFault((_context, pending) => failRequest(pending))],
+  dropResponse: [6, onRequestAsFault(dropResponse)],
+  delayRequest: [3, onRequestAsFault((context, { request }) => context.lateRequests.push(request))],
   delayResponse: [4, onRequestAsFault(delayResponse)],
   duplicateWrites: [5, asFault(duplicateWrites)],
   deliverLateRequests: [2, deliverLateRequests],
-  serverError: [2, onRequestAsFault((_world, { resolve }) => resolve(answerServerError()))],
-  proxyError: [1, onRequestAsFault((_world, { resolve }) => resolve(createPageFault(502)()))],
+  serverError: [2, onRequestAsFault((_context, { resolve }) => resolve(respondWithServerError()))],
+  proxyError: [1, onRequestAsFault((_context, { resolve }) => resolve(createPageFault(502)()))],
 
   goOffline: [
     2,
@@ -87,8 +87,8 @@ export const ENVIRONMENT_STEPS = {
   ],
   enterCaptivePortal: [
     1,
-    asFault((world, choice) => {
-      world.portalStatus = pickElement([200, 302, 403], choice);
+    asFault((context, choice) => {
+      context.portalStatus = pickElement([200, 302, 403], choice);
     }),
   ],
   expireToken: [2, asFault(expireToken)],

@@ -51,9 +51,9 @@ function summarizePhone({ phone, visit, model }) {
 }
 
 /** Holds after every step: no saved edit disappears, and nothing deleted comes back. */
-export function assertPhoneShowsModel(world) {
-  if (!world.visit.getInstall()?.offlineReady) return;
-  assert.deepEqual(summarizePhone(world), summarizeModel(world.model));
+export function assertPhoneShowsModel(context) {
+  if (!context.visit.getInstall()?.offlineReady) return;
+  assert.deepEqual(summarizePhone(context), summarizeModel(context.model));
 }
 
 export function countSubmissions({ history }) {
@@ -68,7 +68,7 @@ export function assertReviewIsComplete({ model }, bundle) {
 }
 
 /** Holds once the faults have stopped, before any manual Retry. */
-export function assertOnlyRefusalsRemain({ visit, model }) {
+export function assertOnlyRefusedItemsRemain({ visit, model }) {
   const [firstItem, ...laterItems] = visit.getOutboxItems();
   if (!firstItem) return;
   const isRefused = ({ lastError }) => lastError?.code === 'install_reassigned';
@@ -116,15 +116,15 @@ async function assertQuestionsMatch({ backend, phone, visit, model }) {
 }
 
 /** Holds at the end: the model, the phone and the server agree, byte for byte. */
-export async function assertConverged(world) {
-  const { visit, model } = world;
+export async function assertConverged(context) {
+  const { visit, model } = context;
   const bundle = await visit.getServerBundle();
   assert.deepEqual(visit.getOutboxItems(), []);
   assert.deepEqual(summarizeBundle(bundle), summarizeModel(model));
-  assert.deepEqual(summarizePhone(world), summarizeModel(model));
+  assert.deepEqual(summarizePhone(context), summarizeModel(model));
   assert.equal(visit.getInstall().status, bundle.install.status);
   assert.equal(visit.getInstall().deviceCount, bundle.devices.length);
-  assertCommissioningMatches(world, bundle);
-  await assertMediaMatches(world);
-  await assertQuestionsMatch(world);
+  assertCommissioningMatches(context, bundle);
+  await assertMediaMatches(context);
+  await assertQuestionsMatch(context);
 }

@@ -18,29 +18,29 @@ async function pickFlag({ visit }, choice) {
   );
 }
 
-async function reviewInstall(world, choice) {
-  const { backend, visit, model } = world;
+async function reviewInstall(context, choice) {
+  const { backend, visit, model } = context;
   const { installId } = visit;
-  const flag = await pickFlag(world, choice);
+  const flag = await pickFlag(context, choice);
   if (!flag || !model.isAssigned) return;
   const decision =
     choice % 8 === 7
       ? backend.approveInstall({ installId })
       : backend.returnInstall({ installId, comment: 'One fix', flags: [flag] });
-  if (await attemptAction(decision)) world.phone.socket.emitChange();
+  if (await attemptAction(decision)) context.phone.socket.emitChange();
 }
 
-async function flagStep(world, choice) {
-  const flag = await pickFlag(world, choice);
-  const { installId } = world.visit;
-  if (flag) await attemptAction(world.backend.flagStep({ installId, ...flag }));
+async function flagStep(context, choice) {
+  const flag = await pickFlag(context, choice);
+  const { installId } = context.visit;
+  if (flag) await attemptAction(context.backend.flagStep({ installId, ...flag }));
 }
 
-async function removeDevice(world, choice) {
-  const { deviceId } = (await pickFlag(world, choice)) ?? {};
-  const removal = { installId: world.visit.installId, deviceId, reason: 'Not on site' };
-  if (deviceId && (await attemptAction(world.backend.removeDevice(removal)))) {
-    world.model.removedDeviceIds.add(deviceId);
+async function removeDevice(context, choice) {
+  const { deviceId } = (await pickFlag(context, choice)) ?? {};
+  const removal = { installId: context.visit.installId, deviceId, reason: 'Not on site' };
+  if (deviceId && (await attemptAction(context.backend.removeDevice(removal)))) {
+    context.model.removedDeviceIds.add(deviceId);
   }
 }
 
@@ -51,9 +51,9 @@ async function replyToQuestion({ backend, visit: { installId } }, choice) {
 }
 
 /** Takes the install away from the technician, or, a minute later at least, gives it back. */
-export async function toggleAssignment(world) {
-  const { backend, visit, model } = world;
-  if (!model.isAssigned) await world.advanceTime(MINUTE_MS);
+export async function toggleAssignment(context) {
+  const { backend, visit, model } = context;
+  if (!model.isAssigned) await context.advanceTime(MINUTE_MS);
   const { id: technicianId } = model.isAssigned ? await backend.createAccount() : visit.technician;
   if (await attemptAction(backend.reassignInstall({ installId: visit.installId, technicianId }))) {
     model.isAssigned = !model.isAssigned;

@@ -6,14 +6,18 @@ import * as thunks from '@store/thunks/index.js';
 
 import { MINUTE_MS } from '../support/visit.js';
 import { deliverLateRequests, ENVIRONMENT_STEPS, recoverEnvironment } from './environmentSteps.js';
-import { assertConverged, assertOnlyRefusalsRemain, assertPhoneShowsModel } from './invariants.js';
+import {
+  assertConverged,
+  assertOnlyRefusedItemsRemain,
+  assertPhoneShowsModel,
+} from './invariants.js';
 import { OFFICE_STEPS, toggleAssignment } from './officeSteps.js';
 import { TECHNICIAN_STEPS } from './technicianSteps.js';
-import { World } from './World.js';
+import { SimulationContext } from './SimulationContext.js';
 
 const BASIC_STEPS = { ...TECHNICIAN_STEPS, ...OFFICE_STEPS, ...ENVIRONMENT_STEPS };
 
-/** A verdict needs these in a row, which random steps seldom are. */
+/** A review needs this sequence, which random steps seldom produce. */
 const REVIEW_STEP_NAMES = [
   'recoverEnvironment',
   'finishInstall',
@@ -21,9 +25,9 @@ const REVIEW_STEP_NAMES = [
   'reviewInstall',
 ];
 
-const runReviewRound = (world, choice) =>
+const runReviewRound = (context, choice) =>
   runSteps(
-    world,
+    context,
     REVIEW_STEP_NAMES.map((name) => [name, choice]),
   );
 
@@ -45,52 +49,52 @@ const scenarioArbitrary = fc.record(
 );
 
 /** Lets time pass on a working network, with no Retry, until only refused items remain. */
-async function waitForDrain(world) {
+async function waitForDrain(context) {
   for (let minutes = 0; minutes < MAX_RECOVERY_MINUTES; minutes += 1) {
-    await world.deliverAll();
-    await world.reopenInstall();
+    await context.deliverAll();
+    await context.reopenInstall();
     const isRefused = ({ lastError }) => lastError?.code === 'install_reassigned';
-    if (world.isSignedIn() && world.visit.getOutboxItems().every(isRefused)) return;
+    if (context.isSignedIn() && context.visit.getOutboxItems().every(isRefused)) return;
     for (let index = 0; index < 12; index += 1) {
-      await world.advanceTime(MINUTE_MS / 12);
-      await world.deliverAll();
+      await context.advanceTime(MINUTE_MS / 12);
+      await context.deliverAll();
     }
   }
 }
 
-async function stopFaultsAndCheck(world) {
-  world.phone.disk.writesUntilTermination = Infinity;
-  await recoverEnvironment(world, 0);
-  await waitForDrain(world);
-  assertOnlyRefusalsRemain(world);
+async function stopFaultsAndCheck(context) {
+  context.phone.disk.writesUntilTermination = Infinity;
+  await recoverEnvironment(context, 0);
+  await waitForDrain(context);
+  assertOnlyRefusedItemsRemain(context);
 
   // A revoked session shows only at the next refresh, so this forces one.
-  world.isTokenExpired = true;
-  await world.runOnline(thunks.refreshAll());
-  await world.reopenInstall();
+  context.isTokenExpired = true;
+  await context.runOnline(thunks.refreshAll());
+  await context.reopenInstall();
 
-  if (!world.model.isAssigned) await toggleAssignment(world);
-  if (world.model.wasReassigned) {
-    await world.runOnline(thunks.refreshAll());
-    await world.reopenInstall();
-    await world.runOnline(thunks.retryOutboxItems());
-    await waitForDrain(world);
-    assert.deepEqual(world.visit.getOutboxItems(), []);
+  if (!context.model.isAssigned) await toggleAssignment(context);
+  if (context.model.wasReassigned) {
+    await context.runOnline(thunks.refreshAll());
+    await context.reopenInstall();
+    await context.runOnline(thunks.retryOutboxItems());
+    await waitForDrain(context);
+    assert.deepEqual(context.visit.getOutboxItems(), []);
   }
 
-  await deliverLateRequests(world);
-  await world.phone.launch();
-  await waitForDrain(world);
-  await world.runOnline(thunks.refreshAll());
-  await assertConverged(world);
+  await deliverLateRequests(context);
+  await context.phone.launch();
+  await waitForDrain(context);
+  await context.runOnline(thunks.refreshAll());
+  await assertConverged(context);
 }
 
-async function runSteps(world, steps) {
+async function runSteps(context, steps) {
   for (const [name, choice] of steps) {
     const [, step] = STEPS[name];
-    await step(world, choice);
-    await world.settle();
-    assertPhoneShowsModel(world);
+    await step(context, choice);
+    await context.waitUntilIdle();
+    assertPhoneShowsModel(context);
   }
 }
 
@@ -102,11 +106,11 @@ async function runSteps(world, steps) {
 export async function runSimulation(backend, { seed, path, runCount, isShrinking }) {
   const totals = { faultCount: 0, reviewCount: 0 };
   const property = fc.asyncProperty(scenarioArbitrary, async ({ deviceCount, steps }) => {
-    const world = await World.create(backend, { deviceCount });
-    await runSteps(world, steps);
-    await stopFaultsAndCheck(world);
-    totals.faultCount += world.faultCount;
-    totals.reviewCount += world.submissionCount;
+    const context = await SimulationContext.create(backend, { deviceCount });
+    await runSteps(context, steps);
+    await stopFaultsAndCheck(context);
+    totals.faultCount += context.faultCount;
+    totals.reviewCount += context.submissionCount;
   });
 
   const result = await fc.check(property, {

@@ -11,7 +11,7 @@ import { createFakeSocket } from '../../dev/fakes/socket.js';
 import { createFakeAppLifecycle, createFakeConnectivity } from '../../dev/fakes/subscriptions.js';
 import { createFakeTransfer } from '../../dev/fakes/transfer.js';
 import { createFaultyDisk } from '../fakes/faultyDisk.js';
-import { createFaultyNetwork, createHttpAdapter, loseRequest } from '../fakes/faultyNetwork.js';
+import { createFaultyNetwork, createHttpAdapter, dropRequest } from '../fakes/faultyNetwork.js';
 
 /** Decoders ignore what follows an image's end marker, so a random suffix makes it unique. */
 function appendRandomBytes(base64) {
@@ -52,7 +52,7 @@ export class TestPhone {
 
   constructor(backend) {
     this.backend = backend;
-    this.network.addRule(() => !this.isOnline, loseRequest);
+    this.network.addRule(() => !this.isOnline, dropRequest);
   }
 
   #createAdapters(appProcess) {
@@ -91,7 +91,7 @@ export class TestPhone {
     const api = createApi({ baseUrl: this.backend.url, ...adapters });
     this.store = createStore({ ...adapters, api, socket: this.socket });
     await this.dispatch(launchApp());
-    await this.settle();
+    await this.waitUntilIdle();
   }
 
   /** Dispatches a thunk. Resolves to undefined if the process terminates before the thunk ends. */
@@ -103,18 +103,18 @@ export class TestPhone {
     return selector(this.store.getState(), ...parameters);
   }
 
-  settle() {
-    return this.network.settle();
+  waitUntilIdle() {
+    return this.network.waitUntilIdle();
   }
 
   advanceTime(durationMs) {
-    return this.clock.advanceTime(durationMs, () => this.settle());
+    return this.clock.advanceTime(durationMs, () => this.waitUntilIdle());
   }
 
   /** `isSilent` changes the coverage without the OS reporting it. */
   async setOnline(isOnline, { isSilent = false } = {}) {
     this.isOnline = isOnline;
     this.connectivity.setOnline(isOnline, { isSilent });
-    await this.settle();
+    await this.waitUntilIdle();
   }
 }

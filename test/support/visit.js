@@ -12,7 +12,7 @@ export const VALID_WIRING = [{ terminal: 'R', color: 'red' }];
 export async function signInAs(phone, account) {
   phone.accountId = account.id;
   await phone.dispatch(thunks.signIn());
-  await phone.settle();
+  await phone.waitUntilIdle();
 }
 
 /** Returns a technician's actions on one install. They default to its first device. */

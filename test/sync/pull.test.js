@@ -132,10 +132,15 @@ describe('questions', () => {
     expect(app.select(selectors.selectQuestions)).toMatchObject([{ status: 'open' }]);
   });
 
-  test('a reply is announced and unread', async () => {
+  test('a reply is announced', async () => {
     const app = await launchWithReply();
 
     expect(app.select(selectors.selectNotices)).toMatchObject([{ type: 'question_replied' }]);
+  });
+
+  test('a reply is unread', async () => {
+    const app = await launchWithReply();
+
     expect(app.select(selectors.selectUnreadReplyCount)).toBe(1);
   });
 

@@ -1,18 +1,14 @@
-import { findAnswerShapeError } from '@domain/answer-shape.js';
-import { parseIdentifier } from '@domain/identifier.js';
+import { isSerialChange } from '@domain/commissioning.js';
+import { findDeviceStep } from '@domain/steps.js';
+import { findSaveAnswerError } from '@domain/write-guards.js';
 
-import { createCodedError } from '../errors.js';
-import { requireEditableStep } from './guards.js';
+import { getEditingState } from '../readModels/localEvaluation.js';
 import { findRecord, getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import { assertWriteAllowed, requireDeviceView } from './guards.js';
+import { getSyncedChanges, putFailedAttempt } from './outbox.js';
 
-export function isSameValue(first, second) {
+function isSameValue(first, second) {
   return JSON.stringify(first) === JSON.stringify(second);
-}
-
-/** Retyping a serial in another case, or with separators, does not change it. */
-function isSerialChange(step, previousValue, value) {
-  const parseSerial = (text) => (text === null ? null : parseIdentifier(text, step.pattern));
-  return step.isSerial && parseSerial(previousValue) !== parseSerial(value);
 }
 
 /**
@@ -21,14 +17,12 @@ function isSerialChange(step, previousValue, value) {
  */
 export function saveAnswer(account, { installId, deviceId, stepId, value }) {
   return account.database.update((tables) => {
-    const { step, deviceView } = requireEditableStep(tables, { installId, deviceId, stepId });
-    const shapeError = findAnswerShapeError(step, value);
-    if (shapeError) {
-      const message = `value does not fit step ${stepId} of kind ${step.kind}`;
-      throw createCodedError(shapeError.code, message, shapeError);
-    }
+    const { device, answers } = requireDeviceView(tables, { installId, deviceId });
+    const editingState = getEditingState(tables, installId);
+    assertWriteAllowed(findSaveAnswerError(editingState, device, { deviceId, stepId, value }));
 
-    const previous = deviceView.answers.find((answer) => answer.stepId === stepId);
+    const step = findDeviceStep(editingState.steps, device, stepId);
+    const previous = answers.find((answer) => answer.stepId === stepId);
     const previousValue = previous?.value ?? null;
     if (isSameValue(previousValue, value)) return [];
 
@@ -42,4 +36,17 @@ export function saveAnswer(account, { installId, deviceId, stepId, value }) {
       { id, installId, deviceId, kind: 'answer', payload, createdAt: updatedAt, serialChangedAt },
     ]);
   });
+}
+
+export function handleAnswerResponse(context, { revision, outcome, answer, error }) {
+  const { item, record } = context;
+  if (outcome === 'refused') return { changes: [putFailedAttempt(item, error, true)] };
+  if (outcome === 'applied') return { changes: getSyncedChanges(context, { revision }) };
+
+  const { stepId, value, updatedAt } = answer;
+  const isOverwritten = record.itemId === item.id && !isSameValue(value, item.payload.value);
+  return {
+    changes: getSyncedChanges(context, { revision, payload: { stepId, value, updatedAt } }),
+    notice: isOverwritten && { type: 'answer_superseded', stepId },
+  };
 }

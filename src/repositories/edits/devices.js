@@ -1,16 +1,23 @@
 import { LIMITS } from '@domain/limits.js';
+import {
+  findAddDevicesError,
+  findDeleteDeviceError,
+  findRenameDeviceError,
+} from '@domain/write-guards.js';
 
 import { createCodedError } from '../errors.js';
-import { assertDevicesChangeable, assertInstallEditable, requireDeviceView } from './guards.js';
-import { getDeviceEvaluation } from '../readModels/localEvaluation.js';
 import { getDeviceViews } from '../readModels/localView.js';
 import {
   addMilliseconds,
   findDeviceRecord,
   getEditChanges,
   getNextTimestamp,
+  getRecordRemovals,
   RECORD_IDS,
 } from '../storage/records.js';
+import { getOwnerRows, putRow, removeRow } from '../storage/tables.js';
+import { assertInstallEditable, assertWriteAllowed, requireDeviceView } from './guards.js';
+import { getSyncedChanges } from './outbox.js';
 
 function parseLabel(text) {
   const label = text.trim();
@@ -31,13 +38,9 @@ function getDeviceEditChanges(account, tables, { installId, deviceId, ...edit })
 /** @returns {Promise<string[]>} the new devices' ids, in the order of `labels` */
 export function addDevices(account, { installId, equipmentType, labels }) {
   return account.database.runExclusive(async (tables, commit) => {
-    assertDevicesChangeable(tables, installId);
-    const limit = LIMITS.devicesPerInstall;
+    assertInstallEditable(tables, installId);
     const deviceCount = getDeviceViews(tables, installId).length + labels.length;
-    if (deviceCount > limit) {
-      const message = `deviceCount must be at most ${limit}, received ${deviceCount}`;
-      throw createCodedError('too_many_devices', message, { limit });
-    }
+    assertWriteAllowed(findAddDevicesError(tables.installs[installId].summary, deviceCount));
 
     const firstCreatedAt = getNextTimestamp(tables, account.clock);
     const edits = labels.map(parseLabel).map((label, index) => {
@@ -60,8 +63,8 @@ export function addDevices(account, { installId, equipmentType, labels }) {
 
 export function renameDevice(account, { installId, deviceId, label }) {
   return account.database.update((tables) => {
-    assertDevicesChangeable(tables, installId);
     const { device } = requireDeviceView(tables, { installId, deviceId });
+    assertWriteAllowed(findRenameDeviceError(tables.installs[installId].summary));
     const { equipmentType, origin, createdAt } = device;
     const updatedAt = getNextTimestamp(tables, account.clock, device.updatedAt);
     return getDeviceEditChanges(account, tables, {
@@ -74,15 +77,11 @@ export function renameDevice(account, { installId, deviceId, label }) {
   });
 }
 
-/** The device disappears at once. Its records and files go when the server acknowledges. */
+/** The device disappears at once. Its records and files are removed on acknowledgement. */
 export function deleteDevice(account, { installId, deviceId }) {
   return account.database.update((tables) => {
-    assertDevicesChangeable(tables, installId);
     const { device } = requireDeviceView(tables, { installId, deviceId });
-    if (device.origin !== 'technician') {
-      const message = `origin must be technician, received ${device.origin}`;
-      throw createCodedError('device_not_deletable', message);
-    }
+    assertWriteAllowed(findDeleteDeviceError(tables.installs[installId].summary, device));
     return getDeviceEditChanges(account, tables, {
       installId,
       deviceId,
@@ -93,22 +92,33 @@ export function deleteDevice(account, { installId, deviceId }) {
   });
 }
 
-/** Queues commissioning with the device's current serial, unless it is queued or done already. */
-export function commissionDevice(account, { installId, deviceId }) {
-  return account.database.update((tables) => {
-    assertInstallEditable(tables, installId);
-    const { device } = requireDeviceView(tables, { installId, deviceId });
-    if (['queued', 'commissioned'].includes(device.commissionState)) return [];
+export function handleDeviceResponse(context, { revision, device }) {
+  const { item, record } = context;
+  if (record.itemId !== item.id) {
+    const createdRecord = putRow('records', { ...record, isNew: false });
+    return { changes: [...getSyncedChanges(context), createdRecord] };
+  }
+  const { label, updatedAt } = device ?? item.payload;
+  const payload = { ...item.payload, label, updatedAt };
+  return {
+    changes: getSyncedChanges(context, { revision, payload, isNew: false }),
+    notice: label !== item.payload.label && { type: 'answer_superseded' },
+  };
+}
 
-    const { serial, commissionBlockers } = getDeviceEvaluation(tables, installId, deviceId);
-    if (commissionBlockers.length > 0) {
-      const stepIds = commissionBlockers.map(({ step }) => step.id).join(', ');
-      throw createCodedError('device_incomplete', `Device ${deviceId} has blank steps: ${stepIds}`);
-    }
-    const id = RECORD_IDS.commission(deviceId);
-    const createdAt = getNextTimestamp(tables, account.clock);
-    return getEditChanges(account, tables, [
-      { id, installId, deviceId, kind: 'commission', payload: { serial }, createdAt },
-    ]);
-  });
+export function handleDeletionResponse(context, { revision }) {
+  const { tables, item, record } = context;
+  const changes = getSyncedChanges(context, { revision, isNew: false });
+  if (item.payload.mediaId) return { changes };
+
+  const listDeviceRows = (table) =>
+    Object.values(getOwnerRows(table, item.installId, item.deviceId));
+  const records = listDeviceRows(tables.records).filter((other) => other !== record);
+  return {
+    changes: [
+      ...changes,
+      ...getRecordRemovals(tables, item.installId, records),
+      ...listDeviceRows(tables.uploads).map((upload) => removeRow('uploads', upload)),
+    ],
+  };
 }

@@ -1,42 +1,25 @@
-import { canChangeDevices } from '@domain/editing.js';
-
 import { createCodedError } from '../errors.js';
-import { canEditInstall, canEditStep } from '../readModels/localEvaluation.js';
+import { canEditInstall } from '../readModels/localEvaluation.js';
 import { getDeviceView } from '../readModels/localView.js';
-import { getBundle } from '../storage/tables.js';
 
-// An edit that the server would refuse is refused here first, with the server's error code.
-
-function createReadOnlyError(installId) {
-  return createCodedError('install_read_only', `Install ${installId} is read-only`);
+/**
+ * Throws the result of a guard in `@domain/write-guards.js`, which the server runs too.
+ * @param {import('@domain/write-guards.js').WriteError | null} error
+ */
+export function assertWriteAllowed(error) {
+  if (!error) return;
+  throw createCodedError(error.code, `Write rejected: ${JSON.stringify(error)}`, error.details);
 }
 
 export function assertInstallEditable(tables, installId) {
-  if (!canEditInstall(tables, installId)) throw createReadOnlyError(installId);
+  if (canEditInstall(tables, installId)) return;
+  throw createCodedError('install_read_only', `Install ${installId} is read-only`);
 }
 
-export function assertDevicesChangeable(tables, installId) {
-  assertInstallEditable(tables, installId);
-  const { status } = tables.installs[installId].summary;
-  if (!canChangeDevices(status)) throw createReadOnlyError(installId);
-}
-
+/** Returns the view of a device in an editable install. */
 export function requireDeviceView(tables, { installId, deviceId }) {
+  assertInstallEditable(tables, installId);
   const deviceView = getDeviceView(tables, installId, deviceId);
   if (deviceView) return deviceView;
   throw createCodedError('device_not_found', `Install ${installId} has no device ${deviceId}`);
-}
-
-/** Returns the step and its device's view. */
-export function requireEditableStep(tables, { installId, deviceId, stepId }) {
-  assertInstallEditable(tables, installId);
-  const deviceView = requireDeviceView(tables, { installId, deviceId });
-  const step = getBundle(tables, installId).steps.find(
-    ({ id, equipmentType }) => id === stepId && equipmentType === deviceView.device.equipmentType,
-  );
-  if (!step) throw createCodedError('step_not_found', `Device ${deviceId} has no step ${stepId}`);
-  if (!canEditStep(tables, { installId, deviceId, stepId })) {
-    throw createCodedError('step_not_editable', `Step ${stepId} was not returned for changes`);
-  }
-  return { step, deviceView };
 }

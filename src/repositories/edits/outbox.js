@@ -11,7 +11,7 @@ import {
 
 const FAILED_ATTEMPT_COUNT = 5;
 
-/** A failed item shows Retry. Unless the server refused it, it also keeps retrying by itself. */
+/** A failed item shows Retry. Automatic retries continue unless `isRefused` is set. */
 export function isItemFailed(item) {
   return item.isRefused || item.attempts >= FAILED_ATTEMPT_COUNT;
 }
@@ -78,4 +78,16 @@ export function discardOutboxItem(account, itemId) {
     const photoRecords = records.filter(({ kind }) => kind === 'photo');
     await removeUnusedFiles(account, photoRecords.map(getFilePath));
   });
+}
+
+/**
+ * Removes the item, and any earlier one for the same record. Marks the record synced, with
+ * `syncedFields`, only if no newer edit has replaced the one that the item carried.
+ */
+export function getSyncedChanges({ tables, item, record }, syncedFields) {
+  const removals = getOutboxItems(tables, item.installId)
+    .filter(({ refId, createdAt }) => refId === item.refId && createdAt <= item.createdAt)
+    .map((queuedItem) => removeRow('outbox', queuedItem));
+  if (record.itemId !== item.id) return removals;
+  return [...removals, putRow('records', { ...record, ...syncedFields })];
 }

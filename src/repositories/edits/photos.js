@@ -1,10 +1,12 @@
-import { LIMITS } from '@domain/limits.js';
+import { findAddPhotoError, findDeletePhotoError } from '@domain/write-guards.js';
 
-import { createCodedError } from '../errors.js';
-import { requireEditableStep } from './guards.js';
+import { getEditingState } from '../readModels/localEvaluation.js';
 import { getDeviceViews } from '../readModels/localView.js';
 import { createFile, getUploadRemovals, removeUnusedFiles } from '../storage/mediaFiles.js';
 import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import { putRow } from '../storage/tables.js';
+import { assertWriteAllowed, requireDeviceView } from './guards.js';
+import { getSyncedChanges } from './outbox.js';
 
 /**
  * Moves the image at `sourceUri` out of the cache directory, and then saves its record.
@@ -12,12 +14,10 @@ import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records
  */
 export function addPhoto(account, { installId, deviceId, stepId, sourceUri }) {
   return account.database.runExclusive(async (tables, commit) => {
-    const { deviceView } = requireEditableStep(tables, { installId, deviceId, stepId });
-    const stepPhotos = deviceView.photos.filter((photo) => photo.stepId === stepId);
-    const limit = LIMITS.photosPerStep;
-    if (stepPhotos.length >= limit) {
-      throw createCodedError('too_many_photos', `Step ${stepId} has ${limit} photos`, { limit });
-    }
+    const { device, photos } = requireDeviceView(tables, { installId, deviceId });
+    const photoCount = photos.filter((photo) => photo.stepId === stepId).length + 1;
+    const editingState = getEditingState(tables, installId);
+    assertWriteAllowed(findAddPhotoError(editingState, device, { deviceId, stepId }, photoCount));
 
     const mediaId = account.createId();
     const path = account.paths.getPhotoPath(mediaId);
@@ -45,7 +45,8 @@ export function deletePhoto(account, { installId, photoId: mediaId }) {
       .find(({ id }) => id === mediaId);
     if (!photo) return;
     const { deviceId, stepId } = photo;
-    requireEditableStep(tables, { installId, deviceId, stepId });
+    const { device } = requireDeviceView(tables, { installId, deviceId });
+    assertWriteAllowed(findDeletePhotoError(getEditingState(tables, installId), device, photo));
 
     const id = RECORD_IDS.media(mediaId);
     const createdAt = getNextTimestamp(tables, account.clock);
@@ -57,4 +58,11 @@ export function deletePhoto(account, { installId, photoId: mediaId }) {
     ]);
     await removeUnusedFiles(account, [photo.localUri]);
   });
+}
+
+export function handleUploadResponse(context, { revision }) {
+  const { item, now } = context;
+  const { installId, deviceId, payload } = item;
+  const upload = { id: payload.mediaId, installId, deviceId, path: payload.path, uploadedAt: now };
+  return { changes: [putRow('uploads', upload), ...getSyncedChanges(context, { revision })] };
 }

@@ -1,7 +1,12 @@
 import { findQuestionError } from '@domain/question.js';
 
 import { createCodedError } from '../errors.js';
-import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import {
+  getEditChanges,
+  getNextTimestamp,
+  getRecordRemovals,
+  RECORD_IDS,
+} from '../storage/records.js';
 import { putRow, removeRow } from '../storage/tables.js';
 
 export function assertQuestionValid(text) {
@@ -80,4 +85,9 @@ export function markRepliesRead(account, { installId } = {}) {
       .filter((question) => !installId || question.installId === installId)
       .map((question) => putRow('questions', { ...question, readRepliedAt: question.repliedAt })),
   );
+}
+
+export function handleQuestionResponse({ tables, item, record }, { question }) {
+  const removals = getRecordRemovals(tables, item.installId, [record]);
+  return { changes: [...getQuestionChanges(tables, question), ...removals] };
 }

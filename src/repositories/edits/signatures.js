@@ -3,6 +3,7 @@ import { buildReadBack } from '@domain/read-back.js';
 
 import { createCodedError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
+import { handleUploadResponse } from './photos.js';
 import { getEvaluation } from '../readModels/localEvaluation.js';
 import { getManagerName, getSignature } from '../readModels/localView.js';
 import { createFile, getUploadRemovals, removeUnusedFiles } from '../storage/mediaFiles.js';
@@ -10,6 +11,8 @@ import {
   addMilliseconds,
   getEditChanges,
   getNextTimestamp,
+  getRecordRemovals,
+  isUnsent,
   RECORD_IDS,
 } from '../storage/records.js';
 import { getBundle, getOwnerRows, INSTALL_OWNER_ID, putRow } from '../storage/tables.js';
@@ -118,4 +121,26 @@ export function deleteSignature(account, { installId }) {
     const paths = signatures.map(({ mediaId }) => account.paths.getSignaturePath(mediaId));
     await removeUnusedFiles(account, paths);
   });
+}
+
+/** Also removes earlier unsent signatures, which are obsolete and would block a submit. */
+export function handleSignatureResponse(context, response) {
+  const { tables, item } = context;
+  const otherRecords = Object.values(
+    getOwnerRows(tables.records, item.installId, INSTALL_OWNER_ID),
+  ).filter(({ payload, itemId }) => payload.mediaId && itemId !== item.id);
+  const isEarlier = ({ createdAt }) => createdAt < item.createdAt;
+  const replacedRecords = otherRecords.filter(
+    (record) => record.kind === 'signature' && isUnsent(record) && isEarlier(record),
+  );
+
+  // A signature superseded by a later one from this phone needs no notice.
+  const isOverwritten = response.outcome === 'superseded' && otherRecords.every(isEarlier);
+  return {
+    changes: [
+      ...handleUploadResponse(context, response).changes,
+      ...getRecordRemovals(tables, item.installId, replacedRecords),
+    ],
+    notice: isOverwritten && { type: 'answer_superseded' },
+  };
 }

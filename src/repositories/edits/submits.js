@@ -1,4 +1,4 @@
-import { createCodedError } from '../errors.js';
+import { createCodedError, serializeError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
 import { getSubmitBlockers } from '../readModels/localEvaluation.js';
 import { getDeviceViews, getSignature } from '../readModels/localView.js';
@@ -9,6 +9,7 @@ import {
   getRecordRemovals,
   RECORD_IDS,
 } from '../storage/records.js';
+import { mergeSummary } from '../storage/installs.js';
 import { putRow } from '../storage/tables.js';
 
 /** Queues the submit, with the media that the server must have before it accepts. */
@@ -62,4 +63,17 @@ export function markSubmitStarted(account, item) {
     if (!record.isStarted) await commit([putRow('records', { ...record, isStarted: true })]);
     return true;
   });
+}
+
+export function handleSubmitResponse(
+  { tables, item, record },
+  { error, status, reviewComment, revision },
+) {
+  const install = tables.installs[item.installId];
+  const row = error
+    ? { ...install, submitError: serializeError(error) }
+    : mergeSummary(install, { ...install.summary, status, reviewComment, revision });
+  return {
+    changes: [putRow('installs', row), ...getRecordRemovals(tables, item.installId, [record])],
+  };
 }

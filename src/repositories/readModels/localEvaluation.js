@@ -1,8 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { isInstallOpen, isStepEditable } from '@domain/editing.js';
+import { isStepEditable } from '@domain/editing.js';
 import { evaluateDevice, findDuplicateSerials, summarizeEvaluations } from '@domain/evaluation.js';
-import { parseIdentifier } from '@domain/identifier.js';
+import { isInstallOpen } from '@domain/install-status.js';
 import { findSubmitBlockers } from '@domain/submit.js';
 
 import { getDeviceView, getDeviceViews, getManagerName, getSignature } from './localView.js';
@@ -11,22 +11,13 @@ import { getBundle } from '../storage/tables.js';
 
 // The domain rules, applied to the local view and memoized per device.
 
-const readSerial = weakMapMemoize(({ device, answers }, steps) => {
-  const step = steps.find((each) => each.isSerial && each.equipmentType === device.equipmentType);
-  const text = answers.find(({ stepId }) => stepId === step?.id)?.value;
-  return text ? parseIdentifier(text, step.pattern) : null;
-});
-
-/** Applies the rule only to devices that share a serial, since it parses each serial again. */
-const findDuplicates = weakMapMemoize((deviceViews, steps) => {
-  const serials = deviceViews.map((view) => readSerial(view, steps));
-  const counts = new Map();
-  for (const serial of serials) counts.set(serial, (counts.get(serial) ?? 0) + 1);
-
-  const views = deviceViews.filter((_, index) => serials[index] && counts.get(serials[index]) > 1);
-  const answers = views.flatMap((view) => view.answers);
-  return findDuplicateSerials({ devices: views.map(({ device }) => device), steps, answers });
-});
+const findDuplicates = weakMapMemoize((deviceViews, steps) =>
+  findDuplicateSerials({
+    devices: deviceViews.map(({ device }) => device),
+    answers: deviceViews.flatMap(({ answers }) => answers),
+    steps,
+  }),
+);
 
 const evaluateDeviceView = weakMapMemoize((deviceView, steps, duplicateOfLabel) =>
   evaluateDevice({ ...deviceView, steps, duplicateOfLabel }),
@@ -75,11 +66,17 @@ export function canEditInstall(tables, installId) {
   );
 }
 
-export function canEditStep(tables, { installId, deviceId, stepId }) {
-  if (!canEditInstall(tables, installId)) return false;
-  const { steps, ...bundle } = getBundle(tables, installId);
+/** @returns {import('@domain/write-guards.js').EditingState} */
+export function getEditingState(tables, installId) {
+  const { install, flags, steps } = getBundle(tables, installId);
   const { status, reviewedAt } = tables.installs[installId].summary;
   // The list can announce a second return while the bundle still has the flags of the first.
-  const flags = bundle.install.reviewedAt === reviewedAt ? bundle.flags : [];
-  return isStepEditable({ status, flags, steps }, deviceId, stepId);
+  return { status, steps, flags: install.reviewedAt === reviewedAt ? flags : [] };
+}
+
+export function canEditStep(tables, { installId, deviceId, stepId }) {
+  return (
+    canEditInstall(tables, installId) &&
+    isStepEditable(getEditingState(tables, installId), deviceId, stepId)
+  );
 }

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { NOT_COMMISSIONED } from '@domain/commissioning.js';
 import { groupByDeviceId } from '@domain/evaluation.js';
 import { getMediaKey } from '@domain/media-key.js';
 
@@ -12,19 +13,10 @@ import {
   INSTALL_OWNER_ID,
 } from '../storage/tables.js';
 
-// The local view is the downloaded bundle with the records laid over it. A pull replaces only the
-// bundle, so it cannot overwrite an edit. Each device is memoized, so an edit rebuilds one.
+// The local view is the downloaded bundle merged with the local records. A pull replaces only the
+// bundle, so it cannot overwrite an edit. The view is memoized per device.
 
 /** @typedef {{ device: object, answers: object[], photos: object[] }} DeviceView */
-
-export const NOT_COMMISSIONED = {
-  serial: null,
-  commissionState: 'not_started',
-  commissionError: null,
-  commissionErrorCode: null,
-  commissionAttemptedAt: null,
-  platformDeviceId: null,
-};
 
 const NO_SERVER_COPY = { device: null, answers: [], photos: [] };
 
@@ -91,7 +83,7 @@ function mergeAnswers(serverAnswers, records) {
   return [...new Map(answers.map((answer) => [answer.stepId, answer])).values()];
 }
 
-/** Adds where a photo's or a signature's file is. `record` is undefined for the server's copy. */
+/** Returns a photo's or a signature's file location. `record` is undefined for the server's copy. */
 function locateMedia({ installId, mediaId, record, uploads }) {
   if (record && isUnsent(record)) {
     return { path: record.payload.path, remoteKey: null, uploadState: 'pending' };
@@ -143,7 +135,7 @@ const buildDeviceViews = weakMapMemoize((bundle, records, uploads) => {
     .sort((first, second) => compareByCreatedAt(first.device, second.device));
 });
 
-/** The newest signature counts; when that one is deleted, an older one does not come back. */
+/** Returns the newest signature, or null if that one is deleted. */
 const buildSignature = weakMapMemoize((bundle, recordsById, uploads) => {
   const installId = bundle.install.id;
   const records = listApplicableRecords(bundle, recordsById).filter(
@@ -186,7 +178,7 @@ export function getSignature(tables, installId) {
   return bundle && buildSignature(bundle, records, uploads);
 }
 
-/** The name is a draft until there is a signature to carry it. */
+/** The name is a draft until a signature stores it. */
 export function getManagerName(tables, installId) {
   const signature = getSignature(tables, installId);
   return signature?.managerName ?? tables.installs[installId]?.managerNameDraft ?? '';

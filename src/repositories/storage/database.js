@@ -1,7 +1,7 @@
 import { wrapStorageErrors, createCodedError } from '../errors.js';
 import { GROUPED_TABLES, putRow, putValue } from './tables.js';
 
-/** Raising this needs a migration: every release must open the data of every earlier one. */
+/** Incrementing this needs a migration: every release must open the data of every earlier one. */
 const FORMAT_VERSION = 1;
 
 /**
@@ -13,7 +13,7 @@ const FORMAT_VERSION = 1;
  */
 export function createDatabase({ accountId, keyValueStorage, getTables, onChange }) {
   const keyPrefix = `lineset/accounts/${accountId}/`;
-  let lastTransaction = Promise.resolve();
+  let lastOperation = Promise.resolve();
   let isClosed = false;
 
   function getKey({ table, row }) {
@@ -80,19 +80,19 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
    * @returns {Promise<T>}
    */
   function runExclusive(operation) {
-    const transaction = lastTransaction.then(() => {
+    const result = lastOperation.then(() => {
       if (isClosed) throw createCodedError('signed_out', `Account ${accountId} is closed`);
       return operation(getTables(), commit);
     });
-    lastTransaction = transaction.catch(() => {});
-    return transaction;
+    lastOperation = result.catch(() => {});
+    return result;
   }
 
   return {
     getTables,
     runExclusive,
 
-    /** Runs a transaction that commits the changes that `getChanges(tables)` returns. */
+    /** Commits the changes that `getChanges(tables)` returns, exclusively. */
     update: (getChanges) => runExclusive((tables) => commit(getChanges(tables))),
 
     /** Reads every row, as changes to empty tables. Rejects when any row is unreadable. */
@@ -103,10 +103,10 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
         return changes;
       }),
 
-    /** Refuses further transactions, and resolves when the running one has finished. */
+    /** Rejects further operations, and resolves when the running one has finished. */
     close() {
       isClosed = true;
-      return lastTransaction;
+      return lastOperation;
     },
 
     removeAllRows: () =>

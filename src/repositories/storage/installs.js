@@ -24,7 +24,7 @@ function getLastSeenRevision(tables, installId) {
   );
 }
 
-/** Returns whether the stored bundle has everything that the phone knows the server to have. */
+/** Returns whether the stored bundle is at the last revision seen. */
 export function isBundleCurrent(tables, installId) {
   const bundle = getBundle(tables, installId);
   return bundle !== null && bundle.install.revision >= getLastSeenRevision(tables, installId);

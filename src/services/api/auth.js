@@ -33,7 +33,7 @@ export function createAuthApi({ baseUrl, transport, tokenStore, client }) {
       await tokenStore.clearTokens();
       if (!tokens) return;
       const body = { refreshToken: tokens.refreshToken };
-      // Signing out works offline. An unrevoked token exists nowhere once the phone has dropped it.
+      // Sign-out must work offline. If revocation fails, the only copy of the token is still deleted.
       transport.request({ method: 'POST', path: '/auth/sign-out', body }).catch(() => {});
     },
 

@@ -4,7 +4,7 @@ export function getAuthorizationHeader(accessToken) {
   return { Authorization: `Bearer ${accessToken}` };
 }
 
-/** The server does the work of an outbox item once, however often its id arrives. */
+/** The server applies each idempotency key once. */
 export function getIdempotencyHeader(itemId) {
   return { 'Idempotency-Key': itemId };
 }
@@ -26,7 +26,7 @@ export function createAuthorizedClient({ transport, tokenStore }) {
       return await sendWith(await tokenStore.renewAccessToken(accessToken));
     } catch (error) {
       if (error.status !== 401) throw error;
-      // Only a rejected refresh ends the session, and the request itself has not been refused.
+      // Only a rejected refresh ends the session, so a second 401 is retryable.
       throw new ApiError('server_error', error.message, { cause: error });
     }
   };

@@ -25,7 +25,7 @@ export function createDevicesApi({ client }) {
     deleteDevice: ({ itemId, installId, deviceId }) =>
       sendWrite(itemId, { method: 'DELETE', path: `/installs/${installId}/devices/${deviceId}` }),
 
-    /** @returns {Promise<DeviceResult>} rejects with status 422 when the platform refuses */
+    /** @returns {Promise<DeviceResult>} rejects with status 422 when the platform rejects the serial */
     commissionDevice: ({ itemId, installId, deviceId, serial }) =>
       sendWrite(itemId, {
         method: 'POST',

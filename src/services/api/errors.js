@@ -1,5 +1,5 @@
 /**
- * A failed call to the server. `code` is the API's own when it refused the request, and otherwise
+ * A failed call to the server. `code` is the API's own for a 4xx response, and otherwise
  * `offline`, `timeout`, `server_error`, `token_unavailable` or `session_expired`.
  */
 export class ApiError extends Error {

@@ -8,7 +8,7 @@ export function createSocket({ baseUrl, api }) {
     autoConnect: false,
     forceNew: true,
     transports: ['websocket'],
-    // Without a token the server refuses the handshake, and the next `connect` tries again.
+    // Without a token the server rejects the handshake, and the next `connect` tries again.
     auth: (sendAuth) =>
       api.getAccessToken().then(
         (token) => sendAuth({ token }),

@@ -22,7 +22,7 @@ function parseJson(text) {
 const isErrorBody = (body) => typeof body?.code === 'string' && typeof body.message === 'string';
 
 /**
- * Sends requests, and tells our API's responses from those of a proxy or a captive portal.
+ * Sends requests, and distinguishes the API's responses from those of a proxy or a captive portal.
  * Every failure rejects with an `ApiError`, or with the adapter's error when it is local.
  */
 export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
@@ -122,7 +122,7 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
       return readResponse({ status, text: body }, expectedField);
     },
 
-    /** `isValid(bytes)` tells the file from a page that a captive portal served in its place. */
+    /** `isValid(bytes)` distinguishes the file from a captive portal's page. */
     async download({ path, filePath, headers, isValid }) {
       const send = ({ signal }) =>
         transfer.download({ url: baseUrl + path, path: filePath, headers, signal });

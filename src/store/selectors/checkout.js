@@ -17,12 +17,16 @@ import {
   listAllOutboxItems,
 } from '@repositories/storage/tables.js';
 
-import { getItemState, selectMediaWithUploadState, selectSteps } from './survey.js';
+import { addUploadState, getItemState, selectSteps } from './survey.js';
 
-export function selectSignature(state, installId) {
-  const signature = getSignature(state.tables, installId);
-  return signature && selectMediaWithUploadState(state, installId, signature);
-}
+export const selectSignature = createSelector(
+  [
+    ({ tables }, installId) => getSignature(tables, installId),
+    ({ tables }, installId) => getOutboxItems(tables, installId),
+    ({ activity }) => activity.sendProgress,
+  ],
+  (signature, items, sendProgress) => signature && addUploadState(signature, items, sendProgress),
+);
 
 export function selectManagerName({ tables }, installId) {
   return getManagerName(tables, installId);

@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { canEditInstall } from '@repositories/readModels/localEvaluation.js';
 import { getDeviceViews } from '@repositories/readModels/localView.js';
@@ -12,7 +12,6 @@ import {
 } from '@repositories/storage/tables.js';
 
 import { selectInstallDownload } from './app.js';
-import { getStableArray } from './stableArray.js';
 
 /**
  * An install as the screens show it: the server's summary, with these fields.
@@ -81,20 +80,17 @@ export function selectInstall(state, installId) {
 
 const getSortKey = ({ summary }) => summary.scheduledDate + summary.id;
 
-const sortInstallIds = weakMapMemoize((installs) =>
-  Object.values(installs)
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
-    .map(({ id }) => id),
-);
-
 /**
- * Leaves out the counts, so that listing the installs at launch reads none of their devices.
+ * Omits the counts, so that listing the installs at launch reads none of their devices.
  * @returns {Omit<InstallView, 'unsentCount'>[]} in scheduled order
  */
-export function selectInstalls(state) {
-  const installIds = sortInstallIds(state.tables.installs);
-  return getStableArray(installIds.map((installId) => selectListedInstall(state, installId)));
-}
+export const selectInstalls = createSelector(
+  [({ tables }) => tables, ({ activity }) => activity],
+  (tables, activity) =>
+    Object.values(tables.installs)
+      .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+      .map(({ id }) => selectListedInstall({ tables, activity }, id)),
+);
 
 /** @returns {'loading' | 'failed' | 'loaded'} `loaded` once any list has been stored */
 export function selectSiteListState({ tables, activity }) {

@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { isReplyUnread } from '@repositories/edits/questions.js';
 import {
@@ -6,8 +6,6 @@ import {
   getOwnerRows,
   INSTALL_OWNER_ID,
 } from '@repositories/storage/tables.js';
-
-import { getStableArray } from './stableArray.js';
 
 const toSentQuestion = weakMapMemoize((row) => ({ ...row, isUnread: isReplyUnread(row) }));
 
@@ -35,13 +33,13 @@ function listQuestions(tables) {
 }
 
 /** Lists the escalated questions, newest first: one install's, or all without `installId`. */
-export function selectQuestions({ tables }, installId) {
-  return getStableArray(
-    listQuestions(tables)
+export const selectQuestions = createSelector(
+  [({ tables }) => tables.records, ({ tables }) => tables.questions, (_state, id) => id],
+  (records, questions, installId) =>
+    listQuestions({ records, questions })
       .filter((question) => !installId || question.installId === installId)
       .sort((first, second) => compareByCreatedAt(second, first)),
-  );
-}
+);
 
 export function selectUnreadReplyCount({ tables }, installId) {
   return Object.values(tables.questions).filter(

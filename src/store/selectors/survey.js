@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import {
   canEditStep,
@@ -9,8 +9,6 @@ import { getDeviceView } from '@repositories/readModels/localView.js';
 import { isItemFailed } from '@repositories/edits/outbox.js';
 import { findRecord, RECORD_IDS } from '@repositories/storage/records.js';
 import { EMPTY_ARRAY, getBundle, getOutboxItems } from '@repositories/storage/tables.js';
-
-import { getStableArray } from './stableArray.js';
 
 export function selectEvaluation({ tables }, installId) {
   return getEvaluation(tables, installId);
@@ -43,25 +41,24 @@ export function getItemState(item, sendProgress) {
   return isItemFailed(item) ? 'failed' : 'queued';
 }
 
-const addUploadState = weakMapMemoize((media, attempts, itemState) => ({
-  ...media,
-  attempts,
-  uploadState: itemState === 'queued' ? 'pending' : itemState,
-}));
-
 /** Adds the state of its outbox item to a photo or a signature that has not uploaded. */
-export function selectMediaWithUploadState({ tables, activity }, installId, media) {
+export function addUploadState(media, items, sendProgress) {
   if (media.uploadState === 'uploaded') return media;
-  const recordId = RECORD_IDS.media(media.id);
-  const item = getOutboxItems(tables, installId).find(({ refId }) => refId === recordId);
-  return addUploadState(media, item.attempts, getItemState(item, activity.sendProgress));
+  const item = items.find(({ refId }) => refId === RECORD_IDS.media(media.id));
+  const itemState = getItemState(item, sendProgress);
+  const uploadState = itemState === 'queued' ? 'pending' : itemState;
+  return { ...media, attempts: item.attempts, uploadState };
 }
 
-export function selectStepPhotos(state, installId, deviceId, stepId) {
-  const photos = getDeviceView(state.tables, installId, deviceId)?.photos ?? EMPTY_ARRAY;
-  return getStableArray(
-    photos
+export const selectStepPhotos = createSelector(
+  [
+    ({ tables }, installId, deviceId) => getDeviceView(tables, installId, deviceId)?.photos,
+    ({ tables }, installId) => getOutboxItems(tables, installId),
+    ({ activity }) => activity.sendProgress,
+    (_state, _installId, _deviceId, stepId) => stepId,
+  ],
+  (photos, items, sendProgress, stepId) =>
+    (photos ?? EMPTY_ARRAY)
       .filter((photo) => photo.stepId === stepId)
-      .map((photo) => selectMediaWithUploadState(state, installId, photo)),
-  );
-}
+      .map((photo) => addUploadState(photo, items, sendProgress)),
+);

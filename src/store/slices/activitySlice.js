@@ -12,7 +12,7 @@ const initialState = {
   notices: [],
 };
 
-/** What sync is doing now. None of it is stored. */
+/** Transient sync state, which is not persisted. */
 const activitySlice = createSlice({
   name: 'activity',
   initialState,

@@ -1,4 +1,5 @@
 import * as answers from '@repositories/edits/answers.js';
+import * as commissioning from '@repositories/edits/commissioning.js';
 import * as devices from '@repositories/edits/devices.js';
 import { wrapStorageErrors } from '@repositories/errors.js';
 import * as photos from '@repositories/edits/photos.js';
@@ -32,7 +33,7 @@ export const saveManagerName = createTypingThunk(signatures.saveManagerName);
 export const addDevices = createEditThunk(devices.addDevices);
 export const renameDevice = createEditThunk(devices.renameDevice);
 export const deleteDevice = createEditThunk(devices.deleteDevice);
-export const commissionDevice = createEditThunk(devices.commissionDevice);
+export const commissionDevice = createEditThunk(commissioning.commissionDevice);
 export const deletePhoto = createEditThunk(photos.deletePhoto);
 export const saveSignature = createEditThunk(signatures.saveSignature);
 export const deleteSignature = createEditThunk(signatures.deleteSignature);

@@ -1,16 +1,10 @@
-import {
-  cleanUpAccountFiles,
-  createAccount,
-  readAccountData,
-  removeAccountData,
-} from '@repositories/account.js';
+import { removeAccountData } from '@repositories/account.js';
 import { createCodedError } from '@repositories/errors.js';
 import { readSettings, removeSession, writeSession } from '@repositories/storage/settings.js';
 import { countOutboxItems } from '@repositories/storage/tables.js';
 import { createOfflineError } from '@services/api/errors.js';
-import { startSync } from '@sync/index.js';
 
-import { activityActions } from '../slices/activitySlice.js';
+import { startAccountRuntime } from '../accountRuntime.js';
 import { preferencesChanged } from '../slices/preferencesSlice.js';
 import {
   loadFailed,
@@ -20,31 +14,17 @@ import {
   signInStateChanged,
   technicianChanged,
 } from '../slices/sessionSlice.js';
-import { rowsChanged } from '../slices/tablesSlice.js';
 
 const SIGN_IN_STATES_BY_ERROR_CODE = { no_installer_access: 'no_access', offline: 'offline' };
 const STORAGE_ERROR_CODES = ['storage_full', 'storage_failed'];
-
-/** Work that is still in flight when its account closes must not show in the next account. */
-function bindActivityActions(dispatch, isAccountOpen) {
-  const bindAction = (createAction) => (payload) => {
-    if (isAccountOpen()) dispatch(createAction(payload));
-  };
-  return Object.fromEntries(
-    Object.entries(activityActions).map(([name, action]) => [name, bindAction(action)]),
-  );
-}
 
 /** Stops syncing, and resolves when the account's last write has finished. */
 export const closeAccount =
   () =>
   async (_dispatch, _getState, { runtime }) => {
     const { openAccount } = runtime;
-    if (!openAccount) return;
     runtime.openAccount = null;
-    openAccount.unsubscribeFromExpiry();
-    openAccount.sync.stop();
-    await openAccount.account.database.close();
+    await openAccount?.close();
   };
 
 /** Asks for sign-in again. The account's data stays, and uploads when that account returns. */
@@ -53,7 +33,7 @@ const expireSession =
   async (dispatch, getState, { keyValueStorage }) => {
     await dispatch(closeAccount());
     const session = { technician: null, expiredUnsentCount: countOutboxItems(getState().tables) };
-    // A full disk can refuse the write, but the stored session must not outlive its tokens.
+    // The write can fail on a full disk, and the stored session must not outlive its tokens.
     await Promise.allSettled([
       writeSession(keyValueStorage, session).catch(() => removeSession(keyValueStorage)),
     ]);
@@ -61,35 +41,24 @@ const expireSession =
   };
 
 const openAccount = (technician) => async (dispatch, getState, dependencies) => {
-  const { api, keyValueStorage, files, clock, createId, runtime } = dependencies;
-  const account = createAccount({
-    accountId: technician.id,
-    keyValueStorage,
-    files,
-    clock,
-    createId,
-    getTables: () => getState().tables,
-    onChange: (changes) => dispatch(rowsChanged(changes)),
-  });
-  dispatch(rowsChanged(await readAccountData(account)));
-  cleanUpAccountFiles(account);
-
-  const report = bindActivityActions(dispatch, () => runtime.openAccount?.account === account);
-  runtime.openAccount = {
-    account,
-    sync: startSync({ ...dependencies, account, report }),
-    unsubscribeFromExpiry: api.subscribeToSessionExpiry(() => dispatch(expireSession())),
-  };
+  dependencies.runtime.openAccount = await startAccountRuntime(
+    { dispatch, getState },
+    dependencies,
+    {
+      accountId: technician.id,
+      onSessionExpired: () => dispatch(expireSession()),
+    },
+  );
   dispatch(sessionStarted(technician));
 };
 
-/** Picks up a name or an email that the office has changed since sign-in. */
+/** Fetches a name or an email that the office has changed since sign-in. */
 const refreshTechnician =
   () =>
   async (dispatch, _getState, { api, keyValueStorage, runtime }) => {
     const { account, sync } = runtime.openAccount;
     const technician = await sync.runOnline(api.getTechnician);
-    // The transaction fails once the account has closed, so this cannot undo a sign-out.
+    // `runExclusive` rejects once the account has closed, so this cannot undo a sign-out.
     await account.database.runExclusive(async () => {
       await writeSession(keyValueStorage, { technician });
       dispatch(technicianChanged(technician));
@@ -168,7 +137,7 @@ export const signOut =
       const count = countOutboxItems(tables);
       if (count > 0) throw createCodedError('unsent_items', `${count} items are unsent`, { count });
       await removeSession(keyValueStorage);
-      // Closing inside the transaction lets no edit in between the check and the removal.
+      // Closing inside `runExclusive` prevents an edit between the check and the removal.
       dispatch(closeAccount());
     });
     // The session has ended either way. Whatever a failure leaves is visible to this account only.

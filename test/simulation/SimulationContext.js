@@ -7,7 +7,7 @@ import { assertReviewIsComplete, countSubmissions } from './invariants.js';
 import { Model } from './Model.js';
 
 /** The codes with which the app may refuse an edit. Any other rejection is a violation. */
-const EDIT_REFUSAL_CODES = [
+const EXPECTED_ERROR_CODES = [
   'storage_full',
   'install_read_only',
   'step_not_editable',
@@ -23,7 +23,7 @@ const MAX_DELIVERY_COUNT = 1000;
  * One run's phone, install and model. The phone's requests wait in `pendingRequests` until a step
  * decides their outcome, so the steps alone determine the order of events.
  */
-export class World {
+export class SimulationContext {
   model = new Model();
   /** `{ request, resolve, reject, reply? }`; `reply` is set when only the response is pending. */
   pendingRequests = [];
@@ -38,7 +38,7 @@ export class World {
   static async create(backend, { deviceCount }) {
     const visit = await startVisit(backend, { deviceCount });
     const serials = await Promise.all([1, 2, 3, 4].map(() => backend.registerSerial()));
-    return new World({ backend, visit, serials });
+    return new SimulationContext({ backend, visit, serials });
   }
 
   constructor({ backend, visit, serials }) {
@@ -94,11 +94,11 @@ export class World {
   async deliver(pending) {
     pending.resolve(pending.reply ?? (await this.forward(pending.request)));
     if (pending.request.name.includes('/auth/')) this.isTokenExpired = false;
-    await this.settle();
+    await this.waitUntilIdle();
   }
 
   async deliverAll() {
-    await this.settle();
+    await this.waitUntilIdle();
     for (let count = 0; this.pendingRequests.length > 0; count += 1) {
       if (count === MAX_DELIVERY_COUNT) throw new Error('The phone sends requests without end');
       await this.deliver(this.takePendingRequest(0));
@@ -106,14 +106,14 @@ export class World {
   }
 
   /** Lets the phone react, and launches it again if it has been terminated. */
-  async settle() {
-    await this.phone.settle();
+  async waitUntilIdle() {
+    await this.phone.waitUntilIdle();
     while (this.phone.appProcess.isTerminated) await this.phone.launch();
   }
 
   async advanceTime(durationMs) {
     await this.phone.advanceTime(durationMs);
-    await this.settle();
+    await this.waitUntilIdle();
   }
 
   /** Dispatches a thunk that needs the network, and delivers its requests until it has ended. */
@@ -151,10 +151,10 @@ export class World {
     const { store, appProcess } = this.phone;
     const saving = store.dispatch(createThunk({ installId: this.visit.installId, ...input })).then(
       () => true,
-      (error) => (EDIT_REFUSAL_CODES.includes(error.code) ? false : Promise.reject(error)),
+      (error) => (EXPECTED_ERROR_CODES.includes(error.code) ? false : Promise.reject(error)),
     );
     const isSaved = await Promise.race([saving, appProcess.termination]);
-    await this.settle();
+    await this.waitUntilIdle();
     return isSaved ?? isShown();
   }
 }

@@ -1,0 +1,61 @@
+import { NOT_COMMISSIONED } from '@domain/commissioning.js';
+
+import { createCodedError } from '../errors.js';
+import { getDeviceEvaluation } from '../readModels/localEvaluation.js';
+import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import { getOwnerRows } from '../storage/tables.js';
+import { requireDeviceView } from './guards.js';
+import { getSyncedChanges } from './outbox.js';
+
+const COMMISSION_NOTICE_TYPES = {
+  commissioned: 'device_commissioned',
+  failed: 'commission_failed',
+};
+
+/** Queues commissioning with the device's current serial, unless it is queued or done already. */
+export function commissionDevice(account, { installId, deviceId }) {
+  return account.database.update((tables) => {
+    const { device } = requireDeviceView(tables, { installId, deviceId });
+    if (['queued', 'commissioned'].includes(device.commissionState)) return [];
+
+    const { serial, commissionBlockers } = getDeviceEvaluation(tables, installId, deviceId);
+    if (commissionBlockers.length > 0) {
+      const stepIds = commissionBlockers.map(({ step }) => step.id).join(', ');
+      throw createCodedError('device_incomplete', `Device ${deviceId} has blank steps: ${stepIds}`);
+    }
+    const id = RECORD_IDS.commission(deviceId);
+    const createdAt = getNextTimestamp(tables, account.clock);
+    return getEditChanges(account, tables, [
+      { id, installId, deviceId, kind: 'commission', payload: { serial }, createdAt },
+    ]);
+  });
+}
+
+/** Returns the device's commissioning fields, or null when the device has been deleted. */
+function getCommissionResult({ device, error }, attemptedAt) {
+  if (error) {
+    return {
+      ...NOT_COMMISSIONED,
+      commissionState: 'failed',
+      commissionError: error.message,
+      commissionErrorCode: error.code,
+      commissionAttemptedAt: attemptedAt,
+    };
+  }
+  return (
+    device && Object.fromEntries(Object.keys(NOT_COMMISSIONED).map((key) => [key, device[key]]))
+  );
+}
+
+export function handleCommissionResponse(context, response) {
+  const { tables, item, now } = context;
+  const result = getCommissionResult(response, now);
+  const isSerialChanged = Object.values(
+    getOwnerRows(tables.records, item.installId, item.deviceId),
+  ).some(({ serialChangedAt }) => serialChangedAt > item.createdAt);
+  const type = COMMISSION_NOTICE_TYPES[result?.commissionState];
+  return {
+    changes: getSyncedChanges(context, { revision: response.revision, result }),
+    notice: type !== undefined && !isSerialChanged && { type },
+  };
+}
