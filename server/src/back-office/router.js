@@ -15,6 +15,7 @@ import { getReviewUrl } from './review-pages.js';
 import { createAccountRouter } from './routes/accounts.js';
 import { createAuditRouter } from './routes/audit.js';
 import { createDownloadRouter } from './routes/downloads.js';
+import { createDraftRouter } from './routes/drafts.js';
 import { createImportRouter, parseImportUpload } from './routes/imports.js';
 import { createInstallChangeRouter } from './routes/install-changes.js';
 import { createInstallRouter } from './routes/installs.js';
@@ -77,6 +78,7 @@ export function createBackOfficeRouter(context) {
   office.use('/sites', createSiteRouter(context));
   office.use('/registry', createRegistryRouter(context));
   office.use('/published', createPublishedRouter(context));
+  office.use('/drafts', requireAdmin, createDraftRouter(context));
   office.use('/accounts', requireAdmin, createAccountRouter(context));
   office.use('/audit', requireAdmin, createAuditRouter(context));
 

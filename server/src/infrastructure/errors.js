@@ -135,6 +135,12 @@ const ERROR_CATALOGUE = {
   ],
   binding_changed: [409, 'This serial’s binding changed after you opened the page.'],
 
+  draft_changed: [
+    409,
+    ({ editorName }) =>
+      `${editorName} changed this draft after you opened the page, so nothing was saved. Check it and try again.`,
+  ],
+
   last_admin: [409, 'This is the only admin who can sign in. Make someone else an admin first.'],
   account_inactive: [409, 'Reactivate this account first.'],
   link_expired: [410, 'This link has expired or was already used. Ask an admin for a new one.'],

@@ -8,3 +8,4 @@
 @import url('styles/review.css');
 @import url('styles/questions.css');
 @import url('styles/guide.css');
+@import url('styles/drafts.css');

@@ -1,17 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { acquireAdvisoryLock, withTransaction } from '../../infrastructure/database/transaction.js';
+import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { recordAuditEvent } from '../audit/queries.js';
+import { incrementDraftRevision, lockPublishing } from '../drafts/queries.js';
 import { findLatestGuide, insertGuide } from '../guide/queries.js';
 import { findLatestTemplate, insertTemplate, listTemplatesInUse } from '../templates/queries.js';
 import { inspectGuideDirectory } from './guide-directory.js';
 import { assertNoProblems } from './problems.js';
 import { getSectionLinks } from './step-rules.js';
 import { inspectTemplateFile } from './template-file.js';
-
-/** Serializes publications, because the guide and the templates are checked against each other. */
-function lockPublishing(client) {
-  return acquireAdvisoryLock(client, 'publishing');
-}
 
 function findBrokenLinks(file, sectionLinks, guide) {
   if (!guide && sectionLinks.length > 0) {
@@ -45,6 +41,7 @@ export async function publishTemplates({ pool }, filePath) {
     }
     const version = (latest?.version ?? 0) + 1;
     await insertTemplate(client, { version, steps });
+    await incrementDraftRevision(client, 'surveys');
     await recordAuditEvent(client, { type: 'templates_published', detail: { version } });
     return { version, isChanged: true, stepCount: steps.length };
   });
@@ -115,6 +112,7 @@ export async function publishGuide({ pool, mediaStore }, directory) {
       height,
     }));
     await insertGuide(client, { version, sections, images });
+    await incrementDraftRevision(client, 'guide');
     await recordAuditEvent(client, { type: 'guide_published', detail: { version } });
     return { version, isChanged: true, ...counts };
   });

@@ -1,0 +1,16 @@
+-- Up Migration
+
+-- The one unpublished copy of the guide, and of the surveys.
+CREATE TABLE drafts (
+  kind text PRIMARY KEY CHECK (kind IN ('guide', 'surveys')),
+  content json, -- NULL while the draft is the latest published version.
+  base_version integer, -- The latest published version when the first edit was saved.
+  revision integer NOT NULL DEFAULT 0,
+  updated_by uuid REFERENCES accounts, -- NULL for a CLI command.
+  updated_at timestamptz NOT NULL DEFAULT now()
+);
+INSERT INTO drafts (kind) VALUES ('guide'), ('surveys');
+
+-- Down Migration
+
+DROP TABLE drafts;

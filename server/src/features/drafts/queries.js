@@ -1,0 +1,49 @@
+import { acquireAdvisoryLock } from '../../infrastructure/database/transaction.js';
+
+/**
+ * Serializes draft edits and publications until the transaction ends. The two kinds share one lock,
+ * because each is checked against the other.
+ */
+export function lockPublishing(client) {
+  return acquireAdvisoryLock(client, 'publishing');
+}
+
+export async function findDraftRow(client, kind) {
+  const { rows } = await client.query(
+    `SELECT content, base_version AS "baseVersion", revision, updated_at AS "updatedAt",
+       display_name AS "updatedByName"
+     FROM drafts LEFT JOIN accounts ON accounts.id = updated_by
+     WHERE kind = $1`,
+    [kind],
+  );
+  return rows[0];
+}
+
+/** A null `content` makes the draft follow the latest published version. */
+export async function updateDraft(client, kind, { content, baseVersion, actorId }) {
+  await client.query(
+    `UPDATE drafts
+     SET content = $2, base_version = $3, updated_by = $4, updated_at = now(),
+       revision = revision + 1
+     WHERE kind = $1`,
+    [kind, content && JSON.stringify(content), content && baseVersion, actorId],
+  );
+}
+
+/** Makes every open form of a draft stale. Call it when a version is published from a file. */
+export async function incrementDraftRevision(client, kind) {
+  await client.query(
+    'UPDATE drafts SET revision = revision + 1, updated_by = NULL, updated_at = now() WHERE kind = $1',
+    [kind],
+  );
+}
+
+/** Returns `{ guide, surveys }`, each with `isEdited`, `updatedAt` and `updatedByName`. */
+export async function getDraftSummaries(client) {
+  const { rows } = await client.query(
+    `SELECT kind, content IS NOT NULL AS "isEdited", updated_at AS "updatedAt",
+       display_name AS "updatedByName"
+     FROM drafts LEFT JOIN accounts ON accounts.id = updated_by`,
+  );
+  return Object.fromEntries(rows.map(({ kind, ...summary }) => [kind, summary]));
+}
