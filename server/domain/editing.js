@@ -1,8 +1,6 @@
 import { canChangeDevices, isInstallReturned } from './install-status.js';
 import { getControllingStepIds } from './steps.js';
 
-export { canChangeDevices, isInstallOpen } from './install-status.js';
-
 /**
  * In a returned install, only the flagged steps and the steps that depend on them are editable.
  * @param {{ status: string, flags: object[], steps: object[] }} install

@@ -12,7 +12,7 @@ import StatusChip from '@components/atoms/StatusChip';
 import InstallStatusChip from '@components/molecules/InstallStatusChip';
 import Notice from '@components/molecules/Notice';
 import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
-import { canChangeDevices } from '@domain/editing';
+import { canChangeDevices } from '@domain/install-status';
 import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';

@@ -13,7 +13,7 @@ import ActionDock from '@components/organisms/ActionDock';
 import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
-import { canChangeDevices } from '@domain/editing';
+import { canChangeDevices } from '@domain/install-status';
 import { groupByEquipmentType } from '@domain/equipment';
 import { useStyles } from '@hooks/useStyles';
 import CannotInstallSheet from '@screens/App/Survey/CannotInstallSheet';

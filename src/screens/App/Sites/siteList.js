@@ -1,4 +1,4 @@
-import { canChangeDevices, isInstallOpen } from '@domain/editing';
+import { canChangeDevices, isInstallOpen } from '@domain/install-status';
 
 const GROUP_ORDER = ['attention', 'overdue', 'today', 'upcoming', 'submitted', 'approved'];
 
