@@ -1,20 +1,7 @@
-import { withGradleProperties } from 'expo/config-plugins.js';
-
 const APPLICATION_ID = 'com.lineset.app';
 const NAVY = '#0B3560';
 
-/** Raises AsyncStorage's total size on Android, which is 6 MB by default, for long offline work. */
-const withAsyncStorageSize = (config) =>
-  withGradleProperties(config, (gradleConfig) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    gradleConfig.modResults = [
-      ...gradleConfig.modResults.filter((property) => property.key !== key),
-      { type: 'property', key, value: '100' },
-    ];
-    return gradleConfig;
-  });
-
-export default withAsyncStorageSize({
+export default {
   name: 'Lineset',
   slug: 'lineset',
   version: '1.0.0',
@@ -55,7 +42,11 @@ export default withAsyncStorageSize({
     ],
   },
   plugins: [
+    './plugins/withAsyncStorageSize.cjs',
+    './plugins/withoutDocumentBackup.cjs',
     'expo-background-task',
+    // An app that is built with Xcode 27 terminates at launch on iOS 27 without a scene delegate.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -71,4 +62,4 @@ export default withAsyncStorageSize({
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },
     ],
   ],
-});
+};

@@ -116,7 +116,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['*.config.{js,cjs}', '{bench,dev,e2e,scripts,test}/**'],
+    files: ['*.config.{js,cjs}', '{bench,dev,e2e,plugins,scripts,test}/**'],
     languageOptions: { globals: globals.node },
     // These rules concern the variables that the bundler inlines, not a Node script's.
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },

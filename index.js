@@ -17,7 +17,7 @@ import App from './App';
 SplashScreen.preventAutoHideAsync();
 
 const baseUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ });
-const adapters = createPhoneAdapters({ baseUrl });
+const adapters = createPhoneAdapters();
 const { secureStorage, transfer, clock } = adapters;
 const api = createApi({ baseUrl, secureStorage, transfer, clock });
 const socket = createSocket({ baseUrl, api });

@@ -35,11 +35,16 @@ export function createManualClock(startMs = Date.now()) {
       await waitUntilIdle();
       for (let timer = findNextTimer(limitMs); timer; timer = findNextTimer(limitMs)) {
         timers.delete(timer.id);
-        elapsedMs = timer.dueMs;
+        elapsedMs = Math.max(elapsedMs, timer.dueMs);
         timer.callback();
         await waitUntilIdle();
       }
       elapsedMs = limitMs;
+    },
+
+    /** Lets time pass with no timer running, as while the system suspends the app. */
+    suspend(durationMs) {
+      elapsedMs += durationMs;
     },
 
     shiftWallClock(offsetMs) {

@@ -1,23 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
 
 /**
- * Creates the adapter that reports whether the server at `baseUrl` is reachable. It probes that
- * server instead of NetInfo's default Google host, so a captive portal counts as offline.
+ * Creates the adapter that reports whether the phone has a network. Whether the server responds is
+ * decided in `sync/connection.js`. NetInfo's `isInternetReachable` is not used: on Android it is the
+ * system's validation of a Google host, whatever `useNativeReachability` says.
  */
-export function createConnectivity({ baseUrl }) {
-  NetInfo.configure({
-    reachabilityUrl: `${baseUrl}/health`,
-    reachabilityMethod: 'HEAD',
-    reachabilityTest: async (response) => response.status === 204,
-    useNativeReachability: false,
-  });
+export function createConnectivity() {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const listeners = new Set();
   let isOnline = true;
 
-  function handleStateChange({ isConnected, isInternetReachable }) {
-    // isInternetReachable is null while a probe is in flight; the previous result holds until then.
-    const nextIsOnline = isConnected !== false && (isInternetReachable ?? isOnline);
+  function handleStateChange({ isConnected }) {
+    // isConnected is null while the network's state is unknown.
+    const nextIsOnline = isConnected !== false;
     if (nextIsOnline === isOnline) return;
     isOnline = nextIsOnline;
     listeners.forEach((listener) => listener(isOnline));
@@ -32,7 +28,7 @@ export function createConnectivity({ baseUrl }) {
       return () => listeners.delete(listener);
     },
 
-    /** Reads the network state again and starts a probe, whose result goes to the listeners. */
+    /** Reads the network state again, because NetInfo can miss a reconnection. */
     async checkIsOnline() {
       handleStateChange(await NetInfo.refresh());
       return isOnline;

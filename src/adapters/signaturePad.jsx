@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef } from 'react';
 import SignatureCanvas from 'react-native-signature-canvas';
 
 const PAPER_COLOR = '#FFFFFF';
+const READ_TIMEOUT_MS = 5000;
 
 // The app draws its own buttons and frame around the pad.
 const WEB_STYLE = `
@@ -15,7 +16,11 @@ const WEB_VIEW_PROPS = { overScrollMode: 'never', automaticallyAdjustContentInse
 const parseStrokes = (json) =>
   JSON.parse(json).map(({ points }) => points.map(({ x, y }) => ({ x, y })));
 
-/** A WebView canvas. `ref.readSignature()` resolves with `{ base64Png, strokes }`, or null. */
+/**
+ * A WebView canvas. `ref.readSignature()` resolves with `{ base64Png, strokes }`, or null for an
+ * empty pad. If the WebView stops responding, it is replaced with an empty one, and a pending read
+ * rejects with the code `signature_pad_failed`.
+ */
 const SignaturePad = ({ ref, style, penColor, onStrokeEnd }) => {
   const canvasRef = useRef(null);
   const hasStrokesRef = useRef(false);
@@ -23,7 +28,14 @@ const SignaturePad = ({ ref, style, penColor, onStrokeEnd }) => {
   const strokesRef = useRef([]);
 
   const resolvePendingReads = (signature) =>
-    pendingReadsRef.current.splice(0).forEach((resolve) => resolve(signature));
+    pendingReadsRef.current.splice(0).forEach(({ resolve }) => resolve(signature));
+
+  const restartWebView = (reason) => {
+    const error = Object.assign(new Error(reason), { code: 'signature_pad_failed' });
+    pendingReadsRef.current.splice(0).forEach(({ reject }) => reject(error));
+    hasStrokesRef.current = false;
+    canvasRef.current?.reinitialize();
+  };
 
   const handleEmpty = () => {
     hasStrokesRef.current = false;
@@ -52,10 +64,14 @@ const SignaturePad = ({ ref, style, penColor, onStrokeEnd }) => {
     async readSignature() {
       // A WebView that is still loading never responds.
       if (!hasStrokesRef.current) return null;
-      return new Promise((resolve) => {
-        pendingReadsRef.current.push(resolve);
+      const timerId = setTimeout(
+        () => restartWebView(`The WebView did not respond within ${READ_TIMEOUT_MS} ms`),
+        READ_TIMEOUT_MS,
+      );
+      return new Promise((resolve, reject) => {
+        pendingReadsRef.current.push({ resolve, reject });
         canvasRef.current.getData();
-      });
+      }).finally(() => clearTimeout(timerId));
     },
   }));
 
@@ -70,7 +86,11 @@ const SignaturePad = ({ ref, style, penColor, onStrokeEnd }) => {
       trimWhitespace
       showsVerticalScrollIndicator={false}
       webStyle={WEB_STYLE}
-      webviewProps={WEB_VIEW_PROPS}
+      webviewProps={{
+        ...WEB_VIEW_PROPS,
+        // The library handles only iOS's event. On Android the WebView is unusable after this one.
+        onRenderProcessGone: () => restartWebView("The WebView's render process is gone"),
+      }}
       onEnd={handleStrokeEnd}
       onGetData={handleStrokeData}
       onOK={handleImage}

@@ -58,7 +58,40 @@ describe('preview', () => {
 
     getCameraProps().onBarcodeScanned({ ...result, type: 'code128' });
 
-    expect(onBarcode).toHaveBeenCalledWith({ data: expected, type: 'code128' });
+    expect(onBarcode).toHaveBeenCalledWith({ data: expected, type: 'code128', center: null });
+  });
+
+  test.each([
+    [
+      'the centre of its bounds',
+      { origin: { x: 10, y: 20 }, size: { width: 100, height: 40 } },
+      { x: 60, y: 40 },
+    ],
+    [
+      'the centre of a linear code with no height',
+      { origin: { x: 10, y: 20 }, size: { width: 100, height: 0 } },
+      { x: 60, y: 20 },
+    ],
+    ['no centre for empty bounds', { origin: { x: 0, y: 0 }, size: { width: 0, height: 0 } }, null],
+  ])('reports %s', (_, bounds, expected) => {
+    const onBarcode = jest.fn();
+    render(<CameraPreview onBarcode={onBarcode} />);
+
+    getCameraProps().onBarcodeScanned({ data: 'A1B2', type: 'code128', bounds });
+
+    expect(onBarcode.mock.lastCall[0].center).toEqual(expected);
+  });
+
+  test('zooms in to scan', () => {
+    render(<CameraPreview onBarcode={jest.fn()} />);
+
+    expect(getCameraProps().zoom).toBeGreaterThan(0);
+  });
+
+  test('does not zoom in for a photo', () => {
+    render(<CameraPreview />);
+
+    expect(getCameraProps().zoom).toBe(0);
   });
 
   test('does not look for UPC or EAN barcodes', () => {

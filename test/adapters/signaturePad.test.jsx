@@ -83,6 +83,39 @@ test('resolves a pending read with null when the WebView reloads', async () => {
   expect(await pendingRead).toBeNull();
 });
 
+test('rejects a read that the WebView never responds to', async () => {
+  jest.useFakeTimers();
+  const ref = renderPad();
+  postFromPage('END');
+  WebView.prototype.injectJavaScript.mockImplementation(() => {});
+  const pendingRead = ref.current.readSignature();
+
+  act(() => jest.advanceTimersByTime(5000));
+
+  await expect(pendingRead).rejects.toMatchObject({ code: 'signature_pad_failed' });
+  jest.useRealTimers();
+});
+
+test('rejects a pending read when the render process is gone', async () => {
+  const ref = renderPad();
+  postFromPage('END');
+  WebView.prototype.injectJavaScript.mockImplementation(() => {});
+  const pendingRead = ref.current.readSignature();
+
+  act(() => getWebViewProps().onRenderProcessGone());
+
+  await expect(pendingRead).rejects.toMatchObject({ code: 'signature_pad_failed' });
+});
+
+test('replaces the WebView when its render process is gone', () => {
+  renderPad();
+  const deadWebView = screen.UNSAFE_getByType(WebView).instance;
+
+  act(() => getWebViewProps().onRenderProcessGone());
+
+  expect(screen.UNSAFE_getByType(WebView).instance).not.toBe(deadWebView);
+});
+
 test('reports the end of each stroke', () => {
   const onStrokeEnd = jest.fn();
   renderPad({ onStrokeEnd });
