@@ -770,6 +770,23 @@ components:
         body: { type: string, description: Markdown. }
         imageKeys: { type: array, items: { $ref: '#/components/schemas/GuideImageKey' } }
         version: { type: integer }
+        equipmentTypes:
+          type: array
+          description: The equipment that it is about; empty for a general section.
+          items: { $ref: '#/components/schemas/EquipmentType' }
+        chapterEquipmentTypes:
+          type: array
+          description: The default `equipmentTypes` of every section in its chapter.
+          items: { $ref: '#/components/schemas/EquipmentType' }
+        examples:
+          type: array
+          description: Questions that its passages answer. They are indexed, and never shown.
+          items:
+            type: object
+            required: [passage, questions]
+            properties:
+              passage: { type: string, description: An excerpt that identifies the passage. }
+              questions: { type: array, items: { type: string } }
 
     GuideImage:
       type: object

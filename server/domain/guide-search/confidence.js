@@ -1,5 +1,5 @@
+import { hasTerm, measureCoverage } from './coverage.js';
 import { getNamedDesignators } from './designators.js';
-import { hasTerm, measureCoverage } from './ranking.js';
 
 // Every measure here is a share or a scaled weight, never a raw BM25 score, so the thresholds do
 // not depend on the size of the guide.
@@ -11,31 +11,13 @@ const ABSENT_TERM_PENALTY = 0.35;
 /** Raises support by the total matched weight, so several rare terms outscore one. */
 const MATCHED_WEIGHT_BONUS = { weight: 0.15, neutral: 1.2, max: 2.5 };
 
+/** Adjustments to the support of a match that depends on the words of example questions. */
+const EXAMPLE_ADJUSTMENTS = { base: -0.15, missingTerm: -0.2, scoreLead: 0.2 };
+
 const MAX_INCIDENTAL_TERM_COUNT = 2;
 const MIN_SCORE_SHARE = 0.24;
 const MAX_SHORT_QUERY_WEIGHT = 1.5;
 const MAX_STEM_ONLY_SHARE = 0.7;
-
-/** Whether the passage is about other equipment than the query: a gateway, not a thermostat. */
-function isAboutOtherEquipment({ equipmentTerms }, query, { section, passageMatch }) {
-  const namedTerms = query.terms
-    .filter(({ term }) => equipmentTerms.has(term))
-    .flatMap(({ term, alternatives }) => [term, ...alternatives]);
-  return (
-    namedTerms.length > 0 &&
-    section.chapterTerms.some((term) => equipmentTerms.has(term)) &&
-    !namedTerms.some((term) => passageMatch.passage.contextTerms.has(term))
-  );
-}
-
-/** Whether a section match may be quoted at all, whatever its score. */
-export function isQuotable(guideIndex, query, match) {
-  return (
-    match.passageMatch !== null &&
-    match.passageMatch.isEligible &&
-    !isAboutOtherEquipment(guideIndex, query, match)
-  );
-}
 
 /** Returns how completely a section and its best passage address the query; about 1 at best. */
 export function measureSupport(query, { section, passageMatch }) {
@@ -75,7 +57,8 @@ function matchesByStemOnly({ terms, stemOnlyTerms, totalWeight }) {
  * Whether a passage about another subject contains a few of the query's terms by coincidence, as
  * "heats with gas or oil, and uses its compressor" contains "compressor oil".
  */
-function isIncidentalMatch(query, { titleTerms, subjectTerms, contextTerms, bigrams }) {
+function isIncidentalMatch(query, { section, passageMatch }) {
+  const { titleTerms, subjectTerms, contextTerms, bigrams } = passageMatch.passage;
   const specificTerms = query.terms.filter(({ isGeneric }) => !isGeneric);
   const matchedTerms = specificTerms.filter((term) => hasTerm(contextTerms, term));
   const isOnSubject = matchedTerms.some(
@@ -83,8 +66,28 @@ function isIncidentalMatch(query, { titleTerms, subjectTerms, contextTerms, bigr
   );
   if (isOnSubject || matchedTerms.length > MAX_INCIDENTAL_TERM_COUNT) return false;
   const hasPhrase =
-    specificTerms.length === 1 || query.bigrams.some((bigram) => bigrams.includes(bigram));
+    specificTerms.length === 1 ||
+    query.stepEquipmentSections.includes(section) ||
+    query.bigrams.some((bigram) => bigrams.includes(bigram));
   return matchedTerms.length < specificTerms.length || !hasPhrase;
+}
+
+/**
+ * Examples widen a passage's vocabulary, which also raises its coverage of questions that it does
+ * not answer. So a match that depends on them needs more support, and a lead over the next section.
+ */
+function getExampleAdjustment(query, [best, second]) {
+  const { passage, coverage } = best.passageMatch;
+  const ownTerms = new Set([...passage.titleTerms, ...passage.terms]);
+  if (measureCoverage(query, ownTerms) === coverage) return 0;
+  const missingWeights = query.terms
+    .filter((term) => !term.isGeneric && !hasTerm(passage.contextTerms, term))
+    .map(({ weight }) => weight);
+  return (
+    EXAMPLE_ADJUSTMENTS.base +
+    EXAMPLE_ADJUSTMENTS.missingTerm * Math.max(0, ...missingWeights) +
+    EXAMPLE_ADJUSTMENTS.scoreLead * (1 - (second?.score ?? 0) / best.score)
+  );
 }
 
 /**
@@ -93,11 +96,12 @@ function isIncidentalMatch(query, { titleTerms, subjectTerms, contextTerms, bigr
  */
 export function isConfident(guideIndex, query, matches) {
   if (matches.length === 0 || query.terms.every((term) => term.isGeneric)) return false;
+  if (matches[0].passageMatch.isExample) return true;
   const absentShare = 1 - measureCoverage(query, guideIndex.sectionCounts);
   const support = measureSupport(query, matches[0]) - ABSENT_TERM_PENALTY * absentShare;
   return (
-    support >= MIN_SUPPORT &&
-    !isIncidentalMatch(query, matches[0].passageMatch.passage) &&
+    support + getExampleAdjustment(query, matches) >= MIN_SUPPORT &&
+    !isIncidentalMatch(query, matches[0]) &&
     !isAmbiguous(query, matches) &&
     !matchesByStemOnly(query)
   );

@@ -15,6 +15,8 @@ const DESIGNATOR_PATTERN = /^(?:[a-z]_?|[a-z]{1,3}\d+[a-z]?)$/;
 const DESIGNATOR_NOUN_PATTERN = /^(?:terminals?|wire|error|err|code|fault)$/;
 const MAX_DESIGNATOR_LENGTH = 3;
 
+export const isDesignatorTerm = (term) => DESIGNATOR_PATTERN.test(term);
+
 const isNumber = (word) => /^\d+$/.test(word);
 
 /**
@@ -26,6 +28,11 @@ export function replaceModelNames({ equipmentByModel }, words) {
   return words.map((word) =>
     isAboutWiring && word.length <= 2 ? word : (equipmentByModel.get(word) ?? word),
   );
+}
+
+/** A terminal letter without a number also names the first stage: W is W1. */
+export function getDesignatorAlternatives(term) {
+  return /^[wy]$/.test(term) ? [`${term}1`] : [];
 }
 
 /** Returns the words that are designators. */
@@ -50,16 +57,20 @@ export function getNamedDesignators({ terms, designators }) {
     : designators;
 }
 
-/** Whether the query only asks what a designator is, and the passage is about that designator. */
-export function isDefinition(query, passage) {
+/** Whether the query only asks what a designator is, or where it goes. */
+export function isDesignatorQuery(query) {
   const designators = getNamedDesignators(query);
   const isPlainTerm = ({ term, isGeneric }) =>
     (isGeneric && !NEGATION_TERMS.includes(term)) ||
     [...designators, ...WIRING_TERMS, 'common'].includes(term);
+  return designators.length > 0 && query.terms.every(isPlainTerm);
+}
+
+/** Whether the query only asks about a designator, and that is the subject of the passage. */
+export function isDefinition(query, passage) {
   return (
-    designators.length > 0 &&
-    designators.every((term) => passage.subjectTerms.has(term)) &&
-    query.terms.every(isPlainTerm)
+    isDesignatorQuery(query) &&
+    getNamedDesignators(query).every((term) => passage.subjectTerms.has(term))
   );
 }
 
@@ -68,7 +79,8 @@ export function hasAllDesignators(query, passage) {
   const { designators } = query;
   const hasTerm = (term) => passage.contextTerms.has(term);
   if (designators.length === 0) return true;
-  if (!designators.every(hasTerm)) return false;
+  const hasDesignator = (term) => [term, ...getDesignatorAlternatives(term)].some(hasTerm);
+  if (!designators.every(hasDesignator)) return false;
   if (!query.terms.some(({ term }) => WIRING_TERMS.includes(term))) return true;
   // Letters and numbers also occur outside wiring: "A–F" is not terminal F, nor "7 mm" terminal 7.
   return (

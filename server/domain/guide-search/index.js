@@ -1,4 +1,11 @@
 export { answerQuestion } from './answer.js';
+export {
+  addExampleQuestion,
+  findDetachedExamples,
+  findPassageIndex,
+  getExampleQuestions,
+  getPassageExcerpt,
+} from './examples.js';
 export { buildGuideIndex } from './guide-index.js';
 export { splitPassages } from './passages.js';
 export { searchGuide } from './search.js';

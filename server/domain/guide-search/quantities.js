@@ -14,6 +14,7 @@ const QUANTITIES = [
   ['long', 'duration', `${LENGTH_UNITS} ${TIME_UNITS}`],
   ['often frequently soon', 'interval', TIME_UNITS],
   ['hot cold warm', 'temperature', 'celsius fahrenheit degree'],
+  ['', 'volt', 'volt'],
   ['big large', 'size', `${LENGTH_UNITS} gauge amp va ton`],
 ].map((lists) => {
   const [adjectives, nouns, units] = lists.map(getTerms);

@@ -1,5 +1,11 @@
 import { EVERYDAY_WORDS, GENERIC_WORDS } from './common-words.js';
-import { findDesignators, replaceModelNames, WIRING_TERMS } from './designators.js';
+import {
+  findDesignators,
+  getDesignatorAlternatives,
+  replaceModelNames,
+  WIRING_TERMS,
+} from './designators.js';
+import { EQUIPMENT_WORDS, getEquipmentTerm, isEquipmentTerm } from './equipment-names.js';
 import { findAskedQuantity, getUnits } from './quantities.js';
 import { correctSpelling } from './spelling.js';
 import { getBigrams, getTerm, isStopWord, splitWords } from './terms.js';
@@ -18,7 +24,11 @@ import { RELATED_WORDS } from './vocabulary.js';
  * @property {string[]} bigrams
  * @property {string[]} designators The terms that name terminals, error codes or models.
  * @property {{ term: string, units: string[] }|null} quantity What "how far" or the like asks for.
+ * @property {object[]} stepEquipmentSections The sections about the step's equipment.
+ * @property {string[]} impliedTerms The name of the step's equipment, which a question omits.
  * @property {string[]} stemOnlyTerms Terms whose typed word is not in the guide in that form.
+ * @property {Set<string>} matchedTerms The terms and their alternatives.
+ * @property {(term: string) => number} getWeight The weight of any term of the guide.
  * @property {number} totalWeight
  */
 
@@ -65,15 +75,23 @@ function getWordWeight(guideIndex, term) {
 }
 
 /** @returns {QueryTerm} */
-function createQueryTerm(guideIndex, term, { designators, quantity }) {
+function createQueryTerm(guideIndex, term, { designators, quantity, asksForTerminal, isUsedTerm }) {
   if (designators.includes(term)) {
     const weight = /^e\d+$/.test(term) ? WEIGHTS.errorCode : WEIGHTS.designator;
-    return { term, alternatives: [], alternativeShare: 0, weight, isGeneric: false };
+    const alternatives = getDesignatorAlternatives(term);
+    return { term, alternatives, alternativeShare: 1, weight, isGeneric: false };
   }
-  // Beside a designator, "wire" and "terminal" are alternatives of each other.
-  const namesTerminal = designators.length > 0 && WIRING_TERMS.includes(term);
-  const isDistinct = guideIndex.sectionCounts.has(term) && !namesTerminal;
-  const isGeneric = GENERIC_TERMS.has(term) || term === quantity?.term || /^[\d.]+$/.test(term);
+  // In "the G wire" and "where does the fan wire go", "wire" and "terminal" are
+  // alternatives of each other.
+  const namesTerminal = asksForTerminal && WIRING_TERMS.includes(term);
+  const isDistinct = isUsedTerm(term) && !namesTerminal;
+  // The scope applies an equipment name that the guide's text never uses.
+  const isUnusedName = isEquipmentTerm(term) && !guideIndex.sectionCounts.has(term);
+  const isGeneric =
+    isUnusedName ||
+    GENERIC_TERMS.has(term) ||
+    (term === quantity?.term && !quantity.units.includes(term)) ||
+    /^[\d.]+$/.test(term);
   return {
     term,
     alternatives: namesTerminal ? WIRING_TERMS : getRelatedTerms(term),
@@ -87,16 +105,22 @@ function isKnownWord({ words }, word) {
   return [word, `${word}s`, word.replace(/s$/, '')].some((form) => words.has(form));
 }
 
-function createQuery(guideIndex, typedWords, completions = []) {
+function createQuery(guideIndex, typedWords, { completions = [], scope } = {}) {
   const words = replaceModelNames(guideIndex, typedWords);
   const designators = findDesignators(words).map(getTerm);
   const correctedWords = correctSpelling(guideIndex, words);
   const quantity = findAskedQuantity(correctedWords);
   const searchedWords = correctedWords.filter((word) => !isStopWord(word));
+  const asksForTerminal = designators.length > 0 || correctedWords.includes('where');
+  const stepEquipmentSections = scope?.stepEquipmentSections ?? [];
+  const isUsedTerm = (term) =>
+    stepEquipmentSections.length > 0
+      ? stepEquipmentSections.some((section) => section.terms.has(term))
+      : guideIndex.sectionCounts.has(term);
   const sequence = searchedWords.map(getTerm);
 
   const terms = [...new Set([...sequence, ...designators])].map((term) =>
-    createQueryTerm(guideIndex, term, { designators, quantity }),
+    createQueryTerm(guideIndex, term, { designators, quantity, asksForTerminal, isUsedTerm }),
   );
   if (completions.length > 0) {
     const [term, ...alternatives] = completions;
@@ -108,7 +132,12 @@ function createQuery(guideIndex, typedWords, completions = []) {
     bigrams: [...new Set(getBigrams(sequence))],
     designators,
     quantity,
+    stepEquipmentSections,
+    impliedTerms: (scope?.stepTypes ?? []).map(getEquipmentTerm),
     stemOnlyTerms: searchedWords.filter((word) => !isKnownWord(guideIndex, word)).map(getTerm),
+    matchedTerms: new Set(terms.flatMap(({ term, alternatives }) => [term, ...alternatives])),
+    getWeight: (term) =>
+      GENERIC_TERMS.has(term) ? WEIGHTS.generic : getWordWeight(guideIndex, term),
     totalWeight: terms.reduce((sum, { weight }) => sum + weight, 0),
   };
 }
@@ -123,9 +152,23 @@ function findCompletions({ words, sectionCounts }, prefix) {
     .slice(0, MAX_COMPLETION_COUNT);
 }
 
-/** @returns {Query} */
-export function parseQuestion(guideIndex, text) {
-  return createQuery(guideIndex, splitWords(text));
+/** Returns the terms of a question, with its spelling corrected and its model names replaced. */
+export function extractQuestionTerms(guideIndex, text) {
+  return createQuery(guideIndex, splitWords(text)).terms.map(({ term }) => term);
+}
+
+/**
+ * Parses a question. In one with no subject, such as "how high should it be", the subject is the
+ * step's equipment.
+ * @param {import('./scope.js').Scope} scope
+ * @returns {Query}
+ */
+export function parseQuestion(guideIndex, text, scope) {
+  const words = splitWords(text);
+  const query = createQuery(guideIndex, words, { scope });
+  const lacksSubject = query.quantity !== null && query.terms.every(({ isGeneric }) => isGeneric);
+  const subject = scope.stepTypes.length === 1 && EQUIPMENT_WORDS[scope.stepTypes[0]];
+  return lacksSubject && subject ? createQuery(guideIndex, [...words, subject], { scope }) : query;
 }
 
 /**
@@ -141,5 +184,7 @@ export function parseSearchText(guideIndex, text) {
     ? words.every(isStopWord)
     : !guideIndex.sectionCounts.has(getTerm(lastWord));
   const completions = isPrefix ? findCompletions(guideIndex, lastWord) : [];
-  return createQuery(guideIndex, completions.length > 0 ? words.slice(0, -1) : words, completions);
+  return createQuery(guideIndex, completions.length > 0 ? words.slice(0, -1) : words, {
+    completions,
+  });
 }

@@ -1,4 +1,4 @@
-import { hasTerm } from './ranking.js';
+import { hasTerm } from './coverage.js';
 
 const MAX_QUOTED_ROW_COUNT = 5;
 
@@ -32,10 +32,13 @@ function findIntroducedPassages(section, passage) {
 }
 
 /** Returns the text of a match's best passage, followed by the passages that complete it. */
-export function quoteMatch(query, { section, passageMatch: { passage } }) {
-  const additions = passage.row
-    ? findAlternativeRows(query, section, passage)
-    : findIntroducedPassages(section, passage);
+export function quoteMatch(query, { section, passageMatch: { passage, isExample } }, isInScope) {
+  if (passage.row && isExample) return passage.text;
+  const additions = (
+    passage.row
+      ? findAlternativeRows(query, section, passage)
+      : findIntroducedPassages(section, passage)
+  ).filter(isInScope);
   if (additions.length > MAX_QUOTED_ROW_COUNT) return passage.text;
   const separator = additions[0]?.row ? '\n\n' : '\n';
   return [passage, ...additions].map(({ text }) => text).join(separator);

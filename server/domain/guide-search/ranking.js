@@ -1,3 +1,4 @@
+import { measureCoverage } from './coverage.js';
 import { hasAllDesignators, isDefinition } from './designators.js';
 import { hasAskedQuantity } from './quantities.js';
 
@@ -10,6 +11,8 @@ import { hasAskedQuantity } from './quantities.js';
  * @typedef {object} PassageMatch
  * @property {object} passage
  * @property {number} coverage Query coverage of the passage with its heading, title and chapter.
+ * @property {number} similarity To the closest of its example questions.
+ * @property {boolean} isExample Whether the query is the same as one of them.
  * @property {boolean} isEligible Whether it has the designators and the quantity that the query needs.
  * @property {number} score
  */
@@ -20,59 +23,86 @@ const BM25_PARAMETERS = { k: 0.7, b: 0.5, d: 0.8 };
 const FIELD_BOOSTS = { titleTerms: 0.8, bodyTerms: 1, bigrams: 0.8 };
 const GENERIC_TERM_BOOST = 0.5;
 
-const PASSAGE_WEIGHTS = { context: 0.8, text: 0.2, bigrams: 0.1, subject: 0.4, definition: 0.5 };
+const PASSAGE_WEIGHTS = {
+  context: 0.8,
+  text: 0.2,
+  bigrams: 0.1,
+  subject: 0.4,
+  definition: 0.5,
+  example: 0.6,
+  equipment: 0.15,
+};
+
+/** From this similarity, a question counts as the same as an example. */
+const MIN_EXAMPLE_SIMILARITY = 0.85;
+/** From this similarity, an example shows that the passage states the quantity asked for. */
+const MIN_QUANTITY_SIMILARITY = 0.7;
 
 /** Passage kinds that rank below a paragraph with the same coverage. */
 const SECONDARY_KINDS = ['image', 'callout'];
 const SECONDARY_KIND_FACTOR = 0.8;
 const MIN_PASSAGE_FACTOR = 0.2;
 
-export function compareScores(first, second) {
+function compareScores(first, second) {
   return second.score - first.score;
 }
 
-/** Whether `terms` contains a query term or one of its alternatives. */
-export function hasTerm(terms, { term, alternatives }) {
-  return terms.has(term) || alternatives.some((alternative) => terms.has(alternative));
-}
-
 /**
- * Returns the share of the query's weight that `terms` contains, from 0 to 1.
- * @param {import('./query.js').Query} query
- * @param {{ has: (term: string) => boolean }} terms
+ * Returns the similarity of the query to an example question, from 0 to 1: the geometric mean of
+ * the share of each that the other covers. The query may omit the example's title terms and the
+ * step's equipment.
  */
-export function measureCoverage(query, terms) {
+function measureSimilarity(query, example, { titleTerms }) {
+  const coverage = measureCoverage(query, example.terms);
+  if (coverage === 0) return 0;
   let coveredWeight = 0;
-  for (const queryTerm of query.terms) {
-    const { term, weight, alternativeShare } = queryTerm;
-    if (hasTerm(terms, queryTerm))
-      coveredWeight += weight * (terms.has(term) ? 1 : alternativeShare);
+  let totalWeight = 0;
+  for (const term of example.terms) {
+    const isCovered = query.matchedTerms.has(term);
+    if (!isCovered && (titleTerms.has(term) || query.impliedTerms.includes(term))) continue;
+    const weight = query.getWeight(term);
+    totalWeight += weight;
+    if (isCovered) coveredWeight += weight;
   }
-  return coveredWeight / query.totalWeight;
+  return Math.sqrt((coverage * coveredWeight) / totalWeight);
 }
 
 /** @returns {PassageMatch} */
 function matchPassage(query, passage) {
   const coverage = measureCoverage(query, passage.contextTerms);
   const bigramCount = query.bigrams.filter((bigram) => passage.bigrams.includes(bigram)).length;
+  const similarity = Math.max(
+    0,
+    ...passage.examples.map((example) => measureSimilarity(query, example, passage)),
+  );
 
   const score =
     PASSAGE_WEIGHTS.context * coverage +
     PASSAGE_WEIGHTS.text * measureCoverage(query, passage.textTerms) +
     PASSAGE_WEIGHTS.bigrams * (bigramCount / Math.max(query.bigrams.length, 1)) +
     PASSAGE_WEIGHTS.subject * measureCoverage(query, passage.subjectTerms) +
+    PASSAGE_WEIGHTS.example * similarity ** 2 +
+    (query.impliedTerms.some((term) => passage.subjectTerms.has(term))
+      ? PASSAGE_WEIGHTS.equipment
+      : 0) +
     (isDefinition(query, passage) ? PASSAGE_WEIGHTS.definition : 0);
+  const isExample = similarity >= MIN_EXAMPLE_SIMILARITY;
   return {
     passage,
     coverage,
-    isEligible: hasAllDesignators(query, passage) && hasAskedQuantity(query, passage),
+    similarity,
+    isExample,
+    isEligible:
+      hasAllDesignators(query, passage) &&
+      (similarity >= MIN_QUANTITY_SIMILARITY || hasAskedQuantity(query, passage)),
     score: SECONDARY_KINDS.includes(passage.kind) ? score * SECONDARY_KIND_FACTOR : score,
   };
 }
 
-function findBestPassage(query, section) {
+function findBestPassage(query, section, includesPassage) {
   const matches = section.passages
     .filter(({ kind, text }) => kind !== 'heading' && text !== '')
+    .filter((passage) => includesPassage(section, passage))
     .map((passage) => matchPassage(query, passage))
     .sort(compareScores);
   return matches.find((match) => match.isEligible) ?? matches[0] ?? null;
@@ -102,15 +132,20 @@ function searchSections(guideIndex, query) {
 
 /**
  * Ranks sections by BM25, and then reranks the first of them by their best passage.
+ * @param {{ getBoost?: Function, includesPassage?: Function }} [options] A section with a boost of
+ *   0 is left out.
  * @returns {SectionMatch[]} Best first.
  */
-export function rankSections(guideIndex, query) {
+export function rankSections(guideIndex, query, options = {}) {
+  const { getBoost = () => 1, includesPassage = () => true } = options;
   return searchSections(guideIndex, query)
+    .map(({ id, score }) => ({ id, score: score * getBoost(id) }))
+    .filter(({ score }) => score > 0)
     .sort(compareScores)
     .slice(0, MAX_RANKED_SECTION_COUNT)
     .map(({ id, score }) => {
       const section = guideIndex.sections.get(id);
-      const passageMatch = findBestPassage(query, section);
+      const passageMatch = findBestPassage(query, section, includesPassage);
       const passageFactor = MIN_PASSAGE_FACTOR + (passageMatch?.score ?? 0);
       return { section, passageMatch, score: score * passageFactor };
     })

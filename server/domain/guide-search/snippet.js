@@ -8,10 +8,7 @@ const SNIPPET_WORD_COUNT = 22;
  * @returns {{ text: string, isMatch: boolean }[]} Segments that concatenate to the snippet.
  */
 export function buildSnippet(query, text) {
-  const queryTerms = new Set(
-    query.terms.flatMap(({ term, alternatives }) => [term, ...alternatives]),
-  );
-  const isMatchingWord = (word) => extractTerms(word).some((term) => queryTerms.has(term));
+  const isMatchingWord = (word) => extractTerms(word).some((term) => query.matchedTerms.has(term));
 
   const words = text.replace(/([^.])\n/g, '$1 · ').split(/\s+/);
   const firstMatchIndex = words.findIndex(isMatchingWord);

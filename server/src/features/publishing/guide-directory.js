@@ -64,10 +64,10 @@ function* findReferenceProblems({ file, frontMatter, links, images }, sourcesByI
   }
 }
 
-function createSection({ frontMatter: { id, title, chapter }, markdown, images }) {
+function createSection({ frontMatter, markdown, images }) {
   const keys = images.map(({ key }) => key);
   const body = replaceImageUrls(markdown, keys).trim();
-  return { id, title, chapter, body, imageKeys: [...new Set(keys)] };
+  return { ...frontMatter, body, imageKeys: [...new Set(keys)] };
 }
 
 /**

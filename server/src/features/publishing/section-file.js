@@ -1,5 +1,6 @@
 import { VFile } from 'vfile';
 import { matter } from 'vfile-matter';
+import { findDetachedExamples } from '../../../domain/guide-search/index.js';
 import { inspectMarkdown } from '../../../domain/markdown-references.js';
 import { getSchemaProblems } from './problems.js';
 import { frontMatterSchema } from './schemas.js';
@@ -33,6 +34,10 @@ export async function parseSectionFile(filePath) {
   );
   const problems = error ? getSchemaProblems(error) : [];
   if (markdown.trim() === '') problems.push({ message: 'The section has no text' });
+
+  for (const { passage } of error ? [] : findDetachedExamples({ ...frontMatter, body: markdown })) {
+    problems.push({ field: 'examples', message: `No passage contains "${passage}"` });
+  }
 
   const addField = ({ lineNumber, ...item }) => ({
     ...item,

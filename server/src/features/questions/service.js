@@ -35,8 +35,7 @@ async function searchForAnswer(context, install, { stepId, text }) {
     return NO_ANSWER;
   }
   const steps = await getTemplateSteps(context, context.pool, install.templateVersion);
-  const stepSectionId = steps.find((step) => step.id === stepId)?.guideSectionId ?? null;
-  return answerQuestion(guideIndex, { text, stepSectionId });
+  return answerQuestion(guideIndex, { text, stepId, steps });
 }
 
 /** Answers from the guide and stores the question, which is open when there is no answer. */

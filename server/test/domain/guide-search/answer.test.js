@@ -7,7 +7,9 @@ import {
 } from '../../../domain/guide-search/index.js';
 import { SECTIONS } from './sections.js';
 
-const NO_ANSWER = { answer: null, citations: [], passages: [] };
+function assertNoAnswer({ answer, citations, passages }) {
+  assert.deepEqual({ answer, citations, passages }, { answer: null, citations: [], passages: [] });
+}
 
 const guideIndex = buildGuideIndex(SECTIONS);
 const askQuestion = (text, stepSectionId) => answerQuestion(guideIndex, { text, stepSectionId });
@@ -74,7 +76,7 @@ for (const [reason, text] of [
   ['an empty question', ''],
 ]) {
   test(`escalates ${reason}`, () => {
-    assert.deepEqual(askQuestion(text), NO_ANSWER);
+    assertNoAnswer(askQuestion(text));
   });
 }
 
@@ -89,10 +91,7 @@ test('escalates when many sections match equally', () => {
     body: `Grease the bearing of motor ${index}.`,
   }));
 
-  assert.deepEqual(
-    answerQuestion(buildGuideIndex(sections), { text: 'grease bearing' }),
-    NO_ANSWER,
-  );
+  assertNoAnswer(answerQuestion(buildGuideIndex(sections), { text: 'grease bearing' }));
 });
 
 for (const stepSectionId of ['gateway-mounting', 'thermostat-mounting']) {
@@ -102,9 +101,9 @@ for (const stepSectionId of ['gateway-mounting', 'thermostat-mounting']) {
 }
 
 test('does not answer an off-guide question from the step', () => {
-  assert.deepEqual(askQuestion('humidifier wiring', 'thermostat-terminals'), NO_ANSWER);
+  assertNoAnswer(askQuestion('humidifier wiring', 'thermostat-terminals'));
 });
 
 test('escalates when the guide has no sections', () => {
-  assert.deepEqual(answerQuestion(buildGuideIndex([]), { text: 'terminal C' }), NO_ANSWER);
+  assertNoAnswer(answerQuestion(buildGuideIndex([]), { text: 'terminal C' }));
 });
