@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useDispatch, useSelector } from 'react-redux';
 
-import ErrorBoundary from '@components/organisms/ErrorBoundary';
 import FatalErrorView from '@components/organisms/FatalErrorView';
 import OverlayHost from '@components/organisms/OverlayHost';
 import { useTheme } from '@context/ThemeContext';
@@ -26,15 +26,21 @@ const AppNavigation = ({ onReady, initialState }) => {
     if (!isLoading) onReady?.();
   }, [isLoading, onReady]);
 
-  // The open step may be what threw, so a restart opens Sites instead.
-  const handleRestart = () => isSignedIn && runAction(rememberOpenStep(null));
+  // A restart clears the stored open step, which may be what threw. The store keeps running.
+  const renderCrashView = ({ resetErrorBoundary }) => {
+    const handleRestart = async () => {
+      if (isSignedIn) await runAction(rememberOpenStep(null));
+      resetErrorBoundary();
+    };
+    return <FatalErrorView reason="crash" onRetry={handleRestart} />;
+  };
 
   if (isLoading) return null;
   if (status === 'load_failed') {
     return <FatalErrorView reason="storage" onRetry={() => dispatch(launchApp())} />;
   }
   return (
-    <ErrorBoundary onRestart={handleRestart}>
+    <ErrorBoundary fallbackRender={renderCrashView}>
       <ResumingNavigationContainer theme={theme.navigation} initialState={initialState}>
         <OverlayHost>
           <RootNavigator isSignedIn={isSignedIn} />

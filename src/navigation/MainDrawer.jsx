@@ -1,6 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 
-import Deferred from '@components/atoms/Deferred';
 import GuideScreen from '@screens/App/Guide/GuideScreen';
 import QuestionsScreen from '@screens/App/Questions/QuestionsScreen';
 import SettingsScreen from '@screens/App/Settings/SettingsScreen';
@@ -17,9 +16,9 @@ const SCREEN_OPTIONS = {
 };
 
 const renderMenu = ({ state, navigation }) => (
-  <Deferred>
+  
     <DrawerMenu state={state} navigation={navigation} />
-  </Deferred>
+  
 );
 
 const MainDrawer = () => (

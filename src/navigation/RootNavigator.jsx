@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
 
 import CheckoutScreen from '@screens/App/Checkout/CheckoutScreen';
 import HeldItemsScreen from '@screens/App/Checkout/HeldItemsScreen';
@@ -11,28 +12,25 @@ import CameraScreen from '@screens/App/Survey/CameraScreen';
 import SurveyScreen from '@screens/App/Survey/SurveyScreen';
 import SignInScreen from '@screens/Auth/SignInScreen';
 
-import FocusedStoreProvider from './FocusedStoreProvider';
 import MainDrawer from './MainDrawer';
 
 const Stack = createNativeStackNavigator();
 
-// A back swipe would take the first stroke of a signature.
+// The back gesture is disabled because it would capture the first stroke of a signature.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
 
-// Navigating back to a route can give it another install, which must not inherit its state.
-const renderListLayout = (layoutProps) => (
-  <FocusedStoreProvider key={layoutProps.route.params?.installId} {...layoutProps} />
-);
+// Remounts a screen when its `installId` param changes, so that it keeps no other install's state.
+const renderKeyedScreen = ({ route, children }) => (<Fragment key={route.params?.installId}>{children}</Fragment>);
 
 const RootNavigator = ({ isSignedIn }) => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={renderKeyedScreen}>
     {isSignedIn ? (
       <>
-        <Stack.Screen name="Main" component={MainDrawer} layout={renderListLayout} />
-        <Stack.Screen name="Install" component={InstallScreen} layout={renderListLayout} />
+        <Stack.Screen name="Main" component={MainDrawer} />
+        <Stack.Screen name="Install" component={InstallScreen} />
         <Stack.Screen name="Survey" component={SurveyScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} options={FULL_SCREEN_OPTIONS} />
-        <Stack.Screen name="Checkout" component={CheckoutScreen} layout={renderListLayout} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Signature" component={SignatureScreen} options={FULL_SCREEN_OPTIONS} />
         <Stack.Screen name="HeldItems" component={HeldItemsScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />

@@ -43,6 +43,11 @@ export async function renderApp({ routes, prepare, ...launchOptions } = {}) {
   return app;
 }
 
+/** Advances the app's manual clock, which runs its auto-advance, retry and debounce timers. */
+export function advanceTime({ adapters }, durationMs) {
+  return act(() => adapters.clock.advanceTime(durationMs));
+}
+
 export async function press(name, role = 'button', scope = screen) {
   fireEvent.press(await scope.findByRole(role, { name }));
   await settle();

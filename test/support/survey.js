@@ -8,8 +8,7 @@ import { failWithFullDisk } from '../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { renderApp, settle } from './renderApp';
 
-/** Longer than the longest delay before a page moves on by itself. */
-const ADVANCE_TIMEOUT_MS = 10_000;
+
 
 /**
  * Renders one step of a device. Other options go to `renderApp`.
@@ -64,17 +63,14 @@ export function renderOverview(bundle, options) {
 }
 
 export function findHeading(name) {
-  return screen.findByRole('heading', { name }, { timeout: ADVANCE_TIMEOUT_MS });
+  return screen.findByRole('heading', { name });
 }
 
 export function queryButton(name) {
   return screen.queryByRole('button', { name });
 }
 
-/** Lets real time pass, to show that a page does not move on by itself. */
-export function waitForMilliseconds(durationMs) {
-  return act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
-}
+
 
 export async function scanBarcode({ adapters }, data, type) {
   await waitFor(() => expect(adapters.camera.getPreviewProps()).not.toBeNull());

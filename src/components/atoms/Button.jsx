@@ -1,3 +1,5 @@
+import { TouchableRipple } from 'react-native-paper';
+
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
@@ -5,7 +7,7 @@ import AppText from './AppText';
 import { createStyles } from './Button.styles';
 import Icon from './Icon';
 import Spinner from './Spinner';
-import Touchable from './Touchable';
+
 
 /** Colour tokens by variant. */
 const VARIANTS = {
@@ -24,7 +26,10 @@ function getVariantTokens(variant, isDisabled) {
   return { color: 'textMuted', background: tokens.background && 'neutralContainer' };
 }
 
-/** `isLarge` is the 56 pt size of docked buttons. A busy button shows a spinner and ignores taps. */
+/**
+ * `isLarge` is the 56 pt size of docked buttons. A busy button shows a spinner and ignores taps.
+ * It uses Paper's TouchableRipple because Paper's Button truncates its label to one line.
+ */
 const Button = ({
   label,
   variant = 'filled',
@@ -45,20 +50,19 @@ const Button = ({
   };
 
   return (
-    <Touchable
-      aria-label={label}
+    <TouchableRipple borderless role="button" aria-label={label}
       aria-busy={isBusy}
-      isDisabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy}
       style={[styles.button, isLarge && styles.large, colorStyle, style]}
       {...touchableProps}
     >
-      {isBusy && <Spinner aria-hidden color={color} />}
+      <>{isBusy && <Spinner aria-hidden color={color} />}
       {icon && !isBusy && <Icon icon={icon} color={color} />}
       <AppText variant={isLarge ? 'button' : 'bodyStrong'} color={color} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} color={color} />}
-    </Touchable>
+    </></TouchableRipple>
   );
 };
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
@@ -26,13 +27,13 @@ const ConfirmDialog = ({
   return (
     <Overlay title={title} onDismiss={onCancel} contentContainerStyle={styles.container}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.texts}>
+        <ScrollView><Dialog.Content style={styles.texts}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
           <AppText color="textMuted">{message}</AppText>
-        </ScrollView>
-        <View style={styles.actions}>
+        </Dialog.Content></ScrollView>
+        <Dialog.Actions style={styles.actions}>
           <Button
             variant="outlined"
             label={cancelLabel ?? t('cancel')}
@@ -44,9 +45,7 @@ const ConfirmDialog = ({
             label={confirmLabel}
             onPress={onConfirm}
             style={styles.action}
-          />
-        </View>
-      </View>
+          /></Dialog.Actions></View>
     </Overlay>
   );
 };

@@ -8,8 +8,8 @@ export const createStyles = ({ colors, spacing, radius }) =>
       borderRadius: radius.sheet,
       backgroundColor: colors.surface,
     },
-    dialog: { flexShrink: 1, gap: spacing.xl, padding: spacing.xl },
+    dialog: { flexShrink: 1, paddingTop: spacing.xl },
     texts: { gap: spacing.sm },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    action: { flexGrow: 1 },
+    actions: { flexWrap: 'wrap', gap: spacing.md },
+    action: { flexGrow: 1, marginRight: 0 },
   });

@@ -1,13 +1,16 @@
 import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import AppText from '@components/atoms/AppText';
-import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './SegmentedControl.styles';
 
-/** Picks one of a few `options`, each `{ value, label }`. */
+/**
+ * Picks one of a few `options`, each `{ value, label }`. Paper's SegmentedButtons has no radio
+ * role and truncates its labels.
+ */
 const SegmentedControl = ({ label, options, value, onChange, style }) => {
   const styles = useStyles(createStyles);
   return (
@@ -15,8 +18,7 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
-            key={option.label}
+          <TouchableRipple key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
@@ -30,7 +32,7 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
             >
               {option.label}
             </AppText>
-          </Touchable>
+          </TouchableRipple>
         );
       })}
     </View>

@@ -1,7 +1,6 @@
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { faBars } from '@fortawesome/free-solid-svg-icons/faBars';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,14 +13,14 @@ import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './ScreenHeader.styles';
 
-const LeadingButton = memo(function LeadingButton() {
+const LeadingButton = () => {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const buttonProps = navigation.openDrawer
     ? { icon: faBars, label: t('openMenu'), onPress: () => navigation.openDrawer() }
     : { icon: faArrowLeft, label: t('goBack'), onPress: () => navigation.goBack() };
   return <IconButton color="onHeader" {...buttonProps} />;
-});
+};
 
 /** The navy header. A drawer screen gets the menu button, any other Back. Children go below. */
 const ScreenHeader = ({ title, subtitle, actions, children }) => {

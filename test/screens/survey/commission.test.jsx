@@ -5,8 +5,8 @@ import { NOT_COMMISSIONED } from '@domain/commissioning';
 import { buildBundle } from '../../../dev/fakes/bundles';
 import { waitForever } from '../../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
-import { press, setOnline } from '../../support/renderApp';
-import { findHeading, queryButton, renderStep, waitForMilliseconds } from '../../support/survey';
+import { advanceTime, press, setOnline } from '../../support/renderApp';
+import { findHeading, queryButton, renderStep } from '../../support/survey';
 
 const PAST_NEXT_DEVICE_DELAY_MS = 2500;
 
@@ -54,10 +54,10 @@ test('shows Commissioned, with a haptic, once the server confirms', async () => 
 });
 
 test('a rejection stays on the page with its error and Retry', async () => {
-  await renderReadyDevice({ isRejected: true });
+  const app = await renderReadyDevice({ isRejected: true });
 
   await press('Commission');
-  await waitForMilliseconds(PAST_NEXT_DEVICE_DELAY_MS);
+  await advanceTime(app, PAST_NEXT_DEVICE_DELAY_MS);
 
   expect(await findHeading('Commissioning failed')).toBeOnTheScreen();
   expect(screen.getByText(/registry/)).toBeOnTheScreen();
@@ -68,15 +68,18 @@ test.each([
   ['online', true],
   ['offline', false],
 ])('the next device opens by itself after Commission, %s', async (_name, isOnline) => {
-  await setOnline(await renderReadyDevice(), isOnline);
+  const app = await renderReadyDevice();
+  await setOnline(app, isOnline);
 
   await press('Commission');
+  await advanceTime(app, PAST_NEXT_DEVICE_DELAY_MS);
 
   expect(await findHeading('Scan the thermostat ID')).toBeOnTheScreen();
 });
 
 test('the page stays while the assistant is open', async () => {
-  const { api } = await renderReadyDevice();
+  const app = await renderReadyDevice();
+  const { api } = app;
   const { commissionDevice } = api;
   let respond;
   api.commissionDevice = (request) =>
@@ -85,7 +88,7 @@ test('the page stays while the assistant is open', async () => {
   await press('Ask');
 
   await act(async () => respond());
-  await waitForMilliseconds(PAST_NEXT_DEVICE_DELAY_MS);
+  await advanceTime(app, PAST_NEXT_DEVICE_DELAY_MS);
 
   expect(screen.getByText('Ask about this step')).toBeOnTheScreen();
 });

@@ -8,17 +8,17 @@ import { buildBundle } from '../../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { UNUSED_SERIALS } from '../../../dev/seed/serials';
 import { createWiring, SURVEYS } from '../../../dev/seed/surveys';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { advanceTime, press, renderApp, typeText } from '../../support/renderApp';
 import {
   findHeading,
   queryButton,
   renderOverview,
   renderStep,
   scanBarcode,
-  waitForMilliseconds,
+  
 } from '../../support/survey';
 
-const PAST_SCAN_DELAY_MS = 1200;
+const PAST_ADVANCE_DELAY_MS =  1200;
 const [FIRST_SERIAL, SECOND_SERIAL, THIRD_SERIAL] = UNUSED_SERIALS.thermostat;
 
 const buildReference = (completedCount) =>
@@ -147,7 +147,7 @@ describe('Scan a batch', () => {
   test('refuses a label that comes back', async () => {
     const app = await openBatch();
     await scanBarcode(app, FIRST_SERIAL);
-    await act(() => app.adapters.clock.advanceTime(5000));
+    await advanceTime(app, 5000);
 
     await scanBarcode(app, FIRST_SERIAL);
 
@@ -175,9 +175,10 @@ describe('Scan a batch', () => {
 
 describe('moving on', () => {
   test('a choice moves on by itself', async () => {
-    await renderStep('Kitchen', 'thermostat-fan-check');
+ const app = await renderStep('Kitchen', 'thermostat-fan-check');
 
     await press('Air at the vents', 'radio');
+await advanceTime(app, PAST_ADVANCE_DELAY_MS);
 
     expect(await findHeading('Does it cool?')).toBeOnTheScreen();
   });
@@ -187,17 +188,18 @@ describe('moving on', () => {
     await press('Scan barcode');
 
     await scanBarcode(app, UNUSED_SERIALS.gateway[0]);
+await advanceTime(app, PAST_ADVANCE_DELAY_MS);
 
     expect(await findHeading('How does it reach the internet?')).toBeOnTheScreen();
   });
 
   test('an identifier typed after leaving the scanner does not move on', async () => {
-    await renderStep('Network closet', 'gateway-id');
+const app = await renderStep('Network closet', 'gateway-id');
     await press('Scan barcode');
     await press('Type it instead');
 
     await typeText('ID', UNUSED_SERIALS.gateway[0]);
-    await waitForMilliseconds(PAST_SCAN_DELAY_MS);
+    await advanceTime(app, PAST_ADVANCE_DELAY_MS);
 
     expect(await findHeading('Scan the gateway ID')).toBeOnTheScreen();
   });

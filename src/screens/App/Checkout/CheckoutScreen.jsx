@@ -4,7 +4,6 @@ import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
-import Deferred from '@components/atoms/Deferred';
 import SectionTitle from '@components/atoms/SectionTitle';
 import Notice from '@components/molecules/Notice';
 import OfflineBanner from '@components/molecules/OfflineBanner';
@@ -105,7 +104,7 @@ const CheckoutScreen = ({ route, navigation }) => {
         }
         ListFooterComponent={
           <View style={styles.block}>
-            <Deferred>
+            
               <UploadPanel installId={installId} />
               <AppText role="heading" variant="subtitle" style={styles.signOffTitle}>
                 {t('signOff.title')}
@@ -113,7 +112,7 @@ const CheckoutScreen = ({ route, navigation }) => {
               <ManagerNameField installId={installId} isEditable={install.isOpen} />
               <SignatureBox installId={installId} isEditable={install.isOpen} />
               <ChangesSinceSigning installId={installId} isEditable={install.isOpen} />
-            </Deferred>
+            
           </View>
         }
         refreshControl={<PullToRefresh />}

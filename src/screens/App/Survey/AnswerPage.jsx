@@ -1,5 +1,5 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -19,7 +19,6 @@ import SetpointStep from './steps/SetpointStep';
 import WiringStep from './steps/WiringStep';
 import SurveyLayout from './SurveyLayout';
 import { useAnswerForm } from './useAnswerForm';
-import { usePageState } from './usePageState';
 import { useSurveyNavigation } from './useSurveyNavigation';
 import { useUnsavedGuard } from './useUnsavedGuard';
 
@@ -34,31 +33,28 @@ const STEP_COMPONENTS = {
 
 const AUTO_ADVANCE_DELAYS_MS = { choice: 300, identifier: 900 };
 
-/** The page of a template step. It stays mounted between steps, so it uses `usePageState`. */
+/** The page of a template step.  */
 const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const { t } = useTranslation('survey');
   const { step } = stepEvaluation;
   const deviceId = evaluation.device.id;
-  const target = useMemo(
-    () => ({ installId, deviceId, stepId: step.id }),
-    [installId, deviceId, step.id],
-  );
+  const target = { installId, deviceId, stepId: step.id };
   const isEditable = useSelector((state) =>
     selectIsStepEditable(state, installId, deviceId, step.id),
   );
   const form = useAnswerForm(target, stepEvaluation);
-  const { leaveStep, dialogProps } = useUnsavedGuard(target, form);
+  const { leaveStep, dialogProps } = useUnsavedGuard(form);
   const { openStep, openPreviousStep, openNextStep, openNextUnansweredStep } =
     useSurveyNavigation(target);
-  const [wasBlank] = usePageState(target, stepEvaluation.isBlank);
-  const [advanceRequest, setAdvanceRequest] = usePageState(target, null);
+  const [wasBlank] = useState(stepEvaluation.isBlank);
+  const [advanceRequest, setAdvanceRequest] = useState(null);
   const StepComponent = STEP_COMPONENTS[step.kind];
   const isValid = form.status === 'valid';
 
-  // Filling in a blank leads to the next one; reviewing or skipping goes page by page.
+  // After a blank step is answered, Next skips the answered steps. Otherwise it opens the adjacent one.
   const handleNext = () => leaveStep(wasBlank && isValid ? openNextUnansweredStep : openNextStep);
 
-  /** While enabled, a saved choice or a newly scanned identifier moves on by itself. */
+  /** While enabled, a saved choice or a newly scanned identifier advances to the next page. */
   const setAutoAdvance = (isEnabled) =>
     setAdvanceRequest(isEnabled ? { previousUpdatedAt: stepEvaluation.updatedAt } : null);
   const shouldAdvance =

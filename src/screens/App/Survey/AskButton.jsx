@@ -1,5 +1,4 @@
 import { faCommentDots } from '@fortawesome/free-solid-svg-icons/faCommentDots';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -25,4 +24,4 @@ const AskButton = ({ onPress }) => {
   );
 };
 
-export default memo(AskButton);
+export default AskButton;

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -48,4 +48,4 @@ const CannotInstallButton = ({ installId, device, stepId }) => {
   );
 };
 
-export default memo(CannotInstallButton);
+export default CannotInstallButton;

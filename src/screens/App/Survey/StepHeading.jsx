@@ -1,5 +1,4 @@
 import { faLightbulb } from '@fortawesome/free-solid-svg-icons/faLightbulb';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@components/atoms/AppText';
@@ -29,4 +28,4 @@ const StepHeading = ({ target, step }) => {
   );
 };
 
-export default memo(StepHeading);
+export default StepHeading;

@@ -1,5 +1,4 @@
 import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import Icon from '@components/atoms/Icon';
@@ -31,4 +30,4 @@ const StepProgress = ({ evaluation, pageIndex, label, onPress }) => {
   );
 };
 
-export default memo(StepProgress);
+export default StepProgress;

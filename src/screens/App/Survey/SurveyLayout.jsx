@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionDock from '@components/organisms/ActionDock';
@@ -13,12 +13,11 @@ import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
 import { useAutoAdvance } from './useAutoAdvance';
-import { getPageKey, usePageState } from './usePageState';
+
 
 /**
  * The header, sheets and docked buttons around a survey page. `primary` is Button props, and
- * `autoAdvance` is for `useAutoAdvance`; an open sheet suspends it. The header and the dock stay
- * mounted when `target` changes; the children and the scroll position reset.
+ * `autoAdvance` is for `useAutoAdvance`; an open sheet suspends it.
  */
 const SurveyLayout = ({
   target,
@@ -32,47 +31,36 @@ const SurveyLayout = ({
   children,
 }) => {
   const { t } = useTranslation('survey');
-  const [openSheet, setOpenSheet] = usePageState(target, null);
-  const [hasOpenedAssistant, setHasOpenedAssistant] = usePageState(target, false);
+  const [openSheet, setOpenSheet] = useState(null);
   const pageIndex = getPageIndex(evaluation, target.stepId);
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
   useAndroidBack(onBack);
   useAutoAdvance(openSheet ? null : autoAdvance);
 
   const closeSheet = () => setOpenSheet(null);
-  const openStepList = useCallback(() => setOpenSheet('steps'), [setOpenSheet]);
-  const openAssistant = useCallback(() => {
-    setHasOpenedAssistant(true);
-    setOpenSheet('assistant');
-  }, [setHasOpenedAssistant, setOpenSheet]);
+  
 
   return (
     <Screen>
       <ScreenHeader
         title={evaluation.device.label}
         subtitle={`${position} · ${t(`saveState.${saveState}`)}`}
-        actions={<AskButton onPress={openAssistant} />}
+        actions={<AskButton onPress={() => setOpenSheet('assistant')} />}
       >
         <StepProgress
           evaluation={evaluation}
           pageIndex={pageIndex}
           label={`${t('stepList')}, ${position}`}
-          onPress={openStepList}
+          onPress={() => setOpenSheet('steps')}
         />
       </ScreenHeader>
-      <ScreenScrollView key={getPageKey(target)}>{children}</ScreenScrollView>
+      <ScreenScrollView >{children}</ScreenScrollView>
       <ActionDock
         caption={dockCaption}
         secondary={{ label: t('back'), onPress: onBack }}
         primary={primary}
       />
-      {hasOpenedAssistant && (
-        <AssistantSheet
-          isVisible={openSheet === 'assistant'}
-          onClose={closeSheet}
-          target={target}
-        />
-      )}
+      <AssistantSheet isVisible={openSheet === 'assistant'} onClose={closeSheet} target={target} />
       {openSheet === 'steps' && (
         <StepListSheet
           evaluation={evaluation}

@@ -1,11 +1,11 @@
 import { useFormik } from 'formik';
-import { useLayoutEffect, useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { validateAnswer } from '@domain/answer';
 import { saveAnswer } from '@store/thunks';
 
-import { usePageState } from './usePageState';
+
 
 /**
  * The form of one step, which saves on every change. It follows the stored answer, except while a
@@ -15,17 +15,14 @@ import { usePageState } from './usePageState';
  */
 export function useAnswerForm(target, stepEvaluation) {
   const dispatch = useDispatch();
-  const [save, setSave] = usePageState(target, { state: 'saved', error: null });
+  const [save, setSave] = useState({ state: 'saved', error: null });
   const latestSaveRef = useRef(null);
   const isSaved = save.state === 'saved';
   // Formik's `enableReinitialize` resets in an effect, which can undo a keystroke made before it runs.
   const formik = useFormik({ initialValues: { value: null }, validateOnChange: false });
   const { value } = isSaved ? stepEvaluation : formik.values;
 
-  // A failed save of the previous step must not block leaving this one.
-  useLayoutEffect(() => {
-    latestSaveRef.current = null;
-  }, [target.deviceId, target.stepId]);
+  
 
   /** Resolves to whether the newest value is written. A save resolves to its error, or null. */
   const waitForSave = async () => !(await latestSaveRef.current);

@@ -1,19 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePageState } from './usePageState';
+
 
 /**
  * Asks before the technician leaves a step whose save failed.
- * @param {{ deviceId: string, stepId: string }} target
  * @param {ReturnType<import('./useAnswerForm').useAnswerForm>} form
  * @returns {{ leaveStep: (navigate: () => void) => Promise<void>, dialogProps: object }}
  *   `dialogProps` is for a ConfirmDialog
  */
-export function useUnsavedGuard(target, form) {
+export function useUnsavedGuard(form) {
   const { t } = useTranslation('survey');
   const navigation = useNavigation();
-  const [blockedExit, setBlockedExit] = usePageState(target, null);
+  const [blockedExit, setBlockedExit] = useState(null);
 
   usePreventRemove(form.saveError !== null && !blockedExit, ({ data }) =>
     setBlockedExit({ navigate: () => navigation.dispatch(data.action) }),

@@ -12,7 +12,7 @@ import { useStyles } from '@hooks/useStyles';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
-import { useIsCameraDenied } from '../camera/useCameraPermission';
+import { useCameraPermission } from '../camera/useCameraPermission';
 import { createStyles } from './IdentifierStep.styles';
 import ProblemNotice from './ProblemNotice';
 import ScanBatchButton from './ScanBatchButton';
@@ -21,7 +21,7 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const isCameraDenied = useIsCameraDenied();
+  const isCameraDenied = useCameraPermission().permission === 'denied';
   const canScan = isEditable && !isCameraDenied;
   const isValid = form.status === 'valid';
 

@@ -16,7 +16,7 @@ import { useStyles } from '@hooks/useStyles';
 import { selectStepPhotos } from '@store/selectors';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
-import { useIsCameraDenied } from '../camera/useCameraPermission';
+import { useCameraPermission } from '../camera/useCameraPermission';
 import { createStyles } from './PhotoStep.styles';
 import PhotoTile from './PhotoTile';
 
@@ -24,7 +24,7 @@ const PhotoStep = ({ target, step, isEditable }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const isCameraDenied = useIsCameraDenied();
+  const isCameraDenied = useCameraPermission().permission === 'denied';
   const { installId, deviceId, stepId } = target;
   const photos = useSelector((state) => selectStepPhotos(state, installId, deviceId, stepId));
   const minPhotos = getMinPhotos(step);
