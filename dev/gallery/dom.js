@@ -13,7 +13,7 @@ export async function waitUntil(getResult, description) {
   throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms waiting for ${description}`);
 }
 
-/** Leaves out the closed drawer and the screens below the open one. */
+/** Excludes the closed drawer and the screens below the open one. */
 export function findVisibleElements(selector) {
   return [...document.querySelectorAll(`#root :is(${selector})`)].filter(
     (element) =>

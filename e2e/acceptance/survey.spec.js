@@ -25,8 +25,8 @@ test('4. answers and photos saved offline upload on reconnecting', async ({
   await survey.answerSteps(entries);
   await survey.leaveSurvey();
   await survey.getButton('Checkout').click();
-  const heldItems = survey.getText(/^\d+ items still on this phone$/);
-  expect(parseInt(await heldItems.textContent(), 10)).toBeGreaterThanOrEqual(3);
+  const unsentCountText = survey.getText(/^\d+ items still on this phone$/);
+  expect(parseInt(await unsentCountText.textContent(), 10)).toBeGreaterThanOrEqual(3);
 
   await phone.setAirplaneMode(false);
 

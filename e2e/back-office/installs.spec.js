@@ -70,7 +70,7 @@ test('the history lists each change', async ({ openBackOffice }) => {
   ]);
 });
 
-test('a refused site keeps its text and focuses the error', async ({ openBackOffice }) => {
+test('a rejected site keeps its text and focuses the error', async ({ openBackOffice }) => {
   const sites = new InstallsPage(await openBackOffice());
   await sites.openSection('Sites');
   await sites.expectAccessible();

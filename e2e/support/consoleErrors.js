@@ -1,4 +1,4 @@
-// Chromium logs these itself for a refused request or a lost connection, which the app handles.
+// Chromium logs these itself for a rejected request or a lost connection, which the app handles.
 const EXPECTED_ERROR_PATTERNS = [
   /^Failed to load resource: the server responded with a status of 4\d\d/,
   /^Failed to load resource: net::ERR_/,

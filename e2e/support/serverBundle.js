@@ -1,6 +1,6 @@
 import { getBundle } from '../../server/src/features/installs/bundle.js';
 
-/** Returns what the server holds for the install at a site. */
+/** Returns the server's bundle for the install at `siteName`. */
 export async function getServerBundle(server, siteName) {
   const { pool } = server.context;
   const { rows } = await pool.query(

@@ -16,6 +16,8 @@ import { faTemperatureLow } from '@fortawesome/free-solid-svg-icons/faTemperatur
 import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 
+import { INSTALL_STATUS } from '@domain/install-status';
+
 export const EQUIPMENT_ICONS = {
   gateway: faTowerBroadcast,
   controller: faMicrochip,
@@ -25,11 +27,11 @@ export const EQUIPMENT_ICONS = {
 };
 
 export const INSTALL_STATUS_APPEARANCE = {
-  assigned: { tone: 'neutral', icon: faCalendarDay },
-  in_progress: { tone: 'primary', icon: faScrewdriverWrench },
-  submitted: { tone: 'warning', icon: faHourglassHalf },
-  approved: { tone: 'success', icon: faCheck },
-  returned: { tone: 'error', icon: faRotateLeft },
+  [INSTALL_STATUS.ASSIGNED]: { tone: 'neutral', icon: faCalendarDay },
+  [INSTALL_STATUS.IN_PROGRESS]: { tone: 'primary', icon: faScrewdriverWrench },
+  [INSTALL_STATUS.SUBMITTED]: { tone: 'warning', icon: faHourglassHalf },
+  [INSTALL_STATUS.APPROVED]: { tone: 'success', icon: faCheck },
+  [INSTALL_STATUS.RETURNED]: { tone: 'error', icon: faRotateLeft },
 };
 
 export const COMMISSION_STATE_APPEARANCE = {

@@ -2,5 +2,5 @@ import { createContext } from 'react';
 
 import { MAX_FONT_SCALE } from '@themes/typography';
 
-/** How far the text inside may follow the system font size. */
+/** The `maxFontSizeMultiplier` of the text inside the provider. */
 export const FontScaleLimitContext = createContext(MAX_FONT_SCALE);

@@ -6,7 +6,7 @@ import { useAdapters } from './AdaptersContext';
 
 const TodayContext = createContext(null);
 
-/** A phone keeps the app in memory overnight, so the date is read again on each return to it. */
+/** Provides the local date. It is read on each foreground, because the process can outlive midnight. */
 export const TodayProvider = ({ children }) => {
   const { clock, appLifecycle } = useAdapters();
   const [today, setToday] = useState(() => getLocalDate(clock.now()));

@@ -10,8 +10,8 @@ export function useAndroidBack(onBack, isEnabled = true) {
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') return undefined;
     let subscription;
-    // The newest listener runs first. When the app starts on this screen, the navigation container
-    // adds its own after this effect.
+    // Subscribes in a timeout because the newest listener runs first, and at launch the navigation
+    // container subscribes after this effect.
     const timerId = setTimeout(() => {
       subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         if (!navigation.isFocused()) return false;

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** A native module's code is upper case, and its message is written for programmers. */
+/** Excludes native modules' errors, which have upper-case codes and technical messages. */
 const LINESET_ERROR_CODE = /^[a-z_]+$/;
 
 /**
- * Returns a function that puts an error into the technician's words: the app's own text for a local
+ * Returns a function that maps an error to a user-facing message: the app's own text for a local
  * error, otherwise the server's message, translated by its code where the language has one.
  * @returns {(error: { code?: string, message?: string, details?: object }) => string}
  */

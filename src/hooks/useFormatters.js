@@ -7,7 +7,7 @@ import { formatCalendarDate, formatTime, getLocalDate } from '@utils/dates';
 const BYTES_PER_KILOBYTE = 1000;
 const BYTES_PER_MEGABYTE = 1000 * 1000;
 
-/** `returnObjects` translates all 19 names, which is too slow to repeat for each row of a list. */
+/** Caches the weekday and month names, because `returnObjects` translates all 19 on each call. */
 const calendarsByLanguage = {};
 
 /** Returns formatters for dates and sizes in the current language. */

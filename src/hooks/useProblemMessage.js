@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@domain/setpoint';
 
 /**
- * Returns a function that says why an answer is invalid.
+ * Returns a function that maps a validation problem to its message.
  * @returns {(problem: import('@domain/answer').Problem, length?: 'long' | 'short') => string}
  */
 export function useProblemMessage() {

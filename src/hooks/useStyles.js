@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { useTheme } from '@context/ThemeContext';
 
-/** Every instance of a component shares one style sheet for each theme. */
+/** Memoized, so all instances of a component share one style sheet per theme. */
 const getStyles = weakMapMemoize((createStyles, theme) => createStyles(theme));
 
 /** Returns the style sheet that a `Name.styles.js` function builds from the current theme. */

@@ -23,7 +23,7 @@ export function createI18n(language) {
     resources: RESOURCES,
     defaultNS: 'common',
     initAsync: false,
-    // React Native renders text, not markup.
+    // HTML escaping is off because React Native does not parse markup.
     interpolation: { escapeValue: false },
   });
   return i18n;

@@ -15,11 +15,7 @@ const SCREEN_OPTIONS = {
   drawerStyle: { overflow: 'hidden' },
 };
 
-const renderMenu = ({ state, navigation }) => (
-  
-    <DrawerMenu state={state} navigation={navigation} />
-  
-);
+const renderMenu = ({ state, navigation }) => <DrawerMenu state={state} navigation={navigation} />;
 
 const MainDrawer = () => (
   <Drawer.Navigator drawerContent={renderMenu} screenOptions={SCREEN_OPTIONS}>

@@ -24,7 +24,7 @@ const ResumingNavigationContainer = ({ initialState, ...containerProps }) => {
     const openStep = findOpenStep(navigationState);
     if (shallowEqual(openStep, openStepRef.current)) return;
     openStepRef.current = openStep;
-    // A failure (a full disk, a session that just ended) only changes where a relaunch starts.
+    // A failed write is ignored: it affects only the initial route of the next launch.
     store.dispatch(rememberOpenStep(openStep)).catch(() => {});
   };
 

@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment } from 'react';
 
 import CheckoutScreen from '@screens/App/Checkout/CheckoutScreen';
-import HeldItemsScreen from '@screens/App/Checkout/HeldItemsScreen';
+import OutboxScreen from '@screens/App/Checkout/OutboxScreen';
 import SignatureScreen from '@screens/App/Checkout/SignatureScreen';
 import GuideScreen from '@screens/App/Guide/GuideScreen';
 import GuideSectionScreen from '@screens/App/Guide/GuideSectionScreen';
@@ -20,10 +20,15 @@ const Stack = createNativeStackNavigator();
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
 
 // Remounts a screen when its `installId` param changes, so that it keeps no other install's state.
-const renderKeyedScreen = ({ route, children }) => (<Fragment key={route.params?.installId}>{children}</Fragment>);
+const renderKeyedScreen = ({ route, children }) => (
+  <Fragment key={route.params?.installId}>{children}</Fragment>
+);
 
 const RootNavigator = ({ isSignedIn }) => (
-  <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={renderKeyedScreen}>
+  <Stack.Navigator
+    screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    screenLayout={renderKeyedScreen}
+  >
     {isSignedIn ? (
       <>
         <Stack.Screen name="Main" component={MainDrawer} />
@@ -32,7 +37,7 @@ const RootNavigator = ({ isSignedIn }) => (
         <Stack.Screen name="Camera" component={CameraScreen} options={FULL_SCREEN_OPTIONS} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Signature" component={SignatureScreen} options={FULL_SCREEN_OPTIONS} />
-        <Stack.Screen name="HeldItems" component={HeldItemsScreen} />
+        <Stack.Screen name="Outbox" component={OutboxScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="GuideSection" component={GuideSectionScreen} />
         <Stack.Screen name="Questions" component={QuestionsScreen} />

@@ -12,7 +12,7 @@ import { showToast } from '@utils/toast';
 
 import { describeNotice } from './describeNotice';
 
-/** A device's Commission page shows its own failure, which a toast would only cover. */
+/** Returns whether the notice is a failure that the open Commission page already shows. */
 function isCommissionPageOpen(navigation, { type, installId, deviceId }) {
   const pageParams = { installId, deviceId, stepId: COMMISSION_STEP_ID };
   return (
@@ -44,7 +44,7 @@ function useNoticeToasts() {
   }, [notice]);
 }
 
-/** Tells a screen reader when coverage goes or returns, and when work held offline has been sent. */
+/** Announces connectivity changes, and that the items queued offline have been sent. */
 function useSyncAnnouncements() {
   const { t } = useTranslation('common');
   const isOnline = useSelector(selectIsOnline);
@@ -63,7 +63,7 @@ function useSyncAnnouncements() {
   }, [isOnline, hasUnsentItems, t]);
 }
 
-/** Turns what sync reports into toasts, haptics and announcements. It renders nothing. */
+/** Presents sync notices as toasts, haptics and announcements. It renders nothing. */
 const SyncFeedback = () => {
   useNoticeToasts();
   useSyncAnnouncements();

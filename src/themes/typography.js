@@ -2,13 +2,13 @@ import { Platform } from 'react-native';
 
 const MONOSPACE_FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
-/** Text follows the system font size up to 200%. */
+/** The upper limit of the system font scale. */
 export const MAX_FONT_SCALE = 2;
 
-/** Headers, docked buttons and icons grow less, so that the content keeps most of the screen. */
+/** The limit for headers, docked buttons and icons, which leaves most of the screen to content. */
 export const COMPACT_FONT_SCALE = 1.4;
 
-/** Styles that are already large grow less, so that a long word still fits on a line. */
+/** Lower limits for the large variants, so that a long word still fits on a line. */
 export const fontScaleLimits = { display: 1.3, headline: 1.6, title: 1.7 };
 
 export const typography = {

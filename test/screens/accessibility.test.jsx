@@ -66,7 +66,7 @@ test('announces an error toast once', async () => {
   expect(getAnnouncements()).toEqual([expect.stringMatching(/storage is full/)]);
 });
 
-test('announces the loss of coverage', async () => {
+test('announces going offline', async () => {
   const app = await renderApp();
 
   await setOnline(app, false);
@@ -74,7 +74,7 @@ test('announces the loss of coverage', async () => {
   expect(getAnnouncements()).toEqual(["You're offline. Downloaded sites still work."]);
 });
 
-test('announces that work held offline has been sent', async () => {
+test('announces that the items queued offline have been sent', async () => {
   const app = await renderSetpoint();
   await setOnline(app, false);
   await typeText('Heat', '20');

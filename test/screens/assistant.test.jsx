@@ -8,7 +8,7 @@ import { buildBundle } from '../../dev/fakes/bundles';
 import { failWithServerError, waitForever } from '../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { GUIDE } from '../support/guide';
-import { press, renderApp, setOnline, settle, typeText } from '../support/renderApp';
+import { press, renderApp, setOnline, flushPromises, typeText } from '../support/renderApp';
 
 const ANSWER = 'C is the 24 V common.';
 const CITATION = 'Open in the guide: Thermostat terminals';
@@ -40,7 +40,7 @@ async function askQuestion(text) {
 
 async function sendOutbox({ store }) {
   await act(() => store.dispatch(flushOutbox()));
-  await settle();
+  await flushPromises();
 }
 
 describe('online', () => {
@@ -123,7 +123,7 @@ describe('online', () => {
 });
 
 describe('the question box', () => {
-  test('refuses an empty question', async () => {
+  test('rejects an empty question', async () => {
     await renderSheet();
 
     await askQuestion('   ');
@@ -131,7 +131,7 @@ describe('the question box', () => {
     expect(screen.getByText('Type a question first.')).toBeOnTheScreen();
   });
 
-  test('refuses an over-long question and keeps its text', async () => {
+  test('rejects an over-long question and keeps its text', async () => {
     const text = 'a'.repeat(LIMITS.questionLength + 1);
     await renderSheet();
 

@@ -6,7 +6,7 @@ import { createFakeBrowserSignIn } from '../../dev/fakes/adapters';
 import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, pressInDrawer, renderApp, setOnline, settle } from '../support/renderApp';
+import { press, pressInDrawer, renderApp, setOnline, flushPromises } from '../support/renderApp';
 
 const SIGN_IN = 'Sign in with your organisation';
 
@@ -27,7 +27,7 @@ test('opens Sites after signing in', async () => {
   expect(await screen.findByText('No sites assigned')).toBeOnTheScreen();
 });
 
-test('says so when the browser is closed', async () => {
+test('reports a cancelled sign-in', async () => {
   const browserSignIn = createFakeBrowserSignIn({ type: 'cancelled' });
   await renderApp({ isSignedIn: false, adapters: { browserSignIn } });
 
@@ -78,7 +78,7 @@ test('says that unsent items are kept when the session expires', async () => {
   const { api } = await renderWithUnsentAnswer();
 
   await act(async () => api.expireSession());
-  await settle();
+  await flushPromises();
 
   expect(screen.getByText(/1 item is safe on this phone/)).toBeOnTheScreen();
 });

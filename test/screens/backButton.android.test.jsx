@@ -3,12 +3,12 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, pressInDrawer, renderApp, settle } from '../support/renderApp';
+import { press, pressInDrawer, renderApp, flushPromises } from '../support/renderApp';
 import { queryButton, renderStep } from '../support/survey';
 
 async function pressBackButton() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await settle();
+  await flushPromises();
 }
 
 const renderSecondStep = () => renderStep('Network closet', 'gateway-uplink');

@@ -29,7 +29,7 @@ async function renderCheckout(bundle, options) {
   return { ...app, thermostat, runThunk: (thunk) => act(() => app.store.dispatch(thunk)) };
 }
 
-async function renderWithRefusedPhoto() {
+async function renderWithRejectedPhoto() {
   const app = await renderCheckout(buildCompleteBundle());
   const { uploadPhoto } = app.api;
   app.api.uploadPhoto = () =>
@@ -83,7 +83,7 @@ test.each([
       ],
     ],
   ],
-])('refuses %s as a signature', async (_description, strokes) => {
+])('rejects %s as a signature', async (_description, strokes) => {
   const { adapters } = await renderCheckout(buildCompleteBundle());
   await press('Tap to sign');
   act(() => adapters.signaturePad.drawStrokes(strokes));
@@ -159,7 +159,7 @@ test('cancels a queued submit', async () => {
 });
 
 test('names the device, the step and the reason of a failed upload', async () => {
-  await renderWithRefusedPhoto();
+  await renderWithRejectedPhoto();
 
   await press(/^1 item still on this phone/);
 
@@ -168,7 +168,7 @@ test('names the device, the step and the reason of a failed upload', async () =>
 });
 
 test('Retry sends a failed upload', async () => {
-  await renderWithRefusedPhoto();
+  await renderWithRejectedPhoto();
 
   await press('Retry');
 
@@ -177,7 +177,7 @@ test('Retry sends a failed upload', async () => {
 });
 
 test('discards a failed upload after a confirmation', async () => {
-  await renderWithRefusedPhoto();
+  await renderWithRejectedPhoto();
   await press(/^1 item still on this phone/);
 
   await press('Discard');

@@ -44,7 +44,7 @@ test('renames a device', async () => {
   expect(await screen.findByText('Pharmacy counter')).toBeOnTheScreen();
 });
 
-test('refuses an empty device name', async () => {
+test('rejects an empty device name', async () => {
   await renderOverview(buildBundle(SAMPLE_INSTALLS.small));
 
   await press('Options for Sales floor');

@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, renderApp, setOnline, settle, typeText } from '../support/renderApp';
+import { press, renderApp, setOnline, flushPromises, typeText } from '../support/renderApp';
 
 const buildBundles = (...names) => names.map((name) => buildBundle(SAMPLE_INSTALLS[name]));
 const getCard = (siteName) => within(screen.getByTestId(`site-${siteName}`));
@@ -69,7 +69,7 @@ test('Download all fetches the sites due by tomorrow and no later one', async ()
   await renderApp({ bundles: [...buildBundles('reference', 'small'), later], isDownloaded: false });
 
   await press('Download all');
-  await settle();
+  await flushPromises();
 
   expect(screen.getAllByText(/^Ready offline/)).toHaveLength(2);
   expect(getCard('Cedar Street Bakery').getByText('Not downloaded')).toBeOnTheScreen();

@@ -4,12 +4,12 @@ import { activityActions } from '@store/slices/activitySlice';
 
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, renderApp, settle, typeText } from '../support/renderApp';
+import { press, renderApp, flushPromises, typeText } from '../support/renderApp';
 import { renderStep } from '../support/survey';
 
 async function showNotice({ store }, notice) {
   await act(async () => store.dispatch(activityActions.noticeAdded(notice)));
-  await settle();
+  await flushPromises();
 }
 
 test('closes an open sheet when a toast opens another screen', async () => {

@@ -16,8 +16,8 @@ afterEach(async () => {
   for (const store of openStores.splice(0)) await act(() => store.dispatch(closeAccount()));
 });
 
-/** Lets pending promises, and the renders that they cause, finish. */
-export function settle() {
+/** Awaits pending promises and the renders that they cause. */
+export function flushPromises() {
   return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
@@ -39,7 +39,7 @@ export async function renderApp({ routes, prepare, ...launchOptions } = {}) {
       initialNavigationState={routes && createNavigationState(routes)}
     />,
   );
-  await settle();
+  await flushPromises();
   return app;
 }
 
@@ -50,7 +50,7 @@ export function advanceTime({ adapters }, durationMs) {
 
 export async function press(name, role = 'button', scope = screen) {
   fireEvent.press(await scope.findByRole(role, { name }));
-  await settle();
+  await flushPromises();
 }
 
 /** Opens the drawer and presses one of its controls. */
@@ -58,22 +58,22 @@ export async function pressInDrawer(label) {
   await press('Open menu');
   // The drawer reveals itself through animated props, which do not update under Jest.
   fireEvent.press(screen.getByText(label, { includeHiddenElements: true }));
-  await settle();
+  await flushPromises();
 }
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await settle();
+  await flushPromises();
 }
 
 export async function setOnline({ adapters }, isOnline) {
   await act(async () => adapters.connectivity.setOnline(isOnline));
-  await settle();
+  await flushPromises();
 }
 
 /** Changes an install on the fake server and announces it, as the back office does. */
 export async function changeInOffice({ api, socket }, installId, changeBundle) {
   api.updateBundle(installId, changeBundle);
   await act(async () => socket.emitChange());
-  await settle();
+  await flushPromises();
 }

@@ -6,9 +6,7 @@ import { saveAnswer } from '@store/thunks';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { failWithFullDisk } from '../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { renderApp, settle } from './renderApp';
-
-
+import { renderApp, flushPromises } from './renderApp';
 
 /**
  * Renders one step of a device. Other options go to `renderApp`.
@@ -70,12 +68,10 @@ export function queryButton(name) {
   return screen.queryByRole('button', { name });
 }
 
-
-
 export async function scanBarcode({ adapters }, data, type) {
   await waitFor(() => expect(adapters.camera.getPreviewProps()).not.toBeNull());
   await act(async () => adapters.camera.scanBarcode({ data, type }));
-  await settle();
+  await flushPromises();
 }
 
 /** Makes every write fail as on a full disk, and returns a function that restores writing. */

@@ -20,13 +20,9 @@ const createEndState = (prepare) => async (app) => {
 
 const addPhoto = (app, photoId) => app.addPhoto('Kitchen', 'thermostat-photos', photoId);
 
-async function refusePhoto(app) {
-  const refusal = createClientError(
-    415,
-    'unsupported_image',
-    'This file isn’t a JPEG or PNG image.',
-  );
-  app.api.uploadPhoto = () => Promise.reject(refusal);
+async function failPhotoUpload(app) {
+  const error = createClientError(415, 'unsupported_image', 'This file isn’t a JPEG or PNG image.');
+  app.api.uploadPhoto = () => Promise.reject(error);
   await addPhoto(app, 'thermostat-wiring');
   await app.dispatch(flushOutbox());
 }
@@ -61,19 +57,19 @@ export const CHECKOUT_STATES = {
     await app.tap('checkout:signOff.open');
   },
   'checkout-uploading': createEndState(stallUploads),
-  'checkout-failed-uploads': createEndState(refusePhoto),
-  async 'checkout-held-items'(app) {
+  'checkout-failed-uploads': createEndState(failPhotoUpload),
+  async 'checkout-outbox'(app) {
     await app.launch(COMPLETE);
-    await refusePhoto(app);
+    await failPhotoUpload(app);
     await stallUploads(app);
-    await app.showScreen('HeldItems');
+    await app.showScreen('Outbox');
   },
-  async 'checkout-no-held-items'(app) {
+  async 'checkout-outbox-empty'(app) {
     await app.launch();
-    await app.showScreen('HeldItems');
+    await app.showScreen('Outbox');
   },
   'checkout-signature-pad': showPad,
-  async 'checkout-signature-refused'(app) {
+  async 'checkout-signature-invalid'(app) {
     await showPad(app);
     await app.tap('common:done');
   },

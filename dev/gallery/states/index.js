@@ -51,7 +51,7 @@ export const MAIN_STATE_IDS = [
   'guide-cited-passage',
   'checkout-blanks',
   'checkout-uploading',
-  'checkout-held-items',
+  'checkout-outbox',
   'checkout-signature-pad',
   'settings',
   'settings-sign-out-blocked',

@@ -8,7 +8,6 @@ import { createStyles } from './Button.styles';
 import Icon from './Icon';
 import Spinner from './Spinner';
 
-
 /** Colour tokens by variant. */
 const VARIANTS = {
   filled: { color: 'onPrimary', background: 'primary' },
@@ -50,19 +49,24 @@ const Button = ({
   };
 
   return (
-    <TouchableRipple borderless role="button" aria-label={label}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       style={[styles.button, isLarge && styles.large, colorStyle, style]}
       {...touchableProps}
     >
-      <>{isBusy && <Spinner aria-hidden color={color} />}
-      {icon && !isBusy && <Icon icon={icon} color={color} />}
-      <AppText variant={isLarge ? 'button' : 'bodyStrong'} color={color} style={styles.label}>
-        {label}
-      </AppText>
-      {trailingIcon && <Icon icon={trailingIcon} color={color} />}
-    </></TouchableRipple>
+      <>
+        {isBusy && <Spinner aria-hidden color={color} />}
+        {icon && !isBusy && <Icon icon={icon} color={color} />}
+        <AppText variant={isLarge ? 'button' : 'bodyStrong'} color={color} style={styles.label}>
+          {label}
+        </AppText>
+        {trailingIcon && <Icon icon={trailingIcon} color={color} />}
+      </>
+    </TouchableRipple>
   );
 };
 

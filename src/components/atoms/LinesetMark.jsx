@@ -2,7 +2,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@context/ThemeContext';
 
-/** The two bent lines of the Lineset mark, for a navy ground. */
+/** The two bent lines of the Lineset mark, for a navy background. */
 const LinesetMark = ({ size }) => {
   const { colors } = useTheme();
   return (

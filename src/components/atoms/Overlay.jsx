@@ -27,7 +27,7 @@ const Overlay = ({ title, onDismiss, style, contentContainerStyle, children }) =
     return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
   }, [id, setOpenIds]);
 
-  // The portal is above every screen, so it would cover the one that a toast opens.
+  // Dismisses on blur, because the portal renders above every screen, including the next one.
   useEffect(() => navigation.addListener('blur', onDismiss), [navigation, onDismiss]);
 
   return (

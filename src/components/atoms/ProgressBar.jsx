@@ -9,7 +9,13 @@ const HEIGHT = 6;
  * `progress` runs from 0 to 1; `color` and `trackColor` are colour tokens. Without a `label` it is
  * hidden from screen readers, as it must be inside a control.
  */
-const ProgressBar = ({ progress, label, color = 'primary', trackColor = 'neutralContainer', style }) => {
+const ProgressBar = ({
+  progress,
+  label,
+  color = 'primary',
+  trackColor = 'neutralContainer',
+  style,
+}) => {
   const { colors, radius } = useTheme();
   const shape = { height: HEIGHT, borderRadius: radius.pill };
 

@@ -27,12 +27,14 @@ const ConfirmDialog = ({
   return (
     <Overlay title={title} onDismiss={onCancel} contentContainerStyle={styles.container}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView><Dialog.Content style={styles.texts}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText color="textMuted">{message}</AppText>
-        </Dialog.Content></ScrollView>
+        <ScrollView>
+          <Dialog.Content style={styles.texts}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="textMuted">{message}</AppText>
+          </Dialog.Content>
+        </ScrollView>
         <Dialog.Actions style={styles.actions}>
           <Button
             variant="outlined"
@@ -45,7 +47,9 @@ const ConfirmDialog = ({
             label={confirmLabel}
             onPress={onConfirm}
             style={styles.action}
-          /></Dialog.Actions></View>
+          />
+        </Dialog.Actions>
+      </View>
     </Overlay>
   );
 };

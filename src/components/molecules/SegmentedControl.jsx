@@ -18,7 +18,8 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <TouchableRipple key={option.label}
+          <TouchableRipple
+            key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}

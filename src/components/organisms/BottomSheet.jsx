@@ -34,7 +34,7 @@ const SheetPanel = ({ title, onClose, footer, scrollViewProps, children }) => {
     return () => animation.stop();
   }, [translateY]);
 
-  // The keyboard shrinks the content, and in a sheet with no footer the field is at its end.
+  // Keeps the text field visible when the keyboard opens. Without a footer, it is the last child.
   const handleContentLayout = () => {
     if (keyboardHeight > 0 && !footer) scrollViewRef.current.scrollToEnd();
   };

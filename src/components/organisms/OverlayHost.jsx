@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 import { OverlayContext } from '@context/OverlayContext';
 
 /**
- * Renders each `Overlay` above its children, and meanwhile hides the children from screen readers.
+ * Renders each `Overlay` above its children, and hides them from screen readers while one is open.
  * Paper's modal does not: Android has no modal views, and iOS hides only a modal view's siblings.
  */
 const OverlayHost = ({ children }) => {

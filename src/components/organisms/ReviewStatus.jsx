@@ -12,7 +12,7 @@ import StatusChip from '@components/atoms/StatusChip';
 import InstallStatusChip from '@components/molecules/InstallStatusChip';
 import Notice from '@components/molecules/Notice';
 import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
-import { canChangeDevices } from '@domain/install-status';
+import { canChangeDevices, isReviewDecided } from '@domain/install-status';
 import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
@@ -50,7 +50,7 @@ const ReassignedCard = ({ install }) => {
       <Button
         variant="tonal"
         label={t('auth:signOutBlocked.action')}
-        onPress={() => navigation.navigate('HeldItems', { installId: install.id })}
+        onPress={() => navigation.navigate('Outbox', { installId: install.id })}
       />
     </StatusCard>
   );
@@ -85,10 +85,10 @@ const QueuedSubmitCard = ({ install }) => {
   );
 };
 
-const VerdictCard = ({ install: { status, reviewComment, reviewedAt } }) => {
+const ReviewCard = ({ install: { status, reviewComment, reviewedAt } }) => {
   const { t } = useTranslation('install');
   const { formatDateTime } = useFormatters();
-  const isDecided = status !== 'submitted';
+  const isDecided = isReviewDecided(status);
   return (
     <StatusCard
       tone={INSTALL_STATUS_APPEARANCE[status].tone}
@@ -99,7 +99,7 @@ const VerdictCard = ({ install: { status, reviewComment, reviewedAt } }) => {
   );
 };
 
-/** Where an install stands with the install team. Renders nothing before the first Submit. */
+/** An install's submit and review state. Renders nothing before the first Submit. */
 const ReviewStatus = ({ install }) => {
   const { t } = useTranslation('install');
   const getErrorMessage = useErrorMessage();
@@ -110,9 +110,9 @@ const ReviewStatus = ({ install }) => {
   return (
     <>
       {submit.error && (
-        <Notice tone="error" title={t('status.refused')} message={getErrorMessage(submit.error)} />
+        <Notice tone="error" title={t('status.rejected')} message={getErrorMessage(submit.error)} />
       )}
-      {!canChangeDevices(status) && <VerdictCard install={install} />}
+      {!canChangeDevices(status) && <ReviewCard install={install} />}
     </>
   );
 };

@@ -4,7 +4,7 @@ import { useTheme } from '@context/ThemeContext';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
 
-/** Leaves room for a docked button and its caption between the focused field and the keyboard. */
+/** The offset of the focused field above the keyboard: the height of an ActionDock and its caption. */
 const FOCUSED_FIELD_OFFSET = 140;
 
 /** Padded scrolling content that keeps the focused field above the keyboard. */

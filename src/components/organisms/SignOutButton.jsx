@@ -18,7 +18,7 @@ const SignOutDialog = ({ onClose }) => {
 
   const handleViewItems = () => {
     onClose();
-    navigation.navigate('HeldItems');
+    navigation.navigate('Outbox');
   };
   const handleSignOut = () => {
     onClose();
@@ -47,7 +47,7 @@ const SignOutDialog = ({ onClose }) => {
   );
 };
 
-/** Asks before signing out, and refuses while anything is unsent. */
+/** Confirms before signing out. Sign-out is blocked while the outbox is not empty. */
 const SignOutButton = ({ style }) => {
   const { t } = useTranslation('auth');
   const [isDialogOpen, setIsDialogOpen] = useState(false);

@@ -26,7 +26,7 @@ const NOTICE_TONES = {
 const SignInNotice = ({ signInState, expiredUnsentCount }) => {
   const { t } = useTranslation('auth');
   const tone = NOTICE_TONES[signInState];
-  const hasHeldWork = signInState === 'expired' && expiredUnsentCount > 0;
+  const hasUnsentItems = signInState === 'expired' && expiredUnsentCount > 0;
 
   if (signInState === 'no_access') {
     return (
@@ -42,8 +42,8 @@ const SignInNotice = ({ signInState, expiredUnsentCount }) => {
       tone={tone}
       title={t(`state.${signInState}.title`)}
       message={
-        hasHeldWork
-          ? t('heldWork', { count: expiredUnsentCount })
+        hasUnsentItems
+          ? t('unsentItems', { count: expiredUnsentCount })
           : t(`state.${signInState}.message`)
       }
     />

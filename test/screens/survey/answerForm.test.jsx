@@ -10,7 +10,7 @@ import { launchFakeApp } from '../../../dev/fakes/app';
 import { buildBundle } from '../../../dev/fakes/bundles';
 import { waitForever } from '../../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
-import { settle } from '../../support/renderApp';
+import { flushPromises } from '../../support/renderApp';
 
 test('keeps a keystroke that arrives just as the previous one is saved', async () => {
   const bundle = buildBundle(SAMPLE_INSTALLS.small);
@@ -31,7 +31,7 @@ test('keeps a keystroke that arrives just as the previous one is saved', async (
   const { result } = renderHook(useTypedForm, { wrapper });
 
   await act(() => result.current.changeValue('A'));
-  await settle();
+  await flushPromises();
 
   expect(result.current).toMatchObject({ value: 'A4', saveState: 'saving' });
   store.dispatch(closeAccount());

@@ -6,7 +6,7 @@ import { addPhoto } from '@store/thunks';
 
 import { SAMPLE_PICTURE } from '../../../dev/fakes/images';
 import { createFakeCamera } from '../../../dev/fakes/views';
-import { press, setOnline, settle, typeText } from '../../support/renderApp';
+import { press, setOnline, flushPromises, typeText } from '../../support/renderApp';
 import {
   fillStorage,
   findHeading,
@@ -27,7 +27,7 @@ function createSlowResizer() {
     resizePhoto: ({ uri }) => new Promise((resolve) => pendingResizes.push(() => resolve({ uri }))),
     async finishResizes() {
       await act(async () => pendingResizes.forEach((finish) => finish()));
-      await settle();
+      await flushPromises();
     },
   };
 }
@@ -46,7 +46,7 @@ describe('scanning', () => {
     await act(async () => {
       for (let count = 0; count < 5; count++) adapters.camera.scanBarcode(barcode);
     });
-    await settle();
+    await flushPromises();
 
     expect(getValue()).toBe('A1B2C3D4E5F6');
     expect(adapters.haptics.events).toEqual(['success']);
@@ -61,11 +61,18 @@ describe('scanning', () => {
     expect(app.adapters.haptics.events).toEqual([]);
   });
 
-  test('reports a barcode that does not match, and keeps scanning', async () => {
+  test('reports a barcode that does not match', async () => {
     const app = await openScanner();
 
     await scanBarcode(app, 'MODEL-T200');
+
     expect(screen.getByText(/isn't this device's ID/)).toBeOnTheScreen();
+  });
+
+  test('keeps scanning after a mismatch', async () => {
+    const app = await openScanner();
+    await scanBarcode(app, 'MODEL-T200');
+
     await scanBarcode(app, SERIAL);
 
     expect(app.getValue()).toBe(SERIAL);
@@ -218,14 +225,14 @@ describe('photos', () => {
         await store.dispatch(addPhoto({ installId, deviceId, stepId, picture: SAMPLE_PICTURE }));
       }
     });
-    await settle();
+    await flushPromises();
 
     expect(screen.getByText(/already has 20 photos/)).toBeOnTheScreen();
     expect(screen.queryByText('Take photo')).toBeNull();
   });
 });
 
-test('says so when the camera cannot start', async () => {
+test('reports a camera that fails to start', async () => {
   const { adapters } = await renderStep('Kitchen', 'thermostat-id');
   await press('Scan barcode');
 

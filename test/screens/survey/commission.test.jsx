@@ -44,12 +44,20 @@ test('shows no success while the request is in flight', async () => {
   expect(await findHeading('Commissioning…')).toBeOnTheScreen();
 });
 
-test('shows Commissioned, with a haptic, once the server confirms', async () => {
-  const { adapters } = await renderReadyDevice({ completedCount: 2 });
+test('shows Commissioned once the server confirms', async () => {
+  await renderReadyDevice({ completedCount: 2 });
 
   await press('Commission');
 
   expect(await findHeading('Commissioned')).toBeOnTheScreen();
+});
+
+test('gives a haptic once the server confirms', async () => {
+  const { adapters } = await renderReadyDevice({ completedCount: 2 });
+
+  await press('Commission');
+  await findHeading('Commissioned');
+
   expect(adapters.haptics.events).toEqual(['success']);
 });
 

@@ -15,10 +15,9 @@ import {
   renderOverview,
   renderStep,
   scanBarcode,
-  
 } from '../../support/survey';
 
-const PAST_ADVANCE_DELAY_MS =  1200;
+const PAST_ADVANCE_DELAY_MS = 1200;
 const [FIRST_SERIAL, SECOND_SERIAL, THIRD_SERIAL] = UNUSED_SERIALS.thermostat;
 
 const buildReference = (completedCount) =>
@@ -134,17 +133,24 @@ describe('Scan a batch', () => {
     expect(app.getSerials()).toEqual([FIRST_SERIAL, SECOND_SERIAL, THIRD_SERIAL]);
   });
 
-  test('names the next device, and ignores the label that is still in view', async () => {
+  test('names the next device', async () => {
     const app = await openBatch();
 
     await scanBarcode(app, FIRST_SERIAL);
-    await scanBarcode(app, FIRST_SERIAL);
 
     expect(screen.getByText('Now scan: Dining room')).toBeOnTheScreen();
+  });
+
+  test('ignores the label that is still in view', async () => {
+    const app = await openBatch();
+    await scanBarcode(app, FIRST_SERIAL);
+
+    await scanBarcode(app, FIRST_SERIAL);
+
     expect(app.adapters.haptics.events).toEqual(['success']);
   });
 
-  test('refuses a label that comes back', async () => {
+  test('rejects a serial that the batch already saved', async () => {
     const app = await openBatch();
     await scanBarcode(app, FIRST_SERIAL);
     await advanceTime(app, 5000);
@@ -173,28 +179,28 @@ describe('Scan a batch', () => {
   });
 });
 
-describe('moving on', () => {
-  test('a choice moves on by itself', async () => {
- const app = await renderStep('Kitchen', 'thermostat-fan-check');
+describe('advancing', () => {
+  test('a choice auto-advances', async () => {
+    const app = await renderStep('Kitchen', 'thermostat-fan-check');
 
     await press('Air at the vents', 'radio');
-await advanceTime(app, PAST_ADVANCE_DELAY_MS);
+    await advanceTime(app, PAST_ADVANCE_DELAY_MS);
 
     expect(await findHeading('Does it cool?')).toBeOnTheScreen();
   });
 
-  test('a valid scan moves on by itself', async () => {
+  test('a valid scan auto-advances', async () => {
     const app = await renderStep('Network closet', 'gateway-id');
     await press('Scan barcode');
 
     await scanBarcode(app, UNUSED_SERIALS.gateway[0]);
-await advanceTime(app, PAST_ADVANCE_DELAY_MS);
+    await advanceTime(app, PAST_ADVANCE_DELAY_MS);
 
     expect(await findHeading('How does it reach the internet?')).toBeOnTheScreen();
   });
 
-  test('an identifier typed after leaving the scanner does not move on', async () => {
-const app = await renderStep('Network closet', 'gateway-id');
+  test('an identifier typed after leaving the scanner does not auto-advance', async () => {
+    const app = await renderStep('Network closet', 'gateway-id');
     await press('Scan barcode');
     await press('Type it instead');
 
@@ -204,7 +210,7 @@ const app = await renderStep('Network closet', 'gateway-id');
     expect(await findHeading('Scan the gateway ID')).toBeOnTheScreen();
   });
 
-  test('filling in a blank passes over the answered steps', async () => {
+  test('answering a blank step skips the answered steps', async () => {
     await renderStep('Kitchen', 'thermostat-heat-setpoint', {
       answers: { 'thermostat-cool-setpoint': { text: '23', unit: '°C' } },
     });

@@ -47,13 +47,20 @@ describe('saving', () => {
     expect(await screen.findByText(/· Saved$/)).toBeOnTheScreen();
   });
 
-  test('shows a failed save and keeps the typed text', async () => {
+  test('shows a failed save', async () => {
     fillStorage(await renderStep('Kitchen', 'thermostat-note'));
 
     await typeText('Note (optional)', 'Spare wire');
 
     expect(screen.getByText(/· Not saved$/)).toBeOnTheScreen();
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  });
+
+  test('keeps the text that failed to save', async () => {
+    fillStorage(await renderStep('Kitchen', 'thermostat-note'));
+
+    await typeText('Note (optional)', 'Spare wire');
+
     expect(screen.getByDisplayValue('Spare wire')).toBeOnTheScreen();
   });
 
@@ -111,12 +118,19 @@ describe('saving', () => {
 });
 
 describe('identifier', () => {
-  test('saves an invalid identifier and says that it counts as blank', async () => {
+  test('saves an invalid identifier', async () => {
     const { getValue } = await renderStep('Kitchen', 'thermostat-id');
 
     await typeText('ID', 'A4C1');
 
     expect(getValue()).toBe('A4C1');
+  });
+
+  test('says that an invalid identifier counts as blank', async () => {
+    await renderStep('Kitchen', 'thermostat-id');
+
+    await typeText('ID', 'A4C1');
+
     expect(screen.getByText(/counts as blank/)).toBeOnTheScreen();
   });
 
@@ -250,7 +264,7 @@ describe('navigation', () => {
     expect(await findHeading('Harbor Grill #214')).toBeOnTheScreen();
   });
 
-  test('says so when the office removes the open device', async () => {
+  test('reports that the office removed the open device', async () => {
     const app = await renderStep('Kitchen', 'thermostat-id');
 
     await changeInOffice(app, app.installId, (bundle) => {
@@ -328,7 +342,7 @@ describe("Can't install this device", () => {
     expect(await screen.findByText("Say why it can't be installed.")).toBeOnTheScreen();
   });
 
-  test('Continue passes over the device while the request is unanswered', async () => {
+  test('Continue skips the device while the request is unanswered', async () => {
     await renderStep('Network closet', 'gateway-id', { hasOverview: true });
     await sendReason('Not delivered');
     await press('Go back');

@@ -10,7 +10,7 @@ import TeamReply from '@screens/App/Questions/TeamReply';
 
 import { createStyles } from './AssistantSheet.styles';
 
-/** Follows an escalated question from waiting to send, through open, to the team's reply. */
+/** Shows an escalated question's status, or its reply. */
 const EscalationNotice = ({ question: { status, reply, repliedAt }, onOpenQuestions }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);

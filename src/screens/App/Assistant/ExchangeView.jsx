@@ -16,7 +16,7 @@ import AnswerBubble from './AnswerBubble';
 import { createStyles } from './AssistantSheet.styles';
 import EscalationNotice from './EscalationNotice';
 
-/** What the technician can do with a question that has not gone to the install team. */
+/** The actions for a question that is not escalated. */
 const ExchangeActions = ({ exchange: { source, answer, error }, onRetry, onEscalate }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);

@@ -50,7 +50,7 @@ const QuestionComposer = ({ initialText, placeholder, onDraftChange, onSubmit })
         onChangeText={handleChangeText}
         onSubmitEditing={handleSubmit}
         enterKeyHint="send"
-        // Autocorrect rewrites terminals and codes, and the assistant corrects spelling itself.
+        // Off because autocorrect rewrites terminals and codes, and the assistant corrects spelling itself.
         autoCorrect={false}
         style={styles.composerField}
       />

@@ -9,7 +9,7 @@ import { selectGuide, selectIsOnline } from '@store/selectors';
 import { askAssistant, escalateQuestion } from '@store/thunks';
 
 /**
- * @typedef {object} Exchange One question and what became of it.
+ * @typedef {object} Exchange One question and its result.
  * @property {string} questionId Shared by the ask, its retries and its escalation.
  * @property {string} text
  * @property {'waiting' | 'server' | 'offline' | 'failed'} source When offline or failed, the answer
@@ -19,7 +19,7 @@ import { askAssistant, escalateQuestion } from '@store/thunks';
  * @property {Error} [error] Why the server did not answer.
  */
 
-/** Holds the questions asked on one step. `target` is `{ installId, deviceId, stepId }`. */
+/** Stores the questions asked on one step. `target` is `{ installId, deviceId, stepId }`. */
 export function useConversation(target, stepSectionId) {
   const dispatch = useDispatch();
   const store = useStore();

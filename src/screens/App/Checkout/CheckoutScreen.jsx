@@ -15,6 +15,7 @@ import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { groupByEquipmentType } from '@domain/equipment';
+import { isInstallReturned } from '@domain/install-status';
 import { useStyles } from '@hooks/useStyles';
 import { listFlaggedSteps } from '@screens/App/Install/flaggedSteps';
 import FlagList from '@screens/App/Install/FlagList';
@@ -33,7 +34,7 @@ const INITIAL_CARD_COUNT = 4;
 
 const renderScrollView = (scrollViewProps) => <ScreenScrollView {...scrollViewProps} />;
 
-/** Lists the devices in group order; the first device of each group carries the group. */
+/** Lists the devices in group order; `group` is set on the first row of each group. */
 function listReadBackRows(evaluation) {
   return groupByEquipmentType(evaluation.devices).flatMap((group) =>
     group.devices.map((deviceEvaluation, index) => ({
@@ -89,7 +90,7 @@ const CheckoutScreen = ({ route, navigation }) => {
             <ReviewStatus install={install} />
             <FlagList
               flaggedSteps={listFlaggedSteps(flags, steps, evaluation)}
-              isReturned={install.status === 'returned'}
+              isReturned={isInstallReturned(install.status)}
               onOpenStep={({ deviceId, stepId }) => handleOpenStep(deviceId, stepId)}
             />
             {evaluation.blankCount > 0 && (
@@ -104,15 +105,13 @@ const CheckoutScreen = ({ route, navigation }) => {
         }
         ListFooterComponent={
           <View style={styles.block}>
-            
-              <UploadPanel installId={installId} />
-              <AppText role="heading" variant="subtitle" style={styles.signOffTitle}>
-                {t('signOff.title')}
-              </AppText>
-              <ManagerNameField installId={installId} isEditable={install.isOpen} />
-              <SignatureBox installId={installId} isEditable={install.isOpen} />
-              <ChangesSinceSigning installId={installId} isEditable={install.isOpen} />
-            
+            <UploadPanel installId={installId} />
+            <AppText role="heading" variant="subtitle" style={styles.signOffTitle}>
+              {t('signOff.title')}
+            </AppText>
+            <ManagerNameField installId={installId} isEditable={install.isOpen} />
+            <SignatureBox installId={installId} isEditable={install.isOpen} />
+            <ChangesSinceSigning installId={installId} isEditable={install.isOpen} />
           </View>
         }
         refreshControl={<PullToRefresh />}

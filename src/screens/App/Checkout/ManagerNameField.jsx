@@ -13,7 +13,7 @@ const ManagerNameField = ({ installId, isEditable }) => {
   const { t } = useTranslation('checkout');
   const runAction = useAction();
   const savedName = useSelector((state) => selectManagerName(state, installId));
-  // The store changes only after the write, which is too late for a controlled input.
+  // Local state, because the store updates only after the asynchronous write.
   const [typedName, setTypedName] = useState(null);
   const [isTyping, setIsTyping] = useState(false);
   const name = typedName ?? savedName;

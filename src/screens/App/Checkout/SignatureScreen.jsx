@@ -20,7 +20,7 @@ import { COMPACT_FONT_SCALE } from '@themes/typography';
 import { createStyles } from './SignatureScreen.styles';
 import { isSignatureDrawn } from './signatureStrokes';
 
-/** The pad has a screen of its own because a scroll view would take its vertical strokes. */
+/** The signature pad. It is a separate screen because a scroll view captures vertical strokes. */
 const SignatureScreen = ({ route, navigation }) => {
   const { installId } = route.params;
   const { t } = useTranslation('checkout');
@@ -31,19 +31,19 @@ const SignatureScreen = ({ route, navigation }) => {
   const siteName = useSelector((state) => selectInstall(state, installId)?.site.name);
   const managerName = useSelector((state) => selectManagerName(state, installId));
   const padRef = useRef(null);
-  const [isRefused, setIsRefused] = useState(false);
+  const [isInvalid, setIsInvalid] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
-  useAnnouncement(isRefused && t('pad.refused'));
+  useAnnouncement(isInvalid && t('pad.invalid'));
 
   const handleClear = () => {
     padRef.current.clear();
-    setIsRefused(false);
+    setIsInvalid(false);
   };
 
   const saveDrawing = async (dispatch) => {
     const drawing = await padRef.current.readSignature();
     const isDrawn = drawing !== null && isSignatureDrawn(drawing.strokes);
-    setIsRefused(!isDrawn);
+    setIsInvalid(!isDrawn);
     if (!isDrawn) return;
     await dispatch(saveSignature({ installId, base64Png: drawing.base64Png }));
     if (navigation.isFocused()) navigation.goBack();
@@ -61,11 +61,11 @@ const SignatureScreen = ({ route, navigation }) => {
       <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
         <View style={styles.content}>
           <AppText color="textMuted">{t('pad.statement')}</AppText>
-          <View testID="signature-pad" style={[styles.frame, isRefused && styles.refusedFrame]}>
+          <View testID="signature-pad" style={[styles.frame, isInvalid && styles.invalidFrame]}>
             <SignaturePad
               ref={padRef}
               penColor={colors.ink}
-              onStrokeEnd={() => setIsRefused(false)}
+              onStrokeEnd={() => setIsInvalid(false)}
               style={styles.pad}
             />
             <View style={styles.baseline}>
@@ -76,10 +76,10 @@ const SignatureScreen = ({ route, navigation }) => {
           </View>
           <AppText
             variant="captionStrong"
-            color={isRefused ? 'error' : 'textMuted'}
+            color={isInvalid ? 'error' : 'textMuted'}
             style={styles.hint}
           >
-            {isRefused ? t('pad.refused') : t('pad.hint')}
+            {isInvalid ? t('pad.invalid') : t('pad.hint')}
           </AppText>
         </View>
       </FontScaleLimitContext>

@@ -12,7 +12,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
       backgroundColor: colors.paper,
       overflow: 'hidden',
     },
-    refusedFrame: { borderColor: colors.error },
+    invalidFrame: { borderColor: colors.error },
     pad: { flex: 1 },
     baseline: {
       position: 'absolute',

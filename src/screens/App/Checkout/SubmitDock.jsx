@@ -12,7 +12,7 @@ const SIGN_OFF_BLOCKER_CODES = ['signature_missing', 'manager_name_invalid'];
 
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Submit, with what it still waits for. After Submit it says whether it is safe to leave. */
+/** The Submit button and its blockers. After submission it shows the count of unsent items. */
 const SubmitDock = ({ install, onOpenSignOff, onSubmitted }) => {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ const SubmitDock = ({ install, onOpenSignOff, onSubmitted }) => {
     return (
       <ActionDock
         caption={
-          hasUnsentItems ? t('uploads.held', { count: install.unsentCount }) : t('safeToLeave')
+          hasUnsentItems ? t('uploads.unsent', { count: install.unsentCount }) : t('safeToLeave')
         }
         primary={{
           variant: 'tonal',

@@ -47,7 +47,7 @@ const UploadPanel = ({ installId }) => {
     totalMediaCount,
     remainingBytes,
   } = useSelector((state) => selectUploadSummary(state, installId));
-  const heldCount = queuedCount + uploadingCount + failedCount;
+  const unsentCount = queuedCount + uploadingCount + failedCount;
   const mediaProgress = t('uploads.progress', { done: uploadedMediaCount, total: totalMediaCount });
 
   return (
@@ -65,14 +65,14 @@ const UploadPanel = ({ installId }) => {
         </View>
         <ProgressBar
           label={t('uploads.title')}
-          progress={heldCount === 0 ? 1 : uploadedMediaCount / (uploadedMediaCount + heldCount)}
-          color={heldCount === 0 ? 'success' : 'primary'}
+          progress={unsentCount === 0 ? 1 : uploadedMediaCount / (uploadedMediaCount + unsentCount)}
+          color={unsentCount === 0 ? 'success' : 'primary'}
         />
         <View style={styles.counts}>
           <UploadCount count={queuedCount} label={t('itemState.queued')} color="text" />
           <UploadCount count={uploadingCount} label={t('itemState.uploading')} color="primary" />
           <UploadCount count={failedCount} label={t('itemState.failed')} color="error" />
-          {heldCount > 0 && (
+          {unsentCount > 0 && (
             <Button
               variant="tonal"
               label={t('common:retry')}
@@ -81,12 +81,12 @@ const UploadPanel = ({ installId }) => {
           )}
         </View>
       </View>
-      {heldCount > 0 ? (
+      {unsentCount > 0 ? (
         <ListRow
-          title={t('uploads.held', { count: heldCount })}
+          title={t('uploads.unsent', { count: unsentCount })}
           titleColor="primary"
-          subtitle={failedCount > 0 ? t('uploads.heldWithFailures') : t('uploads.heldHint')}
-          onPress={() => navigation.navigate('HeldItems', { installId })}
+          subtitle={failedCount > 0 ? t('uploads.unsentWithFailures') : t('uploads.unsentHint')}
+          onPress={() => navigation.navigate('Outbox', { installId })}
         />
       ) : (
         <ListRow

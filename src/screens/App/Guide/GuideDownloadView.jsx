@@ -12,7 +12,7 @@ import { useErrorMessage } from '@hooks/useErrorMessage';
 import { selectGuideDownload, selectIsOnline } from '@store/selectors';
 import { downloadGuide } from '@store/thunks';
 
-/** What a guide screen shows until the guide is on the phone. */
+/** Replaces a guide screen's content until the guide is downloaded. */
 const GuideDownloadView = () => {
   const { t } = useTranslation('guide');
   const dispatch = useDispatch();

@@ -23,7 +23,7 @@ const SectionLink = ({ sectionId, style, children }) => {
   );
 };
 
-/** The guide links only to its own sections. Any other link is shown as plain text. */
+/** Renders a link to a guide section as a link, and any other as plain text. */
 const RULES = {
   link: ({ key, attributes: { href } }, children, _parents, styles) =>
     href.startsWith(SECTION_LINK_PREFIX) ? (
@@ -58,5 +58,5 @@ const GuideMarkdown = ({ markdown, variant = 'body', color = 'text', isInline = 
   );
 };
 
-// The library gives every node a new key on each render, which would remount the images.
+// Memoized because the library assigns new keys on each render, which remounts the images.
 export default memo(GuideMarkdown);

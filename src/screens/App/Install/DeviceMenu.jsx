@@ -14,7 +14,7 @@ import { deleteDevice } from '@store/thunks';
 
 import RenameDeviceSheet from './RenameDeviceSheet';
 
-/** A device's actions. Only the install team can take out a device that the office planned. */
+/** A device's actions. Delete is offered only for a device that the technician added. */
 const DeviceMenu = ({ installId, device, onCannotInstall, onClose }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();

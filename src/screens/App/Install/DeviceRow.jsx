@@ -15,7 +15,7 @@ import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './DeviceRow.styles';
 
-/** Green is kept for a device that needs nothing more. */
+/** Returns the row's tone, which is `success` only when commissioned with no blanks. */
 function getTone({ device: { commissionState }, blankCount }) {
   const isUnfinished =
     commissionState === 'not_started' || (commissionState === 'commissioned' && blankCount > 0);

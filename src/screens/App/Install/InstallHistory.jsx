@@ -20,7 +20,7 @@ const EVENT_COLORS = {
   device_removed: 'warning',
 };
 
-/** A review's detail is its comment, which the status card shows. */
+/** Excludes reviews, whose `detail` is the comment that ReviewStatus shows. */
 const EVENTS_WITH_DETAIL = ['device_removed', 'rescheduled'];
 
 const InstallHistory = ({ installId }) => {

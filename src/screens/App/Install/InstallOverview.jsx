@@ -13,8 +13,8 @@ import ActionDock from '@components/organisms/ActionDock';
 import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
-import { canChangeDevices } from '@domain/install-status';
 import { groupByEquipmentType } from '@domain/equipment';
+import { canChangeDevices, isInstallReturned } from '@domain/install-status';
 import { useStyles } from '@hooks/useStyles';
 import CannotInstallSheet from '@screens/App/Survey/CannotInstallSheet';
 import { findIncompleteStepId } from '@screens/App/Survey/surveyOrder';
@@ -46,7 +46,7 @@ const InstallOverview = ({ install }) => {
   const [menuDevice, setMenuDevice] = useState(null);
   const [cannotInstallDeviceId, setCannotInstallDeviceId] = useState(null);
 
-  const isReturned = install.status === 'returned';
+  const isReturned = isInstallReturned(install.status);
   const isBeforeReview = canChangeDevices(install.status);
   const canEditDevices = install.isOpen && isBeforeReview;
   const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);

@@ -11,7 +11,7 @@ import { downloadInstall } from '@store/thunks';
 
 import { createStyles } from './SitesScreen.styles';
 
-/** Points out the `installs` that are due soon and not downloaded, and downloads them all. */
+/** Counts the `installs` that are due soon and not downloaded, and downloads them all. */
 const DownloadReminder = ({ installs, isOnline }) => {
   const { t } = useTranslation('sites');
   const styles = useStyles(createStyles);

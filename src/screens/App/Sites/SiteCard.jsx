@@ -18,6 +18,7 @@ import Touchable from '@components/atoms/Touchable';
 import InstallStatusChip from '@components/molecules/InstallStatusChip';
 import SyncLine from '@components/molecules/SyncLine';
 import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
+import { isInstallInProgress, isInstallReturned } from '@domain/install-status';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
@@ -63,13 +64,12 @@ const SiteCard = ({ installId, isOnline }) => {
   const { site, status, unsentCount, isReassigned } = install;
   // Evaluating validates every answer, so only a card that shows progress does it.
   const evaluation = useSelector((state) =>
-    status === 'in_progress' ? selectEvaluation(state, installId) : null,
+    isInstallInProgress(status) ? selectEvaluation(state, installId) : null,
   );
   const isUnavailable = !isOnline && !install.offlineReady;
-  const workload =
-    status === 'returned'
-      ? t('stepsToFix', { count: install.flagCount })
-      : t('devices', { count: install.deviceCount });
+  const workload = isInstallReturned(status)
+    ? t('stepsToFix', { count: install.flagCount })
+    : t('devices', { count: install.deviceCount });
   const hasProgress = evaluation?.totalStepCount > 0;
   const statusTone = isReassigned ? 'warning' : INSTALL_STATUS_APPEARANCE[status].tone;
 

@@ -36,7 +36,7 @@ const RefreshButton = ({ label }) => {
   );
 };
 
-/** What Sites shows in place of an empty list. `unmatchedQuery` is a search that hid every site. */
+/** The empty state of Sites. `unmatchedQuery` is a search query with no results. */
 const SitesPlaceholder = ({ unmatchedQuery }) => {
   const { t } = useTranslation('sites');
   const listState = useSelector(selectSiteListState);

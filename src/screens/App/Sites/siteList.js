@@ -1,10 +1,22 @@
-import { canChangeDevices, isInstallOpen } from '@domain/install-status';
+import {
+  canChangeDevices,
+  INSTALL_STATUS,
+  isInstallOpen,
+  isInstallReturned,
+} from '@domain/install-status';
 
-const GROUP_ORDER = ['attention', 'overdue', 'today', 'upcoming', 'submitted', 'approved'];
+const GROUP_ORDER = [
+  'attention',
+  'overdue',
+  'today',
+  'upcoming',
+  INSTALL_STATUS.SUBMITTED,
+  INSTALL_STATUS.APPROVED,
+];
 
 function getGroup(install, today) {
   const { status, scheduledDate, isReassigned, submit } = install;
-  if (status === 'returned' || isReassigned || submit.error) return 'attention';
+  if (isInstallReturned(status) || isReassigned || submit.error) return 'attention';
   if (!canChangeDevices(status)) return status;
   if (scheduledDate === today) return 'today';
   return scheduledDate < today ? 'overdue' : 'upcoming';

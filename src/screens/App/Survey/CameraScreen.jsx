@@ -21,7 +21,7 @@ const CameraScreen = ({ navigation, route }) => {
   const evaluation = useSelector((state) => selectDeviceEvaluation(state, installId, deviceId));
   const stepEvaluation = evaluation?.steps.find(({ step }) => step.id === stepId);
 
-  // A save can finish after the technician has left, and must not close another screen then.
+  // Checks focus because a save can resolve after the technician has navigated away.
   const closeCamera = () => navigation.isFocused() && navigation.goBack();
 
   if (!stepEvaluation) return <MissingDeviceView />;

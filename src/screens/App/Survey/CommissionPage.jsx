@@ -78,9 +78,10 @@ const CommissionPage = ({ installId, evaluation }) => {
 
   const isRequested = !needsCommissioning(device);
   const hasNextDevice = isInstallOpen && isRequested && nextStep !== null;
-  // Online, the page waits for the platform's verdict, so that a rejection is seen at the device.
-  const isSettled = status === 'commissioned' || (status === 'queued' && !isOnline);
-  const shouldAdvance = hasNextDevice && isFirstAttempt && isSettled && evaluation.blankCount === 0;
+  // Online, auto-advance waits for the response, so that a rejection shows on this page.
+  const isResultKnown = status === 'commissioned' || (status === 'queued' && !isOnline);
+  const shouldAdvance =
+    hasNextDevice && isFirstAttempt && isResultKnown && evaluation.blankCount === 0;
 
   const getPrimaryButton = () => {
     if (!isInstallOpen) return { label: t('common:done'), onPress: () => navigation.goBack() };

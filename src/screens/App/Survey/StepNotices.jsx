@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
+import { INSTALL_STATUS, isReviewDecided } from '@domain/install-status';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { selectFlags, selectInstall } from '@store/selectors';
 import { spacing } from '@themes/metrics';
@@ -14,8 +15,7 @@ const FLAG_TONES = { return: 'error', advice: 'warning' };
 
 function getReadOnlyReason({ isReassigned, submit, status }) {
   if (isReassigned) return 'reassigned';
-  if (submit.state !== 'none') return 'submitted';
-  return ['returned', 'approved'].includes(status) ? status : 'submitted';
+  return submit.state === 'none' && isReviewDecided(status) ? status : INSTALL_STATUS.SUBMITTED;
 }
 
 /** The reviewer's flags on a step, why it is read-only, and a failed save. */

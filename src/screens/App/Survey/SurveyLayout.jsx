@@ -14,7 +14,6 @@ import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
 import { useAutoAdvance } from './useAutoAdvance';
 
-
 /**
  * The header, sheets and docked buttons around a survey page. `primary` is Button props, and
  * `autoAdvance` is for `useAutoAdvance`; an open sheet suspends it.
@@ -38,7 +37,6 @@ const SurveyLayout = ({
   useAutoAdvance(openSheet ? null : autoAdvance);
 
   const closeSheet = () => setOpenSheet(null);
-  
 
   return (
     <Screen>
@@ -54,7 +52,7 @@ const SurveyLayout = ({
           onPress={() => setOpenSheet('steps')}
         />
       </ScreenHeader>
-      <ScreenScrollView >{children}</ScreenScrollView>
+      <ScreenScrollView>{children}</ScreenScrollView>
       <ActionDock
         caption={dockCaption}
         secondary={{ label: t('back'), onPress: onBack }}

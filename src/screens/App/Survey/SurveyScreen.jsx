@@ -18,7 +18,12 @@ const SurveyScreen = ({ route }) => {
     return <CommissionPage key={deviceId} installId={installId} evaluation={evaluation} />;
   }
   return (
-    <AnswerPage key={`${deviceId}:${stepEvaluation.step.id}`} installId={installId} evaluation={evaluation} stepEvaluation={stepEvaluation} />
+    <AnswerPage
+      key={`${deviceId}:${stepEvaluation.step.id}`}
+      installId={installId}
+      evaluation={evaluation}
+      stepEvaluation={stepEvaluation}
+    />
   );
 };
 

@@ -19,7 +19,7 @@ export function getAdjacentStepId(evaluation, stepId, offset) {
 }
 
 /**
- * Returns the page after `stepId` that still needs the technician: the adjacent step if it is empty,
+ * Returns the page after `stepId` that is unanswered: the adjacent step if it is empty,
  * optional or not; otherwise the next blank step; otherwise Commission.
  */
 export function getNextUnansweredStepId(evaluation, stepId) {

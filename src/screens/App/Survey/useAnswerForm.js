@@ -5,8 +5,6 @@ import { useDispatch } from 'react-redux';
 import { validateAnswer } from '@domain/answer';
 import { saveAnswer } from '@store/thunks';
 
-
-
 /**
  * The form of one step, which saves on every change. It follows the stored answer, except while a
  * save is pending or has failed, so that neither overwrites what was typed.
@@ -21,8 +19,6 @@ export function useAnswerForm(target, stepEvaluation) {
   // Formik's `enableReinitialize` resets in an effect, which can undo a keystroke made before it runs.
   const formik = useFormik({ initialValues: { value: null }, validateOnChange: false });
   const { value } = isSaved ? stepEvaluation : formik.values;
-
-  
 
   /** Resolves to whether the newest value is written. A save resolves to its error, or null. */
   const waitForSave = async () => !(await latestSaveRef.current);
@@ -42,7 +38,7 @@ export function useAnswerForm(target, stepEvaluation) {
     return !error;
   };
 
-  // Only the stored evaluation knows about the other devices' serials.
+  // Prefers the stored evaluation, which also checks for duplicate serials.
   const { status, problem } = isSaved ? stepEvaluation : validateAnswer(stepEvaluation.step, value);
 
   return {

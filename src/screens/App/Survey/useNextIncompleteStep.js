@@ -6,7 +6,7 @@ import { isRemovalRequested } from './removalRequests';
 import { findIncompleteStepId, getDevicesAfter } from './surveyOrder';
 
 /**
- * Returns an install's next incomplete step, passing over the devices that cannot be installed.
+ * Returns an install's next incomplete step, skipping the devices that cannot be installed.
  * @param {string} installId
  * @param {string} [afterDeviceId] a device to start after and leave out
  * @returns {{ device: object, stepId: string } | null}

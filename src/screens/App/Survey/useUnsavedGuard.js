@@ -2,10 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
-
 /**
- * Asks before the technician leaves a step whose save failed.
+ * Requires confirmation before leaving a step whose save failed.
  * @param {ReturnType<import('./useAnswerForm').useAnswerForm>} form
  * @returns {{ leaveStep: (navigate: () => void) => Promise<void>, dialogProps: object }}
  *   `dialogProps` is for a ConfirmDialog

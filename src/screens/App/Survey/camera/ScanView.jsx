@@ -54,8 +54,8 @@ const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onClose }) =>
     return null;
   };
 
-  const { handleBarcode, refusal } = useBarcodeScan(step, saveIdentifier);
-  const notice = refusal ? { tone: 'error', message: refusal } : lastScan;
+  const { handleBarcode, errorMessage } = useBarcodeScan(step, saveIdentifier);
+  const notice = errorMessage ? { tone: 'error', message: errorMessage } : lastScan;
 
   return (
     <Viewfinder

@@ -5,20 +5,20 @@ import { useAdapters } from '@context/AdaptersContext';
 import { isRetailBarcodeType } from '@domain/barcode';
 import { parseIdentifier } from '@domain/identifier';
 
-/** A code reported again within this interval has stayed in front of the camera. */
+/** A barcode reported again within this interval is ignored as a repeat. */
 const REPEAT_INTERVAL_MS = 2000;
 
 /**
- * Turns the camera's repeated barcode callbacks into one `saveIdentifier` call for each sighting.
+ * Debounces the camera's repeated barcode callbacks into one `saveIdentifier` call per barcode.
  * @param {object} step the identifier step
- * @param {(identifier: string) => Promise<string | null>} saveIdentifier resolves to the reason
- *   for a refusal, or `null` once saved
- * @returns {{ handleBarcode: Function, refusal: string | null }}
+ * @param {(identifier: string) => Promise<string | null>} saveIdentifier resolves to an error
+ *   message, or `null` once saved
+ * @returns {{ handleBarcode: Function, errorMessage: string | null }}
  */
 export function useBarcodeScan(step, saveIdentifier) {
   const { t } = useTranslation('survey');
   const { clock, haptics } = useAdapters();
-  const [refusal, setRefusal] = useState(null);
+  const [errorMessage, setErrorMessage] = useState(null);
   const reportTimesRef = useRef(new Map());
   const isSavingRef = useRef(false);
 
@@ -35,10 +35,10 @@ export function useBarcodeScan(step, saveIdentifier) {
     const reason = identifier ? await saveIdentifier(identifier) : t('camera.mismatch');
     isSavingRef.current = false;
 
-    setRefusal(reason);
+    setErrorMessage(reason);
     if (reason) haptics.notifyError();
     else haptics.notifySuccess();
   };
 
-  return { handleBarcode, refusal };
+  return { handleBarcode, errorMessage };
 }

@@ -4,7 +4,7 @@ import { getDevicesAfter } from '../surveyOrder';
 
 const COPYABLE_KINDS = ['wiring', 'setpoint', 'choice'];
 
-/** Identifiers, photos, notes and the results of functional checks belong to one device. */
+/** Identifiers, photos, notes and functional checks are device-specific, so they are not copied. */
 export function isStepCopyable(step) {
   return COPYABLE_KINDS.includes(step.kind) && !step.isFunctionalCheck;
 }

@@ -28,7 +28,7 @@ import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useStyles } from '@hooks/useStyles';
 import { discardOutboxItem, retryOutboxItems } from '@store/thunks';
 
-import { createStyles } from './HeldItemCard.styles';
+import { createStyles } from './OutboxItemCard.styles';
 
 const KIND_ICONS = {
   answer: faPen,
@@ -79,13 +79,13 @@ const FailureActions = ({ item }) => {
         />
         <Button
           variant="outlined"
-          label={deviceId ? t('held.openStep') : t('title')}
+          label={deviceId ? t('outbox.openStep') : t('title')}
           onPress={handleOpen}
           style={styles.action}
         />
         <Button
           variant="danger"
-          label={t('held.discard')}
+          label={t('outbox.discard')}
           onPress={() => setIsConfirming(true)}
           style={styles.action}
         />
@@ -93,9 +93,9 @@ const FailureActions = ({ item }) => {
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive
-        title={t('held.discardTitle')}
-        message={t('held.discardMessage')}
-        confirmLabel={t('held.discard')}
+        title={t('outbox.discardTitle')}
+        message={t('outbox.discardMessage')}
+        confirmLabel={t('outbox.discard')}
         onConfirm={handleDiscard}
         onCancel={() => setIsConfirming(false)}
       />
@@ -104,7 +104,7 @@ const FailureActions = ({ item }) => {
 };
 
 /** One unsent item. `siteName` is shown when the list spans several installs. */
-const HeldItemCard = ({ item, siteName }) => {
+const OutboxItemCard = ({ item, siteName }) => {
   const { t } = useTranslation('checkout');
   const { kind, state, deviceLabel, stepLabel } = item;
   const styles = useStyles(createStyles);
@@ -115,7 +115,7 @@ const HeldItemCard = ({ item, siteName }) => {
   return (
     <Card>
       <ListRow
-        title={t(`held.kind.${kind}`)}
+        title={t(`outbox.kind.${kind}`)}
         subtitle={[siteName, deviceLabel, stepLabel].filter(Boolean).join(' · ')}
         leading={<IconTile icon={KIND_ICONS[kind]} tone={appearance.tone} />}
         trailing={!isNarrow && stateChip}
@@ -127,4 +127,4 @@ const HeldItemCard = ({ item, siteName }) => {
   );
 };
 
-export default HeldItemCard;
+export default OutboxItemCard;

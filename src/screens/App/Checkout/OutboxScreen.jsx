@@ -10,10 +10,10 @@ import ScreenHeader from '@components/organisms/ScreenHeader';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { selectOutboxItems, selectInstalls } from '@store/selectors';
 
-import HeldItemCard from './HeldItemCard';
+import OutboxItemCard from './OutboxItemCard';
 
 /** The unsent items of one install, or of every install when the route has no `installId`. */
-const HeldItemsScreen = ({ route }) => {
+const OutboxScreen = ({ route }) => {
   const installId = route.params?.installId;
   const { t } = useTranslation('checkout');
   const contentStyle = useScreenContentStyle();
@@ -27,18 +27,18 @@ const HeldItemsScreen = ({ route }) => {
 
   return (
     <Screen>
-      <ScreenHeader title={t('held.title')} subtitle={getSiteName(installId)} />
+      <ScreenHeader title={t('outbox.title')} subtitle={getSiteName(installId)} />
       <OfflineBanner />
       <FlatList
         data={failedFirst}
         renderItem={({ item }) => (
-          <HeldItemCard item={item} siteName={installId ? null : getSiteName(item.installId)} />
+          <OutboxItemCard item={item} siteName={installId ? null : getSiteName(item.installId)} />
         )}
         ListEmptyComponent={
           <EmptyState
             icon={faCircleCheck}
             tone="success"
-            title={t('held.empty')}
+            title={t('outbox.empty')}
             message={t('common:allSent')}
           />
         }
@@ -48,4 +48,4 @@ const HeldItemsScreen = ({ route }) => {
   );
 };
 
-export default HeldItemsScreen;
+export default OutboxScreen;
