@@ -24,6 +24,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@fortawesome/react-native-fontawesome',
   '@react-navigation',
   'standard-navigation',
   '@reduxjs',

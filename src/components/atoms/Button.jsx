@@ -19,6 +19,8 @@ const VARIANTS = {
   inverse: { color: 'brand', background: 'paper' },
 };
 
+const RIPPLE_ALPHA_HEX = '33';
+
 function getVariantTokens(variant, isDisabled) {
   const tokens = VARIANTS[variant];
   if (!isDisabled) return tokens;
@@ -51,6 +53,7 @@ const Button = ({
   return (
     <TouchableRipple
       borderless
+      rippleColor={`${colors[color]}${RIPPLE_ALPHA_HEX}`}
       role="button"
       aria-label={label}
       aria-busy={isBusy}
