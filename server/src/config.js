@@ -43,7 +43,7 @@ const environmentSchema = z.object({
   PORT: createIntegerSchema(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   CORS_ORIGINS: createListSchema(originSchema).default([]),
-  TRUST_PROXY: createIntegerSchema(10).default(0),
+  TRUST_PROXY: createIntegerSchema(10).optional(),
   LOG_LEVEL: z
     .enum(LOG_LEVELS, createErrorOption(`be one of ${LOG_LEVELS.join(', ')}`))
     .default('info'),
@@ -76,7 +76,8 @@ export function readConfig(env) {
     port: data.PORT,
     host: data.HOST,
     corsOrigins: data.CORS_ORIGINS,
-    trustedProxyCount: data.TRUST_PROXY,
+    // The server speaks only HTTP, so an https address implies a proxy.
+    trustedProxyCount: data.TRUST_PROXY ?? (data.PUBLIC_URL.startsWith('https:') ? 1 : 0),
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -15,8 +15,12 @@ test('listens on loopback by default', () => {
   assert.equal(readConfig(ENV).host, '127.0.0.1');
 });
 
-test('trusts no proxy by default', () => {
-  assert.equal(readConfig(ENV).trustedProxyCount, 0);
+test('trusts one proxy by default with an https address', () => {
+  assert.equal(readConfig(ENV).trustedProxyCount, 1);
+});
+
+test('trusts no proxy by default with an http address', () => {
+  assert.equal(readConfig({ ...ENV, PUBLIC_URL: 'http://127.0.0.1' }).trustedProxyCount, 0);
 });
 
 test('allows no other origin by default', () => {

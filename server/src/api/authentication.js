@@ -11,7 +11,7 @@ export function createAuthenticator(context) {
 
   return async (request, _response, next) => {
     const [, token = ''] = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
-    request.account = await verifyToken(token);
+    request.account = (await verifyToken(token)).technician;
     next();
   };
 }

@@ -3,9 +3,9 @@ import ejs from 'ejs';
 import express, { Router } from 'express';
 import { verifyCredentials } from '../features/accounts/credentials.js';
 import { issueAuthorizationCode } from '../features/accounts/sessions.js';
-import { AppError } from '../infrastructure/errors.js';
 import { disableCaching } from '../infrastructure/http/cache-control.js';
 import { createSignInSecurityHeaders } from '../infrastructure/http/security-headers.js';
+import { getSignInAppearance } from './sign-in-text.js';
 
 const VIEW_PATH = fileURLToPath(new URL('views/sign-in.ejs', import.meta.url));
 const CLIENT_ID = 'lineset-app';
@@ -39,8 +39,8 @@ function getRedirectUrl({ redirect_uri: redirectUri, state }, code) {
   return url.href;
 }
 
-async function renderPage(response, status, { email = '', errorMessage, invalidParameter }) {
-  const locals = { email, errorMessage, invalidParameter };
+async function renderPage(response, status, { email = '', error, invalidParameter }) {
+  const locals = { email, invalidParameter, ...getSignInAppearance(response.req, error) };
   const html = await ejs.renderFile(VIEW_PATH, locals, { cache: true });
   response.status(status).send(html);
 }
@@ -81,13 +81,12 @@ export function createSignInPageRouter(context) {
     if (!isClientError) {
       response.err = error;
     }
-    const { message } = error instanceof AppError ? error : new AppError('internal_error');
     if (error.code === 'too_many_attempts') {
       response.set('Retry-After', error.details.retryAfterSeconds);
     }
     await renderPage(response, isClientError ? error.status : 500, {
       email: getFormText(request, 'email'),
-      errorMessage: message,
+      error,
     });
   });
 

@@ -9,8 +9,8 @@ function createHandshakeGuard(context) {
   return async (socket, next) => {
     try {
       const { token } = socket.handshake.auth;
-      const technician = await verifyToken(typeof token === 'string' ? token : '');
-      socket.data.accountId = technician.id;
+      const { technician, chainId } = await verifyToken(typeof token === 'string' ? token : '');
+      socket.data = { accountId: technician.id, chainId };
       next();
     } catch (error) {
       const isExpected = error instanceof AppError;

@@ -6,29 +6,61 @@ import { findActiveAccount } from '../features/accounts/queries.js';
 import { AppError } from '../infrastructure/errors.js';
 
 const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
+const POLL_PATH = /\/(revision|counts)$/;
 const PostgresStore = connectPgSimple(session);
 
 export const csrf = csrfSync({ size: 32, getTokenFromRequest: (request) => request.body?._csrf });
 
 export const verifyCsrfToken = csrf.csrfSynchronisedProtection;
 
-export function createSessionMiddleware({ config, pool }) {
+/** Detects a request that a page's script sends by itself. Older browsers omit the header. */
+function isPoll(request) {
+  const isScripted = request.get('Sec-Fetch-Dest') === 'empty' || POLL_PATH.test(request.path);
+  return request.method === 'GET' && isScripted;
+}
+
+function createSession({ config, pool }, { isRolling }) {
+  const isSecure = config.publicUrl.startsWith('https:');
   return session({
     name: 'lineset_office',
     secret: config.sessionSecret,
-    // `runMaintenance` deletes expired sessions.
-    store: new PostgresStore({ pool, tableName: 'office_sessions', pruneSessionInterval: false }),
+    store: new PostgresStore({
+      pool,
+      tableName: 'office_sessions',
+      // `runMaintenance` deletes expired sessions.
+      pruneSessionInterval: false,
+      disableTouch: !isRolling,
+    }),
     resave: false,
     saveUninitialized: false,
-    rolling: true,
+    rolling: isRolling,
+    // Reads X-Forwarded-Proto even with TRUST_PROXY=0, which is about the client's address.
+    proxy: isSecure,
     cookie: {
       path: '/office',
       httpOnly: true,
       sameSite: 'lax',
-      secure: config.publicUrl.startsWith('https:'),
+      secure: isSecure,
       maxAge: IDLE_TIMEOUT_MS,
     },
   });
+}
+
+/** Loads the session. Only the user's own requests extend it, so an unattended page times out. */
+export function createSessionMiddleware(context) {
+  const rollingSession = createSession(context, { isRolling: true });
+  const fixedSession = createSession(context, { isRolling: false });
+  return (request, response, next) =>
+    (isPoll(request) ? fixedSession : rollingSession)(request, response, next);
+}
+
+/**
+ * Like `verifyCsrfToken`, but also accepts the token of an earlier session from one of our pages,
+ * which a tab that was opened before the current sign-in holds.
+ */
+export function verifySignOutForm(request, response, next) {
+  const isOwnPage = (request.get('Sec-Fetch-Site') ?? 'same-origin') === 'same-origin';
+  return isOwnPage && request.body?._csrf ? next() : verifyCsrfToken(request, response, next);
 }
 
 /**

@@ -3,6 +3,7 @@ import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { LIMITS } from '../../domain/limits.js';
 
 const WRITE_BUFFER_BYTES = 512 * 1024;
 
@@ -36,35 +37,53 @@ async function writeDurably(filePath, source) {
 }
 
 /**
- * Stores files under `rootDirectory`. An upload gets a random file name and is never rewritten.
+ * Stores files under `rootDirectory`. An upload gets a random file name and is replaced only when damaged.
  * It is served only through a database row, which is committed after the file is on disk, so a
  * partial file is never served.
  */
 export function createMediaStore(rootDirectory) {
   const uploadsDirectory = path.join(rootDirectory, 'uploads');
   const guideDirectory = path.join(rootDirectory, 'guide');
+  const quarantineDirectory = path.join(rootDirectory, 'quarantine');
   const shardDirectories = Array.from({ length: 256 }, (_, index) =>
     path.join(uploadsDirectory, index.toString(16).padStart(2, '0')),
   );
 
   const getUploadPath = (fileName) => path.join(uploadsDirectory, fileName.slice(0, 2), fileName);
+  const getQuarantinePath = (fileName) => path.join(quarantineDirectory, fileName);
   const getGuideImagePath = (key) => path.join(guideDirectory, key);
 
   return {
     getUploadPath,
     getGuideImagePath,
+    getQuarantinePath,
     shardDirectories,
+    quarantineDirectory,
 
     /** Call once before the first upload. */
     async createDirectories() {
       await Promise.all(
-        shardDirectories.map((directory) => fs.mkdir(directory, { recursive: true })),
+        [...shardDirectories, quarantineDirectory].map((directory) =>
+          fs.mkdir(directory, { recursive: true }),
+        ),
       );
       await syncDirectory(uploadsDirectory);
       await syncDirectory(rootDirectory);
     },
 
-    checkWritable: () => fs.access(uploadsDirectory, fs.constants.W_OK),
+    /** Rejects unless the largest upload has room, and a write succeeds. */
+    async checkWritable() {
+      const { bavail, bsize } = await fs.statfs(uploadsDirectory);
+      if (bavail * bsize < LIMITS.mediaBytes) {
+        throw new Error(`${rootDirectory} has only ${bavail * bsize} bytes free`);
+      }
+      const probePath = path.join(uploadsDirectory, `${randomUUID()}.tmp`);
+      try {
+        await fs.writeFile(probePath, 'probe');
+      } finally {
+        await fs.rm(probePath, { force: true });
+      }
+    },
 
     /**
      * @param {import('node:stream').Readable | Buffer[]} source
@@ -76,6 +95,30 @@ export function createMediaStore(rootDirectory) {
     },
 
     removeUpload: (fileName) => fs.rm(getUploadPath(fileName), { force: true }),
+
+    /** Moves the upload `sourceFileName` over `fileName`, atomically. */
+    async replaceUpload(fileName, sourceFileName) {
+      await fs.rename(getUploadPath(sourceFileName), getUploadPath(fileName));
+      await syncDirectory(path.dirname(getUploadPath(fileName)));
+    },
+
+    /** Moves an upload aside. Its modification time becomes the start of its quarantine. */
+    async quarantineUpload(fileName) {
+      const now = new Date();
+      await fs.utimes(getUploadPath(fileName), now, now);
+      await fs.rename(getUploadPath(fileName), getQuarantinePath(fileName));
+    },
+
+    /** Moves an upload back from quarantine. Resolves with `false` when it is not there. */
+    async restoreUpload(fileName) {
+      try {
+        await fs.rename(getQuarantinePath(fileName), getUploadPath(fileName));
+        return true;
+      } catch (error) {
+        if (error.code === 'ENOENT') return false;
+        throw error;
+      }
+    },
 
     /**
      * @param {string} key a content hash with an extension

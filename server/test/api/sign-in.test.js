@@ -15,6 +15,7 @@ import {
   requestAuthorizationCode,
   submitSignInForm,
 } from '../support/sign-in.js';
+import { connectSocket, waitForEvent } from '../support/socket.js';
 import { startTestServer } from '../support/test-server.js';
 
 const PREVIEW_ORIGIN = 'http://127.0.0.1:8081';
@@ -195,6 +196,27 @@ test('signs out one phone and leaves the other signed in', async () => {
 
   await refresh(first.refreshToken).expect(401);
   await refresh(second.refreshToken).expect(200);
+});
+
+test('ends only the access tokens of the phone that signs out', async () => {
+  const account = await createLogin();
+  const [first, second] = [await signIn(account), await signIn(account)];
+  const { accessToken, refreshToken } = (await refresh(first.refreshToken)).body;
+
+  await supertest(url).post('/auth/sign-out').send({ refreshToken });
+
+  await getTechnician(first.accessToken).expect(401);
+  await getTechnician(accessToken).expect(401);
+  await getTechnician(second.accessToken).expect(200);
+});
+
+test('disconnects the socket of a phone that signs out', async (t) => {
+  const { accessToken, refreshToken } = await signIn();
+  const reason = waitForEvent(await connectSocket(t, url, accessToken), 'disconnect');
+
+  await supertest(url).post('/auth/sign-out').send({ refreshToken });
+
+  assert.equal(await reason, 'io server disconnect');
 });
 
 test('rejects the refresh token of a deactivated account', async () => {

@@ -175,3 +175,12 @@ test('keeps one admin when two demote each other at once', async (testContext) =
 
   assert.deepEqual(results.map(({ reason }) => reason?.code).sort(), ['last_admin', undefined]);
 });
+
+test('ends an unused invitation when the account becomes an admin', async () => {
+  const invitation = await invite('technician');
+
+  await postAccountForm(invitation.accountId, 'role', { role: 'admin' });
+
+  await postPassword(invitation);
+  assert.equal(await canSignIn(invitation.email, NEW_PASSWORD), false);
+});

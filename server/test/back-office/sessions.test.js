@@ -88,6 +88,40 @@ test('extends the session on each request', async () => {
   assert.equal(rowCount, 1);
 });
 
+test('does not extend the session when a page polls', async () => {
+  const { installId } = await createCompleteInstall(server);
+  const reviewer = await signInToOffice(server);
+  const { pool } = server.context;
+  const condition = `sess ->> 'accountId' = '${reviewer.account.id}'`;
+  await pool.query(
+    `UPDATE office_sessions SET expire = now() + interval '1 minute' WHERE ${condition}`,
+  );
+
+  const response = await reviewer.getPage(`/installs/${installId}/revision`).expect(200);
+
+  const { rowCount } = await pool.query(
+    `SELECT FROM office_sessions WHERE ${condition} AND expire > now() + interval '1 hour'`,
+  );
+  assert.deepEqual([rowCount, response.headers['set-cookie']], [0, undefined]);
+});
+
+for (const [fetchSite, isSignedIn] of [
+  ['same-origin', false],
+  ['same-site', true],
+]) {
+  test(`${isSignedIn ? 'ignores' : 'accepts'} a ${fetchSite} sign-out with an old token`, async () => {
+    const reviewer = await signInToOffice(server);
+
+    await reviewer.agent
+      .post('/office/sign-out')
+      .set('Sec-Fetch-Site', fetchSite)
+      .type('form')
+      .send({ _csrf: 'token-of-an-earlier-session' });
+
+    assert.equal(await reviewer.isSignedIn(), isSignedIn);
+  });
+}
+
 test('ignores a technician’s access token', async () => {
   const { installId, phone } = await createCompleteInstall(server);
 

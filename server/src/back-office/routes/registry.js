@@ -1,7 +1,8 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { releaseSerial } from '../../features/commissioning/release.js';
-import { findRegistryEntry, listRegistryEntries } from '../../features/registry/queries.js';
+import { findRegistryEntry } from '../../features/registry/queries.js';
+import { searchRegistry } from '../../features/registry/search.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { readListQuery } from '../lists.js';
@@ -12,7 +13,7 @@ export function createRegistryRouter(context) {
   const { pool } = context;
 
   async function showList(request, response) {
-    const page = await listRegistryEntries(pool, readListQuery(request, response));
+    const page = await searchRegistry(pool, readListQuery(request, response));
     response.render('registry/list', { page });
   }
 

@@ -5,7 +5,12 @@ import { verifyCredentials } from '../../features/accounts/credentials.js';
 import { MAX_EMAIL_LENGTH } from '../../features/accounts/email.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { createRequiredTextSchema, handleForm } from '../forms.js';
-import { redirectWithSession, requireAccount, verifyCsrfToken } from '../session.js';
+import {
+  redirectWithSession,
+  requireAccount,
+  verifyCsrfToken,
+  verifySignOutForm,
+} from '../session.js';
 
 const signInSchema = z.object({
   email: createRequiredTextSchema(MAX_EMAIL_LENGTH, 'Enter your email.'),
@@ -48,5 +53,5 @@ export function createSignInRouter(context) {
   return Router()
     .get('/sign-in', showSignIn)
     .post('/sign-in', verifyCsrfToken, handleForm(signIn, showSignIn))
-    .post('/sign-out', requireAccount, verifyCsrfToken, signOut);
+    .post('/sign-out', requireAccount, verifySignOutForm, signOut);
 }

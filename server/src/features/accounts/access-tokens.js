@@ -14,9 +14,10 @@ export function toTechnician(account) {
   return { id, displayName, email, role, orgId };
 }
 
+/** `account.chainId` names the sign-in's refresh token chain, whose end also ends this token. */
 export function createAccessToken({ config }, account, lifetime = ACCESS_TOKEN_LIFETIME) {
-  const { id, role, sessionVersion } = account;
-  return new SignJWT({ role, sessionVersion })
+  const { id, role, sessionVersion, chainId } = account;
+  return new SignJWT({ role, sessionVersion, sid: chainId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(id)
     .setIssuedAt()
@@ -33,18 +34,18 @@ async function readPayload({ tokenSecret }, token) {
 }
 
 /**
- * Returns a function that resolves an access token to its technician, or rejects with
- * `unauthenticated`. It reads the account each time, so that a deactivation or a password reset
- * applies at once.
+ * Returns a function that resolves an access token to `{ technician, chainId }`, or rejects with
+ * `unauthenticated`. It reads the account each time, so that a sign-out, a deactivation or a
+ * password reset applies at once.
  */
 export function createTokenVerifier({ config, pool }) {
   return async (token) => {
     const payload = await readPayload(config, token);
-    const account = await findActiveAccount(pool, payload.sub);
+    const account = await findActiveAccount(pool, payload.sub, payload.sid);
     const technician = toTechnician(account);
     if (!technician || account.sessionVersion !== payload.sessionVersion) {
       throw new AppError('unauthenticated');
     }
-    return technician;
+    return { technician, chainId: payload.sid };
   };
 }

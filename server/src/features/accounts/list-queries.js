@@ -1,5 +1,9 @@
 import { ACTIVE_STATUSES } from '../../../domain/install-status.js';
-import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
+import {
+  matchesSearch,
+  selectPage,
+  toSearchPattern,
+} from '../../infrastructure/database/pagination.js';
 
 const ACCOUNT_COLUMNS = `id, email, display_name AS "displayName", role, is_active AS "isActive",
   password_hash IS NOT NULL AS "hasPassword", created_at AS "createdAt",
@@ -12,7 +16,7 @@ export function listAccounts(client, { search, ...position }) {
     {
       columns: ACCOUNT_COLUMNS,
       from: 'accounts',
-      where: '$1::text IS NULL OR display_name ILIKE $1 OR email ILIKE $1',
+      where: `$1::text IS NULL OR ${matchesSearch('display_name')} OR ${matchesSearch('email')}`,
       values: [toSearchPattern(search)],
       sortKeys: ['display_name', 'id'],
     },

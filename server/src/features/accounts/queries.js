@@ -23,11 +23,13 @@ export async function insertAccount(
   return rows[0];
 }
 
-export async function findActiveAccount(client, accountId) {
+/** With `chainId`, finds the account only while that refresh token chain exists. */
+export async function findActiveAccount(client, accountId, chainId = null) {
   const { rows } = await client.query({
     name: 'find-active-account',
-    text: `SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE id = $1 AND is_active`,
-    values: [accountId],
+    text: `SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE id = $1 AND is_active
+             AND ($2::uuid IS NULL OR EXISTS (SELECT FROM refresh_tokens WHERE chain_id = $2))`,
+    values: [accountId, chainId],
   });
   return rows[0] ?? null;
 }

@@ -108,6 +108,8 @@ export async function changeRole(context, { accountId, role, actorId }) {
   const isChanged = await withTransaction(context.pool, async (client) => {
     const account = requireRecord(await findAccount(client, accountId));
     if (account.role === role) return false;
+    // A link that was sent for one role must not open an account with another.
+    await deleteLink(client, accountId);
     await assertNotLastAdmin(client, account.id);
     await updateRole(client, accountId, role);
     await revokeAccountSessions(client, accountId);

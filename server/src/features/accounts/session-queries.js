@@ -46,12 +46,15 @@ export async function deleteEarlierRefreshTokens(client, { chainId, generation }
   ]);
 }
 
+/** @returns {Promise<string | null>} the chain's id, or `null` for an unknown token */
 export async function deleteRefreshTokenChain(client, tokenHash) {
-  await client.query(
+  const { rows } = await client.query(
     `DELETE FROM refresh_tokens
-     WHERE chain_id = (SELECT chain_id FROM refresh_tokens WHERE token_hash = $1)`,
+     WHERE chain_id = (SELECT chain_id FROM refresh_tokens WHERE token_hash = $1)
+     RETURNING chain_id AS "chainId"`,
     [tokenHash],
   );
+  return rows[0]?.chainId ?? null;
 }
 
 /** Deletes the codes, links, tokens, office sessions and sign-in counters that have expired. */

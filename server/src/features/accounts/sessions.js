@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
+import { publishSessionEnded } from '../../infrastructure/events/publish.js';
 import { createAccessToken, toTechnician } from './access-tokens.js';
 import { findActiveAccount } from './queries.js';
 import { createSecret, hashSecret } from './secrets.js';
@@ -34,13 +35,15 @@ export async function createSession(context, { code, codeVerifier, redirectUri }
   }
 
   const refreshToken = createSecret();
+  const chainId = randomUUID();
   await insertRefreshToken(pool, {
     tokenHash: hashSecret(refreshToken),
     accountId: technician.id,
-    chainId: randomUUID(),
+    chainId,
     generation: 0,
   });
-  return { accessToken: await createAccessToken(context, account), refreshToken, technician };
+  const accessToken = await createAccessToken(context, { ...account, chainId });
+  return { accessToken, refreshToken, technician };
 }
 
 /** The successor is derived, so that a repeated refresh yields it again with only hashes stored. */
@@ -64,10 +67,13 @@ export function refreshSession(context, refreshToken) {
       tokenHash: hashSecret(successor),
       generation: stored.generation + 1,
     });
-    return { accessToken: await createAccessToken(context, account), refreshToken: successor };
+    const accessToken = await createAccessToken(context, { ...account, chainId: stored.chainId });
+    return { accessToken, refreshToken: successor };
   });
 }
 
-export function endSession({ pool }, refreshToken) {
-  return deleteRefreshTokenChain(pool, hashSecret(refreshToken));
+/** Ends one phone's sign-in: its refresh tokens, its access tokens and its socket. */
+export async function endSession(context, refreshToken) {
+  const chainId = await deleteRefreshTokenChain(context.pool, hashSecret(refreshToken));
+  if (chainId) publishSessionEnded(context, chainId);
 }

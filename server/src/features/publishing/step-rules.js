@@ -1,3 +1,4 @@
+import { findPatternProblem } from './pattern-check.js';
 import { FIELDS_BY_KIND } from './schemas.js';
 
 // Each rule yields [field, message] for every problem that it finds.
@@ -9,11 +10,8 @@ function* findDuplicates(values, getField) {
 }
 
 function* findIdentifierProblems({ pattern, isSerial, required, showWhen }) {
-  try {
-    new RegExp(pattern ?? '');
-  } catch (error) {
-    yield ['pattern', error.message];
-  }
+  const patternProblem = pattern && findPatternProblem(pattern);
+  if (patternProblem) yield ['pattern', patternProblem];
   if (isSerial && !required) yield ['required', 'A serial step must be required'];
   if (isSerial && showWhen) yield ['showWhen', 'A serial step cannot be conditional'];
 }

@@ -1,4 +1,8 @@
-import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
+import {
+  matchesSearch,
+  selectPage,
+  toSearchPattern,
+} from '../../infrastructure/database/pagination.js';
 import { SITE_MATCHES_SEARCH } from '../sites/queries.js';
 
 const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", questions.kind,
@@ -12,7 +16,7 @@ const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", que
    WHERE install_id = questions.install_id AND id = questions.device_id) AS device`;
 
 const SEARCH_CONDITIONS = [
-  'questions.text ILIKE $1',
+  matchesSearch('questions.text'),
   `questions.install_id IN (
     SELECT installs.id FROM installs JOIN sites ON sites.id = installs.site_id
     WHERE ${SITE_MATCHES_SEARCH})`,

@@ -1,4 +1,3 @@
-import { removeSeparators } from '../../../domain/identifier.js';
 import { escapeLikePattern, selectPage } from '../../infrastructure/database/pagination.js';
 
 const ENTRY_COLUMNS = `registry_serials.serial, registry_serials.equipment_type AS "equipmentType",
@@ -13,16 +12,14 @@ const ENTRY_COLUMNS = `registry_serials.serial, registry_serials.equipment_type 
    JOIN sites ON sites.id = installs.site_id
    WHERE devices.serial = registry_serials.serial) AS binding`;
 
-/** Finds the serials that start with the search, typed in any case and with or without separators. */
-export function listRegistryEntries(client, { search, ...position }) {
-  const typedPrefix = search.toUpperCase();
-  const prefixes = [typedPrefix, removeSeparators(typedPrefix) || typedPrefix];
+/** Lists the serials that start with any of `prefixes`. */
+export function listRegistryEntries(client, prefixes, position) {
   return selectPage(
     client,
     {
       columns: ENTRY_COLUMNS,
       from: 'registry_serials',
-      where: 'serial LIKE $1 OR serial LIKE $2',
+      where: prefixes.map((_prefix, index) => `serial LIKE $${index + 1}`),
       values: prefixes.map((prefix) => `${escapeLikePattern(prefix)}%`),
       sortKeys: ['serial'],
     },

@@ -1,3 +1,5 @@
+import { normalizeText } from '../../../domain/text.js';
+
 export const PAGE_SIZE = 25;
 
 const TRIGRAM_LENGTH = 3;
@@ -8,12 +10,18 @@ export function escapeLikePattern(text) {
 }
 
 /**
- * Returns the ILIKE pattern for a search, or `null` for an empty one. A trigram index cannot find
+ * Returns the LIKE pattern for a search, or `null` for an empty one. A trigram index cannot find
  * fewer than three characters inside a value, so a shorter search matches the start of the value.
  */
 export function toSearchPattern(search) {
   if (!search) return null;
-  return `${search.length < TRIGRAM_LENGTH ? '' : '%'}${escapeLikePattern(search)}%`;
+  const isShort = normalizeText(search).length < TRIGRAM_LENGTH;
+  return `${isShort ? '' : '%'}${escapeLikePattern(search)}%`;
+}
+
+/** Returns SQL that matches `column` against the pattern in `$1`, ignoring case and accents. */
+export function matchesSearch(column) {
+  return `normalize_text(${column}) LIKE normalize_text($1)`;
 }
 
 /**

@@ -11,3 +11,8 @@ export function publishQuestionReply({ events }, { id, accountId, status, reply 
 export function publishAccessRevoked({ events }, accountId) {
   events.emit('accessRevoked', accountId);
 }
+
+/** Disconnects the socket of the phone that signed out. */
+export function publishSessionEnded({ events }, chainId) {
+  events.emit('sessionEnded', chainId);
+}

@@ -9,6 +9,10 @@ function getAccountRoom(accountId) {
   return `account:${accountId}`;
 }
 
+function getChainRoom(chainId) {
+  return `chain:${chainId}`;
+}
+
 /**
  * Relays `context.events` to the phones that are connected to any instance.
  * @returns {Promise<{ io: Server, close: () => Promise<void> }>} `close` sends the pending events,
@@ -26,10 +30,13 @@ export async function attachEventRelay(context, httpServer) {
     }),
   });
 
-  io.on('connection', (socket) => socket.join(getAccountRoom(socket.data.accountId)));
+  io.on('connection', (socket) => {
+    socket.join([getAccountRoom(socket.data.accountId), getChainRoom(socket.data.chainId)]);
+  });
   events.on('notification', ({ accountId, name, payload }) => {
     io.to(getAccountRoom(accountId)).emit(name, payload);
   });
+  events.on('sessionEnded', (chainId) => io.in(getChainRoom(chainId)).disconnectSockets(true));
   events.on('accessRevoked', (accountId) => {
     io.in(getAccountRoom(accountId)).disconnectSockets(true);
   });

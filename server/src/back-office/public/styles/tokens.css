@@ -29,6 +29,14 @@
   --font-mono: ui-monospace, SFMono-Regular, Menlo, Consolas, 'Noto Sans Mono', monospace;
 }
 
+/* The app's sign-in page follows the theme that is chosen in the app. */
+:root[data-theme='light'] {
+  color-scheme: light;
+}
+:root[data-theme='dark'] {
+  color-scheme: dark;
+}
+
 /* A tone gives a chip, a tile or a notice its pair of colours. */
 .tone-neutral {
   --tone: var(--text-muted);

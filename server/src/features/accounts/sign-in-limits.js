@@ -1,0 +1,73 @@
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { AppError } from '../../infrastructure/errors.js';
+import { hashSecret } from './secrets.js';
+
+const WINDOW_SECONDS = 15 * 60;
+const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
+// Higher, because a low limit would let anyone lock an account.
+const MAX_FAILURES_PER_EMAIL = 100;
+// An office shares one IP address, so an address counts emails that still fail, not attempts.
+const MAX_FAILING_EMAILS_PER_ADDRESS = 200;
+
+function createCounter(pool, maxCount, name) {
+  const limiter = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: 'sign-in',
+    duration: WINDOW_SECONDS,
+    points: maxCount,
+  });
+  const key = hashSecret(name);
+
+  function assertAtMost(state, count) {
+    if (state?.consumedPoints > count) {
+      const retryAfterSeconds = Math.ceil(state.msBeforeNext / 1000);
+      throw new AppError('too_many_attempts', { retryAfterSeconds });
+    }
+  }
+
+  return {
+    assertNotFull: async () => assertAtMost(await limiter.get(key), maxCount - 1),
+    async increment() {
+      const state = await limiter.penalty(key);
+      assertAtMost(state, maxCount);
+      return state.consumedPoints;
+    },
+    decrement: () => limiter.reward(key),
+    reset: () => limiter.delete(key),
+  };
+}
+
+/**
+ * Returns the limits on failed sign-ins for one attempt. The password hash is part of the counters'
+ * names, so a password reset ends a lockout.
+ * @param {{ email: string, passwordHash?: string, ipAddress: string }} attempt
+ */
+export function createSignInLimits(pool, { email, passwordHash = '', ipAddress }) {
+  const login = `${email} ${passwordHash}`;
+  const pair = createCounter(
+    pool,
+    MAX_FAILURES_PER_EMAIL_AND_ADDRESS,
+    `pair ${ipAddress} ${login}`,
+  );
+  const account = createCounter(pool, MAX_FAILURES_PER_EMAIL, `email ${login}`);
+  const address = createCounter(pool, MAX_FAILING_EMAILS_PER_ADDRESS, `address ${ipAddress}`);
+
+  return {
+    /** @throws {AppError} too_many_attempts */
+    async assertAllowed() {
+      await Promise.all([pair, account, address].map((counter) => counter.assertNotFull()));
+    },
+    /** @throws {AppError} too_many_attempts, when parallel attempts have filled a counter */
+    async recordFailure() {
+      if ((await pair.increment()) === 1) await address.increment();
+      await account.increment();
+    },
+    async recordSuccess() {
+      if (await pair.reset()) await address.decrement();
+    },
+  };
+}
