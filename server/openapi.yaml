@@ -162,6 +162,11 @@ paths:
     get:
       operationId: listInstalls
       summary: The technician's installs. An approved one is listed for 30 days.
+      parameters:
+        - name: includeCancelled
+          in: query
+          description: Also list the installs that were cancelled in the last 30 days.
+          schema: { type: boolean, default: false }
       responses:
         '200':
           description: The installs, by scheduled date.
@@ -495,6 +500,9 @@ components:
         name: { type: string }
         addressLine: { type: string }
         city: { type: string }
+        state: { type: [string, 'null'] }
+        postalCode: { type: [string, 'null'] }
+        storeNumber: { type: [string, 'null'] }
         contactName: { type: string }
         contactPhone: { type: [string, 'null'] }
         accessNotes: { type: [string, 'null'] }
@@ -529,6 +537,15 @@ components:
         revision: { type: integer }
         deviceCount: { type: integer }
         flagCount: { type: integer, description: The number of open return flags. }
+        cancellation:
+          type: [object, 'null']
+          description: >-
+            Set while the office has cancelled the install, which keeps its status. Answers, devices
+            and media are still accepted. Commissioning and submit fail with install_cancelled.
+          required: [reason, at]
+          properties:
+            reason: { type: string }
+            at: { $ref: '#/components/schemas/Instant' }
 
     StepTemplate:
       type: object

@@ -4,6 +4,7 @@ import { AppError } from '../infrastructure/errors.js';
 import { redirectWithSession } from './session.js';
 
 export const EMPTY_FORM = Object.freeze({ values: {}, fieldErrors: {}, message: null });
+export const UNCHANGED_MESSAGE = 'Nothing changed.';
 export const MAX_COMMENT_LENGTH = 2000;
 
 /** Returns the view's `form` for values that were typed, and neither checked nor saved. */
@@ -13,6 +14,7 @@ export function createDraftForm(values, message = null) {
 
 /** Maps an error code to the field that shows its message. Other errors go above the form. */
 const FIELD_NAMES_BY_ERROR_CODE = {
+  date_out_of_range: 'scheduledDate',
   email_taken: 'email',
   site_exists: 'name',
   technician_unavailable: 'technicianId',
@@ -38,6 +40,30 @@ export function createRequiredTextSchema(maxLength, emptyMessage) {
 /** Parses empty text as `null`. */
 export function createOptionalTextSchema(maxLength) {
   return createTextSchema(maxLength).transform((text) => text || null);
+}
+
+/** Returns the stored values that an edit form showed, from the `shown-values` partial. */
+export function getShownValues({ body }) {
+  try {
+    return z.record(z.string(), z.string().nullable()).parse(JSON.parse(body.shownValues));
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * Merges another user's changes into a stale form. A field that only they changed takes their value.
+ * A field that both changed keeps the typed value, and has theirs as its `conflicts` entry.
+ */
+function mergeStaleForm(typedValues, { storedValues, newValues, shownValues }) {
+  const values = { ...typedValues, shownValues: JSON.stringify(storedValues) };
+  const conflicts = {};
+  for (const [name, storedValue] of Object.entries(storedValues)) {
+    if (storedValue === shownValues[name] || storedValue === newValues[name]) continue;
+    if (newValues[name] === shownValues[name]) values[name] = storedValue ?? '';
+    else conflicts[name] = storedValue ?? '';
+  }
+  return { values, conflicts };
 }
 
 /** @returns {{ fieldErrors: object, message: string | null, status: number } | null} */
@@ -68,6 +94,9 @@ export function handleForm(submitForm, showPage) {
       const formErrors = mapErrorToForm(error);
       if (!formErrors) throw error;
       response.locals.form = { ...formErrors, values: request.body };
+      if (error.code === 'record_changed') {
+        Object.assign(response.locals.form, mergeStaleForm(request.body, error.details));
+      }
       await showPage(request, response.status(formErrors.status));
     }
   };

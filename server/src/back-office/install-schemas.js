@@ -29,7 +29,16 @@ export const scheduleSchema = z.object({
   scheduledDate: z.iso.date('Enter a date.').startsWith('20', 'Enter a year from 2000 to 2099.'),
 });
 
-export const technicianSchema = z.object({ technicianId: z.guid('Choose a technician.') });
+export const technicianSchema = z.object({
+  technicianId: z.union(
+    [z.guid(), z.literal('none').transform(() => null)],
+    'Choose a technician.',
+  ),
+});
+
+export const cancellationSchema = z.object({
+  reason: createRequiredTextSchema(MAX_COMMENT_LENGTH, 'Say why it is cancelled.'),
+});
 
 export const deviceSchema = z.object({
   equipmentType: z.enum(EQUIPMENT_TYPES, 'Choose a type.'),

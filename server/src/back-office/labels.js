@@ -1,3 +1,4 @@
+import { isInstallStarted } from '../../domain/install-status.js';
 import { formatNumber } from '../../domain/setpoint.js';
 import { STATUS_LABELS } from '../infrastructure/labels.js';
 import { capitalizeText } from '../infrastructure/text-format.js';
@@ -17,6 +18,9 @@ export const STATUSES = {
   returned: { label: STATUS_LABELS.returned, icon: 'rotate-left', tone: 'error' },
   approved: { label: STATUS_LABELS.approved, icon: 'check', tone: 'success' },
 };
+
+const CANCELLED_CHIP = { label: 'Cancelled', icon: 'ban', tone: 'neutral' };
+const UNASSIGNED_CHIP = { label: 'Unassigned', icon: 'user-plus', tone: 'warning' };
 
 export const COMMISSION_STATES = {
   not_started: { label: 'Not commissioned', icon: 'minus', tone: 'neutral' },
@@ -39,6 +43,7 @@ const EVENT_LABELS = {
 const EVENT_TONES = {
   approved: 'success',
   returned: 'error',
+  cancelled: 'warning',
   device_removed: 'warning',
   step_flagged: 'warning',
 };
@@ -69,6 +74,11 @@ export function describeEvent(type) {
     label: EVENT_LABELS[type] ?? capitalizeText(type.replaceAll('_', ' ')),
     tone: EVENT_TONES[type] ?? 'primary',
   };
+}
+
+export function getInstallChip({ status, cancelledAt, technicianId }) {
+  if (cancelledAt) return CANCELLED_CHIP;
+  return technicianId || isInstallStarted(status) ? STATUSES[status] : UNASSIGNED_CHIP;
 }
 
 export function getAccountChip({ isActive, hasPassword, linkExpiresAt }) {

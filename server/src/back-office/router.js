@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import ejs from 'ejs';
 import express from 'express';
 import * as installStatus from '../../domain/install-status.js';
+import { formatAddress, formatLocality } from '../../domain/site.js';
 import { AppError } from '../infrastructure/errors.js';
 import { disableCaching } from '../infrastructure/http/cache-control.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../infrastructure/labels.js';
@@ -55,7 +56,9 @@ export function createBackOfficeRouter(context) {
     describeReadBackChange,
     EQUIPMENT_LABELS,
     form: EMPTY_FORM,
+    formatAddress,
     formatCount,
+    formatLocality,
     getReviewUrl,
     MAX_SEARCH_LENGTH,
   });

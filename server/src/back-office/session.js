@@ -2,7 +2,9 @@ import { promisify } from 'node:util';
 import connectPgSimple from 'connect-pg-simple';
 import { csrfSync } from 'csrf-sync';
 import session from 'express-session';
+import { z } from 'zod';
 import { findActiveAccount } from '../features/accounts/queries.js';
+import { getToday } from '../infrastructure/calendar.js';
 import { AppError } from '../infrastructure/errors.js';
 
 const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
@@ -73,12 +75,19 @@ export async function redirectWithSession(response, url) {
   response.redirect(303, url);
 }
 
+/** Returns the URL of the page that a request is for. For a post, that is the page of its form. */
+export function getPageUrl({ body, originalUrl }) {
+  return z.string().startsWith('/office/').catch(originalUrl).parse(body?._pageUrl);
+}
+
 /** Sets `response.locals.account`, unless the account's sessions were revoked after its sign-in. */
 export function loadAccount({ pool }) {
   return async (request, response, next) => {
     const { accountId, sessionVersion } = request.session;
     const account = accountId ? await findActiveAccount(pool, accountId) : null;
     response.locals.account = account?.sessionVersion === sessionVersion ? account : null;
+    response.locals.pageUrl = getPageUrl(request);
+    response.locals.today = getToday(request.session.timeZone);
     response.locals.getCsrfToken = () => csrf.generateToken(request);
     next();
   };
@@ -86,8 +95,9 @@ export function loadAccount({ pool }) {
 
 export function requireAccount(request, response, next) {
   if (response.locals.account) return next();
-  const returnTo = request.method === 'GET' ? request.originalUrl : '/office';
-  return response.redirect(303, `/office/sign-in?${new URLSearchParams({ returnTo })}`);
+  const query = new URLSearchParams({ returnTo: getPageUrl(request) });
+  if (request.method === 'POST') query.set('reason', 'actionDropped');
+  return response.redirect(303, `/office/sign-in?${query}`);
 }
 
 export function requireAdmin(_request, response, next) {

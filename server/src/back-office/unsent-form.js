@@ -1,16 +1,17 @@
 import querystring from 'node:querystring';
 import { createDraftForm } from './forms.js';
-import { csrf, redirectWithSession } from './session.js';
+import { csrf, getPageUrl, redirectWithSession } from './session.js';
 
 // A form that is posted after its session ended is not applied. Its page is shown again with the
 // typed values, after a sign-in if one is needed.
 
-/** Returns the typed values of a post from one of our pages as a query string, or ''. */
+/** Returns the typed values of a post from one of our pages as a query string, else ''. */
 function serializeTypedValues(request) {
-  if (request.get('Sec-Fetch-Site') !== 'same-origin') return '';
-  const fields = Object.entries(request.body ?? {});
+  if (!request.body?._csrf || request.get('Sec-Fetch-Site') !== 'same-origin') return '';
+  const fields = Object.entries(request.body);
   const typedFields = fields.filter(([name]) => !name.startsWith('_'));
-  return querystring.stringify(Object.fromEntries(typedFields));
+  // The marker keeps the string non-empty for an action with no fields, such as Deactivate.
+  return querystring.stringify({ ...Object.fromEntries(typedFields), _isUnsent: true });
 }
 
 /** Answers a signed-out post with the sign-in page, whose form carries the typed values. */
@@ -19,17 +20,17 @@ export function preserveFormValues(request, response, next) {
   if (!unsentForm) return next();
   const form = createDraftForm(
     { unsentForm },
-    'You were signed out. Sign in to get back to what you typed.',
+    'You were signed out, so that wasn’t saved. Sign in to get back to it, with anything you typed.',
   );
-  return response.status(401).render('sign-in', { form, returnTo: request.originalUrl });
+  return response.status(401).render('sign-in', { form, returnTo: getPageUrl(request) });
 }
 
 /** Handles a form of an earlier session, posted after a sign-in in another tab. */
 export function preserveStaleFormValues(request, response, next) {
   const unsentForm = !csrf.isRequestValid(request) && serializeTypedValues(request);
   if (!unsentForm) return next();
-  request.session.unsentForm = { url: request.originalUrl, query: unsentForm };
-  return redirectWithSession(response, request.originalUrl);
+  request.session.unsentForm = { url: getPageUrl(request), query: unsentForm };
+  return redirectWithSession(response, getPageUrl(request));
 }
 
 export function restoreFormValues({ session, originalUrl }, response, next) {

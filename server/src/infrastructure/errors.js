@@ -33,6 +33,7 @@ export const API_ERRORS = {
   method_not_allowed: [405, 'This address doesn’t accept that method.'],
 
   install_read_only: [409, 'This install has been submitted and can’t be changed.'],
+  install_cancelled: [409, 'The install team cancelled this install.'],
   step_not_editable: [409, 'Only the steps that the reviewer flagged can be changed.'],
   device_not_deletable: [409, 'Only the install team can remove a device that they planned.'],
   id_conflict: [409, ({ field }) => `The ${field} already belongs to a different record.`],
@@ -101,6 +102,23 @@ const ERROR_CATALOGUE = {
 
   template_missing: [409, 'Publish the survey templates before you create an install.'],
   site_exists: [409, 'A site with this name, address and city already exists.'],
+  site_has_open_install: [
+    409,
+    'This site already has an open install. Confirm that you want another.',
+  ],
+  date_out_of_range: [
+    422,
+    'Check the year. The date can be up to 6 months back, or 3 years ahead.',
+  ],
+  cancellation_conflict: [
+    409,
+    ({ action }) => `This install is cancelled, so you can’t ${action}.`,
+  ],
+  record_changed: [
+    409,
+    'Someone else changed this after you opened it, so nothing was saved. The form now has their ' +
+      'changes and yours. Check it and save again.',
+  ],
   technician_unavailable: [422, 'Choose an active technician.'],
   status_conflict: [
     409,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { getBundle } from '../../src/features/installs/bundle.js';
 import { findRegistryEntry } from '../../src/features/registry/queries.js';
+import { getToday } from '../../src/infrastructure/calendar.js';
 import { assertErrorResponse } from '../support/assertions.js';
 import { createOfficeDevice, createTestAccount } from '../support/factories.js';
 import { collectNotifications, startOfficeServer } from '../support/office-client.js';
@@ -28,7 +29,8 @@ async function postInstall(fields) {
   const { install } = await readBundle(await createAssignedInstall(server));
   return server.office.postForm(`/installs/new/${install.siteId}`, {
     technicianId: install.technicianId,
-    scheduledDate: '2027-03-04',
+    scheduledDate: getToday(),
+    isDuplicateConfirmed: 'on',
     ...fields,
   });
 }

@@ -5,7 +5,7 @@ import {
   listInstalls,
   listReviewQueue,
 } from '../../src/features/installs/list-queries.js';
-import { listSites } from '../../src/features/sites/queries.js';
+import { listSites } from '../../src/features/sites/search.js';
 import { PAGE_SIZE } from '../../src/infrastructure/database/pagination.js';
 import { createTestContext } from '../support/environment.js';
 import { createInstall, createTestAccount } from '../support/factories.js';

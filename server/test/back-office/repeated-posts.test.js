@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-
+import { getToday } from '../../src/infrastructure/calendar.js';
 import { createTestAccount } from '../support/factories.js';
 import { postFormTwice, readFieldValue, startOfficeServer } from '../support/office-client.js';
 import { createAssignedInstall, createSubmittedInstall } from '../support/scenarios.js';
@@ -17,13 +17,14 @@ test('creates one install from a form that is posted twice', async () => {
 
   await postFormTwice(server.office, `/installs/new/${siteId}`, {
     technicianId: technician.id,
-    scheduledDate: '2027-03-04',
+    scheduledDate: getToday(),
+    isDuplicateConfirmed: 'on',
   });
 
   const { installs } = (await phone.send('get', '/installs').expect(200)).body;
   assert.deepEqual(
     installs.map(({ scheduledDate }) => scheduledDate),
-    ['2027-01-11', '2027-03-04'],
+    ['2027-01-11', getToday()].sort(),
   );
 });
 

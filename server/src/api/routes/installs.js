@@ -13,7 +13,11 @@ export function createInstallsRouter(context) {
 
   router.get('/installs', async (request, response) => {
     response.json({
-      installs: await listAssignedInstalls(pool, request.account.id),
+      installs: await listAssignedInstalls(
+        pool,
+        request.account.id,
+        request.query.includeCancelled,
+      ),
       guideVersion: await findLatestGuideVersion(pool),
     });
   });

@@ -1,32 +1,40 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { MAX_EMAIL_LENGTH } from '../../features/accounts/email.js';
-import { findAccount, listAccounts } from '../../features/accounts/list-queries.js';
+import { findAccount, listAccounts, listFirms } from '../../features/accounts/list-queries.js';
 import {
+  ACCOUNT_LIMITS,
   changeRole,
   createPasswordLink,
   deactivateAccount,
   inviteAccount,
   reactivateAccount,
+  updateAccount,
 } from '../../features/accounts/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import {
+  createOptionalTextSchema,
   createRequiredTextSchema,
   createTextSchema,
+  getShownValues,
   handleForm,
   redirectWithMessage,
+  UNCHANGED_MESSAGE,
 } from '../forms.js';
 import { ROLES } from '../labels.js';
 import { readListQuery } from '../lists.js';
 
 const roleSchema = z.object({ role: z.enum(Object.keys(ROLES), 'Choose a role.') });
 
-const invitationSchema = roleSchema.extend({
-  displayName: createRequiredTextSchema(80, 'Enter the person’s name.'),
+const detailsSchema = z.object({
+  firm: createOptionalTextSchema(ACCOUNT_LIMITS.firm),
+  displayName: createRequiredTextSchema(ACCOUNT_LIMITS.displayName, 'Enter the person’s name.'),
   email: createTextSchema(MAX_EMAIL_LENGTH).pipe(
     z.email('Enter an address such as name@example.com.'),
   ),
 });
+
+const invitationSchema = detailsSchema.extend(roleSchema.shape);
 
 function getAccountTarget({ params }, response) {
   return { accountId: params.accountId, actorId: response.locals.account.id };
@@ -34,6 +42,10 @@ function getAccountTarget({ params }, response) {
 
 function redirectToAccount(response, { accountId }, message) {
   return redirectWithMessage(response, `/office/accounts/${accountId}`, message);
+}
+
+function isOwnAccount({ params }, response) {
+  return params.accountId === response.locals.account.id;
 }
 
 export function createAccountRouter(context) {
@@ -44,8 +56,8 @@ export function createAccountRouter(context) {
     response.render('accounts/list', { page });
   }
 
-  function showInvitation(_request, response) {
-    response.render('accounts/invite');
+  async function showInvitation(_request, response) {
+    response.render('accounts/invite', { firms: await listFirms(pool) });
   }
 
   /** Shows a link that was just created once: afterwards only its hash is stored. */
@@ -67,6 +79,24 @@ export function createAccountRouter(context) {
     await redirectToAccount(response, session.newLink, 'Account created.');
   }
 
+  async function showDetailsForm({ params }, response) {
+    const person = requireRecord(await findAccount(pool, params.accountId));
+    response.render('accounts/edit', { person, firms: await listFirms(pool) });
+  }
+
+  async function submitDetails(request, response) {
+    const isChanged = await updateAccount(context, {
+      ...getAccountTarget(request, response),
+      ...detailsSchema.parse(request.body),
+      shownValues: getShownValues(request),
+    });
+    await redirectToAccount(
+      response,
+      request.params,
+      isChanged ? 'Account saved.' : UNCHANGED_MESSAGE,
+    );
+  }
+
   async function submitLink(request, response) {
     request.session.newLink = await createPasswordLink(
       context,
@@ -81,13 +111,25 @@ export function createAccountRouter(context) {
 
   async function submitRole(request, response) {
     const { role } = roleSchema.parse(request.body);
-    await changeRole(context, { ...getAccountTarget(request, response), role });
-    await redirectToAccount(response, request.params, 'Role saved.');
+    const isChanged = await changeRole(context, {
+      ...getAccountTarget(request, response),
+      role,
+      shownValues: getShownValues(request),
+    });
+    if (isChanged && isOwnAccount(request, response))
+      return response.redirect(303, `/office/sign-in?reason=${role}`);
+    return redirectToAccount(
+      response,
+      request.params,
+      isChanged ? 'Role saved.' : UNCHANGED_MESSAGE,
+    );
   }
 
   async function submitDeactivation(request, response) {
     await deactivateAccount(context, getAccountTarget(request, response));
-    await redirectToAccount(response, request.params, 'Account deactivated.');
+    if (isOwnAccount(request, response))
+      return response.redirect(303, '/office/sign-in?reason=deactivated');
+    return redirectToAccount(response, request.params, 'Account deactivated.');
   }
 
   async function submitReactivation(request, response) {
@@ -99,7 +141,9 @@ export function createAccountRouter(context) {
     .get('/', showList)
     .get('/new', showInvitation)
     .post('/new', handleForm(submitInvitation, showInvitation))
-    .get('/:accountId{/role}', showAccount)
+    .get('/:accountId/edit', showDetailsForm)
+    .post('/:accountId/edit', handleForm(submitDetails, showDetailsForm))
+    .get('/:accountId{/:action}', showAccount)
     .post('/:accountId/link', handleForm(submitLink, showAccount))
     .post('/:accountId/role', handleForm(submitRole, showAccount))
     .post('/:accountId/deactivate', handleForm(submitDeactivation, showAccount))

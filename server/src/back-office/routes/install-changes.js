@@ -6,12 +6,15 @@ import { listOpenQuestionsOfInstall } from '../../features/questions/list-querie
 import { mayHaveUnsyncedEdits } from '../../features/scheduling/rules.js';
 import {
   addPlannedDevice,
+  cancelInstall,
   reassignInstall,
   rescheduleInstall,
+  undoCancellation,
 } from '../../features/scheduling/service.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
-import { handleForm, redirectWithMessage } from '../forms.js';
+import { getShownValues, handleForm, redirectWithMessage, UNCHANGED_MESSAGE } from '../forms.js';
 import {
+  cancellationSchema,
   deviceSchema,
   removalSchema,
   scheduleSchema,
@@ -33,8 +36,16 @@ export function createInstallChangeRouter(context) {
 
   async function submitReschedule(request, response) {
     const fields = scheduleSchema.parse(request.body);
-    await rescheduleInstall(context, { ...getInstallTarget(request, response), ...fields });
-    await redirectToInstall(request, response, 'Install rescheduled.');
+    const isChanged = await rescheduleInstall(context, {
+      ...getInstallTarget(request, response),
+      ...fields,
+      shownValues: getShownValues(request),
+    });
+    await redirectToInstall(
+      request,
+      response,
+      isChanged ? 'Install rescheduled.' : UNCHANGED_MESSAGE,
+    );
   }
 
   async function showReassign({ params }, response) {
@@ -52,8 +63,32 @@ export function createInstallChangeRouter(context) {
     const install = requireRecord(await findInstallSummary(pool, request.params.installId));
     if (mayHaveUnsyncedEdits(install) && !request.body.wasWarned)
       throw new AppError('work_under_way');
-    await reassignInstall(context, { ...getInstallTarget(request, response), ...fields });
-    await redirectToInstall(request, response, 'Install reassigned.');
+    const isChanged = await reassignInstall(context, {
+      ...getInstallTarget(request, response),
+      ...fields,
+      shownValues: getShownValues(request),
+    });
+    const message = fields.technicianId ? 'Install reassigned.' : 'The install is now unassigned.';
+    await redirectToInstall(request, response, isChanged ? message : UNCHANGED_MESSAGE);
+  }
+
+  async function showCancellation({ params }, response) {
+    const view = await loadInstallView(pool, params.installId);
+    response.render('installs/cancel', {
+      ...view,
+      mayHaveUnsyncedEdits: mayHaveUnsyncedEdits(view.install),
+    });
+  }
+
+  async function submitCancellation(request, response) {
+    const fields = cancellationSchema.parse(request.body);
+    await cancelInstall(context, { ...getInstallTarget(request, response), ...fields });
+    await redirectToInstall(request, response, 'Install cancelled.');
+  }
+
+  async function submitUndo(request, response) {
+    await undoCancellation(context, getInstallTarget(request, response));
+    await redirectToInstall(request, response, 'The install is back on the schedule.');
   }
 
   async function showAddDevice({ params }, response) {
@@ -92,6 +127,8 @@ export function createInstallChangeRouter(context) {
     router.route(`/:installId/${path}`).get(showPage).post(handleForm(submitForm, showPage));
   addForm('reschedule', showReschedule, submitReschedule);
   addForm('reassign', showReassign, submitReassign);
+  addForm('cancel', showCancellation, submitCancellation);
+  router.post('/:installId/undo-cancellation', submitUndo);
   addForm('devices/new', showAddDevice, submitDevice);
   addForm('devices/:deviceId/remove', showRemoveDevice, submitRemoval);
   return router;

@@ -5,7 +5,8 @@ import { listAuditEventsOfInstall } from '../../features/audit/list-queries.js';
 import { listInstalls } from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
 import { assignInstall } from '../../features/scheduling/service.js';
-import { findSite, listSites } from '../../features/sites/queries.js';
+import { findSite } from '../../features/sites/queries.js';
+import { listSites } from '../../features/sites/search.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { installSchema } from '../install-schemas.js';
@@ -38,17 +39,27 @@ export function createInstallRouter(context) {
     response.render('installs/new', {
       site: requireRecord(await findSite(pool, request.params.siteId)),
       technicians: await listActiveTechnicians(pool),
+      activeInstalls: (await listInstalls(pool, { view: 'active', siteId: request.params.siteId }))
+        .rows,
     });
   }
 
   async function submitInstall(request, response) {
+    const plan = installSchema.parse(request.body);
     const { id } = await assignInstall(context, {
-      ...installSchema.parse(request.body),
+      ...plan,
+      isDuplicateConfirmed: Boolean(request.body.isDuplicateConfirmed),
       id: getIdempotencyKey(request),
       siteId: request.params.siteId,
       actorId: response.locals.account.id,
     });
-    await redirectWithMessage(response, `/office/installs/${id}`, 'Install created and assigned.');
+    await redirectWithMessage(
+      response,
+      `/office/installs/${id}`,
+      plan.technicianId
+        ? 'Install created and assigned.'
+        : 'Install created. It has no technician yet.',
+    );
   }
 
   async function showInstall({ params: { installId } }, response) {

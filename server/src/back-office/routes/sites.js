@@ -2,14 +2,17 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { listInstalls } from '../../features/installs/list-queries.js';
 import { updateSite } from '../../features/scheduling/site-changes.js';
-import { findSite, listSites } from '../../features/sites/queries.js';
+import { findSite } from '../../features/sites/queries.js';
+import { listSites } from '../../features/sites/search.js';
 import { createSite, SITE_LIMITS } from '../../features/sites/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
+  getShownValues,
   handleForm,
   redirectWithMessage,
+  UNCHANGED_MESSAGE,
 } from '../forms.js';
 import { readListQuery } from '../lists.js';
 
@@ -17,6 +20,9 @@ const siteSchema = z.object({
   name: createRequiredTextSchema(SITE_LIMITS.name, 'Enter the site’s name.'),
   addressLine: createRequiredTextSchema(SITE_LIMITS.addressLine, 'Enter the street address.'),
   city: createRequiredTextSchema(SITE_LIMITS.city, 'Enter the city.'),
+  state: createOptionalTextSchema(SITE_LIMITS.state),
+  postalCode: createOptionalTextSchema(SITE_LIMITS.postalCode),
+  storeNumber: createOptionalTextSchema(SITE_LIMITS.storeNumber),
   contactName: createRequiredTextSchema(SITE_LIMITS.contactName, 'Enter a contact’s name.'),
   contactPhone: createOptionalTextSchema(SITE_LIMITS.contactPhone).refine(
     (phone) => phone === null || /(\d.*){3}/.test(phone),
@@ -55,10 +61,19 @@ export function createSiteRouter(context) {
     response.render('sites/form', { site: requireRecord(await findSite(pool, params.siteId)) });
   }
 
-  async function submitSiteChanges({ params: { siteId }, body }, response) {
-    const actorId = response.locals.account.id;
-    await updateSite(context, { ...siteSchema.parse(body), siteId, actorId });
-    await redirectWithMessage(response, `/office/sites/${siteId}`, 'Site saved.');
+  async function submitSiteChanges(request, response) {
+    const { siteId } = request.params;
+    const isChanged = await updateSite(context, {
+      ...siteSchema.parse(request.body),
+      siteId,
+      actorId: response.locals.account.id,
+      shownValues: getShownValues(request),
+    });
+    await redirectWithMessage(
+      response,
+      `/office/sites/${siteId}`,
+      isChanged ? 'Site saved.' : UNCHANGED_MESSAGE,
+    );
   }
 
   return Router()

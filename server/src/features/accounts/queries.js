@@ -5,17 +5,25 @@ const DEFAULT_ORG_ID = 'staff';
 const ACCOUNT_COLUMNS = `id, org_id AS "orgId", email, display_name AS "displayName", role,
   session_version AS "sessionVersion"`;
 
+const UNIQUE_VIOLATION = '23505';
+
+/** SQL for a firm's name as another account already spells it, so that one firm has one name. */
+function getStoredFirm(parameter, otherAccounts = 'true') {
+  return `coalesce((SELECT firm FROM accounts
+    WHERE normalize_text(firm) = normalize_text(${parameter}) AND ${otherAccounts} LIMIT 1), ${parameter})`;
+}
+
 /** @throws {AppError} email_taken */
 export async function insertAccount(
   client,
-  { email, displayName, role, passwordHash = null, orgId = DEFAULT_ORG_ID },
+  { email, displayName, role, firm = null, passwordHash = null, orgId = DEFAULT_ORG_ID },
 ) {
   const { rows } = await client.query(
-    `INSERT INTO accounts (email, display_name, role, password_hash, org_id)
-     VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO accounts (email, display_name, role, password_hash, org_id, firm)
+     VALUES ($1, $2, $3, $4, $5, ${getStoredFirm('$6')})
      ON CONFLICT (email) DO NOTHING
      RETURNING ${ACCOUNT_COLUMNS}`,
-    [normalizeEmail(email), displayName, role, passwordHash, orgId],
+    [normalizeEmail(email), displayName, role, passwordHash, orgId, firm],
   );
   if (rows.length === 0) {
     throw new AppError('email_taken', { email });
@@ -76,4 +84,21 @@ export async function updatePasswordHash(client, accountId, passwordHash) {
     accountId,
     passwordHash,
   ]);
+}
+
+export async function lockAccount(client, accountId) {
+  await client.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [accountId]);
+}
+
+/** @throws {AppError} email_taken */
+export async function updateAccountDetails(client, accountId, { displayName, email, firm }) {
+  try {
+    await client.query(
+      `UPDATE accounts SET display_name = $2, email = $3, firm = ${getStoredFirm('$4', 'id <> $1')}
+       WHERE id = $1`,
+      [accountId, displayName, email, firm],
+    );
+  } catch (error) {
+    throw error.code === UNIQUE_VIOLATION ? new AppError('email_taken', { email }) : error;
+  }
 }

@@ -1,14 +1,18 @@
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { publishAccessRevoked } from '../../infrastructure/events/publish.js';
+import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { recordAuditEvent } from '../audit/queries.js';
+import { normalizeEmail } from './email.js';
 import { deleteLink, lockUsableLink, upsertLink } from './link-queries.js';
 import { findAccount } from './list-queries.js';
 import { hashPassword } from './passwords.js';
 import {
   insertAccount,
+  lockAccount,
   lockAdminIds,
   revokeAccountSessions,
+  updateAccountDetails,
   updateIsActive,
   updatePasswordHash,
   updateRole,
@@ -31,6 +35,8 @@ export async function createAccount({ pool }, { password, ...fields }) {
     return account;
   });
 }
+
+export const ACCOUNT_LIMITS = Object.freeze({ displayName: 80, firm: 80 });
 
 const LINK_LIFETIME_HOURS = { invitation: 7 * 24, password_reset: 24 };
 
@@ -104,9 +110,37 @@ export async function setPasswordByLink(context, { token, password }) {
   return link;
 }
 
-export async function changeRole(context, { accountId, role, actorId }) {
-  const isChanged = await withTransaction(context.pool, async (client) => {
+/**
+ * Corrects an account's name, email and firm. A new email cancels the account's link, which may have
+ * been sent to the wrong person.
+ * @returns {Promise<boolean>} whether a field changed
+ */
+export function updateAccount({ pool }, { accountId, actorId, shownValues, ...fields }) {
+  const details = { ...fields, email: normalizeEmail(fields.email) };
+  return withTransaction(pool, async (client) => {
+    await lockAccount(client, accountId);
     const account = requireRecord(await findAccount(client, accountId));
+    assertUnchanged(account, details, shownValues);
+    const changes = Object.keys(details)
+      .filter((name) => details[name] !== account[name])
+      .map((name) => `${account[name] ?? 'none'} to ${details[name] ?? 'none'}`);
+    if (changes.length === 0) return false;
+
+    await updateAccountDetails(client, accountId, details);
+    if (details.email !== account.email) await deleteLink(client, accountId);
+    const text = `${details.email}: ${changes.join('; ')}`;
+    await recordAccountEvent(client, { type: 'account_updated', actorId, account, text });
+    return true;
+  });
+}
+
+/** @returns {Promise<boolean>} whether the role changed, which ends the account's sessions */
+export async function changeRole(context, { accountId, role, actorId, shownValues }) {
+  const isChanged = await withTransaction(context.pool, async (client) => {
+    await lockAdminIds(client);
+    await lockAccount(client, accountId);
+    const account = requireRecord(await findAccount(client, accountId));
+    assertUnchanged(account, { role }, shownValues);
     if (account.role === role) return false;
     // A link that was sent for one role must not open an account with another.
     await deleteLink(client, accountId);
@@ -118,6 +152,7 @@ export async function changeRole(context, { accountId, role, actorId }) {
     return true;
   });
   if (isChanged) publishAccessRevoked(context, accountId);
+  return isChanged;
 }
 
 export async function deactivateAccount(context, { accountId, actorId }) {

@@ -5,6 +5,7 @@ import { findInstallWriteError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { bindSerial, isSerialBound, markCommissionFailed } from '../devices/commission-queries.js';
 import { findDevice, findDeviceState } from '../devices/queries.js';
+import { assertNotCancelled } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
 import { deleteIdempotencyKey } from '../installs/write-queries.js';
 import { withInstallWrite } from '../installs/write.js';
@@ -50,6 +51,7 @@ async function attemptBinding({ client, install, markEdited }, deviceId, serial)
     return null;
   }
   assertNoError(findInstallWriteError(install));
+  assertNotCancelled(install);
   const evaluation = await getDeviceEvaluation(client, installId, deviceId);
   if (getAnsweredSerial(evaluation) !== serial) {
     throw new AppError('serial_changed', { serial, revision: install.revision });

@@ -24,7 +24,7 @@ export async function listCommissionedDevices(client, installIds) {
        format_instant(commission_attempted_at) AS "commissionedAt"
      FROM installs
      JOIN sites ON sites.id = installs.site_id
-     JOIN accounts ON accounts.id = installs.technician_id
+     LEFT JOIN accounts ON accounts.id = installs.technician_id
      CROSS JOIN LATERAL (
        SELECT * FROM devices
        WHERE install_id = installs.id AND commission_state = 'commissioned' AND removed_at IS NULL

@@ -27,10 +27,22 @@ export async function getEditingState(context, client, install) {
   };
 }
 
+/** Rejects commissioning and submit. Other writes are accepted, so that a phone loses no work. */
+export function assertNotCancelled({ cancelledAt }) {
+  if (cancelledAt) throw new AppError('install_cancelled');
+}
+
 /**
+ * Throws unless the install's status allows an action by the office.
  * @param {(status: string) => boolean} isAllowed
  * @param {string} action completes the message "…so you can’t"
  */
 export function assertStatus({ status }, isAllowed, action) {
   if (!isAllowed(status)) throw new AppError('status_conflict', { status, action });
+}
+
+/** Like `assertStatus`, for the actions that a cancelled install does not allow either. */
+export function assertPlannable(install, isAllowed, action) {
+  if (install.cancelledAt) throw new AppError('cancellation_conflict', { action });
+  assertStatus(install, isAllowed, action);
 }

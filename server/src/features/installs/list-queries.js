@@ -1,69 +1,104 @@
-import {
-  ACTIVE_STATUSES,
-  INSTALL_STATUS,
-  isInstallActive,
-} from '../../../domain/install-status.js';
-import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
-import { SITE_MATCHES_SEARCH } from '../sites/queries.js';
+import { isInstallActive } from '../../../domain/install-status.js';
+import { selectPage } from '../../infrastructure/database/pagination.js';
+import { createParameters } from '../../infrastructure/database/parameters.js';
+import { IS_AWAITING_REVIEW, NEEDS_REASSIGNMENT, resolveFilters, VIEWS } from './filters.js';
 
-const IS_ACTIVE = `installs.status = ANY ('{${ACTIVE_STATUSES}}')`;
-const IS_AWAITING_REVIEW = `installs.status = '${INSTALL_STATUS.SUBMITTED}'`;
+/** Counts stop after this many rows, which bounds their cost. */
+export const MAX_COUNT = 1000;
+
 const DEVICES_OF_INSTALL = 'devices WHERE install_id = installs.id AND removed_at IS NULL';
+const TECHNICIAN_NAME = '(SELECT display_name FROM accounts WHERE id = installs.technician_id)';
 
 const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   installs.scheduled_date AS "scheduledDate", installs.submitted_at AS "submittedAt",
-  installs.last_contact_at AS "lastContactAt", sites.name AS "siteName", sites.city,
-  installs.reviewed_at IS NOT NULL AS "wasReviewed",
-  (SELECT display_name FROM accounts WHERE id = installs.technician_id) AS "technicianName",
-  ${IS_ACTIVE} AND NOT EXISTS (
-    SELECT FROM accounts WHERE id = installs.technician_id AND role = 'technician' AND is_active
-  ) AS "needsReassignment",
+  installs.last_contact_at AS "lastContactAt", installs.cancelled_at AS "cancelledAt",
+  installs.follow_up_of_id AS "followUpOfId", installs.reviewed_at IS NOT NULL AS "wasReviewed",
+  sites.name AS "siteName", sites.city, sites.state, sites.store_number AS "storeNumber",
+  installs.technician_id AS "technicianId", ${TECHNICIAN_NAME} AS "technicianName",
+  (SELECT firm FROM accounts WHERE id = installs.technician_id) AS firm,
+  ${NEEDS_REASSIGNMENT} AS "needsReassignment",
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL}) AS "deviceCount",
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL} AND commission_state = 'commissioned')
     AS "commissionedCount"`;
 
 const INSTALLS_WITH_SITES = 'installs JOIN sites ON sites.id = installs.site_id';
 
-/** Lists unfinished statuses earliest date first, and approved or all installs latest first. */
-export function listInstalls(client, { search, status, technicianId, siteId, ...position }) {
-  return selectPage(
-    client,
-    {
-      columns: SUMMARY_COLUMNS,
-      from: INSTALLS_WITH_SITES,
-      where: `${SITE_MATCHES_SEARCH}
-        AND ($2::text IS NULL OR installs.status = $2)
-        AND ($3::uuid IS NULL OR installs.technician_id = $3)
-        AND ($4::uuid IS NULL OR installs.site_id = $4)`,
-      values: [toSearchPattern(search), status, technicianId, siteId],
-      sortKeys: ['installs.scheduled_date', 'installs.id'],
-      isDescending: !isInstallActive(status),
-    },
-    position,
-  );
+export const SORT_KEYS = {
+  date: ['installs.scheduled_date', 'installs.id'],
+  site: ['sites.name', 'installs.id'],
+  technician: [`coalesce(${TECHNICIAN_NAME}, '')`, 'installs.scheduled_date', 'installs.id'],
+};
+
+/** Returns the sort order. By default, history is listed latest first and all else earliest first. */
+export function getSortOrder({ view = 'all', status, sort, direction }) {
+  if (sort) return { sort, isDescending: direction === 'descending' };
+  return { sort: 'date', isDescending: Boolean(VIEWS[view].isHistory) && !isInstallActive(status) };
+}
+
+async function selectInstallPage(client, filters, order) {
+  const parameters = createParameters();
+  const { getCondition, isBroad } = await resolveFilters(client, filters, parameters);
+  const query = {
+    columns: SUMMARY_COLUMNS,
+    from: INSTALLS_WITH_SITES,
+    where: getCondition(),
+    values: parameters.values,
+    ...order,
+  };
+  return { ...(await selectPage(client, query, filters)), isBroad };
+}
+
+/** @param {import('./filters.js').InstallFilters} query with a sort order and a cursor */
+export function listInstalls(client, query) {
+  const { sort, isDescending } = getSortOrder(query);
+  return selectInstallPage(client, query, { sortKeys: SORT_KEYS[sort], isDescending });
 }
 
 /** Lists the installs that await review, longest wait first. */
-export function listReviewQueue(client, { search, ...position }) {
-  return selectPage(
-    client,
-    {
-      columns: SUMMARY_COLUMNS,
-      from: INSTALLS_WITH_SITES,
-      where: `${IS_AWAITING_REVIEW} AND ${SITE_MATCHES_SEARCH}`,
-      values: [toSearchPattern(search)],
-      sortKeys: ['installs.submitted_at', 'installs.id'],
-    },
-    position,
+export function listReviewQueue(client, query) {
+  const sortKeys = ['installs.submitted_at', 'installs.id'];
+  return selectInstallPage(client, { ...query, view: 'awaitingReview' }, { sortKeys });
+}
+
+/**
+ * Counts the installs that match the filters in each of `views`, up to `MAX_COUNT + 1`.
+ * @returns {Promise<Record<string, number>>}
+ */
+export async function countInstallsByView(client, filters, views) {
+  const parameters = createParameters();
+  const { getCondition } = await resolveFilters(client, filters, parameters);
+  const counts = views.map(
+    (view) => `(SELECT count(*) FROM (
+      SELECT FROM installs WHERE ${getCondition(view)} LIMIT ${MAX_COUNT + 1}) AS matches) AS "${view}"`,
   );
+  const { rows } = await client.query(`SELECT ${counts}`, parameters.values);
+  return rows[0];
+}
+
+/** Lists the ids of up to `limit` installs that match the filters. */
+export async function listInstallIds(client, filters, limit) {
+  const parameters = createParameters();
+  const { getCondition } = await resolveFilters(client, filters, parameters);
+  const { rows } = await client.query(
+    `SELECT id FROM installs WHERE ${getCondition()} LIMIT ${parameters.add(limit)}`,
+    parameters.values,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Lists the summaries of the installs with these ids, earliest first. */
+export async function listInstallSummaries(client, installIds) {
+  const { rows } = await client.query(
+    `SELECT ${SUMMARY_COLUMNS} FROM ${INSTALLS_WITH_SITES}
+     WHERE installs.id = ANY ($1) ORDER BY scheduled_date, sites.name, installs.id`,
+    [installIds],
+  );
+  return rows;
 }
 
 export async function findInstallSummary(client, installId) {
-  const { rows } = await client.query(
-    `SELECT ${SUMMARY_COLUMNS} FROM ${INSTALLS_WITH_SITES} WHERE installs.id = $1`,
-    [installId],
-  );
-  return rows[0] ?? null;
+  const [summary] = await listInstallSummaries(client, [installId]);
+  return summary ?? null;
 }
 
 /** Counts waiting reviews and open questions up to `limit`, which bounds the query's cost. */

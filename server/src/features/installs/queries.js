@@ -1,11 +1,12 @@
 import { ACTIVE_STATUSES, INSTALL_STATUS } from '../../../domain/install-status.js';
 
-const APPROVED_INSTALL_LISTING_DAYS = 30;
+const CLOSED_INSTALL_LISTING_DAYS = 30;
 
 const INSTALL_COLUMNS = `id, site_id AS "siteId", technician_id AS "technicianId",
   former_technician_ids AS "formerTechnicianIds", scheduled_date AS "scheduledDate", status,
   template_version AS "templateVersion", revision, review_comment AS "reviewComment",
-  submitted_at AS "submittedAt", signature_updated_at AS "signatureUpdatedAt"`;
+  submitted_at AS "submittedAt", cancelled_at AS "cancelledAt",
+  signature_updated_at AS "signatureUpdatedAt"`;
 
 /** SQL for the API's Install, given `installs i`. */
 export const INSTALL_JSON = `json_build_object(
@@ -13,10 +14,13 @@ export const INSTALL_JSON = `json_build_object(
   'scheduledDate', i.scheduled_date, 'status', i.status, 'templateVersion', i.template_version,
   'reviewComment', i.review_comment, 'reviewedAt', format_instant(i.reviewed_at),
   'revision', i.revision,
+  'cancellation', CASE WHEN i.cancelled_at IS NOT NULL THEN
+    json_build_object('reason', i.cancellation_reason, 'at', format_instant(i.cancelled_at)) END,
   'site', (
     SELECT json_build_object('id', s.id, 'name', s.name, 'addressLine', s.address_line,
       'city', s.city, 'contactName', s.contact_name, 'contactPhone', s.contact_phone,
-      'accessNotes', s.access_notes)
+      'accessNotes', s.access_notes, 'storeNumber', s.store_number, 'state', s.state,
+      'postalCode', s.postal_code)
     FROM sites s WHERE s.id = i.site_id),
   'deviceCount', (SELECT count(*) FROM devices WHERE install_id = i.id AND removed_at IS NULL),
   'flagCount', (
@@ -52,16 +56,23 @@ export async function incrementRevision(client, installId) {
   return rows[0].revision;
 }
 
-/** Lists the technician's installs. An approved one leaves the list some days after its review. */
-export async function listAssignedInstalls(client, technicianId) {
+/** Lists the technician's installs. An approved or cancelled one leaves the list after some days. */
+export async function listAssignedInstalls(client, technicianId, includeCancelled = false) {
   const { rows } = await client.query(
     `SELECT ${INSTALL_JSON} AS install
      FROM installs i
      WHERE i.technician_id = $1
        AND (i.status = ANY ($2)
          OR i.status = $3 AND i.reviewed_at > now() - make_interval(days => $4))
+       AND (i.cancelled_at IS NULL OR $5 AND i.cancelled_at > now() - make_interval(days => $4))
      ORDER BY i.scheduled_date, i.id`,
-    [technicianId, ACTIVE_STATUSES, INSTALL_STATUS.APPROVED, APPROVED_INSTALL_LISTING_DAYS],
+    [
+      technicianId,
+      ACTIVE_STATUSES,
+      INSTALL_STATUS.APPROVED,
+      CLOSED_INSTALL_LISTING_DAYS,
+      includeCancelled,
+    ],
   );
   return rows.map(({ install }) => install);
 }

@@ -1,8 +1,10 @@
 export async function insertInstalls(client, installs, templateVersion) {
   await client.query(
-    `INSERT INTO installs (id, site_id, technician_id, scheduled_date, import_key, template_version)
+    `INSERT INTO installs (id, site_id, technician_id, scheduled_date, import_key, follow_up_of_id,
+       template_version)
      SELECT install.*, $2 FROM json_to_recordset($1) AS install (
-       id uuid, "siteId" uuid, "technicianId" uuid, "scheduledDate" date, "importKey" text)`,
+       id uuid, "siteId" uuid, "technicianId" uuid, "scheduledDate" date, "importKey" text,
+       "followUpOfId" uuid)`,
     [JSON.stringify(installs), templateVersion],
   );
 }
@@ -20,7 +22,7 @@ export async function linkImportKeys(client, links) {
 export async function updateTechnician(client, installId, technicianId) {
   await client.query(
     `UPDATE installs SET technician_id = $2, last_contact_at = NULL,
-       former_technician_ids = array_remove(former_technician_ids, $2) || technician_id
+       former_technician_ids = array_remove(array_remove(former_technician_ids, $2) || technician_id, NULL)
      WHERE id = $1`,
     [installId, technicianId],
   );
@@ -31,4 +33,14 @@ export async function updateScheduledDate(client, installId, scheduledDate) {
     installId,
     scheduledDate,
   ]);
+}
+
+/** Cancels the install. A `reason` of null undoes the cancellation. */
+export async function updateCancellation(client, installId, reason) {
+  await client.query(
+    `UPDATE installs
+     SET cancellation_reason = $2::text, cancelled_at = CASE WHEN $2 IS NOT NULL THEN now() END
+     WHERE id = $1`,
+    [installId, reason],
+  );
 }

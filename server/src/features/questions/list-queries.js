@@ -3,7 +3,8 @@ import {
   selectPage,
   toSearchPattern,
 } from '../../infrastructure/database/pagination.js';
-import { SITE_MATCHES_SEARCH } from '../sites/queries.js';
+import { createParameters } from '../../infrastructure/database/parameters.js';
+import { searchSites } from '../sites/search.js';
 
 const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", questions.kind,
   questions.account_id AS "accountId", questions.device_id AS "deviceId",
@@ -15,24 +16,24 @@ const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", que
   (SELECT json_build_object('label', label, 'isRemoved', removed_at IS NOT NULL) FROM devices
    WHERE install_id = questions.install_id AND id = questions.device_id) AS device`;
 
-const SEARCH_CONDITIONS = [
-  matchesSearch('questions.text'),
-  `questions.install_id IN (
-    SELECT installs.id FROM installs JOIN sites ON sites.id = installs.site_id
-    WHERE ${SITE_MATCHES_SEARCH})`,
-];
-
 /** Lists open questions oldest first, or replied ones newest first. */
-export function listEscalatedQuestions(client, { search, status, ...position }) {
+export async function listEscalatedQuestions(client, { search, status, ...position }) {
+  const parameters = createParameters();
+  const { getCondition } = await searchSites(client, search);
+  const hasStatus = `escalated AND questions.status = ${parameters.add(status)}`;
+  const searchConditions = search
+    ? [
+        matchesSearch('questions.text', parameters.add(toSearchPattern(search))),
+        `questions.install_id IN (SELECT id FROM installs WHERE ${getCondition('site_id', parameters)})`,
+      ]
+    : ['true'];
   return selectPage(
     client,
     {
       columns: QUESTION_COLUMNS,
       from: 'questions',
-      where: (search ? SEARCH_CONDITIONS : ['$1::text IS NULL']).map(
-        (condition) => `escalated AND questions.status = $2 AND ${condition}`,
-      ),
-      values: [toSearchPattern(search), status],
+      where: searchConditions.map((condition) => `${hasStatus} AND ${condition}`),
+      values: parameters.values,
       sortKeys: ['questions.created_at', 'questions.install_id', 'questions.id'],
       isDescending: status === 'replied',
     },

@@ -2,7 +2,7 @@ export async function findAccountName(client, accountId) {
   const { rows } = await client.query('SELECT display_name FROM accounts WHERE id = $1', [
     accountId,
   ]);
-  return rows[0].display_name;
+  return rows[0]?.display_name ?? null;
 }
 
 export async function listRemovedDevices(client, installId) {

@@ -1,5 +1,6 @@
 import { groupByEquipmentType } from '../../../domain/equipment.js';
 import { isInstallApproved } from '../../../domain/install-status.js';
+import { formatAddress } from '../../../domain/site.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../../infrastructure/labels.js';
 import { formatDate, formatInstant, formatStepValue } from './format.js';
 import {
@@ -55,7 +56,7 @@ export function createSiteBlocks(document, report) {
   const { site } = install;
   const facts = [
     { label: 'Install date', text: formatDate(install.scheduledDate) },
-    { label: 'Technician', text: technicianName },
+    { label: 'Technician', text: technicianName ?? 'Unassigned' },
     {
       label: 'Site contact',
       text: [site.contactName, site.contactPhone].filter(Boolean).join('\n'),
@@ -65,7 +66,12 @@ export function createSiteBlocks(document, report) {
   return [
     createParagraph(document, [
       { text: site.name, style: TEXT_STYLES.title },
-      { text: `${site.addressLine}, ${site.city}`, style: { ...TEXT_STYLES.muted, size: 11 } },
+      {
+        text: [site.storeNumber && `Store ${site.storeNumber}`, formatAddress(site)]
+          .filter(Boolean)
+          .join(' · '),
+        style: { ...TEXT_STYLES.muted, size: 11 },
+      },
     ]),
     createSpacer(4),
     ...createFactRows(document, facts, facts.length),

@@ -6,7 +6,7 @@ import {
   isReviewDecided,
 } from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
-import { assertStatus } from '../installs/access.js';
+import { assertPlannable, assertStatus } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
 import { markInstallReviewed } from '../installs/queries.js';
 import { changeInstall } from '../installs/write.js';
@@ -84,7 +84,7 @@ export function flagStep(context, { deviceId, stepId, comment, ...target }) {
   const { installId, actorId } = target;
   const flag = { deviceId, stepId, comment };
   return changeInstall(context, target, async (client, install) => {
-    assertStatus(install, canSendAdvice, 'send advice');
+    assertPlannable(install, canSendAdvice, 'send advice');
     const evaluation = evaluateInstall(await getBundle(client, installId));
     const deviceEvaluation = requireFlaggedDevice(evaluation, flag);
     if (!canAdviseOnDevice(install.status, deviceEvaluation)) {

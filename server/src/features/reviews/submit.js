@@ -3,6 +3,7 @@ import { INSTALL_STATUS, isInstallOpen } from '../../../domain/install-status.js
 import { findSubmitBlockers } from '../../../domain/submit.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
+import { assertNotCancelled } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { markInstallSubmitted } from '../installs/queries.js';
@@ -34,6 +35,7 @@ export async function submitInstall(context, requestContext, uploads) {
     if (write.isReplay || !isInstallOpen(install.status)) {
       return { status: install.status, reviewComment: install.reviewComment };
     }
+    assertNotCancelled(install);
     await assertSubmittable(client, installId, uploads);
     await write.markEdited();
     await markInstallSubmitted(client, installId);

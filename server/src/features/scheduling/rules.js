@@ -1,6 +1,26 @@
+import { addYears } from 'date-fns/addYears';
+import { isWithinInterval } from 'date-fns/isWithinInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
 import { isInstallStarted } from '../../../domain/install-status.js';
+import { AppError } from '../../infrastructure/errors.js';
 
 /** Returns whether a phone has downloaded the install, and so may have edits that the server lacks. */
-export function mayHaveUnsyncedEdits({ status, lastContactAt }) {
-  return isInstallStarted(status) || lastContactAt !== null;
+export function mayHaveUnsyncedEdits({ status, technicianId, lastContactAt }) {
+  return technicianId !== null && (isInstallStarted(status) || lastContactAt !== null);
+}
+
+/**
+ * Rejects a date that is far from both today and the install's present date, which is most likely a
+ * mistyped year. Dates are `YYYY-MM-DD`.
+ */
+export function assertPlausibleDate(date, presentDate) {
+  const referenceDates = [new Date(), ...(presentDate ? [parseISO(presentDate)] : [])];
+  const isPlausible = referenceDates.some((reference) =>
+    isWithinInterval(parseISO(date), {
+      start: subMonths(reference, 6),
+      end: addYears(reference, 3),
+    }),
+  );
+  if (!isPlausible) throw new AppError('date_out_of_range');
 }

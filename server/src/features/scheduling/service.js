@@ -1,37 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { canChangeAssignment, canChangeDevices } from '../../../domain/install-status.js';
+import { canChangeDevices } from '../../../domain/install-status.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
-import { listActiveTechnicians } from '../accounts/list-queries.js';
+import { assertUnchanged } from '../../infrastructure/stale-edits.js';
+import { getTechnicianNames } from '../accounts/list-queries.js';
 import { recordAuditEvents } from '../audit/queries.js';
 import { countDevices, insertPlannedDevices } from '../devices/queries.js';
-import { assertStatus } from '../installs/access.js';
+import { assertPlannable } from '../installs/access.js';
+import { listInstallIds } from '../installs/list-queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { findInstall } from '../installs/queries.js';
-import {
-  insertInstalls,
-  updateScheduledDate,
-  updateTechnician,
-} from '../installs/schedule-queries.js';
+import { insertInstalls } from '../installs/schedule-queries.js';
 import { changeInstall } from '../installs/write.js';
 import { lockSite } from '../sites/queries.js';
 import { findLatestTemplate } from '../templates/queries.js';
+import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
+import { assertPlausibleDate } from './rules.js';
 
 /**
- * @typedef {{ id?: string, siteId: string, technicianId: string, scheduledDate: string,
- *   importKey?: string, devices: { equipmentType: string, label: string }[] }} InstallPlan
+ * @typedef {{ id?: string, siteId: string, technicianId: string | null, scheduledDate: string,
+ *   importKey?: string, followUpOfId?: string,
+ *   devices: { equipmentType: string, label: string }[] }} InstallPlan
  */
-
-/** Returns a function from an account id to its name, which throws unless it is an active technician. */
-async function loadTechnicianNames(client) {
-  const technicians = await listActiveTechnicians(client);
-  const namesById = new Map(technicians.map(({ id, displayName }) => [id, displayName]));
-  return (technicianId) => {
-    if (!namesById.has(technicianId)) throw new AppError('technician_unavailable');
-    return namesById.get(technicianId);
-  };
-}
 
 function assertDeviceCount(deviceCount) {
   if (deviceCount > LIMITS.devicesPerInstall) {
@@ -47,7 +38,10 @@ function assertDeviceCount(deviceCount) {
  */
 export async function createInstalls(client, plans, actorId) {
   plans.forEach(({ devices }) => assertDeviceCount(devices.length));
-  const getTechnicianName = await loadTechnicianNames(client);
+  const namesById = await getTechnicianNames(
+    client,
+    plans.map(({ technicianId }) => technicianId),
+  );
   const installs = plans.map(({ id = randomUUID(), devices, ...plan }) => ({
     ...plan,
     id,
@@ -58,10 +52,10 @@ export async function createInstalls(client, plans, actorId) {
     })),
   }));
   const events = installs.map(({ id: installId, technicianId }) => ({
-    type: 'assigned',
+    type: technicianId ? 'assigned' : 'created',
     installId,
     actorId,
-    detail: { text: getTechnicianName(technicianId) },
+    detail: { text: namesById.get(technicianId) },
   }));
   const template = await findLatestTemplate(client);
   if (!template) throw new AppError('template_missing');
@@ -81,41 +75,54 @@ export async function createInstall(client, { actorId, ...plan }) {
 /**
  * Runs `createInstall` in its own transaction, and notifies the technician. A plan whose `id`
  * already exists is a repeated request, and creates nothing.
+ * @param {InstallPlan & { actorId: string, isDuplicateConfirmed?: boolean }} request
  * @returns {Promise<{ id: string }>}
  */
-export async function assignInstall(context, plan) {
+export async function assignInstall(context, { isDuplicateConfirmed, ...plan }) {
+  assertPlausibleDate(plan.scheduledDate);
   const { id } = await withTransaction(context.pool, async (client) => {
     requireRecord(await lockSite(client, plan.siteId));
-    return (await findInstall(client, plan.id)) ?? createInstall(client, plan);
+    const existingInstall = await findInstall(client, plan.id);
+    if (existingInstall) return existingInstall;
+
+    const activeIds = await listInstallIds(client, { view: 'active', siteId: plan.siteId }, 1);
+    // Created first, so that an error in the plan is reported before the question is asked.
+    const install = await createInstall(client, plan);
+    if (activeIds.length > 0 && !isDuplicateConfirmed) throw new AppError('site_has_open_install');
+    return install;
   });
   await publishInstallStatus(context, id);
   return { id };
 }
 
-export function rescheduleInstall(context, { scheduledDate, ...target }) {
-  return changeInstall(context, target, async (client, install) => {
-    assertStatus(install, canChangeAssignment, 'reschedule it');
-    if (install.scheduledDate === scheduledDate) return null;
-    await updateScheduledDate(client, install.id, scheduledDate);
-    return { type: 'rescheduled', detail: { text: scheduledDate, from: install.scheduledDate } };
+/** @returns {Promise<boolean>} whether the date changed */
+export function rescheduleInstall(context, { scheduledDate, shownValues, ...target }) {
+  return changeInstall(context, target, (client, install) => {
+    assertUnchanged(install, { scheduledDate }, shownValues);
+    assertPlausibleDate(scheduledDate, install.scheduledDate);
+    return changeDate(scheduledDate)(client, install);
   });
 }
 
-/** Changes the assignee. The answers and media that the server has are kept. */
-export function reassignInstall(context, { technicianId, ...target }) {
-  return changeInstall(context, target, async (client, install) => {
-    assertStatus(install, canChangeAssignment, 'reassign it');
-    if (install.technicianId === technicianId) return null;
-    const getTechnicianName = await loadTechnicianNames(client);
-    const detail = { text: getTechnicianName(technicianId), from: install.technicianId };
-    await updateTechnician(client, install.id, technicianId);
-    return { type: 'reassigned', detail };
+/** @returns {Promise<boolean>} whether the assignee changed */
+export function reassignInstall(context, { technicianId, shownValues, ...target }) {
+  return changeInstall(context, target, (client, install) => {
+    assertUnchanged(install, { technicianId }, shownValues);
+    return changeTechnician(technicianId)(client, install);
   });
+}
+
+export function cancelInstall(context, { reason, ...target }) {
+  return changeInstall(context, target, addCancellation(reason));
+}
+
+export function undoCancellation(context, target) {
+  return changeInstall(context, target, removeCancellation());
 }
 
 export function addPlannedDevice(context, { equipmentType, label, ...target }) {
   return changeInstall(context, target, async (client, install) => {
-    assertStatus(install, canChangeDevices, 'add a device');
+    assertPlannable(install, canChangeDevices, 'add a device');
     assertDeviceCount((await countDevices(client, install.id)) + 1);
     await insertPlannedDevices(client, [{ id: install.id, devices: [{ equipmentType, label }] }]);
     return { type: 'device_added', detail: { text: label } };

@@ -1,22 +1,31 @@
+import { isDeepStrictEqual } from 'node:util';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
+import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { incrementRevision } from '../installs/queries.js';
-import { listInstallIdsOfSite, updateSiteRow } from '../sites/queries.js';
+import { listInstallIdsOfSite, lockSite, updateSiteRow } from '../sites/queries.js';
 import { assertAddressUnused } from '../sites/service.js';
 
-/** Every bundle embeds its site, so each install of the site gets a new revision. */
-export async function updateSite(context, { siteId, actorId, ...fields }) {
+/**
+ * Saves a site. Every bundle embeds its site, so each install of the site gets a new revision.
+ * @returns {Promise<boolean>} whether a field changed
+ */
+export async function updateSite(context, { siteId, actorId, shownValues, ...fields }) {
   const installIds = await withTransaction(context.pool, async (client) => {
     await assertAddressUnused(client, fields, siteId);
-    const site = requireRecord(await updateSiteRow(client, siteId, fields));
-    const detail = { text: site.name, siteId };
-    await recordAuditEvent(client, { type: 'site_updated', actorId, detail });
+    const site = requireRecord(await lockSite(client, siteId));
+    assertUnchanged(site, fields, shownValues);
+    if (isDeepStrictEqual({ ...site, ...fields }, site)) return null;
 
+    await updateSiteRow(client, siteId, fields);
+    const detail = { text: fields.name, siteId };
+    await recordAuditEvent(client, { type: 'site_updated', actorId, detail });
     const affectedIds = await listInstallIdsOfSite(client, siteId);
     for (const installId of affectedIds) await incrementRevision(client, installId);
     return affectedIds;
   });
-  for (const installId of installIds) await publishInstallStatus(context, installId);
+  for (const installId of installIds ?? []) await publishInstallStatus(context, installId);
+  return installIds !== null;
 }

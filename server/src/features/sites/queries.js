@@ -1,31 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
 import { acquireAdvisoryLock } from '../../infrastructure/database/transaction.js';
 
-const SITE_COLUMNS = `id, name, address_line AS "addressLine", city, contact_name AS "contactName",
-  contact_phone AS "contactPhone", access_notes AS "accessNotes"`;
-
-/** The condition that `sites` matches the search pattern in `$1`, or that there is none. */
-export const SITE_MATCHES_SEARCH = `($1::text IS NULL
-  OR sites.name ILIKE $1 OR sites.address_line ILIKE $1 OR sites.city ILIKE $1)`;
-
-function toSiteValues({ name, addressLine, city, contactName, contactPhone, accessNotes }) {
-  return [name, addressLine, city, contactName, contactPhone, accessNotes];
-}
-
-export function listSites(client, { search, ...position }) {
-  return selectPage(
-    client,
-    {
-      columns: SITE_COLUMNS,
-      from: 'sites',
-      where: SITE_MATCHES_SEARCH,
-      values: [toSearchPattern(search)],
-      sortKeys: ['name', 'id'],
-    },
-    position,
-  );
-}
+export const SITE_COLUMNS = `id, name, address_line AS "addressLine", city, contact_name AS "contactName",
+  contact_phone AS "contactPhone", access_notes AS "accessNotes", store_number AS "storeNumber",
+  state, postal_code AS "postalCode"`;
 
 export async function findSite(client, siteId) {
   const { rows } = await client.query(`SELECT ${SITE_COLUMNS} FROM sites WHERE id = $1`, [siteId]);
@@ -58,9 +36,11 @@ export async function findSiteIdByAddress(client, { name, addressLine, city }) {
 
 export async function insertSites(client, sites) {
   const { rows } = await client.query(
-    `INSERT INTO sites (id, name, address_line, city, contact_name, contact_phone, access_notes)
+    `INSERT INTO sites (id, name, address_line, city, contact_name, contact_phone, access_notes,
+       store_number, state, postal_code)
      SELECT * FROM json_to_recordset($1) AS site (id uuid, name text, "addressLine" text,
-       city text, "contactName" text, "contactPhone" text, "accessNotes" text)
+       city text, "contactName" text, "contactPhone" text, "accessNotes" text,
+       "storeNumber" text, state text, "postalCode" text)
      RETURNING ${SITE_COLUMNS}`,
     [JSON.stringify(sites)],
   );
@@ -72,15 +52,24 @@ export async function insertSite(client, fields) {
   return site;
 }
 
-/** @returns {Promise<object | null>} `null` when the site does not exist */
 export async function updateSiteRow(client, siteId, site) {
-  const { rows } = await client.query(
-    `UPDATE sites SET name = $1, address_line = $2, city = $3, contact_name = $4,
-       contact_phone = $5, access_notes = $6
-     WHERE id = $7 RETURNING ${SITE_COLUMNS}`,
-    [...toSiteValues(site), siteId],
+  await client.query(
+    `UPDATE sites SET name = $2, address_line = $3, city = $4, contact_name = $5, contact_phone = $6,
+       access_notes = $7, store_number = $8, state = $9, postal_code = $10
+     WHERE id = $1`,
+    [
+      siteId,
+      site.name,
+      site.addressLine,
+      site.city,
+      site.contactName,
+      site.contactPhone,
+      site.accessNotes,
+      site.storeNumber,
+      site.state,
+      site.postalCode,
+    ],
   );
-  return rows[0] ?? null;
 }
 
 export async function listInstallIdsOfSite(client, siteId) {

@@ -2,7 +2,7 @@ import { normalizeText } from '../../../domain/text.js';
 
 export const PAGE_SIZE = 25;
 
-const TRIGRAM_LENGTH = 3;
+export const TRIGRAM_LENGTH = 3;
 
 /** Escapes the wildcards of `text`, so that LIKE matches it literally. */
 export function escapeLikePattern(text) {
@@ -20,8 +20,8 @@ export function toSearchPattern(search) {
 }
 
 /** Returns SQL that matches `column` against the pattern in `$1`, ignoring case and accents. */
-export function matchesSearch(column) {
-  return `normalize_text(${column}) LIKE normalize_text($1)`;
+export function matchesSearch(column, parameter = '$1') {
+  return `normalize_text(${column}) LIKE normalize_text(${parameter})`;
 }
 
 /**

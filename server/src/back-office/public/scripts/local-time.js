@@ -11,4 +11,8 @@ export function localizeTimes() {
   for (const element of document.querySelectorAll('time')) {
     element.textContent = TIME_FORMAT.format(new Date(element.dateTime));
   }
+  // The session keeps the zone, so that "today" in lists is the user's day.
+  for (const input of document.querySelectorAll('[data-time-zone]')) {
+    input.value = TIME_FORMAT.resolvedOptions().timeZone;
+  }
 }

@@ -1,0 +1,51 @@
+-- Up Migration
+
+ALTER TABLE accounts ADD COLUMN firm text;
+
+ALTER TABLE sites
+  ADD COLUMN store_number text,
+  ADD COLUMN state text,
+  ADD COLUMN postal_code text;
+
+-- The searchable fields, each after a line break. The length limit keeps it within an index entry.
+ALTER TABLE sites ADD COLUMN search_text text NOT NULL GENERATED ALWAYS AS (left(
+  E'\n' || normalize_text(name) || E'\n' || normalize_text(coalesce(store_number, '')) ||
+  E'\n' || normalize_text(address_line) || E'\n' || normalize_text(city) ||
+  E'\n' || normalize_text(coalesce(state, '')) || E'\n' || normalize_text(coalesce(postal_code, '')),
+  600)) STORED;
+DROP INDEX sites_name_address_line_city_idx;
+CREATE INDEX sites_search_trigram_idx ON sites USING gin (search_text gin_trgm_ops);
+CREATE INDEX sites_search_scan_idx ON sites (id) INCLUDE (search_text);
+
+ALTER TABLE installs
+  ALTER COLUMN technician_id DROP NOT NULL,
+  ADD COLUMN follow_up_of_id uuid REFERENCES installs,
+  ADD COLUMN cancelled_at timestamptz,
+  ADD COLUMN cancellation_reason text,
+  ADD CHECK ((cancelled_at IS NULL) = (cancellation_reason IS NULL));
+CREATE INDEX ON installs (follow_up_of_id) WHERE follow_up_of_id IS NOT NULL;
+CREATE INDEX installs_due_idx ON installs (scheduled_date, id) INCLUDE (status, technician_id, site_id)
+  WHERE cancelled_at IS NULL AND status IN ('assigned', 'in_progress', 'returned');
+CREATE INDEX installs_cancelled_idx ON installs (scheduled_date, id) WHERE cancelled_at IS NOT NULL;
+
+CREATE INDEX reviews_time_idx ON reviews (created_at, id);
+CREATE INDEX flags_review_idx ON flags (review_id) WHERE review_id IS NOT NULL;
+CREATE INDEX audit_events_type_idx ON audit_events (type, created_at, id);
+CREATE INDEX audit_events_actor_idx ON audit_events (actor_id, created_at, id);
+
+-- Down Migration
+
+DROP INDEX reviews_time_idx, flags_review_idx, audit_events_type_idx, audit_events_actor_idx;
+
+-- This fails while an install is unassigned: assign each one first.
+ALTER TABLE installs
+  ALTER COLUMN technician_id SET NOT NULL,
+  DROP COLUMN follow_up_of_id,
+  DROP COLUMN cancelled_at,
+  DROP COLUMN cancellation_reason;
+
+ALTER TABLE sites DROP COLUMN search_text;
+ALTER TABLE sites DROP COLUMN store_number, DROP COLUMN state, DROP COLUMN postal_code;
+CREATE INDEX ON sites USING gin (name gin_trgm_ops, address_line gin_trgm_ops, city gin_trgm_ops);
+
+ALTER TABLE accounts DROP COLUMN firm;
