@@ -54,6 +54,11 @@ async function openSettings() {
   }
 }
 
+/** Stands in for the share sheet. */
+async function shareText(text) {
+  window.open(URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' })));
+}
+
 /** Creates the preview's adapters: the phone's own where its library runs in a browser. */
 export function createBrowserAdapters() {
   return {
@@ -69,7 +74,7 @@ export function createBrowserAdapters() {
     imageResizer: { resizePhoto: writeResizedPhoto },
     signaturePad,
     haptics: createFakeHaptics(),
-    system: { ...system, openSettings },
+    system: { ...system, openSettings, shareText },
     clock,
     createId: randomUUID,
   };

@@ -31,12 +31,18 @@ export function createFakeHaptics() {
 
 export function createFakeSystem({ languageCode = 'en' } = {}) {
   const openedTargets = [];
+  const sharedTexts = [];
   return {
     openedTargets,
+    sharedTexts,
     appVersion: '1.0.0',
+    platformName: 'fake',
     getLanguageCode: () => languageCode,
     async openSettings() {
       openedTargets.push('settings');
+    },
+    async shareText(text) {
+      sharedTexts.push(text);
     },
     async openDialer(phoneNumber) {
       openedTargets.push(`tel:${phoneNumber}`);

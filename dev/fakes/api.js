@@ -1,3 +1,4 @@
+import { getMediaKey } from '@domain/media-key.js';
 import { writeSession } from '@repositories/storage/settings.js';
 import { createOfflineError } from '@services/api/errors.js';
 
@@ -35,7 +36,7 @@ export function storeFakeSession({ keyValueStorage }, technician = FAKE_TECHNICI
  * @param {(request: object) => object} [options.answerQuestion] returns the assistant's
  *   `{ answer, citations, passages }`; by default it has no answer
  * @param {(key: string) => string} [options.getGuideImageBase64]
- * @param {(remoteKey: string) => string} [options.getMediaUri]
+ * @param {(remoteKey: string) => string} [options.getMediaUri] returns a `data:` URI
  */
 export function createFakeApi({
   adapters: { connectivity, files, clock },
@@ -106,7 +107,8 @@ export function createFakeApi({
       );
     },
     downloadGuideImage: ({ key, path }) => files.writeBase64(path, getGuideImageBase64(key)),
-    downloadMedia: ({ path }) => files.writeBase64(path, SAMPLE_SIGNATURE.base64Png),
+    downloadMedia: ({ installId, mediaId, path }) =>
+      files.importFile(getMediaUri(getMediaKey(installId, mediaId)), path),
     getQuestions: () => ({ questions: server.questions }),
     escalateQuestion: (request) => ({ question: saveQuestion(request) }),
     askAssistant(request) {

@@ -3,7 +3,7 @@ import { evaluateInstall } from '@domain/evaluation.js';
 import { getNextStatus, isInstallOpen } from '@domain/install-status.js';
 import { getMediaKey } from '@domain/media-key.js';
 import { findDeviceStep } from '@domain/steps.js';
-import { findSubmitBlockers } from '@domain/submit.js';
+import { findSubmitBlockers, isSubmitOutdated } from '@domain/submit.js';
 import * as guards from '@domain/write-guards.js';
 import { ApiError } from '@services/api/errors.js';
 
@@ -12,7 +12,9 @@ const ERROR_STATUSES = {
   device_not_found: 404,
   device_not_deletable: 409,
   install_read_only: 409,
+  signature_name_locked: 409,
   step_not_editable: 409,
+  submit_outdated: 409,
 };
 
 /** Creates the error that the real client rejects with when the API answers 4xx. */
@@ -121,6 +123,8 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
     uploadSignature(bundle, { installId, mediaId: id, ...fields }) {
       throwIfError(guards.findInstallWriteError(bundle.install));
       const { managerName, signedAt, updatedAt, readBack } = fields;
+      const stored = bundle.signature?.id === id ? bundle.signature : null;
+      throwIfError(guards.findSignatureNameError(stored, managerName));
       const remoteKey = getMediaKey(installId, id);
       bundle.signature = { id, installId, managerName, remoteKey, signedAt, updatedAt, readBack };
       markEdited(bundle);
@@ -141,9 +145,12 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
       }
     },
 
-    submitInstall(bundle, { installId }) {
+    submitInstall(bundle, { installId, reviewedAt }) {
       const { install, signature } = bundle;
       if (isInstallOpen(install.status)) {
+        if (isSubmitOutdated(install, reviewedAt)) {
+          throwIfError({ code: 'submit_outdated', details: { reviewedAt: install.reviewedAt } });
+        }
         const blockers = findSubmitBlockers({ evaluation: evaluateInstall(bundle), signature });
         if (blockers.length > 0) {
           throwIfError({ code: 'submit_conditions_unmet', details: { blockers } });

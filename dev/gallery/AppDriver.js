@@ -89,8 +89,6 @@ export class AppDriver {
       ...launchOptions,
     });
     Object.assign(this, app);
-    app.api.downloadMedia = ({ path }) =>
-      app.adapters.files.writeBase64(path, this.content.signatureBase64);
     for (const name of downloadedNames) {
       await this.dispatch(downloadInstall({ installId: this.bundles[name].install.id }));
     }

@@ -5,6 +5,22 @@ export function isManagerNameValid(managerName) {
   return length >= LIMITS.managerNameMinLength && length <= LIMITS.managerNameMaxLength;
 }
 
+/** A signature takes its name once: before the manager signs, or the first time after. */
+export function isSignatureNamed(signature) {
+  return Boolean(signature) && isManagerNameValid(signature.managerName);
+}
+
+/**
+ * Returns whether the install was reviewed after the review that a submit follows.
+ * @param {{ reviewedAt: string | null }} install
+ * @param {string | null | undefined} followedReviewedAt null for a first submit; undefined when the
+ *   client does not say
+ */
+export function isSubmitOutdated({ reviewedAt }, followedReviewedAt) {
+  if (reviewedAt === null || followedReviewedAt === undefined) return false;
+  return followedReviewedAt === null || Date.parse(reviewedAt) > Date.parse(followedReviewedAt);
+}
+
 /**
  * Lists the submit conditions that are not met; an empty list allows the submission.
  * @param {object} input

@@ -11,6 +11,7 @@ import { isStepEditable } from './editing.js';
 import { canChangeDevices, isInstallOpen } from './install-status.js';
 import { LIMITS } from './limits.js';
 import { findDeviceStep } from './steps.js';
+import { isSignatureNamed } from './submit.js';
 
 function getLockedError(status) {
   return { code: isInstallOpen(status) ? 'step_not_editable' : 'install_read_only' };
@@ -23,6 +24,13 @@ function findLimitError(code, count, limit) {
 /** Checks a commissioning request, a signature or a submit. */
 export function findInstallWriteError({ status }) {
   return isInstallOpen(status) ? null : getLockedError(status);
+}
+
+/** @param {{ managerName: string } | null | undefined} signature the stored one with the same id */
+export function findSignatureNameError(signature, managerName) {
+  const isRenamed =
+    isSignatureNamed(signature) && signature.managerName.trim() !== managerName.trim();
+  return isRenamed ? { code: 'signature_name_locked' } : null;
 }
 
 export function findRenameDeviceError({ status }) {

@@ -1,11 +1,14 @@
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
+import { Platform, Share } from 'react-native';
 
 export const system = {
   appVersion: Constants.expoConfig?.version,
+  platformName: `${Platform.OS} ${Platform.Version}`,
   getLanguageCode: () => getLocales()[0].languageCode,
   openSettings: () => Linking.openSettings(),
+  shareText: (text) => Share.share({ message: text }),
 
   /** Dials the number before any extension (`x12`, `ext. 12`), without its punctuation. */
   openDialer(phoneNumber) {

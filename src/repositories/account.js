@@ -1,9 +1,11 @@
 import { createDatabase } from './storage/database.js';
 import { wrapStorageErrors } from './errors.js';
+import { readDocuments } from './storage/documents.js';
 import { removeExpiredUploads, removeOrphanedFiles } from './storage/mediaFiles.js';
 import { createAccountPaths } from './storage/paths.js';
 import { createOutboxItem, isUnsent } from './storage/records.js';
-import { putRow } from './storage/tables.js';
+import { getRows, putRow } from './storage/tables.js';
+import { moveUnreadableRows, recoverUnreadableRows } from './storage/unreadableRows.js';
 
 /**
  * What the repositories need to read and write one account's data.
@@ -26,9 +28,6 @@ export function createAccount({ accountId, keyValueStorage, getTables, onChange,
   };
 }
 
-const getRows = (changes, table) =>
-  changes.filter((change) => change.table === table).map(({ row }) => row);
-
 /** Gives an outbox item to every unsent record that a termination left without one. */
 function recoverOutboxItems(changes) {
   const itemIds = new Set(getRows(changes, 'outbox').map(({ id }) => id));
@@ -43,30 +42,25 @@ function listDocumentPaths(changes) {
   return [guidePath, ...bundlePaths].filter(Boolean);
 }
 
-/** Skips an unreadable document, which the next pull downloads again. */
-async function readDocuments({ files }, paths) {
-  const results = await Promise.allSettled(
-    paths.map(async (path) => ({ id: path, content: JSON.parse(await files.readText(path)) })),
-  );
-  return results
-    .filter(({ status }) => status === 'fulfilled')
-    .map(({ value }) => putRow('documents', value));
-}
-
 /**
  * Reads the account's stored data, without overwriting any of it.
  * @param {Account} account
  * @returns {Promise<import('./storage/tables.js').Change[]>} the changes that fill empty tables
  */
 export async function readAccountData(account) {
-  const changes = await account.database.readAllRows();
+  const storedChanges = await account.database.readAllRows();
+  const changes = [...storedChanges, ...(await recoverUnreadableRows(account, storedChanges))];
   const documents = await readDocuments(account, listDocumentPaths(changes));
   return [...changes, ...recoverOutboxItems(changes), ...documents];
 }
 
 /** Call after `readAccountData` and before any edit. A failure is retried at the next launch. */
 export function cleanUpAccountFiles(account) {
-  return Promise.allSettled([removeOrphanedFiles(account), removeExpiredUploads(account)]);
+  return Promise.allSettled([
+    moveUnreadableRows(account),
+    removeOrphanedFiles(account),
+    removeExpiredUploads(account),
+  ]);
 }
 
 /** Removes the rows first, so that none is left pointing at a missing file. */

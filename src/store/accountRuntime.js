@@ -1,4 +1,5 @@
 import { cleanUpAccountFiles, createAccount, readAccountData } from '@repositories/account.js';
+import { listNewUnreadableRows } from '@repositories/storage/unreadableRows.js';
 import { startSync } from '@sync/index.js';
 
 import { activityActions } from './slices/activitySlice.js';
@@ -32,6 +33,9 @@ export async function startAccountRuntime({ dispatch, getState }, dependencies, 
     onChange: (changes) => dispatch(rowsChanged(changes)),
   });
   dispatch(rowsChanged(await readAccountData(account)));
+  if (listNewUnreadableRows(getState().tables).length > 0) {
+    dispatch(activityActions.noticeAdded({ type: 'rows_unreadable' }));
+  }
   cleanUpAccountFiles(account);
 
   let isOpen = true;

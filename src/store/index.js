@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
+import { createDiagnosticLog } from './diagnosticLog.js';
 import activity from './slices/activitySlice.js';
 import preferences from './slices/preferencesSlice.js';
 import session from './slices/sessionSlice.js';
@@ -12,15 +13,16 @@ import tables from './slices/tablesSlice.js';
 export function createStore(dependencies) {
   /** What the thunks keep between calls: the launch in progress, and the open account. */
   const runtime = { launch: null, openAccount: null };
+  const diagnosticLog = createDiagnosticLog(dependencies.clock);
 
   return configureStore({
     reducer: { session, preferences, tables, activity },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...dependencies, runtime } },
+        thunk: { extraArgument: { ...dependencies, runtime, diagnosticLog } },
         // Both checks walk every downloaded bundle on every keystroke.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(diagnosticLog.middleware),
   });
 }

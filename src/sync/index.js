@@ -4,6 +4,7 @@ import { createOfflineError } from '@services/api/errors.js';
 
 import { createConnectionMonitor } from './connection.js';
 import { GUIDE_DOWNLOAD_ID } from './guideDownload.js';
+import { createImageDownloader } from './imageDownload.js';
 import { createOutboxRunner } from './outboxRunner.js';
 import { createPuller } from './pull.js';
 import { createTimer } from './timer.js';
@@ -28,6 +29,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
   const context = { account, api, connection, report };
   const outbox = createOutboxRunner(context, pullAfterDrain);
   const puller = createPuller(context);
+  const images = createImageDownloader(context);
   const typingTimer = createTimer(clock, outbox.sendReadyItems);
   const pullTimer = createTimer(clock, pullAll);
   const activePulls = new Set();
@@ -40,7 +42,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
   function handlePullFailure(error) {
     connection.reportError(error);
     if (error.code === 'storage_full') report.noticeAdded({ type: 'storage_full' });
-    report.pullFailed();
+    report.pullFailed(serializeError(error));
     pullTimer.start(PULL_RETRY_MS);
   }
 
@@ -49,6 +51,15 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     pullTimer.start(PULL_INTERVAL_MS);
     if (connection.isOnline()) socket.connect();
     await removeExpiredUploads(account);
+    startRequestedDownloads();
+    trackPull(images.downloadChangedImages());
+  }
+
+  /** A failure shows in the install's `download`, and the next pull tries again. */
+  function startRequestedDownloads() {
+    Object.values(account.database.getTables().installs)
+      .filter(({ isListed, isDownloadRequested }) => isListed && isDownloadRequested)
+      .forEach(({ id }) => trackPull(downloadInstall(id).catch(() => {})));
   }
 
   async function pullAll() {
@@ -115,6 +126,13 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     }
   }
 
+  function downloadInstall(installId) {
+    return runDownload(installId, async () => {
+      await puller.pullInstall(installId);
+      await images.downloadInstallImages(installId);
+    });
+  }
+
   const unsubscribers = [socket.subscribe(pullAll), appLifecycle.subscribe(handleLifecycleChange)];
 
   return {
@@ -123,7 +141,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     waitUntilIdle,
     sendNow: outbox.sendReadyItems,
     sendAfterTypingPause: () => typingTimer.start(TYPING_PAUSE_MS),
-    downloadInstall: (installId) => runDownload(installId, () => puller.pullInstall(installId)),
+    downloadInstall,
     downloadGuide: () => runDownload(GUIDE_DOWNLOAD_ID, () => puller.ensureGuide(null)),
 
     /** Starts every item that is not refused, if the server can be reached, and pulls. */

@@ -21,7 +21,7 @@ async function sendAnswers({ api }, items) {
   return new Map(results.map((result) => [result.itemId, { ...result, revision }]));
 }
 
-/** A name corrected on a signature whose file is not on this phone needs the server's file. */
+/** Naming a signature whose file is not on this phone needs the server's file. */
 async function sendSignature({ api, account }, item, uploadOptions) {
   const request = toRequest(item);
   if (!(await account.files.exists(request.path))) {
@@ -30,7 +30,10 @@ async function sendSignature({ api, account }, item, uploadOptions) {
       throw error;
     });
   }
-  return api.uploadSignature({ ...request, ...uploadOptions });
+  return api.uploadSignature({ ...request, ...uploadOptions }).catch((error) => {
+    if (error.code !== 'signature_name_locked') throw error;
+    return { error };
+  });
 }
 
 async function sendSubmit({ api, account }, item) {

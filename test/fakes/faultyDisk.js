@@ -1,6 +1,6 @@
 import { waitForever } from '../../dev/fakes/faults.js';
 import { createFakeFiles } from '../../dev/fakes/files.js';
-import { createFakeKeyValueStorage, createFakeSecureStorage } from '../../dev/fakes/storage.js';
+import { createFakeSecureStorage } from '../../dev/fakes/storage.js';
 
 const ANDROID_TOTAL_BYTES = 6 * 1024 * 1024;
 const ANDROID_ENTRY_BYTES = 2 * 1024 * 1024;
@@ -14,16 +14,16 @@ const countEntryBytes = ([key, value]) => 2 * Buffer.byteLength(key) + Buffer.by
 
 /**
  * Creates a phone's persistent storage, with the worst of both platforms: Android's default limits,
- * and iOS's multi-key writes that are not atomic. It outlives the processes that `mount` it.
+ * and iOS's multi-key writes, which are not atomic and stay in memory when they fail. It outlives
+ * the processes that `mount` it.
  */
 export function createFaultyDisk() {
-  const keyValueStorage = createFakeKeyValueStorage();
   const secureStorage = createFakeSecureStorage();
   const files = createFakeFiles();
   let usedBytes = 0;
 
   const disk = {
-    entries: keyValueStorage.entries,
+    entries: new Map(),
     contents: files.contents,
     /** Writes that need space fail once this many more have succeeded. */
     writesUntilFull: Infinity,
@@ -69,6 +69,28 @@ export function createFaultyDisk() {
       return waitForever();
     }
 
+    /** The changes of failed writes, by key, with null for a removal. */
+    const unwrittenValues = new Map();
+    const readValue = (key) =>
+      unwrittenValues.has(key) ? unwrittenValues.get(key) : (disk.entries.get(key) ?? null);
+    const storeEntry = ([key, value]) =>
+      value === null ? removeEntry(key) : setEntry([key, value]);
+
+    /**
+     * As RNCAsyncStorage.mm does, it changes the manifest in memory and then rewrites its file, which
+     * needs space even for a removal. The next successful write stores the changes of a failed one.
+     */
+    async function writeEntries(entries) {
+      if (entries.length === 0) return;
+      if (!appProcess.isTerminated && disk.writesUntilFull-- <= 0) {
+        entries.forEach(([key, value]) => unwrittenValues.set(key, value));
+        throw createFullError();
+      }
+      if (!appProcess.isTerminated) [...unwrittenValues].forEach(storeEntry);
+      unwrittenValues.clear();
+      for (const entry of entries) await write(() => storeEntry(entry));
+    }
+
     function writeFile(path, performWrite) {
       const writeHalf = async () => {
         await performWrite();
@@ -84,18 +106,16 @@ export function createFaultyDisk() {
 
     return {
       keyValueStorage: {
-        getAllKeys: keyValueStorage.getAllKeys,
+        async getAllKeys() {
+          const keys = new Set([...disk.entries.keys(), ...unwrittenValues.keys()]);
+          return [...keys].filter((key) => readValue(key) !== null);
+        },
         async getItems(keys) {
           if (disk.failingReadCount-- > 0) throw new Error('The database is locked');
-          return keyValueStorage.getItems(keys);
+          return keys.map((key) => [key, readValue(key)]);
         },
-        async setItems(pairs) {
-          if (!appProcess.isTerminated) assertSpace();
-          for (const pair of pairs) await write(() => setEntry(pair));
-        },
-        async removeItems(keys) {
-          for (const key of keys) await write(() => removeEntry(key));
-        },
+        setItems: writeEntries,
+        removeItems: (keys) => writeEntries(keys.map((key) => [key, null])),
       },
 
       secureStorage: {

@@ -198,9 +198,9 @@ describe("when the technician's other phone has edited too", () => {
     expect(visit.getNoticeTypes()).toEqual(['answer_superseded']);
   });
 
-  test('the name on its signature can be corrected here', async () => {
+  test('its unnamed signature can be named here', async () => {
     const visit = await startVisit(backend);
-    await visit.sign();
+    await visit.signWithoutName();
     await visit.waitForSync();
     const otherVisit = await startSecondPhone(backend, visit);
 
@@ -210,11 +210,13 @@ describe("when the technician's other phone has edited too", () => {
     expect((await visit.getServerBundle()).signature.managerName).toBe('Dana Ortiz-Lee');
   });
 
-  test('correcting the name on a signature that it has deleted fails with that reason', async () => {
+  test('naming a signature that it has deleted fails with that reason', async () => {
     const visit = await startVisit(backend);
-    await visit.sign();
+    await visit.signWithoutName();
     await visit.waitForSync();
     const otherVisit = await startSecondPhone(backend, visit);
+    const { imageUri } = otherVisit.phone.select(selectors.selectSignature, visit.installId);
+    otherVisit.phone.disk.contents.delete(imageUri);
     await visit.run(thunks.deleteSignature);
     await visit.waitForSync();
 

@@ -294,9 +294,9 @@ describe('photo retention', () => {
     expect(Buffer.from(await response.arrayBuffer()).toString('base64')).toBe(photo.base64);
   });
 
-  test('keeps the file of an old signature whose corrected name is unsent', async () => {
+  test('keeps the file of an old signature whose name is unsent', async () => {
     const visit = await startVisit(backend);
-    await visit.sign();
+    await visit.signWithoutName();
     await visit.waitForSync();
     await visit.phone.setOnline(false);
     await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });

@@ -97,6 +97,7 @@ async function commissionDevice(context, deviceId) {
 }
 
 async function typeManagerName(context) {
+  if (context.model.signature?.managerName) return;
   const managerName = context.createUniqueText();
   const isShown = () => select(context, selectors.selectManagerName) === managerName;
   const isSaved = await context.saveEdit(thunks.saveManagerName, { managerName }, isShown);

@@ -127,7 +127,10 @@ describe('the signature', () => {
   });
 
   test('takes a name that is typed after signing in one more upload', async () => {
-    const app = await launchCompletedApp();
+    const app = await launchSampleApp();
+    await app.run(thunks.saveSignature, SAMPLE_SIGNATURE);
+    await app.setOnline(true);
+    await app.setOnline(false);
 
     for (const managerName of ['A', 'Al']) await app.run(thunks.saveManagerName, { managerName });
 

@@ -4,6 +4,7 @@ import { createApi } from '@services/api/index.js';
 import { createStore } from '@store/index.js';
 import { launchApp } from '@store/thunks/index.js';
 
+import { createFakeSystem } from '../../dev/fakes/adapters.js';
 import { createManualClock } from '../../dev/fakes/clock.js';
 import { waitForever } from '../../dev/fakes/faults.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
@@ -44,6 +45,7 @@ export class TestPhone {
   disk = createFaultyDisk();
   network = createFaultyNetwork();
   clock = createManualClock(Date.now());
+  system = createFakeSystem();
   isOnline = true;
   /** The account that signs in on the browser's page. */
   accountId = null;
@@ -73,6 +75,7 @@ export class TestPhone {
       httpAdapter: createHttpAdapter(fetch),
       browserSignIn: { authorize: () => this.backend.authorize(this.accountId) },
       imageResizer: { resizePhoto: async ({ uri }) => ({ uri }) },
+      system: this.system,
       createId: () => crypto.randomUUID(),
     };
     return { ...adapters, ...this.overrideAdapters(adapters) };

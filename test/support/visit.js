@@ -51,9 +51,11 @@ export function createVisit({ backend, phone, technician, installId, deviceIds }
       return serial;
     },
 
+    signWithoutName: () => visit.run(thunks.saveSignature, { base64Png: createUniqueSignature() }),
+
     async sign() {
       await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz' });
-      await visit.run(thunks.saveSignature, { base64Png: createUniqueSignature() });
+      await visit.signWithoutName();
     },
 
     /** Meets every submit condition, and waits for the server to have it all. */

@@ -84,8 +84,12 @@ export function createPhone({ url, accessToken, installId, deviceId }) {
     downloadMedia: (mediaId) => send('get', getMediaPath(mediaId)),
     deleteMedia: (mediaId) => send('delete', getMediaPath(mediaId)),
 
-    submit: ({ itemId, photoIds = [], signatureId = randomUUID() } = {}) =>
-      send('post', `/installs/${installId}/submit`, itemId).send({ photoIds, signatureId }),
+    submit: ({ itemId, photoIds = [], signatureId = randomUUID(), ...fields } = {}) =>
+      send('post', `/installs/${installId}/submit`, itemId).send({
+        photoIds,
+        signatureId,
+        ...fields,
+      }),
 
     ask: (text, fields) =>
       send('post', '/assistant/ask').send({ questionId: randomUUID(), installId, text, ...fields }),

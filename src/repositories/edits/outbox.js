@@ -1,4 +1,5 @@
 import { serializeError } from '../errors.js';
+import { putDroppedItems } from '../storage/droppedItems.js';
 import { getFilePath, removeUnusedFiles } from '../storage/mediaFiles.js';
 import { findRecord, findSubmitRecord, getRecordRemovals, isUnsent } from '../storage/records.js';
 import {
@@ -33,15 +34,18 @@ export function recordFailedAttempt(account, items, { error, isRefused }) {
   );
 }
 
-/**
- * Makes items eligible to be sent again, with a new count of attempts.
- * @param {{ installId?: string, itemIds?: string[] }} filter an omitted field matches every item
- */
-export function resetOutboxItems(account, { installId, itemIds } = {}) {
+/** @param {{ installId?: string, itemIds?: string[] }} filter an omitted field matches every item */
+function listRejectedItems(tables, { installId, itemIds } = {}) {
+  const items = installId ? getOutboxItems(tables, installId) : listAllOutboxItems(tables);
+  return items.filter(({ id, isRefused }) => isRefused && (!itemIds || itemIds.includes(id)));
+}
+
+/** Makes rejected items eligible to be sent again. Their attempt counts stay. */
+export function requeueRejectedItems(account, filter) {
   return account.database.update((tables) =>
-    (installId ? getOutboxItems(tables, installId) : listAllOutboxItems(tables))
-      .filter((item) => item.attempts > 0 && (!itemIds || itemIds.includes(item.id)))
-      .map((item) => putRow('outbox', { ...item, attempts: 0, lastError: null, isRefused: false })),
+    listRejectedItems(tables, filter).map((item) =>
+      putRow('outbox', { ...item, isRefused: false }),
+    ),
   );
 }
 
@@ -73,11 +77,20 @@ export function discardOutboxItem(account, itemId) {
     }
 
     const records = [...findDependentRecords(tables, record), record];
-    await commit(getRecordRemovals(tables, item.installId, records));
-    // A signature that was only renamed shares its file with the uploaded copy.
+    await commit([
+      putDroppedItems(tables, records, 'discarded'),
+      ...getRecordRemovals(tables, item.installId, records),
+    ]);
+    // A signature that was named after its upload shares its file with the uploaded copy.
     const photoRecords = records.filter(({ kind }) => kind === 'photo');
     await removeUnusedFiles(account, photoRecords.map(getFilePath));
   });
+}
+
+export async function discardRejectedItems(account, filter) {
+  for (const { id } of listRejectedItems(account.database.getTables(), filter)) {
+    await discardOutboxItem(account, id);
+  }
 }
 
 /**

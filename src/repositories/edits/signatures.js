@@ -1,11 +1,15 @@
 import { LIMITS } from '@domain/limits.js';
 import { buildReadBack } from '@domain/read-back.js';
+import { isManagerNameValid, isSignatureNamed } from '@domain/submit.js';
+import { findSignatureNameError } from '@domain/write-guards.js';
 
 import { createCodedError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
+import { getSyncedChanges } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
-import { getEvaluation } from '../readModels/localEvaluation.js';
+import { canEditInstall, getEvaluation } from '../readModels/localEvaluation.js';
 import { getManagerName, getSignature } from '../readModels/localView.js';
+import { putDroppedItems } from '../storage/droppedItems.js';
 import { createFile, getUploadRemovals, removeUnusedFiles } from '../storage/mediaFiles.js';
 import {
   addMilliseconds,
@@ -55,8 +59,8 @@ export function saveSignature(account, { installId, base64Png }) {
   });
 }
 
-/** Saves a draft before signing. After signing, the signature is sent again with the new name. */
-export function saveManagerName(account, { installId, managerName }) {
+/** Saves the name as it is typed. Rejects another name for a signature that has one. */
+export function saveManagerNameDraft(account, { installId, managerName }) {
   return account.database.update((tables) => {
     assertInstallEditable(tables, installId);
     const limit = LIMITS.managerNameMaxLength;
@@ -67,8 +71,19 @@ export function saveManagerName(account, { installId, managerName }) {
     }
     if (managerName === getManagerName(tables, installId)) return [];
 
+    const error = findSignatureNameError(getSignature(tables, installId), managerName);
+    if (error) throw createCodedError(error.code, `The signature of install ${installId} is named`);
+    return [putManagerNameDraft(tables, installId, managerName)];
+  });
+}
+
+/** Gives a valid draft name to a signature that has none, and sends the signature again. */
+export function applyManagerNameDraft(account, { installId }) {
+  return account.database.update((tables) => {
+    if (!canEditInstall(tables, installId)) return [];
     const signature = getSignature(tables, installId);
-    if (!signature) return [putManagerNameDraft(tables, installId, managerName)];
+    const managerName = getManagerName(tables, installId);
+    if (!signature || isSignatureNamed(signature) || !isManagerNameValid(managerName)) return [];
     return getSignatureChanges(account, tables, installId, {
       mediaId: signature.id,
       managerName,
@@ -79,6 +94,12 @@ export function saveManagerName(account, { installId, managerName }) {
       bytes: 0,
     });
   });
+}
+
+/** Saves a complete name. */
+export async function saveManagerName(account, edit) {
+  await saveManagerNameDraft(account, edit);
+  await applyManagerNameDraft(account, edit);
 }
 
 /** Lists every signature that the server has or is about to get, oldest first. */
@@ -123,8 +144,15 @@ export function deleteSignature(account, { installId }) {
   });
 }
 
+/** The server's signature has another name. At revision 0, the record yields to the bundle. */
+function handleRejectedName(context) {
+  const dropped = putDroppedItems(context.tables, [context.item], 'name_rejected');
+  return { changes: [dropped, ...getSyncedChanges(context, { revision: 0 })] };
+}
+
 /** Also removes earlier unsent signatures, which are obsolete and would block a submit. */
 export function handleSignatureResponse(context, response) {
+  if (response.error) return handleRejectedName(context);
   const { tables, item } = context;
   const otherRecords = Object.values(
     getOwnerRows(tables.records, item.installId, INSTALL_OWNER_ID),

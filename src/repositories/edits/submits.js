@@ -10,10 +10,12 @@ import {
   RECORD_IDS,
 } from '../storage/records.js';
 import { mergeSummary } from '../storage/installs.js';
-import { putRow } from '../storage/tables.js';
+import { getBundle, putRow } from '../storage/tables.js';
+import { applyManagerNameDraft } from './signatures.js';
 
-/** Queues the submit, with the media that the server must have before it accepts. */
-export function submitInstall(account, { installId }) {
+/** Queues the submit, with the media that the server must have and the review that it follows. */
+export async function submitInstall(account, { installId }) {
+  await applyManagerNameDraft(account, { installId });
   return account.database.update((tables) => {
     if (findSubmitRecord(tables, installId)) return [];
     assertInstallEditable(tables, installId);
@@ -32,6 +34,7 @@ export function submitInstall(account, { installId }) {
       payload: {
         photoIds: photos.map(({ id }) => id),
         signatureId: getSignature(tables, installId).id,
+        reviewedAt: getBundle(tables, installId).install.reviewedAt,
       },
       createdAt: getNextTimestamp(tables, account.clock),
       isStarted: false,
@@ -65,15 +68,29 @@ export function markSubmitStarted(account, item) {
   });
 }
 
+/**
+ * Adds what `selectInstall` needs to tell when the error no longer applies: the review that it
+ * follows, and the bundle in which the phone could not see the cause.
+ */
+function createSubmitError(tables, install, error) {
+  const isCauseVisible = getSubmitBlockers(tables, install.id)?.length > 0;
+  return {
+    ...serializeError(error),
+    reviewedAt: error.details?.reviewedAt ?? install.summary.reviewedAt,
+    staleBundlePath: isCauseVisible ? null : install.bundlePath,
+  };
+}
+
 export function handleSubmitResponse(
   { tables, item, record },
   { error, status, reviewComment, revision },
 ) {
   const install = tables.installs[item.installId];
   const row = error
-    ? { ...install, submitError: serializeError(error) }
+    ? { ...install, submitError: createSubmitError(tables, install, error) }
     : mergeSummary(install, { ...install.summary, status, reviewComment, revision });
   return {
     changes: [putRow('installs', row), ...getRecordRemovals(tables, item.installId, [record])],
+    notice: Boolean(error) && { type: 'submit_rejected' },
   };
 }

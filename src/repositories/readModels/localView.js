@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { NOT_COMMISSIONED } from '@domain/commissioning.js';
 import { groupByDeviceId } from '@domain/evaluation.js';
 import { getMediaKey } from '@domain/media-key.js';
+import { isSignatureNamed } from '@domain/submit.js';
 
 import { isUnsent, RECORD_IDS } from '../storage/records.js';
 import {
@@ -181,5 +182,6 @@ export function getSignature(tables, installId) {
 /** The name is a draft until a signature stores it. */
 export function getManagerName(tables, installId) {
   const signature = getSignature(tables, installId);
-  return signature?.managerName ?? tables.installs[installId]?.managerNameDraft ?? '';
+  if (isSignatureNamed(signature)) return signature.managerName;
+  return tables.installs[installId]?.managerNameDraft ?? '';
 }

@@ -1,8 +1,19 @@
 import { wrapStorageErrors, createCodedError } from '../errors.js';
+import { writeWithRollback } from './rollback.js';
 import { GROUPED_TABLES, putRow, putValue } from './tables.js';
 
 /** Incrementing this needs a migration: every release must open the data of every earlier one. */
 const FORMAT_VERSION = 1;
+
+/** Returns null unless `text` is a JSON object. */
+export function parseStoredObject(text) {
+  try {
+    const value = JSON.parse(text);
+    return typeof value === 'object' ? value : null;
+  } catch {
+    return null;
+  }
+}
 
 /**
  * One account's rows in key-value storage, one key each. Writes run one at a time, and reach the
@@ -45,23 +56,32 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
     if (changes.length === 0) return;
     const outboxChanges = changes.filter(({ table }) => table === 'outbox');
     const rowChanges = changes.filter(({ table }) => table !== 'outbox' && table !== 'documents');
-    await wrapStorageErrors(async () => {
-      await writeRemovals(outboxChanges);
-      await writePuts(rowChanges);
-      await writeRemovals(rowChanges);
-    });
+    const keys = [...rowChanges, ...outboxChanges.filter(({ isRemoval }) => isRemoval)].map(getKey);
+    await wrapStorageErrors(() =>
+      writeWithRollback(keyValueStorage, keys, async () => {
+        await writeRemovals(outboxChanges);
+        await writePuts(rowChanges);
+        await writeRemovals(rowChanges);
+      }),
+    );
     await writePuts(outboxChanges).catch(() => {});
     onChange(changes);
   }
 
+  function parseEntry([key, text]) {
+    const id = key.slice(keyPrefix.length);
+    const [table] = id.split('/');
+    const row = parseStoredObject(text);
+    if (row && getKey({ table, row }) === key) return putRow(table, row);
+    const reason = text === null ? 'no value' : 'not a valid row';
+    return putRow('unreadableRows', { id, text, reason, isMoved: false });
+  }
+
   async function readChanges() {
-    const entries = await keyValueStorage.getItems(await listKeys());
-    return entries.map(([key, json]) => {
-      const [table] = key.slice(keyPrefix.length).split('/');
-      const row = JSON.parse(json);
-      if (row === null) throw new Error(`The listed key ${key} has no value`);
-      return putRow(table, row);
-    });
+    const changes = (await keyValueStorage.getItems(await listKeys())).map(parseEntry);
+    // A new unreadable row comes last, to replace the stored copy of an earlier one with its key.
+    const isNew = ({ row }) => row.isMoved === false;
+    return [...changes.filter((change) => !isNew(change)), ...changes.filter(isNew)];
   }
 
   async function checkFormatVersion(changes) {
@@ -95,7 +115,7 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
     /** Commits the changes that `getChanges(tables)` returns, exclusively. */
     update: (getChanges) => runExclusive((tables) => commit(getChanges(tables))),
 
-    /** Reads every row, as changes to empty tables. Rejects when any row is unreadable. */
+    /** Reads every row, as changes to empty tables. A row that cannot be parsed is in `unreadableRows`. */
     readAllRows: () =>
       wrapStorageErrors(async () => {
         const changes = await readChanges();
@@ -108,6 +128,9 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
       isClosed = true;
       return lastOperation;
     },
+
+    /** @param {string[]} ids those of rows in `unreadableRows` */
+    removeKeys: (ids) => keyValueStorage.removeItems(ids.map((id) => keyPrefix + id)),
 
     removeAllRows: () =>
       wrapStorageErrors(async () => keyValueStorage.removeItems(await listKeys())),

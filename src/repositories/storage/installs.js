@@ -97,7 +97,11 @@ export function storeBundle(account, bundle) {
     );
     const changes = [
       putRow('documents', { id: bundlePath, content: bundle }),
-      putRow('installs', { ...mergeSummary(stored, bundle.install), bundlePath }),
+      putRow('installs', {
+        ...mergeSummary(stored, bundle.install),
+        bundlePath,
+        isDownloadRequested: false,
+      }),
       ...getDocumentRemovals(stored?.bundlePath),
     ];
     await commit(changes);
@@ -143,4 +147,11 @@ export function markInstallsPulled(account, installIds) {
     await commit(changes);
     await removeUnusedFiles(account, listRemovedPaths(changes));
   });
+}
+
+/** Marks an install for download at the next successful pull, also after a relaunch. */
+export function requestInstallDownload(account, { installId }) {
+  return account.database.update(({ installs: { [installId]: install } }) =>
+    install ? [putRow('installs', { ...install, isDownloadRequested: true })] : [],
+  );
 }

@@ -1,3 +1,5 @@
+import { isInstallReturned } from '@domain/install-status.js';
+
 import { wrapStorageErrors } from '../errors.js';
 import { findRecord, isUnsent, RECORD_IDS } from './records.js';
 import { getOwnerId, getOwnerRows, getValue, listAllRows, removeRow } from './tables.js';
@@ -34,6 +36,12 @@ export async function createFile(account, path, writeFile) {
   }
 }
 
+/** The file of an unreadable record can be the only copy of an image. */
+function isFileOfUnreadableRow(tables, path) {
+  const [mediaId] = path.split('/').pop().split('.');
+  return Object.keys(tables.unreadableRows).some((key) => key.endsWith(`media:${mediaId}`));
+}
+
 /** Removes the files that a termination left between writing a file and writing its row. */
 export function removeOrphanedFiles(account) {
   const { database, files, paths } = account;
@@ -46,22 +54,27 @@ export function removeOrphanedFiles(account) {
     // Guide images stay, so that an interrupted download resumes.
     const orphanedPaths = (await files.list(paths.root))
       .map(({ path }) => path)
-      .filter((path) => !usedPaths.has(path) && !path.startsWith(paths.guideImageDirectory));
+      .filter((path) => !usedPaths.has(path) && !path.startsWith(paths.guideImageDirectory))
+      .filter((path) => !isFileOfUnreadableRow(tables, path));
     await removeUnusedFiles(account, orphanedPaths);
   });
 }
 
-/** A signature whose name was corrected after its upload needs its file for another one. */
+/** A signature that was named after its upload needs its file for a second upload. */
 function isAwaitingUpload(tables, upload) {
   const record = findRecord(tables, upload, RECORD_IDS.media(upload.id));
   return record !== undefined && isUnsent(record);
 }
 
-/** Removes local copies 7 days after their upload. A file that has not uploaded has no such row. */
+/**
+ * Removes local copies 7 days after their upload or download, except those of a returned install,
+ * which the technician must visit again. A file that has not uploaded has no such row.
+ */
 export function removeExpiredUploads(account) {
   return account.database.runExclusive(async (tables, commit) => {
     const expiredUploads = listAllRows(tables.uploads)
       .filter(({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS)
+      .filter(({ installId }) => !isInstallReturned(tables.installs[installId]?.summary.status))
       .filter((upload) => !isAwaitingUpload(tables, upload));
     await commit(expiredUploads.map((upload) => removeRow('uploads', upload)));
     await removeUnusedFiles(account, expiredUploads.map(getFilePath));

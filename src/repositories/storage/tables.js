@@ -8,6 +8,8 @@
  * @property {ByInstallAndOwner<import('./records.js').LocalRecord>} records
  * @property {ByInstallAndOwner<UploadRow>} uploads
  * @property {Record<string, import('./records.js').OutboxItem[]>} outbox by install, oldest first
+ * @property {Record<string, { id: string, text: string | null, reason: string, isMoved: boolean }>}
+ *   unreadableRows the stored rows that could not be parsed, by key
  *
  * @typedef {object} InstallRow
  * @property {string} id
@@ -17,6 +19,7 @@
  * @property {string | null} lastSyncedAt
  * @property {string} managerNameDraft
  * @property {object | null} submitError
+ * @property {boolean} [isDownloadRequested] the site was opened offline, before its download
  *
  * @typedef {{ id: string, installId: string, deviceId: string | null, path: string,
  *   uploadedAt: string }} UploadRow the local file of an uploaded photo or signature
@@ -38,6 +41,7 @@ export const EMPTY_TABLES = Object.freeze({
   records: {},
   uploads: {},
   outbox: {},
+  unreadableRows: {},
 });
 
 export const EMPTY_OBJECT = Object.freeze({});
@@ -59,6 +63,10 @@ export function putRow(table, row) {
 
 export function removeRow(table, row) {
   return { table, row, isRemoval: true };
+}
+
+export function getRows(changes, table) {
+  return changes.filter((change) => change.table === table).map(({ row }) => row);
 }
 
 export function putValue(name, value) {

@@ -25,12 +25,12 @@ export function createInstallsApi({ client }) {
       }),
 
     /** @returns {Promise<Schemas['InstallState']>} */
-    submitInstall: ({ itemId, installId, photoIds, signatureId }) =>
+    submitInstall: ({ itemId, installId, photoIds, signatureId, reviewedAt }) =>
       client.request({
         method: 'POST',
         path: `/installs/${installId}/submit`,
         headers: getIdempotencyHeader(itemId),
-        body: { photoIds, signatureId },
+        body: { photoIds, signatureId, reviewedAt },
         expectedField: 'revision',
       }),
   };

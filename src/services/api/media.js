@@ -37,12 +37,12 @@ export function createMediaApi({ baseUrl, client, transport, tokenStore }) {
         readBack: JSON.stringify(readBack),
       }),
 
-    /** The file's size is unknown, so a health check rules out a captive portal's page. */
-    downloadMedia: ({ installId, mediaId, path }) =>
+    /** Without the file's `bytes`, a health check rules out a captive portal's page. */
+    downloadMedia: ({ installId, mediaId, path, bytes }) =>
       client.download({
         path: getMediaPath(installId, mediaId),
         filePath: path,
-        isValid: transport.checkHealth,
+        isValid: bytes ? (receivedBytes) => receivedBytes === bytes : transport.checkHealth,
       }),
 
     deleteMedia: ({ itemId, installId, mediaId }) =>

@@ -16,6 +16,7 @@ export const selectPreferences = (state) => state.preferences;
 export const selectOpenStep = (state) => getValue(state.tables, 'openStep');
 export const selectIsOnline = (state) => state.activity.isOnline;
 export const selectUnsentCount = (state) => countOutboxItems(state.tables);
+export const selectUnreadableRowCount = (state) => Object.keys(state.tables.unreadableRows).length;
 export const selectNotices = (state) => state.activity.notices;
 export const selectGuide = (state) => getGuide(state.tables);
 

@@ -3,3 +3,4 @@ export * from './checkout.js';
 export * from './installs.js';
 export * from './questions.js';
 export * from './survey.js';
+export * from './syncStatus.js';

@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isInstallOpen } from '@domain/install-status.js';
+import { isSubmitOutdated } from '@domain/submit.js';
 import { canEditInstall } from '@repositories/readModels/localEvaluation.js';
 import { getDeviceViews } from '@repositories/readModels/localView.js';
+import { listMissingImages } from '@repositories/readModels/missingImages.js';
 import { findSubmitRecord } from '@repositories/storage/records.js';
 import {
   EMPTY_ARRAY,
@@ -31,6 +34,16 @@ function selectSubmitState({ tables, activity }, installId) {
   return record.itemId in activity.sendProgress ? 'sending' : 'queued';
 }
 
+/**
+ * Returns the error of the last submit, until the install is submitted or reviewed another way.
+ * `isCauseKnown` is false until a pull has brought the server's reason to the phone.
+ */
+function getSubmitError({ submitError, summary, bundlePath }) {
+  if (!submitError || !isInstallOpen(summary.status)) return null;
+  if (isSubmitOutdated(summary, submitError.reviewedAt)) return null;
+  return { ...submitError, isCauseKnown: submitError.staleBundlePath !== bundlePath };
+}
+
 function selectIsOfflineReady({ tables }, installId) {
   const bundle = getBundle(tables, installId);
   return bundle !== null && (bundle.guideVersion === null || getGuide(tables) !== null);
@@ -55,7 +68,7 @@ const selectListedInstall = createSelector(
     submit: {
       state: submitState,
       canCancel: submitRecord?.isStarted === false,
-      error: install.submitError,
+      error: getSubmitError(install),
     },
   }),
 );
@@ -95,7 +108,16 @@ export const selectInstalls = createSelector(
 /** @returns {'loading' | 'failed' | 'loaded'} `loaded` once any list has been stored */
 export function selectSiteListState({ tables, activity }) {
   if (getValue(tables, 'hasInstallList')) return 'loaded';
-  return activity.hasPullFailed || !activity.isOnline ? 'failed' : 'loading';
+  return activity.pullError || !activity.isOnline ? 'failed' : 'loading';
+}
+
+/** Returns why the latest pull failed, or null. The offline banner covers a lost connection. */
+export function selectPullError({ activity }) {
+  return activity.isOnline ? activity.pullError : null;
+}
+
+export function selectMissingImageCount({ tables }, installId) {
+  return listMissingImages(tables, installId).length;
 }
 
 export function selectHistory({ tables }, installId) {

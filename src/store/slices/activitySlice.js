@@ -4,7 +4,8 @@ import { sessionEnded } from './sessionSlice.js';
 
 const initialState = {
   isOnline: true,
-  hasPullFailed: false,
+  /** Why the latest pull failed, or null. */
+  pullError: null,
   /** The share of each in-flight item that has been sent, from 0 to 1, by item id. */
   sendProgress: {},
   /** Running and failed downloads, by install id or `GUIDE_DOWNLOAD_ID`. */
@@ -19,13 +20,13 @@ const activitySlice = createSlice({
   reducers: {
     connectionChanged(activity, { payload: isOnline }) {
       activity.isOnline = isOnline;
-      if (isOnline) activity.hasPullFailed = false;
+      if (isOnline) activity.pullError = null;
     },
     pullSucceeded(activity) {
-      activity.hasPullFailed = false;
+      activity.pullError = null;
     },
-    pullFailed(activity) {
-      activity.hasPullFailed = true;
+    pullFailed(activity, { payload: error }) {
+      activity.pullError = error;
     },
 
     itemsStarted(activity, { payload: itemIds }) {

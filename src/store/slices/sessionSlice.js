@@ -4,6 +4,7 @@ const initialState = {
   status: 'loading',
   technician: null,
   signInState: 'idle',
+  /** The unsent items of the accounts that are not signed in, whose sessions expired. */
   expiredUnsentCount: 0,
 };
 
@@ -13,16 +14,17 @@ const sessionSlice = createSlice({
   reducers: {
     loadStarted: () => initialState,
     loadFailed: () => ({ ...initialState, status: 'load_failed' }),
-    sessionStarted: (_session, { payload: technician }) => ({
+    sessionStarted: (_session, { payload: { technician, expiredUnsentCount } }) => ({
       ...initialState,
       status: 'signed_in',
       technician,
+      expiredUnsentCount,
     }),
-    /** The payload has `expiredUnsentCount` when the server, not the technician, ended it. */
-    sessionEnded: (_session, { payload: expiry }) => ({
+    sessionEnded: (_session, { payload: { isExpired, expiredUnsentCount } }) => ({
       ...initialState,
       status: 'signed_out',
-      ...(expiry && { signInState: 'expired', expiredUnsentCount: expiry.expiredUnsentCount }),
+      signInState: isExpired ? 'expired' : 'idle',
+      expiredUnsentCount,
     }),
     technicianChanged(session, { payload: technician }) {
       session.technician = technician;

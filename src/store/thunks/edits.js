@@ -28,13 +28,14 @@ function createTypingThunk(saveEdit) {
 }
 
 export const saveAnswer = createTypingThunk(answers.saveAnswer);
-export const saveManagerName = createTypingThunk(signatures.saveManagerName);
+export const saveManagerNameDraft = createTypingThunk(signatures.saveManagerNameDraft);
 
 export const addDevices = createEditThunk(devices.addDevices);
 export const renameDevice = createEditThunk(devices.renameDevice);
 export const deleteDevice = createEditThunk(devices.deleteDevice);
 export const commissionDevice = createEditThunk(commissioning.commissionDevice);
 export const deletePhoto = createEditThunk(photos.deletePhoto);
+export const saveManagerName = createEditThunk(signatures.saveManagerName);
 export const saveSignature = createEditThunk(signatures.saveSignature);
 export const deleteSignature = createEditThunk(signatures.deleteSignature);
 export const submitInstall = createEditThunk(submits.submitInstall);

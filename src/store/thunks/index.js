@@ -1,3 +1,4 @@
+export * from './diagnostics.js';
 export * from './edits.js';
 export * from './images.js';
 export * from './preferences.js';

@@ -1,5 +1,6 @@
 import { removeAccountData } from '@repositories/account.js';
-import { createCodedError } from '@repositories/errors.js';
+import { createCodedError, serializeError } from '@repositories/errors.js';
+import { countExpiredUnsentItems } from '@repositories/storage/expiredSessions.js';
 import { readSettings, removeSession, writeSession } from '@repositories/storage/settings.js';
 import { countOutboxItems } from '@repositories/storage/tables.js';
 import { createOfflineError } from '@services/api/errors.js';
@@ -32,24 +33,25 @@ const expireSession =
   () =>
   async (dispatch, getState, { keyValueStorage }) => {
     await dispatch(closeAccount());
-    const session = { technician: null, expiredUnsentCount: countOutboxItems(getState().tables) };
     // The write can fail on a full disk, and the stored session must not outlive its tokens.
     await Promise.allSettled([
-      writeSession(keyValueStorage, session).catch(() => removeSession(keyValueStorage)),
+      writeSession(keyValueStorage, { technician: null }).catch(() =>
+        removeSession(keyValueStorage),
+      ),
     ]);
-    dispatch(sessionEnded(session));
+    const { session, tables } = getState();
+    const expiredUnsentCount = session.expiredUnsentCount + countOutboxItems(tables);
+    dispatch(sessionEnded({ isExpired: true, expiredUnsentCount }));
   };
 
 const openAccount = (technician) => async (dispatch, getState, dependencies) => {
-  dependencies.runtime.openAccount = await startAccountRuntime(
-    { dispatch, getState },
-    dependencies,
-    {
-      accountId: technician.id,
-      onSessionExpired: () => dispatch(expireSession()),
-    },
-  );
-  dispatch(sessionStarted(technician));
+  const { keyValueStorage, runtime } = dependencies;
+  const expiredUnsentCount = await countExpiredUnsentItems(keyValueStorage, technician.id);
+  runtime.openAccount = await startAccountRuntime({ dispatch, getState }, dependencies, {
+    accountId: technician.id,
+    onSessionExpired: () => dispatch(expireSession()),
+  });
+  dispatch(sessionStarted({ technician, expiredUnsentCount }));
 };
 
 /** Fetches a name or an email that the office has changed since sign-in. */
@@ -72,7 +74,8 @@ const loadStoredSession =
     const { session, preferences } = await readSettings(keyValueStorage);
     dispatch(preferencesChanged(preferences));
     if (!session?.technician) {
-      dispatch(sessionEnded(session));
+      const expiredUnsentCount = await countExpiredUnsentItems(keyValueStorage);
+      dispatch(sessionEnded({ isExpired: session !== null, expiredUnsentCount }));
       return;
     }
     await dispatch(openAccount(session.technician));
@@ -87,9 +90,9 @@ const loadStoredSession =
 export const launchApp =
   () =>
   (dispatch, _getState, { runtime }) => {
-    runtime.launch ??= dispatch(loadStoredSession()).catch(() => {
+    runtime.launch ??= dispatch(loadStoredSession()).catch((error) => {
       runtime.launch = null;
-      dispatch(loadFailed());
+      dispatch(loadFailed(serializeError(error)));
     });
     return runtime.launch;
   };
@@ -129,7 +132,7 @@ export const dismissSignInState = () => async (dispatch) => {
 /** Removes the account's data from the phone. Rejects with `unsent_items` while any is unsent. */
 export const signOut =
   () =>
-  async (dispatch, _getState, { api, keyValueStorage, runtime }) => {
+  async (dispatch, getState, { api, keyValueStorage, runtime }) => {
     const account = runtime.openAccount?.account;
     if (!account) return dispatch(dismissSignInState());
 
@@ -142,5 +145,6 @@ export const signOut =
     });
     // The session has ended either way. Whatever a failure leaves is visible to this account only.
     await Promise.allSettled([api.endSession(), removeAccountData(account)]);
-    dispatch(sessionEnded(null));
+    const { expiredUnsentCount } = getState().session;
+    dispatch(sessionEnded({ isExpired: false, expiredUnsentCount }));
   };

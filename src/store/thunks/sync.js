@@ -1,4 +1,6 @@
 import * as outbox from '@repositories/edits/outbox.js';
+import * as droppedItems from '@repositories/storage/droppedItems.js';
+import * as installs from '@repositories/storage/installs.js';
 
 import { activityActions } from '../slices/activitySlice.js';
 import { createAccountThunk } from './accountThunk.js';
@@ -15,18 +17,39 @@ export const flushOutbox =
     await sync?.waitUntilIdle();
   };
 
-/** Takes `{ installId?, itemIds? }`. Resolves once the items are queued again, not once sent. */
+/**
+ * Takes `{ installId?, itemIds? }`. Resolves once the items are queued again, to `{ completion }`,
+ * a promise that resolves when their attempts have ended.
+ */
 export const retryOutboxItems = createAccountThunk(async ({ account, sync }, filter) => {
-  await outbox.resetOutboxItems(account, filter);
-  sync.retryAndPull();
+  await outbox.requeueRejectedItems(account, filter);
+  return { completion: sync.retryAndPull().then(sync.waitUntilIdle) };
 });
 
-/** Takes `{ itemId }`. */
-export const discardOutboxItem = createAccountThunk(async ({ account, sync }, { itemId }) => {
-  await outbox.discardOutboxItem(account, itemId);
-  sync.sendNow();
-  sync.pullAll();
-});
+function createDiscardThunk(discard) {
+  return createAccountThunk(async ({ account, sync }, input) => {
+    await discard(account, input);
+    sync.sendNow();
+    sync.pullAll();
+  });
+}
+
+export const discardOutboxItem = createDiscardThunk((account, { itemId }) =>
+  outbox.discardOutboxItem(account, itemId),
+);
+
+/** Takes `{ installId? }`. */
+export const discardRejectedItems = createDiscardThunk(outbox.discardRejectedItems);
+
+/** Takes `{ installId? }`. */
+export const acknowledgeDroppedItems = createAccountThunk(({ account }, filter) =>
+  droppedItems.acknowledgeDroppedItems(account, filter),
+);
+
+/** Takes `{ installId }`, and downloads the install when the connection returns. */
+export const requestInstallDownload = createAccountThunk(({ account }, request) =>
+  installs.requestInstallDownload(account, request),
+);
 
 /** Takes `{ installId }`. A failure rejects, and also shows in the install's `download`. */
 export const downloadInstall = createAccountThunk(({ sync }, { installId }) =>

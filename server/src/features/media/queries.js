@@ -1,7 +1,7 @@
 export async function findMedia(client, installId, mediaId) {
   const { rows } = await client.query(
     `SELECT id, kind, file_name AS "fileName", content_type AS "contentType",
-       device_id AS "deviceId", step_id AS "stepId"
+       device_id AS "deviceId", step_id AS "stepId", manager_name AS "managerName"
      FROM media WHERE install_id = $1 AND id = $2`,
     [installId, mediaId],
   );

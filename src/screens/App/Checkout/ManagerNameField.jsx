@@ -7,7 +7,7 @@ import { LIMITS } from '@domain/limits';
 import { isManagerNameValid } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
 import { selectManagerName } from '@store/selectors';
-import { saveManagerName } from '@store/thunks';
+import { saveManagerNameDraft } from '@store/thunks';
 
 const ManagerNameField = ({ installId, isEditable }) => {
   const { t } = useTranslation('checkout');
@@ -21,7 +21,7 @@ const ManagerNameField = ({ installId, isEditable }) => {
 
   const handleChange = async (managerName) => {
     setTypedName(managerName);
-    const isSaved = await runAction(saveManagerName({ installId, managerName }));
+    const isSaved = await runAction(saveManagerNameDraft({ installId, managerName }));
     if (isSaved) setTypedName((latestName) => (latestName === managerName ? null : latestName));
   };
 

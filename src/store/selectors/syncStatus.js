@@ -1,0 +1,81 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getDroppedItems } from '@repositories/storage/droppedItems.js';
+import { getOutboxItems, listAllOutboxItems } from '@repositories/storage/tables.js';
+
+// Every statement about what has reached the server comes from `selectSyncStatus`, so that no two
+// screens can disagree. To add a condition, add a finder here and its text to syncStatus.json.
+
+/**
+ * One reason why not everything has reached the server.
+ * @typedef {object} SyncCondition
+ * @property {string} type
+ * @property {number} count how many items it concerns
+ * @property {{ code: string, message: string }} [error] the reason of the oldest failed item
+ * @property {import('@repositories/storage/droppedItems.js').DroppedItems[]} [droppedItems]
+ *
+ * @typedef {object} SyncStatus
+ * @property {number} unsentCount
+ * @property {SyncCondition[]} conditions most urgent first; empty when everything has been sent
+ */
+
+const SERVER_FAILURE_CODES = ['server_error', 'timeout'];
+
+const hasServerFailure = ({ lastError }) => SERVER_FAILURE_CODES.includes(lastError?.code);
+
+/** A rejected item can block the items after it, so nothing is promised about those. */
+function findOutboxConditions({ items, isOnline }) {
+  const rejectedItems = items.filter(({ isRefused }) => isRefused);
+  if (rejectedItems.length > 0) {
+    return [{ type: 'rejected', count: rejectedItems.length, error: rejectedItems[0].lastError }];
+  }
+  const count = items.length;
+  if (count === 0) return [];
+  if (!isOnline) return [{ type: 'offline', count }];
+  const error = items.find(hasServerFailure)?.lastError;
+  return [error ? { type: 'server_failing', count, error } : { type: 'sending', count }];
+}
+
+function findDroppedConditions({ droppedItems }) {
+  return [...new Set(droppedItems.map(({ reason }) => reason))].map((type) => {
+    const groups = droppedItems.filter(({ reason }) => reason === type);
+    const count = groups.reduce((sum, group) => sum + group.count, 0);
+    return { type, count, droppedItems: groups };
+  });
+}
+
+function findOtherAccountConditions({ expiredUnsentCount }) {
+  return expiredUnsentCount > 0 ? [{ type: 'other_account', count: expiredUnsentCount }] : [];
+}
+
+const CONDITION_FINDERS = [findOutboxConditions, findDroppedConditions, findOtherAccountConditions];
+
+const selectAllOutboxItems = createSelector([({ tables }) => tables.outbox], (outbox) =>
+  listAllOutboxItems({ outbox }),
+);
+
+/**
+ * Says what has not reached the server, and why: for one install, or for the whole phone without
+ * `installId`.
+ * @type {(state: object, installId?: string) => SyncStatus}
+ */
+export const selectSyncStatus = createSelector(
+  [
+    (_state, installId) => installId,
+    (state, installId) =>
+      installId ? getOutboxItems(state.tables, installId) : selectAllOutboxItems(state),
+    ({ tables }) => getDroppedItems(tables),
+    ({ activity }) => activity.isOnline,
+    ({ session }) => session.expiredUnsentCount,
+  ],
+  (installId, items, allDroppedItems, isOnline, expiredUnsentCount) => {
+    const droppedItems = allDroppedItems.filter(
+      (group) => !installId || group.installId === installId,
+    );
+    const facts = { installId, items, droppedItems, isOnline, expiredUnsentCount };
+    return {
+      unsentCount: items.length,
+      conditions: CONDITION_FINDERS.flatMap((findConditions) => findConditions(facts)),
+    };
+  },
+);
