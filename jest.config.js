@@ -73,6 +73,8 @@ export default {
   projects: [nodeProject, iosProject, androidProject],
   // The default leaves a core idle, which is half of a two-core machine.
   maxWorkers: '100%',
+  // A worker's heap grows with each file, and Jest force-exits one that takes 500 ms to release it.
+  workerIdleMemoryLimit: '512MB',
   // The first test of a file also pays for transpiling React Native on a cold cache.
   testTimeout: 60_000,
 };
