@@ -687,6 +687,10 @@ components:
         value: { $ref: '#/components/schemas/AnswerValue' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
 
+    IsDamaged:
+      type: boolean
+      description: The server's file is missing or incomplete. Uploading the same image under the same id repairs it.
+
     Photo:
       type: object
       required: [id, deviceId, stepId, remoteKey, bytes, takenAt]
@@ -696,6 +700,7 @@ components:
         stepId: { $ref: '#/components/schemas/StepId' }
         remoteKey: { $ref: '#/components/schemas/MediaKey' }
         bytes: { type: integer }
+        isDamaged: { $ref: '#/components/schemas/IsDamaged' }
         takenAt: { $ref: '#/components/schemas/Instant' }
 
     ReadBackDevice:
@@ -724,6 +729,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         installId: { $ref: '#/components/schemas/Id' }
         managerName: { type: string }
+        isDamaged: { $ref: '#/components/schemas/IsDamaged' }
         remoteKey: { $ref: '#/components/schemas/MediaKey' }
         signedAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }

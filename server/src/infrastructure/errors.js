@@ -44,6 +44,7 @@ export const API_ERRORS = {
   unsupported_media_type: [415, 'The request’s Content-Type or encoding isn’t supported.'],
   unsupported_image: [415, 'The file isn’t a JPEG or PNG image.'],
 
+  image_incomplete: [422, 'The image file is cut short. Delete it and take it again.'],
   image_too_large: [422, ({ limit }) => `The image is larger than the limit of ${limit}.`],
   too_many_devices: [422, ({ limit }) => `An install can have at most ${limit} devices.`],
   too_many_photos: [

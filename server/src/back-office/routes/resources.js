@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { findInstall } from '../../features/installs/queries.js';
-import { findMedia } from '../../features/media/queries.js';
+import { getIntactMediaFile } from '../../features/media/integrity.js';
 import { createThumbnail } from '../../features/media/thumbnail.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 
@@ -12,18 +12,20 @@ const IMAGE_HEADERS = { 'Cache-Control': 'private, max-age=3600' };
 const IMAGE_OPTIONS = { dotfiles: 'allow', headers: IMAGE_HEADERS };
 
 /** Serves the images that pages load, and the install revision that they poll. */
-export function createResourceRouter({ pool, mediaStore }) {
+export function createResourceRouter(context) {
+  const { pool, mediaStore } = context;
+
   async function sendMedia({ params }, response) {
-    const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
-    response
-      .type(media.contentType)
-      .sendFile(mediaStore.getUploadPath(media.fileName), IMAGE_OPTIONS);
+    const file = await getIntactMediaFile(context, params.installId, params.mediaId);
+    response.type(file.contentType).sendFile(file.filePath, IMAGE_OPTIONS);
   }
 
   async function sendThumbnail({ params }, response) {
-    const media = requireRecord(await findMedia(pool, params.installId, params.mediaId));
-    const thumbnail = await createThumbnail(mediaStore.getUploadPath(media.fileName));
-    response.type('jpeg').set(IMAGE_HEADERS).send(thumbnail);
+    const { filePath } = await getIntactMediaFile(context, params.installId, params.mediaId);
+    response
+      .type('jpeg')
+      .set(IMAGE_HEADERS)
+      .send(await createThumbnail(filePath));
   }
 
   function sendGuideImage({ params }, response, next) {

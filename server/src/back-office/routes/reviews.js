@@ -5,6 +5,7 @@ import { INSTALL_STATUS, isInstallReturned } from '../../../domain/install-statu
 import { buildReadBack, diffReadBacks, formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
 import { listInstalls, listReviewQueue } from '../../features/installs/list-queries.js';
+import { verifyMediaFiles } from '../../features/media/integrity.js';
 import { listReviews } from '../../features/reviews/queries.js';
 import { canAdviseOnDevice, findChangesSinceReturn } from '../../features/reviews/rules.js';
 import {
@@ -53,6 +54,7 @@ export function createReviewRouter(context) {
   }
 
   async function showReview({ params: { installId }, query }, response) {
+    await verifyMediaFiles(context, installId);
     const view = await loadInstallView(pool, installId);
     const { bundle, evaluation } = view;
     const lastReview = (await listReviews(pool, installId)).at(-1);

@@ -39,13 +39,15 @@ const BUNDLE_QUERY = `
      FROM answers a
      WHERE a.install_id = $1 AND a.device_id IN (SELECT id FROM current_devices)) AS answers,
     (SELECT coalesce(json_agg(json_build_object('id', m.id, 'deviceId', m.device_id,
-       'stepId', m.step_id, 'bytes', m.bytes, 'takenAt', format_instant(m.captured_at))
+       'stepId', m.step_id, 'bytes', m.bytes, 'isDamaged', m.is_damaged,
+       'takenAt', format_instant(m.captured_at))
        ORDER BY m.captured_at, m.id), '[]')
      FROM media m
      WHERE m.install_id = $1 AND m.device_id IN (SELECT id FROM current_devices)) AS photos,
     (SELECT json_build_object('id', m.id, 'installId', m.install_id,
        'managerName', m.manager_name, 'signedAt', format_instant(m.captured_at),
-       'updatedAt', format_instant(i.signature_updated_at), 'readBack', m.read_back)
+       'updatedAt', format_instant(i.signature_updated_at), 'readBack', m.read_back,
+       'isDamaged', m.is_damaged)
      FROM media m WHERE m.install_id = $1 AND m.kind = 'signature') AS signature,
     (SELECT coalesce(json_agg(json_build_object('id', f.id, 'deviceId', f.device_id,
        'stepId', f.step_id, 'comment', f.comment, 'kind', f.kind,

@@ -1,15 +1,17 @@
 import { deleteExpiredCredentials } from '../accounts/session-queries.js';
 import { deleteExpiredUploads } from '../imports/queries.js';
-import { removeOrphanedUploads } from '../media/cleanup.js';
+import { quarantineOrphanedUploads } from '../media/cleanup.js';
+import { verifyRepairableMedia } from '../media/integrity.js';
 
 const FIRST_RUN_DELAY_MS = 5 * 60 * 1000;
 const RUN_INTERVAL_MS = 6 * 60 * 60 * 1000;
 
-/** Removes expired rows and orphaned files. Safe to run on several instances at once. */
+/** Removes expired rows, and checks the media files. Safe to run on several instances at once. */
 export async function runMaintenance(context) {
   await deleteExpiredCredentials(context.pool);
   await deleteExpiredUploads(context.pool);
-  const orphanCount = await removeOrphanedUploads(context);
+  const orphanCount = await quarantineOrphanedUploads(context);
+  await verifyRepairableMedia(context);
   context.logger.info({ orphanCount }, 'maintenance finished');
 }
 

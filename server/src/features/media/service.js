@@ -1,12 +1,13 @@
 import { getMediaKey } from '../../../domain/media-key.js';
 import { findDeletePhotoError, findInstallWriteError } from '../../../domain/write-guards.js';
-import { AppError, assertNoError } from '../../infrastructure/errors.js';
+import { assertNoError } from '../../infrastructure/errors.js';
 import { findDeviceState } from '../devices/queries.js';
 import { getAssignedInstall, getEditingState } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { withInstallWrite } from '../installs/write.js';
 import { removeUploads } from './cleanup.js';
 import { checkImage } from './image-check.js';
+import { getIntactMediaFile, repairMediaFile } from './integrity.js';
 import { applyPhoto } from './photos.js';
 import { deleteMediaRow, findMedia } from './queries.js';
 import { applySignature } from './signatures.js';
@@ -18,7 +19,7 @@ import { applySignature } from './signatures.js';
  */
 export async function saveMedia(context, requestContext, fields, { fileName, bytes, imageHeader }) {
   const { installId, mediaId: id, kind } = fields;
-  const contentType = checkImage(imageHeader);
+  const contentType = await checkImage(imageHeader, context.mediaStore.getUploadPath(fileName));
   const media = { installId, id, kind, fileName, bytes, contentType };
 
   const { unusedFileNames, ...result } = await withInstallWrite(
@@ -33,6 +34,8 @@ export async function saveMedia(context, requestContext, fields, { fileName, byt
       return applySignature(write, { ...media, managerName, readBack, capturedAt, updatedAt });
     },
   );
+  const isRepeat = result.outcome === 'applied' && unusedFileNames.includes(fileName);
+  if (isRepeat && (await repairMediaFile(context, media))) result.revision += 1;
   await removeUploads(context, unusedFileNames);
   return { ...result, remoteKey: getMediaKey(installId, id) };
 }
@@ -67,11 +70,7 @@ export async function deleteMedia(context, requestContext, mediaId) {
 }
 
 /** Returns the file of a photo or signature of an install that is assigned to the account. */
-export async function getAssignedMediaFile({ pool, mediaStore }, requestContext, mediaId) {
-  const install = await getAssignedInstall(pool, requestContext);
-  const media = await findMedia(pool, install.id, mediaId);
-  if (!media) {
-    throw new AppError('media_not_found');
-  }
-  return { filePath: mediaStore.getUploadPath(media.fileName), contentType: media.contentType };
+export async function getAssignedMediaFile(context, requestContext, mediaId) {
+  const install = await getAssignedInstall(context.pool, requestContext);
+  return getIntactMediaFile(context, install.id, mediaId);
 }

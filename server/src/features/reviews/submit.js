@@ -8,6 +8,7 @@ import { getBundle } from '../installs/bundle.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { markInstallSubmitted } from '../installs/queries.js';
 import { withInstallWrite } from '../installs/write.js';
+import { verifyMediaForSubmit } from '../media/integrity.js';
 import { listMissingMediaIds } from '../media/queries.js';
 import { closeFlags } from './queries.js';
 
@@ -29,6 +30,7 @@ async function assertSubmittable(client, installId, { photoIds, signatureId }) {
 
 /** Starts the review. Submitting an install that is already in review or approved does nothing. */
 export async function submitInstall(context, requestContext, uploads) {
+  await verifyMediaForSubmit(context, requestContext);
   const { accountId, installId } = requestContext;
   const state = await withInstallWrite(context, requestContext, async (write) => {
     const { client, install } = write;

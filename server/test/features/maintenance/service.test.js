@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
+import path from 'node:path';
 import { after, test } from 'node:test';
 import { runMaintenance } from '../../../src/features/maintenance/service.js';
 import { listUploadedFiles } from '../../support/assertions.js';
@@ -24,7 +25,7 @@ async function backdateFiles() {
   }
 }
 
-test('removes an old orphaned file and keeps the referenced ones', async () => {
+test('takes only the orphaned files out of the uploads', async () => {
   const { phone, photoId } = await createCompleteInstall(server);
   const orphanPath = await createOrphan();
   await backdateFiles();
@@ -33,6 +34,45 @@ test('removes an old orphaned file and keeps the referenced ones', async () => {
 
   assert.equal(existsSync(orphanPath), false);
   await phone.downloadMedia(photoId).expect(200);
+});
+
+for (const [dayCount, isKept] of [
+  [29, true],
+  [31, false],
+]) {
+  test(`${isKept ? 'keeps' : 'removes'} an orphan after ${dayCount} days in quarantine`, async () => {
+    await createCompleteInstall(server);
+    const filePath = context.mediaStore.getQuarantinePath(path.basename(await createOrphan()));
+    await backdateFiles();
+    await runMaintenance(context);
+    const quarantinedAt = new Date((await fs.stat(filePath)).mtimeMs - dayCount * 86_400_000);
+    await fs.utimes(filePath, quarantinedAt, quarantinedAt);
+
+    await runMaintenance(context);
+
+    assert.equal(existsSync(filePath), isKept);
+  });
+}
+
+async function quarantinePhoto(photoId) {
+  const { rows } = await context.pool.query('SELECT file_name FROM media WHERE id = $1', [photoId]);
+  await context.mediaStore.quarantineUpload(rows[0].file_name);
+  return context.mediaStore.getUploadPath(rows[0].file_name);
+}
+
+test('moves a quarantined file back when a row refers to it', async () => {
+  const filePath = await quarantinePhoto((await createCompleteInstall(server)).photoId);
+
+  await runMaintenance(context);
+
+  assert.equal(existsSync(filePath), true);
+});
+
+test('serves a quarantined file that a row refers to, before the next cleanup', async () => {
+  const { phone, photoId } = await createCompleteInstall(server);
+  await quarantinePhoto(photoId);
+
+  assert.deepEqual((await phone.downloadMedia(photoId)).body, JPEG);
 });
 
 test('keeps a recent file, whose upload may still commit', async () => {

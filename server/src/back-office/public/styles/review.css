@@ -186,6 +186,19 @@
   bottom: 8px;
   left: 8px;
 }
+.damaged-image {
+  display: grid;
+  gap: 4px;
+  place-content: center;
+  justify-items: center;
+  min-height: 130px;
+  height: 100%;
+  padding: 12px;
+  border-radius: var(--radius-small);
+  background: var(--tone-container);
+  color: var(--tone);
+  text-align: center;
+}
 .signature {
   width: 280px;
   height: 130px;

@@ -1,0 +1,112 @@
+import fs from 'node:fs/promises';
+import pMap from 'p-map';
+import { isInstallInProgress } from '../../../domain/install-status.js';
+import { AppError } from '../../infrastructure/errors.js';
+import { getBundle } from '../installs/bundle.js';
+import { findInstall } from '../installs/queries.js';
+import { changeInstall } from '../installs/write.js';
+import { isFileIntact } from './image-completeness.js';
+import {
+  listRepairableInstallIds,
+  listStoredFiles,
+  updateStoredFiles,
+} from './integrity-queries.js';
+
+const CONCURRENT_FILE_COUNT = 4;
+const PHONE_RETENTION_DAYS = 7;
+
+/** A restored database can refer to a file that the cleanup has quarantined, which then moves back. */
+async function isFileDamaged({ mediaStore }, file) {
+  const isIntact = () => isFileIntact(mediaStore.getUploadPath(file.fileName), file);
+  if (await isIntact()) return false;
+  return !((await mediaStore.restoreUpload(file.fileName)) && (await isIntact()));
+}
+
+/** Stores the files' new state under a new revision, so that the technician's phone pulls it. */
+function recordFileStates(context, installId, files) {
+  return changeInstall(context, { installId, actorId: null }, async (client) => {
+    await updateStoredFiles(client, files);
+    return { type: files.some((file) => file.isDamaged) ? 'image_damaged' : 'image_repaired' };
+  });
+}
+
+/**
+ * Checks the files of an install, or only that of `mediaId`, and records each change of state.
+ * @returns {Promise<import('./integrity-queries.js').StoredFile[]>}
+ */
+export async function verifyMediaFiles(context, installId, mediaId) {
+  const storedFiles = await listStoredFiles(context.pool, installId, mediaId);
+  const files = await pMap(
+    storedFiles,
+    async (file) => ({ ...file, isDamaged: await isFileDamaged(context, file) }),
+    { concurrency: CONCURRENT_FILE_COUNT },
+  );
+  const changedFiles = files.filter(
+    (file, index) => file.isDamaged !== storedFiles[index].isDamaged,
+  );
+  if (changedFiles.length > 0) await recordFileStates(context, installId, changedFiles);
+  return files;
+}
+
+/**
+ * @returns {Promise<{ filePath: string, contentType: string }>}
+ * @throws {AppError} media_not_found, also for a damaged file
+ */
+export async function getIntactMediaFile(context, installId, mediaId) {
+  const [file] = await verifyMediaFiles(context, installId, mediaId);
+  if (!file || file.isDamaged) throw new AppError('media_not_found');
+  const filePath = context.mediaStore.getUploadPath(file.fileName);
+  return { filePath, contentType: file.contentType };
+}
+
+/**
+ * Checks the files before a submit. Only a first submit is rejected, because the technician can
+ * then still take an image again that no phone has kept.
+ * @throws {AppError} uploads_missing
+ */
+export async function verifyMediaForSubmit(context, { accountId, installId }) {
+  const install = await findInstall(context.pool, installId);
+  if (install?.technicianId !== accountId) return;
+  const files = await verifyMediaFiles(context, installId);
+  if (!isInstallInProgress(install.status) || !files.some((file) => file.isDamaged)) return;
+
+  const { photos, signature } = await getBundle(context.pool, installId);
+  const missingPhotoIds = photos.filter((photo) => photo.isDamaged).map(({ id }) => id);
+  const isSignatureMissing = Boolean(signature?.isDamaged);
+  if (missingPhotoIds.length > 0 || isSignatureMissing) {
+    throw new AppError('uploads_missing', { missingPhotoIds, isSignatureMissing });
+  }
+}
+
+/** Checks every file that a phone may still be able to replace. */
+export async function verifyRepairableMedia(context) {
+  for (const installId of await listRepairableInstallIds(context.pool, PHONE_RETENTION_DAYS)) {
+    await verifyMediaFiles(context, installId);
+  }
+}
+
+/**
+ * Keeps another picture from taking a damaged one's place in the record. A copy has the recorded
+ * size or, where the first upload was already incomplete, starts with the stored bytes.
+ */
+async function isCopyOf({ mediaStore }, file, upload) {
+  if (upload.bytes === file.bytes) return true;
+  const readContent = ({ fileName }) => fs.readFile(mediaStore.getUploadPath(fileName));
+  const storedContent = await readContent(file).catch(() => null);
+  return Boolean(storedContent?.equals((await readContent(upload)).subarray(0, file.bytes)));
+}
+
+/**
+ * Replaces a damaged file with a repeated upload of the same image, whatever the install's status.
+ * @param {{ installId: string, id: string, fileName: string, bytes: number }} upload
+ * @returns {Promise<boolean>} whether the install has a new revision
+ */
+export async function repairMediaFile(context, upload) {
+  const [file] = await listStoredFiles(context.pool, upload.installId, upload.id);
+  if (!file || !(await isFileDamaged(context, file))) return false;
+  if (!(await isCopyOf(context, file, upload))) return false;
+
+  await context.mediaStore.replaceUpload(file.fileName, upload.fileName);
+  const repairedFile = { ...file, bytes: upload.bytes, isDamaged: false };
+  return recordFileStates(context, upload.installId, [repairedFile]);
+}
