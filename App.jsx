@@ -8,6 +8,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import ToastHost from '@components/organisms/ToastHost';
 import { AdaptersContext } from '@context/AdaptersContext';
 import LanguageProvider from '@context/LanguageProvider';
+import { TapGuardProvider } from '@context/TapGuardContext';
 import { ThemeProvider } from '@context/ThemeContext';
 import { TodayProvider } from '@context/TodayContext';
 import AppNavigation from '@navigation/AppNavigation';
@@ -24,10 +25,12 @@ const App = ({ store, adapters, onReady, initialNavigationState }) => (
             <LanguageProvider>
               <ThemeProvider>
                 <StatusBar style="light" />
-                <TodayProvider>
-                  <AppNavigation onReady={onReady} initialState={initialNavigationState} />
-                </TodayProvider>
-                <ToastHost />
+                <TapGuardProvider>
+                  <TodayProvider>
+                    <AppNavigation onReady={onReady} initialState={initialNavigationState} />
+                  </TodayProvider>
+                  <ToastHost />
+                </TapGuardProvider>
               </ThemeProvider>
             </LanguageProvider>
           </AdaptersContext>

@@ -10,6 +10,7 @@ import { createStore } from '@store/index';
 import { launchApp } from '@store/thunks';
 
 import App from '../App';
+import { runTimersEarly } from './adapters/clock';
 import { createBrowserAdapters } from './adapters/index';
 import { mountControlPanel } from './preview/ControlPanel';
 import { previewCommands } from './preview/controls';
@@ -28,7 +29,7 @@ function startPreview() {
   const Root = () => <App store={store} adapters={adapters} onReady={removeSplash} />;
   registerRootComponent(Root);
 
-  window.linesetPreview = previewCommands;
+  window.linesetPreview = { ...previewCommands, runTimersEarly };
   mountControlPanel({ backOfficeUrl: `${baseUrl}/office` });
 }
 

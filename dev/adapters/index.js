@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 
 import { appLifecycle } from '@adapters/appLifecycle';
 import { createBrowserSignIn } from '@adapters/browserSignIn';
-import { clock } from '@adapters/clock';
 import { writeResizedPhoto } from '@adapters/imageResizer';
 import { keyValueStorage } from '@adapters/keyValueStorage';
 import { system } from '@adapters/system';
@@ -10,6 +9,7 @@ import { system } from '@adapters/system';
 import { createFakeHaptics } from '../fakes/adapters';
 import { getControls, previewCommands, subscribeToControl } from '../preview/controls';
 import { camera } from './camera';
+import { clock } from './clock';
 import { files } from './files';
 import { signaturePad } from './signaturePad';
 import { transfer } from './transfer';

@@ -1,5 +1,7 @@
 import { ACCOUNTS } from '../../dev/seed/accounts.js';
 
+const TAP_GUARD_MS = 500;
+
 const SIGNATURE_POINTS = [
   [0.15, 0.6],
   [0.3, 0.35],
@@ -21,10 +23,18 @@ export class Phone {
   constructor(page, previewUrl) {
     this.page = page;
     this.previewUrl = previewUrl;
+    this.tapGuard = page.getByTestId('tap-guard');
   }
 
   /** Launches the app. Calling it again is a relaunch, which also works in airplane mode. */
   async openApp() {
+    // Playwright runs the handler before an action, so no action waits out the guard in real time.
+    await this.page.removeLocatorHandler(this.tapGuard);
+    await this.page.addLocatorHandler(
+      this.tapGuard,
+      () => this.#runCommand('runTimersEarly', TAP_GUARD_MS),
+      { noWaitAfter: true },
+    );
     await this.page.goto(`${this.previewUrl}/app.html`);
     await this.page.locator('#splash').waitFor({ state: 'detached' });
   }
@@ -37,6 +47,15 @@ export class Phone {
       this.page.getByRole('button', { name: /^(Sign in|Entrar)/ }).click(),
     ]);
     await Promise.all([popup.waitForEvent('close'), submitCredentials(popup, account)]);
+  }
+
+  /** Taps the centre of `locator` twice, with the tap guard in effect for the second tap. */
+  async doubleTap(locator, intervalMs) {
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    await this.page.mouse.click(x + width / 2, y + height / 2);
+    await this.page.waitForTimeout(intervalMs);
+    await this.page.mouse.click(x + width / 2, y + height / 2);
   }
 
   setAirplaneMode(isAirplaneMode) {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
+import { useTapGuard } from '@context/TapGuardContext';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
@@ -17,6 +18,8 @@ const ActionDock = ({ caption, primary, secondary }) => {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const homeBarSpace = Math.max(insets.bottom - spacing.md, 0);
+
+  useTapGuard(primary.label);
 
   return (
     <KeyboardStickyView offset={{ opened: homeBarSpace }}>

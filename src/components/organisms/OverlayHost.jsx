@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { OverlayContext } from '@context/OverlayContext';
+import { useTapGuard } from '@context/TapGuardContext';
 
 /**
  * Renders each `Overlay` above its children, and hides them from screen readers while one is open.
@@ -11,6 +12,8 @@ import { OverlayContext } from '@context/OverlayContext';
 const OverlayHost = ({ children }) => {
   const [openIds, setOpenIds] = useState([]);
   const overlays = useMemo(() => ({ openIds, setOpenIds }), [openIds]);
+
+  useTapGuard(openIds);
 
   return (
     <OverlayContext value={overlays}>
