@@ -590,6 +590,10 @@ components:
         min: { type: [number, 'null'] }
         max: { type: [number, 'null'] }
         unit: { type: [string, 'null'] }
+        isDifference:
+          type: boolean
+          description: The setpoint is a temperature difference, which converts with no offset.
+        gapRule: { anyOf: [{ $ref: '#/components/schemas/GapRule' }, { type: 'null' }] }
         minPhotos: { type: [integer, 'null'] }
         options: { type: [array, 'null'], items: { type: string } }
         isFunctionalCheck: { type: boolean }
@@ -611,6 +615,16 @@ components:
         description: { type: string }
         required: { type: boolean }
         usualColor: { type: [string, 'null'] }
+
+    GapRule:
+      type: object
+      description: Warns when a setpoint is less than `minGap`, in its step's unit, above that of `stepId`.
+      required: [stepId, minGap, message, guideSectionId]
+      properties:
+        stepId: { $ref: '#/components/schemas/StepId' }
+        minGap: { type: number }
+        message: { type: string }
+        guideSectionId: { type: [string, 'null'] }
 
     WiringRule:
       type: object

@@ -1,5 +1,5 @@
 import { parseIdentifier } from './identifier.js';
-import { getSetpointRange, parseSetpoint } from './setpoint.js';
+import { getSetpointRange, isSetpointInRange, parseSetpoint } from './setpoint.js';
 
 /**
  * Why a value is invalid. The app and the back office turn the code into words.
@@ -42,9 +42,8 @@ function findWiringProblem(step, pairs) {
 function findSetpointProblem(step, { text, unit }) {
   const number = parseSetpoint(text);
   if (number === null) return { code: 'setpoint_not_number' };
-  const range = getSetpointRange(step, unit);
-  const isInRange = number >= range.min && number <= range.max;
-  return isInRange ? null : { code: 'setpoint_out_of_range', ...range };
+  if (isSetpointInRange(step, number, unit)) return null;
+  return { code: 'setpoint_out_of_range', ...getSetpointRange(step, unit) };
 }
 
 function findPhotoProblem(step, photoCount) {

@@ -1,6 +1,12 @@
 import { validateAnswer } from './answer.js';
 import { parseIdentifier } from './identifier.js';
-import { getControllingStepIds, getStepsOfType, getVisibleSteps } from './steps.js';
+import { isGapTooSmall } from './setpoint.js';
+import {
+  countLongestPath,
+  getControllingStepIds,
+  getStepsOfType,
+  getVisibleSteps,
+} from './steps.js';
 import { findWiringWarnings } from './wiring.js';
 
 /**
@@ -11,7 +17,7 @@ import { findWiringWarnings } from './wiring.js';
  * @property {'empty' | 'valid' | 'invalid'} status
  * @property {import('./answer.js').Problem | null} problem
  * @property {boolean} isBlank required with no valid answer, or invalid
- * @property {object[]} warnings the wiring rules that the answer breaks
+ * @property {object[]} warnings the wiring and gap rules that the answer breaks
  *
  * @typedef {object} DeviceEvaluation
  * @property {object} device
@@ -20,7 +26,8 @@ import { findWiringWarnings } from './wiring.js';
  * @property {StepEvaluation[]} commissionBlockers the steps to fix before commissioning
  * @property {number} blankCount
  * @property {number} doneStepCount
- * @property {number} totalStepCount the visible steps and Commission
+ * @property {number} totalStepCount the visible steps, the most that unanswered choices can add,
+ *   and Commission
  *
  * @typedef {object} InstallEvaluation
  * @property {DeviceEvaluation[]} devices
@@ -31,6 +38,9 @@ import { findWiringWarnings } from './wiring.js';
  */
 
 const COMMISSIONING_KINDS = ['identifier', 'wiring'];
+
+/** Of the devices that share a serial, the one with the highest rank holds it. */
+const HOLDER_RANKS = { commissioned: 2, queued: 1 };
 
 function readStepValue(step, answers, photos) {
   if (step.kind === 'photo') {
@@ -55,6 +65,14 @@ function evaluateStep(step, { answers, photos, duplicateOfLabel }) {
   const isBlank = status === 'invalid' || (status === 'empty' && step.required);
   const warnings = step.kind === 'wiring' && value ? findWiringWarnings(step, value) : [];
   return { step, value, updatedAt, status, problem, isBlank, warnings };
+}
+
+function addGapWarning(stepEvaluation, _index, stepEvaluations) {
+  const { step, value, status } = stepEvaluation;
+  if (!step.gapRule || status !== 'valid') return stepEvaluation;
+  const lower = stepEvaluations.find((other) => other.step.id === step.gapRule.stepId);
+  const isBroken = lower?.status === 'valid' && isGapTooSmall(step, value, lower.value);
+  return isBroken ? { ...stepEvaluation, warnings: [step.gapRule] } : stepEvaluation;
 }
 
 /** A blank choice blocks too when it decides which identifier or wiring step applies. */
@@ -87,9 +105,9 @@ function countDoneSteps(device, stepEvaluations, blankCount) {
 export function evaluateDevice({ device, steps, answers, photos, duplicateOfLabel }) {
   const deviceSteps = getStepsOfType(steps, device.equipmentType);
   const getValue = (stepId) => answers.find((answer) => answer.stepId === stepId)?.value;
-  const stepEvaluations = getVisibleSteps(deviceSteps, getValue).map((step) =>
-    evaluateStep(step, { answers, photos, duplicateOfLabel }),
-  );
+  const stepEvaluations = getVisibleSteps(deviceSteps, getValue)
+    .map((step) => evaluateStep(step, { answers, photos, duplicateOfLabel }))
+    .map(addGapWarning);
   const validSerial = stepEvaluations.find(
     ({ step, status }) => step.isSerial && status === 'valid',
   );
@@ -102,25 +120,31 @@ export function evaluateDevice({ device, steps, answers, photos, duplicateOfLabe
     commissionBlockers: findCommissionBlockers(deviceSteps, stepEvaluations),
     blankCount,
     doneStepCount: countDoneSteps(device, stepEvaluations, blankCount),
-    totalStepCount: stepEvaluations.length + 1,
+    totalStepCount:
+      (blankCount === 0 ? stepEvaluations.length : countLongestPath(deviceSteps, getValue)) + 1,
   };
 }
 
 /**
- * Finds the devices whose serial an earlier answer already gave to another device.
+ * Finds the devices whose serial another device holds: one that is commissioned or queued with it,
+ * or else the one that was answered first.
  * @param {{ devices: object[], steps: object[], answers: object[] }} install only the answers to
  *   serial steps are read
- * @returns {Map<string, string>} the earlier device's label, by the later device's id
+ * @returns {Map<string, string>} the holder's label, by the other device's id
  */
 export function findDuplicateSerials({ devices, steps, answers }) {
   const serialSteps = new Map(steps.filter((step) => step.isSerial).map((step) => [step.id, step]));
   const labels = new Map(devices.map((device) => [device.id, device.label]));
+  const ranks = new Map(
+    devices.map(({ id, commissionState }) => [id, HOLDER_RANKS[commissionState] ?? 0]),
+  );
   const serialAnswers = answers
     .filter(
       ({ deviceId, stepId, value }) => value && serialSteps.has(stepId) && labels.has(deviceId),
     )
     .sort(
       (first, second) =>
+        ranks.get(second.deviceId) - ranks.get(first.deviceId) ||
         Date.parse(first.updatedAt) - Date.parse(second.updatedAt) ||
         (first.deviceId < second.deviceId ? -1 : 1),
     );

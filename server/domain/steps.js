@@ -31,6 +31,29 @@ export function getVisibleSteps(deviceSteps, getValue) {
   return visibleSteps;
 }
 
+/**
+ * Counts the steps that the survey can still reach, assuming that each unanswered choice takes its
+ * longest branch. So answering a choice never increases the count.
+ * @param {object[]} deviceSteps one equipment type's steps
+ * @param {(stepId: string) => unknown} getValue returns the device's answer to a step
+ */
+export function countLongestPath(deviceSteps, getValue) {
+  const countSteps = (steps) => steps.reduce((sum, step) => sum + 1 + countDependents(step), 0);
+
+  function countDependents({ id, kind, options }) {
+    if (kind !== 'choice') return 0;
+    const dependents = deviceSteps.filter(({ showWhen }) => showWhen?.stepId === id);
+    const possibleOptions = options.includes(getValue(id)) ? [getValue(id)] : options;
+    return Math.max(
+      ...possibleOptions.map((option) =>
+        countSteps(dependents.filter(({ showWhen }) => showWhen.options.includes(option))),
+      ),
+    );
+  }
+
+  return countSteps(deviceSteps.filter(({ showWhen }) => !showWhen));
+}
+
 /** Returns the ids of the choices that a step depends on, directly or not, nearest first. */
 export function getControllingStepIds(steps, stepId) {
   const controllingId = steps.find((step) => step.id === stepId)?.showWhen?.stepId;

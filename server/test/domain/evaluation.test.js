@@ -104,3 +104,34 @@ test('invalidates the later of two equal serials and names the other device', ()
     [{ code: 'serial_duplicate', otherDeviceLabel: 'Bar' }, null],
   );
 });
+
+test('counts the longest branch of an unanswered choice in the total', () => {
+  assert.equal(evaluateKitchen([SYSTEM_STEP, HEAT_PUMP_WIRING_STEP]).totalStepCount, 3);
+});
+
+test('drops from the total the branch that a choice rules out', () => {
+  const evaluation = evaluateKitchen([SERIAL_STEP, SYSTEM_STEP, HEAT_PUMP_WIRING_STEP], {
+    system: 'Furnace',
+  });
+
+  assert.equal(evaluation.totalStepCount, 3);
+});
+
+for (const commissionState of ['commissioned', 'queued']) {
+  test(`a ${commissionState} device keeps a serial that another answered earlier`, () => {
+    const { devices } = evaluateInstall({
+      steps: [SERIAL_STEP],
+      devices: [buildDevice('Kitchen', { commissionState }), buildDevice('Bar')],
+      answers: [
+        buildAnswer('Kitchen', 'serial', 'A4C1380F72B9', '2027-01-10T11:00:00.000Z'),
+        buildAnswer('Bar', 'serial', 'A4C1380F72B9', '2027-01-10T10:00:00.000Z'),
+      ],
+      photos: [],
+    });
+
+    assert.deepEqual(
+      devices.map(({ serial }) => serial),
+      ['A4C1380F72B9', null],
+    );
+  });
+}

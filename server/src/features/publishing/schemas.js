@@ -8,7 +8,7 @@ import { WIRE_COLORS } from '../../../domain/wiring.js';
 export const FIELDS_BY_KIND = {
   identifier: ['pattern', 'formatHint', 'isSerial'],
   wiring: ['terminals', 'wiringRules'],
-  setpoint: ['min', 'max', 'unit'],
+  setpoint: ['min', 'max', 'unit', 'isDifference', 'gapRule'],
   photo: ['minPhotos'],
   choice: ['options', 'isFunctionalCheck'],
   note: [],
@@ -39,6 +39,13 @@ const wiringRuleSchema = z.strictObject({
   guideSectionId: defaultToNull(slugSchema),
 });
 
+const gapRuleSchema = z.strictObject({
+  stepId: slugSchema,
+  minGap: z.number().min(0),
+  message: longTextSchema,
+  guideSectionId: defaultToNull(slugSchema),
+});
+
 export const stepSchema = z
   .strictObject({
     id: slugSchema.refine(
@@ -62,6 +69,8 @@ export const stepSchema = z
     min: defaultToNull(z.number()),
     max: defaultToNull(z.number()),
     unit: defaultToNull(createTextSchema(12)),
+    isDifference: z.boolean().default(false),
+    gapRule: defaultToNull(gapRuleSchema),
     minPhotos: defaultToNull(z.int().min(1).max(LIMITS.photosPerStep)),
     options: defaultToNull(z.array(shortTextSchema)),
     isFunctionalCheck: z.boolean().default(false),

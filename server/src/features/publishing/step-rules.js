@@ -1,4 +1,5 @@
 import { findPatternProblem } from './pattern-check.js';
+import { getSetpointUnits, TEMPERATURE_UNITS } from '../../../domain/setpoint.js';
 import { FIELDS_BY_KIND } from './schemas.js';
 
 // Each rule yields [field, message] for every problem that it finds.
@@ -34,10 +35,13 @@ function* findWiringProblems({ terminals, wiringRules }) {
 }
 
 function* findSetpointProblems(step) {
-  const missingFields = FIELDS_BY_KIND.setpoint.filter((field) => step[field] === null);
+  const missingFields = ['min', 'max', 'unit'].filter((field) => step[field] === null);
   for (const field of missingFields) yield [field, `A setpoint step needs ${field}`];
   if (missingFields.length === 0 && step.min >= step.max) {
     yield ['min', `Expected less than max (${step.max}), received ${step.min}`];
+  }
+  if (step.isDifference && !TEMPERATURE_UNITS.includes(step.unit)) {
+    yield ['isDifference', `Applies to a step in °C or °F, not in ${step.unit}`];
   }
 }
 
@@ -112,10 +116,29 @@ export function* findConditionProblems({ showWhen, equipmentType, order }, steps
   }
 }
 
+/** Yields `[field, message]` when the step's `gapRule` names a step that it cannot be compared with. */
+export function* findGapRuleProblems(step, steps) {
+  const { stepId } = step.gapRule;
+  const other = steps.find(({ id }) => id === stepId);
+  if (
+    other?.kind !== 'setpoint' ||
+    other.id === step.id ||
+    other.equipmentType !== step.equipmentType
+  ) {
+    yield ['gapRule.stepId', `"${stepId}" is not another setpoint step of ${step.equipmentType}`];
+  } else if (
+    !getSetpointUnits(step).includes(other.unit) ||
+    Boolean(other.isDifference) !== step.isDifference
+  ) {
+    yield ['gapRule.stepId', `"${stepId}" measures a different quantity`];
+  }
+}
+
 /** Returns a step's references to guide sections, as `{ field, sectionId }`. */
 export function getSectionLinks(step) {
   return [
     { field: 'guideSectionId', sectionId: step.guideSectionId },
+    { field: 'gapRule.guideSectionId', sectionId: step.gapRule?.guideSectionId ?? null },
     ...step.wiringRules.map((rule, index) => ({
       field: `wiringRules[${index}].guideSectionId`,
       sectionId: rule.guideSectionId,

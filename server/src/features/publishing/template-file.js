@@ -4,6 +4,7 @@ import { assertNoProblems, getSchemaProblems } from './problems.js';
 import { stepSchema, templateFileSchema } from './schemas.js';
 import {
   findConditionProblems,
+  findGapRuleProblems,
   findConflicts,
   findStepProblems,
   getSectionLinks,
@@ -30,6 +31,7 @@ function parseSteps(rawSteps) {
     if (step.showWhen && !malformedSteps.some((other) => other?.id === step.showWhen.stepId)) {
       findings.push(...findConditionProblems(step, steps));
     }
+    if (step.gapRule) findings.push(...findGapRuleProblems(step, steps));
     for (const [field, message] of findings) {
       problems.push({ field: `steps[${index}].${field}`, message });
     }

@@ -64,6 +64,16 @@ const INVALID_STEPS = [
   ['a field of another kind', { min: 0 }, 'min'],
   ['a pattern that does not compile', { kind: 'identifier', pattern: '[0-9' }, 'pattern'],
   ['an inverted range', { ...SETPOINT, min: 40 }, 'min'],
+  [
+    'a difference that is not a temperature',
+    { ...SETPOINT, unit: 'h', isDifference: true },
+    'isDifference',
+  ],
+  [
+    'a gap rule on an unknown step',
+    { ...SETPOINT, gapRule: { stepId: 'heat', minGap: 2, message: 'Too close.' } },
+    'gapRule.stepId',
+  ],
   ['a setpoint with no unit', { ...SETPOINT, unit: null }, 'unit'],
   ['more required photos than a step holds', { kind: 'photo', minPhotos: 21 }, 'minPhotos'],
   ['a choice with no options', { kind: 'choice' }, 'options'],
