@@ -1,7 +1,7 @@
 import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildPreview } from '../../e2e/support/previewBuild.js';
-import { readGuideDirectory } from '../../server/src/features/publishing/index.js';
+import { readGuide } from '../../server/src/features/publishing/index.js';
 import { renderSampleImages } from '../seed/images.js';
 import { resolveProjectPath } from '../support/paths.js';
 
@@ -10,7 +10,7 @@ export const GALLERY_DIRECTORY = resolveProjectPath('dist/gallery');
 /** Returns the sample guide and images, which only Node can render, as JSON for the page. */
 async function renderContent() {
   const [{ sections, images }, { photosById, signature }] = await Promise.all([
-    readGuideDirectory(resolveProjectPath('dev/seed/guide')),
+    readGuide(resolveProjectPath('dev/seed/guide')),
     renderSampleImages(),
   ]);
   const getJpegUri = (jpeg) => `data:image/jpeg;base64,${jpeg.toString('base64')}`;

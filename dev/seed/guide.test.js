@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { answerQuestion, buildGuideIndex } from '../../server/domain/guide-search/index.js';
-import { readGuideDirectory } from '../../server/src/features/publishing/index.js';
+import { readGuide } from '../../server/src/features/publishing/index.js';
 
-const { sections } = await readGuideDirectory(fileURLToPath(new URL('guide', import.meta.url)));
+const { sections } = await readGuide(fileURLToPath(new URL('guide', import.meta.url)));
 const { steps } = JSON.parse(await readFile(new URL('templates.json', import.meta.url), 'utf8'));
 
 const GUIDE_INDEXES = {

@@ -38,8 +38,8 @@ test('pages forwards and back through the registry', async ({ openBackOffice }) 
 });
 
 test('a template step links to its guide section, with its image', async ({ openBackOffice }) => {
-  const published = await openSection(await openBackOffice(), 'Guide and templates');
-  await published.getRow('steps').getByRole('link').click();
+  const published = await openSection(await openBackOffice(), 'Guide and surveys');
+  await published.getRow('steps').getByRole('link', { name: 'Version 1' }).click();
   await published.expectAccessible();
 
   await published.followLink('Guide section for Wiring');

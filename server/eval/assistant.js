@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { program } from 'commander';
-import { readGuideDirectory } from '../src/features/publishing/index.js';
+import { readGuide } from '../src/features/publishing/index.js';
 import { measureQuestions, measureRemovedFolds } from './metrics.js';
 
 /** Reads `questions`, `sections` or `guideDirectory`, and the optional `templateFile`. */
@@ -14,7 +14,7 @@ async function readQuestionSet(filePath) {
   }
   return {
     questions,
-    sections: sections ?? (await readGuideDirectory(resolvePath(guideDirectory))).sections,
+    sections: sections ?? (await readGuide(resolvePath(guideDirectory))).sections,
     steps: templateFile ? (await readJson(resolvePath(templateFile))).steps : [],
   };
 }

@@ -6,7 +6,7 @@ const MAX_DIFF_COUNT = 100;
 const MAX_EDIT_LENGTH = 200;
 const CONTEXT_LENGTH = 100;
 
-const CHANGE_CHIPS = {
+export const CHANGE_CHIPS = {
   added: { label: 'Added', icon: 'plus', tone: 'success' },
   changed: { label: 'Changed', icon: 'pen', tone: 'warning' },
   moved: { label: 'Moved', icon: 'arrows-up-down', tone: 'neutral' },

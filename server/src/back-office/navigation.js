@@ -8,7 +8,7 @@ const ITEMS = [
   { id: 'installs', label: 'Installs', icon: 'screwdriver-wrench' },
   { id: 'sites', label: 'Sites', icon: 'location-dot' },
   { id: 'registry', label: 'Device registry', icon: 'barcode' },
-  { id: 'published', label: 'Guide and templates', icon: 'book-open' },
+  { id: 'published', label: 'Guide and surveys', icon: 'book-open' },
   { id: 'accounts', label: 'Accounts', icon: 'user-group', isAdminOnly: true },
   { id: 'audit', label: 'Audit log', icon: 'clock-rotate-left', isAdminOnly: true },
 ];

@@ -11,7 +11,10 @@ const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 const POLL_PATH = /\/(revision|counts)$/;
 const PostgresStore = connectPgSimple(session);
 
-export const csrf = csrfSync({ size: 32, getTokenFromRequest: (request) => request.body?._csrf });
+export const csrf = csrfSync({
+  size: 32,
+  getTokenFromRequest: (request) => request.get('X-CSRF-Token') ?? request.body?._csrf,
+});
 
 export const verifyCsrfToken = csrf.csrfSynchronisedProtection;
 

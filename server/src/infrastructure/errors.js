@@ -159,6 +159,13 @@ const ERROR_CATALOGUE = {
     ({ editorName }) =>
       `${editorName} changed this draft after you opened the page, so nothing was saved. Check it and try again.`,
   ],
+  draft_has_problems: [422, 'Fix the problems below, then publish.'],
+  section_id_taken: [422, 'Another section already has this link name.'],
+  too_many_sections: [
+    422,
+    ({ limit }) => `A guide can have at most ${limit.toLocaleString('en')} sections.`,
+  ],
+  picture_unusable: [422, ({ reason }) => `This picture can’t be used. ${reason}`],
 
   last_admin: [409, 'This is the only admin who can sign in. Make someone else an admin first.'],
   account_inactive: [409, 'Reactivate this account first.'],

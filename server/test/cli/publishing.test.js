@@ -38,3 +38,13 @@ test('import-templates exits with status 1 and lists the problems', async () => 
       `${filePath}: steps[0].min: Applies to setpoint steps, not to note\n`,
   );
 });
+
+test('import-guide --dry-run prints the sections as JSON Lines, with no settings', async () => {
+  const directory = await writeDirectory({ 'a.md': '# Gateway\n## Mounting\n[Text](b.md)' });
+
+  const { stdout, stderr } = runCli({}, ['import-guide', '--dry-run', `${directory}/a.md`]);
+
+  const fields = { id: 'gateway-mounting', title: 'Mounting', chapter: 'Gateway', body: 'Text' };
+  assert.deepEqual(JSON.parse(stdout), { ...fields, imageKeys: [] });
+  assert.match(stderr, /^Warning: a\.md: line 3: /);
+});

@@ -9,3 +9,4 @@
 @import url('styles/questions.css');
 @import url('styles/guide.css');
 @import url('styles/drafts.css');
+@import url('styles/guide-editor.css');

@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { getDraft, resetDraft } from '../../features/drafts/service.js';
 import { DRAFT_PAGES, revisionSchema } from '../draft-pages.js';
 import { handleForm, redirectWithMessage } from '../forms.js';
+import { createGuideDraftRouter } from './guide-draft.js';
+import { createGuideSectionRouter } from './guide-sections.js';
+import { createGuideUploadRouter } from './guide-upload.js';
 
 const resetQuerySchema = z.object({ version: z.coerce.number().int().positive().optional() });
 
@@ -33,5 +36,11 @@ export function createDraftRouter(context) {
   for (const kind of Object.keys(DRAFT_PAGES)) {
     router.use(`/${kind}`, createResetRouter(context, kind));
   }
+  router.use(
+    '/guide',
+    createGuideDraftRouter(context),
+    createGuideSectionRouter(context),
+    createGuideUploadRouter(context),
+  );
   return router;
 }

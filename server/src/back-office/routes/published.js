@@ -1,14 +1,22 @@
+import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { getMinPhotos } from '../../../domain/answer.js';
 import { getStepsOfType } from '../../../domain/steps.js';
+import { getDraftSummaries } from '../../features/drafts/queries.js';
 import { findGuide, findLatestGuide, listGuideVersions } from '../../features/guide/queries.js';
+import { createGuideArchive } from '../../features/publishing/guide-archive.js';
 import { findTemplate, listTemplateVersions } from '../../features/templates/queries.js';
 import { requireRecord } from '../../infrastructure/errors.js';
+import { DRAFT_PAGES } from '../draft-pages.js';
 import { renderGuideSection } from '../guide-markdown.js';
 
-export function createPublishedRouter({ pool }) {
+export function createPublishedRouter(context) {
+  const { pool } = context;
+
   async function showVersions(_request, response) {
     response.render('published/versions', {
+      DRAFT_PAGES,
+      drafts: await getDraftSummaries(pool),
       guides: await listGuideVersions(pool),
       templates: await listTemplateVersions(pool),
     });
@@ -31,8 +39,21 @@ export function createPublishedRouter({ pool }) {
     response.render('published/templates', { template, getStepsOfType, getMinPhotos });
   }
 
+  async function sendGuideArchive({ params }, response) {
+    const guide = requireRecord(await findGuide(pool, params.version));
+    response.attachment(`guide-version-${guide.version}.zip`);
+    await pipeline(createGuideArchive(context, guide), response);
+  }
+
+  async function sendTemplateFile({ params }, response) {
+    const { version, steps } = requireRecord(await findTemplate(pool, params.version));
+    response.attachment(`surveys-version-${version}.json`).send(JSON.stringify({ steps }, null, 2));
+  }
+
   return Router()
     .get('/', showVersions)
     .get('/guide/:version{/:sectionId}', showGuide)
-    .get('/templates/:version', showTemplates);
+    .get('/templates/:version', showTemplates)
+    .get('/downloads/guide/:version', sendGuideArchive)
+    .get('/downloads/templates/:version', sendTemplateFile);
 }

@@ -1,4 +1,5 @@
-export { readGuideDirectory } from './guide-directory.js';
+export { publishGuide } from './guide-publication.js';
+export { readGuide } from './guide-source.js';
 export { ContentError } from './problems.js';
-export { publishGuide, publishTemplates } from './service.js';
+export { publishTemplates } from './service.js';
 export { readTemplateFile } from './template-file.js';

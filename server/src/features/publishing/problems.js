@@ -8,7 +8,7 @@ import { formatCount } from '../../infrastructure/text-format.js';
  * @property {string} message
  */
 
-function formatProblem({ file, field, message }) {
+export function formatProblem({ file, field, message }) {
   return [file, field, message].filter(Boolean).join(': ');
 }
 

@@ -83,19 +83,3 @@ export const stepSchema = z
 
 /** Steps are parsed one by one, so that one malformed step does not hide the others' problems. */
 export const templateFileSchema = z.strictObject({ steps: z.array(z.unknown()).min(1) });
-
-const equipmentTypesSchema = z.array(z.enum(EQUIPMENT_TYPES));
-
-const passageExamplesSchema = z.strictObject({
-  passage: z.string().trim().min(1),
-  questions: z.array(createTextSchema(LIMITS.questionLength)).min(1),
-});
-
-export const frontMatterSchema = z.strictObject({
-  id: slugSchema,
-  title: createTextSchema(120),
-  chapter: shortTextSchema,
-  equipmentTypes: equipmentTypesSchema.optional(),
-  chapterEquipmentTypes: equipmentTypesSchema.optional(),
-  examples: z.array(passageExamplesSchema).optional(),
-});

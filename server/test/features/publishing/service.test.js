@@ -5,7 +5,7 @@ import { findLatestGuide } from '../../../src/features/guide/queries.js';
 import {
   publishGuide,
   publishTemplates,
-  readGuideDirectory,
+  readGuide,
 } from '../../../src/features/publishing/index.js';
 import { findLatestTemplate } from '../../../src/features/templates/queries.js';
 import {
@@ -155,7 +155,7 @@ test('gives the new version only to the sections that changed', async () => {
 });
 
 test('stores neither the guide nor its images when a section has a problem', async () => {
-  const { images } = await readGuideDirectory(await writeDirectory(WIRING));
+  const { images } = await readGuide(await writeDirectory(WIRING));
 
   await captureProblems(publishFiles({ ...WIRING, 'empty.md': createSectionText('empty', '') }));
 

@@ -1,7 +1,9 @@
 import { enhanceForms } from './forms.js';
+import { attachGuideUpload } from './guide-upload.js';
 import { watchRevision } from './live-updates.js';
 import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
+import { attachDraftQuestion, attachSectionEditor } from './section-editor.js';
 
 /** Centres the current link of a navigation that scrolls, without scrolling the page. */
 function revealCurrentLink(link) {
@@ -18,3 +20,6 @@ document.querySelectorAll('nav > [aria-current]').forEach(revealCurrentLink);
 enhanceForms();
 document.querySelectorAll('dialog.viewer').forEach(attachPhotoViewer);
 document.querySelectorAll('[data-revision-url]').forEach(watchRevision);
+document.querySelectorAll('[data-guide-upload]').forEach(attachGuideUpload);
+document.querySelectorAll('[data-section-editor]').forEach(attachSectionEditor);
+document.querySelectorAll('[data-draft-question]').forEach(attachDraftQuestion);

@@ -35,6 +35,7 @@
   gap: 16px;
   padding: 32px;
   line-height: 1.55;
+  overflow-wrap: anywhere;
 }
 .prose > * {
   max-width: 700px;
@@ -43,10 +44,46 @@
   font-size: 1.25rem;
 }
 .prose img {
-  width: 520px;
+  display: block;
+  max-width: min(520px, 100%);
   border: 1px solid var(--border);
   border-radius: var(--radius);
   background: #ffffff;
+}
+.prose img + small {
+  display: block;
+  margin-top: 8px;
+  color: var(--text-muted);
+  font-size: 0.875rem;
+}
+.prose :is(li, blockquote) > * + *,
+.prose li + li {
+  margin-top: 8px;
+}
+.prose :is(ul, ol) {
+  padding-left: 28px;
+}
+.prose pre {
+  margin-block: 0;
+  padding: 12px;
+  border-radius: var(--radius-small);
+  background: var(--neutral-container);
+  color: var(--text);
+  font-size: 0.875rem;
+  white-space: pre-wrap;
+}
+.prose hr {
+  width: 100%;
+  margin: 0;
+  border: 0;
+  border-top: 1px solid var(--border);
+}
+.prose .web-link::after {
+  display: inline-block;
+  color: var(--text-muted);
+  font-size: 0.875rem;
+  white-space: pre;
+  content: ' ↗';
 }
 .prose blockquote {
   padding: 12px 16px;
@@ -62,6 +99,11 @@
   padding: 8px 12px;
   border: 1px solid var(--border);
   text-align: left;
+  vertical-align: top;
+  white-space: pre-line;
+}
+.prose thead:not(:has(th:not(:empty))) {
+  display: none;
 }
 .prose th {
   background: var(--background);

@@ -1,0 +1,60 @@
+import { fromHtml } from 'hast-util-from-html';
+import { splitFrontMatter } from './front-matter.js';
+import { simplifyHtml } from './html-cleanup.js';
+import { renderMarkdown } from './markdown-html.js';
+import { SourceError } from './source-error.js';
+import { isWordFile } from './source-files.js';
+import { renderWordFile } from './word-html.js';
+import { restoreWordStructure } from './word-structure.js';
+
+/**
+ * @typedef {object} Document
+ * @property {string} path
+ * @property {Record<string, unknown>} frontMatter
+ * @property {boolean} isSectionFile Its front matter has `id` and `chapter`, so it is one section.
+ * @property {import('hast').Element[]} blocks
+ * @property {string[]} lines The Markdown source, which a block's `data-source` indexes.
+ * @property {import('./source-files.js').SourceFile[]} embeddedImages
+ */
+
+const parseHtml = (html) => fromHtml(html, { fragment: true });
+
+function decodeText(content) {
+  let text;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(content);
+  } catch (cause) {
+    throw new SourceError('The file is not UTF-8. Save it with the UTF-8 encoding.', { cause });
+  }
+  if (text.includes('\0')) {
+    throw new SourceError('The file is not text. Save it with the UTF-8 encoding.');
+  }
+  return text.replace(/\r\n?/g, '\n');
+}
+
+function parseMarkdownFile(content, addWarning) {
+  const { frontMatter, markdown } = splitFrontMatter(decodeText(content));
+  const isSectionFile = 'id' in frontMatter && 'chapter' in frontMatter;
+  const tree = parseHtml(renderMarkdown(markdown, { linkify: !isSectionFile, addWarning }));
+  return { tree, frontMatter, isSectionFile, lines: markdown.split('\n'), embeddedImages: [] };
+}
+
+async function parseWordFile(content, addWarning) {
+  const { html, embeddedImages } = await renderWordFile(content, addWarning);
+  const tree = parseHtml(html);
+  const frontMatter = { title: restoreWordStructure(tree, addWarning) };
+  return { tree, frontMatter, isSectionFile: false, lines: [], embeddedImages };
+}
+
+/**
+ * @param {import('./source-files.js').SourceFile} file
+ * @param {import('./report.js').Report} report
+ * @returns {Promise<Document>}
+ * @throws {SourceError}
+ */
+export async function readDocument(file, report) {
+  const addWarning = (message, line) => report.addWarning({ file: file.path, line }, message);
+  const parseFile = isWordFile(file) ? parseWordFile : parseMarkdownFile;
+  const { tree, ...document } = await parseFile(await file.read(), addWarning);
+  return { ...document, path: file.path, blocks: simplifyHtml(tree, addWarning) };
+}

@@ -1,0 +1,16 @@
+const MEGABYTE = 1024 * 1024;
+
+export const GUIDE_LIMITS = Object.freeze({
+  /** The uploaded file. */
+  uploadBytes: 100 * MEGABYTE,
+  /** A zip's or a Word file's entries, inflated. Also the images as phones download them. */
+  inflatedBytes: 250 * MEGABYTE,
+  /** All Markdown files together. */
+  textBytes: 10 * MEGABYTE,
+  /** A Word file's XML, which is about ten times the size of its text. */
+  wordXmlBytes: 30 * MEGABYTE,
+  imageBytes: 25 * MEGABYTE,
+  entryCount: 20_000,
+  sectionCount: 2000,
+  imageCount: 5000,
+});

@@ -1,0 +1,95 @@
+import { fromHtml } from 'hast-util-from-html';
+import { toString } from 'hast-util-to-string';
+import mammoth from 'mammoth';
+import { GUIDE_LIMITS } from './limits.js';
+import { assertSizeWithinLimit, SourceError } from './source-error.js';
+import { listZipFiles } from './zip-archive.js';
+
+const CALLOUT_STYLES = ['Quot', 'Block Quot', 'Intense Quote', 'Warning', 'Caution', 'Danger'];
+
+/** Adds Word's and LibreOffice's other built-in styles to mammoth's defaults. */
+const STYLE_MAP = [
+  "p[style-name='Title'] => p.document-title:fresh",
+  "p[style-name^='toc '] => p.contents-entry:fresh",
+  "p[style-name^='Contents '] => p.contents-entry:fresh",
+  "p[style-name='Caption'] => p.caption:fresh",
+  "p[style-name='Table Heading'] => p:fresh > strong",
+  "p[style-name='Preformatted Text'] => pre:separator('\\n')",
+  "p[style-name='HTML Preformatted'] => pre:separator('\\n')",
+  "p[style-name^='Code'] => pre:separator('\\n')",
+  "r[style-name='Strong Emphasis'] => strong",
+  "r[style-name='Emphasis'] => em",
+  "r[style-name='Source Text'] => code",
+  ...CALLOUT_STYLES.map((name) => `p[style-name^='${name}'] => blockquote > p:fresh`),
+];
+
+/** The parts with text that mammoth does not read. */
+const OMITTED_PARTS = [
+  [/^word\/header\d*\.xml$/, 'The page header'],
+  [/^word\/footer\d*\.xml$/, 'The page footer'],
+  [/^word\/comments\.xml$/, 'The reviewers’ comments'],
+  [/^word\/charts\/chart\d*\.xml$/, 'A chart (save it as a picture to keep it)'],
+  [/^word\/diagrams\/data\d*\.xml$/, 'A SmartArt diagram (save it as a picture to keep it)'],
+];
+const TEXT_RUN = /<(?:w:t|a:t|c:v)(?: [^<>]*)?>([^<]*)/g;
+const QUOTED_TEXT_LENGTH = 200;
+
+/** Reads every part once, because mammoth's own unzipping trusts the declared sizes. */
+async function inspectParts(content, addWarning) {
+  const parts = await listZipFiles(content);
+  let xmlBytes = 0;
+  for (const part of parts) {
+    if (!/^word\/(media|embeddings|fonts)\//.test(part.path)) xmlBytes += await part.getSize();
+    assertSizeWithinLimit('The document’s text is', xmlBytes, GUIDE_LIMITS.wordXmlBytes);
+    const partContent = await part.read();
+    const [, partName] = OMITTED_PARTS.find(([pattern]) => pattern.test(part.path)) ?? [];
+    if (!partName) continue;
+    const runs = Array.from(String(partContent).matchAll(TEXT_RUN), ([, text]) => text);
+    const text = toString(fromHtml(runs.join(' '), { fragment: true })).trim();
+    if (/\p{L}/u.test(text)) {
+      addWarning(`${partName} was left out: "${text.slice(0, QUOTED_TEXT_LENGTH)}".`);
+    }
+  }
+}
+
+/** Returns a warning for a mammoth message about lost content, and null for one about styles. */
+function describeMessage({ message }) {
+  if (/style|unlikely to display/i.test(message)) return null;
+  if (/oMath/.test(message)) return 'An equation was left out. Type it as text to keep it.';
+  if (/element was ignored: (v:|office-word:|\{urn:schemas-microsoft-com)/.test(message)) {
+    return 'A shape drawn in Word was left out. Save it as a picture to keep it.';
+  }
+  if (/element was ignored: w:(tblPrEx|perm\w+|move\w+Range\w+)$/.test(message)) return null;
+  return `Part of the document was left out (${message}).`;
+}
+
+/**
+ * Converts a Word file to HTML. Each image's `data-embedded` is its index in `embeddedImages`.
+ * @param {Buffer} content
+ * @param {(message: string) => void} addWarning
+ * @returns {Promise<{ html: string, embeddedImages: import('./source-files.js').SourceFile[] }>}
+ * @throws {SourceError}
+ */
+export async function renderWordFile(content, addWarning) {
+  if (content.toString('latin1', 0, 2) !== 'PK') {
+    throw new SourceError(
+      'This is not a .docx file, or it has a password. Open it and save it as a Word file (.docx) without one.',
+    );
+  }
+  await inspectParts(content, addWarning);
+
+  const embeddedImages = [];
+  const convertImage = mammoth.images.imgElement((image) => {
+    const read = () => image.readAsBuffer();
+    embeddedImages.push({ read, getSize: async () => (await read()).length });
+    return { src: image.contentType ?? 'picture', 'data-embedded': `${embeddedImages.length - 1}` };
+  });
+  const options = { styleMap: STYLE_MAP, convertImage, includeEmbeddedStyleMap: false };
+  const { value: html, messages } = await mammoth
+    .convertToHtml({ buffer: content }, options)
+    .catch((cause) => {
+      throw new SourceError('The Word file can’t be read. Open it and save it again.', { cause });
+    });
+  for (const message of messages.map(describeMessage)) if (message) addWarning(message);
+  return { html, embeddedImages };
+}

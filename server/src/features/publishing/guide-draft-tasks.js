@@ -1,0 +1,26 @@
+import {
+  answerQuestion,
+  buildGuideIndex,
+  findDetachedExamples,
+} from '../../../domain/guide-search/index.js';
+import { findSectionProblems } from '../guide/section-problems.js';
+
+// These parse every section of a draft, so they run in a worker.
+
+const describeDetachedExample = ({ passage }) => ({
+  message: `No passage has the words “${passage}” any more. Choose the passage for its example questions again.`,
+});
+
+export function listSectionProblems(sections) {
+  const sectionIds = new Set(sections.map(({ id }) => id));
+  return sections.flatMap((section) =>
+    [
+      ...findSectionProblems(section, sectionIds),
+      ...findDetachedExamples(section).map(describeDetachedExample),
+    ].map((problem) => ({ ...problem, sectionId: section.id })),
+  );
+}
+
+export function answerFromSections({ sections, question }) {
+  return answerQuestion(buildGuideIndex(sections), question);
+}

@@ -1,0 +1,117 @@
+import { isDeepStrictEqual } from 'node:util';
+import { withTransaction } from '../../infrastructure/database/transaction.js';
+import { AppError } from '../../infrastructure/errors.js';
+import { recordAuditEvent } from '../audit/queries.js';
+import { incrementDraftRevision, lockPublishing } from '../drafts/queries.js';
+import { publishDraft } from '../drafts/service.js';
+import { findLatestGuide, insertGuide } from '../guide/queries.js';
+import { listTemplatesInUse } from '../templates/queries.js';
+import { saveGuideImages } from './guide-images.js';
+import { inspectGuide } from './guide-source.js';
+import { assertNoProblems } from './problems.js';
+import { getSectionLinks } from './step-rules.js';
+
+const CHECK_TASK = {
+  moduleUrl: new URL('guide-draft-tasks.js', import.meta.url),
+  exportName: 'listSectionProblems',
+};
+
+/**
+ * Returns the sections that a survey in use links to and `sections` lacks.
+ * @returns {Promise<{ sectionId: string, step: object, version: number }[]>}
+ */
+async function listMissingSections(client, sections) {
+  const sectionIds = new Set(sections.map(({ id }) => id));
+  const linksBySectionId = new Map();
+  for (const { version, steps } of await listTemplatesInUse(client)) {
+    for (const step of steps) {
+      for (const { sectionId } of getSectionLinks(step)) {
+        if (!sectionIds.has(sectionId))
+          linksBySectionId.set(sectionId, { sectionId, step, version });
+      }
+    }
+  }
+  return [...linksBySectionId.values()];
+}
+
+/** Inserts the next version, unless the content equals the latest. Needs the publishing lock. */
+async function insertNextVersion(client, { sections: draftSections, images }, actorId) {
+  const latest = await findLatestGuide(client);
+  const version = (latest?.version ?? 0) + 1;
+  const previousById = new Map(latest?.sections.map((section) => [section.id, section]));
+  // A section's version is the guide version in which it last changed.
+  const sections = draftSections.map((section) => {
+    const previous = previousById.get(section.id);
+    const isUnchanged = isDeepStrictEqual({ ...section, version: previous?.version }, previous);
+    return isUnchanged ? previous : { ...section, version };
+  });
+
+  const counts = { sectionCount: sections.length, imageCount: images.length };
+  // Image keys are content hashes, so equal sections also have equal images.
+  if (isDeepStrictEqual(sections, latest?.sections)) {
+    return { version: latest.version, isChanged: false, ...counts };
+  }
+  await insertGuide(client, { version, sections, images });
+  await recordAuditEvent(client, { type: 'guide_published', actorId, detail: { version } });
+  return { version, isChanged: true, ...counts };
+}
+
+/**
+ * Publishes a directory, a zip, a Word file or a Markdown file, unless it equals the latest version.
+ * An edited draft is left as it is.
+ * @param {(warning: import('./problems.js').Problem) => void} [onWarning]
+ * @returns {Promise<{ version: number, isChanged: boolean, sectionCount: number, imageCount: number }>}
+ * @throws {import('./problems.js').ContentError} listing every problem; nothing is changed
+ */
+export async function publishGuide(context, sourcePath, { onWarning, onProgress } = {}) {
+  const guide = await inspectGuide(context, { sourcePath }, onProgress);
+  for (const warning of guide.warnings) onWarning?.(warning);
+
+  return withTransaction(context.pool, async (client) => {
+    await lockPublishing(client);
+    // With no section at all, the source itself has already been reported.
+    const missingSections =
+      guide.sections.length > 0 ? await listMissingSections(client, guide.sections) : [];
+    assertNoProblems([
+      ...guide.problems,
+      ...missingSections.map(({ sectionId, step, version }) => ({
+        file: sourcePath,
+        message: `Section "${sectionId}" is missing, but step "${step.id}" of template version ${version} links to it`,
+      })),
+    ]);
+
+    // The files are on disk before the version that lists them commits.
+    const images = await saveGuideImages(context, guide.images);
+    const result = await insertNextVersion(client, { sections: guide.sections, images });
+    if (result.isChanged) await incrementDraftRevision(client, 'guide');
+    return result;
+  });
+}
+
+/**
+ * Returns what prevents the guide's draft from being published.
+ * @returns {Promise<{ sectionId?: string, line?: number, message: string }[]>}
+ */
+export async function listGuideDraftProblems({ workerPool }, client, { sections }) {
+  const problems = await workerPool.run(CHECK_TASK, sections);
+  if (sections.length === 0) problems.push({ message: 'The guide needs at least one section.' });
+  for (const { sectionId, step, version } of await listMissingSections(client, sections)) {
+    const message =
+      `The survey step “${step.label}” (version ${version}, still in use) links to this section, but the draft doesn’t have it. ` +
+      `Open it to put it back, or give another section the link name “${sectionId}”.`;
+    problems.push({ sectionId, message });
+  }
+  return problems;
+}
+
+/**
+ * @param {{ actorId: string, revision: number }} edit
+ * @throws {AppError} draft_changed, draft_has_problems
+ */
+export function publishGuideDraft(context, edit) {
+  return publishDraft(context, 'guide', edit, async (client, content) => {
+    const problems = await listGuideDraftProblems(context, client, content);
+    if (problems.length > 0) throw new AppError('draft_has_problems');
+    return insertNextVersion(client, content, edit.actorId);
+  });
+}
