@@ -17,6 +17,7 @@ const FEATURE_ORDER = [
   'media',
   'answers',
   'registry',
+  'incidents',
   'reviews',
   'questions',
   // Workflows

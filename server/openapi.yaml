@@ -256,6 +256,37 @@ paths:
               schema: { $ref: '#/components/schemas/WriteResult' }
         default: { $ref: '#/components/responses/Error' }
 
+  /installs/{id}/incidents/{incidentId}:
+    put:
+      operationId: saveIncident
+      summary: Records, edits or withdraws something that went wrong on a visit.
+      description: |
+        Only `reason`, `note` and `isWithdrawn` can change. An edit with a lower `version` than the
+        stored one is ignored, and a withdrawal is final. A new `not_installed` releases the device's
+        serial. A `replacement` marks `previousSerial` as faulty; send the new serial as an answer.
+        Fails with 422 `incident_invalid`, whose `details.fields` do not fit the kind.
+      parameters:
+        - $ref: '#/components/parameters/InstallId'
+        - {
+            name: incidentId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IncidentRequest' }
+      responses:
+        '200':
+          description: The incident is stored, or its device no longer exists.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Error' }
+
   /outbox/answers:
     post:
       operationId: saveAnswers
@@ -279,7 +310,7 @@ paths:
       summary: Binds a serial of the registry to the device.
       description: |
         A 422 is a result, with `details.serial` and `details.revision`. `serial_unknown`,
-        `serial_wrong_type`, `serial_already_bound` and `device_incomplete` set the device to
+        `serial_wrong_type`, `serial_faulty`, `serial_already_bound` and `device_incomplete` set the device to
         `failed`. `serial_changed` leaves it as it is.
       parameters:
         - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
@@ -300,7 +331,7 @@ paths:
   /media:
     post:
       operationId: uploadMedia
-      summary: Uploads a photo or a signature, as JPEG or PNG of up to 10 MB and 50 megapixels.
+      summary: Uploads a photo, an attachment or a signature, as JPEG or PNG of up to 10 MB and 50 megapixels.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -535,6 +566,9 @@ components:
         reviewComment: { type: [string, 'null'] }
         reviewedAt: { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
         revision: { type: integer }
+        earlyDeparture:
+          description: Set while the technician has left early and has not resumed.
+          anyOf: [{ $ref: '#/components/schemas/Incident' }, { type: 'null' }]
         deviceCount: { type: integer }
         flagCount: { type: integer, description: The number of open return flags. }
         cancellation:
@@ -597,6 +631,11 @@ components:
         minPhotos: { type: [integer, 'null'] }
         options: { type: [array, 'null'], items: { type: string } }
         isFunctionalCheck: { type: boolean }
+        outcomes:
+          description: Of a check, by option. Without it, no answer counts as passed.
+          type: [object, 'null']
+          additionalProperties: { type: string, enum: [passed, problem, not_tested] }
+        troubleshootingSectionId: { type: [string, 'null'] }
         terminals: { type: array, items: { $ref: '#/components/schemas/Terminal' } }
         wiringRules: { type: array, items: { $ref: '#/components/schemas/WiringRule' } }
 
@@ -717,6 +756,60 @@ components:
         isDamaged: { $ref: '#/components/schemas/IsDamaged' }
         takenAt: { $ref: '#/components/schemas/Instant' }
 
+    Attachment:
+      type: object
+      description: A photo of an incident or a message.
+      required: [id, ownerId, remoteKey, bytes, takenAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ownerId: { $ref: '#/components/schemas/Id' }
+        remoteKey: { $ref: '#/components/schemas/MediaKey' }
+        bytes: { type: integer }
+        isDamaged: { type: boolean }
+        takenAt: { $ref: '#/components/schemas/Instant' }
+
+    IncidentRequest:
+      type: object
+      required: [kind, version, recordedAt]
+      properties:
+        kind: { type: string, enum: [finding, not_installed, replacement, early_departure] }
+        deviceId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }] }
+        stepId:
+          description: The check whose answer a finding describes.
+          anyOf: [{ $ref: '#/components/schemas/StepId' }, { type: 'null' }]
+        reason:
+          type: [string, 'null']
+          description: |
+            finding: null, on_arrival, not_on_arrival or unknown.
+            not_installed: damaged, missing, incompatible, unsafe or other.
+            replacement: dead, damaged, wrong_readings, no_connection or other.
+            early_departure: another_day, no_access or nobody_to_sign.
+        note:
+          type: string
+          pattern: *text
+          description: |
+            Up to 4000 characters. Required for an early departure, the reason `other`, and a finding
+            with no `stepId`.
+        previousSerial: { type: [string, 'null'], maxLength: 512, pattern: *text }
+        serial: { type: [string, 'null'], maxLength: 512, pattern: *text }
+        isWithdrawn: { type: boolean }
+        version:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 2147483647,
+            description: One more than the version that its author saw.,
+          }
+        recordedAt: { $ref: '#/components/schemas/Instant' }
+
+    Incident:
+      allOf:
+        - $ref: '#/components/schemas/IncidentRequest'
+        - type: object
+          required: [id]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+
     ReadBackDevice:
       type: object
       additionalProperties: false
@@ -778,6 +871,11 @@ components:
               returned,
               approved,
               device_removed,
+              device_not_installed,
+              device_reinstated,
+              unit_replaced,
+              left_early,
+              resumed,
             ]
         at: { $ref: '#/components/schemas/Instant' }
         actorName: { type: [string, 'null'] }
@@ -785,13 +883,28 @@ components:
 
     Bundle:
       type: object
-      required: [install, steps, devices, answers, photos, signature, flags, history, guideVersion]
+      required:
+        [
+          install,
+          steps,
+          devices,
+          answers,
+          photos,
+          incidents,
+          attachments,
+          signature,
+          flags,
+          history,
+          guideVersion,
+        ]
       properties:
         install: { $ref: '#/components/schemas/Install' }
         steps: { type: array, items: { $ref: '#/components/schemas/StepTemplate' } }
         devices: { type: array, items: { $ref: '#/components/schemas/Device' } }
         answers: { type: array, items: { $ref: '#/components/schemas/Answer' } }
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        incidents: { type: array, items: { $ref: '#/components/schemas/Incident' } }
+        attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
         signature: { anyOf: [{ $ref: '#/components/schemas/Signature' }, { type: 'null' }] }
         flags: { type: array, items: { $ref: '#/components/schemas/Flag' } }
         history: { type: array, items: { $ref: '#/components/schemas/HistoryEvent' } }
@@ -1013,7 +1126,8 @@ components:
       properties:
         installId: { $ref: '#/components/schemas/Id' }
         mediaId: { $ref: '#/components/schemas/Id' }
-        kind: { type: string, enum: [photo, signature] }
+        kind: { type: string, enum: [photo, signature, attachment] }
+        ownerId: { $ref: '#/components/schemas/Id' }
         file: { type: string, format: binary }
         deviceId: { $ref: '#/components/schemas/Id' }
         stepId: { $ref: '#/components/schemas/StepId' }
@@ -1029,7 +1143,10 @@ components:
           }
       if: { properties: { kind: { const: signature } } }
       then: { required: [managerName, signedAt, updatedAt, readBack] }
-      else: { required: [deviceId, stepId, takenAt] }
+      else:
+        if: { properties: { kind: { const: attachment } } }
+        then: { required: [ownerId, takenAt] }
+        else: { required: [deviceId, stepId, takenAt] }
 
     MediaResult:
       type: object

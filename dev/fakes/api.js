@@ -2,7 +2,8 @@ import { getMediaKey } from '@domain/media-key.js';
 import { writeSession } from '@repositories/storage/settings.js';
 import { createOfflineError } from '@services/api/errors.js';
 
-import { createBundleWrites, createClientError } from './apiWrites.js';
+import { createBundleWrites } from './apiWrites.js';
+import { createClientError } from './bundleEdits.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from './images.js';
 import { buildQuestion } from './questions.js';
 

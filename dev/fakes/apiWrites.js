@@ -5,38 +5,16 @@ import { getMediaKey } from '@domain/media-key.js';
 import { findDeviceStep } from '@domain/steps.js';
 import { findSubmitBlockers, isSubmitOutdated } from '@domain/submit.js';
 import * as guards from '@domain/write-guards.js';
-import { ApiError } from '@services/api/errors.js';
 
-/** The HTTP status of each write error that is not a 422. */
-const ERROR_STATUSES = {
-  device_not_found: 404,
-  device_not_deletable: 409,
-  install_read_only: 409,
-  signature_name_locked: 409,
-  step_not_editable: 409,
-  submit_outdated: 409,
-};
-
-/** Creates the error that the real client rejects with when the API answers 4xx. */
-export function createClientError(status, code, message, details) {
-  return new ApiError(code, message, { status, details, isClientError: true });
-}
-
-/** Throws the result of a write guard. The app has its own text for every guard's code. */
-function throwIfError(error) {
-  if (!error) return;
-  const { code, details } = error;
-  throw createClientError(ERROR_STATUSES[code] ?? 422, code, code, details);
-}
-
-const findDevice = (bundle, deviceId) => bundle.devices.find(({ id }) => id === deviceId);
-const omitId = (rows, id) => rows.filter((row) => row.id !== id);
-const getEditingState = ({ install, steps, flags }) => ({ status: install.status, steps, flags });
-
-function markEdited({ install }) {
-  install.revision += 1;
-  install.status = getNextStatus(install.status, 'edit');
-}
+import {
+  createClientError,
+  findDevice,
+  getEditingState,
+  markEdited,
+  omitId,
+  throwIfError,
+} from './bundleEdits.js';
+import { deleteAttachment, saveIncident, uploadAttachment } from './incidentWrites.js';
 
 function saveAnswer(bundle, { itemId, ...answer }) {
   const { deviceId, stepId, value, updatedAt } = answer;
@@ -85,6 +63,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
       bundle.devices = omitId(bundle.devices, deviceId);
       bundle.answers = bundle.answers.filter((answer) => answer.deviceId !== deviceId);
       bundle.photos = bundle.photos.filter((photo) => photo.deviceId !== deviceId);
+      bundle.incidents = bundle.incidents.filter((incident) => incident.deviceId !== deviceId);
       markEdited(bundle);
     },
 
@@ -108,7 +87,11 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
       throw createClientError(422, code, message, { serial, revision: bundle.install.revision });
     },
 
-    uploadPhoto(bundle, { installId, mediaId: id, deviceId, stepId, bytes, takenAt }) {
+    saveIncident,
+
+    uploadPhoto(bundle, request) {
+      if (request.ownerId) return uploadAttachment(bundle, request);
+      const { installId, mediaId: id, deviceId, stepId, bytes, takenAt } = request;
       const remoteKey = getMediaKey(installId, id);
       const photo = { id, deviceId, stepId, remoteKey, bytes, takenAt };
       const photos = [...omitId(bundle.photos, id), photo];
@@ -133,7 +116,10 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
 
     deleteMedia(bundle, { mediaId }) {
       const photo = bundle.photos.find(({ id }) => id === mediaId);
-      if (photo) {
+      const attachment = bundle.attachments.find(({ id }) => id === mediaId);
+      if (attachment) {
+        deleteAttachment(bundle, attachment);
+      } else if (photo) {
         const device = findDevice(bundle, photo.deviceId);
         throwIfError(guards.findDeletePhotoError(getEditingState(bundle), device, photo));
         bundle.photos = omitId(bundle.photos, mediaId);

@@ -6,6 +6,7 @@ export const LIMITS = Object.freeze({
   mediaPixels: 50_000_000,
   devicesPerInstall: 500,
   photosPerStep: 20,
+  incidentsPerInstall: 5000,
   identifierLength: 512,
   questionLength: 1000,
   noteLength: 4000,

@@ -3,7 +3,7 @@
  * before it applies one. Each returns an error code with its details, or `null` to allow the write.
  *
  * @typedef {{ code: string, details?: object }} WriteError
- * @typedef {{ status: string, steps: object[], flags: object[] }} EditingState
+ * @typedef {{ status: string, steps: object[], flags: object[], incidents: object[] }} EditingState
  * @typedef {{ equipmentType: string } | null | undefined} TargetDevice nullish when it is unknown
  */
 import { findAnswerShapeError } from './answer-shape.js';

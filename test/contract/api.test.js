@@ -2,6 +2,7 @@ import { startBackend } from '../support/backend.js';
 import { createClient } from './client.js';
 import { defineAnswerTests } from './suites/answers.js';
 import { defineDeviceTests } from './suites/devices.js';
+import { defineIncidentTests } from './suites/incidents.js';
 import { defineInstallTests } from './suites/installs.js';
 import { defineMediaTests } from './suites/media.js';
 import { defineQuestionTests } from './suites/questions.js';
@@ -12,6 +13,7 @@ import { openTarget, TARGETS } from './targets.js';
 const SUITES = {
   answers: defineAnswerTests,
   devices: defineDeviceTests,
+  incidents: defineIncidentTests,
   installs: defineInstallTests,
   media: defineMediaTests,
   questions: defineQuestionTests,

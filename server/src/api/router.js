@@ -10,6 +10,7 @@ import { createAnswersRouter } from './routes/answers.js';
 import { createCommissioningRouter } from './routes/commissioning.js';
 import { createDevicesRouter } from './routes/devices.js';
 import { createGuideRouter } from './routes/guide.js';
+import { createIncidentsRouter } from './routes/incidents.js';
 import { createInstallsRouter } from './routes/installs.js';
 import { createMediaRouter } from './routes/media.js';
 import { createQuestionsRouter } from './routes/questions.js';
@@ -47,6 +48,7 @@ export function createApiRouter(context) {
     createInstallsRouter(context),
     createDevicesRouter(context),
     createCommissioningRouter(context),
+    createIncidentsRouter(context),
     createGuideRouter(context),
     createQuestionsRouter(context),
   );

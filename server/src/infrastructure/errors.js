@@ -51,6 +51,24 @@ export const API_ERRORS = {
     422,
     ({ limit }) => `This step already has ${limit} photos. Delete one to add another.`,
   ],
+  too_many_attachments: [
+    422,
+    ({ limit }) => `This already has ${limit} photos. Delete one to add another.`,
+  ],
+  too_many_incidents: [
+    422,
+    ({ limit }) => `An install can have at most ${limit} problems and other reports.`,
+  ],
+  incident_invalid: [
+    422,
+    ({ fields }) => `The report is incomplete. Check its ${fields.join(', ')}.`,
+  ],
+  note_too_long: [422, ({ limit }) => `A note can have at most ${limit} characters.`],
+  serial_faulty: [
+    422,
+    ({ serial }) =>
+      `Serial ${serial} was replaced as faulty. Use another unit, or ask the install team to clear it.`,
+  ],
   answer_too_long: [422, ({ maxLength }) => `The answer can have at most ${maxLength} characters.`],
   answer_not_storable: [422, 'The answer has a character that can’t be saved. Type it again.'],
   step_not_found: [422, 'This step isn’t part of the device’s survey.'],

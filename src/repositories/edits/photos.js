@@ -9,54 +9,67 @@ import { assertWriteAllowed, requireDeviceView } from './guards.js';
 import { getSyncedChanges } from './outbox.js';
 
 /**
- * Moves the image at `sourceUri` out of the cache directory, and then saves its record.
+ * Moves the image at `sourceUri` out of the cache directory, and then saves its record, with
+ * `fields` in its payload.
  * @returns {Promise<string>} the photo's id
  */
+export async function storePhoto(account, { tables, commit }, photo) {
+  const { installId, deviceId, sourceUri, fields } = photo;
+  const mediaId = account.createId();
+  const path = account.paths.getPhotoPath(mediaId);
+  const { bytes } = await createFile(account, path, () =>
+    account.files.importFile(sourceUri, path),
+  );
+
+  const id = RECORD_IDS.media(mediaId);
+  const takenAt = getNextTimestamp(tables, account.clock);
+  const payload = { mediaId, ...fields, takenAt, path, bytes };
+  await commit(
+    getEditChanges(account, tables, [
+      { id, installId, deviceId, kind: 'photo', payload, createdAt: takenAt },
+    ]),
+  );
+  return mediaId;
+}
+
+/** The deletion is sent even for a photo that seems unsent, because its upload may have arrived. */
+export async function deleteStoredPhoto(account, { tables, commit }, target) {
+  const { installId, deviceId, photo, fields } = target;
+  const mediaId = photo.id;
+  const id = RECORD_IDS.media(mediaId);
+  const createdAt = getNextTimestamp(tables, account.clock);
+  await commit([
+    ...getEditChanges(account, tables, [
+      { id, installId, deviceId, kind: 'deletion', payload: { mediaId, ...fields }, createdAt },
+    ]),
+    ...getUploadRemovals(tables, { installId, deviceId, mediaId }),
+  ]);
+  await removeUnusedFiles(account, [photo.localUri]);
+}
+
+/** @returns {Promise<string>} the photo's id */
 export function addPhoto(account, { installId, deviceId, stepId, sourceUri }) {
-  return account.database.runExclusive(async (tables, commit) => {
+  return account.database.runExclusive((tables, commit) => {
     const { device, photos } = requireDeviceView(tables, { installId, deviceId });
     const photoCount = photos.filter((photo) => photo.stepId === stepId).length + 1;
     const editingState = getEditingState(tables, installId);
     assertWriteAllowed(findAddPhotoError(editingState, device, { deviceId, stepId }, photoCount));
-
-    const mediaId = account.createId();
-    const path = account.paths.getPhotoPath(mediaId);
-    const { bytes } = await createFile(account, path, () =>
-      account.files.importFile(sourceUri, path),
-    );
-
-    const id = RECORD_IDS.media(mediaId);
-    const takenAt = getNextTimestamp(tables, account.clock);
-    const payload = { mediaId, stepId, takenAt, path, bytes };
-    await commit(
-      getEditChanges(account, tables, [
-        { id, installId, deviceId, kind: 'photo', payload, createdAt: takenAt },
-      ]),
-    );
-    return mediaId;
+    const photo = { installId, deviceId, sourceUri, fields: { stepId } };
+    return storePhoto(account, { tables, commit }, photo);
   });
 }
 
-/** The deletion is sent even for a photo that seems unsent, because its upload may have arrived. */
-export function deletePhoto(account, { installId, photoId: mediaId }) {
+export function deletePhoto(account, { installId, photoId }) {
   return account.database.runExclusive(async (tables, commit) => {
     const photo = getDeviceViews(tables, installId)
       ?.flatMap(({ photos }) => photos)
-      .find(({ id }) => id === mediaId);
+      .find(({ id }) => id === photoId);
     if (!photo) return;
     const { deviceId, stepId } = photo;
     const { device } = requireDeviceView(tables, { installId, deviceId });
     assertWriteAllowed(findDeletePhotoError(getEditingState(tables, installId), device, photo));
-
-    const id = RECORD_IDS.media(mediaId);
-    const createdAt = getNextTimestamp(tables, account.clock);
-    await commit([
-      ...getEditChanges(account, tables, [
-        { id, installId, deviceId, kind: 'deletion', payload: { mediaId, stepId }, createdAt },
-      ]),
-      ...getUploadRemovals(tables, { installId, deviceId, mediaId }),
-    ]);
-    await removeUnusedFiles(account, [photo.localUri]);
+    const target = { installId, deviceId, photo, fields: { stepId } };
+    await deleteStoredPhoto(account, { tables, commit }, target);
   });
 }
 

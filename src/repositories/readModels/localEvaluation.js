@@ -5,7 +5,13 @@ import { evaluateDevice, findDuplicateSerials, summarizeEvaluations } from '@dom
 import { isInstallOpen } from '@domain/install-status.js';
 import { findSubmitBlockers } from '@domain/submit.js';
 
-import { getDeviceView, getDeviceViews, getManagerName, getSignature } from './localView.js';
+import {
+  getDeviceView,
+  getDeviceViews,
+  getIncidents,
+  getManagerName,
+  getSignature,
+} from './localView.js';
 import { findSubmitRecord } from '../storage/records.js';
 import { getBundle } from '../storage/tables.js';
 
@@ -71,7 +77,12 @@ export function getEditingState(tables, installId) {
   const { install, flags, steps } = getBundle(tables, installId);
   const { status, reviewedAt } = tables.installs[installId].summary;
   // The list can announce a second return while the bundle still has the flags of the first.
-  return { status, steps, flags: install.reviewedAt === reviewedAt ? flags : [] };
+  return {
+    status,
+    steps,
+    incidents: getIncidents(tables, installId),
+    flags: install.reviewedAt === reviewedAt ? flags : [],
+  };
 }
 
 export function canEditStep(tables, { installId, deviceId, stepId }) {

@@ -8,6 +8,7 @@ import { isSignatureNamed } from '@domain/submit.js';
 import { isUnsent, RECORD_IDS } from '../storage/records.js';
 import {
   compareByCreatedAt,
+  EMPTY_ARRAY,
   EMPTY_OBJECT,
   getBundle,
   getOwnerRows,
@@ -17,13 +18,14 @@ import {
 // The local view is the downloaded bundle merged with the local records. A pull replaces only the
 // bundle, so it cannot overwrite an edit. The view is memoized per device.
 
-/** @typedef {{ device: object, answers: object[], photos: object[] }} DeviceView */
+/** @typedef {{ device: object, answers: object[], photos: object[], incidents: object[] }} DeviceView */
 
-const NO_SERVER_COPY = { device: null, answers: [], photos: [] };
+const NO_SERVER_COPY = { device: null, answers: [], photos: [], incidents: [] };
 
-const indexBundle = weakMapMemoize(({ devices, answers, photos }) => {
+const indexBundle = weakMapMemoize(({ devices, answers, photos, incidents = [] }) => {
   const answersByDeviceId = groupByDeviceId(answers);
   const photosByDeviceId = groupByDeviceId(photos);
+  const incidentsByDeviceId = groupByDeviceId(incidents);
   return new Map(
     devices.map((device) => [
       device.id,
@@ -31,13 +33,14 @@ const indexBundle = weakMapMemoize(({ devices, answers, photos }) => {
         device,
         answers: answersByDeviceId.get(device.id) ?? [],
         photos: photosByDeviceId.get(device.id) ?? [],
+        incidents: incidentsByDeviceId.get(device.id) ?? [],
       },
     ]),
   );
 });
 
 /** An acknowledged record applies until a bundle of its revision has been pulled. */
-function listApplicableRecords(bundle, recordsById) {
+export function listApplicableRecords(bundle, recordsById) {
   return Object.values(recordsById).filter(
     (record) => isUnsent(record) || record.revision > bundle.install.revision,
   );
@@ -45,9 +48,13 @@ function listApplicableRecords(bundle, recordsById) {
 
 const filterByKind = (records, kind) => records.filter((record) => record.kind === kind);
 
-/** Changing the serial resets the device, and voids any request made for the earlier serial. */
+/** Changing or releasing the serial resets the device, and voids any request made for the earlier serial. */
 function getCommissionFields(records) {
-  const serialChangedAt = records.find((record) => record.serialChangedAt)?.serialChangedAt;
+  const serialChangedAt = records
+    .map((record) => record.serialChangedAt)
+    .filter(Boolean)
+    .sort()
+    .pop();
   const [request] = filterByKind(records, 'commission');
   if (request && (!serialChangedAt || request.createdAt > serialChangedAt)) {
     return isUnsent(request) ? { ...NOT_COMMISSIONED, commissionState: 'queued' } : request.result;
@@ -85,7 +92,7 @@ function mergeAnswers(serverAnswers, records) {
 }
 
 /** Returns a photo's or a signature's file location. `record` is undefined for the server's copy. */
-function locateMedia({ installId, mediaId, record, uploads }) {
+export function locateMedia({ installId, mediaId, record, uploads }) {
   if (record && isUnsent(record)) {
     return { path: record.payload.path, remoteKey: null, uploadState: 'pending' };
   }
@@ -112,6 +119,28 @@ function mergePhotos({ installId, deviceId, serverPhotos, records, uploads }) {
   ].sort((first, second) => (first.takenAt < second.takenAt ? -1 : 1));
 }
 
+function mergeIncidents(serverIncidents, records) {
+  const incidents = [
+    ...serverIncidents,
+    ...filterByKind(records, 'incident')
+      .map(({ payload }) => payload.incident)
+      .sort((first, second) => first.recordedAt.localeCompare(second.recordedAt)),
+  ];
+  return [...new Map(incidents.map((incident) => [incident.id, incident])).values()];
+}
+
+const buildSiteIncidents = weakMapMemoize((bundle, recordsById) =>
+  mergeIncidents(
+    (bundle.incidents ?? []).filter(({ deviceId }) => deviceId === null),
+    listApplicableRecords(bundle, recordsById),
+  ),
+);
+
+const joinIncidents = weakMapMemoize((siteIncidents, deviceViews) => [
+  ...siteIncidents,
+  ...deviceViews.flatMap(({ incidents }) => incidents),
+]);
+
 const buildDeviceView = weakMapMemoize((bundle, deviceId, recordsById, uploads) => {
   const installId = bundle.install.id;
   const serverCopy = indexBundle(bundle).get(deviceId) ?? NO_SERVER_COPY;
@@ -122,6 +151,7 @@ const buildDeviceView = weakMapMemoize((bundle, deviceId, recordsById, uploads) 
     device,
     answers: mergeAnswers(serverCopy.answers, records),
     photos: mergePhotos({ installId, deviceId, serverPhotos: serverCopy.photos, records, uploads }),
+    incidents: mergeIncidents(serverCopy.incidents, records),
   };
 });
 
@@ -140,7 +170,7 @@ const buildDeviceViews = weakMapMemoize((bundle, records, uploads) => {
 const buildSignature = weakMapMemoize((bundle, recordsById, uploads) => {
   const installId = bundle.install.id;
   const records = listApplicableRecords(bundle, recordsById).filter(
-    ({ payload }) => payload.mediaId,
+    ({ payload }) => payload.mediaId && !payload.ownerId,
   );
   const candidates = new Map([
     ...(bundle.signature ? [[bundle.signature.id, { fields: bundle.signature }]] : []),
@@ -170,6 +200,19 @@ export function getDeviceViews(tables, installId) {
   const bundle = getBundle(tables, installId);
   const records = tables.records[installId] ?? EMPTY_OBJECT;
   return bundle && buildDeviceViews(bundle, records, tables.uploads[installId] ?? EMPTY_OBJECT);
+}
+
+/** Lists the incidents that belong to no device, withdrawn ones included. */
+export function getSiteIncidents(tables, installId) {
+  const bundle = getBundle(tables, installId);
+  const records = getOwnerRows(tables.records, installId, INSTALL_OWNER_ID);
+  return bundle ? buildSiteIncidents(bundle, records) : EMPTY_ARRAY;
+}
+
+/** Lists the incidents of the site and of every device, withdrawn ones included. */
+export function getIncidents(tables, installId) {
+  const deviceViews = getDeviceViews(tables, installId) ?? EMPTY_ARRAY;
+  return joinIncidents(getSiteIncidents(tables, installId), deviceViews);
 }
 
 export function getSignature(tables, installId) {

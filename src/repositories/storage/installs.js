@@ -114,7 +114,7 @@ function findObsoleteUploads(tables, bundle) {
   const { id: installId } = bundle.install;
   const usedIds = new Set([
     bundle.signature?.id,
-    ...bundle.photos.map(({ id }) => id),
+    ...[...bundle.photos, ...(bundle.attachments ?? [])].map(({ id }) => id),
     ...listInstallRows(tables.records, installId)
       .filter(isUnsent)
       .map(({ payload }) => payload.mediaId),

@@ -10,7 +10,7 @@ import {
 
 /**
  * @typedef {'answer' | 'device' | 'photo' | 'signature' | 'deletion' | 'commission' | 'question'
- *   | 'submit'} Kind
+ *   | 'submit' | 'incident'} Kind
  *
  * @typedef {object} LocalRecord the newest local edit of one entity; it overrides the bundle
  * @property {string} id from `RECORD_IDS`; a deletion takes the id of what it deletes
@@ -45,6 +45,7 @@ export const RECORD_IDS = {
   media: (mediaId) => `media:${mediaId}`,
   commission: (deviceId) => `commission:${deviceId}`,
   question: (questionId) => `question:${questionId}`,
+  incident: (incidentId) => `incident:${incidentId}`,
   submit: () => 'submit',
 };
 
@@ -96,12 +97,14 @@ export function addMilliseconds(instant, milliseconds) {
 
 /**
  * Lists the queued items that `record` makes obsolete. A later item can depend on an earlier edit,
- * so a device's items are never replaced, and an answer's only while it is last and not in flight.
+ * so a device's items are never replaced, and an answer's or an incident's only while it is last and
+ * not in flight.
  */
 function findReplacedItems({ inFlightItemIds }, tables, record) {
   const items = getOutboxItems(tables, record.installId);
   if (record.id === RECORD_IDS.device(record.deviceId)) return [];
-  if (record.kind !== 'answer') return items.filter(({ refId }) => refId === record.id);
+  if (!['answer', 'incident'].includes(record.kind))
+    return items.filter(({ refId }) => refId === record.id);
   return items.slice(-1).filter(({ id, refId }) => refId === record.id && !inFlightItemIds.has(id));
 }
 

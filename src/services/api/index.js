@@ -2,6 +2,7 @@ import { createAuthApi } from './auth.js';
 import { createAuthorizedClient } from './client.js';
 import { createDevicesApi } from './devices.js';
 import { createGuideApi } from './guide.js';
+import { createIncidentsApi } from './incidents.js';
 import { createInstallsApi } from './installs.js';
 import { createMediaApi } from './media.js';
 import { createQuestionsApi } from './questions.js';
@@ -27,6 +28,7 @@ export function createApi({ baseUrl, secureStorage, transfer, clock, httpAdapter
     ...createAuthApi(dependencies),
     ...createInstallsApi(dependencies),
     ...createDevicesApi(dependencies),
+    ...createIncidentsApi(dependencies),
     ...createMediaApi(dependencies),
     ...createGuideApi(dependencies),
     ...createQuestionsApi(dependencies),

@@ -24,8 +24,11 @@ export function createMediaApi({ baseUrl, client, transport, tokenStore }) {
 
   return {
     /** @returns {Promise<UploadResult>} */
-    uploadPhoto: ({ deviceId, stepId, takenAt, ...upload }) =>
-      uploadMedia(upload, 'image/jpeg', { kind: 'photo', deviceId, stepId, takenAt }),
+    uploadPhoto: ({ deviceId, stepId, ownerId, takenAt, ...upload }) =>
+      uploadMedia(upload, 'image/jpeg', {
+        ...(ownerId ? { kind: 'attachment', ownerId } : { kind: 'photo', deviceId, stepId }),
+        takenAt,
+      }),
 
     /** @returns {Promise<UploadResult>} */
     uploadSignature: ({ managerName, signedAt, updatedAt, readBack, ...upload }) =>

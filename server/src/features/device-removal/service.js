@@ -9,9 +9,11 @@ import {
   findDevice,
   markDeviceRemoved,
 } from '../devices/queries.js';
+import { listDeviceIncidentIds } from '../incidents/queries.js';
 import { assertStatus } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { changeInstall, withInstallWrite } from '../installs/write.js';
+import { deleteAttachmentsOf } from '../media/attachments.js';
 import { removeUploads } from '../media/cleanup.js';
 import { deleteDevicePhotos } from '../media/queries.js';
 import { listOpenQuestionsOfInstall } from '../questions/list-queries.js';
@@ -29,9 +31,11 @@ export async function deleteDevice(context, requestContext, deviceId) {
     }
     assertNoError(findDeleteDeviceError(install, device));
     const photoFileNames = await deleteDevicePhotos(client, install.id, deviceId);
+    const incidentIds = await listDeviceIncidentIds(client, install.id, deviceId);
+    const attachmentFileNames = await deleteAttachmentsOf(client, install.id, incidentIds);
     await deleteDeviceRow(client, install.id, deviceId);
     await write.markEdited();
-    return { fileNames: photoFileNames };
+    return { fileNames: [...photoFileNames, ...attachmentFileNames] };
   });
   await removeUploads(context, fileNames);
   return { revision };

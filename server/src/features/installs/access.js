@@ -1,6 +1,7 @@
 import { isInstallReturned } from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { getTemplateSteps } from '../templates/service.js';
+import { listIncidents } from './incident-queries.js';
 import { findInstall, listOpenFlags } from './queries.js';
 
 /** Throws unless the account is the assignee. Only a former assignee is told that the install exists. */
@@ -18,12 +19,14 @@ export async function getAssignedInstall(client, { accountId, installId }) {
   return install;
 }
 
-/** Returns the `EditingState` of the write guards. Only a returned install's flags affect them. */
+/** Returns the `EditingState` of the write guards. Flags and incidents affect only a returned install. */
 export async function getEditingState(context, client, install) {
+  const isReturned = isInstallReturned(install.status);
   return {
     status: install.status,
     steps: await getTemplateSteps(context, client, install.templateVersion),
-    flags: isInstallReturned(install.status) ? await listOpenFlags(client, install.id) : [],
+    flags: isReturned ? await listOpenFlags(client, install.id) : [],
+    incidents: isReturned ? await listIncidents(client, install.id) : [],
   };
 }
 

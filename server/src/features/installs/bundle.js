@@ -1,4 +1,5 @@
 import { getMediaKey } from '../../../domain/media-key.js';
+import { INCIDENT_LIST_JSON } from './incident-queries.js';
 import { INSTALL_JSON } from './queries.js';
 
 const HISTORY_TYPES = [
@@ -11,6 +12,11 @@ const HISTORY_TYPES = [
   'returned',
   'approved',
   'device_removed',
+  'device_not_installed',
+  'device_reinstated',
+  'unit_replaced',
+  'left_early',
+  'resumed',
 ];
 
 /** SQL for the API's Device, given `devices d`. */
@@ -44,6 +50,11 @@ const BUNDLE_QUERY = `
        ORDER BY m.captured_at, m.id), '[]')
      FROM media m
      WHERE m.install_id = $1 AND m.device_id IN (SELECT id FROM current_devices)) AS photos,
+    ${INCIDENT_LIST_JSON} AS incidents,
+    (SELECT coalesce(json_agg(json_build_object('id', m.id, 'ownerId', m.owner_id,
+       'bytes', m.bytes, 'isDamaged', m.is_damaged, 'takenAt', format_instant(m.captured_at))
+       ORDER BY m.created_at, m.id), '[]')
+     FROM media m WHERE m.install_id = $1 AND m.kind = 'attachment') AS attachments,
     (SELECT json_build_object('id', m.id, 'installId', m.install_id,
        'managerName', m.manager_name, 'signedAt', format_instant(m.captured_at),
        'updatedAt', format_instant(i.signature_updated_at), 'readBack', m.read_back,
@@ -82,6 +93,7 @@ export async function getBundle(client, installId) {
   return {
     ...bundle,
     photos: bundle.photos.map(addRemoteKey),
+    attachments: bundle.attachments.map(addRemoteKey),
     signature: bundle.signature && addRemoteKey(bundle.signature),
   };
 }

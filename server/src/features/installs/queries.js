@@ -1,4 +1,5 @@
 import { ACTIVE_STATUSES, INSTALL_STATUS } from '../../../domain/install-status.js';
+import { EARLY_DEPARTURE_JSON } from './incident-queries.js';
 
 const CLOSED_INSTALL_LISTING_DAYS = 30;
 
@@ -22,6 +23,7 @@ export const INSTALL_JSON = `json_build_object(
       'accessNotes', s.access_notes, 'storeNumber', s.store_number, 'state', s.state,
       'postalCode', s.postal_code)
     FROM sites s WHERE s.id = i.site_id),
+  'earlyDeparture', ${EARLY_DEPARTURE_JSON},
   'deviceCount', (SELECT count(*) FROM devices WHERE install_id = i.id AND removed_at IS NULL),
   'flagCount', (
     SELECT count(*) FROM flags f

@@ -13,6 +13,7 @@ import { insertIdempotencyKey } from './write-queries.js';
  * @property {object} install as it was before the write
  * @property {boolean} isReplay the key was applied before: write nothing, and return the current state
  * @property {() => Promise<void>} markEdited call when a technician's write changes the bundle
+ * @property {() => Promise<void>} markChanged the same, for a write that does not start the install
  *
  * @typedef {{ accountId: string, installId: string, itemId?: string }} RequestContext `itemId` is
  *   omitted when the written rows record it themselves
@@ -58,7 +59,11 @@ export function withInstallWrite({ pool }, { accountId, installId, itemId }, app
       }
     }
 
-    const result = await applyWrite({ client, install, isReplay, markEdited });
+    async function markChanged() {
+      revision = await incrementRevision(client, installId);
+    }
+
+    const result = await applyWrite({ client, install, isReplay, markEdited, markChanged });
     return { revision, ...result };
   });
 }

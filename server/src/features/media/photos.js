@@ -10,7 +10,7 @@ export async function applyPhoto(context, write, photo) {
   const { client } = write;
   const { installId, deviceId, fileName } = photo;
   const { storedKind, isDeleted, stepPhotoCount } = await getPhotoUploadState(client, photo);
-  if (storedKind === 'signature') {
+  if (storedKind && storedKind !== 'photo') {
     throw new AppError('id_conflict', { field: 'mediaId' });
   }
   if (storedKind === 'photo') {

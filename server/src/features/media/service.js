@@ -5,6 +5,7 @@ import { findDeviceState } from '../devices/queries.js';
 import { getAssignedInstall, getEditingState } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { withInstallWrite } from '../installs/write.js';
+import { applyAttachment, deleteAttachment } from './attachments.js';
 import { removeUploads } from './cleanup.js';
 import { checkImage } from './image-check.js';
 import { getIntactMediaFile, repairMediaFile } from './integrity.js';
@@ -26,6 +27,10 @@ export async function saveMedia(context, requestContext, fields, { fileName, byt
     context,
     requestContext,
     (write) => {
+      if (kind === 'attachment') {
+        const { ownerId, takenAt } = fields;
+        return applyAttachment(write, { ...media, ownerId, capturedAt: takenAt });
+      }
       if (kind === 'photo') {
         const { deviceId, stepId, takenAt } = fields;
         return applyPhoto(context, write, { ...media, deviceId, stepId, capturedAt: takenAt });
@@ -43,6 +48,7 @@ export async function saveMedia(context, requestContext, fields, { fileName, byt
 /** Deletes the row unless its device was removed. Returns the file names no longer referenced. */
 async function deleteStoredMedia(context, write, media) {
   const { client, install } = write;
+  if (media.kind === 'attachment') return deleteAttachment(write, media);
   if (media.kind === 'photo') {
     const device = await findDeviceState(client, install.id, media.deviceId);
     if (device.isRemoved) {

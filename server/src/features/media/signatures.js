@@ -12,7 +12,7 @@ import { findMedia, replaceSignature } from './queries.js';
 export async function applySignature({ client, install, markEdited }, signature) {
   const unusedFileNames = [signature.fileName];
   const stored = await findMedia(client, install.id, signature.id);
-  if (stored?.kind === 'photo') {
+  if (stored && stored.kind !== 'signature') {
     throw new AppError('id_conflict', { field: 'mediaId' });
   }
   if (!stored && (await hasTombstone(client, install.id, signature.id))) {

@@ -1,0 +1,58 @@
+import { findAddAttachmentError, findDeleteAttachmentError } from '../../../domain/attachments.js';
+import { AppError, assertNoError } from '../../infrastructure/errors.js';
+import { hasTombstone, insertTombstone } from '../installs/write-queries.js';
+import { deleteMediaRow, findMedia, insertMedia } from './queries.js';
+
+async function getOwner(client, install, ownerId) {
+  const { rows } = await client.query(
+    `SELECT EXISTS (SELECT FROM incidents WHERE install_id = $1 AND id = $2) AS "isIncident",
+       (SELECT count(*) FROM media WHERE install_id = $1 AND owner_id = $2) AS "attachmentCount"`,
+    [install.id, ownerId],
+  );
+  return { ...rows[0], status: install.status };
+}
+
+/** Stores an attachment. It never changes, so an id that is already stored is a replay. */
+export async function applyAttachment({ client, install, markChanged }, attachment) {
+  const { id, ownerId, fileName } = attachment;
+  const stored = await findMedia(client, install.id, id);
+  if (stored && stored.kind !== 'attachment') {
+    throw new AppError('id_conflict', { field: 'mediaId' });
+  }
+  if (stored) return { outcome: 'applied', unusedFileNames: [fileName] };
+
+  const isDeleted =
+    (await hasTombstone(client, install.id, id)) ||
+    (await hasTombstone(client, install.id, ownerId));
+  if (isDeleted) {
+    await insertTombstone(client, install.id, id);
+    return { outcome: 'deleted', unusedFileNames: [fileName] };
+  }
+  const owner = await getOwner(client, install, ownerId);
+  assertNoError(findAddAttachmentError(owner, owner.attachmentCount + 1));
+
+  await insertMedia(client, attachment);
+  await markChanged();
+  return { outcome: 'applied', unusedFileNames: [] };
+}
+
+/** Returns the file names that are no longer referenced. */
+export async function deleteAttachment({ client, install, markChanged }, attachment) {
+  assertNoError(findDeleteAttachmentError(await getOwner(client, install, attachment.ownerId)));
+  await deleteMediaRow(client, install.id, attachment.id);
+  await markChanged();
+  return [attachment.fileName];
+}
+
+/** Deletes the attachments of deleted owners, and bars late ones. Returns their file names. */
+export async function deleteAttachmentsOf(client, installId, ownerIds) {
+  const { rows } = await client.query(
+    `DELETE FROM media WHERE install_id = $1 AND owner_id = ANY ($2)
+     RETURNING id, file_name AS "fileName"`,
+    [installId, ownerIds],
+  );
+  for (const id of [...ownerIds, ...rows.map((row) => row.id)]) {
+    await insertTombstone(client, installId, id);
+  }
+  return rows.map(({ fileName }) => fileName);
+}

@@ -1,0 +1,27 @@
+import { withTransaction } from '../../infrastructure/database/transaction.js';
+import { recordAuditEvent } from '../audit/queries.js';
+
+/**
+ * Marks a replaced unit, so that it cannot be commissioned. A serial of another type, or one that is
+ * bound to another device, was entered by mistake and is left as it is.
+ */
+export async function markSerialFaulty(client, { serial, equipmentType, reason }) {
+  await client.query(
+    `UPDATE registry_serials SET faulty_at = now(), fault_reason = $3
+     WHERE serial = $1 AND equipment_type = $2 AND NOT EXISTS (SELECT FROM devices WHERE serial = $1)`,
+    [serial, equipmentType, reason],
+  );
+}
+
+/** Makes a faulty serial available again. Any other serial is left as it is. */
+export function clearSerialFault({ pool }, { serial, actorId }) {
+  return withTransaction(pool, async (client) => {
+    const { rowCount } = await client.query(
+      `UPDATE registry_serials SET faulty_at = NULL, fault_reason = NULL
+       WHERE serial = $1 AND faulty_at IS NOT NULL`,
+      [serial],
+    );
+    if (rowCount === 0) return;
+    await recordAuditEvent(client, { type: 'fault_cleared', actorId, detail: { text: serial } });
+  });
+}
