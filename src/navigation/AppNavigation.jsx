@@ -7,7 +7,7 @@ import OverlayHost from '@components/organisms/OverlayHost';
 import { useTheme } from '@context/ThemeContext';
 import { useAction } from '@hooks/useAction';
 import { selectSession } from '@store/selectors';
-import { launchApp, rememberOpenStep } from '@store/thunks';
+import { launchApp, logRenderError, rememberOpenStep } from '@store/thunks';
 
 import ResumingNavigationContainer from './ResumingNavigationContainer';
 import RootNavigator from './RootNavigator';
@@ -40,7 +40,10 @@ const AppNavigation = ({ onReady, initialState }) => {
     return <FatalErrorView reason="storage" onRetry={() => dispatch(launchApp())} />;
   }
   return (
-    <ErrorBoundary fallbackRender={renderCrashView}>
+    <ErrorBoundary
+      fallbackRender={renderCrashView}
+      onError={(error) => dispatch(logRenderError(error))}
+    >
       <ResumingNavigationContainer theme={theme.navigation} initialState={initialState}>
         <OverlayHost>
           <RootNavigator isSignedIn={isSignedIn} />

@@ -6,7 +6,7 @@ import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useAdapters } from '@context/AdaptersContext';
 import { COMMISSION_STEP_ID } from '@domain/steps';
-import { selectIsOnline, selectNotices, selectUnsentCount } from '@store/selectors';
+import { selectIsOnline, selectNotices, selectSyncStatus } from '@store/selectors';
 import { dismissNotice } from '@store/thunks';
 import { showToast } from '@utils/toast';
 
@@ -48,7 +48,7 @@ function useNoticeToasts() {
 function useSyncAnnouncements() {
   const { t } = useTranslation('common');
   const isOnline = useSelector(selectIsOnline);
-  const hasUnsentItems = useSelector((state) => selectUnsentCount(state) > 0);
+  const hasUnsentItems = useSelector((state) => selectSyncStatus(state).conditions.length > 0);
   const previousIsOnline = useRef(isOnline);
   const hasOfflineBacklog = useRef(false);
 

@@ -40,6 +40,18 @@ export function describeNotice({ type, installId, deviceId, stepId, status }, st
         }),
         route: ['Survey', { installId, deviceId, stepId: COMMISSION_STEP_ID }],
       };
+    case 'submit_rejected':
+      return {
+        tone: 'error',
+        message: t('syncStatus:submit.toast', { site }),
+        route: installRoute,
+      };
+    case 'rows_unreadable':
+      return {
+        tone: 'warning',
+        message: t('settings:diagnostics.toast'),
+        route: ['Main', { screen: 'Settings' }, { pop: true }],
+      };
     case 'storage_full':
       return { tone: 'error', message: t('errors:storage_full') };
     default:

@@ -7,6 +7,10 @@ export function getLocalDate(instant, dayOffset = 0) {
   return `${date.getFullYear()}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
 }
 
+export function getMillisecondsUntilMidnight(nowMs) {
+  return new Date(nowMs).setHours(24, 0, 0, 0) - nowMs;
+}
+
 /** Formats an instant as `HH:MM` in the phone's time zone. */
 export function formatTime(instant) {
   const date = new Date(instant);

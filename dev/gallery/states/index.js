@@ -9,6 +9,7 @@ import { SIGN_IN_STATES } from './signIn';
 import { SITES_STATES } from './sites';
 import { STEP_KIND_STATES } from './stepKinds';
 import { SURVEY_STATES } from './survey';
+import { SYNC_STATUS_STATES } from './syncStatus';
 
 /** A state is a function that takes an `AppDriver` and brings the app into that state. */
 export const STATE_GROUPS = {
@@ -23,6 +24,7 @@ export const STATE_GROUPS = {
   Questions: QUESTION_STATES,
   Guide: GUIDE_STATES,
   Checkout: CHECKOUT_STATES,
+  'Sync status': SYNC_STATUS_STATES,
   Settings: SETTINGS_STATES,
   App: APP_STATES,
 };

@@ -19,6 +19,7 @@ const ConfirmDialog = ({
   isDestructive = false,
   onConfirm,
   onCancel,
+  children,
 }) => {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
@@ -33,6 +34,7 @@ const ConfirmDialog = ({
               {title}
             </AppText>
             <AppText color="textMuted">{message}</AppText>
+            {children}
           </Dialog.Content>
         </ScrollView>
         <Dialog.Actions style={styles.actions}>

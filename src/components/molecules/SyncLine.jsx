@@ -1,29 +1,49 @@
-import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { isInstallProblem, useSyncConditionText } from '@hooks/useSyncConditionText';
+import { selectMissingImageCount, selectSyncStatus } from '@store/selectors';
 
 import { createStyles } from './SyncLine.styles';
 
-function useSyncLineContent({ offlineReady, lastSyncedAt, download }) {
+function useReadyContent({ id, lastSyncedAt }, isOnHeader) {
   const { t } = useTranslation('sites');
   const { formatRecentTime } = useFormatters();
+  const getConditionText = useSyncConditionText();
+  const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state, id));
+  const missingImageCount = useSelector((state) => selectMissingImageCount(state, id));
+  const problem = conditions.find(isInstallProblem);
+
+  if (problem) {
+    const { icon, tone, title } = getConditionText(problem);
+    // The overview has a notice with the same title below its header.
+    const detail = isOnHeader ? null : title;
+    return { icon, iconColor: tone, color: tone, text: t('syncStatus:notSynced'), detail };
+  }
+  const text = lastSyncedAt
+    ? t('syncLine.synced', { time: formatRecentTime(lastSyncedAt) })
+    : t('syncLine.ready');
+  if (missingImageCount > 0) {
+    const detail = t('syncStatus:missingImages', { count: missingImageCount });
+    return { icon: faCloudArrowDown, iconColor: 'primary', color: 'text', text, detail };
+  }
+  const { icon, tone } = getConditionText(unsentCount > 0 ? conditions[0] : undefined);
+  return { icon, iconColor: tone, color: 'text', text };
+}
+
+function useDownloadContent({ download }) {
+  const { t } = useTranslation('sites');
   const getErrorMessage = useErrorMessage();
 
-  if (offlineReady) {
-    const text = lastSyncedAt
-      ? t('syncLine.synced', { time: formatRecentTime(lastSyncedAt) })
-      : t('syncLine.ready');
-    return { icon: faCircleCheck, iconColor: 'success', color: 'text', text };
-  }
   if (download.state === 'downloading') {
     const text = t('syncLine.downloading', { percent: Math.round(download.progress * 100) });
     return { icon: faCloudArrowDown, iconColor: 'primary', color: 'primary', text };
@@ -36,20 +56,30 @@ function useSyncLineContent({ offlineReady, lastSyncedAt, download }) {
   return { icon: faCloud, iconColor: 'textMuted', color: 'textMuted', text };
 }
 
-/**
- * Says whether an install is ready offline and when it last synced. `isOnHeader` always uses the
- * success colour, so pass it only for an install that is ready.
- */
+/** Says whether an install is ready offline, and when it last synced or why it has not. */
 const SyncLine = ({ install, isOnHeader = false, style }) => {
   const styles = useStyles(createStyles);
-  const { icon, iconColor, color, text } = useSyncLineContent(install);
+  const readyContent = useReadyContent(install, isOnHeader);
+  const downloadContent = useDownloadContent(install);
+  const { icon, iconColor, color, text, detail } = install.offlineReady
+    ? readyContent
+    : downloadContent;
+  const headerIconColor = iconColor === 'success' ? 'onHeaderSuccess' : 'accent';
+  const textColor = isOnHeader ? 'onHeader' : color;
 
   return (
     <View style={[styles.line, style]}>
-      <Icon icon={icon} size={14} color={isOnHeader ? 'onHeaderSuccess' : iconColor} />
-      <AppText variant="caption" color={isOnHeader ? 'onHeader' : color} style={styles.text}>
-        {text}
-      </AppText>
+      <Icon icon={icon} size={14} color={isOnHeader ? headerIconColor : iconColor} />
+      <View style={styles.text}>
+        <AppText variant="caption" color={textColor}>
+          {text}
+        </AppText>
+        {detail ? (
+          <AppText variant="captionStrong" color={textColor}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   );
 };

@@ -8,8 +8,10 @@ import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import LinesetMark from '@components/atoms/LinesetMark';
 import EmptyState from '@components/molecules/EmptyState';
+import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
+import { shareDiagnosticLog } from '@store/thunks';
 
 import { createStyles } from './FatalErrorView.styles';
 import Screen from './Screen';
@@ -20,6 +22,7 @@ const FatalErrorView = ({ reason, onRetry }) => {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const runAction = useAction();
   const title = t(`fatalError.${reason}.title`);
   useAnnouncement(title);
 
@@ -43,6 +46,11 @@ const FatalErrorView = ({ reason, onRetry }) => {
             icon={faArrowRotateRight}
             label={t(`fatalError.${reason}.action`)}
             onPress={onRetry}
+          />
+          <Button
+            variant="text"
+            label={t('settings:diagnostics.share')}
+            onPress={() => runAction(shareDiagnosticLog())}
           />
         </EmptyState>
       </ScreenScrollView>

@@ -27,9 +27,15 @@ const ImageViewer = ({ source, title, actions, onClose }) => {
   return (
     <Overlay title={title} onDismiss={onClose} style={styles.modal}>
       <View role="dialog" aria-label={title} style={[styles.viewer, { width, height }]}>
-        <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
-          <Image source={source} alt={title} contentFit="contain" style={{ width, height }} />
-        </ResumableZoom>
+        {source ? (
+          <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
+            <Image source={source} alt={title} contentFit="contain" style={{ width, height }} />
+          </ResumableZoom>
+        ) : (
+          <View style={styles.missing}>
+            <AppText color="onHeader">{t('syncStatus:image.offline')}</AppText>
+          </View>
+        )}
         <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
           <IconButton icon={faXmark} label={t('close')} color="onHeader" onPress={onClose} />
           <AppText

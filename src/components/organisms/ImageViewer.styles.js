@@ -4,6 +4,7 @@ export const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     modal: { marginTop: 0, marginBottom: 0 },
     viewer: { backgroundColor: colors.viewfinder, overflow: 'hidden' },
+    missing: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
     bar: {
       position: 'absolute',
       top: 0,

@@ -17,10 +17,17 @@ import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
 import { selectUploadSummary } from '@store/selectors';
 import { cancelSubmit } from '@store/thunks';
 
 import { createStyles } from './ReviewStatus.styles';
+
+const INCOMPLETE_ERROR_CODES = [
+  'submit_conditions_unmet',
+  'uploads_missing',
+  'submit_already_rejected',
+];
 
 const StatusCard = ({ tone, chip, time, message, children }) => {
   const styles = useStyles(createStyles);
@@ -99,19 +106,29 @@ const ReviewCard = ({ install: { status, reviewComment, reviewedAt } }) => {
   );
 };
 
-/** An install's submit and review state. Renders nothing before the first Submit. */
-const ReviewStatus = ({ install }) => {
+/** Gives the reason that applies now, which an edit or a pull can have changed since the rejection. */
+const RejectedSubmitNotice = ({ installId, error }) => {
   const { t } = useTranslation('install');
   const getErrorMessage = useErrorMessage();
+  const blockers = useSubmitBlockerText(installId);
+
+  const getMessage = () => {
+    if (!INCOMPLETE_ERROR_CODES.includes(error.code)) return getErrorMessage(error);
+    if (blockers) return t('syncStatus:submit.blockers', { blockers });
+    return error.isCauseKnown ? t('syncStatus:submit.ready') : getErrorMessage(error);
+  };
+  return <Notice tone="error" title={t('status.rejected')} message={getMessage()} />;
+};
+
+/** An install's submit and review state. Renders nothing before the first Submit. */
+const ReviewStatus = ({ install }) => {
   const { status, submit, isReassigned } = install;
 
   if (isReassigned) return <ReassignedCard install={install} />;
   if (submit.state !== 'none') return <QueuedSubmitCard install={install} />;
   return (
     <>
-      {submit.error && (
-        <Notice tone="error" title={t('status.rejected')} message={getErrorMessage(submit.error)} />
-      )}
+      {submit.error && <RejectedSubmitNotice installId={install.id} error={submit.error} />}
       {!canChangeDevices(status) && <ReviewCard install={install} />}
     </>
   );

@@ -6,15 +6,25 @@ import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
-import { selectUnsentCount } from '@store/selectors';
+import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
+import { selectSyncStatus } from '@store/selectors';
 import { signOut } from '@store/thunks';
+
+import DiscardAllButton from './DiscardAllButton';
 
 const SignOutDialog = ({ onClose }) => {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const runAction = useAction();
-  const unsentCount = useSelector(selectUnsentCount);
+  const getConditionText = useSyncConditionText();
+  const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state));
+  const isSendingByItself = unsentCount > 0 && !needsAttention(conditions[0]);
+  const rejectedCount = conditions.find(({ type }) => type === 'rejected')?.count;
+  const notices = conditions
+    .filter(needsAttention)
+    .map((condition) => <Notice key={condition.type} {...getConditionText(condition)} />);
 
   const handleViewItems = () => {
     onClose();
@@ -29,21 +39,30 @@ const SignOutDialog = ({ onClose }) => {
     <ConfirmDialog
       isVisible
       title={t('signOutBlocked.title')}
-      message={t('signOutBlocked.message', { count: unsentCount })}
+      message={
+        isSendingByItself
+          ? t('signOutBlocked.message', { count: unsentCount })
+          : t('syncStatus:unsentCount', { count: unsentCount })
+      }
       confirmLabel={t('signOutBlocked.action')}
       cancelLabel={t('common:close')}
       onConfirm={handleViewItems}
       onCancel={onClose}
-    />
+    >
+      {notices}
+      {rejectedCount && <DiscardAllButton count={rejectedCount} />}
+    </ConfirmDialog>
   ) : (
     <ConfirmDialog
       isVisible
       title={t('signOutConfirm.title')}
-      message={t('signOutConfirm.message')}
+      message={conditions.length > 0 ? t('syncStatus:signOutAnyway') : t('signOutConfirm.message')}
       confirmLabel={t('signOut')}
       onConfirm={handleSignOut}
       onCancel={onClose}
-    />
+    >
+      {notices}
+    </ConfirmDialog>
   );
 };
 

@@ -34,12 +34,14 @@ export function putDroppedItems(tables, records, reason) {
   return putValue('droppedItems', [...groups.values()]);
 }
 
-/** Clears one install's entries, or every entry without `installId`. */
-export function acknowledgeDroppedItems(account, { installId } = {}) {
+/** Clears the entries with `reason`: one install's, or every install's without `installId`. */
+export function acknowledgeDroppedItems(account, { installId, reason }) {
+  const isAcknowledged = (group) =>
+    group.reason === reason && (!installId || group.installId === installId);
   return account.database.update((tables) => [
     putValue(
       'droppedItems',
-      getDroppedItems(tables).filter((group) => installId && group.installId !== installId),
+      getDroppedItems(tables).filter((group) => !isAcknowledged(group)),
     ),
   ]);
 }

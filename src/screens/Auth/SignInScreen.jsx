@@ -23,10 +23,9 @@ const NOTICE_TONES = {
   server_error: 'error',
 };
 
-const SignInNotice = ({ signInState, expiredUnsentCount }) => {
+const SignInNotice = ({ signInState, unsentText }) => {
   const { t } = useTranslation('auth');
   const tone = NOTICE_TONES[signInState];
-  const hasUnsentItems = signInState === 'expired' && expiredUnsentCount > 0;
 
   if (signInState === 'no_access') {
     return (
@@ -41,11 +40,7 @@ const SignInNotice = ({ signInState, expiredUnsentCount }) => {
       isAnnounced
       tone={tone}
       title={t(`state.${signInState}.title`)}
-      message={
-        hasUnsentItems
-          ? t('unsentItems', { count: expiredUnsentCount })
-          : t(`state.${signInState}.message`)
-      }
+      message={(signInState === 'expired' && unsentText) || t(`state.${signInState}.message`)}
     />
   );
 };
@@ -81,6 +76,8 @@ const SignInScreen = () => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { signInState, expiredUnsentCount } = useSelector(selectSession);
+  const unsentText =
+    expiredUnsentCount > 0 ? t('unsentItems', { count: expiredUnsentCount }) : null;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -99,7 +96,10 @@ const SignInScreen = () => {
           {t('tagline')}
         </AppText>
         <View style={styles.notice}>
-          <SignInNotice signInState={signInState} expiredUnsentCount={expiredUnsentCount} />
+          <SignInNotice signInState={signInState} unsentText={unsentText} />
+          {unsentText && signInState !== 'expired' && (
+            <Notice tone="warning" message={unsentText} />
+          )}
         </View>
       </ScrollView>
       <FontScaleLimitContext value={COMPACT_FONT_SCALE}>

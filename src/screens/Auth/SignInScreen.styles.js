@@ -15,7 +15,7 @@ export const createStyles = ({ colors, spacing, isNarrow }) =>
       backgroundColor: colors.headerContainer,
     },
     tagline: { maxWidth: 310, marginTop: spacing.sm, fontSize: 18, lineHeight: 27 },
-    notice: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.lg },
+    notice: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm, paddingTop: spacing.lg },
     actions: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.lg },
     audience: { textAlign: 'center' },
   });

@@ -36,6 +36,7 @@ export const deleteDevice = createEditThunk(devices.deleteDevice);
 export const commissionDevice = createEditThunk(commissioning.commissionDevice);
 export const deletePhoto = createEditThunk(photos.deletePhoto);
 export const saveManagerName = createEditThunk(signatures.saveManagerName);
+export const applyManagerNameDraft = createEditThunk(signatures.applyManagerNameDraft);
 export const saveSignature = createEditThunk(signatures.saveSignature);
 export const deleteSignature = createEditThunk(signatures.deleteSignature);
 export const submitInstall = createEditThunk(submits.submitInstall);

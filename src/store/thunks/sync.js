@@ -41,7 +41,7 @@ export const discardOutboxItem = createDiscardThunk((account, { itemId }) =>
 /** Takes `{ installId? }`. */
 export const discardRejectedItems = createDiscardThunk(outbox.discardRejectedItems);
 
-/** Takes `{ installId? }`. */
+/** Takes `{ installId?, reason }`. */
 export const acknowledgeDroppedItems = createAccountThunk(({ account }, filter) =>
   droppedItems.acknowledgeDroppedItems(account, filter),
 );

@@ -9,6 +9,7 @@ import questions from './questions.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import survey from './survey.json';
+import syncStatus from './syncStatus.json';
 
 export default {
   assistant,
@@ -22,4 +23,5 @@ export default {
   settings,
   sites,
   survey,
+  syncStatus,
 };

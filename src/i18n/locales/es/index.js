@@ -10,6 +10,7 @@ import serverErrors from './serverErrors.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import survey from './survey.json';
+import syncStatus from './syncStatus.json';
 
 // English has no serverErrors namespace: the server's messages are already in English.
 export default {
@@ -25,4 +26,5 @@ export default {
   settings,
   sites,
   survey,
+  syncStatus,
 };

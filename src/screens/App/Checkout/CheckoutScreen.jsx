@@ -62,6 +62,7 @@ const CheckoutScreen = ({ route, navigation }) => {
 
   if (!install || !evaluation) return <InstallGoneView />;
 
+  const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);
   const renderRow = ({ item: { group, deviceEvaluation } }) => (
     <View style={styles.block}>
       {group && (
@@ -89,7 +90,7 @@ const CheckoutScreen = ({ route, navigation }) => {
           <View style={styles.block}>
             <ReviewStatus install={install} />
             <FlagList
-              flaggedSteps={listFlaggedSteps(flags, steps, evaluation)}
+              flaggedSteps={flaggedSteps}
               isReturned={isInstallReturned(install.status)}
               onOpenStep={({ deviceId, stepId }) => handleOpenStep(deviceId, stepId)}
             />
@@ -116,7 +117,12 @@ const CheckoutScreen = ({ route, navigation }) => {
         }
         refreshControl={<PullToRefresh />}
       />
-      <SubmitDock install={install} onOpenSignOff={scrollToEnd} onSubmitted={scrollToTop} />
+      <SubmitDock
+        install={install}
+        flaggedSteps={flaggedSteps}
+        onOpenSignOff={scrollToEnd}
+        onSubmitted={scrollToTop}
+      />
     </Screen>
   );
 };

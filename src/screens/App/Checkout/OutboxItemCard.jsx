@@ -25,8 +25,9 @@ import { useTheme } from '@context/ThemeContext';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useRetry } from '@hooks/useRetry';
 import { useStyles } from '@hooks/useStyles';
-import { discardOutboxItem, retryOutboxItems } from '@store/thunks';
+import { discardOutboxItem } from '@store/thunks';
 
 import { createStyles } from './OutboxItemCard.styles';
 
@@ -55,6 +56,7 @@ const FailureActions = ({ item }) => {
   const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, installId, deviceId, stepId, lastError } = item;
+  const retryProps = useRetry({ installId, itemIds: [id] });
 
   const handleOpen = () =>
     deviceId
@@ -71,12 +73,7 @@ const FailureActions = ({ item }) => {
         {getErrorMessage(lastError)}
       </AppText>
       <View style={styles.actions}>
-        <Button
-          variant="tonal"
-          label={t('common:retry')}
-          onPress={() => runAction(retryOutboxItems({ installId, itemIds: [id] }))}
-          style={styles.action}
-        />
+        <Button variant="tonal" label={t('common:retry')} {...retryProps} style={styles.action} />
         <Button
           variant="outlined"
           label={deviceId ? t('outbox.openStep') : t('title')}
@@ -106,7 +103,7 @@ const FailureActions = ({ item }) => {
 /** One unsent item. `siteName` is shown when the list spans several installs. */
 const OutboxItemCard = ({ item, siteName }) => {
   const { t } = useTranslation('checkout');
-  const { kind, state, deviceLabel, stepLabel } = item;
+  const { kind, state, deviceLabel, stepLabel, attempts } = item;
   const styles = useStyles(createStyles);
   const { isNarrow } = useTheme();
   const appearance = STATE_APPEARANCE[state];
@@ -120,6 +117,11 @@ const OutboxItemCard = ({ item, siteName }) => {
         leading={<IconTile icon={KIND_ICONS[kind]} tone={appearance.tone} />}
         trailing={!isNarrow && stateChip}
       >
+        {attempts > 0 && (
+          <AppText variant="caption" color="textMuted">
+            {t('syncStatus:attempts', { count: attempts })}
+          </AppText>
+        )}
         {isNarrow && <View style={styles.stackedChip}>{stateChip}</View>}
       </ListRow>
       {state === 'failed' && <FailureActions item={item} />}

@@ -1,6 +1,5 @@
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,9 +11,9 @@ import Card from '@components/atoms/Card';
 import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import MediaImage from '@components/molecules/MediaImage';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
-import { useMediaSource } from '@hooks/useMediaSource';
 import { useStyles } from '@hooks/useStyles';
 import { selectSignature } from '@store/selectors';
 import { deleteSignature } from '@store/thunks';
@@ -26,7 +25,6 @@ const SignedCard = ({ installId, signature, isEditable, onSign }) => {
   const styles = useStyles(createStyles);
   const runAction = useAction();
   const { formatRecentTime } = useFormatters();
-  const source = useMediaSource({ localUri: signature.imageUri, remoteKey: signature.remoteKey });
   const [isConfirming, setIsConfirming] = useState(false);
   const time = formatRecentTime(signature.signedAt);
 
@@ -43,8 +41,9 @@ const SignedCard = ({ installId, signature, isEditable, onSign }) => {
         onPress={onSign}
         style={styles.paper}
       >
-        <Image
-          source={source}
+        <MediaImage
+          localUri={signature.imageUri}
+          remoteKey={signature.remoteKey}
           alt={t('signOff.signature')}
           contentFit="contain"
           style={styles.image}

@@ -3,25 +3,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ActionDock from '@components/organisms/ActionDock';
+import { isInstallReturned } from '@domain/install-status';
 import { useAction } from '@hooks/useAction';
-import { selectSubmitBlockers } from '@store/selectors';
+import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
+import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
+import { selectSubmitBlockers, selectSyncStatus } from '@store/selectors';
 import { submitInstall } from '@store/thunks';
 
 const SIGN_OFF_BLOCKER_CODES = ['signature_missing', 'manager_name_invalid'];
 
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** The Submit button and its blockers. After submission it shows the count of unsent items. */
-const SubmitDock = ({ install, onOpenSignOff, onSubmitted }) => {
+/** The Submit button and its blockers. After submission it says whether everything was sent. */
+const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
   const runAction = useAction();
   const blockers = useSelector((state) => selectSubmitBlockers(state, install.id));
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const hasUnsentItems = install.unsentCount > 0;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const blockerText = useSubmitBlockerText(install.id);
+  const [condition] = useSelector((state) => selectSyncStatus(state, install.id)).conditions;
+  const syncTitle = useSyncConditionText()(condition).title;
 
   const handleSubmit = async () => {
+    setIsConfirming(false);
     setIsSubmitting(true);
     if (await runAction(submitInstall({ installId: install.id }))) onSubmitted();
     setIsSubmitting(false);
@@ -30,9 +38,7 @@ const SubmitDock = ({ install, onOpenSignOff, onSubmitted }) => {
   if (!install.isOpen) {
     return (
       <ActionDock
-        caption={
-          hasUnsentItems ? t('uploads.unsent', { count: install.unsentCount }) : t('safeToLeave')
-        }
+        caption={condition ? syncTitle : t('safeToLeave')}
         primary={{
           variant: 'tonal',
           label: t('install:gone.action'),
@@ -42,21 +48,34 @@ const SubmitDock = ({ install, onOpenSignOff, onSubmitted }) => {
     );
   }
 
-  const missing = blockers.map(({ code, count }) => t(`blocker.${code}`, { count })).join(' · ');
   const needsOnlySignOff =
     blockers.length > 0 && blockers.every(({ code }) => SIGN_OFF_BLOCKER_CODES.includes(code));
-  const readyCaption = hasUnsentItems ? t('submitHint') : t('common:allSent');
+  const readyCaption = condition && !needsAttention(condition) ? t('submitHint') : syncTitle;
+  const isUnchanged =
+    isInstallReturned(install.status) &&
+    flaggedSteps.length > 0 &&
+    !flaggedSteps.some(({ isUpdated }) => isUpdated);
   return (
-    <ActionDock
-      caption={capitalizeText(missing) || readyCaption}
-      secondary={needsOnlySignOff && { label: t('signOff.open'), onPress: onOpenSignOff }}
-      primary={{
-        label: t('submit'),
-        isDisabled: blockers.length > 0,
-        isBusy: isSubmitting,
-        onPress: handleSubmit,
-      }}
-    />
+    <>
+      <ActionDock
+        caption={capitalizeText(blockerText) || readyCaption}
+        secondary={needsOnlySignOff && { label: t('signOff.open'), onPress: onOpenSignOff }}
+        primary={{
+          label: t('submit'),
+          isDisabled: blockers.length > 0,
+          isBusy: isSubmitting,
+          onPress: isUnchanged ? () => setIsConfirming(true) : handleSubmit,
+        }}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('syncStatus:unchanged.title')}
+        message={t('syncStatus:unchanged.message', { count: flaggedSteps.length })}
+        confirmLabel={t('syncStatus:unchanged.confirm')}
+        onConfirm={handleSubmit}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
   );
 };
 

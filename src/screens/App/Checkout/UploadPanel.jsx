@@ -1,4 +1,3 @@
-import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,11 +9,11 @@ import Card from '@components/atoms/Card';
 import Icon from '@components/atoms/Icon';
 import ProgressBar from '@components/atoms/ProgressBar';
 import ListRow from '@components/molecules/ListRow';
-import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRetry } from '@hooks/useRetry';
 import { useStyles } from '@hooks/useStyles';
-import { selectUploadSummary } from '@store/selectors';
-import { retryOutboxItems } from '@store/thunks';
+import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
+import { selectSyncStatus, selectUploadSummary } from '@store/selectors';
 
 import { createStyles } from './UploadPanel.styles';
 
@@ -32,12 +31,31 @@ const UploadCount = ({ count, label, color }) => {
   );
 };
 
+/** Without a `condition`, it says that everything has reached the server. */
+const ConditionRow = ({ condition, unsentCount, onPress }) => {
+  const { t } = useTranslation('checkout');
+  const { tone, icon, title, message } = useSyncConditionText()(condition);
+  // Only some of the unsent items may be rejected, so the row gives both counts.
+  const isRejected = condition?.type === 'rejected';
+  const hasIcon = !condition || needsAttention(condition);
+  return (
+    <ListRow
+      title={isRejected ? t('syncStatus:condition.sending.title', { count: unsentCount }) : title}
+      titleColor={tone}
+      subtitle={isRejected ? `${title} ${message}` : message}
+      leading={hasIcon && <Icon icon={icon} color={tone} size={20} />}
+      onPress={onPress}
+    />
+  );
+};
+
 /** Upload progress, and whether everything has reached the server. */
 const UploadPanel = ({ installId }) => {
   const { t } = useTranslation('checkout');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const runAction = useAction();
+  const retryProps = useRetry({ installId });
+  const getConditionText = useSyncConditionText();
   const { formatBytes } = useFormatters();
   const {
     queuedCount,
@@ -47,7 +65,8 @@ const UploadPanel = ({ installId }) => {
     totalMediaCount,
     remainingBytes,
   } = useSelector((state) => selectUploadSummary(state, installId));
-  const unsentCount = queuedCount + uploadingCount + failedCount;
+  const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state, installId));
+  const handleOpenOutbox = () => navigation.navigate('Outbox', { installId });
   const mediaProgress = t('uploads.progress', { done: uploadedMediaCount, total: totalMediaCount });
 
   return (
@@ -66,35 +85,24 @@ const UploadPanel = ({ installId }) => {
         <ProgressBar
           label={t('uploads.title')}
           progress={unsentCount === 0 ? 1 : uploadedMediaCount / (uploadedMediaCount + unsentCount)}
-          color={unsentCount === 0 ? 'success' : 'primary'}
+          color={getConditionText(conditions[0]).tone}
         />
         <View style={styles.counts}>
           <UploadCount count={queuedCount} label={t('itemState.queued')} color="text" />
           <UploadCount count={uploadingCount} label={t('itemState.uploading')} color="primary" />
           <UploadCount count={failedCount} label={t('itemState.failed')} color="error" />
-          {unsentCount > 0 && (
-            <Button
-              variant="tonal"
-              label={t('common:retry')}
-              onPress={() => runAction(retryOutboxItems({ installId }))}
-            />
-          )}
+          {unsentCount > 0 && <Button variant="tonal" label={t('common:retry')} {...retryProps} />}
         </View>
       </View>
-      {unsentCount > 0 ? (
-        <ListRow
-          title={t('uploads.unsent', { count: unsentCount })}
-          titleColor="primary"
-          subtitle={failedCount > 0 ? t('uploads.unsentWithFailures') : t('uploads.unsentHint')}
-          onPress={() => navigation.navigate('Outbox', { installId })}
+      {conditions.length === 0 && <ConditionRow />}
+      {conditions.map((condition) => (
+        <ConditionRow
+          key={condition.type}
+          condition={condition}
+          unsentCount={unsentCount}
+          onPress={handleOpenOutbox}
         />
-      ) : (
-        <ListRow
-          title={t('common:allSent')}
-          titleColor="success"
-          leading={<Icon icon={faCircleCheck} color="success" size={20} />}
-        />
-      )}
+      ))}
     </Card>
   );
 };

@@ -12,6 +12,7 @@ import PullToRefresh from '@components/molecules/PullToRefresh';
 import ActionDock from '@components/organisms/ActionDock';
 import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
+import SyncNotices from '@components/organisms/SyncNotices';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { groupByEquipmentType } from '@domain/equipment';
 import { canChangeDevices, isInstallReturned } from '@domain/install-status';
@@ -104,6 +105,7 @@ const InstallOverview = ({ install }) => {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <ReviewStatus install={install} />
+            <SyncNotices installId={installId} />
             <FlagList
               flaggedSteps={flaggedSteps}
               isReturned={isReturned}

@@ -21,6 +21,7 @@ import { LANGUAGES } from '@i18n/index';
 import { selectPreferences, selectSession } from '@store/selectors';
 import { setPreference } from '@store/thunks';
 
+import DiagnosticsSection from './DiagnosticsSection';
 import { createStyles } from './SettingsScreen.styles';
 import StorageCard from './StorageCard';
 
@@ -89,6 +90,7 @@ const SettingsScreen = () => {
             {t('storage.hint')}
           </AppText>
         </View>
+        <DiagnosticsSection />
         <SignOutButton />
         <AppText variant="caption" color="textMuted" style={styles.version}>
           {t('version', { version: system.appVersion })}

@@ -1,3 +1,4 @@
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
@@ -55,13 +56,23 @@ const DownloadAction = ({ install, isOnline }) => {
   );
 };
 
+/** Returns the chip that replaces the server's status while that would mislead, or null. */
+function getLocalStatusChip({ isReassigned, submit }, t) {
+  if (isReassigned) return { tone: 'warning', icon: faUserSlash, label: t('reassigned') };
+  if (submit.state !== 'none') {
+    return { tone: 'warning', icon: faCloudArrowUp, label: t('install:status.queued') };
+  }
+  if (!submit.error) return null;
+  return { tone: 'error', icon: faCircleExclamation, label: t('syncStatus:submit.rejected') };
+}
+
 const SiteCard = ({ installId, isOnline }) => {
   const { t } = useTranslation('sites');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const install = useSelector((state) => selectInstall(state, installId));
-  const { site, status, unsentCount, isReassigned } = install;
+  const { site, status, unsentCount } = install;
   // Evaluating validates every answer, so only a card that shows progress does it.
   const evaluation = useSelector((state) =>
     isInstallInProgress(status) ? selectEvaluation(state, installId) : null,
@@ -71,7 +82,8 @@ const SiteCard = ({ installId, isOnline }) => {
     ? t('stepsToFix', { count: install.flagCount })
     : t('devices', { count: install.deviceCount });
   const hasProgress = evaluation?.totalStepCount > 0;
-  const statusTone = isReassigned ? 'warning' : INSTALL_STATUS_APPEARANCE[status].tone;
+  const localChip = getLocalStatusChip(install, t);
+  const statusTone = (localChip ?? INSTALL_STATUS_APPEARANCE[status]).tone;
 
   return (
     <Card
@@ -100,8 +112,8 @@ const SiteCard = ({ installId, isOnline }) => {
           >
             {site.name}
           </AppText>
-          {isReassigned ? (
-            <StatusChip tone="warning" icon={faUserSlash} label={t('reassigned')} />
+          {localChip ? (
+            <StatusChip {...localChip} />
           ) : (
             <InstallStatusChip status={status} isMuted={isUnavailable} />
           )}

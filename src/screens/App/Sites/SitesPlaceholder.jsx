@@ -9,7 +9,8 @@ import { useSelector } from 'react-redux';
 import Button from '@components/atoms/Button';
 import EmptyState from '@components/molecules/EmptyState';
 import { useAction } from '@hooks/useAction';
-import { selectSiteListState } from '@store/selectors';
+import { useErrorMessage } from '@hooks/useErrorMessage';
+import { selectPullError, selectSiteListState } from '@store/selectors';
 import { refreshAll } from '@store/thunks';
 
 import SitesSkeleton from './SitesSkeleton';
@@ -40,6 +41,8 @@ const RefreshButton = ({ label }) => {
 const SitesPlaceholder = ({ unmatchedQuery }) => {
   const { t } = useTranslation('sites');
   const listState = useSelector(selectSiteListState);
+  const pullError = useSelector(selectPullError);
+  const getErrorMessage = useErrorMessage();
 
   if (unmatchedQuery) {
     return (
@@ -51,13 +54,13 @@ const SitesPlaceholder = ({ unmatchedQuery }) => {
     );
   }
   if (listState === 'loading') return <SitesSkeleton />;
-  if (listState === 'failed') {
+  if (listState === 'failed' || pullError) {
     return (
       <EmptyState
         icon={faTriangleExclamation}
         tone="error"
         title={t('loadFailed.title')}
-        message={t('loadFailed.message')}
+        message={pullError ? getErrorMessage(pullError) : t('loadFailed.message')}
       >
         <RefreshButton label={t('common:retry')} />
       </EmptyState>

@@ -19,10 +19,11 @@ import { useToday } from '@context/TodayContext';
 import { useAndroidBack } from '@hooks/useAndroidBack';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { useStyles } from '@hooks/useStyles';
-import { selectInstalls, selectIsOnline } from '@store/selectors';
+import { selectInstalls, selectIsOnline, selectPullError } from '@store/selectors';
 import { getLocalDate } from '@utils/dates';
 
 import DownloadReminder from './DownloadReminder';
+import RefreshFailureNotice from './RefreshFailureNotice';
 import SiteCard from './SiteCard';
 import { filterInstalls, findDueDownloads, groupInstalls } from './siteList';
 import SitesPlaceholder from './SitesPlaceholder';
@@ -36,11 +37,14 @@ const SitesScreen = () => {
   const today = useToday();
   const installs = useSelector(selectInstalls);
   const isOnline = useSelector(selectIsOnline);
+  const pullError = useSelector(selectPullError);
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
 
   const sections = groupInstalls(filterInstalls(installs, query), today);
   const dueDownloads = findDueDownloads(installs, getLocalDate(clock.now(), 1));
+  const hasReminder = dueDownloads.length > 0 && !isSearching;
+  const hasRefreshFailed = pullError !== null && installs.length > 0;
 
   const handleToggleSearch = () => {
     setIsSearching(!isSearching);
@@ -89,8 +93,11 @@ const SitesScreen = () => {
           <SectionTitle>{t(`group.${section.key}`)}</SectionTitle>
         )}
         ListHeaderComponent={
-          dueDownloads.length > 0 && !isSearching ? (
-            <DownloadReminder installs={dueDownloads} isOnline={isOnline} />
+          hasReminder || hasRefreshFailed ? (
+            <>
+              {hasRefreshFailed && <RefreshFailureNotice error={pullError} />}
+              {hasReminder && <DownloadReminder installs={dueDownloads} isOnline={isOnline} />}
+            </>
           ) : null
         }
         ListEmptyComponent={<SitesPlaceholder unmatchedQuery={query.trim()} />}

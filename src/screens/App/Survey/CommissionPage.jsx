@@ -19,7 +19,13 @@ import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { selectInstall, selectIsCommissionSending, selectIsOnline } from '@store/selectors';
+import { useSyncConditionText } from '@hooks/useSyncConditionText';
+import {
+  selectInstall,
+  selectIsCommissionSending,
+  selectIsOnline,
+  selectSyncStatus,
+} from '@store/selectors';
 import { commissionDevice } from '@store/thunks';
 
 import CannotInstallButton from './CannotInstallButton';
@@ -55,6 +61,8 @@ const CommissionPage = ({ installId, evaluation }) => {
   const isInstallOpen = useSelector((state) => selectInstall(state, installId).isOpen);
   const isSending = useSelector((state) => selectIsCommissionSending(state, installId, device.id));
   const isOnline = useSelector(selectIsOnline);
+  const [condition] = useSelector((state) => selectSyncStatus(state, installId)).conditions;
+  const getConditionText = useSyncConditionText();
   const [isFirstAttempt, setIsFirstAttempt] = useState(false);
   const nextStep = useNextIncompleteStep(installId, device.id);
   const status = getCommissionStatus(evaluation, isSending);
@@ -63,6 +71,10 @@ const CommissionPage = ({ installId, evaluation }) => {
   useAnnouncement(title);
 
   const getMessage = () => {
+    if (status === 'queued' && condition?.error) {
+      const text = getConditionText(condition);
+      return `${text.title} ${text.message}`;
+    }
     if (!isFailed) return t(`commission.${status}.message`, { device: device.label });
     const { commissionErrorCode: code, commissionError: message } = device;
     return code ? getErrorMessage({ code, message, details: { serial } }) : message;

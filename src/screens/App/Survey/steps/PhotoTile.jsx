@@ -1,18 +1,16 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
-import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { faMobileScreenButton } from '@fortawesome/free-solid-svg-icons/faMobileScreenButton';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Icon from '@components/atoms/Icon';
 import IconButton from '@components/atoms/IconButton';
 import StatusChip from '@components/atoms/StatusChip';
 import Touchable from '@components/atoms/Touchable';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import MediaImage from '@components/molecules/MediaImage';
 import ImageViewer from '@components/organisms/ImageViewer';
 import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useAction } from '@hooks/useAction';
@@ -52,8 +50,13 @@ const PhotoTile = ({ installId, photo, title, isEditable, style }) => {
         onPress={() => setIsViewing(true)}
         style={[styles.tile, style]}
       >
-        <Icon icon={faImage} color="outline" size={32} />
-        <Image source={source} alt="" contentFit="cover" style={styles.image} />
+        <MediaImage
+          localUri={photo.localUri}
+          remoteKey={photo.remoteKey}
+          alt=""
+          contentFit="cover"
+          style={styles.image}
+        />
         <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
           <StatusChip
             {...UPLOAD_STATE_APPEARANCE[photo.uploadState]}

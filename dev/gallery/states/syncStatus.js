@@ -1,0 +1,165 @@
+import { COMMISSION_STEP_ID } from '@domain/steps';
+import {
+  closeAccount,
+  discardRejectedItems,
+  downloadInstall,
+  flushOutbox,
+  refreshAll,
+  submitInstall,
+} from '@store/thunks';
+
+import { createClientError } from '../../fakes/api';
+import { failWithServerError } from '../../fakes/faults';
+import { completeDevice, signInstall } from './preparations';
+
+const COMPLETE = { completedCount: 13 };
+
+/** Adds two photos, whose uploads `uploadPhoto` answers. */
+async function failUploads(app, uploadPhoto) {
+  app.api.uploadPhoto = uploadPhoto;
+  await app.addPhoto('Kitchen', 'thermostat-photos', 'thermostat-wiring');
+  await app.addPhoto('Kitchen', 'thermostat-photos', 'control-board');
+  await app.dispatch(flushOutbox());
+}
+
+const failServer = (app) => failUploads(app, failWithServerError);
+
+const rejectUploads = (app) =>
+  failUploads(app, async () => {
+    throw createClientError(415, 'unsupported_image', 'The file isn’t a JPEG or PNG image.');
+  });
+
+async function discardUploads(app) {
+  await rejectUploads(app);
+  await app.dispatch(discardRejectedItems());
+}
+
+async function queueSubmit(app) {
+  await signInstall(app);
+  await app.dispatch(flushOutbox());
+  app.setOnline(false);
+  await app.dispatch(submitInstall({ installId: app.installId }));
+}
+
+/** The install becomes incomplete on the server while the submit is queued. */
+async function rejectSubmit(app) {
+  await queueSubmit(app);
+  app.api.updateBundle(app.installId, ({ devices, answers }) => {
+    answers.pop();
+    Object.assign(devices[0], { commissionState: 'not_started', serial: null });
+  });
+  app.setOnline(true);
+  await app.dispatch(flushOutbox());
+}
+
+/** Relaunches the app on the same storage, after `changeEntries` has changed it. */
+async function relaunch(app, changeEntries) {
+  const { keyValueStorage, files } = app.adapters;
+  await app.dispatch(closeAccount());
+  changeEntries(keyValueStorage.entries);
+  await app.launch({ adapters: { keyValueStorage, files } });
+}
+
+const storeOtherAccountWork = (app) =>
+  relaunch(app, (entries) => {
+    for (const id of ['a', 'b', 'c']) {
+      entries.set(`lineset/accounts/other/outbox/${id}`, JSON.stringify({ id }));
+    }
+  });
+
+const damageRecord = (app) =>
+  relaunch(app, (entries) => {
+    const versionKey = [...entries.keys()].find((key) => key.endsWith('/values/formatVersion'));
+    entries.set(versionKey.replace('values/formatVersion', 'records/lost/submit'), '{"id":');
+  });
+
+const SCREENS = {
+  sites: (app) => app.show(),
+  overview: (app) => app.showScreen('Install'),
+  outbox: (app) => app.showScreen('Outbox'),
+  async checkout(app) {
+    await app.showScreen('Checkout');
+    await app.scrollToEnd();
+  },
+  async settings(app) {
+    await app.show();
+    await app.tap('common:openMenu');
+    await app.tap('common:destination.Settings');
+    await app.scrollToEnd();
+  },
+  async 'sign-out'(app) {
+    await SCREENS.settings(app);
+    await app.tap('auth:signOut');
+  },
+};
+
+/** Returns a state named `sync-NAME-SCREEN` for each of `screenNames`. */
+function createStates(name, prepare, screenNames) {
+  const createState = (screenName) => async (app) => {
+    await app.launch(COMPLETE);
+    await prepare(app);
+    await SCREENS[screenName](app);
+  };
+  return Object.fromEntries(screenNames.map((each) => [`sync-${name}-${each}`, createState(each)]));
+}
+
+/** Downloads the returned install, but none of its images, and goes offline. */
+async function launchWithoutImages(app) {
+  await app.launch({ installName: 'returned', downloadedNames: [] });
+  app.api.downloadMedia = failWithServerError;
+  await app.dispatch(downloadInstall({ installId: app.installId }));
+  app.setOnline(false);
+}
+
+const createRefreshFailureState = (launchOptions) => async (app) => {
+  await app.launch(launchOptions);
+  app.api.getInstalls = failWithServerError;
+  await app.dispatch(refreshAll());
+  await app.show();
+};
+
+export const SYNC_STATUS_STATES = {
+  ...createStates('server-failing', failServer, ['sites', 'overview', 'checkout', 'outbox']),
+  ...createStates('rejected', rejectUploads, ['overview', 'outbox', 'sign-out']),
+  ...createStates('discarded', discardUploads, ['checkout', 'outbox', 'sign-out']),
+  ...createStates('other-account', storeOtherAccountWork, ['sign-out']),
+  ...createStates('unreadable', damageRecord, ['settings']),
+  ...createStates('submit-queued', queueSubmit, ['sites']),
+  ...createStates('submit-rejected', rejectSubmit, ['sites', 'overview']),
+  async 'sync-server-failing-commission'(app) {
+    await app.launch({ completedCount: 0 });
+    await completeDevice(app, 'Network closet');
+    app.api.commissionDevice = failWithServerError;
+    await app.showStep('Network closet', COMMISSION_STEP_ID);
+    await app.tap('survey:commission.action');
+  },
+  async 'sync-missing-photos'(app) {
+    await launchWithoutImages(app);
+    const [{ deviceId, stepId }] = app.bundle.photos;
+    await app.showScreen('Survey', { deviceId, stepId });
+  },
+  async 'sync-missing-signature'(app) {
+    await launchWithoutImages(app);
+    await SCREENS.checkout(app);
+  },
+  async 'sync-missing-images-sites'(app) {
+    await launchWithoutImages(app);
+    await app.show();
+  },
+  'sync-refresh-failed': createRefreshFailureState(),
+  'sync-refresh-failed-no-sites': createRefreshFailureState({ bundles: [], downloadedNames: [] }),
+  async 'sync-submit-unchanged'(app) {
+    await app.launch({ installName: 'returned' });
+    await app.showScreen('Checkout');
+    await app.tap('checkout:submit');
+  },
+  async 'sync-sign-in-cancelled-with-items'(app) {
+    await app.launch();
+    app.api.uploadPhoto = failWithServerError;
+    await app.addPhoto('Kitchen', 'thermostat-photos', 'control-board');
+    app.adapters.browserSignIn.authorize = async () => ({ type: 'cancelled' });
+    await app.show();
+    app.api.expireSession();
+    await app.tap('auth:signIn');
+  },
+};

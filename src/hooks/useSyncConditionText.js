@@ -1,0 +1,66 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from './useErrorMessage';
+
+/** A routine condition ends by itself, so only the screens about uploads mention it. */
+const CONDITION_APPEARANCE = {
+  sending: { tone: 'primary', icon: faCloudArrowUp, isRoutine: true },
+  offline: { tone: 'primary', icon: faCloudArrowUp, isRoutine: true },
+  server_failing: { tone: 'warning', icon: faTriangleExclamation },
+  rejected: { tone: 'error', icon: faCircleExclamation },
+  discarded: { tone: 'warning', icon: faTrashCan },
+  name_rejected: { tone: 'warning', icon: faSignature },
+  unreadable: { tone: 'error', icon: faCircleExclamation },
+  other_account: { tone: 'warning', icon: faUserClock },
+};
+
+export const needsAttention = (condition) => !CONDITION_APPEARANCE[condition.type].isRoutine;
+
+export const isInstallProblem = (condition) =>
+  needsAttention(condition) && condition.type !== 'other_account';
+
+const listSiteNames = (droppedItems) => [...new Set(droppedItems.map(({ siteName }) => siteName))];
+
+/** Returns text such as "Harbor Grill: Photo (3), Answer (1)". */
+function formatDroppedItems(droppedItems, t) {
+  const formatSite = (name) => {
+    const kinds = droppedItems
+      .filter(({ siteName, kind }) => siteName === name && kind)
+      .map(({ kind, count }) =>
+        t('syncStatus:droppedKind', { kind: t(`checkout:outbox.kind.${kind}`), total: count }),
+      );
+    return [name, kinds.join(', ')].filter(Boolean).join(': ');
+  };
+  return listSiteNames(droppedItems).map(formatSite).join(' · ');
+}
+
+/**
+ * Returns a function that puts a condition of `selectSyncStatus` into the technician's words.
+ * Without a condition, it says that everything has reached the server.
+ * @returns {(condition?: import('@store/selectors/syncStatus').SyncCondition) =>
+ *   { tone: string, icon: object, title: string, message?: string }}
+ */
+export function useSyncConditionText() {
+  const { t } = useTranslation('syncStatus');
+  const getErrorMessage = useErrorMessage();
+
+  return (condition) => {
+    if (!condition) return { tone: 'success', icon: faCircleCheck, title: t('common:allSent') };
+    const { type, count, error, droppedItems = [] } = condition;
+    const { tone, icon } = CONDITION_APPEARANCE[type];
+    const message = t(`condition.${type}.message`, {
+      count,
+      reason: error && getErrorMessage(error),
+      items: formatDroppedItems(droppedItems, t),
+      sites: listSiteNames(droppedItems).filter(Boolean).join(', ') || t('unknownSite'),
+    });
+    return { tone, icon, title: t(`condition.${type}.title`, { count }), message };
+  };
+}
