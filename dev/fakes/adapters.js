@@ -41,6 +41,9 @@ export function createFakeSystem({ languageCode = 'en' } = {}) {
     async openSettings() {
       openedTargets.push('settings');
     },
+    async openUrl(url) {
+      openedTargets.push(url);
+    },
     async shareText(text) {
       sharedTexts.push(text);
     },

@@ -8,6 +8,7 @@ export const system = {
   platformName: `${Platform.OS} ${Platform.Version}`,
   getLanguageCode: () => getLocales()[0].languageCode,
   openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
   shareText: (text) => Share.share({ message: text }),
 
   /** Dials the number before any extension (`x12`, `ext. 12`), without its punctuation. */

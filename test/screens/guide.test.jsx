@@ -15,6 +15,12 @@ function renderGuide(name, params, options) {
 const renderContents = (options) => renderGuide('Guide', undefined, options);
 const renderSection = (sectionId, passageIndex) =>
   renderGuide('GuideSection', { sectionId, passageIndex });
+const renderBody = (body) =>
+  renderGuide(
+    'GuideSection',
+    { sectionId: GUIDE.sections[0].id },
+    { guide: { ...GUIDE, sections: [{ ...GUIDE.sections[0], body }] } },
+  );
 const getHeading = (name) => screen.getByRole('heading', { name });
 
 describe('contents and search', () => {
@@ -97,11 +103,32 @@ describe('a section', () => {
     expect(getHeading('Error codes')).toBeOnTheScreen();
   });
 
-  test('shows an external link as plain text', async () => {
-    await renderSection('thermostat-terminals');
+  test('opens a web link, which says that it needs signal', async () => {
+    const { adapters } = await renderSection('thermostat-terminals');
 
-    expect(screen.getByText('our site')).toBeOnTheScreen();
-    expect(screen.queryByRole('link', { name: 'our site' })).toBeNull();
+    await press('our site (needs signal)', 'link');
+
+    expect(adapters.system.openedTargets).toEqual(['https://corvane.example']);
+  });
+
+  test('shows a link to another app as plain text', async () => {
+    await renderBody('[Pay](bank://transfer)');
+
+    expect(screen.getByText('Pay')).toBeOnTheScreen();
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+
+  test('keeps a line break inside bold text', async () => {
+    await renderBody('**Step one\\\nStep two**');
+
+    expect(screen.getByText('Step one\nStep two')).toBeOnTheScreen();
+  });
+
+  test('leaves the empty cells of a stacked table out', async () => {
+    await renderBody(`|${'Unused|'.repeat(9)}Fuse|\n|${'-|'.repeat(10)}\n|${' |'.repeat(9)}3 A|`);
+
+    expect(screen.getByText('Fuse')).toBeOnTheScreen();
+    expect(screen.queryByText('Unused')).toBeNull();
   });
 
   test('loads no image from outside the cache', async () => {

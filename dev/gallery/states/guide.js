@@ -17,6 +17,29 @@ const createSectionState = (sectionId) => async (app) => {
   await app.show({ name: 'GuideSection', params: { sectionId } });
 };
 
+/** What a converted manual has and the sample guide lacks. */
+const CONVERTED_BODY = `Update the firmware from [the downloads page](https://corvane.example/downloads):
+
+\`\`\`
+corvane-flash --port /dev/serial/by-id/usb-Corvane_GW200_B81F04A27C10-if00 --baud 115200
+\`\`\`
+
+| | |
+| - | - |
+| Supply | 24 V AC&#xA;12 V DC |
+| Cable | 1.5 mm² |
+
+| Model | Voltage | Inputs | Relays | Radio | Notes |
+| - | - | - | - | - | - |
+| GW-200 | 24 V | 6 | | LoRa | Indoor only |`;
+
+async function showConvertedSection(app) {
+  const { guide } = app.content;
+  const section = { ...guide.sections[0], title: 'Firmware', body: CONVERTED_BODY };
+  await app.launch({ guide: { ...guide, sections: [section] } });
+  await app.show({ name: 'GuideSection', params: { sectionId: section.id } });
+}
+
 const createDownloadState = (breakFakes) => async (app) => {
   await showContents(app, { downloadedNames: [] });
   breakFakes(app);
@@ -29,6 +52,7 @@ export const GUIDE_STATES = {
   'guide-search-no-match': createSearchState('parking'),
   'guide-section': createSectionState('thermostat-terminals'),
   'guide-table': createSectionState('error-codes'),
+  'guide-converted-section': showConvertedSection,
   async 'guide-cited-passage'(app) {
     await showAnswer(app);
     await app.tap('assistant:openCitation', { title: '' });

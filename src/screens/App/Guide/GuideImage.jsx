@@ -15,6 +15,9 @@ import { getGuideImageSource } from '@store/thunks';
 
 import { createStyles } from './GuideImage.styles';
 
+/** A small picture, such as a symbol, is enlarged only enough to hold the zoom hint. */
+const MIN_FRAME_WIDTH = 120;
+
 function useCachedImageSource(imageKey) {
   const dispatch = useDispatch();
   const [source, setSource] = useState(null);
@@ -34,10 +37,10 @@ const ZoomableImage = ({ image, description }) => {
   return (
     <>
       <Touchable
-        aria-label={t('enlargeImage', { description })}
+        aria-label={description ? t('enlargeImage', { description }) : t('enlargeUnnamedImage')}
         isDisabled={!source}
         onPress={() => setIsZoomed(true)}
-        style={styles.frame}
+        style={[styles.frame, { maxWidth: Math.max(image.width, MIN_FRAME_WIDTH) }]}
       >
         <Image
           source={source}

@@ -4,6 +4,8 @@ export const createStyles = ({ colors, spacing, radius }) =>
   StyleSheet.create({
     figure: { width: '100%', gap: spacing.sm },
     frame: {
+      justifyContent: 'center',
+      minHeight: 48,
       overflow: 'hidden',
       borderWidth: 1,
       borderColor: colors.border,

@@ -3,36 +3,33 @@ import { Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 
 import { useTheme } from '@context/ThemeContext';
-import { createMarkdownParser, markdownParser } from '@domain/markdown';
+import { createMarkdownParser } from '@domain/markdown';
 
 import GuideImage from './GuideImage';
+import GuideLinkText from './GuideLinkText';
 import { createMarkdownStyles } from './GuideMarkdown.styles';
-import { useGuideNavigation } from './useGuideNavigation';
 
-const SECTION_LINK_PREFIX = '#';
+/** The library lays a line break out as a block, which would split the bold text or link around it. */
+function inlineLineBreaks(parser) {
+  parser.core.ruler.push('inline_line_breaks', ({ tokens }) => {
+    for (const token of tokens.flatMap(({ children }) => children ?? [])) {
+      if (token.type === 'hardbreak') Object.assign(token, { type: 'text', content: '\n' });
+    }
+  });
+}
+
+const blockParser = createMarkdownParser().use(inlineLineBreaks);
 
 // A table cell holds inline Markdown: a cell of "-" or "> 10 V" is text, not a list or a quote.
-const inlineParser = createMarkdownParser().disable(['blockquote', 'heading', 'hr', 'list']);
+const BLOCK_RULES = ['blockquote', 'fence', 'heading', 'hr', 'list', 'reference'];
+const inlineParser = createMarkdownParser().disable(BLOCK_RULES);
 
-const SectionLink = ({ sectionId, style, children }) => {
-  const { openSection } = useGuideNavigation();
-  return (
-    <Text role="link" style={style} onPress={() => openSection(sectionId)}>
-      {children}
-    </Text>
-  );
-};
-
-/** Renders a link to a guide section as a link, and any other as plain text. */
 const RULES = {
-  link: ({ key, attributes: { href } }, children, _parents, styles) =>
-    href.startsWith(SECTION_LINK_PREFIX) ? (
-      <SectionLink key={key} sectionId={href.slice(SECTION_LINK_PREFIX.length)} style={styles.link}>
-        {children}
-      </SectionLink>
-    ) : (
-      <Text key={key}>{children}</Text>
-    ),
+  link: ({ key, attributes: { href } }, children, _parents, styles) => (
+    <GuideLinkText key={key} href={href} styles={styles}>
+      {children}
+    </GuideLinkText>
+  ),
   blocklink: ({ key }, children, _parents, styles) => (
     <View key={key} style={styles.image}>
       {children}
@@ -52,7 +49,7 @@ const GuideMarkdown = ({ markdown, variant = 'body', color = 'text', isInline = 
     [theme, variant, color],
   );
   return (
-    <Markdown markdownit={isInline ? inlineParser : markdownParser} rules={RULES} style={styles}>
+    <Markdown markdownit={isInline ? inlineParser : blockParser} rules={RULES} style={styles}>
       {markdown}
     </Markdown>
   );

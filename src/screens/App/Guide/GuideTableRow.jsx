@@ -16,6 +16,8 @@ function getColumnWeights(tableRows) {
   );
 }
 
+const hasImage = ({ cells }) => cells.some((cell) => cell.includes('!['));
+
 const ColumnHeading = (textProps) => (
   <AppText variant="captionStrong" color="textMuted" {...textProps} />
 );
@@ -24,20 +26,25 @@ const ColumnHeading = (textProps) => (
 const GuideTableRow = ({ row, tableRows, isCited }) => {
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / row.cells.length < MIN_COLUMN_WIDTH * fontScale;
+  const isStacked =
+    width / row.cells.length < MIN_COLUMN_WIDTH * fontScale || tableRows.some(hasImage);
+  const hasHeadingRow = !isStacked && row.headings.some(Boolean);
   const weights = getColumnWeights(tableRows);
+  const shownCells = row.cells
+    .map((cell, column) => ({ cell, column }))
+    .filter(({ cell }) => cell !== '' || !isStacked);
   const isFirst = row.index === 0;
   const rowStyle = [
     styles.row,
     isStacked && styles.stackedRow,
-    isStacked && isFirst && styles.firstRow,
+    isFirst && !hasHeadingRow && styles.firstRow,
     row === tableRows.at(-1) && styles.lastRow,
     isCited && styles.citedRow,
   ];
 
   return (
     <>
-      {isFirst && !isStacked && (
+      {isFirst && hasHeadingRow && (
         <View style={[styles.row, styles.firstRow, styles.headingRow]}>
           {row.headings.map((heading, column) => (
             <ColumnHeading key={column} style={{ flex: weights[column] }}>
@@ -47,9 +54,11 @@ const GuideTableRow = ({ row, tableRows, isCited }) => {
         </View>
       )}
       <View style={rowStyle}>
-        {row.cells.map((cell, column) => (
+        {shownCells.map(({ cell, column }) => (
           <View key={column} style={!isStacked && { flex: weights[column] }}>
-            {isStacked && <ColumnHeading>{row.headings[column]}</ColumnHeading>}
+            {isStacked && row.headings[column] !== '' && (
+              <ColumnHeading>{row.headings[column]}</ColumnHeading>
+            )}
             <GuideMarkdown
               markdown={cell}
               variant={column === 0 ? 'bodyStrong' : 'body'}
