@@ -26,6 +26,7 @@ const FEATURE_ORDER = [
   'scheduling',
   'guide-conversion',
   'publishing',
+  'surveys',
   'imports',
   'exports',
   'reports',

@@ -19,3 +19,8 @@ export function groupByEquipmentType(deviceEvaluations) {
     devices: deviceEvaluations.filter(({ device }) => device.equipmentType === equipmentType),
   })).filter((group) => group.devices.length > 0);
 }
+
+/** Returns the equipment types for which a template's steps have a survey. */
+export function listSurveyedTypes(steps) {
+  return EQUIPMENT_TYPES.filter((type) => steps.some((step) => step.equipmentType === type));
+}

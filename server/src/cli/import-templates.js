@@ -5,13 +5,15 @@ import { withContext } from './with-context.js';
 export const importTemplatesCommand = new Command('import-templates')
   .description('check survey templates and publish them as a new version')
   .argument('<file>', 'a JSON file of steps')
-  .action(async (filePath) => {
-    const { version, isChanged, stepCount } = await withContext((context) =>
-      publishTemplates(context, filePath),
+  .option('--move-installs', 'also move the installs that have not started to that version')
+  .action(async (filePath, { moveInstalls }) => {
+    const { version, isChanged, stepCount, movedCount } = await withContext((context) =>
+      publishTemplates(context, filePath, { shouldMoveInstalls: moveInstalls }),
     );
     console.log(
       isChanged
         ? `Published template version ${version} (steps: ${stepCount}).`
         : `Template version ${version} already has this content.`,
     );
+    if (moveInstalls) console.log(`Moved to that version (installs: ${movedCount}).`);
   });

@@ -178,6 +178,29 @@ const ERROR_CATALOGUE = {
       `${editorName} changed this draft after you opened the page, so nothing was saved. Check it and try again.`,
   ],
   draft_has_problems: [422, 'Fix the problems below, then publish.'],
+  survey_removed: [422, 'This survey is no longer in the draft. Add it again under Surveys.'],
+  survey_missing: [
+    422,
+    ({ equipmentNoun }) => `The surveys have none for a ${equipmentNoun}, so it can’t be planned.`,
+  ],
+  serial_step_required: [
+    422,
+    'A survey needs its serial step. Give another ID step that role first.',
+  ],
+  step_in_use: [
+    422,
+    ({ stepLabel }) => `“${stepLabel}” depends on this step. Change that one first.`,
+  ],
+  option_in_use: [
+    422,
+    ({ stepLabel }) =>
+      `“${stepLabel}” is shown only for an answer that you removed. Change that step first.`,
+  ],
+  step_order_fixed: [
+    422,
+    ({ stepLabel, choiceLabel }) =>
+      `“${stepLabel}” must come after “${choiceLabel}”, which decides whether it is shown.`,
+  ],
   section_id_taken: [422, 'Another section already has this link name.'],
   too_many_sections: [
     422,

@@ -10,3 +10,5 @@
 @import url('styles/guide.css');
 @import url('styles/drafts.css');
 @import url('styles/guide-editor.css');
+@import url('styles/surveys.css');
+@import url('styles/step-preview.css');

@@ -5,6 +5,7 @@ import { getStepsOfType } from '../../../domain/steps.js';
 import { getDraftSummaries } from '../../features/drafts/queries.js';
 import { findGuide, findLatestGuide, listGuideVersions } from '../../features/guide/queries.js';
 import { createGuideArchive } from '../../features/publishing/guide-archive.js';
+import { formatTemplateFile } from '../../features/publishing/template-file.js';
 import { findTemplate, listTemplateVersions } from '../../features/templates/queries.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { DRAFT_PAGES } from '../draft-pages.js';
@@ -47,7 +48,9 @@ export function createPublishedRouter(context) {
 
   async function sendTemplateFile({ params }, response) {
     const { version, steps } = requireRecord(await findTemplate(pool, params.version));
-    response.attachment(`surveys-version-${version}.json`).send(JSON.stringify({ steps }, null, 2));
+    response
+      .attachment(`surveys-version-${version}.json`)
+      .send(await formatTemplateFile(context, steps));
   }
 
   return Router()

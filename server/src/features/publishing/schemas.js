@@ -8,8 +8,8 @@ import { WIRE_COLORS } from '../../../domain/wiring.js';
 export const FIELDS_BY_KIND = {
   identifier: ['pattern', 'formatHint', 'isSerial'],
   wiring: ['terminals', 'wiringRules'],
-  setpoint: ['min', 'max', 'unit', 'isDifference', 'gapRule'],
-  photo: ['minPhotos'],
+  setpoint: ['min', 'max', 'unit', 'standardValue', 'isDifference', 'gapRule'],
+  photo: ['minPhotos', 'examplePhoto'],
   choice: ['options', 'isFunctionalCheck'],
   note: [],
 };
@@ -46,6 +46,13 @@ const gapRuleSchema = z.strictObject({
   guideSectionId: defaultToNull(slugSchema),
 });
 
+const imageSchema = z.strictObject({
+  key: z.string(),
+  bytes: z.int(),
+  width: z.int(),
+  height: z.int(),
+});
+
 export const stepSchema = z
   .strictObject({
     id: slugSchema.refine(
@@ -69,13 +76,16 @@ export const stepSchema = z
     min: defaultToNull(z.number()),
     max: defaultToNull(z.number()),
     unit: defaultToNull(createTextSchema(12)),
+    standardValue: defaultToNull(z.number()),
     isDifference: z.boolean().default(false),
     gapRule: defaultToNull(gapRuleSchema),
     minPhotos: defaultToNull(z.int().min(1).max(LIMITS.photosPerStep)),
+    examplePhoto: defaultToNull(imageSchema),
     options: defaultToNull(z.array(shortTextSchema)),
     isFunctionalCheck: z.boolean().default(false),
     terminals: z.array(terminalSchema).default([]),
     wiringRules: z.array(wiringRuleSchema).default([]),
+    translations: defaultToNull(z.strictObject({ es: z.record(z.string(), longTextSchema) })),
   })
   .transform((step) =>
     step.kind === 'photo' ? { ...step, minPhotos: step.minPhotos ?? 1 } : step,

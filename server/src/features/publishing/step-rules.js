@@ -1,5 +1,6 @@
-import { findPatternProblem } from './pattern-check.js';
 import { getSetpointUnits, TEMPERATURE_UNITS } from '../../../domain/setpoint.js';
+import { listStepTexts } from '../../../domain/step-text.js';
+import { findPatternProblem } from './pattern-check.js';
 import { FIELDS_BY_KIND } from './schemas.js';
 
 // Each rule yields [field, message] for every problem that it finds.
@@ -40,6 +41,10 @@ function* findSetpointProblems(step) {
   if (missingFields.length === 0 && step.min >= step.max) {
     yield ['min', `Expected less than max (${step.max}), received ${step.min}`];
   }
+  const { standardValue, min, max } = step;
+  if (standardValue !== null && (standardValue < min || standardValue > max)) {
+    yield ['standardValue', `Expected ${min} to ${max}, received ${standardValue}`];
+  }
   if (step.isDifference && !TEMPERATURE_UNITS.includes(step.unit)) {
     yield ['isDifference', `Applies to a step in °C or °F, not in ${step.unit}`];
   }
@@ -66,6 +71,13 @@ function* findMisplacedFields(step) {
   }
 }
 
+function* findTranslationProblems(step) {
+  const texts = listStepTexts(step);
+  for (const text of Object.keys(step.translations?.es ?? {})) {
+    if (!texts.includes(text)) yield ['translations.es', `"${text}" is not a text of this step`];
+  }
+}
+
 const RULES_BY_KIND = {
   identifier: findIdentifierProblems,
   wiring: findWiringProblems,
@@ -77,6 +89,7 @@ const RULES_BY_KIND = {
 export function* findStepProblems(step) {
   yield* findMisplacedFields(step);
   yield* RULES_BY_KIND[step.kind]?.(step) ?? [];
+  yield* findTranslationProblems(step);
 }
 
 /** Yields `[field, message]` for each conflict with the steps that precede `step` in the file. */

@@ -1,81 +1,90 @@
-import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
-import { getStepsOfType } from '../../../domain/steps.js';
-import { assertNoProblems, getSchemaProblems } from './problems.js';
-import { stepSchema, templateFileSchema } from './schemas.js';
-import {
-  findConditionProblems,
-  findGapRuleProblems,
-  findConflicts,
-  findStepProblems,
-  getSectionLinks,
-} from './step-rules.js';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { renderGuideImage } from '../guide-conversion/render-image.js';
+import { assertNoProblems, ContentError, getSchemaProblems } from './problems.js';
+import { templateFileSchema } from './schemas.js';
+import { inspectSteps } from './template-steps.js';
 import { readTextFile } from './text-file.js';
 
-/** A malformed step is reported once: the rules that would only repeat its problem are skipped. */
-function parseSteps(rawSteps) {
-  const results = rawSteps.map((rawStep) => stepSchema.safeParse(rawStep));
-  const steps = results.filter(({ success }) => success).map(({ data }) => data);
-  const malformedSteps = rawSteps.filter((_, index) => !results[index].success);
-  const problems = [];
-  const sectionLinks = [];
+// A downloaded file embeds its example photos. The name makes each publish unchanged again.
+const EMBEDDED_IMAGE = /^data:image\/\w+(?:;name=([\w.]+))?;base64,/;
 
-  for (const [index, { data: step, error }] of results.entries()) {
-    if (error) {
-      problems.push(...getSchemaProblems(error, ['steps', index]));
-      continue;
-    }
-    const findings = [
-      ...findStepProblems(step),
-      ...findConflicts(step, steps.slice(0, steps.indexOf(step))),
-    ];
-    if (step.showWhen && !malformedSteps.some((other) => other?.id === step.showWhen.stepId)) {
-      findings.push(...findConditionProblems(step, steps));
-    }
-    if (step.gapRule) findings.push(...findGapRuleProblems(step, steps));
-    for (const [field, message] of findings) {
-      problems.push({ field: `steps[${index}].${field}`, message });
-    }
-    for (const { field, sectionId } of getSectionLinks(step)) {
-      sectionLinks.push({ field: `steps[${index}].${field}`, sectionId });
-    }
-  }
+async function readExamplePhoto(source, directory) {
+  const [prefix, name] = EMBEDDED_IMAGE.exec(source) ?? [];
+  return prefix
+    ? renderGuideImage(Buffer.from(source.slice(prefix.length), 'base64'), name)
+    : renderGuideImage(await fs.readFile(path.resolve(directory, source)));
+}
 
-  for (const equipmentType of EQUIPMENT_TYPES) {
-    if (!rawSteps.some((step) => step?.equipmentType === equipmentType && step.isSerial)) {
-      problems.push({ field: 'steps', message: `${equipmentType} needs a step with isSerial` });
-    }
+async function readRawSteps(file) {
+  let json;
+  try {
+    json = JSON.parse(await readTextFile(file));
+  } catch ({ message }) {
+    throw new ContentError([{ file, message }]);
   }
-  return { steps, sectionLinks, problems };
+  const { data, error } = templateFileSchema.safeParse(json);
+  if (error) throw new ContentError(getSchemaProblems(error).map((each) => ({ file, ...each })));
+  return data.steps;
 }
 
 /**
- * Parses a template file and collects its problems. The steps are complete only when it has none.
- * @returns {Promise<{ steps: object[], sectionLinks: { field: string, sectionId: string }[],
- *   problems: import('./problems.js').Problem[] }>}
+ * Reads a template file, and renders the example photos that it names.
+ * @returns {Promise<{ rawSteps: unknown[], images: object[],
+ *   problems: import('./template-steps.js').StepProblem[] }>} `problems` are those of the photos
+ * @throws {ContentError} unless the file is a JSON object with a list of steps
  */
-export async function inspectTemplateFile(filePath) {
-  const createResult = ({ steps = [], sectionLinks = [], problems }) => ({
-    steps: EQUIPMENT_TYPES.flatMap((equipmentType) => getStepsOfType(steps, equipmentType)),
-    sectionLinks,
-    problems: problems.map((problem) => ({ file: filePath, ...problem })),
-  });
-
-  let json;
-  try {
-    json = JSON.parse(await readTextFile(filePath));
-  } catch ({ message }) {
-    return createResult({ problems: [{ message }] });
+export async function loadTemplateFile(filePath) {
+  const rawSteps = await readRawSteps(filePath);
+  const images = [];
+  const problems = [];
+  for (const [stepIndex, step] of rawSteps.entries()) {
+    if (!step?.examplePhoto) continue;
+    try {
+      const image = await readExamplePhoto(String(step.examplePhoto), path.dirname(filePath));
+      const { key, bytes, width, height } = image;
+      step.examplePhoto = { key, bytes, width, height };
+      images.push(image);
+    } catch ({ message }) {
+      step.examplePhoto = null;
+      problems.push({ stepIndex, field: 'examplePhoto', message });
+    }
   }
-  const { data, error } = templateFileSchema.safeParse(json);
-  return createResult(error ? { problems: getSchemaProblems(error) } : parseSteps(data.steps));
+  return { rawSteps, images, problems };
+}
+
+/**
+ * @param {import('./template-steps.js').StepProblem[]} problems
+ * @throws {ContentError} that locates each problem in the file
+ */
+export function assertNoStepProblems(file, problems) {
+  assertNoProblems(
+    problems.map(({ stepIndex, field, message }) => {
+      const location = stepIndex === undefined ? 'steps' : `steps[${stepIndex}]`;
+      return { file, field: field ? `${location}.${field}` : location, message };
+    }),
+  );
 }
 
 /**
  * Returns a template file's steps as the API sends them, without checking their guide links.
- * @throws {import('./problems.js').ContentError}
+ * @throws {ContentError}
  */
 export async function readTemplateFile(filePath) {
-  const { steps, problems } = await inspectTemplateFile(filePath);
-  assertNoProblems(problems);
+  const file = await loadTemplateFile(filePath);
+  const { steps, problems } = inspectSteps(file.rawSteps);
+  assertNoStepProblems(filePath, [...file.problems, ...problems]);
   return steps;
+}
+
+/** Returns the text of a template file that publishes as `steps`. */
+export async function formatTemplateFile({ mediaStore }, steps) {
+  async function embedExamplePhoto(step) {
+    if (!step.examplePhoto) return step;
+    const { key } = step.examplePhoto;
+    const base64 = await fs.readFile(mediaStore.getGuideImagePath(key), 'base64');
+    const subtype = key.endsWith('.png') ? 'png' : 'jpeg';
+    return { ...step, examplePhoto: `data:image/${subtype};name=${key};base64,${base64}` };
+  }
+  return JSON.stringify({ steps: await Promise.all(steps.map(embedExamplePhoto)) }, null, 2);
 }

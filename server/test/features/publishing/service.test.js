@@ -66,7 +66,7 @@ test('keeps the template version when the content is identical', async () => {
 
   const result = await publishSteps(createStep());
 
-  assert.deepEqual(result, { version: 1, isChanged: false, stepCount: 6 });
+  assert.deepEqual(result, { version: 1, isChanged: false, stepCount: 6, movedCount: 0 });
 });
 
 test('gives concurrent publications different versions', async () => {

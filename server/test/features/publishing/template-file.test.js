@@ -131,9 +131,21 @@ test('rejects an optional serial step', async () => {
 });
 
 test('names an equipment type that has no serial step', async () => {
-  const filePath = await writeTemplateText(JSON.stringify({ steps: SERIAL_STEPS.slice(1) }));
+  const steps = [{ ...SERIAL_STEPS[0], isSerial: false }];
+  const filePath = await writeTemplateText(JSON.stringify({ steps }));
 
   await assert.rejects(readTemplateFile(filePath), /gateway needs a step with isSerial/);
+});
+
+test('reads a template for one equipment type alone', async () => {
+  const filePath = await writeTemplateText(JSON.stringify({ steps: [SERIAL_STEPS[0]] }));
+
+  const steps = await readTemplateFile(filePath);
+
+  assert.deepEqual(
+    steps.map(({ equipmentType }) => equipmentType),
+    ['gateway'],
+  );
 });
 
 test('rejects a condition on a later choice', async () => {

@@ -4,6 +4,7 @@ import { watchRevision } from './live-updates.js';
 import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
 import { attachDraftQuestion, attachSectionEditor } from './section-editor.js';
+import { attachStepEditor } from './step-editor.js';
 
 /** Centres the current link of a navigation that scrolls, without scrolling the page. */
 function revealCurrentLink(link) {
@@ -23,3 +24,4 @@ document.querySelectorAll('[data-revision-url]').forEach(watchRevision);
 document.querySelectorAll('[data-guide-upload]').forEach(attachGuideUpload);
 document.querySelectorAll('[data-section-editor]').forEach(attachSectionEditor);
 document.querySelectorAll('[data-draft-question]').forEach(attachDraftQuestion);
+document.querySelectorAll('[data-step-editor]').forEach(attachStepEditor);

@@ -1,16 +1,7 @@
+import { OFFLINE_MESSAGE, post, uploadPicture } from './editor-requests.js';
 import { getSelectedText, insertBlock, insertText, TEXT_FORMATS } from './text-formats.js';
 
 const PREVIEW_DELAY_MS = 200;
-const OFFLINE_MESSAGE = 'Check your connection and that you’re still signed in.';
-
-/** Resolves with the response, or with null when the server or the session is gone. */
-function post(url, form, body, headers) {
-  const options = { method: 'POST', body, redirect: 'error' };
-  return fetch(url, {
-    ...options,
-    headers: { 'X-CSRF-Token': form.elements._csrf.value, ...headers },
-  }).catch(() => null);
-}
 
 function showMessages(messages, className = 'field-error') {
   const paragraphs = messages.map((textContent) =>
@@ -67,23 +58,15 @@ function attachPreview(root, form) {
   });
 }
 
-function attachPictures(root, form) {
+function attachPictures(form) {
   const { body } = form.elements;
   const input = form.querySelector('input[type="file"]');
-  const maxBytes = Number(input.dataset.maxBytes);
 
   async function addPicture(file) {
-    if (file.size > maxBytes) {
-      showMessages([`This picture is larger than the limit of ${maxBytes / 1024 / 1024} MB.`]);
-      return;
-    }
     showMessages([`Adding ${file.name}…`], 'field-hint');
-    const response = await post(`${root.dataset.sectionEditor}/images`, form, file, {
-      'Content-Type': 'application/octet-stream',
-    });
-    const { key, message } = (await response?.json().catch(() => null)) ?? {};
+    const { key, message } = await uploadPicture(form, file);
     if (key) insertBlock(body, '![', 'Describe the picture', `](${key})`);
-    else showMessages([message ?? `The picture wasn’t added. ${OFFLINE_MESSAGE}`]);
+    else showMessages([message]);
   }
 
   form.querySelector('[data-add-picture]').addEventListener('click', () => input.click());
@@ -120,7 +103,7 @@ function attachTools(form) {
 export function attachSectionEditor(root) {
   const form = root.querySelector('#section-form');
   attachPreview(root, form);
-  attachPictures(root, form);
+  attachPictures(form);
   attachTools(form);
 }
 

@@ -1,0 +1,62 @@
+import { INSTALL_STATUS } from '../../../domain/install-status.js';
+
+/** SQL for whether every device of `installs i` has one of the equipment types in an array. */
+function hasOnlyTypes(equipmentTypes) {
+  return `NOT EXISTS (SELECT FROM devices d
+    WHERE d.install_id = i.id AND d.removed_at IS NULL AND d.equipment_type <> ALL (${equipmentTypes}))`;
+}
+
+/** Counts the installs that have not started, by whether `equipmentTypes` covers their devices. */
+export async function countUnstartedInstalls(client, equipmentTypes) {
+  const { rows } = await client.query(
+    `SELECT count(*) FILTER (WHERE is_movable)::integer AS "movableCount",
+       count(*) FILTER (WHERE NOT is_movable)::integer AS "unsurveyedCount"
+     FROM (SELECT ${hasOnlyTypes('$2::text[]')} AS is_movable FROM installs i WHERE status = $1) unstarted`,
+    [INSTALL_STATUS.ASSIGNED, equipmentTypes],
+  );
+  return rows[0];
+}
+
+/** Moves the installs that have not started, and whose devices it covers, to a template version. */
+export async function moveUnstartedInstalls(client, { version, equipmentTypes }) {
+  const { rows } = await client.query(
+    `UPDATE installs
+     SET template_version = $2, revision = revision + 1,
+       former_template_versions = former_template_versions || template_version,
+       downloaded_template_version = coalesce(downloaded_template_version, template_version)
+     WHERE id IN (
+       SELECT id FROM installs i
+       WHERE status = $1 AND template_version < $2 AND ${hasOnlyTypes('$3::text[]')}
+       ORDER BY id FOR NO KEY UPDATE)
+     RETURNING id, technician_id AS "technicianId"`,
+    [INSTALL_STATUS.ASSIGNED, version, equipmentTypes],
+  );
+  return rows;
+}
+
+/** Records that a phone now has the install's current template version. */
+export async function markTemplateDownloaded(client, { id, templateVersion }) {
+  await client.query(
+    'UPDATE installs SET downloaded_template_version = NULL WHERE id = $1 AND template_version = $2',
+    [id, templateVersion],
+  );
+}
+
+/**
+ * Returns a locked install to a template version that it had, unless that version has no survey for
+ * one of its devices.
+ * @returns {Promise<{ templateVersion: number, revision: number } | null>} the changed fields
+ */
+export async function restoreTemplateVersion(client, installId, version) {
+  const surveyedTypes = `ARRAY(SELECT json_array_elements(steps) ->> 'equipmentType'
+    FROM template_versions WHERE version = $2)`;
+  const { rows } = await client.query(
+    `UPDATE installs i
+     SET template_version = $2, revision = revision + 1, downloaded_template_version = NULL,
+       former_template_versions = former_template_versions || template_version
+     WHERE id = $1 AND $2 = ANY (former_template_versions) AND ${hasOnlyTypes(surveyedTypes)}
+     RETURNING template_version AS "templateVersion", revision`,
+    [installId, version],
+  );
+  return rows[0] ?? null;
+}
