@@ -5,8 +5,13 @@ const CLIENT_ID = 'lineset-app';
 /** Creates the adapter for the authorization code flow with PKCE, in the system browser. */
 export function createBrowserSignIn({ redirectUri }) {
   return {
-    async authorize(authorizationUrl) {
-      const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri, usePKCE: true });
+    async authorize(authorizationUrl, { language, theme }) {
+      const request = new AuthRequest({
+        clientId: CLIENT_ID,
+        redirectUri,
+        usePKCE: true,
+        extraParams: { ui_locales: language, theme },
+      });
       const result = await request.promptAsync(
         { authorizationEndpoint: authorizationUrl },
         // The sign-in page sets no cookie, and an ephemeral session skips iOS's consent dialog.

@@ -21,6 +21,7 @@ const REDIRECT_URI = 'lineset://auth';
 const authorize = () =>
   createBrowserSignIn({ redirectUri: REDIRECT_URI }).authorize(
     'https://lineset.example/auth/authorize',
+    { language: 'es', theme: 'dark' },
   );
 
 const getRequestQuery = () => new URL(openAuthSessionAsync.mock.lastCall[0]).searchParams;
@@ -54,6 +55,14 @@ test('sends the S256 challenge of the verifier that it returns', async () => {
     code_challenge_method: 'S256',
     code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
   });
+});
+
+test('asks for the page in the app’s language and theme', async () => {
+  redirectWithCode();
+
+  await authorize();
+
+  expect(Object.fromEntries(getRequestQuery())).toMatchObject({ ui_locales: 'es', theme: 'dark' });
 });
 
 test('rejects a redirect with another state', async () => {

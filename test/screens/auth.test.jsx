@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { saveAnswer } from '@store/thunks';
+import { saveAnswer, setPreference } from '@store/thunks';
 
 import { createFakeBrowserSignIn } from '../../dev/fakes/adapters';
 import { createClientError } from '../../dev/fakes/api';
@@ -25,6 +25,16 @@ test('opens Sites after signing in', async () => {
   await press(SIGN_IN);
 
   expect(await screen.findByText('No sites assigned')).toBeOnTheScreen();
+});
+
+test('passes the app’s language and theme to the sign-in page', async () => {
+  const authorize = jest.fn(async () => ({ type: 'cancelled' }));
+  const app = await renderApp({ isSignedIn: false, adapters: { browserSignIn: { authorize } } });
+  await act(() => app.store.dispatch(setPreference({ name: 'theme', value: 'dark' })));
+
+  await press(SIGN_IN);
+
+  expect(authorize).toHaveBeenCalledWith(expect.any(String), { language: 'en', theme: 'dark' });
 });
 
 test('reports a cancelled sign-in', async () => {

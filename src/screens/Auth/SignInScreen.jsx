@@ -8,6 +8,7 @@ import Button from '@components/atoms/Button';
 import LinesetMark from '@components/atoms/LinesetMark';
 import Notice from '@components/molecules/Notice';
 import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
+import { useTheme } from '@context/ThemeContext';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
 import { selectSession } from '@store/selectors';
@@ -46,7 +47,8 @@ const SignInNotice = ({ signInState, unsentText }) => {
 };
 
 const SignInButton = ({ signInState }) => {
-  const { t } = useTranslation('auth');
+  const { t, i18n } = useTranslation('auth');
+  const theme = useTheme().paper.dark ? 'dark' : 'light';
   const runAction = useAction();
   const isWaiting = signInState === 'waiting';
 
@@ -66,7 +68,7 @@ const SignInButton = ({ signInState }) => {
       variant="inverse"
       isBusy={isWaiting}
       label={isWaiting ? t('waiting') : t('signIn')}
-      onPress={() => runAction(signIn())}
+      onPress={() => runAction(signIn({ language: i18n.language, theme }))}
     />
   );
 };

@@ -98,19 +98,22 @@ export const launchApp =
   };
 
 /** Resolves to the technician, or to null when they closed the browser. */
-async function authenticate({ api, browserSignIn }) {
+async function authenticate({ api, browserSignIn }, appearance) {
   if (!(await api.checkHealth())) throw createOfflineError();
-  const authorization = await browserSignIn.authorize(api.getAuthorizationUrl());
+  const authorization = await browserSignIn.authorize(api.getAuthorizationUrl(), appearance);
   return authorization.type === 'success' ? api.createSession(authorization) : null;
 }
 
-/** Reports its outcome in `signInState`, and rejects only when the phone's storage fails. */
-export const signIn = () => async (dispatch, getState, dependencies) => {
+/**
+ * Reports its outcome in `signInState`, and rejects only when the phone's storage fails.
+ * @param {{ language: string, theme: 'light' | 'dark' }} [appearance] of the sign-in page
+ */
+export const signIn = (appearance) => async (dispatch, getState, dependencies) => {
   const { status, signInState } = getState().session;
   if (status !== 'signed_out' || signInState === 'waiting') return;
   dispatch(signInStateChanged('waiting'));
   try {
-    const technician = await authenticate(dependencies);
+    const technician = await authenticate(dependencies, appearance);
     if (!technician) {
       dispatch(signInStateChanged('cancelled'));
       return;
