@@ -31,6 +31,8 @@ const FEATURE_ORDER = [
   'exports',
   'reports',
   'maintenance',
+  'overview',
+  'audit-log',
 ];
 
 const SHARED_LAYERS = ['features', 'infrastructure'];

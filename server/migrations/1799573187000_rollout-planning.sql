@@ -32,9 +32,14 @@ CREATE INDEX reviews_time_idx ON reviews (created_at, id);
 CREATE INDEX flags_review_idx ON flags (review_id) WHERE review_id IS NOT NULL;
 CREATE INDEX audit_events_type_idx ON audit_events (type, created_at, id);
 CREATE INDEX audit_events_actor_idx ON audit_events (actor_id, created_at, id);
+DROP INDEX audit_events_coalesce_idx;
+CREATE INDEX audit_events_search_idx ON audit_events
+  USING gin (normalize_text(coalesce(detail ->> 'text', detail ->> 'email')) gin_trgm_ops);
 
 -- Down Migration
 
+DROP INDEX audit_events_search_idx;
+CREATE INDEX ON audit_events USING gin (coalesce(detail ->> 'text', detail ->> 'email') gin_trgm_ops);
 DROP INDEX reviews_time_idx, flags_review_idx, audit_events_type_idx, audit_events_actor_idx;
 
 -- This fails while an install is unassigned: assign each one first.

@@ -43,13 +43,20 @@ export function createOptionalTextSchema(maxLength) {
   return createTextSchema(maxLength).transform((text) => text || null);
 }
 
+/** Returns the schema of a hidden field that holds JSON. */
+export function createJsonSchema(schema) {
+  return z.preprocess((text) => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      return undefined;
+    }
+  }, schema);
+}
+
 /** Returns the stored values that an edit form showed, from the `shown-values` partial. */
 export function getShownValues({ body }) {
-  try {
-    return z.record(z.string(), z.string().nullable()).parse(JSON.parse(body.shownValues));
-  } catch {
-    return undefined;
-  }
+  return createJsonSchema(z.record(z.string(), z.unknown()).optional()).parse(body.shownValues);
 }
 
 /**

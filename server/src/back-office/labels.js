@@ -1,6 +1,7 @@
-import { isInstallStarted } from '../../domain/install-status.js';
+import { canChangeDevices, isInstallStarted } from '../../domain/install-status.js';
 import { formatNumber } from '../../domain/setpoint.js';
-import { STATUS_LABELS } from '../infrastructure/labels.js';
+import { formatLocality } from '../../domain/site.js';
+import { EQUIPMENT_LABELS, STATUS_LABELS } from '../infrastructure/labels.js';
 import { capitalizeText } from '../infrastructure/text-format.js';
 
 export const EQUIPMENT_ICONS = {
@@ -98,4 +99,27 @@ export function getBindingChip({ binding }) {
   return binding
     ? { label: 'Bound', icon: 'link', tone: 'success' }
     : { label: 'Available', icon: 'box', tone: 'neutral' };
+}
+
+export function getApprovalTone(share) {
+  if (share >= 0.85) return 'success';
+  return share >= 0.6 ? 'warning' : 'error';
+}
+
+export function getStepName({ equipmentType, label }) {
+  return `${EQUIPMENT_LABELS[equipmentType]} · ${label}`;
+}
+
+/** Returns the line under a site's name, such as "Store 214 · Tacoma, WA". */
+export function formatSiteLine(site) {
+  return [site.storeNumber && `Store ${site.storeNumber}`, formatLocality(site)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function getScheduleNote({ status, scheduledDate, cancelledAt }, today) {
+  if (cancelledAt) return null;
+  if (scheduledDate === today) return { label: 'Today', tone: 'primary' };
+  const isOverdue = scheduledDate < today && canChangeDevices(status);
+  return isOverdue ? { label: 'Overdue', tone: 'error' } : null;
 }

@@ -3,6 +3,7 @@ import { getQueueCounts } from '../features/installs/list-queries.js';
 const MAX_BADGE_COUNT = 99;
 
 const ITEMS = [
+  { id: 'overview', path: '', label: 'Overview', icon: 'chart-column' },
   { id: 'reviews', label: 'Review queue', icon: 'clipboard-check', countName: 'reviewCount' },
   { id: 'questions', label: 'Questions', icon: 'comments', countName: 'questionCount' },
   { id: 'installs', label: 'Installs', icon: 'screwdriver-wrench' },

@@ -3,6 +3,7 @@ import ejs from 'ejs';
 import express from 'express';
 import * as installStatus from '../../domain/install-status.js';
 import { formatAddress, formatLocality } from '../../domain/site.js';
+import { MAX_COUNT } from '../features/installs/list-queries.js';
 import { AppError } from '../infrastructure/errors.js';
 import { disableCaching } from '../infrastructure/http/cache-control.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../infrastructure/labels.js';
@@ -15,11 +16,13 @@ import { loadNavigation } from './navigation.js';
 import { getReviewUrl } from './review-pages.js';
 import { createAccountRouter } from './routes/accounts.js';
 import { createAuditRouter } from './routes/audit.js';
+import { createBulkChangeRouter } from './routes/bulk-changes.js';
 import { createDownloadRouter } from './routes/downloads.js';
 import { createDraftRouter } from './routes/drafts.js';
 import { createImportRouter, parseImportUpload } from './routes/imports.js';
 import { createInstallChangeRouter } from './routes/install-changes.js';
 import { createInstallRouter } from './routes/installs.js';
+import { createOverviewRouter } from './routes/overview.js';
 import { createPublishedRouter } from './routes/published.js';
 import { createQuestionRouter } from './routes/questions.js';
 import { createRegistryRouter } from './routes/registry.js';
@@ -60,6 +63,7 @@ export function createBackOfficeRouter(context) {
     formatCount,
     formatLocality,
     getReviewUrl,
+    MAX_COUNT,
     MAX_SEARCH_LENGTH,
   });
 
@@ -73,9 +77,10 @@ export function createBackOfficeRouter(context) {
   office.post('/imports/:kind', parseImportUpload);
   office.use(preserveStaleFormValues, verifyCsrfToken);
 
-  office.get('/', (_request, response) => response.redirect('/office/reviews'));
+  office.use(createOverviewRouter(context));
   office.use(createReviewRouter(context), createDownloadRouter(context));
   office.use('/imports', createImportRouter(context));
+  office.use('/installs/bulk', createBulkChangeRouter(context));
   office.use('/installs', createInstallRouter(context), createInstallChangeRouter(context));
   office.use('/questions', createQuestionRouter(context));
   office.use('/sites', createSiteRouter(context));

@@ -133,6 +133,15 @@ const ERROR_CATALOGUE = {
     409,
     ({ action }) => `This install is cancelled, so you can’t ${action}.`,
   ],
+  selection_too_large: [
+    422,
+    ({ limit }) =>
+      `More than ${limit.toLocaleString('en')} installs match. Narrow the filters, and change them in parts.`,
+  ],
+  selection_changed: [
+    409,
+    'An install changed after your preview, so nothing was saved. Preview it again.',
+  ],
   record_changed: [
     409,
     'Someone else changed this after you opened it, so nothing was saved. The form now has their ' +

@@ -3,8 +3,8 @@ export function capitalizeText(text) {
 }
 
 /** Formats a count with its noun, such as "1 device" or "1,200 serials". */
-export function formatCount(count, singularNoun) {
-  return `${count.toLocaleString('en')} ${singularNoun}${count === 1 ? '' : 's'}`;
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return `${count.toLocaleString('en')} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
 export function formatMegabytes(bytes) {

@@ -5,6 +5,8 @@
 @import url('styles/forms.css');
 @import url('styles/components.css');
 @import url('styles/tables.css');
+@import url('styles/installs.css');
+@import url('styles/overview.css');
 @import url('styles/review.css');
 @import url('styles/questions.css');
 @import url('styles/guide.css');

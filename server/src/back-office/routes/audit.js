@@ -1,10 +1,21 @@
 import { Router } from 'express';
-import { listAuditEvents } from '../../features/audit/list-queries.js';
+import { normalizeText } from '../../../domain/text.js';
+import { listAuditEvents, listEventTypes } from '../../features/audit-log/queries.js';
+import { describeEvent } from '../labels.js';
 import { readListQuery } from '../lists.js';
+
+const COMMAND_LINE_LABEL = 'Command line';
 
 export function createAuditRouter({ pool }) {
   return Router().get('/', async (request, response) => {
-    const page = await listAuditEvents(pool, readListQuery(request, response));
-    response.render('audit', { page });
+    const query = readListQuery(request, response);
+    const isMatch = (label) => normalizeText(label).includes(normalizeText(query.search));
+    const types = query.search ? await listEventTypes(pool) : [];
+    const page = await listAuditEvents(pool, {
+      ...query,
+      types: types.filter((type) => isMatch(describeEvent(type).label)),
+      includesCommandLine: isMatch(COMMAND_LINE_LABEL),
+    });
+    response.render('audit', { page, COMMAND_LINE_LABEL });
   });
 }

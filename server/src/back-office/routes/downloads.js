@@ -1,18 +1,23 @@
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
-import { generateDeviceCsv } from '../../features/exports/device-export.js';
+import { generateCsv } from '../../features/exports/service.js';
+import { EXPORT_TABLES } from '../../features/exports/tables.js';
 import { createHandoverReport } from '../../features/reports/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
+import { readInstallQuery } from '../install-filters.js';
 
 export function createDownloadRouter(context) {
   // A failure destroys the response, so the browser reports it instead of saving a partial file.
-  async function sendDeviceCsv(_request, response) {
-    response.attachment(`lineset-devices-${new Date().toISOString().slice(0, 10)}.csv`);
+  async function sendCsv(request, response) {
+    const { tableName } = request.params;
+    requireRecord(Object.hasOwn(EXPORT_TABLES, tableName));
+    const filters = readInstallQuery(request, response);
+    response.attachment(`lineset-${tableName}-${filters.today}.csv`);
     try {
-      await pipeline(generateDeviceCsv(context), response);
+      await pipeline(generateCsv(context, tableName, { filters }), response);
     } catch (error) {
       const isCancelled = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-      if (!isCancelled) context.logger.error({ err: error }, 'device export failed');
+      if (!isCancelled) context.logger.error({ err: error, tableName }, 'export failed');
     }
   }
 
@@ -22,6 +27,6 @@ export function createDownloadRouter(context) {
   }
 
   return Router()
-    .get('/exports/devices.csv', sendDeviceCsv)
+    .get('/exports/:tableName.csv', sendCsv)
     .get('/installs/:installId/report.pdf', sendReport);
 }

@@ -1,32 +1,46 @@
 import { Router } from 'express';
-import { z } from 'zod';
-import { findAccount, listActiveTechnicians } from '../../features/accounts/list-queries.js';
+import { listActiveTechnicians, listTechnicians } from '../../features/accounts/list-queries.js';
 import { listAuditEventsOfInstall } from '../../features/audit/list-queries.js';
-import { listInstalls } from '../../features/installs/list-queries.js';
+import {
+  countInstallsByView,
+  getSortOrder,
+  listInstalls,
+} from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
 import { assignInstall } from '../../features/scheduling/service.js';
 import { findSite } from '../../features/sites/queries.js';
 import { listSites } from '../../features/sites/search.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
+import { hasFilters, readInstallQuery, VIEW_PAGES } from '../install-filters.js';
 import { installSchema } from '../install-schemas.js';
 import { loadInstallView } from '../install-view.js';
-import { STATUSES } from '../labels.js';
 import { readListQuery } from '../lists.js';
-
-const FILTER_SCHEMAS = {
-  status: z.enum(Object.keys(STATUSES)).nullable().catch(null),
-  technicianId: z.guid().nullable().catch(null),
-};
 
 export function createInstallRouter(context) {
   const { pool } = context;
 
+  /** Without a view in the URL, the list opens on what is due, and a search or filter covers all. */
   async function showList(request, response) {
-    const query = readListQuery(request, response, FILTER_SCHEMAS);
+    const urlQuery = readInstallQuery(request, response);
+    const query = { ...urlQuery, view: urlQuery.view ?? (hasFilters(urlQuery) ? 'all' : 'due') };
+    const tabViews = Object.keys(VIEW_PAGES).filter(
+      (view) => VIEW_PAGES[view].isTab || view === query.view,
+    );
+    const [page, technicians] = await Promise.all([
+      listInstalls(pool, query),
+      listTechnicians(pool),
+    ]);
     response.render('installs/list', {
-      page: await listInstalls(pool, query),
-      technician: query.technicianId && (await findAccount(pool, query.technicianId)),
+      page,
+      technicians,
+      view: query.view,
+      tabViews,
+      // Counting the matches of a broad search would read far more rows than its page does.
+      counts: page.isBroad ? {} : await countInstallsByView(pool, query, tabViews),
+      sortOrder: getSortOrder(query),
+      isFiltered: hasFilters(query),
+      VIEW_PAGES,
     });
   }
 

@@ -1,28 +1,10 @@
-import { selectPage, toSearchPattern } from '../../infrastructure/database/pagination.js';
+export const EVENT_TEXT = `coalesce(detail ->> 'text', detail ->> 'email')`;
 
-const EVENT_TEXT = `coalesce(detail ->> 'text', detail ->> 'email')`;
-
-const EVENT_COLUMNS = `type, install_id AS "installId", created_at AS "createdAt",
+export const EVENT_COLUMNS = `type, install_id AS "installId", created_at AS "createdAt",
   ${EVENT_TEXT} AS text,
   (SELECT display_name FROM accounts WHERE id = actor_id) AS "actorName",
   (SELECT sites.name FROM installs JOIN sites ON sites.id = site_id WHERE installs.id = install_id)
     AS "siteName"`;
-
-/** Lists every audit event, newest first. */
-export function listAuditEvents(client, { search, ...position }) {
-  return selectPage(
-    client,
-    {
-      columns: EVENT_COLUMNS,
-      from: 'audit_events',
-      where: `$1::text IS NULL OR ${EVENT_TEXT} ILIKE $1`,
-      values: [toSearchPattern(search)],
-      sortKeys: ['created_at', 'id'],
-      isDescending: true,
-    },
-    position,
-  );
-}
 
 export async function listAuditEventsOfInstall(client, installId) {
   const { rows } = await client.query(

@@ -14,6 +14,11 @@ export function escapeNumber(identifier) {
   return NUMBER_LIKE.test(identifier) ? `'${identifier}` : identifier;
 }
 
+/** Like `escapeNumber`, for a code that a spreadsheet keeps as typed unless it starts with 0. */
+export function escapeLeadingZero(code) {
+  return code.startsWith('0') ? escapeNumber(code) : code;
+}
+
 /**
  * Formats records as CSV lines in which no value is a formula.
  * @param {(string | null)[][]} records

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import Papa from 'papaparse';
 import { insertAccount } from '../../../src/features/accounts/queries.js';
-import { generateDeviceCsv } from '../../../src/features/exports/device-export.js';
+import { generateCsv } from '../../../src/features/exports/service.js';
 import { previewImport } from '../../../src/features/imports/service.js';
 import { createTestContext } from '../../support/environment.js';
 import {
@@ -21,7 +21,7 @@ await insertAccount(context.pool, { email: EMAIL, displayName: 'Zoë Reyes', rol
 
 /** A page size of one makes every test cross page boundaries. */
 function exportText() {
-  return text(generateDeviceCsv(context, { pageSize: 1 }));
+  return text(generateCsv(context, 'devices', { pageSize: 1 }));
 }
 
 async function exportRowsOfInstall(installId) {
@@ -66,7 +66,7 @@ test('a numeric serial survives an export and an import', async () => {
 });
 
 test('starts with a byte order mark', async () => {
-  const { value: firstChunk } = await generateDeviceCsv(context).next();
+  const { value: firstChunk } = await generateCsv(context, 'devices').next();
 
   assert.ok(firstChunk.startsWith('\uFEFF"Site",'));
 });

@@ -5,6 +5,7 @@ import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
 import { attachDraftQuestion, attachSectionEditor } from './section-editor.js';
 import { attachStepEditor } from './step-editor.js';
+import { attachSelection } from './selection.js';
 
 /** Centres the current link of a navigation that scrolls, without scrolling the page. */
 function revealCurrentLink(link) {
@@ -19,6 +20,7 @@ function revealCurrentLink(link) {
 localizeTimes();
 document.querySelectorAll('nav > [aria-current]').forEach(revealCurrentLink);
 enhanceForms();
+document.querySelectorAll('[data-selection]').forEach(attachSelection);
 document.querySelectorAll('dialog.viewer').forEach(attachPhotoViewer);
 document.querySelectorAll('[data-revision-url]').forEach(watchRevision);
 document.querySelectorAll('[data-guide-upload]').forEach(attachGuideUpload);

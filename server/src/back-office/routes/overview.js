@@ -1,0 +1,46 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { findAccount } from '../../features/accounts/list-queries.js';
+import { listInstallIds } from '../../features/installs/list-queries.js';
+import { listDecisions } from '../../features/overview/decisions.js';
+import { getOverview } from '../../features/overview/service.js';
+import { findLatestTemplate } from '../../features/templates/queries.js';
+import { readListQuery } from '../lists.js';
+
+const WEEK_COUNTS = [2, 6, 13, 26];
+const DEFAULT_WEEK_COUNT = 6;
+
+const weekCountSchema = z.coerce.number().pipe(z.literal(WEEK_COUNTS)).catch(DEFAULT_WEEK_COUNT);
+const flagSchema = z.stringbool().catch(false);
+
+const DECISION_FILTER_SCHEMAS = {
+  weekCount: weekCountSchema,
+  isFirst: flagSchema,
+  hasNoFirm: flagSchema,
+  technicianId: z.guid().nullable().catch(null),
+  firm: z.string().nullable().catch(null),
+  stepId: z.string().nullable().catch(null),
+};
+
+export function createOverviewRouter(context) {
+  const { pool } = context;
+
+  async function showOverview({ query }, response) {
+    const weekCount = weekCountSchema.parse(query.weekCount);
+    const overview = await getOverview(context, { today: response.locals.today, weekCount });
+    const hasInstalls = overview.installCount > 0 || (await listInstallIds(pool, {}, 1)).length > 0;
+    response.render('overview/show', { ...overview, hasInstalls, weekCount, WEEK_COUNTS });
+  }
+
+  async function showDecisions(request, response) {
+    const query = readListQuery(request, response, DECISION_FILTER_SCHEMAS);
+    const template = query.stepId && (await findLatestTemplate(pool));
+    response.render('overview/decisions', {
+      page: await listDecisions(pool, query),
+      technician: query.technicianId && (await findAccount(pool, query.technicianId)),
+      step: template?.steps?.find(({ id }) => id === query.stepId),
+    });
+  }
+
+  return Router().get('/', showOverview).get('/overview/decisions', showDecisions);
+}

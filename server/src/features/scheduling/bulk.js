@@ -1,0 +1,114 @@
+import { canChangeAssignment, isInstallOpen } from '../../../domain/install-status.js';
+import { addCalendarDays } from '../../infrastructure/calendar.js';
+import { withTransaction } from '../../infrastructure/database/transaction.js';
+import { AppError } from '../../infrastructure/errors.js';
+import { getTechnicianNames } from '../accounts/list-queries.js';
+import { listInstallIds, listInstallSummaries } from '../installs/list-queries.js';
+import { publishInstallStatus } from '../installs/notifications.js';
+import { applyInstallChange } from '../installs/write.js';
+import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
+import { assertPlausibleDate, mayHaveUnsyncedEdits } from './rules.js';
+
+/** The most installs that one bulk action changes. Their rows stay locked until it commits. */
+export const MAX_BULK_COUNT = 1000;
+
+/**
+ * @typedef {{ action: keyof typeof ACTIONS, dayCount?: number, scheduledDate?: string,
+ *   technicianId?: string | null, reason?: string }} BulkChange a move has `dayCount` or `scheduledDate`
+ * @typedef {{ id: string, scheduledDate: string, technicianId: string | null }} PreviewedInstall
+ */
+
+/** For each action: the installs that allow it, the fields that it sets, and how it is applied. */
+const ACTIONS = {
+  move: {
+    isAllowed: ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status),
+    getFields: (install, { dayCount, scheduledDate }) => ({
+      scheduledDate: scheduledDate ?? addCalendarDays(install.scheduledDate, dayCount),
+    }),
+    createChange: ({ scheduledDate }) => changeDate(scheduledDate),
+  },
+  reassign: {
+    isAllowed: ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status),
+    getFields: (_install, { technicianId }) => ({ technicianId }),
+    createChange: ({ technicianId }) => changeTechnician(technicianId),
+  },
+  cancel: {
+    isAllowed: ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status),
+    getFields: (_install, { reason }) => ({ reason }),
+    createChange: ({ reason }) => addCancellation(reason),
+  },
+  restore: {
+    isAllowed: ({ cancelledAt }) => cancelledAt !== null,
+    getFields: () => ({ cancelledAt: null }),
+    createChange: removeCancellation,
+  },
+};
+
+/** @returns {{ outcome: 'changed' | 'unchanged' | 'skipped', fields?: object }} */
+function planChange(install, change) {
+  const { isAllowed, getFields } = ACTIONS[change.action];
+  if (!isAllowed(install)) return { outcome: 'skipped' };
+  const fields = getFields(install, change);
+  if (fields.scheduledDate) assertPlausibleDate(fields.scheduledDate, install.scheduledDate);
+  const isChanged = Object.keys(fields).some((name) => fields[name] !== install[name]);
+  return { outcome: isChanged ? 'changed' : 'unchanged', fields };
+}
+
+/**
+ * Returns the summaries of the installs with `installIds`, or without them, of all that match.
+ * @param {{ installIds?: string[], filters: import('../installs/filters.js').InstallFilters }} selection
+ */
+export async function listSelectedInstalls(client, { installIds, filters }) {
+  const ids = installIds ?? (await listInstallIds(client, filters, MAX_BULK_COUNT + 1));
+  if (ids.length > MAX_BULK_COUNT)
+    throw new AppError('selection_too_large', { limit: MAX_BULK_COUNT });
+  return listInstallSummaries(client, ids);
+}
+
+/**
+ * Returns what `change` would do to each install, and the new technician's name. Writes nothing.
+ * @param {BulkChange} change
+ */
+export async function previewBulkChange(client, installs, change) {
+  const namesById = await getTechnicianNames(client, [change.technicianId]);
+  return {
+    technicianName: namesById.get(change.technicianId) ?? null,
+    rows: installs.map((install) => ({
+      install,
+      mayHaveUnsyncedEdits: mayHaveUnsyncedEdits(install),
+      ...planChange(install, change),
+    })),
+  };
+}
+
+function createPreviewedChange(previewed, change) {
+  return (client, install) => {
+    const { outcome, fields } = planChange(install, change);
+    const isAsPreviewed =
+      outcome === 'changed' &&
+      install.scheduledDate === previewed.scheduledDate &&
+      install.technicianId === previewed.technicianId;
+    if (!isAsPreviewed) throw new AppError('selection_changed');
+    return ACTIONS[change.action].createChange(fields)(client, install);
+  };
+}
+
+/**
+ * Changes every previewed install in one transaction, or none if one has changed since its preview.
+ * @param {{ installs: PreviewedInstall[], change: BulkChange, actorId: string,
+ *   idempotencyKey?: string }} request
+ */
+export async function applyBulkChange(context, { installs, change, ...target }) {
+  // Two bulk actions lock their installs in the same order, so they cannot deadlock.
+  const orderedInstalls = installs.toSorted((first, second) => first.id.localeCompare(second.id));
+  await withTransaction(context.pool, async (client) => {
+    for (const install of orderedInstalls) {
+      await applyInstallChange(
+        client,
+        { ...target, installId: install.id },
+        createPreviewedChange(install, change),
+      );
+    }
+  });
+  for (const { id } of installs) await publishInstallStatus(context, id);
+}

@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { recordAuditEvent } from '../../src/features/audit/queries.js';
+import { createTestAccount } from '../support/factories.js';
+import { startOfficeServer } from '../support/office-client.js';
+import { createPlannedInstall } from '../support/rollout.js';
+
+const server = await startOfficeServer();
+after(server.close);
+const { context, office } = server;
+
+const { id: actorId } = await createTestAccount(context, {
+  displayName: 'Renée Okafor',
+  role: 'reviewer',
+});
+const installId = await createPlannedInstall(context, { siteName: 'Juniper Deli' });
+await recordAuditEvent(context.pool, { type: 'signed', installId, actorId: office.account.id });
+await recordAuditEvent(context.pool, {
+  type: 'serial_released',
+  actorId,
+  detail: { text: 'From the Café' },
+});
+await recordAuditEvent(context.pool, { type: 'guide_published' });
+
+for (const [column, search, expectedLabel] of [
+  ['event', 'by the manager', 'Signed by the manager'],
+  ['site', 'juniper', 'Signed by the manager'],
+  ['person', 'renee', 'Serial released'],
+  ['detail', 'cafe', 'Serial released'],
+  ['command line', 'command line', 'Guide published'],
+]) {
+  test(`finds an event by its ${column}`, async () => {
+    const html = await office.readPage(`/audit?${new URLSearchParams({ search })}`);
+
+    assert.deepEqual(
+      [...html.matchAll(/<td><strong>([^<]*)/g)].map(([, label]) => label),
+      [expectedLabel],
+    );
+  });
+}

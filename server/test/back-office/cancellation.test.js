@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { getToday } from '../../src/infrastructure/calendar.js';
+import { assertErrorResponse } from '../support/assertions.js';
+import { collectNotifications, startOfficeServer } from '../support/office-client.js';
+import {
+  createAnsweredInstall,
+  createAssignedInstall,
+  createCompleteInstall,
+  createSubmittedInstall,
+} from '../support/scenarios.js';
+
+const server = await startOfficeServer();
+after(server.close);
+const { office } = server;
+
+const cancel = ({ installId }, reason = 'Store closed') =>
+  office.postForm(`/installs/${installId}/cancel`, { reason });
+const undo = ({ installId }) => office.postForm(`/installs/${installId}/undo-cancellation`);
+
+async function listInstalls({ phone }, query = '') {
+  return (await phone.send('get', `/installs${query}`).expect(200)).body.installs;
+}
+
+test('gives the phone the reason, and keeps the status', async () => {
+  const scenario = await createAnsweredInstall(server);
+
+  await cancel(scenario);
+
+  const [install] = await listInstalls(scenario, '?includeCancelled=true');
+  assert.deepEqual([install.status, install.cancellation.reason], ['in_progress', 'Store closed']);
+});
+
+test('does not list a cancelled install to a client that does not ask for it', async () => {
+  const scenario = await createAssignedInstall(server);
+
+  await cancel(scenario);
+
+  assert.deepEqual(await listInstalls(scenario), []);
+});
+
+test('notifies the technician', async () => {
+  const scenario = await createAssignedInstall(server);
+  const notifications = collectNotifications(server, scenario.technician.id);
+
+  await cancel(scenario);
+
+  assert.equal(notifications[0].id, scenario.installId);
+});
+
+test('requires a reason', async () => {
+  const response = await cancel(await createAssignedInstall(server), ' ');
+
+  assert.match(response.text, /id="reason-error"/);
+});
+
+test('accepts an answer that arrives after the cancellation', async () => {
+  const scenario = await createAssignedInstall(server);
+  await cancel(scenario);
+
+  const { body } = await scenario.phone.saveAnswer('note', 'Late');
+
+  assert.equal(body.results[0].outcome, 'applied');
+});
+
+test('rejects commissioning', async () => {
+  const scenario = await createAnsweredInstall(server);
+  await cancel(scenario);
+
+  assertErrorResponse(await scenario.phone.commission(scenario.serial), 409, 'install_cancelled');
+});
+
+test('rejects a submit', async () => {
+  const scenario = await createCompleteInstall(server);
+  await cancel(scenario);
+
+  assertErrorResponse(await scenario.phone.submit(scenario.uploads), 409, 'install_cancelled');
+});
+
+test('accepts a submit once the cancellation is undone', async () => {
+  const scenario = await createCompleteInstall(server);
+  await cancel(scenario);
+
+  await undo(scenario);
+
+  assert.equal((await scenario.phone.submit(scenario.uploads)).status, 200);
+});
+
+test('does not cancel an install that awaits review', async () => {
+  const response = await cancel(await createSubmittedInstall(server));
+
+  assert.match(response.text, /is awaiting review, so you can’t cancel it/);
+});
+
+test('does not reschedule a cancelled install', async () => {
+  const scenario = await createAssignedInstall(server);
+  await cancel(scenario);
+
+  const response = await office.postForm(`/installs/${scenario.installId}/reschedule`, {
+    scheduledDate: getToday(),
+  });
+
+  assert.match(response.text, /is cancelled, so you can’t reschedule it/);
+});

@@ -1,0 +1,36 @@
+import { addCalendarDays, getToday } from '../../src/infrastructure/calendar.js';
+import { createInstall } from './factories.js';
+import { readFieldValue } from './office-client.js';
+
+/** Creates an install at a site of its own. `dayOffset` is its date in days from today. */
+export async function createPlannedInstall(
+  context,
+  {
+    technicianId = null,
+    siteName = 'Harbor Grill',
+    dayOffset = 1,
+    status = 'assigned',
+    cancellationReason = null,
+  } = {},
+) {
+  const installId = await createInstall(context, technicianId);
+  await context.pool.query(
+    `WITH install AS (
+       UPDATE installs SET scheduled_date = $3, status = $4, cancellation_reason = $5::text,
+         cancelled_at = CASE WHEN $5 IS NOT NULL THEN now() END, submitted_at = now()
+       WHERE id = $1 RETURNING site_id)
+     UPDATE sites SET name = $2 WHERE id = (SELECT site_id FROM install)`,
+    [installId, siteName, addCalendarDays(getToday(), dayOffset), status, cancellationReason],
+  );
+  return installId;
+}
+
+/** Returns the text of each row's link on a list page. */
+export function readRowTitles(html) {
+  return [...html.matchAll(/class="row-link"[^>]*>([^<]*)/g)].map(([, title]) => title);
+}
+
+/** Returns a hidden field's value as a browser would post it. */
+export function readHiddenValue(html, name) {
+  return readFieldValue(html, name).replaceAll('&#34;', '"').replaceAll('&amp;', '&');
+}
