@@ -36,6 +36,18 @@ export const API_ERRORS = {
   install_cancelled: [409, 'The install team cancelled this install.'],
   step_not_editable: [409, 'Only the steps that the reviewer flagged can be changed.'],
   device_not_deletable: [409, 'Only the install team can remove a device that they planned.'],
+  signature_name_locked: [
+    409,
+    'This signature already has a name. Another name needs a new signature.',
+  ],
+  submit_outdated: [
+    409,
+    'The install team reviewed this install after you tapped Submit. Read their comments first.',
+  ],
+  submit_already_rejected: [
+    409,
+    'The install wasn’t complete when this submit arrived. Submit it again.',
+  ],
   id_conflict: [409, ({ field }) => `The ${field} already belongs to a different record.`],
   email_taken: [409, ({ email }) => `An account with the email ${email} already exists.`],
 

@@ -1,6 +1,6 @@
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { INSTALL_STATUS, isInstallOpen } from '../../../domain/install-status.js';
-import { findSubmitBlockers } from '../../../domain/submit.js';
+import { findSubmitBlockers, isSubmitOutdated } from '../../../domain/submit.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { assertNotCancelled } from '../installs/access.js';
@@ -12,39 +12,59 @@ import { verifyMediaForSubmit } from '../media/integrity.js';
 import { listMissingMediaIds } from '../media/queries.js';
 import { closeFlags } from './queries.js';
 
-async function assertSubmittable(client, installId, { photoIds, signatureId }) {
-  const bundle = await getBundle(client, installId);
-  const { signature } = bundle;
+async function findSubmitError(client, bundle, { photoIds, signatureId, reviewedAt }) {
+  const { install, signature } = bundle;
+  if (isSubmitOutdated(install, reviewedAt)) {
+    return new AppError('submit_outdated', { reviewedAt: install.reviewedAt });
+  }
 
-  const missingPhotoIds = await listMissingMediaIds(client, installId, photoIds);
+  const missingPhotoIds = await listMissingMediaIds(client, install.id, photoIds);
   const isSignatureMissing = signature?.id !== signatureId;
   if (missingPhotoIds.length > 0 || isSignatureMissing) {
-    throw new AppError('uploads_missing', { missingPhotoIds, isSignatureMissing });
+    return new AppError('uploads_missing', { missingPhotoIds, isSignatureMissing });
   }
 
   const blockers = findSubmitBlockers({ evaluation: evaluateInstall(bundle), signature });
-  if (blockers.length > 0) {
-    throw new AppError('submit_conditions_unmet', { blockers });
-  }
+  return blockers.length > 0 ? new AppError('submit_conditions_unmet', { blockers }) : null;
 }
 
-/** Starts the review. Submitting an install that is already in review or approved does nothing. */
-export async function submitInstall(context, requestContext, uploads) {
+async function applySubmit({ client, install, isReplay, markEdited }, accountId, request) {
+  const unchanged = { status: install.status, reviewComment: install.reviewComment };
+  if (!isInstallOpen(install.status)) return unchanged;
+
+  const installId = install.id;
+  const isRejectionFinal = request.reviewedAt !== undefined;
+  const bundle = await getBundle(client, installId);
+  // The first attempt either started a review that has since ended, or was rejected.
+  if (isReplay && (!isRejectionFinal || isSubmitOutdated(bundle.install, request.reviewedAt))) {
+    return unchanged;
+  }
+  assertNotCancelled(install);
+  const error =
+    (await findSubmitError(client, bundle, request)) ??
+    (isReplay ? new AppError('submit_already_rejected') : null);
+  if (error && !isRejectionFinal) throw error;
+  // Returning the error commits the item's id, so that a delayed copy cannot start a review.
+  if (error) return { error };
+
+  await markEdited();
+  await markInstallSubmitted(client, installId);
+  await closeFlags(client, installId);
+  await recordAuditEvent(client, { type: 'submitted', actorId: accountId, installId });
+  return { status: INSTALL_STATUS.SUBMITTED, reviewComment: null };
+}
+
+/**
+ * Starts the review. Submitting an install that is already in review or approved does nothing.
+ * @param {object} request the API's SubmitRequest
+ */
+export async function submitInstall(context, requestContext, request) {
   await verifyMediaForSubmit(context, requestContext);
   const { accountId, installId } = requestContext;
-  const state = await withInstallWrite(context, requestContext, async (write) => {
-    const { client, install } = write;
-    if (write.isReplay || !isInstallOpen(install.status)) {
-      return { status: install.status, reviewComment: install.reviewComment };
-    }
-    assertNotCancelled(install);
-    await assertSubmittable(client, installId, uploads);
-    await write.markEdited();
-    await markInstallSubmitted(client, installId);
-    await closeFlags(client, installId);
-    await recordAuditEvent(client, { type: 'submitted', actorId: accountId, installId });
-    return { status: INSTALL_STATUS.SUBMITTED, reviewComment: null };
-  });
+  const { error, ...state } = await withInstallWrite(context, requestContext, (write) =>
+    applySubmit(write, accountId, request),
+  );
+  if (error) throw error;
   await publishInstallStatus(context, installId);
   return { id: installId, ...state };
 }
