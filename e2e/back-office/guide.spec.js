@@ -65,7 +65,7 @@ test('a maker publishes its own manual, and a technician reads it offline', asyn
     const getButton = (name) => phone.page.getByRole('button', { name });
     await phone.signIn(TECHNICIAN);
     await getButton('Open menu').click();
-    await getButton('Guide').click();
+    await phone.page.getByRole('link', { name: 'Guide' }).click();
     await getButton('Download guide').click();
     await expect(getButton('Timer')).toBeVisible();
     await phone.setAirplaneMode(true);
