@@ -18,7 +18,8 @@ export default defineConfig({
   build: { external: ['**/server/**'] },
   use: {
     viewport: { width: 390, height: 844 },
-    locale: 'en-US',
+    // The sample surveys are in °C, which the app takes from the region.
+    locale: 'en-CA',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

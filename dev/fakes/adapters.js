@@ -29,7 +29,7 @@ export function createFakeHaptics() {
   };
 }
 
-export function createFakeSystem({ languageCode = 'en' } = {}) {
+export function createFakeSystem({ languageCode = 'en', temperatureUnit = '°C' } = {}) {
   const openedTargets = [];
   const sharedTexts = [];
   return {
@@ -38,6 +38,7 @@ export function createFakeSystem({ languageCode = 'en' } = {}) {
     appVersion: '1.0.0',
     platformName: 'fake',
     getLanguageCode: () => languageCode,
+    getTemperatureUnit: () => temperatureUnit,
     async openSettings() {
       openedTargets.push('settings');
     },

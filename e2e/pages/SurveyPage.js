@@ -101,14 +101,15 @@ export class SurveyPage {
     await this.page.getByRole('radio', { name: en.wireColor[color], exact: true }).click();
   }
 
-  /** Takes the shortest way: a stepper starts at mid-range, and a minus needs the sign key. */
+  /** Takes the shortest way: a stepper starts at mid-range, and a range across zero has a sign key. */
   async enterSetpoint({ label, min, max }, text) {
     if (Number(text) === Math.round((min + max) / 2)) {
       await this.getButton('Increase').click();
       return;
     }
     await this.getField(label).fill(text.replace('-', ''));
-    if (text.startsWith('-')) await this.page.getByRole('switch', { name: 'Below zero' }).click();
+    if (text.startsWith('-') && max > 0)
+      await this.page.getByRole('switch', { name: 'Below zero' }).click();
   }
 
   /**

@@ -41,7 +41,11 @@ export const test = baseTest.extend({
   async openBackOffice({ browser, server, consoleErrors }, use) {
     const contexts = [];
     await use(async (account = ACCOUNTS.reviewer) => {
-      const context = await browser.newContext({ baseURL: server.url, viewport: DESKTOP_VIEWPORT });
+      const context = await browser.newContext({
+        baseURL: server.url,
+        viewport: DESKTOP_VIEWPORT,
+        locale: 'en-US',
+      });
       contexts.push(context);
       collectConsoleErrors(context, consoleErrors);
       const page = await context.newPage();

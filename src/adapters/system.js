@@ -3,10 +3,13 @@ import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Platform, Share } from 'react-native';
 
+const TEMPERATURE_UNITS = { celsius: '°C', fahrenheit: '°F' };
+
 export const system = {
   appVersion: Constants.expoConfig?.version,
   platformName: `${Platform.OS} ${Platform.Version}`,
   getLanguageCode: () => getLocales()[0].languageCode,
+  getTemperatureUnit: () => TEMPERATURE_UNITS[getLocales()[0].temperatureUnit] ?? null,
   openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
   shareText: (text) => Share.share({ message: text }),

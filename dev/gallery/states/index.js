@@ -3,6 +3,7 @@ import { ASSISTANT_STATES, QUESTION_STATES } from './assistant';
 import { CAMERA_STATES } from './camera';
 import { CHECKOUT_STATES } from './checkout';
 import { COMMISSION_STATES } from './commission';
+import { CORRECTION_STATES } from './corrections';
 import { GUIDE_STATES } from './guide';
 import { INSTALL_STATES } from './install';
 import { SIGN_IN_STATES } from './signIn';
@@ -18,6 +19,7 @@ export const STATE_GROUPS = {
   'Install overview': INSTALL_STATES,
   'Step kinds': STEP_KIND_STATES,
   Survey: SURVEY_STATES,
+  Corrections: CORRECTION_STATES,
   Camera: CAMERA_STATES,
   Commission: COMMISSION_STATES,
   Assistant: ASSISTANT_STATES,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import { COMMISSION_STEP_ID } from '@domain/steps';
 import { selectIsStepEditable } from '@store/selectors';
 
 import CannotInstallButton from './CannotInstallButton';
@@ -46,13 +47,23 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const { leaveStep, dialogProps } = useUnsavedGuard(form);
   const { openStep, openPreviousStep, openNextStep, openNextUnansweredStep } =
     useSurveyNavigation(target);
+  const [initialCommissionState] = useState(evaluation.device.commissionState);
   const [wasBlank] = useState(stepEvaluation.isBlank);
   const [advanceRequest, setAdvanceRequest] = useState(null);
   const StepComponent = STEP_COMPONENTS[step.kind];
   const isValid = form.status === 'valid';
 
-  // After a blank step is answered, Next skips the answered steps. Otherwise it opens the adjacent one.
-  const handleNext = () => leaveStep(wasBlank && isValid ? openNextUnansweredStep : openNextStep);
+  const isSerialCorrected =
+    step.isSerial &&
+    initialCommissionState !== 'not_started' &&
+    evaluation.device.commissionState === 'not_started';
+
+  // After a blank step is answered, Next skips the answered steps.
+  const getNextAction = () => {
+    if (isSerialCorrected && isValid) return () => openStep(COMMISSION_STEP_ID);
+    return wasBlank && isValid ? openNextUnansweredStep : openNextStep;
+  };
+  const handleNext = () => leaveStep(getNextAction());
 
   /** While enabled, a saved choice or a newly scanned identifier advances to the next page. */
   const setAutoAdvance = (isEnabled) =>
@@ -79,6 +90,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
       <StepHeading target={target} step={step} />
       <StepComponent
         target={target}
+        evaluation={evaluation}
         step={step}
         form={form}
         isEditable={isEditable}

@@ -24,6 +24,9 @@ const CameraScreen = ({ navigation, route }) => {
   // Checks focus because a save can resolve after the technician has navigated away.
   const closeCamera = () => navigation.isFocused() && navigation.goBack();
 
+  const openField = () =>
+    navigation.popTo('Survey', { installId, deviceId, stepId, shouldFocusField: true });
+
   if (!stepEvaluation) return <MissingDeviceView />;
   if (permission === null) return <Screen background="viewfinder" />;
 
@@ -35,7 +38,7 @@ const CameraScreen = ({ navigation, route }) => {
         title={evaluation.device.label}
         closeLabel={isScanning ? t('camera.typeInstead') : t('back')}
         onRequest={requestPermission}
-        onClose={closeCamera}
+        onClose={isScanning ? openField : closeCamera}
       />
     );
   }
@@ -47,6 +50,7 @@ const CameraScreen = ({ navigation, route }) => {
       device={evaluation.device}
       stepEvaluation={stepEvaluation}
       nextDeviceIds={nextDeviceIds}
+      onTypeInstead={openField}
       onClose={closeCamera}
     />
   );

@@ -16,7 +16,6 @@ import EmptyState from '@components/molecules/EmptyState';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
-import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncConditionText } from '@hooks/useSyncConditionText';
@@ -33,6 +32,7 @@ import CommissionChecklist from './CommissionChecklist';
 import { createStyles } from './CommissionPage.styles';
 import { getCommissionStatus, needsCommissioning } from './commissionStatus';
 import SurveyLayout from './SurveyLayout';
+import { useCommissionError } from './useCommissionError';
 import { useNextIncompleteStep } from './useNextIncompleteStep';
 import { useSurveyNavigation } from './useSurveyNavigation';
 
@@ -53,9 +53,9 @@ const CommissionPage = ({ installId, evaluation }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const runAction = useAction();
-  const getErrorMessage = useErrorMessage();
+  const commissionError = useCommissionError(evaluation);
   const { formatRecentTime } = useFormatters();
-  const { device, serial } = evaluation;
+  const { device } = evaluation;
   const target = { installId, deviceId: device.id, stepId: COMMISSION_STEP_ID };
   const { openStep, openPreviousStep } = useSurveyNavigation(target);
   const isInstallOpen = useSelector((state) => selectInstall(state, installId).isOpen);
@@ -75,9 +75,9 @@ const CommissionPage = ({ installId, evaluation }) => {
       const text = getConditionText(condition);
       return `${text.title} ${text.message}`;
     }
-    if (!isFailed) return t(`commission.${status}.message`, { device: device.label });
-    const { commissionErrorCode: code, commissionError: message } = device;
-    return code ? getErrorMessage({ code, message, details: { serial } }) : message;
+    return isFailed
+      ? commissionError.message
+      : t(`commission.${status}.message`, { device: device.label });
   };
 
   const handleCommission = () => {
@@ -137,19 +137,17 @@ const CommissionPage = ({ installId, evaluation }) => {
       <CommissionChecklist
         installId={installId}
         evaluation={evaluation}
-        isSerialRejected={isFailed && Boolean(device.commissionErrorCode?.startsWith('serial_'))}
+        isSerialRejected={Boolean(commissionError?.isSerialRejected)}
         onOpenStep={openStep}
       />
-      {isFailed && device.commissionAttemptedAt ? (
+      {device.commissionAttemptedAt ? (
         <AppText variant="caption" color="textMuted" style={styles.footnote}>
-          {t('commission.attemptedAt', { time: formatRecentTime(device.commissionAttemptedAt) })}
+          {t(`commission.${device.commissionState}.time`, {
+            time: formatRecentTime(device.commissionAttemptedAt),
+          })}
         </AppText>
       ) : null}
-      {status === 'commissioned' && (
-        <AppText selectable variant="caption" color="textMuted" style={styles.footnote}>
-          {t('commission.platformId', { id: device.platformDeviceId })}
-        </AppText>
-      )}
+
       {(isFailed || status === 'blocked') && (
         <CannotInstallButton installId={installId} device={device} />
       )}

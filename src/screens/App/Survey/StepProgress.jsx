@@ -10,9 +10,11 @@ import { createStyles } from './StepProgress.styles';
 /** One segment a page: the open one in the accent colour, finished ones in white. */
 const StepProgress = ({ evaluation, pageIndex, label, onPress }) => {
   const styles = useStyles(createStyles);
+  const { device, steps, blankCount, totalStepCount } = evaluation;
   const doneFlags = [
-    ...evaluation.steps.map(({ status }) => status === 'valid' || evaluation.blankCount === 0),
-    evaluation.device.commissionState === 'commissioned',
+    ...steps.map(({ status }) => status === 'valid' || blankCount === 0),
+    ...Array(totalStepCount - steps.length - 1).fill(false),
+    device.commissionState === 'commissioned',
   ];
 
   return (

@@ -5,6 +5,7 @@ import ActionDock from '@components/organisms/ActionDock';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
+import { COMMISSION_STEP_ID } from '@domain/steps';
 import { useAndroidBack } from '@hooks/useAndroidBack';
 import AssistantSheet from '@screens/App/Assistant/AssistantSheet';
 
@@ -31,7 +32,11 @@ const SurveyLayout = ({
 }) => {
   const { t } = useTranslation('survey');
   const [openSheet, setOpenSheet] = useState(null);
-  const pageIndex = getPageIndex(evaluation, target.stepId);
+  // Commission is the last page, also while unanswered choices can still add steps before it.
+  const pageIndex =
+    target.stepId === COMMISSION_STEP_ID
+      ? evaluation.totalStepCount - 1
+      : getPageIndex(evaluation, target.stepId);
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
   useAndroidBack(onBack);
   useAutoAdvance(openSheet ? null : autoAdvance);

@@ -29,8 +29,12 @@ export function getNextUnansweredStepId(evaluation, stepId) {
   return unanswered?.step.id ?? COMMISSION_STEP_ID;
 }
 
-/** Returns a device's first blank step, or Commission if only that remains, or else `null`. */
+/**
+ * Returns Commission for a failed device, because that page has the reason. Otherwise returns the
+ * first blank step, or Commission if only that remains, or else `null`.
+ */
 export function findIncompleteStepId({ device, steps }) {
+  if (device.commissionState === 'failed') return COMMISSION_STEP_ID;
   const blank = steps.find(({ isBlank }) => isBlank);
   if (blank) return blank.step.id;
   return needsCommissioning(device) ? COMMISSION_STEP_ID : null;

@@ -21,7 +21,7 @@ import { useBarcodeScan } from './useBarcodeScan';
 import Viewfinder from './Viewfinder';
 
 /** Scans one identifier or, with `nextDeviceIds`, the serials of a batch of devices in turn. */
-const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onClose }) => {
+const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onTypeInstead, onClose }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -73,12 +73,21 @@ const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onClose }) =>
       <AppText variant={isBatch ? 'title' : 'body'} color="onHeader" style={styles.hint}>
         {batchPrompt || step.hint || t('camera.aim')}
       </AppText>
+      {isBatch && (
+        <Button
+          isLarge
+          variant="onHeader"
+          icon={faForward}
+          label={t('batch.skip')}
+          onPress={openNextDeviceOrClose}
+        />
+      )}
       <Button
         isLarge
         variant="onHeader"
-        icon={isBatch ? faForward : faKeyboard}
-        label={isBatch ? t('batch.skip') : t('camera.typeInstead')}
-        onPress={openNextDeviceOrClose}
+        icon={faKeyboard}
+        label={t('camera.typeInstead')}
+        onPress={onTypeInstead}
       />
     </Viewfinder>
   );

@@ -18,12 +18,11 @@ const SameAsButton = ({ target, evaluation, form, onCopiedAll }) => {
   const [plans, setPlans] = useState(null);
   const { installId, deviceId, stepId } = target;
   const installEvaluation = useSelector((state) => selectEvaluation(state, installId));
-  const sources =
-    form.status === 'valid' ? [] : findCopySources(installEvaluation, deviceId, stepId);
-
-  const handleOpen = () => {
-    setPlans(planDistinctCopies(sources, evaluation));
-  };
+  const offeredPlans =
+    form.status === 'valid' || form.saveError
+      ? []
+      : planDistinctCopies(findCopySources(installEvaluation, deviceId, stepId), evaluation);
+  const isStepEmpty = form.status === 'empty';
 
   const saveCopy = ({ step, value }) =>
     step.id === stepId
@@ -40,23 +39,23 @@ const SameAsButton = ({ target, evaluation, form, onCopiedAll }) => {
     for (const copy of copies) {
       if (!(await saveCopy(copy))) return;
     }
-    onCopiedAll();
+    if (isStepEmpty) onCopiedAll();
   };
 
   return (
     <>
-      {sources.length > 0 && (
+      {offeredPlans.length > 0 && (
         <Button
           variant="outlined"
           icon={faClone}
-          label={t('sameAs.device', { device: sources[0].device.label })}
-          onPress={handleOpen}
+          label={t('sameAs.device', { device: offeredPlans[0].device.label })}
+          onPress={() => setPlans(offeredPlans)}
         />
       )}
       {plans && (
         <SameAsSheet
           plans={plans}
-          onCopyStep={handleCopyStep}
+          onCopyStep={isStepEmpty ? handleCopyStep : undefined}
           onCopyAll={handleCopyAll}
           onClose={() => setPlans(null)}
         />

@@ -27,7 +27,7 @@ const SameAsSheet = ({ plans, onCopyStep, onCopyAll, onClose }) => {
 
   const footer = (
     <>
-      {copies.length > 1 && (
+      {onCopyStep && copies.length > 1 && (
         <Button variant="text" label={t('sameAs.copyStep')} onPress={() => onCopyStep(copies)} />
       )}
       <Button

@@ -13,6 +13,10 @@ function findValidStep(evaluation, stepId) {
   return evaluation.steps.find(({ step, status }) => step.id === stepId && status === 'valid');
 }
 
+function findAnsweredStep(evaluation, stepId) {
+  return evaluation.steps.find(({ step, status }) => step.id === stepId && status !== 'empty');
+}
+
 /** Returns the other finished devices that answered `stepId`, nearest preceding device first. */
 export function findCopySources(installEvaluation, deviceId, stepId) {
   return getDevicesAfter(installEvaluation, deviceId)
@@ -21,18 +25,18 @@ export function findCopySources(installEvaluation, deviceId, stepId) {
 }
 
 /**
- * Returns the source's step evaluations to copy, in survey order. The destination's valid answers
- * are kept, and a step that they hide is left out.
+ * Returns the source's step evaluations to copy, in survey order. The destination's answers are
+ * kept, valid or not, and a step that they hide is left out.
  * @param {import('@domain/evaluation').DeviceEvaluation} source
  * @param {import('@domain/evaluation').DeviceEvaluation} destination
  */
 function planCopy(source, destination) {
   const candidates = source.steps.filter(
     ({ step, status }) =>
-      status === 'valid' && isStepCopyable(step) && !findValidStep(destination, step.id),
+      status === 'valid' && isStepCopyable(step) && !findAnsweredStep(destination, step.id),
   );
   const getValue = (stepId) =>
-    (findValidStep(destination, stepId) ?? candidates.find(({ step }) => step.id === stepId))
+    (findAnsweredStep(destination, stepId) ?? candidates.find(({ step }) => step.id === stepId))
       ?.value;
   const visibleSteps = getVisibleSteps(
     source.steps.map(({ step }) => step),
@@ -50,7 +54,8 @@ export function planDistinctCopies(sources, destination) {
   for (const source of sources) {
     const copies = planCopy(source, destination);
     const key = JSON.stringify(copies.map(({ step, value }) => [step.id, value]));
-    if (!plansByValues.has(key)) plansByValues.set(key, { device: source.device, copies });
+    if (copies.length > 0 && !plansByValues.has(key))
+      plansByValues.set(key, { device: source.device, copies });
   }
   return [...plansByValues.values()];
 }

@@ -5,6 +5,7 @@ import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import { useAdapters } from '@context/AdaptersContext';
+import { useStartTapGuard } from '@context/TapGuardContext';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './ChoiceStep.styles';
@@ -13,8 +14,11 @@ import ProblemNotice from './ProblemNotice';
 const ChoiceStep = ({ step, form, isEditable, setAutoAdvance }) => {
   const styles = useStyles(createStyles);
   const { haptics } = useAdapters();
+  const startTapGuard = useStartTapGuard();
 
   const handleSelect = (option) => {
+    // A second tap on an optional step's option would clear it.
+    startTapGuard();
     haptics.notifySelection();
     const isClearing = option === form.value && !step.required;
     setAutoAdvance(true);

@@ -1,11 +1,13 @@
 import { faBarcode } from '@fortawesome/free-solid-svg-icons/faBarcode';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
+import Notice from '@components/molecules/Notice';
 import TextField from '@components/molecules/TextField';
 import { LIMITS } from '@domain/limits';
 import { useStyles } from '@hooks/useStyles';
@@ -13,17 +15,34 @@ import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
 import { useCameraPermission } from '../camera/useCameraPermission';
+import { needsCommissioning } from '../commissionStatus';
+import { useCommissionError } from '../useCommissionError';
+import ChangeSerialButton from './ChangeSerialButton';
 import { createStyles } from './IdentifierStep.styles';
 import ProblemNotice from './ProblemNotice';
 import ScanBatchButton from './ScanBatchButton';
 
-const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance }) => {
+const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, setAutoAdvance }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const isCameraDenied = useCameraPermission().permission === 'denied';
-  const canScan = isEditable && !isCameraDenied;
-  const isValid = form.status === 'valid';
+  const { shouldFocusField } = useRoute().params;
+  const inputRef = useRef(null);
+  const [isUnlocked, setIsUnlocked] = useState(false);
+  const commissionError = useCommissionError(evaluation);
+  const isRejected = step.isSerial && Boolean(commissionError?.isSerialRejected);
+  const isSerialInUse = step.isSerial && !needsCommissioning(evaluation.device);
+  const isLocked = isSerialInUse && !isUnlocked;
+  const canType = isEditable && !isLocked;
+  const canScan = canType && !isCameraDenied;
+  const isValid = form.status === 'valid' && !isRejected;
+
+  useEffect(() => {
+    if (!shouldFocusField) return;
+    inputRef.current.focus();
+    navigation.setParams({ shouldFocusField: false });
+  }, [shouldFocusField, navigation]);
 
   const openScanner = (cameraParams) => {
     setAutoAdvance(true);
@@ -45,17 +64,18 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance
           </AppText>
         </Touchable>
       )}
-      {isEditable && !canScan && <CameraAccessNotice message={t('identifier.typeInstead')} />}
+      {canType && !canScan && <CameraAccessNotice message={t('identifier.typeInstead')} />}
       <TextField
+        ref={inputRef}
         label={canScan ? t('identifier.orType') : step.label}
         aria-label={step.label}
         hint={step.formatHint}
         value={form.value ?? ''}
         onChangeText={handleChangeText}
         onSubmitEditing={isValid ? onNext : undefined}
-        readOnly={!isEditable}
+        readOnly={!canType}
         isValid={isValid}
-        isInvalid={form.status === 'invalid'}
+        isInvalid={form.status === 'invalid' || isRejected}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         trailing={isValid && <Icon icon={faCircleCheck} color="success" size={22} />}
         maxLength={LIMITS.identifierLength}
@@ -69,6 +89,15 @@ const IdentifierStep = ({ target, step, form, isEditable, onNext, setAutoAdvance
         inputStyle={styles.input}
       />
       <ProblemNotice form={form} />
+      {isRejected && (
+        <Notice tone="error" title={t('serialRejected')} message={commissionError.message} />
+      )}
+      {isEditable && isLocked && (
+        <ChangeSerialButton device={evaluation.device} onUnlock={() => setIsUnlocked(true)} />
+      )}
+      {isUnlocked && !isSerialInUse && (
+        <Notice isAnnounced tone="warning" message={t('serialLock.released')} />
+      )}
       {canScan && step.isSerial && <ScanBatchButton target={target} onScan={openScanner} />}
     </>
   );

@@ -4,7 +4,6 @@ import { faPlusMinus } from '@fortawesome/free-solid-svg-icons/faPlusMinus';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
@@ -12,48 +11,67 @@ import IconButton from '@components/atoms/IconButton';
 import SegmentedControl from '@components/molecules/SegmentedControl';
 import { useTheme } from '@context/ThemeContext';
 import { LIMITS } from '@domain/limits';
-import { formatNumber, getSetpointRange, getSetpointUnits } from '@domain/setpoint';
+import { formatAnswer } from '@domain/read-back';
+import {
+  convertSetpointValue,
+  findIntendedUnit,
+  formatNumber,
+  getSetpointRange,
+  getSetpointUnits,
+} from '@domain/setpoint';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
-import { selectPreferences } from '@store/selectors';
+import { useTemperatureUnit } from '@hooks/useTemperatureUnit';
 import { setPreference } from '@store/thunks';
 
 import ProblemNotice from './ProblemNotice';
 import { createStyles, getInputSize } from './SetpointStep.styles';
-import { getDefaultUnit, hasMinusSign, incrementSetpoint, toggleMinusSign } from './setpointText';
+import { getDefaultUnit, hasMinusSign, incrementSetpoint, setMinusSign } from './setpointText';
+import WarningNotices from './WarningNotices';
 
 const BORDER_COLORS = { empty: 'outline', valid: 'success', invalid: 'error' };
 
-const SetpointStep = ({ step, form, isEditable }) => {
+const SetpointStep = ({ target, evaluation, step, form, isEditable }) => {
   const { t } = useTranslation('survey');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const runAction = useAction();
   const inputRef = useRef(null);
   const [readingWidth, setReadingWidth] = useState(Infinity);
-  const preferredUnit = useSelector((state) => selectPreferences(state).temperatureUnit);
-  // An empty answer stores no unit, and clearing the number must not change it.
-  const [emptyUnit, setEmptyUnit] = useState(getDefaultUnit(step, preferredUnit));
-  const { text, unit } = form.value ?? { text: '', unit: emptyUnit };
+  const preferredUnit = useTemperatureUnit();
+  // An empty answer stores no unit or sign, so the field keeps them until it has a number.
+  const [emptyValue, setEmptyValue] = useState({
+    text: '',
+    unit: getDefaultUnit(step, preferredUnit),
+  });
+  const { unit } = form.value ?? emptyValue;
   const units = getSetpointUnits(step);
   const range = getSetpointRange(step, unit);
+  const spansZero = range.min < 0 && range.max > 0;
+  const isAlwaysNegative = range.max <= 0;
+  const text = form.value?.text ?? (isAlwaysNegative && isEditable ? '−' : emptyValue.text);
+  const intendedUnit = findIntendedUnit(step, { text, unit });
+  const gapWarnings = evaluation.steps
+    .filter((other) => [other.step.id, other.step.gapRule?.stepId].includes(step.id))
+    .flatMap(({ warnings }) => warnings);
   const isInvalid = form.status === 'invalid';
   const isTemperature = units.length > 1;
 
   const changeText = (newText) => {
-    setEmptyUnit(unit);
-    form.changeValue(newText ? { text: newText, unit } : null);
+    const isEmpty = setMinusSign(newText, false) === '';
+    setEmptyValue({ text: isEmpty ? newText : '', unit });
+    form.changeValue(isEmpty ? null : { text: newText, unit });
   };
 
   const handleToggleSign = () => {
-    changeText(toggleMinusSign(text));
-    if (text === '') inputRef.current.focus();
+    changeText(setMinusSign(text, !hasMinusSign(text)));
+    if (!form.value) inputRef.current.focus();
   };
 
-  const handleUnitChange = (newUnit) => {
-    setEmptyUnit(newUnit);
-    runAction(setPreference({ name: 'temperatureUnit', value: newUnit }));
-    if (text) form.changeValue({ text, unit: newUnit });
+  const changeUnit = (newValue) => {
+    setEmptyValue({ text: '', unit: newValue.unit });
+    runAction(setPreference({ name: 'temperatureUnit', value: newValue.unit }));
+    if (form.value) form.changeValue(newValue);
   };
 
   const renderStepper = (icon, label, increment) =>
@@ -85,7 +103,9 @@ const SetpointStep = ({ step, form, isEditable }) => {
               ref={inputRef}
               aria-label={step.label}
               value={text}
-              onChangeText={changeText}
+              onChangeText={(newText) =>
+                changeText(isAlwaysNegative ? setMinusSign(newText, true) : newText)
+              }
               readOnly={!isEditable}
               placeholder="––"
               placeholderTextColor={colors.outline}
@@ -117,29 +137,43 @@ const SetpointStep = ({ step, form, isEditable }) => {
           })}
         </AppText>
       </View>
-      {isEditable && (isTemperature || range.min < 0) && (
+      {isEditable && (isTemperature || spansZero) && (
         <View style={styles.options}>
-          <Button
-            role="switch"
-            aria-checked={hasMinusSign(text)}
-            variant={hasMinusSign(text) ? 'tonal' : 'outlined'}
-            icon={faPlusMinus}
-            label={t('setpoint.belowZero')}
-            onPress={handleToggleSign}
-            style={styles.signKey}
-          />
+          {spansZero && (
+            <Button
+              role="switch"
+              aria-checked={hasMinusSign(text)}
+              variant={hasMinusSign(text) ? 'tonal' : 'outlined'}
+              icon={faPlusMinus}
+              label={t('setpoint.belowZero')}
+              onPress={handleToggleSign}
+              style={styles.signKey}
+            />
+          )}
           {isTemperature && (
             <SegmentedControl
               label={t('setpoint.unit')}
               options={units.map((value) => ({ value, label: value }))}
               value={unit}
-              onChange={handleUnitChange}
+              onChange={(newUnit) =>
+                changeUnit(convertSetpointValue(step, { text, unit }, newUnit))
+              }
               style={styles.units}
             />
           )}
         </View>
       )}
+      {isEditable && intendedUnit && (
+        <Button
+          variant="tonal"
+          label={t('setpoint.didYouMean', {
+            text: formatAnswer(step, { text, unit: intendedUnit }),
+          })}
+          onPress={() => changeUnit({ text, unit: intendedUnit })}
+        />
+      )}
       <ProblemNotice form={form} />
+      <WarningNotices target={target} warnings={gapWarnings} />
     </>
   );
 };

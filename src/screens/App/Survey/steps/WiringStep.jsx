@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import Button from '@components/atoms/Button';
 import Card from '@components/atoms/Card';
 import SectionTitle from '@components/atoms/SectionTitle';
-import Notice from '@components/molecules/Notice';
 import { findWiringWarnings, getUsualWiring } from '@domain/wiring';
 import { useStyles } from '@hooks/useStyles';
 
-import GuideLink from '../GuideLink';
 import ProblemNotice from './ProblemNotice';
+import WarningNotices from './WarningNotices';
 import WireColorSheet from './WireColorSheet';
 import WireRow from './WireRow';
 import {
@@ -58,11 +57,7 @@ const WiringStep = ({ target, step, form, isEditable }) => {
         />
       )}
       <ProblemNotice form={form} />
-      {findWiringWarnings(step, pairs).map(({ message, guideSectionId }) => (
-        <Notice key={message} tone="warning" message={message}>
-          <GuideLink target={target} sectionId={guideSectionId} color="warning" />
-        </Notice>
-      ))}
+      <WarningNotices target={target} warnings={findWiringWarnings(step, pairs)} />
       {isEditable && spareTerminals.length > 0 && (
         <>
           <SectionTitle>{t('wiring.addTerminal')}</SectionTitle>

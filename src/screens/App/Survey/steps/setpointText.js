@@ -1,14 +1,15 @@
 import { formatNumber, getSetpointUnits, parseSetpoint } from '@domain/setpoint';
 
-const LEADING_MINUS = /^\s*[-−]/;
+const MINUS_SIGNS = /[-−]/g;
 
 export function hasMinusSign(text) {
-  return LEADING_MINUS.test(text);
+  return /^\s*[-−]/.test(text);
 }
 
-/** Adds or removes the minus sign, which the numeric keypads of iOS lack. */
-export function toggleMinusSign(text) {
-  return hasMinusSign(text) ? text.replace(LEADING_MINUS, '') : `−${text.replace(/^\s*\+?/, '')}`;
+/** Returns `text` with or without a leading minus sign, which the numeric keypads of iOS lack. */
+export function setMinusSign(text, isNegative) {
+  const magnitude = text.replace(MINUS_SIGNS, '').replace(/^\s*\+?/, '');
+  return isNegative ? `−${magnitude}` : magnitude;
 }
 
 /** Adds `increment` and clamps to the range. Text that is no number starts at mid-range. */
