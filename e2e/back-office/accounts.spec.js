@@ -36,7 +36,7 @@ test('an invited reviewer chooses a password and signs in', async ({ openBackOff
   await newcomer.followLink('Sign in');
   await submitCredentials(page, NEWCOMER);
 
-  await expect(newcomer.heading).toHaveText('Review queue');
+  await expect(newcomer.heading).toHaveText('Overview');
 });
 
 test('deactivation ends an open session, and is audited', async ({ openBackOffice }) => {
@@ -64,6 +64,7 @@ test.describe('with an empty database', () => {
     const office = new OfficePage(await openBackOffice(ACCOUNTS.admin));
 
     for (const [section, expectedText] of [
+      ['Overview', 'No installs yet'],
       ['Review queue', 'Nothing to review'],
       ['Questions', 'No open questions'],
       ['Installs', 'No installs yet'],

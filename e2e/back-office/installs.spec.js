@@ -31,12 +31,12 @@ test('a search keeps the status filter', async ({ openBackOffice }) => {
   const installs = new InstallsPage(await openBackOffice());
   await installs.openSection('Installs');
   await installs.expectAccessible();
-  await installs.followLink('Assigned');
+  await installs.getField('Status').selectOption('Assigned');
 
   await installs.searchList('Olympia');
 
   await expect(installs.content).toContainText('Nothing matches “Olympia”');
-  await installs.followLink('All');
+  await installs.followLink('Clear filters');
   await expect(installs.getRow('Maple Market')).toBeVisible();
 });
 

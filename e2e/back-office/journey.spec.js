@@ -35,7 +35,10 @@ function runCli(server, commandArguments, input) {
 async function importCsv(page, sectionName, content) {
   const office = new OfficePage(page);
   await office.openSection(sectionName);
-  await office.followLink('Import CSV');
+  await office.content
+    .getByRole('link', { name: /^Import/ })
+    .first()
+    .click();
   const file = { name: 'import.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
   await page.getByLabel('CSV file').setInputFiles(file);
   await office.pressButton('Preview import');

@@ -11,10 +11,14 @@ const VIEWPORT = { width: 1280, height: 860 };
 /** Each page's path under /office, followed by the links that lead from there to the page. */
 const PAGES = {
   'sign-in': ['/sign-in'],
+  overview: ['/'],
+  'first-reviews': ['/', 'Approved first time'],
   'review-queue': ['/reviews'],
   review: ['/reviews', SAMPLE_INSTALLS.submitted.site.name],
   installs: ['/installs'],
   install: ['/installs', SAMPLE_INSTALLS.returned.site.name],
+  'install-cancel': ['/installs', SAMPLE_INSTALLS.small.site.name, 'Cancel install'],
+  'installs-bulk-move': ['/installs/bulk?action=move&view=due&isAllSelected=on'],
   'install-site-choice': ['/installs/new'],
   'install-new': ['/installs/new', SAMPLE_INSTALLS.small.site.name],
   questions: ['/questions'],
@@ -33,6 +37,7 @@ const PAGES = {
   'published-templates': ['/published/templates/1'],
   accounts: ['/accounts'],
   account: ['/accounts', ACCOUNTS.technician.displayName],
+  'account-edit': ['/accounts', ACCOUNTS.technician.displayName, 'Edit account'],
   'account-new': ['/accounts/new'],
   audit: ['/audit'],
   'not-found': ['/missing'],

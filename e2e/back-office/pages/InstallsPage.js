@@ -4,7 +4,7 @@ import { OfficePage } from './OfficePage.js';
 
 export class InstallsPage extends OfficePage {
   async openInstall(siteName) {
-    await this.openSection('Installs');
+    await this.openInstallsTab('All');
     await this.followLink(siteName);
     await expect(this.heading).toHaveText(siteName);
   }

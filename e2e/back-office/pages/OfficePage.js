@@ -28,6 +28,12 @@ export class OfficePage {
     await expect(this.heading).toHaveText(name);
   }
 
+  /** Opens a tab of the Installs list, whose name is followed by its count. */
+  async openInstallsTab(name) {
+    await this.openSection('Installs');
+    await this.content.getByRole('link', { name: new RegExp(`^${name} \\d`) }).click();
+  }
+
   followLink(name) {
     return this.content.getByRole('link', { name, exact: true }).first().click();
   }

@@ -5,7 +5,7 @@ import { OfficePage } from './OfficePage.js';
 export class ReviewPage extends OfficePage {
   /** Opens the review of an install in any status. */
   async openReview(siteName) {
-    await this.openSection('Installs');
+    await this.openInstallsTab('All');
     await this.followLink(siteName);
     await this.followLink('Review');
     await this.page.waitForURL('**/review');

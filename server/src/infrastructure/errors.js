@@ -139,7 +139,7 @@ const ERROR_CATALOGUE = {
   ],
   date_out_of_range: [
     422,
-    'Check the year. The date can be up to 6 months back, or 3 years ahead.',
+    'Check the year. The date can be up to 6 months back, or 5 years ahead.',
   ],
   cancellation_conflict: [
     409,

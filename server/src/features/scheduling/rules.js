@@ -19,7 +19,7 @@ export function assertPlausibleDate(date, presentDate) {
   const isPlausible = referenceDates.some((reference) =>
     isWithinInterval(parseISO(date), {
       start: subMonths(reference, 6),
-      end: addYears(reference, 3),
+      end: addYears(reference, 5),
     }),
   );
   if (!isPlausible) throw new AppError('date_out_of_range');
