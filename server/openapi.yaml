@@ -232,7 +232,7 @@ paths:
       - $ref: '#/components/parameters/IdempotencyKey'
     put:
       operationId: saveDevice
-      summary: Adds or renames a device. The label with the greater `updatedAt` wins.
+      summary: Adds or renames a device. Labels are merged as answers are.
       requestBody:
         required: true
         content:
@@ -290,7 +290,7 @@ paths:
   /outbox/answers:
     post:
       operationId: saveAnswers
-      summary: Saves answers. The greater `updatedAt` wins.
+      summary: Saves answers. Of two concurrent edits the later wins, and the other is a conflict.
       requestBody:
         required: true
         content:
@@ -513,6 +513,48 @@ components:
         details:
           { type: object, additionalProperties: true, description: The message's parameters. }
 
+    RevisionToken:
+      type: string
+      description: Random for each revision. Unlike `revision`, it never repeats after a restore.
+    VersionVector:
+      type: object
+      description: By writer id, the counter of that phone's last edit that the author had seen.
+      minProperties: 1
+      maxProperties: 100
+      patternProperties:
+        '^[0-9a-z]{1,32}$': { type: integer, minimum: 0, maximum: 9007199254740991 }
+      additionalProperties: false
+    Version:
+      description: An edit replaces the edits that its version includes; without one, every earlier edit.
+      anyOf: [{ $ref: '#/components/schemas/VersionVector' }, { type: 'null' }]
+    AuthorId:
+      description: Null when unknown. A request that names another account is stored with null.
+      anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }]
+    AnswerConflicts:
+      type: array
+      description: The concurrent edits that lost. A request has them only when it resends lost work.
+      maxItems: 100
+      items:
+        type: object
+        required: [value, updatedAt, version]
+        properties:
+          value: { $ref: '#/components/schemas/AnswerValue' }
+          updatedAt: { $ref: '#/components/schemas/Instant' }
+          version: { $ref: '#/components/schemas/VersionVector' }
+          authorId: { $ref: '#/components/schemas/AuthorId' }
+    LabelConflicts:
+      type: array
+      description: The concurrent edits that lost. A request has them only when it resends lost work.
+      maxItems: 100
+      items:
+        type: object
+        required: [label, updatedAt, version]
+        properties:
+          label: { type: string, minLength: 1, maxLength: 80, pattern: *text }
+          updatedAt: { $ref: '#/components/schemas/Instant' }
+          version: { $ref: '#/components/schemas/VersionVector' }
+          authorId: { $ref: '#/components/schemas/AuthorId' }
+
     Technician:
       type: object
       required: [id, displayName, email, role, orgId]
@@ -580,6 +622,7 @@ components:
           properties:
             reason: { type: string }
             at: { $ref: '#/components/schemas/Instant' }
+        revisionToken: { $ref: '#/components/schemas/RevisionToken' }
 
     StepTemplate:
       type: object
@@ -707,6 +750,10 @@ components:
         commissionAttemptedAt:
           { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
         platformDeviceId: { type: [string, 'null'] }
+        commissionResetAt: { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
+        version: { $ref: '#/components/schemas/Version' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
+        conflicts: { $ref: '#/components/schemas/LabelConflicts' }
 
     AnswerValue:
       description: Text for an identifier, a choice or a note. Null for a deleted answer.
@@ -739,6 +786,9 @@ components:
         stepId: { $ref: '#/components/schemas/StepId' }
         value: { $ref: '#/components/schemas/AnswerValue' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        version: { $ref: '#/components/schemas/Version' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
+        conflicts: { $ref: '#/components/schemas/AnswerConflicts' }
 
     IsDamaged:
       type: boolean
@@ -755,6 +805,7 @@ components:
         bytes: { type: integer }
         isDamaged: { $ref: '#/components/schemas/IsDamaged' }
         takenAt: { $ref: '#/components/schemas/Instant' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
 
     Attachment:
       type: object
@@ -763,6 +814,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         ownerId: { $ref: '#/components/schemas/Id' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
         remoteKey: { $ref: '#/components/schemas/MediaKey' }
         bytes: { type: integer }
         isDamaged: { type: boolean }
@@ -841,6 +893,8 @@ components:
         signedAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
         readBack: { type: array, items: { $ref: '#/components/schemas/ReadBackDevice' } }
+        version: { $ref: '#/components/schemas/Version' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
 
     Flag:
       type: object
@@ -852,6 +906,13 @@ components:
         comment: { type: string }
         kind: { type: string, enum: [return, advice] }
         createdAt: { $ref: '#/components/schemas/Instant' }
+        flaggedState:
+          type: [object, 'null']
+          description: The step's answer and photos when it was flagged.
+          required: [value, photoIds]
+          properties:
+            value: { $ref: '#/components/schemas/AnswerValue' }
+            photoIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
 
     HistoryEvent:
       type: object
@@ -909,6 +970,26 @@ components:
         flags: { type: array, items: { $ref: '#/components/schemas/Flag' } }
         history: { type: array, items: { $ref: '#/components/schemas/HistoryEvent' } }
         guideVersion: { type: [integer, 'null'] }
+        conflictingSignatures: { type: array, items: { $ref: '#/components/schemas/Signature' } }
+        removed:
+          type: object
+          description: The devices that the office removed, with the work on them.
+          required: [devices, answers, photos]
+          properties:
+            devices: { type: array, items: { $ref: '#/components/schemas/Device' } }
+            answers: { type: array, items: { $ref: '#/components/schemas/Answer' } }
+            photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        deletedDeviceIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        deletedMediaIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        authors:
+          type: array
+          description: The current and the former assignees.
+          items:
+            type: object
+            required: [id, displayName]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              displayName: { type: string }
 
     GuideSection:
       type: object
@@ -1023,6 +1104,7 @@ components:
       properties:
         installs: { type: array, items: { $ref: '#/components/schemas/Install' } }
         guideVersion: { type: [integer, 'null'] }
+        serverTime: { $ref: '#/components/schemas/Instant' }
 
     InstallState:
       type: object
@@ -1032,6 +1114,8 @@ components:
         status: { $ref: '#/components/schemas/InstallStatus' }
         reviewComment: { type: [string, 'null'] }
         revision: { type: integer }
+        revisionToken: { $ref: '#/components/schemas/RevisionToken' }
+        isCancelled: { type: boolean }
 
     SubmitRequest:
       type: object
@@ -1059,6 +1143,9 @@ components:
         label: { type: string, minLength: 1, maxLength: 80, pattern: *text }
         createdAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        version: { $ref: '#/components/schemas/Version' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
+        conflicts: { $ref: '#/components/schemas/LabelConflicts' }
 
     DeviceResult:
       type: object
@@ -1078,6 +1165,9 @@ components:
         stepId: { $ref: '#/components/schemas/StepId' }
         value: { $ref: '#/components/schemas/AnswerValue' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        version: { $ref: '#/components/schemas/Version' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
+        conflicts: { $ref: '#/components/schemas/AnswerConflicts' }
 
     AnswersRequest:
       type: object
@@ -1102,7 +1192,7 @@ components:
           enum: [applied, superseded, refused]
           description: |
             `superseded` comes with the current `answer`, and `refused` with an `error`. A replay
-            and an item of a removed device are `applied`.
+            and an item of a deleted device are `applied`.
         answer: { $ref: '#/components/schemas/Answer' }
         error: { $ref: '#/components/schemas/Error' }
 
@@ -1141,6 +1231,11 @@ components:
             items: { $ref: '#/components/schemas/ReadBackDevice' },
             description: Sent as JSON text.,
           }
+        version:
+          type: object
+          description: Of a signature. Sent as JSON text.
+          allOf: [{ $ref: '#/components/schemas/VersionVector' }]
+        authorId: { type: string, maxLength: 36, description: As AuthorId; empty when unknown. }
       if: { properties: { kind: { const: signature } } }
       then: { required: [managerName, signedAt, updatedAt, readBack] }
       else:
@@ -1158,8 +1253,8 @@ components:
           type: string
           enum: [applied, superseded, deleted]
           description: |
-            `superseded`: a signature with a greater `updatedAt` won. `deleted`: the media or its
-            device was deleted or removed.
+            `superseded`: another signature replaced it or won over it. `deleted`: the media or its
+            device was deleted.
 
     AskRequest:
       type: object

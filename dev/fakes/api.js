@@ -1,4 +1,5 @@
 import { getMediaKey } from '@domain/media-key.js';
+import { upgradeBundle } from '@repositories/storage/migration.js';
 import { writeSession } from '@repositories/storage/settings.js';
 import { createOfflineError } from '@services/api/errors.js';
 
@@ -50,7 +51,7 @@ export function createFakeApi({
   getGuideImageBase64 = () => SAMPLE_SIGNATURE.base64Png,
   getMediaUri = () => SAMPLE_PICTURE.uri,
 }) {
-  const server = copyJson({ bundles, guide, questions });
+  const server = copyJson({ bundles: bundles.map(upgradeBundle), guide, questions });
   const expiryListeners = new Set();
   const getNow = () => new Date(clock.now()).toISOString();
   const getGuideVersion = () => server.guide?.version ?? null;

@@ -4,6 +4,7 @@ import { getNextStatus, isInstallOpen } from '@domain/install-status.js';
 import { getMediaKey } from '@domain/media-key.js';
 import { findDeviceStep } from '@domain/steps.js';
 import { findSubmitBlockers, isSubmitOutdated } from '@domain/submit.js';
+import { listEdits, mergeEdit } from '@domain/versions.js';
 import * as guards from '@domain/write-guards.js';
 
 import {
@@ -16,19 +17,27 @@ import {
 } from './bundleEdits.js';
 import { deleteAttachment, saveIncident, uploadAttachment } from './incidentWrites.js';
 
+function addTombstone(bundle, field, id) {
+  bundle[field] = [...(bundle[field] ?? []), id];
+}
+
 function saveAnswer(bundle, { itemId, ...answer }) {
-  const { deviceId, stepId, value, updatedAt } = answer;
+  const { deviceId, stepId, value } = answer;
   const stored = bundle.answers.find((row) => row.deviceId === deviceId && row.stepId === stepId);
-  if (stored?.updatedAt > updatedAt) return { itemId, outcome: 'superseded', answer: stored };
+  const [current, ...conflicts] = mergeEdit(listEdits(stored), answer);
+  if (current !== answer) {
+    stored.conflicts = conflicts;
+    return { itemId, outcome: 'superseded', answer: stored };
+  }
 
   const device = findDevice(bundle, deviceId);
   const error = guards.findSaveAnswerError(getEditingState(bundle), device, answer);
   if (error) return { itemId, outcome: 'refused', error: { ...error, message: error.code } };
 
   if (isSerialChange(findDeviceStep(bundle.steps, device, stepId), stored?.value, value)) {
-    Object.assign(device, NOT_COMMISSIONED);
+    Object.assign(device, NOT_COMMISSIONED, { commissionResetAt: answer.updatedAt });
   }
-  bundle.answers = [...bundle.answers.filter((row) => row !== stored), answer];
+  bundle.answers = [...bundle.answers.filter((row) => row !== stored), { ...answer, conflicts }];
   markEdited(bundle);
   return { itemId, outcome: 'applied' };
 }
@@ -36,7 +45,7 @@ function saveAnswer(bundle, { itemId, ...answer }) {
 /**
  * The fake server's writes. Each changes a bundle in place and returns its response, without the
  * revision. They run the domain's rules, and test/contract compares them with the real server.
- * The fake has no device registry, idempotency keys or tombstones.
+ * The fake has no device registry or idempotency keys, and keeps no conflicting label or signature.
  */
 export function createBundleWrites({ rejectedSerials, getNow }) {
   return {
@@ -44,7 +53,8 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
       results: items.map((item) => saveAnswer(bundle, item)),
     }),
 
-    saveDevice(bundle, { installId, deviceId: id, equipmentType, label, createdAt, updatedAt }) {
+    saveDevice(bundle, { installId, deviceId: id, equipmentType, createdAt, ...edit }) {
+      const { label, updatedAt, version } = edit;
       if (findDevice(bundle, id)) {
         throwIfError(guards.findRenameDeviceError(bundle.install));
       } else {
@@ -53,13 +63,14 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         bundle.devices.push({ ...newDevice, ...NOT_COMMISSIONED });
       }
       markEdited(bundle);
-      return { device: Object.assign(findDevice(bundle, id), { label, updatedAt }) };
+      return { device: Object.assign(findDevice(bundle, id), { label, updatedAt, version }) };
     },
 
     deleteDevice(bundle, { deviceId }) {
       const device = findDevice(bundle, deviceId);
+      if (device) throwIfError(guards.findDeleteDeviceError(bundle.install, device));
+      addTombstone(bundle, 'deletedDeviceIds', deviceId);
       if (!device) return;
-      throwIfError(guards.findDeleteDeviceError(bundle.install, device));
       bundle.devices = omitId(bundle.devices, deviceId);
       bundle.answers = bundle.answers.filter((answer) => answer.deviceId !== deviceId);
       bundle.photos = bundle.photos.filter((photo) => photo.deviceId !== deviceId);
@@ -105,11 +116,22 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
 
     uploadSignature(bundle, { installId, mediaId: id, ...fields }) {
       throwIfError(guards.findInstallWriteError(bundle.install));
-      const { managerName, signedAt, updatedAt, readBack } = fields;
+      const { managerName, signedAt, updatedAt, version, readBack } = fields;
       const stored = bundle.signature?.id === id ? bundle.signature : null;
       throwIfError(guards.findSignatureNameError(stored, managerName));
       const remoteKey = getMediaKey(installId, id);
-      bundle.signature = { id, installId, managerName, remoteKey, signedAt, updatedAt, readBack };
+      const replacedId = bundle.signature?.id ?? id;
+      if (replacedId !== id) addTombstone(bundle, 'deletedMediaIds', replacedId);
+      bundle.signature = {
+        id,
+        installId,
+        managerName,
+        remoteKey,
+        signedAt,
+        updatedAt,
+        version,
+        readBack,
+      };
       markEdited(bundle);
       return { remoteKey, outcome: 'applied' };
     },
@@ -129,6 +151,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         bundle.signature = null;
         markEdited(bundle);
       }
+      addTombstone(bundle, 'deletedMediaIds', mediaId);
     },
 
     submitInstall(bundle, { installId, reviewedAt }) {

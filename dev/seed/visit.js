@@ -124,11 +124,10 @@ export async function recordSubmission(visit, { site }) {
     readBack: buildReadBack(evaluateInstall(await getBundle(client, installId))),
   });
   await markInstallSubmitted(client, installId);
-  await client.query(
-    `UPDATE installs SET signature_updated_at = $2, submitted_at = $3, last_contact_at = $3
-     WHERE id = $1`,
-    [installId, signedAt, submittedAt],
-  );
+  await client.query('UPDATE installs SET submitted_at = $2, last_contact_at = $2 WHERE id = $1', [
+    installId,
+    submittedAt,
+  ]);
   await insertHistoryEvent(visit, { type: 'signed', actor, at: signedAt, text: site.contactName });
   await insertHistoryEvent(visit, { type: 'submitted', actor, at: submittedAt });
 }

@@ -14,6 +14,7 @@ import { findWiringWarnings } from './wiring.js';
  * @property {object} step
  * @property {unknown} value the answer's value; the photo count for a photo step
  * @property {string | null} updatedAt when the answer or the newest photo was saved
+ * @property {string[]} [photoIds] of a photo step
  * @property {'empty' | 'valid' | 'invalid'} status
  * @property {import('./answer.js').Problem | null} problem
  * @property {boolean} isBlank required with no valid answer, or invalid
@@ -44,17 +45,20 @@ const HOLDER_RANKS = { commissioned: 2, queued: 1 };
 
 function readStepValue(step, answers, photos) {
   if (step.kind === 'photo') {
-    const takenAts = photos
-      .filter(({ stepId }) => stepId === step.id)
-      .map(({ takenAt }) => takenAt);
-    return { value: takenAts.length, updatedAt: takenAts.sort().pop() ?? null };
+    const stepPhotos = photos.filter(({ stepId }) => stepId === step.id);
+    const updatedAt =
+      stepPhotos
+        .map(({ takenAt }) => takenAt)
+        .sort()
+        .pop() ?? null;
+    return { value: stepPhotos.length, updatedAt, photoIds: stepPhotos.map(({ id }) => id) };
   }
   const answer = answers.find(({ stepId }) => stepId === step.id);
   return { value: answer?.value ?? null, updatedAt: answer?.updatedAt ?? null };
 }
 
 function evaluateStep(step, { answers, photos, duplicateOfLabel }) {
-  const { value, updatedAt } = readStepValue(step, answers, photos);
+  const { value, ...details } = readStepValue(step, answers, photos);
   const { status, problem } =
     step.isSerial && duplicateOfLabel
       ? {
@@ -64,7 +68,7 @@ function evaluateStep(step, { answers, photos, duplicateOfLabel }) {
       : validateAnswer(step, value);
   const isBlank = status === 'invalid' || (status === 'empty' && step.required);
   const warnings = step.kind === 'wiring' && value ? findWiringWarnings(step, value) : [];
-  return { step, value, updatedAt, status, problem, isBlank, warnings };
+  return { step, value, ...details, status, problem, isBlank, warnings };
 }
 
 function addGapWarning(stepEvaluation, _index, stepEvaluations) {

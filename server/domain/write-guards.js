@@ -4,7 +4,8 @@
  *
  * @typedef {{ code: string, details?: object }} WriteError
  * @typedef {{ status: string, steps: object[], flags: object[], incidents: object[] }} EditingState
- * @typedef {{ equipmentType: string } | null | undefined} TargetDevice nullish when it is unknown
+ * @typedef {{ equipmentType: string, isRemoved?: boolean } | null | undefined} TargetDevice nullish
+ *   when it is unknown
  */
 import { findAnswerShapeError } from './answer-shape.js';
 import { isStepEditable } from './editing.js';
@@ -56,7 +57,8 @@ function findStepError(editingState, device, { deviceId, stepId }, isExpectedSte
   if (!device) return { code: 'device_not_found', details: { deviceId } };
   const step = findDeviceStep(editingState.steps, device, stepId);
   if (!isExpectedStep(step)) return { code: 'step_not_found', details: { stepId } };
-  return isStepEditable(editingState, deviceId, stepId)
+  // Work on a removed device is kept for the office, and cannot affect a review.
+  return device.isRemoved || isStepEditable(editingState, deviceId, stepId)
     ? null
     : getLockedError(editingState.status);
 }

@@ -1,7 +1,8 @@
 import { createDatabase } from './storage/database.js';
 import { wrapStorageErrors } from './errors.js';
 import { readDocuments } from './storage/documents.js';
-import { removeExpiredUploads, removeOrphanedFiles } from './storage/mediaFiles.js';
+import { removeOrphanedFiles } from './storage/mediaFiles.js';
+import { upgradeRows } from './storage/migration.js';
 import { createAccountPaths } from './storage/paths.js';
 import { createOutboxItem, isUnsent } from './storage/records.js';
 import { getRows, putRow } from './storage/tables.js';
@@ -48,7 +49,7 @@ function listDocumentPaths(changes) {
  * @returns {Promise<import('./storage/tables.js').Change[]>} the changes that fill empty tables
  */
 export async function readAccountData(account) {
-  const storedChanges = await account.database.readAllRows();
+  const storedChanges = upgradeRows(await account.database.readAllRows());
   const changes = [...storedChanges, ...(await recoverUnreadableRows(account, storedChanges))];
   const documents = await readDocuments(account, listDocumentPaths(changes));
   return [...changes, ...recoverOutboxItems(changes), ...documents];
@@ -56,11 +57,7 @@ export async function readAccountData(account) {
 
 /** Call after `readAccountData` and before any edit. A failure is retried at the next launch. */
 export function cleanUpAccountFiles(account) {
-  return Promise.allSettled([
-    moveUnreadableRows(account),
-    removeOrphanedFiles(account),
-    removeExpiredUploads(account),
-  ]);
+  return Promise.allSettled([moveUnreadableRows(account), removeOrphanedFiles(account)]);
 }
 
 /** Removes the rows first, so that none is left pointing at a missing file. */

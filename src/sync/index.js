@@ -14,6 +14,7 @@ import { createTimer } from './timer.js';
  * @property {import('@repositories/account.js').Account} account
  * @property {ReturnType<typeof import('@services/api/index.js').createApi>} api
  * @property {ReturnType<typeof createConnectionMonitor>} connection
+ * @property {(installId: string) => Promise<void>} pullInstall
  * @property {Record<string, Function>} report the store's activity actions, bound to `dispatch`
  */
 
@@ -26,9 +27,10 @@ const PULL_RETRY_MS = 30_000;
 export function startSync({ account, api, socket, connectivity, appLifecycle, report }) {
   const { clock } = account;
   const connection = createConnectionMonitor({ api, connectivity, clock, onChange: handleOnline });
-  const context = { account, api, connection, report };
+  const pullInstall = (installId) => puller.pullInstall(installId);
+  const context = { account, api, connection, report, pullInstall };
   const outbox = createOutboxRunner(context, pullAfterDrain);
-  const puller = createPuller(context);
+  const puller = createPuller(context, outbox.sendReadyItems);
   const images = createImageDownloader(context);
   const typingTimer = createTimer(clock, outbox.sendReadyItems);
   const pullTimer = createTimer(clock, pullAll);

@@ -1,6 +1,6 @@
 import { LIMITS } from '@domain/limits.js';
 import { findDeviceRecord, isMediaKind } from '@repositories/storage/records.js';
-import { compareByCreatedAt } from '@repositories/storage/tables.js';
+import { compareBySequence } from '@repositories/storage/tables.js';
 
 const MAX_UPLOAD_COUNT = 2;
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
@@ -22,10 +22,15 @@ function isBlockedByDevice(tables, item) {
   return Boolean(record?.isNew) || (item.kind === 'photo' && record?.kind === 'deletion');
 }
 
+/** A submit also waits for later items, which are resends. */
+export function isBlockingSubmit({ kind }) {
+  return kind !== 'question' && kind !== 'submit';
+}
+
 /** Lists the items of one install that may start, oldest first. */
 function listReadyItems(tables, items, { inFlightItemIds, backoffItemIds }) {
   const readyItems = [];
-  let hasEarlierWork = false;
+  const hasOtherWork = items.some(isBlockingSubmit);
   let hasEarlierDeletion = false;
 
   for (const item of items) {
@@ -33,14 +38,13 @@ function listReadyItems(tables, items, { inFlightItemIds, backoffItemIds }) {
     if (isInBackoff && !isMediaKind(item.kind)) break;
 
     const isWaiting =
-      (item.kind === 'submit' && hasEarlierWork) ||
+      (item.kind === 'submit' && hasOtherWork) ||
       // A photo that replaces a deleted one would exceed the step's limit if it arrived first.
       (item.kind === 'photo' && hasEarlierDeletion) ||
       isBlockedByDevice(tables, item);
     if (!isWaiting && !isInBackoff && !item.isRefused && !inFlightItemIds.has(item.id)) {
       readyItems.push(item);
     }
-    hasEarlierWork ||= item.kind !== 'question';
     hasEarlierDeletion ||= item.kind === 'deletion' && !item.isRefused;
   }
   return readyItems;
@@ -74,7 +78,7 @@ function takeJsonRequest(jsonItems) {
 export function planRequests(tables, activity) {
   const readyItems = Object.values(tables.outbox)
     .flatMap((items) => listReadyItems(tables, items, activity))
-    .sort(compareByCreatedAt);
+    .sort(compareBySequence);
 
   const uploadCount = activity.activeKinds.filter(isMediaKind).length;
   const uploads = readyItems
@@ -85,5 +89,5 @@ export function planRequests(tables, activity) {
   const jsonItems = readyItems.filter(({ kind }) => !isMediaKind(kind));
   const canSendJson = jsonItems.length > 0 && activity.activeKinds.length === uploadCount;
   const requests = canSendJson ? [takeJsonRequest(jsonItems), ...uploads] : uploads;
-  return requests.sort((first, second) => compareByCreatedAt(first[0], second[0]));
+  return requests.sort((first, second) => compareBySequence(first[0], second[0]));
 }

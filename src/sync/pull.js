@@ -1,9 +1,12 @@
+import { isInstallApproved } from '@domain/install-status.js';
 import {
   isBundleCurrent,
+  isSameRevision,
   markInstallsPulled,
   storeBundle,
-  storeInstallList,
-} from '@repositories/storage/installs.js';
+} from '@repositories/pulls/bundles.js';
+import { markInstallUnlisted } from '@repositories/pulls/unlistedInstalls.js';
+import { storeInstallList } from '@repositories/storage/installs.js';
 import { storeQuestionList } from '@repositories/edits/questions.js';
 import { getBundle, getGuide, getValue } from '@repositories/storage/tables.js';
 
@@ -11,11 +14,14 @@ import { createGuideDownloader, GUIDE_DOWNLOAD_ID } from './guideDownload.js';
 import { coalesceRuns, waitForAll } from './promises.js';
 import { findPullNotices } from './pullNotices.js';
 
+const UNLISTING_REASONS = { install_reassigned: 'reassigned', install_not_found: 'missing' };
+
 /**
  * Pulls the server's changes. Transfers no bundle or guide that is unchanged.
  * @param {import('./index.js').SyncContext} context
+ * @param {() => void} onBundleStored a bundle can queue items, and make rejected ones eligible
  */
-export function createPuller(context) {
+export function createPuller(context, onBundleStored) {
   const { account, api, report } = context;
   const { getTables } = account.database;
   const ensureGuide = createGuideDownloader(context);
@@ -29,19 +35,21 @@ export function createPuller(context) {
 
   async function hasServerChanges(installId) {
     if (!isBundleCurrent(getTables(), installId)) return true;
-    const { revision } = await api.getInstallStatus(installId);
-    return revision !== getBundle(getTables(), installId)?.install.revision;
+    const { install } = getBundle(getTables(), installId);
+    return !isSameRevision(await api.getInstallStatus(installId), install);
   }
 
   /** A first download stores its bundle last, so that an install never opens without the guide. */
   async function transferInstall(installId) {
     const isFirstDownload = getBundle(getTables(), installId) === null;
-    const bundle = (await hasServerChanges(installId)) ? await api.getBundle(installId) : null;
+    const isChanged = await hasServerChanges(installId);
+    const tablesAtRequest = getTables();
+    const bundle = isChanged ? await api.getBundle(installId) : null;
     const { guideVersion } = bundle ?? getBundle(getTables(), installId);
     const needsGuide = isFirstDownload || getGuide(getTables()) === null;
     if (needsGuide && guideVersion !== null) await ensureGuide(guideVersion);
 
-    if (bundle) await storeBundle(account, bundle);
+    if (bundle) await storeBundle(account, bundle, tablesAtRequest).finally(onBundleStored);
     announceChanges();
     await markInstallsPulled(account, [installId]);
   }
@@ -56,21 +64,45 @@ export function createPuller(context) {
     return installPulls.get(installId)();
   }
 
+  /** Resolves to null when the install was assigned again after the list was read. */
+  async function findUnlistingReason(installId) {
+    try {
+      const { status, isCancelled } = await api.getInstallStatus(installId);
+      return isInstallApproved(status) || isCancelled ? 'expired' : null;
+    } catch (error) {
+      if (UNLISTING_REASONS[error.code]) return UNLISTING_REASONS[error.code];
+      throw error;
+    }
+  }
+
+  async function pullUnlistedInstall(installId) {
+    const reason = await findUnlistingReason(installId);
+    if (reason) await markInstallUnlisted(account, { installId, reason });
+    announceChanges();
+  }
+
   async function pullInstalls() {
-    const { installs, guideVersion } = await api.getInstalls();
-    await storeInstallList(account, installs);
+    const list = await api.getInstalls();
+    const { installs, guideVersion } = list;
+    const unlistedIds = await storeInstallList(account, list);
     announceChanges();
 
     const tables = getTables();
-    const downloadedIds = installs
-      .map(({ id }) => id)
-      .filter((id) => tables.installs[id]?.bundlePath);
-    const currentIds = downloadedIds.filter((id) => isBundleCurrent(tables, id));
+    const downloaded = installs.filter(({ id }) => tables.installs[id]?.bundlePath);
+    const downloadedIds = downloaded.map(({ id }) => id);
+    const currentIds = downloaded
+      .filter(
+        (install) =>
+          isBundleCurrent(tables, install.id) &&
+          isSameRevision(install, tables.installs[install.id].summary),
+      )
+      .map(({ id }) => id);
     const outdatedIds = downloadedIds.filter((id) => !currentIds.includes(id));
     const hasGuide = getValue(tables, 'guidePath') !== null;
     await waitForAll([
       markInstallsPulled(account, currentIds),
       ...outdatedIds.map(pullInstall),
+      ...unlistedIds.map(pullUnlistedInstall),
       hasGuide && guideVersion !== null && ensureGuide(guideVersion),
     ]);
     report.downloadsPulled(hasGuide ? [...downloadedIds, GUIDE_DOWNLOAD_ID] : downloadedIds);

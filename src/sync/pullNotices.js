@@ -17,10 +17,20 @@ function findFlagNotices(previousTables, tables, installId) {
     .map(({ deviceId, stepId }) => ({ type: 'flag_added', installId, deviceId, stepId }));
 }
 
-/** Lists the notices for the decisions and advice that arrived between two states of the tables. */
+function findCopyNotices(previousTables, { id: installId, unlisting, resend }) {
+  const previous = previousTables.installs[installId];
+  const isNewlyUnlisted = unlisting && unlisting.reason !== previous?.unlisting?.reason;
+  return [
+    ...(isNewlyUnlisted ? [{ type: 'install_unlisted', installId, reason: unlisting.reason }] : []),
+    ...(resend && resend !== previous?.resend ? [{ type: 'work_lost', installId }] : []),
+  ];
+}
+
+/** Lists the notices for what the pulls changed between two states of the tables. */
 export function findPullNotices(previousTables, tables) {
   return Object.values(tables.installs).flatMap((install) => [
     ...findStatusNotices(previousTables, install),
+    ...findCopyNotices(previousTables, install),
     ...findFlagNotices(previousTables, tables, install.id),
   ]);
 }

@@ -1,5 +1,8 @@
 import { removeUnusedFiles } from '@repositories/storage/mediaFiles.js';
 import { markSubmitStarted } from '@repositories/edits/submits.js';
+import { getOutboxItems } from '@repositories/storage/tables.js';
+
+import { isBlockingSubmit } from './outboxSchedule.js';
 
 function toRequest({ id, installId, deviceId, payload }) {
   return { itemId: id, installId, deviceId, ...payload };
@@ -36,8 +39,11 @@ async function sendSignature({ api, account }, item, uploadOptions) {
   });
 }
 
-async function sendSubmit({ api, account }, item) {
-  if (!(await markSubmitStarted(account, item))) return null;
+/** Pulls first, so that no review starts on a server that has lost some of the work. */
+async function sendSubmit({ api, account, pullInstall }, item) {
+  await pullInstall(item.installId);
+  const items = getOutboxItems(account.database.getTables(), item.installId);
+  if (items.some(isBlockingSubmit) || !(await markSubmitStarted(account, item))) return null;
   return api.submitInstall(toRequest(item)).catch(mapErrorToResult([409, 422]));
 }
 
@@ -62,5 +68,6 @@ const SEND_FUNCTIONS = {
 export async function sendItems(context, items, uploadOptions) {
   const [item] = items;
   if (item.kind === 'answer') return sendAnswers(context, items);
-  return new Map([[item.id, await SEND_FUNCTIONS[item.kind](context, item, uploadOptions)]]);
+  const response = await SEND_FUNCTIONS[item.kind](context, item, uploadOptions);
+  return new Map(response ? [[item.id, response]] : []);
 }

@@ -91,7 +91,7 @@ describe('a version 1 store', () => {
 test('a store from a later release is reported, not opened', async () => {
   const versionKey = Object.keys(fixture.entries).find((key) => key.endsWith('/formatVersion'));
 
-  const { select } = await launchOnFixture({ [versionKey]: { id: 'formatVersion', value: 2 } });
+  const { select } = await launchOnFixture({ [versionKey]: { id: 'formatVersion', value: 3 } });
 
   expect(select(selectors.selectSession).status).toBe('load_failed');
 });

@@ -1,9 +1,11 @@
 import { isSerialChange } from '@domain/commissioning.js';
 import { findDeviceStep } from '@domain/steps.js';
+import { listEdits } from '@domain/versions.js';
 import { findSaveAnswerError } from '@domain/write-guards.js';
 
 import { getEditingState } from '../readModels/localEvaluation.js';
-import { findRecord, getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
+import { findRecord, getEditChanges, getNextSequence, RECORD_IDS } from '../storage/records.js';
 import { assertWriteAllowed, requireDeviceView } from './guards.js';
 import { getSyncedChanges, putFailedAttempt } from './outbox.js';
 
@@ -12,7 +14,7 @@ function isSameValue(first, second) {
 }
 
 /**
- * Saves an answer, valid or not. A `value` of null deletes it.
+ * Saves an answer, valid or not. A `value` of null deletes it. Saving ends the answer's conflicts.
  * @param {import('../account.js').Account} account
  */
 export function saveAnswer(account, { installId, deviceId, stepId, value }) {
@@ -24,16 +26,26 @@ export function saveAnswer(account, { installId, deviceId, stepId, value }) {
     const step = findDeviceStep(editingState.steps, device, stepId);
     const previous = answers.find((answer) => answer.stepId === stepId);
     const previousValue = previous?.value ?? null;
-    if (isSameValue(previousValue, value)) return [];
+    const isResolution = previous?.conflicts?.length > 0;
+    if (isSameValue(previousValue, value) && !isResolution) return [];
 
     const id = RECORD_IDS.answer(deviceId, stepId);
-    const updatedAt = getNextTimestamp(tables, account.clock, previous?.updatedAt);
-    const serialChangedAt = isSerialChange(step, previousValue, value)
-      ? updatedAt
-      : findRecord(tables, { installId, deviceId }, id)?.serialChangedAt;
+    const updatedAt = getEvidenceTime(tables, account.clock);
+    const serialChangeSequence = isSerialChange(step, previousValue, value)
+      ? getNextSequence(tables)
+      : findRecord(tables, { installId, deviceId }, id)?.serialChangeSequence;
     const payload = { stepId, value, updatedAt };
     return getEditChanges(account, tables, [
-      { id, installId, deviceId, kind: 'answer', payload, createdAt: updatedAt, serialChangedAt },
+      {
+        id,
+        installId,
+        deviceId,
+        kind: 'answer',
+        payload,
+        createdAt: updatedAt,
+        seenEdits: listEdits(previous),
+        serialChangeSequence,
+      },
     ]);
   });
 }
@@ -43,10 +55,11 @@ export function handleAnswerResponse(context, { revision, outcome, answer, error
   if (outcome === 'refused') return { changes: [putFailedAttempt(item, error, true)] };
   if (outcome === 'applied') return { changes: getSyncedChanges(context, { revision }) };
 
-  const { stepId, value, updatedAt } = answer;
+  const { deviceId: _deviceId, ...payload } = answer;
+  const { stepId, value } = answer;
   const isOverwritten = record.itemId === item.id && !isSameValue(value, item.payload.value);
   return {
-    changes: getSyncedChanges(context, { revision, payload: { stepId, value, updatedAt } }),
+    changes: getSyncedChanges(context, { revision, payload }),
     notice: isOverwritten && { type: 'answer_superseded', stepId },
   };
 }

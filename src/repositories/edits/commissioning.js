@@ -2,7 +2,8 @@ import { NOT_COMMISSIONED } from '@domain/commissioning.js';
 
 import { createCodedError } from '../errors.js';
 import { getDeviceEvaluation } from '../readModels/localEvaluation.js';
-import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
+import { getEditChanges, RECORD_IDS } from '../storage/records.js';
 import { getOwnerRows } from '../storage/tables.js';
 import { requireDeviceView } from './guards.js';
 import { getSyncedChanges } from './outbox.js';
@@ -24,7 +25,7 @@ export function commissionDevice(account, { installId, deviceId }) {
       throw createCodedError('device_incomplete', `Device ${deviceId} has blank steps: ${stepIds}`);
     }
     const id = RECORD_IDS.commission(deviceId);
-    const createdAt = getNextTimestamp(tables, account.clock);
+    const createdAt = getEvidenceTime(tables, account.clock);
     return getEditChanges(account, tables, [
       { id, installId, deviceId, kind: 'commission', payload: { serial }, createdAt },
     ]);
@@ -52,7 +53,7 @@ export function handleCommissionResponse(context, response) {
   const result = getCommissionResult(response, now);
   const isSerialChanged = Object.values(
     getOwnerRows(tables.records, item.installId, item.deviceId),
-  ).some(({ serialChangedAt }) => serialChangedAt > item.createdAt);
+  ).some(({ serialChangeSequence }) => serialChangeSequence > item.sequence);
   const type = COMMISSION_NOTICE_TYPES[result?.commissionState];
   return {
     changes: getSyncedChanges(context, { revision: response.revision, result }),

@@ -1,4 +1,5 @@
 import { LIMITS } from '@domain/limits.js';
+import { listEdits } from '@domain/versions.js';
 import {
   findAddDevicesError,
   findDeleteDeviceError,
@@ -7,11 +8,11 @@ import {
 
 import { createCodedError } from '../errors.js';
 import { getDeviceViews } from '../readModels/localView.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
 import {
   addMilliseconds,
   findDeviceRecord,
   getEditChanges,
-  getNextTimestamp,
   getRecordRemovals,
   RECORD_IDS,
 } from '../storage/records.js';
@@ -42,7 +43,7 @@ export function addDevices(account, { installId, equipmentType, labels }) {
     const deviceCount = getDeviceViews(tables, installId).length + labels.length;
     assertWriteAllowed(findAddDevicesError(tables.installs[installId].summary, deviceCount));
 
-    const firstCreatedAt = getNextTimestamp(tables, account.clock);
+    const firstCreatedAt = getEvidenceTime(tables, account.clock);
     const edits = labels.map(parseLabel).map((label, index) => {
       const deviceId = account.createId();
       const createdAt = addMilliseconds(firstCreatedAt, index);
@@ -53,6 +54,7 @@ export function addDevices(account, { installId, equipmentType, labels }) {
         kind: 'device',
         payload: { equipmentType, label, origin: 'technician', createdAt, updatedAt: createdAt },
         createdAt,
+        seenEdits: [],
         isNew: true,
       };
     });
@@ -66,13 +68,14 @@ export function renameDevice(account, { installId, deviceId, label }) {
     const { device } = requireDeviceView(tables, { installId, deviceId });
     assertWriteAllowed(findRenameDeviceError(tables.installs[installId].summary));
     const { equipmentType, origin, createdAt } = device;
-    const updatedAt = getNextTimestamp(tables, account.clock, device.updatedAt);
+    const updatedAt = getEvidenceTime(tables, account.clock);
     return getDeviceEditChanges(account, tables, {
       installId,
       deviceId,
       kind: 'device',
       payload: { equipmentType, label: parseLabel(label), origin, createdAt, updatedAt },
       createdAt: updatedAt,
+      seenEdits: listEdits(device),
     });
   });
 }
@@ -87,7 +90,7 @@ export function deleteDevice(account, { installId, deviceId }) {
       deviceId,
       kind: 'deletion',
       payload: { label: device.label },
-      createdAt: getNextTimestamp(tables, account.clock),
+      createdAt: getEvidenceTime(tables, account.clock),
     });
   });
 }
@@ -98,8 +101,8 @@ export function handleDeviceResponse(context, { revision, device }) {
     const createdRecord = putRow('records', { ...record, isNew: false });
     return { changes: [...getSyncedChanges(context), createdRecord] };
   }
-  const { label, updatedAt } = device ?? item.payload;
-  const payload = { ...item.payload, label, updatedAt };
+  const { label, updatedAt, version, authorId, conflicts } = device ?? item.payload;
+  const payload = { ...item.payload, label, updatedAt, version, authorId, conflicts };
   return {
     changes: getSyncedChanges(context, { revision, payload, isNew: false }),
     notice: label !== item.payload.label && { type: 'answer_superseded' },

@@ -58,7 +58,7 @@ function findDependentRecords(tables, record) {
 
   const dependsOnRecord = (other) =>
     record.isNew ||
-    (record.kind === 'answer' && other.kind === 'commission' && other.createdAt > record.createdAt);
+    (record.kind === 'answer' && other.kind === 'commission' && other.sequence > record.sequence);
   const submitRecord = findSubmitRecord(tables, record.installId);
   return [...(submitRecord ? [submitRecord] : []), ...deviceRecords.filter(dependsOnRecord)];
 }
@@ -99,7 +99,7 @@ export async function discardRejectedItems(account, filter) {
  */
 export function getSyncedChanges({ tables, item, record }, syncedFields) {
   const removals = getOutboxItems(tables, item.installId)
-    .filter(({ refId, createdAt }) => refId === item.refId && createdAt <= item.createdAt)
+    .filter(({ refId, sequence }) => refId === item.refId && sequence <= item.sequence)
     .map((queuedItem) => removeRow('outbox', queuedItem));
   if (record.itemId !== item.id) return removals;
   return [...removals, putRow('records', { ...record, ...syncedFields })];

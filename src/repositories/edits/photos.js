@@ -2,8 +2,9 @@ import { findAddPhotoError, findDeletePhotoError } from '@domain/write-guards.js
 
 import { getEditingState } from '../readModels/localEvaluation.js';
 import { getDeviceViews } from '../readModels/localView.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { createFile, getUploadRemovals, removeUnusedFiles } from '../storage/mediaFiles.js';
-import { getEditChanges, getNextTimestamp, RECORD_IDS } from '../storage/records.js';
+import { getEditChanges, RECORD_IDS } from '../storage/records.js';
 import { putRow } from '../storage/tables.js';
 import { assertWriteAllowed, requireDeviceView } from './guards.js';
 import { getSyncedChanges } from './outbox.js';
@@ -22,7 +23,7 @@ export async function storePhoto(account, { tables, commit }, photo) {
   );
 
   const id = RECORD_IDS.media(mediaId);
-  const takenAt = getNextTimestamp(tables, account.clock);
+  const takenAt = getEvidenceTime(tables, account.clock);
   const payload = { mediaId, ...fields, takenAt, path, bytes };
   await commit(
     getEditChanges(account, tables, [
@@ -37,7 +38,7 @@ export async function deleteStoredPhoto(account, { tables, commit }, target) {
   const { installId, deviceId, photo, fields } = target;
   const mediaId = photo.id;
   const id = RECORD_IDS.media(mediaId);
-  const createdAt = getNextTimestamp(tables, account.clock);
+  const createdAt = getEvidenceTime(tables, account.clock);
   await commit([
     ...getEditChanges(account, tables, [
       { id, installId, deviceId, kind: 'deletion', payload: { mediaId, ...fields }, createdAt },

@@ -1,12 +1,8 @@
 import { findQuestionError } from '@domain/question.js';
 
 import { createCodedError } from '../errors.js';
-import {
-  getEditChanges,
-  getNextTimestamp,
-  getRecordRemovals,
-  RECORD_IDS,
-} from '../storage/records.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
+import { getEditChanges, getRecordRemovals, RECORD_IDS } from '../storage/records.js';
 import { putRow, removeRow } from '../storage/tables.js';
 
 export function assertQuestionValid(text) {
@@ -39,7 +35,7 @@ export async function escalateQuestion(account, question) {
   const id = question.questionId ?? account.createId();
   assertQuestionValid(text);
   await account.database.update((tables) => {
-    const createdAt = getNextTimestamp(tables, account.clock);
+    const createdAt = getEvidenceTime(tables, account.clock);
     const payload = { id, deviceId, stepId, kind, text, createdAt };
     // The record has no owning device, so that the question outlives a deletion of its device.
     return getEditChanges(account, tables, [

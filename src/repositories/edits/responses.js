@@ -1,4 +1,4 @@
-import { getFilePath, removeUnusedFiles } from '../storage/mediaFiles.js';
+import { commitAndRemoveFiles } from '../storage/mediaFiles.js';
 import { findRecord } from '../storage/records.js';
 import { handleAnswerResponse } from './answers.js';
 import { handleCommissionResponse } from './commissioning.js';
@@ -30,23 +30,23 @@ const RESPONSE_HANDLERS = {
  * Records the server's responses. An item that left the outbox while in flight is ignored: its
  * record was deleted, discarded or replaced.
  * @param {import('../storage/records.js').OutboxItem[]} items one request's items
- * @param {Map<string, object>} responses by item id
+ * @param {Map<string, object>} responses by item id; an item that was not sent has none
  * @returns {Promise<object[]>} the notices to show
  */
 export function storeResponses(account, items, responses) {
   return account.database.runExclusive(async (tables, commit) => {
     const now = new Date(account.clock.now()).toISOString();
-    const outcomes = findQueuedItems(tables, items).map((item) => {
-      const context = { tables, item, record: findRecord(tables, item, item.refId), now };
-      return { item, ...RESPONSE_HANDLERS[item.kind](context, responses.get(item.id)) };
-    });
+    const outcomes = findQueuedItems(tables, items)
+      .filter(({ id }) => responses.has(id))
+      .map((item) => {
+        const context = { tables, item, record: findRecord(tables, item, item.refId), now };
+        return { item, ...RESPONSE_HANDLERS[item.kind](context, responses.get(item.id)) };
+      });
 
-    const changes = outcomes.flatMap((outcome) => outcome.changes);
-    await commit(changes);
-    const removedRows = changes.filter(({ table, isRemoval }) => isRemoval && table !== 'outbox');
-    await removeUnusedFiles(
+    await commitAndRemoveFiles(
       account,
-      removedRows.map(({ row }) => getFilePath(row)),
+      commit,
+      outcomes.flatMap(({ changes }) => changes),
     );
 
     return outcomes

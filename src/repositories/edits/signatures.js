@@ -1,34 +1,41 @@
 import { LIMITS } from '@domain/limits.js';
 import { buildReadBack } from '@domain/read-back.js';
 import { isManagerNameValid, isSignatureNamed } from '@domain/submit.js';
+import { includesEdit, listEdits } from '@domain/versions.js';
 import { findSignatureNameError } from '@domain/write-guards.js';
 
 import { createCodedError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
-import { getSyncedChanges } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
 import { canEditInstall, getEvaluation } from '../readModels/localEvaluation.js';
 import { getManagerName, getSignature } from '../readModels/localView.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { putDroppedItems } from '../storage/droppedItems.js';
 import { createFile, getUploadRemovals, removeUnusedFiles } from '../storage/mediaFiles.js';
-import {
-  addMilliseconds,
-  getEditChanges,
-  getNextTimestamp,
-  getRecordRemovals,
-  isUnsent,
-  RECORD_IDS,
-} from '../storage/records.js';
+import { getEditChanges, getRecordRemovals, isUnsent, RECORD_IDS } from '../storage/records.js';
 import { getBundle, getOwnerRows, INSTALL_OWNER_ID, putRow } from '../storage/tables.js';
 
 /** Base64 encodes 3 bytes in 4 characters. */
 const countDecodedBytes = (base64) => Math.floor((base64.length * 3) / 4);
 
-function getSignatureChanges(account, tables, installId, payload) {
+function getSignatureChanges(account, tables, installId, { seenEdits, ...payload }) {
   const id = RECORD_IDS.media(payload.mediaId);
   return getEditChanges(account, tables, [
-    { id, installId, deviceId: null, kind: 'signature', payload, createdAt: payload.updatedAt },
+    {
+      id,
+      installId,
+      deviceId: null,
+      kind: 'signature',
+      payload,
+      createdAt: payload.updatedAt,
+      seenEdits,
+    },
   ]);
+}
+
+function listSignatureRecords(tables, installId) {
+  const records = Object.values(getOwnerRows(tables.records, installId, INSTALL_OWNER_ID));
+  return records.filter(({ kind }) => kind === 'signature');
 }
 
 function putManagerNameDraft(tables, installId, managerNameDraft) {
@@ -43,8 +50,7 @@ export function saveSignature(account, { installId, base64Png }) {
     const path = account.paths.getSignaturePath(mediaId);
     await createFile(account, path, () => account.files.writeBase64(path, base64Png));
 
-    const replacedAt = getSignature(tables, installId)?.updatedAt;
-    const signedAt = getNextTimestamp(tables, account.clock, replacedAt);
+    const signedAt = getEvidenceTime(tables, account.clock);
     await commit(
       getSignatureChanges(account, tables, installId, {
         mediaId,
@@ -52,6 +58,7 @@ export function saveSignature(account, { installId, base64Png }) {
         signedAt,
         updatedAt: signedAt,
         readBack: buildReadBack(getEvaluation(tables, installId)),
+        seenEdits: listEdits(getSignature(tables, installId)),
         path,
         bytes: countDecodedBytes(base64Png),
       }),
@@ -88,9 +95,10 @@ export function applyManagerNameDraft(account, { installId }) {
       mediaId: signature.id,
       managerName,
       signedAt: signature.signedAt,
-      updatedAt: getNextTimestamp(tables, account.clock, signature.updatedAt),
+      updatedAt: getEvidenceTime(tables, account.clock),
       readBack: signature.readBack,
       path: account.paths.getSignaturePath(signature.id),
+      seenEdits: [signature],
       bytes: 0,
     });
   });
@@ -102,16 +110,15 @@ export async function saveManagerName(account, edit) {
   await applyManagerNameDraft(account, edit);
 }
 
-/** Lists every signature that the server has or is about to get, oldest first. */
-function listSignatures(tables, installId) {
-  const { signature } = getBundle(tables, installId);
-  const payloads = Object.values(getOwnerRows(tables.records, installId, INSTALL_OWNER_ID))
-    .filter(({ kind }) => kind === 'signature')
-    .map(({ payload }) => payload);
-  const signatures = [...(signature ? [{ ...signature, mediaId: signature.id }] : []), ...payloads]
-    .map(({ mediaId, updatedAt }) => ({ mediaId, updatedAt }))
-    .sort((first, second) => (first.updatedAt < second.updatedAt ? -1 : 1));
-  return [...new Map(signatures.map((entry) => [entry.mediaId, entry])).values()];
+/** Lists the id of every signature that the server has or is about to get, the current one last. */
+function listSignatureIds(tables, installId) {
+  const { signature, conflictingSignatures } = getBundle(tables, installId);
+  const currentId = getSignature(tables, installId).id;
+  const ids = [
+    ...[signature, ...conflictingSignatures].filter(Boolean).map(({ id }) => id),
+    ...listSignatureRecords(tables, installId).map(({ payload }) => payload.mediaId),
+  ];
+  return [...new Set(ids.filter((id) => id !== currentId)), currentId];
 }
 
 /**
@@ -123,47 +130,47 @@ export function deleteSignature(account, { installId }) {
     assertInstallEditable(tables, installId);
     if (!getSignature(tables, installId)) return;
 
-    const signatures = listSignatures(tables, installId);
-    const newestAt = getSignature(tables, installId).updatedAt;
-    const firstCreatedAt = getNextTimestamp(tables, account.clock, newestAt);
-    const deletions = signatures.map((payload, index) => ({
-      id: RECORD_IDS.media(payload.mediaId),
+    const mediaIds = listSignatureIds(tables, installId);
+    const createdAt = getEvidenceTime(tables, account.clock);
+    const deletions = mediaIds.map((mediaId) => ({
+      id: RECORD_IDS.media(mediaId),
       installId,
       deviceId: null,
       kind: 'deletion',
-      payload,
-      createdAt: addMilliseconds(firstCreatedAt, index),
+      payload: { mediaId },
+      createdAt,
     }));
     await commit([
       putManagerNameDraft(tables, installId, getManagerName(tables, installId)),
       ...getEditChanges(account, tables, deletions),
-      ...signatures.flatMap(({ mediaId }) => getUploadRemovals(tables, { installId, mediaId })),
+      ...mediaIds.flatMap((mediaId) => getUploadRemovals(tables, { installId, mediaId })),
     ]);
-    const paths = signatures.map(({ mediaId }) => account.paths.getSignaturePath(mediaId));
+    const paths = mediaIds.map((mediaId) => account.paths.getSignaturePath(mediaId));
     await removeUnusedFiles(account, paths);
   });
 }
 
-/** The server's signature has another name. At revision 0, the record yields to the bundle. */
-function handleRejectedName(context) {
-  const dropped = putDroppedItems(context.tables, [context.item], 'name_rejected');
-  return { changes: [dropped, ...getSyncedChanges(context, { revision: 0 })] };
+/** The server's signature has another name, so the view falls back to the bundle's. */
+function handleRejectedName({ tables, item, record }) {
+  const dropped = putDroppedItems(tables, [item], 'name_rejected');
+  return { changes: [dropped, ...getRecordRemovals(tables, item.installId, [record])] };
 }
 
 /** Also removes earlier unsent signatures, which are obsolete and would block a submit. */
 export function handleSignatureResponse(context, response) {
   if (response.error) return handleRejectedName(context);
   const { tables, item } = context;
-  const otherRecords = Object.values(
-    getOwnerRows(tables.records, item.installId, INSTALL_OWNER_ID),
-  ).filter(({ payload, itemId }) => payload.mediaId && itemId !== item.id);
-  const isEarlier = ({ createdAt }) => createdAt < item.createdAt;
+  const otherRecords = listSignatureRecords(tables, item.installId).filter(
+    ({ itemId }) => itemId !== item.id,
+  );
   const replacedRecords = otherRecords.filter(
-    (record) => record.kind === 'signature' && isUnsent(record) && isEarlier(record),
+    (record) => isUnsent(record) && includesEdit([item.payload], record.payload),
   );
 
   // A signature superseded by a later one from this phone needs no notice.
-  const isOverwritten = response.outcome === 'superseded' && otherRecords.every(isEarlier);
+  const isOverwritten =
+    response.outcome === 'superseded' &&
+    otherRecords.every(({ sequence }) => sequence < item.sequence);
   return {
     changes: [
       ...handleUploadResponse(context, response).changes,

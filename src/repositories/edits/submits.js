@@ -2,15 +2,15 @@ import { createCodedError, serializeError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
 import { getSubmitBlockers } from '../readModels/localEvaluation.js';
 import { getDeviceViews, getSignature } from '../readModels/localView.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
 import {
   findSubmitRecord,
   getEditChanges,
-  getNextTimestamp,
   getRecordRemovals,
   RECORD_IDS,
 } from '../storage/records.js';
-import { mergeSummary } from '../storage/installs.js';
 import { getBundle, putRow } from '../storage/tables.js';
+import { getSyncedChanges } from './outbox.js';
 import { applyManagerNameDraft } from './signatures.js';
 
 /** Queues the submit, with the media that the server must have and the review that it follows. */
@@ -36,7 +36,7 @@ export async function submitInstall(account, { installId }) {
         signatureId: getSignature(tables, installId).id,
         reviewedAt: getBundle(tables, installId).install.reviewedAt,
       },
-      createdAt: getNextTimestamp(tables, account.clock),
+      createdAt: getEvidenceTime(tables, account.clock),
       isStarted: false,
     };
     return [
@@ -81,16 +81,21 @@ function createSubmitError(tables, install, error) {
   };
 }
 
-export function handleSubmitResponse(
-  { tables, item, record },
-  { error, status, reviewComment, revision },
-) {
+export function handleSubmitResponse(context, { error, status, reviewComment, revision }) {
+  const { tables, item, record } = context;
   const install = tables.installs[item.installId];
-  const row = error
-    ? { ...install, submitError: createSubmitError(tables, install, error) }
-    : mergeSummary(install, { ...install.summary, status, reviewComment, revision });
+  if (error) {
+    const row = { ...install, submitError: createSubmitError(tables, install, error) };
+    return {
+      changes: [putRow('installs', row), ...getRecordRemovals(tables, item.installId, [record])],
+    };
+  }
+  const isNewer = revision >= install.summary.revision;
+  const summary = { ...install.summary, ...(isNewer && { status, reviewComment, revision }) };
   return {
-    changes: [putRow('installs', row), ...getRecordRemovals(tables, item.installId, [record])],
-    notice: Boolean(error) && { type: 'submit_rejected' },
+    changes: [
+      putRow('installs', { ...install, summary }),
+      ...getSyncedChanges(context, { revision }),
+    ],
   };
 }

@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { RECORD_IDS } from '../storage/records.js';
 import { EMPTY_ARRAY, getBundle, getOwnerRows, INSTALL_OWNER_ID } from '../storage/tables.js';
-import { listApplicableRecords, locateMedia } from './localView.js';
+import { locateMedia } from './localView.js';
 
 const buildAttachments = weakMapMemoize((bundle, recordsById, uploads) => {
   const installId = bundle.install.id;
@@ -10,10 +10,10 @@ const buildAttachments = weakMapMemoize((bundle, recordsById, uploads) => {
     const { path, ...location } = locateMedia({ installId, mediaId: id, record, uploads });
     return { id, ownerId, bytes, takenAt, localUri: path, attempts: 0, ...location };
   };
-  const records = listApplicableRecords(bundle, recordsById);
+  const records = Object.values(recordsById);
   const recordIds = new Set(records.map(({ id }) => id));
   return [
-    ...(bundle.attachments ?? [])
+    ...bundle.attachments
       .filter(({ id }) => !recordIds.has(RECORD_IDS.media(id)))
       .map((attachment) => toAttachment(attachment.id, attachment)),
     ...records

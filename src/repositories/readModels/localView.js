@@ -3,11 +3,13 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { NOT_COMMISSIONED } from '@domain/commissioning.js';
 import { groupByDeviceId } from '@domain/evaluation.js';
 import { getMediaKey } from '@domain/media-key.js';
+import { mergeEdit } from '@domain/versions.js';
 import { isSignatureNamed } from '@domain/submit.js';
 
 import { isUnsent, RECORD_IDS } from '../storage/records.js';
 import {
   compareByCreatedAt,
+  compareBySequence,
   EMPTY_ARRAY,
   EMPTY_OBJECT,
   getBundle,
@@ -16,13 +18,14 @@ import {
 } from '../storage/tables.js';
 
 // The local view is the downloaded bundle merged with the local records. A pull replaces only the
-// bundle, so it cannot overwrite an edit. The view is memoized per device.
+// bundle, and removes the records that it includes, so it cannot undo an edit.
+// The view is memoized per device.
 
 /** @typedef {{ device: object, answers: object[], photos: object[], incidents: object[] }} DeviceView */
 
 const NO_SERVER_COPY = { device: null, answers: [], photos: [], incidents: [] };
 
-const indexBundle = weakMapMemoize(({ devices, answers, photos, incidents = [] }) => {
+const indexBundle = weakMapMemoize(({ devices, answers, photos, incidents }) => {
   const answersByDeviceId = groupByDeviceId(answers);
   const photosByDeviceId = groupByDeviceId(photos);
   const incidentsByDeviceId = groupByDeviceId(incidents);
@@ -39,27 +42,19 @@ const indexBundle = weakMapMemoize(({ devices, answers, photos, incidents = [] }
   );
 });
 
-/** An acknowledged record applies until a bundle of its revision has been pulled. */
-export function listApplicableRecords(bundle, recordsById) {
-  return Object.values(recordsById).filter(
-    (record) => isUnsent(record) || record.revision > bundle.install.revision,
-  );
-}
-
 const filterByKind = (records, kind) => records.filter((record) => record.kind === kind);
 
 /** Changing or releasing the serial resets the device, and voids any request made for the earlier serial. */
 function getCommissionFields(records) {
-  const serialChangedAt = records
-    .map((record) => record.serialChangedAt)
-    .filter(Boolean)
-    .sort()
-    .pop();
+  const serialChangeSequence = Math.max(
+    0,
+    ...records.map((record) => record.serialChangeSequence ?? 0),
+  );
   const [request] = filterByKind(records, 'commission');
-  if (request && (!serialChangedAt || request.createdAt > serialChangedAt)) {
+  if (request && request.sequence > serialChangeSequence) {
     return isUnsent(request) ? { ...NOT_COMMISSIONED, commissionState: 'queued' } : request.result;
   }
-  return serialChangedAt ? NOT_COMMISSIONED : null;
+  return serialChangeSequence ? NOT_COMMISSIONED : null;
 }
 
 function mergeDevice({ installId, deviceId, serverDevice, records }) {
@@ -67,7 +62,7 @@ function mergeDevice({ installId, deviceId, serverDevice, records }) {
   if (record?.kind === 'deletion' || (!serverDevice && !record)) return null;
   return {
     ...(serverDevice ?? { id: deviceId, installId, ...NOT_COMMISSIONED }),
-    ...record?.payload,
+    ...(record && { conflicts: [], ...record.payload }),
     ...getCommissionFields(records),
   };
 }
@@ -131,8 +126,8 @@ function mergeIncidents(serverIncidents, records) {
 
 const buildSiteIncidents = weakMapMemoize((bundle, recordsById) =>
   mergeIncidents(
-    (bundle.incidents ?? []).filter(({ deviceId }) => deviceId === null),
-    listApplicableRecords(bundle, recordsById),
+    bundle.incidents.filter(({ deviceId }) => deviceId === null),
+    Object.values(recordsById),
   ),
 );
 
@@ -144,7 +139,7 @@ const joinIncidents = weakMapMemoize((siteIncidents, deviceViews) => [
 const buildDeviceView = weakMapMemoize((bundle, deviceId, recordsById, uploads) => {
   const installId = bundle.install.id;
   const serverCopy = indexBundle(bundle).get(deviceId) ?? NO_SERVER_COPY;
-  const records = listApplicableRecords(bundle, recordsById);
+  const records = Object.values(recordsById);
   const device = mergeDevice({ installId, deviceId, serverDevice: serverCopy.device, records });
   if (!device) return null;
   return {
@@ -166,25 +161,26 @@ const buildDeviceViews = weakMapMemoize((bundle, records, uploads) => {
     .sort((first, second) => compareByCreatedAt(first.device, second.device));
 });
 
-/** Returns the newest signature, or null if that one is deleted. */
+/** Merges as the server will. The result has the concurrent signatures that lost in `conflicts`. */
 const buildSignature = weakMapMemoize((bundle, recordsById, uploads) => {
-  const installId = bundle.install.id;
-  const records = listApplicableRecords(bundle, recordsById).filter(
-    ({ payload }) => payload.mediaId && !payload.ownerId,
+  const { id: installId, technicianId } = bundle.install;
+  const serverSignatures = [bundle.signature, ...bundle.conflictingSignatures].filter(
+    (signature) => signature && !recordsById[RECORD_IDS.media(signature.id)],
   );
-  const candidates = new Map([
-    ...(bundle.signature ? [[bundle.signature.id, { fields: bundle.signature }]] : []),
-    ...records.map((record) => [record.payload.mediaId, { fields: record.payload, record }]),
-  ]);
-  if (candidates.size === 0) return null;
+  const [current, ...conflicts] = filterByKind(Object.values(recordsById), 'signature')
+    .sort(compareBySequence)
+    .map(({ payload }) => ({ id: payload.mediaId, authorId: technicianId, ...payload }))
+    .reduce(
+      (signatures, signature) => mergeEdit(signatures, signature, technicianId),
+      serverSignatures,
+    );
+  if (!current) return null;
 
-  const [id, { fields, record }] = [...candidates].reduce((newest, candidate) =>
-    candidate[1].fields.updatedAt > newest[1].fields.updatedAt ? candidate : newest,
-  );
-  if (record?.kind === 'deletion') return null;
-  const { managerName, signedAt, updatedAt, readBack } = fields;
+  const { id, managerName, signedAt, updatedAt, version, readBack } = current;
+  const record = recordsById[RECORD_IDS.media(id)];
   const { path, ...location } = locateMedia({ installId, mediaId: id, record, uploads });
-  return { id, installId, managerName, signedAt, updatedAt, readBack, imageUri: path, ...location };
+  const fields = { managerName, signedAt, updatedAt, version, readBack, conflicts };
+  return { id, installId, ...fields, imageUri: path, ...location };
 });
 
 /** @returns {DeviceView | null} null for an unknown or deleted device */

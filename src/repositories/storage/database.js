@@ -1,9 +1,7 @@
 import { wrapStorageErrors, createCodedError } from '../errors.js';
+import { FORMAT_VERSION } from './migration.js';
 import { writeWithRollback } from './rollback.js';
 import { GROUPED_TABLES, putRow, putValue } from './tables.js';
-
-/** Incrementing this needs a migration: every release must open the data of every earlier one. */
-const FORMAT_VERSION = 1;
 
 /** Returns null unless `text` is a JSON object. */
 export function parseStoredObject(text) {
@@ -86,9 +84,12 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
 
   async function checkFormatVersion(changes) {
     const version = changes.find(({ row }) => row.id === 'formatVersion')?.row.value;
-    if (version === undefined) return writePuts([putValue('formatVersion', FORMAT_VERSION)]);
+    if (version > FORMAT_VERSION) {
+      throw new Error(`formatVersion must be at most ${FORMAT_VERSION}, received ${version}`);
+    }
+    // A full disk must not keep the data from opening. The next launch writes the version.
     if (version !== FORMAT_VERSION) {
-      throw new Error(`formatVersion must be ${FORMAT_VERSION}, received ${version}`);
+      await writePuts([putValue('formatVersion', FORMAT_VERSION)]).catch(() => {});
     }
   }
 

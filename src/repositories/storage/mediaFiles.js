@@ -2,9 +2,16 @@ import { isInstallReturned } from '@domain/install-status.js';
 
 import { wrapStorageErrors } from '../errors.js';
 import { findRecord, isUnsent, RECORD_IDS } from './records.js';
-import { getOwnerId, getOwnerRows, getValue, listAllRows, removeRow } from './tables.js';
+import {
+  getOwnerId,
+  getOwnerRows,
+  getValue,
+  listAllRows,
+  listInstallRows,
+  removeRow,
+} from './tables.js';
 
-const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+export const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 /**
  * Removes the files of rows that are gone. A failure is harmless, because the next launch removes
@@ -18,6 +25,28 @@ export async function removeUnusedFiles({ files }, paths) {
 /** Returns the path of a record's or an upload row's file, if it has one. */
 export function getFilePath(row) {
   return row.path ?? row.payload?.path;
+}
+
+/** Commits `changes`, and then removes the files that only the removed rows referred to. */
+export async function commitAndRemoveFiles(account, commit, changes) {
+  await commit(changes);
+  const { records, uploads } = account.database.getTables();
+  const removedRows = changes.filter(({ table, isRemoval }) => isRemoval && table !== 'outbox');
+  const usedPaths = new Set(
+    [...new Set(removedRows.map(({ row }) => row.installId))]
+      .flatMap((id) => [
+        ...listInstallRows(records, id).filter(isUnsent),
+        ...listInstallRows(uploads, id),
+      ])
+      .map(getFilePath),
+  );
+  const paths = removedRows.map(({ table, row }) =>
+    table === 'documents' ? row.id : getFilePath(row),
+  );
+  await removeUnusedFiles(
+    account,
+    paths.filter((path) => !usedPaths.has(path)),
+  );
 }
 
 /** Returns the removal of a photo's or a signature's upload row, if it has one. */
@@ -60,7 +89,7 @@ export function removeOrphanedFiles(account) {
   });
 }
 
-/** A signature that was named after its upload needs its file for a second upload. */
+/** An image needs its file for a second upload: a resend, or a signature that got its name. */
 function isAwaitingUpload(tables, upload) {
   const record = findRecord(tables, upload, RECORD_IDS.media(upload.id));
   return record !== undefined && isUnsent(record);
@@ -68,13 +97,15 @@ function isAwaitingUpload(tables, upload) {
 
 /**
  * Removes local copies 7 days after their upload or download, except those of a returned install,
- * which the technician must visit again. A file that has not uploaded has no such row.
+ * which the technician must visit again. A file that has not uploaded has no such row. Call after
+ * a pull, which queues any file that the server has lost.
  */
 export function removeExpiredUploads(account) {
   return account.database.runExclusive(async (tables, commit) => {
     const expiredUploads = listAllRows(tables.uploads)
       .filter(({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS)
       .filter(({ installId }) => !isInstallReturned(tables.installs[installId]?.summary.status))
+      .filter(({ installId }) => tables.installs[installId]?.unlisting?.reason !== 'missing')
       .filter((upload) => !isAwaitingUpload(tables, upload));
     await commit(expiredUploads.map((upload) => removeRow('uploads', upload)));
     await removeUnusedFiles(account, expiredUploads.map(getFilePath));

@@ -1,3 +1,5 @@
+import { getVersion, mergeVersions } from '@domain/versions.js';
+
 import {
   getOutboxItems,
   getOwnerId,
@@ -19,10 +21,11 @@ import {
  * @property {Kind} kind
  * @property {object} payload
  * @property {string} itemId the outbox item that carries this edit
+ * @property {number} sequence orders this phone's edits
  * @property {string} createdAt
  * @property {number | null} revision the install's revision at acknowledgement; null while unsent
  * @property {boolean} [isNew] the server has not yet acknowledged the device's creation
- * @property {string | null} [serialChangedAt] when this answer last changed the device's serial
+ * @property {number} [serialChangeSequence] the last edit of this answer that changed the device's serial
  * @property {object} [result] the device's commissioning fields, as the server returned them
  * @property {boolean} [isStarted] the submit's first attempt has started
  *
@@ -33,6 +36,7 @@ import {
  * @property {string | null} deviceId
  * @property {Kind} kind
  * @property {object} payload never changes
+ * @property {number} sequence
  * @property {string} createdAt
  * @property {number} attempts
  * @property {{ code: string, message: string, details: object | null } | null} lastError
@@ -65,8 +69,10 @@ export function findDeviceRecord(tables, { installId, deviceId }) {
   return findRecord(tables, { installId, deviceId }, RECORD_IDS.device(deviceId));
 }
 
+/** Returns the submit that the server has not yet accepted. */
 export function findSubmitRecord(tables, installId) {
-  return findRecord(tables, { installId }, RECORD_IDS.submit());
+  const record = findRecord(tables, { installId }, RECORD_IDS.submit());
+  return record && isUnsent(record) ? record : undefined;
 }
 
 export function hasOutboxItem(tables, item) {
@@ -74,21 +80,24 @@ export function hasOutboxItem(tables, item) {
 }
 
 /** @returns {OutboxItem} */
-export function createOutboxItem({ id, installId, deviceId, kind, payload, itemId, createdAt }) {
+export function createOutboxItem(record) {
+  const { id, installId, deviceId, kind, payload, itemId, sequence, createdAt } = record;
   const state = { attempts: 0, lastError: null, isRefused: false };
-  return { id: itemId, refId: id, installId, deviceId, kind, payload, createdAt, ...state };
+  return {
+    id: itemId,
+    refId: id,
+    installId,
+    deviceId,
+    kind,
+    payload,
+    sequence,
+    createdAt,
+    ...state,
+  };
 }
 
-/**
- * Returns an instant later than every earlier edit and than `replacedAt`, so that a clock change
- * can neither reorder the outbox nor let an old value win.
- * @param {string} [replacedAt] the `updatedAt` of the value that the edit replaces
- */
-export function getNextTimestamp(tables, clock, replacedAt) {
-  const previousMs = [getValue(tables, 'lastTimestamp'), replacedAt]
-    .filter(Boolean)
-    .map((instant) => Date.parse(instant) + 1);
-  return new Date(Math.max(clock.now(), ...previousMs)).toISOString();
+export function getNextSequence(tables) {
+  return (getValue(tables, 'lastEdit')?.sequence ?? 0) + 1;
 }
 
 export function addMilliseconds(instant, milliseconds) {
@@ -108,14 +117,29 @@ function findReplacedItems({ inFlightItemIds }, tables, record) {
   return items.slice(-1).filter(({ id, refId }) => refId === record.id && !inFlightItemIds.has(id));
 }
 
+/** Returns a version that replaces `seenEdits` and this phone's own earlier edits. */
+function createVersion(seenEdits, writerId, sequence) {
+  const seenVersion = mergeVersions(seenEdits.map(getVersion));
+  return { ...seenVersion, [writerId]: Math.max(sequence, (seenVersion[writerId] ?? 0) + 1) };
+}
+
 /**
  * Returns the changes that save edits: each one's record and its outbox item.
- * @param {Omit<LocalRecord, 'itemId' | 'revision'>[]} edits oldest first
+ * @param {(Omit<LocalRecord, 'itemId' | 'revision' | 'sequence'> & { seenEdits?: object[] })[]} edits
+ *   oldest first; one with `seenEdits` gets a `version` in its payload
  */
 export function getEditChanges(account, tables, edits) {
-  const records = edits.map((edit) => ({ ...edit, itemId: account.createId(), revision: null }));
+  const writerId = getValue(tables, 'lastEdit')?.writerId ?? account.createId().slice(-12);
+  const records = edits.map(({ seenEdits, ...edit }, index) => {
+    const sequence = getNextSequence(tables) + index;
+    const payload = seenEdits
+      ? { ...edit.payload, version: createVersion(seenEdits, writerId, sequence) }
+      : edit.payload;
+    return { ...edit, payload, sequence, itemId: account.createId(), revision: null };
+  });
+  const { sequence, createdAt } = records[records.length - 1];
   return [
-    putValue('lastTimestamp', records[records.length - 1].createdAt),
+    putValue('lastEdit', { writerId, sequence, createdAt }),
     ...records.flatMap((record) => [
       ...findReplacedItems(account, tables, record).map((item) => removeRow('outbox', item)),
       putRow('records', record),

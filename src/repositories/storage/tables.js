@@ -14,7 +14,10 @@
  * @typedef {object} InstallRow
  * @property {string} id
  * @property {import('@services/api/schema').components['schemas']['Install']} summary
- * @property {boolean} isListed false once the server lists the install no more
+ * @property {boolean} isListed false once the server no longer lists the install
+ * @property {{ reason: 'reassigned' | 'missing' | 'expired', atMs: number } | null} unlisting
+ * @property {{ itemCount: number, missingImageCount: number } | null} resend what the server had
+ *   lost, until the technician has read the notice
  * @property {string | null} bundlePath
  * @property {string | null} lastSyncedAt
  * @property {string} managerNameDraft
@@ -115,4 +118,9 @@ export function getGuide(tables) {
 export function compareByCreatedAt(first, second) {
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
   return first.id < second.id ? -1 : 1;
+}
+
+/** Orders records or outbox items as their edits were made. */
+export function compareBySequence(first, second) {
+  return first.sequence - second.sequence;
 }

@@ -1,7 +1,7 @@
 import { readDocuments } from './documents.js';
 import { putDroppedItems } from './droppedItems.js';
-import { mergeSummary } from './installs.js';
-import { compareByCreatedAt, getRows, listInstallRows, putRow, putValue } from './tables.js';
+import { putSummary } from './installs.js';
+import { compareBySequence, getRows, listInstallRows, putRow, putValue } from './tables.js';
 
 // A stored row that cannot be parsed must not block the app. Launch rebuilds it from the other data
 // where it can, and moves its text to the `unreadableRows` table.
@@ -16,7 +16,7 @@ function recoverRecords(changes) {
   );
   const items = getRows(changes, 'outbox')
     .filter(({ installId, refId }) => !storedKeys.has(getRecordKey(installId, refId)))
-    .sort(compareByCreatedAt);
+    .sort(compareBySequence);
 
   return items.map(({ id, refId, attempts, lastError, isRefused, ...fields }) =>
     putRow('records', {
@@ -47,7 +47,7 @@ async function recoverDocumentPointers(account, changes) {
   return documents
     .map(({ row: { id: path, content } }) =>
       content.install
-        ? putRow('installs', { ...mergeSummary(undefined, content.install), bundlePath: path })
+        ? putSummary({ bundlePath: path }, content.install)
         : putValue('guidePath', path),
     )
     .filter(({ table, row }) => lostKeys.includes(`${table}/${row.id}`));

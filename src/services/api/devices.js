@@ -15,11 +15,11 @@ export function createDevicesApi({ client }) {
 
   return {
     /** @returns {Promise<DeviceResult>} */
-    saveDevice: ({ itemId, installId, deviceId, equipmentType, label, createdAt, updatedAt }) =>
+    saveDevice: ({ itemId, installId, deviceId, origin: _origin, ...body }) =>
       sendWrite(itemId, {
         method: 'PUT',
         path: `/installs/${installId}/devices/${deviceId}`,
-        body: { equipmentType, label, createdAt, updatedAt },
+        body,
       }),
 
     deleteDevice: ({ itemId, installId, deviceId }) =>

@@ -8,14 +8,19 @@ export function createMediaApi({ baseUrl, client, transport, tokenStore }) {
   const getMediaPath = (installId, mediaId) => `/media/${getMediaKey(installId, mediaId)}`;
 
   const uploadMedia = (
-    { itemId, installId, mediaId, path, onProgress, signal },
+    { itemId, installId, mediaId, path, authorId, onProgress, signal },
     mimeType,
     fields,
   ) =>
     client.upload({
       path: '/media',
       file: { path, mimeType },
-      fields: { installId, mediaId, ...fields },
+      fields: {
+        installId,
+        mediaId,
+        ...fields,
+        ...(authorId !== undefined && { authorId: authorId ?? '' }),
+      },
       headers: getIdempotencyHeader(itemId),
       expectedField: 'revision',
       onProgress,
@@ -31,13 +36,14 @@ export function createMediaApi({ baseUrl, client, transport, tokenStore }) {
       }),
 
     /** @returns {Promise<UploadResult>} */
-    uploadSignature: ({ managerName, signedAt, updatedAt, readBack, ...upload }) =>
+    uploadSignature: ({ managerName, signedAt, updatedAt, version, readBack, ...upload }) =>
       uploadMedia(upload, 'image/png', {
         kind: 'signature',
         managerName,
         signedAt,
         updatedAt,
         readBack: JSON.stringify(readBack),
+        ...(version && { version: JSON.stringify(version) }),
       }),
 
     /** Without the file's `bytes`, a health check rules out a captive portal's page. */

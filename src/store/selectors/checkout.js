@@ -11,7 +11,7 @@ import {
 } from '@repositories/readModels/localView.js';
 import { findDeviceRecord } from '@repositories/storage/records.js';
 import {
-  compareByCreatedAt,
+  compareBySequence,
   EMPTY_ARRAY,
   getOutboxItems,
   listAllOutboxItems,
@@ -101,7 +101,7 @@ export const selectOutboxItems = createSelector(
   (tables, sendProgress, installId) => {
     const items = installId
       ? getOutboxItems(tables, installId)
-      : listAllOutboxItems(tables).sort(compareByCreatedAt);
+      : listAllOutboxItems(tables).sort(compareBySequence);
     return items.map((item) =>
       toOutboxItemView(
         item,

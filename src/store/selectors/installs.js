@@ -24,6 +24,8 @@ import { selectInstallDownload } from './app.js';
  * @property {{ state: 'idle' | 'downloading' | 'failed', progress: number, error: object | null }} download
  * @property {number} unsentCount
  * @property {boolean} isReassigned
+ * @property {boolean} isMissing the server no longer has it, so this phone's copy is the only one
+ * @property {{ itemCount: number, missingImageCount: number } | null} resend
  * @property {boolean} isOpen the technician may edit something
  * @property {{ state: 'none' | 'queued' | 'sending', canCancel: boolean, error: object | null }} submit
  */
@@ -63,7 +65,9 @@ const selectListedInstall = createSelector(
     offlineReady,
     lastSyncedAt: install.lastSyncedAt,
     download,
-    isReassigned: !install.isListed,
+    isReassigned: !install.isListed && (install.unlisting?.reason ?? 'reassigned') === 'reassigned',
+    isMissing: install.unlisting?.reason === 'missing',
+    resend: install.resend,
     isOpen,
     submit: {
       state: submitState,

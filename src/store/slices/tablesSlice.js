@@ -1,7 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
 import {
-  compareByCreatedAt,
+  compareBySequence,
   EMPTY_TABLES,
   getOutboxItems,
   getOwnerId,
@@ -29,14 +29,14 @@ function applyRowChange(tables, change) {
  * wait before it. `items` is a plain array: searching an Immer draft would proxy every item.
  */
 function applyOutboxChanges(items, changes) {
-  const changedItems = changes.map(({ row }) => row).sort(compareByCreatedAt);
-  const startIndex = items.findLastIndex((item) => item.createdAt < changedItems[0].createdAt) + 1;
+  const changedItems = changes.map(({ row }) => row).sort(compareBySequence);
+  const startIndex = items.findLastIndex((item) => item.sequence < changedItems[0].sequence) + 1;
 
   const itemsById = new Map(items.slice(startIndex).map((item) => [item.id, item]));
   for (const item of changedItems) itemsById.set(item.id, item);
   for (const { row, isRemoval } of changes) if (isRemoval) itemsById.delete(row.id);
 
-  const laterItems = [...itemsById.values()].sort(compareByCreatedAt);
+  const laterItems = [...itemsById.values()].sort(compareBySequence);
   return Object.freeze(items.slice(0, startIndex).concat(laterItems));
 }
 

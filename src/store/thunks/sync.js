@@ -1,4 +1,5 @@
 import * as outbox from '@repositories/edits/outbox.js';
+import * as unlistedInstalls from '@repositories/pulls/unlistedInstalls.js';
 import * as droppedItems from '@repositories/storage/droppedItems.js';
 import * as installs from '@repositories/storage/installs.js';
 
@@ -54,6 +55,16 @@ export const requestInstallDownload = createAccountThunk(({ account }, request) 
 /** Takes `{ installId }`. A failure rejects, and also shows in the install's `download`. */
 export const downloadInstall = createAccountThunk(({ sync }, { installId }) =>
   sync.downloadInstall(installId),
+);
+
+/** Takes `{ installId }`, of an install that is reassigned or missing. */
+export const removeUnlistedInstall = createAccountThunk(({ account }, input) =>
+  unlistedInstalls.removeUnlistedInstall(account, input),
+);
+
+/** Takes `{ installId }`. */
+export const dismissResendNotice = createAccountThunk(({ account }, input) =>
+  installs.dismissResendNotice(account, input),
 );
 
 export const downloadGuide = createAccountThunk(({ sync }) => sync.downloadGuide());

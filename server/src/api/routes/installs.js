@@ -19,6 +19,7 @@ export function createInstallsRouter(context) {
         request.query.includeCancelled,
       ),
       guideVersion: await findLatestGuideVersion(pool),
+      serverTime: new Date().toISOString(),
     });
   });
 
@@ -35,8 +36,16 @@ export function createInstallsRouter(context) {
 
   router.get('/installs/:id/status', async (request, response) => {
     const requestContext = getRequestContext(request, request.params.id);
-    const { id, status, reviewComment, revision } = await getAssignedInstall(pool, requestContext);
-    response.json({ id, status, reviewComment, revision });
+    const install = await getAssignedInstall(pool, requestContext);
+    const { id, status, reviewComment, revision, revisionToken, cancelledAt } = install;
+    response.json({
+      id,
+      status,
+      reviewComment,
+      revision,
+      revisionToken,
+      isCancelled: cancelledAt !== null,
+    });
   });
 
   router.post('/installs/:id/submit', async (request, response) => {

@@ -4,22 +4,26 @@ import { ANSWER_JSON } from '../installs/bundle.js';
 export async function upsertAnswers(client, installId, items) {
   await client.query({
     name: 'upsert-answers',
-    text: `INSERT INTO answers (install_id, device_id, step_id, value, updated_at, item_id)
+    text: `INSERT INTO answers (install_id, device_id, step_id, value, updated_at, version,
+             author_id, conflicts)
            SELECT $1, item.* FROM json_to_recordset($2) AS item (
-             "deviceId" uuid, "stepId" text, value json, "updatedAt" timestamptz, "itemId" uuid)
+             "deviceId" uuid, "stepId" text, value json, "updatedAt" timestamptz, version json,
+             "authorId" uuid, conflicts json)
            ON CONFLICT (install_id, device_id, step_id) DO UPDATE
-             SET value = excluded.value, updated_at = excluded.updated_at, item_id = excluded.item_id`,
+             SET value = excluded.value, updated_at = excluded.updated_at,
+               version = excluded.version, author_id = excluded.author_id,
+               conflicts = excluded.conflicts`,
     values: [installId, JSON.stringify(items)],
   });
 }
 
-/** Lists the devices' answers, each as the API's Answer plus the `itemId` that wrote it. */
+/** Lists the devices' answers, each as the API's Answer. */
 export async function listStoredAnswers(client, installId, deviceIds) {
   const { rows } = await client.query({
     name: 'list-stored-answers',
-    text: `SELECT a.item_id AS "itemId", ${ANSWER_JSON} AS answer
+    text: `SELECT ${ANSWER_JSON} AS answer
            FROM answers a WHERE a.install_id = $1 AND a.device_id = ANY ($2)`,
     values: [installId, deviceIds],
   });
-  return rows.map(({ itemId, answer }) => ({ ...answer, itemId }));
+  return rows.map(({ answer }) => answer);
 }

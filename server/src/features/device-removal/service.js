@@ -24,7 +24,7 @@ import { closeFlags } from '../reviews/queries.js';
 export async function deleteDevice(context, requestContext, deviceId) {
   const { revision, fileNames } = await withInstallWrite(context, requestContext, async (write) => {
     const { client, install } = write;
-    await insertTombstone(client, install.id, deviceId);
+    await insertTombstone(client, install.id, deviceId, { isDevice: true });
     const device = await findDevice(client, install.id, deviceId);
     if (!device) {
       return { fileNames: [] };

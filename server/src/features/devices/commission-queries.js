@@ -3,8 +3,9 @@ export async function resetCommissioning(client, installId, deviceIds) {
   await client.query(
     `UPDATE devices
      SET serial = NULL, platform_device_id = NULL, commission_state = 'not_started',
-       commission_error = NULL, commission_error_code = NULL, commission_attempted_at = NULL
-     WHERE install_id = $1 AND id = ANY ($2)`,
+       commission_error = NULL, commission_error_code = NULL, commission_attempted_at = NULL,
+       commission_reset_at = now()
+     WHERE install_id = $1 AND id = ANY ($2) AND commission_state <> 'not_started'`,
     [installId, deviceIds],
   );
 }

@@ -1,30 +1,30 @@
 import { DEVICE_JSON } from '../installs/bundle.js';
 
 /** Returns the API's Device, or null if it is unknown, deleted or removed by the office. */
-export async function findDevice(client, installId, deviceId) {
+export async function findDevice(client, installId, deviceId, { includeRemoved = false } = {}) {
   const { rows } = await client.query(
     `SELECT ${DEVICE_JSON} AS device
-     FROM devices d WHERE d.install_id = $1 AND d.id = $2 AND d.removed_at IS NULL`,
-    [installId, deviceId],
+     FROM devices d WHERE d.install_id = $1 AND d.id = $2 AND (d.removed_at IS NULL OR $3)`,
+    [installId, deviceId, includeRemoved],
   );
   return rows[0]?.device ?? null;
 }
 
 /**
  * Returns what a write needs to know about each device, by id. `isRemoved` covers both a removal by
- * the office and a deletion. An id that the server has never seen has no entry.
- * @returns {Promise<Map<string, { id: string, isRemoved: boolean, equipmentType: string | null,
- *   serial: string | null, commissionState: string | null }>>}
+ * the office and a deletion, and `isDeleted` only the latter. An id that the server has never seen has no entry.
+ * @returns {Promise<Map<string, { id: string, isRemoved: boolean, isDeleted: boolean,
+ *   equipmentType: string | null, serial: string | null, commissionState: string | null }>>}
  */
 export async function getDeviceStates(client, installId, deviceIds) {
   const { rows } = await client.query({
     name: 'get-device-states',
-    text: `SELECT record_id AS id, true AS "isRemoved", NULL AS "equipmentType", NULL AS serial,
-             NULL AS "commissionState"
-           FROM tombstones WHERE install_id = $1 AND record_id = ANY ($2)
-           UNION ALL
-           SELECT id, removed_at IS NOT NULL, equipment_type::text, serial, commission_state
-           FROM devices WHERE install_id = $1 AND id = ANY ($2)`,
+    text: `SELECT coalesce(d.id, t.record_id) AS id, t.record_id IS NOT NULL AS "isDeleted",
+             t.record_id IS NOT NULL OR d.removed_at IS NOT NULL AS "isRemoved",
+             d.equipment_type AS "equipmentType", d.serial, d.commission_state AS "commissionState"
+           FROM (SELECT * FROM devices WHERE install_id = $1 AND id = ANY ($2)) d
+           FULL JOIN (SELECT record_id FROM tombstones WHERE install_id = $1 AND record_id = ANY ($2)) t
+             ON t.record_id = d.id`,
     values: [installId, deviceIds],
   });
   return new Map(rows.map((row) => [row.id, row]));
@@ -44,11 +44,22 @@ export async function countDevices(client, installId) {
 
 export async function upsertTechnicianDevice(client, installId, device) {
   await client.query(
-    `INSERT INTO devices (install_id, id, equipment_type, label, origin, created_at, updated_at)
-     VALUES ($1, $2, $3, $4, 'technician', $5, $6)
-     ON CONFLICT (install_id, id)
-       DO UPDATE SET label = excluded.label, updated_at = excluded.updated_at`,
-    [installId, device.id, device.equipmentType, device.label, device.createdAt, device.updatedAt],
+    `INSERT INTO devices (install_id, id, equipment_type, label, origin, created_at, updated_at,
+       version, author_id, conflicts)
+     VALUES ($1, $2, $3, $4, 'technician', $5, $6, $7, $8, $9)
+     ON CONFLICT (install_id, id) DO UPDATE
+       SET label = $4, updated_at = $6, version = $7, author_id = $8, conflicts = $9`,
+    [
+      installId,
+      device.id,
+      device.equipmentType,
+      device.label,
+      device.createdAt,
+      device.updatedAt,
+      device.version,
+      device.authorId,
+      JSON.stringify(device.conflicts),
+    ],
   );
 }
 

@@ -1,38 +1,40 @@
+import { clampToReceipt, listEdits } from '../../../domain/versions.js';
 import { findAddDevicesError, findRenameDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
+import { mergeSentEdit, toStoredFields } from '../installs/edits.js';
 import { withInstallWrite } from '../installs/write.js';
 import { countDevices, findDevice, findDeviceState, upsertTechnicianDevice } from './queries.js';
 
-async function addDevice({ client, install, markEdited }, device) {
+async function applyDevice(write, device) {
+  const { client, install } = write;
   const state = await findDeviceState(client, install.id, device.id);
-  if (state?.isRemoved) {
-    return;
-  }
-  assertNoError(findAddDevicesError(install, (await countDevices(client, install.id)) + 1));
-  await upsertTechnicianDevice(client, install.id, device);
-  await markEdited();
-}
-
-async function renameDevice({ client, install, markEdited }, storedDevice, device) {
-  if (device.equipmentType !== storedDevice.equipmentType) {
+  if (state?.isDeleted) return;
+  if (state && state.equipmentType !== device.equipmentType) {
     throw new AppError('id_conflict', { field: 'deviceId' });
   }
-  if (Date.parse(device.updatedAt) <= Date.parse(storedDevice.updatedAt)) {
-    return;
+
+  const stored = await findDevice(client, install.id, device.id, { includeRemoved: true });
+  const storedEdits = listEdits(stored);
+  const edits = mergeSentEdit(write, storedEdits, device, 'label');
+  if (edits === storedEdits) return;
+  if (!state) {
+    assertNoError(findAddDevicesError(install, (await countDevices(client, install.id)) + 1));
+  } else if (!state.isRemoved) {
+    assertNoError(findRenameDeviceError(install));
   }
-  assertNoError(findRenameDeviceError(install));
-  await upsertTechnicianDevice(client, install.id, device);
-  await markEdited();
+
+  const createdAt = clampToReceipt(device.createdAt, write.receivedAt);
+  const fields = { ...device, createdAt, ...toStoredFields(edits, 'label') };
+  await upsertTechnicianDevice(client, install.id, fields);
+  await write.markEdited();
 }
 
-/** Adds the device, or renames it if its label is newer than the stored one. */
+/** Adds or renames a device. A former assignee's response has no device. */
 export function saveDevice(context, requestContext, device) {
-  return withInstallWrite(context, requestContext, async (write) => {
-    const storedDevice = await findDevice(write.client, requestContext.installId, device.id);
-    if (write.isReplay) {
-      return { device: storedDevice };
-    }
-    await (storedDevice ? renameDevice(write, storedDevice, device) : addDevice(write, device));
-    return { device: await findDevice(write.client, requestContext.installId, device.id) };
-  });
+  const applyWrite = async (write) => {
+    const { client, install, isAssignee } = write;
+    if (!write.isReplay) await applyDevice(write, device);
+    return { device: isAssignee ? await findDevice(client, install.id, device.id) : null };
+  };
+  return withInstallWrite(context, requestContext, applyWrite, { allowFormerAssignee: true });
 }

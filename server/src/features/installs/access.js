@@ -1,8 +1,11 @@
-import { isInstallReturned } from '../../../domain/install-status.js';
+import { isInstallOpen, isInstallReturned } from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { getTemplateSteps } from '../templates/service.js';
 import { listIncidents } from './incident-queries.js';
 import { findInstall, listOpenFlags } from './queries.js';
+
+/** How long the server accepts the work that a former assignee's phone had not yet sent. */
+const FORMER_ASSIGNEE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Throws unless the account is the assignee. Only a former assignee is told that the install exists. */
 export function assertAssignee(install, accountId) {
@@ -11,6 +14,13 @@ export function assertAssignee(install, accountId) {
   }
   const isFormerAssignee = install?.formerTechnicianIds.includes(accountId);
   throw new AppError(isFormerAssignee ? 'install_reassigned' : 'install_not_found');
+}
+
+/** Like `assertAssignee`, but also passes a recent former assignee of an open install. */
+export function assertContributor(install, accountId) {
+  const endedAtMs = Date.parse(install?.assignmentEnds[accountId]);
+  const isInGracePeriod = Date.now() - endedAtMs < FORMER_ASSIGNEE_GRACE_MS;
+  if (!isInGracePeriod || !isInstallOpen(install.status)) assertAssignee(install, accountId);
 }
 
 export async function getAssignedInstall(client, { accountId, installId }) {

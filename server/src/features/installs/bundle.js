@@ -27,11 +27,14 @@ export const DEVICE_JSON = `json_build_object(
   'commissionState', d.commission_state, 'commissionError', d.commission_error,
   'commissionErrorCode', d.commission_error_code,
   'commissionAttemptedAt', format_instant(d.commission_attempted_at),
+  'commissionResetAt', format_instant(d.commission_reset_at),
+  'version', d.version, 'authorId', d.author_id, 'conflicts', d.conflicts,
   'platformDeviceId', d.platform_device_id)`;
 
 /** SQL for the API's Answer, given `answers a`. */
 export const ANSWER_JSON = `json_build_object('deviceId', a.device_id, 'stepId', a.step_id,
-  'value', a.value, 'updatedAt', format_instant(a.updated_at))`;
+  'value', a.value, 'updatedAt', format_instant(a.updated_at), 'version', a.version,
+  'authorId', a.author_id, 'conflicts', a.conflicts)`;
 
 // One statement reads one snapshot, so the content always matches the revision.
 const BUNDLE_QUERY = `
@@ -40,29 +43,34 @@ const BUNDLE_QUERY = `
     ${INSTALL_JSON} AS install,
     (SELECT steps FROM template_versions WHERE version = i.template_version) AS steps,
     (SELECT coalesce(json_agg(${DEVICE_JSON} ORDER BY d.created_at, d.id), '[]')
-     FROM current_devices d) AS devices,
+     FROM devices d WHERE d.install_id = $1) AS devices,
+    ARRAY(SELECT id FROM current_devices) AS "currentDeviceIds",
     (SELECT coalesce(json_agg(${ANSWER_JSON} ORDER BY a.device_id, a.step_id), '[]')
-     FROM answers a
-     WHERE a.install_id = $1 AND a.device_id IN (SELECT id FROM current_devices)) AS answers,
+     FROM answers a WHERE a.install_id = $1) AS answers,
     (SELECT coalesce(json_agg(json_build_object('id', m.id, 'deviceId', m.device_id,
        'stepId', m.step_id, 'bytes', m.bytes, 'isDamaged', m.is_damaged,
-       'takenAt', format_instant(m.captured_at))
+       'takenAt', format_instant(m.captured_at), 'authorId', m.author_id)
        ORDER BY m.captured_at, m.id), '[]')
-     FROM media m
-     WHERE m.install_id = $1 AND m.device_id IN (SELECT id FROM current_devices)) AS photos,
+     FROM media m WHERE m.install_id = $1 AND m.kind = 'photo') AS photos,
+    (SELECT coalesce(json_agg(json_build_object('id', m.id, 'installId', m.install_id,
+       'managerName', m.manager_name, 'signedAt', format_instant(m.captured_at),
+       'updatedAt', format_instant(coalesce(m.updated_at, m.captured_at)), 'readBack', m.read_back,
+       'isDamaged', m.is_damaged, 'version', m.version, 'authorId', m.author_id)
+       ORDER BY m.is_conflict, m.updated_at DESC), '[]')
+     FROM media m WHERE m.install_id = $1 AND m.kind = 'signature') AS signatures,
     ${INCIDENT_LIST_JSON} AS incidents,
     (SELECT coalesce(json_agg(json_build_object('id', m.id, 'ownerId', m.owner_id,
-       'bytes', m.bytes, 'isDamaged', m.is_damaged, 'takenAt', format_instant(m.captured_at))
-       ORDER BY m.created_at, m.id), '[]')
+       'bytes', m.bytes, 'isDamaged', m.is_damaged, 'takenAt', format_instant(m.captured_at),
+       'authorId', m.author_id) ORDER BY m.created_at, m.id), '[]')
      FROM media m WHERE m.install_id = $1 AND m.kind = 'attachment') AS attachments,
-    (SELECT json_build_object('id', m.id, 'installId', m.install_id,
-       'managerName', m.manager_name, 'signedAt', format_instant(m.captured_at),
-       'updatedAt', format_instant(i.signature_updated_at), 'readBack', m.read_back,
-       'isDamaged', m.is_damaged)
-     FROM media m WHERE m.install_id = $1 AND m.kind = 'signature') AS signature,
+    ARRAY(SELECT record_id FROM tombstones WHERE install_id = $1 AND is_device) AS "deletedDeviceIds",
+    ARRAY(SELECT record_id FROM tombstones WHERE install_id = $1 AND NOT is_device) AS "deletedMediaIds",
+    (SELECT coalesce(json_agg(json_build_object('id', id, 'displayName', display_name)), '[]')
+     FROM accounts WHERE id = ANY (i.former_technician_ids || i.technician_id)) AS authors,
     (SELECT coalesce(json_agg(json_build_object('id', f.id, 'deviceId', f.device_id,
        'stepId', f.step_id, 'comment', f.comment, 'kind', f.kind,
-       'createdAt', format_instant(f.created_at)) ORDER BY f.created_at, f.id), '[]')
+       'createdAt', format_instant(f.created_at), 'flaggedState', f.flagged_state)
+       ORDER BY f.created_at, f.id), '[]')
      FROM flags f
      WHERE f.install_id = $1 AND f.closed_at IS NULL
        AND f.device_id IN (SELECT id FROM current_devices)) AS flags,
@@ -75,7 +83,7 @@ const BUNDLE_QUERY = `
   FROM installs i
   WHERE i.id = $1`;
 
-/** Returns the API's Bundle, without the devices that the office removed, or null. */
+/** Returns the API's Bundle, or null. The devices that the office removed are apart, in `removed`. */
 export async function getBundle(client, installId) {
   const { rows } = await client.query({
     name: 'get-bundle',
@@ -85,15 +93,26 @@ export async function getBundle(client, installId) {
   if (rows.length === 0) {
     return null;
   }
-  const [bundle] = rows;
+  const [{ currentDeviceIds, signatures, ...bundle }] = rows;
   const addRemoteKey = (media) => ({
     ...media,
     remoteKey: getMediaKey(bundle.install.id, media.id),
   });
+  const currentIds = new Set(currentDeviceIds);
+  const selectContent = (isCurrent) => ({
+    devices: bundle.devices.filter(({ id }) => currentIds.has(id) === isCurrent),
+    answers: bundle.answers.filter(({ deviceId }) => currentIds.has(deviceId) === isCurrent),
+    photos: bundle.photos
+      .filter(({ deviceId }) => currentIds.has(deviceId) === isCurrent)
+      .map(addRemoteKey),
+  });
+  const [signature = null, ...conflictingSignatures] = signatures.map(addRemoteKey);
   return {
     ...bundle,
-    photos: bundle.photos.map(addRemoteKey),
+    ...selectContent(true),
+    removed: selectContent(false),
     attachments: bundle.attachments.map(addRemoteKey),
-    signature: bundle.signature && addRemoteKey(bundle.signature),
+    signature,
+    conflictingSignatures,
   };
 }

@@ -7,14 +7,15 @@ const INSTALL_COLUMNS = `id, site_id AS "siteId", technician_id AS "technicianId
   former_technician_ids AS "formerTechnicianIds", scheduled_date AS "scheduledDate", status,
   template_version AS "templateVersion", revision, review_comment AS "reviewComment",
   submitted_at AS "submittedAt", cancelled_at AS "cancelledAt",
-  signature_updated_at AS "signatureUpdatedAt"`;
+  signature_version AS "signatureVersion", assignment_ends AS "assignmentEnds",
+  revision_token AS "revisionToken"`;
 
 /** SQL for the API's Install, given `installs i`. */
 export const INSTALL_JSON = `json_build_object(
   'id', i.id, 'siteId', i.site_id, 'technicianId', i.technician_id,
   'scheduledDate', i.scheduled_date, 'status', i.status, 'templateVersion', i.template_version,
   'reviewComment', i.review_comment, 'reviewedAt', format_instant(i.reviewed_at),
-  'revision', i.revision,
+  'revision', i.revision, 'revisionToken', i.revision_token,
   'cancellation', CASE WHEN i.cancelled_at IS NOT NULL THEN
     json_build_object('reason', i.cancellation_reason, 'at', format_instant(i.cancelled_at)) END,
   'site', (
@@ -122,9 +123,9 @@ export async function markInstallReviewed(client, { installId, decision, comment
   );
 }
 
-export async function updateSignatureTime(client, installId, updatedAt) {
-  await client.query('UPDATE installs SET signature_updated_at = $2 WHERE id = $1', [
+export async function updateSignatureVersion(client, installId, version) {
+  await client.query('UPDATE installs SET signature_version = $2 WHERE id = $1', [
     installId,
-    updatedAt,
+    version,
   ]);
 }

@@ -22,7 +22,9 @@ export async function linkImportKeys(client, links) {
 export async function updateTechnician(client, installId, technicianId) {
   await client.query(
     `UPDATE installs SET technician_id = $2, last_contact_at = NULL,
-       former_technician_ids = array_remove(array_remove(former_technician_ids, $2) || technician_id, NULL)
+       former_technician_ids = array_remove(array_remove(former_technician_ids, $2) || technician_id, NULL),
+       assignment_ends = CASE WHEN technician_id IS NULL THEN assignment_ends
+         ELSE assignment_ends || jsonb_build_object(technician_id, format_instant(now())) END
      WHERE id = $1`,
     [installId, technicianId],
   );

@@ -16,10 +16,11 @@ export async function deleteIdempotencyKey(client, installId, itemId) {
   ]);
 }
 
-export async function insertTombstone(client, installId, recordId) {
+export async function insertTombstone(client, installId, recordId, { isDevice = false } = {}) {
   await client.query(
-    'INSERT INTO tombstones (install_id, record_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-    [installId, recordId],
+    `INSERT INTO tombstones (install_id, record_id, is_device) VALUES ($1, $2, $3)
+     ON CONFLICT (install_id, record_id) DO UPDATE SET is_device = tombstones.is_device OR $3`,
+    [installId, recordId, isDevice],
   );
 }
 

@@ -2,7 +2,7 @@ import { getNextStatus, isInstallStarted } from '../../../domain/install-status.
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { assertAssignee } from './access.js';
+import { assertAssignee, assertContributor } from './access.js';
 import { publishInstallStatus } from './notifications.js';
 import { incrementRevision, lockInstall, markInstallEdited } from './queries.js';
 import { insertIdempotencyKey } from './write-queries.js';
@@ -11,6 +11,9 @@ import { insertIdempotencyKey } from './write-queries.js';
  * @typedef {object} InstallWrite
  * @property {import('pg').PoolClient} client in the transaction that holds the install's lock
  * @property {object} install as it was before the write
+ * @property {string} accountId the author
+ * @property {boolean} isAssignee false for a former assignee, whose response must reveal nothing
+ * @property {string} receivedAt
  * @property {boolean} isReplay the key was applied before: write nothing, and return the current state
  * @property {() => Promise<void>} markEdited call when a technician's write changes the bundle
  * @property {() => Promise<void>} markChanged the same, for a write that does not start the install
@@ -41,19 +44,23 @@ async function beginInstallWrite(client, { installId, idempotencyKey, authorize 
  * @template T
  * @param {RequestContext} requestContext
  * @param {(write: InstallWrite) => Promise<T>} applyWrite
+ * @param {{ allowFormerAssignee?: boolean }} [options] for a write that only adds to the record
  * @returns {Promise<T & { revision: number }>}
  */
-export function withInstallWrite({ pool }, { accountId, installId, itemId }, applyWrite) {
+export function withInstallWrite({ pool }, { accountId, installId, itemId }, applyWrite, options) {
+  const assertAccess = options?.allowFormerAssignee ? assertContributor : assertAssignee;
   return withTransaction(pool, async (client) => {
     const { install, isReplay } = await beginInstallWrite(client, {
       installId,
       idempotencyKey: itemId,
-      authorize: (lockedInstall) => assertAssignee(lockedInstall, accountId),
+      authorize: (lockedInstall) => assertAccess(lockedInstall, accountId),
     });
 
     let { revision } = install;
     async function markEdited() {
-      revision = await markInstallEdited(client, installId, getNextStatus(install.status, 'edit'));
+      // Work on a removed device is stored in any status.
+      const status = getNextStatus(install.status, 'edit') ?? install.status;
+      revision = await markInstallEdited(client, installId, status);
       if (!isInstallStarted(install.status)) {
         await recordAuditEvent(client, { type: 'started', actorId: accountId, installId });
       }
@@ -63,7 +70,16 @@ export function withInstallWrite({ pool }, { accountId, installId, itemId }, app
       revision = await incrementRevision(client, installId);
     }
 
-    const result = await applyWrite({ client, install, isReplay, markEdited, markChanged });
+    const result = await applyWrite({
+      client,
+      install,
+      accountId,
+      isAssignee: install.technicianId === accountId,
+      receivedAt: new Date().toISOString(),
+      isReplay,
+      markEdited,
+      markChanged,
+    });
     return { revision, ...result };
   });
 }

@@ -18,7 +18,7 @@ export async function applyPhoto(context, write, photo) {
   }
 
   const device = await findDeviceState(client, installId, deviceId);
-  if (isDeleted || device?.isRemoved) {
+  if (isDeleted || device?.isDeleted) {
     // The tombstone tells a later submit that this photo is not a missing upload.
     await insertTombstone(client, installId, photo.id);
     return { outcome: 'deleted', unusedFileNames: [fileName] };

@@ -14,8 +14,8 @@ export async function insertMedia(client, media) {
   await client.query({
     name: 'insert-media',
     text: `INSERT INTO media (install_id, id, kind, file_name, content_type, bytes, captured_at,
-             device_id, step_id, manager_name, read_back, owner_id)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
+             device_id, step_id, manager_name, read_back, author_id, owner_id)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
     values: [
       media.installId,
       media.id,
@@ -28,6 +28,7 @@ export async function insertMedia(client, media) {
       media.stepId,
       media.managerName,
       media.readBack && JSON.stringify(media.readBack),
+      media.authorId,
       media.ownerId,
     ],
   });
@@ -57,17 +58,6 @@ export async function deleteDevicePhotos(client, installId, deviceId) {
     'DELETE FROM media WHERE install_id = $1 AND device_id = $2 RETURNING file_name AS "fileName"',
     [installId, deviceId],
   );
-  return rows.map(({ fileName }) => fileName);
-}
-
-/** Replaces the install's signature. Returns the file names that are no longer referenced. */
-export async function replaceSignature(client, signature) {
-  const { rows } = await client.query(
-    `DELETE FROM media WHERE install_id = $1 AND kind = 'signature'
-     RETURNING file_name AS "fileName"`,
-    [signature.installId],
-  );
-  await insertMedia(client, signature);
   return rows.map(({ fileName }) => fileName);
 }
 

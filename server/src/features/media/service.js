@@ -1,8 +1,10 @@
 import { getMediaKey } from '../../../domain/media-key.js';
+import { clampToReceipt } from '../../../domain/versions.js';
 import { findDeletePhotoError, findInstallWriteError } from '../../../domain/write-guards.js';
 import { assertNoError } from '../../infrastructure/errors.js';
 import { findDeviceState } from '../devices/queries.js';
 import { getAssignedInstall, getEditingState } from '../installs/access.js';
+import { getAuthorId } from '../installs/edits.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { withInstallWrite } from '../installs/write.js';
 import { applyAttachment, deleteAttachment } from './attachments.js';
@@ -11,7 +13,24 @@ import { checkImage } from './image-check.js';
 import { getIntactMediaFile, repairMediaFile } from './integrity.js';
 import { applyPhoto } from './photos.js';
 import { deleteMediaRow, findMedia } from './queries.js';
-import { applySignature } from './signatures.js';
+import { applySignature, promoteSignature } from './signatures.js';
+
+function applyUpload(context, write, fields, file) {
+  const isSignature = fields.kind === 'signature';
+  const capturedAt = clampToReceipt(
+    isSignature ? fields.signedAt : fields.takenAt,
+    write.receivedAt,
+  );
+  const media = { ...file, capturedAt, authorId: getAuthorId(write, fields) };
+  if (isSignature) {
+    const { managerName, readBack, updatedAt, version } = fields;
+    return applySignature(write, { ...media, managerName, readBack, updatedAt, version });
+  }
+  const { ownerId, deviceId, stepId } = fields;
+  return fields.kind === 'attachment'
+    ? applyAttachment(write, { ...media, ownerId })
+    : applyPhoto(context, write, { ...media, deviceId, stepId });
+}
 
 /**
  * Records an upload whose file is already on disk, so the install's lock is held only for SQL.
@@ -26,18 +45,8 @@ export async function saveMedia(context, requestContext, fields, { fileName, byt
   const { unusedFileNames, ...result } = await withInstallWrite(
     context,
     requestContext,
-    (write) => {
-      if (kind === 'attachment') {
-        const { ownerId, takenAt } = fields;
-        return applyAttachment(write, { ...media, ownerId, capturedAt: takenAt });
-      }
-      if (kind === 'photo') {
-        const { deviceId, stepId, takenAt } = fields;
-        return applyPhoto(context, write, { ...media, deviceId, stepId, capturedAt: takenAt });
-      }
-      const { managerName, readBack, signedAt: capturedAt, updatedAt } = fields;
-      return applySignature(write, { ...media, managerName, readBack, capturedAt, updatedAt });
-    },
+    (write) => applyUpload(context, write, fields, media),
+    { allowFormerAssignee: true },
   );
   const isRepeat = result.outcome === 'applied' && unusedFileNames.includes(fileName);
   if (isRepeat && (await repairMediaFile(context, media))) result.revision += 1;
@@ -60,6 +69,7 @@ async function deleteStoredMedia(context, write, media) {
     assertNoError(findInstallWriteError(install));
   }
   await deleteMediaRow(client, install.id, media.id);
+  if (media.kind === 'signature') await promoteSignature(client, install.id);
   await write.markEdited();
   return [media.fileName];
 }

@@ -1,39 +1,82 @@
-import { findInstallWriteError } from '../../../domain/write-guards.js';
+import { getVersion, includesVersion, mergeEdit, mergeVersions } from '../../../domain/versions.js';
+import { findInstallWriteError, findSignatureNameError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { updateSignatureTime } from '../installs/queries.js';
-import { hasTombstone } from '../installs/write-queries.js';
-import { findMedia, replaceSignature } from './queries.js';
+import { getEditFields } from '../installs/edits.js';
+import { updateSignatureVersion } from '../installs/queries.js';
+import { hasTombstone, insertTombstone } from '../installs/write-queries.js';
+import { deleteMediaRow, findMedia, insertMedia } from './queries.js';
+import { listSignatures, setCurrentSignature, updateSignatureEdit } from './signature-queries.js';
+
+async function insertSignature({ client, install }, signature) {
+  await setCurrentSignature(client, install.id, undefined);
+  await insertMedia(client, signature);
+  await recordAuditEvent(client, {
+    type: 'signed',
+    actorId: signature.authorId,
+    installId: install.id,
+    detail: { text: signature.managerName.trim() || undefined },
+  });
+}
+
+/** Writes `signature`, and deletes those that it replaces. Returns the current and the deleted. */
+async function mergeSignature(write, storedSignatures, signature) {
+  const { client, install } = write;
+  const others = storedSignatures.filter(({ id }) => id !== signature.id);
+  const signatures = mergeEdit(others, signature, install.technicianId);
+  const replacedSignatures = others.filter((other) => !signatures.includes(other));
+  for (const { id } of replacedSignatures) {
+    await deleteMediaRow(client, install.id, id);
+    await insertTombstone(client, install.id, id);
+  }
+  if (others.length === storedSignatures.length) await insertSignature(write, signature);
+  await updateSignatureEdit(client, install.id, signature);
+  await setCurrentSignature(client, install.id, signatures[0].id);
+  return { current: signatures[0], replacedSignatures };
+}
 
 /**
- * Stores a signature if its `updatedAt` is the greatest that the install has seen. The same id is
- * sent again when the manager's name is corrected.
+ * Stores a signature, which replaces those that its author had seen. A concurrent one that loses is
+ * kept. The same id is sent again when the manager's name is entered after signing; the drawing and
+ * its time then stay as they are.
  */
-export async function applySignature({ client, install, markEdited }, signature) {
-  const unusedFileNames = [signature.fileName];
-  const stored = await findMedia(client, install.id, signature.id);
-  if (stored && stored.kind !== 'signature') {
+export async function applySignature(write, upload) {
+  const { client, install } = write;
+  const unusedFileNames = [upload.fileName];
+  const stored = await findMedia(client, install.id, upload.id);
+  if (stored && stored.kind !== 'signature')
     throw new AppError('id_conflict', { field: 'mediaId' });
-  }
-  if (!stored && (await hasTombstone(client, install.id, signature.id))) {
+  if (!stored && (await hasTombstone(client, install.id, upload.id))) {
     return { outcome: 'deleted', unusedFileNames };
   }
-  const { signatureUpdatedAt } = install;
-  if (signatureUpdatedAt && new Date(signature.updatedAt) <= signatureUpdatedAt) {
+
+  const storedSignatures = await listSignatures(client, install.id);
+  const signature = { ...upload, ...getEditFields(write, storedSignatures, upload) };
+  const seenVersion = mergeVersions([
+    install.signatureVersion ?? {},
+    ...storedSignatures.map(getVersion),
+  ]);
+  const previous = storedSignatures.find(({ id }) => id === upload.id);
+  if (includesVersion(previous ? getVersion(previous) : seenVersion, signature.version)) {
+    if (!stored) await insertTombstone(client, install.id, upload.id);
     return { outcome: stored ? 'applied' : 'superseded', unusedFileNames };
   }
   assertNoError(findInstallWriteError(install));
+  assertNoError(findSignatureNameError(stored, signature.managerName));
 
-  const replacedFileNames = await replaceSignature(client, signature);
-  await updateSignatureTime(client, install.id, signature.updatedAt);
-  await markEdited();
-  if (!stored) {
-    await recordAuditEvent(client, {
-      type: 'signed',
-      actorId: install.technicianId,
-      installId: install.id,
-      detail: { text: signature.managerName.trim() || undefined },
-    });
-  }
-  return { outcome: 'applied', unusedFileNames: replacedFileNames };
+  const { current, replacedSignatures } = await mergeSignature(write, storedSignatures, signature);
+  await updateSignatureVersion(client, install.id, mergeVersions([seenVersion, signature.version]));
+  await write.markEdited();
+  return {
+    outcome: current === signature || !write.isAssignee ? 'applied' : 'superseded',
+    unusedFileNames: [...(stored ? [upload] : []), ...replacedSignatures].map(
+      ({ fileName }) => fileName,
+    ),
+  };
+}
+
+/** Call after deleting a signature. One that had lost to it becomes the current one. */
+export async function promoteSignature(client, installId) {
+  const [signature] = await listSignatures(client, installId);
+  await setCurrentSignature(client, installId, signature?.id);
 }

@@ -10,8 +10,13 @@ export async function insertReview(client, { installId, reviewerId, decision, co
 
 export async function insertFlags(client, { installId, actorId, kind, reviewId = null, flags }) {
   await client.query(
-    `INSERT INTO flags (install_id, created_by, kind, review_id, device_id, step_id, comment)
-     SELECT $1, $2, $3, $4, "deviceId", "stepId", comment
+    `INSERT INTO flags (install_id, created_by, kind, review_id, device_id, step_id, comment,
+       flagged_state)
+     SELECT $1, $2, $3, $4, "deviceId", "stepId", comment, json_build_object(
+       'value', (SELECT value FROM answers
+                 WHERE install_id = $1 AND device_id = "deviceId" AND step_id = "stepId"),
+       'photoIds', (SELECT coalesce(json_agg(id), '[]') FROM media
+                    WHERE install_id = $1 AND device_id = "deviceId" AND step_id = "stepId"))
      FROM json_to_recordset($5) AS flag ("deviceId" uuid, "stepId" text, comment text)`,
     [installId, actorId, kind, reviewId, JSON.stringify(flags)],
   );

@@ -1,6 +1,13 @@
+function isChangedSince({ value, photoIds }, stepEvaluation) {
+  if (stepEvaluation.step.kind !== 'photo') {
+    return JSON.stringify(stepEvaluation.value) !== JSON.stringify(value);
+  }
+  return [...stepEvaluation.photoIds].sort().join() !== [...photoIds].sort().join();
+}
+
 /**
  * Pairs each flag with its device and step. Flags on a removed device are left out. A step counts as
- * updated when it was edited after the flag and is not blank, or when a changed choice now hides it.
+ * updated when it differs from what was flagged and is not blank, or when a changed choice now hides it.
  * @param {object[]} flags
  * @param {object[]} steps the install's template steps
  * @param {import('@domain/evaluation').InstallEvaluation} evaluation
@@ -12,13 +19,15 @@ export function listFlaggedSteps(flags, steps, evaluation) {
     const deviceEvaluation = evaluation.devices.find(({ device }) => device.id === flag.deviceId);
     if (!deviceEvaluation) return [];
     const visibleStep = deviceEvaluation.steps.find(({ step }) => step.id === flag.stepId);
-    const updatedAt = visibleStep?.updatedAt ?? null;
+    // A deleted photo leaves no time of its own.
+    const updatedAt = visibleStep?.updatedAt > flag.createdAt ? visibleStep.updatedAt : null;
     return {
       flag,
       device: deviceEvaluation.device,
       step: steps.find(({ id }) => id === flag.stepId),
       updatedAt,
-      isUpdated: !visibleStep || (updatedAt > flag.createdAt && !visibleStep.isBlank),
+      isUpdated:
+        !visibleStep || (isChangedSince(flag.flaggedState, visibleStep) && !visibleStep.isBlank),
     };
   });
 }

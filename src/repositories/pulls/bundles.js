@@ -1,0 +1,165 @@
+import { putDroppedItems } from '../storage/droppedItems.js';
+import { getEvidenceTime } from '../storage/evidenceTime.js';
+import { getDocumentRemovals, putSummary } from '../storage/installs.js';
+import { commitAndRemoveFiles, createFile } from '../storage/mediaFiles.js';
+import { upgradeBundle } from '../storage/migration.js';
+import {
+  findDeviceRecord,
+  findRecord,
+  getEditChanges,
+  getRecordRemovals,
+  isUnsent,
+} from '../storage/records.js';
+import {
+  getBundle,
+  getOutboxItems,
+  listInstallRows,
+  putRow,
+  removeRow,
+} from '../storage/tables.js';
+import { findLostWork } from './lostWork.js';
+
+/** These errors depend on the install's state on the server, so a change to it can end them. */
+const STATE_ERROR_CODES = [
+  'device_not_found',
+  'install_cancelled',
+  'install_not_found',
+  'install_read_only',
+  'install_reassigned',
+  'step_not_editable',
+];
+
+/** A restore reuses revision numbers, so the tokens must match too. */
+export function isSameRevision(first, second) {
+  return first.revision === second.revision && first.revisionToken === second.revisionToken;
+}
+
+/** Returns whether the stored bundle has every change that the phone knows of. */
+export function isBundleCurrent(tables, installId) {
+  const bundle = getBundle(tables, installId);
+  return (
+    bundle !== null &&
+    isSameRevision(bundle.install, tables.installs[installId].summary) &&
+    listInstallRows(tables.records, installId).every(isUnsent)
+  );
+}
+
+/** Lists the records that were acknowledged before the request, which its bundle must include. */
+function listConfirmedRecords(tables, tablesAtRequest, installId) {
+  return listInstallRows(tablesAtRequest.records, installId).filter(
+    (record) =>
+      !isUnsent(record) && findRecord(tables, record, record.id)?.itemId === record.itemId,
+  );
+}
+
+/** Queues what the server has lost or damaged. An image can be sent only from its retained file. */
+function getResendChanges(account, tables, bundle, confirmedRecords) {
+  const { id: installId, reviewedAt } = bundle.install;
+  const { lostRecords, damagedRecords } = findLostWork(tables, bundle, confirmedRecords);
+  const paths = new Map(
+    listInstallRows(tables.uploads, installId).map(({ id, path }) => [id, path]),
+  );
+  const isImage = ({ kind, payload }) => kind !== 'deletion' && payload.mediaId !== undefined;
+  const canSend = (record) => !isImage(record) || paths.has(record.payload.mediaId);
+
+  const createdAt = getEvidenceTime(tables, account.clock);
+  const edits = [...lostRecords, ...damagedRecords].filter(canSend).map((record) => ({
+    ...record,
+    installId,
+    createdAt,
+    payload: {
+      ...record.payload,
+      ...(isImage(record) && { path: paths.get(record.payload.mediaId) }),
+      ...(record.kind === 'submit' && { reviewedAt }),
+    },
+  }));
+  const changes = edits.length > 0 ? getEditChanges(account, tables, edits) : [];
+  if (lostRecords.length === 0) return changes;
+
+  const install = tables.installs[installId];
+  const itemCount = lostRecords.filter(canSend).length;
+  const resend = {
+    itemCount: (install.resend?.itemCount ?? 0) + itemCount,
+    missingImageCount: (install.resend?.missingImageCount ?? 0) + lostRecords.length - itemCount,
+  };
+  return [...changes, putRow('installs', { ...install, resend })];
+}
+
+/** Removes the records and files of whatever has a tombstone, and reports the work that this drops. */
+function getDeletionChanges(tables, { install, deletedDeviceIds, deletedMediaIds }) {
+  const isOfDeletedDevice = ({ deviceId }) => deletedDeviceIds.includes(deviceId);
+  const records = listInstallRows(tables.records, install.id);
+  const isDeletedHere = (record) => findDeviceRecord(tables, record)?.kind === 'deletion';
+  const droppedRecords = records.filter(
+    (record) => isOfDeletedDevice(record) && !isDeletedHere(record),
+  );
+  const droppedWork = droppedRecords.filter(({ kind }) => kind !== 'deletion');
+  return [
+    ...(droppedWork.length > 0 ? [putDroppedItems(tables, droppedWork, 'device_deleted')] : []),
+    ...getRecordRemovals(tables, install.id, droppedRecords),
+    ...listInstallRows(tables.uploads, install.id)
+      .filter((upload) => isOfDeletedDevice(upload) || deletedMediaIds.includes(upload.id))
+      .map((upload) => removeRow('uploads', upload)),
+  ];
+}
+
+function getRequeueChanges(tables, { install, deletedDeviceIds }) {
+  const previous = getBundle(tables, install.id);
+  if (previous && isSameRevision(previous.install, install)) return [];
+  return getOutboxItems(tables, install.id)
+    .filter(({ isRefused, lastError }) => isRefused && STATE_ERROR_CODES.includes(lastError.code))
+    .filter(({ deviceId }) => !deletedDeviceIds.includes(deviceId))
+    .map((item) => putRow('outbox', { ...item, isRefused: false }));
+}
+
+/** The bundle's summary replaces the stored one, unless a newer one arrived during the request. */
+function getNewestSummary(tables, tablesAtRequest, { install }) {
+  const summary = tables.installs[install.id]?.summary;
+  const isNewer =
+    summary !== tablesAtRequest.installs[install.id]?.summary &&
+    summary?.revision > install.revision;
+  return isNewer ? summary : install;
+}
+
+/**
+ * Replaces the stored bundle. What the server has lost is queued first, and the new file is written
+ * before the install points at it, so a termination at any point loses nothing.
+ * @param {import('../storage/tables.js').Tables} tablesAtRequest as they were when it was requested
+ */
+export function storeBundle(account, pulledBundle, tablesAtRequest) {
+  const bundle = upgradeBundle(pulledBundle);
+  const installId = bundle.install.id;
+  const { getTables, runExclusive } = account.database;
+  const getConfirmedRecords = () => listConfirmedRecords(getTables(), tablesAtRequest, installId);
+
+  return runExclusive(async (_tables, commit) => {
+    await commit(getResendChanges(account, getTables(), bundle, getConfirmedRecords()));
+
+    const bundlePath = account.paths.getBundlePath(account.createId());
+    await createFile(account, bundlePath, (path) =>
+      account.files.writeText(path, JSON.stringify(bundle)),
+    );
+    const tables = getTables();
+    const stored = tables.installs[installId];
+    const summary = getNewestSummary(tables, tablesAtRequest, bundle);
+    const changes = [
+      ...getRequeueChanges(tables, bundle),
+      ...getDeletionChanges(tables, bundle),
+      putRow('documents', { id: bundlePath, content: bundle }),
+      putSummary({ ...stored, bundlePath, isDownloadRequested: false }, summary),
+      ...getDocumentRemovals(stored?.bundlePath),
+      ...getConfirmedRecords().map((record) => removeRow('records', record)),
+    ];
+    await commitAndRemoveFiles(account, commit, changes);
+  });
+}
+
+/** Sets `lastSyncedAt` of each install that is up to date and has nothing unsent. */
+export function markInstallsPulled(account, installIds) {
+  const lastSyncedAt = new Date(account.clock.now()).toISOString();
+  return account.database.update((tables) =>
+    installIds
+      .filter((id) => isBundleCurrent(tables, id) && getOutboxItems(tables, id).length === 0)
+      .map((id) => putRow('installs', { ...tables.installs[id], lastSyncedAt })),
+  );
+}

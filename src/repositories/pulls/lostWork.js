@@ -1,0 +1,109 @@
+import { isInstallOpen } from '@domain/install-status.js';
+import { isSubmitOutdated } from '@domain/submit.js';
+import { includesEdit, listEdits } from '@domain/versions.js';
+
+import { getEvaluation } from '../readModels/localEvaluation.js';
+import { RECORD_IDS } from '../storage/records.js';
+import { getBundle, listInstallRows } from '../storage/tables.js';
+import { indexServerRecords } from './serverRecords.js';
+
+// Finds the work that the server once had and now lacks, with no tombstone, as after a restore.
+
+/** The kinds that are resent first, in this order. A submit waits for every other item anyway. */
+const LEADING_KINDS = ['deletion', 'device'];
+
+/** Returns whether the server has `record`, or something that replaced it. */
+function isOnServer(record, serverRecord, { install }) {
+  if (record.kind === 'submit') {
+    return !isInstallOpen(install.status) || isSubmitOutdated(install, record.payload.reviewedAt);
+  }
+  if (!serverRecord) return false;
+  if (serverRecord.kind === 'deletion') return true;
+  if (record.kind === 'deletion') return false;
+  const serverEdits = listEdits(serverRecord.payload);
+  const isVersioned = record.payload.updatedAt !== undefined;
+  return !isVersioned || listEdits(record.payload).every((edit) => includesEdit(serverEdits, edit));
+}
+
+function isCommissioningLost(device, serverDevice, hasLostAnswers) {
+  // A request that was sent ahead of the lost answers has failed, or is about to.
+  if (device.commissionState !== 'commissioned') {
+    return hasLostAnswers && device.commissionState !== 'not_started';
+  }
+  const { commissionAttemptedAt, commissionResetAt } = serverDevice ?? {};
+  return [commissionAttemptedAt, commissionResetAt].every(
+    (changedAt) => !changedAt || changedAt < device.commissionAttemptedAt,
+  );
+}
+
+function listLostCommissionings(tables, bundle, lostRecords) {
+  const serverDevices = new Map(bundle.devices.map((device) => [device.id, device]));
+  const hasLostRecord = (kind, id) =>
+    lostRecords.some((record) => record.kind === kind && record.deviceId === id);
+  return (getEvaluation(tables, bundle.install.id)?.devices ?? [])
+    .filter(
+      ({ device: { id }, serial }) =>
+        serial && (serverDevices.has(id) || hasLostRecord('device', id)),
+    )
+    .filter(({ device }) =>
+      isCommissioningLost(device, serverDevices.get(device.id), hasLostRecord('answer', device.id)),
+    )
+    .map(({ device, serial }) => ({
+      kind: 'commission',
+      id: RECORD_IDS.commission(device.id),
+      deviceId: device.id,
+      payload: { serial },
+      isQueued: device.commissionState === 'queued',
+    }));
+}
+
+/**
+ * Compares what the phone knows the server to have had with a bundle that it has just pulled.
+ * @param {object} bundle
+ * @param {object[]} confirmedRecords the records that were acknowledged before it was requested
+ * @returns {{ lostRecords: object[], damagedRecords: object[] }} `lostRecords` in sending order
+ */
+export function findLostWork(tables, bundle, confirmedRecords) {
+  const installId = bundle.install.id;
+  const serverRecords = indexServerRecords(bundle);
+  const knownRecords = indexServerRecords(getBundle(tables, installId));
+  const localRecords = listInstallRows(tables.records, installId);
+  localRecords.forEach((record) => knownRecords.set(record.id, record));
+
+  // A record that was still unsent at the request replaces whatever the server has for its id.
+  const pendingIds = new Set(localRecords.map(({ id }) => id));
+  confirmedRecords.forEach(({ id }) => pendingIds.delete(id));
+
+  const isOfDeletedDevice = ({ id, deviceId }) =>
+    id !== RECORD_IDS.device(deviceId) &&
+    [knownRecords, serverRecords].some(
+      (records) => records.get(RECORD_IDS.device(deviceId))?.kind === 'deletion',
+    );
+  const lostRecords = [...knownRecords.values()]
+    .filter((record) => record.kind !== 'commission' && !pendingIds.has(record.id))
+    .filter((record) => !isOfDeletedDevice(record))
+    .filter((record) => !isOnServer(record, serverRecords.get(record.id), bundle))
+    .map(({ kind, id, deviceId, payload, itemId }) => ({
+      kind,
+      id,
+      // A tombstone does not name its photo's device.
+      deviceId: itemId ? deviceId : (serverRecords.get(id)?.deviceId ?? deviceId),
+      payload,
+      ...(kind === 'device' && { isNew: !serverRecords.has(id) }),
+    }));
+
+  const commissionings = listLostCommissionings(tables, bundle, lostRecords)
+    .filter(({ id, isQueued }) => isQueued || !pendingIds.has(id))
+    .map(({ isQueued: _isQueued, ...record }) => record);
+  const lostIds = new Set(lostRecords.map(({ id }) => id));
+  return {
+    lostRecords: [
+      ...LEADING_KINDS.flatMap((kind) => lostRecords.filter((record) => record.kind === kind)),
+      ...lostRecords.filter(({ kind }) => !LEADING_KINDS.includes(kind)),
+      ...commissionings,
+    ],
+    damagedRecords: [...serverRecords.values()].filter(
+      ({ id, isDamaged }) => isDamaged && !pendingIds.has(id) && !lostIds.has(id),
+    ),
+  };
+}
