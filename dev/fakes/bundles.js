@@ -26,6 +26,8 @@ export const STEP_DEFAULTS = {
   minPhotos: null,
   options: null,
   isFunctionalCheck: false,
+  outcomes: null,
+  troubleshootingSectionId: null,
   terminals: [],
   wiringRules: [],
 };

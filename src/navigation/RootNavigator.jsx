@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment } from 'react';
 
+import AttachmentCameraScreen from '@screens/App/Attachments/AttachmentCameraScreen';
 import CheckoutScreen from '@screens/App/Checkout/CheckoutScreen';
 import OutboxScreen from '@screens/App/Checkout/OutboxScreen';
 import SignatureScreen from '@screens/App/Checkout/SignatureScreen';
@@ -35,6 +36,11 @@ const RootNavigator = ({ isSignedIn }) => (
         <Stack.Screen name="Install" component={InstallScreen} />
         <Stack.Screen name="Survey" component={SurveyScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} options={FULL_SCREEN_OPTIONS} />
+        <Stack.Screen
+          name="AttachmentCamera"
+          component={AttachmentCameraScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Signature" component={SignatureScreen} options={FULL_SCREEN_OPTIONS} />
         <Stack.Screen name="Outbox" component={OutboxScreen} />

@@ -1,4 +1,5 @@
 import * as answers from '@repositories/edits/answers.js';
+import * as attachments from '@repositories/edits/attachments.js';
 import * as commissioning from '@repositories/edits/commissioning.js';
 import * as devices from '@repositories/edits/devices.js';
 import { wrapStorageErrors } from '@repositories/errors.js';
@@ -27,6 +28,16 @@ function createTypingThunk(saveEdit) {
   });
 }
 
+/** For edits that store a `picture` from the camera. */
+function createPictureThunk(savePhoto) {
+  return createAccountThunk(async ({ account, sync, imageResizer }, { picture, ...target }) => {
+    const { uri } = await wrapStorageErrors(() => imageResizer.resizePhoto(picture));
+    const photoId = await savePhoto(account, { ...target, sourceUri: uri });
+    sync.sendNow();
+    return photoId;
+  });
+}
+
 export const saveAnswer = createTypingThunk(answers.saveAnswer);
 export const saveManagerNameDraft = createTypingThunk(signatures.saveManagerNameDraft);
 
@@ -44,11 +55,9 @@ export const cancelSubmit = createEditThunk(submits.cancelSubmit);
 export const escalateQuestion = createEditThunk(questions.escalateQuestion);
 
 /** Takes `{ installId, deviceId, stepId, picture }`, and resolves to the photo's id. */
-export const addPhoto = createAccountThunk(
-  async ({ account, sync, imageResizer }, { picture, ...step }) => {
-    const { uri } = await wrapStorageErrors(() => imageResizer.resizePhoto(picture));
-    const photoId = await photos.addPhoto(account, { ...step, sourceUri: uri });
-    sync.sendNow();
-    return photoId;
-  },
-);
+export const addPhoto = createPictureThunk(photos.addPhoto);
+
+/** Takes `{ installId, ownerId, picture }`, and resolves to the attachment's id. */
+export const addAttachment = createPictureThunk(attachments.addAttachment);
+export const deleteAttachment = createEditThunk(attachments.deleteAttachment);
+export const deleteAttachmentsOf = createEditThunk(attachments.deleteAttachmentsOf);

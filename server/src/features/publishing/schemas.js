@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CHECK_OUTCOMES } from '../../../domain/checks.js';
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { COMMISSION_STEP_ID } from '../../../domain/steps.js';
@@ -10,7 +11,7 @@ export const FIELDS_BY_KIND = {
   wiring: ['terminals', 'wiringRules'],
   setpoint: ['min', 'max', 'unit', 'standardValue', 'isDifference', 'gapRule'],
   photo: ['minPhotos', 'examplePhoto'],
-  choice: ['options', 'isFunctionalCheck'],
+  choice: ['options', 'isFunctionalCheck', 'outcomes', 'troubleshootingSectionId'],
   note: [],
 };
 
@@ -83,6 +84,8 @@ export const stepSchema = z
     examplePhoto: defaultToNull(imageSchema),
     options: defaultToNull(z.array(shortTextSchema)),
     isFunctionalCheck: z.boolean().default(false),
+    outcomes: defaultToNull(z.record(shortTextSchema, z.enum(CHECK_OUTCOMES))),
+    troubleshootingSectionId: defaultToNull(slugSchema),
     terminals: z.array(terminalSchema).default([]),
     wiringRules: z.array(wiringRuleSchema).default([]),
     translations: defaultToNull(z.strictObject({ es: z.record(z.string(), longTextSchema) })),

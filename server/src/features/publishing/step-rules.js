@@ -50,12 +50,27 @@ function* findSetpointProblems(step) {
   }
 }
 
+function* findCheckProblems({ isFunctionalCheck, outcomes, troubleshootingSectionId }, options) {
+  if (troubleshootingSectionId && !isFunctionalCheck) {
+    yield ['troubleshootingSectionId', 'Applies only to a step with isFunctionalCheck'];
+  }
+  if (!outcomes) return;
+  if (!isFunctionalCheck) yield ['outcomes', 'Applies only to a step with isFunctionalCheck'];
+  for (const option of options) {
+    if (!Object.hasOwn(outcomes, option)) yield ['outcomes', `"${option}" has no outcome`];
+  }
+  for (const option of Object.keys(outcomes)) {
+    if (!options.includes(option)) yield ['outcomes', `"${option}" is not an option of this step`];
+  }
+}
+
 function* findChoiceProblems(step) {
   const options = step.options ?? [];
   if (options.length < 2) {
     yield ['options', `A choice step needs at least 2 options, received ${options.length}`];
   }
   yield* findDuplicates(options, (index) => `options[${index}]`);
+  yield* findCheckProblems(step, options);
 }
 
 function isFieldSet(value) {
@@ -151,6 +166,7 @@ export function* findGapRuleProblems(step, steps) {
 export function getSectionLinks(step) {
   return [
     { field: 'guideSectionId', sectionId: step.guideSectionId },
+    { field: 'troubleshootingSectionId', sectionId: step.troubleshootingSectionId ?? null },
     { field: 'gapRule.guideSectionId', sectionId: step.gapRule?.guideSectionId ?? null },
     ...step.wiringRules.map((rule, index) => ({
       field: `wiringRules[${index}].guideSectionId`,

@@ -1,4 +1,5 @@
 import assistant from './assistant.json';
+import attachments from './attachments.json';
 import auth from './auth.json';
 import checkout from './checkout.json';
 import common from './common.json';
@@ -13,6 +14,7 @@ import syncStatus from './syncStatus.json';
 
 export default {
   assistant,
+  attachments,
   auth,
   checkout,
   common,

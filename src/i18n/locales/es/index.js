@@ -1,4 +1,5 @@
 import assistant from './assistant.json';
+import attachments from './attachments.json';
 import auth from './auth.json';
 import checkout from './checkout.json';
 import common from './common.json';
@@ -15,6 +16,7 @@ import syncStatus from './syncStatus.json';
 // English has no serverErrors namespace: the server's messages are already in English.
 export default {
   assistant,
+  attachments,
   auth,
   checkout,
   common,

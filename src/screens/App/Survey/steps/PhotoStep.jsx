@@ -14,6 +14,7 @@ import { getMinPhotos } from '@domain/answer';
 import { LIMITS } from '@domain/limits';
 import { useStyles } from '@hooks/useStyles';
 import { selectStepPhotos } from '@store/selectors';
+import { deletePhoto } from '@store/thunks';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
 import { useCameraPermission } from '../camera/useCameraPermission';
@@ -54,10 +55,9 @@ const PhotoStep = ({ target, step, isEditable }) => {
         {photos.map((photo, index) => (
           <PhotoTile
             key={photo.id}
-            installId={installId}
             photo={photo}
             title={t('photo.title', { number: index + 1 })}
-            isEditable={isEditable}
+            deleteAction={isEditable && deletePhoto({ installId, photoId: photo.id })}
             style={styles.tile}
           />
         ))}

@@ -16,7 +16,6 @@ import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useAction } from '@hooks/useAction';
 import { useMediaSource } from '@hooks/useMediaSource';
 import { useStyles } from '@hooks/useStyles';
-import { deletePhoto } from '@store/thunks';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './PhotoTile.styles';
@@ -28,8 +27,8 @@ const UPLOAD_STATE_APPEARANCE = {
   failed: { tone: 'error', icon: faTriangleExclamation },
 };
 
-/** A photo with its upload state. It opens a viewer, from which the photo can be deleted. */
-const PhotoTile = ({ installId, photo, title, isEditable, style }) => {
+/** A photo with its upload state. It opens a viewer, which offers to dispatch `deleteAction`. */
+const PhotoTile = ({ photo, title, deleteAction, style }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const runAction = useAction();
@@ -40,7 +39,7 @@ const PhotoTile = ({ installId, photo, title, isEditable, style }) => {
 
   const handleDelete = () => {
     setIsConfirming(false);
-    runAction(deletePhoto({ installId, photoId: photo.id }));
+    runAction(deleteAction);
   };
 
   return (
@@ -71,7 +70,7 @@ const PhotoTile = ({ installId, photo, title, isEditable, style }) => {
           title={title}
           onClose={() => setIsViewing(false)}
           actions={
-            isEditable && (
+            deleteAction && (
               <IconButton
                 icon={faTrashCan}
                 label={t('photo.delete')}
