@@ -209,6 +209,10 @@ paths:
     post:
       operationId: submitInstall
       summary: Starts the review. Fails with 422 `uploads_missing` or `submit_conditions_unmet`.
+      description: >-
+        With `reviewedAt`, it fails with 409 `submit_outdated` if the install has a later review, and
+        a rejection is final: the same Idempotency-Key never starts a review afterwards, and fails
+        with 409 `submit_already_rejected` once the conditions hold.
       parameters:
         - $ref: '#/components/parameters/InstallId'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -1128,6 +1132,9 @@ components:
             description: The photos that the phone holds.,
           }
         signatureId: { $ref: '#/components/schemas/Id' }
+        reviewedAt:
+          description: The install's `reviewedAt` when Submit was tapped, which is null before its first review.
+          anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }]
 
     WriteResult:
       type: object
@@ -1222,7 +1229,11 @@ components:
         deviceId: { $ref: '#/components/schemas/Id' }
         stepId: { $ref: '#/components/schemas/StepId' }
         takenAt: { $ref: '#/components/schemas/Instant' }
-        managerName: { type: string, maxLength: 80, pattern: *text }
+        managerName:
+          description: Once a signature has a name of 2 characters or more, another name for the same `mediaId` fails with 409 `signature_name_locked`.
+          type: string
+          maxLength: 80
+          pattern: *text
         signedAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
         readBack:
