@@ -52,6 +52,17 @@ export function defineInstallTests(openClient) {
     expect(await getStatus()).toBe('submitted');
   });
 
+  test('rejects a submit that precedes the latest review', async () => {
+    const { completeAndSubmit, returnInstall, submitInstall, deviceId } = await openClient();
+    const uploads = await completeAndSubmit();
+    await returnInstall({ deviceId, stepId: 'setpoint' });
+
+    await expect(submitInstall({ ...uploads, reviewedAt: null })).rejects.toMatchObject({
+      status: 409,
+      code: 'submit_outdated',
+    });
+  });
+
   test('rejects the submit of an incomplete install', async () => {
     const { uploadSignature, submitInstall } = await openClient();
     const { mediaId: signatureId } = await uploadSignature();

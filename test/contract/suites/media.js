@@ -52,6 +52,16 @@ export function defineMediaTests(openClient) {
     expect((await getBundle()).signature).toMatchObject({ id: mediaId, managerName: 'Lee Park' });
   });
 
+  test('rejects another name for a signature that has one', async () => {
+    const { uploadSignature } = await openClient();
+    const { mediaId } = await uploadSignature();
+
+    await expect(uploadSignature({ mediaId, managerName: 'Lee Park' })).rejects.toMatchObject({
+      status: 409,
+      code: 'signature_name_locked',
+    });
+  });
+
   test('rejects a signature for a submitted install', async () => {
     const { completeAndSubmit, uploadSignature } = await openClient();
     await completeAndSubmit();
