@@ -6,6 +6,7 @@ import { handleForm, redirectWithMessage } from '../forms.js';
 import { createGuideDraftRouter } from './guide-draft.js';
 import { createGuideSectionRouter } from './guide-sections.js';
 import { createGuideUploadRouter } from './guide-upload.js';
+import { createSurveyDraftRouter } from './survey-draft.js';
 
 const resetQuerySchema = z.object({ version: z.coerce.number().int().positive().optional() });
 
@@ -42,5 +43,6 @@ export function createDraftRouter(context) {
     createGuideSectionRouter(context),
     createGuideUploadRouter(context),
   );
+  router.use('/surveys', createSurveyDraftRouter(context));
   return router;
 }

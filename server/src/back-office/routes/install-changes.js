@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { listSurveyedTypes } from '../../../domain/equipment.js';
 import { listActiveTechnicians } from '../../features/accounts/list-queries.js';
 import { removeDevice } from '../../features/device-removal/service.js';
 import { findInstallSummary } from '../../features/installs/list-queries.js';
@@ -92,7 +93,9 @@ export function createInstallChangeRouter(context) {
   }
 
   async function showAddDevice({ params }, response) {
-    response.render('installs/add-device', await loadInstallView(pool, params.installId));
+    const view = await loadInstallView(pool, params.installId);
+    const equipmentTypes = listSurveyedTypes(view.bundle.steps);
+    response.render('installs/add-device', { ...view, equipmentTypes });
   }
 
   async function submitDevice(request, response) {

@@ -10,6 +10,7 @@ import { listOpenQuestionsOfInstall } from '../../features/questions/list-querie
 import { assignInstall } from '../../features/scheduling/service.js';
 import { findSite } from '../../features/sites/queries.js';
 import { listSites } from '../../features/sites/search.js';
+import { listPlannableTypes } from '../../features/templates/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { hasFilters, readInstallQuery, VIEW_PAGES } from '../install-filters.js';
@@ -53,6 +54,7 @@ export function createInstallRouter(context) {
     response.render('installs/new', {
       site: requireRecord(await findSite(pool, request.params.siteId)),
       technicians: await listActiveTechnicians(pool),
+      equipmentTypes: await listPlannableTypes(pool),
       activeInstalls: (await listInstalls(pool, { view: 'active', siteId: request.params.siteId }))
         .rows,
     });

@@ -1,9 +1,9 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { findAccount } from '../../features/accounts/list-queries.js';
-import { listInstallIds } from '../../features/installs/list-queries.js';
 import { listDecisions } from '../../features/overview/decisions.js';
 import { getOverview } from '../../features/overview/service.js';
+import { getSetupProgress } from '../../features/overview/setup-queries.js';
 import { findLatestTemplate } from '../../features/templates/queries.js';
 import { readListQuery } from '../lists.js';
 
@@ -28,8 +28,8 @@ export function createOverviewRouter(context) {
   async function showOverview({ query }, response) {
     const weekCount = weekCountSchema.parse(query.weekCount);
     const overview = await getOverview(context, { today: response.locals.today, weekCount });
-    const hasInstalls = overview.installCount > 0 || (await listInstallIds(pool, {}, 1)).length > 0;
-    response.render('overview/show', { ...overview, hasInstalls, weekCount, WEEK_COUNTS });
+    const setupProgress = await getSetupProgress(pool);
+    response.render('overview/show', { ...overview, setupProgress, weekCount, WEEK_COUNTS });
   }
 
   async function showDecisions(request, response) {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { listSurveyedTypes } from '../../../domain/equipment.js';
 import { canChangeDevices } from '../../../domain/install-status.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
+import { getEquipmentNoun } from '../../infrastructure/labels.js';
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { getTechnicianNames } from '../accounts/list-queries.js';
 import { recordAuditEvents } from '../audit/queries.js';
@@ -15,6 +17,7 @@ import { insertInstalls } from '../installs/schedule-queries.js';
 import { changeInstall } from '../installs/write.js';
 import { lockSite } from '../sites/queries.js';
 import { findLatestTemplate } from '../templates/queries.js';
+import { getTemplateSteps } from '../templates/service.js';
 import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
 import { assertPlausibleDate } from './rules.js';
 
@@ -27,6 +30,14 @@ import { assertPlausibleDate } from './rules.js';
 function assertDeviceCount(deviceCount) {
   if (deviceCount > LIMITS.devicesPerInstall) {
     throw new AppError('too_many_devices', { limit: LIMITS.devicesPerInstall });
+  }
+}
+
+function assertSurveyed(devices, steps) {
+  const surveyedTypes = listSurveyedTypes(steps);
+  const device = devices.find(({ equipmentType }) => !surveyedTypes.includes(equipmentType));
+  if (device) {
+    throw new AppError('survey_missing', { equipmentNoun: getEquipmentNoun(device.equipmentType) });
   }
 }
 
@@ -59,6 +70,10 @@ export async function createInstalls(client, plans, actorId) {
   }));
   const template = await findLatestTemplate(client);
   if (!template) throw new AppError('template_missing');
+  assertSurveyed(
+    plans.flatMap(({ devices }) => devices),
+    template.steps,
+  );
 
   await insertInstalls(client, installs, template.version);
   await insertPlannedDevices(client, installs);
@@ -124,6 +139,10 @@ export function addPlannedDevice(context, { equipmentType, label, ...target }) {
   return changeInstall(context, target, async (client, install) => {
     assertPlannable(install, canChangeDevices, 'add a device');
     assertDeviceCount((await countDevices(client, install.id)) + 1);
+    assertSurveyed(
+      [{ equipmentType }],
+      await getTemplateSteps(context, client, install.templateVersion),
+    );
     await insertPlannedDevices(client, [{ id: install.id, devices: [{ equipmentType, label }] }]);
     return { type: 'device_added', detail: { text: label } };
   });
