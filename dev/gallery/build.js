@@ -17,7 +17,7 @@ async function renderContent() {
   return {
     guide: { version: 1, sections, images: images.map(({ content, ...image }) => image) },
     guideImages: Object.fromEntries(
-      images.map(({ key, content }) => [key, content.toString('base64')]),
+      images.map(({ key, content }) => [key, Buffer.from(content).toString('base64')]),
     ),
     photoUris: Object.fromEntries(
       Object.entries(photosById).map(([id, jpeg]) => [id, getJpegUri(jpeg)]),
