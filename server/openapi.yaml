@@ -751,6 +751,11 @@ components:
         commissionState: { type: string, enum: [not_started, commissioned, failed] }
         commissionError: { type: [string, 'null'] }
         commissionErrorCode: { type: [string, 'null'] }
+        serialHolder:
+          type: [object, 'null']
+          description: With `serial_already_bound`, the device that has the serial, if it is on one of the technician's own sites.
+          required: [deviceLabel, siteName]
+          properties: { deviceLabel: { type: string }, siteName: { type: string } }
         commissionAttemptedAt:
           { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
         platformDeviceId: { type: [string, 'null'] }

@@ -6,6 +6,7 @@ export const NOT_COMMISSIONED = Object.freeze({
   commissionState: 'not_started',
   commissionError: null,
   commissionErrorCode: null,
+  serialHolder: null,
   commissionAttemptedAt: null,
   platformDeviceId: null,
 });

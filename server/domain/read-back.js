@@ -1,5 +1,10 @@
 import { parseIdentifier } from './identifier.js';
-import { formatNumber, parseSetpoint } from './setpoint.js';
+import {
+  convertSetpointValue,
+  formatNumber,
+  parseSetpoint,
+  TEMPERATURE_UNITS,
+} from './setpoint.js';
 
 /**
  * What the manager signs for: each device with its identifiers and setpoints.
@@ -26,15 +31,17 @@ function formatSetpoint({ text, unit }) {
 }
 
 /**
- * Formats a value for display: an identifier normalized, a setpoint in the unit as typed.
+ * Formats a value for display: an identifier normalized, a setpoint in `temperatureUnit`.
  * @param {object} step
  * @param {unknown} value the answer's value, or the photo count for a photo step
+ * @param {string | null} [temperatureUnit] by default, a setpoint keeps the unit as typed
  * @returns {string | null} `null` when there is no value
  */
-export function formatAnswer(step, value) {
+export function formatAnswer(step, value, temperatureUnit) {
   if (value === null) return null;
   if (step.kind === 'identifier') return parseIdentifier(value, step.pattern) ?? value;
-  if (step.kind === 'setpoint') return formatSetpoint(value);
+  if (step.kind === 'setpoint')
+    return formatSetpoint(convertSetpointValue(step, value, temperatureUnit));
   if (step.kind === 'wiring') {
     return value.map(({ terminal, color }) => `${terminal} ${color ?? '?'}`).join(', ');
   }
@@ -43,9 +50,10 @@ export function formatAnswer(step, value) {
 
 /**
  * @param {import('./evaluation.js').InstallEvaluation} evaluation
+ * @param {(deviceId: string, stepId: string) => string | null | undefined} [getTemperatureUnit]
  * @returns {ReadBack} in which an item with no valid value has `text: null`
  */
-export function buildReadBack(evaluation) {
+export function buildReadBack(evaluation, getTemperatureUnit) {
   return evaluation.devices.map(({ device, steps }) => ({
     deviceId: device.id,
     label: device.label,
@@ -55,7 +63,10 @@ export function buildReadBack(evaluation) {
       .map(({ step, value, status }) => ({
         stepId: step.id,
         label: step.label,
-        text: status === 'valid' ? formatAnswer(step, value) : null,
+        text:
+          status === 'valid'
+            ? formatAnswer(step, value, getTemperatureUnit?.(device.id, step.id))
+            : null,
       })),
   }));
 }
@@ -104,4 +115,20 @@ export function diffReadBacks(signedReadBack, currentReadBack) {
       deviceLabel: label,
     })),
   );
+}
+
+/**
+ * Lists what changed after the manager signed. Each temperature is compared in the unit in which
+ * it was signed, so a change of unit alone is not a change.
+ * @param {ReadBack} signedReadBack
+ * @param {import('./evaluation.js').InstallEvaluation} evaluation
+ * @returns {ReadBackChange[]}
+ */
+export function findChangesSinceSigning(signedReadBack, evaluation) {
+  const itemsByDeviceId = new Map(signedReadBack.map(({ deviceId, items }) => [deviceId, items]));
+  const getSignedUnit = (deviceId, stepId) => {
+    const signedItem = itemsByDeviceId.get(deviceId)?.find((item) => item.stepId === stepId);
+    return TEMPERATURE_UNITS.find((unit) => signedItem?.text?.endsWith(unit));
+  };
+  return diffReadBacks(signedReadBack, buildReadBack(evaluation, getSignedUnit));
 }

@@ -2,23 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useAdapters } from '@context/AdaptersContext';
-import { COMMISSION_STEP_ID } from '@domain/steps';
 import { selectIsOnline, selectNotices, selectSyncStatus } from '@store/selectors';
 import { dismissNotice } from '@store/thunks';
 import { showToast } from '@utils/toast';
 
 import { describeNotice } from './describeNotice';
-
-/** Returns whether the notice is a failure that the open Commission page already shows. */
-function isCommissionPageOpen(navigation, { type, installId, deviceId }) {
-  const pageParams = { installId, deviceId, stepId: COMMISSION_STEP_ID };
-  return (
-    type === 'commission_failed' && shallowEqual(navigation.getCurrentRoute()?.params, pageParams)
-  );
-}
+import { isNoticeOnScreen } from './isNoticeOnScreen';
 
 function useNoticeToasts() {
   const { t } = useTranslation('common');
@@ -32,7 +24,9 @@ function useNoticeToasts() {
     if (notice.type === 'device_commissioned') haptics.notifySuccess();
     if (notice.type === 'commission_failed') haptics.notifyError();
     const toast = describeNotice(notice, store.getState(), t);
-    if (toast && !isCommissionPageOpen(navigation, notice)) {
+    if (toast && isNoticeOnScreen(notice, navigation.getCurrentRoute())) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
+    } else if (toast) {
       const { route, ...content } = toast;
       showToast({ ...content, onPress: route && (() => navigation.navigate(...route)) });
     }

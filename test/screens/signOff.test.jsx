@@ -1,108 +1,111 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
-import { selectInstall, selectSignature } from '@store/selectors';
-import { saveAnswer, saveSignature } from '@store/thunks';
+import { selectDeviceEvaluation, selectSignature } from '@store/selectors';
+import { saveAnswer } from '@store/thunks';
 
+import { createFakeSystem } from '../../dev/fakes/adapters';
 import { buildBundle } from '../../dev/fakes/bundles';
-import { SAMPLE_SIGNATURE } from '../../dev/fakes/images';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { flushPromises, press, renderApp, typeText } from '../support/renderApp';
+import { press, renderApp } from '../support/renderApp';
+import { queryButton } from '../support/survey';
 
-const NAME = "Manager's name";
-const SUBMIT = 'Submit for review';
+const HEAT_STEP_ID = 'thermostat-heat-setpoint';
 
-async function renderCheckout(bundle) {
+/** Renders Checkout, on a phone in °F, for a site whose answers are in °C. */
+async function renderCheckout() {
+  const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 });
   const installId = bundle.install.id;
-  const routes = [{ name: 'Checkout', params: { installId } }];
-  const { store } = await renderApp({ bundles: [bundle], routes });
-  return {
-    run: (createThunk, input) => act(() => store.dispatch(createThunk({ installId, ...input }))),
-    select: (selector) => selector(store.getState(), installId),
-  };
+  const app = await renderApp({
+    bundles: [bundle],
+    routes: [{ name: 'Checkout', params: { installId } }],
+    adapters: { system: createFakeSystem({ temperatureUnit: '°F' }) },
+  });
+  return { ...app, installId, deviceId: bundle.devices[1].id };
 }
 
-async function renderSignedCheckout() {
-  const app = await renderCheckout(buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 }));
-  await app.run(saveSignature, SAMPLE_SIGNATURE);
+async function drawSignature() {
+  const app = await renderCheckout();
+  await press('Tap to sign');
+  act(() => app.adapters.signaturePad.drawStrokes());
   return app;
 }
 
-describe('a name typed after signing', () => {
-  test('stays editable while it is being typed', async () => {
-    await renderSignedCheckout();
+async function signReadBack() {
+  const app = await drawSignature();
+  await press('Done');
+  return app;
+}
 
-    await typeText(NAME, 'Me');
-    await typeText(NAME, 'Mei Tanaka');
+describe('with °F chosen', () => {
+  test('the read-back is in °F', async () => {
+    await renderCheckout();
 
-    expect(screen.getByLabelText(NAME)).toHaveDisplayValue('Mei Tanaka');
+    expect(
+      within(screen.getByTestId('read-back-Sales floor')).getByText('68 °F'),
+    ).toBeOnTheScreen();
   });
 
-  test('is fixed once the field loses focus', async () => {
-    await renderSignedCheckout();
-    await typeText(NAME, 'Mei Tanaka');
+  test('the signature stores the read-back in °F', async () => {
+    const { store, installId } = await signReadBack();
 
-    fireEvent(screen.getByLabelText(NAME), 'blur');
-    await flushPromises();
-
-    expect(screen.getByLabelText(NAME)).toHaveProp('readOnly', true);
-    expect(screen.getByText(/To change it, clear the signature/)).toBeOnTheScreen();
+    const { items } = selectSignature(store.getState(), installId).readBack[1];
+    expect(items).toContainEqual({ stepId: HEAT_STEP_ID, label: 'Heat', text: '68 °F' });
   });
 
-  test('goes to the signature at Submit', async () => {
-    const { select } = await renderSignedCheckout();
-    await typeText(NAME, 'Mei Tanaka');
+  test('the answer stays as typed', async () => {
+    const { store, installId, deviceId } = await signReadBack();
 
-    await press(SUBMIT);
+    const { steps } = selectDeviceEvaluation(store.getState(), installId, deviceId);
+    expect(steps.find(({ step }) => step.id === HEAT_STEP_ID).value).toEqual({
+      text: '20',
+      unit: '°C',
+    });
+  });
 
-    expect(select(selectSignature).managerName).toBe('Mei Tanaka');
-    expect(select(selectInstall).status).toBe('submitted');
+  test('the unit alone is not a change since signing', async () => {
+    await signReadBack();
+
+    expect(screen.queryByText(/^Changed since signing/)).toBeNull();
+  });
+
+  test('a later change is listed in the signed unit', async () => {
+    const { store, installId, deviceId } = await signReadBack();
+    const value = { text: '15', unit: '°C' };
+
+    await act(() =>
+      store.dispatch(saveAnswer({ installId, deviceId, stepId: HEAT_STEP_ID, value })),
+    );
+
+    expect(screen.getByText('Sales floor · Heat: 68 °F → 59 °F')).toBeOnTheScreen();
   });
 });
 
-describe('in a returned install', () => {
-  test('another name needs a new signature', async () => {
-    await renderCheckout(buildBundle(SAMPLE_INSTALLS.returned));
-    expect(screen.getByLabelText(NAME)).toHaveProp('readOnly', true);
+describe('Back on the signature pad', () => {
+  test('keeps the drawing on Stay', async () => {
+    await drawSignature();
 
+    await press('Go back');
+    await press('Stay');
+    await press('Done');
+
+    expect(queryButton('Sign again')).toBeOnTheScreen();
+  });
+
+  test('drops the drawing on Leave', async () => {
+    await drawSignature();
+
+    await press('Go back');
+    await press('Leave');
+
+    expect(queryButton('Tap to sign')).toBeOnTheScreen();
+  });
+
+  test('does not ask when the pad is empty', async () => {
+    await drawSignature();
     await press('Clear');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Clear' }).pop());
-    await flushPromises();
-    await typeText(NAME, 'Lee Park');
 
-    expect(screen.getByLabelText(NAME)).toHaveDisplayValue('Lee Park');
-    expect(screen.getByRole('button', { name: SUBMIT })).toBeDisabled();
-  });
+    await press('Go back');
 
-  test('Submit asks first when no flagged step has changed', async () => {
-    const { select } = await renderCheckout(buildBundle(SAMPLE_INSTALLS.returned));
-
-    await press(SUBMIT);
-
-    expect(screen.getByText('Submit without a fix?')).toBeOnTheScreen();
-    expect(select(selectInstall)).toMatchObject({ status: 'returned', submit: { state: 'none' } });
-  });
-
-  test('Submit anyway submits', async () => {
-    const { select } = await renderCheckout(buildBundle(SAMPLE_INSTALLS.returned));
-
-    await press(SUBMIT);
-    await press('Submit anyway');
-
-    expect(select(selectInstall).status).toBe('submitted');
-  });
-
-  test('Submit does not ask after a flagged step has changed', async () => {
-    const bundle = buildBundle(SAMPLE_INSTALLS.returned);
-    const { run, select } = await renderCheckout(bundle);
-    const { deviceId, stepId, value } = bundle.answers.find((answer) =>
-      bundle.flags.some(
-        (flag) => flag.deviceId === answer.deviceId && flag.stepId === answer.stepId,
-      ),
-    );
-    await run(saveAnswer, { deviceId, stepId, value: [...value].reverse() });
-
-    await press(SUBMIT);
-
-    expect(select(selectInstall).status).toBe('submitted');
+    expect(queryButton('Tap to sign')).toBeOnTheScreen();
   });
 });

@@ -33,7 +33,7 @@ const ScreenHeader = ({ title, subtitle, actions, children }) => {
         <View style={styles.bar}>
           <LeadingButton />
           <View style={styles.titles}>
-            <AppText role="heading" variant="title" color="onHeader" numberOfLines={1}>
+            <AppText role="heading" variant="title" color="onHeader" numberOfLines={2}>
               {title}
             </AppText>
             {subtitle ? (

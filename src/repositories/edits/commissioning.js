@@ -40,6 +40,7 @@ function getCommissionResult({ device, error }, attemptedAt) {
       commissionState: 'failed',
       commissionError: error.message,
       commissionErrorCode: error.code,
+      serialHolder: error.details?.serialHolder ?? null,
       commissionAttemptedAt: attemptedAt,
     };
   }

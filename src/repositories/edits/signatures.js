@@ -43,7 +43,7 @@ function putManagerNameDraft(tables, installId, managerNameDraft) {
 }
 
 /** Saves the signature with the read-back that the manager saw. It replaces any earlier one. */
-export function saveSignature(account, { installId, base64Png }) {
+export function saveSignature(account, { installId, base64Png, temperatureUnit }) {
   return account.database.runExclusive(async (tables, commit) => {
     assertInstallEditable(tables, installId);
     const mediaId = account.createId();
@@ -57,7 +57,7 @@ export function saveSignature(account, { installId, base64Png }) {
         managerName: getManagerName(tables, installId),
         signedAt,
         updatedAt: signedAt,
-        readBack: buildReadBack(getEvaluation(tables, installId)),
+        readBack: buildReadBack(getEvaluation(tables, installId), () => temperatureUnit),
         seenEdits: listEdits(getSignature(tables, installId)),
         path,
         bytes: countDecodedBytes(base64Png),

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { buildReadBack, diffReadBacks } from '@domain/read-back.js';
+import { findChangesSinceSigning } from '@domain/read-back.js';
 import { COMMISSION_STEP_ID } from '@domain/steps.js';
 import { getEvaluation, getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
 import {
@@ -42,7 +42,7 @@ export const selectChangesSinceSigning = createSelector(
     ({ tables }, installId) => getSignature(tables, installId)?.readBack,
   ],
   (evaluation, signedReadBack) =>
-    signedReadBack ? diffReadBacks(signedReadBack, buildReadBack(evaluation)) : EMPTY_ARRAY,
+    signedReadBack ? findChangesSinceSigning(signedReadBack, evaluation) : EMPTY_ARRAY,
 );
 
 export const selectUploadSummary = createSelector(

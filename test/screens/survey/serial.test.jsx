@@ -56,6 +56,17 @@ describe('a commissioned device', () => {
     expect(screen.getByText(/needs commissioning again/)).toBeOnTheScreen();
   });
 
+  test('says that deleting it releases its serial', async () => {
+    const bundle = buildFinishedBundle();
+    bundle.devices[1].origin = 'technician';
+    await renderOverview(bundle);
+    await press('Options for Sales floor');
+
+    await press('Delete device');
+
+    expect(screen.getByText(/Deleting it releases its serial/)).toBeOnTheScreen();
+  });
+
   test('does not show its platform id', async () => {
     const bundle = buildFinishedBundle();
 

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { groupByDeviceId } from '../../../domain/evaluation.js';
 import { INSTALL_STATUS, isInstallReturned } from '../../../domain/install-status.js';
-import { buildReadBack, diffReadBacks, formatAnswer } from '../../../domain/read-back.js';
+import { findChangesSinceSigning, formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
 import { listInstalls, listReviewQueue } from '../../features/installs/list-queries.js';
 import { verifyMediaFiles } from '../../features/media/integrity.js';
@@ -70,7 +70,7 @@ export function createReviewRouter(context) {
       flagsByDeviceId: groupByDeviceId(bundle.flags),
       changesSinceReturn: lastReturn ? findChangesSinceReturn(bundle, lastReturn) : [],
       changesSinceSigning: bundle.signature
-        ? diffReadBacks(bundle.signature.readBack, buildReadBack(evaluation))
+        ? findChangesSinceSigning(bundle.signature.readBack, evaluation)
         : [],
     });
   }

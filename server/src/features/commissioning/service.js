@@ -3,7 +3,11 @@ import { evaluateInstall } from '../../../domain/evaluation.js';
 import { parseIdentifier } from '../../../domain/identifier.js';
 import { findInstallWriteError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
-import { bindSerial, isSerialBound, markCommissionFailed } from '../devices/commission-queries.js';
+import {
+  bindSerial,
+  findSerialHolder,
+  markCommissionFailed,
+} from '../devices/commission-queries.js';
 import { findDevice, findDeviceState } from '../devices/queries.js';
 import { assertNotCancelled } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
@@ -22,7 +26,7 @@ function getAnsweredSerial(evaluation) {
   return parseIdentifier(value ?? '', step.pattern);
 }
 
-async function findBindingError(client, { device, commissionBlockers }, serial) {
+async function findBindingError({ client, install }, { device, commissionBlockers }, serial) {
   if (commissionBlockers.length > 0) {
     const stepIds = commissionBlockers.map(({ step }) => step.id);
     return new AppError('device_incomplete', { serial, stepIds });
@@ -36,8 +40,14 @@ async function findBindingError(client, { device, commissionBlockers }, serial) 
     const registeredType = entry.equipmentType;
     return new AppError('serial_wrong_type', { serial, registeredType, equipmentType });
   }
-  const isBound = await isSerialBound(client, serial);
-  return isBound ? new AppError('serial_already_bound', { serial }) : null;
+  const holder = await findSerialHolder(client, serial);
+  if (!holder) {
+    return null;
+  }
+  // Another technician's sites are not disclosed.
+  const { technicianId, ...serialHolder } = holder;
+  const isOwnSite = technicianId === install.technicianId;
+  return new AppError('serial_already_bound', isOwnSite ? { serial, serialHolder } : { serial });
 }
 
 /** Binds the serial, or stores and returns the rejection. */
@@ -57,7 +67,7 @@ async function attemptBinding({ client, install, markEdited }, deviceId, serial)
     throw new AppError('serial_changed', { serial, revision: install.revision });
   }
 
-  const rejection = await findBindingError(client, evaluation, serial);
+  const rejection = await findBindingError({ client, install }, evaluation, serial);
   if (rejection) {
     await markCommissionFailed(client, { installId, deviceId, error: rejection });
   } else {

@@ -25,7 +25,7 @@ export const DEVICE_JSON = `json_build_object(
   'origin', d.origin, 'createdAt', format_instant(d.created_at),
   'updatedAt', format_instant(d.updated_at), 'serial', d.serial,
   'commissionState', d.commission_state, 'commissionError', d.commission_error,
-  'commissionErrorCode', d.commission_error_code,
+  'commissionErrorCode', d.commission_error_code, 'serialHolder', d.serial_holder,
   'commissionAttemptedAt', format_instant(d.commission_attempted_at),
   'commissionResetAt', format_instant(d.commission_reset_at),
   'version', d.version, 'authorId', d.author_id, 'conflicts', d.conflicts,

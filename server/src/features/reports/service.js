@@ -1,5 +1,5 @@
 import { evaluateInstall, groupByDeviceId } from '../../../domain/evaluation.js';
-import { buildReadBack, diffReadBacks } from '../../../domain/read-back.js';
+import { findChangesSinceSigning } from '../../../domain/read-back.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { getBundle } from '../installs/bundle.js';
 import { listReviews } from '../reviews/queries.js';
@@ -75,9 +75,7 @@ export async function createHandoverReport(context, installId) {
       ...signature,
       image: await loadSignatureImage(context, fileNames.get(signature.id)),
     },
-    changesSinceSigning: signature
-      ? diffReadBacks(signature.readBack, buildReadBack(evaluation))
-      : [],
+    changesSinceSigning: signature ? findChangesSinceSigning(signature.readBack, evaluation) : [],
     removedDevices,
     reviews,
     logo: await loadLogo(),

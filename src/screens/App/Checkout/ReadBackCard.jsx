@@ -16,6 +16,7 @@ import { formatAnswer, isReadBackStep } from '@domain/read-back';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { useProblemMessage } from '@hooks/useProblemMessage';
 import { useStyles } from '@hooks/useStyles';
+import { useTemperatureUnit } from '@hooks/useTemperatureUnit';
 
 import { createStyles } from './ReadBackCard.styles';
 
@@ -57,6 +58,7 @@ const ReadBackCard = ({ deviceEvaluation: { device, steps }, onOpenStep }) => {
   const { t } = useTranslation('checkout');
   const styles = useStyles(createStyles);
   const getProblemMessage = useProblemMessage();
+  const temperatureUnit = useTemperatureUnit();
   const photoCount = steps
     .filter(({ step }) => step.kind === 'photo')
     .reduce((sum, { value }) => sum + value, 0);
@@ -88,7 +90,7 @@ const ReadBackCard = ({ deviceEvaluation: { device, steps }, onOpenStep }) => {
             <ValueRow
               key={step.id}
               label={step.label}
-              value={formatAnswer(step, value)}
+              value={formatAnswer(step, value, temperatureUnit)}
               variant={step.kind === 'identifier' ? 'code' : 'body'}
             />
           ))}

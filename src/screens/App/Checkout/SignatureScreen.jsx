@@ -1,9 +1,11 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
+import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ActionDock from '@components/organisms/ActionDock';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
@@ -13,6 +15,7 @@ import { useTheme } from '@context/ThemeContext';
 import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
+import { useTemperatureUnit } from '@hooks/useTemperatureUnit';
 import { selectInstall, selectManagerName } from '@store/selectors';
 import { saveSignature } from '@store/thunks';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
@@ -30,13 +33,24 @@ const SignatureScreen = ({ route, navigation }) => {
   const { SignaturePad } = useAdapters().signaturePad;
   const siteName = useSelector((state) => selectInstall(state, installId)?.site.name);
   const managerName = useSelector((state) => selectManagerName(state, installId));
+  const temperatureUnit = useTemperatureUnit();
   const padRef = useRef(null);
   const [isInvalid, setIsInvalid] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
+  const [hasStrokes, setHasStrokes] = useState(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasStrokes && !isSaving, ({ data }) => setBlockedAction(data.action));
   useAnnouncement(isInvalid && t('pad.invalid'));
 
   const handleClear = () => {
     padRef.current.clear();
+    setHasStrokes(false);
+    setIsInvalid(false);
+  };
+
+  const handleStrokeEnd = () => {
+    setHasStrokes(true);
     setIsInvalid(false);
   };
 
@@ -45,7 +59,7 @@ const SignatureScreen = ({ route, navigation }) => {
     const isDrawn = drawing !== null && isSignatureDrawn(drawing.strokes);
     setIsInvalid(!isDrawn);
     if (!isDrawn) return;
-    await dispatch(saveSignature({ installId, base64Png: drawing.base64Png }));
+    await dispatch(saveSignature({ installId, base64Png: drawing.base64Png, temperatureUnit }));
     if (navigation.isFocused()) navigation.goBack();
   };
 
@@ -65,7 +79,7 @@ const SignatureScreen = ({ route, navigation }) => {
             <SignaturePad
               ref={padRef}
               penColor={colors.ink}
-              onStrokeEnd={() => setIsInvalid(false)}
+              onStrokeEnd={handleStrokeEnd}
               style={styles.pad}
             />
             <View style={styles.baseline}>
@@ -86,6 +100,16 @@ const SignatureScreen = ({ route, navigation }) => {
       <ActionDock
         secondary={{ label: t('signOff.clear'), onPress: handleClear }}
         primary={{ label: t('common:done'), isBusy: isSaving, onPress: handleDone }}
+      />
+      <ConfirmDialog
+        isVisible={blockedAction !== null}
+        isDestructive
+        title={t('pad.leaveTitle')}
+        message={t('pad.leaveMessage')}
+        confirmLabel={t('survey:unsaved.leave')}
+        cancelLabel={t('survey:unsaved.stay')}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(null)}
       />
     </Screen>
   );

@@ -39,7 +39,11 @@ const DeviceMenu = ({ installId, device, onCannotInstall, onClose }) => {
         isVisible
         isDestructive
         title={t('deleteDevice.title', { device: device.label })}
-        message={t('deleteDevice.message')}
+        message={
+          device.commissionState === 'commissioned'
+            ? t('deleteDevice.commissionedMessage')
+            : t('deleteDevice.message')
+        }
         confirmLabel={t('common:delete')}
         onConfirm={handleDelete}
         onCancel={onClose}

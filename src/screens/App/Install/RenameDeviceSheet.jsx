@@ -1,19 +1,30 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import TextField from '@components/molecules/TextField';
 import BottomSheet from '@components/organisms/BottomSheet';
+import { isLabelTaken } from '@domain/device-label';
 import { LIMITS } from '@domain/limits';
 import { useAction } from '@hooks/useAction';
+import { selectDevices } from '@store/selectors';
 import { renameDevice } from '@store/thunks';
 
 const RenameForm = ({ installId, device, onClose }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();
+  const devices = useSelector((state) => selectDevices(state, installId));
+
+  const validate = ({ label }) => {
+    if (!label.trim()) return { label: t('rename.required') };
+    const otherDevices = devices.filter(({ id }) => id !== device.id);
+    return isLabelTaken(otherDevices, label) ? { label: t('rename.taken') } : {};
+  };
+
   const formik = useFormik({
     initialValues: { label: device.label },
-    validate: ({ label }) => (label.trim() ? {} : { label: t('rename.required') }),
+    validate,
     onSubmit: async ({ label }) => {
       const edit = renameDevice({ installId, deviceId: device.id, label: label.trim() });
       if (await runAction(edit)) onClose();

@@ -4,6 +4,7 @@ import {
   isInstallOpen,
   isInstallReturned,
 } from '@domain/install-status';
+import { normalizeText } from '@domain/text';
 
 const GROUP_ORDER = [
   'attention',
@@ -40,14 +41,14 @@ export function groupInstalls(installs, today) {
   })).filter((section) => section.data.length > 0);
 }
 
-const foldText = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
-/** Keeps the installs whose site has every word of `query`, ignoring case and accents. */
+/** Keeps the installs whose site has every word of `query`, ignoring case, accents and apostrophes. */
 export function filterInstalls(installs, query) {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = normalizeText(query).split(' ').filter(Boolean);
   if (words.length === 0) return installs;
   return installs.filter(({ site }) => {
-    const siteText = foldText([site.name, site.addressLine, site.city, site.contactName].join(' '));
+    const siteText = normalizeText(
+      [site.name, site.addressLine, site.city, site.contactName].join(' '),
+    );
     return words.every((word) => siteText.includes(word));
   });
 }

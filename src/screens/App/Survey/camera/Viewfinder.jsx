@@ -34,10 +34,10 @@ const Viewfinder = ({ title, subtitle, previewProps, overlay, onClose, children 
         <View style={[styles.bar, { marginTop: insets.top }]}>
           <IconButton icon={faXmark} label={t('camera.close')} color="onHeader" onPress={onClose} />
           <View style={styles.titles}>
-            <AppText role="heading" variant="title" color="onHeader" numberOfLines={1}>
+            <AppText role="heading" variant="title" color="onHeader" numberOfLines={2}>
               {title}
             </AppText>
-            <AppText variant="caption" color="onHeaderMuted" numberOfLines={1}>
+            <AppText variant="caption" color="onHeaderMuted" numberOfLines={2}>
               {subtitle}
             </AppText>
           </View>
