@@ -96,6 +96,17 @@ describe('a row that cannot be parsed', () => {
     expect(await visit.readServerMedia(photo.id)).toBe(photo.base64);
   });
 
+  test('keeps later edits after earlier ones when it is the edit counter', async () => {
+    const visit = await startOfflineVisit();
+    await visit.addPhoto();
+    await visit.addPhoto();
+    await damageRows(visit, /\/values\/lastEdit$/);
+
+    await visit.saveAnswer('note', 'Door seal worn');
+
+    expect(visit.getOutboxItems().map(({ kind }) => kind)).toEqual(['photo', 'photo', 'answer']);
+  });
+
   test('is reported once', async () => {
     const visit = await startOfflineVisit();
     await damageRows(visit, /\/installs\//);

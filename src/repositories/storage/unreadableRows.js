@@ -31,6 +31,14 @@ function recoverRecords(changes) {
   );
 }
 
+/** Continues a lost edit counter from the stored edits, so that new edits sort after them. */
+function recoverLastEdit(changes) {
+  if (getRows(changes, 'values').some(({ id }) => id === 'lastEdit')) return [];
+  const edits = [...getRows(changes, 'records'), ...getRows(changes, 'outbox')];
+  const sequence = edits.reduce((greatest, edit) => Math.max(greatest, edit.sequence), 0);
+  return sequence > 0 ? [putValue('lastEdit', { sequence })] : [];
+}
+
 /** Points a lost install row, or a lost guide path, at the file that it referred to. */
 async function recoverDocumentPointers(account, changes) {
   const storedKeys = new Set(changes.map(({ table, row }) => `${table}/${row.id}`));
@@ -58,7 +66,11 @@ async function recoverDocumentPointers(account, changes) {
  * @returns {Promise<Change[]>} the rows that replace unreadable ones
  */
 export async function recoverUnreadableRows(account, changes) {
-  return [...recoverRecords(changes), ...(await recoverDocumentPointers(account, changes))];
+  return [
+    ...recoverRecords(changes),
+    ...recoverLastEdit(changes),
+    ...(await recoverDocumentPointers(account, changes)),
+  ];
 }
 
 /** Lists the unreadable records that launch could not rebuild. They may have been unsent. */
