@@ -420,10 +420,62 @@ paths:
               schema: { $ref: '#/components/schemas/AskResult' }
         default: { $ref: '#/components/responses/Error' }
 
+  /questions/{questionId}/messages:
+    post:
+      operationId: sendMessage
+      summary: Adds a message to a question's conversation, or closes it.
+      description: >-
+        A message makes the question open again. A closing message before any reply withdraws the
+        question, whose status becomes `answered`.
+      parameters:
+        - {
+            name: questionId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MessageRequest' }
+      responses:
+        '200':
+          description: The current question.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QuestionResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /questions/{questionId}/read:
+    put:
+      operationId: markReplyRead
+      summary: Records that the account has seen the reply of `repliedAt`.
+      parameters:
+        - {
+            name: questionId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReadState' }
+      responses:
+        '200':
+          description: The request, which was applied.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReadState' }
+        default: { $ref: '#/components/responses/Error' }
+
   /questions:
     get:
       operationId: listQuestions
-      summary: The account's 500 newest escalated questions.
+      summary: The 500 newest escalated questions of the installs that are assigned to the account.
       responses:
         '200':
           description: The questions, newest first.
@@ -1062,6 +1114,14 @@ components:
           reply,
           repliedAt,
           createdAt,
+          closedAt,
+          updatedAt,
+          readRepliedAt,
+          authorId,
+          authorName,
+          photoIds,
+          rings,
+          messages,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1074,9 +1134,90 @@ components:
         citations: { type: array, items: { type: string }, description: Guide section ids. }
         escalated: { type: boolean }
         status: { type: string, enum: [answered, open, replied] }
-        reply: { type: [string, 'null'] }
+        reply: { type: [string, 'null'], description: The text of the team's latest message. }
         repliedAt: { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
         createdAt: { $ref: '#/components/schemas/Instant' }
+        closedAt: { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        readRepliedAt:
+          description: The `repliedAt` of the last reply that this account has seen.
+          anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }]
+        authorId: { $ref: '#/components/schemas/Id' }
+        authorName: { type: string }
+        photoIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        rings: { type: array, items: { $ref: '#/components/schemas/Ring' } }
+        messages:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/Message' },
+            description: Oldest first.,
+          }
+
+    Message:
+      type: object
+      required:
+        [id, authorId, authorName, isFromTeam, text, photoIds, rings, quote, isClosing, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        authorId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }] }
+        authorName: { type: [string, 'null'] }
+        isFromTeam: { type: boolean }
+        text: { type: string }
+        photoIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        rings: { type: array, items: { $ref: '#/components/schemas/Ring' } }
+        quote: { anyOf: [{ $ref: '#/components/schemas/Quote' }, { type: 'null' }] }
+        isClosing: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    Ring:
+      type: object
+      description: A spot of a photo, as fractions of the upright image from its top left corner.
+      required: [mediaId, x, y]
+      additionalProperties: false
+      properties:
+        mediaId: { $ref: '#/components/schemas/Id' }
+        x: { type: number, minimum: 0, maximum: 1 }
+        y: { type: number, minimum: 0, maximum: 1 }
+
+    Quote:
+      type: object
+      description: A passage of the guide, as it read when it was quoted.
+      required: [sectionId, title, text]
+      properties:
+        sectionId: { type: string }
+        title: { type: string }
+        text: { type: string }
+
+    MessagePhotoIds:
+      type: array
+      description: Attachments whose `ownerId` is this id, or other photos of the install.
+      maxItems: 6
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/Id' }
+
+    MessageRings: { type: array, maxItems: 6, items: { $ref: '#/components/schemas/Ring' } }
+
+    MessageRequest:
+      type: object
+      required: [id, installId, text, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        installId: { $ref: '#/components/schemas/Id' }
+        text:
+          type: string
+          pattern: *text
+          description: Up to 1000 characters. It may be empty with a photo, or when closing.
+        photoIds: { $ref: '#/components/schemas/MessagePhotoIds' }
+        rings: { $ref: '#/components/schemas/MessageRings' }
+        isClosing: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    ReadState:
+      type: object
+      required: [installId, repliedAt]
+      properties:
+        installId: { $ref: '#/components/schemas/Id' }
+        repliedAt: { $ref: '#/components/schemas/Instant' }
 
     SessionRequest:
       type: object
@@ -1280,6 +1421,9 @@ components:
         installId: { $ref: '#/components/schemas/Id' }
         deviceId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }] }
         stepId: { anyOf: [{ $ref: '#/components/schemas/StepId' }, { type: 'null' }] }
+        equipmentType:
+          description: Defaults to that of the device, or of the step.
+          allOf: [{ $ref: '#/components/schemas/EquipmentType' }]
         text: { $ref: '#/components/schemas/QuestionText' }
 
     QuestionText: { type: string, pattern: *text, description: 1 to 1000 characters. }
@@ -1293,11 +1437,25 @@ components:
 
     AskResult:
       type: object
-      required: [answer, citations, passages, question]
+      required: [answer, citations, passages, quotes, equipmentTypes, suggestions, question]
       properties:
         answer: { type: [string, 'null'] }
         citations: { type: array, items: { type: string } }
         passages: { type: array, items: { $ref: '#/components/schemas/Passage' } }
+        quotes:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/Quote' },
+            description: One for each citation.,
+          }
+        equipmentTypes:
+          type: array
+          description: The equipment that the answer is about; empty when it is general.
+          items: { $ref: '#/components/schemas/EquipmentType' }
+        suggestions:
+          type: array
+          description: With no answer, the ids of up to three closest sections.
+          items: { type: string }
         question: { $ref: '#/components/schemas/Question' }
 
     QuestionRequest:
@@ -1310,6 +1468,13 @@ components:
         stepId: { anyOf: [{ $ref: '#/components/schemas/StepId' }, { type: 'null' }] }
         kind: { $ref: '#/components/schemas/QuestionKind' }
         text: { $ref: '#/components/schemas/QuestionText' }
+        answer:
+          type: [string, 'null']
+          pattern: *text
+          description: What the assistant on the phone answered.
+        citations: { type: array, maxItems: 10, items: { type: string, pattern: *text } }
+        photoIds: { $ref: '#/components/schemas/MessagePhotoIds' }
+        rings: { $ref: '#/components/schemas/MessageRings' }
         createdAt: { $ref: '#/components/schemas/Instant' }
 
     QuestionResult:

@@ -9,6 +9,7 @@ export const LIMITS = Object.freeze({
   incidentsPerInstall: 5000,
   identifierLength: 512,
   questionLength: 1000,
+  listedQuestions: 500,
   noteLength: 4000,
   setpointLength: 32,
   wireColorLength: 40,

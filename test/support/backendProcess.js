@@ -8,7 +8,7 @@ import { removeDevice } from '../../server/src/features/device-removal/service.j
 import { getBundle } from '../../server/src/features/installs/bundle.js';
 import { findMedia } from '../../server/src/features/media/queries.js';
 import { publishGuide } from '../../server/src/features/publishing/index.js';
-import { replyToQuestion } from '../../server/src/features/questions/service.js';
+import { replyToQuestion } from '../../server/src/features/questions/replies.js';
 import {
   approveInstall,
   flagStep,
@@ -56,7 +56,9 @@ const COMMANDS = {
   flagStep: asReviewer(flagStep),
   reassignInstall: asReviewer(reassignInstall),
   removeDevice: asReviewer(removeDevice),
-  replyToQuestion: asReviewer(replyToQuestion),
+  replyToQuestion: asReviewer((serverContext, { reply: text, ...target }) =>
+    replyToQuestion(serverContext, target, { text, seenMessageCount: Infinity }),
+  ),
 
   getBundle: (installId) => getBundle(pool, installId),
 

@@ -47,6 +47,10 @@ function selectSuggestions(query, { stepSectionId, equipmentBySectionId }, match
     .map(({ section }) => section.id);
 }
 
+function getQuote({ section, passageMatch }) {
+  return { sectionId: section.id, title: section.title, text: passageMatch.passage.text };
+}
+
 function getPassageReference({ section, passageMatch }) {
   return { sectionId: section.id, passageIndex: passageMatch.passage.passageIndex };
 }
@@ -61,7 +65,8 @@ function getPassageReference({ section, passageMatch }) {
  * @param {string|null} [question.stepSectionId] Defaults to the step's section.
  * @param {string|null} [question.equipmentType] Defaults to that of the step, or of its section.
  * @returns {{ answer: string|null, citations: string[], equipmentTypes: string[],
- *   passages: { sectionId: string, passageIndex: number }[], suggestions: string[] }} Citations are
+ *   passages: { sectionId: string, passageIndex: number }[], suggestions: string[],
+ *   quotes: import('../conversation.js').Quote[] }} Citations, passages and quotes are
  *   best first, and `answer` starts with the plain text of the first passage. `equipmentTypes` is
  *   empty for a general answer. `suggestions` are the closest sections when there is no answer.
  */
@@ -77,7 +82,14 @@ export function answerQuestion(guideIndex, question) {
 
   if (!isConfident(guideIndex, query, matches)) {
     const suggestions = selectSuggestions(query, scope, rankedMatches);
-    return { answer: null, citations: [], passages: [], equipmentTypes: [], suggestions };
+    return {
+      answer: null,
+      citations: [],
+      passages: [],
+      quotes: [],
+      equipmentTypes: [],
+      suggestions,
+    };
   }
 
   const citedMatches = selectCitedMatches(query, scope, matches);
@@ -86,6 +98,7 @@ export function answerQuestion(guideIndex, question) {
     answer: quoteMatch(query, citedMatches[0], (passage) => isInScope(section, passage)),
     citations: citedMatches.map((match) => match.section.id),
     passages: citedMatches.map(getPassageReference),
+    quotes: citedMatches.map(getQuote),
     equipmentTypes: getPassageEquipment(scope, query, section, passageMatch.passage),
     suggestions: [],
   };

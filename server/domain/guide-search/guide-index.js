@@ -71,6 +71,7 @@ function indexSection(section, markedTypesByChapter) {
   const titleBigrams = getBigrams(titleTerms);
   return {
     id,
+    title,
     chapter,
     markedTypes: equipmentTypes ?? markedTypesByChapter.get(chapter),
     passages,

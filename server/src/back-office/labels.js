@@ -39,6 +39,7 @@ const EVENT_LABELS = {
   signed: 'Signed by the manager',
   submitted: 'Submitted for review',
   question_replied: 'Replied to a question',
+  question_closed: 'Closed a question',
 };
 
 const EVENT_TONES = {

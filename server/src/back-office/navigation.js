@@ -18,14 +18,33 @@ function formatBadge(count) {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count;
 }
 
+/** Returns the menu's badges by item id, and their total as the start of a tab's title. */
+async function getCounts(pool) {
+  const counts = await getQueueCounts(pool, MAX_BADGE_COUNT + 1);
+  const countedItems = ITEMS.filter(({ countName }) => countName);
+  const totalCount = countedItems.reduce((sum, { countName }) => sum + counts[countName], 0);
+  return {
+    badges: Object.fromEntries(
+      countedItems.map(({ id, countName }) => [id, formatBadge(counts[countName])]),
+    ),
+    titlePrefix: totalCount > 0 ? `(${formatBadge(totalCount)}) ` : '',
+  };
+}
+
+/** Answers the poll of `scripts/live-lists.js`. */
+export function sendCounts({ pool }) {
+  return async (_request, response) => response.json(await getCounts(pool));
+}
+
 /** Gives the layout its navigation items and the message of the preceding redirect. */
 export function loadNavigation({ pool }) {
   return async (request, response, next) => {
-    const counts = await getQueueCounts(pool, MAX_BADGE_COUNT + 1);
+    const { badges, titlePrefix } = await getCounts(pool);
     const isAdmin = response.locals.account.role === 'admin';
     response.locals.navigationItems = ITEMS.filter((item) => isAdmin || !item.isAdminOnly).map(
-      (item) => ({ ...item, badge: formatBadge(counts[item.countName]) }),
+      (item) => ({ ...item, badge: badges[item.id] }),
     );
+    response.locals.titlePrefix = titlePrefix;
     response.locals.flashMessage = request.session.flashMessage;
     delete request.session.flashMessage;
     next();

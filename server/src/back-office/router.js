@@ -12,7 +12,8 @@ import { showErrorPage } from './error-page.js';
 import { EMPTY_FORM } from './forms.js';
 import * as labels from './labels.js';
 import { MAX_SEARCH_LENGTH } from './lists.js';
-import { loadNavigation } from './navigation.js';
+import { loadNavigation, sendCounts } from './navigation.js';
+import { parseReplyUpload } from './reply-form.js';
 import { getReviewUrl } from './review-pages.js';
 import { createAccountRouter } from './routes/accounts.js';
 import { createAuditRouter } from './routes/audit.js';
@@ -71,8 +72,10 @@ export function createBackOfficeRouter(context) {
   office.use(createSessionMiddleware(context), loadAccount(context));
   office.use(createSignInRouter(context), createSetPasswordRouter(context));
 
+  office.post('/questions/:installId/:questionId', parseReplyUpload);
   office.use(preserveFormValues, requireAccount);
   office.use(createResourceRouter(context));
+  office.get('/counts', sendCounts(context));
   office.use(loadNavigation(context), restoreFormValues);
   office.post('/imports/:kind', parseImportUpload);
   office.use(preserveStaleFormValues, verifyCsrfToken);

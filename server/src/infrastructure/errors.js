@@ -85,6 +85,7 @@ export const API_ERRORS = {
   answer_not_storable: [422, 'The answer has a character that can’t be saved. Type it again.'],
   step_not_found: [422, 'This step isn’t part of the device’s survey.'],
   answer_malformed: [422, 'The value doesn’t fit this kind of step.'],
+  question_not_found: [404, 'The server doesn’t have this question.'],
   question_empty: [422, 'Type a question first.'],
   question_too_long: [
     422,
@@ -191,6 +192,17 @@ const ERROR_CATALOGUE = {
     409,
     ({ repliedByName }) => `${repliedByName} already replied. Your reply was not sent.`,
   ],
+  conversation_changed: [
+    409,
+    ({ authorName }) =>
+      `${authorName} wrote while you were typing. Read it, then send your reply again.`,
+  ],
+  reply_required: [422, 'Type a reply before you close this question.'],
+  reply_photos_rejected: [
+    413,
+    ({ count, megabytes }) => `Choose at most ${count} photos, of up to ${megabytes} MB each.`,
+  ],
+  passage_not_found: [409, 'That part of the guide has changed. Choose it again.'],
   binding_changed: [409, 'This serial’s binding changed after you opened the page.'],
 
   draft_changed: [

@@ -16,7 +16,7 @@ const { url, context } = server;
 
 const owner = await createCompleteInstall(server);
 const { installId, deviceId, photoId, serial, uploads } = owner;
-await owner.phone.escalate('Where is terminal C?').expect(200);
+const { question } = (await owner.phone.escalate('Where is terminal C?').expect(200)).body;
 
 const PUBLIC_OPERATION_IDS = [
   'getHealth',
@@ -50,6 +50,14 @@ const INSTALL_OPERATIONS = {
   deleteMedia: (phone) => phone.deleteMedia(photoId),
   askAssistant: (phone) => phone.ask('Where is terminal C?'),
   escalateQuestion: (phone) => phone.escalate('Where is terminal C?'),
+  sendMessage: (phone) =>
+    phone
+      .send('post', `/questions/${question.id}/messages`, crypto.randomUUID())
+      .send({ id: crypto.randomUUID(), installId, text: 'Hello', createdAt: question.createdAt }),
+  markReplyRead: (phone) =>
+    phone
+      .send('put', `/questions/${question.id}/read`)
+      .send({ installId, repliedAt: question.createdAt }),
 };
 const PROTECTED_OPERATIONS = { ...ACCOUNT_OPERATIONS, ...INSTALL_OPERATIONS };
 

@@ -9,6 +9,7 @@
 @import url('styles/overview.css');
 @import url('styles/review.css');
 @import url('styles/questions.css');
+@import url('styles/rings.css');
 @import url('styles/guide.css');
 @import url('styles/drafts.css');
 @import url('styles/guide-editor.css');

@@ -1,58 +1,30 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { isInstallOpen } from '../../../domain/install-status.js';
-import { formatAnswer } from '../../../domain/read-back.js';
-import { getBundle } from '../../features/installs/bundle.js';
+import { getDraft } from '../../features/drafts/service.js';
+import { GAP_PERIOD_DAYS, listGuideGaps } from '../../features/questions/gap-queries.js';
+import { listPassageChoices } from '../../features/questions/learning.js';
 import {
   findEscalatedQuestion,
   listEscalatedQuestions,
 } from '../../features/questions/list-queries.js';
-import { replyToQuestion } from '../../features/questions/service.js';
+import { replyToQuestion } from '../../features/questions/replies.js';
+import { findLatestTemplate } from '../../features/templates/queries.js';
 import { requireRecord } from '../../infrastructure/errors.js';
-import {
-  createRequiredTextSchema,
-  handleForm,
-  MAX_COMMENT_LENGTH,
-  redirectWithMessage,
-} from '../forms.js';
+import { handleForm, redirectWithMessage } from '../forms.js';
 import { getInstallTarget } from '../install-view.js';
 import { readListQuery } from '../lists.js';
+import { describeQuestions, getQuestionChip } from '../question-view.js';
+import { readReplyForm } from '../reply-form.js';
+import { readRings } from '../rings.js';
 
 const FILTER_SCHEMAS = { status: z.enum(['open', 'replied']).catch('open') };
-const replySchema = createRequiredTextSchema(MAX_COMMENT_LENGTH, 'Type a reply first.');
 
-/** A page has one form for each question, and field names double as element ids. */
-function getReplyFieldName(questionId) {
-  return `reply:${questionId}`;
-}
-
-function getStepValue({ answers, photos }, step, deviceId) {
-  const isOfStep = (record) => record.deviceId === deviceId && record.stepId === step.id;
-  if (step.kind === 'photo') return photos.filter(isOfStep).length;
-  return answers.find(isOfStep)?.value ?? null;
-}
-
-/** Adds the install, the step and the step's current answer to each question. */
-async function describeQuestions(pool, questions) {
-  const bundlesById = new Map();
-  for (const installId of new Set(questions.map((question) => question.installId))) {
-    bundlesById.set(installId, await getBundle(pool, installId));
+function getConfirmation({ text, lesson, isClosing }) {
+  if (lesson) {
+    return 'Reply sent, and added to the guide’s draft. The assistant learns it when an admin publishes the guide.';
   }
-  return questions.map((question) => {
-    const bundle = bundlesById.get(question.installId);
-    const step = bundle.steps.find(({ id }) => id === question.stepId);
-    return {
-      ...question,
-      install: bundle.install,
-      step,
-      currentAnswer: step && formatAnswer(step, getStepValue(bundle, step, question.deviceId)),
-      replyFieldName: getReplyFieldName(question.id),
-      canRemoveDevice:
-        question.kind === 'cannot_install' &&
-        question.device?.isRemoved === false &&
-        isInstallOpen(bundle.install.status),
-    };
-  });
+  if (!isClosing) return 'Reply sent.';
+  return text ? 'Reply sent, and the question closed.' : 'Question closed.';
 }
 
 export function createQuestionRouter(context) {
@@ -67,22 +39,36 @@ export function createQuestionRouter(context) {
     });
   }
 
+  async function showGaps(_request, response) {
+    const steps = (await findLatestTemplate(pool))?.steps ?? [];
+    const gaps = (await listGuideGaps(pool)).map((gap) => ({
+      ...gap,
+      step: steps.find(({ id }) => id === gap.stepId),
+    }));
+    response.render('questions/gaps', { gaps, getQuestionChip, periodDays: GAP_PERIOD_DAYS });
+  }
+
   async function showQuestion({ params }, response) {
     const row = requireRecord(await findEscalatedQuestion(pool, params));
     const [question] = await describeQuestions(pool, [row]);
-    response.render('questions/show', { question });
+    const { content } = await getDraft(pool, 'guide');
+    response.render('questions/show', {
+      question,
+      guideSections: listPassageChoices(content.sections),
+      typedRings: readRings(response.locals.form?.values ?? {}),
+    });
   }
 
   async function submitReply(request, response) {
     const { questionId } = request.params;
-    const fieldName = getReplyFieldName(questionId);
-    const { [fieldName]: reply } = z.object({ [fieldName]: replySchema }).parse(request.body);
-    await replyToQuestion(context, { ...getInstallTarget(request, response), questionId, reply });
-    await redirectWithMessage(response, '/office/questions', 'Reply sent.');
+    const reply = readReplyForm(request, response);
+    await replyToQuestion(context, { ...getInstallTarget(request, response), questionId }, reply);
+    await redirectWithMessage(response, '/office/questions', getConfirmation(reply));
   }
 
   return Router()
     .get('/', showList)
+    .get('/gaps', showGaps)
     .get('/:installId/:questionId', showQuestion)
     .post('/:installId/:questionId', handleForm(submitReply, showQuestion));
 }

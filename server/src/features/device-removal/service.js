@@ -1,7 +1,6 @@
 import { canChangeDevices, isInstallOpen } from '../../../domain/install-status.js';
 import { findDeleteDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
-import { publishQuestionReply } from '../../infrastructure/events/publish.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import {
   countDevices,
@@ -17,7 +16,8 @@ import { deleteAttachmentsOf } from '../media/attachments.js';
 import { removeUploads } from '../media/cleanup.js';
 import { deleteDevicePhotos } from '../media/queries.js';
 import { listOpenQuestionsOfInstall } from '../questions/list-queries.js';
-import { storeReply } from '../questions/queries.js';
+import { addTeamMessage } from '../questions/messages.js';
+import { publishReply } from '../questions/replies.js';
 import { closeFlags } from '../reviews/queries.js';
 
 /** Deletes the device and releases its serial. An unknown id also gets a tombstone. */
@@ -47,7 +47,7 @@ export async function deleteDevice(context, requestContext, deviceId) {
  */
 export async function removeDevice(context, { deviceId, reason, ...target }) {
   const { installId, actorId } = target;
-  const repliedQuestions = [];
+  const repliedQuestionIds = [];
   await changeInstall(context, target, async (client, install) => {
     assertStatus(install, isInstallOpen, 'remove a device');
     const device = await markDeviceRemoved(client, { installId, deviceId, reason });
@@ -62,11 +62,16 @@ export async function removeDevice(context, { deviceId, reason, ...target }) {
     const reply = `We took ${device.label} out of this install. Checkout no longer waits for it.`;
     for (const question of await listOpenQuestionsOfInstall(client, installId)) {
       if (question.kind === 'cannot_install' && question.deviceId === deviceId) {
-        await storeReply(client, { installId, questionId: question.id, actorId, reply });
-        repliedQuestions.push({ ...question, status: 'replied', reply });
+        await addTeamMessage(
+          client,
+          { installId, questionId: question.id, actorId },
+          { text: reply },
+        );
+        repliedQuestionIds.push(question.id);
       }
     }
     return { type: 'device_removed', detail: { text: `${device.label}: ${reason}`, deviceId } };
   });
-  repliedQuestions.forEach((question) => publishQuestionReply(context, question));
+  for (const questionId of repliedQuestionIds)
+    await publishReply(context, { installId, questionId });
 }

@@ -5,14 +5,15 @@ import {
 } from '../../infrastructure/database/pagination.js';
 import { createParameters } from '../../infrastructure/database/parameters.js';
 import { searchSites } from '../sites/search.js';
+import { MESSAGES_OF_QUESTION } from './message-queries.js';
 
 const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", questions.kind,
   questions.account_id AS "accountId", questions.device_id AS "deviceId",
   questions.step_id AS "stepId", questions.text, questions.answer, questions.citations,
   questions.status, questions.reply, questions.replied_at AS "repliedAt",
-  questions.created_at AS "createdAt",
+  questions.created_at AS "createdAt", questions.closed_at AS "closedAt",
+  questions.photo_ids AS "photoIds", questions.rings, ${MESSAGES_OF_QUESTION} AS messages,
   (SELECT display_name FROM accounts WHERE id = questions.account_id) AS "technicianName",
-  (SELECT display_name FROM accounts WHERE id = questions.replied_by) AS "repliedByName",
   (SELECT json_build_object('label', label, 'isRemoved', removed_at IS NOT NULL) FROM devices
    WHERE install_id = questions.install_id AND id = questions.device_id) AS device`;
 
@@ -41,9 +42,11 @@ export async function listEscalatedQuestions(client, { search, status, ...positi
   );
 }
 
+/** Finds a question that was sent to the team, even if it was then withdrawn. */
 export async function findEscalatedQuestion(client, { installId, questionId }) {
   const { rows } = await client.query(
-    `SELECT ${QUESTION_COLUMNS} FROM questions WHERE escalated AND install_id = $1 AND id = $2`,
+    `SELECT ${QUESTION_COLUMNS} FROM questions
+     WHERE (escalated OR closed_at IS NOT NULL) AND install_id = $1 AND id = $2`,
     [installId, questionId],
   );
   return rows[0] ?? null;

@@ -1,50 +1,47 @@
 import { randomUUID } from 'node:crypto';
-import { answerQuestion } from '../../../domain/guide-search/index.js';
+import { answerQuestion, buildGuideIndex } from '../../../domain/guide-search/index.js';
 import { findQuestionError } from '../../../domain/question.js';
-import { AppError, requireRecord } from '../../infrastructure/errors.js';
-import { publishQuestionReply } from '../../infrastructure/events/publish.js';
+import { clampToReceipt } from '../../../domain/versions.js';
+import { AppError } from '../../infrastructure/errors.js';
+import { findDeviceState } from '../devices/queries.js';
 import { findGuideIndex } from '../guide/service.js';
 import { getAssignedInstall } from '../installs/access.js';
-import { changeInstall, withInstallWrite } from '../installs/write.js';
+import { withInstallWrite } from '../installs/write.js';
 import { getTemplateSteps } from '../templates/service.js';
-import { findEscalatedQuestion } from './list-queries.js';
-import { findQuestion, storeReply, upsertQuestion } from './queries.js';
-
-const NO_ANSWER = { answer: null, citations: [], passages: [] };
-
-function assertQuestionText(text) {
-  const error = findQuestionError(text);
-  if (error) {
-    const { code, ...details } = error;
-    throw new AppError(code, { field: 'text', ...details });
-  }
-}
+import { assertTextValid } from './messages.js';
+import { findQuestion, upsertQuestion } from './queries.js';
 
 async function storeQuestion(client, question) {
   await upsertQuestion(client, question);
   const stored = await findQuestion(client, question);
-  if (!stored) {
+  if (stored.authorId !== question.accountId) {
     throw new AppError('id_conflict', { field: 'question id' });
   }
   return stored;
 }
 
-async function searchForAnswer(context, install, { stepId, text }) {
-  const guideIndex = await findGuideIndex(context);
-  if (!guideIndex) {
-    return NO_ANSWER;
-  }
-  const steps = await getTemplateSteps(context, context.pool, install.templateVersion);
-  return answerQuestion(guideIndex, { text, stepId, steps });
+/** The request names the equipment of a device that the phone has not sent yet. */
+async function findEquipmentType(client, installId, { deviceId, equipmentType }) {
+  if (equipmentType || !deviceId) return equipmentType;
+  return (await findDeviceState(client, installId, deviceId))?.equipmentType;
+}
+
+async function searchForAnswer(context, install, request) {
+  return answerQuestion((await findGuideIndex(context)) ?? buildGuideIndex([]), {
+    text: request.text,
+    stepId: request.stepId,
+    steps: await getTemplateSteps(context, context.pool, install.templateVersion),
+    equipmentType: await findEquipmentType(context.pool, install.id, request),
+  });
 }
 
 /** Answers from the guide and stores the question, which is open when there is no answer. */
 export async function askAssistant(context, requestContext, request) {
   const { questionId = randomUUID(), deviceId, stepId, text } = request;
   const install = await getAssignedInstall(context.pool, requestContext);
-  assertQuestionText(text);
+  assertTextValid(findQuestionError(text));
 
-  const { answer, citations, passages } = await searchForAnswer(context, install, request);
+  const result = await searchForAnswer(context, install, request);
   const question = await storeQuestion(context.pool, {
     id: questionId,
     installId: install.id,
@@ -53,34 +50,21 @@ export async function askAssistant(context, requestContext, request) {
     stepId,
     kind: 'question',
     text,
-    answer,
-    citations,
-    status: answer === null ? 'open' : 'answered',
+    answer: result.answer,
+    citations: result.citations,
+    status: result.answer === null ? 'open' : 'answered',
   });
-  return { answer, citations, passages, question };
+  return { ...result, question };
 }
 
 /** Sends a question to the install team, whatever the install's status, which it never changes. */
 export function escalateQuestion(context, requestContext, question) {
-  return withInstallWrite(context, requestContext, async ({ client }) => {
-    assertQuestionText(question.text);
-    const { accountId } = requestContext;
-    const escalation = { ...question, accountId, answer: null, citations: [], status: 'open' };
+  async function applyWrite({ client, accountId, receivedAt }) {
+    assertTextValid(findQuestionError(question.text));
+    const createdAt = clampToReceipt(question.createdAt, receivedAt);
+    const escalation = { ...question, accountId, createdAt, status: 'open' };
     return { question: await storeQuestion(client, escalation) };
-  });
-}
+  }
 
-/** Replies to an open question. Of two concurrent replies, the second is rejected. */
-export async function replyToQuestion(context, { questionId, reply, ...target }) {
-  const { installId, actorId } = target;
-  await changeInstall(context, target, async (client) => {
-    const question = requireRecord(await findEscalatedQuestion(client, { installId, questionId }));
-    if (question.status === 'replied') throw new AppError('already_replied', question);
-    await storeReply(client, { installId, questionId, actorId, reply });
-    return { type: 'question_replied', detail: { text: reply, questionId } };
-  });
-  publishQuestionReply(
-    context,
-    await findEscalatedQuestion(context.pool, { installId, questionId }),
-  );
+  return withInstallWrite(context, requestContext, applyWrite, { allowFormerAssignee: true });
 }

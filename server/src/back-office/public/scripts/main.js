@@ -1,8 +1,10 @@
 import { enhanceForms } from './forms.js';
 import { attachGuideUpload } from './guide-upload.js';
+import { startLiveUpdates } from './live-lists.js';
 import { watchRevision } from './live-updates.js';
 import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
+import { enableRings } from './rings.js';
 import { attachDraftQuestion, attachSectionEditor } from './section-editor.js';
 import { attachStepEditor } from './step-editor.js';
 import { attachSelection } from './selection.js';
@@ -27,3 +29,5 @@ document.querySelectorAll('[data-guide-upload]').forEach(attachGuideUpload);
 document.querySelectorAll('[data-section-editor]').forEach(attachSectionEditor);
 document.querySelectorAll('[data-draft-question]').forEach(attachDraftQuestion);
 document.querySelectorAll('[data-step-editor]').forEach(attachStepEditor);
+document.querySelectorAll('.ring-dialog').forEach(enableRings);
+if (document.querySelector('[data-badge]')) startLiveUpdates();
