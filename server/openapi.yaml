@@ -12,6 +12,10 @@ info:
     technician's) or 403 `install_reassigned`. A write can also fail with 409 `install_read_only`
     or `step_not_editable`.
 
+    The office can move an install that has not started to a newer template. A write to such an
+    install can carry the header `Template-Version`, with the version that it was made on, and the
+    install then returns to that version. Without it, the last version downloaded is assumed.
+
     Socket.IO is served on the same origin, with the handshake `auth: { token: accessToken }`. It
     sends `install:status` `{ id, status, reviewComment }` and `question:reply`
     `{ id, status, reply }` to the technician's account.
@@ -723,11 +727,13 @@ components:
         min: { type: [number, 'null'] }
         max: { type: [number, 'null'] }
         unit: { type: [string, 'null'] }
+        standardValue: { type: [number, 'null'], description: Of a setpoint in its unit. }
         isDifference:
           type: boolean
           description: The setpoint is a temperature difference, which converts with no offset.
         gapRule: { anyOf: [{ $ref: '#/components/schemas/GapRule' }, { type: 'null' }] }
         minPhotos: { type: [integer, 'null'] }
+        examplePhoto: { anyOf: [{ $ref: '#/components/schemas/GuideImage' }, { type: 'null' }] }
         options: { type: [array, 'null'], items: { type: string } }
         isFunctionalCheck: { type: boolean }
         outcomes:
@@ -737,6 +743,10 @@ components:
         troubleshootingSectionId: { type: [string, 'null'] }
         terminals: { type: array, items: { $ref: '#/components/schemas/Terminal' } }
         wiringRules: { type: array, items: { $ref: '#/components/schemas/WiringRule' } }
+        translations:
+          description: By language, and then by the step's own text. Answers are never translated.
+          type: [object, 'null']
+          additionalProperties: { type: object, additionalProperties: { type: string } }
 
     StepCondition:
       type: object

@@ -126,8 +126,9 @@ export function createFakeApi({
     return copyJson(await call(request));
   };
 
-  return {
+  const api = {
     ...mapValues(calls, requireConnection),
+    withTemplateVersion: () => api,
     checkHealth: () => connectivity.checkIsOnline(),
     getAuthorizationUrl: () => 'https://lineset.example/auth/authorize',
     getAccessToken: async () => 'fake-access-token',
@@ -143,4 +144,5 @@ export function createFakeApi({
     updateBundle,
     expireSession: () => expiryListeners.forEach((listener) => listener()),
   };
+  return api;
 }

@@ -64,13 +64,13 @@ test.describe('with an empty database', () => {
     const office = new OfficePage(await openBackOffice(ACCOUNTS.admin));
 
     for (const [section, expectedText] of [
-      ['Overview', 'No installs yet'],
+      ['Overview', 'Set up Lineset'],
       ['Review queue', 'Nothing to review'],
       ['Questions', 'No open questions'],
       ['Installs', 'No installs yet'],
       ['Sites', 'No sites yet'],
       ['Device registry', 'No serials yet'],
-      ['Guide and templates', 'Nothing is published yet'],
+      ['Guide and surveys', 'Nothing is published yet'],
     ]) {
       await office.openSection(section);
       await expect(office.content).toContainText(expectedText);

@@ -59,3 +59,9 @@ export function getControllingStepIds(steps, stepId) {
   const controllingId = steps.find((step) => step.id === stepId)?.showWhen?.stepId;
   return controllingId ? [controllingId, ...getControllingStepIds(steps, controllingId)] : [];
 }
+
+/** Lists the example photos of a template's steps, each once. */
+export function listExamplePhotos(steps) {
+  const photos = steps.map(({ examplePhoto }) => examplePhoto).filter(Boolean);
+  return [...new Map(photos.map((photo) => [photo.key, photo])).values()];
+}

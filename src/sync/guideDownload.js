@@ -33,7 +33,9 @@ export function createGuideDownloader({ account, api, report }) {
     report.downloadProgressed({ id: GUIDE_DOWNLOAD_ID, progress: 0 });
     try {
       const guide = await api.getGuide();
-      await downloadImages(await findMissingImages(account, guide));
+      await downloadImages(
+        await findMissingImages(account, account.paths.guideImageDirectory, guide.images),
+      );
       await storeGuide(account, guide);
       report.downloadFinished(GUIDE_DOWNLOAD_ID);
     } catch (error) {

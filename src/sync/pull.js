@@ -10,6 +10,7 @@ import { storeInstallList } from '@repositories/storage/installs.js';
 import { storeQuestionList } from '@repositories/edits/questions.js';
 import { getBundle, getGuide, getValue } from '@repositories/storage/tables.js';
 
+import { downloadExamplePhotos } from './examplePhotoDownload.js';
 import { createGuideDownloader, GUIDE_DOWNLOAD_ID } from './guideDownload.js';
 import { coalesceRuns, waitForAll } from './promises.js';
 import { findPullNotices } from './pullNotices.js';
@@ -48,6 +49,7 @@ export function createPuller(context, onBundleStored) {
     const { guideVersion } = bundle ?? getBundle(getTables(), installId);
     const needsGuide = isFirstDownload || getGuide(getTables()) === null;
     if (needsGuide && guideVersion !== null) await ensureGuide(guideVersion);
+    if (bundle) await downloadExamplePhotos(context, bundle);
 
     if (bundle) await storeBundle(account, bundle, tablesAtRequest).finally(onBundleStored);
     announceChanges();

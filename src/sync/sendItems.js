@@ -1,6 +1,7 @@
+import { isInstallStarted } from '@domain/install-status.js';
 import { removeUnusedFiles } from '@repositories/storage/mediaFiles.js';
 import { markSubmitStarted } from '@repositories/edits/submits.js';
-import { getOutboxItems } from '@repositories/storage/tables.js';
+import { getBundle, getOutboxItems } from '@repositories/storage/tables.js';
 
 import { isBlockingSubmit } from './outboxSchedule.js';
 
@@ -60,13 +61,21 @@ const SEND_FUNCTIONS = {
   submit: sendSubmit,
 };
 
+/** The office can move an install to another template before this phone's first write arrives. */
+function addTemplateVersion(context, installId) {
+  const bundle = getBundle(context.account.database.getTables(), installId);
+  if (!bundle || isInstallStarted(bundle.install.status)) return context;
+  return { ...context, api: context.api.withTemplateVersion(bundle.install.templateVersion) };
+}
+
 /**
  * Sends one request: a batch of answers, or one item of another kind.
  * @param {{ onProgress: Function, signal: AbortSignal }} uploadOptions
  * @returns {Promise<Map<string, object>>} the response to each item, by item id
  */
-export async function sendItems(context, items, uploadOptions) {
+export async function sendItems(syncContext, items, uploadOptions) {
   const [item] = items;
+  const context = addTemplateVersion(syncContext, item.installId);
   if (item.kind === 'answer') return sendAnswers(context, items);
   const response = await SEND_FUNCTIONS[item.kind](context, item, uploadOptions);
   return new Map(response ? [[item.id, response]] : []);

@@ -2,7 +2,12 @@ import { createTokenVerifier } from '../features/accounts/access-tokens.js';
 
 /** Returns the `requestContext` of `withInstallWrite` for an authenticated request. */
 export function getRequestContext(request, installId) {
-  return { accountId: request.account.id, installId, itemId: request.get('Idempotency-Key') };
+  return {
+    accountId: request.account.id,
+    installId,
+    itemId: request.get('Idempotency-Key'),
+    templateVersion: Number(request.get('Template-Version')) || undefined,
+  };
 }
 
 /** Returns middleware that sets `request.account` from the Bearer token. */

@@ -18,6 +18,7 @@ import {
   removeRow,
 } from '../storage/tables.js';
 import { findLostWork } from './lostWork.js';
+import { isMoveOverUnsentWork } from './templateMoves.js';
 
 /** These errors depend on the install's state on the server, so a change to it can end them. */
 const STATE_ERROR_CODES = [
@@ -133,6 +134,7 @@ export function storeBundle(account, pulledBundle, tablesAtRequest) {
   const getConfirmedRecords = () => listConfirmedRecords(getTables(), tablesAtRequest, installId);
 
   return runExclusive(async (_tables, commit) => {
+    if (isMoveOverUnsentWork(getTables(), bundle)) return;
     await commit(getResendChanges(account, getTables(), bundle, getConfirmedRecords()));
 
     const bundlePath = account.paths.getBundlePath(account.createId());

@@ -2,16 +2,16 @@ import { wrapStorageErrors } from '../errors.js';
 import { createFile, removeUnusedFiles } from './mediaFiles.js';
 import { getValue, putRow, putValue, removeRow } from './tables.js';
 
-async function listImageFiles({ files, paths }) {
-  return wrapStorageErrors(() => files.list(paths.guideImageDirectory));
+async function listFiles({ files }, directory) {
+  return wrapStorageErrors(() => files.list(directory));
 }
 
 /** An image's key is its content hash, so a complete file with that name never needs a transfer. */
-export async function findMissingImages(account, guide) {
-  const entries = await listImageFiles(account);
+export async function findMissingImages(account, directory, images) {
+  const entries = await listFiles(account, directory);
   const bytesByPath = new Map(entries.map(({ path, bytes }) => [path, bytes]));
-  return guide.images
-    .map(({ key, bytes }) => ({ key, bytes, path: account.paths.getGuideImagePath(key) }))
+  return images
+    .map(({ key, bytes }) => ({ key, bytes, path: `${directory}/${key}` }))
     .filter(({ path, bytes }) => bytesByPath.get(path) !== bytes);
 }
 
@@ -29,7 +29,9 @@ export function storeGuide(account, guide) {
     ]);
 
     const usedPaths = new Set(guide.images.map(({ key }) => account.paths.getGuideImagePath(key)));
-    const imagePaths = (await listImageFiles(account)).map((entry) => entry.path);
+    const imagePaths = (await listFiles(account, account.paths.guideImageDirectory)).map(
+      (entry) => entry.path,
+    );
     const unusedPaths = imagePaths.filter((imagePath) => !usedPaths.has(imagePath));
     await removeUnusedFiles(account, [earlierPath, ...unusedPaths]);
   });

@@ -1,8 +1,10 @@
 import { isInstallReturned } from '@domain/install-status.js';
+import { listExamplePhotos } from '@domain/steps.js';
 
 import { wrapStorageErrors } from '../errors.js';
 import { findRecord, isUnsent, RECORD_IDS } from './records.js';
 import {
+  getBundle,
   getOwnerId,
   getOwnerRows,
   getValue,
@@ -75,7 +77,9 @@ function isFileOfUnreadableRow(tables, path) {
 export function removeOrphanedFiles(account) {
   const { database, files, paths } = account;
   return database.runExclusive(async (tables) => {
+    const steps = Object.keys(tables.installs).flatMap((id) => getBundle(tables, id)?.steps ?? []);
     const usedPaths = new Set([
+      ...listExamplePhotos(steps).map(({ key }) => paths.getExamplePhotoPath(key)),
       getValue(tables, 'guidePath'),
       ...Object.values(tables.installs).map(({ bundlePath }) => bundlePath),
       ...[...listAllRows(tables.records), ...listAllRows(tables.uploads)].map(getFilePath),

@@ -9,6 +9,13 @@ export function getIdempotencyHeader(itemId) {
   return { 'Idempotency-Key': itemId };
 }
 
+/** Returns a client whose requests and uploads also carry `headers`. */
+export function addHeaders(client, headers) {
+  const wrapCall = (send) => (options) =>
+    send({ ...options, headers: { ...options.headers, ...headers } });
+  return { ...client, request: wrapCall(client.request), upload: wrapCall(client.upload) };
+}
+
 /** Adds the Bearer token to the transport's calls, and repeats a call once after a 401. */
 export function createAuthorizedClient({ transport, tokenStore }) {
   const authorizeCall = (send) => async (options) => {

@@ -1,5 +1,5 @@
 import { createAuthApi } from './auth.js';
-import { createAuthorizedClient } from './client.js';
+import { addHeaders, createAuthorizedClient } from './client.js';
 import { createDevicesApi } from './devices.js';
 import { createGuideApi } from './guide.js';
 import { createIncidentsApi } from './incidents.js';
@@ -8,6 +8,18 @@ import { createMediaApi } from './media.js';
 import { createQuestionsApi } from './questions.js';
 import { createTokenStore } from './tokens.js';
 import { createTransport } from './transport.js';
+
+function createCalls(dependencies) {
+  return {
+    ...createAuthApi(dependencies),
+    ...createInstallsApi(dependencies),
+    ...createDevicesApi(dependencies),
+    ...createIncidentsApi(dependencies),
+    ...createMediaApi(dependencies),
+    ...createGuideApi(dependencies),
+    ...createQuestionsApi(dependencies),
+  };
+}
 
 /**
  * Creates the client of the Lineset server. Its calls reject with an `ApiError`.
@@ -25,12 +37,12 @@ export function createApi({ baseUrl, secureStorage, transfer, clock, httpAdapter
     checkHealth: transport.checkHealth,
     getAccessToken: tokenStore.getAccessToken,
     subscribeToSessionExpiry: tokenStore.subscribeToSessionExpiry,
-    ...createAuthApi(dependencies),
-    ...createInstallsApi(dependencies),
-    ...createDevicesApi(dependencies),
-    ...createIncidentsApi(dependencies),
-    ...createMediaApi(dependencies),
-    ...createGuideApi(dependencies),
-    ...createQuestionsApi(dependencies),
+    ...createCalls(dependencies),
+    /** Returns the calls for writes that were made on `version` of their install's template. */
+    withTemplateVersion: (version) =>
+      createCalls({
+        ...dependencies,
+        client: addHeaders(client, { 'Template-Version': String(version) }),
+      }),
   };
 }

@@ -12,3 +12,8 @@ export const getMediaSource = createAccountThunk(
 export const getGuideImageSource = createAccountThunk(async ({ account, files }, imageKey) => ({
   uri: await files.getUri(account.paths.getGuideImagePath(imageKey)),
 }));
+
+/** Takes the key of a step's example photo, and resolves to the source of its local file. */
+export const getExamplePhotoSource = createAccountThunk(async ({ account, files }, imageKey) => ({
+  uri: await files.getUri(account.paths.getExamplePhotoPath(imageKey)),
+}));

@@ -3,6 +3,7 @@ import { findLatestGuideVersion } from '../../features/guide/queries.js';
 import { getAssignedInstall } from '../../features/installs/access.js';
 import { getBundle } from '../../features/installs/bundle.js';
 import { listAssignedInstalls, updateLastContact } from '../../features/installs/queries.js';
+import { markTemplateDownloaded } from '../../features/installs/template-queries.js';
 import { submitInstall } from '../../features/reviews/submit.js';
 import { getRequestContext } from '../authentication.js';
 import { hasClientVersion, setVersionTag } from '../entity-tag.js';
@@ -31,6 +32,7 @@ export function createInstallsRouter(context) {
       return;
     }
     const bundle = await getBundle(pool, install.id);
+    if (install.downloadedTemplateVersion) await markTemplateDownloaded(pool, bundle.install);
     setVersionTag(response, bundle.install.revision).json(bundle);
   });
 

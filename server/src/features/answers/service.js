@@ -87,10 +87,10 @@ async function applyAnswers(context, write, items) {
  * Saves a batch of answers, with a result for each item. An item of a deleted device is applied
  * without effect, and a rejected item does not affect the others.
  */
-export function saveAnswers(context, { accountId, installId }, items) {
+export function saveAnswers(context, { accountId, installId, templateVersion }, items) {
   return withInstallWrite(
     context,
-    { accountId, installId },
+    { accountId, installId, templateVersion },
     async (write) => ({ results: await applyAnswers(context, write, items) }),
     { allowFormerAssignee: true },
   );

@@ -5,6 +5,7 @@ import { recordAuditEvent } from '../audit/queries.js';
 import { assertAssignee, assertContributor } from './access.js';
 import { publishInstallStatus } from './notifications.js';
 import { incrementRevision, lockInstall, markInstallEdited } from './queries.js';
+import { restoreTemplateVersion } from './template-queries.js';
 import { insertIdempotencyKey } from './write-queries.js';
 
 /**
@@ -18,8 +19,8 @@ import { insertIdempotencyKey } from './write-queries.js';
  * @property {() => Promise<void>} markEdited call when a technician's write changes the bundle
  * @property {() => Promise<void>} markChanged the same, for a write that does not start the install
  *
- * @typedef {{ accountId: string, installId: string, itemId?: string }} RequestContext `itemId` is
- *   omitted when the written rows record it themselves
+ * @typedef {{ accountId: string, installId: string, itemId?: string, templateVersion?: number }}
+ *   RequestContext `itemId` is omitted when the written rows record it themselves
  * @typedef {{ installId: string, actorId: string, idempotencyKey?: string }} ChangeTarget
  * @typedef {(client: import('pg').PoolClient, install: object) =>
  *   Promise<{ type: string, detail?: object } | null>} ApplyChange resolves with the audit event, or
@@ -38,6 +39,15 @@ async function beginInstallWrite(client, { installId, idempotencyKey, authorize 
   return { install, isReplay };
 }
 
+/** An install that a phone began before it was moved to another template returns to the phone's. */
+async function adoptPhoneTemplate(client, install, requestContext) {
+  const version = requestContext.templateVersion ?? install.downloadedTemplateVersion;
+  if (!version || version === install.templateVersion || isInstallStarted(install.status)) {
+    return install;
+  }
+  return { ...install, ...(await restoreTemplateVersion(client, install.id, version)) };
+}
+
 /**
  * Runs a technician's write in one transaction. An error from `applyWrite` also rolls back the
  * item's id, so a retry is evaluated again.
@@ -47,14 +57,16 @@ async function beginInstallWrite(client, { installId, idempotencyKey, authorize 
  * @param {{ allowFormerAssignee?: boolean }} [options] for a write that only adds to the record
  * @returns {Promise<T & { revision: number }>}
  */
-export function withInstallWrite({ pool }, { accountId, installId, itemId }, applyWrite, options) {
+export function withInstallWrite({ pool }, requestContext, applyWrite, options) {
+  const { accountId, installId, itemId } = requestContext;
   const assertAccess = options?.allowFormerAssignee ? assertContributor : assertAssignee;
   return withTransaction(pool, async (client) => {
-    const { install, isReplay } = await beginInstallWrite(client, {
+    const { install: storedInstall, isReplay } = await beginInstallWrite(client, {
       installId,
       idempotencyKey: itemId,
       authorize: (lockedInstall) => assertAccess(lockedInstall, accountId),
     });
+    const install = await adoptPhoneTemplate(client, storedInstall, requestContext);
 
     let { revision } = install;
     async function markEdited() {

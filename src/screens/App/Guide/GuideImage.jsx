@@ -1,14 +1,15 @@
 import { faMagnifyingGlassPlus } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlassPlus';
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import IconTile from '@components/atoms/IconTile';
 import Touchable from '@components/atoms/Touchable';
 import ImageViewer from '@components/organisms/ImageViewer';
+import { useLocalImageSource } from '@hooks/useLocalImageSource';
 import { useStyles } from '@hooks/useStyles';
 import { selectGuide } from '@store/selectors';
 import { getGuideImageSource } from '@store/thunks';
@@ -18,20 +19,10 @@ import { createStyles } from './GuideImage.styles';
 /** A small picture, such as a symbol, is enlarged only enough to hold the zoom hint. */
 const MIN_FRAME_WIDTH = 120;
 
-function useCachedImageSource(imageKey) {
-  const dispatch = useDispatch();
-  const [source, setSource] = useState(null);
-  useEffect(() => {
-    // An unreadable file leaves the frame empty, and the description still shows.
-    dispatch(getGuideImageSource(imageKey)).then(setSource, () => setSource(null));
-  }, [dispatch, imageKey]);
-  return source;
-}
-
 const ZoomableImage = ({ image, description }) => {
   const { t } = useTranslation('guide');
   const styles = useStyles(createStyles);
-  const source = useCachedImageSource(image.key);
+  const source = useLocalImageSource(getGuideImageSource, image.key);
   const [isZoomed, setIsZoomed] = useState(false);
 
   return (

@@ -18,6 +18,7 @@ import { deletePhoto } from '@store/thunks';
 
 import CameraAccessNotice from '../camera/CameraAccessNotice';
 import { useCameraPermission } from '../camera/useCameraPermission';
+import ExamplePhoto from './ExamplePhoto';
 import { createStyles } from './PhotoStep.styles';
 import PhotoTile from './PhotoTile';
 
@@ -37,6 +38,7 @@ const PhotoStep = ({ target, step, isEditable }) => {
 
   return (
     <>
+      {isEditable && step.examplePhoto && <ExamplePhoto photo={step.examplePhoto} />}
       <View style={styles.countRow}>
         <SectionTitle style={styles.count}>{countLabel}</SectionTitle>
         <ProgressBar

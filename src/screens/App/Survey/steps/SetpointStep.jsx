@@ -57,6 +57,10 @@ const SetpointStep = ({ target, evaluation, step, form, isEditable }) => {
   const isInvalid = form.status === 'invalid';
   const isTemperature = units.length > 1;
 
+  const standardValue =
+    Number.isFinite(step.standardValue) &&
+    convertSetpointValue(step, { text: formatNumber(step.standardValue), unit: step.unit }, unit);
+
   const changeText = (newText) => {
     const isEmpty = setMinusSign(newText, false) === '';
     setEmptyValue({ text: isEmpty ? newText : '', unit });
@@ -162,6 +166,13 @@ const SetpointStep = ({ target, evaluation, step, form, isEditable }) => {
             />
           )}
         </View>
+      )}
+      {isEditable && standardValue && !form.value && (
+        <Button
+          variant="tonal"
+          label={t('setpoint.useStandard', { text: formatAnswer(step, standardValue) })}
+          onPress={() => form.changeValue(standardValue)}
+        />
       )}
       {isEditable && intendedUnit && (
         <Button

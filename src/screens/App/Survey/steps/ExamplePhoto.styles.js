@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ colors, spacing, radius }) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingRight: spacing.lg,
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.md,
+      backgroundColor: colors.surface,
+    },
+    image: {
+      width: 128,
+      minHeight: 96,
+      alignSelf: 'stretch',
+      backgroundColor: colors.neutralContainer,
+    },
+    label: { flex: 1, paddingVertical: spacing.sm },
+  });
