@@ -126,9 +126,11 @@ export function createFakeApi({
     return copyJson(await call(request));
   };
 
-  const api = {
+  return {
     ...mapValues(calls, requireConnection),
-    withTemplateVersion: () => api,
+    withTemplateVersion() {
+      return this;
+    },
     checkHealth: () => connectivity.checkIsOnline(),
     getAuthorizationUrl: () => 'https://lineset.example/auth/authorize',
     getAccessToken: async () => 'fake-access-token',
@@ -144,5 +146,4 @@ export function createFakeApi({
     updateBundle,
     expireSession: () => expiryListeners.forEach((listener) => listener()),
   };
-  return api;
 }
