@@ -6,8 +6,7 @@ import { SAMPLE_PHOTOS } from '../seed/photos';
 
 // Above the app's 2048 px limit, so that the resize runs as it does on a phone.
 const SENSOR_LONG_EDGE_PIXELS = 2400;
-const FOCUS_DELAY_MS = 500;
-const REPORTS_PER_SCAN = 3;
+const REPORT_INTERVAL_MS = 400;
 
 const getPhotoUri = (photo) => `data:image/svg+xml;charset=utf-8,${encodeURIComponent(photo.svg)}`;
 
@@ -52,16 +51,15 @@ const CameraPreview = ({ ref, style, isTorchOn, onReady, onBarcode }) => {
     reportReady();
   }, []);
 
-  // A real scanner reports one barcode many times.
-  const reportBarcode = useEffectEvent(() => {
-    for (let count = 0; count < REPORTS_PER_SCAN; count++) onBarcode(barcode);
-    updateControls({ barcode: null });
-  });
+  // A real scanner reports a barcode for as long as it is in view.
+  const reportBarcode = useEffectEvent(() => onBarcode(barcode));
   useEffect(() => {
     if (!isScanning || !barcode) return undefined;
-    const timerId = setTimeout(() => reportBarcode(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timerId);
+    const timerId = setInterval(() => reportBarcode(), REPORT_INTERVAL_MS);
+    return () => clearInterval(timerId);
   }, [isScanning, barcode]);
+
+  useEffect(() => (isScanning ? () => updateControls({ barcode: null }) : undefined), [isScanning]);
 
   return (
     <View style={[styles.viewfinder, style]}>

@@ -42,7 +42,8 @@ export function createFakeCamera({
     setPermission(nextPermission) {
       currentPermission = nextPermission;
     },
-    scanBarcode: ({ data, type = 'code128' }) => previewProps?.onBarcode?.({ data, type }),
+    scanBarcode: ({ data, type = 'code128', center = null }) =>
+      previewProps?.onBarcode?.({ data, type, center }),
     /** Returns the mounted preview's props, or null while the camera is closed. */
     getPreviewProps: () => previewProps,
   };

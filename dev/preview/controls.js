@@ -41,6 +41,6 @@ export const previewCommands = {
   setAirplaneMode: (isAirplaneMode) => updateControls({ isAirplaneMode }),
   setCameraPermission: (cameraPermission) => updateControls({ cameraPermission }),
   selectPhoto: (photoId) => updateControls({ photoId }),
-  /** Holds a barcode in front of the camera until the scanner has reported it. */
+  /** Holds a barcode in front of the camera until the scanner closes. */
   showBarcode: (data, type = 'code128') => updateControls({ barcode: { data, type } }),
 };

@@ -72,7 +72,7 @@ export class Phone {
     return this.#runCommand('selectPhoto', photoId);
   }
 
-  /** Holds a barcode in front of the camera until the scanner has reported it. */
+  /** Holds a barcode in front of the camera until the scanner closes. */
   showBarcode(data, type = 'code128') {
     return this.#runCommand('showBarcode', data, type);
   }

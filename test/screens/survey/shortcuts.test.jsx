@@ -116,6 +116,8 @@ test('Usual wiring fills the customary colours around those already chosen', asy
 });
 
 describe('Scan a batch', () => {
+  const BATCH_PAUSE_MS = 1200;
+
   async function openBatch() {
     const app = await renderStep('Kitchen', 'thermostat-id');
     await press('Scan a batch of 3');
@@ -127,8 +129,10 @@ describe('Scan a batch', () => {
   test('identifies the devices in turn', async () => {
     const app = await openBatch();
 
-    for (const serial of [FIRST_SERIAL, SECOND_SERIAL, THIRD_SERIAL])
+    for (const serial of [FIRST_SERIAL, SECOND_SERIAL, THIRD_SERIAL]) {
       await scanBarcode(app, serial);
+      await advanceTime(app, BATCH_PAUSE_MS);
+    }
 
     expect(app.getSerials()).toEqual([FIRST_SERIAL, SECOND_SERIAL, THIRD_SERIAL]);
   });
@@ -159,6 +163,26 @@ describe('Scan a batch', () => {
 
     expect(screen.getByText('Kitchen already has this serial.')).toBeOnTheScreen();
     expect(app.getSerials()).toEqual([FIRST_SERIAL, null, null]);
+  });
+
+  test('ignores a neighbouring label just after a save', async () => {
+    const app = await openBatch();
+
+    await scanBarcode(app, FIRST_SERIAL);
+    await scanBarcode(app, SECOND_SERIAL);
+
+    expect(app.getSerials()).toEqual([FIRST_SERIAL, null, null]);
+  });
+
+  test('saves a label that came into view during the pause, once it ends', async () => {
+    const app = await openBatch();
+    await scanBarcode(app, FIRST_SERIAL);
+    await scanBarcode(app, SECOND_SERIAL);
+    await advanceTime(app, BATCH_PAUSE_MS);
+
+    await scanBarcode(app, SECOND_SERIAL);
+
+    expect(app.getSerials()).toEqual([FIRST_SERIAL, SECOND_SERIAL, null]);
   });
 
   test('skips a device', async () => {

@@ -3,12 +3,10 @@ import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
-import Notice from '@components/molecules/Notice';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useStyles } from '@hooks/useStyles';
@@ -17,8 +15,7 @@ import { saveAnswer } from '@store/thunks';
 
 import { findSerialOwner } from '../scanBatch';
 import { createStyles } from './ScanView.styles';
-import { useBarcodeScan } from './useBarcodeScan';
-import Viewfinder from './Viewfinder';
+import ScanViewfinder from './ScanViewfinder';
 
 /** Scans one identifier or, with `nextDeviceIds`, the serials of a batch of devices in turn. */
 const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onTypeInstead, onClose }) => {
@@ -54,20 +51,13 @@ const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onTypeInstead
     return null;
   };
 
-  const { handleBarcode, errorMessage } = useBarcodeScan(step, saveIdentifier);
-  const notice = errorMessage ? { tone: 'error', message: errorMessage } : lastScan;
-
   return (
-    <Viewfinder
+    <ScanViewfinder
+      step={step}
+      saveIdentifier={saveIdentifier}
+      successNotice={lastScan}
       title={isBatch ? t('batch.title') : device.label}
       subtitle={isBatch ? t('batch.remaining', { count: nextDeviceIds.length + 1 }) : step.prompt}
-      previewProps={{ onBarcode: handleBarcode }}
-      overlay={
-        <>
-          <View style={styles.frame} />
-          {notice && <Notice tone="success" {...notice} style={styles.notice} />}
-        </>
-      }
       onClose={onClose}
     >
       <AppText variant={isBatch ? 'title' : 'body'} color="onHeader" style={styles.hint}>
@@ -89,7 +79,7 @@ const ScanView = ({ target, device, stepEvaluation, nextDeviceIds, onTypeInstead
         label={t('camera.typeInstead')}
         onPress={onTypeInstead}
       />
-    </Viewfinder>
+    </ScanViewfinder>
   );
 };
 

@@ -10,6 +10,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
       borderRadius: radius.sheet,
       pointerEvents: 'none',
     },
+    pausedFrame: { borderColor: colors.onHeaderSuccess },
     notice: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.lg },
     hint: { textAlign: 'center' },
   });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@context/AdaptersContext';
@@ -8,37 +8,68 @@ import { parseIdentifier } from '@domain/identifier';
 /** A barcode reported again within this interval is ignored as a repeat. */
 const REPEAT_INTERVAL_MS = 2000;
 
+/** After a save, the technician has this long to move the camera to the next label. */
+const PAUSE_MS = 1200;
+
+/** A barcode whose position is unknown counts as inside. */
+function isInsideFrame(center, frame) {
+  if (!center || !frame) return true;
+  const { x, y, width, height } = frame;
+  return center.x >= x && center.x <= x + width && center.y >= y && center.y <= y + height;
+}
+
 /**
  * Debounces the camera's repeated barcode callbacks into one `saveIdentifier` call per barcode.
+ * The camera analyses its whole image, so barcodes outside the frame are ignored here.
  * @param {object} step the identifier step
  * @param {(identifier: string) => Promise<string | null>} saveIdentifier resolves to an error
  *   message, or `null` once saved
- * @returns {{ handleBarcode: Function, errorMessage: string | null }}
+ * @returns {{ handleBarcode: Function, handleFrameLayout: Function, errorMessage: string | null,
+ *   isPaused: boolean }} the frame and the preview must have the same parent
  */
 export function useBarcodeScan(step, saveIdentifier) {
   const { t } = useTranslation('survey');
   const { clock, haptics } = useAdapters();
   const [errorMessage, setErrorMessage] = useState(null);
+  const [isPaused, setIsPaused] = useState(false);
+  const frameRef = useRef(null);
   const reportTimesRef = useRef(new Map());
-  const isSavingRef = useRef(false);
+  // True during a save and its pause. Callbacks arrive faster than state renders.
+  const isBusyRef = useRef(false);
 
-  const isRepeatedReport = (data) => {
-    const previousMs = reportTimesRef.current.get(data) ?? -Infinity;
-    reportTimesRef.current.set(data, clock.now());
-    return clock.now() - previousMs < REPEAT_INTERVAL_MS;
-  };
+  useEffect(() => {
+    if (!isPaused) return undefined;
+    const timerId = clock.setTimeout(() => {
+      isBusyRef.current = false;
+      setIsPaused(false);
+    }, PAUSE_MS);
+    return () => clock.clearTimeout(timerId);
+  }, [clock, isPaused]);
 
-  const handleBarcode = async ({ data, type }) => {
-    if (isSavingRef.current || isRetailBarcodeType(type) || isRepeatedReport(data)) return;
-    isSavingRef.current = true;
+  const handleBarcode = async ({ data, type, center }) => {
+    if (isRetailBarcodeType(type) || !isInsideFrame(center, frameRef.current)) return;
+    const reportTimes = reportTimesRef.current;
+    const isRepeat = clock.now() - (reportTimes.get(data) ?? -Infinity) < REPEAT_INTERVAL_MS;
+    if (isBusyRef.current && !isRepeat) return;
+    reportTimes.set(data, clock.now());
+    if (isRepeat) return;
+
+    isBusyRef.current = true;
     const identifier = parseIdentifier(data, step.pattern);
     const reason = identifier ? await saveIdentifier(identifier) : t('camera.mismatch');
-    isSavingRef.current = false;
-
     setErrorMessage(reason);
-    if (reason) haptics.notifyError();
-    else haptics.notifySuccess();
+    if (reason) {
+      isBusyRef.current = false;
+      haptics.notifyError();
+    } else {
+      setIsPaused(true);
+      haptics.notifySuccess();
+    }
   };
 
-  return { handleBarcode, errorMessage };
+  const handleFrameLayout = ({ nativeEvent }) => {
+    frameRef.current = nativeEvent.layout;
+  };
+
+  return { handleBarcode, handleFrameLayout, errorMessage, isPaused };
 }

@@ -9,6 +9,7 @@ import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import Notice from '@components/molecules/Notice';
 import TextField from '@components/molecules/TextField';
+import { removeOtherLabelFields } from '@domain/identifier';
 import { LIMITS } from '@domain/limits';
 import { useStyles } from '@hooks/useStyles';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
@@ -30,6 +31,9 @@ const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, se
   const { shouldFocusField } = useRoute().params;
   const inputRef = useRef(null);
   const [isUnlocked, setIsUnlocked] = useState(false);
+  // A pasted label stays in the field while only its identifier is stored, so that typing can go on.
+  const [typedText, setTypedText] = useState(null);
+  const isTypedTextCurrent = removeOtherLabelFields(step, typedText) === form.value;
   const commissionError = useCommissionError(evaluation);
   const isRejected = step.isSerial && Boolean(commissionError?.isSerialRejected);
   const isSerialInUse = step.isSerial && !needsCommissioning(evaluation.device);
@@ -51,7 +55,8 @@ const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, se
 
   const handleChangeText = (text) => {
     setAutoAdvance(false);
-    form.changeValue(text || null);
+    setTypedText(text);
+    form.changeValue(removeOtherLabelFields(step, text) || null);
   };
 
   return (
@@ -70,7 +75,7 @@ const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, se
         label={canScan ? t('identifier.orType') : step.label}
         aria-label={step.label}
         hint={step.formatHint}
-        value={form.value ?? ''}
+        value={(isTypedTextCurrent ? typedText : form.value) ?? ''}
         onChangeText={handleChangeText}
         onSubmitEditing={isValid ? onNext : undefined}
         readOnly={!canType}

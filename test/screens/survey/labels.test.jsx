@@ -1,0 +1,36 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { flushPromises, press, typeText } from '../../support/renderApp';
+import { renderStep } from '../../support/survey';
+
+const SERIAL = 'A4C1380F72B9';
+const FRAME = { x: 40, y: 200, width: 300, height: 200 };
+
+async function scanAt(center) {
+  const app = await renderStep('Kitchen', 'thermostat-id');
+  await press('Scan barcode');
+  fireEvent(await screen.findByTestId('scan-frame'), 'layout', { nativeEvent: { layout: FRAME } });
+  await act(async () => app.adapters.camera.scanBarcode({ data: SERIAL, center }));
+  await flushPromises();
+  return app.getValue();
+}
+
+test('saves a barcode that is centred in the frame', async () => {
+  expect(await scanAt({ x: 190, y: 300 })).toBe(SERIAL);
+});
+
+test('ignores a barcode that is centred outside the frame', async () => {
+  expect(await scanAt({ x: 190, y: 450 })).toBeNull();
+});
+
+test('saves a barcode whose position is unknown', async () => {
+  expect(await scanAt(null)).toBe(SERIAL);
+});
+
+test('stores only the identifier of a pasted label', async () => {
+  const app = await renderStep('Kitchen', 'thermostat-id');
+
+  await typeText('ID', `sn=${SERIAL};key=0123456789ABCDEF`);
+
+  expect(app.getValue()).toBe(SERIAL);
+});
