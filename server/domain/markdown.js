@@ -20,3 +20,8 @@ export function createMarkdownParser() {
 }
 
 export const markdownParser = createMarkdownParser();
+
+/** A callout is a safety warning, unless its Markdown starts with a bold label such as "Tip". */
+export function isInformationalCallout(markdown) {
+  return /^[>\s]*\*\*(note|tip|hint|info)\b/i.test(markdown);
+}

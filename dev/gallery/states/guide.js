@@ -24,6 +24,8 @@ const CONVERTED_BODY = `Update the firmware from [the downloads page](https://co
 corvane-flash --port /dev/serial/by-id/usb-Corvane_GW200_B81F04A27C10-if00 --baud 115200
 \`\`\`
 
+> **Tip:** a full update takes two minutes.
+
 | | |
 | - | - |
 | Supply | 24 V AC&#xA;12 V DC |

@@ -1,5 +1,5 @@
 import { getLinkedSectionId, isWebLink } from '../../domain/guide-links.js';
-import { markdownParser } from '../../domain/markdown.js';
+import { isInformationalCallout, markdownParser } from '../../domain/markdown.js';
 
 // A phone of the preview's width stacks the cells of a table with more columns.
 const MAX_UNSTACKED_COLUMN_COUNT = 4;
@@ -43,6 +43,14 @@ function labelTableCells(tokens) {
   }
 }
 
+function markNotes(tokens) {
+  for (const [index, token] of tokens.entries()) {
+    const isNote =
+      token.type === 'blockquote_open' && isInformationalCallout(tokens[index + 2]?.content ?? '');
+    if (isNote) token.attrSet('class', 'is-note');
+  }
+}
+
 /**
  * Renders a section's Markdown, with image keys and `#section-id` links resolved to URLs. Any HTML
  * in it is escaped.
@@ -51,6 +59,7 @@ export function renderGuideSection(body, guideUrl) {
   const tokens = markdownParser.parse(body, {});
   tokens.forEach((token) => resolveToken(token, guideUrl));
   labelTableCells(tokens);
+  markNotes(tokens);
   return markdownParser.renderer
     .render(tokens, markdownParser.options, {})
     .replace(/<img [^>]*alt="([^"]+)"[^>]*>/g, '$&<small aria-hidden="true">$1</small>');

@@ -43,9 +43,13 @@ function describeFailure(error, uploadName) {
   return { problems: [{ location: uploadName, message: error.message + hint }] };
 }
 
-function formatSummary(uploadName, { sectionCount, imageCount }) {
+function formatSummary(uploadName, { sectionCount, imageCount, replacedCount }) {
   const contents = `${formatCount(sectionCount, 'section')} and ${formatCount(imageCount, 'picture')}`;
-  return `${uploadName} gave the draft ${contents}. Phones get them when you publish.`;
+  const replacements =
+    replacedCount > 0
+      ? ` It replaced ${formatCount(replacedCount, 'section')} with the same name.`
+      : '';
+  return `${uploadName} gave the draft ${contents}.${replacements} Phones get them when you publish.`;
 }
 
 /**

@@ -11,7 +11,7 @@ import { splitDocument } from './outline.js';
 import { sortDocuments } from './reading-order.js';
 import { createReport } from './report.js';
 import { createSectionBody } from './section-body.js';
-import { assertCountWithinLimit, SourceError } from './source-error.js';
+import { assertCountWithinLimit, assertSizeWithinLimit, SourceError } from './source-error.js';
 import { openSource } from './source-files.js';
 
 const OTHER_DOCUMENT_PATH = /\.(pdf|docx?|odt|rtf|rst|adoc|html?|txt)$/i;
@@ -38,11 +38,14 @@ async function readDocuments(source, report, onProgress) {
 
 /** Section files are in order of path. Other documents follow their table of contents. */
 async function orderDocuments(documents, source, report) {
-  const isCollection = source.documents.every((file) => source.files.includes(file));
-  if (!isCollection || documents.every(({ isSectionFile }) => isSectionFile)) return documents;
+  if (!source.visibleFiles || documents.every(({ isSectionFile }) => isSectionFile))
+    return documents;
 
-  const { documents: sortedDocuments, contentsFile } = await sortDocuments(documents, source.files);
-  for (const file of source.files) {
+  const { documents: sortedDocuments, contentsFile } = await sortDocuments(
+    documents,
+    source.visibleFiles,
+  );
+  for (const file of source.visibleFiles) {
     if (
       OTHER_DOCUMENT_PATH.test(file.path) &&
       file !== contentsFile &&
@@ -144,7 +147,11 @@ async function convertSource(input, report, onProgress) {
   assignIds(sections, report);
   resolveLinks(sections, report);
   const images = await resolveImages(sections, { files: source.files, report, onProgress });
-  return { sections: sections.map((section) => createGuideSection(section, report)), images };
+  const guideSections = sections.map((section) => createGuideSection(section, report));
+  // Repeated cells and reference links can make the result far longer than its source.
+  const textLength = guideSections.reduce((sum, { body }) => sum + body.length, 0);
+  assertSizeWithinLimit('The text is', textLength, GUIDE_LIMITS.textBytes);
+  return { sections: guideSections, images };
 }
 
 /**

@@ -1,8 +1,9 @@
-import { fromHtml } from 'hast-util-from-html';
 import { splitFrontMatter } from './front-matter.js';
+import { parseHtml } from './hast.js';
 import { simplifyHtml } from './html-cleanup.js';
+import { GUIDE_LIMITS } from './limits.js';
 import { renderMarkdown } from './markdown-html.js';
-import { SourceError } from './source-error.js';
+import { assertCountWithinLimit, SourceError } from './source-error.js';
 import { isWordFile } from './source-files.js';
 import { renderWordFile } from './word-html.js';
 import { restoreWordStructure } from './word-structure.js';
@@ -16,8 +17,6 @@ import { restoreWordStructure } from './word-structure.js';
  * @property {string[]} lines The Markdown source, which a block's `data-source` indexes.
  * @property {import('./source-files.js').SourceFile[]} embeddedImages
  */
-
-const parseHtml = (html) => fromHtml(html, { fragment: true });
 
 function decodeText(content) {
   let text;
@@ -34,9 +33,15 @@ function decodeText(content) {
 
 function parseMarkdownFile(content, addWarning) {
   const { frontMatter, markdown } = splitFrontMatter(decodeText(content));
+  const lines = markdown.split('\n');
+  // Sections are counted only after parsing, which these keep short.
+  assertCountWithinLimit('lines', lines.length, GUIDE_LIMITS.lineCount);
+  const headingCount = lines.filter((line) => /^#{1,6} /.test(line)).length;
+  assertCountWithinLimit('headings', headingCount, GUIDE_LIMITS.headingCount);
+
   const isSectionFile = 'id' in frontMatter && 'chapter' in frontMatter;
   const tree = parseHtml(renderMarkdown(markdown, { linkify: !isSectionFile, addWarning }));
-  return { tree, frontMatter, isSectionFile, lines: markdown.split('\n'), embeddedImages: [] };
+  return { tree, frontMatter, isSectionFile, lines, embeddedImages: [] };
 }
 
 async function parseWordFile(content, addWarning) {

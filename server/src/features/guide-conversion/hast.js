@@ -1,4 +1,13 @@
+import { fromParse5 } from 'hast-util-from-parse5';
 import { toString } from 'hast-util-to-string';
+import { parse } from 'parse5';
+
+/** Parses HTML as a page's body. parse5 takes quadratic time over the children of a fragment. */
+export function parseHtml(html) {
+  const [, htmlElement] = fromParse5(parse(`<!doctype html><body>${html}`)).children;
+  const body = htmlElement.children.find(({ tagName }) => tagName === 'body');
+  return { type: 'root', children: body.children };
+}
 
 export const isElement = (node, ...tagNames) => tagNames.includes(node?.tagName);
 export const hasClass = (node, className) => node.properties?.className?.includes(className);

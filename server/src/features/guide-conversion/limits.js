@@ -11,6 +11,9 @@ export const GUIDE_LIMITS = Object.freeze({
   wordXmlBytes: 30 * MEGABYTE,
   imageBytes: 25 * MEGABYTE,
   entryCount: 20_000,
+  /** Of one Markdown file. Also a Word file's paragraphs. */
+  lineCount: 200_000,
+  headingCount: 20_000,
   sectionCount: 2000,
   imageCount: 5000,
 });

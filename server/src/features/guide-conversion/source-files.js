@@ -13,11 +13,13 @@ import { listZipFiles } from './zip-archive.js';
  * @typedef {object} Source
  * @property {SourceFile[]} documents The files to convert.
  * @property {SourceFile[]} files Every file that a document can refer to.
+ * @property {SourceFile[]} [visibleFiles] A zip's or a directory's files that are not hidden.
  */
 
 const MARKDOWN_PATH = /\.(md|markdown|mdx)$/i;
 const WORD_PATH = /\.docx$/i;
-const IGNORED_PATH = /(^|\/)(\.|~\$|__MACOSX\/|node_modules\/)/;
+const SKIPPED_DIRECTORY = /(^|\/)(\.git|node_modules)$/;
+const HIDDEN_PATH = /(^|\/)(\.|~\$|__MACOSX\/|node_modules\/)/;
 const ACCEPTED_FORMATS = 'a Word file (.docx), a Markdown file, or a zip of Markdown and images';
 
 const naturalOrder = new Intl.Collator('en', { numeric: true });
@@ -32,11 +34,32 @@ function createDiskFile(filePath, relativePath) {
   };
 }
 
-async function listDirectoryFiles(directory) {
-  const relativePaths = await fs.readdir(directory, { recursive: true });
-  return relativePaths.map((relativePath) =>
-    createDiskFile(path.join(directory, relativePath), relativePath.replaceAll(path.sep, '/')),
-  );
+/** Lists files breadth first, and stops once it has seen more entries than the limit. */
+async function listDirectoryFiles(rootDirectory, readNames = fs.readdir) {
+  const files = [];
+  const entryPaths = await readNames(rootDirectory);
+  for (const entryPath of entryPaths) {
+    const filePath = path.join(rootDirectory, entryPath);
+    const stats = await fs.stat(filePath).catch(() => null);
+    if (stats?.isFile()) files.push(createDiskFile(filePath, entryPath));
+    if (!stats?.isDirectory() || SKIPPED_DIRECTORY.test(entryPath)) continue;
+    for (const name of await readNames(filePath)) entryPaths.push(`${entryPath}/${name}`);
+    if (entryPaths.length > GUIDE_LIMITS.entryCount)
+      return { files, entryCount: entryPaths.length };
+  }
+  return { files, entryCount: entryPaths.length };
+}
+
+async function openDirectory(directory) {
+  const { files, entryCount } = await listDirectoryFiles(directory);
+  assertCountWithinLimit('files', entryCount, GUIDE_LIMITS.entryCount);
+  return createCollection(files);
+}
+
+/** A lone Markdown file can be in any directory, so one that is huge or unreadable is no error. */
+async function listSiblingFiles(filePath) {
+  const readNames = (directory) => fs.readdir(directory).catch(() => []);
+  return (await listDirectoryFiles(path.dirname(filePath), readNames)).files;
 }
 
 function createUnsupportedError(fileName) {
@@ -52,17 +75,17 @@ function createUnsupportedError(fileName) {
 }
 
 /** Word files are converted only where there is no Markdown, which they would usually repeat. */
-function createCollection(allFiles) {
-  const files = allFiles
-    .filter((file) => !IGNORED_PATH.test(file.path))
+function createCollection(files) {
+  const visibleFiles = files
+    .filter((file) => !HIDDEN_PATH.test(file.path))
     .sort((first, second) => naturalOrder.compare(first.path, second.path));
-  const markdownFiles = files.filter((file) => MARKDOWN_PATH.test(file.path));
-  const documents = markdownFiles.length > 0 ? markdownFiles : files.filter(isWordFile);
+  const markdownFiles = visibleFiles.filter((file) => MARKDOWN_PATH.test(file.path));
+  const documents = markdownFiles.length > 0 ? markdownFiles : visibleFiles.filter(isWordFile);
   if (documents.length === 0) {
     throw new SourceError(`There is no .md file or .docx file in it. Upload ${ACCEPTED_FORMATS}.`);
   }
   assertCountWithinLimit('documents', documents.length, GUIDE_LIMITS.sectionCount);
-  return { documents, files };
+  return { documents, files, visibleFiles };
 }
 
 async function openFile({ sourcePath, uploadName }) {
@@ -71,7 +94,7 @@ async function openFile({ sourcePath, uploadName }) {
   if (/\.zip$/i.test(file.path)) return createCollection(await listZipFiles(await file.read()));
   if (isWordFile(file)) return { documents: [file], files: [] };
   if (!MARKDOWN_PATH.test(file.path)) throw createUnsupportedError(file.path);
-  const files = uploadName ? [] : await listDirectoryFiles(path.dirname(sourcePath));
+  const files = uploadName ? [] : await listSiblingFiles(sourcePath);
   return { documents: [file], files };
 }
 
@@ -86,9 +109,7 @@ export async function openSource(input) {
   const stats = await fs.stat(input.sourcePath).catch((cause) => {
     throw new SourceError(cause.message, { cause });
   });
-  const source = stats.isDirectory()
-    ? createCollection(await listDirectoryFiles(input.sourcePath))
-    : await openFile(input);
+  const source = await (stats.isDirectory() ? openDirectory(input.sourcePath) : openFile(input));
 
   let textBytes = 0;
   for (const file of source.documents) textBytes += isWordFile(file) ? 0 : await file.getSize();

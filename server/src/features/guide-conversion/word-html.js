@@ -1,8 +1,7 @@
-import { fromHtml } from 'hast-util-from-html';
-import { toString } from 'hast-util-to-string';
 import mammoth from 'mammoth';
+import { getText, parseHtml } from './hast.js';
 import { GUIDE_LIMITS } from './limits.js';
-import { assertSizeWithinLimit, SourceError } from './source-error.js';
+import { assertCountWithinLimit, assertSizeWithinLimit, SourceError } from './source-error.js';
 import { listZipFiles } from './zip-archive.js';
 
 const CALLOUT_STYLES = ['Quot', 'Block Quot', 'Intense Quote', 'Warning', 'Caution', 'Danger'];
@@ -31,24 +30,39 @@ const OMITTED_PARTS = [
   [/^word\/charts\/chart\d*\.xml$/, 'A chart (save it as a picture to keep it)'],
   [/^word\/diagrams\/data\d*\.xml$/, 'A SmartArt diagram (save it as a picture to keep it)'],
 ];
+const BINARY_PART = /^(word\/)?(media|embeddings|fonts)\//;
 const TEXT_RUN = /<(?:w:t|a:t|c:v)(?: [^<>]*)?>([^<]*)/g;
 const QUOTED_TEXT_LENGTH = 200;
 
-/** Reads every part once, because mammoth's own unzipping trusts the declared sizes. */
+function reportOmittedPart(partPath, xml, addWarning) {
+  const [, partName] = OMITTED_PARTS.find(([pattern]) => pattern.test(partPath)) ?? [];
+  if (!partName) return;
+  const runs = Array.from(xml.matchAll(TEXT_RUN), ([, text]) => text);
+  const text = getText(parseHtml(runs.join(' ')));
+  if (/\p{L}/u.test(text)) {
+    addWarning(`${partName} was left out: "${text.slice(0, QUOTED_TEXT_LENGTH)}".`);
+  }
+}
+
+/** Inflates every part once, because mammoth's own unzipping trusts the declared sizes. */
 async function inspectParts(content, addWarning) {
-  const parts = await listZipFiles(content);
   let xmlBytes = 0;
-  for (const part of parts) {
-    if (!/^word\/(media|embeddings|fonts)\//.test(part.path)) xmlBytes += await part.getSize();
-    assertSizeWithinLimit('The document’s text is', xmlBytes, GUIDE_LIMITS.wordXmlBytes);
-    const partContent = await part.read();
-    const [, partName] = OMITTED_PARTS.find(([pattern]) => pattern.test(part.path)) ?? [];
-    if (!partName) continue;
-    const runs = Array.from(String(partContent).matchAll(TEXT_RUN), ([, text]) => text);
-    const text = toString(fromHtml(runs.join(' '), { fragment: true })).trim();
-    if (/\p{L}/u.test(text)) {
-      addWarning(`${partName} was left out: "${text.slice(0, QUOTED_TEXT_LENGTH)}".`);
+  for (const part of await listZipFiles(content)) {
+    const bytes = await part.getSize();
+    if (BINARY_PART.test(part.path)) {
+      assertSizeWithinLimit('A picture or an attachment is', bytes, GUIDE_LIMITS.uploadBytes);
+      await part.verify();
+      continue;
     }
+    xmlBytes += bytes;
+    assertSizeWithinLimit('The document’s text is', xmlBytes, GUIDE_LIMITS.wordXmlBytes);
+    const xml = String(await part.read());
+    assertCountWithinLimit(
+      'paragraphs',
+      xml.match(/<w:p[ >/]/g)?.length ?? 0,
+      GUIDE_LIMITS.lineCount,
+    );
+    reportOmittedPart(part.path, xml, addWarning);
   }
 }
 

@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import yauzl from 'yauzl';
 import { GUIDE_LIMITS } from './limits.js';
 import { assertCountWithinLimit, assertSizeWithinLimit, SourceError } from './source-error.js';
@@ -40,6 +41,8 @@ async function listEntries(zip) {
       getSize: async () => entry.uncompressedSize,
       // The stream fails as soon as an entry inflates past its declared size.
       read: () => wrapZipErrors(async () => buffer(await zip.openReadStreamPromise(entry))),
+      verify: () =>
+        wrapZipErrors(async () => finished((await zip.openReadStreamPromise(entry)).resume())),
     });
   }
   return files;
@@ -48,7 +51,8 @@ async function listEntries(zip) {
 /**
  * Lists a zip's files. Nothing is extracted to disk, and an entry is inflated only when it is read.
  * @param {Buffer} content
- * @returns {Promise<import('./source-files.js').SourceFile[]>}
+ * @returns {Promise<(import('./source-files.js').SourceFile & { verify: () => Promise<void> })[]>}
+ *   `verify` inflates an entry and discards it
  * @throws {SourceError}
  */
 export function listZipFiles(content) {

@@ -37,7 +37,8 @@ function keepEditorFields(uploadedSections, draftSections) {
  * Converts an uploaded file into the guide's draft. The draft changes only if all of it succeeds.
  * @param {{ actorId: string, revision: number, mode: 'replace' | 'add', sourcePath: string,
  *   uploadName: string }} upload
- * @returns {Promise<{ sectionCount: number, imageCount: number, warningCount: number }>}
+ * @returns {Promise<{ sectionCount: number, imageCount: number, replacedCount: number }>}
+ *   `replacedCount` counts the added sections that took the place of one with the same id
  * @throws {import('./problems.js').ContentError}
  * @throws {AppError} draft_changed, too_many_sections
  */
@@ -50,9 +51,12 @@ export async function importGuideDraft(
   assertNoProblems(guide.problems);
   const images = await saveGuideImages(context, guide.images);
 
+  let replacedCount;
   await changeDraft(context, 'guide', edit, (content, { publishedContent }) => {
     const uploaded = keepEditorFields(guide.sections, content.sections);
     const sections = mode === 'add' ? mergeSections(content.sections, uploaded) : uploaded;
+    replacedCount =
+      mode === 'add' ? content.sections.length + uploaded.length - sections.length : 0;
     if (isDeepStrictEqual(sections, publishedContent.sections)) return publishedContent;
     const warnings = [...((mode === 'add' && content.warnings) || []), ...guide.warnings];
     return {
@@ -63,7 +67,7 @@ export async function importGuideDraft(
   return {
     sectionCount: guide.sections.length,
     imageCount: images.length,
-    warningCount: guide.warnings.length,
+    replacedCount,
   };
 }
 

@@ -10,6 +10,7 @@ for (const [description, markdown, filePath, expectedAlt] of [
   ['a percent sign', '![full](100%.png)', '100%.png', 'full'],
   ['backslashes', '![x](img\\r.png)', 'img/r.png', 'x'],
   ['an escape in its alt text', '![R\\_1 &amp; C](r.png)', 'r.png', 'R_1 & C'],
+  ['a hidden directory', '![x](.gitbook/r.png)', '.gitbook/r.png', 'x'],
   ['a query', '![x](r.png?raw=true)', 'r.png', 'x'],
   ['a path from the site’s root', '![x](/img/r.png)', 'static/img/r.png', 'x'],
   ['a wiki embed', '![[r.png|300]]', 'attachments/r.png', ''],

@@ -21,6 +21,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
       borderRadius: radius.md,
       backgroundColor: colors.warningContainer,
     },
+    note: { backgroundColor: colors.neutralContainer },
     calloutIcon: { paddingTop: spacing.xs },
     calloutText: { flex: 1 },
     nextSection: { marginTop: spacing.sm },

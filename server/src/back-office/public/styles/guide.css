@@ -91,6 +91,10 @@
   background: var(--warning-container);
   color: var(--warning);
 }
+.prose .is-note {
+  background: var(--neutral-container);
+  color: var(--text);
+}
 .prose table {
   border-collapse: collapse;
   font-size: 0.9375rem;
