@@ -31,6 +31,8 @@ import WarningNotices from './WarningNotices';
 
 const BORDER_COLORS = { empty: 'outline', valid: 'success', invalid: 'error' };
 
+const isAcrossZero = ({ min, max }) => min < 0 && max > 0;
+
 const SetpointStep = ({ target, evaluation, step, form, isEditable }) => {
   const { t } = useTranslation('survey');
   const { colors } = useTheme();
@@ -47,7 +49,9 @@ const SetpointStep = ({ target, evaluation, step, form, isEditable }) => {
   const { unit } = form.value ?? emptyValue;
   const units = getSetpointUnits(step);
   const range = getSetpointRange(step, unit);
-  const spansZero = range.min < 0 && range.max > 0;
+  const spansZero = isAcrossZero(range);
+  // Reserves the sign key's space, so that switching the unit moves no control under the finger.
+  const hasSignKeySpace = units.some((other) => isAcrossZero(getSetpointRange(step, other)));
   const isAlwaysNegative = range.max <= 0;
   const text = form.value?.text ?? (isAlwaysNegative && isEditable ? '−' : emptyValue.text);
   const intendedUnit = findIntendedUnit(step, { text, unit });
@@ -143,16 +147,19 @@ const SetpointStep = ({ target, evaluation, step, form, isEditable }) => {
       </View>
       {isEditable && (isTemperature || spansZero) && (
         <View style={styles.options}>
-          {spansZero && (
-            <Button
-              role="switch"
-              aria-checked={hasMinusSign(text)}
-              variant={hasMinusSign(text) ? 'tonal' : 'outlined'}
-              icon={faPlusMinus}
-              label={t('setpoint.belowZero')}
-              onPress={handleToggleSign}
-              style={styles.signKey}
-            />
+          {hasSignKeySpace && (
+            <View style={styles.signKey}>
+              {spansZero && (
+                <Button
+                  role="switch"
+                  aria-checked={hasMinusSign(text)}
+                  variant={hasMinusSign(text) ? 'tonal' : 'outlined'}
+                  icon={faPlusMinus}
+                  label={t('setpoint.belowZero')}
+                  onPress={handleToggleSign}
+                />
+              )}
+            </View>
           )}
           {isTemperature && (
             <SegmentedControl

@@ -51,6 +51,6 @@ export const createStyles = ({ colors, spacing, radius }) =>
     unit: { marginLeft: spacing.xs, fontWeight: '500' },
     range: { textAlign: 'center' },
     options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    signKey: { flexGrow: 1 },
-    units: { flexGrow: 1, minWidth: 120 },
+    signKey: { flexGrow: 1, flexBasis: '50%' },
+    units: { flexGrow: 1, flexBasis: 120 },
   });
