@@ -30,6 +30,14 @@ export function describeNotice({ type, installId, deviceId, stepId, status }, st
         message: t('notice.status_changed', { site, status: t(`installStatus.${status}`) }),
         route: installRoute,
       };
+    case 'install_cancelled':
+      return { tone: 'error', message: t('sites:cancelled.toast', { site }), route: installRoute };
+    case 'cancellation_undone':
+      return {
+        tone: 'primary',
+        message: t('sites:cancelled.undoneToast', { site }),
+        route: installRoute,
+      };
     case 'flag_added':
       return { tone: 'warning', message: t('notice.flag_added', { site }), route: installRoute };
     case 'commission_failed':

@@ -7,6 +7,12 @@ function findStatusNotices(previousTables, { id: installId, summary: { status } 
   return isNewDecision ? [{ type: 'status_changed', installId, status }] : [];
 }
 
+function findCancellationNotices(previousTables, { id: installId, summary }) {
+  const previousSummary = previousTables.installs[installId]?.summary ?? summary;
+  if (Boolean(summary.cancellation) === Boolean(previousSummary.cancellation)) return [];
+  return [{ type: summary.cancellation ? 'install_cancelled' : 'cancellation_undone', installId }];
+}
+
 /** A return's flags need no notice of their own, because its status change has one. */
 function findFlagNotices(previousTables, tables, installId) {
   const previousFlags = getBundle(previousTables, installId)?.flags;
@@ -30,6 +36,7 @@ function findCopyNotices(previousTables, { id: installId, unlisting, resend }) {
 export function findPullNotices(previousTables, tables) {
   return Object.values(tables.installs).flatMap((install) => [
     ...findStatusNotices(previousTables, install),
+    ...findCancellationNotices(previousTables, install),
     ...findCopyNotices(previousTables, install),
     ...findFlagNotices(previousTables, tables, install.id),
   ]);

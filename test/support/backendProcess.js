@@ -14,7 +14,11 @@ import {
   flagStep,
   returnInstall,
 } from '../../server/src/features/reviews/service.js';
-import { reassignInstall } from '../../server/src/features/scheduling/service.js';
+import {
+  cancelInstall,
+  reassignInstall,
+  undoCancellation,
+} from '../../server/src/features/scheduling/service.js';
 import { REDIRECT_URI } from '../../server/test/support/environment.js';
 import * as factories from '../../server/test/support/factories.js';
 import { startTestServer } from '../../server/test/support/test-server.js';
@@ -55,6 +59,8 @@ const COMMANDS = {
   returnInstall: asReviewer(returnInstall),
   flagStep: asReviewer(flagStep),
   reassignInstall: asReviewer(reassignInstall),
+  cancelInstall: asReviewer(cancelInstall),
+  undoCancellation: asReviewer(undoCancellation),
   removeDevice: asReviewer(removeDevice),
   replyToQuestion: asReviewer((serverContext, { reply: text, ...target }) =>
     replyToQuestion(serverContext, target, { text, seenMessageCount: Infinity }),

@@ -1,6 +1,7 @@
 import { APP_STATES, SETTINGS_STATES } from './app';
 import { ASSISTANT_STATES, QUESTION_STATES } from './assistant';
 import { CAMERA_STATES } from './camera';
+import { CANCELLATION_STATES } from './cancellation';
 import { CHECKOUT_STATES } from './checkout';
 import { COMMISSION_STATES } from './commission';
 import { CORRECTION_STATES } from './corrections';
@@ -26,6 +27,7 @@ export const STATE_GROUPS = {
   Questions: QUESTION_STATES,
   Guide: GUIDE_STATES,
   Checkout: CHECKOUT_STATES,
+  Cancellation: CANCELLATION_STATES,
   'Sync status': SYNC_STATUS_STATES,
   Settings: SETTINGS_STATES,
   App: APP_STATES,

@@ -1,3 +1,4 @@
+import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { useNavigation } from '@react-navigation/native';
@@ -12,7 +13,7 @@ import StatusChip from '@components/atoms/StatusChip';
 import InstallStatusChip from '@components/molecules/InstallStatusChip';
 import Notice from '@components/molecules/Notice';
 import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
-import { canChangeDevices, isReviewDecided } from '@domain/install-status';
+import { canChangeDevices, isInstallStarted, isReviewDecided } from '@domain/install-status';
 import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
@@ -59,6 +60,23 @@ const ReassignedCard = ({ install }) => {
         label={t('auth:signOutBlocked.action')}
         onPress={() => navigation.navigate('Outbox', { installId: install.id })}
       />
+    </StatusCard>
+  );
+};
+
+const CancelledCard = ({ install: { cancellation, status, unsentCount } }) => {
+  const { t } = useTranslation('install');
+  const { formatDateTime } = useFormatters();
+  return (
+    <StatusCard
+      tone="error"
+      chip={<StatusChip tone="error" icon={faBan} label={t('sites:cancelled.chip')} />}
+      time={formatDateTime(cancellation.at)}
+      message={t('sites:cancelled.message', { reason: cancellation.reason })}
+    >
+      {(isInstallStarted(status) || unsentCount > 0) && (
+        <AppText color="textMuted">{t('sites:cancelled.workKept')}</AppText>
+      )}
     </StatusCard>
   );
 };
@@ -120,11 +138,12 @@ const RejectedSubmitNotice = ({ installId, error }) => {
   return <Notice tone="error" title={t('status.rejected')} message={getMessage()} />;
 };
 
-/** An install's submit and review state. Renders nothing before the first Submit. */
+/** An install's submit, review or cancellation state. Renders nothing while it has none. */
 const ReviewStatus = ({ install }) => {
   const { status, submit, isReassigned } = install;
 
   if (isReassigned) return <ReassignedCard install={install} />;
+  if (install.cancellation) return <CancelledCard install={install} />;
   if (submit.state !== 'none') return <QueuedSubmitCard install={install} />;
   return (
     <>

@@ -61,12 +61,13 @@ export function getSubmitBlockers(tables, installId) {
   return evaluation && listSubmitBlockers(evaluation, signature, getManagerName(tables, installId));
 }
 
-/** A queued submit makes the install read-only, as a reassignment does. */
+/** A queued submit makes the install read-only, as a reassignment or a cancellation does. */
 export function canEditInstall(tables, installId) {
   const install = tables.installs[installId];
   return (
     getBundle(tables, installId) !== null &&
     install.isListed &&
+    !install.summary.cancellation &&
     isInstallOpen(install.summary.status) &&
     !findSubmitRecord(tables, installId)
   );

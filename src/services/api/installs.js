@@ -5,7 +5,8 @@ import { getIdempotencyHeader } from './client.js';
 export function createInstallsApi({ client }) {
   return {
     /** @returns {Promise<{ installs: Schemas['Install'][], guideVersion: number | null }>} */
-    getInstalls: () => client.request({ path: '/installs', expectedField: 'installs' }),
+    getInstalls: () =>
+      client.request({ path: '/installs?includeCancelled=true', expectedField: 'installs' }),
 
     /** @returns {Promise<Schemas['Bundle']>} */
     getBundle: (installId) =>

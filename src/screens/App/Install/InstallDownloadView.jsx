@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@components/atoms/Button';
 import ProgressBar from '@components/atoms/ProgressBar';
 import EmptyState from '@components/molecules/EmptyState';
+import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { useAction } from '@hooks/useAction';
@@ -60,6 +61,7 @@ const InstallDownloadView = ({ install, isOnline }) => (
   <Screen>
     <InstallHeader install={install} />
     <ScreenScrollView>
+      {install.cancellation && <ReviewStatus install={install} />}
       <DownloadState install={install} isOnline={isOnline} />
     </ScreenScrollView>
   </Screen>

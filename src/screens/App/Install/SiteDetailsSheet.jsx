@@ -10,6 +10,7 @@ import IconTile from '@components/atoms/IconTile';
 import ListRow from '@components/molecules/ListRow';
 import BottomSheet from '@components/organisms/BottomSheet';
 import { useAdapters } from '@context/AdaptersContext';
+import { formatAddress } from '@domain/site';
 import { useFormatters } from '@hooks/useFormatters';
 import { showToast } from '@utils/toast';
 
@@ -19,7 +20,7 @@ const SiteDetailsSheet = ({ install, onClose }) => {
   const { t } = useTranslation('install');
   const { system } = useAdapters();
   const { formatDate } = useFormatters();
-  const { name, addressLine, city, contactName, contactPhone, accessNotes } = install.site;
+  const { name, contactName, contactPhone, accessNotes } = install.site;
 
   const handleCall = () =>
     system
@@ -33,7 +34,7 @@ const SiteDetailsSheet = ({ install, onClose }) => {
       <Card isDivided>
         <ListRow
           title={name}
-          subtitle={`${addressLine}, ${city}`}
+          subtitle={formatAddress(install.site)}
           leading={<IconTile icon={faLocationDot} tone="neutral" />}
         />
         <ListRow

@@ -1,3 +1,4 @@
+import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
@@ -20,6 +21,7 @@ import InstallStatusChip from '@components/molecules/InstallStatusChip';
 import SyncLine from '@components/molecules/SyncLine';
 import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
 import { isInstallInProgress, isInstallReturned } from '@domain/install-status';
+import { formatLocality } from '@domain/site';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
@@ -57,8 +59,9 @@ const DownloadAction = ({ install, isOnline }) => {
 };
 
 /** Returns the chip that replaces the server's status while that would mislead, or null. */
-function getLocalStatusChip({ isReassigned, submit }, t) {
+function getLocalStatusChip({ isReassigned, cancellation, submit }, t) {
   if (isReassigned) return { tone: 'warning', icon: faUserSlash, label: t('reassigned') };
+  if (cancellation) return { tone: 'error', icon: faBan, label: t('cancelled.chip') };
   if (submit.state !== 'none') {
     return { tone: 'warning', icon: faCloudArrowUp, label: t('install:status.queued') };
   }
@@ -119,7 +122,7 @@ const SiteCard = ({ installId, isOnline }) => {
           )}
         </View>
         <AppText variant="caption" color="textMuted">
-          {[site.city, formatDate(install.scheduledDate), workload].join(' · ')}
+          {[formatLocality(site), formatDate(install.scheduledDate), workload].join(' · ')}
         </AppText>
         {hasProgress && (
           <ProgressBar

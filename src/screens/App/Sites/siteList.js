@@ -11,12 +11,15 @@ const GROUP_ORDER = [
   'overdue',
   'today',
   'upcoming',
+  'cancelled',
   INSTALL_STATUS.SUBMITTED,
   INSTALL_STATUS.APPROVED,
 ];
 
 function getGroup(install, today) {
   const { status, scheduledDate, isReassigned, submit } = install;
+  // Today's cancellation stays where the technician looks before setting off.
+  if (install.cancellation && !isReassigned) return scheduledDate === today ? 'today' : 'cancelled';
   if (isInstallReturned(status) || isReassigned || submit.error) return 'attention';
   if (!canChangeDevices(status)) return status;
   if (scheduledDate === today) return 'today';
@@ -47,7 +50,7 @@ export function filterInstalls(installs, query) {
   if (words.length === 0) return installs;
   return installs.filter(({ site }) => {
     const siteText = normalizeText(
-      [site.name, site.addressLine, site.city, site.contactName].join(' '),
+      [site.name, site.storeNumber, site.addressLine, site.city, site.contactName].join(' '),
     );
     return words.every((word) => siteText.includes(word));
   });
@@ -56,7 +59,11 @@ export function filterInstalls(installs, query) {
 /** Returns the open installs due by `lastDate` (`YYYY-MM-DD`) that are not ready offline. */
 export function findDueDownloads(installs, lastDate) {
   return installs.filter(
-    ({ status, scheduledDate, offlineReady, isReassigned }) =>
-      isInstallOpen(status) && scheduledDate <= lastDate && !offlineReady && !isReassigned,
+    ({ status, scheduledDate, offlineReady, isReassigned, cancellation }) =>
+      isInstallOpen(status) &&
+      scheduledDate <= lastDate &&
+      !offlineReady &&
+      !isReassigned &&
+      !cancellation,
   );
 }

@@ -24,6 +24,7 @@ const StepNotices = ({ target, form, isEditable }) => {
   const getErrorMessage = useErrorMessage();
   const { installId, deviceId, stepId } = target;
   const flags = useSelector((state) => selectFlags(state, installId));
+  const isCancelled = useSelector((state) => Boolean(selectInstall(state, installId).cancellation));
   const readOnlyReason = useSelector((state) => getReadOnlyReason(selectInstall(state, installId)));
 
   return (
@@ -40,7 +41,11 @@ const StepNotices = ({ target, form, isEditable }) => {
           />
         ))}
       {!isEditable && (
-        <Notice tone="neutral" icon={faLock} message={t(`readOnly.${readOnlyReason}`)} />
+        <Notice
+          tone="neutral"
+          icon={faLock}
+          message={isCancelled ? t('sites:cancelled.readOnly') : t(`readOnly.${readOnlyReason}`)}
+        />
       )}
       {form.saveError && (
         <Notice tone="error" message={getErrorMessage(form.saveError)}>

@@ -1,0 +1,38 @@
+import { act, screen, within } from '@testing-library/react-native';
+
+import { buildBundle } from '../../dev/fakes/bundles';
+import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
+import { flushPromises, press, renderApp } from '../support/renderApp';
+
+const CANCELLATION = { reason: 'The store is closed.', at: '2027-01-08T16:00:00.000Z' };
+const { name: SITE_NAME } = SAMPLE_INSTALLS.small.site;
+
+async function cancelListedInstall() {
+  const bundle = buildBundle(SAMPLE_INSTALLS.small);
+  const { api, socket } = await renderApp({ bundles: [bundle] });
+  api.updateBundle(bundle.install.id, ({ install }) => {
+    install.cancellation = CANCELLATION;
+  });
+  await act(() => socket.emitChange());
+  await flushPromises();
+}
+
+test('announces a cancellation', async () => {
+  await cancelListedInstall();
+
+  expect(await screen.findByText(`${SITE_NAME} was cancelled.`)).toBeOnTheScreen();
+});
+
+test('marks a cancelled site in the list', async () => {
+  await cancelListedInstall();
+
+  expect(within(screen.getByTestId(`site-${SITE_NAME}`)).getByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('shows the reason on the install', async () => {
+  await cancelListedInstall();
+
+  await press(/^Northgate Pharmacy(?!:| was)/);
+
+  expect(await screen.findByText(/“The store is closed.”/)).toBeOnTheScreen();
+});
