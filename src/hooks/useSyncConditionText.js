@@ -8,6 +8,7 @@ import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from './useErrorMessage';
+import { formatSubmitBlockers } from './useSubmitBlockerText';
 
 /** A routine condition ends by itself, so only the screens about uploads mention it. */
 const CONDITION_APPEARANCE = {
@@ -15,11 +16,18 @@ const CONDITION_APPEARANCE = {
   offline: { tone: 'primary', icon: faCloudArrowUp, isRoutine: true },
   server_failing: { tone: 'warning', icon: faTriangleExclamation },
   rejected: { tone: 'error', icon: faCircleExclamation },
+  submit_rejected: { tone: 'error', icon: faCircleExclamation },
   discarded: { tone: 'warning', icon: faTrashCan },
   name_rejected: { tone: 'warning', icon: faSignature },
   unreadable: { tone: 'error', icon: faCircleExclamation },
   other_account: { tone: 'warning', icon: faUserClock },
 };
+
+const INCOMPLETE_ERROR_CODES = [
+  'submit_conditions_unmet',
+  'uploads_missing',
+  'submit_already_rejected',
+];
 
 export const needsAttention = (condition) => !CONDITION_APPEARANCE[condition.type].isRoutine;
 
@@ -51,10 +59,27 @@ export function useSyncConditionText() {
   const { t } = useTranslation('syncStatus');
   const getErrorMessage = useErrorMessage();
 
+  /** Gives the reason that applies now, which an edit or a pull can have changed. */
+  const getSubmitReason = ({ error, blockers }) => {
+    if (!INCOMPLETE_ERROR_CODES.includes(error.code)) return getErrorMessage(error);
+    if (blockers.length > 0) {
+      return t('submit.blockers', { blockers: formatSubmitBlockers(blockers, t) });
+    }
+    return error.isCauseKnown ? t('submit.ready') : getErrorMessage(error);
+  };
+
   return (condition) => {
     if (!condition) return { tone: 'success', icon: faCircleCheck, title: t('common:allSent') };
-    const { type, count, error, droppedItems = [] } = condition;
+    const { type, count, error, droppedItems = [], rejectedSubmit } = condition;
     const { tone, icon } = CONDITION_APPEARANCE[type];
+    if (rejectedSubmit) {
+      return {
+        tone,
+        icon,
+        title: t('install:status.rejected'),
+        message: getSubmitReason(rejectedSubmit),
+      };
+    }
     const message = t(`condition.${type}.message`, {
       count,
       reason: error && getErrorMessage(error),

@@ -154,8 +154,8 @@ describe('a submit', () => {
 
   async function rejectSubmit(app, target) {
     await queueSubmit(app, target);
-    app.api.updateBundle(target.installId, (bundle) => {
-      bundle.answers = bundle.answers.filter(({ stepId }) => stepId !== SETPOINT_STEP_ID);
+    app.api.updateBundle(target.installId, ({ answers }) => {
+      answers.find(({ stepId }) => stepId === SETPOINT_STEP_ID).value = null;
     });
     app.adapters.connectivity.setOnline(true);
     await app.store.dispatch(flushOutbox());
@@ -171,6 +171,7 @@ describe('a submit', () => {
     await renderInstall('Sites', rejectSubmit);
 
     expect(screen.getByText('Not submitted')).toBeOnTheScreen();
+    expect(screen.getByText('Still to do: 1 blank item.')).toBeOnTheScreen();
   });
 
   test('that is rejected gives the current reason', async () => {

@@ -41,12 +41,11 @@ async function queueSubmit(app) {
   await app.dispatch(submitInstall({ installId: app.installId }));
 }
 
-/** The install becomes incomplete on the server while the submit is queued. */
+/** Another phone clears a setpoint while the submit is queued. */
 async function rejectSubmit(app) {
   await queueSubmit(app);
-  app.api.updateBundle(app.installId, ({ devices, answers }) => {
-    answers.pop();
-    Object.assign(devices[0], { commissionState: 'not_started', serial: null });
+  app.api.updateBundle(app.installId, ({ answers }) => {
+    answers.find(({ stepId }) => stepId === 'thermostat-heat-setpoint').value = null;
   });
   app.setOnline(true);
   await app.dispatch(flushOutbox());

@@ -22,16 +22,22 @@ function useReadyContent({ id, lastSyncedAt }, isOnHeader) {
   const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state, id));
   const missingImageCount = useSelector((state) => selectMissingImageCount(state, id));
   const problem = conditions.find(isInstallProblem);
-
-  if (problem) {
-    const { icon, tone, title } = getConditionText(problem);
-    // The overview has a notice with the same title below its header.
-    const detail = isOnHeader ? null : title;
-    return { icon, iconColor: tone, color: tone, text: t('syncStatus:notSynced'), detail };
-  }
   const text = lastSyncedAt
     ? t('syncLine.synced', { time: formatRecentTime(lastSyncedAt) })
     : t('syncLine.ready');
+
+  if (problem) {
+    const { icon, tone, title, message } = getConditionText(problem);
+    // A card's chip already says "Not submitted", and the overview has a notice below its header.
+    const detail = problem.rejectedSubmit ? message : title;
+    return {
+      icon,
+      iconColor: tone,
+      color: tone,
+      text: unsentCount > 0 ? t('syncStatus:notSynced') : text,
+      detail: isOnHeader ? null : detail,
+    };
+  }
   if (missingImageCount > 0) {
     const detail = t('syncStatus:missingImages', { count: missingImageCount });
     return { icon: faCloudArrowDown, iconColor: 'primary', color: 'text', text, detail };

@@ -63,7 +63,9 @@ const SyncNotices = ({ installId, isOnOutboxScreen = false }) => {
   const getConditionText = useSyncConditionText();
   const { conditions } = useSelector((state) => selectSyncStatus(state, installId));
 
+  // ReviewStatus shows a rejected submit.
   return conditions
+    .filter(({ rejectedSubmit }) => !rejectedSubmit)
     .filter(isOnOutboxScreen ? needsAttention : isInstallProblem)
     .map((condition) => (
       <Notice key={condition.type} {...getConditionText(condition)} isAnnounced={false}>

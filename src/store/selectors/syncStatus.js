@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
 import { getDroppedItems } from '@repositories/storage/droppedItems.js';
 import { getOutboxItems, listAllOutboxItems } from '@repositories/storage/tables.js';
+
+import { selectInstall } from './installs.js';
 
 // Every statement about what has reached the server comes from `selectSyncStatus`, so that no two
 // screens can disagree. To add a condition, add a finder here and its text to syncStatus.json.
@@ -13,6 +16,7 @@ import { getOutboxItems, listAllOutboxItems } from '@repositories/storage/tables
  * @property {number} count how many items it concerns
  * @property {{ code: string, message: string }} [error] the reason of the oldest failed item
  * @property {import('@repositories/storage/droppedItems.js').DroppedItems[]} [droppedItems]
+ * @property {{ error: object, blockers: object[] }} [rejectedSubmit]
  *
  * @typedef {object} SyncStatus
  * @property {number} unsentCount
@@ -36,6 +40,10 @@ function findOutboxConditions({ items, isOnline }) {
   return [error ? { type: 'server_failing', count, error } : { type: 'sending', count }];
 }
 
+function findSubmitConditions({ rejectedSubmit }) {
+  return rejectedSubmit ? [{ type: 'submit_rejected', count: 1, rejectedSubmit }] : [];
+}
+
 function findDroppedConditions({ droppedItems }) {
   return [...new Set(droppedItems.map(({ reason }) => reason))].map((type) => {
     const groups = droppedItems.filter(({ reason }) => reason === type);
@@ -48,7 +56,23 @@ function findOtherAccountConditions({ expiredUnsentCount }) {
   return expiredUnsentCount > 0 ? [{ type: 'other_account', count: expiredUnsentCount }] : [];
 }
 
-const CONDITION_FINDERS = [findOutboxConditions, findDroppedConditions, findOtherAccountConditions];
+const CONDITION_FINDERS = [
+  findOutboxConditions,
+  findSubmitConditions,
+  findDroppedConditions,
+  findOtherAccountConditions,
+];
+
+const selectSubmitError = (state, installId) => selectInstall(state, installId)?.submit.error;
+
+const selectRejectedSubmit = createSelector(
+  [
+    selectSubmitError,
+    (state, installId) =>
+      selectSubmitError(state, installId) && getSubmitBlockers(state.tables, installId),
+  ],
+  (error, blockers) => (error ? { error, blockers: blockers ?? [] } : null),
+);
 
 const selectAllOutboxItems = createSelector([({ tables }) => tables.outbox], (outbox) =>
   listAllOutboxItems({ outbox }),
@@ -65,14 +89,15 @@ export const selectSyncStatus = createSelector(
     (state, installId) =>
       installId ? getOutboxItems(state.tables, installId) : selectAllOutboxItems(state),
     ({ tables }) => getDroppedItems(tables),
+    selectRejectedSubmit,
     ({ activity }) => activity.isOnline,
     ({ session }) => session.expiredUnsentCount,
   ],
-  (installId, items, allDroppedItems, isOnline, expiredUnsentCount) => {
+  (installId, items, allDroppedItems, rejectedSubmit, isOnline, expiredUnsentCount) => {
     const droppedItems = allDroppedItems.filter(
       (group) => !installId || group.installId === installId,
     );
-    const facts = { installId, items, droppedItems, isOnline, expiredUnsentCount };
+    const facts = { installId, items, droppedItems, rejectedSubmit, isOnline, expiredUnsentCount };
     return {
       unsentCount: items.length,
       conditions: CONDITION_FINDERS.flatMap((findConditions) => findConditions(facts)),

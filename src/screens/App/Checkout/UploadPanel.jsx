@@ -65,7 +65,9 @@ const UploadPanel = ({ installId }) => {
     totalMediaCount,
     remainingBytes,
   } = useSelector((state) => selectUploadSummary(state, installId));
-  const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state, installId));
+  const syncStatus = useSelector((state) => selectSyncStatus(state, installId));
+  const { unsentCount } = syncStatus;
+  const conditions = syncStatus.conditions.filter(({ rejectedSubmit }) => !rejectedSubmit);
   const handleOpenOutbox = () => navigation.navigate('Outbox', { installId });
   const mediaProgress = t('uploads.progress', { done: uploadedMediaCount, total: totalMediaCount });
 
