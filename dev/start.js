@@ -95,7 +95,8 @@ Press Ctrl-C to stop.
 }
 
 async function startDevelopment() {
-  const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
+  const options = { lan: { type: 'boolean' }, rollout: { type: 'boolean' } };
+  const { lan: isLan, rollout: hasRollout } = parseArgs({ options }).values;
   assertServerPackages();
   const serverPort = await readPort('SERVER_PORT', 3000);
   const metroPort = await readPort('METRO_PORT', 8081);
@@ -112,7 +113,9 @@ async function startDevelopment() {
     previewOrigins: [`http://localhost:${metroPort}`, `http://127.0.0.1:${metroPort}`],
     secrets: await loadSecrets(dataDirectory),
   });
-  await prepareSampleDatabase(environment);
+  const rolloutCsvPath = hasRollout && path.join(dataDirectory, 'rollout.csv');
+  if (hasRollout) console.log(`Preparing the sample rollout. Its spreadsheet is ${rolloutCsvPath}`);
+  await prepareSampleDatabase(environment, { rolloutCsvPath });
   await copyPreviewFonts();
 
   const server = spawn(process.execPath, ['--watch', '--watch-preserve-output', 'src/main.js'], {

@@ -9,7 +9,11 @@ import {
   markInstallSubmitted,
 } from '../../server/src/features/installs/queries.js';
 import { insertMedia } from '../../server/src/features/media/queries.js';
-import { insertFlags, insertReview } from '../../server/src/features/reviews/queries.js';
+import {
+  closeFlags,
+  insertFlags,
+  insertReview,
+} from '../../server/src/features/reviews/queries.js';
 
 /**
  * Writes the records of one past site visit. The server's services stamp the current time, so this
@@ -138,6 +142,16 @@ export async function recordSubmission(visit, { site }) {
 }
 
 /** @param {Visit} visit */
+export async function recordResubmission(visit) {
+  const { client, installId, accounts, advanceClock } = visit;
+  const at = advanceClock(30);
+  await markInstallSubmitted(client, installId);
+  await closeFlags(client, installId);
+  await client.query('UPDATE installs SET submitted_at = $2 WHERE id = $1', [installId, at]);
+  await insertHistoryEvent(visit, { type: 'submitted', actor: accounts.technician, at });
+}
+
+/** @param {Visit} visit */
 export async function recordReview(visit, { status: decision, review: { comment, flags } }) {
   const { client, installId, accounts, advanceClock } = visit;
   const actor = accounts.reviewer;
@@ -160,10 +174,10 @@ export async function recordReview(visit, { status: decision, review: { comment,
     flags: flags.map((flag) => ({ ...flag, deviceId: visit.deviceIdsByLabel[flag.deviceLabel] })),
   });
   await client.query(
-    `WITH dated_review AS (UPDATE reviews SET created_at = $2 WHERE install_id = $1),
-          dated_flags AS (UPDATE flags SET created_at = $2 WHERE install_id = $1)
+    `WITH dated_review AS (UPDATE reviews SET created_at = $2 WHERE id = $3),
+          dated_flags AS (UPDATE flags SET created_at = $2 WHERE review_id = $3)
      UPDATE installs SET reviewed_at = $2 WHERE id = $1`,
-    [installId, reviewedAt],
+    [installId, reviewedAt, reviewId],
   );
   await insertHistoryEvent(visit, { type: decision, actor, at: reviewedAt, text: comment });
 }
