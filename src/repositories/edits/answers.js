@@ -14,7 +14,7 @@ function isSameValue(first, second) {
 }
 
 /**
- * Saves an answer, valid or not. A `value` of null deletes it. Saving ends the answer's conflicts.
+ * Saves an answer, valid or not. A `value` of null deletes it. It replaces the answer's conflicts too.
  * @param {import('../account.js').Account} account
  */
 export function saveAnswer(account, { installId, deviceId, stepId, value }) {
@@ -26,8 +26,7 @@ export function saveAnswer(account, { installId, deviceId, stepId, value }) {
     const step = findDeviceStep(editingState.steps, device, stepId);
     const previous = answers.find((answer) => answer.stepId === stepId);
     const previousValue = previous?.value ?? null;
-    const isResolution = previous?.conflicts?.length > 0;
-    if (isSameValue(previousValue, value) && !isResolution) return [];
+    if (isSameValue(previousValue, value)) return [];
 
     const id = RECORD_IDS.answer(deviceId, stepId);
     const updatedAt = getEvidenceTime(tables, account.clock);

@@ -1,6 +1,7 @@
 import { removeAccountData } from '@repositories/account.js';
 import { createCodedError, serializeError } from '@repositories/errors.js';
 import { countExpiredUnsentItems } from '@repositories/storage/expiredSessions.js';
+import { listMissingInstalls } from '@repositories/pulls/unlistedInstalls.js';
 import { readSettings, removeSession, writeSession } from '@repositories/storage/settings.js';
 import { countOutboxItems } from '@repositories/storage/tables.js';
 import { createOfflineError } from '@services/api/errors.js';
@@ -142,6 +143,11 @@ export const signOut =
     await account.database.runExclusive(async (tables) => {
       const count = countOutboxItems(tables);
       if (count > 0) throw createCodedError('unsent_items', `${count} items are unsent`, { count });
+      const [missing] = listMissingInstalls(tables);
+      if (missing) {
+        const details = { site: missing.summary.site.name };
+        throw createCodedError('only_copy', `Install ${missing.id} is only on this phone`, details);
+      }
       await removeSession(keyValueStorage);
       // Closing inside `runExclusive` prevents an edit between the check and the removal.
       dispatch(closeAccount());

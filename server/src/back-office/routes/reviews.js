@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { groupByDeviceId } from '../../../domain/evaluation.js';
+import { findAuthorName, listConflicts } from '../../../domain/conflicts.js';
+import { evaluateInstall, groupByDeviceId } from '../../../domain/evaluation.js';
 import { INSTALL_STATUS, isInstallReturned } from '../../../domain/install-status.js';
 import { findChangesSinceSigning, formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
@@ -33,11 +34,14 @@ const QUEUE_FILTER_SCHEMAS = {
 
 const VIEW_FUNCTIONS = {
   canAdviseOnDevice,
+  evaluateInstall,
+  findAuthorName,
   formatAnswer,
   getFlagFieldName,
   getOtherFlagFields,
   getTypedComments,
   getWireColorHex,
+  listConflicts,
 };
 
 function redirectToDevice(response, installId, deviceId) {
@@ -66,7 +70,8 @@ export function createReviewRouter(context) {
       devicePage: getDevicePage(view.devices, query.device),
       lastReview,
       lastReturn,
-      photosByDeviceId: groupByDeviceId(bundle.photos),
+      photosByDeviceId: groupByDeviceId([...bundle.photos, ...bundle.removed.photos]),
+      answersByDeviceId: groupByDeviceId([...bundle.answers, ...bundle.removed.answers]),
       flagsByDeviceId: groupByDeviceId(bundle.flags),
       changesSinceReturn: lastReturn ? findChangesSinceReturn(bundle, lastReturn) : [],
       changesSinceSigning: bundle.signature

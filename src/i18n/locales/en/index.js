@@ -7,6 +7,7 @@ import errors from './errors.json';
 import guide from './guide.json';
 import install from './install.json';
 import questions from './questions.json';
+import records from './records.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import survey from './survey.json';
@@ -22,6 +23,7 @@ export default {
   guide,
   install,
   questions,
+  records,
   settings,
   sites,
   survey,

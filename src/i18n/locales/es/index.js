@@ -8,6 +8,7 @@ import guide from './guide.json';
 import install from './install.json';
 import questions from './questions.json';
 import serverErrors from './serverErrors.json';
+import records from './records.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import survey from './survey.json';
@@ -25,6 +26,7 @@ export default {
   install,
   questions,
   serverErrors,
+  records,
   settings,
   sites,
   survey,

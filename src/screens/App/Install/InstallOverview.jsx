@@ -10,6 +10,7 @@ import EmptyState from '@components/molecules/EmptyState';
 import OfflineBanner from '@components/molecules/OfflineBanner';
 import PullToRefresh from '@components/molecules/PullToRefresh';
 import ActionDock from '@components/organisms/ActionDock';
+import ResendNotice from '@components/organisms/ResendNotice';
 import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
 import SyncNotices from '@components/organisms/SyncNotices';
@@ -104,6 +105,7 @@ const InstallOverview = ({ install }) => {
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>
+            <ResendNotice install={install} />
             <ReviewStatus install={install} />
             <SyncNotices installId={installId} />
             <FlagList

@@ -1,0 +1,43 @@
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Button from '@components/atoms/Button';
+import Notice from '@components/molecules/Notice';
+import { useAction } from '@hooks/useAction';
+import { useStyles } from '@hooks/useStyles';
+import { dismissResendNotice } from '@store/thunks';
+
+import { createStyles } from './SyncNotices.styles';
+
+/** Says that the server had lost some of an install's work, and what this phone did about it. */
+const ResendNotice = ({ install: { id: installId, resend, unsentCount } }) => {
+  const { t } = useTranslation('records');
+  const styles = useStyles(createStyles);
+  const runAction = useAction();
+  if (!resend) return null;
+
+  const { itemCount, missingImageCount } = resend;
+  const sentences = [
+    itemCount > 0 && t(unsentCount > 0 ? 'resend.sending' : 'resend.sent', { count: itemCount }),
+    missingImageCount > 0 && t('resend.missingImages', { count: missingImageCount }),
+  ];
+  return (
+    <Notice
+      tone={missingImageCount > 0 ? 'warning' : 'primary'}
+      icon={faClockRotateLeft}
+      title={t('resend.title')}
+      message={sentences.filter(Boolean).join(' ')}
+    >
+      <View style={styles.actions}>
+        <Button
+          variant="outlined"
+          label={t('syncStatus:acknowledge')}
+          onPress={() => runAction(dismissResendNotice({ installId }))}
+        />
+      </View>
+    </Notice>
+  );
+};
+
+export default ResendNotice;
