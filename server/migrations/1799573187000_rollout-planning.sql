@@ -33,12 +33,13 @@ CREATE INDEX flags_review_idx ON flags (review_id) WHERE review_id IS NOT NULL;
 CREATE INDEX audit_events_type_idx ON audit_events (type, created_at, id);
 CREATE INDEX audit_events_actor_idx ON audit_events (actor_id, created_at, id);
 DROP INDEX audit_events_coalesce_idx;
-CREATE INDEX audit_events_search_idx ON audit_events
-  USING gin (normalize_text(coalesce(detail ->> 'text', detail ->> 'email')) gin_trgm_ops);
+ALTER TABLE audit_events ADD COLUMN search_text text
+  GENERATED ALWAYS AS (normalize_text(coalesce(detail ->> 'text', detail ->> 'email'))) STORED;
+CREATE INDEX audit_events_search_idx ON audit_events USING gin (search_text gin_trgm_ops);
 
 -- Down Migration
 
-DROP INDEX audit_events_search_idx;
+ALTER TABLE audit_events DROP COLUMN search_text;
 CREATE INDEX ON audit_events USING gin (coalesce(detail ->> 'text', detail ->> 'email') gin_trgm_ops);
 DROP INDEX reviews_time_idx, flags_review_idx, audit_events_type_idx, audit_events_actor_idx;
 

@@ -25,6 +25,7 @@ export const VIEW_PAGES = {
   overdue: { label: 'Overdue', isTab: true, emptyTitle: 'Nothing is overdue' },
   unassigned: { label: 'Unassigned', isTab: true, emptyTitle: 'Every install has a technician' },
   needsReassignment: { label: 'Needs reassigning', emptyTitle: 'Nothing needs reassigning' },
+  endedEarly: { label: 'Ended early', emptyTitle: 'No visit ended early' },
   awaitingReview: { label: 'Awaiting review', isTab: true, emptyTitle: 'Nothing awaits review' },
   active: { label: 'Unfinished', emptyTitle: 'Nothing is unfinished' },
   scheduled: { label: 'Not cancelled', emptyTitle: 'Nothing is scheduled' },

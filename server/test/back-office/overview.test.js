@@ -48,6 +48,10 @@ await context.pool.query(`
     FROM visits;
   INSERT INTO devices (install_id, equipment_type, label, origin)
     SELECT id, 'thermostat', label, 'office' FROM visits, unnest(ARRAY['Kitchen', 'Bar']) label;
+  INSERT INTO incidents (install_id, id, kind, reason, note, version, author_id, recorded_at, withdrawn_at)
+    SELECT id, id, 'early_departure', 'no_access', 'Locked', 1, submitter_id, now(),
+      CASE WHEN day_offset = -1 THEN now() END
+    FROM visits WHERE day_offset < 0;
   INSERT INTO audit_events (install_id, type, actor_id, created_at)
     SELECT id, 'submitted', submitter_id, decided_at - wait_minutes * interval '1 minute' FROM decisions;
   INSERT INTO reviews (id, install_id, reviewer_id, decision, snapshot, created_at)
@@ -98,6 +102,7 @@ for (const [template, condition] of [
   ['Today #$', 'day_offset = 0'],
   ['Overdue #$', "day_offset < 0 AND status = 'assigned'"],
   ['Awaiting review #$', "status = 'submitted'"],
+  ['# visits ended early', "day_offset < -1 AND status IN ('assigned', 'returned')"],
   ['# installs have no technician', 'day_offset > 15'],
 ]) {
   test(`counts and lists "${template}"`, async () => {

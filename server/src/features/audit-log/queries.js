@@ -4,7 +4,7 @@ import {
   toSearchPattern,
 } from '../../infrastructure/database/pagination.js';
 import { createParameters } from '../../infrastructure/database/parameters.js';
-import { EVENT_COLUMNS, EVENT_TEXT } from '../audit/list-queries.js';
+import { EVENT_COLUMNS } from '../audit/list-queries.js';
 import { searchSites } from '../sites/search.js';
 
 /** Lists the event types that have occurred, with one index lookup for each. */
@@ -30,7 +30,7 @@ async function getSearchConditions(client, { search, types, includesCommandLine 
     [pattern],
   );
   return [
-    matchesSearch(EVENT_TEXT, add(pattern)),
+    `search_text LIKE normalize_text(${add(pattern)})`,
     `install_id IN (SELECT id FROM installs WHERE ${siteSearch.getCondition('site_id', parameters)})`,
     ...types.map((type) => `type = ${add(type)}`),
     actors.length > 0 && `actor_id = ANY (${add(actors.map(({ id }) => id))})`,

@@ -1,4 +1,4 @@
-export const EVENT_TEXT = `coalesce(detail ->> 'text', detail ->> 'email')`;
+const EVENT_TEXT = `coalesce(detail ->> 'text', detail ->> 'email')`;
 
 export const EVENT_COLUMNS = `type, install_id AS "installId", created_at AS "createdAt",
   ${EVENT_TEXT} AS text,

@@ -27,8 +27,8 @@ function hasStatusIn(statuses) {
 const IS_DUE = hasStatusIn(OPEN_STATUSES);
 export const IS_ACTIVE = hasStatusIn(ACTIVE_STATUSES);
 export const IS_AWAITING_REVIEW = `installs.status = '${INSTALL_STATUS.SUBMITTED}'`;
-export const NEEDS_REASSIGNMENT = `${IS_ACTIVE} AND technician_id = ANY (ARRAY(
-  SELECT id FROM accounts WHERE role <> 'technician' OR NOT is_active))`;
+export const NEEDS_REASSIGNMENT = `${IS_ACTIVE} AND technician_id IN (
+  SELECT id FROM accounts WHERE role <> 'technician' OR NOT is_active)`;
 
 /** The named subsets of installs. One that `isHistory` is listed latest first. */
 export const VIEWS = {
@@ -40,6 +40,10 @@ export const VIEWS = {
   },
   unassigned: { getCondition: () => `${IS_ACTIVE} AND technician_id IS NULL` },
   needsReassignment: { getCondition: () => NEEDS_REASSIGNMENT },
+  endedEarly: {
+    getCondition: () => `${IS_DUE} AND installs.id IN (
+      SELECT install_id FROM incidents WHERE kind = 'early_departure' AND withdrawn_at IS NULL)`,
+  },
   awaitingReview: { getCondition: () => IS_AWAITING_REVIEW },
   active: { getCondition: () => IS_ACTIVE },
   scheduled: { getCondition: () => 'cancelled_at IS NULL' },
@@ -50,8 +54,8 @@ export const VIEWS = {
 /**
  * Runs the filters' site search, and adds their values to `parameters`.
  * @param {InstallFilters} filters
- * @returns {Promise<{ getCondition: (view?: string) => string, isBroad: boolean }>} `getCondition`
- *   returns the SQL condition on `installs`, for the filters' own view or for another
+ * @returns SQL conditions on `installs`: `getCondition()` for all the filters, and for counting
+ *   several views, `sharedCondition` and `getViewCondition(view)`
  */
 export async function resolveFilters(client, filters, parameters) {
   const { today, search, status, from, to, technicianId, firm, siteId } = filters;
@@ -66,11 +70,16 @@ export async function resolveFilters(client, filters, parameters) {
     firm && `technician_id IN (SELECT id FROM accounts WHERE firm = ${add(firm)})`,
     siteId && `site_id = ${add(siteId)}`,
   ];
-  const getCondition = (view = filters.view ?? 'all') =>
+  const getViewCondition = (view) =>
     joinConditions([
-      ...conditions,
       VIEWS[view].getCondition(() => add(today)),
       status && view !== 'cancelled' && 'cancelled_at IS NULL',
     ]);
-  return { getCondition, isBroad: siteSearch.isBroad };
+  const sharedCondition = joinConditions(conditions);
+  return {
+    sharedCondition,
+    getViewCondition,
+    getCondition: () => `${sharedCondition} AND ${getViewCondition(filters.view ?? 'all')}`,
+    isBroad: siteSearch.isBroad,
+  };
 }

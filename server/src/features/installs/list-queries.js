@@ -61,17 +61,22 @@ export function listReviewQueue(client, query) {
 }
 
 /**
- * Counts the installs that match the filters in each of `views`, up to `MAX_COUNT + 1`.
+ * Counts the installs that match the filters in each of `views`. A count above `MAX_COUNT` is not
+ * exact. The search, if any, must not be broad.
  * @returns {Promise<Record<string, number>>}
  */
 export async function countInstallsByView(client, filters, views) {
   const parameters = createParameters();
-  const { getCondition } = await resolveFilters(client, filters, parameters);
-  const counts = views.map(
-    (view) => `(SELECT count(*) FROM (
-      SELECT FROM installs WHERE ${getCondition(view)} LIMIT ${MAX_COUNT + 1}) AS matches) AS "${view}"`,
-  );
-  const { rows } = await client.query(`SELECT ${counts}`, parameters.values);
+  const { sharedCondition, getViewCondition } = await resolveFilters(client, filters, parameters);
+  // A search's matches are few enough to read once. Otherwise each view has its own index and limit.
+  const countMatches = (view) => `count(*) FILTER (WHERE ${getViewCondition(view)}) AS "${view}"`;
+  const countUpToLimit = (view) => `(SELECT count(*) FROM (
+    SELECT FROM installs WHERE ${sharedCondition} AND ${getViewCondition(view)} LIMIT ${MAX_COUNT + 1}
+  ) AS matches) AS "${view}"`;
+  const text = filters.search
+    ? `SELECT ${views.map(countMatches)} FROM installs WHERE ${sharedCondition}`
+    : `SELECT ${views.map(countUpToLimit)}`;
+  const { rows } = await client.query(text, parameters.values);
   return rows[0];
 }
 

@@ -6,7 +6,14 @@ import { countInstallsByWeek, getOpenQuestions } from './queries.js';
 
 const UPCOMING_WEEK_COUNT = 4;
 const LISTED_STEP_COUNT = 6;
-const COUNTED_VIEWS = ['today', 'overdue', 'awaitingReview', 'unassigned', 'needsReassignment'];
+const COUNTED_VIEWS = [
+  'today',
+  'overdue',
+  'awaitingReview',
+  'unassigned',
+  'needsReassignment',
+  'endedEarly',
+];
 
 /** Lists `weekCount` weeks up to the current one, and then the upcoming ones. Weeks start on Monday. */
 async function listWeeks(client, { today, weekCount }) {

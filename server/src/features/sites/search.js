@@ -35,10 +35,12 @@ export async function searchSites(client, search) {
   const [{ isBroad, ids }] = rows;
   return {
     isBroad,
+    // The subquery hides the number of ids from the planner, which then looks each one up. It would
+    // otherwise scan in list order, which is slow when all the matches are far down the list.
     getCondition: (siteIdColumn, { add }) =>
       isBroad
         ? `${siteIdColumn} IN (SELECT id FROM sites WHERE search_text LIKE ${add(pattern)})`
-        : `${siteIdColumn} = ANY (${add(ids ?? '{}')})`,
+        : `${siteIdColumn} = ANY ((SELECT ${add(ids ?? '{}')}::uuid[])::uuid[])`,
   };
 }
 
