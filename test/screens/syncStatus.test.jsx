@@ -4,6 +4,7 @@ import {
   addPhoto,
   discardRejectedItems,
   flushOutbox,
+  removeUnlistedInstall,
   saveAnswer,
   submitInstall,
 } from '@store/thunks';
@@ -123,6 +124,18 @@ describe('after an item is discarded', () => {
 
     expect(screen.getAllByText(/1 discarded item never reached the server/)[0]).toBeOnTheScreen();
     expect(screen.queryByText(ALL_SENT)).toBeNull();
+  });
+
+  test('an install that has left the phone still says so', async () => {
+    await renderInstall('Install', async (app, target) => {
+      await discardPhoto(app, target);
+      app.api.server.bundles.length = 0;
+      await app.store.dispatch(flushOutbox());
+      await app.store.dispatch(removeUnlistedInstall(target));
+    });
+
+    expect(screen.getByText(/1 discarded item never reached the server/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Everything you saved/)).toBeNull();
   });
 
   test('Got it clears the notice', async () => {

@@ -1,23 +1,32 @@
 import { faStoreSlash } from '@fortawesome/free-solid-svg-icons/faStoreSlash';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import EmptyState from '@components/molecules/EmptyState';
+import { isInstallProblem } from '@hooks/useSyncConditionText';
+import { selectSyncStatus } from '@store/selectors';
 
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
 import ScreenScrollView from './ScreenScrollView';
+import SyncNotices from './SyncNotices';
 
 /** Replaces a screen whose install the server no longer lists for this technician. */
 const InstallGoneView = () => {
   const { t } = useTranslation('install');
   const navigation = useNavigation();
+  const { installId } = useRoute().params;
+  const { conditions } = useSelector((state) => selectSyncStatus(state, installId));
+  const message = conditions.some(isInstallProblem) ? t('gone.messageWithLoss') : t('gone.message');
+
   return (
     <Screen>
       <ScreenHeader title={t('common:destination.Sites')} />
       <ScreenScrollView>
-        <EmptyState icon={faStoreSlash} title={t('gone.title')} message={t('gone.message')}>
+        <SyncNotices installId={installId} />
+        <EmptyState icon={faStoreSlash} title={t('gone.title')} message={message}>
           <Button
             isLarge
             variant="tonal"
