@@ -31,14 +31,19 @@ function decodeText(content) {
   return text.replace(/\r\n?/g, '\n');
 }
 
-function parseMarkdownFile(content, addWarning) {
-  const { frontMatter, markdown } = splitFrontMatter(decodeText(content));
-  const lines = markdown.split('\n');
-  // Sections are counted only after parsing, which these keep short.
+/** Sections can be counted only after parsing, whose time and memory these limits bound. */
+function assertParsable(markdown, lines) {
   assertCountWithinLimit('lines', lines.length, GUIDE_LIMITS.lineCount);
   const headingCount = lines.filter((line) => /^#{1,6} /.test(line)).length;
   assertCountWithinLimit('headings', headingCount, GUIDE_LIMITS.headingCount);
+  const markCount = markdown.length - markdown.replace(/[*_`[<|]/g, '').length;
+  assertCountWithinLimit('formatting marks', markCount, GUIDE_LIMITS.markCount);
+}
 
+function parseMarkdownFile(content, addWarning) {
+  const { frontMatter, markdown } = splitFrontMatter(decodeText(content));
+  const lines = markdown.split('\n');
+  assertParsable(markdown, lines);
   const isSectionFile = 'id' in frontMatter && 'chapter' in frontMatter;
   const tree = parseHtml(renderMarkdown(markdown, { linkify: !isSectionFile, addWarning }));
   return { tree, frontMatter, isSectionFile, lines, embeddedImages: [] };

@@ -14,6 +14,7 @@ export const GUIDE_LIMITS = Object.freeze({
   /** Of one Markdown file. Also a Word file's paragraphs. */
   lineCount: 200_000,
   headingCount: 20_000,
+  markCount: 1_000_000,
   sectionCount: 2000,
   imageCount: 5000,
 });

@@ -63,6 +63,7 @@ for (const [description, fileName, createContent, expectedMessage] of [
     /damaged/,
   ],
   ['too much text', 'a.md', () => INFLATING_TEXT.repeat(11), /text is larger than .* 10 MB/],
+  ['too much markup', 'a.md', () => '*a* '.repeat(500_001), /1,000,000 formatting marks/],
   ['too many lines', 'a.md', () => 'Text\n'.repeat(200_001), /more than 200,000 lines/],
   ['too many sections', 'a.md', () => '## A\nText\n'.repeat(2001), /more than 2,000 sections/],
 ]) {
