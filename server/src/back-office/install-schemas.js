@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
 import { LIMITS } from '../../domain/limits.js';
-import { getDefaultDeviceLabel } from '../infrastructure/labels.js';
+import { planDevices } from '../features/scheduling/planned-devices.js';
 import { createRequiredTextSchema, createTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
 
 const COUNT_MESSAGE = `Enter a number from 0 to ${LIMITS.devicesPerInstall}.`;
@@ -49,16 +49,6 @@ export const removalSchema = z.object({
   reason: createRequiredTextSchema(MAX_COMMENT_LENGTH, 'Say why the device is being removed.'),
 });
 
-/** Every listed name makes a device, and the count adds numbered ones after them. */
-function planDevices(fields, equipmentType) {
-  const labels = fields[`${equipmentType}Labels`];
-  const length = Math.max(fields[`${equipmentType}Count`], labels.length);
-  return Array.from({ length }, (_value, index) => ({
-    equipmentType,
-    label: labels[index] ?? getDefaultDeviceLabel(equipmentType, index + 1),
-  }));
-}
-
 export const installSchema = z
   .object({
     ...technicianSchema.shape,
@@ -73,5 +63,7 @@ export const installSchema = z
   .transform(({ technicianId, scheduledDate, ...fields }) => ({
     technicianId,
     scheduledDate,
-    devices: EQUIPMENT_TYPES.flatMap((equipmentType) => planDevices(fields, equipmentType)),
+    devices: EQUIPMENT_TYPES.flatMap((equipmentType) =>
+      planDevices(equipmentType, fields[`${equipmentType}Count`], fields[`${equipmentType}Labels`]),
+    ),
   }));

@@ -13,19 +13,41 @@ function formatProblem(problem) {
 }
 
 function printRows(rows) {
-  for (const batch of getBatches(rows)) {
+  for (const batch of getBatches(rows.filter(({ action }) => action !== 'refuse'))) {
     console.log(batch.map((row) => JSON.stringify(row.values)).join('\n'));
   }
 }
 
-function reportPlan(kind, plan, isPreview) {
+function printErrors(plan) {
+  for (const error of plan.errors) console.error(formatProblem(error));
+  if (plan.hasMoreErrors) console.error(`Stopped after ${plan.errors.length} errors.`);
+  if (plan.dateQuestion) {
+    const flags = plan.dateQuestion.readings.map(({ order }) => `--date-order ${order}`);
+    console.error(`Pass ${flags.join(' or ')}.`);
+  }
+  console.error('Nothing was imported.');
+}
+
+function printChanges(rows) {
+  for (const { rowNumber, action, reason, changes = [] } of rows) {
+    if (action === 'refuse') console.error(`Row ${rowNumber} is refused: ${reason}`);
+    if (action !== 'update') continue;
+    for (const { label, from, to } of changes) {
+      console.error(`Row ${rowNumber}: ${label} changes from ${from ?? 'none'} to ${to ?? 'none'}`);
+    }
+  }
+}
+
+function printPlan(kind, plan, isPreview) {
   for (const warning of plan.warnings) console.error(`Warning: ${formatProblem(warning)}`);
   if (plan.errors.length > 0) {
-    for (const error of plan.errors) console.error(formatProblem(error));
-    if (plan.hasMoreErrors) console.error(`Stopped after ${plan.errors.length} errors.`);
-    console.error('Nothing was imported.');
+    printErrors(plan);
     process.exitCode = 1;
-  } else if (isPreview) {
+    return;
+  }
+  if (plan.dateNote) console.error(plan.dateNote);
+  printChanges(plan.rows);
+  if (isPreview) {
     printRows(plan.rows);
     console.error(`Dry run: ${formatSummary(kind, plan.counts, { isPreview })}`);
   } else {
@@ -33,16 +55,28 @@ function reportPlan(kind, plan, isPreview) {
   }
 }
 
-/** @param {'installs' | 'serials'} kind */
+/**
+ * Imports or previews a file with a command's options, and prints the result.
+ * @param {'installs' | 'serials' | 'accounts'} kind
+ */
+export async function importFile(context, kind, filePath, { dryRun, dateOrder, skipInvalid }) {
+  const file = {
+    kind,
+    fileName: path.basename(filePath),
+    content: await readFile(filePath),
+    options: { dateOrder, skipInvalid },
+  };
+  const plan = await (dryRun ? previewImport(context, file) : runImport(context, file));
+  printPlan(kind, plan, Boolean(dryRun));
+  return plan;
+}
+
 export function createImportCommand(kind) {
   return new Command(`import-${kind}`)
-    .argument('<file>', 'a UTF-8 CSV file')
+    .argument('<file>', 'an .xlsx file or a UTF-8 CSV file')
     .option('--dry-run', 'check the file and print its rows as JSON Lines, changing nothing')
-    .action(async (filePath, { dryRun = false }) => {
-      const file = { kind, fileName: path.basename(filePath), content: await readFile(filePath) };
-      const plan = await withContext((context) =>
-        dryRun ? previewImport(context, file) : runImport(context, file),
-      );
-      reportPlan(kind, plan, dryRun);
+    .option('--skip-invalid', 'refuse only the rows that have an error, and import the rest')
+    .action(async (filePath, options) => {
+      await withContext((context) => importFile(context, kind, filePath, options));
     });
 }

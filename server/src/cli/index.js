@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { createAdminCommand } from './create-admin.js';
+import { importAccountsCommand } from './import-accounts.js';
 import { importGuideCommand } from './import-guide.js';
 import { importInstallsCommand } from './import-installs.js';
 import { importSerialsCommand } from './import-serials.js';
@@ -13,6 +14,7 @@ program.addCommand(importGuideCommand);
 program.addCommand(importTemplatesCommand);
 program.addCommand(importInstallsCommand);
 program.addCommand(importSerialsCommand);
+program.addCommand(importAccountsCommand);
 
 try {
   await program.parseAsync();

@@ -15,3 +15,4 @@
 @import url('styles/guide-editor.css');
 @import url('styles/surveys.css');
 @import url('styles/step-preview.css');
+@import url('styles/imports.css');

@@ -4,7 +4,7 @@ import { listInstalls } from '../../features/installs/list-queries.js';
 import { updateSite } from '../../features/scheduling/site-changes.js';
 import { findSite } from '../../features/sites/queries.js';
 import { listSites } from '../../features/sites/search.js';
-import { createSite, SITE_LIMITS } from '../../features/sites/service.js';
+import { createSite, isDialable, SITE_LIMITS } from '../../features/sites/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import {
   createOptionalTextSchema,
@@ -25,7 +25,7 @@ const siteSchema = z.object({
   storeNumber: createOptionalTextSchema(SITE_LIMITS.storeNumber),
   contactName: createRequiredTextSchema(SITE_LIMITS.contactName, 'Enter a contact’s name.'),
   contactPhone: createOptionalTextSchema(SITE_LIMITS.contactPhone).refine(
-    (phone) => phone === null || /(\d.*){3}/.test(phone),
+    (phone) => phone === null || isDialable(phone),
     'Enter a number that can be dialled, such as +1 253 555 0142.',
   ),
   accessNotes: createOptionalTextSchema(SITE_LIMITS.accessNotes),

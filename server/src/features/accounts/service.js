@@ -49,7 +49,7 @@ function recordAccountEvent(client, { type, actorId, account, ...detail }) {
 }
 
 /** Replaces the account's earlier link. Only the hash of the returned token is stored. */
-async function issueLink(client, { account, actorId }) {
+export async function issueLink(client, { account, actorId }) {
   const kind = account.hasPassword ? 'password_reset' : 'invitation';
   const token = createSecret();
   await upsertLink(client, {
@@ -110,6 +110,20 @@ export async function setPasswordByLink(context, { token, password }) {
   return link;
 }
 
+/** Writes an account's name, email and firm in the caller's transaction. Returns whether any changed. */
+export async function applyAccountDetails(client, { account, details, actorId }) {
+  const changes = Object.keys(details)
+    .filter((name) => details[name] !== account[name])
+    .map((name) => `${account[name] ?? 'none'} to ${details[name] ?? 'none'}`);
+  if (changes.length === 0) return false;
+
+  await updateAccountDetails(client, account.id, details);
+  if (details.email !== account.email) await deleteLink(client, account.id);
+  const text = `${details.email}: ${changes.join('; ')}`;
+  await recordAccountEvent(client, { type: 'account_updated', actorId, account, text });
+  return true;
+}
+
 /**
  * Corrects an account's name, email and firm. A new email cancels the account's link, which may have
  * been sent to the wrong person.
@@ -121,16 +135,7 @@ export function updateAccount({ pool }, { accountId, actorId, shownValues, ...fi
     await lockAccount(client, accountId);
     const account = requireRecord(await findAccount(client, accountId));
     assertUnchanged(account, details, shownValues);
-    const changes = Object.keys(details)
-      .filter((name) => details[name] !== account[name])
-      .map((name) => `${account[name] ?? 'none'} to ${details[name] ?? 'none'}`);
-    if (changes.length === 0) return false;
-
-    await updateAccountDetails(client, accountId, details);
-    if (details.email !== account.email) await deleteLink(client, accountId);
-    const text = `${details.email}: ${changes.join('; ')}`;
-    await recordAccountEvent(client, { type: 'account_updated', actorId, account, text });
-    return true;
+    return applyAccountDetails(client, { account, details, actorId });
   });
 }
 

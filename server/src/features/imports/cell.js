@@ -1,3 +1,5 @@
+import { isEmailAddress } from '../accounts/email.js';
+
 const MAX_QUOTED_LENGTH = 60;
 const COUNT = /^\+?\d+([.,]0{1,2}|([.,]\d+)?E\+\d+)?$/i;
 
@@ -48,4 +50,19 @@ export function parseCountCell(cellText) {
     throw new CellError(`${quoteCell(cellText)} is not a number of devices. Write a whole number.`);
   }
   return count;
+}
+
+/** Accepts `Name <address>`, as mail programs copy it. */
+export function parseEmailCell(text) {
+  assertIntactText(text);
+  const email = (/<(.*)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '').toLowerCase();
+  if (!isEmailAddress(email)) throw new CellError(`${quoteCell(text)} is not an email address.`);
+  return email;
+}
+
+/** Removes the apostrophes with which an export keeps text from being a number or a formula. */
+export function unescapeExportedText(text) {
+  return text
+    .replace(/^'(?=[\d.,]+(E[+-]?\d+)?$)/i, '')
+    .replace(/(^|[;\t\n])'(?=[ "]*[=+\-@＝＋－＠])/g, '$1');
 }

@@ -3,9 +3,22 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { CellError, quoteCell } from './cell.js';
 
-const NUMERIC_FORMATS = ['yyyy M d', 'd M yyyy', 'M d yyyy', 'yyyyMMdd'];
-const NAMED_MONTH_FORMATS = ['d MMMM yyyy', 'MMMM d yyyy', 'yyyy MMMM d'];
-const SHORT_YEAR_FORMATS = ['d M yy', 'M d yy', 'yy M d', 'd MMMM yy', 'MMMM d yy'];
+/** The orders in which a date of three numbers can be read. */
+export const DATE_ORDERS = { dmy: 'day/month/year', mdy: 'month/day/year', ymd: 'year/month/day' };
+
+/** A format with no `order` has one meaning, and says nothing about the other dates of a file. */
+const FORMATS = [
+  ...['yyyy M d', 'yyyyMMdd', 'd MMMM yyyy', 'MMMM d yyyy', 'yyyy MMMM d'].map((pattern) => ({
+    pattern,
+  })),
+  { pattern: 'd M yyyy', order: 'dmy' },
+  { pattern: 'M d yyyy', order: 'mdy' },
+  { pattern: 'd M yy', order: 'dmy', hasShortYear: true },
+  { pattern: 'M d yy', order: 'mdy', hasShortYear: true },
+  { pattern: 'yy M d', order: 'ymd', hasShortYear: true },
+  { pattern: 'd MMMM yy', hasShortYear: true },
+  { pattern: 'MMMM d yy', hasShortYear: true },
+];
 const YEAR_RANGE = { min: 2000, max: 2099 };
 const MAX_SHORT_YEAR_DISTANCE = 2;
 
@@ -25,38 +38,47 @@ function normalizeDateText(text) {
     .trim();
 }
 
-function parseFormats(text, formats, today) {
-  return formats.map((dateFormat) => parse(text, dateFormat, today)).filter(isValid);
+function isPlausibleYear(year, hasShortYear, today) {
+  return hasShortYear
+    ? Math.abs(year - today.getFullYear()) <= MAX_SHORT_YEAR_DISTANCE
+    : year >= YEAR_RANGE.min && year <= YEAR_RANGE.max;
 }
 
-/** Returns every date that `text` can mean, as `YYYY-MM-DD`. */
-function findPossibleDates(text, today) {
-  const fullYearDates = parseFormats(text, [...NUMERIC_FORMATS, ...NAMED_MONTH_FORMATS], today);
-  const shortYearDates = parseFormats(text, SHORT_YEAR_FORMATS, today).filter(
-    (date) => Math.abs(date.getFullYear() - today.getFullYear()) <= MAX_SHORT_YEAR_DISTANCE,
-  );
-  const dates = [...fullYearDates, ...shortYearDates].filter(
-    (date) => date.getFullYear() >= YEAR_RANGE.min && date.getFullYear() <= YEAR_RANGE.max,
-  );
-  return [...new Set(dates.map((date) => format(date, 'yyyy-MM-dd')))];
+/** @returns {{ date: string, order?: string }[]} every `YYYY-MM-DD` that `text` can mean */
+export function findDateReadings(text, today) {
+  const normalizedText = normalizeDateText(text);
+  return FORMATS.flatMap(({ pattern, order, hasShortYear }) => {
+    const date = parse(normalizedText, pattern, today);
+    return isValid(date) && isPlausibleYear(date.getFullYear(), hasShortYear, today)
+      ? [{ date: format(date, 'yyyy-MM-dd'), order }]
+      : [];
+  });
 }
 
 /**
  * Parses a calendar date in any spelling that has one meaning.
  * @param {string} text
  * @param {Date} today Resolves a two-digit year.
+ * @param {{ orders?: string[], readings?: object[] }} [options] `orders` limits the readings, and
+ *   `readings` is the result of `findDateReadings`, if the caller has it
  * @returns {string} `YYYY-MM-DD`
  * @throws {CellError}
  */
-export function parseDateCell(text, today) {
+export function parseDateCell(
+  text,
+  today,
+  { orders = Object.keys(DATE_ORDERS), readings = findDateReadings(text, today) } = {},
+) {
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
     throw new CellError(
       `${quoteCell(text)} is a spreadsheet’s day number. Format the column as a date (YYYY-MM-DD) and save again.`,
     );
   }
-  const dates = findPossibleDates(normalizeDateText(text), today);
+  const allowedReadings = readings.filter(({ order }) => !order || orders.includes(order));
+  const dates = [...new Set(allowedReadings.map(({ date }) => date))];
   if (dates.length === 0) {
-    throw new CellError(`${quoteCell(text)} is not a date. Write it as YYYY-MM-DD.`);
+    const expectation = readings.length > 0 ? `a ${DATE_ORDERS[orders[0]]} date` : 'a date';
+    throw new CellError(`${quoteCell(text)} is not ${expectation}. Write it as YYYY-MM-DD.`);
   }
   if (dates.length > 1) {
     const meanings = dates.map((date) => format(parse(date, 'yyyy-MM-dd', today), 'd MMMM yyyy'));

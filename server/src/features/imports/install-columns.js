@@ -1,71 +1,111 @@
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
-import { isEmailAddress } from '../accounts/email.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { normalizeText } from '../../../domain/text.js';
 import { SITE_LIMITS } from '../sites/service.js';
-import { CellError, parseCountCell, parseTextCell, quoteCell, removeTextMarker } from './cell.js';
-import { parseDateCell } from './date-cell.js';
+import {
+  CellError,
+  parseCountCell,
+  parseEmailCell,
+  parseTextCell,
+  quoteCell,
+  removeTextMarker,
+} from './cell.js';
 import { getEquipmentNames } from './equipment-names.js';
 
-function createSiteColumn(key, names, { isRequired = true, isMultiline = false } = {}) {
-  const maxLength = SITE_LIMITS[key];
+const NO_TECHNICIAN = /^(unassigned|none|n\/a|tb[acd]|\p{Pd})?$/iu;
+/** The fields that look like numbers, which a spreadsheet's text marker may precede. */
+const NUMBER_LIKE_KEYS = ['contactPhone', 'storeNumber', 'postalCode'];
+
+function createSiteColumn(key, names, { isMultiline = false, ...options } = {}) {
   const parse = (text) =>
-    parseTextCell(key === 'contactPhone' ? removeTextMarker(text) : text, {
-      maxLength,
+    parseTextCell(NUMBER_LIKE_KEYS.includes(key) ? removeTextMarker(text) : text, {
+      maxLength: SITE_LIMITS[key],
       isMultiline,
     });
-  return { key, names, isRequired, parse };
+  return { key, names, parse, ...options };
 }
 
-function createCountColumn(equipmentType) {
-  const names = getEquipmentNames(equipmentType).flatMap((name) => [
-    name,
-    `${name} count`,
-    `Number of ${name}`,
-  ]);
-  return { key: equipmentType, names, parse: parseCountCell };
+const SITE_COLUMNS = [
+  createSiteColumn('name', ['Site', 'Site name'], {
+    isRequired: true,
+    fallbackNames: ['Store name', 'Location name'],
+  }),
+  createSiteColumn('storeNumber', ['Store number', 'Store no', 'Store ID', 'Site number']),
+  createSiteColumn('addressLine', ['Address', 'Address line', 'Street address', 'Site address'], {
+    isRequired: true,
+    fallbackNames: ['Street', 'Address 1', 'Address line 1'],
+  }),
+  createSiteColumn('city', ['City', 'Town'], { isRequired: true }),
+  createSiteColumn('state', ['State', 'State/Province'], { fallbackNames: ['Province'] }),
+  createSiteColumn('postalCode', ['Postal code', 'Postcode', 'ZIP', 'ZIP code']),
+  createSiteColumn('contactName', ['Contact name', 'Site contact'], {
+    isRequired: true,
+    fallbackNames: ['Contact'],
+  }),
+  createSiteColumn('contactPhone', ['Contact phone', 'Contact phone number'], {
+    fallbackNames: ['Phone', 'Phone number'],
+  }),
+  createSiteColumn('accessNotes', ['Access notes'], { isMultiline: true }),
+];
+
+export const SITE_FIELD_LABELS = Object.fromEntries(
+  SITE_COLUMNS.map(({ key, names }) => [key, names[0]]),
+);
+
+export function getNamesKey(equipmentType) {
+  return `${equipmentType}_names`;
 }
 
-/** Accepts `Name <address>`, as mail programs copy it. */
-function parseEmailCell(text) {
-  const email = (/<(.*)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '').toLowerCase();
-  if (!isEmailAddress(email)) {
-    throw new CellError(`${quoteCell(text)} is not an email address.`);
-  }
-  return email;
+/** Splits at semicolons and line breaks, or at commas in a cell that has neither. */
+function parseNamesCell(text) {
+  const names = text
+    .split(/[;\n]/.test(text) ? /[;\n]/ : ',')
+    .flatMap((name) => parseTextCell(name.trim(), { maxLength: LIMITS.deviceLabelLength }) ?? []);
+  const keys = names.map(normalizeText);
+  const repeatedName = names.find((_name, index) => keys.indexOf(keys[index]) < index);
+  if (repeatedName) throw new CellError(`${quoteCell(repeatedName)} is listed twice.`);
+  return names;
 }
 
-/** A schedule repeats few dates, and each one is tried against a dozen formats. */
-function createDateParser(today) {
-  const datesByText = new Map();
-  return (text) => {
-    if (!datesByText.has(text)) datesByText.set(text, parseDateCell(text, today));
-    return datesByText.get(text);
-  };
-}
-
-/**
- * @param {Date} today
- * @returns {import('./table.js').Column[]}
- */
-export function createInstallColumns(today) {
+function createDeviceColumns(equipmentType) {
+  const [singular, plural, ...aliases] = getEquipmentNames(equipmentType);
   return [
-    createSiteColumn('name', ['Site', 'Site name']),
-    createSiteColumn('addressLine', ['Address', 'Address line', 'Street address', 'Site address']),
-    createSiteColumn('city', ['City', 'Town']),
-    createSiteColumn('contactName', ['Contact name', 'Contact', 'Site contact']),
-    createSiteColumn('contactPhone', ['Contact phone', 'Phone'], { isRequired: false }),
-    createSiteColumn('accessNotes', ['Access notes'], { isRequired: false, isMultiline: true }),
     {
-      key: 'scheduledDate',
-      names: ['Date', 'Scheduled date', 'Install date'],
-      isRequired: true,
-      parse: createDateParser(today),
+      key: equipmentType,
+      names: [plural, singular, ...aliases].flatMap((name) => [
+        name,
+        `${name} count`,
+        `${name} #`,
+        `# ${name}`,
+        `Number of ${name}`,
+      ]),
+      parse: parseCountCell,
     },
     {
-      key: 'technicianEmail',
-      names: ['Technician email', 'Technician’s email', 'Technician'],
-      isRequired: true,
-      parse: parseEmailCell,
+      key: getNamesKey(equipmentType),
+      names: [singular, plural, ...aliases].map((name) => `${name} names`),
+      parse: parseNamesCell,
     },
-    ...EQUIPMENT_TYPES.map(createCountColumn),
   ];
 }
+
+/** @type {import('./header.js').Column[]} */
+export const INSTALL_COLUMNS = [
+  ...SITE_COLUMNS,
+  {
+    key: 'scheduledDate',
+    names: ['Date', 'Scheduled date', 'Install date'],
+    isRequired: true,
+    // One date's meaning can depend on the others, so `parseDateColumn` parses them together.
+    parse: String,
+  },
+  {
+    key: 'technicianEmail',
+    names: ['Technician email', 'Technician’s email'],
+    fallbackNames: ['Technician', 'Installer email'],
+    isRequired: true,
+    canBeEmpty: true,
+    parse: (text) => (NO_TECHNICIAN.test(text) ? null : parseEmailCell(text)),
+  },
+  ...EQUIPMENT_TYPES.flatMap(createDeviceColumns),
+];

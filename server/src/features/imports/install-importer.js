@@ -1,164 +1,155 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
+import { EQUIPMENT_TYPES, listSurveyedTypes } from '../../../domain/equipment.js';
+import { isInstallActive } from '../../../domain/install-status.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { getDefaultDeviceLabel } from '../../infrastructure/labels.js';
+import { STATUS_LABELS } from '../../infrastructure/labels.js';
 import { listActiveTechnicians } from '../accounts/list-queries.js';
-import { linkImportKeys } from '../installs/schedule-queries.js';
-import { createInstalls } from '../scheduling/service.js';
-import { insertSites, lockSiteIdentities } from '../sites/queries.js';
+import { isPlausibleDate } from '../scheduling/rules.js';
+import { lockSiteIdentities } from '../sites/queries.js';
+import { findTemplate } from '../templates/queries.js';
 import { getBatches } from './batches.js';
-import { createInstallColumns } from './install-columns.js';
-import { findExistingRecords } from './install-queries.js';
+import { applyInstallRows } from './install-apply.js';
+import { planInstallChanges } from './install-changes.js';
+import { INSTALL_COLUMNS } from './install-columns.js';
+import { isChangeable, matchInstalls } from './install-matching.js';
+import { listInstallsOfSites, lockInstallsOfSites } from './install-queries.js';
+import { readInstallTable } from './install-rows.js';
 import { createProblem } from './problem-list.js';
-import { readTable, UnreadableFileError } from './table.js';
+import { matchSites, planSiteChanges } from './site-matching.js';
 
-function getSiteKey({ name, addressLine, city }) {
-  return [name, addressLine, city].join('\n').toLowerCase();
-}
-
-/** Identifies a row by its site and date in the file. Later edits in the office do not change it. */
-function getImportKey({ site, scheduledDate }) {
-  return createHash('sha256')
-    .update(`${getSiteKey(site)}\n${scheduledDate}`)
-    .digest('base64url');
-}
-
-function toValues(row) {
-  const { name, addressLine, city, contactName, contactPhone = null, accessNotes = null } = row;
-  return {
-    site: { name, addressLine, city, contactName, contactPhone, accessNotes },
-    scheduledDate: row.scheduledDate,
-    technicianEmail: row.technicianEmail,
-    deviceCounts: Object.fromEntries(EQUIPMENT_TYPES.map((type) => [type, row[type] ?? 0])),
-  };
-}
-
-/** Returns one row for each site and date. */
-function getDistinctRows(table) {
-  const rowsByImportKey = new Map();
-  for (const tableRow of table.rows) {
-    const values = toValues(tableRow);
-    const importKey = getImportKey(values);
-    const firstRow = rowsByImportKey.get(importKey);
+/** Returns one row of a site for each date. */
+function getDistinctRows(site, table) {
+  const getVisit = ({ values, deviceLists }) => [values.technicianEmail, deviceLists];
+  const rowsByDate = new Map();
+  for (const row of site.rows) {
+    const firstRow = rowsByDate.get(row.values.scheduledDate);
     if (!firstRow) {
-      rowsByImportKey.set(importKey, { rowNumber: tableRow.rowNumber, values, importKey });
-    } else if (isDeepStrictEqual(firstRow.values, values)) {
+      rowsByDate.set(row.values.scheduledDate, row);
+    } else if (isDeepStrictEqual(getVisit(firstRow), getVisit(row))) {
       const message = `This repeats row ${firstRow.rowNumber}, and is imported once.`;
-      table.warnings.add(createProblem(table, tableRow, null, message));
+      table.warnings.add(createProblem(table, row, null, message));
     } else {
       const message = `Row ${firstRow.rowNumber} has the same site and date, with other details. Merge the two rows, or change one date.`;
-      table.errors.add(createProblem(table, tableRow, 'scheduledDate', message));
+      table.errors.add(createProblem(table, row, 'scheduledDate', message));
     }
   }
-  return [...rowsByImportKey.values()];
+  return [...rowsByDate.values()];
 }
 
-function checkDeviceCounts(row, table, template) {
-  const { deviceCounts } = row.values;
-  const deviceCount = Object.values(deviceCounts).reduce((sum, count) => sum + count);
-  if (deviceCount > LIMITS.devicesPerInstall) {
-    const message = `This install has ${deviceCount} devices. The limit is ${LIMITS.devicesPerInstall}.`;
-    table.errors.add(createProblem(table, row, null, message));
+function countResultingDevices({ install, installChanges, values }) {
+  if (!install) return Object.values(values.deviceCounts).reduce((sum, count) => sum + count);
+  return installChanges.devices.reduce(
+    (sum, { added, removed }) => sum + added.length - removed.length,
+    install.devices.length,
+  );
+}
+
+function listAddedTypes({ install, installChanges, values }) {
+  return install
+    ? installChanges.devices.flatMap(({ added }) => added[0]?.equipmentType ?? [])
+    : EQUIPMENT_TYPES.filter((type) => values.deviceCounts[type] > 0);
+}
+
+/** Yields `[column key, message]` for each reason why a row cannot be added or applied. */
+function* findRowErrors(row, template) {
+  const { technicianEmail, scheduledDate } = row.installChanges ?? row.values;
+  // The technician of an earlier import may have left since, so only a new assignment is checked.
+  if (technicianEmail && !row.technician) {
+    const message = `No active technician has the address ${technicianEmail}. Correct it, or invite them first.`;
+    yield ['technicianEmail', message];
   }
-  if (deviceCount === 0) {
+  if (row.install && scheduledDate && !isPlausibleDate(scheduledDate, row.install.scheduledDate)) {
+    yield ['scheduledDate', `${scheduledDate} is far from the present date. Check its year.`];
+  }
+  const deviceCount = countResultingDevices(row);
+  if (deviceCount > LIMITS.devicesPerInstall) {
+    yield [
+      null,
+      `This install has ${deviceCount} devices. The limit is ${LIMITS.devicesPerInstall}.`,
+    ];
+  }
+  const surveyedTypes = listSurveyedTypes(template.steps);
+  for (const type of listAddedTypes(row).filter((each) => !surveyedTypes.includes(each))) {
+    yield [type, 'The published templates have no steps for this equipment type.'];
+  }
+}
+
+function describeLockedInstall({ status, isCancelled, scheduledDate }) {
+  const state = isCancelled ? 'cancelled' : STATUS_LABELS[status].toLowerCase();
+  const advice =
+    isInstallActive(status) && !isCancelled
+      ? 'Change it on its own page.'
+      : 'For a further visit, keep a row with its date and add another.';
+  return `The install of ${scheduledDate} is ${state}, so it stays as it is. ${advice}`;
+}
+
+function planRow(row, table, template) {
+  if (row.install) planInstallChanges(row);
+  if (row.install && row.changes.length === 0) return { action: 'skip' };
+  if (row.install && !isChangeable(row.install)) {
+    return { action: 'refuse', reason: describeLockedInstall(row.install) };
+  }
+  for (const [key, message] of findRowErrors(row, template)) {
+    table.errors.add(createProblem(table, row, key, message));
+  }
+  if (countResultingDevices(row) === 0) {
     const message = 'This install has no devices. The technician can add them on site.';
     table.warnings.add(createProblem(table, row, null, message));
   }
-  for (const type of EQUIPMENT_TYPES.filter((each) => deviceCounts[each] > 0)) {
-    if (!template.steps.some((step) => step.equipmentType === type)) {
-      const message = 'The published templates have no steps for this equipment type.';
-      table.errors.add(createProblem(table, row, type, message));
-    }
-  }
+  return { action: row.install ? 'update' : 'add' };
 }
 
-function assignTechnician(row, table, techniciansByEmail) {
-  const { technicianEmail } = row.values;
-  row.technician = techniciansByEmail.get(technicianEmail);
-  if (!row.technician) {
-    const message = `No active technician has the address ${technicianEmail}. Correct it, or invite them first.`;
-    table.errors.add(createProblem(table, row, 'technicianEmail', message));
-  }
+/** The first row of a site that is not refused carries the changes to the site's own details. */
+function planSiteDetails(site, rows, table) {
+  const row = rows.find(({ action }) => action !== 'refuse');
+  if (!row) return;
+  row.hasSiteDetails = true;
+  if (site.stored) planSiteChanges(site, row, table);
+  if (row.action === 'skip' && row.changes.length > 0) row.action = 'update';
 }
 
-/** The first row of a new site creates it. An import never edits a site. */
-function assignSite(row, table, newSitesByKey) {
-  const { site } = row.values;
-  const knownSite = row.existingSite ?? newSitesByKey.get(getSiteKey(site));
-  row.siteId = knownSite?.id ?? randomUUID();
-  row.isNewSite = !knownSite;
-  if (!knownSite) {
-    newSitesByKey.set(getSiteKey(site), { ...site, id: row.siteId });
-    return;
+async function loadInstallsBySiteId(client, sites, isLocking) {
+  const installsBySiteId = new Map(sites.map(({ id }) => [id, []]));
+  const storedIds = sites.filter((site) => site.stored).map(({ id }) => id);
+  if (isLocking) await lockInstallsOfSites(client, storedIds);
+  for (const install of await listInstallsOfSites(client, storedIds)) {
+    installsBySiteId.get(install.siteId).push(install);
   }
-  const changedKey = ['contactName', 'contactPhone', 'accessNotes'].find(
-    (key) => site[key] !== null && site[key] !== knownSite[key],
-  );
-  if (changedKey) {
-    const message = `${site.name} already has other details, which stay. To change them, edit the site.`;
-    table.warnings.add(createProblem(table, row, changedKey, message));
-  }
-}
-
-function toInstallPlan({ siteId, importKey, technician, values: { scheduledDate, deviceCounts } }) {
-  const devices = Object.entries(deviceCounts).flatMap(([equipmentType, length]) =>
-    Array.from({ length }, (_, index) => ({
-      equipmentType,
-      label: getDefaultDeviceLabel(equipmentType, index + 1),
-    })),
-  );
-  return { siteId, importKey, technicianId: technician.id, scheduledDate, devices };
+  return installsBySiteId;
 }
 
 /** @type {import('./service.js').Importer} */
 export const installImporter = {
+  columns: INSTALL_COLUMNS,
   auditEventType: 'installs_imported',
+  needsTemplate: true,
   acquireLock: lockSiteIdentities,
+  applyImport: applyInstallRows,
 
-  async planImport(client, content, template) {
-    const table = await readTable(content, createInstallColumns(new Date()));
-    if (!EQUIPMENT_TYPES.some((type) => type in table.columnNames)) {
-      throw new UnreadableFileError(
-        'The header row has no device column, such as “Thermostats”. Compare it with the sample file.',
-      );
-    }
-    const rows = getDistinctRows(table);
+  async planImport(client, content, options) {
+    const table = await readInstallTable(content, options);
     const technicians = await listActiveTechnicians(client);
     const techniciansByEmail = new Map(technicians.map((account) => [account.email, account]));
-    const newSitesByKey = new Map();
+    const templatesByVersion = { [options.template.version]: options.template };
+    const plannedRows = [];
 
-    for (const batch of getBatches(rows)) {
-      const existingRecords = await findExistingRecords(client, batch);
-      batch.forEach((row, index) => {
-        Object.assign(row, existingRecords[index]);
-        row.action = row.existingInstallId ? 'skip' : 'add';
-        // The technician of an imported row may have left since, so only new rows are checked.
-        if (row.action === 'skip') return;
-        checkDeviceCounts(row, table, template);
-        assignTechnician(row, table, techniciansByEmail);
-        assignSite(row, table, newSitesByKey);
-      });
+    for (const sites of getBatches(await matchSites(client, table))) {
+      const installsBySiteId = await loadInstallsBySiteId(client, sites, options.isLocking);
+      for (const site of sites) {
+        const rows = getDistinctRows(site, table);
+        matchInstalls(rows, installsBySiteId.get(site.id));
+        for (const row of rows) {
+          row.technician = techniciansByEmail.get(row.values.technicianEmail);
+          row.isNewSite = !site.stored;
+          const version = row.install?.templateVersion ?? options.template.version;
+          templatesByVersion[version] ??= await findTemplate(client, version);
+          Object.assign(row, planRow(row, table, templatesByVersion[version]));
+          plannedRows.push(row);
+        }
+        planSiteDetails(site, rows, table);
+      }
     }
-    return { ...table, rows };
-  },
-
-  async applyImport(client, rows, { actorId }) {
-    const notifiedInstallIds = new Map();
-    for (const batch of getBatches(rows)) {
-      const newRows = batch.filter((row) => row.action === 'add');
-      const links = batch
-        .filter((row) => row.action === 'skip')
-        .map((row) => ({ installId: row.existingInstallId, importKey: row.importKey }));
-      const sites = newRows
-        .filter((row) => row.isNewSite)
-        .map((row) => ({ ...row.values.site, id: row.siteId }));
-      await linkImportKeys(client, links);
-      await insertSites(client, sites);
-      const installs = await createInstalls(client, newRows.map(toInstallPlan), actorId);
-      for (const { technicianId, id } of installs) notifiedInstallIds.set(technicianId, id);
-    }
-    // One event makes a phone pull its whole list, so each technician gets one.
-    return [...notifiedInstallIds.values()];
+    plannedRows.sort((first, second) => first.rowNumber - second.rowNumber);
+    return { ...table, rows: plannedRows };
   },
 };

@@ -1,35 +1,83 @@
-/**
- * Returns `{ existingSite, existingInstallId }` for each row, in order. An install exists when it
- * has the row's import key, or is at the row's site on the row's date.
- */
-export async function findExistingRecords(client, rows) {
-  const lookups = rows.map(({ importKey, values: { site, scheduledDate } }, position) => ({
-    position,
-    importKey,
-    scheduledDate,
-    name: site.name,
-    addressLine: site.addressLine,
-    city: site.city,
-  }));
-  const result = await client.query(
-    `SELECT to_json(site) AS "existingSite",
-       coalesce(
-         (SELECT id FROM installs WHERE import_key = lookup."importKey"),
-         (SELECT id FROM installs
-          WHERE site_id = site.id AND scheduled_date = lookup."scheduledDate" LIMIT 1)
-       ) AS "existingInstallId"
-     FROM json_to_recordset($1) AS lookup (position integer, "importKey" text,
-       "scheduledDate" date, name text, "addressLine" text, city text)
-     LEFT JOIN LATERAL (
-       SELECT id, contact_name AS "contactName", contact_phone AS "contactPhone",
-         access_notes AS "accessNotes"
-       FROM sites
-       WHERE lower(name) = lower(lookup.name) AND lower(address_line) = lower(lookup."addressLine")
-         AND lower(city) = lower(lookup.city)
-       ORDER BY created_at LIMIT 1
-     ) AS site ON true
-     ORDER BY position`,
-    [JSON.stringify(lookups)],
+/** Returns `{ siteId, index }` for each of `importKeys` that an install has. */
+export async function listSiteIdsByImportKey(client, importKeys) {
+  const { rows } = await client.query(
+    `SELECT site_id AS "siteId", ordinal - 1 AS index
+     FROM unnest($1::text[]) WITH ORDINALITY AS lookup (import_key, ordinal)
+     JOIN installs USING (import_key)`,
+    [importKeys],
   );
-  return result.rows;
+  return rows;
+}
+
+export async function listImportedSites(client, { siteIds, addressKeys }) {
+  const { rows } = await client.query(
+    `SELECT site_id AS "siteId", fields FROM imported_sites
+     WHERE site_id = ANY ($1) OR address_key = ANY ($2)`,
+    [siteIds, addressKeys],
+  );
+  return rows;
+}
+
+/** Keeps a technician from starting one of these installs between an import's plan and its commit. */
+export async function lockInstallsOfSites(client, siteIds) {
+  await client.query(
+    'SELECT FROM installs WHERE site_id = ANY ($1) ORDER BY id FOR NO KEY UPDATE',
+    [siteIds],
+  );
+}
+
+const getFormerValuesSql = (eventTypes) => `
+  SELECT detail ->> 'from' AS value FROM audit_events
+  WHERE install_id = i.id AND type IN (${eventTypes.map((type) => `'${type}'`)})`;
+
+// For an install that no import has recorded: every date and technician that it has had, and the
+// devices that it was created with. A null email stands for an empty cell, which changes nothing.
+const HISTORY_JSON = `json_build_object(
+  'dates', ARRAY(${getFormerValuesSql(['rescheduled'])}) || i.scheduled_date::text,
+  'technicianEmails', ARRAY(
+    SELECT email FROM (${getFormerValuesSql(['reassigned', 'unassigned'])}) AS former
+    JOIN accounts ON accounts.id = former.value::uuid) || NULL::text,
+  'deviceLists', (
+    SELECT coalesce(json_object_agg(equipment_type, list), '{}') FROM (
+      SELECT equipment_type, json_build_object('count', count(*), 'names', '[]'::json) AS list
+      FROM devices
+      WHERE install_id = i.id AND origin = 'office'
+        AND created_at <= i.created_at + interval '1 millisecond'
+      GROUP BY equipment_type) AS lists))`;
+
+/** @returns {Promise<import('./install-matching.js').StoredInstall[]>} in date order */
+export async function listInstallsOfSites(client, siteIds) {
+  const { rows } = await client.query(
+    `SELECT i.id, i.site_id AS "siteId", i.scheduled_date AS "scheduledDate", i.status,
+       i.template_version AS "templateVersion",
+       i.cancelled_at IS NOT NULL AS "isCancelled", i.follow_up_of_id IS NOT NULL AS "isFollowUp",
+       (SELECT email FROM accounts WHERE id = i.technician_id) AS "technicianEmail",
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'equipmentType', equipment_type, 'label', label) ORDER BY created_at, id), '[]')
+        FROM devices WHERE install_id = i.id AND removed_at IS NULL) AS devices,
+       coalesce((SELECT fields FROM imported_installs WHERE install_id = i.id), ${HISTORY_JSON})
+         AS known
+     FROM installs i WHERE i.site_id = ANY ($1)
+     ORDER BY i.scheduled_date, i.created_at, i.id`,
+    [siteIds],
+  );
+  return rows;
+}
+
+export async function upsertImportedSites(client, sites) {
+  await client.query(
+    `INSERT INTO imported_sites (site_id, address_key, fields)
+     SELECT * FROM json_to_recordset($1) AS site ("siteId" uuid, "addressKey" text, fields json)
+     ON CONFLICT (site_id) DO UPDATE SET address_key = excluded.address_key, fields = excluded.fields`,
+    [JSON.stringify(sites)],
+  );
+}
+
+export async function upsertImportedInstalls(client, installs) {
+  await client.query(
+    `INSERT INTO imported_installs (install_id, fields)
+     SELECT * FROM json_to_recordset($1) AS install ("installId" uuid, fields json)
+     ON CONFLICT (install_id) DO UPDATE SET fields = excluded.fields`,
+    [JSON.stringify(installs)],
+  );
 }

@@ -1,13 +1,14 @@
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
 import { acquireAdvisoryLock } from '../../infrastructure/database/transaction.js';
-import { getEquipmentNoun } from '../../infrastructure/labels.js';
+import { EQUIPMENT_LABELS, getEquipmentNoun } from '../../infrastructure/labels.js';
 import { findRegisteredSerials, upsertSerials } from '../registry/queries.js';
 import { getBatches } from './batches.js';
-import { CellError, parseTextCell, quoteCell } from './cell.js';
+import { CellError, parseTextCell, quoteCell, unescapeExportedText } from './cell.js';
 import { getEquipmentNames } from './equipment-names.js';
+import { normalizeName } from './header.js';
 import { createProblem } from './problem-list.js';
 import { checkSerial, parseSerialCell } from './serial-cell.js';
-import { normalizeName, readTable } from './table.js';
+import { readTable } from './table.js';
 
 const MAX_MODEL_LENGTH = 120;
 
@@ -42,7 +43,7 @@ const COLUMNS = [
   {
     key: 'model',
     names: ['Model', 'Model number'],
-    parse: (text) => parseTextCell(text, { maxLength: MAX_MODEL_LENGTH }),
+    parse: (text) => parseTextCell(unescapeExportedText(text), { maxLength: MAX_MODEL_LENGTH }),
   },
 ];
 
@@ -92,13 +93,26 @@ function compareWithRegistry(row, registered, table) {
   return 'update';
 }
 
+function listChanges({ equipmentType, model }, registered) {
+  return [
+    {
+      label: 'Type',
+      from: EQUIPMENT_LABELS[registered.equipmentType],
+      to: EQUIPMENT_LABELS[equipmentType],
+    },
+    { label: 'Model', from: registered.model, to: model ?? registered.model },
+  ].filter(({ from, to }) => from !== to);
+}
+
 /** @type {import('./service.js').Importer} */
 export const serialImporter = {
+  columns: COLUMNS,
+  needsTemplate: true,
   auditEventType: 'serials_imported',
   acquireLock: (client) => acquireAdvisoryLock(client, 'registry'),
 
-  async planImport(client, content, template) {
-    const table = await readTable(content, COLUMNS);
+  async planImport(client, content, { template, ...options }) {
+    const table = await readTable(content, COLUMNS, options);
     const serialSteps = new Map(
       template.steps.filter((step) => step.isSerial).map((step) => [step.equipmentType, step]),
     );
@@ -115,19 +129,20 @@ export const serialImporter = {
       for (const registered of await findRegisteredSerials(client, serials)) {
         const row = rowsBySerial.get(registered.serial);
         row.action = compareWithRegistry(row, registered, table);
+        if (row.action === 'update') row.changes = listChanges(row.values, registered);
       }
     }
     return { ...table, rows: [...rowsBySerial.values()] };
   },
 
   async applyImport(client, rows) {
-    const changedRows = rows.filter((row) => row.action !== 'skip');
+    const changedRows = rows.filter(({ action }) => action === 'add' || action === 'update');
     for (const batch of getBatches(changedRows)) {
       await upsertSerials(
         client,
         batch.map((row) => row.values),
       );
     }
-    return [];
+    return {};
   },
 };

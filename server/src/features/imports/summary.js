@@ -1,6 +1,6 @@
 import { formatCount } from '../../infrastructure/text-format.js';
 
-const ROW_NOUNS = { installs: 'install', serials: 'serial' };
+const ROW_NOUNS = { installs: 'install', serials: 'serial', accounts: 'account' };
 
 /** Formats a number of an import's rows, such as "1,200 serials". */
 export function formatRowCount(kind, count) {
@@ -9,15 +9,16 @@ export function formatRowCount(kind, count) {
 
 /** Describes what an import changed or, with `isPreview`, will change. */
 export function formatSummary(kind, counts, { isPreview = false } = {}) {
-  if (counts.add + counts.update === 0) {
+  if (counts.add + counts.update + counts.refuse === 0) {
     return 'Everything in this file is already in Lineset. Nothing changes.';
   }
-  return [
+  const sentences = [
     [counts.add, isPreview ? 'to add' : 'added'],
     [counts.update, isPreview ? 'to update' : 'updated'],
     [counts.skip, 'already in Lineset'],
   ]
     .filter(([count]) => count > 0)
-    .map(([count, outcome]) => `${formatRowCount(kind, count)} ${outcome}.`)
-    .join(' ');
+    .map(([count, outcome]) => `${formatRowCount(kind, count)} ${outcome}.`);
+  if (counts.refuse > 0) sentences.push(`${formatCount(counts.refuse, 'row')} refused.`);
+  return sentences.join(' ');
 }

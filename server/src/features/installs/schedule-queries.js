@@ -1,21 +1,11 @@
 export async function insertInstalls(client, installs, templateVersion) {
   await client.query(
-    `INSERT INTO installs (id, site_id, technician_id, scheduled_date, import_key, follow_up_of_id,
+    `INSERT INTO installs (id, site_id, technician_id, scheduled_date, follow_up_of_id,
        template_version)
      SELECT install.*, $2 FROM json_to_recordset($1) AS install (
-       id uuid, "siteId" uuid, "technicianId" uuid, "scheduledDate" date, "importKey" text,
+       id uuid, "siteId" uuid, "technicianId" uuid, "scheduledDate" date,
        "followUpOfId" uuid)`,
     [JSON.stringify(installs), templateVersion],
-  );
-}
-
-/** Sets the import key of each install that has none, such as one that was created in the office. */
-export async function linkImportKeys(client, links) {
-  await client.query(
-    `UPDATE installs SET import_key = "importKey"
-     FROM json_to_recordset($1) AS link ("installId" uuid, "importKey" text)
-     WHERE id = "installId" AND import_key IS NULL`,
-    [JSON.stringify(links)],
   );
 }
 

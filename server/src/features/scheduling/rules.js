@@ -11,16 +11,19 @@ export function mayHaveUnsyncedEdits({ status, technicianId, lastContactAt }) {
 }
 
 /**
- * Rejects a date that is far from both today and the install's present date, which is most likely a
- * mistyped year. Dates are `YYYY-MM-DD`.
+ * A date that is far from both today and the install's present date most likely has a mistyped
+ * year. Dates are `YYYY-MM-DD`.
  */
-export function assertPlausibleDate(date, presentDate) {
+export function isPlausibleDate(date, presentDate) {
   const referenceDates = [new Date(), ...(presentDate ? [parseISO(presentDate)] : [])];
-  const isPlausible = referenceDates.some((reference) =>
+  return referenceDates.some((reference) =>
     isWithinInterval(parseISO(date), {
       start: subMonths(reference, 6),
       end: addYears(reference, 5),
     }),
   );
-  if (!isPlausible) throw new AppError('date_out_of_range');
+}
+
+export function assertPlausibleDate(date, presentDate) {
+  if (!isPlausibleDate(date, presentDate)) throw new AppError('date_out_of_range');
 }

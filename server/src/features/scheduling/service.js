@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { listSurveyedTypes } from '../../../domain/equipment.js';
-import { canChangeDevices } from '../../../domain/install-status.js';
-import { LIMITS } from '../../../domain/limits.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
-import { getEquipmentNoun } from '../../infrastructure/labels.js';
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { getTechnicianNames } from '../accounts/list-queries.js';
 import { recordAuditEvents } from '../audit/queries.js';
-import { countDevices, insertPlannedDevices } from '../devices/queries.js';
-import { assertPlannable } from '../installs/access.js';
+import { insertPlannedDevices } from '../devices/queries.js';
 import { listInstallIds } from '../installs/list-queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { findInstall } from '../installs/queries.js';
@@ -17,29 +12,15 @@ import { insertInstalls } from '../installs/schedule-queries.js';
 import { changeInstall } from '../installs/write.js';
 import { lockSite } from '../sites/queries.js';
 import { findLatestTemplate } from '../templates/queries.js';
-import { getTemplateSteps } from '../templates/service.js';
 import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
+import { addDevices, assertDeviceCount, assertSurveyed } from './planned-devices.js';
 import { assertPlausibleDate } from './rules.js';
 
 /**
  * @typedef {{ id?: string, siteId: string, technicianId: string | null, scheduledDate: string,
- *   importKey?: string, followUpOfId?: string,
+ *   followUpOfId?: string,
  *   devices: { equipmentType: string, label: string }[] }} InstallPlan
  */
-
-function assertDeviceCount(deviceCount) {
-  if (deviceCount > LIMITS.devicesPerInstall) {
-    throw new AppError('too_many_devices', { limit: LIMITS.devicesPerInstall });
-  }
-}
-
-function assertSurveyed(devices, steps) {
-  const surveyedTypes = listSurveyedTypes(steps);
-  const device = devices.find(({ equipmentType }) => !surveyedTypes.includes(equipmentType));
-  if (device) {
-    throw new AppError('survey_missing', { equipmentNoun: getEquipmentNoun(device.equipmentType) });
-  }
-}
 
 /**
  * Creates installs on the newest template version, in the caller's transaction.
@@ -136,14 +117,5 @@ export function undoCancellation(context, target) {
 }
 
 export function addPlannedDevice(context, { equipmentType, label, ...target }) {
-  return changeInstall(context, target, async (client, install) => {
-    assertPlannable(install, canChangeDevices, 'add a device');
-    assertDeviceCount((await countDevices(client, install.id)) + 1);
-    assertSurveyed(
-      [{ equipmentType }],
-      await getTemplateSteps(context, client, install.templateVersion),
-    );
-    await insertPlannedDevices(client, [{ id: install.id, devices: [{ equipmentType, label }] }]);
-    return { type: 'device_added', detail: { text: label } };
-  });
+  return changeInstall(context, target, addDevices([{ equipmentType, label }]));
 }

@@ -9,7 +9,21 @@ import { listInstallIdsOfSite, lockSite, updateSiteRow } from '../sites/queries.
 import { assertAddressUnused } from '../sites/service.js';
 
 /**
- * Saves a site. Every bundle embeds its site, so each install of the site gets a new revision.
+ * Writes a site in the caller's transaction. Every bundle embeds its site, so each install of the
+ * site gets a new revision.
+ * @returns {Promise<string[]>} the ids of those installs
+ */
+export async function applySiteChange(client, { siteId, actorId, fields }) {
+  await updateSiteRow(client, siteId, fields);
+  const detail = { text: fields.name, siteId };
+  await recordAuditEvent(client, { type: 'site_updated', actorId, detail });
+  const installIds = await listInstallIdsOfSite(client, siteId);
+  for (const installId of installIds) await incrementRevision(client, installId);
+  return installIds;
+}
+
+/**
+ * Saves the site form, and notifies the phones of the site's installs.
  * @returns {Promise<boolean>} whether a field changed
  */
 export async function updateSite(context, { siteId, actorId, shownValues, ...fields }) {
@@ -18,13 +32,7 @@ export async function updateSite(context, { siteId, actorId, shownValues, ...fie
     const site = requireRecord(await lockSite(client, siteId));
     assertUnchanged(site, fields, shownValues);
     if (isDeepStrictEqual({ ...site, ...fields }, site)) return null;
-
-    await updateSiteRow(client, siteId, fields);
-    const detail = { text: fields.name, siteId };
-    await recordAuditEvent(client, { type: 'site_updated', actorId, detail });
-    const affectedIds = await listInstallIdsOfSite(client, siteId);
-    for (const installId of affectedIds) await incrementRevision(client, installId);
-    return affectedIds;
+    return applySiteChange(client, { siteId, actorId, fields });
   });
   for (const installId of installIds ?? []) await publishInstallStatus(context, installId);
   return installIds !== null;

@@ -24,16 +24,6 @@ export function lockSiteIdentities(client) {
   return acquireAdvisoryLock(client, 'sites');
 }
 
-/** Finds a site by the name, address and city that identify it, ignoring letter case. */
-export async function findSiteIdByAddress(client, { name, addressLine, city }) {
-  const { rows } = await client.query(
-    `SELECT id FROM sites
-     WHERE lower(name) = lower($1) AND lower(address_line) = lower($2) AND lower(city) = lower($3)`,
-    [name, addressLine, city],
-  );
-  return rows[0]?.id ?? null;
-}
-
 export async function insertSites(client, sites) {
   const { rows } = await client.query(
     `INSERT INTO sites (id, name, address_line, city, contact_name, contact_phone, access_notes,

@@ -1,7 +1,9 @@
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { findSiteIdByAddress, insertSite, lockSiteIdentities } from './queries.js';
+import { listSimilarSites } from './identity-queries.js';
+import { findMatchingSites } from './identity.js';
+import { findSite, insertSite, lockSiteIdentities } from './queries.js';
 
 /** The maximum length of each text field of a site. */
 export const SITE_LIMITS = Object.freeze({
@@ -16,11 +18,22 @@ export const SITE_LIMITS = Object.freeze({
   accessNotes: 2000,
 });
 
-/** Throws `site_exists` if another site has the same name, address and city. */
+export function isDialable(phone) {
+  return /(\d.*){3}/.test(phone);
+}
+
+/** Throws `site_exists` if `fields` identify another site. */
 export async function assertAddressUnused(client, fields, ownSiteId = null) {
   await lockSiteIdentities(client);
-  const siteId = await findSiteIdByAddress(client, fields);
-  if (siteId !== null && siteId !== ownSiteId) throw new AppError('site_exists');
+  const otherSites = (await listSimilarSites(client, [fields])).filter(
+    ({ id }) => id !== ownSiteId,
+  );
+  const ownSite = ownSiteId && (await findSite(client, ownSiteId));
+  // Older data can hold one site twice, and each copy must stay editable.
+  const knownDuplicates = ownSite ? findMatchingSites(ownSite, otherSites) : [];
+  if (findMatchingSites(fields, otherSites).some((site) => !knownDuplicates.includes(site))) {
+    throw new AppError('site_exists');
+  }
 }
 
 export function createSite({ pool }, { actorId, ...fields }) {

@@ -70,3 +70,19 @@ test('starts with a byte order mark', async () => {
 
   assert.ok(firstChunk.startsWith('\uFEFF"Site",'));
 });
+
+for (const model of ['4000', '-40 series', "'90 classic"]) {
+  test(`the model ${model} survives an export and an import`, async () => {
+    const { deviceIds } = await importThermostatInstall(context, EMAIL);
+    const serial = await commissionThermostat(context, deviceIds[0]);
+    await context.pool.query('UPDATE registry_serials SET model = $2 WHERE serial = $1', [
+      serial,
+      model,
+    ]);
+
+    const content = Buffer.from(await exportText());
+    const { rows } = await previewImport(context, { kind: 'serials', content });
+
+    assert.equal(rows.find((row) => row.values.serial === serial).action, 'skip');
+  });
+}

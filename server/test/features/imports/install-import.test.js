@@ -118,9 +118,10 @@ for (const [description, statement] of Object.entries(OFFICE_EDITS)) {
     const { installId } = await importThermostatInstall(context, EMAIL, { name });
     await context.pool.query(statement, [installId]);
 
-    const plan = await importInstallLines(context, [createInstallLine(EMAIL, { name })]);
+    const line = createInstallLine(EMAIL, { name, counts: '0,1' });
+    const plan = await importInstallLines(context, [line]);
 
-    assert.deepEqual(plan.counts, { add: 0, update: 0, skip: 1 });
+    assert.deepEqual(plan.counts, { add: 0, update: 0, skip: 1, refuse: 0 });
   });
 }
 
@@ -134,7 +135,9 @@ test('skips an imported install that was reassigned because its technician left'
   ]);
   await context.pool.query('UPDATE accounts SET is_active = false WHERE id = $1', [former.id]);
 
-  const plan = await importInstallLines(context, [createInstallLine(former.email, { name })]);
+  const plan = await importInstallLines(context, [
+    createInstallLine(former.email, { name, counts: '0,1' }),
+  ]);
 
   assert.deepEqual([plan.errors, plan.counts.skip], [[], 1]);
 });
@@ -148,7 +151,11 @@ test('skips an install that was created in the office, also after it is reschedu
     contactName: 'Dana Ortiz',
   });
   const { id: installId } = await createInstall(context.pool, {
-    devices: [],
+    devices: [
+      { equipmentType: 'gateway', label: 'Back office' },
+      { equipmentType: 'thermostat', label: 'Bar' },
+      { equipmentType: 'thermostat', label: 'Patio' },
+    ],
     siteId: site.id,
     technicianId: technician.id,
     scheduledDate: '2027-03-15',

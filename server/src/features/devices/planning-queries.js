@@ -1,0 +1,6 @@
+export async function updatePlannedLabel(client, { installId, deviceId, label }) {
+  await client.query(
+    'UPDATE devices SET label = $3, updated_at = now() WHERE install_id = $1 AND id = $2',
+    [installId, deviceId, label],
+  );
+}

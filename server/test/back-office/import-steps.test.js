@@ -1,0 +1,173 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import Papa from 'papaparse';
+import { createTestAccount } from '../support/factories.js';
+import { insertFileTemplate } from '../support/file-fixtures.js';
+import {
+  createOfficeClient,
+  readFieldValue,
+  signInToOffice,
+  startOfficeServer,
+} from '../support/office-client.js';
+import { createScheduleRow, formatCsv } from '../support/spreadsheets.js';
+
+const server = await startOfficeServer();
+after(server.close);
+const { office, context } = server;
+await insertFileTemplate(context);
+
+/** Uploads rows. `post` sends one of the resulting page's forms. */
+async function uploadRows(kind, rows) {
+  const csrfToken = readFieldValue(await office.readPage(`/imports/${kind}`), '_csrf');
+  const { text } = await office.agent
+    .post(`/office/imports/${kind}`)
+    .field('_csrf', csrfToken)
+    .attach('file', formatCsv(rows), 'file.csv');
+  const uploadId = readFieldValue(text, 'uploadId');
+  const post = (action, fields) =>
+    office.postForm(`/imports/${kind}/${action}`, { uploadId, ...fields });
+  return { text, post };
+}
+
+async function importRows(kind, rows) {
+  const { post } = await uploadRows(kind, rows);
+  assert.equal((await post('confirm')).status, 303);
+}
+
+function createRowWithHeader(header) {
+  const { Site, ...cells } = createScheduleRow();
+  return { [header]: Site, ...cells };
+}
+
+const createPerson = (cells) => ({
+  Name: 'Jo Park',
+  Email: `${randomUUID()}@example.com`,
+  ...cells,
+});
+
+async function downloadLinks() {
+  const { text } = await office.getPage('/imports/accounts/links.csv').expect(200);
+  return Papa.parse(text.trim(), { header: true }).data;
+}
+
+test('previews a file once its unknown header is matched', async () => {
+  const { text, post } = await uploadRows('installs', [createRowWithHeader('Restaurant')]);
+  assert.match(text, /no column named “Site”[^]*Match columns/);
+
+  const response = await post('columns', { column0: 'name' });
+
+  assert.match(response.text, /1 install to add/);
+});
+
+test('remembers a matched header for the next file', async () => {
+  const { post } = await uploadRows('installs', [createRowWithHeader('Outlet')]);
+  await post('columns', { column0: 'name' });
+
+  const { text } = await uploadRows('installs', [createRowWithHeader('OUTLET')]);
+
+  assert.match(text, /1 install to add/);
+});
+
+test('still reads a required column alone after another file left it out', async () => {
+  const { post } = await uploadRows('installs', [
+    createScheduleRow({ 'Install date': '2027-04-01' }),
+  ]);
+  assert.match((await post('columns', { column4: '' })).text, /1 install to add/);
+
+  const { text } = await uploadRows('installs', [createScheduleRow()]);
+
+  assert.match(text, /1 install to add/);
+});
+
+test('imports dates in the order that the planner chose', async () => {
+  const row = createScheduleRow({ Date: '03/04/2027' });
+  const { text, post } = await uploadRows('installs', [row]);
+  assert.match(text, /Which day is 03\/04\/2027\?/);
+
+  await post('options', { dateOrder: 'dmy' });
+  await post('confirm');
+
+  const { rows } = await context.pool.query(
+    'SELECT scheduled_date FROM installs JOIN sites ON sites.id = site_id WHERE name = $1',
+    [row.Site],
+  );
+  assert.deepEqual(rows, [{ scheduled_date: '2027-04-03' }]);
+});
+
+test('sorts the preview into refused, changed, new and unchanged rows', async () => {
+  const [moved, unchanged] = [createScheduleRow(), createScheduleRow()];
+  await importRows('installs', [moved, unchanged]);
+  const invalid = createScheduleRow({ Date: 'soon' });
+  const rows = [unchanged, createScheduleRow(), { ...moved, Date: '2027-03-22' }, invalid];
+  const { post } = await uploadRows('installs', rows);
+
+  const { text } = await post('options', { skipInvalid: 'true' });
+
+  assert.match(text, /Refused[^]*“soon”[^]*Changed[^]*15[^<]*→[^]*New site[^]*Unchanged/);
+});
+
+test('shows a new preview when Lineset changed before the confirmation', async () => {
+  const row = createScheduleRow();
+  const { post } = await uploadRows('installs', [row]);
+  await importRows('installs', [{ ...row, Date: '2027-03-22' }]);
+
+  const response = await post('confirm');
+
+  assert.equal(response.status, 409);
+  assert.match(response.text, /something changed in Lineset[^]*1 install to update/);
+});
+
+test('lets each imported person choose a password through the downloaded link', async () => {
+  const people = [createPerson({ Role: 'Reviewer' }), createPerson({ Role: 'Admin' })];
+  await importRows('accounts', people);
+
+  for (const { Email, 'Invitation link': link } of await downloadLinks()) {
+    const password = 'a brand new password';
+    const client = createOfficeClient(server.url);
+    await client.postForm(link.split('/office')[1], { password, confirmation: password });
+    await client.signIn(Email, password);
+    assert.equal(await client.isSignedIn(), true);
+  }
+  assert.equal((await downloadLinks()).length, 2);
+});
+
+test('keeps a working invitation when the file is imported again', async () => {
+  const person = createPerson();
+  await importRows('accounts', [person]);
+
+  assert.match((await uploadRows('accounts', [person])).text, /Nothing changes/);
+});
+
+test('renews an expired invitation', async () => {
+  const person = createPerson();
+  await importRows('accounts', [person]);
+  const [firstLink] = await downloadLinks();
+  await context.pool.query('UPDATE account_links SET expires_at = now()');
+
+  await importRows('accounts', [person]);
+
+  assert.notEqual((await downloadLinks())[0]['Invitation link'], firstLink['Invitation link']);
+});
+
+test('corrects the firm of an existing account', async () => {
+  const { id, email } = await createTestAccount(context, { password: 'a password of a test' });
+
+  await importRows('accounts', [createPerson({ Email: email, Firm: 'Cascade Mechanical' })]);
+
+  assert.match(await office.readPage(`/accounts/${id}`), /Cascade Mechanical/);
+});
+
+test('refuses to change a role', async () => {
+  const { email } = await createTestAccount(context);
+
+  const { text } = await uploadRows('accounts', [createPerson({ Email: email, Role: 'Admin' })]);
+
+  assert.match(text, /1 row refused[^]*role is technician/);
+});
+
+test('keeps a reviewer out of the account import', async () => {
+  const reviewer = await signInToOffice(server);
+
+  assert.equal((await reviewer.getPage('/imports/accounts')).status, 403);
+});

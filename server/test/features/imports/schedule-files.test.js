@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { previewImport } from '../../../src/features/imports/service.js';
+import { createTestContext } from '../../support/environment.js';
+import { createTestAccount } from '../../support/factories.js';
+import { insertFileTemplate } from '../../support/file-fixtures.js';
+import { createScheduleRow, createWorkbook, formatCsv } from '../../support/spreadsheets.js';
+
+const { context, close } = await createTestContext();
+after(close);
+await insertFileTemplate(context);
+
+const preview = (content, options) =>
+  previewImport(context, { kind: 'installs', content, options });
+const previewDates = (dates, options) =>
+  preview(formatCsv(dates.map((date) => createScheduleRow({ Date: date }))), options);
+const getDates = ({ rows }) => rows.map(({ values }) => values.scheduledDate);
+
+const ROW = createScheduleRow();
+const HEADER = Object.keys(ROW);
+const RECORD = Object.values({ ...ROW, Date: new Date('2027-03-04') });
+
+test('reads a column of US dates in the one order that fits them all', async () => {
+  const dates = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
+
+  const plan = await previewDates(dates.map((day) => `03/${day}/27`));
+
+  assert.deepEqual(
+    getDates(plan),
+    dates.map((day) => `2027-03-${day}`),
+  );
+  assert.match(plan.dateNote, /month\/day\/year/);
+});
+
+test('asks once when the dates do not settle their order', async () => {
+  const { errors, dateQuestion } = await previewDates(['03/04/2027', '05/04/2027', '2027-03-15']);
+
+  assert.equal(errors.length, 1);
+  assert.deepEqual(dateQuestion.readings, [
+    { date: '2027-04-03', order: 'dmy' },
+    { date: '2027-03-04', order: 'mdy' },
+  ]);
+});
+
+test('reads dates in the chosen order', async () => {
+  const plan = await previewDates(['03/04/2027'], { dateOrder: 'dmy' });
+
+  assert.deepEqual(getDates(plan), ['2027-04-03']);
+});
+
+test('rejects a date that contradicts the chosen order', async () => {
+  const { errors } = await previewDates(['03/15/2027'], { dateOrder: 'dmy' });
+
+  assert.match(errors[0].message, /is not a day\/month\/year date/);
+});
+
+test('rejects an ambiguous date in a column that mixes orders', async () => {
+  const { errors } = await previewDates(['03/15/2027', '15/03/2027', '03/04/2027']);
+
+  assert.match(errors[0].message, /3 April 2027 or 4 March 2027/);
+});
+
+for (const line of ['Total,,,,,,2', 'Grand total:,1 site,,,,,2', ',,,,,,2', 'TOTAL,2']) {
+  test(`skips the total row ${line} with a note`, async () => {
+    const { errors, warnings } = await preview(Buffer.from(`${formatCsv([ROW])}\n${line}`));
+
+    assert.deepEqual([errors, warnings[0].message], [[], 'This is a total, and is skipped.']);
+  });
+}
+
+test('does not take an incomplete row of Total Wine for a total', async () => {
+  const { errors } = await preview(formatCsv([{ ...ROW, Site: 'Total Wine', Date: '' }]));
+
+  assert.equal(errors[0].column, 'Date');
+});
+
+test('reads Technician email beside a Technician column', async () => {
+  const { email } = await createTestAccount(context);
+
+  const plan = await preview(formatCsv([{ Technician: 'Sam', ...ROW, 'Technician email': email }]));
+
+  assert.equal(plan.rows[0].values.technicianEmail, email);
+});
+
+test('reads a workbook like the same CSV file', async () => {
+  const workbookPlan = await preview(await createWorkbook({ Schedule: [HEADER, RECORD] }));
+  const csvPlan = await preview(formatCsv([{ ...ROW, Date: '2027-03-04' }]));
+
+  assert.deepEqual(workbookPlan.rows[0].values, csvPlan.rows[0].values);
+});
+
+test('numbers a workbook’s rows as the spreadsheet does', async () => {
+  const workbook = await createWorkbook({ Schedule: [[], ['March'], [], HEADER, [], RECORD] });
+
+  assert.equal((await preview(workbook)).rows[0].rowNumber, 6);
+});
+
+test('names the sheets that it leaves out', async () => {
+  const workbook = await createWorkbook({ Notes: [['Read me']], Schedule: [HEADER, RECORD] });
+
+  const { warnings } = await preview(workbook);
+
+  assert.equal(warnings[0].message, 'Only the sheet “Schedule” is imported, not “Notes”.');
+});
+
+test('rejects a workbook’s #N/A, which is not an empty cell', async () => {
+  const parts = unzipSync(await createWorkbook({ Schedule: [HEADER, RECORD] }));
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const errorCell = '<c r="G2" t="e"><f>VLOOKUP(A2,X:Y,2,0)</f><v>#N/A</v></c>';
+  parts[sheetPath] = strToU8(strFromU8(parts[sheetPath]).replace(/<c r="G2".*?<\/c>/, errorCell));
+
+  const { errors } = await preview(Buffer.from(zipSync(parts)));
+
+  assert.match(errors[0].message, /#N\/A/);
+});
+
+test('rejects a serial that a workbook holds as a rounded number', async () => {
+  const content = await createWorkbook({
+    Serials: [
+      ['Serial', 'Type'],
+      [1.23456789012345e15, 'Sensor'],
+    ],
+  });
+
+  const { errors } = await previewImport(context, { kind: 'serials', content });
+
+  assert.match(errors[0].message, /loses digits/);
+});
+
+test('rejects a workbook that is cut short', async () => {
+  const workbook = await createWorkbook({ Schedule: [HEADER, RECORD] });
+
+  assert.match((await preview(workbook.subarray(0, 500))).errors[0].message, /is damaged/);
+});
