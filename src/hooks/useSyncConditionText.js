@@ -18,6 +18,8 @@ const CONDITION_APPEARANCE = {
   rejected: { tone: 'error', icon: faCircleExclamation },
   submit_rejected: { tone: 'error', icon: faCircleExclamation },
   discarded: { tone: 'warning', icon: faTrashCan },
+  device_deleted: { tone: 'warning', icon: faTrashCan },
+  missing: { tone: 'error', icon: faCircleExclamation },
   name_rejected: { tone: 'warning', icon: faSignature },
   unreadable: { tone: 'error', icon: faCircleExclamation },
   other_account: { tone: 'warning', icon: faUserClock },
@@ -80,12 +82,14 @@ export function useSyncConditionText() {
         message: getSubmitReason(rejectedSubmit),
       };
     }
+    const siteNames = condition.siteNames ?? listSiteNames(droppedItems).filter(Boolean);
+    const sites = siteNames.join(', ') || t('unknownSite');
     const message = t(`condition.${type}.message`, {
       count,
       reason: error && getErrorMessage(error),
       items: formatDroppedItems(droppedItems, t),
-      sites: listSiteNames(droppedItems).filter(Boolean).join(', ') || t('unknownSite'),
+      sites,
     });
-    return { tone, icon, title: t(`condition.${type}.title`, { count }), message };
+    return { tone, icon, title: t(`condition.${type}.title`, { count, sites }), message };
   };
 }

@@ -7,7 +7,7 @@ import { selectDeviceEvaluation, selectInstall } from '@store/selectors';
  * @returns {{ tone: string, message: string, route?: unknown[] } | null} `route` holds the
  *   arguments of `navigate` for a tap on the toast
  */
-export function describeNotice({ type, installId, deviceId, stepId, status }, state, t) {
+export function describeNotice({ type, installId, deviceId, stepId, status, reason }, state, t) {
   const site = selectInstall(state, installId)?.site.name;
   const installRoute = ['Install', { installId }, { pop: true }];
 
@@ -16,7 +16,7 @@ export function describeNotice({ type, installId, deviceId, stepId, status }, st
       return {
         tone: 'warning',
         message: t('notice.answer_superseded', { site }),
-        route: stepId ? ['Survey', { installId, deviceId, stepId }] : installRoute,
+        route: stepId ? ['Survey', { installId, deviceId, stepId }] : ['Checkout', { installId }],
       };
     case 'question_replied':
       return {
@@ -60,6 +60,12 @@ export function describeNotice({ type, installId, deviceId, stepId, status }, st
         message: t('settings:diagnostics.toast'),
         route: ['Main', { screen: 'Settings' }, { pop: true }],
       };
+    case 'work_lost':
+      return { tone: 'warning', message: t('records:resend.toast', { site }), route: installRoute };
+    case 'install_unlisted':
+      return reason === 'expired'
+        ? null
+        : { tone: 'warning', message: t(`records:${reason}.toast`, { site }), route: installRoute };
     case 'storage_full':
       return { tone: 'error', message: t('errors:storage_full') };
     default:

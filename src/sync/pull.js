@@ -5,6 +5,7 @@ import {
   markInstallsPulled,
   storeBundle,
 } from '@repositories/pulls/bundles.js';
+import { resendLostQuestions } from '@repositories/pulls/lostQuestions.js';
 import { markInstallUnlisted } from '@repositories/pulls/unlistedInstalls.js';
 import { storeInstallList } from '@repositories/storage/installs.js';
 import { storeQuestionList } from '@repositories/edits/questions.js';
@@ -20,9 +21,9 @@ const UNLISTING_REASONS = { install_reassigned: 'reassigned', install_not_found:
 /**
  * Pulls the server's changes. Transfers no bundle or guide that is unchanged.
  * @param {import('./index.js').SyncContext} context
- * @param {() => void} onBundleStored a bundle can queue items, and make rejected ones eligible
+ * @param {() => void} onOutboxChanged a pull can queue items, and make rejected ones eligible
  */
-export function createPuller(context, onBundleStored) {
+export function createPuller(context, onOutboxChanged) {
   const { account, api, report } = context;
   const { getTables } = account.database;
   const ensureGuide = createGuideDownloader(context);
@@ -51,7 +52,7 @@ export function createPuller(context, onBundleStored) {
     if (needsGuide && guideVersion !== null) await ensureGuide(guideVersion);
     if (bundle) await downloadExamplePhotos(context, bundle);
 
-    if (bundle) await storeBundle(account, bundle, tablesAtRequest).finally(onBundleStored);
+    if (bundle) await storeBundle(account, bundle, tablesAtRequest).finally(onOutboxChanged);
     announceChanges();
     await markInstallsPulled(account, [installId]);
   }
@@ -115,12 +116,23 @@ export function createPuller(context, onBundleStored) {
     for (const { installId, deviceId, stepId } of await storeQuestionList(account, questions)) {
       report.noticeAdded({ type: 'question_replied', installId, deviceId, stepId });
     }
+    return questions;
+  }
+
+  /** Lost questions are queued last, when the phone knows which installs the server still has. */
+  async function pullLists() {
+    const tablesAtRequest = getTables();
+    const questionsPull = pullQuestions();
+    await waitForAll([pullInstalls(), questionsPull]);
+    await resendLostQuestions(account, await questionsPull, tablesAtRequest);
+    announceChanges();
+    onOutboxChanged();
   }
 
   return {
     ensureGuide,
     pullInstall,
     /** Pulls the install list, the questions, and whatever is downloaded and has changed. */
-    pullAll: coalesceRuns(() => waitForAll([pullInstalls(), pullQuestions()])),
+    pullAll: coalesceRuns(pullLists),
   };
 }

@@ -30,11 +30,30 @@ const SignOutDialog = ({ onClose }) => {
     onClose();
     navigation.navigate('Outbox');
   };
+  const handleViewSites = () => {
+    onClose();
+    navigation.navigate('Main', { screen: 'Sites' }, { pop: true });
+  };
   const handleSignOut = () => {
     onClose();
     runAction(signOut());
   };
 
+  const missing = conditions.find(({ type }) => type === 'missing');
+  if (missing) {
+    const { title, message } = getConditionText(missing);
+    return (
+      <ConfirmDialog
+        isVisible
+        title={title}
+        message={message}
+        confirmLabel={t('records:missing.showSites')}
+        cancelLabel={t('common:close')}
+        onConfirm={handleViewSites}
+        onCancel={onClose}
+      />
+    );
+  }
   return unsentCount > 0 ? (
     <ConfirmDialog
       isVisible
@@ -66,7 +85,7 @@ const SignOutDialog = ({ onClose }) => {
   );
 };
 
-/** Confirms before signing out. Sign-out is blocked while the outbox is not empty. */
+/** Confirms before signing out. Sign-out is blocked while the phone has the only copy of any work. */
 const SignOutButton = ({ style }) => {
   const { t } = useTranslation('auth');
   const [isDialogOpen, setIsDialogOpen] = useState(false);

@@ -64,7 +64,9 @@ const SyncNotices = ({ installId, isOnOutboxScreen = false }) => {
   const { conditions } = useSelector((state) => selectSyncStatus(state, installId));
 
   // ReviewStatus shows a rejected submit.
+  // A missing install has its own card in `ReviewStatus`.
   return conditions
+    .filter(({ type }) => type !== 'missing')
     .filter(({ rejectedSubmit }) => !rejectedSubmit)
     .filter(isOnOutboxScreen ? needsAttention : isInstallProblem)
     .map((condition) => (

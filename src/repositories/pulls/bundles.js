@@ -1,6 +1,6 @@
 import { putDroppedItems } from '../storage/droppedItems.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
-import { getDocumentRemovals, putSummary } from '../storage/installs.js';
+import { getDocumentRemovals, putResendCounts, putSummary } from '../storage/installs.js';
 import { commitAndRemoveFiles, createFile } from '../storage/mediaFiles.js';
 import { upgradeBundle } from '../storage/migration.js';
 import {
@@ -77,13 +77,9 @@ function getResendChanges(account, tables, bundle, confirmedRecords) {
   const changes = edits.length > 0 ? getEditChanges(account, tables, edits) : [];
   if (lostRecords.length === 0) return changes;
 
-  const install = tables.installs[installId];
   const itemCount = lostRecords.filter(canSend).length;
-  const resend = {
-    itemCount: (install.resend?.itemCount ?? 0) + itemCount,
-    missingImageCount: (install.resend?.missingImageCount ?? 0) + lostRecords.length - itemCount,
-  };
-  return [...changes, putRow('installs', { ...install, resend })];
+  const counts = { itemCount, missingImageCount: lostRecords.length - itemCount };
+  return [...changes, putResendCounts(tables.installs[installId], counts)];
 }
 
 /** Removes the records and files of whatever has a tombstone, and reports the work that this drops. */

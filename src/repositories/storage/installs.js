@@ -61,6 +61,15 @@ export function storeInstallList(account, { installs: summaries, serverTime }) {
   });
 }
 
+/** Returns the change that adds to the counts in an install's notice of lost work. */
+export function putResendCounts(install, { itemCount, missingImageCount = 0 }) {
+  const resend = {
+    itemCount: (install.resend?.itemCount ?? 0) + itemCount,
+    missingImageCount: (install.resend?.missingImageCount ?? 0) + missingImageCount,
+  };
+  return putRow('installs', { ...install, resend });
+}
+
 export function dismissResendNotice(account, { installId }) {
   return account.database.update(({ installs: { [installId]: install } }) =>
     install ? [putRow('installs', { ...install, resend: null })] : [],

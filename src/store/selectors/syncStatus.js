@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
+import { listMissingInstalls } from '@repositories/pulls/unlistedInstalls.js';
 import { getDroppedItems } from '@repositories/storage/droppedItems.js';
 import { getOutboxItems, listAllOutboxItems } from '@repositories/storage/tables.js';
 
@@ -14,6 +15,7 @@ import { selectInstall } from './installs.js';
  * @typedef {object} SyncCondition
  * @property {string} type
  * @property {number} count how many items it concerns
+ * @property {string[]} [siteNames]
  * @property {{ code: string, message: string }} [error] the reason of the oldest failed item
  * @property {import('@repositories/storage/droppedItems.js').DroppedItems[]} [droppedItems]
  * @property {{ error: object, blockers: object[] }} [rejectedSubmit]
@@ -56,7 +58,15 @@ function findOtherAccountConditions({ expiredUnsentCount }) {
   return expiredUnsentCount > 0 ? [{ type: 'other_account', count: expiredUnsentCount }] : [];
 }
 
+function findMissingConditions({ installId, installs }) {
+  const siteNames = listMissingInstalls({ installs })
+    .filter(({ id }) => !installId || id === installId)
+    .map(({ summary }) => summary.site.name);
+  return siteNames.length > 0 ? [{ type: 'missing', count: siteNames.length, siteNames }] : [];
+}
+
 const CONDITION_FINDERS = [
+  findMissingConditions,
   findOutboxConditions,
   findSubmitConditions,
   findDroppedConditions,
@@ -90,14 +100,23 @@ export const selectSyncStatus = createSelector(
       installId ? getOutboxItems(state.tables, installId) : selectAllOutboxItems(state),
     ({ tables }) => getDroppedItems(tables),
     selectRejectedSubmit,
+    ({ tables }) => tables.installs,
     ({ activity }) => activity.isOnline,
     ({ session }) => session.expiredUnsentCount,
   ],
-  (installId, items, allDroppedItems, rejectedSubmit, isOnline, expiredUnsentCount) => {
+  (installId, items, allDroppedItems, rejectedSubmit, installs, isOnline, expiredUnsentCount) => {
     const droppedItems = allDroppedItems.filter(
       (group) => !installId || group.installId === installId,
     );
-    const facts = { installId, items, droppedItems, rejectedSubmit, isOnline, expiredUnsentCount };
+    const facts = {
+      installId,
+      items,
+      droppedItems,
+      rejectedSubmit,
+      installs,
+      isOnline,
+      expiredUnsentCount,
+    };
     return {
       unsentCount: items.length,
       conditions: CONDITION_FINDERS.flatMap((findConditions) => findConditions(facts)),
