@@ -5,6 +5,7 @@ import {
   parseSetpoint,
   TEMPERATURE_UNITS,
 } from './setpoint.js';
+import { getOptionLabel } from './step-text.js';
 
 /**
  * What the manager signs for: each device with its identifiers and setpoints.
@@ -45,7 +46,7 @@ export function formatAnswer(step, value, temperatureUnit) {
   if (step.kind === 'wiring') {
     return value.map(({ terminal, color }) => `${terminal} ${color ?? '?'}`).join(', ');
   }
-  return String(value);
+  return step.kind === 'choice' ? getOptionLabel(step, value) : String(value);
 }
 
 /**

@@ -8,11 +8,9 @@ const FALLBACK_LANGUAGE = 'en';
 
 export const LANGUAGES = Object.keys(RESOURCES);
 
-/** Returns the preferred language, or else the phone's if the app has it, or else English. */
-export function resolveLanguage(preferredLanguage, phoneLanguage) {
-  return (
-    [preferredLanguage, phoneLanguage].find((code) => LANGUAGES.includes(code)) ?? FALLBACK_LANGUAGE
-  );
+/** Returns `languageCode` if the app has that language, or else English. */
+export function resolveLanguage(languageCode) {
+  return LANGUAGES.includes(languageCode) ? languageCode : FALLBACK_LANGUAGE;
 }
 
 export function createI18n(language) {

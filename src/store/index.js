@@ -4,6 +4,7 @@ import { createDiagnosticLog } from './diagnosticLog.js';
 import activity from './slices/activitySlice.js';
 import preferences from './slices/preferencesSlice.js';
 import session from './slices/sessionSlice.js';
+import system from './slices/systemSlice.js';
 import tables from './slices/tablesSlice.js';
 
 /**
@@ -16,7 +17,8 @@ export function createStore(dependencies) {
   const diagnosticLog = createDiagnosticLog(dependencies.clock);
 
   return configureStore({
-    reducer: { session, preferences, tables, activity },
+    reducer: { session, preferences, system, tables, activity },
+    preloadedState: { system: { languageCode: dependencies.system.getLanguageCode() } },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { ...dependencies, runtime, diagnosticLog } },

@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createAccessToken } from '../../server/src/features/accounts/access-tokens.js';
 import { revokeAccountSessions } from '../../server/src/features/accounts/queries.js';
@@ -7,7 +8,7 @@ import { issueAuthorizationCode } from '../../server/src/features/accounts/sessi
 import { removeDevice } from '../../server/src/features/device-removal/service.js';
 import { getBundle } from '../../server/src/features/installs/bundle.js';
 import { findMedia } from '../../server/src/features/media/queries.js';
-import { publishGuide } from '../../server/src/features/publishing/index.js';
+import { publishGuide, publishTemplates } from '../../server/src/features/publishing/index.js';
 import { replyToQuestion } from '../../server/src/features/questions/replies.js';
 import {
   approveInstall,
@@ -21,6 +22,7 @@ import {
 } from '../../server/src/features/scheduling/service.js';
 import { REDIRECT_URI } from '../../server/test/support/environment.js';
 import * as factories from '../../server/test/support/factories.js';
+import { TEMPLATE_STEPS } from '../../server/test/support/template.js';
 import { startTestServer } from '../../server/test/support/test-server.js';
 
 // Runs the real server on a temporary database, and the commands that backend.js sends it.
@@ -65,6 +67,17 @@ const COMMANDS = {
   replyToQuestion: asReviewer((serverContext, { reply: text, ...target }) =>
     replyToQuestion(serverContext, target, { text, seenMessageCount: Infinity }),
   ),
+
+  /** Publishes the test template's steps that `fieldsByStepId` names, with those fields changed. */
+  async publishTemplate(fieldsByStepId) {
+    const steps = TEMPLATE_STEPS.filter(({ id }) => id in fieldsByStepId).map((step) => ({
+      ...step,
+      ...fieldsByStepId[step.id],
+    }));
+    const filePath = path.join(context.config.mediaDirectory, 'template.json');
+    await fs.writeFile(filePath, JSON.stringify({ steps }));
+    return publishTemplates(context, filePath, { shouldMoveInstalls: true });
+  },
 
   getBundle: (installId) => getBundle(pool, installId),
 

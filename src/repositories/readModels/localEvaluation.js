@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { isStepEditable } from '@domain/editing.js';
 import { evaluateDevice, findDuplicateSerials, summarizeEvaluations } from '@domain/evaluation.js';
 import { isInstallOpen } from '@domain/install-status.js';
+import { localizeStep } from '@domain/step-text.js';
 import { findSubmitBlockers } from '@domain/submit.js';
 
 import {
@@ -16,6 +17,12 @@ import { findSubmitRecord } from '../storage/records.js';
 import { getBundle } from '../storage/tables.js';
 
 // The domain rules, applied to the local view and memoized per device.
+
+const localizeSteps = weakMapMemoize((steps, language) =>
+  steps.some(({ translations }) => translations?.[language])
+    ? steps.map((step) => localizeStep(step, language))
+    : steps,
+);
 
 const findDuplicates = weakMapMemoize((deviceViews, steps) =>
   findDuplicateSerials({
@@ -40,17 +47,23 @@ const listSubmitBlockers = weakMapMemoize((evaluation, signature, managerName) =
   findSubmitBlockers({ evaluation, signature, managerName }),
 );
 
-/** @returns {import('@domain/evaluation.js').InstallEvaluation | null} */
-export function getEvaluation(tables, installId) {
+/** Screens pass their `language` here and below. What is stored is built without one. */
+export function getSteps(tables, installId, language) {
   const bundle = getBundle(tables, installId);
-  return bundle && evaluateDeviceViews(getDeviceViews(tables, installId), bundle.steps);
+  return bundle && localizeSteps(bundle.steps, language);
+}
+
+/** @returns {import('@domain/evaluation.js').InstallEvaluation | null} */
+export function getEvaluation(tables, installId, language) {
+  const steps = getSteps(tables, installId, language);
+  return steps && evaluateDeviceViews(getDeviceViews(tables, installId), steps);
 }
 
 /** @returns {import('@domain/evaluation.js').DeviceEvaluation | null} */
-export function getDeviceEvaluation(tables, installId, deviceId) {
+export function getDeviceEvaluation(tables, installId, deviceId, language) {
   const deviceView = getDeviceView(tables, installId, deviceId);
   if (!deviceView) return null;
-  const { steps } = getBundle(tables, installId);
+  const steps = getSteps(tables, installId, language);
   const duplicates = findDuplicates(getDeviceViews(tables, installId), steps);
   return evaluateDeviceView(deviceView, steps, duplicates.get(deviceId));
 }

@@ -13,6 +13,8 @@ const UNREADABLE_DOWNLOAD = {
 
 export const selectSession = (state) => state.session;
 export const selectPreferences = (state) => state.preferences;
+export const selectLanguageCode = (state) =>
+  state.preferences.language ?? state.system.languageCode;
 export const selectOpenStep = (state) => getValue(state.tables, 'openStep');
 export const selectIsOnline = (state) => state.activity.isOnline;
 export const selectUnsentCount = (state) => countOutboxItems(state.tables);

@@ -2,7 +2,11 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { findChangesSinceSigning } from '@domain/read-back.js';
 import { COMMISSION_STEP_ID } from '@domain/steps.js';
-import { getEvaluation, getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
+import {
+  getEvaluation,
+  getSteps,
+  getSubmitBlockers,
+} from '@repositories/readModels/localEvaluation.js';
 import {
   getDeviceView,
   getDeviceViews,
@@ -17,6 +21,7 @@ import {
   listAllOutboxItems,
 } from '@repositories/storage/tables.js';
 
+import { selectLanguageCode } from './app.js';
 import { addUploadState, getItemState, selectSteps } from './survey.js';
 
 export const selectSignature = createSelector(
@@ -40,9 +45,15 @@ export const selectChangesSinceSigning = createSelector(
   [
     ({ tables }, installId) => getEvaluation(tables, installId),
     ({ tables }, installId) => getSignature(tables, installId)?.readBack,
+    selectSteps,
   ],
-  (evaluation, signedReadBack) =>
-    signedReadBack ? findChangesSinceSigning(signedReadBack, evaluation) : EMPTY_ARRAY,
+  (evaluation, signedReadBack, localizedSteps) => {
+    if (!signedReadBack) return EMPTY_ARRAY;
+    return findChangesSinceSigning(signedReadBack, evaluation).map((change) => {
+      const step = localizedSteps.find(({ id }) => id === change.stepId);
+      return step ? { ...change, stepLabel: step.label } : change;
+    });
+  },
 );
 
 export const selectUploadSummary = createSelector(
@@ -97,15 +108,20 @@ const toOutboxItemView = weakMapMemoize((item, steps, itemState, deviceLabel) =>
 
 /** Lists the outbox, oldest first: one install's, or every install's without `installId`. */
 export const selectOutboxItems = createSelector(
-  [({ tables }) => tables, ({ activity }) => activity.sendProgress, (_state, id) => id],
-  (tables, sendProgress, installId) => {
+  [
+    ({ tables }) => tables,
+    ({ activity }) => activity.sendProgress,
+    selectLanguageCode,
+    (_state, id) => id,
+  ],
+  (tables, sendProgress, language, installId) => {
     const items = installId
       ? getOutboxItems(tables, installId)
       : listAllOutboxItems(tables).sort(compareBySequence);
     return items.map((item) =>
       toOutboxItemView(
         item,
-        selectSteps({ tables }, item.installId),
+        getSteps(tables, item.installId, language) ?? EMPTY_ARRAY,
         getItemState(item, sendProgress),
         findDeviceLabel(tables, item.installId, getDeviceId(item)),
       ),

@@ -4,22 +4,25 @@ import {
   canEditStep,
   getDeviceEvaluation,
   getEvaluation,
+  getSteps,
 } from '@repositories/readModels/localEvaluation.js';
 import { getDeviceView } from '@repositories/readModels/localView.js';
 import { isItemFailed } from '@repositories/edits/outbox.js';
 import { findRecord, RECORD_IDS } from '@repositories/storage/records.js';
 import { EMPTY_ARRAY, getBundle, getOutboxItems } from '@repositories/storage/tables.js';
 
-export function selectEvaluation({ tables }, installId) {
-  return getEvaluation(tables, installId);
+import { selectLanguageCode } from './app.js';
+
+export function selectEvaluation(state, installId) {
+  return getEvaluation(state.tables, installId, selectLanguageCode(state));
 }
 
-export function selectDeviceEvaluation({ tables }, installId, deviceId) {
-  return getDeviceEvaluation(tables, installId, deviceId);
+export function selectDeviceEvaluation(state, installId, deviceId) {
+  return getDeviceEvaluation(state.tables, installId, deviceId, selectLanguageCode(state));
 }
 
-export function selectSteps({ tables }, installId) {
-  return getBundle(tables, installId)?.steps ?? EMPTY_ARRAY;
+export function selectSteps(state, installId) {
+  return getSteps(state.tables, installId, selectLanguageCode(state)) ?? EMPTY_ARRAY;
 }
 
 export function selectFlags({ tables }, installId) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getMinPhotos } from '@domain/answer';
 import { addPhoto } from '@store/thunks';
 
+import ExamplePhoto from '../steps/ExamplePhoto';
 import ShutterView from './ShutterView';
 
 /** Takes photos, and stays open until the step has its minimum. */
@@ -23,7 +24,9 @@ const CaptureView = ({ target, device, stepEvaluation, onClose }) => {
       isLastPhoto={photoCount + 1 >= minPhotos}
       createSaveAction={(picture) => addPhoto({ ...target, picture })}
       onClose={onClose}
-    />
+    >
+      {step.examplePhoto && <ExamplePhoto photo={step.examplePhoto} />}
+    </ShutterView>
   );
 };
 

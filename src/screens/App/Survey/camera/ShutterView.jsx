@@ -17,7 +17,15 @@ import Viewfinder from './Viewfinder';
  * A viewfinder with a shutter. `createSaveAction(picture)` returns the thunk that stores a photo.
  * With `isLastPhoto`, the camera closes after the next one.
  */
-const ShutterView = ({ title, subtitle, hint, isLastPhoto, createSaveAction, onClose }) => {
+const ShutterView = ({
+  title,
+  subtitle,
+  hint,
+  isLastPhoto,
+  createSaveAction,
+  onClose,
+  children,
+}) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const runAction = useAction();
@@ -58,6 +66,7 @@ const ShutterView = ({ title, subtitle, hint, isLastPhoto, createSaveAction, onC
       previewProps={{ ref: previewRef, onReady: handleReady }}
       onClose={onClose}
     >
+      {children}
       <AppText color="onHeader" numberOfLines={4} style={styles.hint}>
         {hint}
       </AppText>

@@ -6,6 +6,7 @@ import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import { useAdapters } from '@context/AdaptersContext';
 import { useStartTapGuard } from '@context/TapGuardContext';
+import { getOptionLabel } from '@domain/step-text';
 import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './ChoiceStep.styles';
@@ -47,7 +48,7 @@ const ChoiceStep = ({ step, form, isEditable, setAutoAdvance }) => {
                 color={isEditable || isSelected ? 'text' : 'textMuted'}
                 style={styles.label}
               >
-                {option}
+                {getOptionLabel(step, option)}
               </AppText>
             </Touchable>
           );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ colors, spacing, radius }) =>
   StyleSheet.create({
     card: {
+      alignSelf: 'stretch',
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
