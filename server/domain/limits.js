@@ -8,7 +8,6 @@ export const LIMITS = Object.freeze({
   photosPerStep: 20,
   incidentsPerInstall: 5000,
   identifierLength: 512,
-  listedQuestions: 500,
   questionLength: 1000,
   listedQuestions: 500,
   noteLength: 4000,

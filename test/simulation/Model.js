@@ -1,45 +1,103 @@
-/** What the app has shown as saved, in plain maps. It shares no code with the app or the server. */
+/**
+ * What the phones have shown as saved in one install, in plain maps. It shares no code with the app
+ * or the server: an edit's order comes from what its phone showed when the edit was made.
+ *
+ * @typedef {object} ModelEdit an answer, a label, a signature or a photo
+ * @property {string} key names the value; each photo has its own
+ * @property {unknown} value unique within its key, except null; an image's id
+ * @property {string | null} deviceId
+ * @property {object} phone the `SimulatedPhone` that saved it
+ * @property {number} savedAtMs the true time
+ * @property {boolean} isClockKnown the phone's clock had not jumped since it learned its offset
+ * @property {Set<ModelEdit>} ancestors the edits that it replaces
+ * @property {boolean} [isReplaced] a later edit replaces or deletes it
+ * @property {boolean} [isDiscarded] a Discard may have dropped it
+ * @property {string} [base64] an image's content
+ */
 export class Model {
-  /** By id: `{ label, answers (value by step id), photos (Base64 by id), isCommissionRequested }`. */
-  devices = new Map();
-  /** `{ id, base64, managerName }`, or null. */
-  signature = null;
-  questionTexts = [];
-  deletedMediaIds = [];
-  /** The office has removed these. A phone shows them until it pulls. */
+  /** @type {ModelEdit[]} */
+  edits = [];
+  /** `{ text, phone, isDiscarded }` */
+  questions = [];
+  /** `{ deviceId, mediaId, phone, isDiscarded }`; `mediaId` is undefined for a whole device. */
+  deletions = [];
   removedDeviceIds = new Set();
-  submitCount = 0;
-  isAssigned = true;
-  wasReassigned = false;
+  /** The names that each signature was given, by id. */
+  signatureNames = new Map();
+  /** `{ photoIds, reviewedAt }` as the phone showed them, by outbox item id. */
+  submits = new Map();
+  /** A review has started, and no reviewer has returned it. A restore does not change this. */
+  isUnderReview = false;
+  isReviewKnownToPhone = false;
+  wasSubmitted = false;
+  wasRestored = false;
+  wasDamaged = false;
+  wasDiscarded = false;
 
-  addDevice(deviceId, label) {
-    const device = { label, answers: new Map(), photos: new Map(), isCommissionRequested: false };
-    this.devices.set(deviceId, device);
+  constructor({ installId, deviceIds }) {
+    this.installId = installId;
+    this.plannedDeviceIds = deviceIds;
   }
 
-  deleteDevice(deviceId) {
-    this.deletedMediaIds.push(...this.devices.get(deviceId).photos.keys());
-    this.devices.delete(deviceId);
+  listEdits(key) {
+    return this.edits.filter((edit) => edit.key === key);
   }
 
-  setAnswer(deviceId, stepId, value) {
-    const device = this.devices.get(deviceId);
-    device.answers.set(stepId, value);
-    if (stepId === 'serial') device.isCommissionRequested = false;
+  findEdit(key, value) {
+    return this.listEdits(key).find((edit) => isSameValue(edit.value, value));
   }
 
-  deletePhoto(deviceId, photoId) {
-    this.devices.get(deviceId).photos.delete(photoId);
-    this.deletedMediaIds.push(photoId);
+  /** @param {unknown[]} shownValues the current value and its conflicts, before the edit */
+  addEdit({ phone, shownValues = [], ...fields }) {
+    const parents = this.listEdits(fields.key).filter(
+      (edit) => edit.phone === phone || shownValues.some((value) => isSameValue(edit.value, value)),
+    );
+    parents.forEach((parent) => (parent.isReplaced = true));
+    // A null does not identify its edit, so it gives no certain ancestors.
+    const ancestors = new Set(
+      parents
+        .filter((parent) => parent.value !== null)
+        .flatMap((parent) => [parent, ...parent.ancestors]),
+    );
+    const times = { savedAtMs: Date.now(), isClockKnown: !phone.hasClockJumped };
+    this.edits.push({ ...fields, ...times, phone, ancestors });
   }
 
-  replaceSignature(signature) {
-    if (this.signature) this.deletedMediaIds.push(this.signature.id);
-    this.signature = signature;
+  isDeleted({ deviceId, value }) {
+    return this.deletions.some(({ mediaId, ...deletion }) =>
+      mediaId ? mediaId === value : deletion.deviceId === deviceId,
+    );
   }
 
-  /** Returns `[id, device]` for each device that is still part of the install. */
-  listDevices() {
-    return [...this.devices].filter(([deviceId]) => !this.removedDeviceIds.has(deviceId));
+  /** Whether the edit must be on the server in the end, unless an outbox still has it. */
+  isRequired(edit) {
+    return (
+      !edit.isReplaced && !edit.isDiscarded && !this.isDeleted(edit) && !this.mayBeExpired(edit)
+    );
+  }
+
+  /** Whether the server may have lost the edit after its phone's retention had ended. */
+  mayBeExpired({ phone }) {
+    return (this.wasRestored || this.wasDamaged) && phone.hasSkippedRetention;
+  }
+
+  /** Marks what a phone saved on one device, or on the install for null, as possibly discarded. */
+  markDiscarded(phone, deviceId) {
+    this.wasDiscarded = true;
+    for (const entry of [...this.edits, ...this.questions, ...this.deletions]) {
+      const isAffected = entry.phone === phone && (entry.deviceId ?? null) === deviceId;
+      if (isAffected) entry.isDiscarded = true;
+    }
   }
 }
+
+export function isSameValue(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+export const KEYS = {
+  answer: (deviceId, stepId) => `${deviceId}/${stepId}`,
+  label: (deviceId) => `${deviceId}/label`,
+  photo: (photoId) => `photo/${photoId}`,
+  signature: 'signature',
+};

@@ -1,130 +1,92 @@
 import assert from 'node:assert/strict';
 
-import * as selectors from '@store/selectors/index.js';
+import { isSameValue, KEYS } from './Model.js';
+import { getPhoneSnapshot, getServerSnapshot, listValues } from './snapshots.js';
 
-// The model, the phone and the server are each reduced to one shape, and compared.
+// The invariants that hold after every step and every request.
 
-function summarizeDevice({ label, answers, photoIds }) {
-  const answered = answers.filter(([, value]) => value !== null);
-  return { label, answers: Object.fromEntries(answered), photoIds: [...photoIds].sort() };
+export const describeEdit = ({ key, value }) => `${key} = ${JSON.stringify(value)}`;
+
+const isByOneAccount = (first, second) => first.phone.technician === second.phone.technician;
+
+/** A phone shows each of its own saved edits, or one that is concurrent with it or replaced it. */
+function assertPhoneShowsOwnEdits(phone, model, snapshot) {
+  const ownEdits = model.edits.filter((edit) => edit.phone === phone && model.isRequired(edit));
+  for (const edit of ownEdits.filter(({ deviceId }) => !model.removedDeviceIds.has(deviceId))) {
+    const isDeviceDiscarded = model.listEdits(KEYS.label(edit.deviceId))[0]?.isDiscarded;
+    if (isDeviceDiscarded) continue;
+    const values = listValues(snapshot, edit.key);
+    assert.ok(values.length > 0, `A saved edit has left its phone: ${describeEdit(edit)}`);
+    const shown = model.findEdit(edit.key, values[0]);
+    const isReverted = edit.ancestors.has(shown) && isByOneAccount(edit, shown);
+    assert.ok(!isReverted, `A saved edit has reverted on its phone: ${describeEdit(edit)}`);
+  }
 }
 
-function summarizeInstall(deviceEntries, signature) {
-  return {
-    devices: Object.fromEntries(deviceEntries.map(([id, device]) => [id, summarizeDevice(device)])),
-    deviceCount: deviceEntries.length,
-    signature: signature && { id: signature.id, managerName: signature.managerName },
-  };
+function assertPhoneHidesOwnDeletions(phone, model, snapshot) {
+  for (const { deviceId, mediaId, ...deletion } of model.deletions) {
+    if (deletion.phone !== phone || deletion.isDiscarded || model.mayBeExpired(deletion)) continue;
+    const isShown = mediaId
+      ? snapshot.has(KEYS.photo(mediaId)) || listValues(snapshot, KEYS.signature).includes(mediaId)
+      : snapshot.has(KEYS.label(deviceId));
+    assert.ok(!isShown, `Deleted ${mediaId ?? deviceId} has come back on its phone`);
+  }
 }
 
-function summarizeModel(model) {
-  const deviceEntries = model
-    .listDevices()
-    .map(([id, { label, answers, photos }]) => [
-      id,
-      { label, answers: [...answers], photoIds: photos.keys() },
-    ]);
-  return summarizeInstall(deviceEntries, model.signature);
+function hasImageFile({ disk }, { value: mediaId, base64 }) {
+  return [...disk.contents].some(
+    ([path, bytes]) => path.includes(mediaId) && Buffer.from(bytes).toString('base64') === base64,
+  );
 }
 
-function summarizeBundle({ devices, answers, photos, signature }) {
-  const deviceEntries = devices.map(({ id, label }) => {
-    const isOwn = ({ deviceId }) => deviceId === id;
-    const ownAnswers = answers.filter(isOwn).map(({ stepId, value }) => [stepId, value]);
-    const photoIds = photos.filter(isOwn).map((photo) => photo.id);
-    return [id, { label, answers: ownAnswers, photoIds }];
-  });
-  return summarizeInstall(deviceEntries, signature);
+async function assertImagesHaveCopy({ backend, phones }, model) {
+  for (const image of model.edits.filter((edit) => edit.base64 && model.isRequired(edit))) {
+    if (phones.some((phone) => hasImageFile(phone, image))) continue;
+    const stored = await backend.readMedia({ installId: model.installId, mediaId: image.value });
+    assert.ok(stored === image.base64, `The last copy of image ${image.value} was destroyed`);
+  }
 }
 
-function summarizePhone({ phone, visit, model }) {
-  const deviceEntries = phone
-    .select(selectors.selectEvaluation, visit.installId)
-    .devices.filter(({ device }) => !model.removedDeviceIds.has(device.id))
-    .map(({ device: { id, label }, steps }) => {
-      const answers = steps
-        .filter(({ step }) => step.kind !== 'photo')
-        .map(({ step, value }) => [step.id, value]);
-      return [id, { label, answers, photoIds: visit.getPhotos(id).map((photo) => photo.id) }];
-    });
-  return summarizeInstall(deviceEntries, phone.select(selectors.selectSignature, visit.installId));
-}
-
-/** Holds after every step: no saved edit disappears, and nothing deleted comes back. */
-export function assertPhoneShowsModel(context) {
-  if (!context.visit.getInstall()?.offlineReady) return;
-  assert.deepEqual(summarizePhone(context), summarizeModel(context.model));
+export async function assertStepInvariants(context) {
+  for (const model of context.models) {
+    for (const phone of context.phones.filter((each) => each.isSignedIn())) {
+      const snapshot = getPhoneSnapshot(phone, model.installId);
+      // A reassigned install leaves the phone when its retention ends.
+      if (!snapshot && phone.hasSkippedRetention) continue;
+      assertPhoneShowsOwnEdits(phone, model, snapshot);
+      if (snapshot) assertPhoneHidesOwnDeletions(phone, model, snapshot);
+    }
+    await assertImagesHaveCopy(context, model);
+  }
 }
 
 export function countSubmissions({ history }) {
   return history.filter(({ type }) => type === 'submitted').length;
 }
 
-/** Holds whenever a submit starts a review: the server has every photo and the signature. */
-export function assertReviewIsComplete({ model }, bundle) {
-  assert.deepEqual(summarizeBundle(bundle), summarizeModel(model));
+/** Holds whenever a submit starts a review. A submit that the model lacks is a resend. */
+export function assertReviewIsValid(model, itemId, bundle) {
   assert.ok(bundle.signature, 'The review started without a signature');
-  assert.ok(countSubmissions(bundle) <= model.submitCount, 'One submit started two reviews');
-}
+  assert.ok(countSubmissions(bundle) <= model.submits.size, 'One submit started two reviews');
+  const submit = model.submits.get(itemId);
+  if (!submit) return;
 
-/** Holds once the faults have stopped, before any manual Retry. */
-export function assertOnlyRefusedItemsRemain({ visit, model }) {
-  const [firstItem, ...laterItems] = visit.getOutboxItems();
-  if (!firstItem) return;
-  const isRefused = ({ lastError }) => lastError?.code === 'install_reassigned';
-  // An item that depends on a refused one is never attempted.
-  const isExplained = (item) => isRefused(item) || item.state === 'queued';
-  assert.ok(
-    model.wasReassigned && isRefused(firstItem) && laterItems.every(isExplained),
-    `Items are stuck in the outbox: ${JSON.stringify(visit.getOutboxItems())}`,
-  );
-}
-
-async function assertMediaMatches({ visit, model, phone }) {
-  const savedMedia = model.listDevices().flatMap(([, { photos }]) => [...photos]);
-  if (model.signature) savedMedia.push([model.signature.id, model.signature.base64]);
-  for (const [mediaId, base64] of savedMedia) {
-    assert.equal(await visit.readServerMedia(mediaId), base64, `Media ${mediaId} differs`);
-  }
-
-  const localPaths = [...phone.disk.contents.keys()].join();
-  for (const mediaId of model.deletedMediaIds) {
-    assert.ok(!localPaths.includes(mediaId), `Deleted media ${mediaId} is on the phone`);
+  const isAfterLastReview = (bundle.install.reviewedAt ?? '') <= (submit.reviewedAt ?? '');
+  assert.ok(isAfterLastReview, 'A submit from before the last review started another');
+  const snapshot = getServerSnapshot(bundle);
+  for (const photo of submit.photoIds.map((id) => model.findEdit(KEYS.photo(id), id))) {
+    const isPresent = snapshot.has(photo.key) || !model.isRequired(photo);
+    assert.ok(isPresent, `The review started without photo ${photo.value}`);
   }
 }
 
-function assertCommissioningMatches({ visit, model }, bundle) {
-  const pickResult = ({ commissionState, serial, platformDeviceId }) => ({
-    commissionState,
-    serial,
-    platformDeviceId,
-  });
-  for (const device of bundle.devices) {
-    assert.deepEqual(pickResult(visit.getEvaluation(device.id).device), pickResult(device));
-    // A request that overtakes a refused serial is answered, but changes nothing.
-    if (model.devices.get(device.id).isCommissionRequested && !model.wasReassigned) {
-      assert.notEqual(device.commissionState, 'not_started');
-    }
+/** Holds for a write by a former assignee. */
+export function assertAssigneeWorkIsKept(before, after) {
+  const afterSnapshot = getServerSnapshot(after);
+  for (const [key, [current]] of getServerSnapshot(before)) {
+    const values = listValues(afterSnapshot, key);
+    assert.ok(values.length > 0, `A former assignee deleted ${key}`);
+    if (current.authorId !== before.install.technicianId) continue;
+    assert.ok(isSameValue(values[0], current.value), `A former assignee replaced ${key}`);
   }
-}
-
-async function assertQuestionsMatch({ backend, phone, visit, model }) {
-  const describe = (questions) => questions.map(({ text, status }) => `${text} ${status}`).sort();
-  const serverQuestions = await backend.listQuestions(visit.installId);
-  assert.deepEqual(serverQuestions.map(({ text }) => text).sort(), [...model.questionTexts].sort());
-  assert.deepEqual(describe(phone.select(selectors.selectQuestions)), describe(serverQuestions));
-}
-
-/** Holds at the end: the model, the phone and the server agree, byte for byte. */
-export async function assertConverged(context) {
-  const { visit, model } = context;
-  const bundle = await visit.getServerBundle();
-  assert.deepEqual(visit.getOutboxItems(), []);
-  assert.deepEqual(summarizeBundle(bundle), summarizeModel(model));
-  assert.deepEqual(summarizePhone(context), summarizeModel(model));
-  assert.equal(visit.getInstall().status, bundle.install.status);
-  assert.equal(visit.getInstall().deviceCount, bundle.devices.length);
-  assertCommissioningMatches(context, bundle);
-  await assertMediaMatches(context);
-  await assertQuestionsMatch(context);
 }

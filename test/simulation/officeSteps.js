@@ -1,71 +1,108 @@
-import { MINUTE_MS } from '../support/visit.js';
 import { pickElement } from './technicianSteps.js';
 
 const FLAGGABLE_STEP_IDS = ['serial', 'wiring', 'setpoint', 'photos', 'note'];
+const MAX_INSTALL_COUNT = 3;
 
 /** Resolves to whether the office's action was allowed in the install's present state. */
-function attemptAction(action) {
+export function attemptAction(action) {
   return action.then(
     () => true,
     (error) => (error.name === 'AppError' ? false : Promise.reject(error)),
   );
 }
 
-async function pickFlag({ visit }, choice) {
-  const deviceId = pickElement((await visit.getServerBundle()).devices, choice)?.id;
+/** Runs `step` unless a restore has lost the install, and then announces the change or not. */
+const onBundle = (step) => async (scope, choice) => {
+  const { context, model } = scope;
+  const bundle = await context.backend.getBundle(model.installId);
+  if (!bundle) return;
+  await step({ ...scope, backend: context.backend, installId: model.installId, bundle }, choice);
+  if (choice % 3 > 0) context.phones.forEach((phone) => phone.socket.emitChange());
+};
+
+function pickFlag(bundle, choice) {
+  const deviceId = pickElement(bundle.devices, choice)?.id;
   return (
     deviceId && { deviceId, stepId: pickElement(FLAGGABLE_STEP_IDS, choice), comment: 'Check' }
   );
 }
 
-async function reviewInstall(context, choice) {
-  const { backend, visit, model } = context;
-  const { installId } = visit;
-  const flag = await pickFlag(context, choice);
-  if (!flag || !model.isAssigned) return;
-  const decision =
-    choice % 8 === 7
-      ? backend.approveInstall({ installId })
-      : backend.returnInstall({ installId, comment: 'One fix', flags: [flag] });
-  if (await attemptAction(decision)) context.phone.socket.emitChange();
-}
-
-async function flagStep(context, choice) {
-  const flag = await pickFlag(context, choice);
-  const { installId } = context.visit;
-  if (flag) await attemptAction(context.backend.flagStep({ installId, ...flag }));
-}
-
-async function removeDevice(context, choice) {
-  const { deviceId } = (await pickFlag(context, choice)) ?? {};
-  const removal = { installId: context.visit.installId, deviceId, reason: 'Not on site' };
-  if (deviceId && (await attemptAction(context.backend.removeDevice(removal)))) {
-    context.model.removedDeviceIds.add(deviceId);
+async function reviewInstall({ backend, model, installId, bundle }, choice) {
+  const flag = pickFlag(bundle, choice);
+  if (!flag) return;
+  if (choice % 8 === 7) {
+    await attemptAction(backend.approveInstall({ installId }));
+  } else if (
+    await attemptAction(backend.returnInstall({ installId, comment: 'One fix', flags: [flag] }))
+  ) {
+    Object.assign(model, { isUnderReview: false, isReviewKnownToPhone: false });
   }
 }
 
-async function replyToQuestion({ backend, visit: { installId } }, choice) {
+async function flagStep({ backend, installId, bundle }, choice) {
+  const flag = pickFlag(bundle, choice);
+  if (flag) await attemptAction(backend.flagStep({ installId, ...flag }));
+}
+
+async function removeDevice({ backend, model, installId, bundle }, choice) {
+  const deviceId = pickElement(bundle.devices, choice)?.id;
+  const removal = { installId, deviceId, reason: 'Not on site' };
+  if (deviceId && (await attemptAction(backend.removeDevice(removal)))) {
+    model.removedDeviceIds.add(deviceId);
+  }
+}
+
+async function replyToQuestion({ backend, installId }, choice) {
   const questionId = pickElement(await backend.listQuestions(installId), choice)?.id;
   const reply = { installId, questionId, reply: 'Use breaker 4' };
   if (questionId) await attemptAction(backend.replyToQuestion(reply));
 }
 
-/** Takes the install away from the technician, or, a minute later at least, gives it back. */
-export async function toggleAssignment(context) {
-  const { backend, visit, model } = context;
-  if (!model.isAssigned) await context.advanceTime(MINUTE_MS);
-  const { id: technicianId } = model.isAssigned ? await backend.createAccount() : visit.technician;
-  if (await attemptAction(backend.reassignInstall({ installId: visit.installId, technicianId }))) {
-    model.isAssigned = !model.isAssigned;
-    model.wasReassigned = true;
-  }
+/** Gives the install to the other technician, whose phone downloads it if it can. */
+async function reassignInstall({ context, backend, installId, bundle }) {
+  const technician = context.technicians.find(({ id }) => id !== bundle.install.technicianId);
+  await attemptAction(backend.reassignInstall({ installId, technicianId: technician.id }));
+  const phone = context.phones.find((each) => each.technician === technician);
+  phone?.socket.emitChange();
+  await phone?.deliverAll();
+  await phone?.openInstalls();
+}
+
+async function damageImage({ context, backend, model, installId, bundle }, choice) {
+  const mediaId = pickElement([...bundle.photos, bundle.signature], choice)?.id;
+  if (!mediaId) return;
+  context.counts.faultCount += 1;
+  model.wasDamaged = true;
+  await backend.damageMedia({ installId, mediaId });
+}
+
+async function createInstall({ context }) {
+  if (context.models.length === MAX_INSTALL_COUNT) return;
+  await context.createInstall(1);
+  context.phones.forEach((phone) => phone.socket.emitChange());
+}
+
+/** The server is stopped for a restore, so no request or response outlives it. */
+async function restoreBackup({ context }, choice) {
+  const { backend, phones, models, backupId } = context;
+  const pendingRequests = phones.flatMap((phone) => phone.pendingRequests.splice(0));
+  phones.forEach((phone) => phone.lateRequests.splice(0));
+  const installIds = context.listInstallIds();
+  await backend.restoreInstalls({ backupId, installIds, isRevisionRaised: choice % 4 === 0 });
+  pendingRequests.forEach(({ reject }) => reject(new TypeError('Network request failed')));
+  models.forEach((model) => (model.wasRestored = true));
+  context.counts.restoreCount += 1;
 }
 
 /** By name: `[weight, step]`. */
 export const OFFICE_STEPS = {
-  reviewInstall: [7, reviewInstall],
-  flagStep: [1, flagStep],
-  removeDevice: [1, removeDevice],
-  replyToQuestion: [1, replyToQuestion],
-  toggleAssignment: [1, toggleAssignment],
+  reviewInstall: [6, onBundle(reviewInstall)],
+  flagStep: [1, onBundle(flagStep)],
+  removeDevice: [1, onBundle(removeDevice)],
+  replyToQuestion: [1, onBundle(replyToQuestion)],
+  reassignInstall: [3, onBundle(reassignInstall)],
+  damageImage: [1, onBundle(damageImage)],
+  createInstall: [1, createInstall],
+  createBackup: [2, ({ context }) => context.createBackup()],
+  restoreBackup: [3, restoreBackup],
 };

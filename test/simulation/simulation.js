@@ -1,116 +1,91 @@
-import assert from 'node:assert/strict';
-
 import fc from 'fast-check';
 
-import * as thunks from '@store/thunks/index.js';
-
-import { MINUTE_MS } from '../support/visit.js';
-import { deliverLateRequests, ENVIRONMENT_STEPS, recoverEnvironment } from './environmentSteps.js';
-import {
-  assertConverged,
-  assertOnlyRefusedItemsRemain,
-  assertPhoneShowsModel,
-} from './invariants.js';
-import { OFFICE_STEPS, toggleAssignment } from './officeSteps.js';
-import { TECHNICIAN_STEPS } from './technicianSteps.js';
+import { DAY_MS, MINUTE_MS } from '../support/visit.js';
+import { ENVIRONMENT_STEPS } from './environmentSteps.js';
+import { assertStepInvariants } from './invariants.js';
+import { OFFICE_STEPS } from './officeSteps.js';
+import { recoverAndCheck } from './recovery.js';
 import { SimulationContext } from './SimulationContext.js';
+import { TECHNICIAN_STEPS } from './technicianSteps.js';
 
 const BASIC_STEPS = { ...TECHNICIAN_STEPS, ...OFFICE_STEPS, ...ENVIRONMENT_STEPS };
 
-/** A review needs this sequence, which random steps seldom produce. */
-const REVIEW_STEP_NAMES = [
-  'recoverEnvironment',
-  'finishInstall',
-  'duplicateWrites',
-  'reviewInstall',
-];
+/** Returns a step that runs a sequence which random steps seldom produce. */
+const createSequence = (names) => async (scope, choice) => {
+  for (const name of names) await runStep(scope, name, choice);
+};
 
-const runReviewRound = (context, choice) =>
-  runSteps(
-    context,
-    REVIEW_STEP_NAMES.map((name) => [name, choice]),
-  );
+/** Runs one step on both phones with the same choice, so that they edit the same value. */
+const onBothPhones = (name) => async (scope, choice) => {
+  for (const phone of scope.context.phones) await runStep({ ...scope, phone }, name, choice);
+};
 
-const STEPS = { ...BASIC_STEPS, reviewRound: [2, runReviewRound] };
-
-/** The longest backoff is 10 minutes, and a device's items wait for its creation first. */
-const MAX_RECOVERY_MINUTES = 25;
+const STEPS = {
+  ...BASIC_STEPS,
+  reviewRound: [
+    3,
+    createSequence(['recoverEnvironment', 'finishInstall', 'duplicateWrites', 'reviewInstall']),
+  ],
+  editAnswerOnBoth: [5, onBothPhones('editAnswer')],
+  renameOnBoth: [1, onBothPhones('renameDevice')],
+  signOnBoth: [1, onBothPhones('signInstall')],
+  syncRound: [6, createSequence(['recoverEnvironment', 'returnToForeground', 'deliverAll'])],
+};
 
 const stepNameArbitrary = fc.oneof(
   ...Object.entries(STEPS).map(([name, [weight]]) => ({ weight, arbitrary: fc.constant(name) })),
 );
 
+/** `[name, choice, phoneIndex, installIndex]`. Most steps go to the first install, so that they meet. */
+const stepArbitrary = fc.tuple(
+  stepNameArbitrary,
+  fc.nat(9999),
+  fc.nat(1),
+  fc.constantFrom(0, 0, 0, 0, 1, 2),
+);
+
+const clockSkewArbitrary = fc.constantFrom(0, 3 * MINUTE_MS, -DAY_MS, 365 * DAY_MS);
+
 const scenarioArbitrary = fc.record(
   {
-    deviceCount: fc.integer({ min: 1, max: 2 }),
-    steps: fc.array(fc.tuple(stepNameArbitrary, fc.nat(9999)), { maxLength: 120, size: 'max' }),
+    deviceCounts: fc.array(fc.integer({ min: 1, max: 2 }), { minLength: 1, maxLength: 2 }),
+    clockSkewsMs: fc.tuple(clockSkewArbitrary, clockSkewArbitrary),
+    isSameAccount: fc.constantFrom(true, true, false),
+    steps: fc.array(stepArbitrary, { maxLength: 160, size: 'max' }),
   },
   { noNullPrototype: true },
 );
 
-/** Lets time pass on a working network, with no Retry, until only refused items remain. */
-async function waitForDrain(context) {
-  for (let minutes = 0; minutes < MAX_RECOVERY_MINUTES; minutes += 1) {
-    await context.deliverAll();
-    await context.reopenInstall();
-    const isRefused = ({ lastError }) => lastError?.code === 'install_reassigned';
-    if (context.isSignedIn() && context.visit.getOutboxItems().every(isRefused)) return;
-    for (let index = 0; index < 12; index += 1) {
-      await context.advanceTime(MINUTE_MS / 12);
-      await context.deliverAll();
-    }
-  }
-}
+async function runStep(scope, name, choice) {
+  const { context } = scope;
+  const [, step] = STEPS[name];
+  await step(scope, choice);
+  for (const phone of context.phones) await phone.waitUntilRunning();
+  await assertStepInvariants(context);
 
-async function stopFaultsAndCheck(context) {
-  context.phone.disk.writesUntilTermination = Infinity;
-  await recoverEnvironment(context, 0);
-  await waitForDrain(context);
-  assertOnlyRefusedItemsRemain(context);
-
-  // A revoked session shows only at the next refresh, so this forces one.
-  context.isTokenExpired = true;
-  await context.runOnline(thunks.refreshAll());
-  await context.reopenInstall();
-
-  if (!context.model.isAssigned) await toggleAssignment(context);
-  if (context.model.wasReassigned) {
-    await context.runOnline(thunks.refreshAll());
-    await context.reopenInstall();
-    await context.runOnline(thunks.retryOutboxItems());
-    await waitForDrain(context);
-    assert.deepEqual(context.visit.getOutboxItems(), []);
-  }
-
-  await deliverLateRequests(context);
-  await context.phone.launch();
-  await waitForDrain(context);
-  await context.runOnline(thunks.refreshAll());
-  await assertConverged(context);
-}
-
-async function runSteps(context, steps) {
-  for (const [name, choice] of steps) {
-    const [, step] = STEPS[name];
-    await step(context, choice);
-    await context.waitUntilIdle();
-    assertPhoneShowsModel(context);
+  for (const model of context.models.filter(({ isUnderReview }) => isUnderReview)) {
+    const isShown = (phone) => phone.getInstall(model.installId)?.status === 'submitted';
+    model.isReviewKnownToPhone ||= context.phones.some(isShown);
   }
 }
 
 /**
  * Runs random scenarios against `backend`, and stops at the first that breaks an invariant.
  * @returns {Promise<{ runCount: number, faultCount: number, reviewCount: number,
- *   violationCount: number, report: string | undefined }>} `report` has the shrunk scenario
+ *   restoreCount: number, conflictCount: number, violationCount: number,
+ *   report: string | undefined }>} `report` has the shrunk scenario
  */
 export async function runSimulation(backend, { seed, path, runCount, isShrinking }) {
-  const totals = { faultCount: 0, reviewCount: 0 };
-  const property = fc.asyncProperty(scenarioArbitrary, async ({ deviceCount, steps }) => {
-    const context = await SimulationContext.create(backend, { deviceCount });
-    await runSteps(context, steps);
-    await stopFaultsAndCheck(context);
-    totals.faultCount += context.faultCount;
-    totals.reviewCount += context.submissionCount;
+  const totals = { faultCount: 0, reviewCount: 0, restoreCount: 0, conflictCount: 0 };
+  const property = fc.asyncProperty(scenarioArbitrary, async ({ steps, ...setup }) => {
+    const context = await SimulationContext.create(backend, setup);
+    const { phones, models } = context;
+    for (const [name, choice, phoneIndex, installIndex] of steps) {
+      const model = models[installIndex % models.length];
+      await runStep({ context, phone: phones[phoneIndex], model }, name, choice);
+    }
+    await recoverAndCheck(context);
+    for (const name of Object.keys(totals)) totals[name] += context.counts[name];
   });
 
   const result = await fc.check(property, {

@@ -1,183 +1,251 @@
-import { isDeepStrictEqual } from 'node:util';
+import assert from 'node:assert/strict';
 
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { createUniquePicture, createUniqueSignature } from '../support/TestPhone.js';
-import { VALID_WIRING } from '../support/visit.js';
+import { isSameValue, KEYS } from './Model.js';
+import { getPhoneSnapshot, listValues } from './snapshots.js';
 
-// Each step takes the context and a random number, and updates the model if the app saved the edit.
+// Each step takes `{ context, phone, model }` and a random number, and updates the model if the app
+// saved the edit.
 
 export const pickElement = (elements, choice) => elements[choice % elements.length];
 
-const select = ({ phone, visit }, selector) => phone.select(selector, visit.installId);
-const getSignature = (context) => select(context, selectors.selectSignature);
-const isSubmitQueued = ({ visit }) => (visit.getInstall()?.submit.state ?? 'none') !== 'none';
+const select = ({ phone, model }, selector, ...ids) =>
+  phone.select(selector, model.installId, ...ids);
+const getInstall = ({ phone, model }) => phone.getInstall(model.installId);
+const getSignature = (scope) => select(scope, selectors.selectSignature);
+const getDevice = (scope, deviceId) =>
+  select(scope, selectors.selectDeviceEvaluation, deviceId)?.device;
+const getShownValues = ({ phone, model }, key) =>
+  listValues(getPhoneSnapshot(phone, model.installId), key);
+const isSubmitQueued = (scope) => getInstall(scope).submit.state !== 'none';
 
-function listDeviceIds(context) {
-  return select(context, selectors.selectEvaluation)?.devices.map(({ device }) => device.id) ?? [];
+function listDeviceIds(scope) {
+  return select(scope, selectors.selectEvaluation).devices.map(({ device }) => device.id);
 }
 
-/** Runs `step` on one of the devices that the phone shows, with the rest of the random number. */
-const onDevice = (step) => async (context, choice) => {
-  const deviceId = pickElement(listDeviceIds(context), choice);
-  if (deviceId) await step(context, deviceId, Math.floor(choice / 7));
+function listPhotoIds(scope, deviceId) {
+  return select(scope, selectors.selectStepPhotos, deviceId, 'photos').map(({ id }) => id);
+}
+
+function saveEdit({ phone, model }, createThunk, input, isShown) {
+  return phone.saveEdit(createThunk({ installId: model.installId, ...input }), isShown);
+}
+
+/** Runs `step` if the phone has downloaded the install. */
+const onInstall = (step) => async (scope, choice) => {
+  if (getInstall(scope)?.offlineReady) await step(scope, choice);
 };
 
-async function saveAnswer(context, deviceId, stepId, value) {
-  const isShown = () => {
-    const { steps } = context.visit.getEvaluation(deviceId);
-    return isDeepStrictEqual(steps.find(({ step }) => step.id === stepId).value, value);
-  };
-  if (await context.saveEdit(thunks.saveAnswer, { deviceId, stepId, value }, isShown)) {
-    context.model.setAnswer(deviceId, stepId, value);
+/** Runs `step` on one of the devices that the phone shows, with the rest of the random number. */
+const onDevice = (step) =>
+  onInstall(async (scope, choice) => {
+    const deviceId = pickElement(listDeviceIds(scope), choice);
+    if (deviceId) await step(scope, deviceId, Math.floor(choice / 7));
+  });
+
+/** Saves an answer or a label. */
+async function saveValue(scope, { key, deviceId, value }, createThunk, input) {
+  const shownValues = getShownValues(scope, key);
+  if (isSameValue(shownValues[0] ?? null, value)) return;
+  const isShown = () => isSameValue(getShownValues(scope, key)[0], value);
+  if (await saveEdit(scope, createThunk, { deviceId, ...input }, isShown)) {
+    scope.model.addEdit({ phone: scope.phone, key, deviceId, value, shownValues });
   }
 }
 
-function editAnswer(context, deviceId, choice) {
-  const answers = [
-    ['note', context.createUniqueText()],
-    ['note', null],
-    ['setpoint', { text: String(5 + (choice % 29)), unit: '°C' }],
-    ['wiring', choice % 4 === 0 ? [] : VALID_WIRING],
-    ['serial', pickElement([...context.serials, '000000000000', 'ABC', null], choice)],
-  ];
-  return saveAnswer(context, deviceId, ...pickElement(answers, choice));
+function saveAnswer(scope, deviceId, stepId, value) {
+  const edit = { key: KEYS.answer(deviceId, stepId), deviceId, value };
+  return saveValue(scope, edit, thunks.saveAnswer, { stepId, value });
 }
 
-async function addPhoto(context, deviceId) {
-  const { photos } = context.model.devices.get(deviceId);
-  const picture = createUniquePicture();
-  const findNewPhoto = () => context.visit.getPhotos(deviceId).find(({ id }) => !photos.has(id));
-  if (
-    await context.saveEdit(thunks.addPhoto, { deviceId, stepId: 'photos', picture }, findNewPhoto)
-  ) {
-    photos.set(findNewPhoto().id, picture.base64);
+const createWiring = ({ context }) => [{ terminal: 'R', color: context.createUniqueText() }];
+
+function createSetpoint({ context }, degrees) {
+  return { text: `${degrees}.${context.createUniqueNumber()}`, unit: '°C' };
+}
+
+/** By step id. Each value is unique, and some are invalid. */
+const VALUE_CREATORS = {
+  note: ({ context }) => context.createUniqueText(),
+  setpoint: (scope, choice) => createSetpoint(scope, 5 + (choice % 29)),
+  wiring: createWiring,
+  serial: ({ context }, choice) =>
+    choice % 3 > 0
+      ? context.backend.registerSerial()
+      : String(context.createUniqueNumber()).padStart(choice % 2 ? 12 : 5, '0'),
+};
+
+async function editAnswer(scope, deviceId, choice) {
+  const stepId = pickElement(['note', 'note', 'setpoint', 'wiring', 'serial'], choice);
+  const value = choice % 11 === 0 ? null : await VALUE_CREATORS[stepId](scope, choice);
+  await saveAnswer(scope, deviceId, stepId, value);
+}
+
+async function addPhoto(scope, deviceId) {
+  const { base64, ...picture } = createUniquePicture();
+  const earlierIds = listPhotoIds(scope, deviceId);
+  const findNewId = () => listPhotoIds(scope, deviceId).find((id) => !earlierIds.includes(id));
+  if (await saveEdit(scope, thunks.addPhoto, { deviceId, stepId: 'photos', picture }, findNewId)) {
+    const value = findNewId();
+    scope.model.addEdit({ phone: scope.phone, key: KEYS.photo(value), deviceId, value, base64 });
   }
 }
 
-async function deletePhoto(context, deviceId, choice) {
-  const photoId = pickElement(context.visit.getPhotos(deviceId), choice)?.id;
-  const isShown = () => context.visit.getPhotos(deviceId).every(({ id }) => id !== photoId);
-  if (photoId && (await context.saveEdit(thunks.deletePhoto, { photoId }, isShown))) {
-    context.model.deletePhoto(deviceId, photoId);
+async function deletePhoto(scope, deviceId, choice) {
+  const photoId = pickElement(listPhotoIds(scope, deviceId), choice);
+  const isShown = () => !listPhotoIds(scope, deviceId).includes(photoId);
+  if (photoId && (await saveEdit(scope, thunks.deletePhoto, { photoId }, isShown))) {
+    scope.model.deletions.push({ phone: scope.phone, deviceId, mediaId: photoId });
   }
 }
 
-async function addDevice(context) {
-  const label = context.createUniqueText();
-  const findNewId = () => listDeviceIds(context).find((id) => !context.model.devices.has(id));
-  const input = { equipmentType: 'thermostat', labels: [label] };
-  if (await context.saveEdit(thunks.addDevices, input, findNewId)) {
-    context.model.addDevice(findNewId(), label);
+async function addDevice(scope) {
+  const value = scope.context.createUniqueText();
+  const findNewId = () => listDeviceIds(scope).find((id) => getDevice(scope, id).label === value);
+  const input = { equipmentType: 'thermostat', labels: [value] };
+  if (await saveEdit(scope, thunks.addDevices, input, findNewId)) {
+    const deviceId = findNewId();
+    scope.model.addEdit({ phone: scope.phone, key: KEYS.label(deviceId), deviceId, value });
   }
 }
 
-async function renameDevice(context, deviceId) {
-  const label = context.createUniqueText();
-  const isShown = () => context.visit.getEvaluation(deviceId).device.label === label;
-  if (await context.saveEdit(thunks.renameDevice, { deviceId, label }, isShown)) {
-    context.model.devices.get(deviceId).label = label;
+function renameDevice(scope, deviceId) {
+  const label = scope.context.createUniqueText();
+  const edit = { key: KEYS.label(deviceId), deviceId, value: label };
+  return saveValue(scope, edit, thunks.renameDevice, { label });
+}
+
+async function deleteDevice(scope) {
+  const deviceId = listDeviceIds(scope).findLast(
+    (id) => !scope.model.plannedDeviceIds.includes(id),
+  );
+  const isShown = () => !listDeviceIds(scope).includes(deviceId);
+  if (deviceId && (await saveEdit(scope, thunks.deleteDevice, { deviceId }, isShown))) {
+    scope.model.deletions.push({ phone: scope.phone, deviceId });
   }
 }
 
-async function deleteDevice(context) {
-  const deviceId = listDeviceIds(context).findLast((id) => !context.visit.deviceIds.includes(id));
-  const isShown = () => !listDeviceIds(context).includes(deviceId);
-  if (deviceId && (await context.saveEdit(thunks.deleteDevice, { deviceId }, isShown))) {
-    context.model.deleteDevice(deviceId);
+function commissionDevice(scope, deviceId) {
+  return saveEdit(scope, thunks.commissionDevice, { deviceId }, () => true);
+}
+
+/** Records a name that the shown signature has gained. A named one must keep its name. */
+function recordSignatureName(scope, previous) {
+  const { phone, model } = scope;
+  const signature = getSignature(scope);
+  if (!previous || signature?.id !== previous.id || signature.managerName === previous.managerName)
+    return;
+  assert.equal(previous.managerName, '', 'A named signature was given another name');
+  model.signatureNames.get(signature.id).push(signature.managerName);
+  // Naming a signature also prefers it to this phone's own earlier ones.
+  for (const edit of model.listEdits(KEYS.signature)) {
+    edit.isReplaced ||= edit.phone === phone && edit.value !== signature.id;
   }
 }
 
-async function commissionDevice(context, deviceId) {
-  const isShown = () => context.visit.getEvaluation(deviceId).device.commissionState === 'queued';
-  if (await context.saveEdit(thunks.commissionDevice, { deviceId }, isShown)) {
-    context.model.devices.get(deviceId).isCommissionRequested = true;
-  }
+async function typeManagerName(scope) {
+  const previous = getSignature(scope);
+  const managerName = scope.context.createUniqueText();
+  await saveEdit(scope, thunks.saveManagerName, { managerName }, () => true);
+  recordSignatureName(scope, previous);
 }
 
-async function typeManagerName(context) {
-  if (context.model.signature?.managerName) return;
-  const managerName = context.createUniqueText();
-  const isShown = () => select(context, selectors.selectManagerName) === managerName;
-  const isSaved = await context.saveEdit(thunks.saveManagerName, { managerName }, isShown);
-  if (isSaved && context.model.signature) context.model.signature.managerName = managerName;
-}
-
-async function signInstall(context) {
+async function signInstall(scope) {
+  const { phone, model } = scope;
+  const key = KEYS.signature;
   const base64 = createUniqueSignature();
-  const managerName = select(context, selectors.selectManagerName);
-  const isShown = () => getSignature(context)?.id !== context.model.signature?.id;
-  if (await context.saveEdit(thunks.saveSignature, { base64Png: base64 }, isShown)) {
-    context.model.replaceSignature({ id: getSignature(context).id, base64, managerName });
+  const shownValues = getShownValues(scope, key);
+  const managerName = select(scope, selectors.selectManagerName);
+  const findNewId = () => getShownValues(scope, key).find((id) => !model.findEdit(key, id));
+  if (await saveEdit(scope, thunks.saveSignature, { base64Png: base64 }, findNewId)) {
+    model.signatureNames.set(findNewId(), [managerName]);
+    model.addEdit({ phone, key, deviceId: null, value: findNewId(), base64, shownValues });
   }
 }
 
-async function deleteSignature(context) {
-  if (await context.saveEdit(thunks.deleteSignature, {}, () => getSignature(context) === null)) {
-    context.model.replaceSignature(null);
+/** A termination can leave some of the signatures deleted, so each one is checked. */
+async function deleteSignature(scope) {
+  const earlierIds = getShownValues(scope, KEYS.signature);
+  await saveEdit(scope, thunks.deleteSignature, {}, () => true);
+  const remainingIds = getShownValues(scope, KEYS.signature);
+  for (const mediaId of earlierIds.filter((id) => !remainingIds.includes(id))) {
+    scope.model.deletions.push({ phone: scope.phone, deviceId: null, mediaId });
   }
 }
 
-async function submitInstall(context) {
-  if (isSubmitQueued(context)) return;
-  if (await context.saveEdit(thunks.submitInstall, {}, () => isSubmitQueued(context))) {
-    context.model.submitCount += 1;
+async function submitInstall(scope) {
+  if (isSubmitQueued(scope)) return;
+  const { phone, model } = scope;
+  const previous = getSignature(scope);
+  const { reviewedAt } = getInstall(scope);
+  const photoIds = listDeviceIds(scope).flatMap((deviceId) => listPhotoIds(scope, deviceId));
+  await saveEdit(scope, thunks.submitInstall, {}, () => true);
+  recordSignatureName(scope, previous);
+  const item = phone.getOutboxItems(model.installId).find(({ kind }) => kind === 'submit');
+  if (item) model.submits.set(item.id, { photoIds, reviewedAt });
+}
+
+function cancelSubmit(scope) {
+  return saveEdit(scope, thunks.cancelSubmit, {}, () => true);
+}
+
+async function escalateQuestion(scope) {
+  const text = scope.context.createUniqueText();
+  const isShown = () => select(scope, selectors.selectQuestions).some((each) => each.text === text);
+  if (await saveEdit(scope, thunks.escalateQuestion, { text }, isShown)) {
+    scope.model.questions.push({ phone: scope.phone, text });
   }
 }
 
-async function cancelSubmit(context) {
-  if (!isSubmitQueued(context)) return;
-  if (await context.saveEdit(thunks.cancelSubmit, {}, () => !isSubmitQueued(context))) {
-    context.model.submitCount -= 1;
-  }
-}
-
-async function escalateQuestion(context) {
-  const text = context.createUniqueText();
-  const isShown = () =>
-    select(context, selectors.selectQuestions).some((each) => each.text === text);
-  if (await context.saveEdit(thunks.escalateQuestion, { text }, isShown)) {
-    context.model.questionTexts.push(text);
-  }
+async function discardItem(scope, choice) {
+  const { phone, model } = scope;
+  const item = pickElement(phone.getOutboxItems(model.installId), choice);
+  if (!item) return;
+  model.markDiscarded(phone, item.deviceId);
+  await saveEdit(scope, thunks.discardOutboxItem, { itemId: item.id }, () => true);
 }
 
 /** Random edits rarely meet every submit condition, so this step meets them, and submits. */
-async function finishInstall(context) {
-  if (!context.visit.getInstall()?.isOpen) return;
-  for (const deviceId of listDeviceIds(context)) {
-    if (context.visit.getEvaluation(deviceId).device.commissionState === 'commissioned') continue;
-    await saveAnswer(context, deviceId, 'serial', await context.backend.registerSerial());
-    await saveAnswer(context, deviceId, 'wiring', VALID_WIRING);
-    await commissionDevice(context, deviceId);
+async function finishInstall(scope) {
+  if (!getInstall(scope).isOpen) return;
+  for (const deviceId of listDeviceIds(scope)) {
+    if (getDevice(scope, deviceId).commissionState === 'commissioned') continue;
+    await saveAnswer(scope, deviceId, 'serial', await scope.context.backend.registerSerial());
+    await saveAnswer(scope, deviceId, 'wiring', createWiring(scope));
+    await commissionDevice(scope, deviceId);
   }
-  await context.deliverAll();
+  await scope.phone.deliverAll();
+  if (!getInstall(scope)?.isOpen) return;
 
-  for (const deviceId of listDeviceIds(context)) {
-    await saveAnswer(context, deviceId, 'wiring', VALID_WIRING);
-    await saveAnswer(context, deviceId, 'setpoint', { text: '21', unit: '°C' });
-    await addPhoto(context, deviceId);
+  for (const deviceId of listDeviceIds(scope)) {
+    await saveAnswer(scope, deviceId, 'wiring', createWiring(scope));
+    await saveAnswer(scope, deviceId, 'setpoint', createSetpoint(scope, 21));
+    await addPhoto(scope, deviceId);
   }
-  await typeManagerName(context);
-  await signInstall(context);
-  await submitInstall(context);
+  await typeManagerName(scope);
+  await signInstall(scope);
+  await submitInstall(scope);
 }
 
 /** By name: `[weight, step]`. */
 export const TECHNICIAN_STEPS = {
-  editAnswer: [14, onDevice(editAnswer)],
+  editAnswer: [18, onDevice(editAnswer)],
   addPhoto: [6, onDevice(addPhoto)],
   deletePhoto: [4, onDevice(deletePhoto)],
-  addDevice: [3, addDevice],
-  renameDevice: [2, onDevice(renameDevice)],
-  deleteDevice: [2, deleteDevice],
+  addDevice: [3, onInstall(addDevice)],
+  renameDevice: [3, onDevice(renameDevice)],
+  deleteDevice: [2, onInstall(deleteDevice)],
   commissionDevice: [4, onDevice(commissionDevice)],
-  typeManagerName: [2, typeManagerName],
-  signInstall: [3, signInstall],
-  deleteSignature: [2, deleteSignature],
-  submitInstall: [2, submitInstall],
-  cancelSubmit: [1, cancelSubmit],
-  escalateQuestion: [2, escalateQuestion],
-  finishInstall: [3, finishInstall],
-  reopenInstall: [3, (context) => context.reopenInstall()],
+  typeManagerName: [3, onInstall(typeManagerName)],
+  signInstall: [4, onInstall(signInstall)],
+  deleteSignature: [2, onInstall(deleteSignature)],
+  submitInstall: [3, onInstall(submitInstall)],
+  cancelSubmit: [1, onInstall(cancelSubmit)],
+  escalateQuestion: [2, onInstall(escalateQuestion)],
+  discardItem: [1, onInstall(discardItem)],
+  finishInstall: [3, onInstall(finishInstall)],
+  openInstalls: [5, ({ phone }) => phone.openInstalls()],
 };

@@ -7,6 +7,9 @@ import { createSecret, hashSecret } from '../../server/src/features/accounts/sec
 import { issueAuthorizationCode } from '../../server/src/features/accounts/sessions.js';
 import { removeDevice } from '../../server/src/features/device-removal/service.js';
 import { getBundle } from '../../server/src/features/installs/bundle.js';
+import { updateTechnician } from '../../server/src/features/installs/schedule-queries.js';
+import { changeInstall } from '../../server/src/features/installs/write.js';
+import { verifyMediaFiles } from '../../server/src/features/media/integrity.js';
 import { findMedia } from '../../server/src/features/media/queries.js';
 import { publishGuide, publishTemplates } from '../../server/src/features/publishing/index.js';
 import { replyToQuestion } from '../../server/src/features/questions/replies.js';
@@ -24,11 +27,13 @@ import { REDIRECT_URI } from '../../server/test/support/environment.js';
 import * as factories from '../../server/test/support/factories.js';
 import { TEMPLATE_STEPS } from '../../server/test/support/template.js';
 import { startTestServer } from '../../server/test/support/test-server.js';
+import { backUpServer, restoreServer } from './databaseRestore.js';
+import { createInstallBackups } from './installBackups.js';
 
 // Runs the real server on a temporary database, and the commands that backend.js sends it.
 
-const { url, context, close } = await startTestServer();
-const { pool } = context;
+let server = await startTestServer();
+let { context } = server;
 await publishGuide(context, fileURLToPath(new URL('../fixtures/guide', import.meta.url)));
 const reviewer = await factories.createTestAccount(context, { role: 'reviewer' });
 
@@ -55,7 +60,7 @@ const COMMANDS = {
     return { type: 'success', code, ...grant };
   },
   createExpiredToken: (account) => createAccessToken(context, account, '-1m'),
-  revokeSessions: (accountId) => revokeAccountSessions(pool, accountId),
+  revokeSessions: (accountId) => revokeAccountSessions(context.pool, accountId),
 
   approveInstall: asReviewer(approveInstall),
   returnInstall: asReviewer(returnInstall),
@@ -79,16 +84,40 @@ const COMMANDS = {
     return publishTemplates(context, filePath, { shouldMoveInstalls: true });
   },
 
-  getBundle: (installId) => getBundle(pool, installId),
+  /** Reassigns in any status, unless the install is unknown or has that assignee. */
+  async forceAssignment({ installId, technicianId }) {
+    const bundle = await getBundle(context.pool, installId);
+    if (!bundle || bundle.install.technicianId === technicianId) return;
+    await changeInstall(context, { installId, actorId: reviewer.id }, async (client) => {
+      await updateTechnician(client, installId, technicianId);
+      return { type: 'reassigned' };
+    });
+  },
+
+  /** Empties a stored file, and lets the server detect that. */
+  async damageMedia({ installId, mediaId }) {
+    const { fileName } = await findMedia(context.pool, installId, mediaId);
+    await fs.truncate(context.mediaStore.getUploadPath(fileName));
+    await verifyMediaFiles(context, installId);
+  },
+
+  ...(await createInstallBackups(context)),
+  backUpServer: () => backUpServer(server),
+  async restoreServer(directory) {
+    server = await restoreServer(server, directory);
+    context = server.context;
+  },
+
+  getBundle: (installId) => getBundle(context.pool, installId),
 
   async listQuestions(installId) {
     const query = 'SELECT id, text, status FROM questions WHERE install_id = $1 ORDER BY text';
-    return (await pool.query(query, [installId])).rows;
+    return (await context.pool.query(query, [installId])).rows;
   },
 
   /** Returns the stored file in Base64, or null when the server has no such media. */
   async readMedia({ installId, mediaId }) {
-    const media = await findMedia(pool, installId, mediaId);
+    const media = await findMedia(context.pool, installId, mediaId);
     return media ? fs.readFile(context.mediaStore.getUploadPath(media.fileName), 'base64') : null;
   },
 };
@@ -100,5 +129,5 @@ process.on('message', async ({ id, name, input }) => {
     process.send({ id, error: { name: error.name, code: error.code, message: error.message } });
   }
 });
-process.once('disconnect', close);
-process.send({ url, commandNames: Object.keys(COMMANDS) });
+process.once('disconnect', () => server.close());
+process.send({ url: server.url, commandNames: Object.keys(COMMANDS) });

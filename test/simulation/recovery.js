@@ -1,0 +1,97 @@
+import * as thunks from '@store/thunks/index.js';
+
+import { MINUTE_MS } from '../support/visit.js';
+import { deliverLateRequests, recoverEnvironment } from './environmentSteps.js';
+import {
+  assertOutboxIsExplained,
+  assertPhoneMatchesServer,
+  assertServerMatchesModel,
+} from './finalInvariants.js';
+import { assertStepInvariants } from './invariants.js';
+
+/** The longest backoff is 10 minutes, and a device's items wait for its creation first. */
+const MAX_RECOVERY_MINUTES = 25;
+
+/** Lets time pass on a working network, with no Retry, until no item is waiting for a retry. */
+async function waitForDrain(phone) {
+  for (let minutes = 0; minutes < MAX_RECOVERY_MINUTES; minutes += 1) {
+    await phone.deliverAll();
+    await phone.openInstalls();
+    const installs = Object.values(phone.store.getState().tables.outbox);
+    const isSettled = (items) => items.length === 0 || items.some(({ isRefused }) => isRefused);
+    if (phone.isSignedIn() && installs.every(isSettled)) return;
+    for (let index = 0; index < 12; index += 1) {
+      await phone.runTimers(MINUTE_MS / 12);
+      await phone.deliverAll();
+    }
+  }
+}
+
+/** One phone's resend can unblock the other's, so each pulls twice. */
+async function syncPhones({ phones }) {
+  for (const phone of [...phones, ...phones]) {
+    await phone.runOnline(thunks.refreshAll());
+    await waitForDrain(phone);
+  }
+}
+
+async function stopFaults(context) {
+  for (const phone of context.phones) {
+    phone.disk.writesUntilTermination = Infinity;
+    await recoverEnvironment({ phone }, 0);
+    await waitForDrain(phone);
+    // A revoked session shows only at the next refresh, so this forces one.
+    phone.isTokenExpired = true;
+    await phone.runOnline(thunks.refreshAll());
+    await phone.openInstalls();
+    await deliverLateRequests({ phone });
+    await phone.launch();
+  }
+  await syncPhones(context);
+}
+
+async function loadInstalls({ backend, models }) {
+  const bundles = await Promise.all(models.map(({ installId }) => backend.getBundle(installId)));
+  return models.map((model, index) => ({ model, bundle: bundles[index] }));
+}
+
+async function assertOutboxesAreExplained(context) {
+  for (const { model, bundle } of await loadInstalls(context)) {
+    context.phones.forEach((phone) => assertOutboxIsExplained(phone, model, bundle));
+  }
+}
+
+/** A phone resends and resumes only while its technician is the assignee, so each gets a turn. */
+async function assignInTurn(context) {
+  const technicians = [...new Set(context.phones.map(({ technician }) => technician))];
+  for (const { id: technicianId } of technicians.reverse()) {
+    for (const installId of context.listInstallIds()) {
+      await context.backend.forceAssignment({ installId, technicianId });
+    }
+    await syncPhones(context);
+    await assertOutboxesAreExplained(context);
+  }
+}
+
+/** Ends the faults, and checks that the phones, the server and the model then agree. */
+export async function recoverAndCheck(context) {
+  await stopFaults(context);
+  await assertOutboxesAreExplained(context);
+  await assignInTurn(context);
+  await assertStepInvariants(context);
+  for (const { model, bundle } of await loadInstalls(context)) {
+    if (bundle)
+      context.counts.conflictCount += await assertServerMatchesModel(context, model, bundle);
+  }
+
+  for (const phone of context.phones) {
+    await phone.runOnline(thunks.discardRejectedItems());
+    await phone.deliverAll();
+  }
+  await syncPhones(context);
+  for (const { model, bundle } of await loadInstalls(context)) {
+    context.phones
+      .filter(({ technician }) => technician.id === bundle?.install.technicianId)
+      .forEach((phone) => assertPhoneMatchesServer(phone, model, bundle));
+  }
+}
