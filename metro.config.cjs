@@ -1,4 +1,5 @@
 const { availableParallelism } = require('node:os');
+const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -6,9 +7,10 @@ const config = getDefaultConfig(__dirname);
 
 // server/domain would otherwise resolve its libraries from the server's packages, which puts a
 // second copy of each in the bundle.
+const serverPackagesPath = path.join(__dirname, 'server', 'node_modules', path.sep);
 config.resolver.blockList = [
   config.resolver.blockList,
-  /[\\/]server[\\/]node_modules[\\/].*/,
+  new RegExp(`^${serverPackagesPath.replace(/[^\w/]/g, '\\$&')}`),
 ].flat();
 
 // A module loads on first use, so launch does not evaluate the camera, the guide or the forms.
