@@ -21,7 +21,25 @@ async function openViewer(app) {
   await app.tap('survey:photo.title', { number: 1 });
 }
 
+async function launchWithExamplePhoto(app) {
+  await app.launch();
+  const examplePhoto = app.content.guide.images.at(-1);
+  await app.changeInOffice((bundle) => {
+    bundle.steps = bundle.steps.map((step) =>
+      step.id === PHOTO_STEP_ID ? { ...step, examplePhoto } : step,
+    );
+  });
+}
+
 export const CAMERA_STATES = {
+  async 'step-photo-example'(app) {
+    await launchWithExamplePhoto(app);
+    await app.showStep('Kitchen', PHOTO_STEP_ID);
+  },
+  async 'camera-example'(app) {
+    await launchWithExamplePhoto(app);
+    await app.showScreen('Camera', app.getTarget('Dining room', PHOTO_STEP_ID));
+  },
   'camera-capture': createCameraState(PHOTO_STEP_ID),
   async 'camera-torch'(app) {
     await createCameraState(PHOTO_STEP_ID)(app);
