@@ -319,7 +319,7 @@ paths:
       description: |
         A 422 is a result, with `details.serial` and `details.revision`. `serial_unknown`,
         `serial_wrong_type`, `serial_faulty`, `serial_already_bound` and `device_incomplete` set the device to
-        `failed`. `serial_changed` leaves it as it is.
+        `failed`. `serial_changed` and `device_not_installed` leave it as it is.
       parameters:
         - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -932,6 +932,7 @@ components:
           required: [id]
           properties:
             id: { $ref: '#/components/schemas/Id' }
+            authorId: { $ref: '#/components/schemas/Id' }
 
     ReadBackDevice:
       type: object
@@ -940,8 +941,21 @@ components:
       properties:
         deviceId: { $ref: '#/components/schemas/Id' }
         label: { type: string, pattern: *text }
-        equipmentType: { $ref: '#/components/schemas/EquipmentType' }
+        equipmentType:
+          description: Null, with an empty label and the nil UUID, in the entry of the site's own findings.
+          anyOf: [{ $ref: '#/components/schemas/EquipmentType' }, { type: 'null' }]
         items: { type: array, items: { $ref: '#/components/schemas/ReadBackItem' } }
+        exceptions: { type: array, items: { $ref: '#/components/schemas/ReadBackException' } }
+
+    ReadBackException:
+      type: object
+      additionalProperties: false
+      required: [key, type, reason, text]
+      properties:
+        key: { type: string, pattern: *text }
+        type: { type: string, enum: [finding, not_installed, not_tested, unrated] }
+        reason: { type: [string, 'null'], pattern: *text }
+        text: { type: string, pattern: *text }
 
     ReadBackItem:
       type: object

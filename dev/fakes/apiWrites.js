@@ -15,7 +15,12 @@ import {
   omitId,
   throwIfError,
 } from './bundleEdits.js';
-import { deleteAttachment, saveIncident, uploadAttachment } from './incidentWrites.js';
+import {
+  deleteAttachment,
+  saveIncident,
+  uploadAttachment,
+  withdrawEarlyDepartures,
+} from './incidentWrites.js';
 
 function addTombstone(bundle, field, id) {
   bundle[field] = [...(bundle[field] ?? []), id];
@@ -168,6 +173,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         const status = getNextStatus(install.status, 'submit');
         Object.assign(install, { status, reviewComment: null, flagCount: 0 });
         bundle.flags = [];
+        withdrawEarlyDepartures(bundle);
       }
       return { id: installId, status: install.status, reviewComment: install.reviewComment };
     },

@@ -8,6 +8,7 @@ import {
   findActiveIncident,
   findSaveIncidentError,
   INCIDENT_DEFAULTS,
+  listActiveIncidents,
   mergeIncident,
 } from '@domain/incidents.js';
 import { getMediaKey } from '@domain/media-key.js';
@@ -51,4 +52,10 @@ export function deleteAttachment(bundle, { id, ownerId }) {
   throwIfError(findDeleteAttachmentError(getOwner(bundle, ownerId)));
   bundle.attachments = omitId(bundle.attachments, id);
   bundle.install.revision += 1;
+}
+
+export function withdrawEarlyDepartures({ install, incidents }) {
+  for (const incident of listActiveIncidents(incidents, 'early_departure'))
+    incident.isWithdrawn = true;
+  install.earlyDeparture = null;
 }

@@ -5,7 +5,6 @@ import { SitesPage } from '../pages/SitesPage.js';
 import { SurveyPage } from '../pages/SurveyPage.js';
 import { expect, test } from '../support/fixtures.js';
 import { InstallsPage } from './pages/InstallsPage.js';
-import { QuestionsPage } from './pages/QuestionsPage.js';
 import { ReviewPage } from './pages/ReviewPage.js';
 
 // The install's only blank is the second wiring photo of "Shop front".
@@ -43,23 +42,18 @@ test('advice shows on the phone until it is withdrawn', async ({ openBackOffice 
   await expect(survey.getText(advice.comment)).toBeHidden();
 });
 
-test('a device that can’t be installed leaves Checkout while its photo is unsent', async ({
+test('a device that the office removes leaves Checkout while its photo is unsent', async ({
   phone,
   openBackOffice,
 }) => {
-  await survey.getButton('Options for Shop front').click();
-  await survey.getText("Can't install this device").click();
-  await survey.getField('Reason').fill('The wall is being rebuilt.');
-  await survey.getButton('Send to the install team').click();
-  const questions = new QuestionsPage(await openBackOffice());
-  await questions.openSection('Questions');
-  await expect(questions.getQuestion('The wall is being rebuilt.')).toBeVisible();
+  const installs = new InstallsPage(await openBackOffice());
+  await installs.openInstall(SITE_NAME);
   await phone.setAirplaneMode(true);
   await takeMissingPhoto();
   await checkout.enterManagerName('Noor Haddad');
   await checkout.sign();
 
-  await questions.removeDeviceOfQuestion('The wall is being rebuilt.');
+  await installs.removeDevice('Shop front', 'The wall is being rebuilt.');
   await phone.setAirplaneMode(false);
 
   await expect(survey.getText('Shop front was removed')).toBeVisible();

@@ -1,5 +1,7 @@
 import { validateAnswer } from './answer.js';
+import { getCheckOutcome } from './checks.js';
 import { parseIdentifier } from './identifier.js';
+import { findActiveIncident, listActiveIncidents } from './incidents.js';
 import { isGapTooSmall } from './setpoint.js';
 import {
   countLongestPath,
@@ -17,6 +19,7 @@ import { findWiringWarnings } from './wiring.js';
  * @property {string[]} [photoIds] of a photo step
  * @property {'empty' | 'valid' | 'invalid'} status
  * @property {import('./answer.js').Problem | null} problem
+ * @property {ReturnType<typeof getCheckOutcome>} outcome of a check's answer
  * @property {boolean} isBlank required with no valid answer, or invalid
  * @property {object[]} warnings the wiring and gap rules that the answer breaks
  *
@@ -24,6 +27,8 @@ import { findWiringWarnings } from './wiring.js';
  * @property {object} device
  * @property {StepEvaluation[]} steps the visible steps, in survey order
  * @property {string | null} serial the normalized serial, when its answer is valid
+ * @property {import('./incidents.js').Incident[]} incidents withdrawn ones included
+ * @property {import('./incidents.js').Incident | null} notInstalled
  * @property {StepEvaluation[]} commissionBlockers the steps to fix before commissioning
  * @property {number} blankCount
  * @property {number} doneStepCount
@@ -31,7 +36,9 @@ import { findWiringWarnings } from './wiring.js';
  *   and Commission
  *
  * @typedef {object} InstallEvaluation
- * @property {DeviceEvaluation[]} devices
+ * @property {DeviceEvaluation[]} devices the installed set, which the counts cover
+ * @property {DeviceEvaluation[]} allDevices with those that are not installed
+ * @property {import('./incidents.js').Incident[]} siteIncidents
  * @property {number} blankCount
  * @property {number} uncommissionedCount
  * @property {number} doneStepCount
@@ -68,7 +75,8 @@ function evaluateStep(step, { answers, photos, duplicateOfLabel }) {
       : validateAnswer(step, value);
   const isBlank = status === 'invalid' || (status === 'empty' && step.required);
   const warnings = step.kind === 'wiring' && value ? findWiringWarnings(step, value) : [];
-  return { step, value, ...details, status, problem, isBlank, warnings };
+  const outcome = getCheckOutcome(step, value);
+  return { step, value, ...details, status, problem, outcome, isBlank, warnings };
 }
 
 function addGapWarning(stepEvaluation, _index, stepEvaluations) {
@@ -103,10 +111,18 @@ function countDoneSteps(device, stepEvaluations, blankCount) {
  * @param {object[]} input.steps the install's template steps, of any equipment type
  * @param {object[]} input.answers this device's answers
  * @param {object[]} input.photos this device's photos
+ * @param {object[]} [input.incidents] this device's incidents
  * @param {string} [input.duplicateOfLabel] this device's entry in `findDuplicateSerials`
  * @returns {DeviceEvaluation}
  */
-export function evaluateDevice({ device, steps, answers, photos, duplicateOfLabel }) {
+export function evaluateDevice({
+  device,
+  steps,
+  answers,
+  photos,
+  incidents = [],
+  duplicateOfLabel,
+}) {
   const deviceSteps = getStepsOfType(steps, device.equipmentType);
   const getValue = (stepId) => answers.find((answer) => answer.stepId === stepId)?.value;
   const stepEvaluations = getVisibleSteps(deviceSteps, getValue)
@@ -121,6 +137,8 @@ export function evaluateDevice({ device, steps, answers, photos, duplicateOfLabe
     device,
     steps: stepEvaluations,
     serial: validSerial ? parseIdentifier(validSerial.value, validSerial.step.pattern) : null,
+    incidents,
+    notInstalled: findActiveIncident(incidents, 'not_installed'),
     commissionBlockers: findCommissionBlockers(deviceSteps, stepEvaluations),
     blankCount,
     doneStepCount: countDoneSteps(device, stepEvaluations, blankCount),
@@ -131,14 +149,17 @@ export function evaluateDevice({ device, steps, answers, photos, duplicateOfLabe
 
 /**
  * Finds the devices whose serial another device holds: one that is commissioned or queued with it,
- * or else the one that was answered first.
- * @param {{ devices: object[], steps: object[], answers: object[] }} install only the answers to
- *   serial steps are read
+ * or else the one that was answered first. A device that is not installed holds none.
+ * @param {{ devices: object[], steps: object[], answers: object[], incidents?: object[] }} install
+ *   only the answers to serial steps are read
  * @returns {Map<string, string>} the holder's label, by the other device's id
  */
-export function findDuplicateSerials({ devices, steps, answers }) {
+export function findDuplicateSerials({ devices, steps, answers, incidents = [] }) {
   const serialSteps = new Map(steps.filter((step) => step.isSerial).map((step) => [step.id, step]));
   const labels = new Map(devices.map((device) => [device.id, device.label]));
+  listActiveIncidents(incidents, 'not_installed').forEach(({ deviceId }) =>
+    labels.delete(deviceId),
+  );
   const ranks = new Map(
     devices.map(({ id, commissionState }) => [id, HOLDER_RANKS[commissionState] ?? 0]),
   );
@@ -168,13 +189,17 @@ export function findDuplicateSerials({ devices, steps, answers }) {
 }
 
 /**
- * @param {DeviceEvaluation[]} devices
+ * @param {DeviceEvaluation[]} allDevices
+ * @param {import('./incidents.js').Incident[]} siteIncidents
  * @returns {InstallEvaluation}
  */
-export function summarizeEvaluations(devices) {
+export function summarizeEvaluations(allDevices, siteIncidents) {
+  const devices = allDevices.filter(({ notInstalled }) => !notInstalled);
   const sumOf = (field) => devices.reduce((sum, evaluation) => sum + evaluation[field], 0);
   return {
     devices,
+    allDevices,
+    siteIncidents,
     blankCount: sumOf('blankCount'),
     uncommissionedCount: devices.filter(({ device }) => device.commissionState !== 'commissioned')
       .length,
@@ -195,13 +220,15 @@ export function groupByDeviceId(records) {
 
 /**
  * Applies every survey rule to an install.
- * @param {{ steps: object[], devices: object[], answers: object[], photos: object[] }} bundle
+ * @param {{ steps: object[], devices: object[], answers: object[], photos: object[],
+ *   incidents?: object[] }} bundle
  * @returns {InstallEvaluation}
  */
-export function evaluateInstall({ steps, devices, answers, photos }) {
-  const duplicates = findDuplicateSerials({ devices, steps, answers });
+export function evaluateInstall({ steps, devices, answers, photos, incidents = [] }) {
+  const duplicates = findDuplicateSerials({ devices, steps, answers, incidents });
   const answersByDeviceId = groupByDeviceId(answers);
   const photosByDeviceId = groupByDeviceId(photos);
+  const incidentsByDeviceId = groupByDeviceId(incidents);
   return summarizeEvaluations(
     devices.map((device) =>
       evaluateDevice({
@@ -209,8 +236,10 @@ export function evaluateInstall({ steps, devices, answers, photos }) {
         steps,
         answers: answersByDeviceId.get(device.id) ?? [],
         photos: photosByDeviceId.get(device.id) ?? [],
+        incidents: incidentsByDeviceId.get(device.id) ?? [],
         duplicateOfLabel: duplicates.get(device.id),
       }),
     ),
+    incidentsByDeviceId.get(null) ?? [],
   );
 }

@@ -124,3 +124,8 @@ export function mergeIncident(stored, incident) {
   const isChanged = Object.keys(edit).some((field) => edit[field] !== stored[field]);
   return isChanged ? { ...stored, ...edit } : null;
 }
+
+/** Returns whether `stored` is `incident`, or a state of it that replaces it. */
+export function includesIncident(stored, incident) {
+  return stored.isWithdrawn || (!incident.isWithdrawn && stored.version >= incident.version);
+}

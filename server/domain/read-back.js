@@ -1,5 +1,11 @@
 import { parseIdentifier } from './identifier.js';
 import {
+  diffExceptions,
+  listSignedExceptions,
+  listSiteEntries,
+  SITE_ENTRY_ID,
+} from './read-back-exceptions.js';
+import {
   convertSetpointValue,
   formatNumber,
   parseSetpoint,
@@ -8,12 +14,15 @@ import {
 import { getOptionLabel } from './step-text.js';
 
 /**
- * What the manager signs for: each device with its identifiers and setpoints.
- * @typedef {{ deviceId: string, label: string, equipmentType: string,
+ * What the manager signs for: each device with its identifiers, setpoints and exceptions.
+ * @typedef {{ deviceId: string, label: string, equipmentType: string | null,
+ *   exceptions?: import('./read-back-exceptions.js').SignedException[],
  *   items: { stepId: string, label: string, text: string | null }[] }[]} ReadBack
  *
  * @typedef {object} ReadBackChange
- * @property {'device_added' | 'device_removed' | 'device_renamed' | 'value_changed'} type
+ * @property {'device_added' | 'device_removed' | 'device_renamed' | 'value_changed'
+ *   | 'exception_added' | 'exception_changed' | 'exception_removed'} type
+ * @property {import('./read-back-exceptions.js').SignedException} [exception]
  * @property {string} deviceId
  * @property {string} deviceLabel
  * @property {string} [stepId]
@@ -49,18 +58,14 @@ export function formatAnswer(step, value, temperatureUnit) {
   return step.kind === 'choice' ? getOptionLabel(step, value) : String(value);
 }
 
-/**
- * @param {import('./evaluation.js').InstallEvaluation} evaluation
- * @param {(deviceId: string, stepId: string) => string | null | undefined} [getTemperatureUnit]
- * @returns {ReadBack} in which an item with no valid value has `text: null`
- */
-export function buildReadBack(evaluation, getTemperatureUnit) {
-  return evaluation.devices.map(({ device, steps }) => ({
+function buildDeviceEntry(deviceEvaluation, getTemperatureUnit) {
+  const { device, steps, notInstalled } = deviceEvaluation;
+  return {
     deviceId: device.id,
     label: device.label,
     equipmentType: device.equipmentType,
     items: steps
-      .filter(({ step }) => isReadBackStep(step))
+      .filter(({ step }) => isReadBackStep(step) && !notInstalled)
       .map(({ step, value, status }) => ({
         stepId: step.id,
         label: step.label,
@@ -69,7 +74,20 @@ export function buildReadBack(evaluation, getTemperatureUnit) {
             ? formatAnswer(step, value, getTemperatureUnit?.(device.id, step.id))
             : null,
       })),
-  }));
+    exceptions: listSignedExceptions(deviceEvaluation),
+  };
+}
+
+/**
+ * @param {import('./evaluation.js').InstallEvaluation} evaluation
+ * @param {(deviceId: string, stepId: string) => string | null | undefined} [getTemperatureUnit]
+ * @returns {ReadBack} in which an item with no valid value has `text: null`
+ */
+export function buildReadBack(evaluation, getTemperatureUnit) {
+  return [
+    ...evaluation.allDevices.map((entry) => buildDeviceEntry(entry, getTemperatureUnit)),
+    ...listSiteEntries(evaluation),
+  ];
 }
 
 function diffItems(signedItems, currentItems) {
@@ -89,13 +107,21 @@ function diffItems(signedItems, currentItems) {
 }
 
 function diffDevice(signed, current) {
+  if ((signed ?? current).deviceId === SITE_ENTRY_ID) {
+    return diffExceptions(signed?.exceptions ?? [], current?.exceptions ?? []);
+  }
   if (!signed) return [{ type: 'device_added' }];
   if (!current) return [{ type: 'device_removed' }];
   const renames =
     signed.label === current.label
       ? []
       : [{ type: 'device_renamed', before: signed.label, after: current.label }];
-  return [...renames, ...diffItems(signed.items, current.items)];
+  const isLeftOut = current.exceptions?.some(({ type }) => type === 'not_installed');
+  return [
+    ...renames,
+    ...diffExceptions(signed.exceptions, current.exceptions ?? []),
+    ...(isLeftOut ? [] : diffItems(signed.items, current.items)),
+  ];
 }
 
 /**

@@ -20,6 +20,7 @@ CREATE TABLE incidents (
   FOREIGN KEY (install_id, device_id) REFERENCES devices ON DELETE CASCADE
 );
 CREATE INDEX ON incidents (install_id) WHERE kind = 'early_departure' AND withdrawn_at IS NULL;
+CREATE INDEX ON incidents (previous_serial) WHERE previous_serial IS NOT NULL;
 
 -- owner_id is an incident's or a message's id. It has no foreign key, because uploads run beside
 -- the other requests and can arrive first.

@@ -7,6 +7,7 @@ import OutboxScreen from '@screens/App/Checkout/OutboxScreen';
 import SignatureScreen from '@screens/App/Checkout/SignatureScreen';
 import GuideScreen from '@screens/App/Guide/GuideScreen';
 import GuideSectionScreen from '@screens/App/Guide/GuideSectionScreen';
+import IncidentScreen from '@screens/App/Incidents/IncidentScreen';
 import InstallScreen from '@screens/App/Install/InstallScreen';
 import QuestionsScreen from '@screens/App/Questions/QuestionsScreen';
 import CameraScreen from '@screens/App/Survey/CameraScreen';
@@ -41,6 +42,7 @@ const RootNavigator = ({ isSignedIn }) => (
           component={AttachmentCameraScreen}
           options={FULL_SCREEN_OPTIONS}
         />
+        <Stack.Screen name="Incident" component={IncidentScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Signature" component={SignatureScreen} options={FULL_SCREEN_OPTIONS} />
         <Stack.Screen name="Outbox" component={OutboxScreen} />

@@ -58,6 +58,7 @@ const SEND_FUNCTIONS = {
   commission: ({ api }, item) =>
     api.commissionDevice(toRequest(item)).catch(mapErrorToResult([422])),
   question: ({ api }, item) => api.escalateQuestion(toRequest(item)),
+  incident: ({ api }, item) => api.saveIncident(toRequest(item)),
   submit: sendSubmit,
 };
 

@@ -120,17 +120,14 @@ test('offers no Add device once the install is submitted', async () => {
   expect(screen.queryByRole('button', { name: 'Add device' })).toBeNull();
 });
 
-test('keeps the typed reason when the sheet of a device that cannot be installed closes', async () => {
+test('asks before dropping the note on a device that cannot be installed', async () => {
   await renderOverview(buildBundle(SAMPLE_INSTALLS.small));
-  const openSheet = async () => {
-    await press('Options for Sales floor');
-    await press("Can't install this device");
-  };
-  await openSheet();
-  await typeText('Reason', 'The wall is not built yet');
-  await press('Close');
+  await press('Options for Sales floor');
+  await press("Can't install this device");
+  await typeText('Note (optional)', 'The wall is not built yet');
 
-  await openSheet();
+  await press('Go back');
+  await press('Keep editing');
 
-  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The wall is not built yet');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('The wall is not built yet');
 });

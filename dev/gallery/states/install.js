@@ -79,10 +79,6 @@ export const INSTALL_STATES = {
     await openDeviceMenu(app);
     await app.tap('install:rename.title');
   },
-  async 'install-cannot-install'(app) {
-    await openDeviceMenu(app);
-    await app.tap('install:cannotInstall');
-  },
   async 'install-delete-device'(app) {
     await app.launch();
     const { installId } = app;

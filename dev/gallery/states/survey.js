@@ -57,12 +57,6 @@ export const SURVEY_STATES = {
     await addFlag(app, { label: 'Kitchen', stepId: 'thermostat-photos', kind: 'advice', comment });
     await app.showStep('Kitchen', 'thermostat-photos');
   },
-  async 'survey-cannot-install'(app) {
-    await app.launch();
-    await app.showStep('Dining room', 'thermostat-id');
-    await app.tap('survey:cannotInstall.title');
-    await app.tap('survey:cannotInstall.send');
-  },
   'survey-save-failed': failToSave,
   async 'survey-leave-unsaved'(app) {
     await failToSave(app);

@@ -40,6 +40,13 @@ export class InstallsPage extends OfficePage {
     await expect(this.successNotice).toHaveText('Install reassigned.');
   }
 
+  async removeDevice(label, reason) {
+    await this.followLink(`Remove ${label}`);
+    await this.getField('Reason').fill(reason);
+    await this.pressButton('Remove device');
+    await expect(this.successNotice).toContainText('Device removed.');
+  }
+
   /** Resolves with Playwright's `Download`. */
   async downloadReport() {
     const download = this.page.waitForEvent('download');

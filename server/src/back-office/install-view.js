@@ -2,7 +2,9 @@ import { groupByEquipmentType } from '../../domain/equipment.js';
 import { evaluateInstall } from '../../domain/evaluation.js';
 import { getBundle } from '../features/installs/bundle.js';
 import { findInstallSummary } from '../features/installs/list-queries.js';
+import { findFollowUpId } from '../features/scheduling/follow-up.js';
 import { requireRecord } from '../infrastructure/errors.js';
+import { listExceptionViews } from './exception-view.js';
 import { getIdempotencyKey } from './forms.js';
 
 /** Loads what every page of an install shows. `devices` holds the evaluations in display order. */
@@ -16,7 +18,9 @@ export async function loadInstallView(pool, installId) {
     install: { ...bundle.install, ...summary },
     installUrl: `/office/installs/${summary.id}`,
     evaluation,
-    devices: groupByEquipmentType(evaluation.devices).flatMap((group) => group.devices),
+    exceptions: listExceptionViews(bundle, evaluation),
+    followUpId: await findFollowUpId(pool, installId),
+    devices: groupByEquipmentType(evaluation.allDevices).flatMap((group) => group.devices),
   };
 }
 

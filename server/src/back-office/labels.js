@@ -29,6 +29,15 @@ export const COMMISSION_STATES = {
   failed: { label: 'Failed', icon: 'triangle-exclamation', tone: 'error' },
 };
 
+export { REASON_LABELS } from '../infrastructure/incident-labels.js';
+
+/** @param {import('../../domain/evaluation.js').DeviceEvaluation} deviceEvaluation */
+export function getDeviceChip({ device, notInstalled }) {
+  return notInstalled
+    ? { label: 'Not installed', icon: 'ban', tone: 'neutral' }
+    : COMMISSION_STATES[device.commissionState];
+}
+
 export const ROLES = {
   technician: { label: 'Technician', description: 'Installs equipment with the Lineset app.' },
   reviewer: { label: 'Reviewer', description: 'Assigns and reviews installs in the back office.' },
@@ -36,6 +45,9 @@ export const ROLES = {
 };
 
 const EVENT_LABELS = {
+  device_not_installed: 'Marked as not installed',
+  device_reinstated: 'Not installed was undone',
+  resumed: 'Visit resumed',
   signed: 'Signed by the manager',
   submitted: 'Submitted for review',
   question_replied: 'Replied to a question',
@@ -48,6 +60,9 @@ const EVENT_TONES = {
   cancelled: 'warning',
   device_removed: 'warning',
   step_flagged: 'warning',
+  device_not_installed: 'warning',
+  unit_replaced: 'warning',
+  left_early: 'warning',
 };
 
 const PROBLEM_MESSAGES = {
@@ -96,7 +111,8 @@ export function getProgressTone(doneCount, totalCount) {
   return doneCount === totalCount ? 'success' : 'primary';
 }
 
-export function getBindingChip({ binding }) {
+export function getBindingChip({ binding, faultyAt }) {
+  if (faultyAt) return { label: 'Faulty', icon: 'triangle-exclamation', tone: 'error' };
   return binding
     ? { label: 'Bound', icon: 'link', tone: 'success' }
     : { label: 'Available', icon: 'box', tone: 'neutral' };

@@ -37,6 +37,11 @@ export function parseDecisionForm(body) {
   return { ...decisionSchema.parse(body), flags: parseFlags(body, optionalCommentSchema) };
 }
 
+/** A cleared checkbox is not posted, so the form also says whether it had one. */
+export function isFollowUpDeclined({ isFollowUpOffered, hasFollowUp }) {
+  return Boolean(isFollowUpOffered) && !hasFollowUp;
+}
+
 /** Parses the form of one step, on an install in progress. */
 export function parseAdviceForm(body) {
   const [flag] = z.tuple([z.any()]).parse(parseFlags(body, adviceSchema));

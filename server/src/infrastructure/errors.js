@@ -76,6 +76,10 @@ export const API_ERRORS = {
     ({ fields }) => `The report is incomplete. Check its ${fields.join(', ')}.`,
   ],
   note_too_long: [422, ({ limit }) => `A note can have at most ${limit} characters.`],
+  device_not_installed: [
+    422,
+    'This device is marked as not installed. Undo that to commission it.',
+  ],
   serial_faulty: [
     422,
     ({ serial }) =>

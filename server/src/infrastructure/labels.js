@@ -1,5 +1,17 @@
+import { EXCEPTION_LABELS } from './incident-labels.js';
+
+const EXCEPTION_CHANGE_LABELS = {
+  exception_added: 'added',
+  exception_changed: 'changed',
+  exception_removed: 'no longer applies',
+};
+
 /** @param {import('../../domain/read-back.js').ReadBackChange} change */
-export function describeReadBackChange({ type, deviceLabel, stepLabel, before, after }) {
+export function describeReadBackChange({ type, deviceLabel, stepLabel, before, after, exception }) {
+  if (exception) {
+    const text = [EXCEPTION_LABELS[exception.type], exception.text].filter(Boolean).join(' · ');
+    return `${deviceLabel || 'Site'} · ${EXCEPTION_CHANGE_LABELS[type]}: ${text}`;
+  }
   if (type === 'device_added') return `${deviceLabel} was added`;
   if (type === 'device_removed') return `${deviceLabel} was removed`;
   if (type === 'device_renamed') return `${before} was renamed to ${after}`;

@@ -45,6 +45,7 @@ const INSTALL_OPERATIONS = {
   deleteDevice: (phone) => phone.deleteDevice(deviceId),
   saveAnswers: (phone) => phone.saveAnswer('note', 'text'),
   commissionDevice: (phone) => phone.commission(serial),
+  saveIncident: (phone) => phone.saveIncident(),
   uploadMedia: (phone) => phone.uploadPhoto(),
   downloadMedia: (phone) => phone.downloadMedia(photoId),
   deleteMedia: (phone) => phone.deleteMedia(photoId),

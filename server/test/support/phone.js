@@ -91,6 +91,18 @@ export function createPhone({ url, accessToken, installId, deviceId }) {
         ...fields,
       }),
 
+    saveIncident: ({ id = randomUUID(), itemId, ...fields } = {}) =>
+      send('put', `/installs/${installId}/incidents/${id}`, itemId).send({
+        kind: 'finding',
+        deviceId,
+        note: 'The contactor is burnt.',
+        version: 1,
+        recordedAt: createTimestamp(),
+        ...fields,
+      }),
+    uploadAttachment: (ownerId, fields) =>
+      upload({ kind: 'attachment', ownerId, takenAt: createTimestamp(), file: JPEG, ...fields }),
+
     ask: (text, fields) =>
       send('post', '/assistant/ask').send({ questionId: randomUUID(), installId, text, ...fields }),
     escalate: (text, { itemId, ...fields } = {}) =>

@@ -3,6 +3,7 @@ import { findRecord } from '../storage/records.js';
 import { handleAnswerResponse } from './answers.js';
 import { handleCommissionResponse } from './commissioning.js';
 import { handleDeletionResponse, handleDeviceResponse } from './devices.js';
+import { handleIncidentResponse } from './incidents.js';
 import { findQueuedItems } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
 import { handleQuestionResponse } from './questions.js';
@@ -23,6 +24,7 @@ const RESPONSE_HANDLERS = {
   signature: handleSignatureResponse,
   commission: handleCommissionResponse,
   question: handleQuestionResponse,
+  incident: handleIncidentResponse,
   submit: handleSubmitResponse,
 };
 

@@ -46,6 +46,12 @@ function toSignatureRecord(signature) {
   return { ...createRecord('signature', RECORD_IDS.media(mediaId), null, payload), isDamaged };
 }
 
+function toIncidentRecord(incident) {
+  return createRecord('incident', RECORD_IDS.incident(incident.id), incident.deviceId, {
+    incident,
+  });
+}
+
 function listSubmitRecords({ install, photos, signature }) {
   if (isInstallOpen(install.status) || !signature) return [];
   const photoIds = photos.map(({ id }) => id);
@@ -61,6 +67,7 @@ const RECORD_LISTERS = [
     [...photos, ...attachments, ...removed.photos].map(toPhotoRecord),
   ({ signature, conflictingSignatures }) =>
     [signature, ...conflictingSignatures].filter(Boolean).map(toSignatureRecord),
+  ({ incidents }) => incidents.map(toIncidentRecord),
   listSubmitRecords,
   // A deletion has the id of what it deletes, and comes last to replace it.
   ({ deletedDeviceIds }) =>

@@ -12,6 +12,7 @@ import {
   getIncidents,
   getManagerName,
   getSignature,
+  getSiteIncidents,
 } from './localView.js';
 import { findSubmitRecord } from '../storage/records.js';
 import { getBundle } from '../storage/tables.js';
@@ -28,6 +29,7 @@ const findDuplicates = weakMapMemoize((deviceViews, steps) =>
   findDuplicateSerials({
     devices: deviceViews.map(({ device }) => device),
     answers: deviceViews.flatMap(({ answers }) => answers),
+    incidents: deviceViews.flatMap(({ incidents }) => incidents),
     steps,
   }),
 );
@@ -36,10 +38,11 @@ const evaluateDeviceView = weakMapMemoize((deviceView, steps, duplicateOfLabel) 
   evaluateDevice({ ...deviceView, steps, duplicateOfLabel }),
 );
 
-const evaluateDeviceViews = weakMapMemoize((deviceViews, steps) => {
+const evaluateDeviceViews = weakMapMemoize((deviceViews, steps, siteIncidents) => {
   const duplicates = findDuplicates(deviceViews, steps);
   return summarizeEvaluations(
     deviceViews.map((view) => evaluateDeviceView(view, steps, duplicates.get(view.device.id))),
+    siteIncidents,
   );
 });
 
@@ -56,7 +59,8 @@ export function getSteps(tables, installId, language) {
 /** @returns {import('@domain/evaluation.js').InstallEvaluation | null} */
 export function getEvaluation(tables, installId, language) {
   const steps = getSteps(tables, installId, language);
-  return steps && evaluateDeviceViews(getDeviceViews(tables, installId), steps);
+  const siteIncidents = getSiteIncidents(tables, installId);
+  return steps && evaluateDeviceViews(getDeviceViews(tables, installId), steps, siteIncidents);
 }
 
 /** @returns {import('@domain/evaluation.js').DeviceEvaluation | null} */

@@ -2,6 +2,7 @@ import * as answers from '@repositories/edits/answers.js';
 import * as attachments from '@repositories/edits/attachments.js';
 import * as commissioning from '@repositories/edits/commissioning.js';
 import * as devices from '@repositories/edits/devices.js';
+import * as incidents from '@repositories/edits/incidents.js';
 import { wrapStorageErrors } from '@repositories/errors.js';
 import * as photos from '@repositories/edits/photos.js';
 import * as questions from '@repositories/edits/questions.js';
@@ -38,24 +39,38 @@ function createPictureThunk(savePhoto) {
   });
 }
 
-export const saveAnswer = createTypingThunk(answers.saveAnswer);
+/** For edits that are work on site: the first one after leaving early resumes the visit. */
+function withResumedVisit(saveEdit) {
+  return async (account, edit) => {
+    if (incidents.hasLeftEarly(account.database.getTables(), edit.installId)) {
+      await incidents.resumeVisit(account, edit);
+    }
+    return saveEdit(account, edit);
+  };
+}
+
+export const saveIncident = createTypingThunk(incidents.saveIncident);
+export const saveAnswer = createTypingThunk(withResumedVisit(answers.saveAnswer));
 export const saveManagerNameDraft = createTypingThunk(signatures.saveManagerNameDraft);
 
-export const addDevices = createEditThunk(devices.addDevices);
+export const addDevices = createEditThunk(withResumedVisit(devices.addDevices));
 export const renameDevice = createEditThunk(devices.renameDevice);
 export const deleteDevice = createEditThunk(devices.deleteDevice);
-export const commissionDevice = createEditThunk(commissioning.commissionDevice);
+export const commissionDevice = createEditThunk(withResumedVisit(commissioning.commissionDevice));
 export const deletePhoto = createEditThunk(photos.deletePhoto);
 export const saveManagerName = createEditThunk(signatures.saveManagerName);
 export const applyManagerNameDraft = createEditThunk(signatures.applyManagerNameDraft);
-export const saveSignature = createEditThunk(signatures.saveSignature);
+export const saveSignature = createEditThunk(withResumedVisit(signatures.saveSignature));
 export const deleteSignature = createEditThunk(signatures.deleteSignature);
-export const submitInstall = createEditThunk(submits.submitInstall);
+export const submitInstall = createEditThunk(withResumedVisit(submits.submitInstall));
+export const replaceUnit = createEditThunk(withResumedVisit(incidents.replaceUnit));
+export const withdrawIncident = createEditThunk(incidents.withdrawIncident);
+export const resumeVisit = createEditThunk(incidents.resumeVisit);
 export const cancelSubmit = createEditThunk(submits.cancelSubmit);
 export const escalateQuestion = createEditThunk(questions.escalateQuestion);
 
 /** Takes `{ installId, deviceId, stepId, picture }`, and resolves to the photo's id. */
-export const addPhoto = createPictureThunk(photos.addPhoto);
+export const addPhoto = createPictureThunk(withResumedVisit(photos.addPhoto));
 
 /** Takes `{ installId, ownerId, picture }`, and resolves to the attachment's id. */
 export const addAttachment = createPictureThunk(attachments.addAttachment);

@@ -16,3 +16,4 @@
 @import url('styles/surveys.css');
 @import url('styles/step-preview.css');
 @import url('styles/imports.css');
+@import url('styles/incidents.css');

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { releaseSerial } from '../../features/commissioning/release.js';
+import { clearSerialFault, findReplacement } from '../../features/registry/faults.js';
 import { findRegistryEntry } from '../../features/registry/queries.js';
 import { searchRegistry } from '../../features/registry/search.js';
 import { requireRecord } from '../../infrastructure/errors.js';
@@ -19,7 +20,8 @@ export function createRegistryRouter(context) {
 
   async function showEntry({ params }, response) {
     const entry = requireRecord(await findRegistryEntry(pool, params.serial));
-    response.render('registry/show', { entry });
+    const replacement = entry.faultyAt && (await findReplacement(pool, entry.serial));
+    response.render('registry/show', { replacement, entry });
   }
 
   async function submitRelease(request, response) {
@@ -37,8 +39,18 @@ export function createRegistryRouter(context) {
     );
   }
 
+  async function submitFaultClearance({ params: { serial } }, response) {
+    await clearSerialFault(context, { serial, actorId: response.locals.account.id });
+    await redirectWithMessage(
+      response,
+      `/office/registry/${encodeURIComponent(serial)}`,
+      'Fault cleared. The serial can be commissioned again.',
+    );
+  }
+
   return Router()
     .get('/', showList)
     .get('/:serial', showEntry)
+    .post('/:serial/clear-fault', handleForm(submitFaultClearance, showEntry))
     .post('/:serial', handleForm(submitRelease, showEntry));
 }

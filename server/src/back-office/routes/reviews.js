@@ -15,6 +15,7 @@ import {
   returnInstall,
   withdrawAdvice,
 } from '../../features/reviews/service.js';
+import { approveWithFollowUp } from '../../features/scheduling/follow-up.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { createDraftForm, handleForm, redirectWithMessage } from '../forms.js';
 import { getInstallTarget, loadInstallView } from '../install-view.js';
@@ -23,6 +24,7 @@ import {
   getFlagFieldName,
   getOtherFlagFields,
   getTypedComments,
+  isFollowUpDeclined,
   parseAdviceForm,
   parseDecisionForm,
 } from '../review-form.js';
@@ -94,8 +96,10 @@ export function createReviewRouter(context) {
       await returnInstall(context, review);
     } else if (fields.flags.length > 0) {
       throw new AppError('flags_on_approval');
-    } else {
+    } else if (isFollowUpDeclined(request.body)) {
       await approveInstall(context, review);
+    } else {
+      await approveWithFollowUp(context, review);
     }
     const message = decision === 'return' ? 'Returned to the technician.' : 'Install approved.';
     await redirectWithMessage(response, `/office/installs/${review.installId}/review`, message);

@@ -9,6 +9,7 @@ import {
   markCommissionFailed,
 } from '../devices/commission-queries.js';
 import { findDevice, findDeviceState } from '../devices/queries.js';
+import { withdrawRequestedIncidents } from '../incidents/queries.js';
 import { assertNotCancelled } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
 import { deleteIdempotencyKey } from '../installs/write-queries.js';
@@ -16,8 +17,8 @@ import { withInstallWrite } from '../installs/write.js';
 import { lockRegistrySerial } from '../registry/queries.js';
 
 async function getDeviceEvaluation(client, installId, deviceId) {
-  const { devices } = evaluateInstall(await getBundle(client, installId));
-  return devices.find(({ device }) => device.id === deviceId);
+  const { allDevices } = evaluateInstall(await getBundle(client, installId));
+  return allDevices.find(({ device }) => device.id === deviceId);
 }
 
 /** Unlike `evaluation.serial`, this is also set when another device has the same serial. */
@@ -39,6 +40,9 @@ async function findBindingError({ client, install }, { device, commissionBlocker
   if (entry.equipmentType !== equipmentType) {
     const registeredType = entry.equipmentType;
     return new AppError('serial_wrong_type', { serial, registeredType, equipmentType });
+  }
+  if (entry.isFaulty) {
+    return new AppError('serial_faulty', { serial });
   }
   const holder = await findSerialHolder(client, serial);
   if (!holder) {
@@ -62,7 +66,12 @@ async function attemptBinding({ client, install, markEdited }, deviceId, serial)
   }
   assertNoError(findInstallWriteError(install));
   assertNotCancelled(install);
+  // A phone that asked with a question has no Undo, and commissions the device instead.
+  await withdrawRequestedIncidents(client, installId, deviceId);
   const evaluation = await getDeviceEvaluation(client, installId, deviceId);
+  if (evaluation.notInstalled) {
+    throw new AppError('device_not_installed', { serial, revision: install.revision });
+  }
   if (getAnsweredSerial(evaluation) !== serial) {
     throw new AppError('serial_changed', { serial, revision: install.revision });
   }

@@ -14,14 +14,32 @@ export async function upsertIncident(client, { installId, authorId }, incident) 
   );
 }
 
-/** Withdraws the incidents of one kind, of a device or, with `deviceId: null`, of the site. */
-export async function withdrawIncidents(client, { installId, deviceId, kind }) {
+export async function withdrawEarlyDepartures(client, installId) {
   await client.query(
     `UPDATE incidents SET withdrawn_at = now()
-     WHERE install_id = $1 AND device_id IS NOT DISTINCT FROM $2 AND kind = $3
-       AND withdrawn_at IS NULL`,
-    [installId, deviceId, kind],
+     WHERE install_id = $1 AND kind = 'early_departure' AND withdrawn_at IS NULL`,
+    [installId],
   );
+}
+
+/**
+ * Withdraws a device's incidents that came from a "Can't install" question, and so have its id.
+ */
+export async function withdrawRequestedIncidents(client, installId, deviceId) {
+  await client.query(
+    `UPDATE incidents SET withdrawn_at = now()
+     WHERE install_id = $1 AND device_id = $2 AND withdrawn_at IS NULL
+       AND id IN (SELECT id FROM questions WHERE install_id = $1)`,
+    [installId, deviceId],
+  );
+}
+
+export async function hasAnswerByAuthor(client, { installId, deviceId, authorId }) {
+  const { rowCount } = await client.query(
+    'SELECT FROM answers WHERE install_id = $1 AND device_id = $2 AND author_id = $3 LIMIT 1',
+    [installId, deviceId, authorId],
+  );
+  return rowCount > 0;
 }
 
 export async function listDeviceIncidentIds(client, installId, deviceId) {

@@ -1,8 +1,11 @@
 import {
   findSaveIncidentError,
   INCIDENT_DEFAULTS,
+  isIncidentEditable,
   mergeIncident,
 } from '../../../domain/incidents.js';
+import { INSTALL_STATUS } from '../../../domain/install-status.js';
+import { clampToReceipt } from '../../../domain/versions.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
@@ -12,7 +15,7 @@ import { listIncidents } from '../installs/incident-queries.js';
 import { withInstallWrite } from '../installs/write.js';
 import { markSerialFaulty } from '../registry/faults.js';
 import { describeIncidentEvent } from './events.js';
-import { upsertIncident } from './queries.js';
+import { hasAnswerByAuthor, upsertIncident } from './queries.js';
 
 const IDENTITY_FIELDS = ['kind', 'deviceId', 'stepId'];
 
@@ -31,18 +34,31 @@ async function applyToDevice(client, device, { kind, reason, previousSerial }) {
   }
 }
 
+/** A former assignee can add to the record, but cannot change the new assignee's work. */
+async function assertOwnWork({ client, install, accountId }, stored, { kind, deviceId }) {
+  const assigneeWork = { installId: install.id, deviceId, authorId: install.technicianId };
+  const isOtherWork = stored
+    ? stored.authorId !== accountId
+    : kind !== 'finding' && (await hasAnswerByAuthor(client, assigneeWork));
+  if (isOtherWork) throw new AppError('install_reassigned');
+}
+
 /**
- * Stores an incident within a technician's write. One of a deleted device has no effect.
+ * Stores an incident within a technician's write. One of a device that the office removed is stored
+ * in any status, and one of a deleted device is dropped.
  * @param {import('../installs/write.js').InstallWrite} write
  * @param {object} fields the API's IncidentRequest, with the incident's `id`
  */
-export async function applyIncident(context, write, authorId, fields) {
-  const { client, install } = write;
-  const received = { ...INCIDENT_DEFAULTS, ...fields };
+async function applyIncident(context, write, fields) {
+  const { client, install, accountId } = write;
+  const installId = install.id;
+  const recordedAt = clampToReceipt(fields.recordedAt, write.receivedAt);
+  const received = { ...INCIDENT_DEFAULTS, ...fields, recordedAt };
   const { deviceId } = received;
-  if (deviceId && (await findDeviceState(client, install.id, deviceId))?.isRemoved) return;
+  const deviceState = deviceId && (await findDeviceState(client, installId, deviceId));
+  if (deviceState?.isDeleted) return;
 
-  const incidents = await listIncidents(client, install.id);
+  const incidents = await listIncidents(client, installId);
   const stored = incidents.find(({ id }) => id === received.id);
   if (stored && IDENTITY_FIELDS.some((field) => stored[field] !== received[field])) {
     throw new AppError('id_conflict', { field: 'incidentId' });
@@ -50,22 +66,41 @@ export async function applyIncident(context, write, authorId, fields) {
   const incident = mergeIncident(stored, received);
   if (!incident) return;
 
-  const device = deviceId && (await findDevice(client, install.id, deviceId));
+  if (!write.isAssignee) await assertOwnWork(write, stored, incident);
   const editingState = { ...(await getEditingState(context, client, install)), incidents };
-  assertNoError(findSaveIncidentError(editingState, device, incident));
+  if (deviceState?.isRemoved) editingState.status = INSTALL_STATUS.IN_PROGRESS;
+  assertNoError(findSaveIncidentError(editingState, deviceState, incident));
 
-  await upsertIncident(client, { installId: install.id, authorId }, incident);
-  if (!stored && device) await applyToDevice(client, device, incident);
+  await upsertIncident(client, { installId, authorId: accountId }, incident);
   // A technician who could not get in has not started the install.
   await (incident.kind === 'early_departure' ? write.markChanged() : write.markEdited());
+  if (deviceState?.isRemoved) return;
 
+  const device = deviceId && (await findDevice(client, installId, deviceId));
+  if (!stored && device) await applyToDevice(client, device, incident);
   const event = describeIncidentEvent({ stored, incident, device });
-  if (event) await recordAuditEvent(client, { ...event, installId: install.id, actorId: authorId });
+  if (event) await recordAuditEvent(client, { ...event, installId, actorId: accountId });
+}
+
+/**
+ * Gives effect to a "Can't install this device" question, which a release 1 phone sends or has left
+ * in its outbox. Where the device could not be left out, it stays only a question.
+ */
+export async function applyRemovalRequest(context, write, { id, deviceId, text, createdAt }) {
+  const { client, install, isAssignee, isReplay } = write;
+  const device = deviceId && (await findDevice(client, install.id, deviceId));
+  if (isReplay || !isAssignee || !device || device.commissionState === 'commissioned') return;
+
+  const incident = { id, kind: 'not_installed', deviceId, reason: 'other', note: text };
+  if (isIncidentEditable(await getEditingState(context, client, install), incident)) {
+    await applyIncident(context, write, { ...incident, version: 1, recordedAt: createdAt });
+  }
 }
 
 export function saveIncident(context, requestContext, fields) {
-  return withInstallWrite(context, requestContext, async (write) => {
-    if (!write.isReplay) await applyIncident(context, write, requestContext.accountId, fields);
+  const applyWrite = async (write) => {
+    if (!write.isReplay) await applyIncident(context, write, fields);
     return {};
-  });
+  };
+  return withInstallWrite(context, requestContext, applyWrite, { allowFormerAssignee: true });
 }

@@ -2,14 +2,12 @@
 const INCIDENT_JSON = `json_build_object('id', n.id, 'kind', n.kind, 'deviceId', n.device_id,
   'stepId', n.step_id, 'reason', n.reason, 'note', n.note, 'previousSerial', n.previous_serial,
   'serial', n.serial, 'isWithdrawn', n.withdrawn_at IS NOT NULL, 'version', n.version,
-  'recordedAt', format_instant(n.recorded_at))`;
+  'authorId', n.author_id, 'recordedAt', format_instant(n.recorded_at))`;
 
-/** SQL for the incidents of the install `$1` in order of arrival, without removed devices' ones. */
+/** SQL for the incidents of the install `$1` in order of arrival. */
 export const INCIDENT_LIST_JSON = `(
   SELECT coalesce(json_agg(${INCIDENT_JSON} ORDER BY n.received_at, n.id), '[]')
-  FROM incidents n
-  LEFT JOIN devices d ON d.install_id = n.install_id AND d.id = n.device_id
-  WHERE n.install_id = $1 AND d.removed_at IS NULL)`;
+  FROM incidents n WHERE n.install_id = $1)`;
 
 /** SQL for the incident of a technician who left early and has not resumed, given `installs i`. */
 export const EARLY_DEPARTURE_JSON = `(

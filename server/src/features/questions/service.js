@@ -5,6 +5,7 @@ import { clampToReceipt } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { findDeviceState } from '../devices/queries.js';
 import { findGuideIndex } from '../guide/service.js';
+import { applyRemovalRequest } from '../incidents/service.js';
 import { getAssignedInstall } from '../installs/access.js';
 import { withInstallWrite } from '../installs/write.js';
 import { getTemplateSteps } from '../templates/service.js';
@@ -59,8 +60,10 @@ export async function askAssistant(context, requestContext, request) {
 
 /** Sends a question to the install team, whatever the install's status, which it never changes. */
 export function escalateQuestion(context, requestContext, question) {
-  async function applyWrite({ client, accountId, receivedAt }) {
+  async function applyWrite(write) {
+    const { client, accountId, receivedAt } = write;
     assertTextValid(findQuestionError(question.text));
+    if (question.kind === 'cannot_install') await applyRemovalRequest(context, write, question);
     const createdAt = clampToReceipt(question.createdAt, receivedAt);
     const escalation = { ...question, accountId, createdAt, status: 'open' };
     return { question: await storeQuestion(client, escalation) };

@@ -13,6 +13,19 @@ export async function markSerialFaulty(client, { serial, equipmentType, reason }
   );
 }
 
+/** Returns where the unit was last replaced, or null if that device has been deleted. */
+export async function findReplacement(client, serial) {
+  const { rows } = await client.query(
+    `SELECT incidents.install_id AS "installId", sites.name AS "siteName", incidents.note
+     FROM incidents
+     JOIN installs ON installs.id = incidents.install_id
+     JOIN sites ON sites.id = installs.site_id
+     WHERE previous_serial = $1 ORDER BY received_at DESC LIMIT 1`,
+    [serial],
+  );
+  return rows[0] ?? null;
+}
+
 /** Makes a faulty serial available again. Any other serial is left as it is. */
 export function clearSerialFault({ pool }, { serial, actorId }) {
   return withTransaction(pool, async (client) => {

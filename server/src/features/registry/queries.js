@@ -2,6 +2,7 @@ import { escapeLikePattern, selectPage } from '../../infrastructure/database/pag
 
 const ENTRY_COLUMNS = `registry_serials.serial, registry_serials.equipment_type AS "equipmentType",
   model, registry_serials.created_at AS "createdAt",
+  faulty_at AS "faultyAt", fault_reason AS "faultReason",
   (SELECT json_build_object(
      'installId', installs.id, 'status', installs.status, 'siteName', sites.name, 'city', sites.city,
      'deviceId', devices.id, 'deviceLabel', devices.label,
@@ -38,7 +39,8 @@ export async function findRegistryEntry(client, serial) {
 /** Locks the registry's entry, so that two installs can't bind one serial. Null if unknown. */
 export async function lockRegistrySerial(client, serial) {
   const { rows } = await client.query(
-    'SELECT equipment_type AS "equipmentType" FROM registry_serials WHERE serial = $1 FOR UPDATE',
+    `SELECT equipment_type AS "equipmentType", faulty_at IS NOT NULL AS "isFaulty"
+     FROM registry_serials WHERE serial = $1 FOR UPDATE`,
     [serial],
   );
   return rows[0] ?? null;

@@ -78,12 +78,8 @@ function drawPhoto(document, { image, caption }, x, y) {
   drawSingleLine(document, line, x, y + PHOTO_HEIGHT + 3, PHOTO_WIDTH);
 }
 
-function createPhotoRows(document, steps, photos) {
-  const captionedPhotos = steps.flatMap(({ step }) =>
-    photos
-      .filter(({ stepId }) => stepId === step.id)
-      .map((photo) => ({ ...photo, caption: step.label })),
-  );
+/** @param {{ image: Buffer | null, caption: string }[]} captionedPhotos */
+export function createCaptionedPhotoRows(document, captionedPhotos) {
   return splitIntoChunks(captionedPhotos, PHOTOS_PER_ROW).map((row) => ({
     height: PHOTO_HEIGHT + 20,
     draw: (y) =>
@@ -91,6 +87,15 @@ function createPhotoRows(document, steps, photos) {
         drawPhoto(document, photo, PAGE.left + index * (PHOTO_WIDTH + PHOTO_GAP), y + 4),
       ),
   }));
+}
+
+function createPhotoRows(document, steps, photos) {
+  const captionedPhotos = steps.flatMap(({ step }) =>
+    photos
+      .filter(({ stepId }) => stepId === step.id)
+      .map((photo) => ({ ...photo, caption: step.label })),
+  );
+  return createCaptionedPhotoRows(document, captionedPhotos);
 }
 
 /**

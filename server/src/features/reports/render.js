@@ -4,6 +4,7 @@ import PDFDocument from 'pdfkit';
 import { groupByEquipmentType } from '../../../domain/equipment.js';
 import { isInstallApproved } from '../../../domain/install-status.js';
 import { createDeviceBlocks } from './device-section.js';
+import { EXCEPTION_SECTIONS } from './exception-sections.js';
 import { formatDate, formatInstant } from './format.js';
 import { createFlow, createSpacer, drawRule, drawSingleLine, joinBlocks } from './layout.js';
 import {
@@ -19,6 +20,7 @@ import { COLORS, FONT_PATHS, PAGE, TEXT_STYLES } from './theme.js';
 const BANNER_HEIGHT = 84;
 const LOGO_SIZE = 40;
 const SUMMARY_SECTIONS = [
+  ...EXCEPTION_SECTIONS,
   { title: 'Equipment and settings', createBlocks: createReadBackBlocks },
   { title: 'Removed from this install', createBlocks: createRemovedDeviceBlocks },
   { title: 'Manager sign-off', createBlocks: createSignOffBlocks },

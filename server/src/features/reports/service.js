@@ -1,4 +1,5 @@
 import { evaluateInstall, groupByDeviceId } from '../../../domain/evaluation.js';
+import { listExceptions } from '../../../domain/exceptions.js';
 import { findChangesSinceSigning } from '../../../domain/read-back.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { getBundle } from '../installs/bundle.js';
@@ -12,6 +13,8 @@ import { renderReport } from './render.js';
  * @property {object} install
  * @property {string} technicianName
  * @property {import('../../../domain/evaluation.js').InstallEvaluation} evaluation
+ * @property {import('../../../domain/exceptions.js').Exception[]} exceptions
+ * @property {{ ownerId: string, image: Buffer | null }[]} attachmentImages of the exceptions
  * @property {Map<string, { stepId: string, image: Buffer | null }[]>} photosByDeviceId
  * @property {{ managerName: string, signedAt: string, image: Buffer | null } | null} signature
  * @property {import('../../../domain/read-back.js').ReadBackChange[]} changesSinceSigning
@@ -42,7 +45,7 @@ function getVisiblePhotos(photos, evaluation) {
     evaluation.devices.map(({ device, steps }) => [device.id, steps]),
   );
   return photos.filter(({ deviceId, stepId }) =>
-    stepsByDeviceId.get(deviceId).some(({ step }) => step.id === stepId),
+    stepsByDeviceId.get(deviceId)?.some(({ step }) => step.id === stepId),
   );
 }
 
@@ -62,14 +65,18 @@ export async function createHandoverReport(context, installId) {
   const { bundle, fileNames, technicianName, removedDevices, reviews } = records;
   const { install, signature } = bundle;
   const evaluation = evaluateInstall(bundle);
-  const photos = getVisiblePhotos(bundle.photos, evaluation).map((photo) => ({
-    ...photo,
-    fileName: fileNames.get(photo.id),
-  }));
+  const exceptions = listExceptions(evaluation);
+  const addFileName = (photo) => ({ ...photo, fileName: fileNames.get(photo.id) });
+  const photos = getVisiblePhotos(bundle.photos, evaluation).map(addFileName);
+  const attachments = bundle.attachments
+    .filter(({ ownerId }) => exceptions.some(({ incident }) => incident?.id === ownerId))
+    .map(addFileName);
   const content = await renderReport({
     install,
     technicianName,
     evaluation,
+    exceptions,
+    attachmentImages: await loadPhotoImages(context, attachments),
     photosByDeviceId: groupByDeviceId(await loadPhotoImages(context, photos)),
     signature: signature && {
       ...signature,

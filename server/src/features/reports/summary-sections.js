@@ -1,7 +1,9 @@
 import { groupByEquipmentType } from '../../../domain/equipment.js';
+import { countExceptions } from '../../../domain/exceptions.js';
 import { isInstallApproved } from '../../../domain/install-status.js';
 import { formatAddress } from '../../../domain/site.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../../infrastructure/labels.js';
+import { formatCount } from '../../infrastructure/text-format.js';
 import { formatDate, formatInstant, formatStepValue } from './format.js';
 import {
   createFactRows,
@@ -32,7 +34,7 @@ function createMutedParagraph(document, text) {
   return createParagraph(document, [{ text, style: TEXT_STYLES.muted }]);
 }
 
-function createLabelledRow(document, labelLines, valueLines) {
+export function createLabelledRow(document, labelLines, valueLines) {
   const cells = [
     { width: LABEL_WIDTH, lines: labelLines },
     { width: PAGE.contentWidth - LABEL_WIDTH, lines: valueLines },
@@ -40,14 +42,30 @@ function createLabelledRow(document, labelLines, valueLines) {
   return createRow(document, cells, { hasRule: true });
 }
 
-function createStatusNotice(document, { install, reviews }) {
+function createStatusNotice(document, { install, reviews, exceptions }) {
   if (!isInstallApproved(install.status)) {
     const text = DRAFT_REASONS[install.status];
     return createNotice(document, { tone: 'warning', title: 'Draft: not yet approved', text });
   }
   const reviewer = reviews.at(-1)?.reviewerName ?? 'The install team';
   const text = `${reviewer} reviewed the wiring and photos, and approved this install.`;
-  return createNotice(document, { tone: 'success', title: 'Approved', text });
+  const [findingCount, untestedCount, leftOutCount] = [
+    'finding',
+    'not_tested',
+    'not_installed',
+  ].map((type) => countExceptions(exceptions, type));
+  const caveats = [
+    findingCount > 0 && formatCount(findingCount, 'problem'),
+    untestedCount > 0 && formatCount(untestedCount, 'untested check'),
+    leftOutCount > 0 && `${formatCount(leftOutCount, 'device')} not installed`,
+  ].filter(Boolean);
+  return caveats.length === 0
+    ? createNotice(document, { tone: 'success', title: 'Approved', text })
+    : createNotice(document, {
+        tone: 'warning',
+        title: `Approved, with ${caveats.join(', ')}`,
+        text,
+      });
 }
 
 /** The site's access notes are left out, because they can hold door and alarm codes. */
@@ -119,7 +137,14 @@ function createGroupHeader(document, { equipmentType, devices }) {
 
 export function createReadBackBlocks(document, { evaluation }) {
   if (evaluation.devices.length === 0) {
-    return [createMutedParagraph(document, 'This install has no devices yet.')];
+    return [
+      createMutedParagraph(
+        document,
+        evaluation.allDevices.length > 0
+          ? 'No device is installed.'
+          : 'This install has no devices yet.',
+      ),
+    ];
   }
   return groupByEquipmentType(evaluation.devices).flatMap((group) => {
     const [firstRow, ...otherRows] = group.devices.map((each) => createReadBackRow(document, each));

@@ -20,6 +20,8 @@ import { canAdviseOnDevice } from './rules.js';
  * @property {string} installId
  * @property {string} actorId
  * @property {string | null} [comment]
+ * @property {(client: object, review: { install: object, evaluation: object }) => Promise<void>} [onDecided]
+ *   runs in the decision's transaction
  * @property {string} [submittedAt] the ISO instant of the submission that the reviewer's page showed;
  *   when given, a decision on any other submission is rejected
  */
@@ -36,14 +38,14 @@ async function assertAwaitingDecision(client, install, submittedAt) {
 
 /** Returns the flagged device's evaluation. A hidden step cannot be flagged. */
 function requireFlaggedDevice(evaluation, { deviceId, stepId }) {
-  const deviceEvaluation = evaluation.devices.find(({ device }) => device.id === deviceId);
+  const deviceEvaluation = evaluation.allDevices.find(({ device }) => device.id === deviceId);
   if (!deviceEvaluation?.steps.some(({ step }) => step.id === stepId)) {
     throw new AppError('flagged_step_missing');
   }
   return deviceEvaluation;
 }
 
-function decideInstall(context, { submittedAt, event, comment, flags, ...target }) {
+function decideInstall(context, { submittedAt, event, comment, flags, onDecided, ...target }) {
   const { installId, actorId } = target;
   return changeInstall(context, target, async (client, install) => {
     await assertAwaitingDecision(client, install, submittedAt);
@@ -61,6 +63,7 @@ function decideInstall(context, { submittedAt, event, comment, flags, ...target 
       snapshot: { answers: bundle.answers, photos: bundle.photos },
     });
     await insertFlags(client, { installId, actorId, kind: 'return', reviewId, flags });
+    await onDecided?.(client, { install, evaluation });
     return { type: decision, detail: { text: comment } };
   });
 }

@@ -3,6 +3,7 @@ import { INSTALL_STATUS, isInstallOpen } from '../../../domain/install-status.js
 import { findSubmitBlockers, isSubmitOutdated } from '../../../domain/submit.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
+import { withdrawEarlyDepartures } from '../incidents/queries.js';
 import { assertNotCancelled } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
 import { publishInstallStatus } from '../installs/notifications.js';
@@ -50,6 +51,7 @@ async function applySubmit({ client, install, isReplay, markEdited }, accountId,
   await markEdited();
   await markInstallSubmitted(client, installId);
   await closeFlags(client, installId);
+  await withdrawEarlyDepartures(client, installId);
   await recordAuditEvent(client, { type: 'submitted', actorId: accountId, installId });
   return { status: INSTALL_STATUS.SUBMITTED, reviewComment: null };
 }

@@ -5,6 +5,7 @@ import checkout from './checkout.json';
 import common from './common.json';
 import errors from './errors.json';
 import guide from './guide.json';
+import incidents from './incidents.json';
 import install from './install.json';
 import questions from './questions.json';
 import records from './records.json';
@@ -21,6 +22,7 @@ export default {
   common,
   errors,
   guide,
+  incidents,
   install,
   questions,
   records,

@@ -5,6 +5,7 @@ import checkout from './checkout.json';
 import common from './common.json';
 import errors from './errors.json';
 import guide from './guide.json';
+import incidents from './incidents.json';
 import install from './install.json';
 import questions from './questions.json';
 import serverErrors from './serverErrors.json';
@@ -23,6 +24,7 @@ export default {
   common,
   errors,
   guide,
+  incidents,
   install,
   questions,
   serverErrors,

@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import SectionTitle from '@components/atoms/SectionTitle';
-import Notice from '@components/molecules/Notice';
 import OfflineBanner from '@components/molecules/OfflineBanner';
 import PullToRefresh from '@components/molecules/PullToRefresh';
 import InstallGoneView from '@components/organisms/InstallGoneView';
@@ -17,12 +16,15 @@ import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { groupByEquipmentType } from '@domain/equipment';
 import { isInstallReturned } from '@domain/install-status';
 import { useStyles } from '@hooks/useStyles';
+import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
+import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
 import { listFlaggedSteps } from '@screens/App/Install/flaggedSteps';
 import FlagList from '@screens/App/Install/FlagList';
 import { selectEvaluation, selectFlags, selectInstall, selectSteps } from '@store/selectors';
 
 import ChangesSinceSigning from './ChangesSinceSigning';
 import { createStyles } from './CheckoutScreen.styles';
+import CheckoutSummary from './CheckoutSummary';
 import ManagerNameField from './ManagerNameField';
 import ReadBackCard from './ReadBackCard';
 import SignatureBox from './SignatureBox';
@@ -76,7 +78,11 @@ const CheckoutScreen = ({ route, navigation }) => {
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} subtitle={install.site.name} />
+      <ScreenHeader
+        title={t('title')}
+        subtitle={install.site.name}
+        actions={<SiteMenuButton install={install} />}
+      />
       <OfflineBanner />
       <FlatList
         {...listProps}
@@ -89,19 +95,17 @@ const CheckoutScreen = ({ route, navigation }) => {
         ListHeaderComponent={
           <View style={styles.block}>
             <ReviewStatus install={install} />
+            <DepartureNotice install={install} />
             <FlagList
               flaggedSteps={flaggedSteps}
               isReturned={isInstallReturned(install.status)}
               onOpenStep={({ deviceId, stepId }) => handleOpenStep(deviceId, stepId)}
             />
-            {evaluation.blankCount > 0 && (
-              <Notice
-                tone="error"
-                isAnnounced={false}
-                title={t('blanks.title', { count: evaluation.blankCount })}
-                message={t('blanks.message', { count: evaluation.blankCount })}
-              />
-            )}
+            <CheckoutSummary
+              install={install}
+              evaluation={evaluation}
+              onOpenStep={handleOpenStep}
+            />
           </View>
         }
         ListFooterComponent={

@@ -9,6 +9,7 @@ import { faPlug } from '@fortawesome/free-solid-svg-icons/faPlug';
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,7 @@ const KIND_ICONS = {
   submit: faPaperPlane,
   device: faTag,
   deletion: faTrashCan,
+  incident: faTriangleExclamation,
 };
 
 const STATE_APPEARANCE = {

@@ -23,7 +23,7 @@ const AddDeviceSheet = ({ installId, onClose }) => {
   const [quantity, setQuantity] = useState(1);
   const steps = useSelector((state) => selectSteps(state, installId));
   const evaluation = useSelector((state) => selectEvaluation(state, installId));
-  const devices = evaluation.devices.map(({ device }) => device);
+  const devices = evaluation.allDevices.map(({ device }) => device);
   const equipmentTypes = EQUIPMENT_TYPES.filter((type) =>
     steps.some((step) => step.equipmentType === type),
   );

@@ -1,8 +1,9 @@
-import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import Card from '@components/atoms/Card';
 import IconTile from '@components/atoms/IconTile';
@@ -10,24 +11,33 @@ import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ListRow from '@components/molecules/ListRow';
 import BottomSheet from '@components/organisms/BottomSheet';
 import { useAction } from '@hooks/useAction';
+import { EXCEPTION_APPEARANCE } from '@screens/App/Incidents/appearance';
+import { selectDeviceEvaluation, selectIsIncidentEditable } from '@store/selectors';
 import { deleteDevice } from '@store/thunks';
 
 import RenameDeviceSheet from './RenameDeviceSheet';
 
 /** A device's actions. Delete is offered only for a device that the technician added. */
-const DeviceMenu = ({ installId, device, onCannotInstall, onClose }) => {
+const DeviceMenu = ({ installId, device, canChangeDevice, onClose }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();
+  const navigation = useNavigation();
   const [action, setAction] = useState(null);
+  const deviceId = device.id;
+  const canLeaveOut = useSelector(
+    (state) =>
+      selectIsIncidentEditable(state, installId, { kind: 'not_installed', deviceId }) &&
+      !selectDeviceEvaluation(state, installId, deviceId)?.notInstalled,
+  );
 
   const handleDelete = () => {
     onClose();
     runAction(deleteDevice({ installId, deviceId: device.id }));
   };
 
-  const handleCannotInstall = () => {
+  const openIncidentForm = (kind) => {
     onClose();
-    onCannotInstall(device.id);
+    navigation.navigate('Incident', { installId, deviceId, kind });
   };
 
   if (action === 'rename') {
@@ -53,23 +63,27 @@ const DeviceMenu = ({ installId, device, onCannotInstall, onClose }) => {
   return (
     <BottomSheet isVisible title={device.label} onClose={onClose}>
       <Card isDivided>
-        <ListRow
-          title={t('rename.title')}
-          leading={<IconTile icon={faPen} />}
-          onPress={() => setAction('rename')}
-        />
-        {device.origin === 'technician' ? (
+        {canChangeDevice && (
+          <ListRow
+            title={t('rename.title')}
+            leading={<IconTile icon={faPen} />}
+            onPress={() => setAction('rename')}
+          />
+        )}
+        {['finding', ...(canLeaveOut ? ['not_installed'] : [])].map((kind) => (
+          <ListRow
+            key={kind}
+            title={t(`incidents:${kind}.title`)}
+            leading={<IconTile {...EXCEPTION_APPEARANCE[kind]} />}
+            onPress={() => openIncidentForm(kind)}
+          />
+        ))}
+        {canChangeDevice && device.origin === 'technician' && (
           <ListRow
             title={t('deleteDevice.action')}
             titleColor="error"
             leading={<IconTile icon={faTrashCan} tone="error" />}
             onPress={() => setAction('delete')}
-          />
-        ) : (
-          <ListRow
-            title={t('cannotInstall')}
-            leading={<IconTile icon={faBan} tone="warning" />}
-            onPress={handleCannotInstall}
           />
         )}
       </Card>

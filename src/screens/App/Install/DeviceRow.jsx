@@ -11,24 +11,46 @@ import IconTile from '@components/atoms/IconTile';
 import ProgressBar from '@components/atoms/ProgressBar';
 import ListRow from '@components/molecules/ListRow';
 import { COMMISSION_STATE_APPEARANCE, EQUIPMENT_ICONS } from '@constants/appearance';
+import { countExceptions, listDeviceExceptions } from '@domain/exceptions';
 import { useStyles } from '@hooks/useStyles';
+import { EXCEPTION_APPEARANCE } from '@screens/App/Incidents/appearance';
+import { TONES } from '@themes/colors';
 
 import { createStyles } from './DeviceRow.styles';
 
-/** Returns the row's tone, which is `success` only when commissioned with no blanks. */
-function getTone({ device: { commissionState }, blankCount }) {
+/** Returns the row's tone, which is `success` only when commissioned with no blank and no problem. */
+function getTone({ device: { commissionState }, blankCount, notInstalled }, hasFinding) {
+  if (notInstalled) return 'neutral';
+  if (hasFinding && commissionState !== 'failed') return 'warning';
   const isUnfinished =
     commissionState === 'not_started' || (commissionState === 'commissioned' && blankCount > 0);
   return isUnfinished ? 'primary' : COMMISSION_STATE_APPEARANCE[commissionState].tone;
+}
+
+/** Returns what marks the row: why the device is not installed, its problems and untested checks. */
+function describeExceptions(t, { notInstalled }, exceptions) {
+  const counts = ['finding', 'not_tested'].map((type) => [type, countExceptions(exceptions, type)]);
+  return [
+    notInstalled && t('incidents:not_installed.state'),
+    notInstalled &&
+      notInstalled.reason !== 'other' &&
+      t(`incidents:not_installed.reason.${notInstalled.reason}`),
+    ...counts.map(([type, count]) => count > 0 && t(`incidents:${type}.count`, { count })),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** One row of an equipment group's card. Without `onOpenMenu` it has no menu button. */
 const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) => {
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
-  const { device, doneStepCount, totalStepCount } = deviceEvaluation;
+  const { device, doneStepCount, totalStepCount, notInstalled } = deviceEvaluation;
+  const exceptions = listDeviceExceptions(deviceEvaluation);
+  const exceptionText = describeExceptions(t, deviceEvaluation, exceptions);
+  const hasFinding = countExceptions(exceptions, 'finding') > 0;
   const isCommissionStarted = device.commissionState !== 'not_started';
-  const tone = getTone(deviceEvaluation);
+  const tone = getTone(deviceEvaluation, hasFinding);
   const counts = { done: doneStepCount, total: totalStepCount };
   const progressText = isCommissionStarted
     ? t('device.progressWithState', {
@@ -41,16 +63,30 @@ const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) =>
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <ListRow
         title={device.label}
-        aria-label={`${device.label}, ${progressText}`}
-        leading={<IconTile icon={EQUIPMENT_ICONS[device.equipmentType]} tone={tone} />}
+        aria-label={[device.label, progressText, exceptionText].filter(Boolean).join(', ')}
+        leading={
+          <IconTile
+            icon={
+              notInstalled
+                ? EXCEPTION_APPEARANCE.not_installed.icon
+                : EQUIPMENT_ICONS[device.equipmentType]
+            }
+            tone={tone}
+          />
+        }
         trailing={!onOpenMenu && <Icon icon={faChevronRight} color="textMuted" size={14} />}
         onPress={() => onOpen(deviceEvaluation)}
         style={[styles.summary, onOpenMenu && styles.summaryBesideMenu]}
       >
+        {exceptionText ? (
+          <AppText variant="captionStrong" color={hasFinding ? 'warning' : 'textMuted'}>
+            {exceptionText}
+          </AppText>
+        ) : null}
         <View style={styles.progressRow}>
           <ProgressBar
             progress={doneStepCount / totalStepCount}
-            color={tone}
+            color={TONES[tone].color}
             style={styles.progressBar}
           />
           <AppText variant="caption" color={isCommissionStarted ? tone : 'textMuted'}>

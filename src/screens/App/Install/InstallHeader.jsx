@@ -10,6 +10,7 @@ import ProgressBar from '@components/atoms/ProgressBar';
 import SyncLine from '@components/molecules/SyncLine';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import { useStyles } from '@hooks/useStyles';
+import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
 import { selectEvaluation } from '@store/selectors';
 
 import { createStyles } from './InstallHeader.styles';
@@ -54,12 +55,15 @@ const InstallHeader = ({ install }) => {
         title={name}
         subtitle={[`${addressLine}, ${city}`, contactName].filter(Boolean).join(' · ')}
         actions={
-          <IconButton
-            icon={faCircleInfo}
-            label={t('details.title')}
-            color="onHeader"
-            onPress={() => setIsDetailsOpen(true)}
-          />
+          <>
+            <IconButton
+              icon={faCircleInfo}
+              label={t('details.title')}
+              color="onHeader"
+              onPress={() => setIsDetailsOpen(true)}
+            />
+            <SiteMenuButton install={install} />
+          </>
         }
       >
         {install.offlineReady && <InstallProgress install={install} />}

@@ -18,10 +18,20 @@ const EVENT_COLORS = {
   approved: 'success',
   returned: 'error',
   device_removed: 'warning',
+  device_not_installed: 'warning',
+  unit_replaced: 'warning',
+  left_early: 'warning',
 };
 
 /** Excludes reviews, whose `detail` is the comment that ReviewStatus shows. */
-const EVENTS_WITH_DETAIL = ['device_removed', 'rescheduled'];
+const EVENTS_WITH_DETAIL = [
+  'device_removed',
+  'rescheduled',
+  'device_not_installed',
+  'device_reinstated',
+  'unit_replaced',
+  'left_early',
+];
 
 const InstallHistory = ({ installId }) => {
   const { t } = useTranslation('install');

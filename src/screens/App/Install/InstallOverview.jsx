@@ -16,9 +16,11 @@ import Screen from '@components/organisms/Screen';
 import SyncNotices from '@components/organisms/SyncNotices';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { groupByEquipmentType } from '@domain/equipment';
+import { listSiteExceptions } from '@domain/exceptions';
 import { canChangeDevices, isInstallReturned } from '@domain/install-status';
 import { useStyles } from '@hooks/useStyles';
-import CannotInstallSheet from '@screens/App/Survey/CannotInstallSheet';
+import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
+import ExceptionList from '@screens/App/Incidents/ExceptionList';
 import { findIncompleteStepId } from '@screens/App/Survey/surveyOrder';
 import { useNextIncompleteStep } from '@screens/App/Survey/useNextIncompleteStep';
 import { selectEvaluation, selectFlags, selectSteps } from '@store/selectors';
@@ -46,7 +48,6 @@ const InstallOverview = ({ install }) => {
   const nextIncompleteStep = useNextIncompleteStep(installId);
   const [isAddingDevice, setIsAddingDevice] = useState(false);
   const [menuDevice, setMenuDevice] = useState(null);
-  const [cannotInstallDeviceId, setCannotInstallDeviceId] = useState(null);
 
   const isReturned = isInstallReturned(install.status);
   const isBeforeReview = canChangeDevices(install.status);
@@ -54,10 +55,12 @@ const InstallOverview = ({ install }) => {
   const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);
   const nextFix = isReturned && install.isOpen && flaggedSteps.find(({ isUpdated }) => !isUpdated);
   const nextStep = install.isOpen && nextIncompleteStep;
-  const sections = groupByEquipmentType(evaluation.devices).map(({ equipmentType, devices }) => ({
-    key: equipmentType,
-    data: devices,
-  }));
+  const sections = groupByEquipmentType(evaluation.allDevices).map(
+    ({ equipmentType, devices }) => ({
+      key: equipmentType,
+      data: devices,
+    }),
+  );
 
   const handleOpenStep = useCallback(
     ({ deviceId, stepId }) => navigation.navigate('Survey', { installId, deviceId, stepId }),
@@ -92,7 +95,7 @@ const InstallOverview = ({ install }) => {
             isFirst={index === 0}
             isLast={index === section.data.length - 1}
             onOpen={handleOpenDevice}
-            onOpenMenu={canEditDevices ? setMenuDevice : undefined}
+            onOpenMenu={install.isOpen ? setMenuDevice : undefined}
           />
         )}
         renderSectionHeader={({ section }) => (
@@ -108,6 +111,7 @@ const InstallOverview = ({ install }) => {
             <ResendNotice install={install} />
             <ReviewStatus install={install} />
             <SyncNotices installId={installId} />
+            <DepartureNotice install={install} />
             <FlagList
               flaggedSteps={flaggedSteps}
               isReturned={isReturned}
@@ -121,6 +125,11 @@ const InstallOverview = ({ install }) => {
             {install.isOpen && (
               <CommissionAllButton installId={installId} evaluation={evaluation} />
             )}
+            <ExceptionList
+              installId={installId}
+              title={t('incidents:reported')}
+              exceptions={listSiteExceptions(evaluation)}
+            />
           </View>
         }
         ListEmptyComponent={
@@ -158,16 +167,10 @@ const InstallOverview = ({ install }) => {
         <DeviceMenu
           installId={installId}
           device={menuDevice}
-          onCannotInstall={setCannotInstallDeviceId}
+          canChangeDevice={canEditDevices}
           onClose={() => setMenuDevice(null)}
         />
       )}
-      <CannotInstallSheet
-        isVisible={cannotInstallDeviceId !== null}
-        installId={installId}
-        deviceId={cannotInstallDeviceId}
-        onClose={() => setCannotInstallDeviceId(null)}
-      />
     </Screen>
   );
 };

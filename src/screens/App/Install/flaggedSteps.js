@@ -5,6 +5,15 @@ function isChangedSince({ value, photoIds }, stepEvaluation) {
   return [...stepEvaluation.photoIds].sort().join() !== [...photoIds].sort().join();
 }
 
+/** A device that was left out is flagged on its serial step, and putting it back addresses that. */
+function isFlagAddressed(flag, { notInstalled, incidents }, visibleStep) {
+  if (notInstalled) return notInstalled.recordedAt > flag.createdAt;
+  if (!visibleStep) return true;
+  const isPutBack =
+    visibleStep.step.isSerial && incidents.some(({ kind }) => kind === 'not_installed');
+  return (isPutBack || isChangedSince(flag.flaggedState, visibleStep)) && !visibleStep.isBlank;
+}
+
 /**
  * Pairs each flag with its device and step. Flags on a removed device are left out. A step counts as
  * updated when it differs from what was flagged and is not blank, or when a changed choice now hides it.
@@ -16,7 +25,9 @@ function isChangedSince({ value, photoIds }, stepEvaluation) {
  */
 export function listFlaggedSteps(flags, steps, evaluation) {
   return flags.flatMap((flag) => {
-    const deviceEvaluation = evaluation.devices.find(({ device }) => device.id === flag.deviceId);
+    const deviceEvaluation = evaluation.allDevices.find(
+      ({ device }) => device.id === flag.deviceId,
+    );
     if (!deviceEvaluation) return [];
     const visibleStep = deviceEvaluation.steps.find(({ step }) => step.id === flag.stepId);
     // A deleted photo leaves no time of its own.
@@ -26,8 +37,7 @@ export function listFlaggedSteps(flags, steps, evaluation) {
       device: deviceEvaluation.device,
       step: steps.find(({ id }) => id === flag.stepId),
       updatedAt,
-      isUpdated:
-        !visibleStep || (isChangedSince(flag.flaggedState, visibleStep) && !visibleStep.isBlank),
+      isUpdated: isFlagAddressed(flag, deviceEvaluation, visibleStep),
     };
   });
 }

@@ -25,6 +25,7 @@ import { formatLocality } from '@domain/site';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import DepartureLine from '@screens/App/Incidents/DepartureLine';
 import { selectEvaluation, selectInstall } from '@store/selectors';
 import { downloadInstall } from '@store/thunks';
 
@@ -124,6 +125,7 @@ const SiteCard = ({ installId, isOnline }) => {
         <AppText variant="caption" color="textMuted">
           {[formatLocality(site), formatDate(install.scheduledDate), workload].join(' · ')}
         </AppText>
+        <DepartureLine installId={installId} />
         {hasProgress && (
           <ProgressBar
             progress={evaluation.doneStepCount / evaluation.totalStepCount}

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import { findCheckFinding } from '@domain/exceptions';
 import { COMMISSION_STEP_ID } from '@domain/steps';
+import CheckFinding from '@screens/App/Incidents/CheckFinding';
+import IncidentButton from '@screens/App/Incidents/IncidentButton';
 import { selectIsStepEditable } from '@store/selectors';
 
-import CannotInstallButton from './CannotInstallButton';
 import { isStepCopyable } from './sameAs/copyPlan';
 import SameAsButton from './sameAs/SameAsButton';
 import StepHeading from './StepHeading';
@@ -32,6 +34,7 @@ const STEP_COMPONENTS = {
   note: NoteStep,
 };
 
+const BOTTOM_ALIGNED_STYLE = { marginTop: 'auto' };
 const AUTO_ADVANCE_DELAYS_MS = { choice: 300, identifier: 900 };
 
 /** The page of a template step.  */
@@ -52,6 +55,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const [advanceRequest, setAdvanceRequest] = useState(null);
   const StepComponent = STEP_COMPONENTS[step.kind];
   const isValid = form.status === 'valid';
+  const isFinding = stepEvaluation.outcome === 'problem';
 
   const isSerialCorrected =
     step.isSerial &&
@@ -72,6 +76,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
     advanceRequest !== null &&
     (step.kind === 'choice' || advanceRequest.previousUpdatedAt !== stepEvaluation.updatedAt) &&
     form.saveState === 'saved' &&
+    !isFinding &&
     isValid;
 
   return (
@@ -97,6 +102,14 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
         onNext={handleNext}
         setAutoAdvance={setAutoAdvance}
       />
+      {isFinding && (
+        <CheckFinding
+          target={target}
+          step={step}
+          finding={findCheckFinding(evaluation.incidents, step.id)}
+          isEditable={isEditable}
+        />
+      )}
       {isEditable && isStepCopyable(step) && (
         <SameAsButton
           target={target}
@@ -105,9 +118,15 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
           onCopiedAll={openNextUnansweredStep}
         />
       )}
-      {stepEvaluation === evaluation.steps[0] && (
-        <CannotInstallButton installId={installId} device={evaluation.device} stepId={step.id} />
-      )}
+      {stepEvaluation === evaluation.steps[0] &&
+        evaluation.device.commissionState !== 'commissioned' && (
+          <IncidentButton
+            installId={installId}
+            deviceId={deviceId}
+            kind="not_installed"
+            style={BOTTOM_ALIGNED_STYLE}
+          />
+        )}
       <ConfirmDialog {...dialogProps} />
     </SurveyLayout>
   );

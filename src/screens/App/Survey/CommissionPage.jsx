@@ -19,6 +19,7 @@ import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncConditionText } from '@hooks/useSyncConditionText';
+import DeviceIncidents from '@screens/App/Incidents/DeviceIncidents';
 import {
   selectInstall,
   selectIsCommissionSending,
@@ -27,7 +28,6 @@ import {
 } from '@store/selectors';
 import { commissionDevice } from '@store/thunks';
 
-import CannotInstallButton from './CannotInstallButton';
 import CommissionChecklist from './CommissionChecklist';
 import { createStyles } from './CommissionPage.styles';
 import { getCommissionStatus, needsCommissioning } from './commissionStatus';
@@ -147,10 +147,11 @@ const CommissionPage = ({ installId, evaluation }) => {
           })}
         </AppText>
       ) : null}
-
-      {(isFailed || status === 'blocked') && (
-        <CannotInstallButton installId={installId} device={device} />
-      )}
+      <DeviceIncidents
+        installId={installId}
+        evaluation={evaluation}
+        isStuck={isFailed || status === 'blocked'}
+      />
     </SurveyLayout>
   );
 };

@@ -11,7 +11,7 @@ import { selectGuideSection } from '@store/selectors';
 import { createStyles } from './GuideLink.styles';
 
 /** Opens a guide section. Renders nothing when the guide has no section `sectionId`. */
-const GuideLink = ({ target, sectionId, color = 'primary' }) => {
+const GuideLink = ({ target, sectionId, color = 'primary', formatLabel = String }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const section = useSelector((state) => selectGuideSection(state, sectionId));
@@ -25,7 +25,7 @@ const GuideLink = ({ target, sectionId, color = 'primary' }) => {
     >
       <Icon icon={faBookOpen} color={color} />
       <AppText variant="bodyStrong" color={color} style={styles.label}>
-        {section.title}
+        {formatLabel(section.title)}
       </AppText>
     </Touchable>
   );

@@ -1,4 +1,3 @@
-import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -10,8 +9,9 @@ import { useErrorMessage } from '@hooks/useErrorMessage';
 import { selectFlags, selectInstall } from '@store/selectors';
 import { spacing } from '@themes/metrics';
 
+import FlagNotices from './FlagNotices';
+
 const RETRY_BUTTON_STYLE = { alignSelf: 'flex-start', marginTop: spacing.xs };
-const FLAG_TONES = { return: 'error', advice: 'warning' };
 
 function getReadOnlyReason({ isReassigned, submit, status }) {
   if (isReassigned) return 'reassigned';
@@ -29,17 +29,9 @@ const StepNotices = ({ target, form, isEditable }) => {
 
   return (
     <>
-      {flags
-        .filter((flag) => flag.deviceId === deviceId && flag.stepId === stepId)
-        .map(({ id, kind, comment }) => (
-          <Notice
-            key={id}
-            tone={FLAG_TONES[kind]}
-            icon={faFlag}
-            title={t(`flag.${kind}`)}
-            message={comment}
-          />
-        ))}
+      <FlagNotices
+        flags={flags.filter((flag) => flag.deviceId === deviceId && flag.stepId === stepId)}
+      />
       {!isEditable && (
         <Notice
           tone="neutral"

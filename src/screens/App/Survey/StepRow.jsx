@@ -8,9 +8,13 @@ import Icon from '@components/atoms/Icon';
 import ListRow from '@components/molecules/ListRow';
 import { formatAnswer } from '@domain/read-back';
 import { useProblemMessage } from '@hooks/useProblemMessage';
+import { OUTCOME_APPEARANCE } from '@screens/App/Incidents/appearance';
+import { TONES } from '@themes/colors';
 
-function getStatusIcon(status, hasError) {
+function getStatusIcon({ status, outcome }, hasError) {
   if (hasError) return { icon: faCircleExclamation, color: 'error' };
+  const appearance = OUTCOME_APPEARANCE[outcome];
+  if (appearance) return { icon: appearance.icon, color: TONES[appearance.tone].color };
   if (status === 'valid') return { icon: faCircleCheck, color: 'success' };
   return { icon: faCircleDot, color: 'outline' };
 }
@@ -32,7 +36,7 @@ const StepRow = ({ stepEvaluation, hasError, ...rowProps }) => {
   return (
     <ListRow
       title={step.label}
-      leading={<Icon {...getStatusIcon(status, hasError)} size={20} />}
+      leading={<Icon {...getStatusIcon(stepEvaluation, hasError)} size={20} />}
       {...rowProps}
     >
       <AppText

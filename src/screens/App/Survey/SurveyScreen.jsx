@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import NotInstalledPage from '@screens/App/Incidents/NotInstalledPage';
 import { selectDeviceEvaluation } from '@store/selectors';
 
 import AnswerPage from './AnswerPage';
@@ -12,6 +13,8 @@ const SurveyScreen = ({ route }) => {
   const { installId, deviceId, stepId } = route.params;
   const evaluation = useSelector((state) => selectDeviceEvaluation(state, installId, deviceId));
   if (!evaluation) return <MissingDeviceView />;
+  if (evaluation.notInstalled)
+    return <NotInstalledPage installId={installId} evaluation={evaluation} />;
 
   const stepEvaluation = evaluation.steps[getPageIndex(evaluation, stepId)];
   if (!stepEvaluation) {

@@ -6,7 +6,9 @@
  *   route's params, or `null` when fewer than two devices need a scan
  */
 export function planScanBatch(evaluations) {
-  const unscanned = evaluations.filter(({ serial }) => serial === null);
+  const unscanned = evaluations.filter(
+    ({ serial, notInstalled }) => serial === null && !notInstalled,
+  );
   if (unscanned.length < 2) return null;
   const [deviceId, ...nextDeviceIds] = unscanned.map(({ device }) => device.id);
   const stepId = unscanned[0].steps.find(({ step }) => step.isSerial).step.id;

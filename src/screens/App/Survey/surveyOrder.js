@@ -45,9 +45,13 @@ export function getOrderedDevices(installEvaluation) {
   return groupByEquipmentType(installEvaluation.devices).flatMap(({ devices }) => devices);
 }
 
-/** Returns the other devices, starting after `deviceId` and wrapping around; without one, all. */
+/** Returns the other installed devices, starting after `deviceId` and wrapping around; without one, all. */
 export function getDevicesAfter(installEvaluation, deviceId) {
-  const devices = getOrderedDevices(installEvaluation);
+  const devices = groupByEquipmentType(installEvaluation.allDevices).flatMap(
+    (group) => group.devices,
+  );
   const index = devices.findIndex(({ device }) => device.id === deviceId);
-  return [...devices.slice(index + 1), ...devices.slice(0, Math.max(index, 0))];
+  return [...devices.slice(index + 1), ...devices.slice(0, Math.max(index, 0))].filter(
+    ({ notInstalled }) => !notInstalled,
+  );
 }

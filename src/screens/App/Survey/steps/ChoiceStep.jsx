@@ -1,13 +1,12 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { View } from 'react-native';
 
-import AppText from '@components/atoms/AppText';
-import Icon from '@components/atoms/Icon';
-import Touchable from '@components/atoms/Touchable';
+import RadioOption from '@components/molecules/RadioOption';
 import { useAdapters } from '@context/AdaptersContext';
 import { useStartTapGuard } from '@context/TapGuardContext';
+import { getCheckOutcome } from '@domain/checks';
 import { getOptionLabel } from '@domain/step-text';
 import { useStyles } from '@hooks/useStyles';
+import { OUTCOME_APPEARANCE } from '@screens/App/Incidents/appearance';
 
 import { createStyles } from './ChoiceStep.styles';
 import ProblemNotice from './ProblemNotice';
@@ -29,30 +28,16 @@ const ChoiceStep = ({ step, form, isEditable, setAutoAdvance }) => {
   return (
     <>
       <View role="radiogroup" aria-label={step.prompt} style={styles.options}>
-        {step.options.map((option) => {
-          const isSelected = option === form.value;
-          return (
-            <Touchable
-              key={option}
-              role="radio"
-              aria-checked={isSelected}
-              isDisabled={!isEditable}
-              onPress={() => handleSelect(option)}
-              style={[styles.option, isSelected && styles.selectedOption]}
-            >
-              <View style={[styles.marker, isSelected && styles.selectedMarker]}>
-                {isSelected && <Icon icon={faCheck} color="onPrimary" size={13} />}
-              </View>
-              <AppText
-                variant="button"
-                color={isEditable || isSelected ? 'text' : 'textMuted'}
-                style={styles.label}
-              >
-                {getOptionLabel(step, option)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {step.options.map((option) => (
+          <RadioOption
+            key={option}
+            label={getOptionLabel(step, option)}
+            isSelected={option === form.value}
+            isDisabled={!isEditable}
+            onPress={() => handleSelect(option)}
+            {...OUTCOME_APPEARANCE[getCheckOutcome(step, option)]}
+          />
+        ))}
       </View>
       <ProblemNotice form={form} />
     </>

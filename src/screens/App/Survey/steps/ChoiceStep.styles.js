@@ -1,29 +1,3 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius }) =>
-  StyleSheet.create({
-    options: { gap: spacing.md },
-    option: {
-      minHeight: 64,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      padding: spacing.lg,
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: radius.md,
-      backgroundColor: colors.surface,
-    },
-    selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-    marker: {
-      width: 26,
-      height: 26,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2,
-      borderColor: colors.outline,
-      borderRadius: radius.pill,
-    },
-    selectedMarker: { borderColor: colors.primary, backgroundColor: colors.primary },
-    label: { flex: 1 },
-  });
+export const createStyles = ({ spacing }) => StyleSheet.create({ options: { gap: spacing.md } });

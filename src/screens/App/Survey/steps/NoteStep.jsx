@@ -1,27 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import TextField from '@components/molecules/TextField';
-import { LIMITS } from '@domain/limits';
+import NoteField from '@components/molecules/NoteField';
 
 const INPUT_STYLE = { minHeight: 160 };
-const LENGTH_WARNING_MARGIN = 200;
 
 const NoteStep = ({ step, form, isEditable }) => {
   const { t } = useTranslation('survey');
-  const text = form.value ?? '';
-  const remainingLength = LIMITS.noteLength - text.length;
 
   return (
-    <TextField
-      multiline
+    <NoteField
       label={step.required ? step.label : t('note.optionalLabel', { label: step.label })}
-      hint={
-        remainingLength <= LENGTH_WARNING_MARGIN && t('note.remaining', { count: remainingLength })
-      }
-      value={text}
+      value={form.value ?? ''}
       onChangeText={(newText) => form.changeValue(newText || null)}
       readOnly={!isEditable}
-      maxLength={LIMITS.noteLength}
       inputStyle={INPUT_STYLE}
     />
   );

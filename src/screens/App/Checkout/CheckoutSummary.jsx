@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { listExceptions } from '@domain/exceptions';
+import ExceptionList from '@screens/App/Incidents/ExceptionList';
+
+import BlankSummary from './BlankSummary';
+import DeviceCounts from './DeviceCounts';
+import NothingInstalledNotice from './NothingInstalledNotice';
+import UnratedChecks from './UnratedChecks';
+
+/** What comes before the full read-back: the counts, the exceptions and the blanks. */
+const CheckoutSummary = ({ install, evaluation, onOpenStep }) => {
+  const { t } = useTranslation('incidents');
+  const exceptions = listExceptions(evaluation);
+
+  return (
+    <>
+      <DeviceCounts evaluation={evaluation} exceptions={exceptions} />
+      {install.isOpen && evaluation.devices.length === 0 && (
+        <NothingInstalledNotice installId={install.id} />
+      )}
+      <ExceptionList
+        installId={install.id}
+        title={t('checkout.tellManager')}
+        exceptions={exceptions.filter(({ type }) => type !== 'unrated')}
+      />
+      <BlankSummary evaluation={evaluation} onOpenStep={onOpenStep} />
+      <UnratedChecks
+        checks={exceptions.filter(({ type }) => type === 'unrated')}
+        onOpenStep={onOpenStep}
+      />
+    </>
+  );
+};
+
+export default CheckoutSummary;

@@ -1,0 +1,137 @@
+import { faBarcode } from '@fortawesome/free-solid-svg-icons/faBarcode';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+
+import AppText from '@components/atoms/AppText';
+import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import NoteField from '@components/molecules/NoteField';
+import TextField from '@components/molecules/TextField';
+import ActionDock from '@components/organisms/ActionDock';
+import Screen from '@components/organisms/Screen';
+import ScreenHeader from '@components/organisms/ScreenHeader';
+import ScreenScrollView from '@components/organisms/ScreenScrollView';
+import { parseIdentifier } from '@domain/identifier';
+import { isNoteRequired } from '@domain/incidents';
+import { LIMITS } from '@domain/limits';
+import { findSerialOwner } from '@screens/App/Survey/scanBatch';
+import { selectEvaluation } from '@store/selectors';
+import { replaceUnit } from '@store/thunks';
+import { typography } from '@themes/typography';
+
+import ReasonField from './ReasonField';
+import ReplacementScanner from './ReplacementScanner';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useIncidentForm } from './useIncidentForm';
+
+/** Swaps a device's unit for another: the reason first, and then the new unit's serial. */
+const ReplacementForm = ({ installId, incident, evaluation }) => {
+  const { t } = useTranslation('incidents');
+  const navigation = useNavigation();
+  const store = useStore();
+  const { device, steps } = evaluation;
+  const { step } = steps.find((entry) => entry.step.isSerial);
+  const [previousSerial] = useState(evaluation.serial);
+  const [phase, setPhase] = useState('reason');
+
+  const findSerialError = (text) => {
+    const serial = parseIdentifier(text, step.pattern);
+    if (serial === null) return step.formatHint ?? t('replacement.serialMissing');
+    if (serial === previousSerial) return t('replacement.sameSerial');
+    const owner = findSerialOwner(selectEvaluation(store.getState(), installId), serial, device.id);
+    if (!owner) return null;
+    return t('common:problem.serial_duplicate.long', { otherDeviceLabel: owner.label });
+  };
+
+  const { formik, errors } = useIncidentForm({
+    incident: { ...incident, previousSerial, serial: '' },
+    findOtherErrors: ({ serial }) => {
+      const error = phase !== 'reason' && findSerialError(serial);
+      return error && { serial: error };
+    },
+    createSaveAction: (values) =>
+      replaceUnit({ installId, ...values, serial: parseIdentifier(values.serial, step.pattern) }),
+    onSaved: () => {
+      allowExit();
+      navigation.goBack();
+    },
+  });
+  const { allowExit, dialogProps } = useDiscardGuard(formik.dirty);
+  const { reason, note, serial } = formik.values;
+
+  const handleScan = (scannedSerial) => {
+    const error = findSerialError(scannedSerial);
+    if (error) return error;
+    formik.setFieldValue('serial', scannedSerial);
+    setPhase('confirm');
+    return null;
+  };
+
+  const scanButton = { icon: faBarcode, onPress: () => setPhase('scan') };
+  const dockProps =
+    phase === 'reason'
+      ? { primary: { ...scanButton, label: t('replacement.scan'), isDisabled: reason === null } }
+      : {
+          caption: errors.note ?? errors.serial,
+          secondary: { ...scanButton, label: t('replacement.scanAgain') },
+          primary: {
+            label: t('replacement.action'),
+            isBusy: formik.isSubmitting,
+            onPress: formik.submitForm,
+          },
+        };
+
+  if (phase === 'scan') {
+    return (
+      <>
+        <ReplacementScanner
+          step={step}
+          deviceLabel={device.label}
+          onScan={handleScan}
+          onClose={() => setPhase('confirm')}
+        />
+        <ConfirmDialog {...dialogProps} />
+      </>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('replacement.title')} subtitle={device.label} />
+      <ScreenScrollView>
+        {phase === 'confirm' && (
+          <TextField
+            label={t('replacement.serial')}
+            value={serial}
+            error={errors.serial}
+            onChangeText={formik.handleChange('serial')}
+            maxLength={LIMITS.identifierLength}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            keyboardType="ascii-capable"
+            inputStyle={{ fontFamily: typography.code.fontFamily }}
+          />
+        )}
+        <AppText color="textMuted">
+          {t('replacement.explanation', { serial: previousSerial })}
+        </AppText>
+        <ReasonField
+          isEditable
+          kind="replacement"
+          value={reason}
+          onChange={(newReason) => formik.setFieldValue('reason', newReason)}
+        />
+        <NoteField
+          label={isNoteRequired(formik.values) ? t('replacement.note') : t('optionalNote')}
+          value={note}
+          error={errors.note}
+          onChangeText={formik.handleChange('note')}
+        />
+      </ScreenScrollView>
+      <ActionDock {...dockProps} />
+      <ConfirmDialog {...dialogProps} />
+    </Screen>
+  );
+};
+
+export default ReplacementForm;
