@@ -48,6 +48,10 @@ const previewLifecycle = {
   },
 };
 
+async function openMaps(address) {
+  window.alert(`The phone's maps app opens at ${address}.`);
+}
+
 async function openSettings() {
   if (window.confirm('Phone settings: allow Lineset to use the camera?')) {
     previewCommands.setCameraPermission('granted');
@@ -74,7 +78,7 @@ export function createBrowserAdapters() {
     imageResizer: { resizePhoto: writeResizedPhoto },
     signaturePad,
     haptics: createFakeHaptics(),
-    system: { ...system, openSettings, shareText },
+    system: { ...system, openMaps, openSettings, shareText },
     clock,
     createId: randomUUID,
   };

@@ -48,6 +48,9 @@ export function createFakeSystem({ languageCode = 'en', temperatureUnit = '°C' 
     async shareText(text) {
       sharedTexts.push(text);
     },
+    async openMaps(address) {
+      openedTargets.push(`maps:${address}`);
+    },
     async openDialer(phoneNumber) {
       openedTargets.push(`tel:${phoneNumber}`);
     },

@@ -5,6 +5,8 @@ import { createFakeAdapters } from './adapters.js';
 import { createFakeApi, storeFakeSession } from './api.js';
 import { createFakeSocket } from './socket.js';
 
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
 const EMPTY_GUIDE = { version: 1, sections: [], images: [] };
 
 /**
@@ -30,9 +32,13 @@ export async function launchFakeApp({
   if (isSignedIn) await storeFakeSession(adapters, apiOptions.technician);
 
   const store = createStore({ api, socket, ...adapters });
+  // The list is pulled a week earlier, when no sample install is due and downloads by itself.
+  const listAgeMs = isDownloaded ? 0 : WEEK_MS;
+  adapters.clock.shiftWallClock(-listAgeMs);
   await store.dispatch(launchApp());
   // An overridden `getInstalls` may never settle.
   if (isSignedIn && !apiOverrides?.getInstalls) await store.dispatch(refreshAll());
+  adapters.clock.shiftWallClock(listAgeMs);
   for (const { install } of isSignedIn && isDownloaded ? bundles : []) {
     await store.dispatch(downloadInstall({ installId: install.id }));
   }

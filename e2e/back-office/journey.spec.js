@@ -93,7 +93,7 @@ test('a maker goes from an empty database to a handover report', async ({
     await checkout.openCheckout();
     await checkout.enterManagerName('Renée Muñoz');
     await checkout.sign();
-    await expect(checkout.getStatus('2 to commission')).toBeVisible();
+    await expect(checkout.getStatus('2 devices need signal to be commissioned')).toBeVisible();
     await phone.setAirplaneMode(false);
     await checkout.submitButton.click();
     await expect(checkout.getStatus('Awaiting review')).toBeVisible();

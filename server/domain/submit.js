@@ -27,7 +27,8 @@ export function isSubmitOutdated({ reviewedAt }, followedReviewedAt) {
  * @param {import('./evaluation.js').InstallEvaluation} input.evaluation
  * @param {{ managerName: string } | null} input.signature
  * @param {string} [input.managerName] the name typed so far; defaults to the signature's
- * @returns {{ code: 'no_devices' | 'blanks' | 'uncommissioned' | 'signature_missing'
+ * @returns {{ code: 'no_devices' | 'blanks' | 'uncommissioned' | 'commissioning_queued'
+ *   | 'signature_missing'
  *   | 'manager_name_invalid', count?: number }[]}
  */
 export function findSubmitBlockers({
@@ -36,11 +37,18 @@ export function findSubmitBlockers({
   managerName = signature?.managerName ?? '',
 }) {
   const { devices, blankCount, uncommissionedCount } = evaluation;
+  // Only a phone has queued devices.
+  const queuedCount = devices.filter(({ device }) => device.commissionState === 'queued').length;
+  const unrequestedCount = uncommissionedCount - queuedCount;
   return [
     devices.length === 0 && { code: 'no_devices' },
     blankCount > 0 && { code: 'blanks', count: blankCount },
-    uncommissionedCount > 0 && { code: 'uncommissioned', count: uncommissionedCount },
+    unrequestedCount > 0 && { code: 'uncommissioned', count: unrequestedCount },
+    queuedCount > 0 && { code: 'commissioning_queued', count: queuedCount },
     !signature && { code: 'signature_missing' },
     !isManagerNameValid(managerName) && { code: 'manager_name_invalid' },
   ].filter(Boolean);
 }
+
+/** Returns whether a submit blocker ends with no action from the technician. */
+export const isSelfResolving = ({ code }) => code === 'commissioning_queued';

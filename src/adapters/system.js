@@ -5,6 +5,8 @@ import { Platform, Share } from 'react-native';
 
 const TEMPERATURE_UNITS = { celsius: '°C', fahrenheit: '°F' };
 
+const MAPS_SEARCH_URL = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
+
 export const system = {
   appVersion: Constants.expoConfig?.version,
   platformName: `${Platform.OS} ${Platform.Version}`,
@@ -12,6 +14,7 @@ export const system = {
   getTemperatureUnit: () => TEMPERATURE_UNITS[getLocales()[0].temperatureUnit] ?? null,
   openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
+  openMaps: (address) => Linking.openURL(MAPS_SEARCH_URL + encodeURIComponent(address)),
   shareText: (text) => Share.share({ message: text }),
 
   /** Dials the number before any extension (`x12`, `ext. 12`), without its punctuation. */

@@ -1,6 +1,7 @@
 import { serializeError } from '@repositories/errors.js';
 import { removeExpiredUploads } from '@repositories/storage/mediaFiles.js';
 import { createOfflineError } from '@services/api/errors.js';
+import { isInstallDueSoon } from '@utils/dueInstalls.js';
 
 import { createConnectionMonitor } from './connection.js';
 import { GUIDE_DOWNLOAD_ID } from './guideDownload.js';
@@ -53,14 +54,19 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     pullTimer.start(PULL_INTERVAL_MS);
     if (connection.isOnline()) socket.connect();
     await removeExpiredUploads(account);
-    startRequestedDownloads();
+    startPendingDownloads();
     trackPull(images.downloadChangedImages());
   }
 
-  /** A failure shows in the install's `download`, and the next pull tries again. */
-  function startRequestedDownloads() {
+  /**
+   * Downloads the installs that were opened offline or are due soon. A failure shows in the
+   * install's `download`, and the next pull tries again.
+   */
+  function startPendingDownloads() {
+    const isPending = ({ summary, bundlePath, isDownloadRequested }) =>
+      isDownloadRequested || (!bundlePath && isInstallDueSoon(summary, clock.now()));
     Object.values(account.database.getTables().installs)
-      .filter(({ isListed, isDownloadRequested }) => isListed && isDownloadRequested)
+      .filter((install) => install.isListed && isPending(install))
       .forEach(({ id }) => trackPull(downloadInstall(id).catch(() => {})));
   }
 

@@ -1,5 +1,7 @@
 import * as Linking from 'expo-linking';
 
+import { Platform } from 'react-native';
+
 import { system } from '@adapters/system';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -12,4 +14,12 @@ test.each([
   await system.openDialer(phoneNumber);
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(expected);
+});
+
+test("opens the phone's maps app with the address encoded", async () => {
+  const prefix = Platform.select({ ios: 'maps:?q=', android: 'geo:0,0?q=' });
+
+  await system.openMaps('5th & Pine #2');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(`${prefix}5th%20%26%20Pine%20%232`);
 });

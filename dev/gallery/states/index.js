@@ -7,6 +7,7 @@ import { COMMISSION_STATES } from './commission';
 import { CORRECTION_STATES } from './corrections';
 import { GUIDE_STATES } from './guide';
 import { INSTALL_STATES } from './install';
+import { NO_SIGNAL_STATES } from './noSignal';
 import { SIGN_IN_STATES } from './signIn';
 import { SITES_STATES } from './sites';
 import { STEP_KIND_STATES } from './stepKinds';
@@ -29,6 +30,7 @@ export const STATE_GROUPS = {
   Checkout: CHECKOUT_STATES,
   Cancellation: CANCELLATION_STATES,
   'Sync status': SYNC_STATUS_STATES,
+  'No signal': NO_SIGNAL_STATES,
   Settings: SETTINGS_STATES,
   App: APP_STATES,
 };

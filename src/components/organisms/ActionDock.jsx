@@ -12,8 +12,11 @@ import { COMPACT_FONT_SCALE } from '@themes/typography';
 
 import { createStyles } from './ActionDock.styles';
 
-/** The buttons docked at the bottom, above the keyboard. `primary` and `secondary` are Button props. */
-const ActionDock = ({ caption, primary, secondary }) => {
+/**
+ * The buttons docked at the bottom, above the keyboard. `primary` and `secondary` share a row, and
+ * `alternative` has its own above them. All three are Button props.
+ */
+const ActionDock = ({ caption, primary, secondary, alternative }) => {
   const styles = useStyles(createStyles);
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,6 +33,7 @@ const ActionDock = ({ caption, primary, secondary }) => {
               {caption}
             </AppText>
           ) : null}
+          {alternative && <Button isLarge {...alternative} />}
           <View style={[styles.buttons, { marginBottom: homeBarSpace }]}>
             {secondary && (
               <Button isLarge variant="outlined" style={styles.secondary} {...secondary} />

@@ -14,12 +14,13 @@ import InstallStatusChip from '@components/molecules/InstallStatusChip';
 import Notice from '@components/molecules/Notice';
 import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
 import { canChangeDevices, isInstallStarted, isReviewDecided } from '@domain/install-status';
+import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
-import { selectUploadSummary } from '@store/selectors';
+import { selectSubmitBlockers, selectUploadSummary } from '@store/selectors';
 import { cancelSubmit } from '@store/thunks';
 
 import { createStyles } from './ReviewStatus.styles';
@@ -88,16 +89,22 @@ const QueuedSubmitCard = ({ install }) => {
     const { totalMediaCount, uploadedMediaCount } = selectUploadSummary(state, install.id);
     return totalMediaCount - uploadedMediaCount;
   });
+  const queuedCount = useSelector(
+    (state) => selectSubmitBlockers(state, install.id).find(isSelfResolving)?.count,
+  );
+
+  const getMessage = () => {
+    if (queuedCount) return t('checkout:autoSubmit.queued', { count: queuedCount });
+    return remainingCount > 0
+      ? t('status.queuedWithUploads', { count: remainingCount })
+      : t('status.queuedWithoutUploads');
+  };
 
   return (
     <StatusCard
       tone="warning"
       chip={<StatusChip tone="warning" icon={faCloudArrowUp} label={t('status.queued')} />}
-      message={
-        remainingCount > 0
-          ? t('status.queuedWithUploads', { count: remainingCount })
-          : t('status.queuedWithoutUploads')
-      }
+      message={getMessage()}
     >
       {install.submit.canCancel && (
         <Button

@@ -7,6 +7,7 @@ import { getEditChanges, RECORD_IDS } from '../storage/records.js';
 import { getOwnerRows } from '../storage/tables.js';
 import { requireDeviceView } from './guards.js';
 import { getSyncedChanges } from './outbox.js';
+import { getUnstartedSubmitRemovals } from './submits.js';
 
 const COMMISSION_NOTICE_TYPES = {
   commissioned: 'device_commissioned',
@@ -56,8 +57,13 @@ export function handleCommissionResponse(context, response) {
     getOwnerRows(tables.records, item.installId, item.deviceId),
   ).some(({ serialChangeSequence }) => serialChangeSequence > item.sequence);
   const type = COMMISSION_NOTICE_TYPES[result?.commissionState];
+  // A rejection cancels the submit that waits for it, which makes the install editable again.
+  const submitRemovals = response.error ? getUnstartedSubmitRemovals(tables, item.installId) : [];
   return {
-    changes: getSyncedChanges(context, { revision: response.revision, result }),
+    changes: [
+      ...getSyncedChanges(context, { revision: response.revision, result }),
+      ...submitRemovals,
+    ],
     notice: type !== undefined && !isSerialChanged && { type },
   };
 }

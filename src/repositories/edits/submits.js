@@ -1,3 +1,5 @@
+import { isSelfResolving } from '@domain/submit.js';
+
 import { createCodedError, serializeError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
 import { getSubmitBlockers } from '../readModels/localEvaluation.js';
@@ -13,13 +15,18 @@ import { getBundle, putRow } from '../storage/tables.js';
 import { getSyncedChanges } from './outbox.js';
 import { applyManagerNameDraft } from './signatures.js';
 
-/** Queues the submit, with the media that the server must have and the review that it follows. */
-export async function submitInstall(account, { installId }) {
+/**
+ * Queues the submit, with the media that the server must have and the review that it follows. With
+ * `isAfterCommissioning`, devices may still be queued: the outbox sends their requests first.
+ */
+export async function submitInstall(account, { installId, isAfterCommissioning = false }) {
   await applyManagerNameDraft(account, { installId });
   return account.database.update((tables) => {
     if (findSubmitRecord(tables, installId)) return [];
     assertInstallEditable(tables, installId);
-    const blockers = getSubmitBlockers(tables, installId);
+    const blockers = getSubmitBlockers(tables, installId).filter(
+      (blocker) => !(isAfterCommissioning && isSelfResolving(blocker)),
+    );
     if (blockers.length > 0) {
       const message = `Unmet submit conditions: ${blockers.map(({ code }) => code).join(', ')}`;
       throw createCodedError('submit_conditions_unmet', message, { blockers });
@@ -56,6 +63,12 @@ export function cancelSubmit(account, { installId }) {
     }
     return getRecordRemovals(tables, installId, [record]);
   });
+}
+
+/** Returns the changes that cancel a submit whose first attempt has not started. */
+export function getUnstartedSubmitRemovals(tables, installId) {
+  const record = findSubmitRecord(tables, installId);
+  return record && !record.isStarted ? getRecordRemovals(tables, installId, [record]) : [];
 }
 
 /** @returns {Promise<boolean>} false when the submit was cancelled first, and must not be sent */

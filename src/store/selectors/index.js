@@ -4,5 +4,6 @@ export * from './incidents.js';
 export * from './devices.js';
 export * from './installs.js';
 export * from './questions.js';
+export * from './reminders.js';
 export * from './survey.js';
 export * from './syncStatus.js';

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ActionDock from '@components/organisms/ActionDock';
 import { isInstallReturned } from '@domain/install-status';
+import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
 import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
 import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
@@ -28,10 +29,13 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   const [condition] = useSelector((state) => selectSyncStatus(state, install.id)).conditions;
   const syncTitle = useSyncConditionText()(condition).title;
 
+  const isAfterCommissioning = blockers.length > 0 && blockers.every(isSelfResolving);
+
   const handleSubmit = async () => {
     setIsConfirming(false);
     setIsSubmitting(true);
-    if (await runAction(submitInstall({ installId: install.id }))) onSubmitted();
+    if (await runAction(submitInstall({ installId: install.id, isAfterCommissioning })))
+      onSubmitted();
     setIsSubmitting(false);
   };
 
@@ -48,24 +52,31 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
     );
   }
 
+  const actionableBlockers = blockers.filter((blocker) => !isSelfResolving(blocker));
   const needsOnlySignOff =
-    blockers.length > 0 && blockers.every(({ code }) => SIGN_OFF_BLOCKER_CODES.includes(code));
+    actionableBlockers.length > 0 &&
+    actionableBlockers.every(({ code }) => SIGN_OFF_BLOCKER_CODES.includes(code));
   const readyCaption = condition && !needsAttention(condition) ? t('submitHint') : syncTitle;
   const isUnchanged =
     isInstallReturned(install.status) &&
     flaggedSteps.length > 0 &&
     !flaggedSteps.some(({ isUpdated }) => isUpdated);
+  const submitProps = {
+    isBusy: isSubmitting,
+    onPress: isUnchanged ? () => setIsConfirming(true) : handleSubmit,
+  };
+
   return (
     <>
       <ActionDock
         caption={capitalizeText(blockerText) || readyCaption}
         secondary={needsOnlySignOff && { label: t('signOff.open'), onPress: onOpenSignOff }}
-        primary={{
-          label: t('submit'),
-          isDisabled: blockers.length > 0,
-          isBusy: isSubmitting,
-          onPress: isUnchanged ? () => setIsConfirming(true) : handleSubmit,
-        }}
+        alternative={isAfterCommissioning && { label: t('autoSubmit.action'), ...submitProps }}
+        primary={
+          blockers.length > 0
+            ? { label: t('submit'), isDisabled: true }
+            : { label: t('submit'), ...submitProps }
+        }
       />
       <ConfirmDialog
         isVisible={isConfirming}

@@ -5,6 +5,7 @@ import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { useTranslation } from 'react-i18next';
 
+import AppText from '@components/atoms/AppText';
 import Card from '@components/atoms/Card';
 import IconTile from '@components/atoms/IconTile';
 import ListRow from '@components/molecules/ListRow';
@@ -22,6 +23,13 @@ const SiteDetailsSheet = ({ install, onClose }) => {
   const { formatDate } = useFormatters();
   const { name, contactName, contactPhone, accessNotes } = install.site;
 
+  const address = formatAddress(install.site);
+
+  const handleOpenMaps = () =>
+    system
+      .openMaps(address)
+      .catch(() => showToast({ tone: 'error', message: t('sites:maps.failed', { address }) }));
+
   const handleCall = () =>
     system
       .openDialer(contactPhone)
@@ -34,9 +42,14 @@ const SiteDetailsSheet = ({ install, onClose }) => {
       <Card isDivided>
         <ListRow
           title={name}
-          subtitle={formatAddress(install.site)}
-          leading={<IconTile icon={faLocationDot} tone="neutral" />}
-        />
+          subtitle={address}
+          leading={<IconTile icon={faLocationDot} />}
+          onPress={handleOpenMaps}
+        >
+          <AppText variant="captionStrong" color="primary">
+            {t('sites:maps.open')}
+          </AppText>
+        </ListRow>
         <ListRow
           title={t('details.scheduled')}
           subtitle={formatDate(install.scheduledDate)}

@@ -30,6 +30,7 @@ import { selectEvaluation, selectInstall } from '@store/selectors';
 import { downloadInstall } from '@store/thunks';
 
 import { createStyles } from './SiteCard.styles';
+import SiteReminder from './SiteReminder';
 
 const DownloadAction = ({ install, isOnline }) => {
   const { t } = useTranslation('sites');
@@ -132,6 +133,7 @@ const SiteCard = ({ installId, isOnline }) => {
             style={styles.progress}
           />
         )}
+        <SiteReminder installId={installId} />
       </Touchable>
       <View style={styles.footer}>
         <SyncLine install={install} style={styles.syncLine} />

@@ -19,8 +19,7 @@ import { useToday } from '@context/TodayContext';
 import { useAndroidBack } from '@hooks/useAndroidBack';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { useStyles } from '@hooks/useStyles';
-import { selectInstalls, selectIsOnline, selectPullError } from '@store/selectors';
-import { getLocalDate } from '@utils/dates';
+import { selectInstalls, selectIsOnline, selectPullError, selectReminders } from '@store/selectors';
 
 import DownloadReminder from './DownloadReminder';
 import RefreshFailureNotice from './RefreshFailureNotice';
@@ -38,11 +37,12 @@ const SitesScreen = () => {
   const installs = useSelector(selectInstalls);
   const isOnline = useSelector(selectIsOnline);
   const pullError = useSelector(selectPullError);
+  const reminders = useSelector(selectReminders);
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
 
-  const sections = groupInstalls(filterInstalls(installs, query), today);
-  const dueDownloads = findDueDownloads(installs, getLocalDate(clock.now(), 1));
+  const sections = groupInstalls(filterInstalls(installs, query), today, reminders);
+  const dueDownloads = findDueDownloads(installs, clock.now());
   const hasReminder = dueDownloads.length > 0 && !isSearching;
   const hasRefreshFailed = pullError !== null && installs.length > 0;
 

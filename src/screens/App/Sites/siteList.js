@@ -1,10 +1,6 @@
-import {
-  canChangeDevices,
-  INSTALL_STATUS,
-  isInstallOpen,
-  isInstallReturned,
-} from '@domain/install-status';
+import { canChangeDevices, INSTALL_STATUS, isInstallReturned } from '@domain/install-status';
 import { normalizeText } from '@domain/text';
+import { isInstallDueSoon } from '@utils/dueInstalls';
 
 const GROUP_ORDER = [
   'attention',
@@ -16,11 +12,11 @@ const GROUP_ORDER = [
   INSTALL_STATUS.APPROVED,
 ];
 
-function getGroup(install, today) {
+function getGroup(install, today, reminder) {
   const { status, scheduledDate, isReassigned, submit } = install;
   // Today's cancellation stays where the technician looks before setting off.
   if (install.cancellation && !isReassigned) return scheduledDate === today ? 'today' : 'cancelled';
-  if (isInstallReturned(status) || isReassigned || submit.error) return 'attention';
+  if (isInstallReturned(status) || isReassigned || submit.error || reminder) return 'attention';
   if (!canChangeDevices(status)) return status;
   if (scheduledDate === today) return 'today';
   return scheduledDate < today ? 'overdue' : 'upcoming';
@@ -30,9 +26,10 @@ function getGroup(install, today) {
  * Groups installs into the sections of the Sites list, each by date and then name.
  * @param {object[]} installs
  * @param {string} today `YYYY-MM-DD`
+ * @param {Record<string, object | null>} reminders the result of `selectReminders`
  * @returns {{ key: string, data: object[] }[]}
  */
-export function groupInstalls(installs, today) {
+export function groupInstalls(installs, today, reminders) {
   const sorted = [...installs].sort(
     (first, second) =>
       Date.parse(first.scheduledDate) - Date.parse(second.scheduledDate) ||
@@ -40,7 +37,7 @@ export function groupInstalls(installs, today) {
   );
   return GROUP_ORDER.map((key) => ({
     key,
-    data: sorted.filter((install) => getGroup(install, today) === key),
+    data: sorted.filter((install) => getGroup(install, today, reminders[install.id]) === key),
   })).filter((section) => section.data.length > 0);
 }
 
@@ -56,14 +53,9 @@ export function filterInstalls(installs, query) {
   });
 }
 
-/** Returns the open installs due by `lastDate` (`YYYY-MM-DD`) that are not ready offline. */
-export function findDueDownloads(installs, lastDate) {
+/** Returns the installs that are due soon and not ready offline. */
+export function findDueDownloads(installs, nowMs) {
   return installs.filter(
-    ({ status, scheduledDate, offlineReady, isReassigned, cancellation }) =>
-      isInstallOpen(status) &&
-      scheduledDate <= lastDate &&
-      !offlineReady &&
-      !isReassigned &&
-      !cancellation,
+    (install) => isInstallDueSoon(install, nowMs) && !install.offlineReady && !install.isReassigned,
   );
 }

@@ -1,0 +1,36 @@
+import { commissionDevice, flushOutbox, submitInstall } from '@store/thunks';
+
+import { REJECTED_SERIAL } from '../../seed/serials';
+import { completeDevice, signInstall } from './preparations';
+
+const LAST_DEVICE = 'Dessert freezer';
+
+/** Finishes and signs the reference site, with its last device queued offline. */
+async function finishOffline(app, serial) {
+  await app.launch({ completedCount: 12 });
+  await completeDevice(app, LAST_DEVICE, serial);
+  app.setOnline(false);
+  await app.dispatch(commissionDevice(app.getTarget(LAST_DEVICE)));
+  await signInstall(app);
+}
+
+const createReconnectedState = (serial) => async (app) => {
+  await finishOffline(app, serial);
+  app.setOnline(true);
+  await app.dispatch(flushOutbox());
+  await app.show();
+};
+
+export const NO_SIGNAL_STATES = {
+  async 'no-signal-checkout'(app) {
+    await finishOffline(app);
+    await app.showScreen('Checkout');
+  },
+  async 'no-signal-submit-queued'(app) {
+    await finishOffline(app);
+    await app.dispatch(submitInstall({ installId: app.installId, isAfterCommissioning: true }));
+    await app.showScreen('Checkout');
+  },
+  'no-signal-rejected': createReconnectedState(REJECTED_SERIAL),
+  'no-signal-not-submitted': createReconnectedState(),
+};
