@@ -107,9 +107,9 @@ export function formatRolloutCsv(visits) {
     'Contact phone',
     'Date',
     'Technician email',
-    'Gateways',
-    'Thermostats',
-    'Temperature sensors',
+    'Gateway names',
+    'Thermostat names',
+    'Temperature sensor names',
   ];
   const records = visits.map(({ site, scheduledDate, technician, devices }) => [
     site.name,

@@ -84,3 +84,30 @@ test('says so when the new date is the present one', async () => {
 
   assert.match(await office.readPage(`/installs/${installId}`), /Nothing changed/);
 });
+
+async function createEarlyDeparture(siteName) {
+  const installId = await createPlannedInstall(context, { siteName });
+  await context.pool.query(
+    `INSERT INTO incidents (install_id, id, kind, reason, note, version, author_id, recorded_at)
+     VALUES ($1, gen_random_uuid(), 'early_departure', 'no_access', 'Roof locked', 1, $2, now())`,
+    [installId, office.account.id],
+  );
+  return installId;
+}
+
+test('lists a visit that ended early with its reason and note', async () => {
+  await createEarlyDeparture('Locked Deli');
+
+  assert.match(
+    await office.readPage('/installs?view=endedEarly'),
+    /No access\.<\/span> Roof locked/,
+  );
+});
+
+test('stops listing a visit that ended early once it is rescheduled', async () => {
+  const installId = await createEarlyDeparture('Rebooked Deli');
+
+  await office.postForm(`/installs/${installId}/reschedule`, { scheduledDate: getToday() });
+
+  assert.doesNotMatch(await office.readPage('/installs?view=endedEarly'), /Rebooked Deli/);
+});

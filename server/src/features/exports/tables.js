@@ -1,5 +1,7 @@
 import { evaluateInstall } from '../../../domain/evaluation.js';
+import { listExceptions } from '../../../domain/exceptions.js';
 import { formatAnswer } from '../../../domain/read-back.js';
+import { describeException, EXCEPTION_LABELS } from '../../infrastructure/incident-labels.js';
 import { EQUIPMENT_LABELS, STATUS_LABELS } from '../../infrastructure/labels.js';
 import { capitalizeText } from '../../infrastructure/text-format.js';
 import { getBundle } from '../installs/bundle.js';
@@ -61,6 +63,14 @@ function getAnswerRows({ devices }) {
   );
 }
 
+function getExceptionRows(evaluation) {
+  return listExceptions(evaluation).map((exception) => ({
+    ...(exception.device && getDeviceFields(exception.device)),
+    type: exception.type,
+    ...describeException(exception),
+  }));
+}
+
 export const EXPORT_TABLES = {
   installs: {
     listRows: (_pool, installs) => installs,
@@ -100,6 +110,18 @@ export const EXPORT_TABLES = {
         return step.kind === 'identifier' ? escapeNumber(text) : text;
       },
       'Answer status': (row) => capitalizeText(row.answerStatus),
+      ...IDENTITY_COLUMNS,
+    },
+  },
+  problems: {
+    listRows: (pool, installs) => listEvaluationRows(pool, installs, getExceptionRows),
+    columns: {
+      ...VISIT_COLUMNS,
+      ...DEVICE_COLUMNS,
+      Kind: (row) => EXCEPTION_LABELS[row.type],
+      Summary: (row) => row.summary,
+      Detail: (row) => row.detail,
+      Note: (row) => row.note,
       ...IDENTITY_COLUMNS,
     },
   },

@@ -30,6 +30,14 @@ export const IS_AWAITING_REVIEW = `installs.status = '${INSTALL_STATUS.SUBMITTED
 export const NEEDS_REASSIGNMENT = `${IS_ACTIVE} AND technician_id IN (
   SELECT id FROM accounts WHERE role <> 'technician' OR NOT is_active)`;
 
+/** The technician left before finishing, and nobody has resumed or rescheduled the visit since. */
+const ENDED_EARLY = `installs.id IN (
+  SELECT install_id FROM incidents
+  WHERE kind = 'early_departure' AND withdrawn_at IS NULL AND NOT EXISTS (
+    SELECT FROM audit_events AS later
+    WHERE later.install_id = incidents.install_id AND later.type = 'rescheduled'
+      AND later.created_at > incidents.received_at))`;
+
 /** The named subsets of installs. One that `isHistory` is listed latest first. */
 export const VIEWS = {
   due: { getCondition: () => IS_DUE },
@@ -40,10 +48,7 @@ export const VIEWS = {
   },
   unassigned: { getCondition: () => `${IS_ACTIVE} AND technician_id IS NULL` },
   needsReassignment: { getCondition: () => NEEDS_REASSIGNMENT },
-  endedEarly: {
-    getCondition: () => `${IS_DUE} AND installs.id IN (
-      SELECT install_id FROM incidents WHERE kind = 'early_departure' AND withdrawn_at IS NULL)`,
-  },
+  endedEarly: { getCondition: () => `${IS_DUE} AND ${ENDED_EARLY}` },
   awaitingReview: { getCondition: () => IS_AWAITING_REVIEW },
   active: { getCondition: () => IS_ACTIVE },
   scheduled: { getCondition: () => 'cancelled_at IS NULL' },

@@ -2,11 +2,14 @@ import { isInstallActive } from '../../../domain/install-status.js';
 import { selectPage } from '../../infrastructure/database/pagination.js';
 import { createParameters } from '../../infrastructure/database/parameters.js';
 import { IS_AWAITING_REVIEW, NEEDS_REASSIGNMENT, resolveFilters, VIEWS } from './filters.js';
+import { EARLY_DEPARTURE_JSON } from './incident-queries.js';
 
 /** Counts stop after this many rows, which bounds their cost. */
 export const MAX_COUNT = 1000;
 
-const DEVICES_OF_INSTALL = 'devices WHERE install_id = installs.id AND removed_at IS NULL';
+const DEVICES_OF_INSTALL = `devices WHERE install_id = installs.id AND removed_at IS NULL AND NOT EXISTS (
+  SELECT FROM incidents
+  WHERE install_id = installs.id AND device_id = devices.id AND kind = 'not_installed' AND withdrawn_at IS NULL)`;
 const TECHNICIAN_NAME = '(SELECT display_name FROM accounts WHERE id = installs.technician_id)';
 
 const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
@@ -17,6 +20,8 @@ const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   installs.technician_id AS "technicianId", ${TECHNICIAN_NAME} AS "technicianName",
   (SELECT firm FROM accounts WHERE id = installs.technician_id) AS firm,
   ${NEEDS_REASSIGNMENT} AS "needsReassignment",
+  (SELECT ${EARLY_DEPARTURE_JSON} FROM installs i WHERE i.id = installs.id)
+    AS "earlyDeparture",
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL}) AS "deviceCount",
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL} AND commission_state = 'commissioned')
     AS "commissionedCount"`;

@@ -1,5 +1,6 @@
 import { addCalendarDays, getWeekStart } from '../../infrastructure/calendar.js';
-import { countInstallsByView } from '../installs/list-queries.js';
+import { describeReason } from '../../infrastructure/incident-labels.js';
+import { countInstallsByView, listInstalls } from '../installs/list-queries.js';
 import { getTemplateSteps } from '../templates/service.js';
 import { countFirstDecisions, countReturnsByStep, getMedianWaitMs } from './decisions.js';
 import { countInstallsByWeek, getOpenQuestions } from './queries.js';
@@ -73,6 +74,12 @@ async function listReturnedSteps(context, weekCount) {
   return returnedSteps;
 }
 
+/** Lists the distinct reasons on the first page of the visits that ended early. */
+async function listEarlyDepartureReasons(client) {
+  const { rows } = await listInstalls(client, { view: 'endedEarly' });
+  return [...new Set(rows.map(({ earlyDeparture }) => describeReason(earlyDeparture)))];
+}
+
 /**
  * Returns the figures of the office's home page. docs/rollout.md defines each one.
  * @param {{ today: string, weekCount: number }} period
@@ -90,6 +97,7 @@ export async function getOverview(context, { today, weekCount }) {
     ]);
   return {
     counts,
+    earlyDepartureReasons: counts.endedEarly > 0 ? await listEarlyDepartureReasons(pool) : [],
     weeks,
     installCount: sumField(weeks, 'installCount'),
     approvedCount: sumField(weeks, 'approvedCount'),
