@@ -1,5 +1,6 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faServer } from '@fortawesome/free-solid-svg-icons/faServer';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
 import { selectSubmitBlockers, selectUploadSummary } from '@store/selectors';
 import { cancelSubmit } from '@store/thunks';
 
+import RemoveInstallButton from './RemoveInstallButton';
 import { createStyles } from './ReviewStatus.styles';
 
 const INCOMPLETE_ERROR_CODES = [
@@ -48,19 +50,36 @@ const StatusCard = ({ tone, chip, time, message, children }) => {
 };
 
 const ReassignedCard = ({ install }) => {
-  const { t } = useTranslation('install');
+  const { t } = useTranslation('records');
   const navigation = useNavigation();
+  const count = install.unsentCount;
   return (
     <StatusCard
       tone="warning"
       chip={<StatusChip tone="warning" icon={faUserSlash} label={t('sites:reassigned')} />}
-      message={t('status.reassigned', { count: install.unsentCount })}
+      message={count > 0 ? t('reassigned.unsent', { count }) : t('reassigned.sent')}
     >
-      <Button
-        variant="tonal"
-        label={t('auth:signOutBlocked.action')}
-        onPress={() => navigation.navigate('Outbox', { installId: install.id })}
-      />
+      {count > 0 && (
+        <Button
+          variant="tonal"
+          label={t('auth:signOutBlocked.action')}
+          onPress={() => navigation.navigate('Outbox', { installId: install.id })}
+        />
+      )}
+      <RemoveInstallButton install={install} />
+    </StatusCard>
+  );
+};
+
+const MissingCard = ({ install }) => {
+  const { t } = useTranslation('records');
+  return (
+    <StatusCard
+      tone="error"
+      chip={<StatusChip tone="error" icon={faServer} label={t('missing.chip')} />}
+      message={t('missing.message')}
+    >
+      <RemoveInstallButton install={install} />
     </StatusCard>
   );
 };
@@ -149,6 +168,7 @@ const RejectedSubmitNotice = ({ installId, error }) => {
 const ReviewStatus = ({ install }) => {
   const { status, submit, isReassigned } = install;
 
+  if (install.isMissing) return <MissingCard install={install} />;
   if (isReassigned) return <ReassignedCard install={install} />;
   if (install.cancellation) return <CancelledCard install={install} />;
   if (submit.state !== 'none') return <QueuedSubmitCard install={install} />;

@@ -1,5 +1,6 @@
 export * from './app.js';
 export * from './checkout.js';
+export * from './conflicts.js';
 export * from './incidents.js';
 export * from './devices.js';
 export * from './installs.js';

@@ -7,7 +7,9 @@ import AppText from '@components/atoms/AppText';
 import SectionTitle from '@components/atoms/SectionTitle';
 import OfflineBanner from '@components/molecules/OfflineBanner';
 import PullToRefresh from '@components/molecules/PullToRefresh';
+import ConflictNotices from '@components/organisms/ConflictNotices';
 import InstallGoneView from '@components/organisms/InstallGoneView';
+import ResendNotice from '@components/organisms/ResendNotice';
 import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
@@ -94,7 +96,9 @@ const CheckoutScreen = ({ route, navigation }) => {
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={
           <View style={styles.block}>
+            <ResendNotice install={install} />
             <ReviewStatus install={install} />
+            <ConflictNotices installId={installId} onOpenStep={handleOpenStep} />
             <DepartureNotice install={install} />
             <FlagList
               flaggedSteps={flaggedSteps}

@@ -2,6 +2,7 @@ import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
+import { faServer } from '@fortawesome/free-solid-svg-icons/faServer';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -61,7 +62,8 @@ const DownloadAction = ({ install, isOnline }) => {
 };
 
 /** Returns the chip that replaces the server's status while that would mislead, or null. */
-function getLocalStatusChip({ isReassigned, cancellation, submit }, t) {
+function getLocalStatusChip({ isMissing, isReassigned, cancellation, submit }, t) {
+  if (isMissing) return { tone: 'error', icon: faServer, label: t('records:missing.chip') };
   if (isReassigned) return { tone: 'warning', icon: faUserSlash, label: t('reassigned') };
   if (cancellation) return { tone: 'error', icon: faBan, label: t('cancelled.chip') };
   if (submit.state !== 'none') {

@@ -16,7 +16,8 @@ function getGroup(install, today, reminder) {
   const { status, scheduledDate, isReassigned, submit } = install;
   // Today's cancellation stays where the technician looks before setting off.
   if (install.cancellation && !isReassigned) return scheduledDate === today ? 'today' : 'cancelled';
-  if (isInstallReturned(status) || isReassigned || submit.error || reminder) return 'attention';
+  if (isInstallReturned(status) || isReassigned || install.isMissing || submit.error || reminder)
+    return 'attention';
   if (!canChangeDevices(status)) return status;
   if (scheduledDate === today) return 'today';
   return scheduledDate < today ? 'overdue' : 'upcoming';

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
+import { StepConflictNotices } from '@components/organisms/ConflictNotices';
 import { INSTALL_STATUS, isReviewDecided } from '@domain/install-status';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { selectFlags, selectInstall } from '@store/selectors';
@@ -13,12 +14,13 @@ import FlagNotices from './FlagNotices';
 
 const RETRY_BUTTON_STYLE = { alignSelf: 'flex-start', marginTop: spacing.xs };
 
-function getReadOnlyReason({ isReassigned, submit, status }) {
+function getReadOnlyReason({ isMissing, isReassigned, submit, status }) {
+  if (isMissing) return 'missing';
   if (isReassigned) return 'reassigned';
   return submit.state === 'none' && isReviewDecided(status) ? status : INSTALL_STATUS.SUBMITTED;
 }
 
-/** The reviewer's flags on a step, why it is read-only, and a failed save. */
+/** The reviewer's flags on a step, its conflicts, why it is read-only, and a failed save. */
 const StepNotices = ({ target, form, isEditable }) => {
   const { t } = useTranslation('survey');
   const getErrorMessage = useErrorMessage();
@@ -32,6 +34,7 @@ const StepNotices = ({ target, form, isEditable }) => {
       <FlagNotices
         flags={flags.filter((flag) => flag.deviceId === deviceId && flag.stepId === stepId)}
       />
+      <StepConflictNotices target={target} isEditable={isEditable} />
       {!isEditable && (
         <Notice
           tone="neutral"
