@@ -49,7 +49,7 @@ test('a maker sets up Lineset in the browser, and a technician finishes its surv
   await test.step('describe the serial, and try a label', async () => {
     await openSetupTask('Publish your surveys');
     await editor.pressButton('Add the starter survey: Temperature sensor');
-    await editor.followLink('Edit the temperature sensor survey');
+    await editor.openStep('Edit the temperature sensor survey');
     await editor.getControl('Format').selectOption('described');
     await editor.fillControls({
       'Starts with (optional)': 'FL-',
@@ -82,7 +82,7 @@ test('a maker sets up Lineset in the browser, and a technician finishes its surv
     await expect(editor.preview.getByRole('img', { name: 'Example' })).toBeVisible();
     await editor.saveStep();
     await editor.openStep('Add a step');
-    await editor.content.getByRole('link', { name: /^Setpoint/ }).click();
+    await editor.openStep(/^Setpoint/);
     await editor.fillControls({
       Question: 'Alarm above what?',
       'Short name': 'Alarm',

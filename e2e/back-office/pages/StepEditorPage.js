@@ -17,8 +17,10 @@ export class StepEditorPage extends OfficePage {
       await this.getControl(label).fill(text);
   }
 
-  openStep(name) {
-    return this.page.getByRole('navigation', { name: 'Steps' }).getByRole('link', { name }).click();
+  /** Follows a link to a step or a kind of step, and waits for the editor's script. */
+  async openStep(name) {
+    await this.content.getByRole('link', { name }).click();
+    await this.page.waitForLoadState();
   }
 
   async saveStep() {

@@ -98,7 +98,7 @@ div.spanish-text {
   min-width: 0;
 }
 .editor-row-fields > * {
-  flex: 3 1 170px;
+  flex: 3 1 210px;
   min-width: 0;
 }
 .editor-row-fields > select {
@@ -108,7 +108,7 @@ div.spanish-text {
   flex: 0 1 96px;
 }
 .editor-row-fields > select.narrow-control {
-  flex-basis: 128px;
+  flex-basis: 120px;
 }
 .editor-row-fields > :is(.spanish-text, [name='ruleMessage']) {
   flex-basis: 100%;

@@ -15,8 +15,8 @@ export const createStyles = ({ colors, spacing, radius }) =>
       backgroundColor: colors.surface,
     },
     image: {
-      width: 128,
-      minHeight: 96,
+      width: 80,
+      minHeight: 60,
       alignSelf: 'stretch',
       backgroundColor: colors.neutralContainer,
     },
