@@ -34,7 +34,8 @@ export function assertIntactText(text) {
 /** @returns {string | null} `null` for an empty cell */
 export function parseTextCell(text, { maxLength, isMultiline = false }) {
   assertIntactText(text);
-  const value = isMultiline ? text : text.replace(/\s+/g, ' ');
+  const printableText = text.replace(/[^\P{Cc}\s]/gu, '');
+  const value = isMultiline ? printableText : printableText.replace(/\s+/g, ' ');
   if (value.length > maxLength) {
     throw new CellError(`This has ${value.length} characters. Shorten it to ${maxLength}.`);
   }

@@ -13,15 +13,24 @@ import {
 import { getEquipmentNames } from './equipment-names.js';
 
 const NO_TECHNICIAN = /^(unassigned|none|n\/a|tb[acd]|\p{Pd})?$/iu;
-/** The fields that look like numbers, which a spreadsheet's text marker may precede. */
-const NUMBER_LIKE_KEYS = ['contactPhone', 'storeNumber', 'postalCode'];
+const FORMATTED_NUMBER = /^(\d{1,3}([,.\s]\d{3})+|\d+)([.,]00?)?$/;
+
+/** Reads "4,410" and "4410.0", as a spreadsheet formats a code that it takes for a number, as "4410". */
+function removeNumberFormat(cellText) {
+  const text = removeTextMarker(cellText);
+  return FORMATTED_NUMBER.exec(text)?.[1].replace(/\D/g, '') ?? text;
+}
+
+const TEXT_CLEANERS = {
+  contactPhone: removeTextMarker,
+  storeNumber: removeNumberFormat,
+  // A postal code can have a space of its own, as in "560 001".
+  postalCode: (text) => removeTextMarker(text).replace(/[.,]00?$/, ''),
+};
 
 function createSiteColumn(key, names, { isMultiline = false, ...options } = {}) {
-  const parse = (text) =>
-    parseTextCell(NUMBER_LIKE_KEYS.includes(key) ? removeTextMarker(text) : text, {
-      maxLength: SITE_LIMITS[key],
-      isMultiline,
-    });
+  const cleanText = TEXT_CLEANERS[key] ?? String;
+  const parse = (text) => parseTextCell(cleanText(text), { maxLength: SITE_LIMITS[key], isMultiline });
   return { key, names, parse, ...options };
 }
 

@@ -4,9 +4,11 @@ const ADDRESS_FIELDS = ['name', 'addressLine', 'city'];
 
 const toKey = (text) => normalizeText(text ?? '').replaceAll(' ', '');
 
+// A state may be abbreviated with full stops.
 // A spreadsheet drops leading zeros, and a ZIP code may come with its four-digit suffix.
 const KEY_FUNCTIONS = {
   storeNumber: (text) => toKey(text).replace(/^[#0]+/, ''),
+  state: (text) => toKey(text).replaceAll('.', ''),
   postalCode: (text) => toKey(text).replace(/^0+|(?<=^\d{5})-\d{4}$/g, ''),
 };
 

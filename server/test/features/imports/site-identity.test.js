@@ -21,6 +21,8 @@ async function importSite(row) {
 for (const [description, firstCells, secondCells] of [
   ['another apostrophe', { Site: "Rio's Pizza" }, { Site: 'Rio’s Pizza' }],
   ['other case, accents and spacing', { Site: 'Café Del Mar' }, { Site: 'CAFE  DELMAR' }],
+  ['its store number formatted as a number', { 'Store #': '4410' }, { 'Store #': '4,410.00' }],
+  ['full stops in its state', { State: 'NY' }, { State: 'N.Y.' }],
   ['a state that it lacked', {}, { State: 'OR' }],
   [
     'its store number and a new name',
