@@ -23,7 +23,10 @@ CREATE INDEX ON imported_sites USING hash (address_key);
 
 CREATE TABLE imported_installs (
   install_id uuid PRIMARY KEY REFERENCES installs,
-  fields json NOT NULL
+  scheduled_date date NOT NULL,
+  technician_email text,
+  device_lists json NOT NULL,
+  imported_at timestamptz NOT NULL DEFAULT clock_timestamp()
 );
 
 -- The columns that a planner has matched by hand. An empty column_key leaves the column out.

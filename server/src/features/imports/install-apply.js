@@ -56,11 +56,9 @@ async function recordImportedValues(client, rows) {
     client,
     rows.map(({ install, values, deviceLists }) => ({
       installId: install.id,
-      fields: {
-        dates: [values.scheduledDate],
-        technicianEmails: [values.technicianEmail],
-        deviceLists: { ...install.known?.deviceLists, ...deviceLists },
-      },
+      scheduledDate: values.scheduledDate,
+      technicianEmail: values.technicianEmail,
+      deviceLists: { ...install.known?.deviceLists, ...deviceLists },
     })),
   );
 }

@@ -11,8 +11,8 @@ const SAME_VISIT_DAYS = 60;
  * @property {string | null} technicianEmail
  * @property {{ id: string, equipmentType: string, label: string }[]} devices
  * @property {{ dates: string[], technicianEmails: (string | null)[], deviceLists: object }} known
- *   The values that a file can hold without asking for a change: those of the last import or, for an
- *   install that has had none, its earlier ones.
+ *   The values that a file can hold without asking for a change: those of the last import (or of
+ *   the install's creation), and those that the office has replaced since.
  */
 
 export function isChangeable({ status, isCancelled }) {

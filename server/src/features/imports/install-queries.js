@@ -26,24 +26,29 @@ export async function lockInstallsOfSites(client, siteIds) {
   );
 }
 
-const getFormerValuesSql = (eventTypes) => `
-  SELECT detail ->> 'from' AS value FROM audit_events
-  WHERE install_id = i.id AND type IN (${eventTypes.map((type) => `'${type}'`)})`;
+/** SQL for the values that events of these types have replaced since the install's last import. */
+function selectFormerValues(eventTypes) {
+  return `SELECT detail ->> 'from' AS value FROM audit_events
+    WHERE install_id = i.id AND type IN (${eventTypes.map((type) => `'${type}'`)})
+      AND created_at > coalesce(imported.imported_at, '-infinity')`;
+}
 
-// For an install that no import has recorded: every date and technician that it has had, and the
-// devices that it was created with. A null email stands for an empty cell, which changes nothing.
-const HISTORY_JSON = `json_build_object(
-  'dates', ARRAY(${getFormerValuesSql(['rescheduled'])}) || i.scheduled_date::text,
-  'technicianEmails', ARRAY(
-    SELECT email FROM (${getFormerValuesSql(['reassigned', 'unassigned'])}) AS former
-    JOIN accounts ON accounts.id = former.value::uuid) || NULL::text,
-  'deviceLists', (
-    SELECT coalesce(json_object_agg(equipment_type, list), '{}') FROM (
-      SELECT equipment_type, json_build_object('count', count(*), 'names', '[]'::json) AS list
-      FROM devices
-      WHERE install_id = i.id AND origin = 'office'
-        AND created_at <= i.created_at + interval '1 millisecond'
-      GROUP BY equipment_type) AS lists))`;
+const ORIGINAL_DEVICE_LISTS = `(
+  SELECT coalesce(json_object_agg(equipment_type, list), '{}') FROM (
+    SELECT equipment_type, json_build_object('count', count(*), 'names', '[]'::json) AS list
+    FROM devices
+    WHERE install_id = i.id AND origin = 'office'
+      AND created_at <= i.created_at + interval '1 millisecond'
+    GROUP BY equipment_type) AS lists)`;
+
+// Before the first import, technician_email is NULL, so an empty cell unassigns nobody.
+const KNOWN_VALUES_JSON = `json_build_object(
+  'dates', ARRAY(${selectFormerValues(['rescheduled'])})
+    || coalesce(imported.scheduled_date, i.scheduled_date)::text,
+  'technicianEmails', array_append(ARRAY(
+    SELECT email FROM (${selectFormerValues(['reassigned', 'unassigned'])}) AS former
+    JOIN accounts ON accounts.id = former.value::uuid), imported.technician_email),
+  'deviceLists', coalesce(imported.device_lists, ${ORIGINAL_DEVICE_LISTS}))`;
 
 /** @returns {Promise<import('./install-matching.js').StoredInstall[]>} in date order */
 export async function listInstallsOfSites(client, siteIds) {
@@ -55,9 +60,9 @@ export async function listInstallsOfSites(client, siteIds) {
        (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'equipmentType', equipment_type, 'label', label) ORDER BY created_at, id), '[]')
         FROM devices WHERE install_id = i.id AND removed_at IS NULL) AS devices,
-       coalesce((SELECT fields FROM imported_installs WHERE install_id = i.id), ${HISTORY_JSON})
-         AS known
-     FROM installs i WHERE i.site_id = ANY ($1)
+       ${KNOWN_VALUES_JSON} AS known
+     FROM installs i LEFT JOIN imported_installs imported ON imported.install_id = i.id
+     WHERE i.site_id = ANY ($1)
      ORDER BY i.scheduled_date, i.created_at, i.id`,
     [siteIds],
   );
@@ -75,9 +80,12 @@ export async function upsertImportedSites(client, sites) {
 
 export async function upsertImportedInstalls(client, installs) {
   await client.query(
-    `INSERT INTO imported_installs (install_id, fields)
-     SELECT * FROM json_to_recordset($1) AS install ("installId" uuid, fields json)
-     ON CONFLICT (install_id) DO UPDATE SET fields = excluded.fields`,
+    `INSERT INTO imported_installs (install_id, scheduled_date, technician_email, device_lists)
+     SELECT * FROM json_to_recordset($1) AS install (
+       "installId" uuid, "scheduledDate" date, "technicianEmail" text, "deviceLists" json)
+     ON CONFLICT (install_id) DO UPDATE SET scheduled_date = excluded.scheduled_date,
+       technician_email = excluded.technician_email, device_lists = excluded.device_lists,
+       imported_at = excluded.imported_at`,
     [JSON.stringify(installs)],
   );
 }

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { listSimilarSites, listSitesById } from '../sites/identity-queries.js';
 import {
   findMatchingSites,
@@ -11,6 +12,7 @@ import { SITE_FIELD_LABELS } from './install-columns.js';
 import { listImportedSites, listSiteIdsByImportKey } from './install-queries.js';
 import { createProblem } from './problem-list.js';
 
+const ROWS_PER_EVENT_LOOP_TURN = 500;
 const FREE_TEXT_FIELDS = ['contactName', 'contactPhone', 'accessNotes'];
 
 /**
@@ -123,7 +125,8 @@ function addRow(site, row, table) {
 export async function matchSites(client, table) {
   const index = createSiteIndex(await loadSites(client, table.rows));
   const sites = new Set();
-  for (const row of table.rows) {
+  for (const [rowIndex, row] of table.rows.entries()) {
+    if (rowIndex % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
     const identities = index.findIdentities(row.values.site);
     const site =
       identities.length > 0

@@ -143,6 +143,25 @@ test('keeps the office’s date for an install that no import has seen', async (
   assert.deepEqual([plan.counts.skip, await listDates(row)], [1, ['2027-04-01']]);
 });
 
+test('keeps the office’s second date when the file has caught up with its first', async () => {
+  const { row, installId } = await importRow();
+  await changeInOffice(installId, changeDate('2027-04-01'));
+  await changeInOffice(installId, changeDate('2027-04-08'));
+
+  await importRows({ ...row, Date: '2027-04-01' });
+
+  assert.deepEqual(await listDates(row), ['2027-04-08']);
+});
+
+test('moves an install back when the file returns to its first date', async () => {
+  const { row } = await importRow();
+  await importRows({ ...row, Date: '2027-03-22' });
+
+  await importRows(row);
+
+  assert.deepEqual(await listDates(row), ['2027-03-15']);
+});
+
 test('keeps a device that the office added', async () => {
   const { row, installId } = await importRow();
   await changeInOffice(installId, addDevices([{ equipmentType: 'thermostat', label: 'Patio' }]));

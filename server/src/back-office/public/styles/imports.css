@@ -24,6 +24,12 @@
   rotate: 225deg;
 }
 .import-result {
-  width: 32%;
-  min-width: 260px;
+  width: 28%;
+  min-width: 240px;
+}
+.import-group td:first-child {
+  min-width: 200px;
+}
+.import-summary > .media {
+  flex: 1 1 360px;
 }
