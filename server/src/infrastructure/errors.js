@@ -137,7 +137,10 @@ const ERROR_CATALOGUE = {
   office_access_denied: [403, 'This account has no back-office access. Use the Lineset app.'],
 
   template_missing: [409, 'Publish the survey templates before you create an install.'],
-  site_exists: [409, 'A site with this name, address and city already exists.'],
+  site_exists: [
+    409,
+    'A site with this store number, or with this name and address, already exists.',
+  ],
   site_has_open_install: [
     409,
     'This site already has an open install. Confirm that you want another.',
