@@ -2,6 +2,7 @@ import { evaluateInstall } from '@domain/evaluation.js';
 import { getMediaKey } from '@domain/media-key.js';
 import { buildReadBack } from '@domain/read-back.js';
 import { NOT_COMMISSIONED } from '@domain/commissioning.js';
+import { findActiveIncident, INCIDENT_DEFAULTS } from '@domain/incidents.js';
 import { getLocalDate } from '@utils/dates.js';
 
 import { SEEDED_SERIALS } from '../seed/serials.js';
@@ -68,6 +69,17 @@ function completeDevice(bundle, device, { answers, photos }, { serial, at }) {
   });
 }
 
+function addIncident(bundle, { deviceLabel, photos: _photos, ...fields }, recordedAt) {
+  const device = bundle.devices.find(({ label }) => label === deviceLabel);
+  const serials = fields.kind === 'replacement' && {
+    previousSerial: SEEDED_SERIALS[device.equipmentType].at(-1),
+    serial: device.serial,
+  };
+  const identity = { id: createId(), deviceId: device?.id ?? null, version: 1, recordedAt };
+  bundle.incidents.push({ ...INCIDENT_DEFAULTS, ...identity, ...fields, ...serials });
+  bundle.install.earlyDeparture = findActiveIncident(bundle.incidents, 'early_departure');
+}
+
 function addHistoryEvent(bundle, type, at, detail = null) {
   bundle.history.push({ id: createId(), type, at, actorName: null, detail });
 }
@@ -109,7 +121,7 @@ function reviewBundle(bundle, { comment, flags }, reviewedAt) {
  *   default none in an assigned install, and otherwise all
  */
 export function buildBundle(
-  { status, dayOffset, site, devices, review },
+  { status, dayOffset, site, devices, review, incidents = [] },
   { nowMs = Date.now(), completedCount = status === 'assigned' ? 0 : devices.length } = {},
 ) {
   const getInstant = (hoursAgo) => new Date(nowMs - hoursAgo * HOUR_MS).toISOString();
@@ -150,9 +162,11 @@ export function buildBundle(
   };
 
   devices.slice(0, completedCount).forEach((sampleDevice, index) => {
+    if (sampleDevice.isLeftOut) return;
     const serial = SEEDED_SERIALS[sampleDevice.equipmentType][index];
     completeDevice(bundle, bundle.devices[index], sampleDevice, { serial, at: getInstant(4) });
   });
+  incidents.forEach((incident) => addIncident(bundle, incident, getInstant(3.5)));
   if (REVIEW_STATUSES.includes(status)) {
     signBundle(bundle, getInstant(3));
     addHistoryEvent(bundle, 'submitted', getInstant(2.9));

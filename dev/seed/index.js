@@ -12,6 +12,7 @@ import { insertSite } from '../../server/src/features/sites/queries.js';
 import { withTransaction } from '../../server/src/infrastructure/database/transaction.js';
 import { ACCOUNTS } from './accounts.js';
 import { renderSampleImages } from './images.js';
+import { recordIncidents } from './incidents.js';
 import { SAMPLE_INSTALLS } from './installs.js';
 import { SEEDED_SERIALS, UNUSED_SERIALS } from './serials.js';
 import { recordReview, recordSubmission, recordWork } from './visit.js';
@@ -88,6 +89,7 @@ async function insertSampleInstall(dependencies, sample) {
   };
   if (sample.status === 'assigned') return;
   await recordWork(visit, sample);
+  await recordIncidents(visit, sample);
   if (sample.status === 'in_progress') return;
   await recordSubmission(visit, sample);
   if (sample.status === 'submitted') return;

@@ -1,8 +1,9 @@
 import { createWiring, SURVEYS } from './surveys.js';
 
-function createDevice(label, survey, { answers, photos } = {}) {
+function createDevice(label, survey, { answers, photos, isLeftOut = false } = {}) {
   return {
     label,
+    isLeftOut,
     equipmentType: survey.equipmentType,
     answers: { ...survey.answers, ...answers },
     photos: { ...survey.photos, ...photos },
@@ -12,7 +13,8 @@ function createDevice(label, survey, { answers, photos } = {}) {
 /**
  * The sample technician's installs. `dayOffset` is the scheduled date in days from today. An
  * assigned install is seeded without its devices' answers and photos, which then describe what a
- * technician would find on site.
+ * technician would find on site. A device that `isLeftOut` is never answered. An incident names its
+ * device by label, and its `photos` are sample photo ids.
  */
 export const SAMPLE_INSTALLS = {
   reference: {
@@ -161,6 +163,76 @@ export const SAMPLE_INSTALLS = {
       }),
       createDevice('Walk-in freezer', SURVEYS.freezer),
       createDevice('Pastry case', SURVEYS.coolerSensor),
+    ],
+  },
+
+  withExceptions: {
+    status: 'submitted',
+    dayOffset: -1,
+    site: {
+      name: 'Pine Ridge Diner',
+      addressLine: '640 Meridian Ave',
+      city: 'Edgewood',
+      contactName: 'Tom Whitaker',
+      contactPhone: '(253) 555-0126',
+      accessNotes: 'The roof ladder is behind the kitchen door.',
+    },
+    devices: [
+      createDevice('Staff room', SURVEYS.gateway),
+      createDevice('Booths', SURVEYS.conventionalThermostat, {
+        answers: { 'thermostat-cool-check': 'No cooling' },
+      }),
+      createDevice('Counter', SURVEYS.conventionalThermostat, {
+        answers: { 'thermostat-heat-check': 'No heating on this system' },
+      }),
+      createDevice('Pie case', SURVEYS.coolerSensor, { isLeftOut: true }),
+    ],
+    incidents: [
+      {
+        kind: 'finding',
+        deviceLabel: 'Booths',
+        stepId: 'thermostat-cool-check',
+        reason: 'on_arrival',
+        note: 'There is 24 V on Y1 at the unit, and its contactor is burnt.',
+        photos: ['thermostat-wiring'],
+      },
+      { kind: 'finding', reason: 'on_arrival', note: 'Water pools under the roof hatch.' },
+      {
+        kind: 'replacement',
+        deviceLabel: 'Counter',
+        reason: 'dead',
+        note: 'The screen stayed blank.',
+      },
+      {
+        kind: 'not_installed',
+        deviceLabel: 'Pie case',
+        reason: 'damaged',
+        note: 'The case is cracked.',
+      },
+    ],
+  },
+
+  leftEarly: {
+    status: 'in_progress',
+    dayOffset: -1,
+    site: {
+      name: 'Lakeside Deli',
+      addressLine: '18 Shore Rd',
+      city: 'Lakewood',
+      contactName: 'Ana Petrov',
+      contactPhone: '(253) 555-0154',
+      accessNotes: 'The landlord keeps the roof key.',
+    },
+    devices: [
+      createDevice('Storeroom', SURVEYS.gateway),
+      createDevice('Front of house', SURVEYS.conventionalThermostat, { isLeftOut: true }),
+    ],
+    incidents: [
+      {
+        kind: 'early_departure',
+        reason: 'no_access',
+        note: 'The roof is locked, and the landlord is back on Thursday.',
+      },
     ],
   },
 

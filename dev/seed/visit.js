@@ -31,7 +31,7 @@ import {
  * @property {(minutes: number) => Date} advanceClock moves the visit's time forward and returns it
  */
 
-async function insertHistoryEvent({ client, installId }, { type, actor, at, text }) {
+export async function insertHistoryEvent({ client, installId }, { type, actor, at, text }) {
   await client.query(
     `INSERT INTO audit_events (install_id, type, actor_id, created_at, detail)
      VALUES ($1, $2, $3, $4, $5)`,
@@ -39,7 +39,7 @@ async function insertHistoryEvent({ client, installId }, { type, actor, at, text
   );
 }
 
-async function storeMedia({ client, mediaStore, installId }, content, fields) {
+export async function storeMedia({ client, mediaStore, installId }, content, fields) {
   const file = await mediaStore.saveUpload([content]);
   await insertMedia(client, { installId, id: randomUUID(), ...file, ...fields });
 }
@@ -111,7 +111,8 @@ export async function recordWork(visit, { devices, questions = [] }) {
     at: advanceClock(0),
   });
   for (const question of questions) await insertQuestion(visit, question);
-  for (const device of devices) await completeDevice(visit, device);
+  for (const device of devices.filter(({ isLeftOut }) => !isLeftOut))
+    await completeDevice(visit, device);
   await client.query(
     "UPDATE installs SET status = 'in_progress', last_contact_at = $2 WHERE id = $1",
     [installId, advanceClock(0)],

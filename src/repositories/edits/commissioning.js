@@ -20,7 +20,14 @@ export function commissionDevice(account, { installId, deviceId }) {
     const { device } = requireDeviceView(tables, { installId, deviceId });
     if (['queued', 'commissioned'].includes(device.commissionState)) return [];
 
-    const { serial, commissionBlockers } = getDeviceEvaluation(tables, installId, deviceId);
+    const { serial, commissionBlockers, notInstalled } = getDeviceEvaluation(
+      tables,
+      installId,
+      deviceId,
+    );
+    if (notInstalled) {
+      throw createCodedError('device_not_installed', `Device ${deviceId} is not installed`);
+    }
     if (commissionBlockers.length > 0) {
       const stepIds = commissionBlockers.map(({ step }) => step.id).join(', ');
       throw createCodedError('device_incomplete', `Device ${deviceId} has blank steps: ${stepIds}`);
