@@ -1510,6 +1510,7 @@ components:
 
     QuestionList:
       type: object
-      required: [questions]
+      required: [questions, withdrawnQuestions]
       properties:
+        withdrawnQuestions: { type: array, items: { $ref: '#/components/schemas/Question' } }
         questions: { type: array, items: { $ref: '#/components/schemas/Question' } }

@@ -6,7 +6,7 @@ import { createOfflineError } from '@services/api/errors.js';
 import { createBundleWrites } from './apiWrites.js';
 import { createClientError } from './bundleEdits.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from './images.js';
-import { buildQuestion } from './questions.js';
+import { createQuestionCalls } from './questions.js';
 
 export { createClientError };
 
@@ -17,8 +17,6 @@ export const FAKE_TECHNICIAN = {
   role: 'technician',
   orgId: '00000000-0000-4000-8000-000000000002',
 };
-
-const NO_ANSWER = { answer: null, citations: [], passages: [] };
 
 const copyJson = (value) => JSON.parse(JSON.stringify(value ?? null));
 const mapValues = (object, mapValue) =>
@@ -35,8 +33,6 @@ export function storeFakeSession({ keyValueStorage }, technician = FAKE_TECHNICI
  * @param {object} options
  * @param {object} options.adapters while its `connectivity` is offline, so is the fake
  * @param {string[]} [options.rejectedSerials] the serials that commissioning rejects
- * @param {(request: object) => object} [options.answerQuestion] returns the assistant's
- *   `{ answer, citations, passages }`; by default it has no answer
  * @param {(key: string) => string} [options.getGuideImageBase64]
  * @param {(remoteKey: string) => string} [options.getMediaUri] returns a `data:` URI
  */
@@ -47,7 +43,6 @@ export function createFakeApi({
   guide = null,
   questions = [],
   rejectedSerials = [],
-  answerQuestion = () => NO_ANSWER,
   getGuideImageBase64 = () => SAMPLE_SIGNATURE.base64Png,
   getMediaUri = () => SAMPLE_PICTURE.uri,
 }) {
@@ -74,22 +69,6 @@ export function createFakeApi({
     return { ...write(bundle, request), revision: bundle.install.revision };
   };
 
-  function saveQuestion({ id, installId, deviceId, stepId, kind = 'question', text }) {
-    const knownQuestion = server.questions.find((question) => question.id === id);
-    if (knownQuestion) return knownQuestion;
-    const question = buildQuestion({
-      id,
-      installId,
-      deviceId,
-      stepId,
-      kind,
-      text,
-      createdAt: getNow(),
-    });
-    server.questions.push(question);
-    return question;
-  }
-
   const calls = {
     ...mapValues(createBundleWrites({ rejectedSerials, getNow }), createWrite),
     createSession: () => technician,
@@ -111,14 +90,7 @@ export function createFakeApi({
     downloadGuideImage: ({ key, path }) => files.writeBase64(path, getGuideImageBase64(key)),
     downloadMedia: ({ installId, mediaId, path }) =>
       files.importFile(getMediaUri(getMediaKey(installId, mediaId)), path),
-    getQuestions: () => ({ questions: server.questions }),
-    escalateQuestion: (request) => ({ question: saveQuestion(request) }),
-    askAssistant(request) {
-      const result = answerQuestion(request);
-      const id = request.questionId;
-      const question = result.answer ? { id, escalated: false } : saveQuestion({ ...request, id });
-      return { ...result, question };
-    },
+    ...createQuestionCalls({ server, technician, findBundle, getNow }),
   };
 
   const requireConnection = (call) => async (request) => {

@@ -1,4 +1,3 @@
-import { answerQuestion, buildGuideIndex } from '@domain/guide-search/index';
 import { createI18n } from '@i18n/index';
 import { selectNotices } from '@store/selectors';
 import {
@@ -73,7 +72,6 @@ export class AppDriver {
       technician: createTechnician(this.#variant),
       guide,
       rejectedSerials: [REJECTED_SERIAL],
-      answerQuestion: ({ text }) => answerQuestion(buildGuideIndex(guide.sections), { text }),
       getGuideImageBase64: (key) => guideImages[key],
       getMediaUri: (remoteKey) => this.#getMediaUri(remoteKey),
       adapters: {

@@ -42,6 +42,7 @@ export const COMMISSION_STATE_APPEARANCE = {
 };
 
 export const QUESTION_STATUS_APPEARANCE = {
+  not_sent: { tone: 'warning', icon: faTriangleExclamation },
   pending_send: { tone: 'warning', icon: faClock },
   open: { tone: 'primary', icon: faPaperPlane },
   replied: { tone: 'success', icon: faCheck },

@@ -9,6 +9,7 @@ import GuideScreen from '@screens/App/Guide/GuideScreen';
 import GuideSectionScreen from '@screens/App/Guide/GuideSectionScreen';
 import IncidentScreen from '@screens/App/Incidents/IncidentScreen';
 import InstallScreen from '@screens/App/Install/InstallScreen';
+import ConversationScreen from '@screens/App/Questions/ConversationScreen';
 import QuestionsScreen from '@screens/App/Questions/QuestionsScreen';
 import CameraScreen from '@screens/App/Survey/CameraScreen';
 import SurveyScreen from '@screens/App/Survey/SurveyScreen';
@@ -49,6 +50,7 @@ const RootNavigator = ({ isSignedIn }) => (
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="GuideSection" component={GuideSectionScreen} />
         <Stack.Screen name="Questions" component={QuestionsScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
       </>
     ) : (
       <Stack.Screen name="SignIn" component={SignInScreen} />

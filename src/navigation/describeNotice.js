@@ -7,7 +7,11 @@ import { selectDeviceEvaluation, selectInstall } from '@store/selectors';
  * @returns {{ tone: string, message: string, route?: unknown[] } | null} `route` holds the
  *   arguments of `navigate` for a tap on the toast
  */
-export function describeNotice({ type, installId, deviceId, stepId, status, reason }, state, t) {
+export function describeNotice(
+  { type, installId, deviceId, stepId, questionId, status, reason },
+  state,
+  t,
+) {
   const site = selectInstall(state, installId)?.site.name;
   const installRoute = ['Install', { installId }, { pop: true }];
 
@@ -22,7 +26,7 @@ export function describeNotice({ type, installId, deviceId, stepId, status, reas
       return {
         tone: 'primary',
         message: t('notice.question_replied'),
-        route: ['Questions'],
+        route: ['Conversation', { installId, questionId }],
       };
     case 'status_changed':
       return {

@@ -11,6 +11,7 @@ import { moveUnreadableRows, recoverUnreadableRows } from './storage/unreadableR
 /**
  * What the repositories need to read and write one account's data.
  * @typedef {object} Account
+ * @property {string} accountId
  * @property {ReturnType<typeof createDatabase>} database
  * @property {ReturnType<typeof createAccountPaths>} paths
  * @property {Set<string>} inFlightItemIds the outbox items that are being sent
@@ -22,6 +23,7 @@ import { moveUnreadableRows, recoverUnreadableRows } from './storage/unreadableR
 /** @returns {Account} */
 export function createAccount({ accountId, keyValueStorage, getTables, onChange, ...adapters }) {
   return {
+    accountId,
     database: createDatabase({ accountId, keyValueStorage, getTables, onChange }),
     paths: createAccountPaths(accountId),
     inFlightItemIds: new Set(),

@@ -24,7 +24,7 @@ function isBlockedByDevice(tables, item) {
 
 /** A submit also waits for later items, which are resends. */
 export function isBlockingSubmit({ kind }) {
-  return kind !== 'question' && kind !== 'submit';
+  return !['question', 'message', 'submit'].includes(kind);
 }
 
 /** Lists the items of one install that may start, oldest first. */

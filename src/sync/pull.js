@@ -8,13 +8,13 @@ import {
 import { resendLostQuestions } from '@repositories/pulls/lostQuestions.js';
 import { markInstallUnlisted } from '@repositories/pulls/unlistedInstalls.js';
 import { storeInstallList } from '@repositories/storage/installs.js';
-import { storeQuestionList } from '@repositories/edits/questions.js';
 import { getBundle, getGuide, getValue } from '@repositories/storage/tables.js';
 
 import { downloadExamplePhotos } from './examplePhotoDownload.js';
 import { createGuideDownloader, GUIDE_DOWNLOAD_ID } from './guideDownload.js';
 import { coalesceRuns, waitForAll } from './promises.js';
 import { findPullNotices } from './pullNotices.js';
+import { pullQuestions } from './questionPull.js';
 
 const UNLISTING_REASONS = { install_reassigned: 'reassigned', install_not_found: 'missing' };
 
@@ -111,18 +111,10 @@ export function createPuller(context, onOutboxChanged) {
     report.downloadsPulled(hasGuide ? [...downloadedIds, GUIDE_DOWNLOAD_ID] : downloadedIds);
   }
 
-  async function pullQuestions() {
-    const { questions } = await api.getQuestions();
-    for (const { installId, deviceId, stepId } of await storeQuestionList(account, questions)) {
-      report.noticeAdded({ type: 'question_replied', installId, deviceId, stepId });
-    }
-    return questions;
-  }
-
   /** Lost questions are queued last, when the phone knows which installs the server still has. */
   async function pullLists() {
     const tablesAtRequest = getTables();
-    const questionsPull = pullQuestions();
+    const questionsPull = pullQuestions(context, tablesAtRequest);
     await waitForAll([pullInstalls(), questionsPull]);
     await resendLostQuestions(account, await questionsPull, tablesAtRequest);
     announceChanges();

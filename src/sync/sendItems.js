@@ -59,6 +59,7 @@ const SEND_FUNCTIONS = {
     api.commissionDevice(toRequest(item)).catch(mapErrorToResult([422])),
   question: ({ api }, item) => api.escalateQuestion(toRequest(item)),
   incident: ({ api }, item) => api.saveIncident(toRequest(item)),
+  message: ({ api }, item) => api.sendMessage(toRequest(item)),
   submit: sendSubmit,
 };
 

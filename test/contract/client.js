@@ -78,6 +78,19 @@ export function createClient(backend, target) {
       return uploads;
     },
 
+    sendMessage(questionId, fields) {
+      const message = {
+        id: createId(),
+        text: 'Any news?',
+        photoIds: [],
+        rings: [],
+        isClosing: false,
+      };
+      return api.sendMessage(
+        createRequest({ ...message, questionId, createdAt: getNextTime(), ...fields }),
+      );
+    },
+
     escalateQuestion(fields) {
       const question = { id: createId(), stepId: 'wiring', kind: 'question', text: 'Which wire?' };
       return api.escalateQuestion(

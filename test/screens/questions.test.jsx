@@ -62,16 +62,16 @@ test('shows a reply offline, with its markup as text', async () => {
   expect(screen.getByText('Use **port 7**.')).toBeOnTheScreen();
 });
 
-test('marks a reply read but shows it as new during the visit', async () => {
+test('a reply stays new until its conversation is opened', async () => {
   const { store } = await renderQuestions([buildGatewayQuestion(pharmacy, REPLY)]);
 
-  expect(selectUnreadReplyCount(store.getState())).toBe(0);
+  expect(selectUnreadReplyCount(store.getState())).toBe(1);
   expect(screen.getByText('New reply')).toBeOnTheScreen();
 });
 
-test('a reply is no longer new on the next visit', async () => {
+test('a reply is no longer new after its conversation was opened', async () => {
   await renderQuestions([buildGatewayQuestion(pharmacy, REPLY)]);
-  await press('Back office · ID', 'link');
+  await press(/Which port/);
 
   await press('Go back');
 

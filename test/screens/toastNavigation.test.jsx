@@ -15,11 +15,11 @@ async function showNotice({ store }, notice) {
 test('closes an open sheet when a toast opens another screen', async () => {
   const app = await renderStep('Kitchen', 'thermostat-id');
   await press(/^All steps/);
-  await showNotice(app, { type: 'question_replied', installId: app.installId });
+  await showNotice(app, { type: 'question_replied', installId: app.installId, questionId: 'id' });
 
   await press(/replied/);
 
-  expect(screen.getByRole('heading', { name: 'Questions' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Question' })).toBeOnTheScreen();
 });
 
 test("closes a device's menu when a toast opens another install", async () => {

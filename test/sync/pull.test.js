@@ -147,7 +147,8 @@ describe('questions', () => {
   test('a read reply stays read after the next pull', async () => {
     const app = await launchWithReply();
 
-    await app.run(thunks.markRepliesRead);
+    const [{ id: questionId, repliedAt }] = app.api.server.questions;
+    await app.run(thunks.markReplyRead, { questionId, repliedAt });
     await app.socket.emitChange();
 
     expect(app.select(selectors.selectUnreadReplyCount)).toBe(0);

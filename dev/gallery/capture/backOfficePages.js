@@ -22,6 +22,8 @@ const PAGES = {
   'install-site-choice': ['/installs/new'],
   'install-new': ['/installs/new', SAMPLE_INSTALLS.small.site.name],
   questions: ['/questions'],
+  question: ['/questions', 'Reply and teach the assistant'],
+  'question-gaps': ['/questions/gaps'],
   sites: ['/sites'],
   site: ['/sites', SAMPLE_INSTALLS.reference.site.name],
   'site-new': ['/sites/new'],

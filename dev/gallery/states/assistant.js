@@ -1,11 +1,12 @@
-import { escalateQuestion, markRepliesRead } from '@store/thunks';
+import { escalateQuestion } from '@store/thunks';
 
 import { failWithServerError, waitForever } from '../../fakes/faults';
-import { buildQuestion } from '../../fakes/questions';
+import { addMessage, buildQuestion } from '../../fakes/questions';
 import { getInstant } from '../sampleData';
 
 const GUIDE_QUESTION = 'What goes on terminal C?';
 const OFF_GUIDE_QUESTION = 'Can I park the van in the loading bay?';
+const NEAR_QUESTION = 'Which terminal runs a humidifier fan?';
 
 async function openSheet(app) {
   await app.launch();
@@ -32,6 +33,11 @@ export const ASSISTANT_STATES = {
   }),
   'assistant-answer': showAnswer,
   'assistant-escalated': createAskedState(OFF_GUIDE_QUESTION),
+  'assistant-suggestions': createAskedState(NEAR_QUESTION),
+  async 'assistant-withdrawn'(app) {
+    await createAskedState(NEAR_QUESTION)(app);
+    await app.tap('assistant:withdraw');
+  },
   'assistant-offline-answer': createAskedState(GUIDE_QUESTION, goOffline),
   'assistant-offline-no-answer': createAskedState(OFF_GUIDE_QUESTION, goOffline),
   'assistant-server-error': createAskedState(OFF_GUIDE_QUESTION, ({ api }) => {
@@ -56,7 +62,7 @@ export async function launchWithQuestions(app) {
   app.api.server.questions.push(replied, open);
   await app.socket.emitChange();
   const reply = 'Port 7. Port 8 is on the payment network, so leave that one empty.';
-  Object.assign(replied, { status: 'replied', reply, repliedAt: getInstant(8) });
+  addMessage(replied, { text: reply, createdAt: getInstant(8) });
   await app.socket.emitChange();
 }
 
@@ -69,9 +75,12 @@ export const QUESTION_STATES = {
     await launchWithQuestions(app);
     await app.showScreen('Questions');
   },
+  async 'questions-not-sent'(app) {
+    await createAskedState(OFF_GUIDE_QUESTION, goOffline)(app);
+    await app.show({ name: 'Questions' });
+  },
   async 'questions-waiting-to-send'(app) {
     await launchWithQuestions(app);
-    await app.dispatch(markRepliesRead({}));
     app.setOnline(false);
     const target = app.getTarget('Kitchen', 'thermostat-wiring');
     await app.dispatch(escalateQuestion({ ...target, kind: 'question', text: OFF_GUIDE_QUESTION }));

@@ -4,6 +4,7 @@ import { CAMERA_STATES } from './camera';
 import { CANCELLATION_STATES } from './cancellation';
 import { CHECKOUT_STATES } from './checkout';
 import { COMMISSION_STATES } from './commission';
+import { CONVERSATION_STATES } from './conversation';
 import { CORRECTION_STATES } from './corrections';
 import { GUIDE_STATES } from './guide';
 import { INSTALL_STATES } from './install';
@@ -26,6 +27,7 @@ export const STATE_GROUPS = {
   Commission: COMMISSION_STATES,
   Assistant: ASSISTANT_STATES,
   Questions: QUESTION_STATES,
+  Conversation: CONVERSATION_STATES,
   Guide: GUIDE_STATES,
   Checkout: CHECKOUT_STATES,
   Cancellation: CANCELLATION_STATES,
@@ -56,6 +58,7 @@ export const MAIN_STATE_IDS = [
   'commission-done',
   'assistant-answer',
   'questions-list',
+  'conversation-ring',
   'guide-cited-passage',
   'checkout-blanks',
   'checkout-uploading',

@@ -18,7 +18,7 @@ import { createStyles } from './MediaImage.styles';
  * A photo or signature, from its local file or else from the server. An image that cannot be shown
  * says why, and loads again on reconnection. Other props go to the `Image`.
  */
-const MediaImage = ({ localUri, remoteKey, style, ...imageProps }) => {
+const MediaImage = ({ localUri, remoteKey, style, onLoad, ...imageProps }) => {
   const { t } = useTranslation('syncStatus');
   const styles = useStyles(createStyles);
   const isOnline = useSelector(selectIsOnline);
@@ -46,7 +46,10 @@ const MediaImage = ({ localUri, remoteKey, style, ...imageProps }) => {
     <Image
       {...imageProps}
       source={source}
-      onLoad={() => setIsLoaded(true)}
+      onLoad={(event) => {
+        setIsLoaded(true);
+        onLoad?.(event);
+      }}
       onError={() => setFailedSource(source)}
       style={style}
     />

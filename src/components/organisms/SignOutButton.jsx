@@ -9,7 +9,7 @@ import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
 import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
-import { selectSyncStatus } from '@store/selectors';
+import { selectKeptQuestionCount, selectSyncStatus } from '@store/selectors';
 import { signOut } from '@store/thunks';
 
 import DiscardAllButton from './DiscardAllButton';
@@ -20,6 +20,7 @@ const SignOutDialog = ({ onClose }) => {
   const runAction = useAction();
   const getConditionText = useSyncConditionText();
   const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state));
+  const keptQuestionCount = useSelector(selectKeptQuestionCount);
   const isSendingByItself = unsentCount > 0 && !needsAttention(conditions[0]);
   const rejectedCount = conditions.find(({ type }) => type === 'rejected')?.count;
   const notices = conditions
@@ -75,12 +76,22 @@ const SignOutDialog = ({ onClose }) => {
     <ConfirmDialog
       isVisible
       title={t('signOutConfirm.title')}
-      message={conditions.length > 0 ? t('syncStatus:signOutAnyway') : t('signOutConfirm.message')}
+      message={
+        conditions.length + keptQuestionCount > 0
+          ? t('syncStatus:signOutAnyway')
+          : t('signOutConfirm.message')
+      }
       confirmLabel={t('signOut')}
       onConfirm={handleSignOut}
       onCancel={onClose}
     >
       {notices}
+      {keptQuestionCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('questions:signOutWarning', { count: keptQuestionCount })}
+        />
+      )}
     </ConfirmDialog>
   );
 };

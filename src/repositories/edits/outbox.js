@@ -5,6 +5,7 @@ import { findRecord, findSubmitRecord, getRecordRemovals, isUnsent } from '../st
 import {
   getOutboxItems,
   getOwnerRows,
+  INSTALL_OWNER_ID,
   listAllOutboxItems,
   putRow,
   removeRow,
@@ -51,7 +52,12 @@ export function requeueRejectedItems(account, filter) {
 
 /** Lists the unsent records that the server could not accept without `record`. */
 function findDependentRecords(tables, record) {
-  if (record.kind === 'question' || record.kind === 'submit') return [];
+  if (record.kind === 'message' || record.kind === 'submit') return [];
+  if (record.kind === 'question') {
+    return Object.values(getOwnerRows(tables.records, record.installId, INSTALL_OWNER_ID)).filter(
+      ({ payload }) => payload.questionId === record.payload.id,
+    );
+  }
   const deviceRecords = Object.values(
     getOwnerRows(tables.records, record.installId, record.deviceId),
   ).filter((other) => record.deviceId && other !== record && isUnsent(other));

@@ -1,88 +1,103 @@
+import { findMessageError } from '@domain/conversation.js';
 import { findQuestionError } from '@domain/question.js';
 
 import { createCodedError } from '../errors.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { getEditChanges, getRecordRemovals, RECORD_IDS } from '../storage/records.js';
-import { putRow, removeRow } from '../storage/tables.js';
+import { putRow } from '../storage/tables.js';
+
+function assertTextValid(text, error) {
+  if (!error) return;
+  const message = `text is not a valid question or message, received ${text.length} characters`;
+  throw createCodedError(error.code, message, { limit: error.maxLength });
+}
 
 export function assertQuestionValid(text) {
-  const error = findQuestionError(text);
-  if (error) {
-    const message = `text is not a valid question, received ${text.length} characters`;
-    throw createCodedError(error.code, message, { limit: error.maxLength });
-  }
+  assertTextValid(text, findQuestionError(text));
 }
 
-/** `readRepliedAt` is the `repliedAt` of the last reply that the technician has seen. */
-export function isReplyUnread(question) {
-  return question.status === 'replied' && question.readRepliedAt !== question.repliedAt;
+/**
+ * Returns the edit that sends a question or a message. Its record has no owning device, so that the
+ * conversation outlives a deletion of its device.
+ * @param {'question' | 'message'} kind
+ */
+export function createConversationEdit(kind, installId, payload) {
+  const { id, createdAt } = payload;
+  return { id: RECORD_IDS[kind](id), installId, deviceId: null, kind, payload, createdAt };
 }
 
-/** Returns the change that stores the server's copy, unless the stored copy is as new. */
-export function getQuestionChanges(tables, question) {
-  const stored = tables.questions[question.id];
-  if (stored && (stored.repliedAt ?? '') >= (question.repliedAt ?? '')) return [];
-  return [putRow('questions', { ...question, readRepliedAt: null })];
+/** Returns the change that stores the server's copy. The phone's own read state never moves back. */
+export function putQuestion(tables, question) {
+  const instants = [question.readRepliedAt, tables.questions[question.id]?.readRepliedAt];
+  return putRow('questions', {
+    ...question,
+    readRepliedAt: instants.filter(Boolean).sort().at(-1) ?? null,
+  });
+}
+
+export function isStoredQuestionNewer(tables, question) {
+  return tables.questions[question.id]?.updatedAt > question.updatedAt;
+}
+
+function getQuestionChanges(tables, question) {
+  return isStoredQuestionNewer(tables, question) ? [] : [putQuestion(tables, question)];
 }
 
 /**
  * Queues a question for the install team.
- * @param {{ questionId?: string }} question has the id of an earlier ask, when there was one
+ * @param {{ questionId?: string }} question has the id of an earlier ask, when there was one, and
+ *   that ask's `answer`, `citations`, `photoIds` and `rings`
  * @returns {Promise<string>} the question's id
  */
-export async function escalateQuestion(account, question) {
-  const { installId, deviceId = null, stepId = null, kind = 'question', text } = question;
-  const id = question.questionId ?? account.createId();
+export async function escalateQuestion(account, { questionId, installId, ...question }) {
+  const { deviceId = null, stepId = null, kind = 'question', text } = question;
+  const { answer = null, citations = [], photoIds = [], rings = [] } = question;
+  const id = questionId ?? account.createId();
   assertQuestionValid(text);
   await account.database.update((tables) => {
     const createdAt = getEvidenceTime(tables, account.clock);
-    const payload = { id, deviceId, stepId, kind, text, createdAt };
-    // The record has no owning device, so that the question outlives a deletion of its device.
+    const payload = {
+      id,
+      deviceId,
+      stepId,
+      kind,
+      text,
+      answer,
+      citations,
+      photoIds,
+      rings,
+      createdAt,
+    };
     return getEditChanges(account, tables, [
-      {
-        id: RECORD_IDS.question(id),
-        installId,
-        deviceId: null,
-        kind: 'question',
-        payload,
-        createdAt,
-      },
+      createConversationEdit('question', installId, payload),
     ]);
   });
   return id;
+}
+
+/** Queues a message. With `isClosing` it closes the question, or withdraws one with no reply. */
+export async function sendMessage(account, { installId, questionId, messageId, ...content }) {
+  const { text = '', photoIds = [], rings = [], isClosing = false } = content;
+  const message = { id: messageId ?? account.createId(), text, photoIds, rings, isClosing };
+  assertTextValid(text, findMessageError(message));
+  await account.database.update((tables) => {
+    const payload = { ...message, questionId, createdAt: getEvidenceTime(tables, account.clock) };
+    return getEditChanges(account, tables, [createConversationEdit('message', installId, payload)]);
+  });
 }
 
 export function storeQuestion(account, question) {
   return account.database.update((tables) => getQuestionChanges(tables, question));
 }
 
-/**
- * Stores the pulled questions. One that the response lacks stays while its install does, since it
- * may have been acknowledged after the server answered.
- * @returns {Promise<object[]>} the questions that have a new reply
- */
-export function storeQuestionList(account, questions) {
-  return account.database.runExclusive(async (tables, commit) => {
-    const listedIds = new Set(questions.map(({ id }) => id));
-    const puts = questions.flatMap((question) => getQuestionChanges(tables, question));
-    const removals = Object.values(tables.questions)
-      .filter(({ id, installId }) => !listedIds.has(id) && !tables.installs[installId])
-      .map((question) => removeRow('questions', question));
-    await commit([...puts, ...removals]);
-    return puts.map(({ row }) => row).filter((row) => tables.questions[row.id] && row.repliedAt);
+export function markReplyRead(account, { questionId, repliedAt }) {
+  return account.database.update((tables) => {
+    const question = tables.questions[questionId];
+    return question ? [putQuestion(tables, { ...question, readRepliedAt: repliedAt })] : [];
   });
 }
 
-/** Without `installId`, marks the replies of every install. */
-export function markRepliesRead(account, { installId } = {}) {
-  return account.database.update((tables) =>
-    Object.values(tables.questions)
-      .filter((question) => isReplyUnread(question))
-      .filter((question) => !installId || question.installId === installId)
-      .map((question) => putRow('questions', { ...question, readRepliedAt: question.repliedAt })),
-  );
-}
-
+/** Handles the response to a question or a message, which is the whole conversation. */
 export function handleQuestionResponse({ tables, item, record }, { question }) {
   const removals = getRecordRemovals(tables, item.installId, [record]);
   return { changes: [...getQuestionChanges(tables, question), ...removals] };

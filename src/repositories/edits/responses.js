@@ -24,6 +24,7 @@ const RESPONSE_HANDLERS = {
   signature: handleSignatureResponse,
   commission: handleCommissionResponse,
   question: handleQuestionResponse,
+  message: handleQuestionResponse,
   incident: handleIncidentResponse,
   submit: handleSubmitResponse,
 };

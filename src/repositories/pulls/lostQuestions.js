@@ -1,42 +1,77 @@
 import { LIMITS } from '@domain/limits.js';
 
+import { createConversationEdit } from '../edits/questions.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { putResendCounts } from '../storage/installs.js';
-import { findRecord, getEditChanges, RECORD_IDS } from '../storage/records.js';
+import { findRecord, getEditChanges } from '../storage/records.js';
 
-function toQuestionEdit({ id, installId, deviceId, stepId, kind, text, createdAt }, queuedAt) {
-  return {
-    id: RECORD_IDS.question(id),
-    installId,
-    deviceId: null,
-    kind: 'question',
-    payload: { id, deviceId, stepId, kind, text, createdAt },
-    createdAt: queuedAt,
+function toQuestionEdit({ id, installId, deviceId, stepId, kind, text, ...question }) {
+  const { answer, citations, photoIds, rings, createdAt } = question;
+  const payload = {
+    id,
+    deviceId,
+    stepId,
+    kind,
+    text,
+    answer,
+    citations,
+    photoIds,
+    rings,
+    createdAt,
   };
+  return createConversationEdit('question', installId, payload);
+}
+
+/** Lists the edits that send the account's own messages of `question` that the server lacks. */
+export function listLostMessageEdits({ accountId }, question, serverMessages) {
+  return question.messages
+    .filter(
+      ({ id, authorId }) =>
+        authorId === accountId && !serverMessages.some((other) => other.id === id),
+    )
+    .map((message) =>
+      createConversationEdit('message', question.installId, {
+        ...message,
+        questionId: question.id,
+      }),
+    );
+}
+
+/** Returns the changes that queue those of `lostEdits` that can be sent and are not queued yet. */
+export function getResendChanges(account, tables, lostEdits) {
+  const createdAt = getEvidenceTime(tables, account.clock);
+  const edits = lostEdits
+    .filter(
+      (edit) => tables.installs[edit.installId]?.isListed && !findRecord(tables, edit, edit.id),
+    )
+    .map((edit) => ({ ...edit, createdAt }));
+  if (edits.length === 0) return [];
+
+  const countEdits = (id) => edits.filter(({ installId }) => installId === id).length;
+  return [
+    ...getEditChanges(account, tables, edits),
+    ...[...new Set(edits.map(({ installId }) => installId))].map((id) =>
+      putResendCounts(tables.installs[id], { itemCount: countEdits(id) }),
+    ),
+  ];
 }
 
 /**
- * Queues the questions that the server had before the request and no longer lists.
- * @param {object[]} questions the pulled list, newest first
+ * Queues the questions that the server had before the request and no longer lists, with their
+ * messages. A withdrawn question is not sent again.
+ * @param {import('@services/api/schema').components['schemas']['QuestionList']} list
  */
-export function resendLostQuestions(account, questions, tablesAtRequest) {
-  const listedIds = new Set(questions.map(({ id }) => id));
+export function resendLostQuestions(account, { questions, withdrawnQuestions }, tablesAtRequest) {
+  const listedIds = new Set([...questions, ...withdrawnQuestions].map(({ id }) => id));
   const oldestListedAt = questions[LIMITS.listedQuestions - 1]?.createdAt ?? '';
-  return account.database.update((tables) => {
-    const edits = Object.values(tablesAtRequest.questions)
-      .filter(({ id, createdAt }) => !listedIds.has(id) && createdAt > oldestListedAt)
-      .map((question) => toQuestionEdit(question, getEvidenceTime(tables, account.clock)))
-      .filter(
-        (edit) => tables.installs[edit.installId]?.isListed && !findRecord(tables, edit, edit.id),
-      );
-    if (edits.length === 0) return [];
-
-    const countEdits = (id) => edits.filter(({ installId }) => installId === id).length;
-    return [
-      ...getEditChanges(account, tables, edits),
-      ...[...new Set(edits.map(({ installId }) => installId))].map((id) =>
-        putResendCounts(tables.installs[id], { itemCount: countEdits(id) }),
-      ),
-    ];
-  });
+  const edits = Object.values(tablesAtRequest.questions)
+    .filter(
+      ({ id, escalated, createdAt }) =>
+        escalated && !listedIds.has(id) && createdAt > oldestListedAt,
+    )
+    .flatMap((question) => [
+      toQuestionEdit(question),
+      ...listLostMessageEdits(account, question, []),
+    ]);
+  return account.database.update((tables) => getResendChanges(account, tables, edits));
 }

@@ -16,7 +16,21 @@ function upgradeEdit({ serialChangedAt, ...row }) {
   };
 }
 
+/** Version 1 had one reply, and no messages. The next pull replaces the row. */
+function upgradeQuestion(row) {
+  const content = { photoIds: [], rings: [], authorId: null, authorName: null };
+  const reply = {
+    ...content,
+    id: row.id,
+    isFromTeam: true,
+    text: row.reply,
+    createdAt: row.repliedAt,
+  };
+  return { ...content, closedAt: null, messages: row.reply ? [reply] : [], ...row };
+}
+
 const ROW_UPGRADES = {
+  questions: upgradeQuestion,
   records: upgradeEdit,
   outbox: upgradeEdit,
   installs: (row) => ({ unlisting: null, resend: null, ...row }),

@@ -12,7 +12,7 @@ import {
 
 /**
  * @typedef {'answer' | 'device' | 'photo' | 'signature' | 'deletion' | 'commission' | 'question'
- *   | 'submit' | 'incident'} Kind
+ *   | 'message' | 'submit' | 'incident'} Kind
  *
  * @typedef {object} LocalRecord the newest local edit of one entity; it overrides the bundle
  * @property {string} id from `RECORD_IDS`; a deletion takes the id of what it deletes
@@ -49,6 +49,7 @@ export const RECORD_IDS = {
   media: (mediaId) => `media:${mediaId}`,
   commission: (deviceId) => `commission:${deviceId}`,
   question: (questionId) => `question:${questionId}`,
+  message: (messageId) => `message:${messageId}`,
   incident: (incidentId) => `incident:${incidentId}`,
   submit: () => 'submit',
 };

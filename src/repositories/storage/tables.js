@@ -4,6 +4,7 @@
  * @property {Record<string, { id: string, value: unknown }>} values single values, by name
  * @property {Record<string, InstallRow>} installs
  * @property {Record<string, object>} questions the escalated questions that the server has
+ * @property {Record<string, import('../edits/asks.js').Ask>} asks
  * @property {Record<string, { id: string, content: object }>} documents JSON files, by path
  * @property {ByInstallAndOwner<import('./records.js').LocalRecord>} records
  * @property {ByInstallAndOwner<UploadRow>} uploads
@@ -40,6 +41,7 @@ export const EMPTY_TABLES = Object.freeze({
   values: {},
   installs: {},
   questions: {},
+  asks: {},
   documents: {},
   records: {},
   uploads: {},

@@ -1,29 +1,58 @@
 import { getIdempotencyHeader } from './client.js';
 
-/** @typedef {import('./schema').components['schemas']['Question']} Question */
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 export function createQuestionsApi({ client }) {
   return {
-    /** @returns {Promise<{ answer: string | null, citations: string[], passages: object[], question: Question }>} */
-    askAssistant: ({ questionId, installId, deviceId, stepId, text }) =>
+    /** @returns {Promise<Schemas['AskResult']>} */
+    askAssistant: ({ questionId, installId, deviceId, stepId, equipmentType, text }) =>
       client.request({
         method: 'POST',
         path: '/assistant/ask',
-        body: { questionId, installId, deviceId, stepId, text },
+        body: { questionId, installId, deviceId, stepId, equipmentType, text },
         expectedField: 'question',
       }),
 
-    /** @returns {Promise<{ revision: number, question: Question }>} */
-    escalateQuestion: ({ itemId, id, installId, deviceId, stepId, kind, text, createdAt }) =>
+    /** @returns {Promise<Schemas['QuestionResult']>} */
+    escalateQuestion: ({ itemId, ...question }) =>
       client.request({
         method: 'POST',
         path: '/questions',
         headers: getIdempotencyHeader(itemId),
-        body: { id, installId, deviceId, stepId, kind, text, createdAt },
+        body: question,
         expectedField: 'question',
       }),
 
-    /** @returns {Promise<{ questions: Question[] }>} */
+    /** @returns {Promise<Schemas['QuestionResult']>} */
+    sendMessage: ({
+      itemId,
+      questionId,
+      id,
+      installId,
+      text,
+      photoIds,
+      rings,
+      isClosing,
+      createdAt,
+    }) =>
+      client.request({
+        method: 'POST',
+        path: `/questions/${questionId}/messages`,
+        headers: getIdempotencyHeader(itemId),
+        body: { id, installId, text, photoIds, rings, isClosing, createdAt },
+        expectedField: 'question',
+      }),
+
+    /** @returns {Promise<Schemas['ReadState']>} */
+    markReplyRead: ({ questionId, installId, repliedAt }) =>
+      client.request({
+        method: 'PUT',
+        path: `/questions/${questionId}/read`,
+        body: { installId, repliedAt },
+        expectedField: 'repliedAt',
+      }),
+
+    /** @returns {Promise<Schemas['QuestionList']>} */
     getQuestions: () => client.request({ path: '/questions', expectedField: 'questions' }),
   };
 }

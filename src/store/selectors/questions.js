@@ -1,48 +1,63 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
-import { isReplyUnread } from '@repositories/edits/questions.js';
-import {
-  compareByCreatedAt,
-  getOwnerRows,
-  INSTALL_OWNER_ID,
-} from '@repositories/storage/tables.js';
+import { isReplyUnread } from '@domain/conversation.js';
+import { getAttachments } from '@repositories/readModels/attachments.js';
+import { listConversations } from '@repositories/readModels/conversations.js';
+import { getGuideIndex } from '@repositories/readModels/guideIndex.js';
+import { listInstallRows } from '@repositories/storage/tables.js';
 
-const toSentQuestion = weakMapMemoize((row) => ({ ...row, isUnread: isReplyUnread(row) }));
+const getLastActivity = ({ messages, createdAt }) => messages.at(-1)?.createdAt ?? createdAt;
 
-const toPendingQuestion = weakMapMemoize(({ installId, payload }) => ({
-  ...payload,
-  installId,
-  answer: null,
-  citations: [],
-  escalated: true,
-  status: 'pending_send',
-  reply: null,
-  repliedAt: null,
-  isUnread: false,
-}));
+const selectConversations = createSelector(
+  [({ tables }) => tables.records, ({ tables }) => tables.questions, ({ tables }) => tables.asks],
+  (records, questions, asks) => listConversations({ records, questions, asks }),
+);
 
-function listQuestions(tables) {
-  const pendingQuestions = Object.keys(tables.records)
-    .flatMap((id) => Object.values(getOwnerRows(tables.records, id, INSTALL_OWNER_ID)))
-    .filter(({ kind, payload }) => kind === 'question' && !tables.questions[payload.id])
-    .map((record) => toPendingQuestion(record));
-  return [
-    ...pendingQuestions,
-    ...Object.values(tables.questions).map((row) => toSentQuestion(row)),
-  ];
+/**
+ * Lists the questions for the install team, the most recently active first: one install's, or all
+ * without `installId`.
+ */
+export const selectQuestions = createSelector(
+  [selectConversations, (_state, installId) => installId],
+  (conversations, installId) =>
+    conversations
+      .filter((question) => question.escalated && (!installId || question.installId === installId))
+      .sort((first, second) => getLastActivity(second).localeCompare(getLastActivity(first))),
+);
+
+/** Returns one conversation, even a withdrawn one, or undefined. */
+export function selectConversation(state, questionId) {
+  return selectConversations(state).find(({ id }) => id === questionId);
 }
 
-/** Lists the escalated questions, newest first: one install's, or all without `installId`. */
-export const selectQuestions = createSelector(
-  [({ tables }) => tables.records, ({ tables }) => tables.questions, (_state, id) => id],
-  (records, questions, installId) =>
-    listQuestions({ records, questions })
-      .filter((question) => !installId || question.installId === installId)
-      .sort((first, second) => compareByCreatedAt(second, first)),
-);
+/** Counts the questions that wait for the technician to send them. */
+export function selectKeptQuestionCount(state) {
+  return selectConversations(state).filter(({ status }) => status === 'not_sent').length;
+}
 
 export function selectUnreadReplyCount({ tables }, installId) {
   return Object.values(tables.questions).filter(
     (question) => isReplyUnread(question) && (!installId || question.installId === installId),
   ).length;
+}
+
+export const selectGuideIndex = ({ tables }) => getGuideIndex(tables);
+
+/** Lists what was asked on one step, oldest first. */
+export const selectStepAsks = createSelector(
+  [({ tables }) => tables.asks, (_state, deviceId) => deviceId, (_state, _id, stepId) => stepId],
+  (asks, deviceId, stepId) =>
+    Object.values(asks)
+      .filter((ask) => ask.deviceId === deviceId && ask.stepId === stepId)
+      .sort((first, second) => first.createdAt.localeCompare(second.createdAt)),
+);
+
+/** Returns the local file of an attachment or an uploaded photo, or null. */
+export function selectMediaPath({ tables }, installId, mediaId) {
+  const hasId = ({ id }) => id === mediaId;
+  return (
+    getAttachments(tables, installId).find(hasId)?.localUri ??
+    listInstallRows(tables.uploads, installId).find(hasId)?.path ??
+    null
+  );
 }

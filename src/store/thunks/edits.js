@@ -68,6 +68,7 @@ export const withdrawIncident = createEditThunk(incidents.withdrawIncident);
 export const resumeVisit = createEditThunk(incidents.resumeVisit);
 export const cancelSubmit = createEditThunk(submits.cancelSubmit);
 export const escalateQuestion = createEditThunk(questions.escalateQuestion);
+export const sendMessage = createEditThunk(questions.sendMessage);
 
 /** Takes `{ installId, deviceId, stepId, picture }`, and resolves to the photo's id. */
 export const addPhoto = createPictureThunk(withResumedVisit(photos.addPhoto));

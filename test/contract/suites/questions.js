@@ -18,6 +18,34 @@ export function defineQuestionTests(openClient) {
     expect((await api.getQuestions()).questions).toHaveLength(1);
   });
 
+  test('stores a repeated message once', async () => {
+    const { escalateQuestion, sendMessage } = await openClient();
+    const { question } = await escalateQuestion();
+    const id = crypto.randomUUID();
+    await sendMessage(question.id, { id });
+
+    const response = await sendMessage(question.id, { id });
+
+    expect(response.question.messages).toMatchObject([{ id, isFromTeam: false }]);
+  });
+
+  test('does not list a withdrawn question', async () => {
+    const { api, escalateQuestion, sendMessage } = await openClient();
+    const { question } = await escalateQuestion();
+
+    await sendMessage(question.id, { text: '', isClosing: true });
+
+    expect((await api.getQuestions()).questions).toEqual([]);
+  });
+
+  test('rejects a message to an unknown question', async () => {
+    const { sendMessage } = await openClient();
+
+    await expect(sendMessage(crypto.randomUUID())).rejects.toMatchObject({
+      code: 'question_not_found',
+    });
+  });
+
   test('escalates a question that the guide does not answer', async () => {
     const { api, installId, deviceId } = await openClient();
     const request = { questionId: crypto.randomUUID(), installId, deviceId, stepId: 'note' };

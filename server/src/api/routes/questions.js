@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { markReplyRead, sendMessage } from '../../features/questions/messages.js';
-import { listEscalatedQuestionsOfAccount } from '../../features/questions/queries.js';
+import { getQuestionList } from '../../features/questions/queries.js';
 import { askAssistant, escalateQuestion } from '../../features/questions/service.js';
 import { getRequestContext } from '../authentication.js';
 
@@ -15,9 +15,7 @@ export function createQuestionsRouter(context) {
   router
     .route('/questions')
     .get(async (request, response) => {
-      response.json({
-        questions: await listEscalatedQuestionsOfAccount(context.pool, request.account.id),
-      });
+      response.json(await getQuestionList(context.pool, request.account.id));
     })
     .post(async (request, response) => {
       const requestContext = getRequestContext(request, request.body.installId);

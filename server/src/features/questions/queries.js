@@ -57,19 +57,23 @@ export async function findQuestion(client, { installId, id, accountId }) {
   return rows[0] ?? null;
 }
 
-/** Lists the escalated questions of the installs that are assigned to the account. */
-export async function listEscalatedQuestionsOfAccount(client, accountId) {
+/** Returns the API's QuestionList, of the installs that are assigned to the account. */
+export async function getQuestionList(client, accountId) {
   const { rows } = await client.query(
     `SELECT ${QUESTION_COLUMNS} FROM (
-       SELECT * FROM questions
-       WHERE escalated AND install_id IN (SELECT id FROM installs WHERE technician_id = $1)
-       ORDER BY created_at DESC
-       LIMIT $2
+       SELECT *, row_number() OVER (PARTITION BY escalated ORDER BY created_at DESC) AS recency
+       FROM questions
+       WHERE (escalated OR closed_at IS NOT NULL)
+         AND install_id IN (SELECT id FROM installs WHERE technician_id = $1)
      ) AS questions
+     WHERE recency <= $2
      ORDER BY created_at DESC`,
     [accountId, LIMITS.listedQuestions],
   );
-  return rows;
+  return {
+    questions: rows.filter(({ escalated }) => escalated),
+    withdrawnQuestions: rows.filter(({ escalated }) => !escalated),
+  };
 }
 
 /** @param {string | null} repliedBy the author of a new reply, or null to keep the stored one */

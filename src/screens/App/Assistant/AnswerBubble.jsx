@@ -3,19 +3,13 @@ import { Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
-import { splitPassages } from '@domain/guide-search/index';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
-import { selectGuideSection } from '@store/selectors';
+import { findQuotedPassage, getQuoteParams } from '@screens/App/Guide/quotes';
+import { selectGuide } from '@store/selectors';
 
 import { createStyles } from './AssistantSheet.styles';
 import CitationChip from './CitationChip';
-
-/** Returns the words that the guide emphasizes in a passage, or '' when the phone lacks it. */
-function useCitedSubject({ sectionId, passageIndex }) {
-  const body = useSelector((state) => selectGuideSection(state, sectionId)?.body);
-  return splitPassages(body ?? '')[passageIndex]?.subject ?? '';
-}
 
 /** Splits `answer` around `subject` where that opens the answer or ends its first line. */
 function splitAtSubject(answer, subject) {
@@ -25,29 +19,42 @@ function splitAtSubject(answer, subject) {
   return [firstLine.slice(0, -subject.length), subject, answer.slice(firstLine.length)];
 }
 
-const AnswerBubble = ({ answer, passages, isFromPhone, onOpenCitation }) => {
+const AnswerBubble = ({
+  result: { answer, quotes, equipmentTypes },
+  isFromPhone,
+  onOpenCitation,
+}) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
-  const [before, subject, after] = splitAtSubject(answer, useCitedSubject(passages[0]));
-  useAnnouncement(answer);
+  const guide = useSelector(selectGuide);
+  const emphasizedWords = findQuotedPassage(guide, quotes[0])?.passage.subject ?? '';
+  const [before, subject, after] = splitAtSubject(answer, emphasizedWords);
+  const equipment = equipmentTypes.map((type) => t(`common:equipment.${type}`)).join(', ');
+  const scope = equipment ? t('about', { equipment }) : t('aboutAll');
+  useAnnouncement(`${scope}. ${answer}`);
 
   return (
     <View style={styles.answerBubble}>
-      {isFromPhone && (
-        <AppText variant="captionStrong" color="textMuted">
-          {t('fromDownloadedGuide')}
+      <View>
+        <AppText variant="captionStrong" color="primary">
+          {scope}
         </AppText>
-      )}
+        {isFromPhone && (
+          <AppText variant="caption" color="textMuted">
+            {t('fromDownloadedGuide')}
+          </AppText>
+        )}
+      </View>
       <AppText selectable>
         {before}
         <Text style={styles.subject}>{subject}</Text>
         {after}
       </AppText>
-      {passages.map((citation) => (
+      {quotes.map((quote) => (
         <CitationChip
-          key={citation.sectionId}
-          sectionId={citation.sectionId}
-          onPress={() => onOpenCitation(citation)}
+          key={quote.sectionId}
+          title={quote.title}
+          onPress={() => onOpenCitation(getQuoteParams(quote))}
         />
       ))}
     </View>

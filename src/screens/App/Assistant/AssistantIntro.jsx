@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import { useStyles } from '@hooks/useStyles';
-import { selectIsOnline } from '@store/selectors';
+import { selectGuideSection, selectIsOnline } from '@store/selectors';
 
 import { createStyles } from './AssistantSheet.styles';
 import CitationChip from './CitationChip';
@@ -13,11 +13,12 @@ import CitationChip from './CitationChip';
 const MAX_SUGGESTION_COUNT = 3;
 
 /** The sheet before the first question: the step's guide section, and one-tap questions. */
-const AssistantIntro = ({ step, onAsk, onOpenCitation }) => {
+const AssistantIntro = ({ step, onAsk, onOpenSection }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
   const isOnline = useSelector(selectIsOnline);
   const sectionId = step?.guideSectionId;
+  const sectionTitle = useSelector((state) => selectGuideSection(state, sectionId)?.title);
   const suggestions = (step?.terminals ?? [])
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ id }) => t('terminalSuggestion', { terminal: id }));
@@ -26,7 +27,10 @@ const AssistantIntro = ({ step, onAsk, onOpenCitation }) => {
     <>
       <AppText color="textMuted">{isOnline ? t('intro') : t('offlineIntro')}</AppText>
       {sectionId ? (
-        <CitationChip sectionId={sectionId} onPress={() => onOpenCitation({ sectionId })} />
+        <CitationChip
+          title={sectionTitle ?? t('guide:title')}
+          onPress={() => onOpenSection({ sectionId })}
+        />
       ) : null}
       {suggestions.length > 0 && (
         <View style={styles.wrappingRow}>

@@ -5,34 +5,50 @@ import { useTranslation } from 'react-i18next';
 import StatusChip from '@components/atoms/StatusChip';
 import BottomSheet from '@components/organisms/BottomSheet';
 import { EQUIPMENT_ICONS } from '@constants/appearance';
+import { useAdapters } from '@context/AdaptersContext';
+import { findQuestionError } from '@domain/question';
 import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
+import MessageComposer from '@screens/App/Questions/MessageComposer';
+import { useMessageDraft } from '@screens/App/Questions/useMessageDraft';
 
 import { createStyles } from './AssistantSheet.styles';
 import AssistantIntro from './AssistantIntro';
 import ExchangeView from './ExchangeView';
-import QuestionComposer from './QuestionComposer';
-import { useConversation } from './useConversation';
+import { useStepAsks } from './useStepAsks';
 
-/** The assistant for the step `target`. The conversation and any unsent text last until unmount. */
-const AssistantSheet = ({ isVisible, onClose, target }) => {
+/** The assistant for the step `target`. Unsent text and photos last until unmount. */
+const AssistantSheet = ({ isVisible, onOpen, onClose, target }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const { createId } = useAdapters();
   const stepContext = useStepContext(target);
-  const { exchanges, askQuestion, retryExchange, escalateExchange } = useConversation(
-    target,
-    stepContext?.step?.guideSectionId,
-  );
-  const [draft, setDraft] = useState('');
+  const { asks, waitingIds, askQuestion } = useStepAsks(target, stepContext?.device.equipmentType);
+  const draft = useMessageDraft(target.installId, stepContext?.label);
+  const [draftText, setDraftText] = useState('');
   const scrollViewRef = useRef(null);
 
   const leaveSheet = (routeName, params) => {
     onClose();
     navigation.navigate(routeName, params);
   };
-  const handleOpenCitation = (citation) => leaveSheet('GuideSection', { ...target, ...citation });
-  const handleOpenQuestions = () => leaveSheet('Questions', { installId: target.installId });
+  const reopenOnReturn = () => {
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      onOpen();
+    });
+  };
+  const handleOpenSection = (params) => leaveSheet('GuideSection', { ...target, ...params });
+  const handleOpenSuggestion = (params) => {
+    reopenOnReturn();
+    handleOpenSection(params);
+  };
+  const handleOpenCamera = () => {
+    reopenOnReturn();
+    onClose();
+    draft.openCamera();
+  };
   // Scrolls to the question rather than the end, so that a long answer is read from its start.
   const handleLastExchangeLayout = ({ nativeEvent: { layout } }) =>
     scrollViewRef.current?.scrollTo({ y: layout.y });
@@ -44,11 +60,16 @@ const AssistantSheet = ({ isVisible, onClose, target }) => {
       onClose={onClose}
       scrollViewProps={{ ref: scrollViewRef }}
       footer={
-        <QuestionComposer
-          initialText={draft}
-          placeholder={exchanges.length > 0 ? t('followUpPlaceholder') : t('placeholder')}
-          onDraftChange={setDraft}
-          onSubmit={askQuestion}
+        <MessageComposer
+          draft={draft}
+          label={t('questionLabel')}
+          sendLabel={t('send')}
+          placeholder={asks.length > 0 ? t('followUpPlaceholder') : t('placeholder')}
+          initialText={draftText}
+          findError={findQuestionError}
+          onTextChange={setDraftText}
+          onOpenCamera={handleOpenCamera}
+          onSubmit={(text) => draft.submit((fields) => askQuestion({ ...fields, text }))}
         />
       }
     >
@@ -59,23 +80,22 @@ const AssistantSheet = ({ isVisible, onClose, target }) => {
           style={styles.contextChip}
         />
       )}
-      {exchanges.length === 0 && (
+      {asks.length === 0 && (
         <AssistantIntro
           step={stepContext?.step}
-          onAsk={askQuestion}
-          onOpenCitation={handleOpenCitation}
+          onAsk={(text) => askQuestion({ id: createId(), text })}
+          onOpenSection={handleOpenSection}
         />
       )}
-      {exchanges.map((exchange) => (
+      {asks.map((ask) => (
         <ExchangeView
-          key={exchange.questionId}
-          exchange={exchange}
-          onLayout={exchange === exchanges.at(-1) ? handleLastExchangeLayout : undefined}
-          installId={target.installId}
-          onRetry={() => retryExchange(exchange)}
-          onEscalate={() => escalateExchange(exchange)}
-          onOpenCitation={handleOpenCitation}
-          onOpenQuestions={handleOpenQuestions}
+          key={ask.id}
+          ask={ask}
+          isWaiting={waitingIds.includes(ask.id)}
+          onLayout={ask === asks.at(-1) ? handleLastExchangeLayout : undefined}
+          onOpenCitation={handleOpenSection}
+          onOpenSuggestion={handleOpenSuggestion}
+          onNavigate={leaveSheet}
         />
       ))}
     </BottomSheet>

@@ -4,15 +4,6 @@ export const createStyles = ({ colors, spacing, radius, sizes }) =>
   StyleSheet.create({
     contextChip: { alignSelf: 'flex-start' },
     exchange: { gap: spacing.md },
-    questionBubble: {
-      alignSelf: 'flex-end',
-      maxWidth: '85%',
-      paddingHorizontal: 14,
-      paddingVertical: 10,
-      borderRadius: spacing.lg,
-      borderBottomRightRadius: spacing.xs,
-      backgroundColor: colors.primary,
-    },
     answerBubble: {
       gap: spacing.sm,
       marginRight: spacing.xl,
@@ -42,12 +33,4 @@ export const createStyles = ({ colors, spacing, radius, sizes }) =>
     textButton: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -spacing.sm },
     wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     growingButton: { flexGrow: 1 },
-    composer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-    composerField: { flex: 1 },
-    sendButton: {
-      width: sizes.primaryButton,
-      height: sizes.primaryButton,
-      borderRadius: radius.md,
-      backgroundColor: colors.primary,
-    },
   });

@@ -1,21 +1,17 @@
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
-import { selectGuideSection } from '@store/selectors';
 
 import { createStyles } from './AssistantSheet.styles';
 
-const CitationChip = ({ sectionId, onPress }) => {
+const CitationChip = ({ title, onPress }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
-  const sectionTitle = useSelector((state) => selectGuideSection(state, sectionId)?.title);
-  const title = sectionTitle ?? t('guide:title');
 
   return (
     <Touchable aria-label={t('openCitation', { title })} onPress={onPress} style={styles.citation}>

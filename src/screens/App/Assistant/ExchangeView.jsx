@@ -1,4 +1,3 @@
-import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 import { faPlaneUp } from '@fortawesome/free-solid-svg-icons/faPlaneUp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,98 +7,96 @@ import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import Spinner from '@components/atoms/Spinner';
 import Notice from '@components/molecules/Notice';
-import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
-import { selectIsOnline, selectQuestions } from '@store/selectors';
+import KeptQuestionActions from '@screens/App/Questions/KeptQuestionActions';
+import MessageBubble from '@screens/App/Questions/MessageBubble';
+import { selectConversation, selectIsOnline } from '@store/selectors';
+import { escalateAsk } from '@store/thunks';
 
 import AnswerBubble from './AnswerBubble';
 import { createStyles } from './AssistantSheet.styles';
-import EscalationNotice from './EscalationNotice';
+import EscalationView from './EscalationView';
+import SuggestionList from './SuggestionList';
 
-/** The actions for a question that is not escalated. */
-const ExchangeActions = ({ exchange: { source, answer, error }, onRetry, onEscalate }) => {
+/** What follows a question that has not gone to the install team. */
+const UnsentAskView = ({ ask: { id, result }, suggestionList }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
-  const getErrorMessage = useErrorMessage();
+  const runAction = useAction();
   const isOnline = useSelector(selectIsOnline);
 
-  if (source === 'server' && isOnline) {
+  if (result.answer && isOnline) {
     return (
       <Button
         variant="text"
         label={t('notHelpful')}
-        onPress={onEscalate}
+        onPress={() => runAction(escalateAsk({ askId: id }))}
         style={styles.textButton}
       />
     );
   }
   return (
     <>
-      {source === 'failed' && <Notice tone="error" message={getErrorMessage(error)} />}
-      {source === 'offline' && !answer && (
-        <Notice tone="warning" icon={faPlaneUp} message={t('noOfflineAnswer')} />
-      )}
-      <View style={styles.wrappingRow}>
-        {source === 'failed' && (
-          <Button
-            variant="outlined"
-            label={t('common:retry')}
-            onPress={onRetry}
-            style={styles.growingButton}
-          />
-        )}
-        <Button
-          variant="outlined"
-          icon={faPaperPlane}
-          label={isOnline ? t('askTeam') : t('sendWhenOnline')}
-          onPress={onEscalate}
-          style={styles.growingButton}
+      {!result.answer && (
+        <Notice
+          tone="warning"
+          icon={isOnline ? undefined : faPlaneUp}
+          message={isOnline ? t('notSent') : t('noOfflineAnswer')}
         />
-      </View>
+      )}
+      <KeptQuestionActions askId={id} canDiscard={!result.answer} />
+      {suggestionList}
     </>
   );
 };
 
 const ExchangeView = ({
-  exchange,
-  installId,
+  ask,
+  isWaiting,
   onLayout,
-  onRetry,
-  onEscalate,
   onOpenCitation,
-  onOpenQuestions,
+  onOpenSuggestion,
+  onNavigate,
 }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
-  const { questionId, text, source, answer, passages } = exchange;
-  const escalatedQuestion = useSelector((state) =>
-    selectQuestions(state, installId).find(({ id }) => id === questionId),
+  const question = useSelector((state) => selectConversation(state, ask.id));
+  const isEscalated = question && question.status !== 'not_sent';
+  const suggestionList = (
+    <SuggestionList
+      ask={ask}
+      title={isEscalated ? t('suggestions.whileWaiting') : t('suggestions.title')}
+      onOpen={onOpenSuggestion}
+    />
   );
 
   return (
     <View style={styles.exchange} onLayout={onLayout}>
-      <View style={styles.questionBubble}>
-        <AppText color="onPrimary">{text}</AppText>
-      </View>
-      {source === 'waiting' ? (
+      <MessageBubble installId={ask.installId} message={ask} />
+      {isWaiting ? (
         <View style={[styles.answerBubble, styles.waitingBubble]}>
           <Spinner />
           <AppText color="textMuted">{t('waiting')}</AppText>
         </View>
       ) : (
         <>
-          {answer ? (
+          {ask.result.answer ? (
             <AnswerBubble
-              answer={answer}
-              passages={passages}
-              isFromPhone={source !== 'server'}
+              result={ask.result}
+              isFromPhone={ask.source === 'phone'}
               onOpenCitation={onOpenCitation}
             />
           ) : null}
-          {escalatedQuestion ? (
-            <EscalationNotice question={escalatedQuestion} onOpenQuestions={onOpenQuestions} />
+          {isEscalated ? (
+            <EscalationView
+              question={question}
+              hasGuideResult={ask.result.suggestions.length + ask.result.citations.length > 0}
+              suggestionList={suggestionList}
+              onNavigate={onNavigate}
+            />
           ) : (
-            <ExchangeActions exchange={exchange} onRetry={onRetry} onEscalate={onEscalate} />
+            <UnsentAskView ask={ask} suggestionList={suggestionList} />
           )}
         </>
       )}

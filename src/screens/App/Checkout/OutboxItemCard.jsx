@@ -38,6 +38,7 @@ const KIND_ICONS = {
   signature: faSignature,
   commission: faPlug,
   question: faComment,
+  message: faComment,
   submit: faPaperPlane,
   device: faTag,
   deletion: faTrashCan,

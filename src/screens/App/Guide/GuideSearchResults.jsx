@@ -2,6 +2,7 @@ import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Card from '@components/atoms/Card';
@@ -11,8 +12,8 @@ import ListRow from '@components/molecules/ListRow';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { searchGuide } from '@domain/guide-search/index';
 import { useStyles } from '@hooks/useStyles';
+import { selectGuideIndex } from '@store/selectors';
 
-import { getGuideIndex } from './guideIndex';
 import { createStyles } from './GuideScreen.styles';
 import { useGuideNavigation } from './useGuideNavigation';
 
@@ -43,7 +44,7 @@ const SearchResultRow = ({ section, snippet, onPress }) => {
 const GuideSearchResults = ({ guide, searchText }) => {
   const { t } = useTranslation('guide');
   const { openSection } = useGuideNavigation();
-  const results = searchGuide(getGuideIndex(guide), searchText);
+  const results = searchGuide(useSelector(selectGuideIndex), searchText);
 
   return (
     <ScreenScrollView keyboardDismissMode="on-drag">

@@ -15,6 +15,8 @@ import { useStepContext } from '@hooks/useStepContext';
 import { selectGuide } from '@store/selectors';
 
 import GuideDownloadView from './GuideDownloadView';
+import OtherVersionQuote from './OtherVersionQuote';
+import { findQuotedPassage } from './quotes';
 import SectionReader from './SectionReader';
 import { useGuideNavigation } from './useGuideNavigation';
 
@@ -35,12 +37,14 @@ const MissingSectionView = ({ onSearch }) => {
 
 const GuideSectionScreen = ({ route }) => {
   const { t } = useTranslation('guide');
-  const { sectionId, passageIndex } = route.params;
+  const { sectionId, passageIndex, quotedText } = route.params;
   const { target, openSearch, returnToStep } = useGuideNavigation();
   const stepContext = useStepContext(target);
   const guide = useSelector(selectGuide);
   const sectionIndex = guide?.sections.findIndex(({ id }) => id === sectionId);
   const section = guide?.sections[sectionIndex];
+  const quotedPassage = quotedText && findQuotedPassage(guide, { sectionId, text: quotedText });
+  const otherVersionText = quotedPassage ? null : quotedText;
 
   return (
     <Screen background="surface">
@@ -58,13 +62,19 @@ const GuideSectionScreen = ({ route }) => {
           )
         }
       />
-      {!guide && <GuideDownloadView />}
-      {guide && !section && <MissingSectionView onSearch={openSearch} />}
+      {!section && otherVersionText && (
+        <ScreenScrollView>
+          <OtherVersionQuote text={otherVersionText} />
+        </ScreenScrollView>
+      )}
+      {!guide && !otherVersionText && <GuideDownloadView />}
+      {guide && !section && !otherVersionText && <MissingSectionView onSearch={openSearch} />}
       {section && (
         <SectionReader
           section={section}
           nextSection={guide.sections[sectionIndex + 1]}
-          citedPassageIndex={passageIndex}
+          citedPassageIndex={quotedPassage?.passageIndex ?? passageIndex}
+          otherVersionText={otherVersionText}
         />
       )}
       {stepContext && (

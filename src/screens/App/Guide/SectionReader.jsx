@@ -12,6 +12,7 @@ import { useStyles } from '@hooks/useStyles';
 import GuideCallout from './GuideCallout';
 import GuideMarkdown from './GuideMarkdown';
 import GuideTableRow from './GuideTableRow';
+import OtherVersionQuote from './OtherVersionQuote';
 import { createStyles } from './SectionReader.styles';
 import { useGuideNavigation } from './useGuideNavigation';
 import { useScrollToPassage } from './useScrollToPassage';
@@ -37,7 +38,7 @@ const Passage = ({ passage, passages, isCited }) => {
 };
 
 /** A section's text, scrolled to its cited passage and with that passage highlighted. */
-const SectionReader = ({ section, nextSection, citedPassageIndex }) => {
+const SectionReader = ({ section, nextSection, citedPassageIndex, otherVersionText }) => {
   const { t } = useTranslation('guide');
   const styles = useStyles(createStyles);
   const contentStyle = useScreenContentStyle();
@@ -48,6 +49,11 @@ const SectionReader = ({ section, nextSection, citedPassageIndex }) => {
 
   return (
     <ScrollView {...scrollViewProps} contentContainerStyle={[contentStyle, styles.content]}>
+      {otherVersionText && (
+        <View style={styles.block}>
+          <OtherVersionQuote text={otherVersionText} />
+        </View>
+      )}
       <AppText role="heading" variant="headline" style={styles.block}>
         {section.title}
       </AppText>

@@ -15,8 +15,10 @@ import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
 import { selectInstall } from '@store/selectors';
 
+import KeptQuestionActions from './KeptQuestionActions';
 import { createStyles } from './QuestionCard.styles';
 import TeamReply from './TeamReply';
+import { useStatusHint } from './useStatusHint';
 
 /** Opens the step that a question was asked on. Renders nothing when its device is not on the phone. */
 const StepLink = ({ question: { installId, deviceId, stepId } }) => {
@@ -40,29 +42,32 @@ const StepLink = ({ question: { installId, deviceId, stepId } }) => {
   );
 };
 
-const QuestionCard = ({ question, isNew, isSiteShown }) => {
+const QuestionSummary = ({ question, isSiteShown }) => {
   const { t } = useTranslation('questions');
   const styles = useStyles(createStyles);
   const { formatDateTime } = useFormatters();
-  const { installId, kind, status, text, reply, repliedAt, createdAt } = question;
+  const { installId, kind, status, text, reply, repliedAt, createdAt, isUnread } = question;
   const siteName = useSelector((state) => selectInstall(state, installId)?.site.name);
   const caption = [isSiteShown && siteName, kind === 'cannot_install' && t('cannotInstall')]
     .filter(Boolean)
     .join(' · ');
+  const statusLabel = question.closedAt ? t('closed') : t(`status.${status}`);
+  const statusHint = useStatusHint(question);
+  const isReplyShown = isUnread || status === 'replied';
 
   return (
-    <Card stripeTone={isNew ? 'success' : undefined}>
-      <View style={styles.body}>
-        <View style={[styles.line, styles.statusLine]}>
-          <StatusChip
-            {...QUESTION_STATUS_APPEARANCE[status]}
-            label={isNew ? t('newReply') : t(`status.${status}`)}
-          />
-          <AppText variant="caption" color="textMuted">
-            {formatDateTime(createdAt)}
-          </AppText>
-        </View>
-        <View>
+    <>
+      <View style={[styles.line, styles.statusLine]}>
+        <StatusChip
+          {...QUESTION_STATUS_APPEARANCE[isReplyShown ? 'replied' : status]}
+          label={isUnread ? t('newReply') : statusLabel}
+        />
+        <AppText variant="caption" color="textMuted">
+          {formatDateTime(createdAt)}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        <View style={styles.growingText}>
           {caption ? (
             <AppText variant="caption" color="textMuted">
               {caption}
@@ -70,14 +75,41 @@ const QuestionCard = ({ question, isNew, isSiteShown }) => {
           ) : null}
           <AppText variant="bodyStrong">{text}</AppText>
         </View>
-        {status === 'replied' ? (
-          <TeamReply reply={reply} repliedAt={repliedAt} />
-        ) : (
-          <AppText variant="caption" color="textMuted">
-            {t(`statusHint.${status}`)}
-          </AppText>
-        )}
+        {status !== 'not_sent' && <Icon icon={faChevronRight} color="textMuted" size={14} />}
       </View>
+      {isReplyShown ? (
+        <TeamReply reply={reply} repliedAt={repliedAt} />
+      ) : (
+        <AppText variant="caption" color="textMuted">
+          {statusHint}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+/** A question in the list. It opens its conversation or, while it is not sent, offers to send it. */
+const QuestionCard = ({ question, isSiteShown }) => {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { id: questionId, installId, status, isUnread } = question;
+  const summary = <QuestionSummary question={question} isSiteShown={isSiteShown} />;
+
+  return (
+    <Card stripeTone={isUnread ? 'success' : undefined}>
+      {status === 'not_sent' ? (
+        <View style={styles.body}>
+          {summary}
+          <KeptQuestionActions askId={questionId} canDiscard />
+        </View>
+      ) : (
+        <Touchable
+          onPress={() => navigation.navigate('Conversation', { installId, questionId })}
+          style={styles.body}
+        >
+          {summary}
+        </Touchable>
+      )}
       <StepLink question={question} />
     </Card>
   );

@@ -12,7 +12,6 @@ import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { selectInstall, selectQuestions } from '@store/selectors';
 
 import QuestionCard from './QuestionCard';
-import { useNewReplyIds } from './useNewReplyIds';
 
 /** The escalated questions of the install `installId`, or of every install without that param. */
 const QuestionsScreen = ({ route }) => {
@@ -21,7 +20,6 @@ const QuestionsScreen = ({ route }) => {
   const contentStyle = useScreenContentStyle();
   const questions = useSelector((state) => selectQuestions(state, installId));
   const siteName = useSelector((state) => installId && selectInstall(state, installId)?.site.name);
-  const newReplyIds = useNewReplyIds(questions, installId);
 
   return (
     <Screen>
@@ -29,13 +27,7 @@ const QuestionsScreen = ({ route }) => {
       <OfflineBanner />
       <FlatList
         data={questions}
-        renderItem={({ item }) => (
-          <QuestionCard
-            question={item}
-            isNew={newReplyIds.includes(item.id)}
-            isSiteShown={!installId}
-          />
-        )}
+        renderItem={({ item }) => <QuestionCard question={item} isSiteShown={!installId} />}
         refreshControl={<PullToRefresh />}
         ListEmptyComponent={
           <EmptyState icon={faComments} title={t('empty.title')} message={t('empty.message')} />

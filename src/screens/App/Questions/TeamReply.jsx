@@ -27,7 +27,7 @@ const TeamReply = ({ reply, repliedAt }) => {
           </AppText>
         ) : null}
       </View>
-      <AppText selectable>{reply}</AppText>
+      <AppText>{reply}</AppText>
     </View>
   );
 };

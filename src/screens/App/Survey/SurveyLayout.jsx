@@ -63,7 +63,12 @@ const SurveyLayout = ({
         secondary={{ label: t('back'), onPress: onBack }}
         primary={primary}
       />
-      <AssistantSheet isVisible={openSheet === 'assistant'} onClose={closeSheet} target={target} />
+      <AssistantSheet
+        isVisible={openSheet === 'assistant'}
+        onOpen={() => setOpenSheet('assistant')}
+        onClose={closeSheet}
+        target={target}
+      />
       {openSheet === 'steps' && (
         <StepListSheet
           evaluation={evaluation}

@@ -1,0 +1,53 @@
+import { isReplyUnread } from '@domain/conversation.js';
+
+import { isStoredQuestionNewer, putQuestion } from '../edits/questions.js';
+import { removeRow } from '../storage/tables.js';
+import { getResendChanges, listLostMessageEdits } from './lostQuestions.js';
+
+/** Lists the removals of what belongs to installs that are no longer assigned. */
+function listRemovals(tables, pulledIds) {
+  const isListed = ({ installId }) => tables.installs[installId]?.isListed;
+  const questions = Object.values(tables.questions).filter(
+    (row) => !pulledIds.has(row.id) && !isListed(row),
+  );
+  // An ask that was never sent stays as long as its install does.
+  const asks = Object.values(tables.asks).filter(
+    (ask) => !tables.installs[ask.installId] || questions.some(({ id }) => id === ask.id),
+  );
+  return [
+    ...questions.map((row) => removeRow('questions', row)),
+    ...asks.map((row) => removeRow('asks', row)),
+  ];
+}
+
+/**
+ * Stores the pulled questions, and queues the messages that they have lost. A row that changed
+ * during the request may be newer than the response; for any other, the response is authoritative.
+ * @returns {Promise<object[]>} the known questions that have a new reply
+ */
+export function storeQuestionList(account, questions, tablesAtRequest) {
+  return account.database.runExclusive(async (tables, commit) => {
+    const getStored = ({ id }) => tables.questions[id];
+    const isUnchanged = (question) =>
+      getStored(question) === tablesAtRequest.questions[question.id];
+    const lostMessageEdits = questions.flatMap((question) => {
+      const known = tablesAtRequest.questions[question.id];
+      return known ? listLostMessageEdits(account, known, question.messages) : [];
+    });
+    const puts = questions
+      .filter((question) => isUnchanged(question) || !isStoredQuestionNewer(tables, question))
+      .map((question) => putQuestion(tables, question))
+      .filter(({ row }) => JSON.stringify(row) !== JSON.stringify(getStored(row)));
+    await commit([
+      ...getResendChanges(account, tables, lostMessageEdits),
+      ...puts,
+      ...listRemovals(tables, new Set(questions.map(({ id }) => id))),
+    ]);
+
+    return puts
+      .map(({ row }) => row)
+      .filter(
+        (row) => getStored(row) && row.repliedAt !== getStored(row).repliedAt && isReplyUnread(row),
+      );
+  });
+}

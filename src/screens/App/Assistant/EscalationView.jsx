@@ -1,0 +1,75 @@
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
+import Notice from '@components/molecules/Notice';
+import { QUESTION_STATUS_APPEARANCE } from '@constants/appearance';
+import { isWithdrawn } from '@domain/conversation';
+import { useAction } from '@hooks/useAction';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useStyles } from '@hooks/useStyles';
+import TeamReply from '@screens/App/Questions/TeamReply';
+import { useSendFailureText } from '@screens/App/Questions/useStatusHint';
+import { sendMessage } from '@store/thunks';
+
+import { createStyles } from './AssistantSheet.styles';
+
+const StatusNotice = ({ question }) => {
+  const { t } = useTranslation('assistant');
+  const { status } = question;
+  const failureText = useSendFailureText(question);
+  const title = t(`escalation.${status}.title`);
+  useAnnouncement(title);
+  return (
+    <Notice {...QUESTION_STATUS_APPEARANCE[status]} title={title}>
+      <AppText variant="caption">{failureText ?? t(`escalation.${status}.message`)}</AppText>
+    </Notice>
+  );
+};
+
+/** Follows an escalated question from waiting to send, through open, to a reply or its withdrawal. */
+const EscalationView = ({ question, hasGuideResult, suggestionList, onNavigate }) => {
+  const { t } = useTranslation('assistant');
+  const styles = useStyles(createStyles);
+  const runAction = useAction();
+  const { id: questionId, installId, reply, repliedAt, messages } = question;
+  const buttonProps = { variant: 'text', style: styles.textButton };
+
+  if (isWithdrawn(question)) {
+    const message = messages.at(-1).isUnsent ? t('withdrawalUnsent') : t('withdrawn');
+    return <Notice isAnnounced tone="neutral" icon={faRotateLeft} message={message} />;
+  }
+  if (repliedAt) {
+    return (
+      <>
+        <TeamReply reply={reply} repliedAt={repliedAt} />
+        <Button
+          {...buttonProps}
+          label={t('openConversation')}
+          onPress={() => onNavigate('Conversation', { installId, questionId })}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <StatusNotice question={question} />
+      {suggestionList}
+      {hasGuideResult && (
+        <Button
+          {...buttonProps}
+          label={t('withdraw')}
+          onPress={() => runAction(sendMessage({ installId, questionId, isClosing: true }))}
+        />
+      )}
+      <Button
+        {...buttonProps}
+        label={t('openQuestions')}
+        onPress={() => onNavigate('Questions', { installId })}
+      />
+    </>
+  );
+};
+
+export default EscalationView;

@@ -1,0 +1,102 @@
+import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
+import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import IconButton from '@components/atoms/IconButton';
+import TextField from '@components/molecules/TextField';
+import { useStyles } from '@hooks/useStyles';
+import { COMPACT_FONT_SCALE } from '@themes/typography';
+
+import { createStyles } from './Conversation.styles';
+import MessagePhotos from './MessagePhotos';
+
+const DRAFT_PHOTO_SIZE = 96;
+
+/**
+ * The box for a question or a message, with the photos of `draft` (from `useMessageDraft`). It owns
+ * its text, because a value passed through a sheet's portal arrives one render late and moves the
+ * caret; `onTextChange` lets a sheet restore the text on reopening. The text comes back when
+ * `onSubmit` resolves to false.
+ */
+const MessageComposer = ({
+  draft,
+  label,
+  sendLabel,
+  placeholder,
+  initialText = '',
+  findError,
+  onTextChange,
+  onOpenCamera = draft.openCamera,
+  onSubmit,
+}) => {
+  const { t } = useTranslation('assistant');
+  const styles = useStyles(createStyles);
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState(null);
+
+  const handleChangeText = (nextText) => {
+    setText(nextText);
+    setError(null);
+    onTextChange?.(nextText);
+  };
+
+  const handleSubmit = async () => {
+    const trimmedText = text.trim();
+    const textError = findError(trimmedText);
+    if (textError) {
+      setError({ ...textError, length: trimmedText.length });
+      return;
+    }
+    handleChangeText('');
+    if (!(await onSubmit(trimmedText))) handleChangeText(trimmedText);
+  };
+
+  return (
+    <View style={styles.composer}>
+      <MessagePhotos
+        installId={draft.installId}
+        photoIds={draft.photoIds}
+        rings={draft.rings}
+        size={DRAFT_PHOTO_SIZE}
+        onPlaceRing={draft.placeRing}
+        onRemove={draft.removePhoto}
+      />
+      <View style={styles.composerRow}>
+        {draft.canTakePhoto && (
+          <IconButton
+            icon={faCamera}
+            color="primary"
+            label={t('attachments:add')}
+            onPress={onOpenCamera}
+            style={[styles.composerButton, styles.cameraButton]}
+          />
+        )}
+        <TextField
+          label={label}
+          isLabelHidden
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          placeholder={placeholder}
+          value={text}
+          error={error && t(`error.${error.code}`, error)}
+          onChangeText={handleChangeText}
+          onSubmitEditing={handleSubmit}
+          enterKeyHint="send"
+          // Autocorrect rewrites terminals and codes.
+          autoCorrect={false}
+          style={styles.growing}
+        />
+        <IconButton
+          icon={faPaperPlane}
+          color="onPrimary"
+          label={sendLabel}
+          onPress={handleSubmit}
+          style={styles.composerButton}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default MessageComposer;
