@@ -6,12 +6,7 @@ import { MAX_EMAIL_LENGTH } from '../../features/accounts/email.js';
 import { isTimeZone } from '../../infrastructure/calendar.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { createRequiredTextSchema, handleForm } from '../forms.js';
-import {
-  redirectWithSession,
-  requireAccount,
-  verifyCsrfToken,
-  verifySignOutForm,
-} from '../session.js';
+import { redirectWithSession, verifyCsrfToken, verifySignOutForm } from '../session.js';
 
 const signInSchema = z.object({
   email: createRequiredTextSchema(MAX_EMAIL_LENGTH, 'Enter your email.'),
@@ -39,6 +34,11 @@ const returnPathSchema = z.string().startsWith('/office/').catch('/office');
 
 function regenerateSession({ session }) {
   return promisify(session.regenerate).call(session);
+}
+
+/** A sign-out after the session ended loses nothing, so it gets no notice. */
+function skipIfSignedOut(_request, response, next) {
+  return response.locals.account ? next() : response.redirect(303, '/office/sign-in');
 }
 
 export function createSignInRouter(context) {
@@ -73,5 +73,5 @@ export function createSignInRouter(context) {
   return Router()
     .get('/sign-in', showSignIn)
     .post('/sign-in', verifyCsrfToken, handleForm(signIn, showSignIn))
-    .post('/sign-out', requireAccount, verifySignOutForm, signOut);
+    .post('/sign-out', skipIfSignedOut, verifySignOutForm, signOut);
 }
