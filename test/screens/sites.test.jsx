@@ -36,7 +36,11 @@ test('pull to refresh shows a return with its comment', async () => {
   const [bundle] = buildBundles('submitted');
   const { api } = await renderApp({ bundles: [bundle] });
   api.updateBundle(bundle.install.id, ({ install }) => {
-    Object.assign(install, { status: 'returned', reviewComment: 'Retake one photo.' });
+    Object.assign(install, {
+      status: 'returned',
+      reviewComment: 'Retake one photo.',
+      reviewedAt: new Date().toISOString(),
+    });
   });
 
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());

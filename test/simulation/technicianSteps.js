@@ -176,13 +176,13 @@ async function deleteSignature(scope) {
   }
 }
 
-async function submitInstall(scope) {
+async function submitInstall(scope, input) {
   if (isSubmitQueued(scope)) return;
   const { phone, model } = scope;
   const previous = getSignature(scope);
   const { reviewedAt } = getInstall(scope);
   const photoIds = listDeviceIds(scope).flatMap((deviceId) => listPhotoIds(scope, deviceId));
-  await saveEdit(scope, thunks.submitInstall, {}, () => true);
+  await saveEdit(scope, thunks.submitInstall, input, () => true);
   recordSignatureName(scope, previous);
   const item = phone.getOutboxItems(model.installId).find(({ kind }) => kind === 'submit');
   if (item) model.submits.set(item.id, { photoIds, reviewedAt });
@@ -208,8 +208,11 @@ async function discardItem(scope, choice) {
   await saveEdit(scope, thunks.discardOutboxItem, { itemId: item.id }, () => true);
 }
 
-/** Random edits rarely meet every submit condition, so this step meets them, and submits. */
-async function finishInstall(scope) {
+/**
+ * Random edits rarely meet every submit condition, so this step meets them, and submits. With
+ * `isAfterCommissioning`, it does not wait for the commissioning requests to be sent.
+ */
+async function finishInstall(scope, { isAfterCommissioning }) {
   if (!getInstall(scope).isOpen) return;
   for (const deviceId of listDeviceIds(scope)) {
     if (getDevice(scope, deviceId).commissionState === 'commissioned') continue;
@@ -217,7 +220,7 @@ async function finishInstall(scope) {
     await saveAnswer(scope, deviceId, 'wiring', createWiring(scope));
     await commissionDevice(scope, deviceId);
   }
-  await scope.phone.deliverAll();
+  if (!isAfterCommissioning) await scope.phone.deliverAll();
   if (!getInstall(scope)?.isOpen) return;
 
   for (const deviceId of listDeviceIds(scope)) {
@@ -227,7 +230,12 @@ async function finishInstall(scope) {
   }
   await typeManagerName(scope);
   await signInstall(scope);
-  await submitInstall(scope);
+  await submitInstall(scope, { isAfterCommissioning });
+}
+
+async function finishWithNoSignal(scope) {
+  await scope.phone.setOnline(false);
+  await finishInstall(scope, { isAfterCommissioning: true });
 }
 
 /** By name: `[weight, step]`. */
@@ -242,10 +250,11 @@ export const TECHNICIAN_STEPS = {
   typeManagerName: [3, onInstall(typeManagerName)],
   signInstall: [4, onInstall(signInstall)],
   deleteSignature: [2, onInstall(deleteSignature)],
-  submitInstall: [3, onInstall(submitInstall)],
+  submitInstall: [3, onInstall((scope) => submitInstall(scope, {}))],
   cancelSubmit: [1, onInstall(cancelSubmit)],
   escalateQuestion: [2, onInstall(escalateQuestion)],
   discardItem: [1, onInstall(discardItem)],
-  finishInstall: [3, onInstall(finishInstall)],
+  finishInstall: [3, onInstall((scope) => finishInstall(scope, { isAfterCommissioning: false }))],
+  finishWithNoSignal: [2, onInstall(finishWithNoSignal)],
   openInstalls: [5, ({ phone }) => phone.openInstalls()],
 };

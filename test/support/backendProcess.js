@@ -43,8 +43,8 @@ const COMMANDS = {
   createAccount: (fields) => factories.createTestAccount(context, fields),
   registerSerial: () => factories.registerSerial(context),
 
-  async createInstall({ technicianId, deviceCount = 2 }) {
-    const installId = await factories.createInstall(context, technicianId);
+  async createInstall({ technicianId, deviceCount = 2, scheduledDate }) {
+    const installId = await factories.createInstall(context, technicianId, scheduledDate);
     const deviceIds = [];
     while (deviceIds.length < deviceCount) {
       deviceIds.push(await factories.createOfficeDevice(context, installId));

@@ -96,7 +96,13 @@ export function createVisit({ backend, phone, technician, installId, deviceIds }
 /** A new technician is signed in on a new phone, with one install, downloaded unless told not. */
 export async function startVisit(backend, { deviceCount = 1, isDownloaded = true } = {}) {
   const technician = await backend.createAccount();
-  const install = await backend.createInstall({ technicianId: technician.id, deviceCount });
+  // An install that is due by tomorrow downloads by itself.
+  const scheduledDate = isDownloaded ? undefined : '2099-01-01';
+  const install = await backend.createInstall({
+    technicianId: technician.id,
+    deviceCount,
+    scheduledDate,
+  });
   const phone = new TestPhone(backend);
   await phone.launch();
   await signInAs(phone, technician);

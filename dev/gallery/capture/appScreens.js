@@ -28,7 +28,7 @@ async function listCaptures(page, { filter, hasAllVariants }) {
 
 async function saveScreenshot(page, name) {
   await page.waitForTimeout(REPAINT_DELAY_MS);
-  await page.screenshot({ path: getScreenshotPath(name) });
+  await page.screenshot({ path: getScreenshotPath(name), animations: 'disabled' });
 }
 
 /** Resolves to the state's layout problems. The standard variant is captured in both schemes. */

@@ -15,7 +15,7 @@ export async function createTestAccount({ pool }, { password, ...overrides } = {
 }
 
 /** Creates an assigned install with no devices, at a new site, on `TEMPLATE_STEPS`. */
-export async function createInstall({ pool }, technicianId) {
+export async function createInstall({ pool }, technicianId, scheduledDate = '2027-01-11') {
   await pool.query(
     'INSERT INTO template_versions (version, steps) VALUES (1, $1) ON CONFLICT DO NOTHING',
     [JSON.stringify(TEMPLATE_STEPS)],
@@ -25,9 +25,9 @@ export async function createInstall({ pool }, technicianId) {
        INSERT INTO sites (name, address_line, city, contact_name)
        VALUES ('Harbor Grill', '418 Pier Ave', 'Tacoma', 'Dana Ortiz') RETURNING id)
      INSERT INTO installs (site_id, technician_id, scheduled_date, template_version)
-     SELECT id, $1, '2027-01-11', 1 FROM site
+     SELECT id, $1, $2, 1 FROM site
      RETURNING id`,
-    [technicianId],
+    [technicianId, scheduledDate],
   );
   return rows[0].id;
 }
