@@ -4,6 +4,7 @@ import { submitCredentials } from '../../../e2e/support/Phone.js';
 import { startStack } from '../../../e2e/support/stack.js';
 import { ACCOUNTS } from '../../seed/accounts.js';
 import { SAMPLE_INSTALLS } from '../../seed/installs.js';
+import { SEEDED_SERIALS } from '../../seed/serials.js';
 import { getScreenshotPath } from './output.js';
 
 const VIEWPORT = { width: 1280, height: 860 };
@@ -15,7 +16,9 @@ const PAGES = {
   'first-reviews': ['/', 'Approved first time'],
   'review-queue': ['/reviews'],
   review: ['/reviews', SAMPLE_INSTALLS.submitted.site.name],
+  'review-exceptions': ['/reviews', SAMPLE_INSTALLS.withExceptions.site.name],
   installs: ['/installs'],
+  'install-left-early': ['/installs', SAMPLE_INSTALLS.leftEarly.site.name],
   install: ['/installs', SAMPLE_INSTALLS.returned.site.name],
   'install-cancel': ['/installs', SAMPLE_INSTALLS.small.site.name, 'Cancel install'],
   'installs-bulk-move': ['/installs/bulk?action=move&view=due&isAllSelected=on'],
@@ -28,6 +31,7 @@ const PAGES = {
   site: ['/sites', SAMPLE_INSTALLS.reference.site.name],
   'site-new': ['/sites/new'],
   registry: ['/registry'],
+  'registry-faulty': [`/registry/${SEEDED_SERIALS.thermostat.at(-1)}`],
   'import-installs': ['/imports/installs'],
   'import-serials': ['/imports/serials'],
   published: ['/published'],

@@ -7,6 +7,7 @@ import { COMMISSION_STATES } from './commission';
 import { CONVERSATION_STATES } from './conversation';
 import { CORRECTION_STATES } from './corrections';
 import { GUIDE_STATES } from './guide';
+import { INCIDENT_STATES } from './incidents';
 import { INSTALL_STATES } from './install';
 import { NO_SIGNAL_STATES } from './noSignal';
 import { SIGN_IN_STATES } from './signIn';
@@ -25,6 +26,7 @@ export const STATE_GROUPS = {
   Corrections: CORRECTION_STATES,
   Camera: CAMERA_STATES,
   Commission: COMMISSION_STATES,
+  'When a visit goes wrong': INCIDENT_STATES,
   Assistant: ASSISTANT_STATES,
   Questions: QUESTION_STATES,
   Conversation: CONVERSATION_STATES,
@@ -60,6 +62,8 @@ export const MAIN_STATE_IDS = [
   'questions-list',
   'conversation-ring',
   'guide-cited-passage',
+  'incident-failed-check',
+  'incident-checkout',
   'checkout-blanks',
   'checkout-uploading',
   'checkout-outbox',
