@@ -1,13 +1,13 @@
 import { commissionDevice, flushOutbox, submitInstall } from '@store/thunks';
 
-import { REJECTED_SERIAL } from '../../seed/serials';
 import { completeDevice, signInstall } from './preparations';
 
 const LAST_DEVICE = 'Dessert freezer';
+const REJECTED_SENSOR_SERIAL = '00124B00DEAD0001';
 
 /** Finishes and signs the reference site, with its last device queued offline. */
 async function finishOffline(app, serial) {
-  await app.launch({ completedCount: 12 });
+  await app.launch({ completedCount: 12, rejectedSerials: [REJECTED_SENSOR_SERIAL] });
   await completeDevice(app, LAST_DEVICE, serial);
   app.setOnline(false);
   await app.dispatch(commissionDevice(app.getTarget(LAST_DEVICE)));
@@ -31,6 +31,6 @@ export const NO_SIGNAL_STATES = {
     await app.dispatch(submitInstall({ installId: app.installId, isAfterCommissioning: true }));
     await app.showScreen('Checkout');
   },
-  'no-signal-rejected': createReconnectedState(REJECTED_SERIAL),
+  'no-signal-rejected': createReconnectedState(REJECTED_SENSOR_SERIAL),
   'no-signal-not-submitted': createReconnectedState(),
 };
