@@ -5,6 +5,7 @@ import {
   downloadInstall,
   flushOutbox,
   refreshAll,
+  removeUnlistedInstall,
   submitInstall,
 } from '@store/thunks';
 
@@ -49,6 +50,21 @@ async function rejectSubmit(app) {
   });
   app.setOnline(true);
   await app.dispatch(flushOutbox());
+}
+
+async function rejectName(app) {
+  app.api.uploadSignature = async () => {
+    throw createClientError(409, 'signature_name_locked', 'This signature already has a name.');
+  };
+  await signInstall(app);
+  await app.dispatch(flushOutbox());
+}
+
+async function removeInstall(app) {
+  await discardUploads(app);
+  app.api.server.bundles.length = 0;
+  await app.dispatch(flushOutbox());
+  await app.dispatch(removeUnlistedInstall({ installId: app.installId }));
 }
 
 /** Relaunches the app on the same storage, after `changeEntries` has changed it. */
@@ -122,7 +138,9 @@ export const SYNC_STATUS_STATES = {
   ...createStates('rejected', rejectUploads, ['overview', 'outbox', 'sign-out']),
   ...createStates('discarded', discardUploads, ['checkout', 'outbox', 'sign-out']),
   ...createStates('other-account', storeOtherAccountWork, ['sign-out']),
-  ...createStates('unreadable', damageRecord, ['settings']),
+  ...createStates('unreadable', damageRecord, ['settings', 'sign-out']),
+  ...createStates('name-rejected', rejectName, ['overview']),
+  ...createStates('gone', removeInstall, ['overview']),
   ...createStates('submit-queued', queueSubmit, ['sites']),
   ...createStates('submit-rejected', rejectSubmit, ['sites', 'overview']),
   async 'sync-server-failing-commission'(app) {
@@ -136,6 +154,7 @@ export const SYNC_STATUS_STATES = {
     await launchWithoutImages(app);
     const [{ deviceId, stepId }] = app.bundle.photos;
     await app.showScreen('Survey', { deviceId, stepId });
+    await app.scrollToEnd();
   },
   async 'sync-missing-signature'(app) {
     await launchWithoutImages(app);
