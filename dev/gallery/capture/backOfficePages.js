@@ -33,6 +33,7 @@ const PAGES = {
   registry: ['/registry'],
   'registry-faulty': [`/registry/${SEEDED_SERIALS.thermostat.at(-1)}`],
   'import-installs': ['/imports/installs'],
+  'import-accounts': ['/imports/accounts'],
   'import-serials': ['/imports/serials'],
   published: ['/published'],
   'published-guide': ['/published/guide/1/thermostat-terminals'],
