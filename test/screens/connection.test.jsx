@@ -81,7 +81,7 @@ test('a cancelled sign-in keeps the notice of unsent items', async () => {
 });
 
 describe('a signature that is not on the phone', () => {
-  const MISSING = 'Not on this phone. It loads when you have signal.';
+  const MISSING = 'Not on this phone. Loads with signal.';
   const IMAGE_LABEL = "Manager's signature";
   const getImage = () => screen.UNSAFE_getAllByProps({ alt: IMAGE_LABEL }).pop();
 

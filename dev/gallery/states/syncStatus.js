@@ -72,7 +72,8 @@ async function relaunch(app, changeEntries) {
   const { keyValueStorage, files } = app.adapters;
   await app.dispatch(closeAccount());
   changeEntries(keyValueStorage.entries);
-  await app.launch({ adapters: { keyValueStorage, files } });
+  const { bundles } = app.api.server;
+  await app.launch({ bundles, downloadedNames: [], adapters: { keyValueStorage, files } });
 }
 
 const storeOtherAccountWork = (app) =>

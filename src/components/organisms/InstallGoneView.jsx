@@ -1,12 +1,9 @@
 import { faStoreSlash } from '@fortawesome/free-solid-svg-icons/faStoreSlash';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import EmptyState from '@components/molecules/EmptyState';
-import { isInstallProblem } from '@hooks/useSyncConditionText';
-import { selectSyncStatus } from '@store/selectors';
 
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
@@ -18,15 +15,13 @@ const InstallGoneView = () => {
   const { t } = useTranslation('install');
   const navigation = useNavigation();
   const { installId } = useRoute().params;
-  const { conditions } = useSelector((state) => selectSyncStatus(state, installId));
-  const message = conditions.some(isInstallProblem) ? t('gone.messageWithLoss') : t('gone.message');
 
   return (
     <Screen>
       <ScreenHeader title={t('common:destination.Sites')} />
       <ScreenScrollView>
         <SyncNotices installId={installId} />
-        <EmptyState icon={faStoreSlash} title={t('gone.title')} message={message}>
+        <EmptyState icon={faStoreSlash} title={t('gone.title')} message={t('gone.message')}>
           <Button
             isLarge
             variant="tonal"

@@ -17,21 +17,14 @@ import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
 import { canChangeDevices, isInstallStarted, isReviewDecided } from '@domain/install-status';
 import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
-import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
-import { selectSubmitBlockers, selectUploadSummary } from '@store/selectors';
+import { useSyncConditionText } from '@hooks/useSyncConditionText';
+import { selectSubmitBlockers, selectSyncStatus, selectUploadSummary } from '@store/selectors';
 import { cancelSubmit } from '@store/thunks';
 
 import RemoveInstallButton from './RemoveInstallButton';
 import { createStyles } from './ReviewStatus.styles';
-
-const INCOMPLETE_ERROR_CODES = [
-  'submit_conditions_unmet',
-  'uploads_missing',
-  'submit_already_rejected',
-];
 
 const StatusCard = ({ tone, chip, time, message, children }) => {
   const styles = useStyles(createStyles);
@@ -50,14 +43,14 @@ const StatusCard = ({ tone, chip, time, message, children }) => {
 };
 
 const ReassignedCard = ({ install }) => {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation('install');
   const navigation = useNavigation();
   const count = install.unsentCount;
   return (
     <StatusCard
       tone="warning"
       chip={<StatusChip tone="warning" icon={faUserSlash} label={t('sites:reassigned')} />}
-      message={count > 0 ? t('reassigned.unsent', { count }) : t('reassigned.sent')}
+      message={count > 0 ? t('records:reassigned.unsent', { count }) : t('records:reassigned.sent')}
     >
       {count > 0 && (
         <Button
@@ -72,12 +65,12 @@ const ReassignedCard = ({ install }) => {
 };
 
 const MissingCard = ({ install }) => {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation('install');
   return (
     <StatusCard
       tone="error"
-      chip={<StatusChip tone="error" icon={faServer} label={t('missing.chip')} />}
-      message={t('missing.message')}
+      chip={<StatusChip tone="error" icon={faServer} label={t('records:missing.chip')} />}
+      message={t('records:missing.message')}
     >
       <RemoveInstallButton install={install} />
     </StatusCard>
@@ -150,18 +143,11 @@ const ReviewCard = ({ install: { status, reviewComment, reviewedAt } }) => {
   );
 };
 
-/** Gives the reason that applies now, which an edit or a pull can have changed since the rejection. */
-const RejectedSubmitNotice = ({ installId, error }) => {
-  const { t } = useTranslation('install');
-  const getErrorMessage = useErrorMessage();
-  const blockers = useSubmitBlockerText(installId);
-
-  const getMessage = () => {
-    if (!INCOMPLETE_ERROR_CODES.includes(error.code)) return getErrorMessage(error);
-    if (blockers) return t('syncStatus:submit.blockers', { blockers });
-    return error.isCauseKnown ? t('syncStatus:submit.ready') : getErrorMessage(error);
-  };
-  return <Notice tone="error" title={t('status.rejected')} message={getMessage()} />;
+const RejectedSubmitNotice = ({ installId }) => {
+  const getConditionText = useSyncConditionText();
+  const { conditions } = useSelector((state) => selectSyncStatus(state, installId));
+  const condition = conditions.find(({ rejectedSubmit }) => rejectedSubmit);
+  return condition ? <Notice {...getConditionText(condition)} /> : null;
 };
 
 /** An install's submit, review or cancellation state. Renders nothing while it has none. */
@@ -174,7 +160,7 @@ const ReviewStatus = ({ install }) => {
   if (submit.state !== 'none') return <QueuedSubmitCard install={install} />;
   return (
     <>
-      {submit.error && <RejectedSubmitNotice installId={install.id} error={submit.error} />}
+      <RejectedSubmitNotice installId={install.id} />
       {!canChangeDevices(status) && <ReviewCard install={install} />}
     </>
   );
