@@ -88,7 +88,12 @@ async function restoreBackup({ context }, choice) {
   const pendingRequests = phones.flatMap((phone) => phone.pendingRequests.splice(0));
   phones.forEach((phone) => phone.lateRequests.splice(0));
   const installIds = context.listInstallIds();
-  await backend.restoreInstalls({ backupId, installIds, isRevisionRaised: choice % 4 === 0 });
+  await backend.restoreInstalls({
+    backupId,
+    installIds,
+    isRevisionRaised: choice % 3 === 0,
+    isRevisionRepeated: choice % 3 === 1,
+  });
   pendingRequests.forEach(({ reject }) => reject(new TypeError('Network request failed')));
   models.forEach((model) => (model.wasRestored = true));
   context.counts.restoreCount += 1;

@@ -37,11 +37,18 @@ export async function createInstallBackups({ pool, mediaStore }) {
       return backups.push({ rowsByTable, files }) - 1;
     },
 
-    /** `isRevisionRaised` adds the statement that release 1's procedure ends with. */
-    async restoreInstalls({ backupId, installIds, isRevisionRaised }) {
+    /**
+     * `isRevisionRaised` adds the statement that release 1's procedure ends with. `isRevisionRepeated`
+     * keeps each revision number, as when other phones' work has brought it back to where it was.
+     */
+    async restoreInstalls({ backupId, installIds, isRevisionRaised, isRevisionRepeated }) {
       const { rowsByTable, files } = backups[backupId];
       const deletions = tables.map(
         ({ name, idColumn }) => `DELETE FROM ${name} WHERE ${idColumn} = ANY ($1)`,
+      );
+      const lastRevisions = await pool.query(
+        'SELECT id, revision FROM installs WHERE id = ANY ($1)',
+        [installIds],
       );
       await pool.query(joinStatements(deletions), [installIds]);
       const insertions = tables.map(
@@ -51,6 +58,9 @@ export async function createInstallBackups({ pool, mediaStore }) {
       );
       await pool.query(joinStatements(insertions), [JSON.stringify(rowsByTable)]);
       await Promise.all(files.map(([path, content]) => fs.writeFile(path, content)));
+      for (const { id, revision } of isRevisionRepeated ? lastRevisions.rows : []) {
+        await pool.query('UPDATE installs SET revision = $2 WHERE id = $1', [id, revision]);
+      }
       if (isRevisionRaised) {
         await pool.query('UPDATE installs SET revision = revision + 1000000 WHERE id = ANY ($1)', [
           installIds,

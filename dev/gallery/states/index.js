@@ -10,6 +10,7 @@ import { GUIDE_STATES } from './guide';
 import { INCIDENT_STATES } from './incidents';
 import { INSTALL_STATES } from './install';
 import { NO_SIGNAL_STATES } from './noSignal';
+import { RECORD_STATES } from './records';
 import { SIGN_IN_STATES } from './signIn';
 import { SITES_STATES } from './sites';
 import { STEP_KIND_STATES } from './stepKinds';
@@ -35,6 +36,7 @@ export const STATE_GROUPS = {
   Cancellation: CANCELLATION_STATES,
   'Sync status': SYNC_STATUS_STATES,
   'No signal': NO_SIGNAL_STATES,
+  'Restores and conflicts': RECORD_STATES,
   Settings: SETTINGS_STATES,
   App: APP_STATES,
 };

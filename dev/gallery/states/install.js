@@ -1,9 +1,16 @@
-import { addDevices, commissionDevice, flushOutbox, submitInstall } from '@store/thunks';
+import {
+  addDevices,
+  commissionDevice,
+  flushOutbox,
+  removeUnlistedInstall,
+  submitInstall,
+} from '@store/thunks';
 
 import { failWithServerError } from '../../fakes/faults';
 import { REJECTED_SERIAL } from '../../seed/serials';
 import { stallGuideDownload } from './faults';
 import { addFlag, completeDevice, signInstall } from './preparations';
+import { reassignInstall } from './records';
 
 const NOT_DOWNLOADED = { downloadedNames: [] };
 
@@ -19,11 +26,6 @@ const showOverview = createOverviewState();
 async function openDeviceMenu(app) {
   await showOverview(app);
   await app.tap('install:device.menu', { device: app.getDevice('Dining room').label });
-}
-
-function unassignInstall({ api, socket, installId }) {
-  api.server.bundles = api.server.bundles.filter(({ install }) => install.id !== installId);
-  return socket.emitChange();
 }
 
 export const INSTALL_STATES = {
@@ -98,10 +100,11 @@ export const INSTALL_STATES = {
   'install-reassigned': createOverviewState({}, async (app) => {
     app.api.uploadPhoto = failWithServerError;
     await app.addPhoto('Dining room', 'thermostat-photos', 'thermostat-wiring');
-    await unassignInstall(app);
+    await reassignInstall(app);
   }),
   async 'install-gone'(app) {
     await showOverview(app);
-    await unassignInstall(app);
+    await reassignInstall(app);
+    await app.dispatch(removeUnlistedInstall({ installId: app.installId }));
   },
 };

@@ -17,14 +17,18 @@ export const RELEASE_1_RESPONSES = JSON.parse(
   await fs.readFile(getRelease1Path('responses.json'), 'utf8'),
 );
 
-/** Restores release 1's database and media, and starts the server, which migrates them. */
-export async function startUpgradedServer() {
+/**
+ * Restores release 1's database and media, and starts the server, which migrates them.
+ * @param {string} [sql] changes the restored rows first
+ */
+export async function startUpgradedServer(sql = '') {
   const environment = await createTestEnvironment();
   const { DATABASE_URL, MEDIA_DIRECTORY } = environment.env;
   const client = new pg.Client({ connectionString: DATABASE_URL });
   await client.connect();
   try {
     await client.query(await fs.readFile(getRelease1Path('database.sql'), 'utf8'));
+    await client.query(sql);
   } finally {
     await client.end();
   }

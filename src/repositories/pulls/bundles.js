@@ -100,12 +100,11 @@ function getDeletionChanges(tables, { install, deletedDeviceIds, deletedMediaIds
   ];
 }
 
-function getRequeueChanges(tables, { install, deletedDeviceIds }) {
+function getRequeueChanges(tables, { install }) {
   const previous = getBundle(tables, install.id);
   if (previous && isSameRevision(previous.install, install)) return [];
   return getOutboxItems(tables, install.id)
     .filter(({ isRefused, lastError }) => isRefused && STATE_ERROR_CODES.includes(lastError.code))
-    .filter(({ deviceId }) => !deletedDeviceIds.includes(deviceId))
     .map((item) => putRow('outbox', { ...item, isRefused: false }));
 }
 

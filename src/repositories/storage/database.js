@@ -62,7 +62,11 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
         await writeRemovals(rowChanges);
       }),
     );
-    await writePuts(outboxChanges).catch(() => {});
+    // A removal wins over a put of the same item, as it does in the store.
+    const removedItemIds = new Set(
+      outboxChanges.filter(({ isRemoval }) => isRemoval).map(({ row }) => row.id),
+    );
+    await writePuts(outboxChanges.filter(({ row }) => !removedItemIds.has(row.id))).catch(() => {});
     onChange(changes);
   }
 

@@ -1,0 +1,126 @@
+import * as selectors from '@store/selectors/index.js';
+import * as thunks from '@store/thunks/index.js';
+
+import { startBackend } from '../support/backend.js';
+import { DAY_MS, MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
+
+const YEAR_MS = 365 * DAY_MS;
+
+let backend;
+beforeAll(async () => {
+  backend = await startBackend();
+});
+afterAll(() => backend.stop());
+
+const refreshAll = ({ phone }) => phone.dispatch(thunks.refreshAll());
+const selectConflicts = ({ phone, installId }) =>
+  phone.select(selectors.selectConflicts, installId);
+const getErrorMs = (instant) => Math.abs(Date.parse(instant) - Date.now());
+
+async function saveNote(visit, text) {
+  await visit.saveAnswer('note', text);
+  await visit.waitForSync();
+}
+
+describe('with a clock that is a year ahead', () => {
+  test('a photo has the true time once the phone has pulled', async () => {
+    const visit = await startVisit(backend);
+    visit.phone.clock.shiftWallClock(YEAR_MS);
+    await refreshAll(visit);
+    await visit.phone.setOnline(false);
+
+    await visit.addPhoto();
+
+    expect(getErrorMs(visit.getPhotos()[0].takenAt)).toBeLessThan(MINUTE_MS);
+  });
+
+  test('a signature taken before any pull is stored no later than its receipt', async () => {
+    const visit = await startVisit(backend);
+    visit.phone.clock.shiftWallClock(YEAR_MS);
+
+    await visit.sign();
+    await visit.waitForSync();
+
+    expect(getErrorMs((await visit.getServerBundle()).signature.signedAt)).toBeLessThan(MINUTE_MS);
+  });
+
+  test('one edit does not move the time of later ones', async () => {
+    const visit = await startVisit(backend);
+    await visit.phone.setOnline(false);
+    visit.phone.clock.shiftWallClock(YEAR_MS);
+    await visit.saveAnswer('note', 'A year ahead');
+    visit.phone.clock.shiftWallClock(-YEAR_MS);
+
+    await visit.addPhoto();
+
+    expect(getErrorMs(visit.getPhotos()[0].takenAt)).toBeLessThan(MINUTE_MS);
+  });
+
+  test('another phone that has seen the answer replaces it', async () => {
+    const visit = await startVisit(backend);
+    visit.phone.clock.shiftWallClock(YEAR_MS);
+    await saveNote(visit, 'A year ahead');
+    const otherVisit = await startSecondPhone(backend, visit);
+    otherVisit.phone.clock.shiftWallClock(-DAY_MS);
+
+    await saveNote(otherVisit, 'Corrected');
+
+    expect((await visit.getServerBundle()).answers).toMatchObject([
+      { value: 'Corrected', conflicts: [] },
+    ]);
+  });
+});
+
+describe('of two concurrent edits', () => {
+  /** The first phone edits offline, and the second edits a minute later and is sent first. */
+  async function editOnBothPhones(edit) {
+    const visit = await startVisit(backend);
+    const otherVisit = await startSecondPhone(backend, visit);
+    await visit.phone.setOnline(false);
+    await edit(visit, 'Earlier');
+    await otherVisit.phone.advanceTime(MINUTE_MS);
+    await edit(otherVisit, 'Later');
+    await otherVisit.waitForSync();
+    await visit.phone.setOnline(true);
+    await refreshAll(otherVisit);
+    return { visit, otherVisit };
+  }
+
+  const editNote = (visit, text) => visit.saveAnswer('note', text);
+  const conflict = { text: 'Earlier', keptText: 'Later' };
+
+  test('the earlier answer stays visible on both phones', async () => {
+    const { visit, otherVisit } = await editOnBothPhones(editNote);
+
+    expect([visit, otherVisit].map(selectConflicts)).toMatchObject([[conflict], [conflict]]);
+  });
+
+  test('an answer entered after seeing both replaces both', async () => {
+    const { visit } = await editOnBothPhones(editNote);
+
+    await saveNote(visit, 'Agreed');
+
+    expect((await visit.getServerBundle()).answers).toMatchObject([
+      { value: 'Agreed', conflicts: [] },
+    ]);
+  });
+
+  test('the earlier label stays visible', async () => {
+    const { visit } = await editOnBothPhones((each, label) =>
+      each.run(thunks.renameDevice, { label }),
+    );
+
+    expect(selectConflicts(visit)).toMatchObject([{ type: 'label', ...conflict }]);
+  });
+
+  test('the earlier signature is kept with its image', async () => {
+    const { visit } = await editOnBothPhones(async (each, managerName) => {
+      await each.run(thunks.saveManagerName, { managerName });
+      await each.signWithoutName();
+    });
+
+    const [signatureConflict] = selectConflicts(visit);
+    expect(signatureConflict).toMatchObject({ type: 'signature', ...conflict });
+    expect(await visit.readServerMedia(signatureConflict.edit.id)).not.toBeNull();
+  });
+});

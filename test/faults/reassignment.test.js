@@ -1,0 +1,156 @@
+import * as selectors from '@store/selectors/index.js';
+import * as thunks from '@store/thunks/index.js';
+
+import { startBackend } from '../support/backend.js';
+import { DAY_MS, MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
+
+let backend;
+beforeAll(async () => {
+  backend = await startBackend();
+});
+afterAll(() => backend.stop());
+
+const refreshAll = ({ phone }) => phone.dispatch(thunks.refreshAll());
+
+/** Returns the new assignee. */
+async function reassignAway({ installId }) {
+  const technician = await backend.createAccount();
+  await backend.reassignInstall({ installId, technicianId: technician.id });
+  return technician;
+}
+
+async function startOfflineVisit() {
+  const visit = await startVisit(backend);
+  await visit.phone.setOnline(false);
+  return visit;
+}
+
+test('the former assignee is told, and can no longer edit', async () => {
+  const visit = await startVisit(backend);
+  await reassignAway(visit);
+
+  await visit.phone.socket.emitChange();
+
+  expect(visit.getNoticeTypes()).toEqual(['install_unlisted']);
+  expect(visit.getInstall()).toMatchObject({ isReassigned: true, isOpen: false });
+});
+
+test("the former assignee's unsent work is stored under their name", async () => {
+  const visit = await startOfflineVisit();
+  await visit.addDevice();
+  await visit.saveAnswer('note', 'Unsent');
+  await visit.addPhoto();
+  await visit.sign();
+  await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+  await reassignAway(visit);
+
+  await visit.phone.setOnline(true);
+
+  const credited = { authorId: visit.technician.id };
+  expect(visit.getOutboxItems()).toEqual([]);
+  expect(await visit.getServerBundle()).toMatchObject({
+    devices: [{ origin: 'office' }, credited],
+    answers: [credited],
+    photos: [credited],
+    signature: credited,
+  });
+});
+
+test("the former assignee's later answer does not replace the new assignee's", async () => {
+  const visit = await startOfflineVisit();
+  const newVisit = await startSecondPhone(backend, {
+    ...visit,
+    technician: await reassignAway(visit),
+  });
+  await newVisit.saveAnswer('note', 'New assignee');
+  await newVisit.waitForSync();
+  await visit.phone.advanceTime(MINUTE_MS);
+  await visit.saveAnswer('note', 'Former assignee');
+
+  await visit.phone.setOnline(true);
+
+  expect((await visit.getServerBundle()).answers).toMatchObject([
+    { value: 'New assignee', conflicts: [{ value: 'Former assignee' }] },
+  ]);
+});
+
+describe('a queued submit', () => {
+  async function reassignWithQueuedSubmit() {
+    const visit = await startVisit(backend);
+    await visit.completeInstall();
+    await visit.phone.setOnline(false);
+    await visit.run(thunks.submitInstall);
+    await reassignAway(visit);
+    await visit.phone.setOnline(true);
+    return visit;
+  }
+
+  test('fails with that reason', async () => {
+    const visit = await reassignWithQueuedSubmit();
+
+    expect(visit.getOutboxItems()).toMatchObject([
+      { state: 'failed', lastError: { code: 'install_reassigned' } },
+    ]);
+  });
+
+  test('keeps the install on the phone past 7 days', async () => {
+    const visit = await reassignWithQueuedSubmit();
+    visit.phone.clock.shiftWallClock(8 * DAY_MS);
+
+    await refreshAll(visit);
+
+    expect(visit.getInstall()).toMatchObject({ isReassigned: true, unsentCount: 1 });
+  });
+
+  test('is sent without Retry once the install is assigned back', async () => {
+    const visit = await reassignWithQueuedSubmit();
+    await backend.reassignInstall({
+      installId: visit.installId,
+      technicianId: visit.technician.id,
+    });
+
+    await visit.phone.socket.emitChange();
+    await visit.waitForSync();
+
+    expect(visit.getInstall()).toMatchObject({ isReassigned: false, status: 'submitted' });
+  });
+
+  test('is reported as discarded when the technician removes the install', async () => {
+    const visit = await reassignWithQueuedSubmit();
+
+    await visit.run(thunks.removeUnlistedInstall);
+
+    const { conditions } = visit.phone.select(selectors.selectSyncStatus);
+    expect(conditions).toMatchObject([{ type: 'discarded', count: 1 }]);
+  });
+});
+
+test('with nothing unsent, its rows and files are removed after 7 days', async () => {
+  const visit = await startVisit(backend);
+  await visit.completeInstall();
+  await reassignAway(visit);
+  await refreshAll(visit);
+  visit.phone.clock.shiftWallClock(7 * DAY_MS);
+
+  await refreshAll(visit);
+
+  const { entries, contents } = visit.phone.disk;
+  expect([...entries.keys()].join()).not.toContain(visit.installId);
+  expect([...contents.keys()].filter((path) => !path.includes('/guide/'))).toEqual([]);
+});
+
+test('a rejected answer that a later one in its request replaced stays out of the outbox', async () => {
+  const visit = await startVisit(backend);
+  await visit.saveAnswer('note', 'Sent');
+  await visit.waitForSync();
+  await visit.phone.setOnline(false);
+  await visit.saveAnswer('note', null);
+  await visit.saveAnswer('serial', 'A');
+  await visit.saveAnswer('note', 'Replacement');
+  await reassignAway(visit);
+  await visit.phone.setOnline(true);
+
+  await visit.phone.launch();
+
+  expect(visit.getOutboxItems()).toEqual([]);
+});
