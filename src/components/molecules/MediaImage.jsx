@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
+import { useTheme } from '@context/ThemeContext';
 import { useMediaSource } from '@hooks/useMediaSource';
 import { useStyles } from '@hooks/useStyles';
 import { selectIsOnline } from '@store/selectors';
@@ -21,6 +22,7 @@ import { createStyles } from './MediaImage.styles';
 const MediaImage = ({ localUri, remoteKey, style, onLoad, ...imageProps }) => {
   const { t } = useTranslation('syncStatus');
   const styles = useStyles(createStyles);
+  const { isNarrow } = useTheme();
   const isOnline = useSelector(selectIsOnline);
   const source = useMediaSource({ localUri, remoteKey });
   const [isLoaded, setIsLoaded] = useState(false);
@@ -30,7 +32,7 @@ const MediaImage = ({ localUri, remoteKey, style, onLoad, ...imageProps }) => {
   if (needsConnection || source === failedSource) {
     return (
       <View style={[styles.placeholder, style]}>
-        <Icon icon={faImage} color="textMuted" size={20} />
+        {!isNarrow && <Icon icon={faImage} color="textMuted" size={20} />}
         <AppText
           variant="caption"
           color="textMuted"
