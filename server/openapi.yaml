@@ -75,6 +75,14 @@ paths:
           schema: { type: string, enum: [S256] },
         }
       - { name: state, in: query, schema: { type: string, maxLength: 512 } }
+      - name: ui_locales
+        in: query
+        description: The page's language, `en` or `es`. The default is the browser's.
+        schema: { type: string }
+      - name: theme
+        in: query
+        description: The default is the system's.
+        schema: { type: string, enum: [light, dark] }
     get:
       operationId: getSignInPage
       summary: The sign-in page of the authorization code flow with PKCE. Sets no cookie.
