@@ -39,7 +39,7 @@ test('imports the installs sample after a preview', async ({ openBackOffice }) =
   await new OfficePage(page).expectAccessible();
   await page.getByRole('button', { name: 'Import 3 installs' }).click();
 
-  await expect(page.getByRole('status')).toHaveText('3 installs added.');
+  await expect(page.getByRole('status').first()).toHaveText('3 installs added.');
   await expect(page.getByRole('link', { name: 'Café Olé #12' })).toBeVisible();
 });
 
