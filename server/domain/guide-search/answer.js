@@ -75,7 +75,7 @@ export function answerQuestion(guideIndex, question) {
   const query = parseQuestion(guideIndex, question.text, scope);
   const isInScope = (section, passage) => isPassageInScope(scope, query, section, passage);
   const rankedMatches = rankSections(guideIndex, query, {
-    getBoost: (sectionId) => getSectionBoost(scope, sectionId),
+    getBoost: (sectionId) => getSectionBoost(scope, query, sectionId),
     includesPassage: isInScope,
   });
   const matches = rankedMatches.filter(({ passageMatch }) => passageMatch?.isEligible);

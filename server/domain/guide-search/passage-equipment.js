@@ -39,7 +39,8 @@ export function addPassageEquipment(passages, equipmentByModel) {
       isIntroduced ? introductionTypes : [],
       headingTypes,
     ]);
-    return { ...passage, labelTypes, sentences: indexSentences(text, equipmentByModel) };
+    const sentences = namedTypes.length > 0 ? indexSentences(text, equipmentByModel) : [];
+    return { ...passage, labelTypes, sentences };
   });
 }
 

@@ -5,7 +5,12 @@ import {
   replaceModelNames,
   WIRING_TERMS,
 } from './designators.js';
-import { EQUIPMENT_WORDS, getEquipmentTerm, isEquipmentTerm } from './equipment-names.js';
+import {
+  EQUIPMENT_WORDS,
+  findEquipmentTypes,
+  getEquipmentTerm,
+  isEquipmentTerm,
+} from './equipment-names.js';
 import { findAskedQuantity, getUnits } from './quantities.js';
 import { correctSpelling } from './spelling.js';
 import { getBigrams, getTerm, isStopWord, splitWords } from './terms.js';
@@ -25,6 +30,7 @@ import { RELATED_WORDS } from './vocabulary.js';
  * @property {string[]} designators The terms that name terminals, error codes or models.
  * @property {{ term: string, units: string[] }|null} quantity What "how far" or the like asks for.
  * @property {object[]} stepEquipmentSections The sections about the step's equipment.
+ * @property {string[]} namedTypes The equipment that the question names.
  * @property {string[]} impliedTerms The name of the step's equipment, which a question omits.
  * @property {string[]} stemOnlyTerms Terms whose typed word is not in the guide in that form.
  * @property {Set<string>} matchedTerms The terms and their alternatives.
@@ -133,6 +139,7 @@ function createQuery(guideIndex, typedWords, { completions = [], scope } = {}) {
     designators,
     quantity,
     stepEquipmentSections,
+    namedTypes: findEquipmentTypes(sequence, guideIndex.equipmentByModel),
     impliedTerms: (scope?.stepTypes ?? []).map(getEquipmentTerm),
     stemOnlyTerms: searchedWords.filter((word) => !isKnownWord(guideIndex, word)).map(getTerm),
     matchedTerms: new Set(terms.flatMap(({ term, alternatives }) => [term, ...alternatives])),
@@ -150,11 +157,6 @@ function findCompletions({ words, sectionCounts }, prefix) {
     .filter((term) => sectionCounts.has(term) && (!isCodePrefix || /^[a-z]+\d$/.test(term)))
     .sort((first, second) => sectionCounts.get(second) - sectionCounts.get(first))
     .slice(0, MAX_COMPLETION_COUNT);
-}
-
-/** Returns the terms of a question, with its spelling corrected and its model names replaced. */
-export function extractQuestionTerms(guideIndex, text) {
-  return createQuery(guideIndex, splitWords(text)).terms.map(({ term }) => term);
 }
 
 /**

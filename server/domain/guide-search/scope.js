@@ -1,8 +1,7 @@
 import { hasTerm } from './coverage.js';
 import { isDesignatorTerm } from './designators.js';
-import { findEquipmentTypes, getEquipmentTerm } from './equipment-names.js';
+import { getEquipmentTerm } from './equipment-names.js';
 import { findStatedEquipment } from './passage-equipment.js';
-import { extractQuestionTerms } from './query.js';
 import { getEquipmentBySectionId } from './section-equipment.js';
 import { extractTerms } from './terms.js';
 
@@ -11,7 +10,6 @@ import { extractTerms } from './terms.js';
  * @property {string|null} stepSectionId
  * @property {string[]} stepTypes The equipment of the step; empty when it is not known.
  * @property {object[]} stepEquipmentSections The sections about that equipment.
- * @property {string[]} namedTypes The equipment that the question names.
  * @property {Map<string, string[]>} equipmentBySectionId
  * @property {{ term: string, equipmentType: string }[]} terminals Those of all wiring steps.
  * @property {string[]} absentTerminals Terminals that the step's equipment has only on another
@@ -19,6 +17,9 @@ import { extractTerms } from './terms.js';
  */
 
 const BOOSTS = { stepSection: 2, equipment: 1.3 };
+
+const NO_STEPS = [];
+const templateScopesByIndex = new WeakMap();
 
 const hasCommonValue = (first, second) => first.some((value) => second.includes(value));
 
@@ -37,25 +38,36 @@ function findAbsentTerminals(step, terminals) {
     .filter((term) => !ownTerms.includes(term));
 }
 
+/** Returns what a guide and a template determine together. It is cached, because it reads both whole. */
+function getTemplateScope(guideIndex, steps) {
+  const cached = templateScopesByIndex.get(guideIndex) ?? new WeakMap();
+  templateScopesByIndex.set(guideIndex, cached);
+  if (!cached.has(steps)) {
+    const sections = [...guideIndex.sections.values()];
+    cached.set(steps, {
+      sections,
+      equipmentBySectionId: getEquipmentBySectionId(sections, steps),
+      terminals: steps.flatMap(getTerminals),
+    });
+  }
+  return cached.get(steps);
+}
+
 /** @returns {Scope} */
-export function createScope(guideIndex, question) {
-  const { text, steps = [], stepId } = question;
+export function createScope(guideIndex, { steps = NO_STEPS, stepId, ...question }) {
+  const { sections, equipmentBySectionId, terminals } = getTemplateScope(guideIndex, steps);
   const step = steps.find(({ id }) => id === stepId);
   const stepSectionId = question.stepSectionId ?? step?.guideSectionId ?? null;
   const equipmentType = question.equipmentType ?? step?.equipmentType;
-  const sections = [...guideIndex.sections.values()];
-  const equipmentBySectionId = getEquipmentBySectionId(sections, steps);
   const stepTypes = equipmentType
     ? [equipmentType]
     : (equipmentBySectionId.get(stepSectionId) ?? []);
-  const terminals = steps.flatMap(getTerminals);
   return {
     stepSectionId,
     stepTypes,
     stepEquipmentSections: sections.filter(({ id }) =>
       hasCommonValue(equipmentBySectionId.get(id), stepTypes),
     ),
-    namedTypes: findEquipmentTypes(extractQuestionTerms(guideIndex, text), new Map()),
     equipmentBySectionId,
     terminals,
     absentTerminals: findAbsentTerminals(step, terminals),
@@ -72,14 +84,14 @@ export function getPassageEquipment(scope, query, section, passage) {
   if (statedTypes.length > 0) return statedTypes;
   if (sectionTypes.length > 0) return sectionTypes;
   const terminals = scope.terminals.filter(
-    ({ term }) => isDesignatorTerm(term) && passage.textTerms.has(term),
+    ({ term }) => passage.textTerms.has(term) && isDesignatorTerm(term),
   );
   return [...new Set(terminals.map(({ equipmentType }) => equipmentType))];
 }
 
 /** Returns the factor of a section's score; 0 when it may be neither quoted nor suggested. */
-export function getSectionBoost(scope, sectionId) {
-  const { stepSectionId, stepTypes, namedTypes, equipmentBySectionId } = scope;
+export function getSectionBoost(scope, { namedTypes }, sectionId) {
+  const { stepSectionId, stepTypes, equipmentBySectionId } = scope;
   const types = equipmentBySectionId.get(sectionId);
   if (hasCommonValue(types, namedTypes) && !hasCommonValue(types, stepTypes))
     return BOOSTS.equipment;
@@ -88,7 +100,8 @@ export function getSectionBoost(scope, sectionId) {
   return stepTypes.length === 0 || types.length === 0 ? 1 : 0;
 }
 
-function isAboutAskedEquipment({ stepTypes, namedTypes }, query, passage, types) {
+function isAboutAskedEquipment({ stepTypes }, query, passage, types) {
+  const { namedTypes } = query;
   if (types.length === 0 || hasCommonValue(types, namedTypes)) return true;
   if (stepTypes.length > 0 && !hasCommonValue(types, stepTypes)) return false;
   // A sensor's passage can answer "how far from the gateway", if it mentions the gateway.
