@@ -36,7 +36,7 @@ export const INSTALL_STATES = {
   'install-not-downloaded': createOverviewState(NOT_DOWNLOADED, (app) => app.setOnline(false)),
   'install-no-devices': createOverviewState({ installName: 'small' }, (app) =>
     app.changeInOffice((bundle) => {
-      bundle.devices = [];
+      bundle.removed.devices = bundle.devices.splice(0);
     }),
   ),
   'install-in-progress': createOverviewState({}, (app) =>

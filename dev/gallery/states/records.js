@@ -23,10 +23,10 @@ export function reassignInstall(app) {
   return removeFromServer(app);
 }
 
-/** Takes the answers off the fake server, as a restore does. */
+/** Takes the setpoints off the fake server, as a restore does. */
 function loseAnswers(app) {
   return app.changeInOffice((bundle) => {
-    bundle.answers = [];
+    bundle.answers = bundle.answers.filter(({ value }) => !value?.unit);
   });
 }
 
@@ -71,6 +71,14 @@ export const RECORD_STATES = {
     await app.launch();
     await removeFromServer(app);
     await app.show();
+  },
+  async 'records-missing-sign-out'(app) {
+    await app.launch();
+    await removeFromServer(app);
+    await app.show();
+    await app.tap('common:openMenu');
+    await app.tap('common:destination.Settings');
+    await app.tap('auth:signOut');
   },
   'records-reassigned': createState('Install', reassignInstall),
   'records-conflict-step': createState('Survey', addConflict),

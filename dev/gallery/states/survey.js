@@ -65,7 +65,8 @@ export const SURVEY_STATES = {
   async 'survey-device-removed'(app) {
     await showBlankWiring(app);
     await app.changeInOffice((bundle) => {
-      bundle.devices = bundle.devices.filter(({ id }) => id !== app.getDevice('Dining room').id);
+      const index = bundle.devices.findIndex(({ id }) => id === app.getDevice('Dining room').id);
+      bundle.removed.devices = bundle.devices.splice(index, 1);
     });
   },
 };

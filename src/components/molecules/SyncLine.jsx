@@ -34,7 +34,7 @@ function useReadyContent({ id, lastSyncedAt }, isOnHeader) {
       icon,
       iconColor: tone,
       color: tone,
-      text: unsentCount > 0 ? t('syncStatus:notSynced') : text,
+      text: unsentCount > 0 || problem.type === 'missing' ? t('syncStatus:notSynced') : text,
       detail: isOnHeader ? null : detail,
     };
   }

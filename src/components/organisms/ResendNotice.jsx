@@ -19,7 +19,8 @@ const ResendNotice = ({ install: { id: installId, resend, unsentCount } }) => {
 
   const { itemCount, missingImageCount } = resend;
   const sentences = [
-    itemCount > 0 && t(unsentCount > 0 ? 'resend.sending' : 'resend.sent', { count: itemCount }),
+    itemCount > 0 && unsentCount > 0 && t('resend.sending', { count: itemCount }),
+    itemCount > 0 && unsentCount === 0 && t('resend.sent', { count: itemCount }),
     missingImageCount > 0 && t('resend.missingImages', { count: missingImageCount }),
   ];
   return (

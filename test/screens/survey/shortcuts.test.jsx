@@ -362,7 +362,8 @@ describe('relaunch', () => {
     await press('Next');
     const devices = bundle.devices.filter(({ id }) => id !== app.deviceId);
 
-    await relaunchApp(app, { ...bundle, devices, install: { ...bundle.install, revision: 2 } });
+    const install = { ...bundle.install, revision: 2 };
+    await relaunchApp(app, { ...bundle, install, devices, deletedDeviceIds: [app.deviceId] });
 
     expect(await findHeading('Sites')).toBeOnTheScreen();
   });

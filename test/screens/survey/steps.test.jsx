@@ -257,7 +257,8 @@ describe('navigation', () => {
     const app = await renderStep('Kitchen', 'thermostat-id');
 
     await changeInOffice(app, app.installId, (bundle) => {
-      bundle.devices = bundle.devices.filter(({ id }) => id !== app.deviceId);
+      const index = bundle.devices.findIndex(({ id }) => id === app.deviceId);
+      bundle.removed.devices = bundle.devices.splice(index, 1);
     });
 
     expect(await findHeading('This device was removed')).toBeOnTheScreen();
