@@ -829,6 +829,10 @@ components:
         commissionAttemptedAt:
           { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
         platformDeviceId: { type: [string, 'null'] }
+        serialReleasedAt:
+          description: When the office released the serial of this approved install. The device stays as it was approved.
+          type: [string, 'null']
+          format: date-time
         commissionResetAt: { anyOf: [{ $ref: '#/components/schemas/Instant' }, { type: 'null' }] }
         version: { $ref: '#/components/schemas/Version' }
         authorId: { $ref: '#/components/schemas/AuthorId' }
@@ -984,6 +988,7 @@ components:
         isDamaged: { $ref: '#/components/schemas/IsDamaged' }
         remoteKey: { $ref: '#/components/schemas/MediaKey' }
         signedAt: { $ref: '#/components/schemas/Instant' }
+        timeZone: { type: [string, 'null'], description: As in MediaRequest. }
         updatedAt: { $ref: '#/components/schemas/Instant' }
         readBack: { type: array, items: { $ref: '#/components/schemas/ReadBackDevice' } }
         version: { $ref: '#/components/schemas/Version' }
@@ -1413,6 +1418,10 @@ components:
           maxLength: 80
           pattern: *text
         signedAt: { $ref: '#/components/schemas/Instant' }
+        timeZone:
+          description: Of a signature, the phone's IANA time zone, such as `America/Los_Angeles`. The handover report uses it, or UTC when it is absent or unknown.
+          type: string
+          maxLength: 64
         updatedAt: { $ref: '#/components/schemas/Instant' }
         readBack:
           {

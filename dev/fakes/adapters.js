@@ -39,6 +39,7 @@ export function createFakeSystem({ languageCode = 'en', temperatureUnit = '°C' 
     platformName: 'fake',
     getLanguageCode: () => languageCode,
     getTemperatureUnit: () => temperatureUnit,
+    getTimeZone: () => 'America/Los_Angeles',
     async openSettings() {
       openedTargets.push('settings');
     },

@@ -121,7 +121,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
 
     uploadSignature(bundle, { installId, mediaId: id, ...fields }) {
       throwIfError(guards.findInstallWriteError(bundle.install));
-      const { managerName, signedAt, updatedAt, version, readBack } = fields;
+      const { managerName, signedAt, timeZone = null, updatedAt, version, readBack } = fields;
       const stored = bundle.signature?.id === id ? bundle.signature : null;
       throwIfError(guards.findSignatureNameError(stored, managerName));
       const remoteKey = getMediaKey(installId, id);
@@ -133,6 +133,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         managerName,
         remoteKey,
         signedAt,
+        timeZone,
         updatedAt,
         version,
         readBack,

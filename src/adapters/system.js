@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Platform, Share } from 'react-native';
 
 const TEMPERATURE_UNITS = { celsius: '°C', fahrenheit: '°F' };
@@ -12,6 +12,7 @@ export const system = {
   platformName: `${Platform.OS} ${Platform.Version}`,
   getLanguageCode: () => getLocales()[0].languageCode,
   getTemperatureUnit: () => TEMPERATURE_UNITS[getLocales()[0].temperatureUnit] ?? null,
+  getTimeZone: () => getCalendars()[0].timeZone,
   openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
   openMaps: (address) => Linking.openURL(MAPS_SEARCH_URL + encodeURIComponent(address)),

@@ -36,6 +36,12 @@ async function signReadBack() {
   return app;
 }
 
+test('the signature stores the time zone of the phone', async () => {
+  const { store, installId } = await signReadBack();
+
+  expect(selectSignature(store.getState(), installId).timeZone).toBe('America/Los_Angeles');
+});
+
 describe('with °F chosen', () => {
   test('the read-back is in °F', async () => {
     await renderCheckout();

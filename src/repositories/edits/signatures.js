@@ -43,7 +43,7 @@ function putManagerNameDraft(tables, installId, managerNameDraft) {
 }
 
 /** Saves the signature with the read-back that the manager saw. It replaces any earlier one. */
-export function saveSignature(account, { installId, base64Png, temperatureUnit }) {
+export function saveSignature(account, { installId, base64Png, temperatureUnit, timeZone }) {
   return account.database.runExclusive(async (tables, commit) => {
     assertInstallEditable(tables, installId);
     const mediaId = account.createId();
@@ -56,6 +56,7 @@ export function saveSignature(account, { installId, base64Png, temperatureUnit }
         mediaId,
         managerName: getManagerName(tables, installId),
         signedAt,
+        timeZone,
         updatedAt: signedAt,
         readBack: buildReadBack(getEvaluation(tables, installId), () => temperatureUnit),
         seenEdits: listEdits(getSignature(tables, installId)),
@@ -95,6 +96,7 @@ export function applyManagerNameDraft(account, { installId }) {
       mediaId: signature.id,
       managerName,
       signedAt: signature.signedAt,
+      timeZone: signature.timeZone,
       updatedAt: getEvidenceTime(tables, account.clock),
       readBack: signature.readBack,
       path: account.paths.getSignaturePath(signature.id),

@@ -41,8 +41,15 @@ function toPhotoRecord(photo) {
 }
 
 function toSignatureRecord(signature) {
-  const { id: mediaId, managerName, signedAt, readBack, isDamaged } = signature;
-  const payload = { mediaId, managerName, signedAt, readBack, ...getEditFields(signature) };
+  const { id: mediaId, managerName, signedAt, timeZone, readBack, isDamaged } = signature;
+  const payload = {
+    mediaId,
+    managerName,
+    signedAt,
+    timeZone,
+    readBack,
+    ...getEditFields(signature),
+  };
   return { ...createRecord('signature', RECORD_IDS.media(mediaId), null, payload), isDamaged };
 }
 

@@ -176,10 +176,10 @@ const buildSignature = weakMapMemoize((bundle, recordsById, uploads) => {
     );
   if (!current) return null;
 
-  const { id, managerName, signedAt, updatedAt, version, readBack } = current;
+  const { id, managerName, signedAt, timeZone, updatedAt, version, readBack } = current;
   const record = recordsById[RECORD_IDS.media(id)];
   const { path, ...location } = locateMedia({ installId, mediaId: id, record, uploads });
-  const fields = { managerName, signedAt, updatedAt, version, readBack, conflicts };
+  const fields = { managerName, signedAt, timeZone, updatedAt, version, readBack, conflicts };
   return { id, installId, ...fields, imageUri: path, ...location };
 });
 

@@ -36,13 +36,22 @@ export function createMediaApi({ baseUrl, client, transport, tokenStore }) {
       }),
 
     /** @returns {Promise<UploadResult>} */
-    uploadSignature: ({ managerName, signedAt, updatedAt, version, readBack, ...upload }) =>
+    uploadSignature: ({
+      managerName,
+      signedAt,
+      timeZone,
+      updatedAt,
+      version,
+      readBack,
+      ...upload
+    }) =>
       uploadMedia(upload, 'image/png', {
         kind: 'signature',
         managerName,
         signedAt,
         updatedAt,
         readBack: JSON.stringify(readBack),
+        ...(timeZone && { timeZone }),
         ...(version && { version: JSON.stringify(version) }),
       }),
 

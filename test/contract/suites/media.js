@@ -52,6 +52,14 @@ export function defineMediaTests(openClient) {
     expect((await getBundle()).signature).toMatchObject({ id: mediaId, managerName: 'Lee Park' });
   });
 
+  test('stores the time zone of a signature', async () => {
+    const { uploadSignature, getBundle } = await openClient();
+
+    await uploadSignature({ timeZone: 'America/Los_Angeles' });
+
+    expect((await getBundle()).signature.timeZone).toBe('America/Los_Angeles');
+  });
+
   test('rejects another name for a signature that has one', async () => {
     const { uploadSignature } = await openClient();
     const { mediaId } = await uploadSignature();

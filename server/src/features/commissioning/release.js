@@ -1,6 +1,10 @@
-import { canReleaseSerial, isInstallReturned } from '../../../domain/install-status.js';
+import {
+  canReleaseSerial,
+  isInstallApproved,
+  isInstallReturned,
+} from '../../../domain/install-status.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
-import { resetCommissioning } from '../devices/commission-queries.js';
+import { markSerialReleased, resetCommissioning } from '../devices/commission-queries.js';
 import { assertStatus } from '../installs/access.js';
 import { changeInstall } from '../installs/write.js';
 import { findRegistryEntry } from '../registry/queries.js';
@@ -32,7 +36,11 @@ export function releaseSerial(context, { serial, ...target }) {
     const { binding } = entry;
     if (binding?.installId !== install.id) throw new AppError('binding_changed');
     assertStatus(install, canReleaseSerial, 'release its serials');
-    await resetCommissioning(client, install.id, [binding.deviceId]);
+    if (isInstallApproved(install.status)) {
+      await markSerialReleased(client, install.id, binding.deviceId);
+    } else {
+      await resetCommissioning(client, install.id, [binding.deviceId]);
+    }
     if (isInstallReturned(install.status)) {
       await reopenSerialStep(context, client, { install, entry, actorId: target.actorId });
     }

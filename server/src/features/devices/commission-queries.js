@@ -11,6 +11,15 @@ export async function resetCommissioning(client, installId, deviceIds) {
   );
 }
 
+/** Releases a device's serial, and keeps the record of its commissioning. Hold the install's lock. */
+export async function markSerialReleased(client, installId, deviceId) {
+  await client.query(
+    `UPDATE devices SET serial = NULL, released_serial = serial, serial_released_at = now()
+     WHERE install_id = $1 AND id = $2`,
+    [installId, deviceId],
+  );
+}
+
 /** @returns {Promise<{ deviceLabel: string, siteName: string, technicianId: string | null } | null>} */
 export async function findSerialHolder(client, serial) {
   const { rows } = await client.query(

@@ -19,8 +19,8 @@ const VISIT_COLUMNS = {
   City: (row) => row.city,
   'Install date': (row) => row.scheduledDate,
   'Install status': (row) => (row.cancellationReason ? 'Cancelled' : STATUS_LABELS[row.status]),
-  Technician: (row) => row.technicianName,
-  'Technician email': (row) => row.technicianEmail,
+  Technician: (row) => row.technicians[0]?.name,
+  'Technician email': (row) => row.technicians[0]?.email,
 };
 
 /** These come last, because release 1's device export ends with Install ID. */
@@ -29,7 +29,12 @@ const IDENTITY_COLUMNS = {
   'Store number': (row) => escapeLeadingZero(row.storeNumber ?? ''),
   State: (row) => row.state,
   'Postal code': (row) => escapeLeadingZero(row.postalCode ?? ''),
-  Firm: (row) => row.firm,
+  Firm: (row) => row.technicians[0]?.firm,
+  'Other technicians': (row) =>
+    row.technicians
+      .slice(1)
+      .map(({ name }) => name)
+      .join('; '),
 };
 
 const DEVICE_COLUMNS = {
@@ -81,6 +86,7 @@ export const EXPORT_TABLES = {
       'Review comment': (row) => row.reviewComment,
       'Cancellation reason': (row) => row.cancellationReason,
       ...IDENTITY_COLUMNS,
+      'Assigned to': (row) => row.assigneeName,
     },
   },
   devices: {
@@ -96,6 +102,7 @@ export const EXPORT_TABLES = {
       'Platform device ID': (row) => escapeNumber(row.platformDeviceId ?? ''),
       'Commissioned at (UTC)': (row) => formatInstant(row.commissionedAt),
       ...IDENTITY_COLUMNS,
+      'Serial released at (UTC)': (row) => formatInstant(row.serialReleasedAt),
     },
   },
   answers: {

@@ -23,7 +23,8 @@ const HISTORY_TYPES = [
 export const DEVICE_JSON = `json_build_object(
   'id', d.id, 'installId', d.install_id, 'equipmentType', d.equipment_type, 'label', d.label,
   'origin', d.origin, 'createdAt', format_instant(d.created_at),
-  'updatedAt', format_instant(d.updated_at), 'serial', d.serial,
+  'updatedAt', format_instant(d.updated_at), 'serial', coalesce(d.serial, d.released_serial),
+  'serialReleasedAt', format_instant(d.serial_released_at),
   'commissionState', d.commission_state, 'commissionError', d.commission_error,
   'commissionErrorCode', d.commission_error_code, 'serialHolder', d.serial_holder,
   'commissionAttemptedAt', format_instant(d.commission_attempted_at),
@@ -55,7 +56,8 @@ const BUNDLE_QUERY = `
     (SELECT coalesce(json_agg(json_build_object('id', m.id, 'installId', m.install_id,
        'managerName', m.manager_name, 'signedAt', format_instant(m.captured_at),
        'updatedAt', format_instant(coalesce(m.updated_at, m.captured_at)), 'readBack', m.read_back,
-       'isDamaged', m.is_damaged, 'version', m.version, 'authorId', m.author_id)
+       'timeZone', m.time_zone, 'isDamaged', m.is_damaged, 'version', m.version,
+       'authorId', m.author_id)
        ORDER BY m.is_conflict, m.updated_at DESC), '[]')
      FROM media m WHERE m.install_id = $1 AND m.kind = 'signature') AS signatures,
     ${INCIDENT_LIST_JSON} AS incidents,

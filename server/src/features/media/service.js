@@ -1,6 +1,7 @@
 import { getMediaKey } from '../../../domain/media-key.js';
 import { clampToReceipt } from '../../../domain/versions.js';
 import { findDeletePhotoError, findInstallWriteError } from '../../../domain/write-guards.js';
+import { isTimeZone } from '../../infrastructure/calendar.js';
 import { assertNoError } from '../../infrastructure/errors.js';
 import { findDeviceState } from '../devices/queries.js';
 import { getAssignedInstall, getEditingState } from '../installs/access.js';
@@ -24,7 +25,9 @@ function applyUpload(context, write, fields, file) {
   const media = { ...file, capturedAt, authorId: getAuthorId(write, fields) };
   if (isSignature) {
     const { managerName, readBack, updatedAt, version } = fields;
-    return applySignature(write, { ...media, managerName, readBack, updatedAt, version });
+    // A phone's time zone database can be newer than the server's, which must not lose a signature.
+    const timeZone = isTimeZone(fields.timeZone) ? fields.timeZone : null;
+    return applySignature(write, { ...media, timeZone, managerName, readBack, updatedAt, version });
   }
   const { ownerId, deviceId, stepId } = fields;
   return fields.kind === 'attachment'

@@ -30,7 +30,8 @@ const SignatureScreen = ({ route, navigation }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const runAction = useAction();
-  const { SignaturePad } = useAdapters().signaturePad;
+  const { signaturePad, system } = useAdapters();
+  const { SignaturePad } = signaturePad;
   const siteName = useSelector((state) => selectInstall(state, installId)?.site.name);
   const managerName = useSelector((state) => selectManagerName(state, installId));
   const temperatureUnit = useTemperatureUnit();
@@ -59,7 +60,9 @@ const SignatureScreen = ({ route, navigation }) => {
     const isDrawn = drawing !== null && isSignatureDrawn(drawing.strokes);
     setIsInvalid(!isDrawn);
     if (!isDrawn) return;
-    await dispatch(saveSignature({ installId, base64Png: drawing.base64Png, temperatureUnit }));
+    const { base64Png } = drawing;
+    const timeZone = system.getTimeZone();
+    await dispatch(saveSignature({ installId, base64Png, temperatureUnit, timeZone }));
     if (navigation.isFocused()) navigation.goBack();
   };
 
