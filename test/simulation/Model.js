@@ -21,6 +21,8 @@ export class Model {
   questions = [];
   /** `{ deviceId, mediaId, phone, isDiscarded }`; `mediaId` is undefined for a whole device. */
   deletions = [];
+  /** See `incidentSteps.js`. */
+  incidents = [];
   removedDeviceIds = new Set();
   /** The names that each signature was given, by id. */
   signatureNames = new Map();
@@ -84,7 +86,7 @@ export class Model {
   /** Marks what a phone saved on one device, or on the install for null, as possibly discarded. */
   markDiscarded(phone, deviceId) {
     this.wasDiscarded = true;
-    for (const entry of [...this.edits, ...this.questions, ...this.deletions]) {
+    for (const entry of [...this.edits, ...this.questions, ...this.deletions, ...this.incidents]) {
       const isAffected = entry.phone === phone && (entry.deviceId ?? null) === deviceId;
       if (isAffected) entry.isDiscarded = true;
     }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import * as selectors from '@store/selectors/index.js';
 
+import { assertIncidentsAreStored, assertPhoneHasServerIncidents } from './incidentInvariants.js';
 import { describeEdit } from './invariants.js';
 import { isSameValue, KEYS } from './Model.js';
 import { getPhoneSnapshot, getServerSnapshot, listValues } from './snapshots.js';
@@ -143,6 +144,7 @@ export async function assertServerMatchesModel(context, model, bundle) {
   assertDeletionsAreApplied(context, model, snapshot);
   assertNothingIsFalse(context, model, snapshot);
   assertReviewIsKept(context, model, bundle);
+  assertIncidentsAreStored(model, bundle, (entry) => isInOutbox(context, model, entry));
   await assertImagesAreIntact(context, model, snapshot);
   await assertQuestionsAreStored(context, model);
   return [...snapshot.values()].reduce((count, entries) => count + entries.length - 1, 0);
@@ -163,13 +165,14 @@ export function assertPhoneMatchesServer(phone, { installId }, bundle) {
   ];
   const devices = phone
     .select(selectors.selectEvaluation, installId)
-    .devices.map(({ device }) => device);
+    .allDevices.map(({ device }) => device);
 
   assert.deepEqual(phone.getOutboxItems(installId), []);
   assert.deepEqual(
     toValues(getPhoneSnapshot(phone, installId)),
     toValues(getServerSnapshot(bundle, { includeRemoved: false })),
   );
+  assertPhoneHasServerIncidents(phone, bundle);
   assert.equal(phone.getInstall(installId).status, bundle.install.status);
   assert.deepEqual(
     Object.fromEntries(devices.map(pickCommissioning)),

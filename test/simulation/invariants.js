@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { assertPhoneShowsOwnIncidents } from './incidentInvariants.js';
 import { isSameValue, KEYS } from './Model.js';
 import { getPhoneSnapshot, getServerSnapshot, listValues } from './snapshots.js';
 
@@ -54,6 +55,7 @@ export async function assertStepInvariants(context) {
       // A reassigned install leaves the phone when its retention ends.
       if (!snapshot && phone.hasSkippedRetention) continue;
       assertPhoneShowsOwnEdits(phone, model, snapshot);
+      assertPhoneShowsOwnIncidents(phone, model);
       if (snapshot) assertPhoneHidesOwnDeletions(phone, model, snapshot);
     }
     await assertImagesHaveCopy(context, model);

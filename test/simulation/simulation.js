@@ -2,13 +2,19 @@ import fc from 'fast-check';
 
 import { DAY_MS, MINUTE_MS } from '../support/visit.js';
 import { ENVIRONMENT_STEPS } from './environmentSteps.js';
+import { INCIDENT_STEPS } from './incidentSteps.js';
 import { assertStepInvariants } from './invariants.js';
 import { OFFICE_STEPS } from './officeSteps.js';
 import { recoverAndCheck } from './recovery.js';
 import { SimulationContext } from './SimulationContext.js';
 import { TECHNICIAN_STEPS } from './technicianSteps.js';
 
-const BASIC_STEPS = { ...TECHNICIAN_STEPS, ...OFFICE_STEPS, ...ENVIRONMENT_STEPS };
+const BASIC_STEPS = {
+  ...TECHNICIAN_STEPS,
+  ...INCIDENT_STEPS,
+  ...OFFICE_STEPS,
+  ...ENVIRONMENT_STEPS,
+};
 
 /** Returns a step that runs a sequence which random steps seldom produce. */
 const createSequence = (names) => async (scope, choice) => {

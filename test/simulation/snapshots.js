@@ -1,3 +1,4 @@
+import { getAttachments } from '@repositories/readModels/attachments.js';
 import { getDeviceViews } from '@repositories/readModels/localView.js';
 import * as selectors from '@store/selectors/index.js';
 
@@ -20,11 +21,11 @@ const toImageEntry = ({ id, takenAt, signedAt, authorId, managerName }) => ({
   managerName,
 });
 
-function buildSnapshot({ devices, answers, photos }, signatures) {
+function buildSnapshot({ devices, answers, photos, attachments = [] }, signatures) {
   return new Map([
     ...devices.map((device) => [KEYS.label(device.id), listEntries(device, 'label')]),
     ...answers.map((row) => [KEYS.answer(row.deviceId, row.stepId), listEntries(row, 'value')]),
-    ...photos.map((photo) => [KEYS.photo(photo.id), [toImageEntry(photo)]]),
+    ...[...photos, ...attachments].map((photo) => [KEYS.photo(photo.id), [toImageEntry(photo)]]),
     ...(signatures[0] ? [[KEYS.signature, signatures.map(toImageEntry)]] : []),
   ]);
 }
@@ -44,6 +45,7 @@ export function getPhoneSnapshot(phone, installId) {
     devices: deviceViews.map(({ device }) => device),
     answers: deviceViews.flatMap(({ answers }) => answers),
     photos: deviceViews.flatMap(({ photos }) => photos),
+    attachments: getAttachments(phone.store.getState().tables, installId),
   };
   return buildSnapshot(content, [signature, ...(signature?.conflicts ?? [])]);
 }

@@ -12,13 +12,13 @@ import { getPhoneSnapshot, listValues } from './snapshots.js';
 
 export const pickElement = (elements, choice) => elements[choice % elements.length];
 
-const select = ({ phone, model }, selector, ...ids) =>
+export const select = ({ phone, model }, selector, ...ids) =>
   phone.select(selector, model.installId, ...ids);
 const getInstall = ({ phone, model }) => phone.getInstall(model.installId);
 const getSignature = (scope) => select(scope, selectors.selectSignature);
 const getDevice = (scope, deviceId) =>
   select(scope, selectors.selectDeviceEvaluation, deviceId)?.device;
-const getShownValues = ({ phone, model }, key) =>
+export const getShownValues = ({ phone, model }, key) =>
   listValues(getPhoneSnapshot(phone, model.installId), key);
 const isSubmitQueued = (scope) => getInstall(scope).submit.state !== 'none';
 
@@ -30,17 +30,17 @@ function listPhotoIds(scope, deviceId) {
   return select(scope, selectors.selectStepPhotos, deviceId, 'photos').map(({ id }) => id);
 }
 
-function saveEdit({ phone, model }, createThunk, input, isShown) {
+export function saveEdit({ phone, model }, createThunk, input, isShown) {
   return phone.saveEdit(createThunk({ installId: model.installId, ...input }), isShown);
 }
 
 /** Runs `step` if the phone has downloaded the install. */
-const onInstall = (step) => async (scope, choice) => {
+export const onInstall = (step) => async (scope, choice) => {
   if (getInstall(scope)?.offlineReady) await step(scope, choice);
 };
 
 /** Runs `step` on one of the devices that the phone shows, with the rest of the random number. */
-const onDevice = (step) =>
+export const onDevice = (step) =>
   onInstall(async (scope, choice) => {
     const deviceId = pickElement(listDeviceIds(scope), choice);
     if (deviceId) await step(scope, deviceId, Math.floor(choice / 7));
