@@ -3,7 +3,8 @@ info:
   title: Lineset API
   version: 1.0.0
   description: |
-    The API of the Lineset phone app. The server validates every request against this file.
+    The API of the Lineset phone app and, under `/platform`, of the maker's platform. The server
+    validates every request against this file.
 
     A write from the outbox carries its item id as an idempotency key and returns the install's
     `revision`. A replay does no work and returns the current state. A refusal is evaluated afresh.
@@ -18,7 +19,11 @@ info:
 
     Socket.IO is served on the same origin, with the handshake `auth: { token: accessToken }`. It
     sends `install:status` `{ id, status, reviewComment }` and `question:reply`
-    `{ id, status, reply }` to the technician's account.
+    `{ id, status, reply }` to the technician's account, and `install:check-ins` `{ id }` when a
+    device of an unfinished install checks in.
+
+    An operation under `/platform` takes an API key. It can fail with 401 `api_key_invalid`, with 429
+    `rate_limited` and a `Retry-After` header, and, if it writes, with 403 `api_key_read_only`.
 servers:
   - url: /
 security:
@@ -215,6 +220,20 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/InstallState' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /installs/{id}/check-ins:
+    get:
+      operationId: getInstallCheckIns
+      summary: The latest check-in of each commissioned device. A check-in raises no revision.
+      parameters:
+        - $ref: '#/components/parameters/InstallId'
+      responses:
+        '200':
+          description: The check-ins.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InstallCheckIns' }
         default: { $ref: '#/components/responses/Error' }
 
   /installs/{id}/submit:
@@ -513,9 +532,67 @@ paths:
               schema: { $ref: '#/components/schemas/QuestionResult' }
         default: { $ref: '#/components/responses/Error' }
 
+  /platform/changes:
+    get:
+      operationId: listChanges
+      summary: The change feed. Fails with 410 `cursor_expired` after a restore.
+      security: [{ apiKey: [] }]
+      parameters:
+        - name: cursor
+          in: query
+          description: From the previous page. Without it, the feed is read from its start.
+          schema: { type: string, pattern: '^\d{1,15}-[0-9a-f]{24}$' }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 500, default: 100 }
+      responses:
+        '200':
+          description: The next changes, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChangePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /platform/serials:
+    post:
+      operationId: saveSerials
+      summary: Registers shipped serials, by the rules of the file import. Safe to repeat.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SerialBatch' }
+      responses:
+        '200':
+          description: A result for each item, in order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SerialResults' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /platform/check-ins:
+    post:
+      operationId: saveCheckIns
+      summary: Stores the latest check-in of each device. Safe to repeat.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CheckInBatch' }
+      responses:
+        '200':
+          description: A result for each item, in order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CheckInResults' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
+    apiKey: { type: http, scheme: bearer, description: An admin creates it in the back office. }
 
   parameters:
     InstallId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
@@ -1531,3 +1608,199 @@ components:
       properties:
         withdrawnQuestions: { type: array, items: { $ref: '#/components/schemas/Question' } }
         questions: { type: array, items: { $ref: '#/components/schemas/Question' } }
+
+    Reading:
+      type: object
+      required: [name, value, unit]
+      additionalProperties: false
+      properties:
+        name: { type: string, minLength: 1, maxLength: 40, pattern: *text }
+        value: { type: number, minimum: -1000000000, maximum: 1000000000 }
+        unit:
+          type: string
+          description: The app converts between `°C` and `°F`, and shows any other unit as it is.
+          maxLength: 16
+          pattern: *text
+    InstallCheckIns:
+      type: object
+      required: [isConnected, checkedAt, checkIns]
+      properties:
+        isConnected:
+          type: boolean
+          description: Whether a key that has sent check-ins is in use. If not, `checkIns` is empty.
+        checkedAt: { $ref: '#/components/schemas/Instant' }
+        checkIns:
+          type: array
+          items:
+            type: object
+            required: [platformDeviceId, heardAt, readings]
+            properties:
+              platformDeviceId: { type: string }
+              heardAt: { $ref: '#/components/schemas/Instant' }
+              readings: { type: array, items: { $ref: '#/components/schemas/Reading' } }
+    CheckInBatch:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          maxItems: 500
+          items:
+            type: object
+            required: [serial, heardAt]
+            properties:
+              serial: { type: string, maxLength: 512, pattern: *text }
+              heardAt: { type: string, maxLength: 64, description: ISO 8601 with `Z` or an offset. }
+              readings:
+                type: array
+                description: The app shows the first.
+                maxItems: 8
+                items: { $ref: '#/components/schemas/Reading' }
+    CheckInResults:
+      type: object
+      required: [results]
+      properties:
+        results:
+          type: array
+          items:
+            type: object
+            required: [serial, outcome]
+            properties:
+              serial: { type: string, description: As it was sent. }
+              outcome:
+                type: string
+                description: Only `stored` changes anything.
+                enum:
+                  [
+                    stored,
+                    unchanged,
+                    outdated,
+                    future_time,
+                    invalid_time,
+                    unknown_serial,
+                    not_commissioned,
+                  ]
+    SerialBatch:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          maxItems: 500
+          items:
+            type: object
+            required: [serial, equipmentType]
+            properties:
+              serial: { type: string, pattern: *text }
+              equipmentType:
+                type: string
+                description: An EquipmentType, or another name that the file import accepts.
+                pattern: *text
+              model: { type: [string, 'null'], pattern: *text }
+    SerialResults:
+      type: object
+      required: [results]
+      properties:
+        results:
+          type: array
+          items:
+            type: object
+            required: [serial, outcome]
+            properties:
+              serial: { type: string, description: As it was sent. }
+              outcome: { type: string, enum: [added, updated, unchanged, rejected] }
+              message: { type: string, description: 'Why it was rejected, or a warning.' }
+
+    PlatformSite:
+      type: object
+      required: [id, name, storeNumber, addressLine, city, state, postalCode]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        storeNumber: { type: [string, 'null'] }
+        addressLine: { type: string }
+        city: { type: string }
+        state: { type: [string, 'null'] }
+        postalCode: { type: [string, 'null'] }
+    PlatformDevice:
+      type: object
+      description: The whole device at the time of the change. For a release, its last state.
+      required:
+        [
+          id,
+          platformDeviceId,
+          serial,
+          replacedSerial,
+          equipmentType,
+          label,
+          commissionedAt,
+          installId,
+          site,
+          wiring,
+          setpoints,
+        ]
+      properties:
+        id: { type: string, description: The device in its install. A replacement keeps it. }
+        platformDeviceId: { type: string, description: New at each commissioning. }
+        serial: { type: string }
+        replacedSerial:
+          { type: [string, 'null'], description: The faulty unit that this one replaced. }
+        equipmentType: { $ref: '#/components/schemas/EquipmentType' }
+        label: { type: string }
+        commissionedAt: { type: [string, 'null'], format: date-time }
+        installId: { $ref: '#/components/schemas/Id' }
+        site: { $ref: '#/components/schemas/PlatformSite' }
+        wiring:
+          type: array
+          items:
+            type: object
+            required: [stepId, terminal, color]
+            properties:
+              stepId: { type: string }
+              terminal: { type: string }
+              color: { type: string }
+        setpoints:
+          type: array
+          description: Those with a valid answer, in the unit that the technician used.
+          items:
+            type: object
+            required: [stepId, label, value, unit, isDifference]
+            properties:
+              stepId: { type: string }
+              label: { type: string }
+              value: { type: number }
+              unit: { type: string }
+              isDifference:
+                { type: boolean, description: If so it converts with no 32-degree offset. }
+    Change:
+      type: object
+      description: Has `device` or `install`, as its type says.
+      required: [id, type, occurredAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        type:
+          type: string
+          enum:
+            [
+              device.commissioned,
+              device.changed,
+              device.replaced,
+              device.released,
+              install.approved,
+            ]
+        occurredAt: { $ref: '#/components/schemas/Instant' }
+        device: { $ref: '#/components/schemas/PlatformDevice' }
+        install:
+          type: object
+          required: [id, site, platformDeviceIds]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            site: { $ref: '#/components/schemas/PlatformSite' }
+            platformDeviceIds: { type: array, items: { type: string } }
+    ChangePage:
+      type: object
+      required: [changes, cursor, hasMore]
+      properties:
+        changes: { type: array, items: { $ref: '#/components/schemas/Change' } }
+        cursor: { type: string, description: Opaque. Store it once the changes are applied. }
+        hasMore: { type: boolean }

@@ -1,4 +1,12 @@
 import { createTokenVerifier } from '../features/accounts/access-tokens.js';
+import { createApiKeyVerifier } from '../features/api-keys/service.js';
+import { AppError } from '../infrastructure/errors.js';
+
+const READ_METHODS = ['GET', 'HEAD'];
+
+function getBearerToken(request) {
+  return /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
+}
 
 /** Returns the `requestContext` of `withInstallWrite` for an authenticated request. */
 export function getRequestContext(request, installId) {
@@ -15,8 +23,20 @@ export function createAuthenticator(context) {
   const verifyToken = createTokenVerifier(context);
 
   return async (request, _response, next) => {
-    const [, token = ''] = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
-    request.account = (await verifyToken(token)).technician;
+    request.account = (await verifyToken(getBearerToken(request))).technician;
+    next();
+  };
+}
+
+/** Returns middleware that sets `request.apiKey` from the Bearer token, if the key allows the method. */
+export function createKeyAuthenticator(context) {
+  const verifyKey = createApiKeyVerifier(context);
+
+  return async (request, _response, next) => {
+    request.apiKey = await verifyKey(getBearerToken(request));
+    if (request.apiKey.access !== 'write' && !READ_METHODS.includes(request.method)) {
+      throw new AppError('api_key_read_only');
+    }
     next();
   };
 }

@@ -62,6 +62,9 @@ export function handleError(error, _request, response, _next) {
   if (apiError.status === 401) {
     response.set('WWW-Authenticate', 'Bearer');
   }
+  if (apiError.status === 429) {
+    response.set('Retry-After', String(apiError.details.retryAfterSeconds));
+  }
   response.status(apiError.status).type('json').set('Cache-Control', 'no-store');
   response.json(apiError.toJSON());
 }

@@ -13,6 +13,7 @@ import { createGuideRouter } from './routes/guide.js';
 import { createIncidentsRouter } from './routes/incidents.js';
 import { createInstallsRouter } from './routes/installs.js';
 import { createMediaRouter } from './routes/media.js';
+import { createPlatformRouter } from './routes/platform.js';
 import { createQuestionsRouter } from './routes/questions.js';
 import { createSessionRouter } from './routes/sessions.js';
 
@@ -36,6 +37,7 @@ export function createApiRouter(context) {
 
   router.use(disableCaching);
   router.use(createSessionRouter(context, validateRequest));
+  router.use('/platform', createPlatformRouter(context, validateRequest));
 
   router.use(createAuthenticator(context));
   router.post('/media', createUploadReceiver(context));

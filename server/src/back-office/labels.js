@@ -45,6 +45,9 @@ export const ROLES = {
 };
 
 const EVENT_LABELS = {
+  api_key_created: 'API key created',
+  api_key_renamed: 'API key renamed',
+  api_key_revoked: 'API key revoked',
   device_not_installed: 'Marked as not installed',
   device_reinstated: 'Not installed was undone',
   resumed: 'Visit resumed',
@@ -104,6 +107,12 @@ export function getAccountChip({ isActive, hasPassword, linkExpiresAt }) {
   return linkExpiresAt
     ? { label: 'Invited', icon: 'envelope', tone: 'primary' }
     : { label: 'Invitation expired', icon: 'clock', tone: 'warning' };
+}
+
+export function getApiKeyChip({ revokedAt }) {
+  return revokedAt
+    ? { label: 'Revoked', icon: 'ban', tone: 'neutral' }
+    : { label: 'Active', icon: 'check', tone: 'success' };
 }
 
 export function getProgressTone(doneCount, totalCount) {

@@ -11,6 +11,7 @@ const ITEMS = [
   { id: 'registry', label: 'Device registry', icon: 'barcode' },
   { id: 'published', label: 'Guide and surveys', icon: 'book-open' },
   { id: 'accounts', label: 'Accounts', icon: 'user-group', isAdminOnly: true },
+  { id: 'api-keys', label: 'API keys', icon: 'key', isAdminOnly: true },
   { id: 'audit', label: 'Audit log', icon: 'clock-rotate-left', isAdminOnly: true },
 ];
 

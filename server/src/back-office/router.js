@@ -16,6 +16,7 @@ import { loadNavigation, sendCounts } from './navigation.js';
 import { parseReplyUpload } from './reply-form.js';
 import { getReviewUrl } from './review-pages.js';
 import { createAccountRouter } from './routes/accounts.js';
+import { createApiKeyRouter } from './routes/api-keys.js';
 import { createAuditRouter } from './routes/audit.js';
 import { createBulkChangeRouter } from './routes/bulk-changes.js';
 import { createDownloadRouter } from './routes/downloads.js';
@@ -91,6 +92,7 @@ export function createBackOfficeRouter(context) {
   office.use('/published', createPublishedRouter(context));
   office.use('/drafts', requireAdmin, createDraftRouter(context));
   office.use('/accounts', requireAdmin, createAccountRouter(context));
+  office.use('/api-keys', requireAdmin, createApiKeyRouter(context));
   office.use('/audit', requireAdmin, createAuditRouter(context));
 
   office.use((_request, _response, next) => next(new AppError('record_not_found')));

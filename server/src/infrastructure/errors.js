@@ -131,6 +131,20 @@ export const API_ERRORS = {
 
 const ERROR_CATALOGUE = {
   ...API_ERRORS,
+  // Only the platform's operations send the next codes, so the app does not translate them.
+  api_key_invalid: [401, 'Send an API key that is not revoked, as a Bearer token.'],
+  api_key_read_only: [403, 'This API key is read-only.'],
+  surveys_not_published: [409, 'No surveys are published yet, so serials cannot be checked.'],
+  cursor_expired: [
+    410,
+    'This cursor is from before a restore of the database, or from another server. Start again without a cursor.',
+  ],
+  rate_limited: [
+    429,
+    ({ limit, retryAfterSeconds }) =>
+      `An API key can send ${limit} requests a minute. Try again in ${retryAfterSeconds} s.`,
+  ],
+
   // Only the back office and the CLI show the remaining codes.
   record_not_found: [404, 'It may have been removed, or the address may be mistyped.'],
   admin_required: [403, 'Only admins can open this page. Ask an admin if you need access.'],

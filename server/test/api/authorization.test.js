@@ -3,9 +3,11 @@ import fs from 'node:fs/promises';
 import { after, test } from 'node:test';
 import YAML from 'yaml';
 import { createAccessToken } from '../../src/features/accounts/access-tokens.js';
+import { revokeApiKey } from '../../src/features/api-keys/service.js';
 import { assertErrorResponse } from '../support/assertions.js';
 import { createTestAccount } from '../support/factories.js';
 import { createPhone } from '../support/phone.js';
+import { connectPlatform, createPlatformClient } from '../support/platform.js';
 import { createCompleteInstall, deactivateAccount, reassignInstall } from '../support/scenarios.js';
 import { connectSocket } from '../support/socket.js';
 import { startTestServer } from '../support/test-server.js';
@@ -40,6 +42,7 @@ const ACCOUNT_OPERATIONS = {
 const INSTALL_OPERATIONS = {
   getBundle: (phone) => phone.send('get', `/installs/${installId}/bundle`),
   getInstallStatus: (phone) => phone.send('get', `/installs/${installId}/status`),
+  getInstallCheckIns: (phone) => phone.send('get', `/installs/${installId}/check-ins`),
   submitInstall: (phone) => phone.submit(uploads),
   saveDevice: (phone) => phone.saveDevice(deviceId),
   deleteDevice: (phone) => phone.deleteDevice(deviceId),
@@ -62,6 +65,23 @@ const INSTALL_OPERATIONS = {
 };
 const PROTECTED_OPERATIONS = { ...ACCOUNT_OPERATIONS, ...INSTALL_OPERATIONS };
 
+const PLATFORM_WRITES = {
+  saveSerials: (client) => client.saveSerials([]),
+  saveCheckIns: (client) => client.saveCheckIns([]),
+};
+const PLATFORM_OPERATIONS = { ...PLATFORM_WRITES, listChanges: (client) => client.listChanges() };
+
+const platform = await connectPlatform(server);
+const readOnlyPlatform = await connectPlatform(server, 'read');
+const revokedPlatform = await connectPlatform(server);
+await revokeApiKey(context, revokedPlatform);
+
+const REJECTED_KEYS = {
+  'no key': undefined,
+  'a technician’s token': owner.accessToken,
+  'a revoked key': revokedPlatform.secret,
+};
+
 const deactivated = await createTestAccount(context);
 await deactivateAccount(context, deactivated.id);
 const reviewer = await createTestAccount(context, { role: 'reviewer' });
@@ -72,6 +92,7 @@ await reassignInstall(context, installId, owner.technician.id);
 
 const REJECTED_TOKENS = {
   'no token': undefined,
+  'an API key': platform.secret,
   'an expired token': await createAccessToken(context, owner.technician, '-1s'),
   'a token signed with another secret': await createAccessToken(
     { config: { tokenSecret: 'x'.repeat(32) } },
@@ -103,7 +124,10 @@ test('has an entry for every operation in openapi.yaml', async () => {
       .sort();
 
   assert.deepEqual(getSortedIds(true), PUBLIC_OPERATION_IDS.toSorted());
-  assert.deepEqual(getSortedIds(false), Object.keys(PROTECTED_OPERATIONS).sort());
+  assert.deepEqual(
+    getSortedIds(false),
+    Object.keys({ ...PROTECTED_OPERATIONS, ...PLATFORM_OPERATIONS }).sort(),
+  );
 });
 
 for (const [description, token] of Object.entries(REJECTED_TOKENS)) {
@@ -125,6 +149,21 @@ for (const [operationId, sendRequest] of Object.entries(INSTALL_OPERATIONS)) {
 
   test(`${operationId} tells a former assignee of the reassignment`, async () => {
     assertErrorResponse(await sendRequest(formerPhone), 403, 'install_reassigned');
+  });
+}
+
+for (const [description, secret] of Object.entries(REJECTED_KEYS)) {
+  for (const [operationId, sendRequest] of Object.entries(PLATFORM_OPERATIONS)) {
+    test(`${operationId} rejects ${description}`, async () => {
+      const response = await sendRequest(createPlatformClient(url, secret));
+      assertErrorResponse(response, 401, 'api_key_invalid');
+    });
+  }
+}
+
+for (const [operationId, sendRequest] of Object.entries(PLATFORM_WRITES)) {
+  test(`${operationId} rejects a read-only key`, async () => {
+    assertErrorResponse(await sendRequest(readOnlyPlatform), 403, 'api_key_read_only');
   });
 }
 

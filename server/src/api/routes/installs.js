@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { getInstallCheckIns } from '../../features/check-ins/service.js';
 import { findLatestGuideVersion } from '../../features/guide/queries.js';
 import { getAssignedInstall } from '../../features/installs/access.js';
 import { getBundle } from '../../features/installs/bundle.js';
@@ -48,6 +49,11 @@ export function createInstallsRouter(context) {
       revisionToken,
       isCancelled: cancelledAt !== null,
     });
+  });
+
+  router.get('/installs/:id/check-ins', async (request, response) => {
+    const install = await getAssignedInstall(pool, getRequestContext(request, request.params.id));
+    response.json(await getInstallCheckIns(pool, install.id));
   });
 
   router.post('/installs/:id/submit', async (request, response) => {

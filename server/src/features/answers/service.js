@@ -3,6 +3,7 @@ import { isSerialChange } from '../../../domain/commissioning.js';
 import { findDeviceStep } from '../../../domain/steps.js';
 import { listEdits } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
+import { recordDeviceChanges } from '../change-feed/recording.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import { getDeviceStates } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';
@@ -43,6 +44,8 @@ async function writeAnswers(write, answers, { steps, devices, storedByKey }) {
     await resetCommissioning(client, install.id, getDeviceIds(serialChanges));
   }
   await upsertAnswers(client, install.id, answers);
+  const commissionedIds = getDeviceIds(answers).filter((deviceId) => devices.get(deviceId).serial);
+  if (commissionedIds.length > 0) await recordDeviceChanges(client, install.id, commissionedIds);
   await write.markEdited();
 }
 

@@ -34,7 +34,7 @@ async function getSearchConditions(client, { search, types, includesCommandLine 
     `install_id IN (SELECT id FROM installs WHERE ${siteSearch.getCondition('site_id', parameters)})`,
     ...types.map((type) => `type = ${add(type)}`),
     actors.length > 0 && `actor_id = ANY (${add(actors.map(({ id }) => id))})`,
-    includesCommandLine && 'actor_id IS NULL',
+    includesCommandLine && `(actor_id IS NULL AND NOT detail ? 'actorName')`,
   ].filter(Boolean);
 }
 

@@ -3,6 +3,7 @@ import { evaluateInstall } from '../../../domain/evaluation.js';
 import { parseIdentifier } from '../../../domain/identifier.js';
 import { findInstallWriteError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
+import { recordDeviceChanges } from '../change-feed/recording.js';
 import {
   bindSerial,
   findSerialHolder,
@@ -81,6 +82,7 @@ async function attemptBinding({ client, install, markEdited }, deviceId, serial)
     await markCommissionFailed(client, { installId, deviceId, error: rejection });
   } else {
     await bindSerial(client, { installId, deviceId, serial, platformDeviceId: randomUUID() });
+    await recordDeviceChanges(client, installId, [deviceId]);
   }
   await markEdited();
   return rejection;

@@ -1,6 +1,7 @@
 import { canChangeDevices, isInstallOpen } from '../../../domain/install-status.js';
 import { findDeleteDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
+import { recordDeviceChanges } from '../change-feed/recording.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import {
   countDevices,
@@ -34,6 +35,7 @@ export async function deleteDevice(context, requestContext, deviceId) {
     const incidentIds = await listDeviceIncidentIds(client, install.id, deviceId);
     const attachmentFileNames = await deleteAttachmentsOf(client, install.id, incidentIds);
     await deleteDeviceRow(client, install.id, deviceId);
+    await recordDeviceChanges(client, install.id, [deviceId]);
     await write.markEdited();
     return { fileNames: [...photoFileNames, ...attachmentFileNames] };
   });

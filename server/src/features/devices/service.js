@@ -1,6 +1,7 @@
 import { clampToReceipt, listEdits } from '../../../domain/versions.js';
 import { findAddDevicesError, findRenameDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
+import { recordDeviceChanges } from '../change-feed/recording.js';
 import { mergeSentEdit, toStoredFields } from '../installs/edits.js';
 import { withInstallWrite } from '../installs/write.js';
 import { countDevices, findDevice, findDeviceState, upsertTechnicianDevice } from './queries.js';
@@ -26,6 +27,7 @@ async function applyDevice(write, device) {
   const createdAt = clampToReceipt(device.createdAt, write.receivedAt);
   const fields = { ...device, createdAt, ...toStoredFields(edits, 'label') };
   await upsertTechnicianDevice(client, install.id, fields);
+  if (state?.serial) await recordDeviceChanges(client, install.id, [device.id]);
   await write.markEdited();
 }
 

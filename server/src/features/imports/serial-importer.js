@@ -104,6 +104,30 @@ function listChanges({ equipmentType, model }, registered) {
   ].filter(({ from, to }) => from !== to);
 }
 
+/** Returns the planned row of each distinct valid serial, and adds the problems to `table`. */
+export async function planSerialRows(client, table, template) {
+  const serialSteps = new Map(
+    template.steps.filter((step) => step.isSerial).map((step) => [step.equipmentType, step]),
+  );
+  const rowsBySerial = new Map();
+  for (const batch of getBatches(table.rows)) {
+    if (table.errors.isFull()) break;
+    const serials = [];
+    for (const tableRow of batch) {
+      const row = checkRow(tableRow, { table, serialSteps, rowsBySerial });
+      if (!row) continue;
+      rowsBySerial.set(row.values.serial, row);
+      serials.push(row.values.serial);
+    }
+    for (const registered of await findRegisteredSerials(client, serials)) {
+      const row = rowsBySerial.get(registered.serial);
+      row.action = compareWithRegistry(row, registered, table);
+      if (row.action === 'update') row.changes = listChanges(row.values, registered);
+    }
+  }
+  return [...rowsBySerial.values()];
+}
+
 /** @type {import('./service.js').Importer} */
 export const serialImporter = {
   columns: COLUMNS,
@@ -113,26 +137,7 @@ export const serialImporter = {
 
   async planImport(client, content, { template, ...options }) {
     const table = await readTable(content, COLUMNS, options);
-    const serialSteps = new Map(
-      template.steps.filter((step) => step.isSerial).map((step) => [step.equipmentType, step]),
-    );
-    const rowsBySerial = new Map();
-    for (const batch of getBatches(table.rows)) {
-      if (table.errors.isFull()) break;
-      const serials = [];
-      for (const tableRow of batch) {
-        const row = checkRow(tableRow, { table, serialSteps, rowsBySerial });
-        if (!row) continue;
-        rowsBySerial.set(row.values.serial, row);
-        serials.push(row.values.serial);
-      }
-      for (const registered of await findRegisteredSerials(client, serials)) {
-        const row = rowsBySerial.get(registered.serial);
-        row.action = compareWithRegistry(row, registered, table);
-        if (row.action === 'update') row.changes = listChanges(row.values, registered);
-      }
-    }
-    return { ...table, rows: [...rowsBySerial.values()] };
+    return { ...table, rows: await planSerialRows(client, table, template) };
   },
 
   async applyImport(client, rows) {

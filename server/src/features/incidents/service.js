@@ -8,6 +8,7 @@ import { INSTALL_STATUS } from '../../../domain/install-status.js';
 import { clampToReceipt } from '../../../domain/versions.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
+import { recordDeviceChanges } from '../change-feed/recording.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import { findDevice, findDeviceState } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';
@@ -32,6 +33,7 @@ async function applyToDevice(client, device, { kind, reason, previousSerial }) {
     const { equipmentType } = device;
     await markSerialFaulty(client, { serial: previousSerial, equipmentType, reason });
   }
+  await recordDeviceChanges(client, device.installId, [device.id]);
 }
 
 /** A former assignee can add to the record, but cannot change the new assignee's work. */

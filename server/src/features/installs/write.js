@@ -2,6 +2,7 @@ import { getNextStatus, isInstallStarted } from '../../../domain/install-status.
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
+import { recordInstallChanges } from '../change-feed/recording.js';
 import { assertAssignee, assertContributor } from './access.js';
 import { publishInstallStatus } from './notifications.js';
 import { incrementRevision, lockInstall, markInstallEdited } from './queries.js';
@@ -50,7 +51,8 @@ async function adoptPhoneTemplate(client, install, requestContext) {
 
 /**
  * Runs a technician's write in one transaction. An error from `applyWrite` also rolls back the
- * item's id, so a retry is evaluated again.
+ * item's id, so a retry is evaluated again. A write that can affect a commissioned device calls
+ * `recordDeviceChanges`.
  * @template T
  * @param {RequestContext} requestContext
  * @param {(write: InstallWrite) => Promise<T>} applyWrite
@@ -97,7 +99,8 @@ export function withInstallWrite({ pool }, requestContext, applyWrite, options) 
 }
 
 /**
- * Applies a change by the office in the caller's transaction, with a new revision and an audit event.
+ * Applies a change by the office in the caller's transaction, with a new revision, an audit event,
+ * and its events in the change feed.
  * @param {ChangeTarget} target
  * @param {ApplyChange} applyChange
  * @returns {Promise<boolean>} whether the install changed; if so, publish its status after the commit
@@ -111,6 +114,7 @@ export async function applyInstallChange(client, { actorId, ...target }, applyCh
   if (!event) return false;
 
   await incrementRevision(client, install.id);
+  await recordInstallChanges(client, install.id);
   await recordAuditEvent(client, { ...event, installId: install.id, actorId });
   return true;
 }

@@ -3,6 +3,7 @@ import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { recordAuditEvent } from '../audit/queries.js';
+import { recordDeviceChanges } from '../change-feed/recording.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { incrementRevision } from '../installs/queries.js';
 import { listInstallIdsOfSite, lockSite, updateSiteRow } from '../sites/queries.js';
@@ -18,7 +19,10 @@ export async function applySiteChange(client, { siteId, actorId, fields }) {
   const detail = { text: fields.name, siteId };
   await recordAuditEvent(client, { type: 'site_updated', actorId, detail });
   const installIds = await listInstallIdsOfSite(client, siteId);
-  for (const installId of installIds) await incrementRevision(client, installId);
+  for (const installId of installIds) {
+    await incrementRevision(client, installId);
+    await recordDeviceChanges(client, installId);
+  }
   return installIds;
 }
 

@@ -26,6 +26,7 @@ function serializeResponse(response) {
     status: response.statusCode,
     code: response.locals.errorCode,
     accountId: response.req.account?.id,
+    apiKeyId: response.req.apiKey?.id,
   };
 }
 
