@@ -115,6 +115,13 @@ const COMMANDS = {
     return (await context.pool.query(query, [installId])).rows;
   },
 
+  /** Lists the text of every question, and of every message that a technician wrote. */
+  async listTechnicianTexts(installId) {
+    const query = `SELECT text FROM questions WHERE install_id = $1
+      UNION ALL SELECT text FROM messages WHERE install_id = $1 AND NOT is_from_team`;
+    return (await context.pool.query(query, [installId])).rows.map(({ text }) => text);
+  },
+
   /** Returns the stored file in Base64, or null when the server has no such media. */
   async readMedia({ installId, mediaId }) {
     const media = await findMedia(context.pool, installId, mediaId);
