@@ -1,3 +1,5 @@
+import { getOptionLabel } from '@domain/step-text';
+import { selectSteps } from '@store/selectors';
 import { addAttachment, replaceUnit, saveIncident } from '@store/thunks';
 
 import { previewCommands } from '../../preview/controls';
@@ -80,6 +82,14 @@ export const INCIDENT_STATES = {
     await failCheck(app);
     await app.showStep('Dining room', 'thermostat-cool-check');
     await app.scrollToEnd();
+  },
+  async 'incident-check-just-failed'(app) {
+    await app.launch({ completedCount: 4 });
+    await app.showStep('Dining room', 'thermostat-cool-check');
+    const step = selectSteps(app.store.getState(), app.installId).find(
+      ({ id }) => id === 'thermostat-cool-check',
+    );
+    await app.tapName(getOptionLabel(step, 'No cooling'));
   },
   'incident-site-menu': openSiteMenu,
   'incident-problem-empty': (app) => showForm(app, 'finding'),

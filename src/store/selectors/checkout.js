@@ -2,6 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { findChangesSinceSigning } from '@domain/read-back.js';
 import { COMMISSION_STEP_ID } from '@domain/steps.js';
+import { getAttachments } from '@repositories/readModels/attachments.js';
 import {
   getEvaluation,
   getSteps,
@@ -61,14 +62,19 @@ export const selectUploadSummary = createSelector(
     ({ tables }, installId) => getOutboxItems(tables, installId),
     ({ activity }) => activity.sendProgress,
     ({ tables }, installId) => getDeviceViews(tables, installId) ?? EMPTY_ARRAY,
+    ({ tables }, installId) => getAttachments(tables, installId),
     ({ tables }, installId) => getSignature(tables, installId),
   ],
-  (items, sendProgress, deviceViews, signature) => {
+  (items, sendProgress, deviceViews, attachments, signature) => {
     const countItems = (itemState) =>
       items.filter((item) => getItemState(item, sendProgress) === itemState).length;
     const getRemainingBytes = ({ id, payload }) =>
       (payload.bytes ?? 0) * (1 - (sendProgress[id] ?? 0));
-    const media = [...deviceViews.flatMap(({ photos }) => photos), signature].filter(Boolean);
+    const media = [
+      ...deviceViews.flatMap(({ photos }) => photos),
+      ...attachments,
+      signature,
+    ].filter(Boolean);
     return {
       queuedCount: countItems('queued'),
       uploadingCount: countItems('uploading'),

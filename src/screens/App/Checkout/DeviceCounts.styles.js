@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ spacing }) =>
+export const createStyles = ({ spacing, fontScale }) =>
   StyleSheet.create({
     card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
-    count: { flexGrow: 1 },
+    count: { minWidth: 96 * fontScale },
   });

@@ -8,6 +8,7 @@ import Card from '@components/atoms/Card';
 import NoteField from '@components/molecules/NoteField';
 import Notice from '@components/molecules/Notice';
 import { useAdapters } from '@context/AdaptersContext';
+import { getOptionLabel } from '@domain/step-text';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useStyles } from '@hooks/useStyles';
 import AttachmentField from '@screens/App/Attachments/AttachmentField';
@@ -21,7 +22,7 @@ import { createStyles } from './Incidents.styles';
  * The details of a check whose answer is a problem. They save on every change, as an answer does.
  * `finding` is null until the first change.
  */
-const CheckFinding = ({ target, step, finding, isEditable }) => {
+const CheckFinding = ({ target, step, answer, finding, isEditable }) => {
   const { t } = useTranslation('incidents');
   const styles = useStyles(createStyles);
   const dispatch = useDispatch();
@@ -49,6 +50,12 @@ const CheckFinding = ({ target, step, finding, isEditable }) => {
 
   return (
     <Card isPadded style={styles.stack}>
+      <Notice
+        isAnnounced
+        tone="warning"
+        title={`${t('finding.state')}:`}
+        message={getOptionLabel(step, answer)}
+      />
       <GuideLink
         target={target}
         sectionId={step.troubleshootingSectionId}

@@ -86,6 +86,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
       saveState={form.saveState}
       onBack={() => leaveStep(openPreviousStep)}
       onOpenStep={(stepId) => leaveStep(() => openStep(stepId))}
+      shouldRevealEnd={isFinding && advanceRequest !== null}
       autoAdvance={
         shouldAdvance ? { delayMs: AUTO_ADVANCE_DELAYS_MS[step.kind], onAdvance: handleNext } : null
       }
@@ -106,6 +107,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
         <CheckFinding
           target={target}
           step={step}
+          answer={stepEvaluation.value}
           finding={findCheckFinding(evaluation.incidents, step.id)}
           isEditable={isEditable}
         />

@@ -14,6 +14,7 @@ import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
 import { useAutoAdvance } from './useAutoAdvance';
+import { useRevealEnd } from './useRevealEnd';
 
 /**
  * The header, sheets and docked buttons around a survey page. `primary` is Button props, and
@@ -28,6 +29,7 @@ const SurveyLayout = ({
   primary,
   dockCaption,
   autoAdvance,
+  shouldRevealEnd = false,
   children,
 }) => {
   const { t } = useTranslation('survey');
@@ -38,6 +40,7 @@ const SurveyLayout = ({
       ? evaluation.totalStepCount - 1
       : getPageIndex(evaluation, target.stepId);
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
+  const scrollProps = useRevealEnd(shouldRevealEnd);
   useAndroidBack(onBack);
   useAutoAdvance(openSheet ? null : autoAdvance);
 
@@ -57,7 +60,7 @@ const SurveyLayout = ({
           onPress={() => setOpenSheet('steps')}
         />
       </ScreenHeader>
-      <ScreenScrollView>{children}</ScreenScrollView>
+      <ScreenScrollView {...scrollProps}>{children}</ScreenScrollView>
       <ActionDock
         caption={dockCaption}
         secondary={{ label: t('back'), onPress: onBack }}
