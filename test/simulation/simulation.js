@@ -16,26 +16,50 @@ const BASIC_STEPS = {
   ...ENVIRONMENT_STEPS,
 };
 
-/** Returns a step that runs a sequence which random steps seldom produce. */
+/** Returns a step that runs steps with one choice. A name after `other:` runs on the other phone. */
 const createSequence = (names) => async (scope, choice) => {
-  for (const name of names) await runStep(scope, name, choice);
+  const otherPhone = scope.context.phones.find((phone) => phone !== scope.phone);
+  for (const name of names) {
+    const phone = name.startsWith('other:') ? otherPhone : scope.phone;
+    await runStep({ ...scope, phone }, name.replace('other:', ''), choice);
+  }
 };
 
-/** Runs one step on both phones with the same choice, so that they edit the same value. */
-const onBothPhones = (name) => async (scope, choice) => {
-  for (const phone of scope.context.phones) await runStep({ ...scope, phone }, name, choice);
+/** By name: `[weight, step names]`. Random steps seldom produce these sequences. */
+const SEQUENCES = {
+  sync: [6, ['recoverEnvironment', 'returnToForeground', 'deliverAll']],
+  review: [3, ['recoverEnvironment', 'finishInstall', 'duplicateWrites', 'reviewInstall']],
+  answerOnBoth: [5, ['editAnswer', 'other:editAnswer']],
+  renameOnBoth: [1, ['renameDevice', 'other:renameDevice']],
+  signOnBoth: [1, ['signInstall', 'other:signInstall']],
+  answerAcrossReassignment: [
+    2,
+    ['reassignInstall', 'other:editAnswer', 'other:sync', 'editAnswer', 'sync'],
+  ],
+  submitOnBoth: [
+    1,
+    [
+      'finishInstall',
+      'cancelSubmit',
+      'sync',
+      'other:sync',
+      'other:submitInstall',
+      'submitInstall',
+      'sync',
+      'reviewInstall',
+      'other:sync',
+    ],
+  ],
 };
 
 const STEPS = {
   ...BASIC_STEPS,
-  reviewRound: [
-    3,
-    createSequence(['recoverEnvironment', 'finishInstall', 'duplicateWrites', 'reviewInstall']),
-  ],
-  editAnswerOnBoth: [5, onBothPhones('editAnswer')],
-  renameOnBoth: [1, onBothPhones('renameDevice')],
-  signOnBoth: [1, onBothPhones('signInstall')],
-  syncRound: [6, createSequence(['recoverEnvironment', 'returnToForeground', 'deliverAll'])],
+  ...Object.fromEntries(
+    Object.entries(SEQUENCES).map(([name, [weight, names]]) => [
+      name,
+      [weight, createSequence(names)],
+    ]),
+  ),
 };
 
 const stepNameArbitrary = fc.oneof(
