@@ -3,8 +3,9 @@ import { storeQuestionList } from '@repositories/pulls/questionList.js';
 /** The read state is not an outbox item, so that reading offline never blocks a sign-out. */
 async function sendReadStates({ account, api }, pulledQuestions) {
   for (const { id, installId, readRepliedAt: pulledReadAt } of pulledQuestions) {
-    const repliedAt = account.database.getTables().questions[id]?.readRepliedAt;
-    if (repliedAt && repliedAt > (pulledReadAt ?? '')) {
+    const { questions, installs } = account.database.getTables();
+    const repliedAt = questions[id]?.readRepliedAt;
+    if (installs[installId]?.isListed && repliedAt && repliedAt > (pulledReadAt ?? '')) {
       await api.markReplyRead({ questionId: id, installId, repliedAt });
     }
   }

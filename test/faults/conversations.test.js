@@ -54,3 +54,15 @@ test('a reply that was read offline is not unread on the next phone', async () =
     { reply: 'No. 4', isUnread: false },
   ]);
 });
+
+test("a reassigned install's question is no longer shown to its former technician", async () => {
+  const visit = await startVisit(backend);
+  const { phone, installId } = visit;
+  await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+  await phone.waitUntilIdle();
+  await backend.reassignInstall({ installId, technicianId: (await backend.createAccount()).id });
+
+  await phone.dispatch(thunks.refreshAll());
+
+  expect(phone.select(selectors.selectQuestions)).toEqual([]);
+});

@@ -12,7 +12,7 @@ import { getPhoneSnapshot, getServerSnapshot, listValues } from './snapshots.js'
 /** Edits within one millisecond are moved apart, which can put their time a little ahead. */
 const TIME_TOLERANCE_MS = 100;
 
-const ADDITIVE_KINDS = ['device', 'photo', 'signature', 'question'];
+const ADDITIVE_KINDS = ['device', 'photo', 'signature', 'question', 'message'];
 
 /** Only an install that is locked, missing or someone else's can leave items in the outbox. */
 export function assertOutboxIsExplained(phone, model, bundle) {
@@ -118,8 +118,8 @@ async function assertImagesAreIntact(context, model, snapshot) {
 }
 
 async function assertQuestionsAreStored(context, model) {
-  const texts = (await context.backend.listQuestions(model.installId)).map(({ text }) => text);
-  assert.equal(new Set(texts).size, texts.length, 'A question is stored twice');
+  const texts = await context.backend.listTechnicianTexts(model.installId);
+  assert.equal(new Set(texts).size, texts.length, 'A question or message is stored twice');
   for (const question of model.questions) {
     const isExcused =
       question.isDiscarded || model.mayBeExpired(question) || isInOutbox(context, model, {});

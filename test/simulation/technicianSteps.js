@@ -200,6 +200,18 @@ async function escalateQuestion(scope) {
   }
 }
 
+async function sendMessage(scope, choice) {
+  const listQuestions = () => select(scope, selectors.selectQuestions);
+  const questionId = pickElement(listQuestions(), choice)?.id;
+  if (!questionId) return;
+  const text = scope.context.createUniqueText();
+  const isShown = () =>
+    listQuestions().some(({ messages }) => messages.some((each) => each.text === text));
+  if (await saveEdit(scope, thunks.sendMessage, { questionId, text }, isShown)) {
+    scope.model.questions.push({ phone: scope.phone, text });
+  }
+}
+
 async function discardItem(scope, choice) {
   const { phone, model } = scope;
   const item = pickElement(phone.getOutboxItems(model.installId), choice);
@@ -253,6 +265,7 @@ export const TECHNICIAN_STEPS = {
   submitInstall: [3, onInstall((scope) => submitInstall(scope, {}))],
   cancelSubmit: [1, onInstall(cancelSubmit)],
   escalateQuestion: [2, onInstall(escalateQuestion)],
+  sendMessage: [2, onInstall(sendMessage)],
   discardItem: [1, onInstall(discardItem)],
   finishInstall: [3, onInstall((scope) => finishInstall(scope, { isAfterCommissioning: false }))],
   finishWithNoSignal: [2, onInstall(finishWithNoSignal)],

@@ -173,7 +173,7 @@ test('counts the escalated and the unhelpful questions of a step', async () => {
 
   const page = await office.readPage('/questions/gaps');
 
-  assert.match(page, /· setpoint<\/h2>[^]*?1 not answered[^]*?1 unhelpful[^]*?Too cold\?/);
+  assert.match(page, /· setpoint<\/h2>[^]*?1 escalated[^]*?1 unhelpful[^]*?Too cold\?/);
 });
 
 test('the menu’s counts follow a new question', async () => {

@@ -5,6 +5,8 @@ import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { putResendCounts } from '../storage/installs.js';
 import { findRecord, getEditChanges } from '../storage/records.js';
 
+const acceptsWrites = (install) => install?.isListed || install?.unlisting?.reason === 'reassigned';
+
 function toQuestionEdit({ id, installId, deviceId, stepId, kind, text, ...question }) {
   const { answer, citations, photoIds, rings, createdAt } = question;
   const payload = {
@@ -42,7 +44,8 @@ export function getResendChanges(account, tables, lostEdits) {
   const createdAt = getEvidenceTime(tables, account.clock);
   const edits = lostEdits
     .filter(
-      (edit) => tables.installs[edit.installId]?.isListed && !findRecord(tables, edit, edit.id),
+      (edit) =>
+        acceptsWrites(tables.installs[edit.installId]) && !findRecord(tables, edit, edit.id),
     )
     .map((edit) => ({ ...edit, createdAt }));
   if (edits.length === 0) return [];
@@ -64,14 +67,20 @@ export function getResendChanges(account, tables, lostEdits) {
 export function resendLostQuestions(account, { questions, withdrawnQuestions }, tablesAtRequest) {
   const listedIds = new Set([...questions, ...withdrawnQuestions].map(({ id }) => id));
   const oldestListedAt = questions[LIMITS.listedQuestions - 1]?.createdAt ?? '';
-  const edits = Object.values(tablesAtRequest.questions)
-    .filter(
-      ({ id, escalated, createdAt }) =>
-        escalated && !listedIds.has(id) && createdAt > oldestListedAt,
-    )
-    .flatMap((question) => [
-      toQuestionEdit(question),
-      ...listLostMessageEdits(account, question, []),
-    ]);
-  return account.database.update((tables) => getResendChanges(account, tables, edits));
+  const missingQuestions = Object.values(tablesAtRequest.questions).filter(
+    ({ id, escalated, createdAt }) => escalated && !listedIds.has(id) && createdAt > oldestListedAt,
+  );
+  return account.database.update((tables) => {
+    // A former assignee's list has only the questions that they asked.
+    const edits = missingQuestions
+      .filter(
+        ({ authorId, installId }) =>
+          authorId === account.accountId || tables.installs[installId]?.isListed,
+      )
+      .flatMap((question) => [
+        toQuestionEdit(question),
+        ...listLostMessageEdits(account, question, []),
+      ]);
+    return getResendChanges(account, tables, edits);
+  });
 }

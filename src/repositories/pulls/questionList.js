@@ -1,22 +1,19 @@
 import { isReplyUnread } from '@domain/conversation.js';
 
 import { isStoredQuestionNewer, putQuestion } from '../edits/questions.js';
+import { isInstallOwned } from '../readModels/conversations.js';
 import { removeRow } from '../storage/tables.js';
 import { getResendChanges, listLostMessageEdits } from './lostQuestions.js';
 
-/** Lists the removals of what belongs to installs that are no longer assigned. */
+/** A question stays as long as its install does, so that it can be sent again after a restore. */
 function listRemovals(tables, pulledIds) {
-  const isListed = ({ installId }) => tables.installs[installId]?.isListed;
-  const questions = Object.values(tables.questions).filter(
-    (row) => !pulledIds.has(row.id) && !isListed(row),
-  );
-  // An ask that was never sent stays as long as its install does.
-  const asks = Object.values(tables.asks).filter(
-    (ask) => !tables.installs[ask.installId] || questions.some(({ id }) => id === ask.id),
-  );
+  const listOrphans = (table) =>
+    Object.values(table).filter(({ installId }) => !tables.installs[installId]);
   return [
-    ...questions.map((row) => removeRow('questions', row)),
-    ...asks.map((row) => removeRow('asks', row)),
+    ...listOrphans(tables.questions)
+      .filter(({ id }) => !pulledIds.has(id))
+      .map((row) => removeRow('questions', row)),
+    ...listOrphans(tables.asks).map((row) => removeRow('asks', row)),
   ];
 }
 
@@ -46,8 +43,7 @@ export function storeQuestionList(account, questions, tablesAtRequest) {
 
     return puts
       .map(({ row }) => row)
-      .filter(
-        (row) => getStored(row) && row.repliedAt !== getStored(row).repliedAt && isReplyUnread(row),
-      );
+      .filter((row) => getStored(row) && isInstallOwned(tables.installs, row))
+      .filter((row) => row.repliedAt !== getStored(row).repliedAt && isReplyUnread(row));
   });
 }

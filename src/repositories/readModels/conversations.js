@@ -29,6 +29,11 @@ function addUnsentMessage(question, { payload }) {
   };
 }
 
+/** Whether a question's install is on the phone and not reassigned. Only then is it shown. */
+export function isInstallOwned(installs, { installId }) {
+  return installId in installs && installs[installId].unlisting?.reason !== 'reassigned';
+}
+
 /** Lists every conversation on the phone, withdrawn ones included, in no order. */
 export function listConversations({ records, questions, asks }) {
   const installRecords = Object.keys(records)

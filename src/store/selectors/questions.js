@@ -2,11 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { isReplyUnread } from '@domain/conversation.js';
 import { getAttachments } from '@repositories/readModels/attachments.js';
-import { listConversations } from '@repositories/readModels/conversations.js';
+import { isInstallOwned, listConversations } from '@repositories/readModels/conversations.js';
 import { getGuideIndex } from '@repositories/readModels/guideIndex.js';
 import { listInstallRows } from '@repositories/storage/tables.js';
 
 const getLastActivity = ({ messages, createdAt }) => messages.at(-1)?.createdAt ?? createdAt;
+
+const isUnsent = ({ status }) => status === 'pending_send' || status === 'not_sent';
 
 const selectConversations = createSelector(
   [({ tables }) => tables.records, ({ tables }) => tables.questions, ({ tables }) => tables.asks],
@@ -18,9 +20,10 @@ const selectConversations = createSelector(
  * without `installId`.
  */
 export const selectQuestions = createSelector(
-  [selectConversations, (_state, installId) => installId],
-  (conversations, installId) =>
+  [selectConversations, ({ tables }) => tables.installs, (_state, installId) => installId],
+  (conversations, installs, installId) =>
     conversations
+      .filter((question) => isUnsent(question) || isInstallOwned(installs, question))
       .filter((question) => question.escalated && (!installId || question.installId === installId))
       .sort((first, second) => getLastActivity(second).localeCompare(getLastActivity(first))),
 );
@@ -37,7 +40,10 @@ export function selectKeptQuestionCount(state) {
 
 export function selectUnreadReplyCount({ tables }, installId) {
   return Object.values(tables.questions).filter(
-    (question) => isReplyUnread(question) && (!installId || question.installId === installId),
+    (question) =>
+      isReplyUnread(question) &&
+      isInstallOwned(tables.installs, question) &&
+      (!installId || question.installId === installId),
   ).length;
 }
 

@@ -57,14 +57,18 @@ export async function findQuestion(client, { installId, id, accountId }) {
   return rows[0] ?? null;
 }
 
-/** Returns the API's QuestionList, of the installs that are assigned to the account. */
+/** Returns the API's QuestionList: the questions of the account's installs, and those that it asked. */
 export async function getQuestionList(client, accountId) {
   const { rows } = await client.query(
     `SELECT ${QUESTION_COLUMNS} FROM (
        SELECT *, row_number() OVER (PARTITION BY escalated ORDER BY created_at DESC) AS recency
        FROM questions
        WHERE (escalated OR closed_at IS NOT NULL)
-         AND install_id IN (SELECT id FROM installs WHERE technician_id = $1)
+         AND (install_id, id) IN (
+           SELECT install_id, id FROM questions WHERE account_id = $1 AND escalated
+           UNION ALL
+           SELECT install_id, questions.id FROM questions JOIN installs ON installs.id = install_id
+           WHERE technician_id = $1)
      ) AS questions
      WHERE recency <= $2
      ORDER BY created_at DESC`,

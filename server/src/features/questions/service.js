@@ -15,7 +15,8 @@ import { findQuestion, upsertQuestion } from './queries.js';
 async function storeQuestion(client, question) {
   await upsertQuestion(client, question);
   const stored = await findQuestion(client, question);
-  if (stored.authorId !== question.accountId) {
+  // After a restore, both the asker's phone and the new assignee's can send the same question.
+  if (stored.authorId !== question.accountId && stored.text !== question.text) {
     throw new AppError('id_conflict', { field: 'question id' });
   }
   return stored;
