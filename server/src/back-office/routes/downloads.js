@@ -1,29 +1,54 @@
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
+import { z } from 'zod';
 import { generateCsv } from '../../features/exports/service.js';
 import { EXPORT_TABLES } from '../../features/exports/tables.js';
+import { PAPER_SIZES } from '../../features/reports/paper-sizes.js';
 import { createHandoverReport } from '../../features/reports/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { readInstallQuery } from '../install-filters.js';
 
+const paperSchema = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(Object.keys(PAPER_SIZES)))
+  .default('letter');
+
 export function createDownloadRouter(context) {
   // A failure destroys the response, so the browser reports it instead of saving a partial file.
+  async function sendStream(source, response) {
+    try {
+      await pipeline(source, response);
+    } catch (error) {
+      const isCancelled = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+      const url = response.req.originalUrl;
+      if (!isCancelled) context.logger.error({ err: error, url }, 'download failed');
+    }
+  }
+
   async function sendCsv(request, response) {
     const { tableName } = request.params;
     requireRecord(Object.hasOwn(EXPORT_TABLES, tableName));
     const filters = readInstallQuery(request, response);
     response.attachment(`lineset-${tableName}-${filters.today}.csv`);
-    try {
-      await pipeline(generateCsv(context, tableName, { filters }), response);
-    } catch (error) {
-      const isCancelled = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-      if (!isCancelled) context.logger.error({ err: error, tableName }, 'export failed');
-    }
+    await sendStream(generateCsv(context, tableName, { filters }), response);
   }
 
-  async function sendReport({ params }, response) {
-    const report = requireRecord(await createHandoverReport(context, params.installId));
-    response.attachment(report.fileName).send(report.content);
+  async function sendReport({ params, query }, response) {
+    const paper = requireRecord(paperSchema.safeParse(query.paper).data);
+    const controller = new AbortController();
+    const { signal } = controller;
+    response.once('close', () => controller.abort());
+    if (response.closed) return;
+    try {
+      const report = requireRecord(
+        await createHandoverReport(context, params.installId, { paper, signal }),
+      );
+      response.attachment(report.fileName).set('Content-Length', report.bytes);
+      await sendStream(report.content, response);
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    }
   }
 
   return Router()

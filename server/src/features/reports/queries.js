@@ -1,7 +1,10 @@
-export async function findAccountName(client, accountId) {
-  const { rows } = await client.query('SELECT display_name FROM accounts WHERE id = $1', [
-    accountId,
-  ]);
+/** @returns {Promise<string | null>} the name of the reviewer who approved the install */
+export async function findApproverName(client, installId) {
+  const { rows } = await client.query(
+    `SELECT display_name FROM reviews JOIN accounts ON accounts.id = reviewer_id
+     WHERE install_id = $1 AND decision = 'approved'`,
+    [installId],
+  );
   return rows[0]?.display_name ?? null;
 }
 
@@ -14,10 +17,11 @@ export async function listRemovedDevices(client, installId) {
   return rows;
 }
 
-/** @returns {Promise<Map<string, string>>} the media store's file name, by media id */
-export async function getMediaFileNames(client, installId) {
-  const { rows } = await client.query('SELECT id, file_name FROM media WHERE install_id = $1', [
-    installId,
-  ]);
-  return new Map(rows.map((row) => [row.id, row.file_name]));
+/** @returns {Promise<{ id: string, fileName: string }[]>} */
+export async function listIntactMediaFiles(client, installId) {
+  const { rows } = await client.query(
+    'SELECT id, file_name AS "fileName" FROM media WHERE install_id = $1 AND NOT is_damaged',
+    [installId],
+  );
+  return rows;
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { createAccessToken } from '../../../src/features/accounts/access-tokens.js';
 import { createTestAccount } from '../../support/factories.js';
-import { postDecision, readExportRow } from '../../support/handover.js';
+import { postDecision, readExportRow, readReportText } from '../../support/handover.js';
 import { startOfficeServer } from '../../support/office-client.js';
 import { createPhone } from '../../support/phone.js';
 import {
@@ -39,6 +39,35 @@ async function createReleasedInstall() {
   await office.postForm(`/registry/${serial}`, { installId });
   return scenario;
 }
+
+test('the report credits the technician who did the work before a reassignment', async () => {
+  const { installId, technician } = await createReassignedInstall();
+
+  const text = await readReportText(office, installId);
+
+  assert.ok(text.includes(`Technician ${technician.displayName} Site contact`), text);
+});
+
+test('the report has nothing of a return before the approval', async () => {
+  const { installId, deviceId, phone, uploads } = await createSubmittedInstall(server);
+  const flag = { [`flag:${deviceId}:setpoint`]: 'Careless' };
+  await postDecision(office, installId, { decision: 'return', comment: 'Sloppy work', ...flag });
+  await phone.submit(uploads).expect(200);
+  await postDecision(office, installId, { decision: 'approve' });
+
+  assert.doesNotMatch(await readReportText(office, installId), /Sloppy|Careless|Returned/);
+});
+
+test('the report shows a device as approved, and notes the later release of its serial', async () => {
+  const { installId } = await createReleasedInstall();
+
+  const text = await readReportText(office, installId);
+
+  assert.match(
+    text,
+    /Commissioned Platform ID \S+ Serial released on \d+ \w+ \d{4}, after approval/,
+  );
+});
 
 test('the export credits the technician who did the work before a reassignment', async () => {
   const { installId, technician } = await createReassignedInstall();

@@ -1,7 +1,3 @@
-import { createRequire } from 'node:module';
-
-const require = createRequire(import.meta.url);
-
 /** The light theme's design tokens. */
 export const COLORS = {
   header: '#0B3560',
@@ -22,16 +18,9 @@ export const COLORS = {
   error: '#B3261E',
 };
 
-// pdfkit's built-in fonts have no minus sign (U+2212) and few accented letters.
-export const FONT_PATHS = {
-  regular: require.resolve('@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf'),
-  mono: require.resolve('@expo-google-fonts/roboto-mono/400Regular/RobotoMono_400Regular.ttf'),
-};
-
 export const TEXT_STYLES = {
-  title: { font: 'bold', size: 22, color: COLORS.text },
-  heading: { font: 'bold', size: 14, color: COLORS.header },
+  title: { font: 'bold', size: 20, color: COLORS.text },
+  heading: { font: 'bold', size: 13, color: COLORS.header },
   subheading: { font: 'bold', size: 11, color: COLORS.text },
   body: { font: 'regular', size: 10, color: COLORS.text },
   strong: { font: 'bold', size: 10, color: COLORS.text },
@@ -41,7 +30,7 @@ export const TEXT_STYLES = {
   missing: { font: 'bold', size: 10, color: COLORS.error },
 };
 
-/** US Letter, in points. */
-export const PAGE = { width: 612, height: 792, left: 48, top: 68, bottom: 732, contentWidth: 516 };
+/** In points. It is the same on every paper size, whose side margins differ. */
+export const CONTENT_WIDTH = 516;
 
 export const CORNER_RADIUS = 6;

@@ -1,12 +1,13 @@
-import { getWireColorHex } from '../../../domain/wiring.js';
-import { splitIntoChunks } from '../../infrastructure/chunks.js';
-import { capitalizeText } from '../../infrastructure/text-format.js';
+import { getWireColorHex } from '../../../../domain/wiring.js';
+import { splitIntoChunks } from '../../../infrastructure/chunks.js';
+import { capitalizeText } from '../../../infrastructure/text-format.js';
 import { MISSING_TEXT } from './format.js';
-import { drawCell, drawSingleLine, measureCell } from './layout.js';
-import { COLORS, PAGE, TEXT_STYLES } from './theme.js';
+import { layOutCell, sumHeights } from './layout.js';
+import { drawLines, drawSingleLine } from './text.js';
+import { COLORS, CONTENT_WIDTH, TEXT_STYLES } from './theme.js';
 
 const TERMINALS_PER_ROW = 8;
-const TERMINAL_WIDTH = PAGE.contentWidth / TERMINALS_PER_ROW;
+const TERMINAL_WIDTH = CONTENT_WIDTH / TERMINALS_PER_ROW;
 const STRIP_HEIGHT = 20;
 const WIRE_WIDTH = 6;
 const COPPER_LENGTH = 5;
@@ -18,14 +19,14 @@ const COLOR_NAME_STYLE = { ...TEXT_STYLES.strong, size: 9 };
 const DESCRIPTION_STYLE = { ...TEXT_STYLES.caption, size: 7.5 };
 
 function createLabel({ color }, description) {
-  const lines = [
+  const texts = [
     { text: capitalizeText(color?.trim() || MISSING_TEXT), style: COLOR_NAME_STYLE },
     { text: description ?? '', style: DESCRIPTION_STYLE },
   ];
-  return {
+  return layOutCell({
     width: TERMINAL_WIDTH - 2 * LABEL_INSET,
-    lines: lines.map((line) => ({ ...line, align: 'center' })),
-  };
+    texts: texts.map((text) => ({ ...text, align: 'center' })),
+  });
 }
 
 /** The outline keeps a white wire visible. A typed colour name has a dashed outline and no fill. */
@@ -40,18 +41,18 @@ function drawWire(document, color, centerX, y) {
     .restore();
 }
 
-function createStrip(document, wires) {
-  const labelHeight = Math.max(...wires.map(({ label }) => measureCell(document, label)));
-  const draw = (y) => {
+function createStrip(wires) {
+  const labelHeight = Math.max(...wires.map(({ label }) => sumHeights(label)));
+  const draw = (document, y) => {
     document
-      .roundedRect(PAGE.left, y, wires.length * TERMINAL_WIDTH, STRIP_HEIGHT, 4)
+      .roundedRect(0, y, wires.length * TERMINAL_WIDTH, STRIP_HEIGHT, 4)
       .fill(COLORS.terminal);
     wires.forEach(({ terminal, color, label }, index) => {
-      const x = PAGE.left + index * TERMINAL_WIDTH;
+      const x = index * TERMINAL_WIDTH;
       const name = { text: terminal, style: TERMINAL_STYLE, align: 'center' };
       drawSingleLine(document, name, x, y + 5, TERMINAL_WIDTH);
       drawWire(document, color, x + TERMINAL_WIDTH / 2, y + STRIP_HEIGHT);
-      drawCell(document, label, x + LABEL_INSET, y + LABEL_OFFSET);
+      drawLines(document, label, x + LABEL_INSET, y + LABEL_OFFSET);
     });
   };
   return { height: LABEL_OFFSET + labelHeight + 6, draw };
@@ -62,7 +63,7 @@ function createStrip(document, wires) {
  * @param {{ terminal: string, color: string | null }[]} pairs
  * @returns {import('./layout.js').Block[]}
  */
-export function createWiringDiagram(document, step, pairs) {
+export function createWiringDiagram(step, pairs) {
   const findIndex = ({ terminal }) => step.terminals.findIndex(({ id }) => id === terminal);
   const wires = pairs
     .toSorted((first, second) => findIndex(first) - findIndex(second))
@@ -70,5 +71,5 @@ export function createWiringDiagram(document, step, pairs) {
       ...pair,
       label: createLabel(pair, step.terminals[findIndex(pair)]?.description),
     }));
-  return splitIntoChunks(wires, TERMINALS_PER_ROW).map((row) => createStrip(document, row));
+  return splitIntoChunks(wires, TERMINALS_PER_ROW).map(createStrip);
 }

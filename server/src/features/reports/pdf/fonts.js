@@ -1,0 +1,67 @@
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { create as parseFont } from 'fontkit';
+
+const require = createRequire(import.meta.url);
+
+// A character takes the first font that has it. A font is read on first use, so the large ones are last.
+const FALLBACK_FAMILIES = [
+  'Noto Sans Arabic',
+  'Noto Sans Hebrew',
+  'Noto Sans Devanagari',
+  'Noto Sans Bengali',
+  'Noto Sans Tamil',
+  'Noto Sans Thai',
+  'Noto Emoji',
+  'Noto Sans SC',
+  'Noto Sans KR',
+];
+
+function listFontPaths(families, weight) {
+  return [...families, ...FALLBACK_FAMILIES].map((family) => {
+    const packageName = `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}`;
+    return require.resolve(`${packageName}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`);
+  });
+}
+
+const FONT_PATHS = {
+  regular: listFontPaths(['Roboto'], '400Regular'),
+  bold: listFontPaths(['Roboto'], '700Bold'),
+  mono: listFontPaths(['Roboto Mono', 'Roboto'], '400Regular'),
+};
+
+/** @typedef {{ content: Buffer, face: import('fontkit').Font, wordWidths: Map<string, number> }} Font */
+
+/** @type {Map<string, Font>} */
+const fontsByPath = new Map();
+
+function loadFont(fontPath) {
+  if (!fontsByPath.has(fontPath)) {
+    const content = fs.readFileSync(fontPath);
+    fontsByPath.set(fontPath, { content, face: parseFont(content), wordWidths: new Map() });
+  }
+  return fontsByPath.get(fontPath);
+}
+
+/**
+ * @param {keyof typeof FONT_PATHS} fontName
+ * @param {string} cluster a character with its combining marks
+ * @returns {Font} the primary font when none has the cluster, which then prints as a box
+ */
+export function selectFont(fontName, cluster) {
+  const codePoints = Array.from(cluster.replace(/\p{DI}/gu, ''), (each) => each.codePointAt(0));
+  const hasCluster = ({ face }) => codePoints.every((each) => face.hasGlyphForCodePoint(each));
+  const fontPaths = FONT_PATHS[fontName];
+  return loadFont(fontPaths.find((fontPath) => hasCluster(loadFont(fontPath))) ?? fontPaths[0]);
+}
+
+/** Returns the width of `text` in ems. It is shaped word by word, as pdfkit shapes it. */
+export function measureText({ face, wordWidths }, text) {
+  let width = 0;
+  for (const word of text.split(/(?<= )/)) {
+    if (!wordWidths.has(word))
+      wordWidths.set(word, face.layout(word).advanceWidth / face.unitsPerEm);
+    width += wordWidths.get(word);
+  }
+  return width;
+}

@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sumWidths } from '../../../src/features/reports/pdf/text-runs.js';
+import { layOutText } from '../../../src/features/reports/pdf/text.js';
+
+const WIDTH = 200;
+
+const NAMES_BY_SCRIPT = {
+  'Simplified Chinese': '张伟',
+  'Traditional Chinese': '陳大文',
+  Japanese: '髙橋さくら',
+  Korean: '김민준',
+  Cyrillic: 'Иван',
+  Greek: 'Γιώργος',
+  Arabic: 'محمد',
+  Hebrew: 'שָׂרָה',
+  Devanagari: 'प्रिया',
+  Bengali: 'রবীন্দ্রনাথ',
+  Tamil: 'கார்த்திக்',
+  Thai: 'สมชาย',
+  emoji: '👍',
+};
+
+const getLineText = ({ runs }) => runs.map(({ text }) => text).join('');
+
+/** Returns the first line's runs, from left to right. */
+const listRunTexts = (text) => layOutText({ text }, WIDTH)[0].runs.map((run) => run.text);
+
+for (const [script, text] of Object.entries(NAMES_BY_SCRIPT)) {
+  test(`has a glyph for each character of ${script}`, () => {
+    const [{ runs }] = layOutText({ text }, WIDTH);
+
+    const glyphIds = runs
+      .flatMap((run) => run.font.face.layout(run.text).glyphs)
+      .map(({ id }) => id);
+
+    assert.ok(glyphIds.length > 0 && !glyphIds.includes(0), `glyph ids: ${glyphIds}`);
+  });
+}
+
+test('orders Hebrew words from right to left', () => {
+  assert.deepEqual(listRunTexts('שרה כהן'), ['כהן', ' ', 'שרה']);
+});
+
+test('mirrors brackets in right-to-left text, and keeps a number in order', () => {
+  assert.deepEqual(listRunTexts('חדר (12)'), ['(', '12', ') ', 'חדר']);
+});
+
+test('wraps 4,000 characters with no space without losing one', () => {
+  const text = 'abcdefghij'.repeat(400);
+
+  assert.equal(layOutText({ text }, WIDTH).map(getLineText).join(''), text);
+});
+
+test('wraps Thai, which has no spaces, within the width', () => {
+  const lines = layOutText({ text: 'ผู้จัดการร้าน'.repeat(20) }, WIDTH);
+
+  assert.ok(lines.every(({ runs }) => sumWidths(runs) <= WIDTH));
+});
+
+test('ends the last line with an ellipsis when the text exceeds maxLineCount', () => {
+  const lines = layOutText({ text: 'one\ntwo\nthree', maxLineCount: 2 }, WIDTH);
+
+  assert.deepEqual(lines.map(getLineText), ['one', 'two…']);
+});
