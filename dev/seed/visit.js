@@ -130,6 +130,7 @@ export async function recordSubmission(visit, { site }) {
     kind: 'signature',
     contentType: 'image/png',
     capturedAt: signedAt,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     managerName: site.contactName,
     readBack: buildReadBack(evaluateInstall(await getBundle(client, installId))),
   });

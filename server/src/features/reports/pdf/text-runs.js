@@ -49,7 +49,7 @@ export function listRuns(text, { font: fontName, size }, direction = 'ltr') {
   const runs = RIGHT_TO_LEFT_SCRIPT.test(text)
     ? listBidirectionalRuns(text, fontName, direction)
     : splitIntoRuns(text, fontName);
-  return runs.map(({ text, font }) => ({ text, font, width: measureText(font, text) * size }));
+  return runs.map((run) => ({ ...run, width: measureText(run.font, run.text) * size }));
 }
 
 export function sumWidths(runs) {
