@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import sharp from 'sharp';
 import { LIMITS } from '../../../domain/limits.js';
+import { loadSharp } from '../../infrastructure/sharp.js';
 import { SourceError } from './source-error.js';
 
 // An SVG is rendered wide enough for a phone's screen at 3x. A bitmap is only ever scaled down.
@@ -44,6 +44,7 @@ function wrapSharpError(cause) {
  */
 export async function renderGuideImage(source, fileName) {
   if (source.length === 0) throw new SourceError(UNREADABLE_MESSAGE);
+  const sharp = await loadSharp();
   const image = sharp(source, { limitInputPixels: LIMITS.mediaPixels, autoOrient: true });
   const { format, pages = 1 } = await image.metadata().catch(wrapSharpError);
   const extension = EXTENSIONS_BY_FORMAT[format];

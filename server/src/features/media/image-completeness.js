@@ -1,5 +1,5 @@
 import fs from 'node:fs/promises';
-import sharp from 'sharp';
+import { loadSharp } from '../../infrastructure/sharp.js';
 
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_END = Buffer.from([0xff, 0xd9]);
@@ -21,6 +21,7 @@ function findScanOffset(content) {
 }
 
 async function canDecode(content) {
+  const sharp = await loadSharp();
   try {
     await sharp(content, { failOn: 'warning' }).greyscale().raw().toBuffer();
     return true;

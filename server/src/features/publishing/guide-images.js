@@ -4,6 +4,7 @@ import { Readable } from 'node:stream';
 import { imageDimensionsFromStream } from 'image-dimensions';
 import pMap from 'p-map';
 import { AppError } from '../../infrastructure/errors.js';
+import { renderGuideImage } from '../guide-conversion/render-image.js';
 import { SourceError } from '../guide-conversion/source-error.js';
 
 const IMAGE_KEY = /^[0-9a-f]{64}\.(png|jpg)$/;
@@ -31,8 +32,6 @@ export function saveGuideImages({ mediaStore }, images) {
  * @throws {AppError} picture_unusable
  */
 export async function storeGuideImage(context, content) {
-  // Loaded on first use, so that an instance that serves only phones does not hold libvips.
-  const { renderGuideImage } = await import('../guide-conversion/render-image.js');
   const image = await renderGuideImage(content).catch((error) => {
     throw error instanceof SourceError
       ? new AppError('picture_unusable', { reason: error.message })

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { hasMessageContent } from '../../../domain/conversation.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
+import { loadSharp } from '../../infrastructure/sharp.js';
 import { publishQuestionReply } from '../../infrastructure/events/publish.js';
 import { findInstall } from '../installs/queries.js';
 import { changeInstall } from '../installs/write.js';
@@ -18,6 +18,7 @@ const getFileName = ({ fileName }) => fileName;
 
 /** Stores a photo as phones do: an upright JPEG of at most 2048 px. */
 async function savePhotoFile({ mediaStore }, content) {
+  const sharp = await loadSharp();
   const jpeg = await sharp(content, { limitInputPixels: LIMITS.mediaPixels, autoOrient: true })
     .resize(PHOTO_SIZE)
     .flatten({ background: 'white' })
