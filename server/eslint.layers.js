@@ -21,8 +21,10 @@ const FEATURE_ORDER = [
   'registry',
   'check-ins',
   'incidents',
-  'reviews',
   'questions',
+  'presence',
+  'flag-reasons',
+  'reviews',
   // Workflows
   'commissioning',
   'device-removal',

@@ -260,6 +260,37 @@ paths:
               schema: { $ref: '#/components/schemas/InstallState' }
         default: { $ref: '#/components/responses/Error' }
 
+  /installs/{id}/flags/{flagId}/messages:
+    post:
+      operationId: replyToFlag
+      summary: Answers a flag in words. The bundle lists the reply in the flag's `messages`.
+      parameters:
+        - $ref: '#/components/parameters/InstallId'
+        - { name: flagId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [id, text, createdAt]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                text: { type: string, pattern: '^[^\u0000]*$', description: 1 to 1000 characters. }
+                createdAt: { $ref: '#/components/schemas/Instant' }
+      responses:
+        '200':
+          description: The install's revision.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [revision]
+                properties:
+                  revision: { type: integer }
+        default: { $ref: '#/components/responses/Error' }
+
   /installs/{id}/devices/{deviceId}:
     parameters:
       - $ref: '#/components/parameters/InstallId'
@@ -1081,6 +1112,13 @@ components:
         comment: { type: string }
         kind: { type: string, enum: [return, advice] }
         createdAt: { $ref: '#/components/schemas/Instant' }
+        spanishComment:
+          { type: [string, 'null'], description: The comment, if a saved reason has it in Spanish. }
+        rings: { $ref: '#/components/schemas/MessageRings' }
+        messages:
+          type: array
+          description: The technician's replies.
+          items: { $ref: '#/components/schemas/Message' }
         flaggedState:
           type: [object, 'null']
           description: The step's answer and photos when it was flagged.
@@ -1143,6 +1181,16 @@ components:
         attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
         signature: { anyOf: [{ $ref: '#/components/schemas/Signature' }, { type: 'null' }] }
         flags: { type: array, items: { $ref: '#/components/schemas/Flag' } }
+        clearances:
+          type: array
+          description: The devices that a reviewer marked as looking good, and that are unchanged since.
+          items:
+            type: object
+            required: [deviceId, reviewerName, clearedAt]
+            properties:
+              deviceId: { $ref: '#/components/schemas/Id' }
+              reviewerName: { type: string }
+              clearedAt: { $ref: '#/components/schemas/Instant' }
         history: { type: array, items: { $ref: '#/components/schemas/HistoryEvent' } }
         guideVersion: { type: [integer, 'null'] }
         conflictingSignatures: { type: array, items: { $ref: '#/components/schemas/Signature' } }
@@ -1380,6 +1428,14 @@ components:
         revision: { type: integer }
         revisionToken: { $ref: '#/components/schemas/RevisionToken' }
         isCancelled: { type: boolean }
+        queuePosition:
+          type: [object, 'null']
+          description: Set by getInstallStatus while the install awaits review. It changes no revision.
+          required: [reviewerName, aheadCount]
+          properties:
+            reviewerName:
+              { type: [string, 'null'], description: A reviewer who has the install open. }
+            aheadCount: { type: integer, description: The installs before it in the review queue. }
 
     SubmitRequest:
       type: object

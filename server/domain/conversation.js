@@ -19,6 +19,8 @@ import { findQuestionError } from './question.js';
 
 export const MAX_MESSAGE_PHOTO_COUNT = 6;
 
+export const EMPTY_MESSAGE = { text: '', photoIds: [], rings: [], quote: null, isClosing: false };
+
 export function hasMessageContent({ text, photoIds, quote }) {
   return text.trim() !== '' || photoIds.length > 0 || Boolean(quote);
 }

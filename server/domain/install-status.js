@@ -64,5 +64,8 @@ export const canChangeAssignment = (status) => isInstallActive(status);
 /** A reviewer can send advice while the technician is on site. */
 export const canSendAdvice = (status) => status === IN_PROGRESS;
 
+/** A reviewer can mark a device as looking good until the decision. */
+export const canClearDevices = (status) => status === IN_PROGRESS || status === SUBMITTED;
+
 /** A submission must not change while it awaits review. */
 export const canReleaseSerial = (status) => status !== SUBMITTED;

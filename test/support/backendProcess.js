@@ -13,11 +13,8 @@ import { verifyMediaFiles } from '../../server/src/features/media/integrity.js';
 import { findMedia } from '../../server/src/features/media/queries.js';
 import { publishGuide, publishTemplates } from '../../server/src/features/publishing/index.js';
 import { replyToQuestion } from '../../server/src/features/questions/replies.js';
-import {
-  approveInstall,
-  flagStep,
-  returnInstall,
-} from '../../server/src/features/reviews/service.js';
+import { sendAdvice } from '../../server/src/features/reviews/flags.js';
+import { approveInstall, returnInstall } from '../../server/src/features/reviews/service.js';
 import {
   cancelInstall,
   reassignInstall,
@@ -64,7 +61,9 @@ const COMMANDS = {
 
   approveInstall: asReviewer(approveInstall),
   returnInstall: asReviewer(returnInstall),
-  flagStep: asReviewer(flagStep),
+  flagStep: asReviewer((serverContext, { installId, actorId, ...flag }) =>
+    sendAdvice(serverContext, { installId, actorId, flags: [flag] }),
+  ),
   reassignInstall: asReviewer(reassignInstall),
   cancelInstall: asReviewer(cancelInstall),
   undoCancellation: asReviewer(undoCancellation),

@@ -15,6 +15,14 @@ export class ReviewPage extends OfficePage {
     return this.page.getByRole('group', { name: `${deviceLabel}: ${stepLabel}`, exact: true });
   }
 
+  getFlagEditor(deviceLabel, stepLabel) {
+    return this.page.getByRole('group', { name: `${deviceLabel} · ${stepLabel}`, exact: true });
+  }
+
+  getDevice(deviceLabel) {
+    return this.page.getByRole('region', { name: deviceLabel, exact: true });
+  }
+
   getChangesSinceReturn() {
     return this.page.getByRole('region', { name: 'Since the return' });
   }
@@ -22,14 +30,14 @@ export class ReviewPage extends OfficePage {
   async flagStep({ deviceLabel, stepLabel, comment }) {
     const step = this.getStep(deviceLabel, stepLabel);
     await step.getByTitle('Flag this step').click();
-    await step.getByRole('textbox').fill(comment);
+    await this.getFlagEditor(deviceLabel, stepLabel).getByRole('textbox').fill(comment);
   }
 
   /** Flags a step of an install in progress. */
   async sendAdvice(flag) {
     await this.flagStep(flag);
     const step = this.getStep(flag.deviceLabel, flag.stepLabel);
-    await step.getByRole('button', { name: 'Send to the phone' }).click();
+    await this.pressButton('Send to the phone');
     await expect(step).toContainText(`Advice sent: ${flag.comment}`);
   }
 

@@ -1,4 +1,5 @@
 import { createTokenVerifier } from '../features/accounts/access-tokens.js';
+import { startPhonePresence } from '../features/presence/phones.js';
 import { AppError } from '../infrastructure/errors.js';
 import { attachEventRelay } from '../infrastructure/events/relay.js';
 
@@ -27,5 +28,13 @@ function createHandshakeGuard(context) {
 export async function attachSocketServer(context, httpServer) {
   const { io, close } = await attachEventRelay(context, httpServer);
   io.use(createHandshakeGuard(context));
-  return { close };
+
+  const presence = startPhonePresence(context, () =>
+    [...io.sockets.sockets.values()].map(({ data }) => data.accountId),
+  );
+  io.on('connection', (socket) => {
+    presence.notifyChange();
+    socket.on('disconnect', presence.notifyChange);
+  });
+  return { close: () => Promise.all([presence.stop(), close()]) };
 }

@@ -16,6 +16,7 @@ export function createDraftForm(values, message = null) {
 const FIELD_NAMES_BY_ERROR_CODE = {
   date_out_of_range: 'scheduledDate',
   email_taken: 'email',
+  reason_exists: 'label',
   section_id_taken: 'id',
   site_exists: 'name',
   technician_unavailable: 'technicianId',

@@ -101,6 +101,15 @@ export function getInstallChip({ status, cancelledAt, technicianId }) {
   return technicianId || isInstallStarted(status) ? STATUSES[status] : UNASSIGNED_CHIP;
 }
 
+/** A technician can wait a few minutes, and is unlikely to be on site after half an hour. */
+export function getWaitGrade(submittedAt) {
+  const minuteCount = (Date.now() - submittedAt) / 60_000;
+  if (minuteCount < 10) return { icon: 'clock', tone: 'primary' };
+  return minuteCount < 30
+    ? { icon: 'hourglass-half', tone: 'warning' }
+    : { icon: 'triangle-exclamation', tone: 'error' };
+}
+
 export function getAccountChip({ isActive, hasPassword, linkExpiresAt }) {
   if (!isActive) return { label: 'Deactivated', icon: 'ban', tone: 'neutral' };
   if (hasPassword) return { label: 'Active', icon: 'check', tone: 'success' };

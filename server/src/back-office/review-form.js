@@ -1,40 +1,70 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, createRequiredTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
+import { MAX_MESSAGE_PHOTO_COUNT } from '../../domain/conversation.js';
+import { createJsonSchema, createOptionalTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
+import { ringSchema } from './rings.js';
 
-const FLAG_FIELD_NAME = /^flag:([^:]+):(.+)$/;
+// A flag is three fields, `flag:<key>`, `reason:<key>` and `rings:<key>`. See `getFlagKey`.
+const FLAG_FIELD_NAME = /^flag:(([^:]+):(.+))$/;
 
-const optionalCommentSchema = createOptionalTextSchema(MAX_COMMENT_LENGTH);
-const adviceSchema = createRequiredTextSchema(MAX_COMMENT_LENGTH, 'Say what needs attention.');
+const commentSchema = createOptionalTextSchema(MAX_COMMENT_LENGTH);
+const reasonIdSchema = z.guid().nullable().catch(null);
+const ringsSchema = createJsonSchema(z.array(ringSchema).max(MAX_MESSAGE_PHOTO_COUNT)).catch([]);
 
-const decisionSchema = z
-  .object({
-    decision: z.enum(['approve', 'return']),
-    submittedAt: z.iso.datetime(),
-    comment: optionalCommentSchema,
-  })
-  .refine(({ decision, comment }) => decision === 'approve' || comment !== null, {
-    path: ['comment'],
-    message: 'Tell the technician why you are returning it.',
-  });
+const decisionSchema = z.object({
+  decision: z.enum(['approve', 'return', 'approve-and-next', 'return-and-next']),
+  submittedAt: z.iso.datetime(),
+  comment: commentSchema,
+});
 
-export function getFlagFieldName(deviceId, stepId) {
-  return `flag:${deviceId}:${stepId}`;
+export const getFlagKey = (deviceId, stepId) => `${deviceId}:${stepId}`;
+
+export const getFlagLabel = (device, step) => `${device.label} · ${step.label}`;
+
+/** Returns which saved reasons a step is offered. */
+export const getFlagScope = (step) => (step.kind === 'photo' ? 'photo' : 'answer');
+
+/** Names the browser's copy of a reviewer's unsent form. */
+export const getDraftKey = (accountId, installId) => `${accountId}:${installId}`;
+
+function readFlagFields(values) {
+  return Object.keys(values)
+    .map((name) => FLAG_FIELD_NAME.exec(name))
+    .filter(Boolean)
+    .map(([name, key, deviceId, stepId]) => ({
+      name,
+      key,
+      deviceId,
+      stepId,
+      reasonId: reasonIdSchema.parse(values[`reason:${key}`]),
+      rings: ringsSchema.parse(values[`rings:${key}`]),
+    }));
 }
 
-function parseFlags(body, commentSchema) {
-  const fields = Object.entries(body).filter(([name]) => FLAG_FIELD_NAME.test(name));
-  const comments = z.record(z.string(), commentSchema).parse(Object.fromEntries(fields));
-  return Object.entries(comments)
-    .filter(([, comment]) => comment !== null)
-    .map(([name, comment]) => {
-      const [, deviceId, stepId] = FLAG_FIELD_NAME.exec(name);
-      return { deviceId, stepId, comment };
-    });
+/** @returns {import('../features/reviews/flags.js').Flag[]} */
+export function parseFlags(body) {
+  const fields = readFlagFields(body);
+  const requiredSchema = commentSchema.refine(
+    Boolean,
+    'Say what needs attention, or remove the flag.',
+  );
+  const comments = z
+    .record(z.string(), requiredSchema)
+    .parse(Object.fromEntries(fields.map(({ name }) => [name, body[name]])));
+  return fields.map(({ name, key: _key, ...flag }) => ({ ...flag, comment: comments[name] }));
 }
 
-/** Parses the decision form, in which every step with a comment is a flag. */
+export function parseComment(body) {
+  return decisionSchema.pick({ comment: true }).parse(body).comment;
+}
+
 export function parseDecisionForm(body) {
-  return { ...decisionSchema.parse(body), flags: parseFlags(body, optionalCommentSchema) };
+  const { decision, ...fields } = decisionSchema.parse(body);
+  return {
+    ...fields,
+    flags: parseFlags(body),
+    isReturn: decision.startsWith('return'),
+    opensNext: decision.endsWith('-and-next'),
+  };
 }
 
 /** A cleared checkbox is not posted, so the form also says whether it had one. */
@@ -42,38 +72,16 @@ export function isFollowUpDeclined({ isFollowUpOffered, hasFollowUp }) {
   return Boolean(isFollowUpOffered) && !hasFollowUp;
 }
 
-/** Parses the form of one step, on an install in progress. */
-export function parseAdviceForm(body) {
-  const [flag] = z.tuple([z.any()]).parse(parseFlags(body, adviceSchema));
-  return flag;
-}
-
-function getStepLabelsByFieldName(devices) {
-  return new Map(
-    devices.flatMap(({ device, steps }) =>
-      steps.map(({ step }) => [
-        getFlagFieldName(device.id, step.id),
-        `${device.label} · ${step.label}`,
-      ]),
-    ),
-  );
-}
-
-/** Returns a field for each typed flag whose step is not among `pageDevices`. */
-export function getOtherFlagFields(values, devices, pageDevices) {
-  const labels = getStepLabelsByFieldName(devices);
-  const pageLabels = getStepLabelsByFieldName(pageDevices);
-  return Object.keys(values)
-    .filter((name) => FLAG_FIELD_NAME.test(name) && values[name] && !pageLabels.has(name))
-    .map((name) => ({
-      name,
-      label: labels.get(name) ?? 'A step that is no longer in this install',
-    }));
-}
-
-/** Returns the comments typed into a rejected form, for a page that no longer has their fields. */
-export function getTypedComments(values) {
-  return Object.entries(values)
-    .filter(([name, text]) => text && (name === 'comment' || FLAG_FIELD_NAME.test(name)))
-    .map(([, text]) => text);
+/** Returns the flags of a rejected post for their editors, without the rings of deleted photos. */
+export function listTypedFlags(values, devices) {
+  return readFlagFields(values).map(({ deviceId, stepId, rings, ...flag }) => {
+    const { device, steps = [] } = devices.find((entry) => entry.device.id === deviceId) ?? {};
+    const { step, photoIds = [] } = steps.find((entry) => entry.step.id === stepId) ?? {};
+    return {
+      ...flag,
+      label: step ? getFlagLabel(device, step) : 'A step that is no longer in this install',
+      scope: step ? getFlagScope(step) : 'answer',
+      rings: rings.filter(({ mediaId }) => photoIds.includes(mediaId)),
+    };
+  });
 }

@@ -8,6 +8,8 @@ const pointSchema = z
   .transform((text) => text.split(','))
   .pipe(z.tuple([fractionSchema, fractionSchema]));
 
+export const ringSchema = z.object({ mediaId: z.guid(), x: fractionSchema, y: fractionSchema });
+
 /**
  * Reads the rings that `scripts/rings.js` adds to a form, as fields `ring:<media id>` of `x,y`.
  * @returns {import('../../domain/conversation.js').Ring[]}

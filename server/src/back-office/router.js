@@ -21,14 +21,17 @@ import { createAuditRouter } from './routes/audit.js';
 import { createBulkChangeRouter } from './routes/bulk-changes.js';
 import { createDownloadRouter } from './routes/downloads.js';
 import { createDraftRouter } from './routes/drafts.js';
+import { createFlagReasonRouter } from './routes/flag-reasons.js';
 import { createImportRouter, parseImportUpload } from './routes/imports.js';
 import { createInstallChangeRouter } from './routes/install-changes.js';
 import { createInstallRouter } from './routes/installs.js';
 import { createOverviewRouter } from './routes/overview.js';
+import { createPresenceRouter } from './routes/presence.js';
 import { createPublishedRouter } from './routes/published.js';
 import { createQuestionRouter } from './routes/questions.js';
 import { createRegistryRouter } from './routes/registry.js';
 import { createResourceRouter } from './routes/resources.js';
+import { createReviewQueueRouter } from './routes/review-queue.js';
 import { createReviewRouter } from './routes/reviews.js';
 import { createSetPasswordRouter } from './routes/set-password.js';
 import { createSignInRouter } from './routes/sign-in.js';
@@ -75,14 +78,15 @@ export function createBackOfficeRouter(context) {
 
   office.post('/questions/:installId/:questionId', parseReplyUpload);
   office.use(preserveFormValues, requireAccount);
-  office.use(createResourceRouter(context));
+  office.use(createResourceRouter(context), createPresenceRouter(context));
   office.get('/counts', sendCounts(context));
   office.use(loadNavigation(context), restoreFormValues);
   office.post('/imports/:kind', parseImportUpload);
   office.use(preserveStaleFormValues, verifyCsrfToken);
 
   office.use(createOverviewRouter(context));
-  office.use(createReviewRouter(context), createDownloadRouter(context));
+  office.use(createReviewQueueRouter(context), createReviewRouter(context));
+  office.use(createDownloadRouter(context));
   office.use('/imports', createImportRouter(context));
   office.use('/installs/bulk', createBulkChangeRouter(context));
   office.use('/installs', createInstallRouter(context), createInstallChangeRouter(context));
@@ -91,6 +95,7 @@ export function createBackOfficeRouter(context) {
   office.use('/registry', createRegistryRouter(context));
   office.use('/published', createPublishedRouter(context));
   office.use('/drafts', requireAdmin, createDraftRouter(context));
+  office.use('/flag-reasons', requireAdmin, createFlagReasonRouter(context));
   office.use('/accounts', requireAdmin, createAccountRouter(context));
   office.use('/api-keys', requireAdmin, createApiKeyRouter(context));
   office.use('/audit', requireAdmin, createAuditRouter(context));

@@ -9,6 +9,7 @@ import { AppError } from '../infrastructure/errors.js';
 
 const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 const POLL_PATH = /\/(revision|counts)$/;
+const HEARTBEAT_PATH = /\/presence\/[^/]+$/;
 const PostgresStore = connectPgSimple(session);
 
 export const csrf = csrfSync({
@@ -21,7 +22,7 @@ export const verifyCsrfToken = csrf.csrfSynchronisedProtection;
 /** Detects a request that a page's script sends by itself. Older browsers omit the header. */
 function isPoll(request) {
   const isScripted = request.get('Sec-Fetch-Dest') === 'empty' || POLL_PATH.test(request.path);
-  return request.method === 'GET' && isScripted;
+  return (request.method === 'GET' && isScripted) || HEARTBEAT_PATH.test(request.path);
 }
 
 function createSession({ config, pool }, { isRolling }) {

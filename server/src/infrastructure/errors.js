@@ -89,6 +89,7 @@ export const API_ERRORS = {
   answer_not_storable: [422, 'The answer has a character that can’t be saved. Type it again.'],
   step_not_found: [422, 'This step isn’t part of the device’s survey.'],
   answer_malformed: [422, 'The value doesn’t fit this kind of step.'],
+  flag_not_found: [404, 'The server doesn’t have the flag that you replied to.'],
   question_not_found: [404, 'The server doesn’t have this question.'],
   question_empty: [422, 'Type a question first.'],
   question_too_long: [
@@ -206,6 +207,13 @@ const ERROR_CATALOGUE = {
   flag_required: [422, 'Flag at least one step, so that the technician can edit it.'],
   flags_on_approval: [422, 'You flagged steps. Return the install, or clear them to approve it.'],
   flagged_step_missing: [409, 'A step that you flagged is no longer part of this install.'],
+  ringed_photo_missing: [409, 'A photo that you ringed has been replaced. Check the new one.'],
+  device_changed: [409, ({ label }) => `${label} changed after you opened it. Look at it again.`],
+  device_incomplete: [
+    409,
+    'Clear this device once it is commissioned and all its work has arrived.',
+  ],
+  reason_exists: [409, 'Another reason has this name.'],
   device_not_ready: [409, 'Flag this device once it is commissioned and its photos have arrived.'],
   advice_closed: [409, 'This advice is no longer on the phone, so there is nothing to withdraw.'],
 

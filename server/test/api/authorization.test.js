@@ -58,6 +58,10 @@ const INSTALL_OPERATIONS = {
     phone
       .send('post', `/questions/${question.id}/messages`, crypto.randomUUID())
       .send({ id: crypto.randomUUID(), installId, text: 'Hello', createdAt: question.createdAt }),
+  replyToFlag: (phone) =>
+    phone
+      .send('post', `/installs/${installId}/flags/${crypto.randomUUID()}/messages`)
+      .send({ id: crypto.randomUUID(), text: 'Hello', createdAt: question.createdAt }),
   markReplyRead: (phone) =>
     phone
       .send('put', `/questions/${question.id}/read`)

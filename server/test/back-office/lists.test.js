@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import {
-  getQueueCounts,
-  listInstalls,
-  listReviewQueue,
-} from '../../src/features/installs/list-queries.js';
+import { getQueueCounts, listInstalls } from '../../src/features/installs/list-queries.js';
+import { listReviewQueue } from '../../src/features/reviews/queue-queries.js';
 import { listSites } from '../../src/features/sites/search.js';
 import { PAGE_SIZE } from '../../src/infrastructure/database/pagination.js';
 import { createTestContext } from '../support/environment.js';

@@ -4,10 +4,10 @@ import { after, test } from 'node:test';
 
 import {
   collectNotifications,
-  readFieldValue,
   signInToOffice,
   startOfficeServer,
 } from '../support/office-client.js';
+import { openReview, postDecision } from '../support/reviews.js';
 import { createAnsweredInstall, createSubmittedInstall } from '../support/scenarios.js';
 
 const server = await startOfficeServer();
@@ -16,17 +16,6 @@ after(server.close);
 const readReview = ({ installId }) => server.office.readPage(`/installs/${installId}/review`);
 const getStatus = async ({ phone }) => (await phone.readBundle()).install.status;
 
-/** Opens the review page, and returns a function that posts its decision form. */
-async function openReview({ installId }, office = server.office) {
-  const path = `/installs/${installId}/review`;
-  const submittedAt = readFieldValue(await office.readPage(path), 'submittedAt');
-  return (fields) => office.postForm(path, { submittedAt, ...fields });
-}
-
-async function postDecision(scenario, fields) {
-  return (await openReview(scenario))(fields);
-}
-
 function getReturnFields({ deviceId }, stepId = 'setpoint') {
   return { decision: 'return', comment: 'One fix', [`flag:${deviceId}:${stepId}`]: 'Redo this' };
 }
@@ -34,7 +23,7 @@ function getReturnFields({ deviceId }, stepId = 'setpoint') {
 test('records who approved an install', async () => {
   const scenario = await createSubmittedInstall(server);
 
-  await postDecision(scenario, { decision: 'approve' });
+  await postDecision(server.office, scenario, { decision: 'approve' });
 
   const { install, history } = await scenario.phone.readBundle();
   assert.equal(install.status, 'approved');
@@ -45,7 +34,7 @@ test('notifies the technician of a return, with its comment', async () => {
   const scenario = await createSubmittedInstall(server);
   const notifications = collectNotifications(server, scenario.technician.id);
 
-  await postDecision(scenario, getReturnFields(scenario));
+  await postDecision(server.office, scenario, getReturnFields(scenario));
 
   assert.deepEqual(notifications, [
     {
@@ -60,7 +49,7 @@ test('notifies the technician of a return, with its comment', async () => {
 test('reopens only the flagged step', async () => {
   const scenario = await createSubmittedInstall(server);
   const { phone } = scenario;
-  await postDecision(scenario, getReturnFields(scenario));
+  await postDecision(server.office, scenario, getReturnFields(scenario));
 
   const { body } = await phone.saveAnswers([
     phone.createAnswerItem('setpoint', { text: '22', unit: '°C' }),
@@ -76,25 +65,40 @@ test('reopens only the flagged step', async () => {
 test('rejects a return with no flag', async () => {
   const scenario = await createSubmittedInstall(server);
 
-  const response = await postDecision(scenario, { decision: 'return', comment: 'One fix' });
+  const response = await postDecision(server.office, scenario, {
+    decision: 'return',
+    comment: 'One fix',
+  });
 
   assert.match(response.text, /Flag at least one step/);
   assert.equal(await getStatus(scenario), 'submitted');
 });
 
-test('keeps the typed flags when a return has no comment', async () => {
+test('returns an install with flags and no comment', async () => {
   const scenario = await createSubmittedInstall(server);
 
-  const response = await postDecision(scenario, { ...getReturnFields(scenario), comment: ' ' });
+  await postDecision(server.office, scenario, { ...getReturnFields(scenario), comment: ' ' });
 
-  assert.match(response.text, /id="comment-error"/);
+  assert.equal(await getStatus(scenario), 'returned');
+});
+
+test('keeps the typed flags when one of them is empty', async () => {
+  const scenario = await createSubmittedInstall(server);
+  const fields = { ...getReturnFields(scenario), [`flag:${scenario.deviceId}:wiring`]: ' ' };
+
+  const response = await postDecision(server.office, scenario, fields);
+
+  assert.match(response.text, /:wiring-error"/);
   assert.match(response.text, />Redo this<\/textarea>/);
 });
 
 test('rejects an approval that has flags', async () => {
   const scenario = await createSubmittedInstall(server);
 
-  await postDecision(scenario, { ...getReturnFields(scenario), decision: 'approve' });
+  await postDecision(server.office, scenario, {
+    ...getReturnFields(scenario),
+    decision: 'approve',
+  });
 
   assert.equal(await getStatus(scenario), 'submitted');
 });
@@ -102,15 +106,15 @@ test('rejects an approval that has flags', async () => {
 test('rejects a flag on a hidden step', async () => {
   const scenario = await createSubmittedInstall(server);
 
-  const response = await postDecision(scenario, getReturnFields(scenario, 'valve'));
+  const response = await postDecision(server.office, scenario, getReturnFields(scenario, 'valve'));
 
   assert.equal(response.status, 409);
 });
 
 test('rejects the second of two simultaneous decisions', async () => {
   const scenario = await createSubmittedInstall(server);
-  const postFirst = await openReview(scenario);
-  const postSecond = await openReview(scenario, await signInToOffice(server));
+  const postFirst = await openReview(server.office, scenario);
+  const postSecond = await openReview(await signInToOffice(server), scenario);
 
   const responses = await Promise.all([
     postFirst({ decision: 'approve' }),
@@ -124,8 +128,8 @@ test('rejects the second of two simultaneous decisions', async () => {
 
 test('shows the slower reviewer what they typed', async () => {
   const scenario = await createSubmittedInstall(server);
-  const postSlowerDecision = await openReview(scenario);
-  await postDecision(scenario, { decision: 'approve' });
+  const postSlowerDecision = await openReview(server.office, scenario);
+  await postDecision(server.office, scenario, { decision: 'approve' });
 
   const response = await postSlowerDecision(getReturnFields(scenario));
 
@@ -134,8 +138,8 @@ test('shows the slower reviewer what they typed', async () => {
 
 test('rejects a decision on an earlier submission', async () => {
   const scenario = await createSubmittedInstall(server);
-  const postStaleDecision = await openReview(scenario);
-  await postDecision(scenario, getReturnFields(scenario));
+  const postStaleDecision = await openReview(server.office, scenario);
+  await postDecision(server.office, scenario, getReturnFields(scenario));
   await scenario.phone.submit(scenario.uploads).expect(200);
 
   const response = await postStaleDecision({ decision: 'approve' });
@@ -146,7 +150,7 @@ test('rejects a decision on an earlier submission', async () => {
 
 test('accepts a decision although a question arrived during the review', async () => {
   const scenario = await createSubmittedInstall(server);
-  const postOpenDecision = await openReview(scenario);
+  const postOpenDecision = await openReview(server.office, scenario);
   await scenario.phone.escalate('May I leave?').expect(200);
 
   await postOpenDecision({ decision: 'approve' });
@@ -156,7 +160,7 @@ test('accepts a decision although a question arrived during the review', async (
 
 test('shows an answer that changed since the return', async () => {
   const scenario = await createSubmittedInstall(server);
-  await postDecision(scenario, getReturnFields(scenario));
+  await postDecision(server.office, scenario, getReturnFields(scenario));
 
   await scenario.phone.saveAnswer('setpoint', { text: '22', unit: '°C' });
 
@@ -165,7 +169,7 @@ test('shows an answer that changed since the return', async () => {
 
 test('shows a photo that was replaced since the return', async () => {
   const scenario = await createSubmittedInstall(server);
-  await postDecision(scenario, getReturnFields(scenario, 'photos'));
+  await postDecision(server.office, scenario, getReturnFields(scenario, 'photos'));
 
   await scenario.phone.deleteMedia(scenario.photoId).expect(200);
   await scenario.phone.uploadPhoto({ mediaId: randomUUID() }).expect(200);
@@ -175,7 +179,7 @@ test('shows a photo that was replaced since the return', async () => {
 
 test('points out a flagged step that was resubmitted unchanged', async () => {
   const scenario = await createSubmittedInstall(server);
-  await postDecision(scenario, getReturnFields(scenario));
+  await postDecision(server.office, scenario, getReturnFields(scenario));
 
   await scenario.phone.submit(scenario.uploads).expect(200);
 
@@ -191,7 +195,10 @@ test('lists a setpoint that changed after signing', async () => {
     .uploadSignature({ readBack: JSON.stringify([{ ...device, items }]) })
     .expect(200);
 
-  assert.match(await readReview(scenario), /setpoint: was 19 °C, now 21 °C/);
+  assert.match(
+    await readReview(scenario),
+    /Look at these first[^]*setpoint: was 19 °C, now 21 °C[^]*id="device-/,
+  );
 });
 
 test('shows markup in an answer as text', async () => {
@@ -204,11 +211,11 @@ test('shows markup in an answer as text', async () => {
 
 test('compares a second return with its own flags only', async () => {
   const scenario = await createSubmittedInstall(server);
-  await postDecision(scenario, getReturnFields(scenario, 'setpoint'));
+  await postDecision(server.office, scenario, getReturnFields(scenario, 'setpoint'));
   await scenario.phone.saveAnswer('setpoint', { text: '22', unit: '°C' });
   await scenario.phone.submit(scenario.uploads).expect(200);
 
-  await postDecision(scenario, getReturnFields(scenario, 'wiring'));
+  await postDecision(server.office, scenario, getReturnFields(scenario, 'wiring'));
 
   const rowLabels = (await readReview(scenario)).match(/(?<=#step-[^>]+>)[^<]+/g);
   assert.deepEqual(rowLabels, ['Dining room · wiring']);

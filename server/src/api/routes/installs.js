@@ -1,10 +1,13 @@
 import { Router } from 'express';
 import { getInstallCheckIns } from '../../features/check-ins/service.js';
+import { isAwaitingReview } from '../../../domain/install-status.js';
 import { findLatestGuideVersion } from '../../features/guide/queries.js';
 import { getAssignedInstall } from '../../features/installs/access.js';
 import { getBundle } from '../../features/installs/bundle.js';
 import { listAssignedInstalls, updateLastContact } from '../../features/installs/queries.js';
 import { markTemplateDownloaded } from '../../features/installs/template-queries.js';
+import { replyToFlag } from '../../features/reviews/flags.js';
+import { findQueuePosition } from '../../features/reviews/queue-queries.js';
 import { submitInstall } from '../../features/reviews/submit.js';
 import { getRequestContext } from '../authentication.js';
 import { hasClientVersion, setVersionTag } from '../entity-tag.js';
@@ -48,6 +51,7 @@ export function createInstallsRouter(context) {
       revision,
       revisionToken,
       isCancelled: cancelledAt !== null,
+      queuePosition: isAwaitingReview(status) ? await findQueuePosition(pool, id) : null,
     });
   });
 
@@ -59,6 +63,11 @@ export function createInstallsRouter(context) {
   router.post('/installs/:id/submit', async (request, response) => {
     const requestContext = getRequestContext(request, request.params.id);
     response.json(await submitInstall(context, requestContext, request.body));
+  });
+
+  router.post('/installs/:id/flags/:flagId/messages', async (request, response) => {
+    const requestContext = getRequestContext(request, request.params.id);
+    response.json(await replyToFlag(context, requestContext, request.params.flagId, request.body));
   });
 
   return router;

@@ -17,3 +17,5 @@
 @import url('styles/step-preview.css');
 @import url('styles/imports.css');
 @import url('styles/incidents.css');
+@import url('styles/review-form.css');
+@import url('styles/review-photos.css');

@@ -1,10 +1,13 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { findAccount } from '../../features/accounts/list-queries.js';
+import { findFlagReason } from '../../features/flag-reasons/queries.js';
 import { listDecisions } from '../../features/overview/decisions.js';
+import { listFlagsOfReason } from '../../features/overview/flag-reasons.js';
 import { getOverview } from '../../features/overview/service.js';
 import { getSetupProgress } from '../../features/overview/setup-queries.js';
 import { findLatestTemplate } from '../../features/templates/queries.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import { readListQuery } from '../lists.js';
 
 const WEEK_COUNTS = [2, 6, 13, 26];
@@ -42,5 +45,15 @@ export function createOverviewRouter(context) {
     });
   }
 
-  return Router().get('/', showOverview).get('/overview/decisions', showDecisions);
+  async function showFlags(request, response) {
+    const reason = requireRecord(await findFlagReason(pool, request.params.reasonId));
+    const query = readListQuery(request, response, { weekCount: weekCountSchema });
+    const page = await listFlagsOfReason(pool, { ...query, reasonId: reason.id });
+    response.render('overview/flags', { page, reason });
+  }
+
+  return Router()
+    .get('/', showOverview)
+    .get('/overview/decisions', showDecisions)
+    .get('/overview/flags/:reasonId', showFlags);
 }

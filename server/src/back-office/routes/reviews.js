@@ -1,127 +1,171 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { findAuthorName, listConflicts } from '../../../domain/conflicts.js';
-import { evaluateInstall, groupByDeviceId } from '../../../domain/evaluation.js';
-import { INSTALL_STATUS, isInstallReturned } from '../../../domain/install-status.js';
-import { findChangesSinceSigning, formatAnswer } from '../../../domain/read-back.js';
+import { evaluateInstall } from '../../../domain/evaluation.js';
+import { formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
-import { listInstalls, listReviewQueue } from '../../features/installs/list-queries.js';
+import { findInstallSummary } from '../../features/installs/list-queries.js';
 import { verifyMediaFiles } from '../../features/media/integrity.js';
-import { listReviews } from '../../features/reviews/queries.js';
-import { canAdviseOnDevice, findChangesSinceReturn } from '../../features/reviews/rules.js';
+import { clearDevice, withdrawClearance } from '../../features/reviews/clearances.js';
+import { addToReturn, sendAdvice, withdrawAdvice } from '../../features/reviews/flags.js';
+import { findNextReviewId } from '../../features/reviews/queue-queries.js';
 import {
-  approveInstall,
-  flagStep,
-  returnInstall,
-  withdrawAdvice,
-} from '../../features/reviews/service.js';
+  canAdviseOnDevice,
+  getDeviceFingerprint,
+  isDeviceComplete,
+} from '../../features/reviews/rules.js';
+import { approveInstall, returnInstall } from '../../features/reviews/service.js';
 import { approveWithFollowUp } from '../../features/scheduling/follow-up.js';
 import { AppError } from '../../infrastructure/errors.js';
-import { createDraftForm, handleForm, redirectWithMessage } from '../forms.js';
-import { getInstallTarget, loadInstallView } from '../install-view.js';
-import { readListQuery } from '../lists.js';
+import { handleForm, redirectWithMessage } from '../forms.js';
+import { getInstallTarget } from '../install-view.js';
 import {
-  getFlagFieldName,
-  getOtherFlagFields,
-  getTypedComments,
+  getDraftKey,
+  getFlagKey,
+  getFlagLabel,
+  getFlagScope,
   isFollowUpDeclined,
-  parseAdviceForm,
+  listTypedFlags,
+  parseComment,
   parseDecisionForm,
+  parseFlags,
 } from '../review-form.js';
-import { getDevicePage, getReviewUrl } from '../review-pages.js';
-
-const QUEUE_FILTER_SCHEMAS = {
-  status: z.literal(INSTALL_STATUS.IN_PROGRESS).nullable().catch(null),
-};
+import { getReviewUrl } from '../review-pages.js';
+import { loadReviewView } from '../review-view.js';
 
 const VIEW_FUNCTIONS = {
   canAdviseOnDevice,
   evaluateInstall,
   findAuthorName,
   formatAnswer,
-  getFlagFieldName,
-  getOtherFlagFields,
-  getTypedComments,
+  getDeviceFingerprint,
+  getDraftKey,
+  getFlagKey,
+  getFlagLabel,
+  getFlagScope,
   getWireColorHex,
+  isDeviceComplete,
   listConflicts,
+  listTypedFlags,
 };
 
-function redirectToDevice(response, installId, deviceId) {
-  response.redirect(303, `${getReviewUrl(installId, deviceId)}#device-${deviceId}`);
+const submittedAtSchema = z.iso.datetime().optional().catch(undefined);
+const clearanceSchema = z.object({ deviceId: z.guid(), fingerprint: z.string().optional() });
+
+/** Returns the query of a link within one review, which stays tied to the submission that it began on. */
+function getPageQuery(deviceId, submittedAt) {
+  return new URLSearchParams({ device: deviceId, ...(submittedAt && { submittedAt }) });
+}
+
+/** Redirects to a device, or to the top of the review when `deviceId` is empty. */
+function redirectToDevice({ params, query }, response, deviceId) {
+  const pageQuery = getPageQuery(deviceId, submittedAtSchema.parse(query.submittedAt));
+  const fragment = deviceId ? `#device-${deviceId}` : '';
+  response.redirect(303, `/office/installs/${params.installId}/review?${pageQuery}${fragment}`);
+}
+
+/** Returns the query that makes the next page discard the browser's copy of the posted form. */
+function getSentQuery({ installId, actorId }) {
+  return new URLSearchParams({ sent: getDraftKey(actorId, installId) });
 }
 
 export function createReviewRouter(context) {
   const { pool } = context;
 
-  async function showQueue(request, response) {
-    const query = readListQuery(request, response, QUEUE_FILTER_SCHEMAS);
-    const page = await (query.status ? listInstalls(pool, query) : listReviewQueue(pool, query));
-    response.render('reviews/queue', { page });
-  }
-
   async function showReview({ params: { installId }, query }, response) {
     await verifyMediaFiles(context, installId);
-    const view = await loadInstallView(pool, installId);
-    const { bundle, evaluation } = view;
-    const lastReview = (await listReviews(pool, installId)).at(-1);
-    const lastReturn = isInstallReturned(lastReview?.decision) ? lastReview : null;
+    const view = await loadReviewView(pool, installId, query.device);
+    const { form } = response.locals;
+    // Once a conflict has been reported, the page is tied to the current submission.
+    const begunOn =
+      form?.status === 409 ? undefined : (form?.values.submittedAt ?? query.submittedAt);
+    const submittedAt = submittedAtSchema.parse(begunOn) ?? view.install.submittedAt?.toISOString();
     response.render('reviews/review', {
       ...view,
       ...VIEW_FUNCTIONS,
+      submittedAt,
       reviewUrl: query.device ? getReviewUrl(installId, query.device) : `${view.installUrl}/review`,
-      devicePage: getDevicePage(view.devices, query.device),
-      lastReview,
-      lastReturn,
-      photosByDeviceId: groupByDeviceId([...bundle.photos, ...bundle.removed.photos]),
-      answersByDeviceId: groupByDeviceId([...bundle.answers, ...bundle.removed.answers]),
-      flagsByDeviceId: groupByDeviceId(bundle.flags),
-      changesSinceReturn: lastReturn ? findChangesSinceReturn(bundle, lastReturn) : [],
-      changesSinceSigning: bundle.signature
-        ? findChangesSinceSigning(bundle.signature.readBack, evaluation)
-        : [],
+      getPageQuery: (deviceId) => getPageQuery(deviceId, submittedAt),
     });
   }
 
-  /** Previous and Next post the decision form, so that its flags continue on the other page. */
-  function changePage(request, response, next) {
-    if (!request.body._isPageChange) return next();
-    response.locals.form = createDraftForm(request.body);
-    return showReview(request, response);
+  async function applyDecision(body, { isReturn, ...review }) {
+    if (isReturn) return returnInstall(context, review);
+    if (review.flags.length > 0) throw new AppError('flags_on_approval');
+    return (isFollowUpDeclined(body) ? approveInstall : approveWithFollowUp)(context, review);
+  }
+
+  async function redirectToNextReview(response, target, isReturn) {
+    const { siteName } = await findInstallSummary(pool, target.installId);
+    const nextId = await findNextReviewId(pool, target.actorId);
+    const path = nextId ? `/office/installs/${nextId}/review` : '/office/reviews';
+    const message = `${siteName} is ${isReturn ? 'returned to the technician' : 'approved'}.`;
+    await redirectWithMessage(response, `${path}?${getSentQuery(target)}`, message);
+  }
+
+  function redirectToReview(response, target, message) {
+    const url = `/office/installs/${target.installId}/review?${getSentQuery(target)}`;
+    return redirectWithMessage(response, url, message);
   }
 
   async function submitDecision(request, response) {
-    const { decision, ...fields } = parseDecisionForm(request.body);
-    const review = { ...getInstallTarget(request, response), ...fields };
-    if (decision === 'return') {
-      await returnInstall(context, review);
-    } else if (fields.flags.length > 0) {
-      throw new AppError('flags_on_approval');
-    } else if (isFollowUpDeclined(request.body)) {
-      await approveInstall(context, review);
-    } else {
-      await approveWithFollowUp(context, review);
-    }
-    const message = decision === 'return' ? 'Returned to the technician.' : 'Install approved.';
-    await redirectWithMessage(response, `/office/installs/${review.installId}/review`, message);
+    const target = getInstallTarget(request, response);
+    const { opensNext, ...decision } = parseDecisionForm(request.body);
+    await applyDecision(request.body, { ...target, ...decision });
+    if (opensNext) return redirectToNextReview(response, target, decision.isReturn);
+    const message = decision.isReturn ? 'Returned to the technician.' : 'Install approved.';
+    return redirectToReview(response, target, message);
   }
 
   async function submitAdvice(request, response) {
-    const advice = { ...getInstallTarget(request, response), ...parseAdviceForm(request.body) };
-    await flagStep(context, advice);
-    redirectToDevice(response, advice.installId, advice.deviceId);
+    const target = getInstallTarget(request, response);
+    const flags = parseFlags(request.body);
+    await sendAdvice(context, { ...target, flags });
+    const { deviceId } = flags.at(-1);
+    const url = `${getReviewUrl(target.installId, deviceId)}&${getSentQuery(target)}`;
+    response.redirect(303, `${url}#device-${deviceId}`);
+  }
+
+  async function submitAddition(request, response) {
+    const target = getInstallTarget(request, response);
+    const addition = { flags: parseFlags(request.body), comment: parseComment(request.body) };
+    await addToReturn(context, { ...target, ...addition });
+    await redirectToReview(response, target, 'Added to the return.');
   }
 
   async function submitWithdrawal(request, response) {
-    const { installId, flagId } = request.params;
+    const { flagId } = request.params;
     await withdrawAdvice(context, { ...getInstallTarget(request, response), flagId });
-    redirectToDevice(response, installId, request.query.device);
+    redirectToDevice(request, response, request.query.device);
   }
 
-  return Router()
-    .get('/reviews', showQueue)
-    .get('/installs/:installId/review', showReview)
-    .post('/installs/:installId/review', changePage, handleForm(submitDecision, showReview))
-    .get('/installs/:installId/flags', showReview)
-    .post('/installs/:installId/flags', handleForm(submitAdvice, showReview))
-    .post('/installs/:installId/flags/:flagId/withdraw', handleForm(submitWithdrawal, showReview));
+  async function submitClearance(request, response) {
+    const clearance = clearanceSchema.parse(request.body);
+    await clearDevice(context, { ...getInstallTarget(request, response), ...clearance });
+    redirectToDevice(request, response, z.guid().catch('').parse(request.body.nextDeviceId));
+  }
+
+  async function submitClearanceWithdrawal(request, response) {
+    const { deviceId } = clearanceSchema.parse(request.body);
+    await withdrawClearance(context, { ...getInstallTarget(request, response), deviceId });
+    redirectToDevice(request, response, deviceId);
+  }
+
+  const submitFunctionsByPath = {
+    review: submitDecision,
+    flags: submitAdvice,
+    'flags/:flagId/withdraw': submitWithdrawal,
+    'return-flags': submitAddition,
+    clearances: submitClearance,
+    'clearances/withdraw': submitClearanceWithdrawal,
+  };
+  const router = Router();
+  // A rejected post shows the review at the post's URL, so that URL can be opened again.
+  for (const [path, submitForm] of Object.entries(submitFunctionsByPath)) {
+    router
+      .route(`/installs/:installId/${path}`)
+      .get(showReview)
+      .post(handleForm(submitForm, showReview));
+  }
+  return router;
 }

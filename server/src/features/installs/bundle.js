@@ -1,6 +1,7 @@
 import { getMediaKey } from '../../../domain/media-key.js';
 import { INCIDENT_LIST_JSON } from './incident-queries.js';
 import { INSTALL_JSON } from './queries.js';
+import { getThreadJson } from './thread-queries.js';
 
 const HISTORY_TYPES = [
   'assigned',
@@ -37,6 +38,12 @@ export const ANSWER_JSON = `json_build_object('deviceId', a.device_id, 'stepId',
   'value', a.value, 'updatedAt', format_instant(a.updated_at), 'version', a.version,
   'authorId', a.author_id, 'conflicts', a.conflicts)`;
 
+/** SQL for the API's Flag, given `flags f`. */
+export const FLAG_JSON = `json_build_object('id', f.id, 'deviceId', f.device_id,
+  'stepId', f.step_id, 'comment', f.comment, 'spanishComment', f.spanish_comment, 'kind', f.kind,
+  'createdAt', format_instant(f.created_at), 'flaggedState', f.flagged_state, 'rings', f.rings,
+  'messages', ${getThreadJson('f')})`;
+
 // One statement reads one snapshot, so the content always matches the revision.
 const BUNDLE_QUERY = `
   WITH current_devices AS (SELECT * FROM devices WHERE install_id = $1 AND removed_at IS NULL)
@@ -69,13 +76,15 @@ const BUNDLE_QUERY = `
     ARRAY(SELECT record_id FROM tombstones WHERE install_id = $1 AND NOT is_device) AS "deletedMediaIds",
     (SELECT coalesce(json_agg(json_build_object('id', id, 'displayName', display_name)), '[]')
      FROM accounts WHERE id = ANY (i.former_technician_ids || i.technician_id)) AS authors,
-    (SELECT coalesce(json_agg(json_build_object('id', f.id, 'deviceId', f.device_id,
-       'stepId', f.step_id, 'comment', f.comment, 'kind', f.kind,
-       'createdAt', format_instant(f.created_at), 'flaggedState', f.flagged_state)
-       ORDER BY f.created_at, f.id), '[]')
+    (SELECT coalesce(json_agg(${FLAG_JSON} ORDER BY f.created_at, f.id), '[]')
      FROM flags f
      WHERE f.install_id = $1 AND f.closed_at IS NULL
        AND f.device_id IN (SELECT id FROM current_devices)) AS flags,
+    (SELECT coalesce(json_agg(json_build_object('deviceId', c.device_id,
+       'clearedAt', format_instant(c.cleared_at),
+       'reviewerName', (SELECT display_name FROM accounts WHERE id = c.reviewer_id))
+       ORDER BY c.cleared_at), '[]')
+     FROM device_clearances c WHERE c.install_id = $1) AS clearances,
     (SELECT coalesce(json_agg(json_build_object('id', e.id, 'type', e.type,
        'at', format_instant(e.created_at), 'detail', e.detail ->> 'text',
        'actorName', (SELECT display_name FROM accounts WHERE id = e.actor_id))

@@ -12,7 +12,7 @@ const DEVICES_OF_INSTALL = `devices WHERE install_id = installs.id AND removed_a
   WHERE install_id = installs.id AND device_id = devices.id AND kind = 'not_installed' AND withdrawn_at IS NULL)`;
 const TECHNICIAN_NAME = '(SELECT display_name FROM accounts WHERE id = installs.technician_id)';
 
-const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
+export const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   installs.scheduled_date AS "scheduledDate", installs.submitted_at AS "submittedAt",
   installs.last_contact_at AS "lastContactAt", installs.cancelled_at AS "cancelledAt",
   installs.follow_up_of_id AS "followUpOfId", installs.reviewed_at IS NOT NULL AS "wasReviewed",
@@ -40,7 +40,8 @@ export function getSortOrder({ view = 'all', status, sort, direction }) {
   return { sort: 'date', isDescending: Boolean(VIEWS[view].isHistory) && !isInstallActive(status) };
 }
 
-async function selectInstallPage(client, filters, order) {
+/** @param {object} overrides of the query of `selectPage`: the order, and optionally the columns */
+export async function selectInstallPage(client, filters, overrides) {
   const parameters = createParameters();
   const { getCondition, isBroad } = await resolveFilters(client, filters, parameters);
   const query = {
@@ -48,7 +49,7 @@ async function selectInstallPage(client, filters, order) {
     from: INSTALLS_WITH_SITES,
     where: getCondition(),
     values: parameters.values,
-    ...order,
+    ...overrides,
   };
   return { ...(await selectPage(client, query, filters)), isBroad };
 }
@@ -57,12 +58,6 @@ async function selectInstallPage(client, filters, order) {
 export function listInstalls(client, query) {
   const { sort, isDescending } = getSortOrder(query);
   return selectInstallPage(client, query, { sortKeys: SORT_KEYS[sort], isDescending });
-}
-
-/** Lists the installs that await review, longest wait first. */
-export function listReviewQueue(client, query) {
-  const sortKeys = ['installs.submitted_at', 'installs.id'];
-  return selectInstallPage(client, { ...query, view: 'awaitingReview' }, { sortKeys });
 }
 
 /**

@@ -2,6 +2,7 @@ import { deleteExpiredCredentials } from '../accounts/session-queries.js';
 import { deleteExpiredUploads } from '../imports/queries.js';
 import { quarantineOrphanedUploads } from '../media/cleanup.js';
 import { verifyRepairableMedia } from '../media/integrity.js';
+import { deleteExpiredPresences } from '../presence/queries.js';
 
 const FIRST_RUN_DELAY_MS = 5 * 60 * 1000;
 const RUN_INTERVAL_MS = 6 * 60 * 60 * 1000;
@@ -10,6 +11,7 @@ const RUN_INTERVAL_MS = 6 * 60 * 60 * 1000;
 export async function runMaintenance(context) {
   await deleteExpiredCredentials(context.pool);
   await deleteExpiredUploads(context.pool);
+  await deleteExpiredPresences(context.pool);
   const orphanCount = await quarantineOrphanedUploads(context);
   await verifyRepairableMedia(context);
   context.logger.info({ orphanCount }, 'maintenance finished');

@@ -3,6 +3,7 @@ import { describeReason } from '../../infrastructure/incident-labels.js';
 import { countInstallsByView, listInstalls } from '../installs/list-queries.js';
 import { getTemplateSteps } from '../templates/service.js';
 import { countFirstDecisions, countReturnsByStep, getMedianWaitMs } from './decisions.js';
+import { countFlagsByReason } from './flag-reasons.js';
 import { countInstallsByWeek, getOpenQuestions } from './queries.js';
 
 const UPCOMING_WEEK_COUNT = 4;
@@ -86,7 +87,7 @@ async function listEarlyDepartureReasons(client) {
  */
 export async function getOverview(context, { today, weekCount }) {
   const { pool } = context;
-  const [counts, weeks, questions, medianWaitMs, firstTimeApproval, returnedSteps] =
+  const [counts, weeks, questions, medianWaitMs, firstTimeApproval, returnedSteps, flagReasons] =
     await Promise.all([
       countInstallsByView(pool, { today }, COUNTED_VIEWS),
       listWeeks(pool, { today, weekCount }),
@@ -94,6 +95,7 @@ export async function getOverview(context, { today, weekCount }) {
       getMedianWaitMs(pool, weekCount),
       getFirstTimeApproval(pool, weekCount),
       listReturnedSteps(context, weekCount),
+      countFlagsByReason(pool, weekCount),
     ]);
   return {
     counts,
@@ -105,5 +107,6 @@ export async function getOverview(context, { today, weekCount }) {
     medianWaitMs,
     firstTimeApproval,
     returnedSteps,
+    flagReasons,
   };
 }

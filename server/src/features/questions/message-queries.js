@@ -1,12 +1,7 @@
+import { getThreadJson } from '../installs/thread-queries.js';
+
 /** The SQL expression of the messages of a row of `questions`, as the API lists them. */
-export const MESSAGES_OF_QUESTION = `(
-  SELECT coalesce(json_agg(json_build_object(
-    'id', id, 'authorId', author_id,
-    'authorName', (SELECT display_name FROM accounts WHERE id = author_id),
-    'isFromTeam', is_from_team, 'text', text, 'photoIds', photo_ids, 'rings', rings, 'quote', quote,
-    'isClosing', is_closing, 'createdAt', format_instant(created_at)
-  ) ORDER BY position), '[]')
-  FROM messages WHERE install_id = questions.install_id AND thread_id = questions.id)`;
+export const MESSAGES_OF_QUESTION = getThreadJson('questions');
 
 /**
  * @param {import('../../../domain/conversation.js').Message} message

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  EMPTY_MESSAGE,
   findMessageError,
   getStateAfterMessage,
   hasMessageContent,
@@ -10,8 +11,6 @@ import { getAssignedInstall } from '../installs/access.js';
 import { withInstallWrite } from '../installs/write.js';
 import { insertMessage, upsertQuestionRead } from './message-queries.js';
 import { findQuestion, updateQuestionState } from './queries.js';
-
-const EMPTY_MESSAGE = { text: '', photoIds: [], rings: [], quote: null, isClosing: false };
 
 /** Throws the result of `findQuestionError` or `findMessageError`. */
 export function assertTextValid(error) {

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { evaluateInstall } from '../../../domain/evaluation.js';
+import { isChangedSinceFlag } from '../../../domain/flags.js';
 import { canSendAdvice } from '../../../domain/install-status.js';
+import { getFingerprint } from '../drafts/service.js';
 
 /**
  * A device can get advice while the technician is on site, once it is commissioned and its photos
@@ -13,6 +15,38 @@ export function canAdviseOnDevice(status, { device, steps }) {
     canSendAdvice(status) &&
     device.commissionState === 'commissioned' &&
     !steps.some(({ step, isBlank }) => step.kind === 'photo' && isBlank)
+  );
+}
+
+/** A complete device is commissioned, has no blank, and has no photo that cannot be shown. */
+export function isDeviceComplete({ photos }, { device, blankCount }) {
+  return (
+    device.commissionState === 'commissioned' &&
+    blankCount === 0 &&
+    !photos.some(({ deviceId, isDamaged }) => deviceId === device.id && isDamaged)
+  );
+}
+
+/** Identifies all that the review page shows of a device. */
+export function getDeviceFingerprint({ answers, photos, incidents }, { device }) {
+  const selectOfDevice = (records) => records.filter(({ deviceId }) => deviceId === device.id);
+  const { label, serial, commissionState } = device;
+  const records = [answers, photos, incidents].map(selectOfDevice);
+  return getFingerprint([label, serial, commissionState, records]);
+}
+
+/** A complete device waits for a reviewer until it is cleared, except while advice is unanswered. */
+export function isReadyToLookAt(bundle, deviceEvaluation) {
+  const isOfDevice = ({ deviceId }) => deviceId === deviceEvaluation.device.id;
+  const isUnanswered = (flag) =>
+    flag.messages.length === 0 &&
+    deviceEvaluation.steps.some(
+      (evaluation) => evaluation.step.id === flag.stepId && !isChangedSinceFlag(flag, evaluation),
+    );
+  return (
+    isDeviceComplete(bundle, deviceEvaluation) &&
+    !bundle.clearances.some(isOfDevice) &&
+    !bundle.flags.filter(isOfDevice).some(isUnanswered)
   );
 }
 
@@ -30,15 +64,15 @@ function getDifference(ids, excludedIds) {
  * Compares an install with the snapshot of its last return.
  * @param {object} bundle
  * @param {{ snapshot: { answers: object[], photos: object[] }, flags: object[] }} review
- * @returns {{ device: object, step: object, flagComment: string | null, isChanged: boolean,
+ * @returns {{ device: object, step: object, flags: object[], isChanged: boolean,
  *   before: unknown, after: unknown, addedPhotoIds: string[], removedPhotoIds: string[] }[]}
  *   the steps that were flagged or have changed
  */
 export function findChangesSinceReturn(bundle, { snapshot, flags }) {
-  const returnedDevices = evaluateInstall({ ...bundle, ...snapshot }).devices;
+  const returnedDevices = evaluateInstall({ ...bundle, ...snapshot }).allDevices;
 
   return evaluateInstall(bundle)
-    .devices.flatMap(({ device, steps }, deviceIndex) =>
+    .allDevices.flatMap(({ device, steps }, deviceIndex) =>
       steps.map(({ step, value: after }) => {
         const returnedStep = returnedDevices[deviceIndex].steps.find(
           (evaluation) => evaluation.step.id === step.id,
@@ -48,13 +82,12 @@ export function findChangesSinceReturn(bundle, { snapshot, flags }) {
           step.kind === 'photo' ? getPhotoIds(photos, device.id, step.id) : [],
         );
         const addedPhotoIds = getDifference(photoIds, returnedPhotoIds);
-        const flag = flags.find(
-          ({ deviceId, stepId }) => deviceId === device.id && stepId === step.id,
-        );
         return {
           device,
           step,
-          flagComment: flag?.comment ?? null,
+          flags: flags.filter(
+            ({ deviceId, stepId }) => deviceId === device.id && stepId === step.id,
+          ),
           isChanged: addedPhotoIds.length > 0 || !isDeepStrictEqual(before, after),
           before,
           after,
@@ -63,5 +96,5 @@ export function findChangesSinceReturn(bundle, { snapshot, flags }) {
         };
       }),
     )
-    .filter(({ flagComment, isChanged }) => flagComment !== null || isChanged);
+    .filter((change) => change.flags.length > 0 || change.isChanged);
 }

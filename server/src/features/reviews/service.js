@@ -1,21 +1,18 @@
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import {
-  canSendAdvice,
   getNextStatus,
   isAwaitingReview,
   isReviewDecided,
 } from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
-import { assertPlannable, assertStatus } from '../installs/access.js';
+import { assertStatus } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
 import { markInstallReviewed } from '../installs/queries.js';
 import { changeInstall } from '../installs/write.js';
-import { closeAdviceFlag, insertFlags, insertReview, listReviews } from './queries.js';
-import { canAdviseOnDevice } from './rules.js';
+import { requireFlaggedDevice } from './flags.js';
+import { insertFlags, insertReview, listReviews } from './queries.js';
 
 /**
- * @typedef {{ deviceId: string, stepId: string, comment: string }} Flag
- *
  * @typedef {object} Decision
  * @property {string} installId
  * @property {string} actorId
@@ -34,15 +31,6 @@ async function assertAwaitingDecision(client, install, submittedAt) {
   if (submittedAt && submittedAt !== install.submittedAt.toISOString()) {
     throw new AppError('submission_changed');
   }
-}
-
-/** Returns the flagged device's evaluation. A hidden step cannot be flagged. */
-function requireFlaggedDevice(evaluation, { deviceId, stepId }) {
-  const deviceEvaluation = evaluation.allDevices.find(({ device }) => device.id === deviceId);
-  if (!deviceEvaluation?.steps.some(({ step }) => step.id === stepId)) {
-    throw new AppError('flagged_step_missing');
-  }
-  return deviceEvaluation;
 }
 
 function decideInstall(context, { submittedAt, event, comment, flags, onDecided, ...target }) {
@@ -73,37 +61,8 @@ export function approveInstall(context, { comment = null, ...approval }) {
   return decideInstall(context, { ...approval, event: 'approve', comment, flags: [] });
 }
 
-/** @param {Decision & { comment: string, flags: Flag[] }} rejection */
-export async function returnInstall(context, rejection) {
+/** @param {Decision & { flags: import('./flags.js').Flag[] }} rejection */
+export async function returnInstall(context, { comment = null, ...rejection }) {
   if (rejection.flags.length === 0) throw new AppError('flag_required');
-  await decideInstall(context, { ...rejection, event: 'return' });
-}
-
-/**
- * Sends advice on one step while the technician is on site. It does not block Submit.
- * @param {Flag & { installId: string, actorId: string }} advice
- */
-export function flagStep(context, { deviceId, stepId, comment, ...target }) {
-  const { installId, actorId } = target;
-  const flag = { deviceId, stepId, comment };
-  return changeInstall(context, target, async (client, install) => {
-    assertPlannable(install, canSendAdvice, 'send advice');
-    const evaluation = evaluateInstall(await getBundle(client, installId));
-    const deviceEvaluation = requireFlaggedDevice(evaluation, flag);
-    if (!canAdviseOnDevice(install.status, deviceEvaluation)) {
-      throw new AppError('device_not_ready');
-    }
-    await insertFlags(client, { installId, actorId, kind: 'advice', flags: [flag] });
-    const text = `${deviceEvaluation.device.label}: ${comment}`;
-    return { type: 'step_flagged', detail: { text } };
-  });
-}
-
-/** Closes an advice flag. The flags of a return cannot be withdrawn. */
-export function withdrawAdvice(context, { flagId, ...target }) {
-  return changeInstall(context, target, async (client, install) => {
-    const flag = await closeAdviceFlag(client, install.id, flagId);
-    if (!flag) throw new AppError('advice_closed');
-    return { type: 'advice_withdrawn', detail: { text: `${flag.deviceLabel}: ${flag.comment}` } };
-  });
+  await decideInstall(context, { ...rejection, event: 'return', comment });
 }

@@ -10,7 +10,7 @@ function guardUnsentText() {
     submittedForm = event.target;
   });
   window.addEventListener('beforeunload', (event) => {
-    const fields = [...document.querySelectorAll('textarea')];
+    const fields = [...document.querySelectorAll('textarea:not([data-is-stored])')];
     if (fields.some((field) => field.form !== submittedForm && hasUnsentText(field))) {
       event.preventDefault();
     }
@@ -34,31 +34,9 @@ function attachCopyButton(button) {
   });
 }
 
-function updateFlagCount() {
-  const counter = document.querySelector('[data-flag-count]');
-  if (!counter) return;
-  const comments = [...document.querySelectorAll('textarea[name^="flag:"]')];
-  const flagCount = comments.filter(({ value }) => value.trim() !== '').length;
-  counter.textContent = `${flagCount || 'No'} ${flagCount === 1 ? 'step' : 'steps'} flagged`;
-}
-
-function attachFlag(details) {
-  const comment = details.querySelector('textarea');
-  const updateState = () => details.classList.toggle('has-comment', comment.value.trim() !== '');
-  updateState();
-  comment.addEventListener('input', updateState);
-  // The click precedes the toggle, so the field is focused once it is displayed.
-  details.querySelector('summary').addEventListener('click', () => {
-    requestAnimationFrame(() => comment.focus());
-  });
-}
-
 export function enhanceForms() {
   guardUnsentText();
   ignoreDoubleClicks();
   document.querySelectorAll('[data-copy]').forEach(attachCopyButton);
-  document.querySelectorAll('details.flag').forEach(attachFlag);
-  updateFlagCount();
-  document.addEventListener('input', updateFlagCount);
   document.querySelector('[aria-invalid="true"]')?.focus();
 }

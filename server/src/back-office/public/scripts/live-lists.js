@@ -57,7 +57,10 @@ async function refreshPage() {
   if (!list || document.hidden) return;
   const html = await (await fetchPage(location.href)).text();
   const freshPage = new DOMParser().parseFromString(html, 'text/html');
+  const focusedId = document.activeElement.id;
   updateList(list, freshPage.querySelector('[data-live-list]'));
+  // A replaced item hands the focus to its successor.
+  if (focusedId) document.getElementById(focusedId)?.focus({ preventScroll: true });
   localizeTimes();
 }
 

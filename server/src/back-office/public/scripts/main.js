@@ -4,6 +4,9 @@ import { startLiveUpdates } from './live-lists.js';
 import { watchRevision } from './live-updates.js';
 import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
+import { removeSentDraft } from './review-draft.js';
+import { reportPresence } from './review-presence.js';
+import { attachReviewForm } from './review.js';
 import { enableRings } from './rings.js';
 import { attachDraftQuestion, attachSectionEditor } from './section-editor.js';
 import { attachStepEditor } from './step-editor.js';
@@ -21,6 +24,9 @@ function revealCurrentLink(link) {
 
 localizeTimes();
 document.querySelectorAll('nav > [aria-current]').forEach(revealCurrentLink);
+removeSentDraft();
+document.querySelectorAll('.review-form').forEach(attachReviewForm);
+document.querySelectorAll('[data-presence-url]').forEach(reportPresence);
 enhanceForms();
 document.querySelectorAll('[data-selection]').forEach(attachSelection);
 document.querySelectorAll('dialog.viewer').forEach(attachPhotoViewer);

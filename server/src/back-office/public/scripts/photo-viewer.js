@@ -23,7 +23,7 @@ export function attachPhotoViewer(dialog) {
   function showPhoto(index) {
     photoIndex = (index + links.length) % links.length;
     image.src = links[photoIndex].href;
-    image.alt = links[photoIndex].querySelector('img').alt;
+    image.alt = links[photoIndex].closest('li').querySelector('img').alt;
     dialog.querySelector('h2').textContent = image.alt;
     setZoom(false);
   }

@@ -12,7 +12,19 @@ const UPLOAD_PREFIX = 'upload-';
 
 const clampFraction = (value) => Number(Math.min(Math.max(value, 0), 1).toFixed(4));
 
-function drawRing(container, [x, y]) {
+/** Returns the point of a click, as fractions of `frame`. */
+export function getClickPoint(frame, { clientX, clientY }) {
+  const { left, top, width, height } = frame.getBoundingClientRect();
+  return [(clientX - left) / width, (clientY - top) / height].map(clampFraction);
+}
+
+/** Returns a point moved by an arrow key, or null for any other key. */
+export function getPointAfterKey([x, y], key) {
+  const offset = OFFSETS_BY_KEY[key];
+  return offset ? [x + offset[0], y + offset[1]].map(clampFraction) : null;
+}
+
+export function drawRing(container, [x, y]) {
   for (const circle of container.querySelectorAll('circle')) {
     circle.setAttribute('cx', `${x * 100}%`);
     circle.setAttribute('cy', `${y * 100}%`);
@@ -43,30 +55,23 @@ function choosePoint(dialog, source) {
   const listeners = new AbortController();
   const options = { signal: listeners.signal };
   let point;
-  function movePoint(x, y) {
-    point = [clampFraction(x), clampFraction(y)];
+  function movePoint(nextPoint) {
+    point = nextPoint;
     drawRing(frame, point);
   }
 
-  frame.addEventListener(
-    'click',
-    ({ clientX, clientY }) => {
-      const { left, top, width, height } = frame.getBoundingClientRect();
-      movePoint((clientX - left) / width, (clientY - top) / height);
-    },
-    options,
-  );
+  frame.addEventListener('click', (event) => movePoint(getClickPoint(frame, event)), options);
   frame.addEventListener(
     'keydown',
     (event) => {
-      const offset = OFFSETS_BY_KEY[event.key];
-      if (!offset) return;
+      const nextPoint = getPointAfterKey(point, event.key);
+      if (!nextPoint) return;
       event.preventDefault();
-      movePoint(point[0] + offset[0], point[1] + offset[1]);
+      movePoint(nextPoint);
     },
     options,
   );
-  movePoint(0.5, 0.5);
+  movePoint([0.5, 0.5]);
   frame.querySelector('img').src = source;
   dialog.returnValue = '';
   dialog.showModal();

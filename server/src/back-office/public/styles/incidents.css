@@ -4,10 +4,16 @@
 }
 
 .exceptions > li {
+  position: relative;
   display: grid;
-  grid-template-columns: auto minmax(0, 1fr);
+  grid-template-columns: auto minmax(0, 1fr) auto;
   gap: 12px;
   padding: 12px 20px;
+}
+
+.exceptions > li > .icon {
+  margin-top: 14px;
+  color: var(--text-muted);
 }
 
 .exceptions > li + li {

@@ -1,12 +1,3 @@
-.review-panel {
-  position: sticky;
-  top: 16px;
-  max-height: calc(100vh - 32px);
-  overflow-y: auto;
-}
-.review-panel > * {
-  flex: none;
-}
 .device-index {
   display: grid;
   padding: 8px;
@@ -50,7 +41,7 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
-  padding: 10px 0;
+  padding: 7px 0;
 }
 .step + .step {
   border-top: 1px solid var(--border);
@@ -63,7 +54,7 @@
   gap: 0 12px;
   overflow-wrap: anywhere;
 }
-.step:has(.flag) .step-heading {
+.step:has(.flag-button) .step-heading {
   padding-right: 40px;
 }
 .step-heading h3 {
@@ -80,32 +71,6 @@
 .notice-action {
   flex: none;
   margin: -8px -8px -8px auto;
-}
-.flag:not([open]) {
-  margin-top: -8px;
-}
-.flag > summary {
-  position: absolute;
-  top: 3px;
-  right: -6px;
-  display: grid;
-  place-items: center;
-  width: 36px;
-  height: 36px;
-  border-radius: var(--radius-small);
-  color: var(--input-border);
-  font-size: 0.875rem;
-  list-style: none;
-  cursor: pointer;
-}
-.flag > summary::-webkit-details-marker {
-  display: none;
-}
-.flag > summary:hover,
-.flag[open] > summary,
-.flag.has-comment > summary {
-  background: var(--error-container);
-  color: var(--error);
 }
 .wiring {
   display: grid;
@@ -154,107 +119,9 @@
   color: var(--text-muted);
   font-size: 0.8125rem;
 }
-.photos {
-  display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
-  gap: 8px;
-  padding: 4px 0 0;
-  list-style: none;
-}
-/* Photos that are compared with the wiring get the column's full width. */
-.device-body:has(.wiring) .step:first-child .photos li:nth-child(-n + 2) {
-  grid-column: 1 / -1;
-}
-
-.photos a {
-  position: relative;
-  display: block;
-  border-radius: var(--radius-small);
-  cursor: zoom-in;
-}
-.photos img {
-  display: block;
-  width: 100%;
-  aspect-ratio: 4 / 3;
-  border: 1px solid var(--border);
-  border-radius: inherit;
-  background: var(--neutral-container);
-  object-fit: cover;
-}
-.photos .chip {
-  position: absolute;
-  bottom: 8px;
-  left: 8px;
-}
-.damaged-image {
-  display: grid;
-  gap: 4px;
-  place-content: center;
-  justify-items: center;
-  min-height: 130px;
-  height: 100%;
-  padding: 12px;
-  border-radius: var(--radius-small);
-  background: var(--tone-container);
-  color: var(--tone);
-  text-align: center;
-}
-.signature {
-  width: 280px;
-  height: 130px;
-  padding: 8px;
-  border: 1px solid var(--border);
-  border-radius: var(--radius-small);
-  background: #ffffff;
-  object-fit: contain;
-}
-.viewer {
-  width: 100vw;
-  max-width: none;
-  height: 100dvh;
-  max-height: none;
-  padding: 0;
-  border: 0;
-  background: var(--background);
-  color: var(--text);
-  color-scheme: dark;
-}
-.viewer[open] {
-  display: grid;
-  grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
-}
-.viewer header {
-  padding: 12px 20px;
-}
-.viewer-stage {
-  display: grid;
-  grid-template: minmax(0, 1fr) / minmax(0, 1fr);
-  overflow: auto;
-}
-.viewer-stage img {
-  width: 100%;
-  height: 100%;
-  object-fit: contain;
-  cursor: zoom-in;
-}
-.viewer-stage.is-zoomed img {
-  width: auto;
-  min-width: 150%;
-  max-width: none;
-  height: auto;
-  cursor: zoom-out;
-}
-
 @container (width > 620px) {
   .device-body {
     grid-template-columns: repeat(2, minmax(0, 1fr));
-  }
-}
-
-@media (width < 1180px) {
-  .review-panel {
-    position: static;
-    max-height: none;
   }
 }
 
@@ -262,8 +129,85 @@
   width: 100%;
 }
 
-.decision-buttons {
-  display: grid;
-  grid-template-columns: 1fr 1fr;
-  gap: 8px;
+/* A keyboard shortcut moves the focus here. */
+.device:focus-visible,
+.step:focus-visible,
+#signature:focus-visible {
+  outline-width: 2px;
+}
+.device .card-header {
+  padding-block: 8px;
+}
+
+.fold > summary {
+  padding: 12px 20px;
+  list-style: none;
+  cursor: pointer;
+}
+.fold > summary::-webkit-details-marker {
+  display: none;
+}
+.fold > summary small {
+  display: block;
+  font-size: 0.875rem;
+}
+.fold > summary > .icon,
+.shortcuts summary > :last-child {
+  margin-left: auto;
+}
+.fold[open] > summary {
+  margin-bottom: 16px;
+}
+.fold[open] > summary > .icon,
+.shortcuts[open] summary > :last-child {
+  rotate: 180deg;
+}
+
+.changes-table td {
+  width: 50%;
+  vertical-align: top;
+}
+.flag-reply {
+  margin-top: 4px;
+  padding: 8px 12px;
+  border-radius: var(--radius-small);
+  background: var(--neutral-container);
+}
+
+.queue-site {
+  width: 26%;
+}
+.queue-technician {
+  width: 24%;
+}
+.queue-reviewer {
+  width: 16%;
+}
+.queue-chevron {
+  width: 48px;
+}
+
+.presence {
+  margin-left: 4px;
+  font-size: 0.875rem;
+}
+.phone-state {
+  color: var(--text-muted);
+  white-space: nowrap;
+}
+.phone-state::before {
+  display: inline-block;
+  width: 6px;
+  height: 6px;
+  margin-right: 6px;
+  border: 1.5px solid;
+  border-radius: 50%;
+  content: '';
+}
+.phone-state.is-online {
+  color: var(--success);
+  font-weight: 500;
+}
+.phone-state.is-online::before {
+  background: currentcolor;
 }

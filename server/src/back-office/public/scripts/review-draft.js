@@ -1,0 +1,61 @@
+import { readFlags, showFlags } from './review-flags.js';
+
+// The browser stores the review form until it is sent, for each reviewer and install. So unsent flags
+// survive paging, Back, a reload and a closed tab.
+
+const EMPTY_DRAFT = { flags: [], comment: '' };
+
+const getStorageKey = (draftKey) => `review-draft:${draftKey}`;
+
+/** The page that follows a successful post names the draft that it sent. */
+export function removeSentDraft() {
+  const url = new URL(location.href);
+  if (!url.searchParams.has('sent')) return;
+  localStorage.removeItem(getStorageKey(url.searchParams.get('sent')));
+  url.searchParams.delete('sent');
+  history.replaceState(null, '', url);
+}
+
+/** Reminds the reviewer of unsent text when a link or a form leads away from the install. */
+function confirmLeaving(form) {
+  let destinationUrl = null;
+  document.addEventListener('click', ({ target }) => {
+    destinationUrl =
+      target.closest('a:not([target])')?.href ?? target.closest('button')?.form?.action;
+  });
+  window.addEventListener('beforeunload', (event) => {
+    const isLeaving = destinationUrl && !destinationUrl.includes(form.dataset.installUrl);
+    if (isLeaving && form.classList.contains('has-text')) event.preventDefault();
+    destinationUrl = null;
+  });
+}
+
+export function attachDraft(form) {
+  const storageKey = getStorageKey(form.dataset.draftKey);
+  const commentField = form.elements.comment;
+
+  function saveDraft() {
+    const draft = { flags: readFlags(form), comment: commentField?.value ?? '' };
+    if (draft.flags.length === 0 && !draft.comment) localStorage.removeItem(storageKey);
+    else localStorage.setItem(storageKey, JSON.stringify(draft));
+  }
+
+  function showDraft({ flags, comment }) {
+    showFlags(form, flags);
+    if (commentField) commentField.value = comment;
+    form.dispatchEvent(new Event('input'));
+  }
+
+  const loadDraft = () => showDraft(JSON.parse(localStorage.getItem(storageKey)) ?? EMPTY_DRAFT);
+
+  form.addEventListener('input', saveDraft);
+  form
+    .querySelector('[data-discard-draft]')
+    ?.addEventListener('click', () => showDraft(EMPTY_DRAFT));
+  window.addEventListener('storage', ({ key }) => key === storageKey && loadDraft());
+  window.addEventListener('pageshow', ({ persisted }) => persisted && loadDraft());
+  confirmLeaving(form);
+  // The page of a rejected post already holds the draft, with its errors.
+  if ('isRejected' in form.dataset) form.dispatchEvent(new Event('input'));
+  else loadDraft();
+}

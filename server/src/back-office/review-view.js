@@ -1,0 +1,50 @@
+import { groupByDeviceId } from '../../domain/evaluation.js';
+import { isInstallReturned } from '../../domain/install-status.js';
+import { findChangesSinceSigning } from '../../domain/read-back.js';
+import { listFlagReasons } from '../features/flag-reasons/queries.js';
+import { getQueueCounts, MAX_COUNT } from '../features/installs/list-queries.js';
+import { findPresence } from '../features/presence/queries.js';
+import { listAnsweredAdvice, listReviews } from '../features/reviews/queries.js';
+import { findChangesSinceReturn } from '../features/reviews/rules.js';
+import { loadInstallView } from './install-view.js';
+import { listReviewExceptions } from './review-exceptions.js';
+import { arrangeDevices, getDevicePage } from './review-pages.js';
+
+/** Loads what the review page shows. `deviceId` selects the page of devices. */
+export async function loadReviewView(pool, installId, deviceId) {
+  const view = await loadInstallView(pool, installId);
+  const { bundle, evaluation } = view;
+  const [reviews, answeredAdvice, flagReasons, presence, { reviewCount }] = await Promise.all([
+    listReviews(pool, installId),
+    listAnsweredAdvice(pool, installId),
+    listFlagReasons(pool),
+    findPresence(pool, installId),
+    getQueueCounts(pool, MAX_COUNT + 2),
+  ]);
+  const lastReview = reviews.at(-1);
+  const lastReturn = isInstallReturned(lastReview?.decision) ? lastReview : null;
+  const changesSinceReturn = lastReturn ? findChangesSinceReturn(bundle, lastReturn) : [];
+  const changesSinceSigning = bundle.signature
+    ? findChangesSinceSigning(bundle.signature.readBack, evaluation)
+    : [];
+  const devices = arrangeDevices(view.devices, { bundle, lastReturn, changesSinceReturn });
+  return {
+    ...view,
+    devices,
+    devicePage: getDevicePage(devices, deviceId),
+    exceptions: listReviewExceptions(view, {
+      changesSinceSigning,
+      answeredAdvice: lastReview ? [] : answeredAdvice,
+    }),
+    lastReview,
+    lastReturn,
+    changesSinceReturn,
+    changesSinceSigning,
+    flagReasons,
+    presence,
+    reviewCount,
+    photosByDeviceId: groupByDeviceId([...bundle.photos, ...bundle.removed.photos]),
+    answersByDeviceId: groupByDeviceId([...bundle.answers, ...bundle.removed.answers]),
+    flagsByDeviceId: groupByDeviceId(bundle.flags),
+  };
+}

@@ -1,0 +1,25 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { INSTALL_STATUS } from '../../../domain/install-status.js';
+import { getFingerprint } from '../../features/drafts/service.js';
+import { listInstalls } from '../../features/installs/list-queries.js';
+import { listReviewQueue } from '../../features/reviews/queue-queries.js';
+import { createReadyInstallLister } from '../../features/reviews/ready-devices.js';
+import { readListQuery } from '../lists.js';
+
+const FILTER_SCHEMAS = { status: z.literal(INSTALL_STATUS.IN_PROGRESS).nullable().catch(null) };
+
+export function createReviewQueueRouter(context) {
+  const { pool } = context;
+  const listReadyInstalls = createReadyInstallLister(context);
+
+  async function showQueue(request, response) {
+    const query = readListQuery(request, response, FILTER_SCHEMAS);
+    const page = await (query.status ? listInstalls(pool, query) : listReviewQueue(pool, query));
+    const isWholeQueue = !query.status && !query.search && !page.previousCursor;
+    const readyInstalls = isWholeQueue ? await listReadyInstalls() : [];
+    response.render('reviews/queue', { page, readyInstalls, getFingerprint });
+  }
+
+  return Router().get('/reviews', showQueue);
+}
