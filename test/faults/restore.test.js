@@ -165,6 +165,7 @@ describe('an install that was created after the backup', () => {
     const visit = createVisit({ backend, phone, technician, ...install });
     await visit.run(thunks.downloadInstall);
     const photo = await visit.addPhoto();
+    await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
     await saveNote(visit, 'Only here');
     await restore({ laterIds: [install.installId] });
     await pullAll(visit);
@@ -185,6 +186,14 @@ describe('an install that was created after the backup', () => {
     await pullAll(visit);
 
     expect(hasFile(visit, photo.id)).toBe(true);
+  });
+
+  test('keeps its questions', async () => {
+    const { visit } = await startMissingVisit();
+
+    await pullAll(visit);
+
+    expect(visit.phone.select(selectors.selectQuestions, visit.installId)).toHaveLength(1);
   });
 
   test('blocks sign-out', async () => {

@@ -94,11 +94,13 @@ export class SimulatedPhone extends TestPhone {
     await this.waitUntilRunning();
   }
 
-  async deliverAll() {
+  async deliverAll(onRequest) {
     await this.waitUntilRunning();
     for (let count = 0; this.pendingRequests.length > 0; count += 1) {
       if (count === MAX_DELIVERY_COUNT) throw new Error('The phone sends requests without end');
-      await this.deliver(this.takePendingRequest(0));
+      const pending = this.takePendingRequest(0);
+      onRequest?.(pending.request);
+      await this.deliver(pending);
     }
   }
 

@@ -31,11 +31,10 @@ async function delayResponse({ phone }, pending) {
 }
 
 /** Delivers everything, and keeps a copy of each write to arrive again later. */
-async function duplicateWrites({ phone }) {
-  for (let pending; (pending = phone.takePendingRequest(0));) {
-    if (!/^(GET|HEAD)/.test(pending.request.name)) phone.lateRequests.push(pending.request);
-    await phone.deliver(pending);
-  }
+function duplicateWrites({ phone }) {
+  return phone.deliverAll((request) => {
+    if (!/^(GET|HEAD)/.test(request.name)) phone.lateRequests.push(request);
+  });
 }
 
 export async function deliverLateRequests({ phone }) {

@@ -60,7 +60,7 @@ export function getResendChanges(account, tables, lostEdits) {
 }
 
 /**
- * Queues the questions that the server had before the request and no longer lists, with their
+ * Queues the account's questions that the server had before the request and no longer lists, with their
  * messages. A withdrawn question is not sent again.
  * @param {import('@services/api/schema').components['schemas']['QuestionList']} list
  */
