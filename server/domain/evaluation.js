@@ -41,6 +41,7 @@ import { findWiringWarnings } from './wiring.js';
  * @property {import('./incidents.js').Incident[]} siteIncidents
  * @property {number} blankCount
  * @property {number} uncommissionedCount
+ * @property {number} queuedCount the uncommissioned devices whose request a phone has queued
  * @property {number} doneStepCount
  * @property {number} totalStepCount
  */
@@ -201,6 +202,7 @@ export function summarizeEvaluations(allDevices, siteIncidents) {
     allDevices,
     siteIncidents,
     blankCount: sumOf('blankCount'),
+    queuedCount: devices.filter(({ device }) => device.commissionState === 'queued').length,
     uncommissionedCount: devices.filter(({ device }) => device.commissionState !== 'commissioned')
       .length,
     doneStepCount: sumOf('doneStepCount'),

@@ -36,9 +36,7 @@ export function findSubmitBlockers({
   signature,
   managerName = signature?.managerName ?? '',
 }) {
-  const { devices, blankCount, uncommissionedCount } = evaluation;
-  // Only a phone has queued devices.
-  const queuedCount = devices.filter(({ device }) => device.commissionState === 'queued').length;
+  const { devices, blankCount, uncommissionedCount, queuedCount = 0 } = evaluation;
   const unrequestedCount = uncommissionedCount - queuedCount;
   return [
     devices.length === 0 && { code: 'no_devices' },

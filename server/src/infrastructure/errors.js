@@ -154,7 +154,7 @@ const ERROR_CATALOGUE = {
   template_missing: [409, 'Publish the survey templates before you create an install.'],
   site_exists: [
     409,
-    'A site with this store number, or with this name and address, already exists.',
+    'A site with this name and address, or with this store number, already exists.',
   ],
   site_has_open_install: [
     409,
