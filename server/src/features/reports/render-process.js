@@ -23,11 +23,17 @@ async function openTemporaryFile() {
   return file;
 }
 
+function lowerPriority(pid) {
+  os.setPriority(pid, Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL));
+}
+
 async function runRenderer({ logger }, input, { file, signal }) {
   const child = spawn(process.execPath, [...NODE_FLAGS, SCRIPT_PATH], {
     stdio: ['pipe', file.fd, 'pipe'],
     signal,
   });
+  // On Linux a priority is per thread, so it is set before the child starts those that inherit it.
+  child.once('spawn', () => lowerPriority(child.pid));
   // A child that exits before it has read its input is reported by its exit status.
   child.stdin.on('error', () => {}).end(JSON.stringify(input));
   const [[exitCode, signalName], stderr] = await Promise.all([
