@@ -184,12 +184,19 @@ paths:
           in: query
           description: Also list the installs that were cancelled in the last 30 days.
           schema: { type: boolean, default: false }
+        - $ref: '#/components/parameters/IfNoneMatch'
       responses:
         '200':
           description: The installs, by scheduled date.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/InstallList' }
+        '304':
+          description: The content, apart from `serverTime`, still has the ETag in If-None-Match.
+          headers:
+            Server-Time:
+              description: The current value of `serverTime`.
+              schema: { type: string, format: date-time }
         default: { $ref: '#/components/responses/Error' }
 
   /installs/{id}/bundle:
@@ -208,18 +215,49 @@ paths:
         '304': { description: The revision is unchanged. }
         default: { $ref: '#/components/responses/Error' }
 
+  /installs/{id}/bundle-difference:
+    post:
+      operationId: getBundleDifference
+      summary: What a phone needs to turn the bundle that it has into the current one.
+      description: >-
+        A read, whose input is too long for a URL. Drop the parts in `staleDigests`, and add
+        `newParts`: the result is exactly the body of `getBundle`.
+      parameters:
+        - $ref: '#/components/parameters/InstallId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [digests]
+              properties:
+                digests:
+                  type: array
+                  description: The digest of each part that the phone has. Empty for a first download.
+                  items: { type: string, maxLength: 64 }
+      responses:
+        '200':
+          description: The difference.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BundleDifference' }
+        default: { $ref: '#/components/responses/Error' }
+
   /installs/{id}/status:
     get:
       operationId: getInstallStatus
       summary: The install's review status.
       parameters:
         - $ref: '#/components/parameters/InstallId'
+        - $ref: '#/components/parameters/IfNoneMatch'
       responses:
         '200':
           description: The status.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/InstallState' }
+        '304': { description: The content still has the ETag in If-None-Match. }
         default: { $ref: '#/components/responses/Error' }
 
   /installs/{id}/check-ins:
@@ -228,12 +266,19 @@ paths:
       summary: The latest check-in of each commissioned device. A check-in raises no revision.
       parameters:
         - $ref: '#/components/parameters/InstallId'
+        - $ref: '#/components/parameters/IfNoneMatch'
       responses:
         '200':
           description: The check-ins.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/InstallCheckIns' }
+        '304':
+          description: The content, apart from `checkedAt`, still has the ETag in If-None-Match.
+          headers:
+            Server-Time:
+              description: The current value of `checkedAt`.
+              schema: { type: string, format: date-time }
         default: { $ref: '#/components/responses/Error' }
 
   /installs/{id}/submit:
@@ -538,12 +583,15 @@ paths:
     get:
       operationId: listQuestions
       summary: The 500 newest escalated questions of the installs that are assigned to the account.
+      parameters:
+        - $ref: '#/components/parameters/IfNoneMatch'
       responses:
         '200':
           description: The questions, newest first.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/QuestionList' }
+        '304': { description: The content still has the ETag in If-None-Match. }
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: escalateQuestion
@@ -1213,6 +1261,26 @@ components:
             properties:
               id: { $ref: '#/components/schemas/Id' }
               displayName: { type: string }
+
+    BundleDifference:
+      type: object
+      required: [newParts, staleDigests]
+      properties:
+        newParts:
+          type: array
+          items:
+            type: object
+            required: [field, key, digest, content]
+            properties:
+              field: { type: string, description: A property of Bundle. }
+              key:
+                type: [string, 'null']
+                description: >-
+                  Null when `content` is the field's whole value. Otherwise the field is a list: join
+                  the `content` of its parts in ASCII order of their keys.
+              digest: { type: string }
+              content: {}
+        staleDigests: { type: array, items: { type: string } }
 
     GuideSection:
       type: object

@@ -20,7 +20,7 @@ export function createApp(context) {
   const { config, logger } = context;
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
-  // The bundle and the guide set their own ETags. Hashing every other response would be wasted.
+  // The routes that a phone polls set their own ETags. Hashing every other response would be wasted.
   app.set('etag', false);
 
   app.use(createRequestLogger(logger));
@@ -34,7 +34,7 @@ export function createApp(context) {
   app.use(
     cors({
       origin: config.corsOrigins,
-      exposedHeaders: ['ETag', 'X-Request-Id'],
+      exposedHeaders: ['ETag', 'Server-Time', 'X-Request-Id'],
       maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     }),
   );

@@ -2,11 +2,15 @@ import { waitForever } from '../../dev/fakes/faults.js';
 
 /**
  * @typedef {{ name: string, url: string, init: RequestInit }} Request `name` is like "POST /media"
- * @typedef {{ status: number, bytes: Buffer }} Reply
+ * @typedef {{ status: number, headers: Headers, bytes: Buffer }} Reply
  * @typedef {(request: Request, forward: (request: Request) => Promise<Reply>) => Promise<Reply>} Fault
  */
 
-const createReply = (status, text) => ({ status, bytes: Buffer.from(text) });
+const createReply = (status, text) => ({
+  status,
+  headers: new Headers(),
+  bytes: Buffer.from(text),
+});
 
 /** @type {Fault} */
 export async function dropRequest() {
@@ -54,7 +58,8 @@ export function createFaultyNetwork() {
 
   async function sendToServer({ url, init }) {
     const response = await fetch(url, init);
-    return { status: response.status, bytes: Buffer.from(await response.arrayBuffer()) };
+    const { status, headers } = response;
+    return { status, headers, bytes: Buffer.from(await response.arrayBuffer()) };
   }
 
   /** Sends a request to the server. Aborting it on the phone does not stop it from arriving. */
@@ -93,9 +98,16 @@ export function createFaultyNetwork() {
       const aborted = new Promise((_resolve, reject) => {
         signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
       });
-      const { status, bytes } = await Promise.race([takeFault(request)(request, forward), aborted]);
+      const reply = await Promise.race([takeFault(request)(request, forward), aborted]);
+      const { status, headers, bytes } = reply;
       const ok = status >= 200 && status < 300;
-      return { status, ok, text: async () => bytes.toString(), arrayBuffer: async () => bytes };
+      return {
+        status,
+        ok,
+        headers,
+        text: async () => bytes.toString(),
+        arrayBuffer: async () => bytes,
+      };
     },
 
     /** Resolves when the server has answered all it was sent, and the phone has sent no more. */
@@ -114,6 +126,10 @@ export function createHttpAdapter(fetch) {
   return async ({ baseURL, url, method, headers, data, signal }) => {
     const init = { method: method.toUpperCase(), headers: headers.toJSON(), body: data, signal };
     const response = await fetch(baseURL + url, init);
-    return { status: response.status, data: await response.text(), headers: {} };
+    return {
+      status: response.status,
+      data: await response.text(),
+      headers: Object.fromEntries(response.headers),
+    };
   };
 }

@@ -42,6 +42,7 @@ export function createApiRouter(context) {
   router.use(createAuthenticator(context));
   router.post('/media', createUploadReceiver(context));
   router.get(COMPRESSED_PATHS, compression());
+  router.post('/installs/:id/bundle-difference', compression());
   router.use(validateRequest);
   router.get('/me', (request, response) => response.json(request.account));
   router.use(

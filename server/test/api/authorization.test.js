@@ -41,6 +41,8 @@ const ACCOUNT_OPERATIONS = {
 
 const INSTALL_OPERATIONS = {
   getBundle: (phone) => phone.send('get', `/installs/${installId}/bundle`),
+  getBundleDifference: (phone) =>
+    phone.send('post', `/installs/${installId}/bundle-difference`).send({ digests: [] }),
   getInstallStatus: (phone) => phone.send('get', `/installs/${installId}/status`),
   getInstallCheckIns: (phone) => phone.send('get', `/installs/${installId}/check-ins`),
   submitInstall: (phone) => phone.submit(uploads),

@@ -40,6 +40,7 @@ export function createAuthorizedClient({ transport, tokenStore }) {
 
   return {
     request: authorizeCall(transport.request),
+    revalidate: authorizeCall(transport.revalidate),
     upload: authorizeCall(transport.upload),
     download: authorizeCall(transport.download),
   };

@@ -53,6 +53,6 @@ export function createQuestionsApi({ client }) {
       }),
 
     /** @returns {Promise<Schemas['QuestionList']>} */
-    getQuestions: () => client.request({ path: '/questions', expectedField: 'questions' }),
+    getQuestions: () => client.revalidate({ path: '/questions', expectedField: 'questions' }),
   };
 }

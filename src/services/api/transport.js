@@ -32,6 +32,8 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
     responseType: 'text',
     validateStatus: () => true,
   });
+  /** The last response of each path that `revalidate` has requested. */
+  const cachedResponses = new Map();
 
   /** A captive portal answers with a page or a redirect; only our server answers 204. */
   function checkHealth() {
@@ -81,7 +83,7 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
     });
   }
 
-  async function request({ method = 'GET', path, body, headers, expectedField }) {
+  async function sendRequest({ method = 'GET', path, body, headers }) {
     const send = ({ signal, restartTimeout }) =>
       http.request({
         method,
@@ -92,13 +94,35 @@ export function createTransport({ baseUrl, transfer, clock, httpAdapter }) {
         onUploadProgress: restartTimeout,
         onDownloadProgress: restartTimeout,
       });
-    const { status, data } = await sendWithHealthCheck(send, { timeoutMs: REQUEST_TIMEOUT_MS });
-    return readResponse({ status, text: data }, expectedField);
+    const response = await sendWithHealthCheck(send, { timeoutMs: REQUEST_TIMEOUT_MS });
+    return { status: response.status, text: response.data, headers: response.headers };
+  }
+
+  async function request(options) {
+    return readResponse(await sendRequest(options), options.expectedField);
+  }
+
+  /**
+   * Resolves to the current body of a GET, which is transferred only if it differs from the last.
+   * `timeField` is a field of the body that has the server's time, which a 304 has as a header.
+   */
+  async function revalidate({ path, headers, expectedField, timeField }) {
+    const cached = cachedResponses.get(path);
+    const condition = cached && { 'If-None-Match': cached.headers.etag };
+    const response = await sendRequest({ path, headers: { ...headers, ...condition } });
+    if (cached && response.status === 304) {
+      const body = await readResponse(cached, expectedField);
+      return timeField ? { ...body, [timeField]: response.headers['server-time'] } : body;
+    }
+    const body = await readResponse(response, expectedField);
+    if (response.headers.etag) cachedResponses.set(path, response);
+    return body;
   }
 
   return {
     checkHealth,
     request,
+    revalidate,
 
     async upload({ path, file, fields, headers, expectedField, onProgress, signal }) {
       const send = (controls) =>

@@ -3,6 +3,7 @@ import { getInstallCheckIns } from '../../features/check-ins/service.js';
 import { isAwaitingReview } from '../../../domain/install-status.js';
 import { findLatestGuideVersion } from '../../features/guide/queries.js';
 import { getAssignedInstall } from '../../features/installs/access.js';
+import { getBundleDifference } from '../../features/installs/bundle-difference.js';
 import { getBundle } from '../../features/installs/bundle.js';
 import { listAssignedInstalls, updateLastContact } from '../../features/installs/queries.js';
 import { markTemplateDownloaded } from '../../features/installs/template-queries.js';
@@ -10,14 +11,21 @@ import { replyToFlag } from '../../features/reviews/flags.js';
 import { findQueuePosition } from '../../features/reviews/queue-queries.js';
 import { submitInstall } from '../../features/reviews/submit.js';
 import { getRequestContext } from '../authentication.js';
-import { hasClientVersion, setVersionTag } from '../entity-tag.js';
+import { hasClientVersion, sendIfModified, setVersionTag } from '../entity-tag.js';
+
+/** Reads the bundle, and records that a phone now has its template version. */
+async function getBundleForPhone(pool, install) {
+  const bundle = await getBundle(pool, install.id);
+  if (install.downloadedTemplateVersion) await markTemplateDownloaded(pool, bundle.install);
+  return bundle;
+}
 
 export function createInstallsRouter(context) {
   const { pool } = context;
   const router = Router();
 
   router.get('/installs', async (request, response) => {
-    response.json({
+    const list = {
       installs: await listAssignedInstalls(
         pool,
         request.account.id,
@@ -25,7 +33,8 @@ export function createInstallsRouter(context) {
       ),
       guideVersion: await findLatestGuideVersion(pool),
       serverTime: new Date().toISOString(),
-    });
+    };
+    sendIfModified(request, response, list, 'serverTime');
   });
 
   router.get('/installs/:id/bundle', async (request, response) => {
@@ -35,16 +44,22 @@ export function createInstallsRouter(context) {
       setVersionTag(response, install.revision).status(304).end();
       return;
     }
-    const bundle = await getBundle(pool, install.id);
-    if (install.downloadedTemplateVersion) await markTemplateDownloaded(pool, bundle.install);
+    const bundle = await getBundleForPhone(pool, install);
     setVersionTag(response, bundle.install.revision).json(bundle);
+  });
+
+  router.post('/installs/:id/bundle-difference', async (request, response) => {
+    const install = await getAssignedInstall(pool, getRequestContext(request, request.params.id));
+    await updateLastContact(pool, install.id);
+    const bundle = await getBundleForPhone(pool, install);
+    response.json(getBundleDifference(bundle, request.body.digests));
   });
 
   router.get('/installs/:id/status', async (request, response) => {
     const requestContext = getRequestContext(request, request.params.id);
     const install = await getAssignedInstall(pool, requestContext);
     const { id, status, reviewComment, revision, revisionToken, cancelledAt } = install;
-    response.json({
+    sendIfModified(request, response, {
       id,
       status,
       reviewComment,
@@ -57,7 +72,7 @@ export function createInstallsRouter(context) {
 
   router.get('/installs/:id/check-ins', async (request, response) => {
     const install = await getAssignedInstall(pool, getRequestContext(request, request.params.id));
-    response.json(await getInstallCheckIns(pool, install.id));
+    sendIfModified(request, response, await getInstallCheckIns(pool, install.id), 'checkedAt');
   });
 
   router.post('/installs/:id/submit', async (request, response) => {

@@ -3,6 +3,7 @@ import { markReplyRead, sendMessage } from '../../features/questions/messages.js
 import { getQuestionList } from '../../features/questions/queries.js';
 import { askAssistant, escalateQuestion } from '../../features/questions/service.js';
 import { getRequestContext } from '../authentication.js';
+import { sendIfModified } from '../entity-tag.js';
 
 export function createQuestionsRouter(context) {
   const router = Router();
@@ -15,7 +16,7 @@ export function createQuestionsRouter(context) {
   router
     .route('/questions')
     .get(async (request, response) => {
-      response.json(await getQuestionList(context.pool, request.account.id));
+      sendIfModified(request, response, await getQuestionList(context.pool, request.account.id));
     })
     .post(async (request, response) => {
       const requestContext = getRequestContext(request, request.body.installId);
