@@ -30,7 +30,10 @@ function startPreview() {
   registerRootComponent(Root);
 
   window.linesetPreview = { ...previewCommands, runTimersEarly };
-  mountControlPanel({ backOfficeUrl: `${baseUrl}/office` });
+  mountControlPanel({
+    backOfficeUrl: `${baseUrl}/office`,
+    platformUrl: process.env.EXPO_PUBLIC_STAND_IN_PLATFORM_URL,
+  });
 }
 
 if (location.pathname === '/auth.html') maybeCompleteAuthSession();

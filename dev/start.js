@@ -6,6 +6,8 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
+import { servePlatformControls } from './platform/controlServer.js';
+import { startStandInPlatform } from './platform/standIn.js';
 import { ACCOUNTS } from './seed/accounts.js';
 import {
   checkDatabaseExists,
@@ -79,6 +81,14 @@ async function waitUntilReachable(url, child) {
   return false;
 }
 
+/** Runs the stand-in for the maker's platform until `server` exits. Resolves with its controls' URL. */
+async function startPlatform(server, { serverUrl, apiKey, previewOrigins }) {
+  const platform = startStandInPlatform({ serverUrl, apiKey });
+  server.once('exit', platform.stop);
+  const controlServer = await servePlatformControls(platform, previewOrigins);
+  return `http://127.0.0.1:${controlServer.unref().address().port}`;
+}
+
 function printAddresses({ previewUrl, serverUrl }) {
   const logins = Object.values(ACCOUNTS).map(
     ({ email, description }) => `  ${email.padEnd(34)}${description}`,
@@ -106,25 +116,30 @@ async function startDevelopment() {
   const databaseName = CONFIGURED_DATABASE_NAME || 'lineset_dev';
   if (!(await checkDatabaseExists(databaseName))) await createDatabase(databaseName);
   const dataDirectory = resolveProjectPath('.dev-data', databaseName);
+  const previewOrigins = [`http://localhost:${metroPort}`, `http://127.0.0.1:${metroPort}`];
   const environment = createServerEnvironment({
     databaseUrl: getDatabaseUrl(databaseName),
     mediaDirectory: path.join(dataDirectory, 'media'),
     serverUrl,
-    previewOrigins: [`http://localhost:${metroPort}`, `http://127.0.0.1:${metroPort}`],
+    previewOrigins,
     secrets: await loadSecrets(dataDirectory),
   });
   const rolloutCsvPath = hasRollout && path.join(dataDirectory, 'rollout.csv');
   if (hasRollout) console.log(`Preparing the sample rollout. Its spreadsheet is ${rolloutCsvPath}`);
   await prepareSampleDatabase(environment, { rolloutCsvPath });
   await copyPreviewFonts();
+  // It imports the server, whose packages have been checked by now.
+  const { loadStandInKey } = await import('./platform/apiKey.js');
+  const apiKey = await loadStandInKey(environment, path.join(dataDirectory, 'platform-key'));
 
   const server = spawn(process.execPath, ['--watch', '--watch-preserve-output', 'src/main.js'], {
     cwd: resolveProjectPath('server'),
     env: { ...process.env, ...environment, HOST: isLan ? '0.0.0.0' : '127.0.0.1' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
+  const platformUrl = await startPlatform(server, { serverUrl, apiKey, previewOrigins });
   const metro = spawnExpo(['start', isLan ? '--lan' : '--localhost', `--port=${metroPort}`], {
-    env: { EXPO_PUBLIC_API_URL: serverUrl },
+    env: { EXPO_PUBLIC_API_URL: serverUrl, EXPO_PUBLIC_STAND_IN_PLATFORM_URL: platformUrl },
   });
   superviseChildren([server, metro]);
 

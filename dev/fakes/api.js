@@ -79,6 +79,11 @@ export function createFakeApi({
     }),
     getBundle: (installId) => ({ ...findBundle(installId), guideVersion: getGuideVersion() }),
     getInstallStatus: (installId) => findBundle(installId).install,
+    getCheckIns: () => ({
+      isConnected: Boolean(server.checkIns),
+      checkedAt: getNow(),
+      checkIns: server.checkIns ?? [],
+    }),
     getGuide() {
       if (server.guide) return server.guide;
       throw createClientError(

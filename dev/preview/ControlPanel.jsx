@@ -5,6 +5,7 @@ import { ACCOUNTS } from '../seed/accounts';
 import { SAMPLE_PHOTOS } from '../seed/photos';
 import { REJECTED_SERIAL, UNUSED_SERIALS } from '../seed/serials';
 import { getControls, previewCommands, subscribeToControls, updateControls } from './controls';
+import { PlatformSection } from './PlatformSection';
 
 const EQUIPMENT_NAMES = {
   gateway: 'Gateway',
@@ -90,7 +91,7 @@ const LoginSection = ({ backOfficeUrl }) => (
   </section>
 );
 
-const ControlPanel = ({ backOfficeUrl }) => {
+const ControlPanel = ({ backOfficeUrl, platformUrl }) => {
   const controls = useSyncExternalStore(subscribeToControls, getControls);
 
   return (
@@ -120,17 +121,20 @@ const ControlPanel = ({ backOfficeUrl }) => {
         />
       </section>
       <BarcodeSection barcode={controls.barcode} usedSerialCounts={controls.usedSerialCounts} />
+      {platformUrl && <PlatformSection url={platformUrl} />}
       <LoginSection backOfficeUrl={backOfficeUrl} />
     </>
   );
 };
 
 /** Renders the panel into dev.html when that page embeds the app in its frame. */
-export function mountControlPanel({ backOfficeUrl }) {
+export function mountControlPanel({ backOfficeUrl, platformUrl }) {
   const slot = window.parent.document.getElementById('controls');
   if (!slot) return;
   // The slot outlives a reload of the frame, so each load gets a container of its own.
   const container = slot.ownerDocument.createElement('div');
   slot.replaceChildren(container);
-  createRoot(container).render(<ControlPanel backOfficeUrl={backOfficeUrl} />);
+  createRoot(container).render(
+    <ControlPanel backOfficeUrl={backOfficeUrl} platformUrl={platformUrl} />,
+  );
 }

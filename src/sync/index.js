@@ -3,6 +3,7 @@ import { removeExpiredUploads } from '@repositories/storage/mediaFiles.js';
 import { createOfflineError } from '@services/api/errors.js';
 import { isInstallDueSoon } from '@utils/dueInstalls.js';
 
+import { createCheckInPuller } from './checkInPull.js';
 import { createConnectionMonitor } from './connection.js';
 import { GUIDE_DOWNLOAD_ID } from './guideDownload.js';
 import { createImageDownloader } from './imageDownload.js';
@@ -33,6 +34,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
   const outbox = createOutboxRunner(context, pullAfterDrain);
   const puller = createPuller(context, outbox.sendReadyItems);
   const images = createImageDownloader(context);
+  const pullCheckIns = createCheckInPuller(context);
   const typingTimer = createTimer(clock, outbox.sendReadyItems);
   const pullTimer = createTimer(clock, pullAll);
   const activePulls = new Set();
@@ -141,11 +143,16 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     });
   }
 
-  const unsubscribers = [socket.subscribe(pullAll), appLifecycle.subscribe(handleLifecycleChange)];
+  const unsubscribers = [
+    socket.subscribe(pullAll),
+    socket.subscribeToCheckIns(pullCheckIns),
+    appLifecycle.subscribe(handleLifecycleChange),
+  ];
 
   return {
     runOnline,
     pullAll,
+    pullCheckIns,
     waitUntilIdle,
     sendNow: outbox.sendReadyItems,
     sendAfterTypingPause: () => typingTimer.start(TYPING_PAUSE_MS),

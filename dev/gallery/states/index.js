@@ -2,6 +2,7 @@ import { APP_STATES, SETTINGS_STATES } from './app';
 import { ASSISTANT_STATES, QUESTION_STATES } from './assistant';
 import { CAMERA_STATES } from './camera';
 import { CANCELLATION_STATES } from './cancellation';
+import { CHECK_IN_STATES } from './checkIns';
 import { CHECKOUT_STATES } from './checkout';
 import { COMMISSION_STATES } from './commission';
 import { CONVERSATION_STATES } from './conversation';
@@ -27,6 +28,7 @@ export const STATE_GROUPS = {
   Corrections: CORRECTION_STATES,
   Camera: CAMERA_STATES,
   Commission: COMMISSION_STATES,
+  'Check-ins': CHECK_IN_STATES,
   'When a visit goes wrong': INCIDENT_STATES,
   Assistant: ASSISTANT_STATES,
   Questions: QUESTION_STATES,
@@ -60,6 +62,8 @@ export const MAIN_STATE_IDS = [
   'camera-batch-scan',
   'commission-failed',
   'commission-done',
+  'check-in-online',
+  'check-in-checkout',
   'assistant-answer',
   'questions-list',
   'conversation-ring',

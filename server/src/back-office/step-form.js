@@ -71,6 +71,7 @@ const FIELD_READERS = {
     pattern: readPattern(form),
     formatHint: form.readTranslatedText('formatHint'),
     isSerial: form.readFlag('isSerial'),
+    troubleshootingSectionId: form.readText('troubleshootingSectionId'),
   }),
   wiring: ({ readRows, readText, readTranslatedText }) => ({
     terminals: readRows(['terminalId', 'terminalDescription'], (index) => ({

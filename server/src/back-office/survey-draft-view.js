@@ -59,7 +59,7 @@ export function formatStep(step, { draft, guideSections }) {
     step.hint && `Hint: ${step.hint}`,
     step.required ? 'Required' : 'Optional',
     showWhen && `Only when ${getLabel(showWhen.stepId)} is ${showWhen.options.join(' or ')}`,
-    step.isSerial && 'The serial that is commissioned',
+    step.isSerial && `The serial that is commissioned${formatLink(step.troubleshootingSectionId)}`,
     step.pattern && `Format: ${step.pattern}`,
     step.formatHint && `Format in words: ${step.formatHint}`,
     step.kind === 'setpoint' && `Range: ${formatRange(step)}`,

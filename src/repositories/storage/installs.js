@@ -1,3 +1,4 @@
+import { getCheckInRemovals } from './checkIns.js';
 import { putServerTime } from './evidenceTime.js';
 import { commitAndRemoveFiles } from './mediaFiles.js';
 import { getOutboxItems, listInstallRows, putRow, putValue, removeRow } from './tables.js';
@@ -34,6 +35,7 @@ export function getInstallRemovals(tables, install) {
     ...getOutboxItems(tables, install.id).map((item) => removeRow('outbox', item)),
     ...listInstallRows(tables.records, install.id).map((row) => removeRow('records', row)),
     ...listInstallRows(tables.uploads, install.id).map((row) => removeRow('uploads', row)),
+    ...getCheckInRemovals(tables, install.id),
     ...getDocumentRemovals(install.bundlePath),
     removeRow('installs', install),
   ];

@@ -16,6 +16,10 @@ export function createInstallsApi({ client }) {
     getInstallStatus: (installId) =>
       client.request({ path: `/installs/${installId}/status`, expectedField: 'revision' }),
 
+    /** @returns {Promise<Schemas['InstallCheckIns']>} */
+    getCheckIns: (installId) =>
+      client.request({ path: `/installs/${installId}/check-ins`, expectedField: 'checkIns' }),
+
     /** Each item carries its own `itemId`, and gets its own entry in `results`. */
     sendAnswers: ({ installId, items }) =>
       client.request({

@@ -38,5 +38,12 @@ export function createSocket({ baseUrl, api }) {
       handlers.forEach(([event, handler]) => socket.on(event, handler));
       return () => handlers.forEach(([event, handler]) => socket.off(event, handler));
     },
+
+    /** Calls `listener` with an install's id when one of its devices has checked in. */
+    subscribeToCheckIns(listener) {
+      const handleCheckIns = ({ id }) => listener(id);
+      socket.on('install:check-ins', handleCheckIns);
+      return () => socket.off('install:check-ins', handleCheckIns);
+    },
   };
 }

@@ -1,4 +1,5 @@
 export * from './app.js';
+export * from './checkIns.js';
 export * from './checkout.js';
 export * from './conflicts.js';
 export * from './incidents.js';

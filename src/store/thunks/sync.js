@@ -67,6 +67,11 @@ export const dismissResendNotice = createAccountThunk(({ account }, input) =>
   installs.dismissResendNotice(account, input),
 );
 
+/** Takes `{ installId }`. A failed request keeps the stored check-ins, and does not reject. */
+export const refreshCheckIns = createAccountThunk(({ sync }, { installId }) =>
+  sync.pullCheckIns(installId),
+);
+
 export const downloadGuide = createAccountThunk(({ sync }) => sync.downloadGuide());
 
 export const dismissNotice = (noticeId) => async (dispatch) => {

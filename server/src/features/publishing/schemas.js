@@ -11,7 +11,7 @@ export const FIELDS_BY_KIND = {
   wiring: ['terminals', 'wiringRules'],
   setpoint: ['min', 'max', 'unit', 'standardValue', 'isDifference', 'gapRule'],
   photo: ['minPhotos', 'examplePhoto'],
-  choice: ['options', 'isFunctionalCheck', 'outcomes', 'troubleshootingSectionId'],
+  choice: ['options', 'isFunctionalCheck', 'outcomes'],
   note: [],
 };
 

@@ -50,10 +50,7 @@ function* findSetpointProblems(step) {
   }
 }
 
-function* findCheckProblems({ isFunctionalCheck, outcomes, troubleshootingSectionId }, options) {
-  if (troubleshootingSectionId && !isFunctionalCheck) {
-    yield ['troubleshootingSectionId', 'Applies only to a step with isFunctionalCheck'];
-  }
+function* findCheckProblems({ isFunctionalCheck, outcomes }, options) {
   if (!outcomes) return;
   if (!isFunctionalCheck) yield ['outcomes', 'Applies only to a step with isFunctionalCheck'];
   for (const option of options) {
@@ -83,6 +80,12 @@ function* findMisplacedFields(step) {
     for (const field of FIELDS_BY_KIND[kind]) {
       if (isFieldSet(step[field])) yield [field, `Applies to ${kind} steps, not to ${step.kind}`];
     }
+  }
+  if (step.troubleshootingSectionId && !step.isFunctionalCheck && step.kind !== 'identifier') {
+    yield [
+      'troubleshootingSectionId',
+      'Applies only to an identifier step, or one with isFunctionalCheck',
+    ];
   }
 }
 

@@ -1,6 +1,7 @@
 import assistant from './assistant.json';
 import attachments from './attachments.json';
 import auth from './auth.json';
+import checkIns from './checkIns.json';
 import checkout from './checkout.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -20,6 +21,7 @@ export default {
   assistant,
   attachments,
   auth,
+  checkIns,
   checkout,
   common,
   errors,

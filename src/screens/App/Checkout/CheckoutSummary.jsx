@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { listExceptions } from '@domain/exceptions';
+import UnheardDeviceList from '@screens/App/CheckIns/UnheardDeviceList';
 import ExceptionList from '@screens/App/Incidents/ExceptionList';
 
 import BlankSummary from './BlankSummary';
@@ -8,7 +9,7 @@ import DeviceCounts from './DeviceCounts';
 import NothingInstalledNotice from './NothingInstalledNotice';
 import UnratedChecks from './UnratedChecks';
 
-/** What comes before the full read-back: the counts, the exceptions and the blanks. */
+/** What comes before the full read-back: the counts, the exceptions, the blanks and the silent devices. */
 const CheckoutSummary = ({ install, evaluation, onOpenStep }) => {
   const { t } = useTranslation('incidents');
   const exceptions = listExceptions(evaluation);
@@ -25,6 +26,7 @@ const CheckoutSummary = ({ install, evaluation, onOpenStep }) => {
         exceptions={exceptions.filter(({ type }) => type !== 'unrated')}
       />
       <BlankSummary evaluation={evaluation} onOpenStep={onOpenStep} />
+      <UnheardDeviceList install={install} evaluation={evaluation} onOpenStep={onOpenStep} />
       <UnratedChecks
         checks={exceptions.filter(({ type }) => type === 'unrated')}
         onOpenStep={onOpenStep}

@@ -19,6 +19,7 @@ import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncConditionText } from '@hooks/useSyncConditionText';
+import ConnectionCard from '@screens/App/CheckIns/ConnectionCard';
 import DeviceIncidents from '@screens/App/Incidents/DeviceIncidents';
 import {
   selectInstall,
@@ -59,6 +60,7 @@ const CommissionPage = ({ installId, evaluation }) => {
   const target = { installId, deviceId: device.id, stepId: COMMISSION_STEP_ID };
   const { openStep, openPreviousStep } = useSurveyNavigation(target);
   const isInstallOpen = useSelector((state) => selectInstall(state, installId).isOpen);
+  const siteName = useSelector((state) => selectInstall(state, installId).site.name);
   const isSending = useSelector((state) => selectIsCommissionSending(state, installId, device.id));
   const isOnline = useSelector(selectIsOnline);
   const [condition] = useSelector((state) => selectSyncStatus(state, installId)).conditions;
@@ -77,7 +79,7 @@ const CommissionPage = ({ installId, evaluation }) => {
     }
     return isFailed
       ? commissionError.message
-      : t(`commission.${status}.message`, { device: device.label });
+      : t(`commission.${status}.message`, { device: device.label, site: siteName });
   };
 
   const handleCommission = () => {
@@ -134,6 +136,7 @@ const CommissionPage = ({ installId, evaluation }) => {
         message={getMessage()}
         style={styles.summary}
       />
+      {status === 'commissioned' && <ConnectionCard target={target} evaluation={evaluation} />}
       <CommissionChecklist
         installId={installId}
         evaluation={evaluation}

@@ -1,0 +1,3 @@
+import { getCheckIns } from '@repositories/storage/checkIns.js';
+
+export const selectCheckIns = ({ tables }, installId) => getCheckIns(tables, installId);
