@@ -582,7 +582,7 @@ paths:
   /questions:
     get:
       operationId: listQuestions
-      summary: The 500 newest escalated questions of the installs that are assigned to the account.
+      summary: The 500 newest escalated questions of the account's installs, or asked by it.
       parameters:
         - $ref: '#/components/parameters/IfNoneMatch'
       responses:
