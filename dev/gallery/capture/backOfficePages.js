@@ -56,6 +56,8 @@ const PAGES = {
   account: ['/accounts', ACCOUNTS.technician.displayName],
   'account-edit': ['/accounts', ACCOUNTS.technician.displayName, 'Edit account'],
   'account-new': ['/accounts/new'],
+  'api-keys': ['/api-keys'],
+  'api-key-new': ['/api-keys/new'],
   audit: ['/audit'],
   'not-found': ['/missing'],
 };

@@ -1,6 +1,7 @@
 import { groupByDeviceId } from '../../domain/evaluation.js';
 import { isInstallReturned } from '../../domain/install-status.js';
 import { findChangesSinceSigning } from '../../domain/read-back.js';
+import { getInstallCheckIns } from '../features/check-ins/service.js';
 import { listFlagReasons } from '../features/flag-reasons/queries.js';
 import { getQueueCounts, MAX_COUNT } from '../features/installs/list-queries.js';
 import { findPresence } from '../features/presence/queries.js';
@@ -14,13 +15,15 @@ import { arrangeDevices, getDevicePage } from './review-pages.js';
 export async function loadReviewView(pool, installId, deviceId) {
   const view = await loadInstallView(pool, installId);
   const { bundle, evaluation } = view;
-  const [reviews, answeredAdvice, flagReasons, presence, { reviewCount }] = await Promise.all([
-    listReviews(pool, installId),
-    listAnsweredAdvice(pool, installId),
-    listFlagReasons(pool),
-    findPresence(pool, installId),
-    getQueueCounts(pool, MAX_COUNT + 2),
-  ]);
+  const [reviews, answeredAdvice, flagReasons, presence, checkIns, { reviewCount }] =
+    await Promise.all([
+      listReviews(pool, installId),
+      listAnsweredAdvice(pool, installId),
+      listFlagReasons(pool),
+      findPresence(pool, installId),
+      getInstallCheckIns(pool, installId),
+      getQueueCounts(pool, MAX_COUNT + 2),
+    ]);
   const lastReview = reviews.at(-1);
   const lastReturn = isInstallReturned(lastReview?.decision) ? lastReview : null;
   const changesSinceReturn = lastReturn ? findChangesSinceReturn(bundle, lastReturn) : [];
@@ -34,6 +37,7 @@ export async function loadReviewView(pool, installId, deviceId) {
     devicePage: getDevicePage(devices, deviceId),
     exceptions: listReviewExceptions(view, {
       changesSinceSigning,
+      checkIns,
       answeredAdvice: lastReview ? [] : answeredAdvice,
     }),
     lastReview,
