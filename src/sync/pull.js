@@ -46,7 +46,8 @@ export function createPuller(context, onOutboxChanged) {
     const isFirstDownload = getBundle(getTables(), installId) === null;
     const isChanged = await hasServerChanges(installId);
     const tablesAtRequest = getTables();
-    const bundle = isChanged ? await api.getBundle(installId) : null;
+    const storedBundle = getBundle(tablesAtRequest, installId);
+    const bundle = isChanged ? await api.getBundle(installId, storedBundle) : null;
     const { guideVersion } = bundle ?? getBundle(getTables(), installId);
     const needsGuide = isFirstDownload || getGuide(getTables()) === null;
     if (needsGuide && guideVersion !== null) await ensureGuide(guideVersion);

@@ -193,6 +193,6 @@ describe('a pull', () => {
       visit.run(thunks.downloadInstall, { installId }),
     );
 
-    expect(requestNames).toEqual([`GET /installs/${installId}/bundle`]);
+    expect(requestNames).toEqual([`POST /installs/${installId}/bundle-difference`]);
   });
 });

@@ -1,3 +1,4 @@
+import { applyBundleDifference, listPartDigests } from './bundleParts.js';
 import { getIdempotencyHeader } from './client.js';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -6,19 +7,38 @@ export function createInstallsApi({ client }) {
   return {
     /** @returns {Promise<{ installs: Schemas['Install'][], guideVersion: number | null }>} */
     getInstalls: () =>
-      client.request({ path: '/installs?includeCancelled=true', expectedField: 'installs' }),
+      client.revalidate({
+        path: '/installs?includeCancelled=true',
+        expectedField: 'installs',
+        timeField: 'serverTime',
+      }),
 
-    /** @returns {Promise<Schemas['Bundle']>} */
-    getBundle: (installId) =>
-      client.request({ path: `/installs/${installId}/bundle`, expectedField: 'install' }),
+    /**
+     * Resolves to the server's whole bundle, and transfers only what `storedBundle` lacks.
+     * @param {import('./bundleParts.js').IndexedBundle | null} [storedBundle] an earlier result
+     * @returns {Promise<import('./bundleParts.js').IndexedBundle>}
+     */
+    async getBundle(installId, storedBundle) {
+      const difference = await client.request({
+        method: 'POST',
+        path: `/installs/${installId}/bundle-difference`,
+        body: { digests: listPartDigests(storedBundle) },
+        expectedField: 'newParts',
+      });
+      return applyBundleDifference(storedBundle, difference);
+    },
 
     /** @returns {Promise<Schemas['InstallState']>} */
     getInstallStatus: (installId) =>
-      client.request({ path: `/installs/${installId}/status`, expectedField: 'revision' }),
+      client.revalidate({ path: `/installs/${installId}/status`, expectedField: 'revision' }),
 
     /** @returns {Promise<Schemas['InstallCheckIns']>} */
     getCheckIns: (installId) =>
-      client.request({ path: `/installs/${installId}/check-ins`, expectedField: 'checkIns' }),
+      client.revalidate({
+        path: `/installs/${installId}/check-ins`,
+        expectedField: 'checkIns',
+        timeField: 'checkedAt',
+      }),
 
     /** Each item carries its own `itemId`, and gets its own entry in `results`. */
     sendAnswers: ({ installId, items }) =>
