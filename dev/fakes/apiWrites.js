@@ -21,6 +21,7 @@ import {
   uploadAttachment,
   withdrawEarlyDepartures,
 } from './incidentWrites.js';
+import { replyToFlag } from './reviews.js';
 
 function addTombstone(bundle, field, id) {
   bundle[field] = [...(bundle[field] ?? []), id];
@@ -104,6 +105,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
     },
 
     saveIncident,
+    replyToFlag,
 
     uploadPhoto(bundle, request) {
       if (request.ownerId) return uploadAttachment(bundle, request);

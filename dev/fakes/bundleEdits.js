@@ -5,6 +5,7 @@ import { ApiError } from '@services/api/errors.js';
 const ERROR_STATUSES = {
   device_not_found: 404,
   device_not_deletable: 409,
+  flag_not_found: 404,
   install_read_only: 409,
   signature_name_locked: 409,
   step_not_editable: 409,

@@ -9,7 +9,6 @@ import { ReviewPage } from './pages/ReviewPage.js';
 
 // The install's only blank is the second wiring photo of "Shop front".
 const SITE_NAME = SAMPLE_INSTALLS.inProgress.site.name;
-const SAFE_TO_LEAVE = 'Safe to leave. Everything has reached the server.';
 
 let survey;
 let checkout;
@@ -59,7 +58,7 @@ test('a device that the office removes leaves Checkout while its photo is unsent
   await expect(survey.getText('Shop front was removed')).toBeVisible();
   await checkout.submitButton.click();
   await expect(checkout.getStatus('Awaiting review')).toBeVisible();
-  await expect(survey.getText(SAFE_TO_LEAVE)).toBeVisible();
+  await expect(survey.getText(/^Everything has uploaded/)).toBeVisible();
 });
 
 test('a photo taken offline survives a reassignment, and uploads once the install is back', async ({

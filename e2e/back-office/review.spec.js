@@ -17,6 +17,7 @@ async function openReview(page, siteName) {
 
 test('an approved install leaves the queue', async ({ openBackOffice }) => {
   const review = new ReviewPage(await openBackOffice());
+  await review.openSection('Review queue');
   await review.expectAccessible();
   await review.followLink(SUBMITTED_SITE);
   await review.expectAccessible();

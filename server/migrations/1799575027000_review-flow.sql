@@ -38,6 +38,21 @@ CREATE TRIGGER delete_clearance AFTER INSERT OR UPDATE ON incidents
 CREATE TRIGGER delete_clearance AFTER INSERT ON flags
   FOR EACH ROW EXECUTE FUNCTION delete_clearance_of_row();
 
+-- The photo of a problem belongs to its incident's device.
+CREATE FUNCTION delete_clearance_of_attachment() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM device_clearances WHERE (install_id, device_id) IN (
+    SELECT install_id, device_id FROM incidents
+    WHERE install_id = coalesce(NEW.install_id, OLD.install_id)
+      AND id = coalesce(NEW.owner_id, OLD.owner_id));
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER delete_clearance_on_attach AFTER INSERT ON media FOR EACH ROW
+  WHEN (NEW.owner_id IS NOT NULL) EXECUTE FUNCTION delete_clearance_of_attachment();
+CREATE TRIGGER delete_clearance_on_detach AFTER DELETE ON media FOR EACH ROW
+  WHEN (OLD.owner_id IS NOT NULL) EXECUTE FUNCTION delete_clearance_of_attachment();
+
 -- Answers are written in batches, so their triggers run once a statement.
 CREATE FUNCTION delete_clearances_of_rows() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -108,5 +123,6 @@ CREATE UNLOGGED TABLE phone_presences (
 
 DROP TABLE phone_presences, review_presences;
 ALTER TABLE flags DROP COLUMN rings, DROP COLUMN reason_id, DROP COLUMN spanish_comment;
-DROP FUNCTION delete_clearance_of_device, delete_clearance_of_row, delete_clearances_of_rows CASCADE;
+DROP FUNCTION delete_clearance_of_device, delete_clearance_of_row, delete_clearance_of_attachment,
+  delete_clearances_of_rows CASCADE;
 DROP TABLE flag_reasons, device_clearances;

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useAdapters } from '@context/AdaptersContext';
+import { isInstallApproved } from '@domain/install-status';
 import { selectIsOnline, selectNotices, selectSyncStatus } from '@store/selectors';
 import { dismissNotice } from '@store/thunks';
 import { showToast } from '@utils/toast';
@@ -23,6 +24,11 @@ function useNoticeToasts() {
   const presentNotice = useEffectEvent(() => {
     if (notice.type === 'device_commissioned') haptics.notifySuccess();
     if (notice.type === 'commission_failed') haptics.notifyError();
+    if (notice.type === 'flag_added') haptics.notifyError();
+    if (notice.type === 'status_changed') {
+      if (isInstallApproved(notice.status)) haptics.notifySuccess();
+      else haptics.notifyError();
+    }
     const toast = describeNotice(notice, store.getState(), t);
     if (toast && isNoticeOnScreen(notice, navigation.getCurrentRoute())) {
       AccessibilityInfo.announceForAccessibility(toast.message);

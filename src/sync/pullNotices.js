@@ -1,4 +1,4 @@
-import { isReviewDecided } from '@domain/install-status.js';
+import { isInstallReturned, isReviewDecided } from '@domain/install-status.js';
 import { getBundle } from '@repositories/storage/tables.js';
 
 function findStatusNotices(previousTables, { id: installId, summary: { status } }) {
@@ -13,13 +13,16 @@ function findCancellationNotices(previousTables, { id: installId, summary }) {
   return [{ type: summary.cancellation ? 'install_cancelled' : 'cancellation_undone', installId }];
 }
 
-/** A return's flags need no notice of their own, because its status change has one. */
+/** A return's first flags need no notice of their own, because its status change has one. */
 function findFlagNotices(previousTables, tables, installId) {
-  const previousFlags = getBundle(previousTables, installId)?.flags;
+  const previous = getBundle(previousTables, installId);
   const flags = getBundle(tables, installId)?.flags;
-  if (!previousFlags || !flags) return [];
+  if (!previous || !flags) return [];
+  const wasReturned = isInstallReturned(previousTables.installs[installId].summary.status);
+  const isAddition = wasReturned && previous.flags.some(({ id }) => id === flags[0]?.id);
   return flags
-    .filter(({ id, kind }) => kind === 'advice' && !previousFlags.some((flag) => flag.id === id))
+    .filter(({ kind }) => kind === 'advice' || isAddition)
+    .filter(({ id }) => !previous.flags.some((flag) => flag.id === id))
     .map(({ deviceId, stepId }) => ({ type: 'flag_added', installId, deviceId, stepId }));
 }
 

@@ -60,6 +60,7 @@ const SEND_FUNCTIONS = {
   question: ({ api }, item) => api.escalateQuestion(toRequest(item)),
   incident: ({ api }, item) => api.saveIncident(toRequest(item)),
   message: ({ api }, item) => api.sendMessage(toRequest(item)),
+  flagReply: ({ api }, item) => api.replyToFlag(toRequest(item)),
   submit: sendSubmit,
 };
 

@@ -128,14 +128,14 @@ test('lists a setpoint that changed after signing', async () => {
   expect(screen.getByText('Sales floor · Heat: 20 °C → 19 °C')).toBeOnTheScreen();
 });
 
-test('says that it is safe to leave once the server accepts the submit', async () => {
+test('says that everything has uploaded once the server accepts the submit', async () => {
   const { runThunk } = await renderCheckout(buildSignedBundle());
 
   await press(SUBMIT);
   await runThunk(flushOutbox());
 
   expect(screen.getByText('Awaiting review')).toBeOnTheScreen();
-  expect(screen.getByText(/^Safe to leave/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Everything has uploaded/)).toBeOnTheScreen();
 });
 
 test('shows an offline submit as queued, not as awaiting review', async () => {

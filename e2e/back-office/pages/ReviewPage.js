@@ -33,6 +33,17 @@ export class ReviewPage extends OfficePage {
     await this.getFlagEditor(deviceLabel, stepLabel).getByRole('textbox').fill(comment);
   }
 
+  /** Clicks a step's first photo at fractions of its size, and resolves with the photo's id. */
+  async ringPhoto(deviceLabel, stepLabel, { x, y }) {
+    const item = this.getStep(deviceLabel, stepLabel).getByRole('listitem').first();
+    await item.scrollIntoViewIfNeeded();
+    const image = item.getByRole('img').first();
+    await expect(image).toBeVisible();
+    const { width, height } = await image.boundingBox();
+    await item.getByRole('button').click({ position: { x: x * width, y: y * height } });
+    return item.getAttribute('data-media-id');
+  }
+
   /** Flags a step of an install in progress. */
   async sendAdvice(flag) {
     await this.flagStep(flag);

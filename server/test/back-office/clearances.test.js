@@ -70,6 +70,17 @@ for (const [name, applyChange] of Object.entries(CHANGES)) {
   });
 }
 
+test('removes the mark when the photo of a problem arrives late', async () => {
+  const scenario = await createCompleteInstall(server);
+  const id = randomUUID();
+  await scenario.phone.saveIncident({ id }).expect(200);
+  assert.equal((await clearDevice(office, scenario)).status, 303);
+
+  await scenario.phone.uploadAttachment(id).expect(200);
+
+  assert.deepEqual(await readClearances(scenario), []);
+});
+
 test('keeps the mark when another device changes', async () => {
   const scenario = await createClearedInstall();
   const deviceId = randomUUID();

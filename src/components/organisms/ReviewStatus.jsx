@@ -14,7 +14,12 @@ import StatusChip from '@components/atoms/StatusChip';
 import InstallStatusChip from '@components/molecules/InstallStatusChip';
 import Notice from '@components/molecules/Notice';
 import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
-import { canChangeDevices, isInstallStarted, isReviewDecided } from '@domain/install-status';
+import {
+  canChangeDevices,
+  isAwaitingReview,
+  isInstallStarted,
+  isReviewDecided,
+} from '@domain/install-status';
 import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
@@ -23,6 +28,7 @@ import { useSyncConditionText } from '@hooks/useSyncConditionText';
 import { selectSubmitBlockers, selectSyncStatus, selectUploadSummary } from '@store/selectors';
 import { cancelSubmit } from '@store/thunks';
 
+import QueuePosition from './QueuePosition';
 import RemoveInstallButton from './RemoveInstallButton';
 import { createStyles } from './ReviewStatus.styles';
 
@@ -129,7 +135,7 @@ const QueuedSubmitCard = ({ install }) => {
   );
 };
 
-const ReviewCard = ({ install: { status, reviewComment, reviewedAt } }) => {
+const ReviewCard = ({ install: { id, status, reviewComment, reviewedAt } }) => {
   const { t } = useTranslation('install');
   const { formatDateTime } = useFormatters();
   const isDecided = isReviewDecided(status);
@@ -139,7 +145,9 @@ const ReviewCard = ({ install: { status, reviewComment, reviewedAt } }) => {
       chip={<InstallStatusChip status={status} />}
       time={isDecided && reviewedAt ? formatDateTime(reviewedAt) : null}
       message={(isDecided && reviewComment) || t(`status.message.${status}`)}
-    />
+    >
+      {isAwaitingReview(status) && <QueuePosition installId={id} />}
+    </StatusCard>
   );
 };
 

@@ -74,6 +74,18 @@ export function deletePhoto(account, { installId, photoId }) {
   });
 }
 
+/** Stores the new photo before it deletes the old one, unless the step has no room for both. */
+export async function retakePhoto(account, { replacedPhotoId, ...photo }) {
+  const deletion = { installId: photo.installId, photoId: replacedPhotoId };
+  const photoId = await addPhoto(account, photo).catch(async (error) => {
+    if (error.code !== 'too_many_photos') throw error;
+    await deletePhoto(account, deletion);
+    return addPhoto(account, photo);
+  });
+  await deletePhoto(account, deletion);
+  return photoId;
+}
+
 export function handleUploadResponse(context, { revision }) {
   const { item, now } = context;
   const { installId, deviceId, payload } = item;

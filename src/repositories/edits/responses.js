@@ -3,6 +3,7 @@ import { findRecord } from '../storage/records.js';
 import { handleAnswerResponse } from './answers.js';
 import { handleCommissionResponse } from './commissioning.js';
 import { handleDeletionResponse, handleDeviceResponse } from './devices.js';
+import { handleFlagReplyResponse } from './flagReplies.js';
 import { handleIncidentResponse } from './incidents.js';
 import { findQueuedItems } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
@@ -25,6 +26,7 @@ const RESPONSE_HANDLERS = {
   commission: handleCommissionResponse,
   question: handleQuestionResponse,
   message: handleQuestionResponse,
+  flagReply: handleFlagReplyResponse,
   incident: handleIncidentResponse,
   submit: handleSubmitResponse,
 };

@@ -14,9 +14,13 @@ import { indexServerRecords } from './serverRecords.js';
 const LEADING_KINDS = ['deletion', 'device'];
 
 /** Returns whether the server has `record`, or something that replaced it. */
-function isOnServer(record, serverRecord, { install }) {
+function isOnServer(record, serverRecord, { install, flags }) {
   if (record.kind === 'submit') {
     return !isInstallOpen(install.status) || isSubmitOutdated(install, record.payload.reviewedAt);
+  }
+  if (record.kind === 'flagReply') {
+    // A bundle has no closed flags, and so none of their replies.
+    return Boolean(serverRecord) || !flags.some(({ id }) => id === record.payload.flagId);
   }
   if (!serverRecord) return false;
   if (serverRecord.kind === 'deletion') return true;

@@ -59,6 +59,13 @@ function toIncidentRecord(incident) {
   });
 }
 
+function listFlagReplyRecords({ id: flagId, deviceId, stepId, messages }) {
+  return messages.map(({ id, text, createdAt }) => {
+    const payload = { id, flagId, stepId, text, createdAt };
+    return createRecord('flagReply', RECORD_IDS.message(id), deviceId, payload);
+  });
+}
+
 function listSubmitRecords({ install, photos, signature }) {
   if (isInstallOpen(install.status) || !signature) return [];
   const photoIds = photos.map(({ id }) => id);
@@ -75,6 +82,7 @@ const RECORD_LISTERS = [
   ({ signature, conflictingSignatures }) =>
     [signature, ...conflictingSignatures].filter(Boolean).map(toSignatureRecord),
   ({ incidents }) => incidents.map(toIncidentRecord),
+  ({ flags }) => flags.flatMap(listFlagReplyRecords),
   listSubmitRecords,
   // A deletion has the id of what it deletes, and comes last to replace it.
   ({ deletedDeviceIds }) =>

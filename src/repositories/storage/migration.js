@@ -59,6 +59,7 @@ export function upgradeBundle(bundle) {
   return {
     attachments: [],
     authors: [],
+    clearances: [],
     conflictingSignatures: [],
     deletedDeviceIds: [],
     deletedMediaIds: [],
@@ -66,6 +67,8 @@ export function upgradeBundle(bundle) {
     removed: { devices: [], answers: [], photos: [] },
     ...bundle,
     flags: bundle.flags.map((flag) => ({
+      rings: [],
+      messages: [],
       ...flag,
       flaggedState: flag.flaggedState ?? estimateFlaggedState(bundle, flag),
     })),

@@ -12,7 +12,7 @@ import {
 
 /**
  * @typedef {'answer' | 'device' | 'photo' | 'signature' | 'deletion' | 'commission' | 'question'
- *   | 'message' | 'submit' | 'incident'} Kind
+ *   | 'message' | 'submit' | 'incident' | 'flagReply'} Kind
  *
  * @typedef {object} LocalRecord the newest local edit of one entity; it overrides the bundle
  * @property {string} id from `RECORD_IDS`; a deletion takes the id of what it deletes

@@ -2,6 +2,7 @@ import { createAuthApi } from './auth.js';
 import { addHeaders, createAuthorizedClient } from './client.js';
 import { createDevicesApi } from './devices.js';
 import { createGuideApi } from './guide.js';
+import { createFlagsApi } from './flags.js';
 import { createIncidentsApi } from './incidents.js';
 import { createInstallsApi } from './installs.js';
 import { createMediaApi } from './media.js';
@@ -14,6 +15,7 @@ function createCalls(dependencies) {
     ...createAuthApi(dependencies),
     ...createInstallsApi(dependencies),
     ...createDevicesApi(dependencies),
+    ...createFlagsApi(dependencies),
     ...createIncidentsApi(dependencies),
     ...createMediaApi(dependencies),
     ...createGuideApi(dependencies),

@@ -7,9 +7,10 @@ import {
   getSteps,
 } from '@repositories/readModels/localEvaluation.js';
 import { getDeviceView } from '@repositories/readModels/localView.js';
+import { getClearance, getFlags } from '@repositories/readModels/reviewFeedback.js';
 import { isItemFailed } from '@repositories/edits/outbox.js';
 import { findRecord, RECORD_IDS } from '@repositories/storage/records.js';
-import { EMPTY_ARRAY, getBundle, getOutboxItems } from '@repositories/storage/tables.js';
+import { EMPTY_ARRAY, getOutboxItems } from '@repositories/storage/tables.js';
 
 import { selectLanguageCode } from './app.js';
 
@@ -25,8 +26,12 @@ export function selectSteps(state, installId) {
   return getSteps(state.tables, installId, selectLanguageCode(state)) ?? EMPTY_ARRAY;
 }
 
-export function selectFlags({ tables }, installId) {
-  return getBundle(tables, installId)?.flags ?? EMPTY_ARRAY;
+export function selectFlags(state, installId) {
+  return getFlags(state.tables, installId, selectLanguageCode(state));
+}
+
+export function selectClearance({ tables }, installId, deviceId) {
+  return getClearance(tables, installId, deviceId);
 }
 
 export function selectIsStepEditable({ tables }, installId, deviceId, stepId) {

@@ -2,6 +2,7 @@ import * as answers from '@repositories/edits/answers.js';
 import * as attachments from '@repositories/edits/attachments.js';
 import * as commissioning from '@repositories/edits/commissioning.js';
 import * as devices from '@repositories/edits/devices.js';
+import * as flagReplies from '@repositories/edits/flagReplies.js';
 import * as incidents from '@repositories/edits/incidents.js';
 import { wrapStorageErrors } from '@repositories/errors.js';
 import * as photos from '@repositories/edits/photos.js';
@@ -68,10 +69,14 @@ export const withdrawIncident = createEditThunk(incidents.withdrawIncident);
 export const resumeVisit = createEditThunk(incidents.resumeVisit);
 export const cancelSubmit = createEditThunk(submits.cancelSubmit);
 export const escalateQuestion = createEditThunk(questions.escalateQuestion);
+export const replyToFlag = createEditThunk(flagReplies.replyToFlag);
 export const sendMessage = createEditThunk(questions.sendMessage);
 
 /** Takes `{ installId, deviceId, stepId, picture }`, and resolves to the photo's id. */
 export const addPhoto = createPictureThunk(withResumedVisit(photos.addPhoto));
+
+/** Like `addPhoto`, and deletes the photo `replacedPhotoId`. */
+export const retakePhoto = createPictureThunk(withResumedVisit(photos.retakePhoto));
 
 /** Takes `{ installId, ownerId, picture }`, and resolves to the attachment's id. */
 export const addAttachment = createPictureThunk(attachments.addAttachment);

@@ -3,5 +3,6 @@ export * from './edits.js';
 export * from './images.js';
 export * from './preferences.js';
 export * from './questions.js';
+export * from './review.js';
 export * from './session.js';
 export * from './sync.js';

@@ -72,4 +72,19 @@ export function defineInstallTests(openClient) {
       code: 'submit_conditions_unmet',
     });
   });
+
+  test('lists a repeated reply to a flag once', async () => {
+    const client = await openClient();
+    const { api, installId, deviceId } = client;
+    await client.completeAndSubmit();
+    await client.returnInstall({ deviceId, stepId: 'wiring' });
+    const [{ id: flagId }] = (await client.getBundle()).flags;
+    const createdAt = new Date().toISOString();
+    const reply = { installId, flagId, id: crypto.randomUUID(), text: 'It is tight', createdAt };
+
+    await api.replyToFlag({ ...reply, itemId: crypto.randomUUID() });
+    await api.replyToFlag({ ...reply, itemId: crypto.randomUUID() });
+
+    expect((await client.getBundle()).flags[0].messages).toMatchObject([{ text: 'It is tight' }]);
+  });
 }

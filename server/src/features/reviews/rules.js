@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { listAttachmentsOf } from '../../../domain/attachments.js';
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { isChangedSinceFlag } from '../../../domain/flags.js';
 import { canSendAdvice } from '../../../domain/install-status.js';
@@ -28,11 +29,15 @@ export function isDeviceComplete({ photos }, { device, blankCount }) {
 }
 
 /** Identifies all that the review page shows of a device. */
-export function getDeviceFingerprint({ answers, photos, incidents }, { device }) {
-  const selectOfDevice = (records) => records.filter(({ deviceId }) => deviceId === device.id);
-  const { label, serial, commissionState } = device;
-  const records = [answers, photos, incidents].map(selectOfDevice);
-  return getFingerprint([label, serial, commissionState, records]);
+export function getDeviceFingerprint({ answers, photos, attachments }, { device, incidents }) {
+  const { id, label, serial, commissionState } = device;
+  const isOfDevice = ({ deviceId }) => deviceId === id;
+  return getFingerprint([
+    { label, serial, commissionState, incidents },
+    answers.filter(isOfDevice),
+    photos.filter(isOfDevice),
+    incidents.map((incident) => listAttachmentsOf(attachments, incident.id)),
+  ]);
 }
 
 /** A complete device waits for a reviewer until it is cleared, except while advice is unanswered. */

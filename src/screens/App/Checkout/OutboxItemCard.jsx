@@ -39,6 +39,7 @@ const KIND_ICONS = {
   commission: faPlug,
   question: faComment,
   message: faComment,
+  flagReply: faComment,
   submit: faPaperPlane,
   device: faTag,
   deletion: faTrashCan,

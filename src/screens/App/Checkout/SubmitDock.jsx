@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ActionDock from '@components/organisms/ActionDock';
-import { isInstallReturned } from '@domain/install-status';
+import { isAwaitingReview, isInstallApproved, isInstallReturned } from '@domain/install-status';
 import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
 import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
@@ -16,6 +16,12 @@ import { submitInstall } from '@store/thunks';
 const SIGN_OFF_BLOCKER_CODES = ['signature_missing', 'manager_name_invalid'];
 
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** A return needs the technician on site, so only an approval makes it safe to leave. */
+function getAllSentKey({ status, isReassigned }) {
+  if (isInstallApproved(status)) return 'checkout:review.safeToLeave';
+  return isAwaitingReview(status) && !isReassigned ? 'checkout:review.uploaded' : 'common:allSent';
+}
 
 /** The Submit button and its blockers. After submission it says whether everything was sent. */
 const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
@@ -42,7 +48,7 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   if (!install.isOpen) {
     return (
       <ActionDock
-        caption={condition ? syncTitle : t('safeToLeave')}
+        caption={condition ? syncTitle : t(getAllSentKey(install))}
         primary={{
           variant: 'tonal',
           label: t('install:gone.action'),

@@ -13,7 +13,7 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
 import AttachmentField from '@screens/App/Attachments/AttachmentField';
-import FlagNotices from '@screens/App/Survey/FlagNotices';
+import FlagNotice from '@screens/App/Flags/FlagNotice';
 import { useNextIncompleteStep } from '@screens/App/Survey/useNextIncompleteStep';
 import { selectFlags, selectInstall, selectIsIncidentEditable } from '@store/selectors';
 import { withdrawIncident } from '@store/thunks';
@@ -51,7 +51,11 @@ const NotInstalledPage = ({ installId, evaluation: { device, notInstalled } }) =
     <Screen>
       <ScreenHeader title={device.label} subtitle={site.name} />
       <ScreenScrollView>
-        <FlagNotices flags={flags.filter((flag) => flag.deviceId === deviceId)} />
+        {flags
+          .filter((flag) => flag.deviceId === deviceId)
+          .map((flag) => (
+            <FlagNotice key={flag.id} installId={installId} flag={flag} />
+          ))}
         <EmptyState
           {...EXCEPTION_APPEARANCE.not_installed}
           title={t('not_installed.state')}

@@ -1,8 +1,10 @@
+import { faCheckDouble } from '@fortawesome/free-solid-svg-icons/faCheckDouble';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
@@ -14,6 +16,7 @@ import { COMMISSION_STATE_APPEARANCE, EQUIPMENT_ICONS } from '@constants/appeara
 import { countExceptions, listDeviceExceptions } from '@domain/exceptions';
 import { useStyles } from '@hooks/useStyles';
 import { EXCEPTION_APPEARANCE } from '@screens/App/Incidents/appearance';
+import { selectClearance } from '@store/selectors';
 import { TONES } from '@themes/colors';
 
 import { createStyles } from './DeviceRow.styles';
@@ -46,6 +49,8 @@ const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) =>
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
   const { device, doneStepCount, totalStepCount, notInstalled } = deviceEvaluation;
+  const clearance = useSelector((state) => selectClearance(state, device.installId, device.id));
+  const clearanceText = clearance && t('checkout:review.cleared', { name: clearance.reviewerName });
   const exceptions = listDeviceExceptions(deviceEvaluation);
   const exceptionText = describeExceptions(t, deviceEvaluation, exceptions);
   const hasFinding = countExceptions(exceptions, 'finding') > 0;
@@ -63,7 +68,9 @@ const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) =>
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <ListRow
         title={device.label}
-        aria-label={[device.label, progressText, exceptionText].filter(Boolean).join(', ')}
+        aria-label={[device.label, progressText, exceptionText, clearanceText]
+          .filter(Boolean)
+          .join(', ')}
         leading={
           <IconTile
             icon={
@@ -93,6 +100,14 @@ const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) =>
             {progressText}
           </AppText>
         </View>
+        {clearance && (
+          <View style={styles.clearance}>
+            <Icon icon={faCheckDouble} color="success" size={13} />
+            <AppText variant="captionStrong" color="success" style={styles.clearanceText}>
+              {clearanceText}
+            </AppText>
+          </View>
+        )}
       </ListRow>
       {onOpenMenu && (
         <IconButton

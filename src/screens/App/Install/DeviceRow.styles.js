@@ -18,6 +18,8 @@ export const createStyles = ({ colors, spacing, radius, isNarrow }) =>
     lastRow: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
     summary: { flex: 1 },
     summaryBesideMenu: { paddingRight: 0 },
+    clearance: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    clearanceText: { flexShrink: 1 },
     progressRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',

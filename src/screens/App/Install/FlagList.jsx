@@ -24,6 +24,12 @@ const FlagList = ({ flaggedSteps, isReturned, onOpenStep }) => {
   if (flaggedSteps.length === 0) return null;
   const total = flaggedSteps.length;
 
+  const getSubtitle = ({ flag, updatedAt, isUpdated }) => {
+    if (isUpdated && updatedAt) return t('flags.updated', { time: formatRecentTime(updatedAt) });
+    const reply = flag.messages.at(-1);
+    return reply ? t('checkout:review.reply.summary', { text: reply.text }) : flag.comment;
+  };
+
   return (
     <>
       <SectionTitle>
@@ -31,16 +37,12 @@ const FlagList = ({ flaggedSteps, isReturned, onOpenStep }) => {
       </SectionTitle>
       <Card isDivided>
         {flaggedSteps.map((flaggedStep) => {
-          const { flag, device, step, updatedAt, isUpdated } = flaggedStep;
+          const { flag, device, step } = flaggedStep;
           return (
             <ListRow
               key={flag.id}
               title={`${device.label} · ${step.label}`}
-              subtitle={
-                isUpdated && updatedAt
-                  ? t('flags.updated', { time: formatRecentTime(updatedAt) })
-                  : flag.comment
-              }
+              subtitle={getSubtitle(flaggedStep)}
               leading={<IconTile {...getFlagAppearance(flaggedStep)} />}
               onPress={() => onOpenStep(flag)}
             />

@@ -1,22 +1,19 @@
-function isChangedSince({ value, photoIds }, stepEvaluation) {
-  if (stepEvaluation.step.kind !== 'photo') {
-    return JSON.stringify(stepEvaluation.value) !== JSON.stringify(value);
-  }
-  return [...stepEvaluation.photoIds].sort().join() !== [...photoIds].sort().join();
-}
+import { isChangedSinceFlag } from '@domain/flags';
 
 /** A device that was left out is flagged on its serial step, and putting it back addresses that. */
 function isFlagAddressed(flag, { notInstalled, incidents }, visibleStep) {
-  if (notInstalled) return notInstalled.recordedAt > flag.createdAt;
+  const hasReply = flag.messages.length > 0;
+  if (notInstalled) return hasReply || notInstalled.recordedAt > flag.createdAt;
   if (!visibleStep) return true;
   const isPutBack =
     visibleStep.step.isSerial && incidents.some(({ kind }) => kind === 'not_installed');
-  return (isPutBack || isChangedSince(flag.flaggedState, visibleStep)) && !visibleStep.isBlank;
+  return (isPutBack || hasReply || isChangedSinceFlag(flag, visibleStep)) && !visibleStep.isBlank;
 }
 
 /**
  * Pairs each flag with its device and step. Flags on a removed device are left out. A step counts as
- * updated when it differs from what was flagged and is not blank, or when a changed choice now hides it.
+ * updated when it is not blank and has a reply or differs from what was flagged, or when a changed
+ * choice now hides it.
  * @param {object[]} flags
  * @param {object[]} steps the install's template steps
  * @param {import('@domain/evaluation').InstallEvaluation} evaluation

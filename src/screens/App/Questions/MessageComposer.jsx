@@ -26,6 +26,7 @@ const MessageComposer = ({
   sendLabel,
   placeholder,
   initialText = '',
+  autoFocus,
   findError,
   onTextChange,
   onOpenCamera = draft.openCamera,
@@ -78,6 +79,7 @@ const MessageComposer = ({
           isLabelHidden
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           placeholder={placeholder}
+          autoFocus={autoFocus}
           value={text}
           error={error && t(`error.${error.code}`, error)}
           onChangeText={handleChangeText}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import RetakeView from '@screens/App/Flags/RetakeView';
 import { selectDeviceEvaluation } from '@store/selectors';
 
 import CameraGate from './camera/CameraGate';
@@ -11,11 +12,12 @@ import MissingDeviceView from './MissingDeviceView';
 
 /**
  * Takes the photos of a photo step, or scans the barcode of an identifier step. With the param
- * `nextDeviceIds`, it goes on to scan the same step of those devices.
+ * `nextDeviceIds`, it goes on to scan the same step of those devices. With `replacedPhotoId`, it
+ * retakes that photo.
  */
 const CameraScreen = ({ navigation, route }) => {
   const { t } = useTranslation('survey');
-  const { installId, deviceId, stepId, nextDeviceIds } = route.params;
+  const { installId, deviceId, stepId, nextDeviceIds, replacedPhotoId } = route.params;
   const closeCamera = useCloseCamera();
   const evaluation = useSelector((state) => selectDeviceEvaluation(state, installId, deviceId));
   const stepEvaluation = evaluation?.steps.find(({ step }) => step.id === stepId);
@@ -26,7 +28,8 @@ const CameraScreen = ({ navigation, route }) => {
   if (!stepEvaluation) return <MissingDeviceView />;
 
   const isScanning = stepEvaluation.step.kind === 'identifier';
-  const CameraView = isScanning ? ScanView : CaptureView;
+  const PhotoView = replacedPhotoId ? RetakeView : CaptureView;
+  const CameraView = isScanning ? ScanView : PhotoView;
   return (
     <CameraGate
       title={evaluation.device.label}
@@ -38,6 +41,7 @@ const CameraScreen = ({ navigation, route }) => {
         device={evaluation.device}
         stepEvaluation={stepEvaluation}
         nextDeviceIds={nextDeviceIds}
+        replacedPhotoId={replacedPhotoId}
         onTypeInstead={openField}
         onClose={closeCamera}
       />

@@ -7,10 +7,9 @@ import Notice from '@components/molecules/Notice';
 import { StepConflictNotices } from '@components/organisms/ConflictNotices';
 import { INSTALL_STATUS, isReviewDecided } from '@domain/install-status';
 import { useErrorMessage } from '@hooks/useErrorMessage';
+import FlagNotice from '@screens/App/Flags/FlagNotice';
 import { selectFlags, selectInstall } from '@store/selectors';
 import { spacing } from '@themes/metrics';
-
-import FlagNotices from './FlagNotices';
 
 const RETRY_BUTTON_STYLE = { alignSelf: 'flex-start', marginTop: spacing.xs };
 
@@ -31,9 +30,11 @@ const StepNotices = ({ target, form, isEditable }) => {
 
   return (
     <>
-      <FlagNotices
-        flags={flags.filter((flag) => flag.deviceId === deviceId && flag.stepId === stepId)}
-      />
+      {flags
+        .filter((flag) => flag.deviceId === deviceId && flag.stepId === stepId)
+        .map((flag) => (
+          <FlagNotice key={flag.id} installId={installId} flag={flag} />
+        ))}
       <StepConflictNotices target={target} isEditable={isEditable} />
       {!isEditable && (
         <Notice

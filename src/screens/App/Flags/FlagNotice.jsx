@@ -1,0 +1,78 @@
+import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
+import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Button from '@components/atoms/Button';
+import Notice from '@components/molecules/Notice';
+import { EMPTY_MESSAGE } from '@domain/conversation';
+import { findQuestionError } from '@domain/question';
+import { useAction } from '@hooks/useAction';
+import { useStyles } from '@hooks/useStyles';
+import MessageBubble from '@screens/App/Questions/MessageBubble';
+import MessageComposer from '@screens/App/Questions/MessageComposer';
+import { selectInstall } from '@store/selectors';
+import { replyToFlag } from '@store/thunks';
+
+import { createStyles } from './Flags.styles';
+
+const FLAG_TONES = { return: 'error', advice: 'warning' };
+const TEXT_ONLY_DRAFT = { photoIds: [], rings: [], canTakePhoto: false };
+
+/** A reviewer's comment, with the technician's replies and a way to add one. */
+const FlagNotice = ({ installId, flag }) => {
+  const { t } = useTranslation('checkout');
+  const styles = useStyles(createStyles);
+  const runAction = useAction();
+  const canReply = useSelector((state) => selectInstall(state, installId).isOpen);
+  const [isReplying, setIsReplying] = useState(false);
+
+  const handleSubmit = async (text) => {
+    const isSaved = await runAction(replyToFlag({ installId, flag, text }));
+    if (isSaved) setIsReplying(false);
+    return isSaved;
+  };
+
+  return (
+    <>
+      <Notice
+        tone={FLAG_TONES[flag.kind]}
+        icon={faFlag}
+        title={t(`survey:flag.${flag.kind}`)}
+        message={flag.comment}
+      >
+        {canReply && !isReplying && (
+          <Button
+            variant="outlined"
+            icon={faReply}
+            label={t('review.reply.action')}
+            onPress={() => setIsReplying(true)}
+            style={styles.replyButton}
+          />
+        )}
+      </Notice>
+      {flag.messages.map((message) => (
+        <MessageBubble
+          key={message.id}
+          installId={installId}
+          message={{ ...EMPTY_MESSAGE, ...message }}
+          caption={message.isUnsent ? t('review.reply.unsent') : t('review.reply.sent')}
+        />
+      ))}
+      {canReply && isReplying && (
+        <MessageComposer
+          autoFocus
+          draft={TEXT_ONLY_DRAFT}
+          label={t('review.reply.field')}
+          placeholder={t('review.reply.field')}
+          sendLabel={t('review.reply.send')}
+          findError={findQuestionError}
+          onSubmit={handleSubmit}
+        />
+      )}
+    </>
+  );
+};
+
+export default FlagNotice;

@@ -1,0 +1,52 @@
+import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import AppText from '@components/atoms/AppText';
+import Icon from '@components/atoms/Icon';
+import Touchable from '@components/atoms/Touchable';
+import { useStyles } from '@hooks/useStyles';
+import MessagePhotos from '@screens/App/Questions/MessagePhotos';
+import { selectFlags } from '@store/selectors';
+import { spacing } from '@themes/metrics';
+
+import { createStyles } from './Flags.styles';
+
+const MAX_PHOTO_SIZE = 480;
+
+/** Those of a step's `photos` that a reviewer has ringed, each with Retake. */
+const FlaggedPhotos = ({ target, photos, canRetake }) => {
+  const { t } = useTranslation('checkout');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const size = Math.min(useSafeAreaFrame().width - 2 * spacing.lg, MAX_PHOTO_SIZE);
+  const { installId } = target;
+  const rings = useSelector((state) => selectFlags(state, installId)).flatMap((flag) => flag.rings);
+
+  return photos
+    .filter(({ id }) => rings.some(({ mediaId }) => mediaId === id))
+    .map(({ id }) => (
+      <Fragment key={id}>
+        <View style={styles.photo}>
+          <MessagePhotos installId={installId} photoIds={[id]} rings={rings} size={size} />
+        </View>
+        {canRetake && (
+          <Touchable
+            onPress={() => navigation.navigate('Camera', { ...target, replacedPhotoId: id })}
+            style={styles.retake}
+          >
+            <Icon icon={faCamera} color="primary" size={28} />
+            <AppText variant="bodyStrong" color="primary" style={styles.centered}>
+              {t('review.retake.action')}
+            </AppText>
+          </Touchable>
+        )}
+      </Fragment>
+    ));
+};
+
+export default FlaggedPhotos;
