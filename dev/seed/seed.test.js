@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { evaluateDevice, evaluateInstall } from '../../server/domain/evaluation.js';
 import { parseIdentifier } from '../../server/domain/identifier.js';
 import { findSubmitBlockers } from '../../server/domain/submit.js';
+import { listChanges } from '../../server/src/features/change-feed/service.js';
 import { getBundle } from '../../server/src/features/installs/bundle.js';
 import { createTestContext } from '../../server/test/support/environment.js';
 import { seedDatabase } from './index.js';
@@ -114,4 +115,15 @@ test('every unused serial is registered and unbound', async () => {
 
 test('the rejected serial cannot be bound', async () => {
   assert.equal((await listAvailableSerials()).includes(REJECTED_SERIAL), false);
+});
+
+test('every commissioned sample device is in the change feed', async () => {
+  const { rows } = await context.pool.query('SELECT serial FROM devices WHERE serial IS NOT NULL');
+
+  const { changes } = await listChanges(context, { limit: 500 });
+
+  assert.deepEqual(
+    changes.flatMap(({ device }) => device?.serial ?? []).sort(),
+    rows.map(({ serial }) => serial).sort(),
+  );
 });
