@@ -3,7 +3,6 @@ import { flushOutbox, submitInstall } from '@store/thunks';
 import { createClientError } from '../../fakes/api';
 import { waitForever } from '../../fakes/faults';
 import { signInstall } from './preparations';
-import { REVIEW_STATES } from './review';
 
 const COMPLETE = { completedCount: 13 };
 
@@ -87,5 +86,4 @@ export const CHECKOUT_STATES = {
   'checkout-awaiting-review': createTopState({ installName: 'submitted' }),
   'checkout-approved': createTopState({ installName: 'approved' }),
   'checkout-returned': createTopState({ installName: 'returned' }),
-  ...REVIEW_STATES,
 };

@@ -12,6 +12,7 @@ import { INCIDENT_STATES } from './incidents';
 import { INSTALL_STATES } from './install';
 import { NO_SIGNAL_STATES } from './noSignal';
 import { RECORD_STATES } from './records';
+import { REVIEW_STATES } from './review';
 import { SIGN_IN_STATES } from './signIn';
 import { SITES_STATES } from './sites';
 import { STEP_KIND_STATES } from './stepKinds';
@@ -35,6 +36,7 @@ export const STATE_GROUPS = {
   Conversation: CONVERSATION_STATES,
   Guide: GUIDE_STATES,
   Checkout: CHECKOUT_STATES,
+  Review: REVIEW_STATES,
   Cancellation: CANCELLATION_STATES,
   'Sync status': SYNC_STATUS_STATES,
   'No signal': NO_SIGNAL_STATES,
@@ -74,6 +76,8 @@ export const MAIN_STATE_IDS = [
   'checkout-uploading',
   'checkout-outbox',
   'checkout-signature-pad',
+  'review-ringed-flag',
+  'review-queue-open',
   'settings',
   'settings-sign-out-blocked',
   'app-drawer',

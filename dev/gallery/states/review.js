@@ -13,8 +13,8 @@ async function showRingedFlag(app) {
 
 async function startReply(app) {
   await showRingedFlag(app);
-  await app.tap('checkout:review.reply.action');
-  await app.typeText('checkout:review.reply.field', REPLY);
+  await app.tap('review:reply.action');
+  await app.typeText('review:reply.field', REPLY);
 }
 
 const createQueueState = (queuePosition) => async (app) => {
@@ -32,13 +32,13 @@ export const REVIEW_STATES = {
   'review-ringed-flag': showRingedFlag,
   async 'review-retake'(app) {
     await showRingedFlag(app);
-    await app.tap('checkout:review.retake.action');
+    await app.tap('review:retake.action');
   },
   'review-replying': startReply,
   async 'review-reply-offline'(app) {
     await startReply(app);
     app.setOnline(false);
-    await app.tap('checkout:review.reply.send');
+    await app.tap('review:reply.send');
   },
   'review-queue-ahead': createQueueState({ reviewerName: null, aheadCount: 2 }),
   'review-queue-open': createQueueState({ reviewerName: 'Renée Cole', aheadCount: 0 }),

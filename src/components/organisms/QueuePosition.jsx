@@ -7,13 +7,13 @@ import { useQueuePosition } from '@hooks/useQueuePosition';
 
 /** Says who has a submitted install open, or how many are ahead of it. */
 const QueuePosition = ({ installId }) => {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation('review');
   const position = useQueuePosition(installId);
   if (!position) return null;
 
   const { reviewerName: name, aheadCount: count } = position;
-  if (name) return <Notice icon={faEye} title={t('review.queue.open', { name })} isAnnounced />;
-  const title = count === 0 ? t('review.queue.next') : t('review.queue.ahead', { count });
+  if (name) return <Notice icon={faEye} title={t('queue.open', { name })} isAnnounced />;
+  const title = count === 0 ? t('queue.next') : t('queue.ahead', { count });
   return <Notice tone="neutral" icon={faListOl} title={title} />;
 };
 

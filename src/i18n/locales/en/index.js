@@ -10,6 +10,7 @@ import incidents from './incidents.json';
 import install from './install.json';
 import questions from './questions.json';
 import records from './records.json';
+import review from './review.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import survey from './survey.json';
@@ -28,6 +29,7 @@ export default {
   install,
   questions,
   records,
+  review,
   settings,
   sites,
   survey,

@@ -11,6 +11,7 @@ import install from './install.json';
 import questions from './questions.json';
 import serverErrors from './serverErrors.json';
 import records from './records.json';
+import review from './review.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import survey from './survey.json';
@@ -31,6 +32,7 @@ export default {
   questions,
   serverErrors,
   records,
+  review,
   settings,
   sites,
   survey,

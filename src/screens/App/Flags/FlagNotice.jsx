@@ -22,7 +22,7 @@ const TEXT_ONLY_DRAFT = { photoIds: [], rings: [], canTakePhoto: false };
 
 /** A reviewer's comment, with the technician's replies and a way to add one. */
 const FlagNotice = ({ installId, flag }) => {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation('review');
   const styles = useStyles(createStyles);
   const runAction = useAction();
   const canReply = useSelector((state) => selectInstall(state, installId).isOpen);
@@ -46,7 +46,7 @@ const FlagNotice = ({ installId, flag }) => {
           <Button
             variant="outlined"
             icon={faReply}
-            label={t('review.reply.action')}
+            label={t('reply.action')}
             onPress={() => setIsReplying(true)}
             style={styles.replyButton}
           />
@@ -57,16 +57,16 @@ const FlagNotice = ({ installId, flag }) => {
           key={message.id}
           installId={installId}
           message={{ ...EMPTY_MESSAGE, ...message }}
-          caption={message.isUnsent ? t('review.reply.unsent') : t('review.reply.sent')}
+          caption={message.isUnsent ? t('reply.unsent') : t('reply.sent')}
         />
       ))}
       {canReply && isReplying && (
         <MessageComposer
           autoFocus
           draft={TEXT_ONLY_DRAFT}
-          label={t('review.reply.field')}
-          placeholder={t('review.reply.field')}
-          sendLabel={t('review.reply.send')}
+          label={t('reply.field')}
+          placeholder={t('reply.field')}
+          sendLabel={t('reply.send')}
           findError={findQuestionError}
           onSubmit={handleSubmit}
         />

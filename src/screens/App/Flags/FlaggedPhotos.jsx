@@ -20,7 +20,7 @@ const MAX_PHOTO_SIZE = 480;
 
 /** Those of a step's `photos` that a reviewer has ringed, each with Retake. */
 const FlaggedPhotos = ({ target, photos, canRetake }) => {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation('review');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const size = Math.min(useSafeAreaFrame().width - 2 * spacing.lg, MAX_PHOTO_SIZE);
@@ -41,7 +41,7 @@ const FlaggedPhotos = ({ target, photos, canRetake }) => {
           >
             <Icon icon={faCamera} color="primary" size={28} />
             <AppText variant="bodyStrong" color="primary" style={styles.centered}>
-              {t('review.retake.action')}
+              {t('retake.action')}
             </AppText>
           </Touchable>
         )}

@@ -8,7 +8,7 @@ import { retakePhoto } from '@store/thunks';
 
 /** Takes one photo in place of a ringed one, with the reviewer's comment as the hint. */
 const RetakeView = ({ target, device, stepEvaluation: { step }, replacedPhotoId, onClose }) => {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation('review');
   const comments = useSelector((state) => selectFlags(state, target.installId))
     .filter(({ rings }) => rings.some(({ mediaId }) => mediaId === replacedPhotoId))
     .map(({ comment }) => comment);
@@ -16,7 +16,7 @@ const RetakeView = ({ target, device, stepEvaluation: { step }, replacedPhotoId,
   return (
     <ShutterView
       title={step.label}
-      subtitle={t('review.retake.subtitle', { device: device.label })}
+      subtitle={t('retake.subtitle', { device: device.label })}
       hint={comments.join(' ') || step.prompt}
       isLastPhoto
       createSaveAction={(picture) => retakePhoto({ ...target, replacedPhotoId, picture })}

@@ -50,7 +50,7 @@ const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) =>
   const styles = useStyles(createStyles);
   const { device, doneStepCount, totalStepCount, notInstalled } = deviceEvaluation;
   const clearance = useSelector((state) => selectClearance(state, device.installId, device.id));
-  const clearanceText = clearance && t('checkout:review.cleared', { name: clearance.reviewerName });
+  const clearanceText = clearance && t('review:cleared', { name: clearance.reviewerName });
   const exceptions = listDeviceExceptions(deviceEvaluation);
   const exceptionText = describeExceptions(t, deviceEvaluation, exceptions);
   const hasFinding = countExceptions(exceptions, 'finding') > 0;

@@ -27,7 +27,7 @@ const FlagList = ({ flaggedSteps, isReturned, onOpenStep }) => {
   const getSubtitle = ({ flag, updatedAt, isUpdated }) => {
     if (isUpdated && updatedAt) return t('flags.updated', { time: formatRecentTime(updatedAt) });
     const reply = flag.messages.at(-1);
-    return reply ? t('checkout:review.reply.summary', { text: reply.text }) : flag.comment;
+    return reply ? t('review:reply.summary', { text: reply.text }) : flag.comment;
   };
 
   return (
