@@ -15,9 +15,11 @@ export function createReviewQueueRouter(context) {
 
   async function showQueue(request, response) {
     const query = readListQuery(request, response, FILTER_SCHEMAS);
-    const page = await (query.status ? listInstalls(pool, query) : listReviewQueue(pool, query));
-    const isWholeQueue = !query.status && !query.search && !page.previousCursor;
-    const readyInstalls = isWholeQueue ? await listReadyInstalls() : [];
+    const isWholeQueue = !query.status && !query.search && !query.after;
+    const [page, readyInstalls] = await Promise.all([
+      query.status ? listInstalls(pool, query) : listReviewQueue(pool, query),
+      isWholeQueue ? listReadyInstalls() : [],
+    ]);
     response.render('reviews/queue', { page, readyInstalls, getFingerprint });
   }
 

@@ -26,7 +26,7 @@ export const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL} AND commission_state = 'commissioned')
     AS "commissionedCount"`;
 
-const INSTALLS_WITH_SITES = 'installs JOIN sites ON sites.id = installs.site_id';
+export const INSTALLS_WITH_SITES = 'installs JOIN sites ON sites.id = installs.site_id';
 
 export const SORT_KEYS = {
   date: ['installs.scheduled_date', 'installs.id'],
@@ -40,8 +40,7 @@ export function getSortOrder({ view = 'all', status, sort, direction }) {
   return { sort: 'date', isDescending: Boolean(VIEWS[view].isHistory) && !isInstallActive(status) };
 }
 
-/** @param {object} overrides of the query of `selectPage`: the order, and optionally the columns */
-export async function selectInstallPage(client, filters, overrides) {
+async function selectInstallPage(client, filters, order) {
   const parameters = createParameters();
   const { getCondition, isBroad } = await resolveFilters(client, filters, parameters);
   const query = {
@@ -49,7 +48,7 @@ export async function selectInstallPage(client, filters, overrides) {
     from: INSTALLS_WITH_SITES,
     where: getCondition(),
     values: parameters.values,
-    ...overrides,
+    ...order,
   };
   return { ...(await selectPage(client, query, filters)), isBroad };
 }

@@ -2,9 +2,11 @@
 const REVIEW_PRESENCE_SECONDS = 30;
 export const PHONE_PRESENCE_SECONDS = 60;
 
+const ONLINE_ACCOUNT_IDS =
+  'SELECT unnest(account_ids) AS id FROM phone_presences WHERE expires_at > now()';
+
 /** SQL, given a row of `installs`: whether its technician's phone is connected to any instance. */
-export const IS_PHONE_ONLINE = `coalesce(installs.technician_id IN (
-  SELECT unnest(account_ids) FROM phone_presences WHERE expires_at > now()), false)`;
+export const IS_PHONE_ONLINE = `coalesce(installs.technician_id IN (${ONLINE_ACCOUNT_IDS}), false)`;
 
 /** SQL, given a row of `installs`: the `{ id, displayName }` of each reviewer who has it open. */
 export const PRESENT_REVIEWERS = `(
@@ -37,6 +39,11 @@ export async function upsertPhonePresence(client, instanceId, accountIds) {
        DO UPDATE SET account_ids = excluded.account_ids, expires_at = excluded.expires_at`,
     [instanceId, accountIds, PHONE_PRESENCE_SECONDS],
   );
+}
+
+export async function listOnlineAccountIds(client) {
+  const { rows } = await client.query(ONLINE_ACCOUNT_IDS);
+  return rows.map(({ id }) => id);
 }
 
 /** @returns {Promise<{ isPhoneOnline: boolean, reviewers: object[] } | null>} */

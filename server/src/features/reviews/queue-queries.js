@@ -1,7 +1,9 @@
 import { INSTALL_STATUS } from '../../../domain/install-status.js';
-import { IS_AWAITING_REVIEW } from '../installs/filters.js';
-import { selectInstallPage, SUMMARY_COLUMNS } from '../installs/list-queries.js';
-import { IS_PHONE_ONLINE, PRESENT_REVIEWERS } from '../presence/queries.js';
+import { selectPage } from '../../infrastructure/database/pagination.js';
+import { createParameters } from '../../infrastructure/database/parameters.js';
+import { IS_AWAITING_REVIEW, resolveFilters } from '../installs/filters.js';
+import { INSTALLS_WITH_SITES, SUMMARY_COLUMNS } from '../installs/list-queries.js';
+import { IS_PHONE_ONLINE, listOnlineAccountIds, PRESENT_REVIEWERS } from '../presence/queries.js';
 
 /** A technician whose phone is online may still be on site, so their install goes first. */
 const QUEUE_ORDER = [`(NOT ${IS_PHONE_ONLINE})`, 'installs.submitted_at', 'installs.id'];
@@ -10,10 +12,32 @@ const QUEUE_COLUMNS = `${SUMMARY_COLUMNS}, ${IS_PHONE_ONLINE} AS "isPhoneOnline"
   ${PRESENT_REVIEWERS} AS reviewers,
   (SELECT count(*)::int FROM device_clearances WHERE install_id = installs.id) AS "clearedCount"`;
 
-/** Lists the installs that await review, in the order in which to review them. */
-export function listReviewQueue(client, query) {
+/**
+ * Lists the installs that await review, in `QUEUE_ORDER`. Those with an online phone all head the
+ * first page, so that the rest is paged along an index and never sorted.
+ */
+export async function listReviewQueue(client, query) {
+  const parameters = createParameters();
   const filters = { ...query, view: 'awaitingReview' };
-  return selectInstallPage(client, filters, { columns: QUEUE_COLUMNS, sortKeys: QUEUE_ORDER });
+  const condition = (await resolveFilters(client, filters, parameters)).getCondition();
+  const onlineIds = await listOnlineAccountIds(client);
+  const isOnline = `technician_id = ANY (${parameters.add(onlineIds)})`;
+  const { values } = parameters;
+  const sortKeys = QUEUE_ORDER.slice(1);
+  const where = `${condition} AND (${isOnline}) IS NOT TRUE`;
+  const page = await selectPage(
+    client,
+    { columns: QUEUE_COLUMNS, from: INSTALLS_WITH_SITES, where, values, sortKeys },
+    query,
+  );
+  if (page.previousCursor || onlineIds.length === 0) return page;
+
+  const { rows: onlineRows } = await client.query(
+    `SELECT ${QUEUE_COLUMNS} FROM ${INSTALLS_WITH_SITES}
+     WHERE ${condition} AND ${isOnline} ORDER BY ${sortKeys}`,
+    values,
+  );
+  return { ...page, rows: [...onlineRows, ...page.rows] };
 }
 
 /** Returns the id of the first install in the queue that no other reviewer has open, or null. */
@@ -44,17 +68,18 @@ export async function findQueuePosition(client, installId) {
   return rows[0] ?? null;
 }
 
-/** Lists the installs in progress that have a commissioned device which nobody has cleared. */
+/** Lists the installs in progress, heard from this week, with a commissioned device that is not cleared. */
 export async function listUnclearedInstalls(client, limit) {
   const { rows } = await client.query(
-    `SELECT ${QUEUE_COLUMNS} FROM installs JOIN sites ON sites.id = installs.site_id
+    `SELECT ${QUEUE_COLUMNS} FROM ${INSTALLS_WITH_SITES}
      WHERE installs.id IN (
        SELECT id FROM installs
-       WHERE status = $1 AND cancelled_at IS NULL AND EXISTS (
+       WHERE status = $1 AND cancelled_at IS NULL AND last_contact_at > now() - interval '7 days'
+         AND EXISTS (
          SELECT FROM devices
          WHERE install_id = installs.id AND removed_at IS NULL AND commission_state = 'commissioned'
            AND id NOT IN (SELECT device_id FROM device_clearances WHERE install_id = installs.id))
-       ORDER BY ${IS_PHONE_ONLINE} DESC, last_contact_at DESC NULLS LAST LIMIT $2)
+       ORDER BY ${IS_PHONE_ONLINE} DESC, last_contact_at DESC LIMIT $2)
      ORDER BY "isPhoneOnline" DESC, sites.name, installs.id`,
     [INSTALL_STATUS.IN_PROGRESS, limit],
   );
