@@ -11,7 +11,7 @@ import { useErrorMessage } from './useErrorMessage';
 import { formatSubmitBlockers } from './useSubmitBlockerText';
 
 /** A routine condition ends by itself, so only the screens about uploads mention it. */
-const CONDITION_APPEARANCE = {
+export const CONDITION_APPEARANCE = {
   sending: { tone: 'primary', icon: faCloudArrowUp, isRoutine: true },
   offline: { tone: 'primary', icon: faCloudArrowUp, isRoutine: true },
   server_failing: { tone: 'warning', icon: faTriangleExclamation },

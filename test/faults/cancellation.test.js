@@ -37,7 +37,7 @@ test('unsent answers and photos of a cancelled install reach the server', async 
 
   expect(await visit.getServerValue('note')).toBe('Unsent');
   expect(await visit.readServerMedia(photo.id)).toBe(photo.base64);
-  expect(visit.getInstall().unsentCount).toBe(0);
+  expect(visit.getOutboxItems()).toHaveLength(0);
 });
 
 test('a queued commissioning succeeds on Retry after the cancellation is undone', async () => {

@@ -130,7 +130,8 @@ describe('when the server commits and its response is lost', () => {
 
     await phone.advanceTime(10 * SECOND_MS);
 
-    expect(visit.getInstall()).toMatchObject({ status: 'returned', unsentCount: 0 });
+    expect(visit.getInstall()).toMatchObject({ status: 'returned' });
+    expect(visit.getOutboxItems()).toHaveLength(0);
   });
 
   test('an answer that is edited again offline ends with the second value', async () => {

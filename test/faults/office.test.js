@@ -25,7 +25,8 @@ describe('when the office removes a device', () => {
 
     await phone.setOnline(true);
 
-    expect(visit.getInstall()).toMatchObject({ deviceCount: 1, unsentCount: 0 });
+    expect(visit.getInstall()).toMatchObject({ deviceCount: 1 });
+    expect(visit.getOutboxItems()).toHaveLength(0);
     expect((await visit.getServerBundle()).removed).toMatchObject({
       answers: [{ stepId: 'serial' }, { stepId: 'wiring' }],
       photos: [{ id: photo.id }],

@@ -99,7 +99,8 @@ describe('a queued submit', () => {
 
     await refreshAll(visit);
 
-    expect(visit.getInstall()).toMatchObject({ isReassigned: true, unsentCount: 1 });
+    expect(visit.getInstall()).toMatchObject({ isReassigned: true });
+    expect(visit.getOutboxItems()).toHaveLength(1);
   });
 
   test('is sent without Retry once the install is assigned back', async () => {

@@ -124,7 +124,8 @@ describe('after a restore', () => {
     await visit.phone.setOnline(true);
 
     expect(await visit.getServerValue('note')).toBe('Lost');
-    expect(visit.getInstall()).toMatchObject({ status: 'submitted', unsentCount: 0 });
+    expect(visit.getInstall()).toMatchObject({ status: 'submitted' });
+    expect(visit.getOutboxItems()).toHaveLength(0);
   });
 
   test('an image that the phone no longer has is counted', async () => {

@@ -179,7 +179,8 @@ describe('a submit', () => {
 
     await app.run(thunks.cancelSubmit);
 
-    expect(app.select(selectors.selectInstall)).toMatchObject({ isOpen: true, unsentCount: 0 });
+    expect(app.select(selectors.selectInstall)).toMatchObject({ isOpen: true });
+    expect(app.select(selectors.selectInstallUnsentCount)).toBe(0);
   });
 
   test('cannot be cancelled once its first attempt has started', async () => {

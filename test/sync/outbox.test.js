@@ -276,6 +276,7 @@ describe('discarding', () => {
 
     await discardFirstItem(app);
 
-    expect(app.select(selectors.selectInstall)).toMatchObject({ isOpen: true, unsentCount: 0 });
+    expect(app.select(selectors.selectInstall)).toMatchObject({ isOpen: true });
+    expect(app.select(selectors.selectInstallUnsentCount)).toBe(0);
   });
 });

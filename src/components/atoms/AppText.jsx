@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Text } from 'react-native';
 
 import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
@@ -18,4 +18,4 @@ const AppText = ({ variant = 'body', color = 'text', style, ...textProps }) => {
   );
 };
 
-export default AppText;
+export default memo(AppText);

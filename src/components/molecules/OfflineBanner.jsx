@@ -16,7 +16,7 @@ const OfflineBanner = () => {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
   const isOnline = useSelector(selectIsOnline);
-  const unsentCount = useSelector(selectUnsentCount);
+  const unsentCount = useSelector((state) => (isOnline ? 0 : selectUnsentCount(state)));
   if (isOnline) return null;
 
   return (

@@ -7,10 +7,15 @@ import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Icon from '@components/atoms/Icon';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { isInstallProblem, useSyncConditionText } from '@hooks/useSyncConditionText';
+import {
+  CONDITION_APPEARANCE,
+  isInstallProblem,
+  useSyncConditionText,
+} from '@hooks/useSyncConditionText';
 import { selectMissingImageCount, selectSyncStatus } from '@store/selectors';
 
 import { createStyles } from './SyncLine.styles';
@@ -19,9 +24,15 @@ function useReadyContent({ id, lastSyncedAt }, isOnHeader) {
   const { t } = useTranslation('sites');
   const { formatRecentTime } = useFormatters();
   const getConditionText = useSyncConditionText();
-  const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state, id));
+  const { problem, hasUnsentItems, firstType } = useDeepSelector((state) => {
+    const { unsentCount, conditions } = selectSyncStatus(state, id);
+    return {
+      problem: conditions.find(isInstallProblem),
+      hasUnsentItems: unsentCount > 0,
+      firstType: conditions[0]?.type,
+    };
+  });
   const missingImageCount = useSelector((state) => selectMissingImageCount(state, id));
-  const problem = conditions.find(isInstallProblem);
   const text = lastSyncedAt
     ? t('syncLine.synced', { time: formatRecentTime(lastSyncedAt) })
     : t('syncLine.ready');
@@ -34,7 +45,7 @@ function useReadyContent({ id, lastSyncedAt }, isOnHeader) {
       icon,
       iconColor: tone,
       color: tone,
-      text: unsentCount > 0 || problem.type === 'missing' ? t('syncStatus:notSynced') : text,
+      text: hasUnsentItems || problem.type === 'missing' ? t('syncStatus:notSynced') : text,
       detail: isOnHeader ? null : detail,
     };
   }
@@ -42,7 +53,7 @@ function useReadyContent({ id, lastSyncedAt }, isOnHeader) {
     const detail = t('syncStatus:missingImages', { count: missingImageCount });
     return { icon: faCloudArrowDown, iconColor: 'primary', color: 'text', text, detail };
   }
-  const { icon, tone } = getConditionText(unsentCount > 0 ? conditions[0] : undefined);
+  const { icon, tone } = hasUnsentItems ? CONDITION_APPEARANCE[firstType] : getConditionText();
   return { icon, iconColor: tone, color: 'text', text };
 }
 

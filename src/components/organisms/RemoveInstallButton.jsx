@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import { useAction } from '@hooks/useAction';
+import { selectInstallUnsentCount } from '@store/selectors';
 import { removeUnlistedInstall } from '@store/thunks';
 
 /** Removes a reassigned or missing install from the phone, after saying what that loses. */
-const RemoveInstallButton = ({ install: { id: installId, site, isMissing, unsentCount } }) => {
+const RemoveInstallButton = ({ install: { id: installId, site, isMissing } }) => {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const runAction = useAction();
+  const unsentCount = useSelector((state) => selectInstallUnsentCount(state, installId));
   const [isConfirming, setIsConfirming] = useState(false);
   const reassignedMessage =
     unsentCount > 0 ? t('remove.unsent', { count: unsentCount }) : t('remove.sent');

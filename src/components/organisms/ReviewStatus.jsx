@@ -22,10 +22,16 @@ import {
 } from '@domain/install-status';
 import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncConditionText } from '@hooks/useSyncConditionText';
-import { selectSubmitBlockers, selectSyncStatus, selectUploadSummary } from '@store/selectors';
+import {
+  selectInstallUnsentCount,
+  selectSubmitBlockers,
+  selectSyncStatus,
+  selectUploadSummary,
+} from '@store/selectors';
 import { cancelSubmit } from '@store/thunks';
 
 import QueuePosition from './QueuePosition';
@@ -51,7 +57,7 @@ const StatusCard = ({ tone, chip, time, message, children }) => {
 const ReassignedCard = ({ install }) => {
   const { t } = useTranslation('install');
   const navigation = useNavigation();
-  const count = install.unsentCount;
+  const count = useSelector((state) => selectInstallUnsentCount(state, install.id));
   return (
     <StatusCard
       tone="warning"
@@ -83,8 +89,9 @@ const MissingCard = ({ install }) => {
   );
 };
 
-const CancelledCard = ({ install: { cancellation, status, unsentCount } }) => {
+const CancelledCard = ({ install: { id, cancellation, status } }) => {
   const { t } = useTranslation('install');
+  const unsentCount = useSelector((state) => selectInstallUnsentCount(state, id));
   const { formatDateTime } = useFormatters();
   return (
     <StatusCard
@@ -153,8 +160,9 @@ const ReviewCard = ({ install: { id, status, reviewComment, reviewedAt } }) => {
 
 const RejectedSubmitNotice = ({ installId }) => {
   const getConditionText = useSyncConditionText();
-  const { conditions } = useSelector((state) => selectSyncStatus(state, installId));
-  const condition = conditions.find(({ rejectedSubmit }) => rejectedSubmit);
+  const condition = useDeepSelector((state) =>
+    selectSyncStatus(state, installId).conditions.find(({ rejectedSubmit }) => rejectedSubmit),
+  );
   return condition ? <Notice {...getConditionText(condition)} /> : null;
 };
 

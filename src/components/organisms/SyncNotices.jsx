@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useRetry } from '@hooks/useRetry';
 import { useStyles } from '@hooks/useStyles';
 import {
@@ -61,14 +61,16 @@ const ConditionActions = ({ condition, installId, isOnOutboxScreen }) => {
 /** A notice for each sync problem: one install's, or the whole phone's without `installId`. */
 const SyncNotices = ({ installId, isOnOutboxScreen = false }) => {
   const getConditionText = useSyncConditionText();
-  const { conditions } = useSelector((state) => selectSyncStatus(state, installId));
+  const isShown = isOnOutboxScreen ? needsAttention : isInstallProblem;
+  const conditions = useDeepSelector((state) =>
+    selectSyncStatus(state, installId).conditions.filter(isShown),
+  );
 
   // ReviewStatus shows a rejected submit.
   // A missing install has its own card in `ReviewStatus`.
   return conditions
     .filter(({ type }) => type !== 'missing')
     .filter(({ rejectedSubmit }) => !rejectedSubmit)
-    .filter(isOnOutboxScreen ? needsAttention : isInstallProblem)
     .map((condition) => (
       <Notice key={condition.type} {...getConditionText(condition)} isAnnounced={false}>
         <ConditionActions

@@ -22,7 +22,6 @@ import { selectInstallDownload } from './app.js';
  * @property {boolean} offlineReady
  * @property {string | null} lastSyncedAt
  * @property {{ state: 'idle' | 'downloading' | 'failed', progress: number, error: object | null }} download
- * @property {number} unsentCount
  * @property {boolean} isReassigned
  * @property {boolean} isMissing the server no longer has it, so this phone's copy is the only one
  * @property {{ itemCount: number, missingImageCount: number } | null} resend
@@ -78,15 +77,10 @@ const selectListedInstall = createSelector(
 );
 
 const selectInstallView = createSelector(
-  [
-    selectListedInstall,
-    ({ tables }, installId) => getDeviceViews(tables, installId)?.length,
-    ({ tables }, installId) => getOutboxItems(tables, installId).length,
-  ],
-  (install, deviceCount, unsentCount) => ({
+  [selectListedInstall, ({ tables }, installId) => getDeviceViews(tables, installId)?.length],
+  (install, deviceCount) => ({
     ...install,
     deviceCount: deviceCount ?? install.deviceCount,
-    unsentCount,
   }),
 );
 
@@ -98,8 +92,8 @@ export function selectInstall(state, installId) {
 const getSortKey = ({ summary }) => summary.scheduledDate + summary.id;
 
 /**
- * Omits the counts, so that listing the installs at launch reads none of their devices.
- * @returns {Omit<InstallView, 'unsentCount'>[]} in scheduled order
+ * `deviceCount` is the server's, so that listing the installs at launch reads none of their devices.
+ * @returns {InstallView[]} in scheduled order
  */
 export const selectInstalls = createSelector(
   [({ tables }) => tables, ({ activity }) => activity],
@@ -118,6 +112,11 @@ export function selectSiteListState({ tables, activity }) {
 /** Returns why the latest pull failed, or null. The offline banner covers a lost connection. */
 export function selectPullError({ activity }) {
   return activity.isOnline ? activity.pullError : null;
+}
+
+/** It changes with each upload, so it is kept out of `selectInstall`, which whole screens select. */
+export function selectInstallUnsentCount({ tables }, installId) {
+  return getOutboxItems(tables, installId).length;
 }
 
 export function selectMissingImageCount({ tables }, installId) {

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Notice from '@components/molecules/Notice';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { selectChangesSinceSigning } from '@store/selectors';
 
 const ChangesSinceSigning = ({ installId, isEditable }) => {
   const { t } = useTranslation('checkout');
-  const changes = useSelector((state) => selectChangesSinceSigning(state, installId));
+  const changes = useDeepSelector((state) => selectChangesSinceSigning(state, installId));
   if (changes.length === 0) return null;
 
   const describeChange = ({ type, deviceLabel, stepLabel, before, after, exception }) => {

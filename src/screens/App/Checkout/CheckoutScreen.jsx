@@ -15,14 +15,14 @@ import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
-import { groupByEquipmentType } from '@domain/equipment';
 import { isInstallReturned } from '@domain/install-status';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useStyles } from '@hooks/useStyles';
 import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
 import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
-import { listFlaggedSteps } from '@screens/App/Install/flaggedSteps';
 import FlagList from '@screens/App/Install/FlagList';
-import { selectEvaluation, selectFlags, selectInstall, selectSteps } from '@store/selectors';
+import { useFlaggedSteps } from '@screens/App/Install/useFlaggedSteps';
+import { selectDeviceGroups, selectInstall } from '@store/selectors';
 
 import ChangesSinceSigning from './ChangesSinceSigning';
 import { createStyles } from './CheckoutScreen.styles';
@@ -39,13 +39,9 @@ const INITIAL_CARD_COUNT = 4;
 const renderScrollView = (scrollViewProps) => <ScreenScrollView {...scrollViewProps} />;
 
 /** Lists the devices in group order; `group` is set on the first row of each group. */
-function listReadBackRows(evaluation) {
-  return groupByEquipmentType(evaluation.devices).flatMap((group) =>
-    group.devices.map((deviceEvaluation, index) => ({
-      key: deviceEvaluation.device.id,
-      deviceEvaluation,
-      group: index === 0 ? group : null,
-    })),
+function listReadBackRows(groups) {
+  return groups.flatMap((group) =>
+    group.deviceIds.map((id, index) => ({ id, group: index === 0 ? group : null })),
   );
 }
 
@@ -55,26 +51,24 @@ const CheckoutScreen = ({ route, navigation }) => {
   const styles = useStyles(createStyles);
   const { listProps, scrollToEnd, scrollToTop } = useScrollToEnd();
   const install = useSelector((state) => selectInstall(state, installId));
-  const evaluation = useSelector((state) => selectEvaluation(state, installId));
-  const flags = useSelector((state) => selectFlags(state, installId));
-  const steps = useSelector((state) => selectSteps(state, installId));
+  const groups = useDeepSelector((state) => selectDeviceGroups(state, installId, 'devices'));
+  const flaggedSteps = useFlaggedSteps(installId);
 
   const handleOpenStep = useCallback(
     (deviceId, stepId) => navigation.navigate('Survey', { installId, deviceId, stepId }),
     [navigation, installId],
   );
 
-  if (!install || !evaluation) return <InstallGoneView />;
+  if (!install || !groups) return <InstallGoneView />;
 
-  const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);
-  const renderRow = ({ item: { group, deviceEvaluation } }) => (
+  const renderRow = ({ item: { id, group } }) => (
     <View style={styles.block}>
       {group && (
         <SectionTitle>
-          {t(`common:equipmentGroup.${group.equipmentType}`, { total: group.devices.length })}
+          {t(`common:equipmentGroup.${group.equipmentType}`, { total: group.deviceIds.length })}
         </SectionTitle>
       )}
-      <ReadBackCard deviceEvaluation={deviceEvaluation} onOpenStep={handleOpenStep} />
+      <ReadBackCard installId={installId} deviceId={id} onOpenStep={handleOpenStep} />
     </View>
   );
 
@@ -89,7 +83,7 @@ const CheckoutScreen = ({ route, navigation }) => {
       <FlatList
         {...listProps}
         testID="read-back-list"
-        data={listReadBackRows(evaluation)}
+        data={listReadBackRows(groups)}
         renderItem={renderRow}
         initialNumToRender={INITIAL_CARD_COUNT}
         windowSize={LIST_WINDOW_SIZE}
@@ -105,11 +99,7 @@ const CheckoutScreen = ({ route, navigation }) => {
               isReturned={isInstallReturned(install.status)}
               onOpenStep={({ deviceId, stepId }) => handleOpenStep(deviceId, stepId)}
             />
-            <CheckoutSummary
-              install={install}
-              evaluation={evaluation}
-              onOpenStep={handleOpenStep}
-            />
+            <CheckoutSummary install={install} onOpenStep={handleOpenStep} />
           </View>
         }
         ListFooterComponent={

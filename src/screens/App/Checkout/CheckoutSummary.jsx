@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { listExceptions } from '@domain/exceptions';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import UnheardDeviceList from '@screens/App/CheckIns/UnheardDeviceList';
 import ExceptionList from '@screens/App/Incidents/ExceptionList';
+import { selectEvaluation } from '@store/selectors';
 
 import BlankSummary from './BlankSummary';
 import DeviceCounts from './DeviceCounts';
@@ -10,8 +12,9 @@ import NothingInstalledNotice from './NothingInstalledNotice';
 import UnratedChecks from './UnratedChecks';
 
 /** What comes before the full read-back: the counts, the exceptions, the blanks and the silent devices. */
-const CheckoutSummary = ({ install, evaluation, onOpenStep }) => {
+const CheckoutSummary = ({ install, onOpenStep }) => {
   const { t } = useTranslation('incidents');
+  const evaluation = useDeepSelector((state) => selectEvaluation(state, install.id));
   const exceptions = listExceptions(evaluation);
 
   return (

@@ -14,13 +14,15 @@ import { COMMISSION_STATE_APPEARANCE } from '@constants/appearance';
 import { getMinPhotos } from '@domain/answer';
 import { formatAnswer, isReadBackStep } from '@domain/read-back';
 import { COMMISSION_STEP_ID } from '@domain/steps';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useProblemMessage } from '@hooks/useProblemMessage';
 import { useStyles } from '@hooks/useStyles';
 import { useTemperatureUnit } from '@hooks/useTemperatureUnit';
+import { selectDeviceEvaluation } from '@store/selectors';
 
 import { createStyles } from './ReadBackCard.styles';
 
-const ValueRow = ({ label, value, variant = 'body' }) => {
+const ValueRow = memo(function ValueRow({ label, value, variant = 'body' }) {
   const styles = useStyles(createStyles);
   return (
     <View accessible style={styles.valueRow}>
@@ -30,7 +32,7 @@ const ValueRow = ({ label, value, variant = 'body' }) => {
       </AppText>
     </View>
   );
-};
+});
 
 const AttentionRow = ({ tone, label, detail, deviceLabel, onPress }) => {
   const styles = useStyles(createStyles);
@@ -54,11 +56,14 @@ const AttentionRow = ({ tone, label, detail, deviceLabel, onPress }) => {
 };
 
 /** One device's identifiers, setpoints and photo count, with its blanks as links to their steps. */
-const ReadBackCard = ({ deviceEvaluation: { device, steps }, onOpenStep }) => {
+const ReadBackCard = ({ installId, deviceId, onOpenStep }) => {
   const { t } = useTranslation('checkout');
   const styles = useStyles(createStyles);
   const getProblemMessage = useProblemMessage();
   const temperatureUnit = useTemperatureUnit();
+  const { device, steps } = useDeepSelector((state) =>
+    selectDeviceEvaluation(state, installId, deviceId),
+  );
   const photoCount = steps
     .filter(({ step }) => step.kind === 'photo')
     .reduce((sum, { value }) => sum + value, 0);

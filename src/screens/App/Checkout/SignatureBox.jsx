@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
@@ -13,6 +12,7 @@ import Touchable from '@components/atoms/Touchable';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import MediaImage from '@components/molecules/MediaImage';
 import { useAction } from '@hooks/useAction';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { selectSignature } from '@store/selectors';
@@ -75,7 +75,7 @@ const SignatureBox = ({ installId, isEditable }) => {
   const { t } = useTranslation('checkout');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const signature = useSelector((state) => selectSignature(state, installId));
+  const signature = useDeepSelector((state) => selectSignature(state, installId));
   const handleSign = () => navigation.navigate('Signature', { installId });
 
   if (signature) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ActionDock from '@components/organisms/ActionDock';
 import { isAwaitingReview, isInstallApproved, isInstallReturned } from '@domain/install-status';
 import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
 import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
 import { selectSubmitBlockers, selectSyncStatus } from '@store/selectors';
@@ -18,9 +18,9 @@ const SIGN_OFF_BLOCKER_CODES = ['signature_missing', 'manager_name_invalid'];
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** A return needs the technician on site, so only an approval makes it safe to leave. */
-function getAllSentKey({ status, isReassigned }) {
-  if (isInstallApproved(status)) return 'checkout:review.safeToLeave';
-  return isAwaitingReview(status) && !isReassigned ? 'checkout:review.uploaded' : 'common:allSent';
+function getAllSentText({ status, isReassigned }, t) {
+  if (isInstallApproved(status)) return t('review.safeToLeave');
+  return isAwaitingReview(status) && !isReassigned ? t('review.uploaded') : t('common:allSent');
 }
 
 /** The Submit button and its blockers. After submission it says whether everything was sent. */
@@ -28,11 +28,17 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
   const runAction = useAction();
-  const blockers = useSelector((state) => selectSubmitBlockers(state, install.id));
+  const blockers = useDeepSelector((state) => selectSubmitBlockers(state, install.id));
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const blockerText = useSubmitBlockerText(install.id);
-  const [condition] = useSelector((state) => selectSyncStatus(state, install.id)).conditions;
+  // While the install is open, routine sending has a fixed caption, so its count is not selected.
+  const { condition, isSendingRoutinely } = useDeepSelector((state) => {
+    const [first] = selectSyncStatus(state, install.id).conditions;
+    return install.isOpen && first && !needsAttention(first)
+      ? { isSendingRoutinely: true }
+      : { condition: first };
+  });
   const syncTitle = useSyncConditionText()(condition).title;
 
   const isAfterCommissioning = blockers.length > 0 && blockers.every(isSelfResolving);
@@ -48,7 +54,7 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   if (!install.isOpen) {
     return (
       <ActionDock
-        caption={condition ? syncTitle : t(getAllSentKey(install))}
+        caption={condition ? syncTitle : getAllSentText(install, t)}
         primary={{
           variant: 'tonal',
           label: t('install:gone.action'),
@@ -62,7 +68,7 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   const needsOnlySignOff =
     actionableBlockers.length > 0 &&
     actionableBlockers.every(({ code }) => SIGN_OFF_BLOCKER_CODES.includes(code));
-  const readyCaption = condition && !needsAttention(condition) ? t('submitHint') : syncTitle;
+  const readyCaption = isSendingRoutinely ? t('submitHint') : syncTitle;
   const isUnchanged =
     isInstallReturned(install.status) &&
     flaggedSteps.length > 0 &&

@@ -9,16 +9,66 @@ import Card from '@components/atoms/Card';
 import Icon from '@components/atoms/Icon';
 import ProgressBar from '@components/atoms/ProgressBar';
 import ListRow from '@components/molecules/ListRow';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useFormatters } from '@hooks/useFormatters';
 import { useRetry } from '@hooks/useRetry';
 import { useStyles } from '@hooks/useStyles';
-import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
-import { selectSyncStatus, selectUploadSummary } from '@store/selectors';
+import {
+  CONDITION_APPEARANCE,
+  needsAttention,
+  useSyncConditionText,
+} from '@hooks/useSyncConditionText';
+import { selectInstallUnsentCount, selectSyncStatus, selectUploadSummary } from '@store/selectors';
 
 import { createStyles } from './UploadPanel.styles';
 
-const UploadCount = ({ count, label, color }) => {
+// The numbers change several times a second during an upload, so each part selects only its own.
+
+/** The bar advances in this many steps. */
+const PROGRESS_STEP_COUNT = 20;
+
+function selectProgress(state, installId) {
+  const unsentCount = selectInstallUnsentCount(state, installId);
+  if (unsentCount === 0) return 1;
+  const { uploadedMediaCount } = selectUploadSummary(state, installId);
+  const progress = uploadedMediaCount / (uploadedMediaCount + unsentCount);
+  return Math.floor(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+}
+
+const UploadBar = ({ installId, color }) => {
+  const { t } = useTranslation('checkout');
+  const progress = useSelector((state) => selectProgress(state, installId));
+  return <ProgressBar label={t('uploads.title')} progress={progress} color={color} />;
+};
+
+const MediaProgress = ({ installId }) => {
+  const { t } = useTranslation('checkout');
+  const { formatBytes } = useFormatters();
+  const { done, total, size } = useDeepSelector((state) => {
+    const { uploadedMediaCount, totalMediaCount, remainingBytes } = selectUploadSummary(
+      state,
+      installId,
+    );
+    return {
+      done: uploadedMediaCount,
+      total: totalMediaCount,
+      size: remainingBytes > 0 && formatBytes(remainingBytes),
+    };
+  });
+  const progressText = t('uploads.progress', { done, total });
+  return (
+    <AppText variant="caption" color="textMuted">
+      {size ? `${progressText} · ${t('uploads.remaining', { size })}` : progressText}
+    </AppText>
+  );
+};
+
+/** @param {{ itemState: 'queued' | 'uploading' | 'failed' }} props */
+const UploadCount = ({ installId, itemState, color }) => {
+  const { t } = useTranslation('checkout');
   const styles = useStyles(createStyles);
+  const count = useSelector((state) => selectUploadSummary(state, installId)[`${itemState}Count`]);
+  const label = t(`itemState.${itemState}`);
   return (
     <View accessible aria-label={`${label}: ${count}`} style={styles.count}>
       <AppText variant="headline" color={count > 0 ? color : 'textMuted'}>
@@ -31,12 +81,16 @@ const UploadCount = ({ count, label, color }) => {
   );
 };
 
-/** Without a `condition`, it says that everything has reached the server. */
-const ConditionRow = ({ condition, unsentCount, onPress }) => {
+/** Without a condition `type`, it says that everything has reached the server. */
+const ConditionRow = ({ installId, type, onPress }) => {
   const { t } = useTranslation('checkout');
+  const { unsentCount, conditions } = useDeepSelector((state) =>
+    selectSyncStatus(state, installId),
+  );
+  const condition = conditions.find((other) => other.type === type);
   const { tone, icon, title, message } = useSyncConditionText()(condition);
   // Only some of the unsent items may be rejected, so the row gives both counts.
-  const isRejected = condition?.type === 'rejected';
+  const isRejected = type === 'rejected';
   const hasIcon = !condition || needsAttention(condition);
   return (
     <ListRow
@@ -55,21 +109,14 @@ const UploadPanel = ({ installId }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const retryProps = useRetry({ installId });
-  const getConditionText = useSyncConditionText();
-  const { formatBytes } = useFormatters();
-  const {
-    queuedCount,
-    uploadingCount,
-    failedCount,
-    uploadedMediaCount,
-    totalMediaCount,
-    remainingBytes,
-  } = useSelector((state) => selectUploadSummary(state, installId));
-  const syncStatus = useSelector((state) => selectSyncStatus(state, installId));
-  const { unsentCount } = syncStatus;
-  const conditions = syncStatus.conditions.filter(({ rejectedSubmit }) => !rejectedSubmit);
+  const hasUnsentItems = useSelector((state) => selectInstallUnsentCount(state, installId) > 0);
+  const conditionTypes = useDeepSelector((state) =>
+    selectSyncStatus(state, installId)
+      .conditions.filter(({ rejectedSubmit }) => !rejectedSubmit)
+      .map(({ type }) => type),
+  );
+  const tone = CONDITION_APPEARANCE[conditionTypes[0]]?.tone ?? 'success';
   const handleOpenOutbox = () => navigation.navigate('Outbox', { installId });
-  const mediaProgress = t('uploads.progress', { done: uploadedMediaCount, total: totalMediaCount });
 
   return (
     <Card isDivided testID="upload-panel">
@@ -78,32 +125,19 @@ const UploadPanel = ({ installId }) => {
           <AppText role="heading" variant="subtitle">
             {t('uploads.title')}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {remainingBytes > 0
-              ? `${mediaProgress} · ${t('uploads.remaining', { size: formatBytes(remainingBytes) })}`
-              : mediaProgress}
-          </AppText>
+          <MediaProgress installId={installId} />
         </View>
-        <ProgressBar
-          label={t('uploads.title')}
-          progress={unsentCount === 0 ? 1 : uploadedMediaCount / (uploadedMediaCount + unsentCount)}
-          color={getConditionText(conditions[0]).tone}
-        />
+        <UploadBar installId={installId} color={tone} />
         <View style={styles.counts}>
-          <UploadCount count={queuedCount} label={t('itemState.queued')} color="text" />
-          <UploadCount count={uploadingCount} label={t('itemState.uploading')} color="primary" />
-          <UploadCount count={failedCount} label={t('itemState.failed')} color="error" />
-          {unsentCount > 0 && <Button variant="tonal" label={t('common:retry')} {...retryProps} />}
+          <UploadCount installId={installId} itemState="queued" color="text" />
+          <UploadCount installId={installId} itemState="uploading" color="primary" />
+          <UploadCount installId={installId} itemState="failed" color="error" />
+          {hasUnsentItems && <Button variant="tonal" label={t('common:retry')} {...retryProps} />}
         </View>
       </View>
-      {conditions.length === 0 && <ConditionRow />}
-      {conditions.map((condition) => (
-        <ConditionRow
-          key={condition.type}
-          condition={condition}
-          unsentCount={unsentCount}
-          onPress={handleOpenOutbox}
-        />
+      {conditionTypes.length === 0 && <ConditionRow installId={installId} />}
+      {conditionTypes.map((type) => (
+        <ConditionRow key={type} installId={installId} type={type} onPress={handleOpenOutbox} />
       ))}
     </Card>
   );

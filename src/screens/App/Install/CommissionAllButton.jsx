@@ -4,24 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '@components/atoms/Button';
 import { useAction } from '@hooks/useAction';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { getCommissionStatus } from '@screens/App/Survey/commissionStatus';
 import { getOrderedDevices } from '@screens/App/Survey/surveyOrder';
+import { selectEvaluation } from '@store/selectors';
 import { commissionDevice } from '@store/thunks';
 
 /** Queues every ready device, gateway first. Renders nothing when none is ready. */
-const CommissionAllButton = ({ installId, evaluation }) => {
+const CommissionAllButton = ({ installId }) => {
   const { t } = useTranslation('install');
   const runAction = useAction();
   const [isQueueing, setIsQueueing] = useState(false);
-  const readyDevices = getOrderedDevices(evaluation).filter(
-    (deviceEvaluation) => getCommissionStatus(deviceEvaluation, false) === 'ready',
+  const readyIds = useDeepSelector((state) =>
+    getOrderedDevices(selectEvaluation(state, installId))
+      .filter((deviceEvaluation) => getCommissionStatus(deviceEvaluation, false) === 'ready')
+      .map(({ device }) => device.id),
   );
-  if (readyDevices.length === 0) return null;
+  if (readyIds.length === 0) return null;
 
   const handlePress = async () => {
     setIsQueueing(true);
-    for (const { device } of readyDevices) {
-      if (!(await runAction(commissionDevice({ installId, deviceId: device.id })))) break;
+    for (const deviceId of readyIds) {
+      if (!(await runAction(commissionDevice({ installId, deviceId })))) break;
     }
     setIsQueueing(false);
   };
@@ -30,7 +34,7 @@ const CommissionAllButton = ({ installId, evaluation }) => {
     <Button
       variant="outlined"
       icon={faPlug}
-      label={t('commissionAll', { count: readyDevices.length })}
+      label={t('commissionAll', { count: readyIds.length })}
       isBusy={isQueueing}
       onPress={handlePress}
     />

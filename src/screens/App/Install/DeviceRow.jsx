@@ -14,9 +14,10 @@ import ProgressBar from '@components/atoms/ProgressBar';
 import ListRow from '@components/molecules/ListRow';
 import { COMMISSION_STATE_APPEARANCE, EQUIPMENT_ICONS } from '@constants/appearance';
 import { countExceptions, listDeviceExceptions } from '@domain/exceptions';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useStyles } from '@hooks/useStyles';
 import { EXCEPTION_APPEARANCE } from '@screens/App/Incidents/appearance';
-import { selectClearance } from '@store/selectors';
+import { selectClearance, selectDeviceEvaluation } from '@store/selectors';
 import { TONES } from '@themes/colors';
 
 import { createStyles } from './DeviceRow.styles';
@@ -45,11 +46,14 @@ function describeExceptions(t, { notInstalled }, exceptions) {
 }
 
 /** One row of an equipment group's card. Without `onOpenMenu` it has no menu button. */
-const DeviceRow = ({ deviceEvaluation, isFirst, isLast, onOpen, onOpenMenu }) => {
+const DeviceRow = ({ installId, deviceId, isFirst, isLast, onOpen, onOpenMenu }) => {
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
+  const deviceEvaluation = useDeepSelector((state) =>
+    selectDeviceEvaluation(state, installId, deviceId),
+  );
   const { device, doneStepCount, totalStepCount, notInstalled } = deviceEvaluation;
-  const clearance = useSelector((state) => selectClearance(state, device.installId, device.id));
+  const clearance = useSelector((state) => selectClearance(state, installId, deviceId));
   const clearanceText = clearance && t('review:cleared', { name: clearance.reviewerName });
   const exceptions = listDeviceExceptions(deviceEvaluation);
   const exceptionText = describeExceptions(t, deviceEvaluation, exceptions);

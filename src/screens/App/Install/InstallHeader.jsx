@@ -2,16 +2,16 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import IconButton from '@components/atoms/IconButton';
 import ProgressBar from '@components/atoms/ProgressBar';
 import SyncLine from '@components/molecules/SyncLine';
 import ScreenHeader from '@components/organisms/ScreenHeader';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useStyles } from '@hooks/useStyles';
 import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
-import { selectEvaluation } from '@store/selectors';
+import { selectStepCounts } from '@store/selectors';
 
 import { createStyles } from './InstallHeader.styles';
 import SiteDetailsSheet from './SiteDetailsSheet';
@@ -19,8 +19,8 @@ import SiteDetailsSheet from './SiteDetailsSheet';
 const InstallProgress = ({ install }) => {
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
-  const { doneStepCount, totalStepCount } = useSelector((state) =>
-    selectEvaluation(state, install.id),
+  const { doneStepCount, totalStepCount } = useDeepSelector((state) =>
+    selectStepCounts(state, install.id),
   );
 
   return (

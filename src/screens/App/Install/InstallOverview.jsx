@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import EmptyState from '@components/molecules/EmptyState';
 import OfflineBanner from '@components/molecules/OfflineBanner';
@@ -15,36 +14,38 @@ import ReviewStatus from '@components/organisms/ReviewStatus';
 import Screen from '@components/organisms/Screen';
 import SyncNotices from '@components/organisms/SyncNotices';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
-import { groupByEquipmentType } from '@domain/equipment';
 import { listSiteExceptions } from '@domain/exceptions';
 import { canChangeDevices, isInstallReturned } from '@domain/install-status';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useStyles } from '@hooks/useStyles';
 import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
 import ExceptionList from '@screens/App/Incidents/ExceptionList';
 import { findIncompleteStepId } from '@screens/App/Survey/surveyOrder';
 import { useNextIncompleteStep } from '@screens/App/Survey/useNextIncompleteStep';
-import { selectEvaluation, selectFlags, selectSteps } from '@store/selectors';
+import { selectDeviceGroups, selectEvaluation } from '@store/selectors';
 
 import AddDeviceSheet from './AddDeviceSheet';
 import CommissionAllButton from './CommissionAllButton';
 import DeviceMenu from './DeviceMenu';
 import DeviceRow from './DeviceRow';
-import { listFlaggedSteps } from './flaggedSteps';
 import FlagList from './FlagList';
 import GroupHeader from './GroupHeader';
 import InstallHeader from './InstallHeader';
 import InstallHistory from './InstallHistory';
 import InstallLinks from './InstallLinks';
 import { createStyles } from './InstallOverview.styles';
+import { useFlaggedSteps } from './useFlaggedSteps';
 
 const InstallOverview = ({ install }) => {
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const installId = install.id;
-  const evaluation = useSelector((state) => selectEvaluation(state, installId));
-  const flags = useSelector((state) => selectFlags(state, installId));
-  const steps = useSelector((state) => selectSteps(state, installId));
+  const groups = useDeepSelector((state) => selectDeviceGroups(state, installId, 'allDevices'));
+  const siteExceptions = useDeepSelector((state) =>
+    listSiteExceptions(selectEvaluation(state, installId)),
+  );
+  const flaggedSteps = useFlaggedSteps(installId);
   const nextIncompleteStep = useNextIncompleteStep(installId);
   const [isAddingDevice, setIsAddingDevice] = useState(false);
   const [menuDevice, setMenuDevice] = useState(null);
@@ -52,15 +53,12 @@ const InstallOverview = ({ install }) => {
   const isReturned = isInstallReturned(install.status);
   const isBeforeReview = canChangeDevices(install.status);
   const canEditDevices = install.isOpen && isBeforeReview;
-  const flaggedSteps = listFlaggedSteps(flags, steps, evaluation);
   const nextFix = isReturned && install.isOpen && flaggedSteps.find(({ isUpdated }) => !isUpdated);
   const nextStep = install.isOpen && nextIncompleteStep;
-  const sections = groupByEquipmentType(evaluation.allDevices).map(
-    ({ equipmentType, devices }) => ({
-      key: equipmentType,
-      data: devices,
-    }),
-  );
+  const sections = groups.map(({ equipmentType, deviceIds }) => ({
+    key: equipmentType,
+    data: deviceIds,
+  }));
 
   const handleOpenStep = useCallback(
     ({ deviceId, stepId }) => navigation.navigate('Survey', { installId, deviceId, stepId }),
@@ -88,10 +86,11 @@ const InstallOverview = ({ install }) => {
         testID="device-list"
         sections={sections}
         windowSize={LIST_WINDOW_SIZE}
-        keyExtractor={({ device }) => device.id}
+        keyExtractor={(deviceId) => deviceId}
         renderItem={({ item, index, section }) => (
           <DeviceRow
-            deviceEvaluation={item}
+            installId={installId}
+            deviceId={item}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}
             onOpen={handleOpenDevice}
@@ -102,7 +101,7 @@ const InstallOverview = ({ install }) => {
           <GroupHeader
             installId={installId}
             equipmentType={section.key}
-            devices={section.data}
+            deviceIds={section.data}
             isEditable={canEditDevices}
           />
         )}
@@ -122,13 +121,11 @@ const InstallOverview = ({ install }) => {
               installId={installId}
               onAddDevice={canEditDevices ? () => setIsAddingDevice(true) : undefined}
             />
-            {install.isOpen && (
-              <CommissionAllButton installId={installId} evaluation={evaluation} />
-            )}
+            {install.isOpen && <CommissionAllButton installId={installId} />}
             <ExceptionList
               installId={installId}
               title={t('incidents:reported')}
-              exceptions={listSiteExceptions(evaluation)}
+              exceptions={siteExceptions}
             />
           </View>
         }

@@ -24,10 +24,11 @@ import { INSTALL_STATUS_APPEARANCE } from '@constants/appearance';
 import { isInstallInProgress, isInstallReturned } from '@domain/install-status';
 import { formatLocality } from '@domain/site';
 import { useAction } from '@hooks/useAction';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import DepartureLine from '@screens/App/Incidents/DepartureLine';
-import { selectEvaluation, selectInstall } from '@store/selectors';
+import { selectInstall, selectInstallUnsentCount, selectStepCounts } from '@store/selectors';
 import { downloadInstall } from '@store/thunks';
 
 import { createStyles } from './SiteCard.styles';
@@ -61,6 +62,21 @@ const DownloadAction = ({ install, isOnline }) => {
   );
 };
 
+const UnsentChip = ({ installId }) => {
+  const { t } = useTranslation('sites');
+  const count = useSelector((state) => selectInstallUnsentCount(state, installId));
+  if (count === 0) return null;
+  return (
+    <StatusChip
+      accessible
+      tone="warning"
+      icon={faCloudArrowUp}
+      label={String(count)}
+      aria-label={t('unsent', { count })}
+    />
+  );
+};
+
 /** Returns the chip that replaces the server's status while that would mislead, or null. */
 function getLocalStatusChip({ isMissing, isReassigned, cancellation, submit }, t) {
   if (isMissing) return { tone: 'error', icon: faServer, label: t('records:missing.chip') };
@@ -79,16 +95,16 @@ const SiteCard = ({ installId, isOnline }) => {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const install = useSelector((state) => selectInstall(state, installId));
-  const { site, status, unsentCount } = install;
+  const { site, status } = install;
   // Evaluating validates every answer, so only a card that shows progress does it.
-  const evaluation = useSelector((state) =>
-    isInstallInProgress(status) ? selectEvaluation(state, installId) : null,
+  const stepCounts = useDeepSelector((state) =>
+    isInstallInProgress(status) ? selectStepCounts(state, installId) : null,
   );
   const isUnavailable = !isOnline && !install.offlineReady;
   const workload = isInstallReturned(status)
     ? t('stepsToFix', { count: install.flagCount })
     : t('devices', { count: install.deviceCount });
-  const hasProgress = evaluation?.totalStepCount > 0;
+  const hasProgress = stepCounts?.totalStepCount > 0;
   const localChip = getLocalStatusChip(install, t);
   const statusTone = (localChip ?? INSTALL_STATUS_APPEARANCE[status]).tone;
 
@@ -104,8 +120,8 @@ const SiteCard = ({ installId, isOnline }) => {
         accessibilityHint={
           hasProgress
             ? t('install:progress', {
-                done: evaluation.doneStepCount,
-                count: evaluation.totalStepCount,
+                done: stepCounts.doneStepCount,
+                count: stepCounts.totalStepCount,
               })
             : undefined
         }
@@ -131,7 +147,7 @@ const SiteCard = ({ installId, isOnline }) => {
         <DepartureLine installId={installId} />
         {hasProgress && (
           <ProgressBar
-            progress={evaluation.doneStepCount / evaluation.totalStepCount}
+            progress={stepCounts.doneStepCount / stepCounts.totalStepCount}
             style={styles.progress}
           />
         )}
@@ -139,15 +155,7 @@ const SiteCard = ({ installId, isOnline }) => {
       </Touchable>
       <View style={styles.footer}>
         <SyncLine install={install} style={styles.syncLine} />
-        {unsentCount > 0 && (
-          <StatusChip
-            accessible
-            tone="warning"
-            icon={faCloudArrowUp}
-            label={String(unsentCount)}
-            aria-label={t('unsent', { count: unsentCount })}
-          />
-        )}
+        <UnsentChip installId={installId} />
         <DownloadAction install={install} isOnline={isOnline} />
       </View>
     </Card>

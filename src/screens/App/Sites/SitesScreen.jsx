@@ -17,6 +17,7 @@ import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { useAdapters } from '@context/AdaptersContext';
 import { useToday } from '@context/TodayContext';
 import { useAndroidBack } from '@hooks/useAndroidBack';
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { useStyles } from '@hooks/useStyles';
 import { selectInstalls, selectIsOnline, selectPullError, selectReminders } from '@store/selectors';
@@ -34,10 +35,10 @@ const SitesScreen = () => {
   const contentStyle = useScreenContentStyle();
   const { clock } = useAdapters();
   const today = useToday();
-  const installs = useSelector(selectInstalls);
+  const installs = useDeepSelector(selectInstalls);
   const isOnline = useSelector(selectIsOnline);
   const pullError = useSelector(selectPullError);
-  const reminders = useSelector(selectReminders);
+  const reminders = useDeepSelector(selectReminders);
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
 

@@ -1,5 +1,4 @@
-import { useSelector } from 'react-redux';
-
+import { useDeepSelector } from '@hooks/useDeepSelector';
 import { selectEvaluation } from '@store/selectors';
 
 import { findIncompleteStepId, getDevicesAfter } from './surveyOrder';
@@ -11,9 +10,11 @@ import { findIncompleteStepId, getDevicesAfter } from './surveyOrder';
  * @returns {{ device: object, stepId: string } | null}
  */
 export function useNextIncompleteStep(installId, afterDeviceId) {
-  const installEvaluation = useSelector((state) => selectEvaluation(state, installId));
-  const evaluation = getDevicesAfter(installEvaluation, afterDeviceId).find(findIncompleteStepId);
-  return evaluation
-    ? { device: evaluation.device, stepId: findIncompleteStepId(evaluation) }
-    : null;
+  return useDeepSelector((state) => {
+    const devices = getDevicesAfter(selectEvaluation(state, installId), afterDeviceId);
+    const evaluation = devices.find(findIncompleteStepId);
+    return evaluation
+      ? { device: evaluation.device, stepId: findIncompleteStepId(evaluation) }
+      : null;
+  });
 }
