@@ -4,6 +4,8 @@ import { createLogger } from './infrastructure/logger.js';
 import { createMediaStore } from './infrastructure/media-store.js';
 import { createWorkerPool } from './infrastructure/workers/worker-pool.js';
 
+const SEARCH_IDLE_TIMEOUT_MS = 60 * 60 * 1000;
+
 /**
  * Builds the dependencies that every service takes as its first argument.
  * Release them with `context.pool.end()`.
@@ -17,9 +19,10 @@ export function createContext(config) {
     pool: createPool(config.databaseUrl, logger),
     mediaStore: createMediaStore(config.mediaDirectory),
     workerPool: createWorkerPool(),
+    // One thread, because it keeps the guide's search index between questions.
+    searchWorker: createWorkerPool({ maxThreads: 1, idleTimeout: SEARCH_IDLE_TIMEOUT_MS }),
     events: new EventEmitter(),
-    // Published versions are immutable, so these caches are never stale.
+    // Published versions are immutable, so this cache is never stale.
     templatesByVersion: new Map(),
-    guideIndexesByVersion: new Map(),
   };
 }

@@ -1,16 +1,25 @@
-import { buildGuideIndex } from '../../../domain/guide-search/index.js';
+import pLimit from 'p-limit';
 import { findGuide, findLatestGuideVersion } from './queries.js';
 
-/** Returns the search index of the newest guide, built once per version, or null with no guide. */
-export async function findGuideIndex({ pool, guideIndexesByVersion }) {
-  const version = await findLatestGuideVersion(pool);
-  if (version === null) {
-    return null;
-  }
-  if (!guideIndexesByVersion.has(version)) {
-    const { sections } = await findGuide(pool, version);
-    guideIndexesByVersion.clear();
-    guideIndexesByVersion.set(version, buildGuideIndex(sections));
-  }
-  return guideIndexesByVersion.get(version);
+const ANSWER_TASK = {
+  moduleUrl: new URL('search-task.js', import.meta.url),
+  exportName: 'answerFromIndex',
+};
+
+// Questions that arrive while an index is being built wait for it, and do not each load the guide.
+const runExclusive = pLimit(1);
+
+/**
+ * Answers from the newest guide. The search worker builds its index, which takes seconds for a large
+ * guide, once per version.
+ * @param {{ version: number, steps: object[] }} template
+ * @param {object} question that of `answerQuestion`, without `steps`
+ */
+export function answerFromGuide({ pool, searchWorker }, template, question) {
+  const runTask = (guide) => searchWorker.run(ANSWER_TASK, { guide, template, question });
+  return runExclusive(async () => {
+    const version = await findLatestGuideVersion(pool);
+    const result = await runTask({ version });
+    return result ?? runTask((await findGuide(pool, version)) ?? { version, sections: [] });
+  });
 }

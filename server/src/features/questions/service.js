@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { answerQuestion, buildGuideIndex } from '../../../domain/guide-search/index.js';
 import { findQuestionError } from '../../../domain/question.js';
 import { clampToReceipt } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { findDeviceState } from '../devices/queries.js';
-import { findGuideIndex } from '../guide/service.js';
+import { answerFromGuide } from '../guide/service.js';
 import { applyRemovalRequest } from '../incidents/service.js';
 import { getAssignedInstall } from '../installs/access.js';
 import { withInstallWrite } from '../installs/write.js';
@@ -29,10 +28,11 @@ async function findEquipmentType(client, installId, { deviceId, equipmentType })
 }
 
 async function searchForAnswer(context, install, request) {
-  return answerQuestion((await findGuideIndex(context)) ?? buildGuideIndex([]), {
+  const version = install.templateVersion;
+  const template = { version, steps: await getTemplateSteps(context, context.pool, version) };
+  return answerFromGuide(context, template, {
     text: request.text,
     stepId: request.stepId,
-    steps: await getTemplateSteps(context, context.pool, install.templateVersion),
     equipmentType: await findEquipmentType(context.pool, install.id, request),
   });
 }

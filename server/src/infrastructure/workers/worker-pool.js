@@ -15,9 +15,10 @@ const POOL_OPTIONS = {
 /**
  * Runs CPU-bound work off the request thread. Workers start on demand and stop when idle, and they
  * do not keep the process alive.
+ * @param {{ maxThreads?: number, idleTimeout?: number }} [options]
  */
-export function createWorkerPool() {
-  const piscina = new Piscina(POOL_OPTIONS);
+export function createWorkerPool(options) {
+  const piscina = new Piscina({ ...POOL_OPTIONS, ...options });
   return {
     /**
      * Calls a module's export as `(input, onProgress)`. The input and the result are cloned, so a
