@@ -2,6 +2,7 @@ import mammoth from 'mammoth';
 import { getText, parseHtml } from './hast.js';
 import { GUIDE_LIMITS } from './limits.js';
 import { assertCountWithinLimit, assertSizeWithinLimit, SourceError } from './source-error.js';
+import { hasNumberedHeading, listUnnumberedStyleIds } from './word-numbering.js';
 import { listZipFiles } from './zip-archive.js';
 
 const CALLOUT_STYLES = ['Quot', 'Block Quot', 'Intense Quote', 'Warning', 'Caution', 'Danger'];
@@ -33,6 +34,8 @@ const OMITTED_PARTS = [
 const BINARY_PART = /^(word\/)?(media|embeddings|fonts)\//;
 const TEXT_RUN = /<(?:w:t|a:t|c:v)(?: [^<>]*)?>([^<]*)/g;
 const QUOTED_TEXT_LENGTH = 200;
+const HEADING_NUMBER_WARNING =
+  'The automatic heading numbers were left out, so a reference such as “see 3.2” needs a link or the section’s name.';
 
 function reportOmittedPart(partPath, xml, addWarning) {
   const [, partName] = OMITTED_PARTS.find(([pattern]) => pattern.test(partPath)) ?? [];
@@ -44,9 +47,13 @@ function reportOmittedPart(partPath, xml, addWarning) {
   }
 }
 
-/** Inflates every part once, because mammoth's own unzipping trusts the declared sizes. */
+/**
+ * Inflates every part once, because mammoth's own unzipping trusts the declared sizes.
+ * @returns {Promise<{ numberingXml: string }>}
+ */
 async function inspectParts(content, addWarning) {
   let xmlBytes = 0;
+  let numberingXml = '';
   for (const part of await listZipFiles(content)) {
     const bytes = await part.getSize();
     if (BINARY_PART.test(part.path)) {
@@ -63,7 +70,9 @@ async function inspectParts(content, addWarning) {
       GUIDE_LIMITS.lineCount,
     );
     reportOmittedPart(part.path, xml, addWarning);
+    if (part.path === 'word/numbering.xml') numberingXml = xml;
   }
+  return { numberingXml };
 }
 
 /** Returns a warning for a mammoth message about lost content, and null for one about styles. */
@@ -90,7 +99,13 @@ export async function renderWordFile(content, addWarning) {
       'This is not a .docx file, or it has a password. Open it and save it as a Word file (.docx) without one.',
     );
   }
-  await inspectParts(content, addWarning);
+  const { numberingXml } = await inspectParts(content, addWarning);
+
+  function transformDocument(document) {
+    if (hasNumberedHeading(document, listUnnumberedStyleIds(numberingXml)))
+      addWarning(HEADING_NUMBER_WARNING);
+    return document;
+  }
 
   const embeddedImages = [];
   const convertImage = mammoth.images.imgElement((image) => {
@@ -98,7 +113,12 @@ export async function renderWordFile(content, addWarning) {
     embeddedImages.push({ read, getSize: async () => (await read()).length });
     return { src: image.contentType ?? 'picture', 'data-embedded': `${embeddedImages.length - 1}` };
   });
-  const options = { styleMap: STYLE_MAP, convertImage, includeEmbeddedStyleMap: false };
+  const options = {
+    styleMap: STYLE_MAP,
+    convertImage,
+    transformDocument,
+    includeEmbeddedStyleMap: false,
+  };
   const { value: html, messages } = await mammoth
     .convertToHtml({ buffer: content }, options)
     .catch((cause) => {
