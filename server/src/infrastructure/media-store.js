@@ -53,11 +53,19 @@ export function createMediaStore(rootDirectory) {
   const getQuarantinePath = (fileName) => path.join(quarantineDirectory, fileName);
   const getGuideImagePath = (key) => path.join(guideDirectory, key);
 
+  /** Moves a file aside. Its modification time becomes the start of its quarantine. */
+  async function quarantineFile(filePath) {
+    const now = new Date();
+    await fs.utimes(filePath, now, now);
+    await fs.rename(filePath, getQuarantinePath(path.basename(filePath)));
+  }
+
   return {
     getUploadPath,
     getGuideImagePath,
     getQuarantinePath,
     shardDirectories,
+    guideDirectory,
     quarantineDirectory,
 
     /** Call once before the first upload. */
@@ -102,12 +110,9 @@ export function createMediaStore(rootDirectory) {
       await syncDirectory(path.dirname(getUploadPath(fileName)));
     },
 
-    /** Moves an upload aside. Its modification time becomes the start of its quarantine. */
-    async quarantineUpload(fileName) {
-      const now = new Date();
-      await fs.utimes(getUploadPath(fileName), now, now);
-      await fs.rename(getUploadPath(fileName), getQuarantinePath(fileName));
-    },
+    quarantineUpload: (fileName) => quarantineFile(getUploadPath(fileName)),
+    quarantineGuideImage: (key) => quarantineFile(getGuideImagePath(key)),
+    restoreGuideImage: (key) => fs.rename(getQuarantinePath(key), getGuideImagePath(key)),
 
     /** Moves an upload back from quarantine. Resolves with `false` when it is not there. */
     async restoreUpload(fileName) {

@@ -3,6 +3,7 @@ import { deleteExpiredUploads } from '../imports/queries.js';
 import { quarantineOrphanedUploads } from '../media/cleanup.js';
 import { verifyRepairableMedia } from '../media/integrity.js';
 import { deleteExpiredPresences } from '../presence/queries.js';
+import { quarantineUnusedGuideImages } from './guide-images.js';
 
 const FIRST_RUN_DELAY_MS = 5 * 60 * 1000;
 const RUN_INTERVAL_MS = 6 * 60 * 60 * 1000;
@@ -13,6 +14,7 @@ export async function runMaintenance(context) {
   await deleteExpiredUploads(context.pool);
   await deleteExpiredPresences(context.pool);
   const orphanCount = await quarantineOrphanedUploads(context);
+  await quarantineUnusedGuideImages(context);
   await verifyRepairableMedia(context);
   context.logger.info({ orphanCount }, 'maintenance finished');
 }

@@ -5,7 +5,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const FILE_NAME_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 // A younger file may belong to an upload that another instance is about to commit.
 const MIN_ORPHAN_AGE_MS = DAY_MS;
-const QUARANTINE_MS = 30 * DAY_MS;
+export const QUARANTINE_MS = 30 * DAY_MS;
 
 /** Removes files after a commit. A failure only leaves an orphan, so it doesn't fail the request. */
 export async function removeUploads({ mediaStore, logger }, fileNames) {
@@ -19,11 +19,11 @@ export async function removeUploads({ mediaStore, logger }, fileNames) {
 }
 
 /** Another instance's cleanup can move or remove a file at any moment. */
-function ignoreMissingFile(error) {
+export function ignoreMissingFile(error) {
   if (error.code !== 'ENOENT') throw error;
 }
 
-async function isOlderThan(filePath, ageMs) {
+export async function isOlderThan(filePath, ageMs) {
   const stats = await fs.stat(filePath).catch(ignoreMissingFile);
   return Date.now() - stats?.mtimeMs > ageMs;
 }

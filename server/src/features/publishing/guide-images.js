@@ -7,7 +7,7 @@ import { AppError } from '../../infrastructure/errors.js';
 import { renderGuideImage } from '../guide-conversion/render-image.js';
 import { SourceError } from '../guide-conversion/source-error.js';
 
-const IMAGE_KEY = /^[0-9a-f]{64}\.(png|jpg)$/;
+export const IMAGE_KEY = /^[0-9a-f]{64}\.(png|jpg)$/;
 // Leaves two of libuv's four threads to phones' uploads.
 const WRITE_CONCURRENCY = 2;
 
