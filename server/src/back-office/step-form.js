@@ -12,10 +12,11 @@ import { createTextSchema } from './forms.js';
 // The step form has a field `<name>Es` for each translatable `<name>`, and repeats the fields of a
 // row (an option, a terminal, a rule) once for each row.
 
-const MAX_FIELD_LENGTH = 4000;
+const THOUSANDS_SEPARATOR = /^\D?[1-9]\d{0,2},\d{3}$/;
 const LENGTH_MESSAGE = `Enter a whole number from 1 to ${LIMITS.identifierLength}.`;
 
-const textsSchema = z.array(createTextSchema(MAX_FIELD_LENGTH));
+// The step's schema limits each text, so that a long one returns to its field with the error.
+const textsSchema = z.array(createTextSchema(Infinity));
 const lengthSchema = z.coerce
   .number(LENGTH_MESSAGE)
   .int(LENGTH_MESSAGE)
@@ -33,6 +34,11 @@ const formatDescriptionSchema = z
     message: 'Enter at least the shortest length.',
   });
 
+/** Returns other text as it is, for the schema to reject. That includes "1,500", which is ambiguous. */
+function parseNumber(text) {
+  return THOUSANDS_SEPARATOR.test(text) ? text : (parseSetpoint(text) ?? text);
+}
+
 function createFormReader(body) {
   const translations = new Map();
   const readAll = (name) => textsSchema.parse([body[name] ?? []].flat());
@@ -43,8 +49,7 @@ function createFormReader(body) {
     readAll,
     readText,
     readFlag: (name) => name in body,
-    /** Text that is not a number is returned as it is, for the schema to reject. */
-    readNumber: (name) => readText(name) && (parseSetpoint(readText(name)) ?? readText(name)),
+    readNumber: (name) => readText(name) && parseNumber(readText(name)),
     readTranslatedText(name, index = 0) {
       const [text, translation] = [readText(name, index), readText(`${name}Es`, index)];
       if (text && translation) translations.set(text, translation);
@@ -107,10 +112,11 @@ const FIELD_READERS = {
       readText('optionOutcome', index),
     ]);
     const isFunctionalCheck = readFlag('isFunctionalCheck');
+    const hasOutcomes = !readFlag('areOutcomesOptional') || rows.some(([, outcome]) => outcome);
     return {
       options: rows.map(([option]) => option),
       isFunctionalCheck,
-      outcomes: isFunctionalCheck ? Object.fromEntries(rows) : null,
+      outcomes: isFunctionalCheck && hasOutcomes ? Object.fromEntries(rows) : null,
       troubleshootingSectionId: isFunctionalCheck ? readText('troubleshootingSectionId') : null,
     };
   },

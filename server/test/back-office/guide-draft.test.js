@@ -199,6 +199,15 @@ test('links follow a section’s new id', async () => {
   assert.match((await getSections())[0].body, /\(#terminals\)/);
 });
 
+test('a new section that is posted twice is added once', async () => {
+  const submit = await openForm('/new-section');
+  await submit(createFields({ title: 'Tools' }));
+
+  await submit(createFields({ title: 'Tools' }));
+
+  assert.equal((await getSections()).filter(({ title }) => title === 'Tools').length, 1);
+});
+
 test('a new section goes to the end of its chapter', async () => {
   await submitForm('/new-section', createFields({ title: 'Codes', chapter: 'Faults' }));
 

@@ -102,6 +102,15 @@ export async function saveDraftSection(context, { actorId, sectionId, fingerprin
   let id;
   await changeDraft(context, 'guide', { actorId }, (content, draft) => {
     const previous = content.sections.find((section) => section.id === sectionId);
+    // A form that is posted twice finds its own result.
+    const savedId = fields.id || sectionId;
+    const identicalSection = content.sections.find((section) =>
+      isDeepStrictEqual(section, { ...editedSection, id: savedId || section.id }),
+    );
+    if (identicalSection && (!previous || previous === identicalSection)) {
+      id = identicalSection.id;
+      return content;
+    }
     assertItemUnchanged(draft, previous, fingerprint);
     const otherSections = content.sections.filter((section) => section !== previous);
     const isTaken = (candidate) => otherSections.some((section) => section.id === candidate);

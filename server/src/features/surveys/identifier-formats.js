@@ -1,3 +1,5 @@
+import { LIMITS } from '../../../domain/limits.js';
+
 // An editor describes an identifier as a prefix, a set of characters and a length. These functions
 // convert between that description and a step's `pattern`.
 
@@ -32,12 +34,14 @@ export function describePattern(pattern) {
     (name) => CHARACTER_CLASSES[name] === characterClass,
   );
   if (!characterSet) return null;
-  return {
-    prefix: prefix.replace(/\\(.)/g, '$1'),
+  const description = {
+    prefix: prefix.replace(/\\(.)/g, '$1').trim(),
     characterSet,
     minLength: Number(minLength),
     maxLength: Number(maxLength ?? minLength),
   };
+  const isInRange = description.minLength >= 1 && description.maxLength <= LIMITS.identifierLength;
+  return isInRange && buildPattern(description) === pattern ? description : null;
 }
 
 /** Returns a key of `USUAL_FORMATS`, `described` or `custom`. */

@@ -55,8 +55,17 @@ function assertStepValid(survey, stepId) {
   if (issues.length > 0) throw new z.ZodRealError(issues);
 }
 
+/** Returns whether a form's `fields` describe `step` as it is. */
+function hasFields(step, fields) {
+  const { id, equipmentType, order } = step;
+  return isDeepStrictEqual(
+    stepSchema.parse(step),
+    stepSchema.parse({ ...fields, id, equipmentType, order }),
+  );
+}
+
 /**
- * Adds or replaces a step of the draft.
+ * Adds or replaces a step of the draft. Posting the same form again changes nothing.
  * @param {SurveyEdit & { stepId?: string, fingerprint: string, fields: object,
  *   renamedOptions: Map<string, string> }} edit `fields` is the step without its id and order
  * @returns {Promise<string>} the step's id
@@ -67,12 +76,16 @@ export async function saveDraftStep(context, edit) {
   await changeSurvey(context, { actorId, equipmentType }, (survey, draft) => {
     if (survey.length === 0) throw new AppError('survey_removed');
     const savedStep = findStep(survey, stepId);
+    const comparedStep = stepId ? savedStep : survey.at(-1);
+    if (comparedStep && hasFields(comparedStep, fields)) {
+      id = comparedStep.id;
+      return survey;
+    }
     assertItemUnchanged(draft, omitOrder(savedStep), fingerprint);
 
     id ??= createStepId(draft.content, equipmentType, fields.label);
     const order = savedStep?.order ?? survey.at(-1).order + 1;
     const step = stepSchema.parse({ ...fields, id, equipmentType, order });
-    if (savedStep && isDeepStrictEqual(step, stepSchema.parse(savedStep))) return survey;
     const nextSurvey = putStep(survey, step, renamedOptions);
     assertStepValid(nextSurvey, id);
     return nextSurvey;
