@@ -188,6 +188,10 @@ const ERROR_CATALOGUE = {
     ({ status, action }) => `This install ${STATUS_PHRASES[status]}, so you can’t ${action}.`,
   ],
   work_under_way: [409, 'The technician has picked up this install. Read the warning first.'],
+  device_name_taken: [
+    422,
+    ({ label }) => `Two devices would have the name “${label}”. Give each its own.`,
+  ],
   device_already_removed: [409, 'This device is no longer part of the install.'],
   last_device: [
     409,

@@ -11,6 +11,7 @@ import { assignInstall } from '../../features/scheduling/service.js';
 import { findSite } from '../../features/sites/queries.js';
 import { listSites } from '../../features/sites/search.js';
 import { listPlannableTypes } from '../../features/templates/service.js';
+import { findPatternWarning } from '../../features/templates/unsafe-patterns.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { hasFilters, readInstallQuery, VIEW_PAGES } from '../install-filters.js';
@@ -55,6 +56,7 @@ export function createInstallRouter(context) {
       site: requireRecord(await findSite(pool, request.params.siteId)),
       technicians: await listActiveTechnicians(pool),
       equipmentTypes: await listPlannableTypes(pool),
+      patternWarning: await findPatternWarning(pool),
       activeInstalls: (await listInstalls(pool, { view: 'active', siteId: request.params.siteId }))
         .rows,
     });

@@ -8,6 +8,7 @@ import { getOverview } from '../../features/overview/service.js';
 import { getSetupProgress } from '../../features/overview/setup-queries.js';
 import { findLatestTemplate } from '../../features/templates/queries.js';
 import { requireRecord } from '../../infrastructure/errors.js';
+import { findPatternWarning } from '../../features/templates/unsafe-patterns.js';
 import { readListQuery } from '../lists.js';
 
 const WEEK_COUNTS = [2, 6, 13, 26];
@@ -32,7 +33,14 @@ export function createOverviewRouter(context) {
     const weekCount = weekCountSchema.parse(query.weekCount);
     const overview = await getOverview(context, { today: response.locals.today, weekCount });
     const setupProgress = await getSetupProgress(pool);
-    response.render('overview/show', { ...overview, setupProgress, weekCount, WEEK_COUNTS });
+    const patternWarning = await findPatternWarning(pool);
+    response.render('overview/show', {
+      ...overview,
+      patternWarning,
+      setupProgress,
+      weekCount,
+      WEEK_COUNTS,
+    });
   }
 
   async function showDecisions(request, response) {

@@ -7,6 +7,7 @@ import { findGuide, findLatestGuide, listGuideVersions } from '../../features/gu
 import { createGuideArchive } from '../../features/publishing/guide-archive.js';
 import { formatTemplateFile } from '../../features/publishing/template-file.js';
 import { findTemplate, listTemplateVersions } from '../../features/templates/queries.js';
+import { findPatternWarning } from '../../features/templates/unsafe-patterns.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { DRAFT_PAGES } from '../draft-pages.js';
 import { renderGuideSection } from '../guide-markdown.js';
@@ -18,6 +19,7 @@ export function createPublishedRouter(context) {
     response.render('published/versions', {
       DRAFT_PAGES,
       drafts: await getDraftSummaries(pool),
+      patternWarning: await findPatternWarning(pool),
       guides: await listGuideVersions(pool),
       templates: await listTemplateVersions(pool),
     });

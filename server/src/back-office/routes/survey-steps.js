@@ -9,7 +9,7 @@ import { WIRE_COLORS } from '../../../domain/wiring.js';
 import { getFingerprint } from '../../features/drafts/service.js';
 import { GUIDE_LIMITS } from '../../features/guide-conversion/limits.js';
 import { findGuideImage } from '../../features/publishing/guide-images.js';
-import { findPatternProblem } from '../../features/publishing/pattern-check.js';
+import { findPatternProblem } from '../../features/templates/pattern-check.js';
 import * as identifierFormats from '../../features/surveys/identifier-formats.js';
 import {
   deleteDraftStep,

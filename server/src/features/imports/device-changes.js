@@ -1,5 +1,6 @@
 import { normalizeText } from '../../../domain/text.js';
-import { EQUIPMENT_LABELS, getDefaultDeviceLabel } from '../../infrastructure/labels.js';
+import { EQUIPMENT_LABELS } from '../../infrastructure/labels.js';
+import { createDefaultLabels } from '../scheduling/planned-devices.js';
 
 /**
  * @typedef {{ added: { equipmentType: string, label: string }[], removed: { id: string }[],
@@ -8,15 +9,6 @@ import { EQUIPMENT_LABELS, getDefaultDeviceLabel } from '../../infrastructure/la
 
 function hasDefaultLabel({ equipmentType, label }) {
   return label.replace(/ \d+$/, '') === EQUIPMENT_LABELS[equipmentType];
-}
-
-function createDefaultLabels(equipmentType, labelCount, usedLabels) {
-  const labels = [];
-  for (let ordinal = usedLabels.length + 1; labels.length < labelCount; ordinal += 1) {
-    const label = getDefaultDeviceLabel(equipmentType, ordinal);
-    if (!usedLabels.includes(label)) labels.push(label);
-  }
-  return labels;
 }
 
 /**

@@ -15,14 +15,20 @@ import { upsertImportedInstalls, upsertImportedSites } from './install-queries.j
 
 const REMOVAL_REASON = 'No longer in the imported schedule';
 
-function toInstallPlan({ site, technician, values, deviceLists }) {
+/** Returns the devices of a new install's row. */
+export function planRowDevices({ deviceLists }) {
+  return Object.entries(deviceLists).flatMap(([equipmentType, { count, names }]) =>
+    planDevices(equipmentType, count, names),
+  );
+}
+
+function toInstallPlan(row) {
+  const { site, technician, values } = row;
   return {
     siteId: site.id,
     technicianId: technician?.id ?? null,
     scheduledDate: values.scheduledDate,
-    devices: Object.entries(deviceLists).flatMap(([equipmentType, { count, names }]) =>
-      planDevices(equipmentType, count, names),
-    ),
+    devices: planRowDevices(row),
   };
 }
 

@@ -35,7 +35,8 @@ function planDeviceListChanges(row) {
     const label = `${EQUIPMENT_LABELS[equipmentType]}s`;
     const from = describeDevices(devices);
     const knownList = row.install.known.deviceLists[equipmentType] ?? { count: 0, names: [] };
-    if (isDeepStrictEqual(list, knownList)) {
+    // A follow-up has the devices that were left out, and its site's row counts all of them.
+    if (row.install.isFollowUp || isDeepStrictEqual(list, knownList)) {
       row.keptValues.push({ label, value: from });
     } else {
       row.changes.push({ label, from, to: describeDevices(getResultingDevices(devices, changes)) });

@@ -4,11 +4,13 @@ import { isInstallActive } from '../../../domain/install-status.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { STATUS_LABELS } from '../../infrastructure/labels.js';
 import { listActiveTechnicians } from '../accounts/list-queries.js';
+import { findLabelError } from '../scheduling/planned-devices.js';
 import { isPlausibleDate } from '../scheduling/rules.js';
 import { lockSiteIdentities } from '../sites/queries.js';
 import { findTemplate } from '../templates/queries.js';
+import { getPatternWarning } from '../templates/unsafe-patterns.js';
 import { getBatches } from './batches.js';
-import { applyInstallRows } from './install-apply.js';
+import { applyInstallRows, planRowDevices } from './install-apply.js';
 import { planInstallChanges } from './install-changes.js';
 import { INSTALL_COLUMNS } from './install-columns.js';
 import { isChangeable, matchInstalls } from './install-matching.js';
@@ -36,8 +38,16 @@ function getDistinctRows(site, table) {
   return [...rowsByDate.values()];
 }
 
+function countListedDevices({ deviceCounts }) {
+  return Object.values(deviceCounts).reduce((sum, count) => sum + count);
+}
+
+function describeDeviceExcess(deviceCount) {
+  return `This install has ${deviceCount} devices. The limit is ${LIMITS.devicesPerInstall}.`;
+}
+
 function countResultingDevices({ install, installChanges, values }) {
-  if (!install) return Object.values(values.deviceCounts).reduce((sum, count) => sum + count);
+  if (!install) return countListedDevices(values);
   return installChanges.devices.reduce(
     (sum, { added, removed }) => sum + added.length - removed.length,
     install.devices.length,
@@ -48,6 +58,18 @@ function listAddedTypes({ install, installChanges, values }) {
   return install
     ? installChanges.devices.flatMap(({ added }) => added[0]?.equipmentType ?? [])
     : EQUIPMENT_TYPES.filter((type) => values.deviceCounts[type] > 0);
+}
+
+function findRowLabelError(row) {
+  if (!row.install) return findLabelError(planRowDevices(row));
+  const changes = row.installChanges.devices;
+  const replacedIds = changes
+    .flatMap(({ removed, renamed }) => [...removed, ...renamed])
+    .map(({ id }) => id);
+  return findLabelError(
+    changes.flatMap(({ renamed, added }) => [...renamed, ...added]),
+    row.install.devices.filter(({ id }) => !replacedIds.includes(id)),
+  );
 }
 
 /** Yields `[column key, message]` for each reason why a row cannot be added or applied. */
@@ -63,14 +85,13 @@ function* findRowErrors(row, template) {
   }
   const deviceCount = countResultingDevices(row);
   if (deviceCount > LIMITS.devicesPerInstall) {
-    yield [
-      null,
-      `This install has ${deviceCount} devices. The limit is ${LIMITS.devicesPerInstall}.`,
-    ];
+    yield [null, describeDeviceExcess(deviceCount)];
   }
+  const labelError = findRowLabelError(row);
+  if (labelError) yield [null, labelError.message];
   const surveyedTypes = listSurveyedTypes(template.steps);
   for (const type of listAddedTypes(row).filter((each) => !surveyedTypes.includes(each))) {
-    yield [type, 'The published templates have no steps for this equipment type.'];
+    yield [type, 'This equipment type has no published survey. Publish one, or clear the cell.'];
   }
 }
 
@@ -84,6 +105,12 @@ function describeLockedInstall({ status, isCancelled, scheduledDate }) {
 }
 
 function planRow(row, table, template) {
+  // Planning creates an object for each device, and a count can be a misplaced phone number.
+  const listedCount = countListedDevices(row.values);
+  if (listedCount > LIMITS.devicesPerInstall) {
+    table.errors.add(createProblem(table, row, null, describeDeviceExcess(listedCount)));
+    return { action: 'refuse' };
+  }
   if (row.install) planInstallChanges(row);
   if (row.install && row.changes.length === 0) return { action: 'skip' };
   if (row.install && !isChangeable(row.install)) {
@@ -132,6 +159,8 @@ export const installImporter = {
     const techniciansByEmail = new Map(technicians.map((account) => [account.email, account]));
     const templatesByVersion = { [options.template.version]: options.template };
     const plannedRows = [];
+    const message = getPatternWarning(options.template.steps);
+    if (message) table.warnings.add({ rowNumber: null, column: null, message });
 
     for (const sites of getBatches(await matchSites(client, table))) {
       const installsBySiteId = await loadInstallsBySiteId(client, sites, options.isLocking);

@@ -11,13 +11,17 @@ export async function countUnstartedInstalls(client, equipmentTypes) {
   const { rows } = await client.query(
     `SELECT count(*) FILTER (WHERE is_movable)::integer AS "movableCount",
        count(*) FILTER (WHERE NOT is_movable)::integer AS "unsurveyedCount"
-     FROM (SELECT ${hasOnlyTypes('$2::text[]')} AS is_movable FROM installs i WHERE status = $1) unstarted`,
+     FROM (SELECT ${hasOnlyTypes('$2::text[]')} AS is_movable FROM installs i
+       WHERE status = $1 AND cancelled_at IS NULL) unstarted`,
     [INSTALL_STATUS.ASSIGNED, equipmentTypes],
   );
   return rows[0];
 }
 
-/** Moves the installs that have not started, and whose devices it covers, to a template version. */
+/**
+ * Moves the installs that have not started, and whose devices it covers, to a template version. A
+ * cancelled install moves too, because its cancellation can be undone, but is not returned.
+ */
 export async function moveUnstartedInstalls(client, { version, equipmentTypes }) {
   const { rows } = await client.query(
     `UPDATE installs
@@ -28,10 +32,10 @@ export async function moveUnstartedInstalls(client, { version, equipmentTypes })
        SELECT id FROM installs i
        WHERE status = $1 AND template_version < $2 AND ${hasOnlyTypes('$3::text[]')}
        ORDER BY id FOR NO KEY UPDATE)
-     RETURNING id, technician_id AS "technicianId"`,
+     RETURNING id, technician_id AS "technicianId", cancelled_at AS "cancelledAt"`,
     [INSTALL_STATUS.ASSIGNED, version, equipmentTypes],
   );
-  return rows;
+  return rows.filter(({ cancelledAt }) => !cancelledAt);
 }
 
 /** Records that a phone now has the install's current template version. */

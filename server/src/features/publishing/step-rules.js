@@ -1,6 +1,6 @@
 import { getSetpointUnits, TEMPERATURE_UNITS } from '../../../domain/setpoint.js';
 import { listStepTexts } from '../../../domain/step-text.js';
-import { findPatternProblem } from './pattern-check.js';
+import { findPatternProblem } from '../templates/pattern-check.js';
 import { FIELDS_BY_KIND } from './schemas.js';
 
 // Each rule yields [field, message] for every problem that it finds.

@@ -5,6 +5,7 @@ const ENTRY_COLUMNS = `registry_serials.serial, registry_serials.equipment_type 
   faulty_at AS "faultyAt", fault_reason AS "faultReason",
   (SELECT json_build_object(
      'installId', installs.id, 'status', installs.status, 'siteName', sites.name, 'city', sites.city,
+     'cancelledAt', installs.cancelled_at, 'technicianId', installs.technician_id,
      'deviceId', devices.id, 'deviceLabel', devices.label,
      'platformDeviceId', devices.platform_device_id,
      'commissionedAt', devices.commission_attempted_at)

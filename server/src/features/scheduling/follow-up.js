@@ -1,7 +1,17 @@
+import { listSurveyedTypes } from '../../../domain/equipment.js';
 import { approveInstall } from '../reviews/service.js';
+import { findLatestTemplate, findTemplate } from '../templates/queries.js';
 import { createInstalls } from './service.js';
 
 const FOLLOW_UP_DELAY_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Returns the newest template, or the install's own when the newest has no survey for a device. */
+async function chooseTemplate(client, install, devices) {
+  const latest = await findLatestTemplate(client);
+  const surveyedTypes = listSurveyedTypes(latest.steps);
+  const isCovered = devices.every(({ equipmentType }) => surveyedTypes.includes(equipmentType));
+  return isCovered ? latest : findTemplate(client, install.templateVersion);
+}
 
 /**
  * Approves an install and, in the same transaction, creates an unassigned install a week later for
@@ -21,7 +31,8 @@ export function approveWithFollowUp(context, approval) {
       followUpOfId: install.id,
       devices,
     };
-    await createInstalls(client, [plan], approval.actorId);
+    const template = await chooseTemplate(client, install, devices);
+    await createInstalls(client, [plan], approval.actorId, template);
   }
   return approveInstall(context, { ...approval, onDecided: createFollowUp });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
-import { AppError, requireRecord } from '../../infrastructure/errors.js';
+import { AppError, assertNoError, requireRecord } from '../../infrastructure/errors.js';
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { getTechnicianNames } from '../accounts/list-queries.js';
 import { recordAuditEvents } from '../audit/queries.js';
@@ -13,7 +13,12 @@ import { changeInstall } from '../installs/write.js';
 import { lockSite } from '../sites/queries.js';
 import { findLatestTemplate } from '../templates/queries.js';
 import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
-import { addDevices, assertDeviceCount, assertSurveyed } from './planned-devices.js';
+import {
+  addDevices,
+  assertDeviceCount,
+  assertSurveyed,
+  findLabelError,
+} from './planned-devices.js';
 import { assertPlausibleDate } from './rules.js';
 
 /**
@@ -23,12 +28,13 @@ import { assertPlausibleDate } from './rules.js';
  */
 
 /**
- * Creates installs on the newest template version, in the caller's transaction.
+ * Creates installs in the caller's transaction.
  * @param {InstallPlan[]} plans
  * @param {string | null} actorId
+ * @param {{ version: number, steps: object[] }} [template] defaults to the newest version
  * @returns {Promise<InstallPlan[]>} the plans, with the ids of each install and device
  */
-export async function createInstalls(client, plans, actorId) {
+export async function createInstalls(client, plans, actorId, template) {
   plans.forEach(({ devices }) => assertDeviceCount(devices.length));
   const namesById = await getTechnicianNames(
     client,
@@ -49,7 +55,7 @@ export async function createInstalls(client, plans, actorId) {
     actorId,
     detail: { text: namesById.get(technicianId) },
   }));
-  const template = await findLatestTemplate(client);
+  template ??= await findLatestTemplate(client);
   if (!template) throw new AppError('template_missing');
   assertSurveyed(
     plans.flatMap(({ devices }) => devices),
@@ -76,6 +82,7 @@ export async function createInstall(client, { actorId, ...plan }) {
  */
 export async function assignInstall(context, { isDuplicateConfirmed, ...plan }) {
   assertPlausibleDate(plan.scheduledDate);
+  assertNoError(findLabelError(plan.devices));
   const { id } = await withTransaction(context.pool, async (client) => {
     requireRecord(await lockSite(client, plan.siteId));
     const existingInstall = await findInstall(client, plan.id);

@@ -1,14 +1,20 @@
 import { normalizeText } from '../../../domain/text.js';
+import { STATE_CODES } from './state-codes.js';
 
 const ADDRESS_FIELDS = ['name', 'addressLine', 'city'];
 
 const toKey = (text) => normalizeText(text ?? '').replaceAll(' ', '');
 
-// A state may be abbreviated with full stops.
+/** A state may be spelled out, or abbreviated with or without full stops. */
+function getStateKey(text) {
+  const key = toKey(text).replaceAll('.', '');
+  return STATE_CODES.get(key) ?? key;
+}
+
 // A spreadsheet drops leading zeros, and a ZIP code may come with its four-digit suffix.
 const KEY_FUNCTIONS = {
   storeNumber: (text) => toKey(text).replace(/^[#0]+/, ''),
-  state: (text) => toKey(text).replaceAll('.', ''),
+  state: getStateKey,
   postalCode: (text) => toKey(text).replace(/^0+|(?<=^\d{5})-\d{4}$/g, ''),
 };
 

@@ -25,12 +25,13 @@ export async function listTemplateVersions(client) {
   return rows;
 }
 
-/** Returns the latest template version and those of active installs, oldest first. */
+/** Returns the latest template version and those of active installs that are not cancelled, oldest first. */
 export async function listTemplatesInUse(client) {
   const { rows } = await client.query(
     `SELECT version, steps FROM template_versions
      WHERE version = (SELECT max(version) FROM template_versions)
-        OR version IN (SELECT template_version FROM installs WHERE status = ANY ($1))
+        OR version IN (
+          SELECT template_version FROM installs WHERE status = ANY ($1) AND cancelled_at IS NULL)
      ORDER BY version`,
     [ACTIVE_STATUSES],
   );

@@ -23,6 +23,7 @@ for (const [description, firstCells, secondCells] of [
   ['other case, accents and spacing', { Site: 'Café Del Mar' }, { Site: 'CAFE  DELMAR' }],
   ['its store number formatted as a number', { 'Store #': '4410' }, { 'Store #': '4,410.00' }],
   ['full stops in its state', { State: 'NY' }, { State: 'N.Y.' }],
+  ['its state spelled out', { State: 'OR' }, { State: 'Oregon' }],
   ['a state that it lacked', {}, { State: 'OR' }],
   [
     'its store number and a new name',

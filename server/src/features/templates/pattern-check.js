@@ -4,6 +4,10 @@ const REGULAR_EXPRESSION_LITERAL = /^\/(.+)\/[dgimsuvy]*$/;
 /** Bounds the analysis, which takes seconds for some unsafe patterns with the default. */
 const MAX_ANALYSIS_STEPS = 1000;
 
+export const BACKTRACKING_PROBLEM =
+  'This pattern can match one text in many ways, so a mistyped value could freeze the phone ' +
+  'and the server. Avoid a repeat inside a repeat: write [A-Z0-9]+(-[A-Z0-9]+)*, not ([A-Z0-9]+-?)+';
+
 /**
  * The detector assumes input of any length, so it also reports `[A-Z]*[A-Z0-9]+`. With no group and
  * two choices, a pattern is at worst quadratic, which an identifier's length limit makes harmless.
@@ -30,8 +34,5 @@ export function findPatternProblem(pattern) {
   } catch (error) {
     return error.message;
   }
-  return (
-    'This pattern can match one text in many ways, so a mistyped value could freeze the phone ' +
-    'and the server. Avoid a repeat inside a repeat: write [A-Z0-9]+(-[A-Z0-9]+)*, not ([A-Z0-9]+-?)+'
-  );
+  return BACKTRACKING_PROBLEM;
 }

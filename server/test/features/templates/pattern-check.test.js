@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findPatternProblem } from '../../../src/features/publishing/pattern-check.js';
+import { findPatternProblem } from '../../../src/features/templates/pattern-check.js';
 
 for (const pattern of [
   '[0-9A-F]{12}',
