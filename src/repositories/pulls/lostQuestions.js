@@ -60,8 +60,8 @@ export function getResendChanges(account, tables, lostEdits) {
 }
 
 /**
- * Queues the account's questions that the server had before the request and no longer lists, with their
- * messages. A withdrawn question is not sent again.
+ * Queues the account's questions that the server had before the request and no longer lists,
+ * with their messages. A withdrawn question is not sent again.
  * @param {import('@services/api/schema').components['schemas']['QuestionList']} list
  */
 export function resendLostQuestions(account, { questions, withdrawnQuestions }, tablesAtRequest) {
@@ -71,12 +71,9 @@ export function resendLostQuestions(account, { questions, withdrawnQuestions }, 
     ({ id, escalated, createdAt }) => escalated && !listedIds.has(id) && createdAt > oldestListedAt,
   );
   return account.database.update((tables) => {
-    // A former assignee's list has only the questions that they asked.
+    // Another account's question would be stored under this one, so its author's phone resends it.
     const edits = missingQuestions
-      .filter(
-        ({ authorId, installId }) =>
-          authorId === account.accountId || tables.installs[installId]?.isListed,
-      )
+      .filter(({ authorId }) => (authorId ?? account.accountId) === account.accountId)
       .flatMap((question) => [
         toQuestionEdit(question),
         ...listLostMessageEdits(account, question, []),
