@@ -32,14 +32,27 @@ ALTER TABLE media
 
 ALTER TABLE registry_serials ADD COLUMN faulty_at timestamptz, ADD COLUMN fault_reason text;
 
--- An open "Can't install this device" request takes effect, unless the device was commissioned.
+-- An open "Can't install this device" request takes effect, unless the device was commissioned
+-- after it or the install has been submitted with that device.
 INSERT INTO incidents (install_id, id, kind, device_id, reason, note, version, author_id, recorded_at)
 SELECT q.install_id, q.id, 'not_installed', q.device_id, 'other', q.text, 1, q.account_id, q.created_at
 FROM questions q
 JOIN devices d ON d.install_id = q.install_id AND d.id = q.device_id
+JOIN installs i ON i.id = q.install_id
 WHERE q.kind = 'cannot_install' AND q.status = 'open'
-  AND d.removed_at IS NULL AND d.commission_state <> 'commissioned'
+  AND d.removed_at IS NULL
+  AND (d.commission_state <> 'commissioned'
+    OR (d.commission_attempted_at < q.created_at AND i.status = 'in_progress'))
 ORDER BY q.created_at;
+
+WITH released AS (
+  UPDATE devices d
+  SET serial = NULL, platform_device_id = NULL, commission_state = 'not_started',
+    commission_attempted_at = NULL, commission_reset_at = now()
+  FROM incidents n
+  WHERE n.install_id = d.install_id AND n.device_id = d.id AND d.commission_state = 'commissioned'
+  RETURNING d.install_id)
+UPDATE installs SET revision = revision + 1 WHERE id IN (SELECT install_id FROM released);
 
 -- Down Migration
 

@@ -7,29 +7,24 @@ import { createFakeFiles } from '../../dev/fakes/files.js';
 import { createFakeKeyValueStorage } from '../../dev/fakes/storage.js';
 import { createFakeConnectivity } from '../../dev/fakes/subscriptions.js';
 import fixture from '../fixtures/store-version-1.json';
+import {
+  BUNDLES,
+  CAPTURED_AT_MS,
+  createRelease1Storage,
+  OPEN_INSTALL_ID as installId,
+  SUBMITTED_INSTALL_ID as submittedInstallId,
+} from '../support/release1Store.js';
 
-// The fixture is what release 1.0 leaves on a phone. Never edit it: every release must open it.
-
-const [installId, submittedInstallId] = fixture.installIds;
-const fixtureFiles = Object.entries(fixture.files);
-
-async function launchOnFixture(replacedEntries = {}) {
-  const entries = Object.entries({ ...fixture.entries, ...replacedEntries }).map(([key, value]) => [
-    key,
-    JSON.stringify(value),
-  ]);
-  const contents = fixtureFiles.map(([path, { json, base64 }]) => [
-    path,
-    json ? Buffer.from(JSON.stringify(json)) : Buffer.from(base64, 'base64'),
-  ]);
+async function launchOnFixture(replacedEntries) {
+  const { entries, contents } = createRelease1Storage(replacedEntries);
   const app = await launchFakeApp({
     isSignedIn: false,
-    bundles: fixtureFiles.map(([, { json }]) => json).filter((json) => json?.install),
+    bundles: BUNDLES,
     adapters: {
-      keyValueStorage: createFakeKeyValueStorage(new Map(entries)),
-      files: createFakeFiles(new Map(contents)),
+      keyValueStorage: createFakeKeyValueStorage(entries),
+      files: createFakeFiles(contents),
       connectivity: createFakeConnectivity(false),
-      clock: createManualClock(Date.parse(fixture.capturedAt)),
+      clock: createManualClock(CAPTURED_AT_MS),
     },
   });
   return { ...app, select: (selector, ...ids) => selector(app.store.getState(), ...ids) };

@@ -26,13 +26,15 @@ import { TEMPLATE_STEPS } from '../../server/test/support/template.js';
 import { startTestServer } from '../../server/test/support/test-server.js';
 import { backUpServer, restoreServer } from './databaseRestore.js';
 import { createInstallBackups } from './installBackups.js';
+import { upgradeRelease1Server } from './release1Server.js';
 
 // Runs the real server on a temporary database, and the commands that backend.js sends it.
 
 let server = await startTestServer();
 let { context } = server;
 await publishGuide(context, fileURLToPath(new URL('../fixtures/guide', import.meta.url)));
-const reviewer = await factories.createTestAccount(context, { role: 'reviewer' });
+const createReviewer = () => factories.createTestAccount(context, { role: 'reviewer' });
+let reviewer = await createReviewer();
 
 const asReviewer = (service) => (input) => service(context, { ...input, actorId: reviewer.id });
 
@@ -93,11 +95,11 @@ const COMMANDS = {
     });
   },
 
-  /** Empties a stored file, and lets the server detect that. */
-  async damageMedia({ installId, mediaId }) {
+  /** Empties a stored file, and by default lets the server detect that. */
+  async damageMedia({ installId, mediaId, isDetected = true }) {
     const { fileName } = await findMedia(context.pool, installId, mediaId);
     await fs.truncate(context.mediaStore.getUploadPath(fileName));
-    await verifyMediaFiles(context, installId);
+    if (isDetected) await verifyMediaFiles(context, installId);
   },
 
   ...(await createInstallBackups(context)),
@@ -105,6 +107,11 @@ const COMMANDS = {
   async restoreServer(directory) {
     server = await restoreServer(server, directory);
     context = server.context;
+  },
+  async upgradeRelease1Server() {
+    server = await upgradeRelease1Server(server);
+    context = server.context;
+    reviewer = await createReviewer();
   },
 
   getBundle: (installId) => getBundle(context.pool, installId),

@@ -13,6 +13,8 @@ function upgradeEdit({ serialChangedAt, ...row }) {
     sequence: Date.parse(row.createdAt),
     ...(serialChangedAt && { serialChangeSequence: Date.parse(serialChangedAt) }),
     ...row,
+    // A version 1 submit names no review, so it follows those from before it was queued.
+    ...(row.kind === 'submit' && { payload: { reviewedAt: row.createdAt, ...row.payload } }),
   };
 }
 

@@ -91,7 +91,7 @@ async function applyIncident(context, write, fields) {
 export async function applyRemovalRequest(context, write, { id, deviceId, text, createdAt }) {
   const { client, install, isAssignee, isReplay } = write;
   const device = deviceId && (await findDevice(client, install.id, deviceId));
-  if (isReplay || !isAssignee || !device || device.commissionState === 'commissioned') return;
+  if (isReplay || !isAssignee || !device) return;
 
   const incident = { id, kind: 'not_installed', deviceId, reason: 'other', note: text };
   if (isIncidentEditable(await getEditingState(context, client, install), incident)) {
