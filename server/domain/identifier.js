@@ -5,6 +5,9 @@ const DASHES = /[\u2010-\u2015\u2212]/g;
 const SEPARATORS = /[\s:.-]/g;
 const HEX_GROUPS = /^[0-9A-F\s:./-]+$/;
 
+/** One word, or pairs such as `A4:C1:3`. Neither holds a second field, whatever it resembles. */
+const SINGLE_VALUE = /^(?:[0-9A-Z]+|[0-9A-Z]{1,2}(?:[:-][0-9A-Z]{0,2})+)$/;
+
 /** A run of two- or four-digit groups such as `A4 C1 38`, or else one word. */
 const WORD = /(?:[0-9A-F]{2} )+[0-9A-F]{2}(?!\S)|(?:[0-9A-F]{4} )+[0-9A-F]{4}(?!\S)|[^ /]+/g;
 
@@ -32,6 +35,12 @@ function splitField(field, expression) {
   ];
 }
 
+/** Lists the fields that are marked as the identifier, or else the unmarked ones. */
+function listCandidateFields(fields) {
+  const hasMarkedIdentifier = fields.some(({ role }) => role === 'identifier');
+  return fields.filter(({ role }) => role === (hasMarkedIdentifier ? 'identifier' : 'unmarked'));
+}
+
 /**
  * Reads the identifier from typed or scanned text. A text that matches `pattern` whole is the
  * identifier. Any other text is a set of fields, and the identifier is the one that is marked as a
@@ -50,24 +59,34 @@ export function parseIdentifier(text, pattern) {
   const isPlainText = fields.length > 1 && fields.every(({ role }) => role === 'unmarked');
   if (!pattern && isPlainText) return matchValue(label, expression) ?? null;
 
-  const hasMarkedIdentifier = fields.some(({ role }) => role === 'identifier');
   const matches = new Set(
-    fields
-      .filter(({ role }) => role === (hasMarkedIdentifier ? 'identifier' : 'unmarked'))
+    listCandidateFields(fields)
       .map(({ value }) => matchValue(value, expression))
       .filter(Boolean),
   );
   return matches.size === 1 ? [...matches][0] : null;
 }
 
+/** Returns the only field of an invalid text that can be the identifier, or null. */
+function reduceInvalidText(text, pattern) {
+  const label = normalizeText(text);
+  const fields = readLabelFields(label);
+  const isOneValue = fields.length <= 1 && fields.every(({ role }) => role !== 'other');
+  if (isOneValue || SINGLE_VALUE.test(label)) return text;
+
+  const values = listCandidateFields(fields).map(({ value }) => value);
+  return values.length === 1 && parseIdentifier(values[0], pattern) === null ? values[0] : null;
+}
+
 /**
- * Returns the value to store for an answer. A label that holds more than the identifier is reduced
- * to it, because its other fields can be keys. Every other value is stored as it was entered.
+ * Returns the value to store for an answer. A label that holds more than the identifier, valid or
+ * not, is reduced to it, because its other fields can be keys. Every other value is stored as it
+ * was entered.
  */
 export function removeOtherLabelFields(step, value) {
   if (step.kind !== 'identifier' || typeof value !== 'string') return value;
   const identifier = parseIdentifier(value, step.pattern);
-  if (identifier === null) return value;
+  if (identifier === null) return reduceInvalidText(value, step.pattern);
   const isOnlyIdentifier = removeSeparators(normalizeText(value)) === removeSeparators(identifier);
   return isOnlyIdentifier ? value : identifier;
 }

@@ -117,3 +117,21 @@ test('stores a typed identifier as it was typed', () => {
 
   assert.equal(removeOtherLabelFields(step, 'a4:c1:38:0f:72:b9'), 'a4:c1:38:0f:72:b9');
 });
+
+const INVALID_TEXTS = [
+  ['a label with a short serial', 'S/N: A4C1380F72 KEY: 0123456789ABCDEF', 'A4C1380F72'],
+  ['a label of another kind of device', ZIGBEE_LABEL, EUI],
+  ['a label with only a key', 'PIN:1234', null],
+  ['a label with two serials', 'A4C1380F72B9;A4C1380F72BA', null],
+  ['a label with an unmarked key', 'A4C1380F72;0123456789ABCDEF', null],
+  ['a URL', 'https://example.com/pair?key=0123456789ABCDEF', null],
+  ['a partly typed identifier', 'a4c1 380f', 'a4c1 380f'],
+  ['a typo that looks like a caption', 'a4:c1:g8:0f', 'a4:c1:g8:0f'],
+  ['digits that begin like GS1 data', '0109521234543213', '0109521234543213'],
+];
+
+for (const [title, text, expected] of INVALID_TEXTS) {
+  test(`stores ${JSON.stringify(expected)} for ${title}`, () => {
+    assert.equal(removeOtherLabelFields({ kind: 'identifier', pattern: HEX_12 }, text), expected);
+  });
+}

@@ -34,3 +34,22 @@ test('stores only the identifier of a pasted label', async () => {
 
   expect(app.getValue()).toBe(SERIAL);
 });
+
+describe('a pasted label with no valid identifier', () => {
+  test('is stored without its other fields', async () => {
+    const app = await renderStep('Kitchen', 'thermostat-id');
+
+    await typeText('ID', 'sn=A4C1380F72;key=0123456789ABCDEF');
+
+    expect(app.getValue()).toBe('A4C1380F72');
+  });
+
+  test('shows an error when nothing of it is stored', async () => {
+    const app = await renderStep('Kitchen', 'thermostat-id');
+
+    await typeText('ID', 'key=0123456789ABCDEF');
+
+    expect(app.getValue()).toBeNull();
+    expect(screen.getByText(/doesn't match the format/)).toBeOnTheScreen();
+  });
+});

@@ -9,6 +9,7 @@ import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import Notice from '@components/molecules/Notice';
 import TextField from '@components/molecules/TextField';
+import { validateAnswer } from '@domain/answer';
 import { removeOtherLabelFields } from '@domain/identifier';
 import { LIMITS } from '@domain/limits';
 import { useStyles } from '@hooks/useStyles';
@@ -34,6 +35,9 @@ const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, se
   // A pasted label stays in the field while only its identifier is stored, so that typing can go on.
   const [typedText, setTypedText] = useState(null);
   const isTypedTextCurrent = removeOtherLabelFields(step, typedText) === form.value;
+  const text = isTypedTextCurrent ? typedText : form.value;
+  // Nothing is stored of a label with no possible identifier, so its error comes from the text.
+  const { problem } = form.value === null ? validateAnswer(step, text) : form;
   const commissionError = useCommissionError(evaluation);
   const isRejected = step.isSerial && Boolean(commissionError?.isSerialRejected);
   const isSerialInUse = step.isSerial && !needsCommissioning(evaluation.device);
@@ -53,10 +57,10 @@ const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, se
     navigation.navigate('Camera', cameraParams);
   };
 
-  const handleChangeText = (text) => {
+  const handleChangeText = (newText) => {
     setAutoAdvance(false);
-    setTypedText(text);
-    form.changeValue(removeOtherLabelFields(step, text) || null);
+    setTypedText(newText);
+    form.changeValue(removeOtherLabelFields(step, newText) || null);
   };
 
   return (
@@ -75,12 +79,12 @@ const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, se
         label={canScan ? t('identifier.orType') : step.label}
         aria-label={step.label}
         hint={step.formatHint}
-        value={(isTypedTextCurrent ? typedText : form.value) ?? ''}
+        value={text ?? ''}
         onChangeText={handleChangeText}
         onSubmitEditing={isValid ? onNext : undefined}
         readOnly={!canType}
         isValid={isValid}
-        isInvalid={form.status === 'invalid' || isRejected}
+        isInvalid={problem !== null || isRejected}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         trailing={isValid && <Icon icon={faCircleCheck} color="success" size={22} />}
         maxLength={LIMITS.identifierLength}
@@ -93,7 +97,7 @@ const IdentifierStep = ({ target, evaluation, step, form, isEditable, onNext, se
         style={styles.field}
         inputStyle={styles.input}
       />
-      <ProblemNotice form={form} />
+      <ProblemNotice form={{ ...form, problem }} />
       {isRejected && (
         <Notice tone="error" title={t('serialRejected')} message={commissionError.message} />
       )}

@@ -12,7 +12,7 @@ const ProblemNotice = ({ form }) => {
     <Notice
       tone="error"
       title={getProblemMessage(form.problem)}
-      message={form.saveError ? null : t('countsAsBlank')}
+      message={form.saveError || form.value === null ? null : t('countsAsBlank')}
     />
   );
 };
