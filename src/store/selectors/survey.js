@@ -22,6 +22,11 @@ export function selectDeviceEvaluation(state, installId, deviceId) {
   return getDeviceEvaluation(state.tables, installId, deviceId, selectLanguageCode(state));
 }
 
+/** Lists a device's answers, including those of hidden steps. */
+export function selectDeviceAnswers({ tables }, installId, deviceId) {
+  return getDeviceView(tables, installId, deviceId)?.answers ?? EMPTY_ARRAY;
+}
+
 export function selectSteps(state, installId) {
   return getSteps(state.tables, installId, selectLanguageCode(state)) ?? EMPTY_ARRAY;
 }

@@ -44,3 +44,15 @@ test('stays on a step that is still unfinished', async () => {
 
   expect(await findHeading('Which wire is on each terminal?')).toBeOnTheScreen();
 });
+
+test('keeps the answer of a step that the copy makes visible again', async () => {
+  const { getValue } = await renderStep('Dining room', 'thermostat-system', {
+    bundle: buildBundle(SAMPLE_INSTALLS.reference, { completedCount: 3 }),
+    answers: { 'thermostat-wiring': THREE_WIRES },
+  });
+
+  await press('Same as Kitchen');
+  await press(/^Copy all/);
+
+  expect(getValue('thermostat-wiring')).toEqual(THREE_WIRES);
+});

@@ -5,23 +5,24 @@ import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import { useAction } from '@hooks/useAction';
-import { selectEvaluation } from '@store/selectors';
+import { selectDeviceAnswers, selectEvaluation } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
 
 import { findCopySources, planDistinctCopies } from './copyPlan';
 import SameAsSheet from './SameAsSheet';
 
 /** Offers a finished device's answers for an unanswered step. Renders nothing without one. */
-const SameAsButton = ({ target, evaluation, form, onCopiedAll }) => {
+const SameAsButton = ({ target, form, onCopiedAll }) => {
   const { t } = useTranslation('survey');
   const runAction = useAction();
   const [plans, setPlans] = useState(null);
   const { installId, deviceId, stepId } = target;
   const installEvaluation = useSelector((state) => selectEvaluation(state, installId));
+  const answers = useSelector((state) => selectDeviceAnswers(state, installId, deviceId));
   const offeredPlans =
     form.status === 'valid' || form.saveError
       ? []
-      : planDistinctCopies(findCopySources(installEvaluation, deviceId, stepId), evaluation);
+      : planDistinctCopies(findCopySources(installEvaluation, deviceId, stepId), answers);
   const isStepEmpty = form.status === 'empty';
 
   const saveCopy = ({ step, value }) =>

@@ -1,3 +1,4 @@
+import { validateAnswer } from '@domain/answer';
 import { getVisibleSteps } from '@domain/steps';
 
 import { getDevicesAfter } from '../surveyOrder';
@@ -13,10 +14,6 @@ function findValidStep(evaluation, stepId) {
   return evaluation.steps.find(({ step, status }) => step.id === stepId && status === 'valid');
 }
 
-function findAnsweredStep(evaluation, stepId) {
-  return evaluation.steps.find(({ step, status }) => step.id === stepId && status !== 'empty');
-}
-
 /** Returns the other finished devices that answered `stepId`, nearest preceding device first. */
 export function findCopySources(installEvaluation, deviceId, stepId) {
   return getDevicesAfter(installEvaluation, deviceId)
@@ -26,18 +23,19 @@ export function findCopySources(installEvaluation, deviceId, stepId) {
 
 /**
  * Returns the source's step evaluations to copy, in survey order. The destination's answers are
- * kept, valid or not, and a step that they hide is left out.
+ * kept, valid or not and visible or not, and a step that they hide is left out.
  * @param {import('@domain/evaluation').DeviceEvaluation} source
- * @param {import('@domain/evaluation').DeviceEvaluation} destination
+ * @param {{ stepId: string, value: unknown }[]} destinationAnswers
  */
-function planCopy(source, destination) {
+function planCopy(source, destinationAnswers) {
+  const findAnswer = (stepId) => destinationAnswers.find((answer) => answer.stepId === stepId);
+  const isEmpty = (step) =>
+    validateAnswer(step, findAnswer(step.id)?.value ?? null).status === 'empty';
   const candidates = source.steps.filter(
-    ({ step, status }) =>
-      status === 'valid' && isStepCopyable(step) && !findAnsweredStep(destination, step.id),
+    ({ step, status }) => status === 'valid' && isStepCopyable(step) && isEmpty(step),
   );
   const getValue = (stepId) =>
-    (findAnsweredStep(destination, stepId) ?? candidates.find(({ step }) => step.id === stepId))
-      ?.value;
+    (candidates.find(({ step }) => step.id === stepId) ?? findAnswer(stepId))?.value;
   const visibleSteps = getVisibleSteps(
     source.steps.map(({ step }) => step),
     getValue,
@@ -49,10 +47,10 @@ function planCopy(source, destination) {
  * Returns one plan for each distinct set of values, from the first source that has it.
  * @returns {{ device: object, copies: import('@domain/evaluation').StepEvaluation[] }[]}
  */
-export function planDistinctCopies(sources, destination) {
+export function planDistinctCopies(sources, destinationAnswers) {
   const plansByValues = new Map();
   for (const source of sources) {
-    const copies = planCopy(source, destination);
+    const copies = planCopy(source, destinationAnswers);
     const key = JSON.stringify(copies.map(({ step, value }) => [step.id, value]));
     if (copies.length > 0 && !plansByValues.has(key))
       plansByValues.set(key, { device: source.device, copies });
