@@ -131,7 +131,7 @@ test('leaving a conversation deletes the photo of its unsent message', async () 
   await press('Shutter');
 
   await press('Go back');
-  await flushPromises();
+  await press('Discard');
 
   expect(api.server.bundles[0].attachments).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
+import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import EmptyState from '@components/molecules/EmptyState';
 import OfflineBanner from '@components/molecules/OfflineBanner';
 import Screen from '@components/organisms/Screen';
@@ -18,6 +19,7 @@ import { findMessageError } from '@domain/conversation';
 import { useAction } from '@hooks/useAction';
 import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
+import { useDiscardGuard } from '@screens/App/Incidents/useDiscardGuard';
 import { selectConversation, selectInstall } from '@store/selectors';
 import { sendMessage } from '@store/thunks';
 
@@ -39,6 +41,8 @@ const ConversationView = ({ question, title }) => {
   const draft = useMessageDraft(installId, title);
   const scrollViewRef = useRef(null);
   const statusHint = useStatusHint(question);
+  const [hasText, setHasText] = useState(false);
+  const { dialogProps } = useDiscardGuard(hasText || draft.photoIds.length > 0);
   useMarkReplyRead(question);
 
   const send = (content) => runAction(sendMessage({ installId, questionId, ...content }));
@@ -86,11 +90,13 @@ const ConversationView = ({ question, title }) => {
           placeholder={t('message')}
           sendLabel={t('sendMessage')}
           findError={findError}
+          onTextChange={(text) => setHasText(text.trim() !== '')}
           onSubmit={(text) =>
             draft.submit(({ id, ...photos }) => send({ messageId: id, text, ...photos }))
           }
         />
       </View>
+      <ConfirmDialog {...dialogProps} />
     </KeyboardAvoidingView>
   );
 };

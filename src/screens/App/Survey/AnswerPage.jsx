@@ -8,6 +8,7 @@ import { findCheckFinding } from '@domain/exceptions';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import CheckFinding from '@screens/App/Incidents/CheckFinding';
 import IncidentButton from '@screens/App/Incidents/IncidentButton';
+import { useCheckFindingForm } from '@screens/App/Incidents/useCheckFindingForm';
 import { selectIsStepEditable } from '@store/selectors';
 
 import { isStepCopyable } from './sameAs/copyPlan';
@@ -47,7 +48,10 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
     selectIsStepEditable(state, installId, deviceId, step.id),
   );
   const form = useAnswerForm(target, stepEvaluation);
-  const { leaveStep, dialogProps } = useUnsavedGuard(form);
+  const findingForm = useCheckFindingForm(target, findCheckFinding(evaluation.incidents, step.id));
+  const isFinding = stepEvaluation.outcome === 'problem';
+  const forms = isFinding ? [form, findingForm] : [form];
+  const { leaveStep, dialogProps } = useUnsavedGuard(forms);
   const { openStep, openPreviousStep, openNextStep, openNextUnansweredStep } =
     useSurveyNavigation(target);
   const [initialCommissionState] = useState(evaluation.device.commissionState);
@@ -55,7 +59,6 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const [advanceRequest, setAdvanceRequest] = useState(null);
   const StepComponent = STEP_COMPONENTS[step.kind];
   const isValid = form.status === 'valid';
-  const isFinding = stepEvaluation.outcome === 'problem';
 
   const isSerialCorrected =
     step.isSerial &&
@@ -83,7 +86,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
     <SurveyLayout
       target={target}
       evaluation={evaluation}
-      saveState={form.saveState}
+      saveState={forms.find(({ saveState }) => saveState !== 'saved')?.saveState}
       onBack={() => leaveStep(openPreviousStep)}
       onOpenStep={(stepId) => leaveStep(() => openStep(stepId))}
       shouldRevealEnd={isFinding && advanceRequest !== null}
@@ -108,17 +111,12 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
           target={target}
           step={step}
           answer={stepEvaluation.value}
-          finding={findCheckFinding(evaluation.incidents, step.id)}
+          form={findingForm}
           isEditable={isEditable}
         />
       )}
       {isEditable && isStepCopyable(step) && (
-        <SameAsButton
-          target={target}
-          evaluation={evaluation}
-          form={form}
-          onCopiedAll={openNextUnansweredStep}
-        />
+        <SameAsButton target={target} form={form} onCopiedAll={openNextUnansweredStep} />
       )}
       {stepEvaluation === evaluation.steps[0] &&
         evaluation.device.commissionState !== 'commissioned' && (

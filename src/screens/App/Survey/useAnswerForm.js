@@ -1,8 +1,7 @@
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
 
 import { validateAnswer } from '@domain/answer';
+import { useAutosave } from '@hooks/useAutosave';
 import { saveAnswer } from '@store/thunks';
 
 /**
@@ -12,30 +11,15 @@ import { saveAnswer } from '@store/thunks';
  * @param {import('@domain/evaluation').StepEvaluation} stepEvaluation
  */
 export function useAnswerForm(target, stepEvaluation) {
-  const dispatch = useDispatch();
-  const [save, setSave] = useState({ state: 'saved', error: null });
-  const latestSaveRef = useRef(null);
-  const isSaved = save.state === 'saved';
+  const { save, ...autosave } = useAutosave();
+  const isSaved = autosave.saveState === 'saved';
   // Formik's `enableReinitialize` resets in an effect, which can undo a keystroke made before it runs.
   const formik = useFormik({ initialValues: { value: null }, validateOnChange: false });
   const { value } = isSaved ? stepEvaluation : formik.values;
 
-  /** Resolves to whether the newest value is written. A save resolves to its error, or null. */
-  const waitForSave = async () => !(await latestSaveRef.current);
-
-  const changeValue = async (newValue) => {
+  const changeValue = (newValue) => {
     formik.setFieldValue('value', newValue);
-    setSave(({ error }) => ({ state: 'saving', error }));
-    const pendingSave = dispatch(saveAnswer({ ...target, value: newValue })).then(
-      () => null,
-      (error) => error,
-    );
-    latestSaveRef.current = pendingSave;
-    const error = await pendingSave;
-    if (latestSaveRef.current === pendingSave) {
-      setSave({ state: error ? 'failed' : 'saved', error });
-    }
-    return !error;
+    return save(saveAnswer({ ...target, value: newValue }));
   };
 
   // Prefers the stored evaluation, which also checks for duplicate serials.
@@ -45,10 +29,8 @@ export function useAnswerForm(target, stepEvaluation) {
     value,
     status,
     problem,
-    saveState: save.state,
-    saveError: save.error,
     changeValue,
     retrySave: () => changeValue(value),
-    waitForSave,
+    ...autosave,
   };
 }

@@ -4,21 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 /**
  * Requires confirmation before leaving a step whose save failed.
- * @param {ReturnType<import('./useAnswerForm').useAnswerForm>} form
+ * @param {ReturnType<import('@hooks/useAutosave').useAutosave>[]} forms the page's forms
  * @returns {{ leaveStep: (navigate: () => void) => Promise<void>, dialogProps: object }}
  *   `dialogProps` is for a ConfirmDialog
  */
-export function useUnsavedGuard(form) {
+export function useUnsavedGuard(forms) {
   const { t } = useTranslation('survey');
   const navigation = useNavigation();
   const [blockedExit, setBlockedExit] = useState(null);
 
-  usePreventRemove(form.saveError !== null && !blockedExit, ({ data }) =>
+  const hasFailedSave = forms.some(({ saveError }) => saveError !== null);
+  usePreventRemove(hasFailedSave && !blockedExit, ({ data }) =>
     setBlockedExit({ navigate: () => navigation.dispatch(data.action) }),
   );
 
   const leaveStep = async (navigate) => {
-    if (await form.waitForSave()) navigate();
+    const results = await Promise.all(forms.map((form) => form.waitForSave()));
+    if (results.every(Boolean)) navigate();
     else setBlockedExit({ navigate });
   };
 
