@@ -1,4 +1,5 @@
 import { listDeviceExceptions, listSiteExceptions } from './exceptions.js';
+import { getOptionLabel, localizeStep } from './step-text.js';
 
 /**
  * An exception as the manager signed for it. `text` has the check and its answer, and the note.
@@ -8,9 +9,29 @@ import { listDeviceExceptions, listSiteExceptions } from './exceptions.js';
 /** The `deviceId` of the read-back entry that holds the site's own findings. */
 export const SITE_ENTRY_ID = '00000000-0000-0000-0000-000000000000';
 
+const SEPARATOR = ' · ';
+
+const formatCheck = (step, answer) => `${step.label}: ${getOptionLabel(step, answer)}`;
+
 function toSignedException({ key, type, step, answer, incident }) {
-  const text = [step && `${step.label}: ${answer}`, incident?.note].filter(Boolean).join(' · ');
+  const text = [step && formatCheck(step, answer), incident?.note].filter(Boolean).join(SEPARATOR);
   return { key, type, reason: incident?.reason ?? null, text };
+}
+
+/**
+ * Returns a signed exception, for display, with its check and answer in `language`.
+ * @param {SignedException} exception
+ * @param {object[]} steps untranslated
+ */
+export function localizeSignedException(exception, steps, language) {
+  const { key, text } = exception;
+  const step = steps.find(({ id }) => key.endsWith(`:${id}`));
+  const answer = step?.options?.find((option) =>
+    `${text}${SEPARATOR}`.startsWith(`${formatCheck(step, option)}${SEPARATOR}`),
+  );
+  if (!answer) return exception;
+  const noteText = text.slice(formatCheck(step, answer).length);
+  return { ...exception, text: formatCheck(localizeStep(step, language), answer) + noteText };
 }
 
 /** A replacement is left out, because the read-back's identifier already shows it. */

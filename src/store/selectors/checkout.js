@@ -1,6 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { localizeSignedException } from '@domain/read-back-exceptions.js';
 import { findChangesSinceSigning } from '@domain/read-back.js';
+import { localizeStep } from '@domain/step-text.js';
 import { COMMISSION_STEP_ID } from '@domain/steps.js';
 import { getAttachments } from '@repositories/readModels/attachments.js';
 import {
@@ -23,7 +25,7 @@ import {
 } from '@repositories/storage/tables.js';
 
 import { selectLanguageCode } from './app.js';
-import { addUploadState, getItemState, selectSteps } from './survey.js';
+import { addUploadState, getItemState } from './survey.js';
 
 export const selectSignature = createSelector(
   [
@@ -46,13 +48,18 @@ export const selectChangesSinceSigning = createSelector(
   [
     ({ tables }, installId) => getEvaluation(tables, installId),
     ({ tables }, installId) => getSignature(tables, installId)?.readBack,
-    selectSteps,
+    ({ tables }, installId) => getSteps(tables, installId),
+    selectLanguageCode,
   ],
-  (evaluation, signedReadBack, localizedSteps) => {
+  (evaluation, signedReadBack, steps, language) => {
     if (!signedReadBack) return EMPTY_ARRAY;
     return findChangesSinceSigning(signedReadBack, evaluation).map((change) => {
-      const step = localizedSteps.find(({ id }) => id === change.stepId);
-      return step ? { ...change, stepLabel: step.label } : change;
+      const { exception, stepId } = change;
+      if (exception) {
+        return { ...change, exception: localizeSignedException(exception, steps, language) };
+      }
+      const step = steps.find(({ id }) => id === stepId);
+      return step ? { ...change, stepLabel: localizeStep(step, language).label } : change;
     });
   },
 );

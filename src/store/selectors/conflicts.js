@@ -4,17 +4,21 @@ import { listConflicts } from '@domain/conflicts.js';
 import { getDeviceViews, getSignature } from '@repositories/readModels/localView.js';
 import { EMPTY_ARRAY, getBundle } from '@repositories/storage/tables.js';
 
+import { selectSteps } from './survey.js';
+
 /** @type {(state: object, installId: string) => import('@domain/conflicts.js').Conflict[]} */
 export const selectConflicts = createSelector(
   [
     ({ tables }, installId) => getBundle(tables, installId),
     ({ tables }, installId) => getDeviceViews(tables, installId),
     ({ tables }, installId) => getSignature(tables, installId),
+    selectSteps,
   ],
-  (bundle, deviceViews, signature) => {
+  (bundle, deviceViews, signature, steps) => {
     if (!bundle) return EMPTY_ARRAY;
     const conflicts = listConflicts({
       ...bundle,
+      steps,
       devices: deviceViews.map(({ device }) => device),
       answers: deviceViews.flatMap(({ answers }) => answers),
       signature,
