@@ -62,8 +62,14 @@ export function useSyncConditionText() {
   const getErrorMessage = useErrorMessage();
 
   /** Gives the reason that applies now, which an edit or a pull can have changed. */
-  const getSubmitReason = ({ error, blockers }) => {
+  const getSubmitReason = ({ error, blockers, damagedImages }) => {
     if (!INCOMPLETE_ERROR_CODES.includes(error.code)) return getErrorMessage(error);
+    if (damagedImages.length > 0) {
+      const names = damagedImages.map(({ deviceLabel, stepLabel }) =>
+        deviceLabel ? `${deviceLabel} · ${stepLabel}` : t('checkout:outbox.kind.signature'),
+      );
+      return t('submit.damaged', { count: names.length, images: [...new Set(names)].join(', ') });
+    }
     if (blockers.length > 0) {
       return t('submit.blockers', { blockers: formatSubmitBlockers(blockers, t) });
     }

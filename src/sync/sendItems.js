@@ -40,12 +40,23 @@ async function sendSignature({ api, account }, item, uploadOptions) {
   });
 }
 
-/** Pulls first, so that no review starts on a server that has lost some of the work. */
-async function sendSubmit({ api, account, pullInstall }, item) {
-  await pullInstall(item.installId);
-  const items = getOutboxItems(account.database.getTables(), item.installId);
-  if (items.some(isBlockingSubmit) || !(await markSubmitStarted(account, item))) return null;
-  return api.submitInstall(toRequest(item)).catch(mapErrorToResult([409, 422]));
+/** Pulls the install, and resolves to whether that leaves work to send ahead of its submit. */
+async function pullBlockingWork({ account, pullInstall }, installId) {
+  await pullInstall(installId);
+  return getOutboxItems(account.database.getTables(), installId).some(isBlockingSubmit);
+}
+
+/**
+ * Pulls first, so that no review starts on a server that has lost some of the work. The submit
+ * stays queued when the server finds a damaged image that this phone can send again.
+ */
+async function sendSubmit(context, item) {
+  const { api, account } = context;
+  if (await pullBlockingWork(context, item.installId)) return null;
+  if (!(await markSubmitStarted(account, item))) return null;
+  const response = await api.submitInstall(toRequest(item)).catch(mapErrorToResult([409, 422]));
+  const isImageMissing = response.error?.code === 'uploads_missing';
+  return isImageMissing && (await pullBlockingWork(context, item.installId)) ? null : response;
 }
 
 const SEND_FUNCTIONS = {

@@ -1,10 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { listUnrepairableImages } from '@repositories/readModels/damagedImages.js';
 import { getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
 import { listMissingInstalls } from '@repositories/pulls/unlistedInstalls.js';
 import { getDroppedItems } from '@repositories/storage/droppedItems.js';
 import { getOutboxItems, listAllOutboxItems } from '@repositories/storage/tables.js';
 
+import { selectLanguageCode } from './app.js';
 import { selectInstall } from './installs.js';
 
 // Every statement about what has reached the server comes from `selectSyncStatus`, so that no two
@@ -18,7 +20,7 @@ import { selectInstall } from './installs.js';
  * @property {string[]} [siteNames]
  * @property {{ code: string, message: string }} [error] the reason of the oldest failed item
  * @property {import('@repositories/storage/droppedItems.js').DroppedItems[]} [droppedItems]
- * @property {{ error: object, blockers: object[] }} [rejectedSubmit]
+ * @property {{ error: object, blockers: object[], damagedImages: object[] }} [rejectedSubmit]
  *
  * @typedef {object} SyncStatus
  * @property {number} unsentCount
@@ -78,10 +80,15 @@ const selectSubmitError = (state, installId) => selectInstall(state, installId)?
 const selectRejectedSubmit = createSelector(
   [
     selectSubmitError,
-    (state, installId) =>
-      selectSubmitError(state, installId) && getSubmitBlockers(state.tables, installId),
+    (state, installId) => selectSubmitError(state, installId) && state.tables,
+    selectLanguageCode,
+    (_state, installId) => installId,
   ],
-  (error, blockers) => (error ? { error, blockers: blockers ?? [] } : null),
+  (error, tables, language, installId) => {
+    if (!error) return null;
+    const blockers = getSubmitBlockers(tables, installId) ?? [];
+    return { error, blockers, damagedImages: listUnrepairableImages(tables, installId, language) };
+  },
 );
 
 const selectAllOutboxItems = createSelector([({ tables }) => tables.outbox], (outbox) =>
