@@ -15,10 +15,10 @@ const runExclusive = pLimit(1);
  * @param {{ version: number, steps: object[] }} template
  * @param {object} question that of `answerQuestion`, without `steps`
  */
-export function answerFromGuide({ pool, searchWorker }, template, question) {
+export async function answerFromGuide({ pool, searchWorker }, template, question) {
+  const version = await findLatestGuideVersion(pool);
   const runTask = (guide) => searchWorker.run(ANSWER_TASK, { guide, template, question });
   return runExclusive(async () => {
-    const version = await findLatestGuideVersion(pool);
     const result = await runTask({ version });
     return result ?? runTask((await findGuide(pool, version)) ?? { version, sections: [] });
   });
