@@ -112,6 +112,20 @@ describe('after a restore', () => {
     ]);
   });
 
+  test('a message that arrives before its lost question is sent without Retry', async () => {
+    const visit = await startVisit(backend);
+    const restore = await backUp(visit);
+    const questionId = await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+    await visit.waitForSync();
+    await restore();
+    await visit.run(thunks.sendMessage, { questionId, text: 'Found it' });
+    await visit.waitForSync();
+
+    await pullAll(visit);
+
+    expect(visit.getOutboxItems()).toEqual([]);
+  });
+
   test('a queued submit waits for the lost work', async () => {
     const visit = await startVisit(backend);
     await visit.completeInstall();

@@ -15,11 +15,15 @@ const TIME_TOLERANCE_MS = 100;
 const ADDITIVE_KINDS = ['device', 'photo', 'signature', 'question', 'message'];
 
 /** Only an install that is locked, missing or someone else's can leave items in the outbox. */
-export function assertOutboxIsExplained(phone, model, bundle) {
+export function assertOutboxIsExplained(phone, model, { bundle, questionIds }) {
   const items = phone.getOutboxItems(model.installId);
   const failedItems = items.filter(({ state }) => state === 'failed');
   const isAssignee = bundle?.install.technicianId === phone.technician.id;
-  const isExplained = ({ kind, lastError: { code } }) => {
+  const isExplained = ({ id, kind, lastError: { code } }) => {
+    if (code === 'question_not_found') {
+      const storedItems = phone.store.getState().tables.outbox[model.installId];
+      return !questionIds.includes(storedItems.find((item) => item.id === id).payload.questionId);
+    }
     if (code === 'install_not_found') return model.wasRestored && !isAssignee;
     if (code === 'install_reassigned') {
       return !isAssignee && (model.wasSubmitted || !ADDITIVE_KINDS.includes(kind));

@@ -57,7 +57,10 @@ async function loadInstalls({ backend, models }) {
 
 async function assertOutboxesAreExplained(context) {
   for (const { model, bundle } of await loadInstalls(context)) {
-    context.phones.forEach((phone) => assertOutboxIsExplained(phone, model, bundle));
+    const questionIds = (await context.backend.listQuestions(model.installId)).map(({ id }) => id);
+    context.phones.forEach((phone) =>
+      assertOutboxIsExplained(phone, model, { bundle, questionIds }),
+    );
   }
 }
 

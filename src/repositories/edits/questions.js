@@ -4,7 +4,7 @@ import { findQuestionError } from '@domain/question.js';
 import { createCodedError } from '../errors.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { getEditChanges, getRecordRemovals, RECORD_IDS } from '../storage/records.js';
-import { putRow } from '../storage/tables.js';
+import { getOutboxItems, putRow } from '../storage/tables.js';
 
 function assertTextValid(text, error) {
   if (!error) return;
@@ -97,8 +97,22 @@ export function markReplyRead(account, { questionId, repliedAt }) {
   });
 }
 
+/** Makes the messages that arrived before a lost question was resent eligible to be sent again. */
+export function getMessageRequeues(tables, { id, installId }) {
+  return getOutboxItems(tables, installId)
+    .filter(({ isRefused, lastError }) => isRefused && lastError.code === 'question_not_found')
+    .filter(({ payload }) => payload.questionId === id)
+    .map((item) => putRow('outbox', { ...item, isRefused: false }));
+}
+
 /** Handles the response to a question or a message, which is the whole conversation. */
 export function handleQuestionResponse({ tables, item, record }, { question }) {
   const removals = getRecordRemovals(tables, item.installId, [record]);
-  return { changes: [...getQuestionChanges(tables, question), ...removals] };
+  return {
+    changes: [
+      ...getQuestionChanges(tables, question),
+      ...getMessageRequeues(tables, question),
+      ...removals,
+    ],
+  };
 }

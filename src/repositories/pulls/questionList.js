@@ -1,6 +1,6 @@
 import { isReplyUnread } from '@domain/conversation.js';
 
-import { isStoredQuestionNewer, putQuestion } from '../edits/questions.js';
+import { getMessageRequeues, isStoredQuestionNewer, putQuestion } from '../edits/questions.js';
 import { isInstallOwned } from '../readModels/conversations.js';
 import { removeRow } from '../storage/tables.js';
 import { getResendChanges, listLostMessageEdits } from './lostQuestions.js';
@@ -38,6 +38,7 @@ export function storeQuestionList(account, questions, tablesAtRequest) {
     await commit([
       ...getResendChanges(account, tables, lostMessageEdits),
       ...puts,
+      ...questions.flatMap((question) => getMessageRequeues(tables, question)),
       ...listRemovals(tables, new Set(questions.map(({ id }) => id))),
     ]);
 
