@@ -1,6 +1,7 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -16,7 +17,7 @@ import {
   isInstallProblem,
   useSyncConditionText,
 } from '@hooks/useSyncConditionText';
-import { selectMissingImageCount, selectSyncStatus } from '@store/selectors';
+import { selectInstall, selectMissingImageCount, selectSyncStatus } from '@store/selectors';
 
 import { createStyles } from './SyncLine.styles';
 
@@ -74,8 +75,9 @@ function useDownloadContent({ download }) {
 }
 
 /** Says whether an install is ready offline, and when it last synced or why it has not. */
-const SyncLine = ({ install, isOnHeader = false, style }) => {
+const SyncLine = ({ installId, isOnHeader = false, style }) => {
   const styles = useStyles(createStyles);
+  const install = useSelector((state) => selectInstall(state, installId));
   const readyContent = useReadyContent(install, isOnHeader);
   const downloadContent = useDownloadContent(install);
   const { icon, iconColor, color, text, detail } = install.offlineReady
@@ -101,4 +103,4 @@ const SyncLine = ({ install, isOnHeader = false, style }) => {
   );
 };
 
-export default SyncLine;
+export default memo(SyncLine);

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { isInstallOpen } from '@domain/install-status.js';
 import { isSubmitOutdated } from '@domain/submit.js';
@@ -89,18 +89,31 @@ export function selectInstall(state, installId) {
   return state.tables.installs[installId] && selectInstallView(state, installId);
 }
 
+/** @typedef {Omit<InstallView, 'lastSyncedAt' | 'download'>} InstallDetails */
+
+/** Every pull changes these fields, and whole screens need not render for them. */
+const omitPullFields = weakMapMemoize(
+  ({ revision, revisionToken, lastSyncedAt, download, ...details }) => details,
+);
+
+/** @returns {InstallDetails | undefined} */
+export function selectInstallDetails(state, installId) {
+  const install = selectInstall(state, installId);
+  return install && omitPullFields(install);
+}
+
 const getSortKey = ({ summary }) => summary.scheduledDate + summary.id;
 
 /**
  * `deviceCount` is the server's, so that listing the installs at launch reads none of their devices.
- * @returns {InstallView[]} in scheduled order
+ * @returns {InstallDetails[]} in scheduled order
  */
 export const selectInstalls = createSelector(
   [({ tables }) => tables, ({ activity }) => activity],
   (tables, activity) =>
     Object.values(tables.installs)
       .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
-      .map(({ id }) => selectListedInstall({ tables, activity }, id)),
+      .map(({ id }) => omitPullFields(selectListedInstall({ tables, activity }, id))),
 );
 
 /** @returns {'loading' | 'failed' | 'loaded'} `loaded` once any list has been stored */

@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import SectionTitle from '@components/atoms/SectionTitle';
@@ -22,7 +21,7 @@ import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
 import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
 import FlagList from '@screens/App/Install/FlagList';
 import { useFlaggedSteps } from '@screens/App/Install/useFlaggedSteps';
-import { selectDeviceGroups, selectInstall } from '@store/selectors';
+import { selectDeviceGroups, selectInstallDetails } from '@store/selectors';
 
 import ChangesSinceSigning from './ChangesSinceSigning';
 import { createStyles } from './CheckoutScreen.styles';
@@ -50,7 +49,7 @@ const CheckoutScreen = ({ route, navigation }) => {
   const { t } = useTranslation('checkout');
   const styles = useStyles(createStyles);
   const { listProps, scrollToEnd, scrollToTop } = useScrollToEnd();
-  const install = useSelector((state) => selectInstall(state, installId));
+  const install = useDeepSelector((state) => selectInstallDetails(state, installId));
   const groups = useDeepSelector((state) => selectDeviceGroups(state, installId, 'devices'));
   const flaggedSteps = useFlaggedSteps(installId);
 

@@ -25,7 +25,7 @@ const InstallProgress = ({ install }) => {
 
   return (
     <View style={styles.progress}>
-      <SyncLine install={install} isOnHeader />
+      <SyncLine installId={install.id} isOnHeader />
       {totalStepCount > 0 && (
         <>
           <AppText variant="captionStrong" color="onHeader">

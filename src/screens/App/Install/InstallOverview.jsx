@@ -1,7 +1,7 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { faScrewdriverWrench } from '@fortawesome/free-solid-svg-icons/faScrewdriverWrench';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
@@ -22,7 +22,7 @@ import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
 import ExceptionList from '@screens/App/Incidents/ExceptionList';
 import { findIncompleteStepId } from '@screens/App/Survey/surveyOrder';
 import { useNextIncompleteStep } from '@screens/App/Survey/useNextIncompleteStep';
-import { selectDeviceGroups, selectEvaluation } from '@store/selectors';
+import { selectDeviceGroups, selectEvaluation, selectInstallDetails } from '@store/selectors';
 
 import AddDeviceSheet from './AddDeviceSheet';
 import CommissionAllButton from './CommissionAllButton';
@@ -36,11 +36,11 @@ import InstallLinks from './InstallLinks';
 import { createStyles } from './InstallOverview.styles';
 import { useFlaggedSteps } from './useFlaggedSteps';
 
-const InstallOverview = ({ install }) => {
+const InstallOverview = ({ installId }) => {
   const { t } = useTranslation('install');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const installId = install.id;
+  const install = useDeepSelector((state) => selectInstallDetails(state, installId));
   const groups = useDeepSelector((state) => selectDeviceGroups(state, installId, 'allDevices'));
   const siteExceptions = useDeepSelector((state) =>
     listSiteExceptions(selectEvaluation(state, installId)),
@@ -172,4 +172,4 @@ const InstallOverview = ({ install }) => {
   );
 };
 
-export default InstallOverview;
+export default memo(InstallOverview);

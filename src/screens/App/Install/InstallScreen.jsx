@@ -28,7 +28,7 @@ const InstallScreen = ({ route }) => {
 
   if (!install) return <InstallGoneView />;
   if (!install.offlineReady) return <InstallDownloadView install={install} isOnline={isOnline} />;
-  return <InstallOverview install={install} />;
+  return <InstallOverview installId={installId} />;
 };
 
 export default InstallScreen;

@@ -1,12 +1,14 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
+import { selectInstallDownload } from '@store/selectors';
 import { downloadInstall } from '@store/thunks';
 
 import { createStyles } from './SitesScreen.styles';
@@ -14,6 +16,9 @@ import { createStyles } from './SitesScreen.styles';
 /** Counts the `installs` that are due soon and not downloaded, and downloads them all. */
 const DownloadReminder = ({ installs, isOnline }) => {
   const { t } = useTranslation('sites');
+  const isDownloading = useSelector((state) =>
+    installs.every(({ id }) => selectInstallDownload(state, id).state === 'downloading'),
+  );
   const styles = useStyles(createStyles);
   const runAction = useAction();
 
@@ -34,7 +39,7 @@ const DownloadReminder = ({ installs, isOnline }) => {
         <Button
           icon={faDownload}
           label={t('reminder.action')}
-          isBusy={installs.every(({ download }) => download.state === 'downloading')}
+          isBusy={isDownloading}
           onPress={handleDownloadAll}
           style={styles.reminderButton}
         />

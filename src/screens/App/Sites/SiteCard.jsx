@@ -28,7 +28,12 @@ import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import DepartureLine from '@screens/App/Incidents/DepartureLine';
-import { selectInstall, selectInstallUnsentCount, selectStepCounts } from '@store/selectors';
+import {
+  selectInstallDetails,
+  selectInstallDownload,
+  selectInstallUnsentCount,
+  selectStepCounts,
+} from '@store/selectors';
 import { downloadInstall } from '@store/thunks';
 
 import { createStyles } from './SiteCard.styles';
@@ -38,13 +43,14 @@ const DownloadAction = ({ install, isOnline }) => {
   const { t } = useTranslation('sites');
   const styles = useStyles(createStyles);
   const runAction = useAction();
+  const downloadState = useSelector((state) => selectInstallDownload(state, install.id).state);
   const buttonProps = {
     icon: faDownload,
     'aria-label': t('downloadSite', { site: install.site.name }),
     onPress: () => runAction(downloadInstall({ installId: install.id })),
   };
 
-  if (install.download.state === 'downloading') {
+  if (downloadState === 'downloading') {
     return (
       <View style={styles.spinner}>
         <Spinner />
@@ -55,7 +61,7 @@ const DownloadAction = ({ install, isOnline }) => {
   return (
     <Button
       variant="text"
-      label={install.download.state === 'failed' ? t('common:retry') : t('download')}
+      label={downloadState === 'failed' ? t('common:retry') : t('download')}
       isDisabled={!isOnline}
       {...buttonProps}
     />
@@ -94,7 +100,7 @@ const SiteCard = ({ installId, isOnline }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const install = useSelector((state) => selectInstall(state, installId));
+  const install = useDeepSelector((state) => selectInstallDetails(state, installId));
   const { site, status } = install;
   // Evaluating validates every answer, so only a card that shows progress does it.
   const stepCounts = useDeepSelector((state) =>
@@ -154,7 +160,7 @@ const SiteCard = ({ installId, isOnline }) => {
         <SiteReminder installId={installId} />
       </Touchable>
       <View style={styles.footer}>
-        <SyncLine install={install} style={styles.syncLine} />
+        <SyncLine installId={installId} style={styles.syncLine} />
         <UnsentChip installId={installId} />
         <DownloadAction install={install} isOnline={isOnline} />
       </View>
