@@ -74,6 +74,16 @@ test('Retake replaces the ringed photo, and keeps the other', async () => {
   expect(screen.queryByTestId('ring')).toBeNull();
 });
 
+test('announces a flag that is added to the return', async () => {
+  const app = await renderRingedFlag();
+
+  await changeInOffice(app, app.serverBundle.install.id, ({ flags }) =>
+    flags.push({ ...flags[1], id: 'added', comment: 'One more' }),
+  );
+
+  expect(screen.getByText(/^The install team flagged a step/)).toBeOnTheScreen();
+});
+
 test('shows a saved reason in Spanish', async () => {
   const adapters = { system: createFakeSystem({ languageCode: 'es' }) };
 

@@ -1,0 +1,60 @@
+import * as thunks from '@store/thunks/index.js';
+
+import { startBackend } from '../support/backend.js';
+import { startVisit } from '../support/visit.js';
+
+let backend;
+beforeAll(async () => {
+  backend = await startBackend();
+});
+afterAll(() => backend.stop());
+
+async function pullAll(visit) {
+  await visit.phone.dispatch(thunks.refreshAll());
+  await visit.waitForSync();
+}
+
+async function startReturnedVisit() {
+  const visit = await startVisit(backend);
+  const { installId, deviceId } = visit;
+  await visit.completeInstall();
+  await visit.run(thunks.submitInstall);
+  await visit.waitForSync();
+  await backend.returnInstall({
+    installId,
+    flags: [{ deviceId, stepId: 'wiring', comment: 'Check R' }],
+  });
+  await pullAll(visit);
+  return visit;
+}
+
+async function replyToFlag(visit, text) {
+  const [flag] = (await visit.getServerBundle()).flags;
+  await visit.run(thunks.replyToFlag, { flag, text });
+}
+
+test('a reply to a flag is sent again after a restore', async () => {
+  const visit = await startReturnedVisit();
+  const installIds = [visit.installId];
+  const backupId = await backend.backUpInstalls(installIds);
+  await replyToFlag(visit, 'It is tight');
+  await pullAll(visit);
+  await backend.restoreInstalls({ backupId, installIds });
+
+  await pullAll(visit);
+
+  expect((await visit.getServerBundle()).flags[0].messages).toMatchObject([
+    { text: 'It is tight' },
+  ]);
+});
+
+test('a reply is not taken for lost when the submit closes its flag', async () => {
+  const visit = await startReturnedVisit();
+  await replyToFlag(visit, 'It is tight');
+
+  await visit.run(thunks.submitInstall);
+  await pullAll(visit);
+
+  expect(visit.getInstall().status).toBe('submitted');
+  expect(visit.getNoticeTypes()).not.toContain('work_lost');
+});
