@@ -82,6 +82,7 @@ test('a tablet review by keyboard clears, rings, returns and opens the next', as
     for (const key of keys) await page.keyboard.press(key);
   };
 
+  await review.waitForPhotos('Pantry');
   await pressKeys('j', 'g');
   await expect(review.content).toContainText('1 device cleared');
   await expect(review.getDevice('Basement panel')).toBeFocused();

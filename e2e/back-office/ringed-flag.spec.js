@@ -29,6 +29,7 @@ test('a ringed flag reaches the phone, and its retake reaches the reviewer', asy
 
   await test.step('the reviewer clears one device and rings a photo of another', async () => {
     await review.openReview(SITE_NAME);
+    await review.waitForPhotos('Pantry');
     await review.getDevice('Pantry').getByRole('button', { name: 'Looks good' }).click();
     await expect(review.content).toContainText('1 device cleared');
     await phone.signIn();

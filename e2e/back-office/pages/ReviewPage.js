@@ -23,6 +23,13 @@ export class ReviewPage extends OfficePage {
     return this.page.getByRole('region', { name: deviceLabel, exact: true });
   }
 
+  /** A device cannot be cleared until its photos have loaded. */
+  async waitForPhotos(deviceLabel) {
+    for (const image of await this.getDevice(deviceLabel).locator('img').all()) {
+      await expect(image).not.toHaveJSProperty('naturalWidth', 0);
+    }
+  }
+
   getChangesSinceReturn() {
     return this.page.getByRole('region', { name: 'Since the return' });
   }
