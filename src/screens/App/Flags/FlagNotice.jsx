@@ -21,7 +21,7 @@ const FLAG_TONES = { return: 'error', advice: 'warning' };
 const TEXT_ONLY_DRAFT = { photoIds: [], rings: [], canTakePhoto: false };
 
 /** A reviewer's comment, with the technician's replies and a way to add one. */
-const FlagNotice = ({ installId, flag }) => {
+const FlagNotice = ({ installId, flag, onReplyChange }) => {
   const { t } = useTranslation('review');
   const styles = useStyles(createStyles);
   const runAction = useAction();
@@ -68,6 +68,7 @@ const FlagNotice = ({ installId, flag }) => {
           placeholder={t('reply.field')}
           sendLabel={t('reply.send')}
           findError={findQuestionError}
+          onTextChange={onReplyChange}
           onSubmit={handleSubmit}
         />
       )}

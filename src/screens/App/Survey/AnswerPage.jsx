@@ -38,7 +38,7 @@ const STEP_COMPONENTS = {
 const BOTTOM_ALIGNED_STYLE = { marginTop: 'auto' };
 const AUTO_ADVANCE_DELAYS_MS = { choice: 300, identifier: 900 };
 
-/** The page of a template step.  */
+/** The page of a template step. */
 const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const { t } = useTranslation('survey');
   const { step } = stepEvaluation;
@@ -51,7 +51,8 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const findingForm = useCheckFindingForm(target, findCheckFinding(evaluation.incidents, step.id));
   const isFinding = stepEvaluation.outcome === 'problem';
   const forms = isFinding ? [form, findingForm] : [form];
-  const { leaveStep, dialogProps } = useUnsavedGuard(forms);
+  const [hasUnsentReply, setHasUnsentReply] = useState(false);
+  const { leaveStep, dialogProps } = useUnsavedGuard(forms, hasUnsentReply);
   const { openStep, openPreviousStep, openNextStep, openNextUnansweredStep } =
     useSurveyNavigation(target);
   const [initialCommissionState] = useState(evaluation.device.commissionState);
@@ -95,7 +96,12 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
       }
       primary={{ label: t('next'), trailingIcon: faArrowRight, onPress: handleNext }}
     >
-      <StepNotices target={target} form={form} isEditable={isEditable} />
+      <StepNotices
+        target={target}
+        form={form}
+        isEditable={isEditable}
+        onReplyChange={(text) => setHasUnsentReply(text.trim() !== '')}
+      />
       <StepHeading target={target} step={step} />
       <StepComponent
         target={target}

@@ -20,7 +20,7 @@ function getReadOnlyReason({ isMissing, isReassigned, submit, status }) {
 }
 
 /** The reviewer's flags on a step, its conflicts, why it is read-only, and a failed save. */
-const StepNotices = ({ target, form, isEditable }) => {
+const StepNotices = ({ target, form, isEditable, onReplyChange }) => {
   const { t } = useTranslation('survey');
   const getErrorMessage = useErrorMessage();
   const { installId, deviceId, stepId } = target;
@@ -33,7 +33,12 @@ const StepNotices = ({ target, form, isEditable }) => {
       {flags
         .filter((flag) => flag.deviceId === deviceId && flag.stepId === stepId)
         .map((flag) => (
-          <FlagNotice key={flag.id} installId={installId} flag={flag} />
+          <FlagNotice
+            key={flag.id}
+            installId={installId}
+            flag={flag}
+            onReplyChange={onReplyChange}
+          />
         ))}
       <StepConflictNotices target={target} isEditable={isEditable} />
       {!isEditable && (

@@ -3,24 +3,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /**
- * Requires confirmation before leaving a step whose save failed.
+ * Requires confirmation before leaving a step whose save failed, or that has an unsent reply.
  * @param {ReturnType<import('@hooks/useAutosave').useAutosave>[]} forms the page's forms
  * @returns {{ leaveStep: (navigate: () => void) => Promise<void>, dialogProps: object }}
  *   `dialogProps` is for a ConfirmDialog
  */
-export function useUnsavedGuard(forms) {
+export function useUnsavedGuard(forms, hasUnsentReply) {
   const { t } = useTranslation('survey');
   const navigation = useNavigation();
   const [blockedExit, setBlockedExit] = useState(null);
 
   const hasFailedSave = forms.some(({ saveError }) => saveError !== null);
-  usePreventRemove(hasFailedSave && !blockedExit, ({ data }) =>
+  usePreventRemove((hasFailedSave || hasUnsentReply) && !blockedExit, ({ data }) =>
     setBlockedExit({ navigate: () => navigation.dispatch(data.action) }),
   );
 
   const leaveStep = async (navigate) => {
     const results = await Promise.all(forms.map((form) => form.waitForSave()));
-    if (results.every(Boolean)) navigate();
+    if (results.every(Boolean) && !hasUnsentReply) navigate();
     else setBlockedExit({ navigate });
   };
 
