@@ -11,20 +11,21 @@ import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
 import MessagePhotos from '@screens/App/Questions/MessagePhotos';
-import { selectFlags } from '@store/selectors';
+import { selectFlags, selectStepPhotos } from '@store/selectors';
 import { spacing } from '@themes/metrics';
 
 import { createStyles } from './Flags.styles';
 
 const MAX_PHOTO_SIZE = 480;
 
-/** Those of a step's `photos` that a reviewer has ringed, each with Retake. */
-const FlaggedPhotos = ({ target, photos, canRetake }) => {
+/** A step's photos that a reviewer has ringed, each with Retake. */
+const FlaggedPhotos = ({ target, canRetake }) => {
   const { t } = useTranslation('review');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const size = Math.min(useSafeAreaFrame().width - 2 * spacing.lg, MAX_PHOTO_SIZE);
-  const { installId } = target;
+  const { installId, deviceId, stepId } = target;
+  const photos = useSelector((state) => selectStepPhotos(state, installId, deviceId, stepId));
   const rings = useSelector((state) => selectFlags(state, installId)).flatMap((flag) => flag.rings);
 
   return photos

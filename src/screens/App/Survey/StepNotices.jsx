@@ -7,6 +7,7 @@ import Notice from '@components/molecules/Notice';
 import { StepConflictNotices } from '@components/organisms/ConflictNotices';
 import { INSTALL_STATUS, isReviewDecided } from '@domain/install-status';
 import { useErrorMessage } from '@hooks/useErrorMessage';
+import FlaggedPhotos from '@screens/App/Flags/FlaggedPhotos';
 import FlagNotice from '@screens/App/Flags/FlagNotice';
 import { selectFlags, selectInstall } from '@store/selectors';
 import { spacing } from '@themes/metrics';
@@ -40,6 +41,7 @@ const StepNotices = ({ target, form, isEditable, onReplyChange }) => {
             onReplyChange={onReplyChange}
           />
         ))}
+      <FlaggedPhotos target={target} canRetake={isEditable} />
       <StepConflictNotices target={target} isEditable={isEditable} />
       {!isEditable && (
         <Notice

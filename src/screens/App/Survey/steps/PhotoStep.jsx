@@ -13,7 +13,6 @@ import Notice from '@components/molecules/Notice';
 import { getMinPhotos } from '@domain/answer';
 import { LIMITS } from '@domain/limits';
 import { useStyles } from '@hooks/useStyles';
-import FlaggedPhotos from '@screens/App/Flags/FlaggedPhotos';
 import { selectStepPhotos } from '@store/selectors';
 import { deletePhoto } from '@store/thunks';
 
@@ -39,7 +38,6 @@ const PhotoStep = ({ target, step, isEditable }) => {
 
   return (
     <>
-      <FlaggedPhotos target={target} photos={photos} canRetake={isEditable && !isCameraDenied} />
       {isEditable && step.examplePhoto && <ExamplePhoto photo={step.examplePhoto} />}
       <View style={styles.countRow}>
         <SectionTitle style={styles.count}>{countLabel}</SectionTitle>
