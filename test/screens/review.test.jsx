@@ -104,6 +104,16 @@ test('keeps a reply offline, and sends it with the signal', async () => {
   expect(screen.getByText('Sent to the reviewer')).toBeOnTheScreen();
 });
 
+test('asks before Next drops a reply that was typed and not sent', async () => {
+  await renderRingedFlag();
+  await press('Reply to the reviewer');
+  await typeText('Your reply', 'That is a reflection.');
+
+  await press('Next');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 test('follows the queue until a reviewer opens the install', async () => {
   const app = await renderAwaitingReview({ reviewerName: null, aheadCount: 2 });
   expect(await screen.findByText('2 installs are ahead of yours.')).toBeOnTheScreen();
