@@ -25,7 +25,7 @@ import { createStyles } from './UploadPanel.styles';
 // The numbers change several times a second during an upload, so each part selects only its own.
 
 /** The bar advances in this many steps. */
-const PROGRESS_STEP_COUNT = 20;
+const PROGRESS_STEP_COUNT = 10;
 
 function selectProgress(state, installId) {
   const unsentCount = selectInstallUnsentCount(state, installId);
