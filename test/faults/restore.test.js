@@ -142,6 +142,26 @@ describe('after a restore', () => {
     expect(visit.getOutboxItems()).toHaveLength(0);
   });
 
+  test('a resent submit that a commissioning rejection cancels shows as not submitted', async () => {
+    const visit = await startVisit(backend);
+    const otherVisit = await startSecondPhone(backend, visit);
+    const restore = await backUp(visit);
+    await visit.completeInstall();
+    await visit.run(thunks.submitInstall);
+    await visit.waitForSync();
+    await restore();
+    otherVisit.phone.clock.shiftWallClock(DAY_MS);
+    await otherVisit.saveAnswer('serial', '000000000000');
+    await otherVisit.waitForSync();
+
+    await pullAll(visit);
+
+    expect(visit.getInstall().submit).toMatchObject({
+      state: 'none',
+      error: { code: 'submit_conditions_unmet' },
+    });
+  });
+
   test('an image that the phone no longer has is counted', async () => {
     const visit = await startVisit(backend);
     const restore = await backUp(visit);

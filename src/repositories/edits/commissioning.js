@@ -7,7 +7,7 @@ import { getEditChanges, RECORD_IDS } from '../storage/records.js';
 import { getOwnerRows } from '../storage/tables.js';
 import { requireDeviceView } from './guards.js';
 import { getSyncedChanges } from './outbox.js';
-import { getUnstartedSubmitRemovals } from './submits.js';
+import { getUnstartedSubmitRejection } from './submits.js';
 
 const COMMISSION_NOTICE_TYPES = {
   commissioned: 'device_commissioned',
@@ -65,11 +65,11 @@ export function handleCommissionResponse(context, response) {
   ).some(({ serialChangeSequence }) => serialChangeSequence > item.sequence);
   const type = COMMISSION_NOTICE_TYPES[result?.commissionState];
   // A rejection cancels the submit that waits for it, which makes the install editable again.
-  const submitRemovals = response.error ? getUnstartedSubmitRemovals(tables, item.installId) : [];
+  const submitChanges = response.error ? getUnstartedSubmitRejection(tables, item.installId) : [];
   return {
     changes: [
       ...getSyncedChanges(context, { revision: response.revision, result }),
-      ...submitRemovals,
+      ...submitChanges,
     ],
     notice: type !== undefined && !isSerialChanged && { type },
   };

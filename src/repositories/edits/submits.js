@@ -65,12 +65,6 @@ export function cancelSubmit(account, { installId }) {
   });
 }
 
-/** Returns the changes that cancel a submit whose first attempt has not started. */
-export function getUnstartedSubmitRemovals(tables, installId) {
-  const record = findSubmitRecord(tables, installId);
-  return record && !record.isStarted ? getRecordRemovals(tables, installId, [record]) : [];
-}
-
 /** @returns {Promise<boolean>} false when the submit was cancelled first, and must not be sent */
 export function markSubmitStarted(account, item) {
   return account.database.runExclusive(async (tables, commit) => {
@@ -94,15 +88,26 @@ function createSubmitError(tables, install, error) {
   };
 }
 
+function getRejectionChanges(tables, record, error) {
+  const install = tables.installs[record.installId];
+  return [
+    putRow('installs', { ...install, submitError: createSubmitError(tables, install, error) }),
+    ...getRecordRemovals(tables, install.id, [record]),
+  ];
+}
+
+/** Returns the changes that reject, as incomplete, a submit whose first attempt has not started. */
+export function getUnstartedSubmitRejection(tables, installId) {
+  const record = findSubmitRecord(tables, installId);
+  if (!record || record.isStarted) return [];
+  const message = `Install ${installId} has a device that is not commissioned`;
+  return getRejectionChanges(tables, record, createCodedError('submit_conditions_unmet', message));
+}
+
 export function handleSubmitResponse(context, { error, status, reviewComment, revision }) {
   const { tables, item, record } = context;
+  if (error) return { changes: getRejectionChanges(tables, record, error) };
   const install = tables.installs[item.installId];
-  if (error) {
-    const row = { ...install, submitError: createSubmitError(tables, install, error) };
-    return {
-      changes: [putRow('installs', row), ...getRecordRemovals(tables, item.installId, [record])],
-    };
-  }
   const isNewer = revision >= install.summary.revision;
   const summary = { ...install.summary, ...(isNewer && { status, reviewComment, revision }) };
   return {
