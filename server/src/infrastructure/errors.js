@@ -213,7 +213,7 @@ const ERROR_CATALOGUE = {
   flagged_step_missing: [409, 'A step that you flagged is no longer part of this install.'],
   ringed_photo_missing: [409, 'A photo that you ringed has been replaced. Check the new one.'],
   device_changed: [409, ({ label }) => `${label} changed after you opened it. Look at it again.`],
-  device_incomplete: [
+  device_not_clearable: [
     409,
     'Clear this device once it is commissioned and all its work has arrived.',
   ],

@@ -22,7 +22,7 @@ export function clearDevice(context, { deviceId, fingerprint, ...target }) {
     if (!evaluation || getDeviceFingerprint(bundle, evaluation) !== fingerprint) {
       throw new AppError('device_changed', { label: evaluation?.device.label ?? 'This device' });
     }
-    if (!isDeviceComplete(bundle, evaluation)) throw new AppError('device_incomplete');
+    if (!isDeviceComplete(bundle, evaluation)) throw new AppError('device_not_clearable');
 
     if (!(await insertClearance(client, { installId, deviceId, reviewerId: actorId }))) return null;
     await closeFlags(client, installId, deviceId);
