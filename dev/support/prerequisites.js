@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import { resolveProjectPath } from './paths.js';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is preferred, because the full browser also renders its own UI for each context.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const MACOS_CHROMIUM_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
@@ -30,8 +36,8 @@ export function assertServerPackages() {
 /** Returns CHROMIUM_PATH, or else the first Chromium on PATH or in /Applications. */
 export function findChromium() {
   const { CHROMIUM_PATH, PATH } = process.env;
-  const commandPaths = PATH.split(path.delimiter).flatMap((directory) =>
-    CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
+  const commandPaths = CHROMIUM_COMMANDS.flatMap((command) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, command)),
   );
   const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...commandPaths, ...MACOS_CHROMIUM_PATHS];
   const executablePath = candidates.find((candidate) => existsSync(candidate));

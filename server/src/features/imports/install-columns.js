@@ -30,7 +30,8 @@ const TEXT_CLEANERS = {
 
 function createSiteColumn(key, names, { isMultiline = false, ...options } = {}) {
   const cleanText = TEXT_CLEANERS[key] ?? String;
-  const parse = (text) => parseTextCell(cleanText(text), { maxLength: SITE_LIMITS[key], isMultiline });
+  const parse = (text) =>
+    parseTextCell(cleanText(text), { maxLength: SITE_LIMITS[key], isMultiline });
   return { key, names, parse, ...options };
 }
 
