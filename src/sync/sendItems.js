@@ -25,14 +25,26 @@ async function sendAnswers({ api }, items) {
   return new Map(results.map((result) => [result.itemId, { ...result, revision }]));
 }
 
+/** Returns the response to an upload of an image that has a tombstone. Rethrows `error` otherwise. */
+async function resolveFailedDownload({ account, pullInstall }, { installId, mediaId }, error) {
+  if (error.code !== 'media_not_found') throw error;
+  await pullInstall(installId);
+  const { install, deletedMediaIds } = getBundle(account.database.getTables(), installId);
+  if (!deletedMediaIds.includes(mediaId)) throw error;
+  return { outcome: 'deleted', revision: install.revision };
+}
+
 /** Naming a signature whose file is not on this phone needs the server's file. */
-async function sendSignature({ api, account }, item, uploadOptions) {
+async function sendSignature(context, item, uploadOptions) {
+  const { api, account } = context;
   const request = toRequest(item);
   if (!(await account.files.exists(request.path))) {
-    await api.downloadMedia(request).catch(async (error) => {
+    try {
+      await api.downloadMedia(request);
+    } catch (error) {
       await removeUnusedFiles(account, [request.path]);
-      throw error;
-    });
+      return resolveFailedDownload(context, request, error);
+    }
   }
   return api.uploadSignature({ ...request, ...uploadOptions }).catch((error) => {
     if (error.code !== 'signature_name_locked') throw error;

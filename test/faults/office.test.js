@@ -149,22 +149,58 @@ describe("when the technician's other phone has edited too", () => {
     expect((await visit.getServerBundle()).signature.managerName).toBe('Dana Ortiz-Lee');
   });
 
-  test('naming a signature that it has deleted fails with that reason', async () => {
-    const visit = await startVisit(backend);
-    await visit.signWithoutName();
-    await visit.waitForSync();
-    const otherVisit = await startSecondPhone(backend, visit);
-    const { imageUri } = otherVisit.phone.select(selectors.selectSignature, visit.installId);
-    otherVisit.phone.disk.contents.delete(imageUri);
-    await visit.run(thunks.deleteSignature);
-    await visit.waitForSync();
+  describe('when this phone names its signature without having the file', () => {
+    async function startVisits() {
+      const visit = await startVisit(backend);
+      await visit.signWithoutName();
+      await visit.waitForSync();
+      const otherVisit = await startSecondPhone(backend, visit);
+      const { id, imageUri } = otherVisit.phone.select(selectors.selectSignature, visit.installId);
+      otherVisit.phone.disk.contents.delete(imageUri);
+      return { visit, otherVisit, mediaId: id };
+    }
 
-    await otherVisit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
-    await otherVisit.waitForSync();
+    async function saveName(visit) {
+      await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
+      await visit.waitForSync();
+    }
 
-    expect(otherVisit.getOutboxItems()).toMatchObject([
-      { state: 'failed', lastError: { code: 'media_not_found' } },
-    ]);
+    test('a deleted signature leaves nothing in the outbox, and the name as a draft', async () => {
+      const { visit, otherVisit } = await startVisits();
+      await visit.run(thunks.deleteSignature);
+      await visit.waitForSync();
+
+      await saveName(otherVisit);
+
+      const select = (selector) => otherVisit.phone.select(selector, visit.installId);
+      expect(otherVisit.getOutboxItems()).toEqual([]);
+      expect(select(selectors.selectSignature)).toBeNull();
+      expect(select(selectors.selectManagerName)).toBe('Dana Ortiz-Lee');
+    });
+
+    test('a damaged signature fails with that reason', async () => {
+      const { visit, otherVisit, mediaId } = await startVisits();
+      await backend.damageMedia({ installId: visit.installId, mediaId });
+
+      await saveName(otherVisit);
+
+      expect(otherVisit.getOutboxItems()).toMatchObject([
+        { state: 'failed', lastError: { code: 'media_not_found' } },
+      ]);
+    });
+
+    test('a damaged signature is named after its repair, without Retry', async () => {
+      const { visit, otherVisit, mediaId } = await startVisits();
+      await backend.damageMedia({ installId: visit.installId, mediaId });
+      await saveName(otherVisit);
+      await refreshAll(visit);
+      await visit.waitForSync();
+
+      await refreshAll(otherVisit);
+      await otherVisit.waitForSync();
+
+      expect((await visit.getServerBundle()).signature.managerName).toBe('Dana Ortiz-Lee');
+    });
   });
 });
 

@@ -27,6 +27,7 @@ const STATE_ERROR_CODES = [
   'install_not_found',
   'install_read_only',
   'install_reassigned',
+  'media_not_found',
   'step_not_editable',
 ];
 
