@@ -32,10 +32,11 @@ function confirmLeaving(form) {
 
 export function attachDraft(form) {
   const storageKey = getStorageKey(form.dataset.draftKey);
+  const { submission } = form.dataset;
   const commentField = form.elements.comment;
 
-  function saveDraft() {
-    const draft = { flags: readFlags(form), comment: commentField?.value ?? '' };
+  function saveDraft(postedFor) {
+    const draft = { flags: readFlags(form), comment: commentField?.value ?? '', postedFor };
     if (draft.flags.length === 0 && !draft.comment) localStorage.removeItem(storageKey);
     else localStorage.setItem(storageKey, JSON.stringify(draft));
   }
@@ -46,9 +47,15 @@ export function attachDraft(form) {
     form.dispatchEvent(new Event('input'));
   }
 
-  const loadDraft = () => showDraft(JSON.parse(localStorage.getItem(storageKey)) ?? EMPTY_DRAFT);
+  /** A posted draft can outlive `removeSentDraft`, and must not return with the next submission. */
+  function loadDraft() {
+    const draft = JSON.parse(localStorage.getItem(storageKey)) ?? EMPTY_DRAFT;
+    const isOutdated = draft.postedFor !== undefined && draft.postedFor !== submission;
+    showDraft(isOutdated ? EMPTY_DRAFT : draft);
+  }
 
-  form.addEventListener('input', saveDraft);
+  form.addEventListener('input', () => saveDraft());
+  form.addEventListener('submit', () => saveDraft(submission));
   form
     .querySelector('[data-discard-draft]')
     ?.addEventListener('click', () => showDraft(EMPTY_DRAFT));
