@@ -2,6 +2,7 @@ import mammoth from 'mammoth';
 import { getText, parseHtml } from './hast.js';
 import { GUIDE_LIMITS } from './limits.js';
 import { assertCountWithinLimit, assertSizeWithinLimit, SourceError } from './source-error.js';
+import { markListNumbers } from './word-list-numbers.js';
 import { hasNumberedHeading, listUnnumberedStyleIds } from './word-numbering.js';
 import { listZipFiles } from './zip-archive.js';
 
@@ -120,7 +121,7 @@ export async function renderWordFile(content, addWarning) {
     includeEmbeddedStyleMap: false,
   };
   const { value: html, messages } = await mammoth
-    .convertToHtml({ buffer: content }, options)
+    .convertToHtml({ buffer: markListNumbers(content) }, options)
     .catch((cause) => {
       throw new SourceError('The Word file can’t be read. Open it and save it again.', { cause });
     });

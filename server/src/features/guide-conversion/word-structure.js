@@ -1,5 +1,6 @@
 import { h } from 'hastscript';
 import { findByTagName, getHeadingLevel, getText, hasClass, isBold, isElement } from './hast.js';
+import { applyListNumbers } from './word-list-numbers.js';
 
 const MAX_HEADING_LENGTH = 80;
 
@@ -20,22 +21,6 @@ function createTypedHeading(block) {
   return h(/^\d+\.\d/.test(getText(block)) ? 'h2' : 'h1', block.children);
 }
 
-const isIllustration = (block) =>
-  isElement(block, 'blockquote') || hasClass(block, 'caption') || findByTagName(block, 'img')[0];
-
-/** mammoth starts a new list after a picture or a warning between two steps. */
-function continueNumbering(blocks) {
-  let nextNumber = 1;
-  for (const block of blocks) {
-    if (isElement(block, 'ol')) {
-      block.properties.start = nextNumber;
-      nextNumber += block.children.length;
-    } else if (!isIllustration(block) || getHeadingLevel(block)) {
-      nextNumber = 1;
-    }
-  }
-}
-
 /** Few Word tables mark their header row. Two plain columns are usually names and values. */
 function markHeaderRow(table) {
   const [{ children: cells } = { children: [] }] = findByTagName(table, 'tr');
@@ -48,6 +33,7 @@ function markHeaderRow(table) {
  * @returns {string | undefined} the document's title
  */
 export function restoreWordStructure(tree, addWarning) {
+  applyListNumbers(tree);
   const isContentsEntry = (block) => hasClass(block, 'contents-entry');
   if (tree.children.some(isContentsEntry)) {
     addWarning('The table of contents was left out, because the app lists the sections itself.');
@@ -57,7 +43,6 @@ export function restoreWordStructure(tree, addWarning) {
   tree.children = blocks.map((block) =>
     !hasHeadings && isTypedHeading(block) ? createTypedHeading(block) : block,
   );
-  continueNumbering(tree.children);
   findByTagName(tree, 'table').forEach(markHeaderRow);
 
   const titleBlock = blocks.find((block) => hasClass(block, 'document-title'));
