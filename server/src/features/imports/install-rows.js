@@ -1,4 +1,5 @@
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
+import { getFieldKey } from '../sites/identity.js';
 import { isDialable, SITE_LIMITS } from '../sites/service.js';
 import { quoteCell } from './cell.js';
 import { parseDateColumn } from './date-order.js';
@@ -8,6 +9,8 @@ import { createProblem } from './problem-list.js';
 import { readTable } from './table.js';
 
 const PLACEHOLDER = /^(n\/?a|none|unknown|tb[acd]|[\p{Pd}?.0]+)$/iu;
+/** The US states and territories whose ZIP codes can start with 0. */
+const LEADING_ZERO_STATES = ['ct', 'ma', 'me', 'nh', 'nj', 'ny', 'pr', 'ri', 'vi', 'vt'];
 
 /**
  * @typedef {object} InstallValues
@@ -26,6 +29,13 @@ function getPhone(table, row) {
     table.warnings.add(createProblem(table, row, 'contactPhone', message));
   }
   return null;
+}
+
+/** Restores the leading zeros that a spreadsheet drops from a ZIP code. */
+function getPostalCode(row) {
+  const isShortZipCode =
+    /^\d{3,4}$/.test(row.postalCode) && LEADING_ZERO_STATES.includes(getFieldKey(row, 'state'));
+  return isShortZipCode ? row.postalCode.padStart(5, '0') : row.postalCode;
 }
 
 /** Returns `{ count, names }` for each equipment type that the row says something about. */
@@ -49,6 +59,7 @@ function createRow(table, row) {
   const values = {
     site: {
       ...Object.fromEntries(siteEntries),
+      ...('postalCode' in row && { postalCode: getPostalCode(row) }),
       contactPhone: getPhone(table, row),
       accessNotes: row.accessNotes ?? null,
     },

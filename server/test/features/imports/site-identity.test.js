@@ -118,3 +118,15 @@ test('the site form accepts the same address in another state', async () => {
 
   assert.equal((await createSite(context, { ...site, state: 'ME' })).state, 'ME');
 });
+
+test('restores the leading zero of a ZIP code', async () => {
+  const site = await importSite(createScheduleRow({ State: 'Maine', ZIP: '4101' }));
+
+  assert.equal(site.postalCode, '04101');
+});
+
+test('keeps a four-digit postal code of another country', async () => {
+  const site = await importSite(createScheduleRow({ State: 'NSW', Postcode: '2000' }));
+
+  assert.equal(site.postalCode, '2000');
+});
