@@ -174,3 +174,11 @@ test('commissions a corrected serial in a returned install', async () => {
 
   assert.equal((await phone.commission(serial)).body.device.serial, serial);
 });
+
+test('rejects a device whose type has no survey in the install’s template', async () => {
+  const { phone } = await createAssignedInstall(server);
+  const id = randomUUID();
+  await phone.saveDevice(id, { equipmentType: 'controller' }).expect(200);
+
+  assertErrorResponse(await phone.commission(createSerial(), { id }), 422, 'serial_changed');
+});

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { getBundle } from '../../src/features/installs/bundle.js';
 import { approveWithFollowUp, findFollowUpId } from '../../src/features/scheduling/follow-up.js';
 import { insertTemplate } from '../../src/features/templates/queries.js';
 import { createOfficeDevice } from '../support/factories.js';
 import { startOfficeServer } from '../support/office-client.js';
-import { createCompleteInstall } from '../support/scenarios.js';
+import { createAssignedInstall, createCompleteInstall } from '../support/scenarios.js';
 import { TEMPLATE_STEPS } from '../support/template.js';
 
 const server = await startOfficeServer();
@@ -24,4 +25,15 @@ test('a follow-up keeps its install’s surveys when the latest have none for it
 
   const { install } = await getBundle(context.pool, await findFollowUpId(context.pool, installId));
   assert.equal(install.templateVersion, 1);
+});
+
+test('the review opens with a device that has no survey and was not installed', async () => {
+  const { phone, installId } = await createAssignedInstall(server);
+  const deviceId = randomUUID();
+  await phone.saveDevice(deviceId, { equipmentType: 'controller', label: 'Roof' }).expect(200);
+  await phone.saveIncident({ deviceId, kind: 'not_installed', reason: 'missing' }).expect(200);
+
+  const page = await server.office.readPage(`/installs/${installId}/review`);
+
+  assert.match(page, /Roof: Not installed/);
 });

@@ -24,8 +24,8 @@ async function getDeviceEvaluation(client, installId, deviceId) {
 
 /** Unlike `evaluation.serial`, this is also set when another device has the same serial. */
 function getAnsweredSerial(evaluation) {
-  const { step, value } = evaluation.steps.find((entry) => entry.step.isSerial);
-  return parseIdentifier(value ?? '', step.pattern);
+  const serialStep = evaluation.steps.find(({ step }) => step.isSerial);
+  return serialStep?.value ? parseIdentifier(serialStep.value, serialStep.step.pattern) : null;
 }
 
 async function findBindingError({ client, install }, { device, commissionBlockers }, serial) {
