@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
 import { splitPassages } from '../../domain/guide-search/index.js';
+import { lockPublishing } from '../../src/features/drafts/queries.js';
 import { getDraft } from '../../src/features/drafts/service.js';
+import { withTransaction } from '../../src/infrastructure/database/transaction.js';
+import { waitUntil } from '../support/assertions.js';
 import { createConversation } from '../support/conversations.js';
 import { PNG } from '../support/images.js';
 import { readFieldValue, startOfficeServer } from '../support/office-client.js';
@@ -165,6 +168,26 @@ test('the assistant does not use a lesson before the guide is published', async 
   });
 
   assert.equal((await phone.ask('Where do I park?')).body.answer, null);
+});
+
+test('a lesson waits for a publication without locking the install that it may move', async () => {
+  const { installId, postReply } = await createConversation(server);
+  let reply;
+
+  const lock = withTransaction(context.pool, async (client) => {
+    await lockPublishing(client);
+    reply = postReply('Port 1.', { lesson: 'reply', section: 'network', example: 'Which port?' });
+    await waitUntil(async () => {
+      const { rowCount } = await client.query(
+        `SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))`,
+      );
+      return rowCount > 0;
+    });
+    await client.query('SELECT FROM installs WHERE id = $1 FOR NO KEY UPDATE NOWAIT', [installId]);
+  });
+
+  await assert.doesNotReject(lock);
+  assert.equal((await reply).status, 303);
 });
 
 test('counts the escalated and the unhelpful questions of a step', async () => {

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { hasMessageContent } from '../../../domain/conversation.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { loadSharp } from '../../infrastructure/sharp.js';
 import { publishQuestionReply } from '../../infrastructure/events/publish.js';
+import { lockPublishing } from '../drafts/queries.js';
+import { publishInstallStatus } from '../installs/notifications.js';
 import { findInstall } from '../installs/queries.js';
-import { changeInstall } from '../installs/write.js';
+import { applyInstallChange } from '../installs/write.js';
 import { removeUploads } from '../media/cleanup.js';
 import { insertMedia } from '../media/queries.js';
 import { addLessonToDraft } from './learning.js';
@@ -74,6 +77,17 @@ async function storeReply(
   });
 }
 
+/** Checks and stores a reply, and returns its audit event. */
+async function applyReply(client, key, reply, uploads) {
+  const question = requireRecord(await findEscalatedQuestion(client, key));
+  assertConversationSeen(question, reply.seenMessageCount);
+  const isOnlyClosing = reply.text === '' && !reply.lesson;
+  if (isOnlyClosing && !question.repliedAt) throw new AppError('reply_required');
+  await storeReply(client, key, reply, uploads);
+  const type = isOnlyClosing ? 'question_closed' : 'question_replied';
+  return { type, detail: { text: reply.text, questionId: key.questionId } };
+}
+
 /**
  * Adds the team's message to a conversation, and what it teaches to the guide's draft.
  * @param {import('../installs/write.js').ChangeTarget & { questionId: string }} target
@@ -93,20 +107,20 @@ export async function replyToQuestion(context, { questionId, ...target }, reply)
     for (const { content, ring } of reply.photos ?? []) {
       uploads.push({ id: randomUUID(), ring, ...(await savePhotoFile(context, content)) });
     }
-    isStored = await changeInstall(context, target, async (client) => {
-      const question = requireRecord(await findEscalatedQuestion(client, key));
-      assertConversationSeen(question, reply.seenMessageCount);
-      const isOnlyClosing = reply.text === '' && !reply.lesson;
-      if (isOnlyClosing && !question.repliedAt) throw new AppError('reply_required');
-      await storeReply(client, key, reply, uploads);
-      const type = isOnlyClosing ? 'question_closed' : 'question_replied';
-      return { type, detail: { text: reply.text, questionId } };
+    isStored = await withTransaction(context.pool, async (client) => {
+      // A publication takes this lock and then those of installs, so the reverse order can deadlock.
+      if (reply.lesson) await lockPublishing(client);
+      return applyInstallChange(client, target, () => applyReply(client, key, reply, uploads));
     });
   } catch (error) {
     // After any other error the commit may have succeeded, so maintenance decides about the files.
     if (error instanceof AppError) await removeUploads(context, uploads.map(getFileName));
     throw error;
   }
-  if (isStored) await publishReply(context, key);
-  else await removeUploads(context, uploads.map(getFileName));
+  if (isStored) {
+    await publishInstallStatus(context, key.installId);
+    await publishReply(context, key);
+  } else {
+    await removeUploads(context, uploads.map(getFileName));
+  }
 }
