@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { recordAuditEvent } from '../../src/features/audit/queries.js';
+import { listStoredFiles } from '../../src/features/media/integrity-queries.js';
+import { verifyMediaFiles } from '../../src/features/media/integrity.js';
 import { createTestAccount } from '../support/factories.js';
 import { startOfficeServer } from '../support/office-client.js';
 import { createPlannedInstall } from '../support/rollout.js';
+import { createCompleteInstall } from '../support/scenarios.js';
 
 const server = await startOfficeServer();
 after(server.close);
@@ -38,3 +41,14 @@ for (const [column, search, expectedLabel] of [
     );
   });
 }
+
+test('does not attribute the server’s own check of a file to the command line', async () => {
+  const scenario = await createCompleteInstall(server);
+  const [{ fileName }] = await listStoredFiles(context.pool, scenario.installId);
+  await context.mediaStore.removeUpload(fileName);
+  await verifyMediaFiles(context, scenario.installId);
+
+  const html = await office.readPage('/audit?search=image+damaged');
+
+  assert.match(html, /Image damaged.*<td>Lineset<\/td>/s);
+});

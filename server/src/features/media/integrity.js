@@ -26,7 +26,8 @@ async function isFileDamaged({ mediaStore }, file) {
 function recordFileStates(context, installId, files) {
   return changeInstall(context, { installId, actorId: null }, async (client) => {
     await updateStoredFiles(client, files);
-    return { type: files.some((file) => file.isDamaged) ? 'image_damaged' : 'image_repaired' };
+    const type = files.some((file) => file.isDamaged) ? 'image_damaged' : 'image_repaired';
+    return { type, detail: { actorName: 'Lineset' } };
   });
 }
 
