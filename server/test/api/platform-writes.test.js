@@ -58,6 +58,14 @@ describe('shipped serials', () => {
     assert.equal((await findRegistryEntry(context.pool, serial)).equipmentType, 'thermostat');
   });
 
+  test('rejects the repeat of a rejected item', async () => {
+    const item = { serial: commissioned.serial, equipmentType: 'gateway' };
+
+    const response = await platform.saveSerials([item, item]);
+
+    assert.deepEqual(getOutcomes(response), ['rejected', 'rejected']);
+  });
+
   test('rejects a batch over the limit', async () => {
     const items = Array.from({ length: 501 }, () => createItem());
 

@@ -38,6 +38,14 @@ function createTable(items) {
   return { rows, errors, warnings, columnNames: {} };
 }
 
+/** An item that repeats a rejected one is rejected for the same reason. */
+function rejectRepeats({ errors }, plannedRows) {
+  for (const row of plannedRows) {
+    const message = errors.getMessage(row.rowNumber);
+    if (message) row.repeatRowNumbers?.forEach((rowNumber) => errors.add({ rowNumber, message }));
+  }
+}
+
 async function recordImport(client, key, rows) {
   const countRows = (expectedAction) =>
     rows.filter(({ action }) => action === expectedAction).length;
@@ -59,6 +67,7 @@ export function importSerialBatch({ pool }, key, items) {
     if (!template) throw new AppError('surveys_not_published');
     const table = createTable(items);
     const plannedRows = await planSerialRows(client, table, template);
+    rejectRepeats(table, plannedRows);
     const rows = plannedRows.filter(({ rowNumber }) => !table.errors.getMessage(rowNumber));
     await serialImporter.applyImport(client, rows);
     await recordImport(client, key, rows);

@@ -68,6 +68,7 @@ function checkRow(row, { table, serialSteps, rowsBySerial }) {
 
   const fact = `${serial} is also in row ${firstRow.rowNumber}`;
   if (firstRow.values.equipmentType === equipmentType && firstRow.values.model === model) {
+    (firstRow.repeatRowNumbers ??= []).push(rowNumber);
     table.warnings.add(createProblem(table, row, 'serial', `${fact}, and is imported once.`));
   } else {
     const message = `${fact}, with another type or model. Delete the wrong row.`;
