@@ -51,7 +51,7 @@ const optionsSchema = z.object({
 });
 
 /** Returns the `reply` argument of `replyToQuestion`. */
-export function readReplyForm({ body = {}, files = [], params }, response) {
+export function readReplyForm({ body, files = [], params }, response) {
   if (response.locals.isUploadRejected) {
     const limits = { count: MAX_MESSAGE_PHOTO_COUNT, megabytes: LIMITS.mediaBytes / 2 ** 20 };
     throw new AppError('reply_photos_rejected', limits);

@@ -55,6 +55,12 @@ function renderView(filePath, data, callback) {
   ejs.renderFile(filePath, data, { root: VIEWS_DIRECTORY, cache: true }, callback);
 }
 
+/** Express leaves `request.body` undefined when the request has no form. */
+function setDefaultBody(request, _response, next) {
+  request.body ??= {};
+  next();
+}
+
 /** Returns the install team's pages, as a sub-application with its own views. Mount at `/office`. */
 export function createBackOfficeRouter(context) {
   const office = express().disable('x-powered-by').enable('view cache');
@@ -72,7 +78,7 @@ export function createBackOfficeRouter(context) {
     MAX_SEARCH_LENGTH,
   });
 
-  office.use(disableCaching, express.urlencoded(FORM_LIMITS));
+  office.use(disableCaching, express.urlencoded(FORM_LIMITS), setDefaultBody);
   office.use(createSessionMiddleware(context), loadAccount(context));
   office.use(createSignInRouter(context), createSetPasswordRouter(context));
 

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
 import { createTestAccount } from '../support/factories.js';
-import { createOfficeClient, signInToOffice, startOfficeServer } from '../support/office-client.js';
+import {
+  createOfficeClient,
+  readFieldValue,
+  signInToOffice,
+  startOfficeServer,
+} from '../support/office-client.js';
 import { createCompleteInstall } from '../support/scenarios.js';
 import { PASSWORD } from '../support/sign-in.js';
 
@@ -175,3 +180,11 @@ for (const path of [
     assert.match(response.text, /We can’t find that page/);
   });
 }
+
+test('shows a form’s errors for a post that has no body', async () => {
+  const token = readFieldValue(await server.office.readPage('/sites/new'), '_csrf');
+
+  const response = await server.office.agent.post('/office/sites/new').set('X-CSRF-Token', token);
+
+  assert.equal(response.status, 422);
+});

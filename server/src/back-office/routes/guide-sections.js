@@ -114,9 +114,9 @@ export function createGuideSectionRouter(context) {
     response.json(await createPreview(body, content));
   }
 
-  async function submitImage({ body = Buffer.alloc(0) }, response) {
+  async function submitImage({ body }, response) {
     try {
-      response.json(await storeGuideImage(context, body));
+      response.json(await storeGuideImage(context, Buffer.isBuffer(body) ? body : Buffer.alloc(0)));
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       response.status(error.status).json(error);
