@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import http from 'node:http';
+
 import { waitForever } from '../../dev/fakes/faults.js';
 
 /**
@@ -51,16 +54,25 @@ export function createDelayFault(stage) {
   return { fault, release };
 }
 
+async function encodeForm(form) {
+  const encoded = new Response(form);
+  const body = Buffer.from(await encoded.arrayBuffer());
+  return { body, headers: Object.fromEntries(encoded.headers) };
+}
+
+/** Uses `node:http`, which costs a fraction of the CPU time of `fetch`. */
+async function sendToServer({ url, init }) {
+  const { body, headers } = init.body instanceof FormData ? await encodeForm(init.body) : init;
+  const options = { method: init.method, headers: { ...init.headers, ...headers } };
+  const [response] = await once(http.request(url, options).end(body), 'response');
+  const bytes = Buffer.concat(await response.toArray());
+  return { status: response.statusCode, headers: new Headers(response.headers), bytes };
+}
+
 /** Creates the link between a phone and the real server. A rule replaces a request's outcome. */
 export function createFaultyNetwork() {
   const activeForwards = new Set();
   const rules = new Set();
-
-  async function sendToServer({ url, init }) {
-    const response = await fetch(url, init);
-    const { status, headers } = response;
-    return { status, headers, bytes: Buffer.from(await response.arrayBuffer()) };
-  }
 
   /** Sends a request to the server. Aborting it on the phone does not stop it from arriving. */
   function forward(request) {

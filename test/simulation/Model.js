@@ -21,7 +21,7 @@ export class Model {
   questions = [];
   /** `{ deviceId, mediaId, phone, isDiscarded }`; `mediaId` is undefined for a whole device. */
   deletions = [];
-  /** See `incidentSteps.js`. */
+  /** See `steps/incidents.js`. */
   incidents = [];
   removedDeviceIds = new Set();
   /** The names that each signature was given, by id. */

@@ -1,8 +1,14 @@
-import { assertAssigneeWorkIsKept, assertReviewIsValid, countSubmissions } from './invariants.js';
+import {
+  assertAssigneeWorkIsKept,
+  assertReviewIsValid,
+  countSubmissions,
+} from './invariants/continuous.js';
 import { Model } from './Model.js';
 import { SimulatedPhone } from './SimulatedPhone.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+
+const isWriteRequest = ({ name }) => !/^(GET|HEAD)|\/auth\/|\/bundle-difference$/.test(name);
 
 /** Returns the id of the install that a write names in its body or its path. */
 function getInstallId({ name, init: { body } }) {
@@ -19,6 +25,8 @@ export class SimulationContext {
   backupId = null;
   startedAtMs = Date.now();
   counts = { faultCount: 0, reviewCount: 0, restoreCount: 0, conflictCount: 0 };
+  /** The writes that have reached the server. */
+  writeCount = 0;
   #textCount = 0;
 
   /** With `isSameAccount`, one technician has both phones. Otherwise the second starts empty. */
@@ -69,9 +77,9 @@ export class SimulationContext {
 
   /** Checks what a write does on the server. */
   async #observeRequest(phone, request, send) {
-    const isWrite = /^(POST|PUT|DELETE) \/(?!auth)/.test(request.name);
-    const model =
-      isWrite && this.models.find(({ installId }) => installId === getInstallId(request));
+    if (!isWriteRequest(request)) return send();
+    this.writeCount += 1;
+    const model = this.models.find(({ installId }) => installId === getInstallId(request));
     const before = model && (await this.backend.getBundle(model.installId));
     const reply = await send();
     if (!before) return reply;

@@ -1,25 +1,27 @@
 import * as thunks from '@store/thunks/index.js';
 
 import { MINUTE_MS } from '../support/visit.js';
-import { deliverLateRequests, recoverEnvironment } from './environmentSteps.js';
+import { deliverLateRequests, recoverEnvironment } from './steps/environment.js';
 import {
   assertOutboxIsExplained,
   assertPhoneMatchesServer,
   assertServerMatchesModel,
-} from './finalInvariants.js';
-import { assertStepInvariants } from './invariants.js';
+} from './invariants/final.js';
+import { assertStepInvariants } from './invariants/continuous.js';
 
 /** The longest backoff is 10 minutes, and a device's items wait for its creation first. */
 const MAX_RECOVERY_MINUTES = 25;
+const MAX_SYNC_ROUND_COUNT = 6;
+
+const listOutboxes = (phone) => Object.values(phone.store.getState().tables.outbox);
 
 /** Lets time pass on a working network, with no Retry, until no item is waiting for a retry. */
 async function waitForDrain(phone) {
   for (let minutes = 0; minutes < MAX_RECOVERY_MINUTES; minutes += 1) {
     await phone.deliverAll();
     await phone.openInstalls();
-    const installs = Object.values(phone.store.getState().tables.outbox);
     const isSettled = (items) => items.length === 0 || items.some(({ isRefused }) => isRefused);
-    if (phone.isSignedIn() && installs.every(isSettled)) return;
+    if (phone.isSignedIn() && listOutboxes(phone).every(isSettled)) return;
     for (let index = 0; index < 12; index += 1) {
       await phone.runTimers(MINUTE_MS / 12);
       await phone.deliverAll();
@@ -27,12 +29,17 @@ async function waitForDrain(phone) {
   }
 }
 
-/** One phone's resend can unblock the other's, so each pulls twice. */
-async function syncPhones({ phones }) {
-  for (const phone of [...phones, ...phones]) {
-    await phone.runOnline(thunks.refreshAll());
-    await waitForDrain(phone);
+/** One phone's resend can unblock the other's, so both pull until neither has anything to send. */
+async function syncPhones(context) {
+  for (let round = 0; round < MAX_SYNC_ROUND_COUNT; round += 1) {
+    const { writeCount } = context;
+    for (const phone of context.phones) {
+      await phone.runOnline(thunks.refreshAll());
+      await waitForDrain(phone);
+    }
+    if (context.writeCount === writeCount) return;
   }
+  throw new Error(`The phones still write after ${MAX_SYNC_ROUND_COUNT} pulls`);
 }
 
 async function stopFaults(context) {
@@ -68,12 +75,25 @@ async function assertOutboxesAreExplained(context) {
 async function assignInTurn(context) {
   const technicians = [...new Set(context.phones.map(({ technician }) => technician))];
   for (const { id: technicianId } of technicians.reverse()) {
-    for (const installId of context.listInstallIds()) {
+    const installIds = (await loadInstalls(context))
+      .filter(({ bundle }) => bundle && bundle.install.technicianId !== technicianId)
+      .map(({ model }) => model.installId);
+    if (installIds.length === 0) continue;
+    for (const installId of installIds) {
       await context.backend.forceAssignment({ installId, technicianId });
     }
     await syncPhones(context);
     await assertOutboxesAreExplained(context);
   }
+}
+
+async function discardRejectedItems(context) {
+  const phones = context.phones.filter((phone) => listOutboxes(phone).flat().length > 0);
+  for (const phone of phones) {
+    await phone.runOnline(thunks.discardRejectedItems());
+    await phone.deliverAll();
+  }
+  if (phones.length > 0) await syncPhones(context);
 }
 
 /** Ends the faults, and checks that the phones, the server and the model then agree. */
@@ -87,11 +107,7 @@ export async function recoverAndCheck(context) {
       context.counts.conflictCount += await assertServerMatchesModel(context, model, bundle);
   }
 
-  for (const phone of context.phones) {
-    await phone.runOnline(thunks.discardRejectedItems());
-    await phone.deliverAll();
-  }
-  await syncPhones(context);
+  await discardRejectedItems(context);
   for (const { model, bundle } of await loadInstalls(context)) {
     context.phones
       .filter(({ technician }) => technician.id === bundle?.install.technicianId)

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 
 import * as selectors from '@store/selectors/index.js';
 
-import { assertIncidentsAreStored, assertPhoneHasServerIncidents } from './incidentInvariants.js';
-import { describeEdit } from './invariants.js';
-import { isSameValue, KEYS } from './Model.js';
-import { getPhoneSnapshot, getServerSnapshot, listValues } from './snapshots.js';
+import { assertIncidentsAreStored, assertPhoneHasServerIncidents } from './incidents.js';
+import { describeEdit } from './continuous.js';
+import { isSameValue, KEYS } from '../Model.js';
+import { getPhoneSnapshot, getServerSnapshot, listValues } from '../snapshots.js';
 
 // The invariants that hold once the faults have stopped, with no Retry.
 

@@ -1,6 +1,6 @@
-import { createPageFault, respondWithServerError } from '../fakes/faultyNetwork.js';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../support/visit.js';
-import { pickElement } from './technicianSteps.js';
+import { createPageFault, respondWithServerError } from '../../fakes/faultyNetwork.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../support/visit.js';
+import { pickElement } from './scope.js';
 
 const WAIT_DURATIONS_MS = [SECOND_MS, SECOND_MS, 6 * SECOND_MS, 45 * SECOND_MS, 3 * MINUTE_MS];
 const CLOCK_JUMPS_MS = [-DAY_MS, -MINUTE_MS, 20 * MINUTE_MS, DAY_MS, 8 * DAY_MS, 365 * DAY_MS];

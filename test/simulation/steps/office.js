@@ -1,4 +1,4 @@
-import { pickElement } from './technicianSteps.js';
+import { pickElement } from './scope.js';
 
 const FLAGGABLE_STEP_IDS = ['serial', 'wiring', 'setpoint', 'photos', 'note'];
 const MAX_INSTALL_COUNT = 3;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { getIncidents } from '@repositories/readModels/localView.js';
 
-import { KEYS } from './Model.js';
+import { KEYS } from '../Model.js';
 
 const getPhoneIncidents = (phone, installId) =>
   getIncidents(phone.store.getState().tables, installId);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { assertPhoneShowsOwnIncidents } from './incidentInvariants.js';
-import { isSameValue, KEYS } from './Model.js';
-import { getPhoneSnapshot, getServerSnapshot, listValues } from './snapshots.js';
+import { assertPhoneShowsOwnIncidents } from './incidents.js';
+import { isSameValue, KEYS } from '../Model.js';
+import { getPhoneSnapshot, getServerSnapshot, listValues } from '../snapshots.js';
 
 // The invariants that hold after every step and every request.
 

@@ -3,16 +3,9 @@ import { getIncidents } from '@repositories/readModels/localView.js';
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
-import { createUniquePicture } from '../support/TestPhone.js';
-import { KEYS } from './Model.js';
-import {
-  getShownValues,
-  onDevice,
-  onInstall,
-  pickElement,
-  saveEdit,
-  select,
-} from './technicianSteps.js';
+import { createUniquePicture } from '../../support/TestPhone.js';
+import { KEYS } from '../Model.js';
+import { getShownValues, onDevice, onInstall, pickElement, saveEdit, select } from './scope.js';
 
 /**
  * An entry of `Model.incidents`: one edit of an incident, as its phone showed it saved.

@@ -1,0 +1,30 @@
+import * as selectors from '@store/selectors/index.js';
+import * as thunks from '@store/thunks/index.js';
+
+import { onInstall, pickElement, saveEdit, select } from './scope.js';
+
+async function escalateQuestion(scope) {
+  const text = scope.context.createUniqueText();
+  const isShown = () => select(scope, selectors.selectQuestions).some((each) => each.text === text);
+  if (await saveEdit(scope, thunks.escalateQuestion, { text }, isShown)) {
+    scope.model.questions.push({ phone: scope.phone, text });
+  }
+}
+
+async function sendMessage(scope, choice) {
+  const listQuestions = () => select(scope, selectors.selectQuestions);
+  const questionId = pickElement(listQuestions(), choice)?.id;
+  if (!questionId) return;
+  const text = scope.context.createUniqueText();
+  const isShown = () =>
+    listQuestions().some(({ messages }) => messages.some((each) => each.text === text));
+  if (await saveEdit(scope, thunks.sendMessage, { questionId, text }, isShown)) {
+    scope.model.questions.push({ phone: scope.phone, text });
+  }
+}
+
+/** By name: `[weight, step]`. */
+export const CONVERSATION_STEPS = {
+  escalateQuestion: [2, onInstall(escalateQuestion)],
+  sendMessage: [2, onInstall(sendMessage)],
+};
