@@ -3,89 +3,64 @@ import setUpTestRun from '../../../e2e/support/globalSetup.js';
 import { submitCredentials } from '../../../e2e/support/Phone.js';
 import { startStack } from '../../../e2e/support/stack.js';
 import { ACCOUNTS } from '../../seed/accounts.js';
-import { SAMPLE_INSTALLS } from '../../seed/installs.js';
-import { SEEDED_SERIALS } from '../../seed/serials.js';
+import { ROUTES } from './backOfficeRoutes.js';
 import { getScreenshotPath } from './output.js';
 
-const VIEWPORT = { width: 1280, height: 860 };
+const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
 
-/** Each page's path under /office, followed by the links that lead from there to the page. */
-const PAGES = {
-  'sign-in': ['/sign-in'],
-  overview: ['/'],
-  'first-reviews': ['/', 'Approved first time'],
-  'review-queue': ['/reviews'],
-  review: ['/reviews', SAMPLE_INSTALLS.submitted.site.name],
-  'review-exceptions': ['/reviews', SAMPLE_INSTALLS.withExceptions.site.name],
-  'review-on-site': ['/reviews', SAMPLE_INSTALLS.inProgress.site.name],
-  'flag-reasons': ['/flag-reasons'],
-  'flag-reason': ['/flag-reasons', 'Out of focus'],
-  installs: ['/installs'],
-  'install-left-early': ['/installs', SAMPLE_INSTALLS.leftEarly.site.name],
-  install: ['/installs', SAMPLE_INSTALLS.returned.site.name],
-  'install-cancel': ['/installs', SAMPLE_INSTALLS.small.site.name, 'Cancel install'],
-  'installs-bulk-move': ['/installs/bulk?action=move&view=due&isAllSelected=on'],
-  'install-site-choice': ['/installs/new'],
-  'install-new': ['/installs/new', SAMPLE_INSTALLS.small.site.name],
-  questions: ['/questions'],
-  question: ['/questions', 'Reply and teach the assistant'],
-  'question-gaps': ['/questions/gaps'],
-  sites: ['/sites'],
-  site: ['/sites', SAMPLE_INSTALLS.reference.site.name],
-  'site-new': ['/sites/new'],
-  registry: ['/registry'],
-  'registry-faulty': [`/registry/${SEEDED_SERIALS.thermostat.at(-1)}`],
-  'import-installs': ['/imports/installs'],
-  'import-accounts': ['/imports/accounts'],
-  'import-serials': ['/imports/serials'],
-  published: ['/published'],
-  'published-guide': ['/published/guide/1/thermostat-terminals'],
-  'guide-draft': ['/drafts/guide'],
-  'guide-upload': ['/drafts/guide/upload'],
-  'guide-editor': ['/drafts/guide/sections/thermostat-terminals'],
-  'guide-chapter': ['/drafts/guide/chapters/thermostat-terminals'],
-  surveys: ['/drafts/surveys'],
-  'survey-new-step': ['/drafts/surveys/thermostat/new-step'],
-  'survey-identifier': ['/drafts/surveys/thermostat/steps/thermostat-id'],
-  'survey-wiring': ['/drafts/surveys/thermostat/steps/thermostat-heat-pump-wiring'],
-  'survey-setpoint': ['/drafts/surveys/thermostat/steps/thermostat-cool-setpoint'],
-  'survey-photo': ['/drafts/surveys/thermostat/steps/thermostat-photos'],
-  'survey-check': ['/drafts/surveys/thermostat/steps/thermostat-cool-check'],
-  'published-templates': ['/published/templates/1'],
-  accounts: ['/accounts'],
-  account: ['/accounts', ACCOUNTS.technician.displayName],
-  'account-edit': ['/accounts', ACCOUNTS.technician.displayName, 'Edit account'],
-  'account-new': ['/accounts/new'],
-  'api-keys': ['/api-keys'],
-  'api-key-new': ['/api-keys/new'],
-  audit: ['/audit'],
-  'not-found': ['/missing'],
+/** By the directory of their screenshots. */
+const MAIN_VARIANTS = {
+  'back-office': { viewport: DESKTOP_VIEWPORT, colorScheme: 'light' },
+  'back-office-dark': { viewport: DESKTOP_VIEWPORT, colorScheme: 'dark' },
+};
+const ALL_VARIANTS = {
+  ...MAIN_VARIANTS,
+  'back-office-1024': { viewport: { width: 1024, height: 768 }, colorScheme: 'light' },
+  'back-office-768': { viewport: { width: 768, height: 1024 }, colorScheme: 'light' },
 };
 
-async function capturePage(page, name, [path, ...linkNames]) {
+async function openRoute(page, serverContext, [path, ...steps]) {
   await page.goto(`/office${path}`);
-  for (const linkName of linkNames) {
-    await page.getByRole('main').getByRole('link', { name: linkName }).first().click();
+  for (const step of steps) {
+    if (typeof step === 'function') await step(page, serverContext);
+    else await page.getByRole('main').getByRole('link', { name: step }).first().click();
+    await page.waitForLoadState();
   }
-  await page.waitForLoadState();
-  await page.screenshot({ path: getScreenshotPath(name), fullPage: true });
+}
+
+/** Resolves to the page's layout problems. */
+async function captureVariants(page, pageName, variants) {
+  const problems = [];
+  for (const [directory, { viewport, colorScheme }] of Object.entries(variants)) {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await page.screenshot({ path: getScreenshotPath(`${directory}/${pageName}`), fullPage: true });
+    const width = await page.locator('html').evaluate(({ scrollWidth }) => scrollWidth);
+    if (width > viewport.width) problems.push(`${width} px wide in a window of ${viewport.width} px`);
+  }
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  return problems;
 }
 
 async function ensureSignedIn(page) {
-  await page.goto('/office/reviews');
+  await page.goto('/office/api-keys');
   if (!page.url().includes('/sign-in')) return;
   await submitCredentials(page, ACCOUNTS.admin);
-  await page.waitForURL('/office/reviews');
+  await page.waitForURL('/office/api-keys');
 }
 
-async function capturePages(context, entries) {
-  const consoleErrors = collectConsoleErrors(context);
-  const page = await context.newPage();
+async function capturePages(browserContext, serverContext, pageNames, variants) {
+  const consoleErrors = collectConsoleErrors(browserContext);
+  const page = await browserContext.newPage();
+  page.on('dialog', (dialog) => dialog.accept());
   const results = [];
-  for (const [name, route] of entries) {
-    if (route !== PAGES['sign-in']) await ensureSignedIn(page);
-    await capturePage(page, name, route).catch(({ message }) => consoleErrors.push(message));
-    results.push({ name, problems: consoleErrors.splice(0) });
+  for (const pageName of pageNames) {
+    if (pageName !== 'sign-in') await ensureSignedIn(page);
+    const problems = await openRoute(page, serverContext, ROUTES[pageName])
+      .then(() => captureVariants(page, pageName, variants))
+      .catch(({ message }) => [message]);
+    const name = `back-office/${pageName}`;
+    results.push({ name, problems: [...problems, ...consoleErrors.splice(0)] });
   }
   return results;
 }
@@ -94,19 +69,18 @@ async function capturePages(context, entries) {
  * Captures the pages whose `back-office/page` name matches `filter`, from a server of its own.
  * @returns {Promise<{ name: string, problems: string[] }[]>}
  */
-export async function captureBackOfficePages(browser, { filter }) {
-  const entries = Object.entries(PAGES)
-    .map(([pageName, route]) => [`back-office/${pageName}`, route])
-    .filter(([name]) => filter.test(name));
-  if (entries.length === 0) return [];
+export async function captureBackOfficePages(browser, { filter, hasAllVariants }) {
+  const pageNames = Object.keys(ROUTES).filter((name) => filter.test(`back-office/${name}`));
+  if (pageNames.length === 0) return [];
 
   // The back office needs the sample database that end-to-end tests use, but not their preview.
   process.env.SKIP_PREVIEW_BUILD = '1';
   const tearDownTestRun = await setUpTestRun();
   const stack = await startStack({ isSeeded: true });
-  const context = await browser.newContext({ baseURL: stack.url, viewport: VIEWPORT });
+  const context = await browser.newContext({ baseURL: stack.url, viewport: DESKTOP_VIEWPORT });
   try {
-    return await capturePages(context, entries);
+    const variants = hasAllVariants ? ALL_VARIANTS : MAIN_VARIANTS;
+    return await capturePages(context, stack.context, pageNames, variants);
   } finally {
     await context.close();
     await stack.dispose();

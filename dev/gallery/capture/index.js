@@ -1,6 +1,7 @@
 // Usage: npm run screenshots -- [filter] [--all-variants] [--docs]
 //   filter          a regular expression for names such as standard/sites-list or back-office/review
-//   --all-variants  captures every state, not only the main ones, in each variant
+//   --all-variants  captures every state, not only the main ones, in each variant, and the back
+//                   office at tablet widths
 //   --docs          also rewrites docs/images from the screenshots
 import { parseArgs } from 'node:util';
 
@@ -21,11 +22,14 @@ const options = {
   hasAllVariants: values['all-variants'],
 };
 
+// Listing the app's states takes a build of the gallery.
+const isBackOfficeOnly = /^back-office[^|]*$/.test(options.filter.source);
+
 async function captureAll() {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     return [
-      ...(await captureAppScreens(browser, options)),
+      ...(isBackOfficeOnly ? [] : await captureAppScreens(browser, options)),
       ...(await captureBackOfficePages(browser, options)),
     ];
   } finally {
