@@ -34,15 +34,20 @@ export function createDownloadRouter(context) {
     await sendStream(generateCsv(context, tableName, { filters }), response);
   }
 
-  async function sendReport({ params, query }, response) {
+  async function sendReport({ params, query, socket }, response) {
     const paper = requireRecord(paperSchema.safeParse(query.paper).data);
     const controller = new AbortController();
     const { signal } = controller;
     response.once('close', () => controller.abort());
     if (response.closed) return;
+    // The socket is idle until the report is complete, so its timeout is suspended until then.
+    const idleTimeoutMs = socket.timeout;
+    socket.setTimeout(0);
     try {
       const report = requireRecord(
-        await createHandoverReport(context, params.installId, { paper, signal }),
+        await createHandoverReport(context, params.installId, { paper, signal }).finally(() =>
+          socket.setTimeout(idleTimeoutMs),
+        ),
       );
       response.attachment(report.fileName).set('Content-Length', report.bytes);
       await sendStream(report.content, response);

@@ -87,6 +87,20 @@ test('stops rendering when the download is abandoned', async (testContext) => {
   assert.equal(child.signalCode, 'SIGTERM');
 });
 
+test('does not time the connection out while it renders', async (testContext) => {
+  const { installId } = await createAssignedInstall(server);
+  let socket;
+  let timeoutMs;
+  const storeSocket = (message) => ({ socket } = message);
+  diagnosticsChannel.subscribe('http.server.request.start', storeSocket);
+  testContext.after(() => diagnosticsChannel.unsubscribe('http.server.request.start', storeSocket));
+  observeChildProcesses(testContext, () => (timeoutMs = socket.timeout));
+
+  await downloadReport(office, installId);
+
+  assert.equal(timeoutMs, 0);
+});
+
 test('does not start a report that was abandoned before its turn', async (testContext) => {
   const { installId } = await createAssignedInstall(server);
   const input = { records: await readReportRecords(context, installId), paper: 'letter' };

@@ -18,6 +18,18 @@ const NAMES_BY_SCRIPT = {
   Bengali: 'রবীন্দ্রনাথ',
   Tamil: 'கார்த்திக்',
   Thai: 'สมชาย',
+  Armenian: 'Մկրտչյան',
+  Georgian: 'გიორგი',
+  Ethiopic: 'ኃይሌ',
+  Gurmukhi: 'ਹਰਪ੍ਰੀਤ',
+  Gujarati: 'ધર્મેન્દ્ર',
+  Telugu: 'శ్రీనివాస్',
+  Kannada: 'ಲಕ್ಷ್ಮಿ',
+  Malayalam: 'ഉണ്ണികൃഷ്ണൻ',
+  Sinhala: 'ප්‍රියන්ත',
+  Khmer: 'ស្រីពៅ',
+  Lao: 'ສົມພອນ',
+  Myanmar: 'အောင်ဆန်း',
   emoji: '👍',
 };
 

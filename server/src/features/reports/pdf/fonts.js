@@ -4,7 +4,8 @@ import { create as parseFont } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
-// A character takes the first font that has it. A font is read on first use, so the large ones are last.
+// A character takes the first font that has it. A font is read on first use, so the large and the rare
+// ones are last.
 const FALLBACK_FAMILIES = [
   'Noto Sans Arabic',
   'Noto Sans Hebrew',
@@ -15,12 +16,24 @@ const FALLBACK_FAMILIES = [
   'Noto Emoji',
   'Noto Sans SC',
   'Noto Sans KR',
+  'Noto Sans Armenian',
+  'Noto Sans Georgian',
+  'Noto Sans Ethiopic',
+  'Noto Sans Gurmukhi',
+  'Noto Sans Gujarati',
+  'Noto Sans Telugu',
+  'Noto Sans Kannada',
+  'Noto Sans Malayalam',
+  'Noto Sans Sinhala',
+  'Noto Sans Khmer',
+  'Noto Sans Lao',
+  'Noto Sans Myanmar',
 ];
 
 function listFontPaths(families, weight) {
   return [...families, ...FALLBACK_FAMILIES].map((family) => {
     const packageName = `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}`;
-    return require.resolve(`${packageName}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`);
+    return `${packageName}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`;
   });
 }
 
@@ -37,7 +50,7 @@ const fontsByPath = new Map();
 
 function loadFont(fontPath) {
   if (!fontsByPath.has(fontPath)) {
-    const content = fs.readFileSync(fontPath);
+    const content = fs.readFileSync(require.resolve(fontPath));
     fontsByPath.set(fontPath, { content, face: parseFont(content), wordWidths: new Map() });
   }
   return fontsByPath.get(fontPath);
