@@ -102,6 +102,34 @@ test('a new edition keeps the equipment that was set in the editor', async () =>
   assert.deepEqual((await getSections())[0].equipmentTypes, ['thermostat']);
 });
 
+test('a new edition keeps the id of a renamed section, and its links', async () => {
+  await uploadManual('# Defrost\nSee [it](#timer).\n# Timer\nSet it.', { mode: 'replace' });
+  const sections = await getSections();
+
+  await uploadManual('# Defrost\nSee [it](#clock).\n# Clock\nSet it.', { mode: 'replace' });
+
+  assert.deepEqual(
+    (await getSections()).map(({ id, body }) => [id, body]),
+    sections.map(({ id, body }) => [id, body]),
+  );
+});
+
+test('an upload updates the section with its heading, whatever that section’s id', async () => {
+  await saveSection('wiring', { chapter: 'Cables', title: 'Cables' });
+
+  await uploadManual('# Cables\nNew text');
+
+  assert.deepEqual(await getSectionIds(), ['safety', 'wiring']);
+});
+
+test('an added section does not replace another that has the same text', async () => {
+  await saveSection('wiring', { body: 'Call us.' });
+
+  await uploadManual('# Defrost\nCall us.');
+
+  assert.deepEqual(await getSectionIds(), ['safety', 'wiring', 'defrost']);
+});
+
 test('the review lists an upload’s warnings', async () => {
   await uploadManual('# Defrost\n[Timer](timer.md)');
 

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '../../infrastructure/errors.js';
 import { assertItemUnchanged, changeDraft, getDraft } from '../drafts/service.js';
 import { GUIDE_LIMITS } from '../guide-conversion/limits.js';
-import { createSectionId } from '../guide/section-id.js';
+import { createSectionId, keepSectionIds, renameSectionLinks } from '../guide/section-id.js';
 import { insertIntoChapter, keepChapterEquipment, mergeSections } from '../guide/section-order.js';
 import { listImageSources } from '../guide/section-problems.js';
 import { findGuideImage, saveGuideImages } from './guide-images.js';
@@ -53,7 +53,9 @@ export async function importGuideDraft(
 
   let replacedCount;
   await changeDraft(context, 'guide', edit, (content, { publishedContent }) => {
-    const uploaded = keepEditorFields(guide.sections, content.sections);
+    const isNewEdition = mode === 'replace';
+    const matched = keepSectionIds(guide.sections, content.sections, { isNewEdition });
+    const uploaded = keepEditorFields(matched, content.sections);
     const sections = mode === 'add' ? mergeSections(content.sections, uploaded) : uploaded;
     replacedCount =
       mode === 'add' ? content.sections.length + uploaded.length - sections.length : 0;
@@ -86,7 +88,7 @@ export async function attachImages(context, fields) {
 function renameLinks(sections, previousId, id) {
   return sections.map((section) => ({
     ...section,
-    body: section.body.replaceAll(`](#${previousId})`, `](#${id})`),
+    body: renameSectionLinks(section.body, new Map([[previousId, id]])),
   }));
 }
 

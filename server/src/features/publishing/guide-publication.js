@@ -5,6 +5,7 @@ import { recordAuditEvent } from '../audit/queries.js';
 import { incrementDraftRevision, lockPublishing } from '../drafts/queries.js';
 import { publishDraft } from '../drafts/service.js';
 import { findLatestGuide, insertGuide } from '../guide/queries.js';
+import { keepSectionIds } from '../guide/section-id.js';
 import { listTemplatesInUse } from '../templates/queries.js';
 import { saveGuideImages } from './guide-images.js';
 import { inspectGuide } from './guide-source.js';
@@ -69,9 +70,10 @@ export async function publishGuide(context, sourcePath, { onWarning, onProgress 
 
   return withTransaction(context.pool, async (client) => {
     await lockPublishing(client);
+    const previousSections = (await findLatestGuide(client))?.sections ?? [];
+    const sections = keepSectionIds(guide.sections, previousSections, { isNewEdition: true });
     // With no section at all, the source itself has already been reported.
-    const missingSections =
-      guide.sections.length > 0 ? await listMissingSections(client, guide.sections) : [];
+    const missingSections = sections.length > 0 ? await listMissingSections(client, sections) : [];
     assertNoProblems([
       ...guide.problems,
       ...missingSections.map(({ sectionId, step, version }) => ({
@@ -82,7 +84,7 @@ export async function publishGuide(context, sourcePath, { onWarning, onProgress 
 
     // The files are on disk before the version that lists them commits.
     const images = await saveGuideImages(context, guide.images);
-    const result = await insertNextVersion(client, { sections: guide.sections, images });
+    const result = await insertNextVersion(client, { sections, images });
     if (result.isChanged) await incrementDraftRevision(client, 'guide');
     return result;
   });
