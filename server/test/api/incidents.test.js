@@ -35,6 +35,14 @@ async function replaceUnit({ phone, serial: previousSerial }) {
 const isFaulty = async (serial) =>
   (await findRegistryEntry(context.pool, serial)).faultyAt !== null;
 
+test('leaves a device that is not installed out of deviceCount', async () => {
+  const { phone } = await createAssignedInstall(server);
+
+  await phone.saveIncident(NOT_INSTALLED).expect(200);
+
+  assert.equal((await phone.readBundle()).install.deviceCount, 0);
+});
+
 test('marks a replaced unit as faulty', async () => {
   const scenario = await createCompleteInstall(server);
 

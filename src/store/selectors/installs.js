@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { findActiveIncident } from '@domain/incidents.js';
 import { isInstallOpen } from '@domain/install-status.js';
 import { isSubmitOutdated } from '@domain/submit.js';
 import { canEditInstall } from '@repositories/readModels/localEvaluation.js';
@@ -76,8 +77,14 @@ const selectListedInstall = createSelector(
   }),
 );
 
+/** Leaves out the devices that are not installed, as the server's `deviceCount` does. */
+const selectDeviceCount = ({ tables }, installId) =>
+  getDeviceViews(tables, installId)?.filter(
+    ({ incidents }) => !findActiveIncident(incidents, 'not_installed'),
+  ).length;
+
 const selectInstallView = createSelector(
-  [selectListedInstall, ({ tables }, installId) => getDeviceViews(tables, installId)?.length],
+  [selectListedInstall, selectDeviceCount],
   (install, deviceCount) => ({
     ...install,
     deviceCount: deviceCount ?? install.deviceCount,

@@ -3,13 +3,12 @@ import { selectPage } from '../../infrastructure/database/pagination.js';
 import { createParameters } from '../../infrastructure/database/parameters.js';
 import { IS_AWAITING_REVIEW, NEEDS_REASSIGNMENT, resolveFilters, VIEWS } from './filters.js';
 import { EARLY_DEPARTURE_JSON } from './incident-queries.js';
+import { IS_DEVICE_COUNTED } from './queries.js';
 
 /** Counts stop after this many rows, which bounds their cost. */
 export const MAX_COUNT = 1000;
 
-const DEVICES_OF_INSTALL = `devices WHERE install_id = installs.id AND removed_at IS NULL AND NOT EXISTS (
-  SELECT FROM incidents
-  WHERE install_id = installs.id AND device_id = devices.id AND kind = 'not_installed' AND withdrawn_at IS NULL)`;
+const DEVICES_OF_INSTALL = `devices WHERE install_id = installs.id AND ${IS_DEVICE_COUNTED}`;
 const TECHNICIAN_NAME = '(SELECT display_name FROM accounts WHERE id = installs.technician_id)';
 
 export const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,

@@ -1,6 +1,12 @@
 import { ACTIVE_STATUSES, INSTALL_STATUS } from '../../../domain/install-status.js';
 import { EARLY_DEPARTURE_JSON } from './incident-queries.js';
 
+/** SQL, given a row of `devices`: whether it is neither removed nor marked as not installed. */
+export const IS_DEVICE_COUNTED = `removed_at IS NULL AND NOT EXISTS (
+  SELECT FROM incidents
+  WHERE install_id = devices.install_id AND device_id = devices.id AND kind = 'not_installed'
+    AND withdrawn_at IS NULL)`;
+
 const CLOSED_INSTALL_LISTING_DAYS = 30;
 
 const INSTALL_COLUMNS = `id, site_id AS "siteId", technician_id AS "technicianId",
@@ -25,7 +31,7 @@ export const INSTALL_JSON = `json_build_object(
       'postalCode', s.postal_code)
     FROM sites s WHERE s.id = i.site_id),
   'earlyDeparture', ${EARLY_DEPARTURE_JSON},
-  'deviceCount', (SELECT count(*) FROM devices WHERE install_id = i.id AND removed_at IS NULL),
+  'deviceCount', (SELECT count(*) FROM devices WHERE install_id = i.id AND ${IS_DEVICE_COUNTED}),
   'flagCount', (
     SELECT count(*) FROM flags f
     JOIN devices d ON d.install_id = f.install_id AND d.id = f.device_id AND d.removed_at IS NULL
