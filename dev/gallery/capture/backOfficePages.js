@@ -34,9 +34,11 @@ async function captureVariants(page, pageName, variants) {
   for (const [directory, { viewport, colorScheme }] of Object.entries(variants)) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    await page.locator('html').evaluate((element) => element.scrollTo(0, 0));
     await page.screenshot({ path: getScreenshotPath(`${directory}/${pageName}`), fullPage: true });
     const width = await page.locator('html').evaluate(({ scrollWidth }) => scrollWidth);
-    if (width > viewport.width) problems.push(`${width} px wide in a window of ${viewport.width} px`);
+    if (width > viewport.width)
+      problems.push(`${width} px wide in a window of ${viewport.width} px`);
   }
   await page.setViewportSize(DESKTOP_VIEWPORT);
   return problems;

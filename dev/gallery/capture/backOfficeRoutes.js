@@ -9,7 +9,10 @@ import { resolveProjectPath } from '../../support/paths.js';
 function previewSample(kind, technicianEmail = 'technician@example.com') {
   return async (page) => {
     const name = `${kind}.csv`;
-    const sample = await readFile(resolveProjectPath(`server/src/features/imports/samples/${name}`), 'utf8');
+    const sample = await readFile(
+      resolveProjectPath(`server/src/features/imports/samples/${name}`),
+      'utf8',
+    );
     const buffer = Buffer.from(sample.replaceAll('technician@example.com', technicianEmail));
     await page.locator('[type="file"]').setInputFiles({ name, mimeType: 'text/csv', buffer });
     await page.getByRole('button', { name: 'Preview import' }).click();
@@ -63,7 +66,10 @@ export const ROUTES = {
   'registry-faulty': [`/registry/${SEEDED_SERIALS.thermostat.at(-1)}`],
   'import-installs': ['/imports/installs'],
   'import-installs-errors': ['/imports/installs', previewSample('installs')],
-  'import-installs-preview': ['/imports/installs', previewSample('installs', ACCOUNTS.technician.email)],
+  'import-installs-preview': [
+    '/imports/installs',
+    previewSample('installs', ACCOUNTS.technician.email),
+  ],
   'import-accounts': ['/imports/accounts'],
   'import-accounts-preview': ['/imports/accounts', previewSample('accounts')],
   'import-serials': ['/imports/serials'],
@@ -91,4 +97,3 @@ export const ROUTES = {
   audit: ['/audit'],
   'not-found': ['/missing'],
 };
-

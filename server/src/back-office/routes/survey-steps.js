@@ -124,7 +124,8 @@ export function createSurveyStepRouter(context) {
     }
     await moveDraftStep(context, { ...edit, offset: action === 'up' ? -1 : 1 });
     const stepUrl = getStepUrl({ ...params, id: params.stepId });
-    await redirectWithMessage(response, stepUrl, `Moved ${action}.`);
+    // The fragment gives the button the focus again, for the next move by keyboard.
+    await redirectWithMessage(response, `${stepUrl}#move-${action}`, `Moved ${action}.`);
   }
 
   async function showDeletion({ params }, response) {

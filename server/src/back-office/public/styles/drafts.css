@@ -88,24 +88,27 @@
   color: var(--error);
 }
 
-@media (width < 1400px) {
+@media (width < 1500px) {
   .editor {
-    grid-template-columns: minmax(0, 1fr) 390px;
+    grid-template-columns: 180px minmax(0, 1fr) 300px;
+  }
+  .phone {
+    height: min(640px, calc(100vh - 32px));
+    font-size: 0.875rem;
+  }
+}
+
+@media (width < 960px) {
+  .editor {
+    grid-template-columns: minmax(0, 1fr);
   }
   .editor > nav {
     position: relative;
     top: 0;
-    grid-column: 1 / -1;
-    order: 1;
-    max-height: 320px;
-  }
-}
-
-@media (width < 1100px) {
-  .editor {
-    grid-template-columns: minmax(0, 1fr);
+    max-height: 200px;
   }
   .phone {
-    position: static;
+    position: relative;
+    top: 0;
   }
 }

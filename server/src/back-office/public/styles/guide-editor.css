@@ -99,6 +99,9 @@
   min-height: 68px;
   field-sizing: content;
 }
+html:has(.editor-actions) {
+  scroll-padding-bottom: 96px;
+}
 .editor-actions {
   position: sticky;
   bottom: 0;

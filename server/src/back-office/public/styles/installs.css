@@ -35,6 +35,10 @@
   min-width: 0;
 }
 
+html:has(.selection-bar) {
+  scroll-padding-top: 76px;
+}
+
 .selection-bar {
   position: sticky;
   z-index: 3;
@@ -81,7 +85,7 @@
 }
 
 .table .select-cell + * {
-  min-width: 180px;
+  min-width: 140px;
   padding-left: 0;
 }
 

@@ -178,6 +178,7 @@
   width: 100%;
   max-width: 420px;
   padding: 32px;
+  border: 1px solid light-dark(transparent, var(--border));
   border-radius: 24px;
   background: var(--surface);
 }
@@ -196,13 +197,8 @@
   margin-top: -12px;
 }
 
-@media (width < 1180px) {
-  .columns {
-    grid-template-columns: minmax(0, 1fr);
-  }
-}
-
-@media (width < 860px) {
+/* On a tablet the menu is above the page, which keeps a desktop's columns in landscape. */
+@media (width < 1200px) {
   .shell {
     grid-template: auto 1fr / minmax(0, 1fr);
   }
@@ -212,15 +208,22 @@
     justify-content: space-between;
     gap: 8px;
     height: auto;
-    padding: 12px 4px 8px;
+    padding: 8px 4px 6px;
   }
   .navigation {
-    position: relative;
     flex: 1 0 100%;
-    flex-direction: row;
+    flex-flow: row wrap;
+    gap: 0 2px;
     order: 1;
-    padding: 4px;
-    overflow-x: auto;
+    padding-inline: 4px;
+  }
+  .navigation a {
+    gap: 6px;
+    padding: 0 8px;
+    font-size: 0.875rem;
+  }
+  .navigation .icon {
+    display: none;
   }
   .current-account {
     padding: 0;
@@ -228,6 +231,12 @@
   }
   .page {
     padding: 16px;
+  }
+}
+
+@media (width < 960px) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr);
   }
   .auth-card {
     padding: 24px;

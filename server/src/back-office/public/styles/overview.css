@@ -1,13 +1,13 @@
 .figures {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(132px, 1fr));
   gap: 12px;
 }
 
 .figure {
   display: grid;
   align-content: start;
-  padding: 14px 20px;
+  padding: 14px clamp(12px, 1.6vw, 20px);
   color: inherit;
   text-decoration: none;
 }
@@ -184,7 +184,7 @@
   white-space: nowrap;
 }
 
-@media (width < 1180px) {
+@media (width < 960px) {
   .overview-row,
   .overview-pair {
     grid-template-columns: minmax(0, 1fr);

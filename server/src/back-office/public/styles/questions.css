@@ -8,7 +8,7 @@
   border-left: 1px solid var(--border);
 }
 
-@media (width < 1180px) {
+@media (width < 960px) {
   .question {
     grid-template-columns: minmax(0, 1fr);
   }

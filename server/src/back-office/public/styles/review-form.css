@@ -180,10 +180,10 @@ body:has(button:focus-visible) .flag-reasons button::before {
   font: 600 0.75rem var(--font);
 }
 
-/* On a tablet the form is a sheet that stays at the bottom of the window. */
-@media (width < 1180px) {
+/* On an upright tablet the form is a sheet that stays at the bottom of the window. */
+@media (width < 960px) {
   html:has(.review-form) {
-    scroll-padding-bottom: 35vh;
+    scroll-padding-bottom: calc(45vh + 16px);
   }
   .columns:has(.review-panel) {
     display: flex;
@@ -201,7 +201,7 @@ body:has(button:focus-visible) .flag-reasons button::before {
     z-index: 4;
     bottom: 8px;
     order: 1;
-    max-height: 55vh;
+    max-height: 45vh;
     box-shadow: 0 4px 24px rgb(0 0 0 / 22%);
   }
   .review-form-hint {

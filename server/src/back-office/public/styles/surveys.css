@@ -117,25 +117,9 @@ div.spanish-text {
   border-left: 3px solid var(--accent);
 }
 
-@media (1200px <= width < 1500px) {
-  .survey-editor {
-    grid-template-columns: 180px minmax(0, 1fr) 300px;
-  }
-  .editor > .survey-steps {
-    grid-column: auto;
-    order: 0;
-    max-height: none;
-  }
-  .step-preview {
-    height: min(640px, calc(100vh - 32px));
-    font-size: 0.875rem;
-  }
-}
-
-@media (width < 1200px) {
+@media (width < 960px) {
   .editor > .survey-steps {
     display: flex;
-    order: 0;
     overflow: auto hidden;
   }
   .survey-steps a {

@@ -62,6 +62,9 @@
 }
 
 @media (width < 860px) {
+  .table :is(th, td) {
+    padding-inline: 6px;
+  }
   .table td:first-child {
     min-width: 180px;
   }
