@@ -30,7 +30,7 @@ function getStatus(error) {
   return error.status >= 400 && error.status < 500 ? error.status : 500;
 }
 
-export function showErrorPage(error, _request, response, next) {
+export function showErrorPage(error, request, response, next) {
   if (response.headersSent) return next(error);
   const status = getStatus(error);
   // The request logger reads `response.err`.
@@ -43,5 +43,7 @@ export function showErrorPage(error, _request, response, next) {
     .render('error', {
       title: TITLES_BY_ERROR_CODE[error.code] ?? title,
       text: error instanceof AppError ? error.message : text,
+      canRetry: status === 500,
+      isPost: request.method === 'POST',
     });
 }

@@ -41,7 +41,10 @@ export function getDeviceChip({ device, notInstalled }) {
 export const ROLES = {
   technician: { label: 'Technician', description: 'Installs equipment with the Lineset app.' },
   reviewer: { label: 'Reviewer', description: 'Assigns and reviews installs in the back office.' },
-  admin: { label: 'Admin', description: 'Does what a reviewer does, and manages accounts.' },
+  admin: {
+    label: 'Admin',
+    description: 'Also manages the guide, the surveys, accounts and API keys.',
+  },
 };
 
 const EVENT_LABELS = {

@@ -1,4 +1,5 @@
 import { getQueueCounts } from '../features/installs/list-queries.js';
+import { isPoll } from './session.js';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -47,7 +48,8 @@ export function loadNavigation({ pool }) {
     );
     response.locals.titlePrefix = titlePrefix;
     response.locals.flashMessage = request.session.flashMessage;
-    delete request.session.flashMessage;
+    // Another tab's poll can arrive between a redirect and its page.
+    if (!isPoll(request)) delete request.session.flashMessage;
     next();
   };
 }

@@ -20,7 +20,7 @@ export const csrf = csrfSync({
 export const verifyCsrfToken = csrf.csrfSynchronisedProtection;
 
 /** Detects a request that a page's script sends by itself. Older browsers omit the header. */
-function isPoll(request) {
+export function isPoll(request) {
   const isScripted = request.get('Sec-Fetch-Dest') === 'empty' || POLL_PATH.test(request.path);
   return (request.method === 'GET' && isScripted) || HEARTBEAT_PATH.test(request.path);
 }

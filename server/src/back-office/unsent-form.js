@@ -1,6 +1,6 @@
 import querystring from 'node:querystring';
 import { createDraftForm } from './forms.js';
-import { csrf, getPageUrl, redirectWithSession } from './session.js';
+import { csrf, getPageUrl, isPoll, redirectWithSession } from './session.js';
 
 // A form that is posted after its session ended is not applied. Its page is shown again with the
 // typed values, after a sign-in if one is needed.
@@ -33,7 +33,9 @@ export function preserveStaleFormValues(request, response, next) {
   return redirectWithSession(response, getPageUrl(request));
 }
 
-export function restoreFormValues({ session, originalUrl }, response, next) {
+export function restoreFormValues(request, response, next) {
+  if (isPoll(request)) return next();
+  const { session, originalUrl } = request;
   const { unsentForm } = session;
   delete session.unsentForm;
   if (unsentForm?.url === originalUrl) {
@@ -43,5 +45,5 @@ export function restoreFormValues({ session, originalUrl }, response, next) {
       'This wasn’t saved, because you had been signed out. Check it and send it again.',
     );
   }
-  next();
+  return next();
 }

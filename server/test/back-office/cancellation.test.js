@@ -16,7 +16,20 @@ const { office } = server;
 
 const cancel = ({ installId }, reason = 'Store closed') =>
   office.postForm(`/installs/${installId}/cancel`, { reason });
-const undo = ({ installId }) => office.postForm(`/installs/${installId}/undo-cancellation`);
+const undo = ({ installId }, fields) =>
+  office.postForm(`/installs/${installId}/undo-cancellation`, fields);
+
+/** Cancels an install, and schedules another at its site. */
+async function createSupersededInstall() {
+  const scenario = await createAssignedInstall(server);
+  await cancel(scenario);
+  await server.context.pool.query(
+    `INSERT INTO installs (site_id, scheduled_date, template_version)
+     SELECT site_id, scheduled_date, template_version FROM installs WHERE id = $1`,
+    [scenario.installId],
+  );
+  return scenario;
+}
 
 async function listInstalls({ phone }, query = '') {
   return (await phone.send('get', `/installs${query}`).expect(200)).body.installs;
@@ -101,4 +114,38 @@ test('does not reschedule a cancelled install', async () => {
   });
 
   assert.match(response.text, /is cancelled, so you can’t reschedule it/);
+});
+
+test('asks before it restores an install at a site with another open one', async () => {
+  const scenario = await createSupersededInstall();
+
+  const response = await undo(scenario);
+
+  assert.match(response.text, /This site already has an open install[^]*isDuplicateConfirmed/);
+  assert.deepEqual(await listInstalls(scenario), []);
+});
+
+test('restores an install beside another open one once that is confirmed', async () => {
+  const scenario = await createSupersededInstall();
+
+  await undo(scenario, { isDuplicateConfirmed: 'true' });
+
+  assert.equal((await listInstalls(scenario)).length, 1);
+});
+
+test('marks an install whose site has another open one in a bulk restore’s preview', async () => {
+  const { installId } = await createSupersededInstall();
+
+  const response = await office.postForm(`/installs/bulk?action=restore&installId=${installId}`);
+
+  assert.match(response.text, /Its site has another open install/);
+});
+
+test('offers no flag on a cancelled install', async () => {
+  const scenario = await createCompleteInstall(server);
+  await cancel(scenario);
+
+  const html = await office.readPage(`/installs/${scenario.installId}/review`);
+
+  assert.doesNotMatch(html, /Flag this step|Review while they’re on site/);
 });

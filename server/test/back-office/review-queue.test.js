@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { readConfig } from '../../src/config.js';
 import { findPresence } from '../../src/features/presence/queries.js';
+import { MAX_READY_INSTALL_COUNT } from '../../src/features/reviews/ready-devices.js';
 import { startServer } from '../../src/server.js';
 import { signInToOffice, startOfficeServer } from '../support/office-client.js';
 import { getReviewPath, postDecision, reportPresence } from '../support/reviews.js';
@@ -121,4 +122,18 @@ test('grades a long wait', async () => {
   const tones = (await office.readPage('/reviews')).match(/(?<=class="chip tone-)\w+/g);
 
   assert.deepEqual(tones, ['error', 'primary']);
+});
+
+test('says when more installs are in progress than it checks for ready devices', async () => {
+  await pool.query(
+    `WITH copy AS (
+       INSERT INTO installs (site_id, scheduled_date, template_version, status, last_contact_at)
+       SELECT site_id, scheduled_date, template_version, 'in_progress', now()
+       FROM installs, generate_series(0, $2) WHERE id = $1 RETURNING id)
+     INSERT INTO devices (install_id, equipment_type, label, origin, commission_state)
+     SELECT id, 'thermostat', 'Bar', 'office', 'commissioned' FROM copy`,
+    [first.installId, MAX_READY_INSTALL_COUNT],
+  );
+
+  assert.match(await office.readPage('/reviews'), /More installs are under way/);
 });

@@ -63,3 +63,12 @@ test('does not restore a form that another site posted', async () => {
 
   assert.equal(response.status, 403);
 });
+
+test('restores a form after another tab’s poll', async () => {
+  const reviewer = await signInToOffice(server);
+  await postStaleSite(reviewer);
+
+  await reviewer.getPage('/reviews').set('Sec-Fetch-Dest', 'empty');
+
+  assert.match(await reviewer.readPage('/sites/new'), RESTORED_NOTES);
+});

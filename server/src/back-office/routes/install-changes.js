@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { listSurveyedTypes } from '../../../domain/equipment.js';
 import { listActiveTechnicians } from '../../features/accounts/list-queries.js';
 import { removeDevice } from '../../features/device-removal/service.js';
-import { findInstallSummary } from '../../features/installs/list-queries.js';
+import { findInstallSummary, listInstalls } from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
 import { mayHaveUnsyncedEdits } from '../../features/scheduling/rules.js';
 import {
@@ -87,8 +87,19 @@ export function createInstallChangeRouter(context) {
     await redirectToInstall(request, response, 'Install cancelled.');
   }
 
+  /** Shown only when the site has another open install. */
+  async function showUndo({ params }, response) {
+    const view = await loadInstallView(pool, params.installId);
+    if (!view.install.cancelledAt) return response.redirect(view.installUrl);
+    const { rows } = await listInstalls(pool, { view: 'active', siteId: view.install.siteId });
+    return response.render('installs/undo-cancellation', { ...view, activeInstalls: rows });
+  }
+
   async function submitUndo(request, response) {
-    await undoCancellation(context, getInstallTarget(request, response));
+    await undoCancellation(context, {
+      ...getInstallTarget(request, response),
+      isDuplicateConfirmed: Boolean(request.body.isDuplicateConfirmed),
+    });
     await redirectToInstall(request, response, 'The install is back on the schedule.');
   }
 
@@ -131,7 +142,7 @@ export function createInstallChangeRouter(context) {
   addForm('reschedule', showReschedule, submitReschedule);
   addForm('reassign', showReassign, submitReassign);
   addForm('cancel', showCancellation, submitCancellation);
-  router.post('/:installId/undo-cancellation', submitUndo);
+  addForm('undo-cancellation', showUndo, submitUndo);
   addForm('devices/new', showAddDevice, submitDevice);
   addForm('devices/:deviceId/remove', showRemoveDevice, submitRemoval);
   return router;

@@ -16,11 +16,16 @@ export function createReviewQueueRouter(context) {
   async function showQueue(request, response) {
     const query = readListQuery(request, response, FILTER_SCHEMAS);
     const isWholeQueue = !query.status && !query.search && !query.after;
-    const [page, readyInstalls] = await Promise.all([
+    const [page, { readyInstalls, hasMore }] = await Promise.all([
       query.status ? listInstalls(pool, query) : listReviewQueue(pool, query),
-      isWholeQueue ? listReadyInstalls() : [],
+      isWholeQueue ? listReadyInstalls() : { readyInstalls: [], hasMore: false },
     ]);
-    response.render('reviews/queue', { page, readyInstalls, getFingerprint });
+    response.render('reviews/queue', {
+      page,
+      readyInstalls,
+      hasMoreInProgress: hasMore,
+      getFingerprint,
+    });
   }
 
   return Router().get('/reviews', showQueue);

@@ -20,7 +20,7 @@ const SIGN_OUT_REASONS = new Map([
   ['actionDropped', 'You were signed out, so that wasn’t saved. Sign in and try it again.'],
   [
     'reviewer',
-    'You are now a reviewer, and a new role signs you out. Sign in again to continue without Accounts and the audit log.',
+    'You are now a reviewer, and a new role signs you out. Sign in again to continue without the admins’ pages.',
   ],
   [
     'technician',

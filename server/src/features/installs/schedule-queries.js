@@ -1,3 +1,5 @@
+import { IS_ACTIVE } from './filters.js';
+
 export async function insertInstalls(client, installs, templateVersion) {
   await client.query(
     `INSERT INTO installs (id, site_id, technician_id, scheduled_date, follow_up_of_id,
@@ -35,4 +37,16 @@ export async function updateCancellation(client, installId, reason) {
      WHERE id = $1`,
     [installId, reason],
   );
+}
+
+/** Lists those of `installIds` whose site has another install that is active, or is one of them. */
+export async function listIdsSharingSite(client, installIds) {
+  const { rows } = await client.query(
+    `SELECT id FROM installs AS restored
+     WHERE id = ANY ($1) AND EXISTS (
+       SELECT FROM installs
+       WHERE site_id = restored.site_id AND id <> restored.id AND (id = ANY ($1) OR ${IS_ACTIVE}))`,
+    [installIds],
+  );
+  return rows.map(({ id }) => id);
 }

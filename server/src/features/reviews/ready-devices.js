@@ -4,7 +4,7 @@ import { listUnclearedInstalls } from './queue-queries.js';
 import { isReadyToLookAt } from './rules.js';
 
 /** Online phones come first, and then the installs that were heard from last. */
-const MAX_INSTALL_COUNT = 50;
+export const MAX_READY_INSTALL_COUNT = 50;
 
 async function listReadyDevices(client, installId) {
   const bundle = await getBundle(client, installId);
@@ -14,15 +14,17 @@ async function listReadyDevices(client, installId) {
 }
 
 /**
- * Returns a function that lists the installs in progress, each with its `readyDevices`. The queue page
- * polls it, so it evaluates an install again only when the install has a new revision.
+ * Returns a function that lists the installs in progress, each with its `readyDevices`, and says
+ * whether it `hasMore` that it did not evaluate. The queue page polls it, so it evaluates an install
+ * again only when the install has a new revision.
  */
 export function createReadyInstallLister({ pool }) {
   let previousInstalls = [];
 
   return async function listReadyInstalls() {
     const installs = [];
-    for (const install of await listUnclearedInstalls(pool, MAX_INSTALL_COUNT)) {
+    const candidates = await listUnclearedInstalls(pool, MAX_READY_INSTALL_COUNT + 1);
+    for (const install of candidates.slice(0, MAX_READY_INSTALL_COUNT)) {
       const unchanged = previousInstalls.find(
         ({ id, revision }) => id === install.id && revision === install.revision,
       );
@@ -30,6 +32,9 @@ export function createReadyInstallLister({ pool }) {
       installs.push({ ...install, readyDevices });
     }
     previousInstalls = installs;
-    return installs.filter(({ readyDevices }) => readyDevices.length > 0);
+    return {
+      readyInstalls: installs.filter(({ readyDevices }) => readyDevices.length > 0),
+      hasMore: candidates.length > MAX_READY_INSTALL_COUNT,
+    };
   };
 }

@@ -5,6 +5,7 @@ import { AppError } from '../../infrastructure/errors.js';
 import { getTechnicianNames } from '../accounts/list-queries.js';
 import { listInstallIds, listInstallSummaries } from '../installs/list-queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
+import { listIdsSharingSite } from '../installs/schedule-queries.js';
 import { applyInstallChange } from '../installs/write.js';
 import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
 import { assertPlausibleDate, mayHaveUnsyncedEdits } from './rules.js';
@@ -71,10 +72,15 @@ export async function listSelectedInstalls(client, { installIds, filters }) {
  */
 export async function previewBulkChange(client, installs, change) {
   const namesById = await getTechnicianNames(client, [change.technicianId]);
+  const restoredIds = installs
+    .filter(({ cancelledAt }) => change.action === 'restore' && cancelledAt)
+    .map(({ id }) => id);
+  const duplicateIds = await listIdsSharingSite(client, restoredIds);
   return {
     technicianName: namesById.get(change.technicianId) ?? null,
     rows: installs.map((install) => ({
       install,
+      isDuplicate: duplicateIds.includes(install.id),
       mayHaveUnsyncedEdits: mayHaveUnsyncedEdits(install),
       ...planChange(install, change),
     })),

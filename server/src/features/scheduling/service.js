@@ -8,7 +8,7 @@ import { insertPlannedDevices } from '../devices/queries.js';
 import { listInstallIds } from '../installs/list-queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { findInstall } from '../installs/queries.js';
-import { insertInstalls } from '../installs/schedule-queries.js';
+import { insertInstalls, listIdsSharingSite } from '../installs/schedule-queries.js';
 import { changeInstall } from '../installs/write.js';
 import { lockSite } from '../sites/queries.js';
 import { findLatestTemplate } from '../templates/queries.js';
@@ -119,8 +119,14 @@ export function cancelInstall(context, { reason, ...target }) {
   return changeInstall(context, target, addCancellation(reason));
 }
 
-export function undoCancellation(context, target) {
-  return changeInstall(context, target, removeCancellation());
+export function undoCancellation(context, { isDuplicateConfirmed, ...target }) {
+  return changeInstall(context, target, async (client, install) => {
+    const isDuplicate = (await listIdsSharingSite(client, [install.id])).length > 0;
+    if (install.cancelledAt && isDuplicate && !isDuplicateConfirmed) {
+      throw new AppError('site_has_open_install');
+    }
+    return removeCancellation()(client, install);
+  });
 }
 
 export function addPlannedDevice(context, { equipmentType, label, ...target }) {

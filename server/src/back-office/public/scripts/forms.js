@@ -1,3 +1,6 @@
+/** After this long, a submission may have been stopped, or answered with a download. */
+const SUBMIT_TIMEOUT_MS = 10_000;
+
 function hasUnsentText(field) {
   const isEdited = field.value !== field.defaultValue || field.hasAttribute('data-unsent');
   return isEdited && field.value.trim() !== '';
@@ -25,6 +28,19 @@ function ignoreDoubleClicks() {
   });
 }
 
+/** Does the same for a second Enter or a later click, while the first response is awaited. */
+function ignoreRepeatedSubmits() {
+  const pendingForms = new Set();
+  document.addEventListener('submit', (event) => {
+    const form = event.target;
+    if (event.defaultPrevented || form.getAttribute('method') !== 'post') return;
+    if (pendingForms.has(form)) return event.preventDefault();
+    pendingForms.add(form);
+    setTimeout(() => pendingForms.delete(form), SUBMIT_TIMEOUT_MS);
+  });
+  window.addEventListener('pageshow', ({ persisted }) => persisted && pendingForms.clear());
+}
+
 function attachCopyButton(button) {
   button.addEventListener('click', async () => {
     const input = document.getElementById(button.dataset.copy);
@@ -37,6 +53,8 @@ function attachCopyButton(button) {
 export function enhanceForms() {
   guardUnsentText();
   ignoreDoubleClicks();
+  ignoreRepeatedSubmits();
+  document.querySelector('[data-reload]')?.addEventListener('click', () => location.reload());
   document.querySelectorAll('[data-copy]').forEach(attachCopyButton);
   document.querySelector('[aria-invalid="true"]')?.focus();
 }

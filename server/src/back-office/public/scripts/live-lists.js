@@ -64,13 +64,14 @@ async function refreshPage() {
   localizeTimes();
 }
 
-/** Polls until the page is left. A failed poll leaves the page as it is, and is tried again. */
+/** Polls until the page is left. While polls fail, a live list says that it is out of date. */
 export function startLiveUpdates() {
-  setTimeout(
-    () =>
-      refreshPage()
-        .catch(() => {})
-        .then(startLiveUpdates),
-    POLL_INTERVAL_MS,
-  );
+  setTimeout(async () => {
+    const isCurrent = await refreshPage().then(
+      () => true,
+      () => false,
+    );
+    document.querySelector('[data-stale-notice]')?.toggleAttribute('hidden', isCurrent);
+    startLiveUpdates();
+  }, POLL_INTERVAL_MS);
 }

@@ -1,4 +1,4 @@
-import { readFlags, showFlags } from './review-flags.js';
+import { readFlags, renderFlags, showFlags } from './review-flags.js';
 
 // The browser stores the review form until it is sent, for each reviewer and install. So unsent flags
 // survive paging, Back, a reload and a closed tab.
@@ -7,11 +7,17 @@ const EMPTY_DRAFT = { flags: [], comment: '' };
 
 const getStorageKey = (draftKey) => `review-draft:${draftKey}`;
 
-/** The page that follows a successful post names the draft that it sent. */
+const readDraft = (storageKey) => JSON.parse(localStorage.getItem(storageKey)) ?? EMPTY_DRAFT;
+
+/**
+ * The page that follows a successful post names the draft that it sent. A sign-in can lead to that URL
+ * again, so a draft that has not been posted is kept.
+ */
 export function removeSentDraft() {
   const url = new URL(location.href);
   if (!url.searchParams.has('sent')) return;
-  localStorage.removeItem(getStorageKey(url.searchParams.get('sent')));
+  const storageKey = getStorageKey(url.searchParams.get('sent'));
+  if ('postedFor' in readDraft(storageKey)) localStorage.removeItem(storageKey);
   url.searchParams.delete('sent');
   history.replaceState(null, '', url);
 }
@@ -41,28 +47,30 @@ export function attachDraft(form) {
     else localStorage.setItem(storageKey, JSON.stringify(draft));
   }
 
+  /** Stores nothing, because a second tab's write would replace what is being typed in the first. */
   function showDraft({ flags, comment }) {
     showFlags(form, flags);
     if (commentField) commentField.value = comment;
-    form.dispatchEvent(new Event('input'));
+    renderFlags(form);
   }
 
   /** A posted draft can outlive `removeSentDraft`, and must not return with the next submission. */
   function loadDraft() {
-    const draft = JSON.parse(localStorage.getItem(storageKey)) ?? EMPTY_DRAFT;
+    const draft = readDraft(storageKey);
     const isOutdated = draft.postedFor !== undefined && draft.postedFor !== submission;
     showDraft(isOutdated ? EMPTY_DRAFT : draft);
   }
 
   form.addEventListener('input', () => saveDraft());
   form.addEventListener('submit', () => saveDraft(submission));
-  form
-    .querySelector('[data-discard-draft]')
-    ?.addEventListener('click', () => showDraft(EMPTY_DRAFT));
+  form.querySelector('[data-discard-draft]')?.addEventListener('click', () => {
+    showDraft(EMPTY_DRAFT);
+    saveDraft();
+  });
   window.addEventListener('storage', ({ key }) => key === storageKey && loadDraft());
   window.addEventListener('pageshow', ({ persisted }) => persisted && loadDraft());
   confirmLeaving(form);
   // The page of a rejected post already holds the draft, with its errors.
-  if ('isRejected' in form.dataset) form.dispatchEvent(new Event('input'));
-  else loadDraft();
+  if (!('isRejected' in form.dataset)) loadDraft();
+  form.dispatchEvent(new Event('input'));
 }

@@ -91,7 +91,7 @@ function toggleReason(editor, button) {
   getField(editor, 'reason').value = reasonId;
 }
 
-function renderFlags(form) {
+export function renderFlags(form) {
   const flags = readFlags(form);
   for (const editor of listEditors(form)) {
     editor.classList.toggle('has-rings', readRings(editor).length > 0);
@@ -127,6 +127,7 @@ function handlePageClick(form, event) {
   const isKeyboard = event.detail === 0;
   const point = isKeyboard ? findRingPoint(form, frame) : getClickPoint(frame, event);
   const editor = placeRing(form, frame, point ?? CENTER_POINT);
+  frame.scrollIntoView({ block: 'nearest' });
   // With a keyboard the photo keeps the focus, for the arrow keys. A tablet's keyboard stays down.
   if (event.pointerType === 'mouse') getField(editor, 'flag').focus();
 }

@@ -42,7 +42,7 @@ function pickReason(form, number) {
 function sendForm(form) {
   const hasFlags = form.querySelector('.flag-editor') !== null;
   const button = form.querySelector(hasFlags ? '[data-sends-flags]' : '[data-sends-nothing]');
-  if (button) form.requestSubmit(button);
+  if (button?.checkVisibility()) form.requestSubmit(button);
 }
 
 function leaveField(field) {
