@@ -44,6 +44,35 @@ export function createOptionalTextSchema(maxLength) {
   return createTextSchema(maxLength).transform((text) => text || null);
 }
 
+/** A form or a query repeats a field's name for each of its values. */
+export const toList = (value) => [value ?? []].flat();
+
+export function createListSchema(itemSchema) {
+  return z.preprocess(toList, z.array(itemSchema));
+}
+
+/** Returns a text area's lines that are not blank, trimmed. */
+export function splitLines(text) {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+/**
+ * Wraps a multer middleware. An error with one of `rejectionCodes` sets `isUploadRejected`, and the
+ * form then shows it. Mount it ahead of the CSRF check, whose token precedes the files.
+ */
+export function createUploadParser(parseMultipartForm, rejectionCodes) {
+  return (request, response, next) => {
+    parseMultipartForm(request, response, (error) => {
+      response.locals.isUploadRejected = rejectionCodes.includes(error?.code);
+      if (!error || response.locals.isUploadRejected) return next();
+      return next(Object.assign(error, { status: 400 }));
+    });
+  };
+}
+
 /** Returns the schema of a hidden field that holds JSON. */
 export function createJsonSchema(schema) {
   return z.preprocess((text) => {

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
 import { LIMITS } from '../../domain/limits.js';
 import { planDevices } from '../features/scheduling/planned-devices.js';
-import { createRequiredTextSchema, createTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  MAX_COMMENT_LENGTH,
+  splitLines,
+} from './forms.js';
 
 const COUNT_MESSAGE = `Enter a number from 0 to ${LIMITS.devicesPerInstall}.`;
 
@@ -14,12 +19,7 @@ const countSchema = z.coerce
   .default(0);
 
 const labelsSchema = createTextSchema(LIMITS.devicesPerInstall * LIMITS.deviceLabelLength)
-  .transform((text) =>
-    text
-      .split('\n')
-      .map((line) => line.trim())
-      .filter(Boolean),
-  )
+  .transform(splitLines)
   .refine(
     (labels) => labels.every((label) => label.length <= LIMITS.deviceLabelLength),
     `Keep each name to ${LIMITS.deviceLabelLength} characters.`,

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { MAX_MESSAGE_PHOTO_COUNT } from '../../domain/conversation.js';
 import { LIMITS } from '../../domain/limits.js';
 import { AppError } from '../infrastructure/errors.js';
-import { createRequiredTextSchema, createTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  createUploadParser,
+  MAX_COMMENT_LENGTH,
+} from './forms.js';
 import { readRings } from './rings.js';
 
 const UPLOAD_ERROR_CODES = ['LIMIT_FILE_SIZE', 'LIMIT_UNEXPECTED_FILE'];
@@ -15,14 +20,7 @@ const parseMultipartForm = multer({
   fileFilter: (request, _file, callback) => callback(null, Boolean(request.res.locals.account)),
 }).array('photos', MAX_MESSAGE_PHOTO_COUNT);
 
-/** Parses the reply form. Mount it ahead of the CSRF check. Its text fields precede the files. */
-export function parseReplyUpload(request, response, next) {
-  parseMultipartForm(request, response, (error) => {
-    response.locals.isUploadRejected = UPLOAD_ERROR_CODES.includes(error?.code);
-    if (!error || response.locals.isUploadRejected) return next();
-    return next(Object.assign(error, { status: 400 }));
-  });
-}
+export const parseReplyUpload = createUploadParser(parseMultipartForm, UPLOAD_ERROR_CODES);
 
 /** A page has one form for each question, and field names double as element ids. */
 export function getReplyFieldName(questionId) {

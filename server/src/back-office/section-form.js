@@ -13,19 +13,16 @@ import {
   MAX_TITLE_LENGTH,
 } from '../features/guide/section-schema.js';
 import { EQUIPMENT_LABELS } from '../infrastructure/labels.js';
-import { createRequiredTextSchema, createTextSchema } from './forms.js';
+import {
+  createListSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  splitLines,
+  toList,
+} from './forms.js';
 
 const MAX_BODY_LENGTH = 200_000;
 const PASSAGE_LABEL_LENGTH = 90;
-
-/** A form repeats a field's name for each of its values. */
-const toList = (value) => [value ?? []].flat();
-const createListSchema = (itemSchema) => z.preprocess(toList, z.array(itemSchema));
-const splitLines = (text) =>
-  text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean);
 
 const chapterNameSchema = createRequiredTextSchema(MAX_CHAPTER_LENGTH, 'Enter a chapter.');
 

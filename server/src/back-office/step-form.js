@@ -7,7 +7,7 @@ import {
   USUAL_FORMATS,
 } from '../features/surveys/identifier-formats.js';
 import { stepSchema } from '../features/publishing/schemas.js';
-import { createTextSchema } from './forms.js';
+import { createListSchema, createTextSchema } from './forms.js';
 
 // The step form has a field `<name>Es` for each translatable `<name>`, and repeats the fields of a
 // row (an option, a terminal, a rule) once for each row.
@@ -16,7 +16,7 @@ const THOUSANDS_SEPARATOR = /^\D?[1-9]\d{0,2},\d{3}$/;
 const LENGTH_MESSAGE = `Enter a whole number from 1 to ${LIMITS.identifierLength}.`;
 
 // The step's schema limits each text, so that a long one returns to its field with the error.
-const textsSchema = z.array(createTextSchema(Infinity));
+const textsSchema = createListSchema(createTextSchema(Infinity));
 const lengthSchema = z.coerce
   .number(LENGTH_MESSAGE)
   .int(LENGTH_MESSAGE)
@@ -41,7 +41,7 @@ function parseNumber(text) {
 
 function createFormReader(body) {
   const translations = new Map();
-  const readAll = (name) => textsSchema.parse([body[name] ?? []].flat());
+  const readAll = (name) => textsSchema.parse(body[name]);
   const readText = (name, index = 0) => readAll(name)[index] || null;
   return {
     body,

@@ -11,6 +11,7 @@ import { formatCount } from '../../infrastructure/text-format.js';
 import {
   createDraftForm,
   createJsonSchema,
+  createListSchema,
   getIdempotencyKey,
   handleForm,
   redirectWithMessage,
@@ -48,7 +49,7 @@ const ACTION_PAGES = {
 const selectionSchema = z.object({
   action: z.enum(Object.keys(ACTION_PAGES)),
   isAllSelected: z.string().optional(),
-  installId: z.preprocess((ids) => [ids ?? []].flat(), z.array(z.guid())),
+  installId: createListSchema(z.guid()),
 });
 
 const previewedInstallsSchema = z

@@ -17,7 +17,7 @@ import {
 } from '../../features/imports/service.js';
 import { formatRowCount, formatSummary } from '../../features/imports/summary.js';
 import { requireRecord } from '../../infrastructure/errors.js';
-import { createDraftForm, EMPTY_FORM, redirectWithMessage } from '../forms.js';
+import { createDraftForm, createUploadParser, EMPTY_FORM, redirectWithMessage } from '../forms.js';
 import { requireAdmin } from '../session.js';
 
 const PAGES = {
@@ -38,14 +38,7 @@ const parseMultipartForm = multer({
   defParamCharset: 'utf8',
 }).single('file');
 
-/** Parses the upload form. Mount it ahead of the CSRF check, whose token precedes the file. */
-export function parseImportUpload(request, response, next) {
-  parseMultipartForm(request, response, (error) => {
-    response.locals.isFileTooLarge = error?.code === 'LIMIT_FILE_SIZE';
-    if (!error || response.locals.isFileTooLarge) return next();
-    return next(Object.assign(error, { status: 400 }));
-  });
-}
+export const parseImportUpload = createUploadParser(parseMultipartForm, ['LIMIT_FILE_SIZE']);
 
 function createKindRouter(context, kind) {
   const { pool } = context;
@@ -101,7 +94,8 @@ function createKindRouter(context, kind) {
   }
 
   async function submitUpload({ file }, response) {
-    if (response.locals.isFileTooLarge) return showFileError(response, 413, FILE_TOO_LARGE_MESSAGE);
+    if (response.locals.isUploadRejected)
+      return showFileError(response, 413, FILE_TOO_LARGE_MESSAGE);
     if (!file) return showFileError(response, 422, 'Choose a CSV file or an Excel workbook.');
 
     const fields = { kind, fileName: file.originalname, content: file.buffer, options: {} };
