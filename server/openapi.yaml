@@ -372,8 +372,8 @@ paths:
       operationId: saveIncident
       summary: Records, edits or withdraws something that went wrong on a visit.
       description: |
-        Only `reason`, `note` and `isWithdrawn` can change. An edit with a lower `version` than the
-        stored one is ignored, and a withdrawal is final. A new `not_installed` releases the device's
+        Only `reason`, `note` and `isWithdrawn` can change. Edits are ordered by `version`, as an
+        answer's are, and a withdrawal is final. A new `not_installed` releases the device's
         serial. A `replacement` marks `previousSerial` as faulty; send the new serial as an answer.
         Fails with 422 `incident_invalid`, whose `details.fields` do not fit the kind.
       parameters:
@@ -478,6 +478,27 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media/{key}/name:
+    put:
+      operationId: nameSignature
+      summary: Gives a stored signature its name, from a phone that does not have its file.
+      description: Fails with 404 `media_not_found`, or 409 `signature_name_locked`.
+      parameters:
+        - { name: key, in: path, required: true, schema: { $ref: '#/components/schemas/MediaKey' } }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignatureNameRequest' }
+      responses:
+        '200':
+          description: The name is stored, or the signature was deleted or replaced.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MediaResult' }
         default: { $ref: '#/components/responses/Error' }
 
   /guide:
@@ -765,6 +786,20 @@ components:
           value: { $ref: '#/components/schemas/AnswerValue' }
           updatedAt: { $ref: '#/components/schemas/Instant' }
           version: { $ref: '#/components/schemas/VersionVector' }
+          authorId: { $ref: '#/components/schemas/AuthorId' }
+    IncidentConflicts:
+      type: array
+      description: The concurrent edits that lost. A request has them only when it resends lost work.
+      maxItems: 100
+      items:
+        type: object
+        required: [reason, note, isWithdrawn, updatedAt, version]
+        properties:
+          reason: { type: [string, 'null'] }
+          note: { type: string, pattern: *text }
+          isWithdrawn: { type: boolean }
+          updatedAt: { $ref: '#/components/schemas/Instant' }
+          version: { $ref: '#/components/schemas/Version' }
           authorId: { $ref: '#/components/schemas/AuthorId' }
     LabelConflicts:
       type: array
@@ -1061,7 +1096,7 @@ components:
 
     IncidentRequest:
       type: object
-      required: [kind, version, recordedAt]
+      required: [kind, recordedAt]
       properties:
         kind: { type: string, enum: [finding, not_installed, replacement, early_departure] }
         deviceId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }] }
@@ -1084,14 +1119,11 @@ components:
         previousSerial: { type: [string, 'null'], maxLength: 512, pattern: *text }
         serial: { type: [string, 'null'], maxLength: 512, pattern: *text }
         isWithdrawn: { type: boolean }
-        version:
-          {
-            type: integer,
-            minimum: 1,
-            maximum: 2147483647,
-            description: One more than the version that its author saw.,
-          }
         recordedAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        version: { $ref: '#/components/schemas/Version' }
+        authorId: { $ref: '#/components/schemas/AuthorId' }
+        conflicts: { $ref: '#/components/schemas/IncidentConflicts' }
 
     Incident:
       allOf:
@@ -1100,7 +1132,6 @@ components:
           required: [id]
           properties:
             id: { $ref: '#/components/schemas/Id' }
-            authorId: { $ref: '#/components/schemas/Id' }
 
     ReadBackDevice:
       type: object
@@ -1641,6 +1672,15 @@ components:
         if: { properties: { kind: { const: attachment } } }
         then: { required: [ownerId, takenAt] }
         else: { required: [deviceId, stepId, takenAt] }
+
+    SignatureNameRequest:
+      type: object
+      required: [managerName, updatedAt]
+      additionalProperties: false
+      properties:
+        managerName: { type: string, maxLength: 80, pattern: *text }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        version: { $ref: '#/components/schemas/Version' }
 
     MediaResult:
       type: object

@@ -144,6 +144,16 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
       return { remoteKey, outcome: 'applied' };
     },
 
+    nameSignature(bundle, { mediaId, managerName, updatedAt, version }) {
+      const { signature } = bundle;
+      if (signature?.id !== mediaId) throwIfError({ code: 'media_not_found' });
+      throwIfError(guards.findInstallWriteError(bundle.install));
+      throwIfError(guards.findSignatureNameError(signature, managerName));
+      Object.assign(signature, { managerName, updatedAt, version });
+      markEdited(bundle);
+      return { remoteKey: signature.remoteKey, outcome: 'applied' };
+    },
+
     deleteMedia(bundle, { mediaId }) {
       const photo = bundle.photos.find(({ id }) => id === mediaId);
       const attachment = bundle.attachments.find(({ id }) => id === mediaId);

@@ -7,6 +7,7 @@ const ERROR_STATUSES = {
   device_not_deletable: 409,
   flag_not_found: 404,
   install_read_only: 409,
+  media_not_found: 404,
   signature_name_locked: 409,
   step_not_editable: 409,
   submit_outdated: 409,

@@ -75,7 +75,12 @@ function addIncident(bundle, { deviceLabel, photos: _photos, ...fields }, record
     previousSerial: SEEDED_SERIALS[device.equipmentType].at(-1),
     serial: device.serial,
   };
-  const identity = { id: createId(), deviceId: device?.id ?? null, version: 1, recordedAt };
+  const identity = {
+    id: createId(),
+    deviceId: device?.id ?? null,
+    recordedAt,
+    updatedAt: recordedAt,
+  };
   bundle.incidents.push({ ...INCIDENT_DEFAULTS, ...identity, ...fields, ...serials });
   bundle.install.earlyDeparture = findActiveIncident(bundle.incidents, 'early_departure');
 }

@@ -19,9 +19,10 @@ async function recordIncident(visit, { deviceLabel, photos = [], ...fields }) {
   const device = deviceId && (await findDevice(client, installId, deviceId));
   const serials =
     fields.kind === 'replacement' && (await replaceUnit(visit, device, fields.reason));
-  const identity = { id: randomUUID(), deviceId, version: 1, recordedAt: advanceClock(3) };
+  const recordedAt = advanceClock(3);
+  const identity = { id: randomUUID(), deviceId, recordedAt, updatedAt: recordedAt };
   const incident = { ...INCIDENT_DEFAULTS, ...identity, ...fields, ...serials };
-  await upsertIncident(client, { installId, authorId: accounts.technician.id }, incident);
+  await upsertIncident(client, installId, { ...incident, authorId: accounts.technician.id });
 
   for (const photoId of photos) {
     await storeMedia(visit, images.photosById[photoId], {

@@ -1,3 +1,4 @@
+import { listDuplicateIncidents } from './incidents.js';
 import { isInstallOpen } from './install-status.js';
 import { LIMITS } from './limits.js';
 
@@ -10,6 +11,14 @@ import { LIMITS } from './limits.js';
 
 export function listAttachmentsOf(attachments, ownerId) {
   return attachments.filter((attachment) => attachment.ownerId === ownerId);
+}
+
+/** Like `listAttachmentsOf`, and includes the photos of an incident's duplicates. */
+export function listShownAttachments({ attachments, incidents }, ownerId) {
+  const incident = incidents.find(({ id }) => id === ownerId);
+  const duplicates = incident ? listDuplicateIncidents(incidents, incident) : [];
+  const ownerIds = [ownerId, ...duplicates.map(({ id }) => id)];
+  return attachments.filter((attachment) => ownerIds.includes(attachment.ownerId));
 }
 
 /**

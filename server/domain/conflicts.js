@@ -1,11 +1,14 @@
+import { listDuplicateIncidents, listIncidentEdits } from './incidents.js';
 import { formatAnswer } from './read-back.js';
+import { includesEdit } from './versions.js';
 
 /**
  * An edit that lost to a concurrent one with other content.
  * @typedef {object} Conflict
- * @property {'answer' | 'label' | 'signature'} type
+ * @property {'answer' | 'label' | 'signature' | 'incident'} type
  * @property {object} [device]
  * @property {object} [step]
+ * @property {import('./incidents.js').Incident} [incident] the one that won; its note is the text
  * @property {object} edit the edit that lost
  * @property {string | null} text its content, for display; null for a cleared answer
  * @property {string | null} keptText the content that won
@@ -46,9 +49,43 @@ function listLabelConflicts({ devices }) {
   );
 }
 
+/** Lists the edits that lost to `incident`, its duplicates' included, and that say something else. */
+function listLosingEdits(incidents, incident) {
+  const duplicates = listDuplicateIncidents(incidents, incident);
+  const isDuplicateKept = incidents.indexOf(duplicates.at(-1)) > incidents.indexOf(incident);
+  if (isDuplicateKept) return [];
+
+  const duplicateEdits = duplicates
+    .flatMap(listIncidentEdits)
+    .filter((edit) => !includesEdit([incident], edit));
+  const isDifferent = ({ reason, note }) =>
+    incident.isWithdrawn || reason !== incident.reason || note !== incident.note;
+  return [...(incident.conflicts ?? []), ...duplicateEdits].filter(
+    (edit) => !edit.isWithdrawn && (edit.reason || edit.note) && isDifferent(edit),
+  );
+}
+
+/** A withdrawn finding can still describe a fault. The other kinds no longer apply once withdrawn. */
+function listIncidentConflicts({ steps, devices, incidents }) {
+  return incidents
+    .filter(({ kind, isWithdrawn }) => kind === 'finding' || !isWithdrawn)
+    .flatMap((incident) =>
+      listLosingEdits(incidents, incident).map((edit) => ({
+        type: 'incident',
+        device: devices.find(({ id }) => id === incident.deviceId),
+        step: steps.find(({ id }) => id === incident.stepId),
+        incident,
+        edit,
+        text: edit.note || null,
+        keptText: incident.note || null,
+      })),
+    )
+    .filter(({ device, incident }) => device || incident.deviceId === null);
+}
+
 /**
  * @param {{ steps: object[], devices: object[], answers: object[], signature: object | null,
- *   conflictingSignatures: object[], authors: object[] }} bundle
+ *   incidents: object[], conflictingSignatures: object[], authors: object[] }} bundle
  * @returns {Conflict[]}
  */
 export function listConflicts(bundle) {
@@ -60,7 +97,7 @@ export function listConflicts(bundle) {
   }));
   return [...listAnswerConflicts(bundle), ...listLabelConflicts(bundle)]
     .filter(({ text, keptText }) => text !== keptText)
-    .concat(signatureConflicts)
+    .concat(listIncidentConflicts(bundle), signatureConflicts)
     .map((conflict) => ({
       ...conflict,
       authorName: findAuthorName(bundle.authors, conflict.edit.authorId),

@@ -2,6 +2,7 @@ import { hasReturnFlag, isStepEditable } from './editing.js';
 import { isInstallOpen, isInstallReturned } from './install-status.js';
 import { LIMITS } from './limits.js';
 import { findDeviceStep } from './steps.js';
+import { listEdits, mergeEdit } from './versions.js';
 
 /**
  * Something that went wrong on a visit.
@@ -16,8 +17,11 @@ import { findDeviceStep } from './steps.js';
  * @property {string | null} previousSerial of a replacement
  * @property {string | null} serial of a replacement
  * @property {boolean} isWithdrawn undone, removed or resumed; this is final
- * @property {number} version one more than the version that its author saw
  * @property {string} recordedAt
+ * @property {string} updatedAt of the current edit, like `version` and `authorId`
+ * @property {import('./versions.js').Version | null} version
+ * @property {string | null} [authorId]
+ * @property {object[]} [conflicts] the concurrent edits that lost
  */
 
 /** A finding's reason says whether the fault was there on arrival. */
@@ -42,7 +46,19 @@ export function listActiveIncidents(incidents, kind) {
   return incidents.filter((incident) => incident.kind === kind && !incident.isWithdrawn);
 }
 
-/** Returns the newest, because two phones can each record one. */
+/**
+ * Lists the other active incidents of the same check, device left out or early departure. There is
+ * one of each, unless two phones recorded it concurrently.
+ */
+export function listDuplicateIncidents(incidents, { id, kind, deviceId, stepId }) {
+  const isUnique = stepId || kind === 'not_installed' || kind === 'early_departure';
+  if (!isUnique) return [];
+  return listActiveIncidents(incidents, kind).filter(
+    (other) => other.id !== id && other.deviceId === deviceId && other.stepId === stepId,
+  );
+}
+
+/** Of duplicates, returns the one that won, which the server lists last. */
 export function findActiveIncident(incidents, kind) {
   return listActiveIncidents(incidents, kind).at(-1) ?? null;
 }
@@ -107,25 +123,37 @@ export function findSaveIncidentError(editingState, device, incident) {
   return isOverLimit ? { code: 'too_many_incidents', details: { limit } } : null;
 }
 
-/**
- * Returns the incident that results from receiving `incident`, or null when it changes nothing. Only
- * the reason, the note and the withdrawal can change, and a withdrawal applies at any version.
- * @param {Incident | undefined} stored
- * @param {Incident} incident
- */
-export function mergeIncident(stored, incident) {
-  if (!stored) return incident;
-  if (stored.isWithdrawn) return null;
-  if (incident.version < stored.version) {
-    return incident.isWithdrawn ? { ...stored, isWithdrawn: true } : null;
-  }
-  const { reason, note, isWithdrawn, version } = incident;
-  const edit = { reason, note, isWithdrawn, version };
-  const isChanged = Object.keys(edit).some((field) => edit[field] !== stored[field]);
-  return isChanged ? { ...stored, ...edit } : null;
+/** Lists the edits of an incident, which can change only its reason, its note and its withdrawal. */
+export function listIncidentEdits(incident) {
+  return listEdits(incident).map(({ reason, note, isWithdrawn, updatedAt, version, authorId }) => ({
+    reason,
+    note,
+    isWithdrawn,
+    updatedAt,
+    version,
+    authorId,
+  }));
 }
 
-/** Returns whether `stored` is `incident`, or a state of it that replaces it. */
-export function includesIncident(stored, incident) {
-  return stored.isWithdrawn || (!incident.isWithdrawn && stored.version >= incident.version);
+/**
+ * Returns the incident that results from receiving `incident`, or null when it changes nothing. A
+ * withdrawal applies at any version and is final. A finding keeps a concurrent edit as a conflict,
+ * because that can describe a fault.
+ * @param {Incident | undefined} stored
+ * @param {Incident} incident
+ * @param {string | null} [assigneeId]
+ */
+export function mergeIncident(stored, incident, assigneeId) {
+  if (stored?.isWithdrawn && (incident.isWithdrawn || stored.kind !== 'finding')) return null;
+  const storedEdits = listIncidentEdits(stored);
+  const edits = listIncidentEdits(incident).reduce(
+    (merged, edit) => mergeEdit(merged, edit, assigneeId),
+    storedEdits,
+  );
+  const isWithdrawn = stored?.isWithdrawn || incident.isWithdrawn;
+  if (edits === storedEdits && isWithdrawn === stored.isWithdrawn) return null;
+
+  const current = edits.find((edit) => edit.isWithdrawn) ?? edits[0];
+  const conflicts = edits.filter((edit) => edit !== current);
+  return { ...(stored ?? incident), ...current, isWithdrawn, conflicts };
 }

@@ -11,8 +11,11 @@ CREATE TABLE incidents (
   note text NOT NULL,
   previous_serial text,
   serial text,
-  version integer NOT NULL,
-  author_id uuid NOT NULL REFERENCES accounts,
+  version json,
+  conflicts json NOT NULL DEFAULT '[]',
+  is_conflict boolean NOT NULL DEFAULT false, -- A duplicate that lost to another incident.
+  author_id uuid REFERENCES accounts,
+  updated_at timestamptz(3) NOT NULL,
   recorded_at timestamptz(3) NOT NULL,
   received_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   withdrawn_at timestamptz,
@@ -34,8 +37,8 @@ ALTER TABLE registry_serials ADD COLUMN faulty_at timestamptz, ADD COLUMN fault_
 
 -- An open "Can't install this device" request takes effect, unless the device was commissioned
 -- after it or the install has been submitted with that device.
-INSERT INTO incidents (install_id, id, kind, device_id, reason, note, version, author_id, recorded_at)
-SELECT q.install_id, q.id, 'not_installed', q.device_id, 'other', q.text, 1, q.account_id, q.created_at
+INSERT INTO incidents (install_id, id, kind, device_id, reason, note, author_id, recorded_at, updated_at)
+SELECT q.install_id, q.id, 'not_installed', q.device_id, 'other', q.text, q.account_id, q.created_at, q.created_at
 FROM questions q
 JOIN devices d ON d.install_id = q.install_id AND d.id = q.device_id
 JOIN installs i ON i.id = q.install_id

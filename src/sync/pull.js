@@ -69,19 +69,20 @@ export function createPuller(context, onOutboxChanged) {
   }
 
   /** Resolves to null when the install was assigned again after the list was read. */
-  async function findUnlistingReason(installId) {
+  async function findUnlisting(installId) {
     try {
       const { status, isCancelled } = await api.getInstallStatus(installId);
-      return isInstallApproved(status) || isCancelled ? 'expired' : null;
+      return isInstallApproved(status) || isCancelled ? { reason: 'expired' } : null;
     } catch (error) {
-      if (UNLISTING_REASONS[error.code]) return UNLISTING_REASONS[error.code];
-      throw error;
+      const reason = UNLISTING_REASONS[error.code];
+      if (!reason) throw error;
+      return { reason, revisionToken: error.details?.revisionToken };
     }
   }
 
   async function pullUnlistedInstall(installId) {
-    const reason = await findUnlistingReason(installId);
-    if (reason) await markInstallUnlisted(account, { installId, reason });
+    const unlisting = await findUnlisting(installId);
+    if (unlisting) await markInstallUnlisted(account, { installId, ...unlisting });
     announceChanges();
   }
 

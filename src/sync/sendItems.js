@@ -1,5 +1,4 @@
 import { isInstallStarted } from '@domain/install-status.js';
-import { removeUnusedFiles } from '@repositories/storage/mediaFiles.js';
 import { markSubmitStarted } from '@repositories/edits/submits.js';
 import { getBundle, getOutboxItems } from '@repositories/storage/tables.js';
 
@@ -25,30 +24,26 @@ async function sendAnswers({ api }, items) {
   return new Map(results.map((result) => [result.itemId, { ...result, revision }]));
 }
 
-/** Returns the response to an upload of an image that has a tombstone. Rethrows `error` otherwise. */
-async function resolveFailedDownload({ account, pullInstall }, { installId, mediaId }, error) {
-  if (error.code !== 'media_not_found') throw error;
-  await pullInstall(installId);
-  const { install, deletedMediaIds } = getBundle(account.database.getTables(), installId);
-  if (!deletedMediaIds.includes(mediaId)) throw error;
-  return { outcome: 'deleted', revision: install.revision };
-}
-
-/** Naming a signature whose file is not on this phone needs the server's file. */
-async function sendSignature(context, item, uploadOptions) {
-  const { api, account } = context;
+/** A signature that another phone took, or whose retention has ended, is named without its file. */
+async function sendSignature({ api, account }, item, uploadOptions) {
   const request = toRequest(item);
-  if (!(await account.files.exists(request.path))) {
-    try {
-      await api.downloadMedia(request);
-    } catch (error) {
-      await removeUnusedFiles(account, [request.path]);
-      return resolveFailedDownload(context, request, error);
+  try {
+    if (await account.files.exists(request.path)) {
+      return await api.uploadSignature({ ...request, ...uploadOptions });
     }
-  }
-  return api.uploadSignature({ ...request, ...uploadOptions }).catch((error) => {
+    return { ...(await api.nameSignature(request)), isNameOnly: true };
+  } catch (error) {
     if (error.code !== 'signature_name_locked') throw error;
     return { error };
+  }
+}
+
+/** A reply to a flag that a restore has lost reaches the install team as a question on its step. */
+function sendFlagReply({ api }, item) {
+  const { flagId, ...reply } = toRequest(item);
+  return api.replyToFlag({ ...reply, flagId }).catch((error) => {
+    if (error.code !== 'flag_not_found') throw error;
+    return api.escalateQuestion({ ...reply, kind: 'question' });
   });
 }
 
@@ -81,9 +76,9 @@ const SEND_FUNCTIONS = {
   commission: ({ api }, item) =>
     api.commissionDevice(toRequest(item)).catch(mapErrorToResult([422])),
   question: ({ api }, item) => api.escalateQuestion(toRequest(item)),
-  incident: ({ api }, item) => api.saveIncident(toRequest(item)),
+  incident: ({ api }, item) => api.saveIncident({ ...toRequest(item), incident: item.payload }),
   message: ({ api }, item) => api.sendMessage(toRequest(item)),
-  flagReply: ({ api }, item) => api.replyToFlag(toRequest(item)),
+  flagReply: sendFlagReply,
   submit: sendSubmit,
 };
 

@@ -113,6 +113,47 @@ describe('of two concurrent edits', () => {
     expect(selectConflicts(visit)).toMatchObject([{ type: 'label', ...conflict }]);
   });
 
+  test("the earlier edit of a problem's note stays visible on both phones", async () => {
+    const id = crypto.randomUUID();
+    const { visit, otherVisit } = await editOnBothPhones((each, note) =>
+      each.run(thunks.saveIncident, { id, kind: 'finding', note }),
+    );
+
+    expect([visit, otherVisit].map(selectConflicts)).toMatchObject([[conflict], [conflict]]);
+  });
+
+  test('a note for a problem that the other phone removed stays visible', async () => {
+    const id = crypto.randomUUID();
+    const { visit } = await editOnBothPhones(async (each, note) => {
+      await each.run(thunks.saveIncident, { id, kind: 'finding', note });
+      if (note === 'Later') await each.run(thunks.withdrawIncident, { incidentId: id });
+    });
+
+    expect(selectConflicts(visit)).toMatchObject([
+      { text: 'Earlier', incident: { isWithdrawn: true } },
+    ]);
+  });
+
+  describe('that each record an incident for the same subject', () => {
+    const leaveDeviceOut = (visit, note, id = crypto.randomUUID()) =>
+      visit.run(thunks.saveIncident, { id, kind: 'not_installed', reason: 'missing', note });
+
+    test('the later wins, although it arrived first', async () => {
+      const { visit } = await editOnBothPhones(leaveDeviceOut);
+
+      expect(selectConflicts(visit)).toMatchObject([conflict]);
+    });
+
+    test('an edit made after seeing both replaces both', async () => {
+      const { visit } = await editOnBothPhones(leaveDeviceOut);
+
+      await leaveDeviceOut(visit, 'Agreed', visit.getEvaluation().notInstalled.id);
+      await visit.waitForSync();
+
+      expect(selectConflicts(visit)).toEqual([]);
+    });
+  });
+
   test('the earlier signature is kept with its image', async () => {
     const { visit } = await editOnBothPhones(async (each, managerName) => {
       await each.run(thunks.saveManagerName, { managerName });

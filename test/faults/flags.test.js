@@ -1,3 +1,4 @@
+import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { startBackend } from '../support/backend.js';
@@ -14,10 +15,8 @@ async function pullAll(visit) {
   await visit.waitForSync();
 }
 
-async function startReturnedVisit() {
-  const visit = await startVisit(backend);
+async function submitAndReturn(visit) {
   const { installId, deviceId } = visit;
-  await visit.completeInstall();
   await visit.run(thunks.submitInstall);
   await visit.waitForSync();
   await backend.returnInstall({
@@ -25,6 +24,12 @@ async function startReturnedVisit() {
     flags: [{ deviceId, stepId: 'wiring', comment: 'Check R' }],
   });
   await pullAll(visit);
+}
+
+async function startReturnedVisit() {
+  const visit = await startVisit(backend);
+  await visit.completeInstall();
+  await submitAndReturn(visit);
   return visit;
 }
 
@@ -57,4 +62,26 @@ test('a reply is not taken for lost when the submit closes its flag', async () =
 
   expect(visit.getInstall().status).toBe('submitted');
   expect(visit.getNoticeTypes()).not.toContain('work_lost');
+});
+
+test('a reply to a flag that a restore lost goes to the install team, and the submit follows', async () => {
+  const visit = await startVisit(backend);
+  const { installId, deviceId } = visit;
+  const installIds = [installId];
+  await visit.completeInstall();
+  const backupId = await backend.backUpInstalls(installIds);
+  await submitAndReturn(visit);
+  await visit.phone.setOnline(false);
+  await replyToFlag(visit, 'It is tight');
+  await backend.restoreInstalls({ backupId, installIds });
+
+  await visit.phone.setOnline(true);
+  await pullAll(visit);
+  await visit.run(thunks.submitInstall);
+  await visit.waitForSync();
+
+  expect(visit.phone.select(selectors.selectQuestions, installId)).toMatchObject([
+    { text: 'It is tight', status: 'open', deviceId, stepId: 'wiring' },
+  ]);
+  expect(visit.getInstall().status).toBe('submitted');
 });

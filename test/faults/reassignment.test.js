@@ -74,6 +74,43 @@ test("the former assignee's later answer does not replace the new assignee's", a
   ]);
 });
 
+test("the former assignee's name for a signature is stored without the file", async () => {
+  const visit = await startVisit(backend);
+  await visit.signWithoutName();
+  await visit.waitForSync();
+  await visit.phone.setOnline(false);
+  const { imageUri } = visit.phone.select(selectors.selectSignature, visit.installId);
+  visit.phone.disk.contents.delete(imageUri);
+  await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz' });
+  await reassignAway(visit);
+
+  await visit.phone.setOnline(true);
+
+  expect(visit.getOutboxItems()).toEqual([]);
+  expect((await visit.getServerBundle()).signature.managerName).toBe('Dana Ortiz');
+});
+
+test('work that a submitted install rejected is sent without Retry once it is returned', async () => {
+  const visit = await startOfflineVisit();
+  const { installId, deviceId } = visit;
+  await visit.saveAnswer('note', 'Unsent');
+  const technician = await reassignAway(visit);
+  const newVisit = await startSecondPhone(backend, { ...visit, technician });
+  await newVisit.completeInstall();
+  await newVisit.run(thunks.submitInstall);
+  await newVisit.waitForSync();
+  await visit.phone.setOnline(true);
+
+  await backend.returnInstall({
+    installId,
+    flags: [{ deviceId, stepId: 'note', comment: 'Why?' }],
+  });
+  await refreshAll(visit);
+  await visit.waitForSync();
+
+  expect(await visit.getServerValue('note')).toBe('Unsent');
+});
+
 describe('a queued submit', () => {
   async function reassignWithQueuedSubmit() {
     const visit = await startVisit(backend);

@@ -1,3 +1,4 @@
+import { INCIDENT_DEFAULTS } from '@domain/incidents';
 import { flushOutbox } from '@store/thunks';
 
 import { createClientError } from '../../fakes/api';
@@ -45,6 +46,25 @@ function addConflict(app) {
     .then(() => ({ deviceId, stepId: answer.stepId }));
 }
 
+function addIncidentConflict(app) {
+  const { deviceId } = app.getTarget(COOLER);
+  return app.changeInOffice((bundle) => {
+    const { updatedAt } = bundle.answers[0];
+    const edit = { ...INCIDENT_DEFAULTS, updatedAt, reason: 'on_arrival' };
+    const otherEdit = { note: 'Door gasket is torn', version: { b: 1 }, authorId: OTHER_AUTHOR.id };
+    bundle.incidents.push({
+      ...edit,
+      id: 'finding',
+      kind: 'finding',
+      deviceId,
+      note: 'Door does not close',
+      recordedAt: updatedAt,
+      conflicts: [{ ...edit, ...otherEdit }],
+    });
+    bundle.authors = [OTHER_AUTHOR];
+  });
+}
+
 const createState = (screenName, prepare) => async (app) => {
   await app.launch({ completedCount: 8 });
   const params = await prepare(app);
@@ -82,5 +102,6 @@ export const RECORD_STATES = {
   },
   'records-reassigned': createState('Install', reassignInstall),
   'records-conflict-step': createState('Survey', addConflict),
+  'records-conflict-incident': createState('Checkout', addIncidentConflict),
   'records-conflict-checkout': createState('Checkout', addConflict),
 };

@@ -1,4 +1,4 @@
-import { listAttachmentsOf } from '../../domain/attachments.js';
+import { listShownAttachments } from '../../domain/attachments.js';
 import { listExceptions } from '../../domain/exceptions.js';
 import { describeException } from '../infrastructure/incident-labels.js';
 
@@ -16,6 +16,6 @@ export function listExceptionViews(bundle, evaluation) {
     ...exception,
     ...describeException(exception),
     ...EXCEPTION_APPEARANCE[exception.type],
-    attachments: listAttachmentsOf(bundle.attachments, exception.incident?.id),
+    attachments: listShownAttachments(bundle, exception.incident?.id),
   }));
 }

@@ -53,6 +53,10 @@ const INSTALL_OPERATIONS = {
   saveIncident: (phone) => phone.saveIncident(),
   uploadMedia: (phone) => phone.uploadPhoto(),
   downloadMedia: (phone) => phone.downloadMedia(photoId),
+  nameSignature: (phone) =>
+    phone
+      .send('put', `/media/${installId}_${uploads.signatureId}/name`, crypto.randomUUID())
+      .send({ managerName: 'Dana Ortiz', updatedAt: question.createdAt }),
   deleteMedia: (phone) => phone.deleteMedia(photoId),
   askAssistant: (phone) => phone.ask('Where is terminal C?'),
   escalateQuestion: (phone) => phone.escalate('Where is terminal C?'),

@@ -43,3 +43,34 @@ test("credits a former assignee's answer", async () => {
 
   assert.match(await readReview(installId), /Late note.*Entered by \w/s);
 });
+
+test('does not credit the assignee with work that it resent for another account', async () => {
+  const { phone, installId, technician } = await createAssignedInstall(server);
+  const { id: authorId } = await createTestAccount(server.context);
+  for (const technicianId of [authorId, technician.id]) {
+    await reassignInstall(server.context, { installId, technicianId, actorId: null });
+  }
+  await phone.saveAnswer('note', 'Resent note', { authorId });
+
+  assert.match(await readReview(installId), /Resent note.*Entered by an unknown technician/s);
+});
+
+test('shows the note and the photo of an incident that lost to one for the same subject', async () => {
+  const { phone, installId } = await createAssignedInstall(server);
+  const [id, mediaId] = [randomUUID(), randomUUID()];
+  const notInstalled = { kind: 'not_installed', reason: 'missing' };
+  await phone.saveIncident({ ...notInstalled, note: 'Kept note', version: { a: 1 } });
+  await phone.saveIncident({
+    ...notInstalled,
+    id,
+    note: 'Other note',
+    version: { b: 1 },
+    updatedAt: '2020-01-01T00:00:00Z',
+  });
+  await phone.uploadAttachment(id, { mediaId });
+
+  const page = await readReview(installId);
+
+  assert.match(page, /Entered on two phones.*?Kept note.*?Other note/s);
+  assert.ok(page.includes(mediaId));
+});

@@ -96,7 +96,6 @@ export function createPhone({ url, accessToken, installId, deviceId }) {
         kind: 'finding',
         deviceId,
         note: 'The contactor is burnt.',
-        version: 1,
         recordedAt: createTimestamp(),
         ...fields,
       }),

@@ -10,25 +10,46 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { selectConflicts } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
+import { describeIncidentReason } from '@utils/incidentText';
 
 import { createStyles } from './SyncNotices.styles';
+
+function quoteText(t, text) {
+  return text ? t('conflict.quoted', { text }) : t('conflict.blank');
+}
+
+function describeIncidentEdit(t, kind, { reason, note, isWithdrawn }) {
+  if (isWithdrawn) return t('conflict.incident.removed');
+  const parts = [describeIncidentReason(t, { kind, reason }), note];
+  return quoteText(t, parts.filter(Boolean).join(' · '));
+}
+
+function describeContents(t, { incident, edit, text, keptText }) {
+  if (!incident) return { text: quoteText(t, text), keptText: quoteText(t, keptText) };
+  return {
+    text: describeIncidentEdit(t, incident.kind, edit),
+    keptText: describeIncidentEdit(t, incident.kind, incident),
+  };
+}
+
+function getTitle(t, { type, device, step, incident }) {
+  const key = incident ? `incident.${incident.kind}` : `${type}.title`;
+  return t(`conflict.${key}`, { device: device?.label ?? t('incidents:site'), step: step?.label });
+}
 
 const ConflictNotice = ({ conflict, title, action }) => {
   const { t } = useTranslation('records');
   const styles = useStyles(createStyles);
   const { formatDateTime } = useFormatters();
-  const { type, edit, text, keptText, authorName } = conflict;
-  const quote = (each) =>
-    each === null ? t('conflict.blank') : t('conflict.quoted', { text: each });
+  const { type, edit, authorName } = conflict;
 
   return (
     <Notice
       tone="warning"
       icon={faCodeMerge}
-      title={title}
+      title={title ?? getTitle(t, conflict)}
       message={t(`conflict.${type}.message`, {
-        text: quote(text),
-        keptText: quote(keptText),
+        ...describeContents(t, conflict),
         source: [authorName, formatDateTime(edit.updatedAt)].filter(Boolean).join(', '),
       })}
     >
@@ -41,7 +62,7 @@ const ConflictNotice = ({ conflict, title, action }) => {
   );
 };
 
-/** The answers to one step that lost to a concurrent answer. A serial is changed in its own field. */
+/** The answers and findings of one step that lost to a concurrent one. A serial is changed in its own field. */
 export const StepConflictNotices = ({ target, isEditable }) => {
   const { t } = useTranslation('records');
   const runAction = useAction();
@@ -53,9 +74,10 @@ export const StepConflictNotices = ({ target, isEditable }) => {
       <ConflictNotice
         key={index}
         conflict={conflict}
-        title={t('conflict.stepTitle')}
+        title={conflict.type === 'answer' ? t('conflict.stepTitle') : undefined}
         action={
           isEditable &&
+          conflict.type === 'answer' &&
           !conflict.step.isSerial && {
             label: t('conflict.useOther'),
             onPress: () => runAction(saveAnswer({ ...target, value: conflict.edit.value })),
@@ -65,18 +87,26 @@ export const StepConflictNotices = ({ target, isEditable }) => {
     ));
 };
 
-/** Every answer, device name and signature of an install that lost to a concurrent one. */
+/** The reasons and notes of one incident that lost to a concurrent edit. */
+export const IncidentConflictNotices = ({ installId, incidentId }) => {
+  const conflicts = useSelector((state) => selectConflicts(state, installId));
+
+  return conflicts
+    .filter(({ incident }) => incident?.id === incidentId)
+    .map((conflict, index) => <ConflictNotice key={index} conflict={conflict} />);
+};
+
+/** Every answer, device name, incident and signature of an install that lost to a concurrent one. */
 const ConflictNotices = ({ installId, onOpenStep }) => {
   const { t } = useTranslation('records');
   const conflicts = useSelector((state) => selectConflicts(state, installId));
 
   return conflicts.map((conflict, index) => {
-    const { type, device, step } = conflict;
+    const { device, step } = conflict;
     return (
       <ConflictNotice
         key={index}
         conflict={conflict}
-        title={t(`conflict.${type}.title`, { device: device?.label, step: step?.label })}
         action={
           step && { label: t('conflict.openStep'), onPress: () => onOpenStep(device.id, step.id) }
         }

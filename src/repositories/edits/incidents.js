@@ -3,8 +3,9 @@ import {
   findSaveIncidentError,
   INCIDENT_DEFAULTS,
   listActiveIncidents,
-  mergeIncident,
+  listDuplicateIncidents,
 } from '@domain/incidents.js';
+import { listEdits } from '@domain/versions.js';
 
 import { getEditingState } from '../readModels/localEvaluation.js';
 import { getDeviceView, getIncidents, getSiteIncidents } from '../readModels/localView.js';
@@ -22,7 +23,13 @@ import { deleteAttachmentsOf } from './attachments.js';
 import { assertInstallEditable, assertWriteAllowed } from './guards.js';
 import { getSyncedChanges } from './outbox.js';
 
+const EDITABLE_FIELDS = ['reason', 'note', 'isWithdrawn'];
 const RELEASING_KINDS = ['not_installed', 'replacement'];
+
+/** Omits the fields that belong to a stored edit, which a form's values can have too. */
+function getContent({ authorId: _authorId, conflicts: _conflicts, ...content }) {
+  return content;
+}
 
 /** Returns the edit that applies `fields` to the incident `fields.id`, or null for no change. */
 function createIncidentEdit(account, tables, { installId, ...fields }) {
@@ -30,12 +37,13 @@ function createIncidentEdit(account, tables, { installId, ...fields }) {
   const editingState = getEditingState(tables, installId);
   const stored = editingState.incidents.find(({ id }) => id === fields.id);
   const createdAt = getEvidenceTime(tables, account.clock);
-  const incident = mergeIncident(stored, {
+  const incident = getContent({
     ...(stored ?? { ...INCIDENT_DEFAULTS, recordedAt: createdAt }),
     ...fields,
-    version: (stored?.version ?? 0) + 1,
+    updatedAt: createdAt,
   });
-  if (!incident) return null;
+  const isUnchanged = EDITABLE_FIELDS.every((field) => incident[field] === stored?.[field]);
+  if (isUnchanged || stored?.isWithdrawn) return null;
 
   const { deviceId, kind } = incident;
   const device = deviceId && getDeviceView(tables, installId, deviceId)?.device;
@@ -46,8 +54,17 @@ function createIncidentEdit(account, tables, { installId, ...fields }) {
     !stored && RELEASING_KINDS.includes(kind)
       ? getNextSequence(tables)
       : findRecord(tables, { installId, deviceId }, id)?.serialChangeSequence;
-  const payload = { incident };
-  return { id, installId, deviceId, kind: 'incident', payload, createdAt, serialChangeSequence };
+  const duplicates = listDuplicateIncidents(editingState.incidents, incident);
+  return {
+    id,
+    installId,
+    deviceId,
+    kind: 'incident',
+    payload: incident,
+    createdAt,
+    seenEdits: [stored, ...duplicates].flatMap(listEdits),
+    serialChangeSequence,
+  };
 }
 
 /** A unit that is left out or replaced must not be commissioned by a request that is still queued. */
@@ -107,11 +124,7 @@ export async function withdrawIncident(account, { installId, incidentId }) {
   await withdrawAll(account, installId, (tables) => {
     const incidents = getIncidents(tables, installId);
     const incident = incidents.find(({ id }) => id === incidentId);
-    if (incident?.kind !== 'not_installed') return incident ? [incident] : [];
-    // Two phones can each have marked the device.
-    return listActiveIncidents(incidents, incident.kind).filter(
-      ({ deviceId }) => deviceId === incident.deviceId,
-    );
+    return incident ? [...listDuplicateIncidents(incidents, incident), incident] : [];
   });
   await deleteAttachmentsOf(account, { installId, ownerId: incidentId });
 }

@@ -13,6 +13,17 @@ import {
 
 const FAILED_ATTEMPT_COUNT = 5;
 
+/** These errors depend on the install's state on the server, so a change to it can end them. */
+const STATE_ERROR_CODES = [
+  'device_not_found',
+  'install_cancelled',
+  'install_not_found',
+  'install_read_only',
+  'install_reassigned',
+  'media_not_found',
+  'step_not_editable',
+];
+
 /** A failed item shows Retry. Automatic retries continue unless `isRefused` is set. */
 export function isItemFailed(item) {
   return item.isRefused || item.attempts >= FAILED_ATTEMPT_COUNT;
@@ -48,6 +59,13 @@ export function requeueRejectedItems(account, filter) {
       putRow('outbox', { ...item, isRefused: false }),
     ),
   );
+}
+
+/** Returns the changes that requeue the items that the install's previous state rejected. */
+export function getStateChangeRequeues(tables, installId) {
+  return listRejectedItems(tables, { installId })
+    .filter(({ lastError }) => STATE_ERROR_CODES.includes(lastError.code))
+    .map((item) => putRow('outbox', { ...item, isRefused: false }));
 }
 
 /** Lists the unsent records that the server could not accept without `record`. */

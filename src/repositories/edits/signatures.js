@@ -6,6 +6,7 @@ import { findSignatureNameError } from '@domain/write-guards.js';
 
 import { createCodedError } from '../errors.js';
 import { assertInstallEditable } from './guards.js';
+import { getSyncedChanges } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
 import { canEditInstall, getEvaluation } from '../readModels/localEvaluation.js';
 import { getManagerName, getSignature } from '../readModels/localView.js';
@@ -173,11 +174,11 @@ export function handleSignatureResponse(context, response) {
   const isOverwritten =
     response.outcome === 'superseded' &&
     otherRecords.every(({ sequence }) => sequence < item.sequence);
+  const syncedChanges = response.isNameOnly
+    ? getSyncedChanges(context, { revision: response.revision })
+    : handleUploadResponse(context, response).changes;
   return {
-    changes: [
-      ...handleUploadResponse(context, response).changes,
-      ...getRecordRemovals(tables, item.installId, replacedRecords),
-    ],
+    changes: [...syncedChanges, ...getRecordRemovals(tables, item.installId, replacedRecords)],
     notice: isOverwritten && { type: 'answer_superseded' },
   };
 }

@@ -1,3 +1,4 @@
+import { getStateChangeRequeues } from '../edits/outbox.js';
 import { putDroppedItems } from '../storage/droppedItems.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { getDocumentRemovals, putResendCounts, putSummary } from '../storage/installs.js';
@@ -19,17 +20,6 @@ import {
 } from '../storage/tables.js';
 import { findLostWork } from './lostWork.js';
 import { isMoveOverUnsentWork } from './templateMoves.js';
-
-/** These errors depend on the install's state on the server, so a change to it can end them. */
-const STATE_ERROR_CODES = [
-  'device_not_found',
-  'install_cancelled',
-  'install_not_found',
-  'install_read_only',
-  'install_reassigned',
-  'media_not_found',
-  'step_not_editable',
-];
 
 /** A restore reuses revision numbers, so the tokens must match too. */
 export function isSameRevision(first, second) {
@@ -104,9 +94,7 @@ function getDeletionChanges(tables, { install, deletedDeviceIds, deletedMediaIds
 function getRequeueChanges(tables, { install }) {
   const previous = getBundle(tables, install.id);
   if (previous && isSameRevision(previous.install, install)) return [];
-  return getOutboxItems(tables, install.id)
-    .filter(({ isRefused, lastError }) => isRefused && STATE_ERROR_CODES.includes(lastError.code))
-    .map((item) => putRow('outbox', { ...item, isRefused: false }));
+  return getStateChangeRequeues(tables, install.id);
 }
 
 /** The bundle's summary replaces the stored one, unless a newer one arrived during the request. */

@@ -1,4 +1,4 @@
-import { includesIncident } from '@domain/incidents.js';
+import { mergeIncident } from '@domain/incidents.js';
 import { isInstallOpen } from '@domain/install-status.js';
 import { isSubmitOutdated } from '@domain/submit.js';
 import { includesEdit, listEdits } from '@domain/versions.js';
@@ -25,9 +25,7 @@ function isOnServer(record, serverRecord, { install, flags }) {
   if (!serverRecord) return false;
   if (serverRecord.kind === 'deletion') return true;
   if (record.kind === 'deletion') return false;
-  if (record.kind === 'incident') {
-    return includesIncident(serverRecord.payload.incident, record.payload.incident);
-  }
+  if (record.kind === 'incident') return !mergeIncident(serverRecord.payload, record.payload);
   const serverEdits = listEdits(serverRecord.payload);
   const isVersioned = record.payload.updatedAt !== undefined;
   return !isVersioned || listEdits(record.payload).every((edit) => includesEdit(serverEdits, edit));

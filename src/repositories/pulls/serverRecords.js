@@ -54,9 +54,7 @@ function toSignatureRecord(signature) {
 }
 
 function toIncidentRecord(incident) {
-  return createRecord('incident', RECORD_IDS.incident(incident.id), incident.deviceId, {
-    incident,
-  });
+  return createRecord('incident', RECORD_IDS.incident(incident.id), incident.deviceId, incident);
 }
 
 function listFlagReplyRecords({ id: flagId, deviceId, stepId, messages }) {

@@ -1,3 +1,4 @@
+import { getStateChangeRequeues } from '../edits/outbox.js';
 import { putDroppedItems } from '../storage/droppedItems.js';
 import { getInstallRemovals } from '../storage/installs.js';
 import { commitAndRemoveFiles, RETENTION_MS } from '../storage/mediaFiles.js';
@@ -13,9 +14,10 @@ const UNLISTED_RETENTION_MS = { expired: 0, reassigned: RETENTION_MS, missing: I
 /**
  * Records why the server does not list an install, and removes it once its retention has ended and
  * nothing in it is unsent.
- * @param {{ installId: string, reason: keyof typeof UNLISTED_RETENTION_MS }} unlisted
+ * @param {{ installId: string, reason: keyof typeof UNLISTED_RETENTION_MS,
+ *   revisionToken?: string | null }} unlisted has a token while the server accepts this account's work
  */
-export function markInstallUnlisted(account, { installId, reason }) {
+export function markInstallUnlisted(account, { installId, reason, revisionToken }) {
   return account.database.runExclusive(async (tables, commit) => {
     const install = tables.installs[installId];
     if (!install) return;
@@ -28,9 +30,12 @@ export function markInstallUnlisted(account, { installId, reason }) {
       getOutboxItems(tables, installId).length === 0
     ) {
       await commitAndRemoveFiles(account, commit, getInstallRemovals(tables, install));
-    } else if (!isKnown) {
-      const unlisting = { reason, atMs: nowMs };
-      await commit([putRow('installs', { ...install, isListed: false, unlisting })]);
+    } else if (!isKnown || revisionToken !== install.unlisting.revisionToken) {
+      const unlisting = { reason, revisionToken, atMs: nowMs - elapsedMs };
+      await commit([
+        ...(revisionToken ? getStateChangeRequeues(tables, installId) : []),
+        putRow('installs', { ...install, isListed: false, unlisting }),
+      ]);
     }
   });
 }

@@ -118,7 +118,7 @@ function mergeIncidents(serverIncidents, records) {
   const incidents = [
     ...serverIncidents,
     ...filterByKind(records, 'incident')
-      .map(({ payload }) => payload.incident)
+      .map(({ payload }) => payload)
       .sort((first, second) => first.recordedAt.localeCompare(second.recordedAt)),
   ];
   return [...new Map(incidents.map((incident) => [incident.id, incident])).values()];

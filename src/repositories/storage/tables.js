@@ -16,7 +16,8 @@
  * @property {string} id
  * @property {import('@services/api/schema').components['schemas']['Install']} summary
  * @property {boolean} isListed false once the server no longer lists the install
- * @property {{ reason: 'reassigned' | 'missing' | 'expired', atMs: number } | null} unlisting
+ * @property {{ reason: 'reassigned' | 'missing' | 'expired', atMs: number,
+ *   revisionToken?: string | null } | null} unlisting
  * @property {{ itemCount: number, missingImageCount: number } | null} resend what the server had
  *   lost, until the technician has read the notice
  * @property {string | null} bundlePath

@@ -3,7 +3,7 @@ import { getIdempotencyHeader } from './client.js';
 export function createIncidentsApi({ client }) {
   return {
     /** @returns {Promise<{ revision: number }>} */
-    saveIncident: ({ itemId, installId, incident: { id, authorId: _authorId, ...body } }) =>
+    saveIncident: ({ itemId, installId, incident: { id, ...body } }) =>
       client.request({
         method: 'PUT',
         path: `/installs/${installId}/incidents/${id}`,

@@ -55,6 +55,16 @@ export function createMediaApi({ baseUrl, client, transport, tokenStore }) {
         ...(version && { version: JSON.stringify(version) }),
       }),
 
+    /** @returns {Promise<UploadResult>} */
+    nameSignature: ({ itemId, installId, mediaId, managerName, updatedAt, version }) =>
+      client.request({
+        method: 'PUT',
+        path: `${getMediaPath(installId, mediaId)}/name`,
+        headers: getIdempotencyHeader(itemId),
+        body: { managerName, updatedAt, version },
+        expectedField: 'revision',
+      }),
+
     /** Without the file's `bytes`, a health check rules out a captive portal's page. */
     downloadMedia: ({ installId, mediaId, path, bytes }) =>
       client.download({

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { listConflicts } from '@domain/conflicts.js';
-import { getDeviceViews, getSignature } from '@repositories/readModels/localView.js';
+import { getDeviceViews, getIncidents, getSignature } from '@repositories/readModels/localView.js';
 import { EMPTY_ARRAY, getBundle } from '@repositories/storage/tables.js';
 
 import { selectSteps } from './survey.js';
@@ -12,15 +12,17 @@ export const selectConflicts = createSelector(
     ({ tables }, installId) => getBundle(tables, installId),
     ({ tables }, installId) => getDeviceViews(tables, installId),
     ({ tables }, installId) => getSignature(tables, installId),
+    ({ tables }, installId) => getIncidents(tables, installId),
     selectSteps,
   ],
-  (bundle, deviceViews, signature, steps) => {
+  (bundle, deviceViews, signature, incidents, steps) => {
     if (!bundle) return EMPTY_ARRAY;
     const conflicts = listConflicts({
       ...bundle,
       steps,
       devices: deviceViews.map(({ device }) => device),
       answers: deviceViews.flatMap(({ answers }) => answers),
+      incidents,
       signature,
       conflictingSignatures: signature?.conflicts ?? [],
     });

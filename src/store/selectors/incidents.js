@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { listAttachmentsOf } from '@domain/attachments.js';
+import { listShownAttachments } from '@domain/attachments.js';
 import { findActiveIncident, isIncidentEditable } from '@domain/incidents.js';
 import { getAttachments } from '@repositories/readModels/attachments.js';
 import { canEditInstall, getEditingState } from '@repositories/readModels/localEvaluation.js';
@@ -13,12 +13,13 @@ import { addUploadState } from './survey.js';
 export const selectAttachments = createSelector(
   [
     ({ tables }, installId) => getAttachments(tables, installId),
+    ({ tables }, installId) => getIncidents(tables, installId),
     ({ tables }, installId) => getOutboxItems(tables, installId),
     ({ activity }) => activity.sendProgress,
     (_state, _installId, ownerId) => ownerId,
   ],
-  (attachments, items, sendProgress, ownerId) =>
-    listAttachmentsOf(attachments, ownerId).map((attachment) =>
+  (attachments, incidents, items, sendProgress, ownerId) =>
+    listShownAttachments({ attachments, incidents }, ownerId).map((attachment) =>
       addUploadState(attachment, items, sendProgress),
     ),
 );

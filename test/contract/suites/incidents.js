@@ -10,7 +10,8 @@ export function defineIncidentTests(openClient) {
       kind: 'finding',
       deviceId,
       note: 'Loose',
-      version: 1,
+      version: { a: 1 },
+      updatedAt: recordedAt,
       recordedAt,
     };
     return {
@@ -34,9 +35,9 @@ export function defineIncidentTests(openClient) {
 
   test('ignores an edit that arrives after a later version', async () => {
     const { saveIncident, getIncidents } = await openIncidentClient();
-    await saveIncident({ note: 'Loose wire', version: 2 });
+    await saveIncident({ note: 'Loose wire', version: { a: 2 } });
 
-    await saveIncident({ version: 1 });
+    await saveIncident({ version: { a: 1 } });
 
     expect(await getIncidents()).toMatchObject([{ note: 'Loose wire' }]);
   });
@@ -45,7 +46,7 @@ export function defineIncidentTests(openClient) {
     const { saveIncident, getIncidents } = await openIncidentClient();
     await saveIncident({ isWithdrawn: true });
 
-    await saveIncident({ version: 2 });
+    await saveIncident({ version: { a: 2 } });
 
     expect(await getIncidents()).toMatchObject([{ isWithdrawn: true }]);
   });

@@ -1,6 +1,11 @@
 import { Router } from 'express';
 import { parseMediaKey } from '../../../domain/media-key.js';
-import { deleteMedia, getAssignedMediaFile, saveMedia } from '../../features/media/service.js';
+import {
+  deleteMedia,
+  getAssignedMediaFile,
+  nameSignature,
+  saveMedia,
+} from '../../features/media/service.js';
 import { getRequestContext } from '../authentication.js';
 import { sendImage } from '../send-image.js';
 
@@ -28,6 +33,12 @@ export function createMediaRouter(context) {
       const { installId, mediaId } = parseMediaKey(request.params.key);
       response.json(await deleteMedia(context, getRequestContext(request, installId), mediaId));
     });
+
+  router.put('/media/:key/name', async (request, response) => {
+    const { installId, mediaId } = parseMediaKey(request.params.key);
+    const requestContext = getRequestContext(request, installId);
+    response.json(await nameSignature(context, requestContext, { ...request.body, id: mediaId }));
+  });
 
   return router;
 }

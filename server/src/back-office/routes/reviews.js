@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { findAuthorName, listConflicts } from '../../../domain/conflicts.js';
+import { findAuthorName } from '../../../domain/conflicts.js';
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
@@ -17,6 +17,7 @@ import {
 import { approveInstall, returnInstall } from '../../features/reviews/service.js';
 import { approveWithFollowUp } from '../../features/scheduling/follow-up.js';
 import { AppError } from '../../infrastructure/errors.js';
+import { listConflictViews } from '../conflict-view.js';
 import { handleForm, redirectWithMessage } from '../forms.js';
 import { getInstallTarget } from '../install-view.js';
 import {
@@ -45,7 +46,7 @@ const VIEW_FUNCTIONS = {
   getFlagScope,
   getWireColorHex,
   isDeviceComplete,
-  listConflicts,
+  listConflictViews,
   listTypedFlags,
 };
 

@@ -17,7 +17,7 @@ function describeSubject({ kind, note, previousSerial, serial, isWithdrawn }, de
  */
 export function describeIncidentEvent({ stored, incident, device }) {
   const isRecorded = !stored && !incident.isWithdrawn;
-  const isWithdrawn = stored && incident.isWithdrawn;
+  const isWithdrawn = stored && !stored.isWithdrawn && incident.isWithdrawn;
   const type =
     (isRecorded && RECORDED_EVENT_TYPES[incident.kind]) ||
     (isWithdrawn && WITHDRAWN_EVENT_TYPES[incident.kind]);

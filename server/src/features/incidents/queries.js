@@ -1,16 +1,27 @@
-export async function upsertIncident(client, { installId, authorId }, incident) {
+export async function upsertIncident(client, installId, incident) {
   const { id, kind, deviceId, stepId, reason, note, previousSerial, serial } = incident;
-  const { version, recordedAt, isWithdrawn } = incident;
+  const { recordedAt, isWithdrawn, updatedAt, version, authorId, conflicts = [] } = incident;
   await client.query(
-    `INSERT INTO incidents (install_id, author_id, id, kind, device_id, step_id, reason, note,
-       previous_serial, serial, version, recorded_at, withdrawn_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, CASE WHEN $13 THEN now() END)
+    `INSERT INTO incidents (install_id, id, kind, device_id, step_id, reason, note, previous_serial,
+       serial, recorded_at, updated_at, version, author_id, conflicts, withdrawn_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14,
+       CASE WHEN $15 THEN now() END)
      ON CONFLICT (install_id, id) DO UPDATE SET reason = excluded.reason, note = excluded.note,
-       version = excluded.version, withdrawn_at = excluded.withdrawn_at`,
+       updated_at = excluded.updated_at, version = excluded.version, author_id = excluded.author_id,
+       conflicts = excluded.conflicts,
+       withdrawn_at = coalesce(incidents.withdrawn_at, excluded.withdrawn_at)`,
     [
-      ...[installId, authorId, id, kind, deviceId, stepId, reason, note, previousSerial, serial],
-      ...[version, recordedAt, isWithdrawn],
+      ...[installId, id, kind, deviceId, stepId, reason, note, previousSerial, serial, recordedAt],
+      ...[updatedAt, version, authorId, JSON.stringify(conflicts), isWithdrawn],
     ],
+  );
+}
+
+/** Marks every incident of `ids` as a conflict, except the one with `currentId`. */
+export async function setCurrentIncident(client, installId, { ids, currentId }) {
+  await client.query(
+    'UPDATE incidents SET is_conflict = (id <> $3) WHERE install_id = $1 AND id = ANY ($2)',
+    [installId, ids, currentId],
   );
 }
 

@@ -2,21 +2,23 @@ import {
   findSaveIncidentError,
   INCIDENT_DEFAULTS,
   isIncidentEditable,
+  listDuplicateIncidents,
   mergeIncident,
 } from '../../../domain/incidents.js';
 import { INSTALL_STATUS } from '../../../domain/install-status.js';
-import { clampToReceipt } from '../../../domain/versions.js';
+import { clampToReceipt, listEdits, mergeEdit } from '../../../domain/versions.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { recordDeviceChanges } from '../change-feed/recording.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import { findDevice, findDeviceState } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';
+import { getEditFields } from '../installs/edits.js';
 import { listIncidents } from '../installs/incident-queries.js';
 import { withInstallWrite } from '../installs/write.js';
 import { markSerialFaulty } from '../registry/faults.js';
 import { describeIncidentEvent } from './events.js';
-import { hasAnswerByAuthor, upsertIncident } from './queries.js';
+import { hasAnswerByAuthor, setCurrentIncident, upsertIncident } from './queries.js';
 
 const IDENTITY_FIELDS = ['kind', 'deviceId', 'stepId'];
 
@@ -36,13 +38,38 @@ async function applyToDevice(client, device, { kind, reason, previousSerial }) {
   await recordDeviceChanges(client, device.installId, [device.id]);
 }
 
-/** A former assignee can add to the record, but cannot change the new assignee's work. */
-async function assertOwnWork({ client, install, accountId }, stored, { kind, deviceId }) {
+/** A former assignee can add to the record, but cannot undo the new assignee's work. */
+async function assertOwnWork({ client, install, accountId }, stored, received) {
+  const { kind, deviceId, isWithdrawn } = received;
   const assigneeWork = { installId: install.id, deviceId, authorId: install.technicianId };
   const isOtherWork = stored
-    ? stored.authorId !== accountId
+    ? isWithdrawn && listEdits(stored).some(({ authorId }) => authorId !== accountId)
     : kind !== 'finding' && (await hasAnswerByAuthor(client, assigneeWork));
   if (isOtherWork) throw new AppError('install_reassigned');
+}
+
+/** Gives a request's edit, and any conflicts that it resends, the time, version and author to store. */
+function toReceivedIncident(write, stored, fields) {
+  const recordedAt = clampToReceipt(fields.recordedAt, write.receivedAt);
+  const sent = { ...INCIDENT_DEFAULTS, updatedAt: recordedAt, ...fields, recordedAt };
+  const [current, ...conflicts] = listEdits(sent).map((edit) => ({
+    ...edit,
+    ...getEditFields(write, listEdits(stored), edit),
+  }));
+  return { ...current, conflicts };
+}
+
+/** Decides between an incident and its duplicates, as between the edits of one value. */
+async function rankDuplicates({ client, install }, incidents, incident) {
+  const duplicates = listDuplicateIncidents(incidents, incident);
+  if (incident.isWithdrawn || duplicates.length === 0) return;
+  const candidates = [incident, ...duplicates];
+  const [current] = candidates.reduce(
+    (merged, candidate) => mergeEdit(merged, candidate, install.technicianId),
+    [],
+  );
+  const ids = candidates.map(({ id }) => id);
+  await setCurrentIncident(client, install.id, { ids, currentId: current.id });
 }
 
 /**
@@ -54,26 +81,28 @@ async function assertOwnWork({ client, install, accountId }, stored, { kind, dev
 async function applyIncident(context, write, fields) {
   const { client, install, accountId } = write;
   const installId = install.id;
-  const recordedAt = clampToReceipt(fields.recordedAt, write.receivedAt);
-  const received = { ...INCIDENT_DEFAULTS, ...fields, recordedAt };
-  const { deviceId } = received;
+  const { deviceId = null } = fields;
   const deviceState = deviceId && (await findDeviceState(client, installId, deviceId));
   if (deviceState?.isDeleted) return;
 
   const incidents = await listIncidents(client, installId);
-  const stored = incidents.find(({ id }) => id === received.id);
+  const stored = incidents.find(({ id }) => id === fields.id);
+  const received = toReceivedIncident(write, stored, fields);
   if (stored && IDENTITY_FIELDS.some((field) => stored[field] !== received[field])) {
     throw new AppError('id_conflict', { field: 'incidentId' });
   }
-  const incident = mergeIncident(stored, received);
+  const incident = mergeIncident(stored, received, install.technicianId);
   if (!incident) return;
 
-  if (!write.isAssignee) await assertOwnWork(write, stored, incident);
+  if (!write.isAssignee) await assertOwnWork(write, stored, received);
   const editingState = { ...(await getEditingState(context, client, install)), incidents };
   if (deviceState?.isRemoved) editingState.status = INSTALL_STATUS.IN_PROGRESS;
-  assertNoError(findSaveIncidentError(editingState, deviceState, incident));
+  for (const edit of listEdits(incident)) {
+    assertNoError(findSaveIncidentError(editingState, deviceState, { ...incident, ...edit }));
+  }
 
-  await upsertIncident(client, { installId, authorId: accountId }, incident);
+  await upsertIncident(client, installId, incident);
+  await rankDuplicates(write, incidents, incident);
   // A technician who could not get in has not started the install.
   await (incident.kind === 'early_departure' ? write.markChanged() : write.markEdited());
   if (deviceState?.isRemoved) return;
@@ -95,7 +124,7 @@ export async function applyRemovalRequest(context, write, { id, deviceId, text, 
 
   const incident = { id, kind: 'not_installed', deviceId, reason: 'other', note: text };
   if (isIncidentEditable(await getEditingState(context, client, install), incident)) {
-    await applyIncident(context, write, { ...incident, version: 1, recordedAt: createdAt });
+    await applyIncident(context, write, { ...incident, recordedAt: createdAt });
   }
 }
 

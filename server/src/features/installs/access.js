@@ -7,20 +7,27 @@ import { findInstall, listOpenFlags } from './queries.js';
 /** How long the server accepts the work that a former assignee's phone had not yet sent. */
 const FORMER_ASSIGNEE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Throws unless the account is the assignee. Only a former assignee is told that the install exists. */
+function acceptsFormerAssigneeWork(install, accountId) {
+  const endedAtMs = Date.parse(install?.assignmentEnds[accountId]);
+  return Date.now() - endedAtMs < FORMER_ASSIGNEE_GRACE_MS && isInstallOpen(install.status);
+}
+
+/**
+ * Throws unless the account is the assignee. Only a former assignee is told that the install exists.
+ * While their work is accepted, the error has the revision token, whose change makes the phone retry.
+ */
 export function assertAssignee(install, accountId) {
-  if (install?.technicianId === accountId) {
-    return;
-  }
-  const isFormerAssignee = install?.formerTechnicianIds.includes(accountId);
-  throw new AppError(isFormerAssignee ? 'install_reassigned' : 'install_not_found');
+  if (install?.technicianId === accountId) return;
+  if (!install?.formerTechnicianIds.includes(accountId)) throw new AppError('install_not_found');
+  const revisionToken = acceptsFormerAssigneeWork(install, accountId)
+    ? install.revisionToken
+    : null;
+  throw new AppError('install_reassigned', { revisionToken });
 }
 
 /** Like `assertAssignee`, but also passes a recent former assignee of an open install. */
 export function assertContributor(install, accountId) {
-  const endedAtMs = Date.parse(install?.assignmentEnds[accountId]);
-  const isInGracePeriod = Date.now() - endedAtMs < FORMER_ASSIGNEE_GRACE_MS;
-  if (!isInGracePeriod || !isInstallOpen(install.status)) assertAssignee(install, accountId);
+  if (!acceptsFormerAssigneeWork(install, accountId)) assertAssignee(install, accountId);
 }
 
 export async function getAssignedInstall(client, { accountId, installId }) {

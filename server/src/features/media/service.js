@@ -57,6 +57,18 @@ export async function saveMedia(context, requestContext, fields, { fileName, byt
   return { ...result, remoteKey: getMediaKey(installId, id) };
 }
 
+/** @param {{ id: string, managerName: string, updatedAt: string, version?: object }} edit */
+export async function nameSignature(context, requestContext, edit) {
+  const { unusedFileNames, ...result } = await withInstallWrite(
+    context,
+    requestContext,
+    (write) => applySignature(write, edit),
+    { allowFormerAssignee: true },
+  );
+  await removeUploads(context, unusedFileNames);
+  return { ...result, remoteKey: getMediaKey(requestContext.installId, edit.id) };
+}
+
 /** Deletes the row unless its device was removed. Returns the file names no longer referenced. */
 async function deleteStoredMedia(context, write, media) {
   const { client, install } = write;

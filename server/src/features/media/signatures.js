@@ -37,18 +37,19 @@ async function mergeSignature(write, storedSignatures, signature) {
 
 /**
  * Stores a signature, which replaces those that its author had seen. A concurrent one that loses is
- * kept. The same id is sent again when the manager's name is entered after signing; the drawing and
- * its time then stay as they are.
+ * kept. The same id is sent again when the manager's name is entered after signing, with or without
+ * a `fileName`; the drawing and its time then stay as they are.
  */
 export async function applySignature(write, upload) {
   const { client, install } = write;
-  const unusedFileNames = [upload.fileName];
+  const unusedFileNames = upload.fileName ? [upload.fileName] : [];
   const stored = await findMedia(client, install.id, upload.id);
   if (stored && stored.kind !== 'signature')
     throw new AppError('id_conflict', { field: 'mediaId' });
   if (!stored && (await hasTombstone(client, install.id, upload.id))) {
     return { outcome: 'deleted', unusedFileNames };
   }
+  if (!stored && !upload.fileName) throw new AppError('media_not_found');
 
   const storedSignatures = await listSignatures(client, install.id);
   const signature = { ...upload, ...getEditFields(write, storedSignatures, upload) };
@@ -69,9 +70,10 @@ export async function applySignature(write, upload) {
   await write.markEdited();
   return {
     outcome: current === signature || !write.isAssignee ? 'applied' : 'superseded',
-    unusedFileNames: [...(stored ? [upload] : []), ...replacedSignatures].map(
-      ({ fileName }) => fileName,
-    ),
+    unusedFileNames: [
+      ...(stored ? unusedFileNames : []),
+      ...replacedSignatures.map(({ fileName }) => fileName),
+    ],
   };
 }
 

@@ -9,15 +9,9 @@ import ListRow from '@components/molecules/ListRow';
 import { getOptionLabel } from '@domain/step-text';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { selectAttachments } from '@store/selectors';
+import { describeIncidentReason } from '@utils/incidentText';
 
 import { EXCEPTION_APPEARANCE } from './appearance';
-
-function describeReason(t, { kind, reason }) {
-  if (reason === null || reason === 'other') return null;
-  return kind === 'finding'
-    ? t(`incidents:finding.summary.${reason}`)
-    : t(`incidents:${kind}.reason.${reason}`);
-}
 
 const ExceptionRow = ({ installId, exception }) => {
   const { t } = useTranslation('incidents');
@@ -31,7 +25,7 @@ const ExceptionRow = ({ installId, exception }) => {
   const details = [
     step && (isAnswerInTitle ? step.label : `${step.label}: ${answer}`),
     serial && `${incident.previousSerial} → ${serial}`,
-    incident && describeReason(t, incident),
+    incident && describeIncidentReason(t, incident),
     incident?.note,
     photoCount > 0 && t('survey:summary.photos', { count: photoCount }),
   ];

@@ -8,6 +8,7 @@ import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import NoteField from '@components/molecules/NoteField';
 import Notice from '@components/molecules/Notice';
 import ActionDock from '@components/organisms/ActionDock';
+import { IncidentConflictNotices } from '@components/organisms/ConflictNotices';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
@@ -59,6 +60,7 @@ const IncidentForm = ({ installId, incident, isNew, subject }) => {
       <ScreenHeader title={t(`${kind}.title`)} subtitle={subject} />
       <ScreenScrollView>
         {!isEditable && <Notice tone="neutral" icon={faLock} message={t('readOnly')} />}
+        <IncidentConflictNotices installId={installId} incidentId={id} />
         {kind === 'not_installed' && (
           <ReasonField
             kind={kind}

@@ -1,3 +1,4 @@
+import { listShownAttachments } from '../../../../domain/attachments.js';
 import { describeException } from '../../../infrastructure/incident-labels.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../../../infrastructure/labels.js';
 import { createLabelledRow, createParagraph, createRule } from './layout.js';
@@ -40,11 +41,12 @@ export function createBriefRemovalRow({ label, reason }) {
   return createBriefRow(label, headline, reason ?? NO_REASON_TEXT);
 }
 
-function createExceptionBlocks(exception, attachments) {
+function createExceptionBlocks(exception, report) {
   const { subject, summary, detail, note } = describeException(exception);
-  const photos = attachments
-    .filter(({ ownerId }) => ownerId === exception.incident?.id)
-    .map((attachment) => ({ ...attachment, caption: subject }));
+  const photos = listShownAttachments(report, exception.incident?.id).map((attachment) => ({
+    ...attachment,
+    caption: subject,
+  }));
   const texts =
     exception.type === 'unrated'
       ? [{ text: detail }]
@@ -78,9 +80,7 @@ function createChangeRow(change) {
  */
 export function createExceptionSections(report) {
   const createBlocks = (types) =>
-    filterExceptions(report, types).flatMap((each) =>
-      createExceptionBlocks(each, report.attachments),
-    );
+    filterExceptions(report, types).flatMap((each) => createExceptionBlocks(each, report));
   return [
     { title: 'Problems and untested checks', blocks: createBlocks(PROBLEM_TYPES) },
     { title: 'Devices not installed', blocks: createBlocks(NOT_INSTALLED_TYPES) },

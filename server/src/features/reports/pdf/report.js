@@ -10,6 +10,7 @@ import { findChangesSinceSigning } from '../../../../domain/read-back.js';
  * @property {{ label: string, equipmentType: string, reason: string | null }[]} removedDevices
  * @property {import('../../../../domain/evaluation.js').InstallEvaluation} evaluation
  * @property {import('../../../../domain/exceptions.js').Exception[]} exceptions
+ * @property {import('../../../../domain/incidents.js').Incident[]} incidents
  * @property {({ ownerId: string } & Image)[]} attachments
  * @property {Map<string, ({ stepId: string } & Image)[]>} photosByDeviceId
  * @property {({ managerName: string, signedAt: string } & Image) | null} signature
@@ -40,6 +41,7 @@ export function buildReport({ bundle, mediaPaths, ...names }) {
     install,
     evaluation,
     exceptions: listExceptions(evaluation),
+    incidents: bundle.incidents,
     attachments: bundle.attachments.map(toPhoto),
     photosByDeviceId: groupByDeviceId(bundle.photos.map(toPhoto)),
     signature: signature && toImage(signature, SIGNATURE_PIXELS),
