@@ -24,7 +24,9 @@ export function useRetry(filter) {
 
   const describeOutcome = () => {
     const { unsentCount, conditions } = selectSyncStatus(store.getState(), filter.installId);
-    if (unsentCount === 0) return { tone: 'success', message: t('retrySucceeded') };
+    // A rejected submit leaves the outbox too.
+    const isSent = unsentCount === 0 && !conditions.some(({ rejectedSubmit }) => rejectedSubmit);
+    if (isSent) return { tone: 'success', message: t('retrySucceeded') };
     const [condition] = conditions;
     if (condition.type === 'offline') {
       return { tone: 'warning', message: getErrorMessage({ code: 'offline' }) };

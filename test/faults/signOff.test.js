@@ -47,6 +47,12 @@ describe('a submit queued before another phone submitted and the reviewer return
     });
   });
 
+  test('is announced as not submitted', async () => {
+    const visit = await sendOutdatedSubmit();
+
+    expect(visit.getNoticeTypes()).toContain('submit_rejected');
+  });
+
   test('can be submitted again after the review has arrived', async () => {
     const visit = await sendOutdatedSubmit();
 

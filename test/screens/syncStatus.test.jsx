@@ -165,11 +165,15 @@ describe('a submit', () => {
     await store.dispatch(submitInstall({ installId }));
   }
 
-  async function rejectSubmit(app, target) {
+  async function queueIncompleteSubmit(app, target) {
     await queueSubmit(app, target);
     app.api.updateBundle(target.installId, ({ answers }) => {
       answers.find(({ stepId }) => stepId === SETPOINT_STEP_ID).value = null;
     });
+  }
+
+  async function rejectSubmit(app, target) {
+    await queueIncompleteSubmit(app, target);
     app.adapters.connectivity.setOnline(true);
     await app.store.dispatch(flushOutbox());
   }
@@ -191,6 +195,16 @@ describe('a submit', () => {
     await renderInstall('Install', rejectSubmit);
 
     expect(screen.getByText(/Not submitted\. Still to do: 1 blank item\./)).toBeOnTheScreen();
+  });
+
+  test('that is rejected during a Retry is not called sent', async () => {
+    const { adapters } = await renderInstall('Checkout', queueIncompleteSubmit);
+    adapters.connectivity.setOnline(true, { isSilent: true });
+
+    await press('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Not submitted.' })).toBeOnTheScreen();
+    expect(screen.queryByText('Sent.')).toBeNull();
   });
 
   test('that is rejected drops its reason once that is fixed', async () => {

@@ -106,7 +106,10 @@ export function getUnstartedSubmitRejection(tables, installId) {
 
 export function handleSubmitResponse(context, { error, status, reviewComment, revision }) {
   const { tables, item, record } = context;
-  if (error) return { changes: getRejectionChanges(tables, record, error) };
+  if (error) {
+    const changes = getRejectionChanges(tables, record, error);
+    return { changes, notice: { type: 'submit_rejected' } };
+  }
   const install = tables.installs[item.installId];
   const isNewer = revision >= install.summary.revision;
   const summary = { ...install.summary, ...(isNewer && { status, reviewComment, revision }) };
