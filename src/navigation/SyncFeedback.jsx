@@ -33,8 +33,8 @@ function useNoticeToasts() {
     if (toast && isNoticeOnScreen(notice, navigation.getCurrentRoute())) {
       AccessibilityInfo.announceForAccessibility(toast.message);
     } else if (toast) {
-      const { route, ...content } = toast;
-      showToast({ ...content, onPress: route && (() => navigation.navigate(...route)) });
+      const { action, ...content } = toast;
+      showToast({ ...content, onPress: action && (() => navigation.dispatch(action)) });
     }
     dispatch(dismissNotice(notice.id));
   });

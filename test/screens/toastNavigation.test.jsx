@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { activityActions } from '@store/slices/activitySlice';
 
 import { buildBundle } from '../../dev/fakes/bundles';
+import { buildQuestion } from '../../dev/fakes/questions';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, renderApp, flushPromises, typeText } from '../support/renderApp';
 import { renderStep } from '../support/survey';
@@ -20,6 +21,24 @@ test('closes an open sheet when a toast opens another screen', async () => {
   await press(/replied/);
 
   expect(screen.getByRole('heading', { name: 'Question' })).toBeOnTheScreen();
+});
+
+test('keeps a typed message when a toast opens another conversation', async () => {
+  const bundle = buildBundle(SAMPLE_INSTALLS.small);
+  const installId = bundle.install.id;
+  const question = buildQuestion({ installId, text: 'Which port?' });
+  const app = await renderApp({
+    bundles: [bundle],
+    questions: [question],
+    routes: [{ name: 'Conversation', params: { installId, questionId: question.id } }],
+  });
+  await typeText('Message', 'The switch has 8 ports.');
+  await showNotice(app, { type: 'question_replied', installId, questionId: 'other' });
+
+  await press(/replied/);
+  await press('Go back');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('The switch has 8 ports.');
 });
 
 test("closes a device's menu when a toast opens another install", async () => {
