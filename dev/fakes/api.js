@@ -79,11 +79,15 @@ export function createFakeApi({
     }),
     getBundle: (installId) => ({ ...findBundle(installId), guideVersion: getGuideVersion() }),
     getInstallStatus: (installId) => findBundle(installId).install,
-    getCheckIns: () => ({
-      isConnected: Boolean(server.checkIns),
-      checkedAt: getNow(),
-      checkIns: server.checkIns ?? [],
-    }),
+    getCheckIns(installId) {
+      const boundIds = findBundle(installId).devices.map((device) => device.platformDeviceId);
+      const isBound = ({ platformDeviceId }) => boundIds.includes(platformDeviceId);
+      return {
+        isConnected: Boolean(server.checkIns),
+        checkedAt: getNow(),
+        checkIns: server.checkIns?.filter(isBound) ?? [],
+      };
+    },
     getGuide() {
       if (server.guide) return server.guide;
       throw createClientError(

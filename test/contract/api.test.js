@@ -1,6 +1,7 @@
 import { startBackend } from '../support/backend.js';
 import { createClient } from './client.js';
 import { defineAnswerTests } from './suites/answers.js';
+import { defineCheckInTests } from './suites/checkIns.js';
 import { defineDeviceTests } from './suites/devices.js';
 import { defineIncidentTests } from './suites/incidents.js';
 import { defineInstallTests } from './suites/installs.js';
@@ -12,6 +13,7 @@ import { openTarget, TARGETS } from './targets.js';
 
 const SUITES = {
   answers: defineAnswerTests,
+  'check-ins': defineCheckInTests,
   devices: defineDeviceTests,
   incidents: defineIncidentTests,
   installs: defineInstallTests,

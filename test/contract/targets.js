@@ -12,14 +12,18 @@ export const UNKNOWN_SERIAL = 'FFFFFFFFFFFF';
  * @typedef {object} Target
  * @property {object} api
  * @property {(flag: { deviceId: string, stepId: string }) => Promise<void>} returnInstall
+ * @property {(device: object, checkIn: { heardAt: string, readings: object[] }) => Promise<void>}
+ *   sendCheckIn acts as the maker's platform
  */
 
 async function connectToServer({ backend, adapters, technician, installId }) {
   const httpAdapter = createHttpAdapter(fetch);
   const api = createApi({ ...adapters, baseUrl: backend.url, httpAdapter });
   await api.createSession(await backend.authorize(technician.id));
+  await backend.disconnectPlatform();
   return {
     api,
+    sendCheckIn: ({ serial }, checkIn) => backend.sendCheckIns([{ serial, ...checkIn }]),
     async returnInstall(flag) {
       const flags = [{ ...flag, comment: 'Check this step' }];
       await backend.returnInstall({ installId, comment: 'One fix', flags });
@@ -33,6 +37,9 @@ async function connectToFake({ backend, adapters, installId }) {
   const api = createFakeApi({ adapters, bundles, rejectedSerials: [UNKNOWN_SERIAL] });
   return {
     api,
+    async sendCheckIn({ platformDeviceId }, checkIn) {
+      api.server.checkIns = [{ platformDeviceId, ...checkIn }];
+    },
     async returnInstall(flag) {
       api.updateBundle(installId, (bundle) => {
         const reviewedAt = new Date().toISOString();

@@ -22,6 +22,7 @@ import {
 } from '../../server/src/features/scheduling/service.js';
 import { REDIRECT_URI } from '../../server/test/support/environment.js';
 import * as factories from '../../server/test/support/factories.js';
+import { connectPlatform } from '../../server/test/support/platform.js';
 import { TEMPLATE_STEPS } from '../../server/test/support/template.js';
 import { startTestServer } from '../../server/test/support/test-server.js';
 import { backUpServer, restoreServer } from './databaseRestore.js';
@@ -73,6 +74,14 @@ const COMMANDS = {
   replyToQuestion: asReviewer((serverContext, { reply: text, ...target }) =>
     replyToQuestion(serverContext, target, { text, seenMessageCount: Infinity }),
   ),
+
+  async sendCheckIns(items) {
+    const platform = await connectPlatform(server);
+    await platform.saveCheckIns(items).expect(200);
+  },
+  async disconnectPlatform() {
+    await context.pool.query('UPDATE api_keys SET revoked_at = now()');
+  },
 
   /** Publishes the test template's steps that `fieldsByStepId` names, with those fields changed. */
   async publishTemplate(fieldsByStepId) {
