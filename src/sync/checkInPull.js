@@ -1,6 +1,8 @@
 import { storeCheckIns } from '@repositories/storage/checkIns.js';
 import { getBundle } from '@repositories/storage/tables.js';
 
+import { coalesceRunsByKey } from './promises.js';
+
 /**
  * Returns a function that fetches a downloaded install's check-ins. It never rejects: after a
  * failure the stored ones stay on screen, with their age.
@@ -8,10 +10,7 @@ import { getBundle } from '@repositories/storage/tables.js';
  * @returns {(installId: string) => Promise<void>}
  */
 export function createCheckInPuller({ account, api, connection }) {
-  const activePulls = new Map();
-  const requestedIds = new Set();
-
-  async function pullOnce(installId) {
+  return coalesceRunsByKey(async (installId) => {
     if (!connection.isOnline() || !getBundle(account.database.getTables(), installId)) return;
     try {
       const response = await api.getCheckIns(installId);
@@ -19,17 +18,5 @@ export function createCheckInPuller({ account, api, connection }) {
     } catch (error) {
       connection.reportError(error);
     }
-  }
-
-  /** The calls made during a request share one more request, so responses are stored in order. */
-  async function pullWhileRequested(installId) {
-    while (requestedIds.delete(installId)) await pullOnce(installId);
-    activePulls.delete(installId);
-  }
-
-  return (installId) => {
-    requestedIds.add(installId);
-    if (!activePulls.has(installId)) activePulls.set(installId, pullWhileRequested(installId));
-    return activePulls.get(installId);
-  };
+  });
 }

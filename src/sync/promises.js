@@ -26,6 +26,20 @@ export function coalesceRuns(task) {
   return requestRun;
 }
 
+/** Like `coalesceRuns`, for a task that takes a key. Runs with different keys can overlap. */
+export function coalesceRunsByKey(task) {
+  const requestRunByKey = new Map();
+  return (key) => {
+    if (!requestRunByKey.has(key)) {
+      requestRunByKey.set(
+        key,
+        coalesceRuns(() => task(key)),
+      );
+    }
+    return requestRunByKey.get(key)();
+  };
+}
+
 /** Waits for every promise, so that one failure stops no other work, and then rethrows the first. */
 export async function waitForAll(promises) {
   const failure = (await Promise.allSettled(promises)).find(({ status }) => status === 'rejected');

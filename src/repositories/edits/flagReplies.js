@@ -3,7 +3,6 @@ import { findQuestionError } from '@domain/question.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { getEditChanges, RECORD_IDS } from '../storage/records.js';
 import { assertInstallEditable, assertWriteAllowed } from './guards.js';
-import { getSyncedChanges } from './outbox.js';
 
 /** Answers a reviewer's flag in words. A submit waits for it, so the next review has it. */
 export function replyToFlag(account, { installId, flag, text }) {
@@ -18,8 +17,4 @@ export function replyToFlag(account, { installId, flag, text }) {
       { id, installId, deviceId, kind: 'flagReply', payload, createdAt },
     ]);
   });
-}
-
-export function handleFlagReplyResponse(context, { revision }) {
-  return { changes: getSyncedChanges(context, { revision }) };
 }

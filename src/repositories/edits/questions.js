@@ -26,6 +26,15 @@ export function createConversationEdit(kind, installId, payload) {
   return { id: RECORD_IDS[kind](id), installId, deviceId: null, kind, payload, createdAt };
 }
 
+/** Returns the edit that sends a question, with only the fields that the API accepts. */
+export function createQuestionEdit({ id, installId, text, createdAt, ...question }) {
+  const { deviceId = null, stepId = null, kind = 'question' } = question;
+  const { answer = null, citations = [], photoIds = [], rings = [] } = question;
+  const content = { kind, text, answer, citations, photoIds, rings };
+  const payload = { id, deviceId, stepId, ...content, createdAt };
+  return createConversationEdit('question', installId, payload);
+}
+
 /** Returns the change that stores the server's copy. The phone's own read state never moves back. */
 export function putQuestion(tables, question) {
   const instants = [question.readRepliedAt, tables.questions[question.id]?.readRepliedAt];
@@ -49,28 +58,12 @@ function getQuestionChanges(tables, question) {
  *   that ask's `answer`, `citations`, `photoIds` and `rings`
  * @returns {Promise<string>} the question's id
  */
-export async function escalateQuestion(account, { questionId, installId, ...question }) {
-  const { deviceId = null, stepId = null, kind = 'question', text } = question;
-  const { answer = null, citations = [], photoIds = [], rings = [] } = question;
+export async function escalateQuestion(account, { questionId, ...question }) {
   const id = questionId ?? account.createId();
-  assertQuestionValid(text);
+  assertQuestionValid(question.text);
   await account.database.update((tables) => {
     const createdAt = getEvidenceTime(tables, account.clock);
-    const payload = {
-      id,
-      deviceId,
-      stepId,
-      kind,
-      text,
-      answer,
-      citations,
-      photoIds,
-      rings,
-      createdAt,
-    };
-    return getEditChanges(account, tables, [
-      createConversationEdit('question', installId, payload),
-    ]);
+    return getEditChanges(account, tables, [createQuestionEdit({ ...question, id, createdAt })]);
   });
   return id;
 }

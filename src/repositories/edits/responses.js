@@ -3,13 +3,17 @@ import { findRecord } from '../storage/records.js';
 import { handleAnswerResponse } from './answers.js';
 import { handleCommissionResponse } from './commissioning.js';
 import { handleDeletionResponse, handleDeviceResponse } from './devices.js';
-import { handleFlagReplyResponse } from './flagReplies.js';
 import { handleIncidentResponse } from './incidents.js';
-import { findQueuedItems } from './outbox.js';
+import { findQueuedItems, getSyncedChanges } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
 import { handleQuestionResponse } from './questions.js';
 import { handleSignatureResponse } from './signatures.js';
 import { handleSubmitResponse } from './submits.js';
+
+/** Handles a response that has only the install's new revision. */
+function handleRevisionResponse(context, { revision }) {
+  return { changes: getSyncedChanges(context, { revision }) };
+}
 
 /**
  * By outbox kind. A handler converts the server's response to one item into table changes, and an
@@ -26,7 +30,7 @@ const RESPONSE_HANDLERS = {
   commission: handleCommissionResponse,
   question: handleQuestionResponse,
   message: handleQuestionResponse,
-  flagReply: handleFlagReplyResponse,
+  flagReply: handleRevisionResponse,
   incident: handleIncidentResponse,
   submit: handleSubmitResponse,
 };

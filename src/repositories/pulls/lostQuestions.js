@@ -1,28 +1,11 @@
 import { LIMITS } from '@domain/limits.js';
 
-import { createConversationEdit } from '../edits/questions.js';
+import { createConversationEdit, createQuestionEdit } from '../edits/questions.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { putResendCounts } from '../storage/installs.js';
 import { findRecord, getEditChanges } from '../storage/records.js';
 
 const acceptsWrites = (install) => install?.isListed || install?.unlisting?.reason === 'reassigned';
-
-function toQuestionEdit({ id, installId, deviceId, stepId, kind, text, ...question }) {
-  const { answer, citations, photoIds, rings, createdAt } = question;
-  const payload = {
-    id,
-    deviceId,
-    stepId,
-    kind,
-    text,
-    answer,
-    citations,
-    photoIds,
-    rings,
-    createdAt,
-  };
-  return createConversationEdit('question', installId, payload);
-}
 
 /** Lists the edits that send the account's own messages of `question` that the server lacks. */
 export function listLostMessageEdits({ accountId }, question, serverMessages) {
@@ -75,7 +58,7 @@ export function resendLostQuestions(account, { questions, withdrawnQuestions }, 
     const edits = missingQuestions
       .filter(({ authorId }) => (authorId ?? account.accountId) === account.accountId)
       .flatMap((question) => [
-        toQuestionEdit(question),
+        createQuestionEdit(question),
         ...listLostMessageEdits(account, question, []),
       ]);
     return getResendChanges(account, tables, edits);
