@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@components/atoms/AppText';
+import Button from '@components/atoms/Button';
 import Icon from '@components/atoms/Icon';
 import { TONE_ICONS } from '@constants/appearance';
 import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
@@ -12,12 +13,13 @@ import { TONES } from '@themes/colors';
 
 import { createStyles } from './Notice.styles';
 
-/** A tinted message: a bold `title`, then `message`, then any actions as children. */
+/** A tinted message: a bold `title`, then `message`, then any children. `action` is Button props. */
 const Notice = ({
   tone = 'primary',
   icon = TONE_ICONS[tone],
   title,
   message,
+  action,
   isAnnounced = tone === 'error',
   style,
   children,
@@ -45,6 +47,7 @@ const Notice = ({
           {message}
         </AppText>
         {children}
+        {action && <Button variant="outlined" style={styles.action} {...action} />}
       </View>
     </View>
   );

@@ -11,5 +11,6 @@ export const createStyles = ({ spacing, radius }) =>
     },
     icon: { justifyContent: 'center' },
     body: { flex: 1, gap: spacing.xs },
+    action: { alignSelf: 'flex-start', marginTop: spacing.xs },
     title: { fontWeight: '700' },
   });

@@ -1,21 +1,15 @@
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
-import { useStyles } from '@hooks/useStyles';
 import { selectInstallUnsentCount } from '@store/selectors';
 import { dismissResendNotice } from '@store/thunks';
-
-import { createStyles } from './SyncNotices.styles';
 
 /** Says that the server had lost some of an install's work, and what this phone did about it. */
 const ResendNotice = ({ install: { id: installId, resend } }) => {
   const { t } = useTranslation('records');
-  const styles = useStyles(createStyles);
   const runAction = useAction();
   const isAllSent = useSelector((state) => selectInstallUnsentCount(state, installId) === 0);
   if (!resend) return null;
@@ -32,15 +26,11 @@ const ResendNotice = ({ install: { id: installId, resend } }) => {
       icon={faClockRotateLeft}
       title={t('resend.title')}
       message={sentences.filter(Boolean).join(' ')}
-    >
-      <View style={styles.actions}>
-        <Button
-          variant="outlined"
-          label={t('syncStatus:acknowledge')}
-          onPress={() => runAction(dismissResendNotice({ installId }))}
-        />
-      </View>
-    </Notice>
+      action={{
+        label: t('syncStatus:acknowledge'),
+        onPress: () => runAction(dismissResendNotice({ installId })),
+      }}
+    />
   );
 };
 

@@ -66,11 +66,9 @@ const SyncNotices = ({ installId, isOnOutboxScreen = false }) => {
     selectSyncStatus(state, installId).conditions.filter(isShown),
   );
 
-  // ReviewStatus shows a rejected submit.
-  // A missing install has its own card in `ReviewStatus`.
+  // `ReviewStatus` shows a missing install and a rejected submit.
   return conditions
-    .filter(({ type }) => type !== 'missing')
-    .filter(({ rejectedSubmit }) => !rejectedSubmit)
+    .filter(({ type }) => type !== 'missing' && type !== 'submit_rejected')
     .map((condition) => (
       <Notice key={condition.type} {...getConditionText(condition)} isAnnounced={false}>
         <ConditionActions

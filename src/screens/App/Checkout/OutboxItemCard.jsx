@@ -11,7 +11,6 @@ import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +19,7 @@ import Button from '@components/atoms/Button';
 import Card from '@components/atoms/Card';
 import IconTile from '@components/atoms/IconTile';
 import StatusChip from '@components/atoms/StatusChip';
-import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import ConfirmButton from '@components/molecules/ConfirmButton';
 import ListRow from '@components/molecules/ListRow';
 import { useTheme } from '@context/ThemeContext';
 import { COMMISSION_STEP_ID } from '@domain/steps';
@@ -58,7 +57,6 @@ const FailureActions = ({ item }) => {
   const navigation = useNavigation();
   const runAction = useAction();
   const getErrorMessage = useErrorMessage();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { id, installId, deviceId, stepId, lastError } = item;
   const retryProps = useRetry({ installId, itemIds: [id] });
 
@@ -66,10 +64,6 @@ const FailureActions = ({ item }) => {
     deviceId
       ? navigation.navigate('Survey', { installId, deviceId, stepId: stepId ?? COMMISSION_STEP_ID })
       : navigation.navigate('Checkout', { installId }, { pop: true });
-  const handleDiscard = () => {
-    setIsConfirming(false);
-    runAction(discardOutboxItem({ itemId: id }));
-  };
 
   return (
     <View style={styles.failure}>
@@ -84,22 +78,15 @@ const FailureActions = ({ item }) => {
           onPress={handleOpen}
           style={styles.action}
         />
-        <Button
+        <ConfirmButton
           variant="danger"
           label={t('outbox.discard')}
-          onPress={() => setIsConfirming(true)}
+          title={t('outbox.discardTitle')}
+          message={t('outbox.discardMessage')}
+          onConfirm={() => runAction(discardOutboxItem({ itemId: id }))}
           style={styles.action}
         />
       </View>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        title={t('outbox.discardTitle')}
-        message={t('outbox.discardMessage')}
-        confirmLabel={t('outbox.discard')}
-        onConfirm={handleDiscard}
-        onCancel={() => setIsConfirming(false)}
-      />
     </View>
   );
 };

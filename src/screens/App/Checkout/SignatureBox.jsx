@@ -1,15 +1,14 @@
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import AppText from '@components/atoms/AppText';
-import Button from '@components/atoms/Button';
 import Card from '@components/atoms/Card';
 import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
-import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import ConfirmButton from '@components/molecules/ConfirmButton';
 import MediaImage from '@components/molecules/MediaImage';
 import { useAction } from '@hooks/useAction';
 import { useDeepSelector } from '@hooks/useDeepSelector';
@@ -25,13 +24,7 @@ const SignedCard = ({ installId, signature, isEditable, onSign }) => {
   const styles = useStyles(createStyles);
   const runAction = useAction();
   const { formatRecentTime } = useFormatters();
-  const [isConfirming, setIsConfirming] = useState(false);
   const time = formatRecentTime(signature.signedAt);
-
-  const handleClear = () => {
-    setIsConfirming(false);
-    runAction(deleteSignature({ installId }));
-  };
 
   return (
     <Card isDivided>
@@ -54,17 +47,14 @@ const SignedCard = ({ installId, signature, isEditable, onSign }) => {
           {isEditable ? t('signOff.signedEditable', { time }) : t('signOff.signed', { time })}
         </AppText>
         {isEditable && (
-          <Button variant="text" label={t('signOff.clear')} onPress={() => setIsConfirming(true)} />
+          <ConfirmButton
+            variant="text"
+            label={t('signOff.clear')}
+            title={t('signOff.clearTitle')}
+            message={t('signOff.clearMessage')}
+            onConfirm={() => runAction(deleteSignature({ installId }))}
+          />
         )}
-        <ConfirmDialog
-          isVisible={isConfirming}
-          isDestructive
-          title={t('signOff.clearTitle')}
-          message={t('signOff.clearMessage')}
-          confirmLabel={t('signOff.clear')}
-          onConfirm={handleClear}
-          onCancel={() => setIsConfirming(false)}
-        />
       </View>
     </Card>
   );

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import AppText from '@components/atoms/AppText';
-import Button from '@components/atoms/Button';
 import Card from '@components/atoms/Card';
 import NoteField from '@components/molecules/NoteField';
 import Notice from '@components/molecules/Notice';
@@ -45,14 +44,11 @@ const CheckFinding = ({ target, step, answer, form, isEditable }) => {
         onChangeText={(text) => saveChanges({ note: text })}
       />
       {saveError && (
-        <Notice tone="error" message={getErrorMessage(saveError)}>
-          <Button
-            variant="outlined"
-            label={t('survey:saveAgain')}
-            onPress={() => saveChanges()}
-            style={styles.noticeAction}
-          />
-        </Notice>
+        <Notice
+          tone="error"
+          message={getErrorMessage(saveError)}
+          action={{ label: t('survey:saveAgain'), onPress: () => saveChanges() }}
+        />
       )}
       <AttachmentField
         installId={target.installId}

@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
-import { useStyles } from '@hooks/useStyles';
 import { selectEarlyDeparture } from '@store/selectors';
 import { resumeVisit } from '@store/thunks';
 
 import { DEPARTURE_ICONS } from './appearance';
-import { createStyles } from './Incidents.styles';
 
 /** Says why the technician left early, until they resume. */
 const DepartureNotice = ({ install }) => {
   const { t } = useTranslation('incidents');
-  const styles = useStyles(createStyles);
   const runAction = useAction();
   const departure = useSelector((state) => selectEarlyDeparture(state, install.id));
   if (!departure || !install.isOpen) return null;
@@ -26,14 +22,11 @@ const DepartureNotice = ({ install }) => {
       icon={DEPARTURE_ICONS[reason]}
       title={`${t(`early_departure.summary.${reason}`)}.`}
       message={note}
-    >
-      <Button
-        variant="outlined"
-        label={t('early_departure.resume')}
-        onPress={() => runAction(resumeVisit({ installId: install.id }))}
-        style={styles.noticeAction}
-      />
-    </Notice>
+      action={{
+        label: t('early_departure.resume'),
+        onPress: () => runAction(resumeVisit({ installId: install.id })),
+      }}
+    />
   );
 };
 

@@ -4,7 +4,6 @@ export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     stack: { gap: spacing.md },
     reasons: { gap: spacing.sm },
-    noticeAction: { alignSelf: 'flex-start', marginTop: spacing.xs },
     summary: { flexGrow: 0, paddingVertical: spacing.lg },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     lineText: { flexShrink: 1 },

@@ -1,11 +1,10 @@
 import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
-import ConfirmDialog from '@components/molecules/ConfirmDialog';
+import ConfirmButton from '@components/molecules/ConfirmButton';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
 import { selectIsOnline } from '@store/selectors';
@@ -19,7 +18,6 @@ const KeptQuestionActions = ({ askId, canDiscard }) => {
   const styles = useStyles(createStyles);
   const runAction = useAction();
   const isOnline = useSelector(selectIsOnline);
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <View style={styles.actions}>
@@ -31,17 +29,14 @@ const KeptQuestionActions = ({ askId, canDiscard }) => {
         style={styles.action}
       />
       {canDiscard && (
-        <Button variant="text" label={t('discard.action')} onPress={() => setIsConfirming(true)} />
+        <ConfirmButton
+          variant="text"
+          label={t('discard.action')}
+          title={t('discard.title')}
+          message={t('discard.message')}
+          onConfirm={() => runAction(deleteAsk({ askId }))}
+        />
       )}
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.action')}
-        onConfirm={() => runAction(deleteAsk({ askId }))}
-        onCancel={() => setIsConfirming(false)}
-      />
     </View>
   );
 };
