@@ -71,6 +71,7 @@ export function mergeEdit(edits, edit, assigneeId) {
  */
 export function inferVersion(edits, { updatedAt, receivedAt }) {
   const updatedAtMs = Date.parse(updatedAt);
+  if (edits.length === 0) return { [UNVERSIONED_WRITER_ID]: updatedAtMs };
   const earlierEdits = edits.filter((edit) => Date.parse(edit.updatedAt) < updatedAtMs);
   const seenVersion = mergeVersions(earlierEdits.map(getVersion));
   const seenCounter = seenVersion[UNVERSIONED_WRITER_ID];
@@ -81,5 +82,5 @@ export function inferVersion(edits, { updatedAt, receivedAt }) {
 
 /** Returns the time to store as evidence: the phone's, but never later than the server's receipt. */
 export function clampToReceipt(instant, receivedAt) {
-  return new Date(Math.min(Date.parse(instant), Date.parse(receivedAt))).toISOString();
+  return Date.parse(instant) > Date.parse(receivedAt) ? receivedAt : instant;
 }

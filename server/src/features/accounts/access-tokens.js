@@ -1,3 +1,4 @@
+import { subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { AppError } from '../../infrastructure/errors.js';
 import { findActiveAccount } from './queries.js';
@@ -25,9 +26,14 @@ export function createAccessToken({ config }, account, lifetime = ACCESS_TOKEN_L
     .sign(Buffer.from(config.tokenSecret));
 }
 
-async function readPayload({ tokenSecret }, token) {
+function importVerificationKey({ tokenSecret }) {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  return subtle.importKey('raw', Buffer.from(tokenSecret), algorithm, false, ['verify']);
+}
+
+async function readPayload(key, token) {
   try {
-    return (await jwtVerify(token, Buffer.from(tokenSecret), { algorithms: [ALGORITHM] })).payload;
+    return (await jwtVerify(token, key, { algorithms: [ALGORITHM] })).payload;
   } catch (error) {
     throw error instanceof errors.JOSEError ? new AppError('unauthenticated') : error;
   }
@@ -39,8 +45,9 @@ async function readPayload({ tokenSecret }, token) {
  * password reset applies at once.
  */
 export function createTokenVerifier({ config, pool }) {
+  const keyPromise = importVerificationKey(config);
   return async (token) => {
-    const payload = await readPayload(config, token);
+    const payload = await readPayload(await keyPromise, token);
     const account = await findActiveAccount(pool, payload.sub, payload.sid);
     const technician = toTechnician(account);
     if (!technician || account.sessionVersion !== payload.sessionVersion) {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isSerialChange } from '../../../domain/commissioning.js';
+import { isSerialChange, NOT_COMMISSIONED } from '../../../domain/commissioning.js';
 import { findDeviceStep } from '../../../domain/steps.js';
 import { listEdits } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
@@ -24,25 +24,58 @@ function findItemError({ isAssignee }, editingState, device, item) {
   return errors.find(Boolean);
 }
 
+/**
+ * @typedef {object} StepState of one device's step, while a batch is applied
+ * @property {object} [storedAnswer] the answer before the batch
+ * @property {object} [answer] the answer after the items so far
+ * @property {unknown[]} batchValues the values of the step's accepted items
+ */
+
+/** @returns {StepState} */
+function createStepState(storedAnswer) {
+  return { storedAnswer, answer: storedAnswer, batchValues: [] };
+}
+
+/** Merges an item into its step's state, unless it returns an error. */
+function mergeItem(write, editingState, { item, device, state }) {
+  const storedEdits = listEdits(state.answer);
+  const edits = mergeSentEdit(write, storedEdits, item, 'value');
+  if (edits !== storedEdits) {
+    const error = findItemError(write, editingState, device, item);
+    if (error) return error;
+    const { deviceId, stepId } = item;
+    state.answer = { deviceId, stepId, ...toStoredFields(edits, 'value') };
+  }
+  state.batchValues.push(item.value);
+  return null;
+}
+
 /** An item is applied if the step's final answer has its value, or comes from the same batch. */
-function getResult({ isAssignee }, item, { error, answer, batchValues }) {
-  const { itemId } = item;
+function getResult({ isAssignee }, { item: { itemId }, state, error }) {
   if (error) return { itemId, outcome: 'refused', error };
+  const { answer, batchValues } = state;
   const isApplied =
     !answer || !isAssignee || batchValues.some((value) => isDeepStrictEqual(value, answer.value));
   return isApplied ? { itemId, outcome: 'applied' } : { itemId, outcome: 'superseded', answer };
 }
 
-/** Writes the answers, and resets the commissioning of each device whose serial they change. */
-async function writeAnswers(write, answers, { steps, devices, storedByKey }) {
+/**
+ * Writes the answers, and resets the commissioning of each device whose serial they change.
+ * @param {StepState[]} changedStates
+ */
+async function writeAnswers(write, changedStates, { steps, devices }) {
   const { client, install } = write;
-  const serialChanges = answers.filter((answer) => {
-    const step = findDeviceStep(steps, devices.get(answer.deviceId), answer.stepId);
-    return isSerialChange(step, storedByKey.get(getAnswerKey(answer))?.value, answer.value);
-  });
-  if (serialChanges.length > 0) {
-    await resetCommissioning(client, install.id, getDeviceIds(serialChanges));
+  function resetsCommissioning({ storedAnswer, answer }) {
+    const device = devices.get(answer.deviceId);
+    if (device.commissionState === NOT_COMMISSIONED.commissionState) return false;
+    const step = findDeviceStep(steps, device, answer.stepId);
+    return isSerialChange(step, storedAnswer?.value, answer.value);
   }
+  const resetAnswers = changedStates.filter(resetsCommissioning).map(({ answer }) => answer);
+  if (resetAnswers.length > 0) {
+    await resetCommissioning(client, install.id, getDeviceIds(resetAnswers));
+  }
+  const answers = changedStates.map(({ answer }) => answer);
   await upsertAnswers(client, install.id, answers);
   const commissionedIds = getDeviceIds(answers).filter((deviceId) => devices.get(deviceId).serial);
   if (commissionedIds.length > 0) await recordDeviceChanges(client, install.id, commissionedIds);
@@ -51,39 +84,30 @@ async function writeAnswers(write, answers, { steps, devices, storedByKey }) {
 
 async function applyAnswers(context, write, items) {
   const { client, install } = write;
+  const deviceIds = getDeviceIds(items);
   const editingState = await getEditingState(context, client, install);
-  const devices = await getDeviceStates(client, install.id, getDeviceIds(items));
-  const storedAnswers = await listStoredAnswers(client, install.id, getDeviceIds(items));
-  const storedByKey = new Map(storedAnswers.map((answer) => [getAnswerKey(answer), answer]));
+  const devices = await getDeviceStates(client, install.id, deviceIds);
+  const storedAnswers = await listStoredAnswers(client, install.id, deviceIds);
+  const statesByKey = new Map(
+    storedAnswers.map((answer) => [getAnswerKey(answer), createStepState(answer)]),
+  );
 
-  const changedByKey = new Map();
-  const valuesByKey = new Map();
-  const errors = new Map();
-  const getAnswer = (key) => changedByKey.get(key) ?? storedByKey.get(key);
-  for (const item of items.filter(({ deviceId }) => !devices.get(deviceId)?.isDeleted)) {
-    const { deviceId, stepId } = item;
+  const outcomes = items.map((item) => {
+    const device = devices.get(item.deviceId);
+    if (device?.isDeleted) return { item, state: createStepState() };
     const key = getAnswerKey(item);
-    const storedEdits = listEdits(getAnswer(key));
-    const edits = mergeSentEdit(write, storedEdits, item, 'value');
-    const isNew = edits !== storedEdits;
-    const error = isNew && findItemError(write, editingState, devices.get(deviceId), item);
-    if (error) {
-      errors.set(item, error);
-      continue;
-    }
-    valuesByKey.set(key, [...(valuesByKey.get(key) ?? []), item.value]);
-    if (isNew) changedByKey.set(key, { deviceId, stepId, ...toStoredFields(edits, 'value') });
-  }
-  if (changedByKey.size > 0) {
-    const { steps } = editingState;
-    await writeAnswers(write, [...changedByKey.values()], { steps, devices, storedByKey });
-  }
-
-  return items.map((item) => {
-    const key = getAnswerKey(item);
-    const batchValues = valuesByKey.get(key) ?? [item.value];
-    return getResult(write, item, { error: errors.get(item), answer: getAnswer(key), batchValues });
+    const state = statesByKey.get(key) ?? createStepState();
+    statesByKey.set(key, state);
+    return { item, state, error: mergeItem(write, editingState, { item, device, state }) };
   });
+
+  const changedStates = [...statesByKey.values()].filter(
+    ({ answer, storedAnswer }) => answer !== storedAnswer,
+  );
+  if (changedStates.length > 0) {
+    await writeAnswers(write, changedStates, { steps: editingState.steps, devices });
+  }
+  return outcomes.map((outcome) => getResult(write, outcome));
 }
 
 /**

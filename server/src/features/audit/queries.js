@@ -11,10 +11,11 @@ export function recordAuditEvent(client, event) {
 
 /** Records many events in one statement. Each has the fields of `recordAuditEvent`. */
 export async function recordAuditEvents(client, events) {
-  await client.query(
-    `INSERT INTO audit_events (type, actor_id, install_id, detail)
-     SELECT type, "actorId", "installId", coalesce(detail, '{}') FROM json_to_recordset($1)
-       AS event (type text, "actorId" uuid, "installId" uuid, detail jsonb)`,
-    [JSON.stringify(events)],
-  );
+  await client.query({
+    name: 'record-audit-events',
+    text: `INSERT INTO audit_events (type, actor_id, install_id, detail)
+           SELECT type, "actorId", "installId", coalesce(detail, '{}') FROM json_to_recordset($1)
+             AS event (type text, "actorId" uuid, "installId" uuid, detail jsonb)`,
+    values: [JSON.stringify(events)],
+  });
 }
