@@ -3,10 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { readConfig } from '../src/config.js';
 import { publishInstallStatus } from '../src/features/installs/notifications.js';
-import {
-  publishAccessRevoked,
-  publishQuestionReply,
-} from '../src/infrastructure/events/publish.js';
+import { publishAccessRevoked, publishNotification } from '../src/infrastructure/events/publish.js';
 import { startServer } from '../src/server.js';
 import { createTestEnvironment } from './support/environment.js';
 import { JPEG } from './support/images.js';
@@ -53,7 +50,7 @@ test('delivers a reply that is larger than a NOTIFY payload', async (t) => {
   const payload = { id: randomUUID(), status: 'replied', reply: '−'.repeat(4000) };
   const event = waitForEvent(await connectSocket(t, second.url, accessToken), 'question:reply');
 
-  publishQuestionReply(first.context, { ...payload, accountId: technician.id });
+  publishNotification(first.context, technician.id, 'question:reply', payload);
 
   assert.deepEqual(await event, payload);
 });

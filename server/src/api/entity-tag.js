@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { getFingerprint } from '../infrastructure/fingerprint.js';
 
 export function setVersionTag(response, version) {
   return response.set('ETag', `"${version}"`);
@@ -20,7 +20,7 @@ export function hasClientVersion(request, version) {
  */
 export function sendIfModified(request, response, body, timeField) {
   const content = timeField ? { ...body, [timeField]: null } : body;
-  const version = createHash('sha256').update(JSON.stringify(content)).digest('base64url');
+  const version = getFingerprint(content);
   setVersionTag(response, version);
   if (timeField) response.set('Server-Time', body[timeField]);
 

@@ -2,7 +2,7 @@ import { listShownAttachments } from '../../domain/attachments.js';
 import { listExceptions } from '../../domain/exceptions.js';
 import { describeException } from '../infrastructure/incident-labels.js';
 
-export const EXCEPTION_APPEARANCE = {
+const EXCEPTION_APPEARANCE = {
   finding: { icon: 'triangle-exclamation', tone: 'warning' },
   not_installed: { icon: 'ban', tone: 'neutral' },
   not_tested: { icon: 'minus', tone: 'neutral' },

@@ -2,20 +2,17 @@ import { z } from 'zod';
 import { INSTALL_STATUSES } from '../../domain/install-status.js';
 import { VIEWS } from '../features/installs/filters.js';
 import { SORT_KEYS } from '../features/installs/list-queries.js';
-import { readListQuery } from './lists.js';
-
-/** A missing, empty or malformed filter is `null`. */
-const toFilter = (schema) => schema.nullable().catch(null);
+import { createFilterSchema, readListQuery } from './lists.js';
 
 const FILTER_SCHEMAS = {
-  view: toFilter(z.enum(Object.keys(VIEWS))),
-  status: toFilter(z.enum(INSTALL_STATUSES)),
-  from: toFilter(z.iso.date()),
-  to: toFilter(z.iso.date()),
-  technicianId: toFilter(z.guid()),
-  firm: toFilter(z.string().min(1)),
-  sort: toFilter(z.enum(Object.keys(SORT_KEYS))),
-  direction: toFilter(z.enum(['ascending', 'descending'])),
+  view: createFilterSchema(z.enum(Object.keys(VIEWS))),
+  status: createFilterSchema(z.enum(INSTALL_STATUSES)),
+  from: createFilterSchema(z.iso.date()),
+  to: createFilterSchema(z.iso.date()),
+  technicianId: createFilterSchema(z.guid()),
+  firm: createFilterSchema(z.string().min(1)),
+  sort: createFilterSchema(z.enum(Object.keys(SORT_KEYS))),
+  direction: createFilterSchema(z.enum(['ascending', 'descending'])),
 };
 
 /** The label and empty state of each view. One that `isTab` is always offered. */

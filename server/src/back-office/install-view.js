@@ -2,7 +2,7 @@ import { groupByEquipmentType } from '../../domain/equipment.js';
 import { evaluateInstall } from '../../domain/evaluation.js';
 import { getBundle } from '../features/installs/bundle.js';
 import { findInstallSummary } from '../features/installs/list-queries.js';
-import { findFollowUpId } from '../features/scheduling/follow-up.js';
+import { findFollowUpId } from '../features/installs/schedule-queries.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { listExceptionViews } from './exception-view.js';
 import { getIdempotencyKey } from './forms.js';

@@ -17,6 +17,9 @@ const listQuerySchema = z.object({
   before: cursorSchema,
 });
 
+/** A missing, empty or malformed filter is `null`. */
+export const createFilterSchema = (schema) => schema.nullable().catch(null);
+
 function encodeParameter(value) {
   return Array.isArray(value) ? Buffer.from(value.join('\0')).toString('base64url') : value;
 }

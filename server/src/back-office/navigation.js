@@ -33,13 +33,13 @@ async function getCounts(pool) {
   };
 }
 
-/** Answers the poll of `scripts/live-lists.js`. */
-export function sendCounts({ pool }) {
+/** Returns the handler that `scripts/live-lists.js` polls. */
+export function createCountsHandler({ pool }) {
   return async (_request, response) => response.json(await getCounts(pool));
 }
 
-/** Gives the layout its navigation items and the message of the preceding redirect. */
-export function loadNavigation({ pool }) {
+/** Returns middleware that gives the layout its menu, and the message of the preceding redirect. */
+export function createNavigationLoader({ pool }) {
   return async (request, response, next) => {
     const { badges, titlePrefix } = await getCounts(pool);
     const isAdmin = response.locals.account.role === 'admin';

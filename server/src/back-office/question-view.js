@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { hasMessageContent, isWithdrawn } from '../../domain/conversation.js';
 import { formatAnswer } from '../../domain/read-back.js';
 import { getBundle } from '../features/installs/bundle.js';
+import { getFingerprint } from '../infrastructure/fingerprint.js';
 import { getReplyFieldName } from './reply-form.js';
 import { formatElapsedTime } from './view-helpers.js';
 
@@ -44,7 +44,7 @@ function describeQuestion(question, bundle) {
     step,
     url: `/office/questions/${question.installId}/${question.id}`,
     replyFieldName: getReplyFieldName(question.id),
-    version: createHash('sha256').update(JSON.stringify(details)).digest('base64url'),
+    version: getFingerprint(details),
   };
 }
 

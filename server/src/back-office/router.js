@@ -12,7 +12,7 @@ import { showErrorPage } from './error-page.js';
 import { EMPTY_FORM } from './forms.js';
 import * as labels from './labels.js';
 import { MAX_SEARCH_LENGTH } from './lists.js';
-import { loadNavigation, sendCounts } from './navigation.js';
+import { createCountsHandler, createNavigationLoader } from './navigation.js';
 import { parseReplyUpload } from './reply-form.js';
 import { getReviewUrl } from './review-pages.js';
 import { createAccountRouter } from './routes/accounts.js';
@@ -37,8 +37,8 @@ import { createSetPasswordRouter } from './routes/set-password.js';
 import { createSignInRouter } from './routes/sign-in.js';
 import { createSiteRouter } from './routes/sites.js';
 import {
+  createAccountLoader,
   createSessionMiddleware,
-  loadAccount,
   requireAccount,
   requireAdmin,
   verifyCsrfToken,
@@ -79,14 +79,14 @@ export function createBackOfficeRouter(context) {
   });
 
   office.use(disableCaching, express.urlencoded(FORM_LIMITS), setDefaultBody);
-  office.use(createSessionMiddleware(context), loadAccount(context));
+  office.use(createSessionMiddleware(context), createAccountLoader(context));
   office.use(createSignInRouter(context), createSetPasswordRouter(context));
 
   office.post('/questions/:installId/:questionId', parseReplyUpload);
   office.use(preserveFormValues, requireAccount);
   office.use(createResourceRouter(context), createPresenceRouter(context));
-  office.get('/counts', sendCounts(context));
-  office.use(loadNavigation(context), restoreFormValues);
+  office.get('/counts', createCountsHandler(context));
+  office.use(createNavigationLoader(context), restoreFormValues);
   office.post('/imports/:kind', parseImportUpload);
   office.use(preserveStaleFormValues, verifyCsrfToken);
 

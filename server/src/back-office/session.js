@@ -70,12 +70,15 @@ export function verifySignOutForm(request, response, next) {
 }
 
 /**
- * Redirects once the changed session is stored. express-session otherwise sends the headers first,
+ * Stores the changed session before the response. express-session otherwise sends the headers first,
  * and the browser's next request can read the session as it was.
  */
+export function saveSession({ session: requestSession }) {
+  return promisify(requestSession.save).call(requestSession);
+}
+
 export async function redirectWithSession(response, url) {
-  const { session: requestSession } = response.req;
-  await promisify(requestSession.save).call(requestSession);
+  await saveSession(response.req);
   response.redirect(303, url);
 }
 
@@ -84,8 +87,8 @@ export function getPageUrl({ body, originalUrl }) {
   return z.string().startsWith('/office/').catch(originalUrl).parse(body?._pageUrl);
 }
 
-/** Sets `response.locals.account`, unless the account's sessions were revoked after its sign-in. */
-export function loadAccount({ pool }) {
+/** Returns middleware that sets `response.locals.account`, unless its sessions were revoked. */
+export function createAccountLoader({ pool }) {
   return async (request, response, next) => {
     const { accountId, sessionVersion } = request.session;
     const account = accountId ? await findActiveAccount(pool, accountId) : null;

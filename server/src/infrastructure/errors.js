@@ -187,7 +187,10 @@ const ERROR_CATALOGUE = {
     409,
     ({ status, action }) => `This install ${STATUS_PHRASES[status]}, so you can’t ${action}.`,
   ],
-  work_under_way: [409, 'The technician has picked up this install. Read the warning first.'],
+  unsynced_edits_possible: [
+    409,
+    'The technician has picked up this install. Read the warning first.',
+  ],
   device_name_taken: [
     422,
     ({ label }) => `Two devices would have the name “${label}”. Give each its own.`,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { getBundle } from '../../src/features/installs/bundle.js';
-import { findFollowUpId } from '../../src/features/scheduling/follow-up.js';
+import { findFollowUpId } from '../../src/features/installs/schedule-queries.js';
 import { createOfficeDevice, registerSerial } from '../support/factories.js';
 import { readFieldValue, startOfficeServer } from '../support/office-client.js';
 import { createAssignedInstall, createCompleteInstall } from '../support/scenarios.js';

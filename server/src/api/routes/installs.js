@@ -1,24 +1,16 @@
 import { Router } from 'express';
-import { getInstallCheckIns } from '../../features/check-ins/service.js';
 import { isAwaitingReview } from '../../../domain/install-status.js';
+import { getInstallCheckIns } from '../../features/check-ins/service.js';
 import { findLatestGuideVersion } from '../../features/guide/queries.js';
 import { getAssignedInstall } from '../../features/installs/access.js';
 import { getBundleDifference } from '../../features/installs/bundle-difference.js';
-import { getBundle } from '../../features/installs/bundle.js';
-import { listAssignedInstalls, updateLastContact } from '../../features/installs/queries.js';
-import { markTemplateDownloaded } from '../../features/installs/template-queries.js';
+import { beginPull, getBundleForPhone } from '../../features/installs/pulls.js';
+import { listAssignedInstalls } from '../../features/installs/queries.js';
 import { replyToFlag } from '../../features/reviews/flags.js';
 import { findQueuePosition } from '../../features/reviews/queue-queries.js';
 import { submitInstall } from '../../features/reviews/submit.js';
 import { getRequestContext } from '../authentication.js';
 import { hasClientVersion, sendIfModified, setVersionTag } from '../entity-tag.js';
-
-/** Reads the bundle, and records that a phone now has its template version. */
-async function getBundleForPhone(pool, install) {
-  const bundle = await getBundle(pool, install.id);
-  if (install.downloadedTemplateVersion) await markTemplateDownloaded(pool, bundle.install);
-  return bundle;
-}
 
 export function createInstallsRouter(context) {
   const { pool } = context;
@@ -38,8 +30,7 @@ export function createInstallsRouter(context) {
   });
 
   router.get('/installs/:id/bundle', async (request, response) => {
-    const install = await getAssignedInstall(pool, getRequestContext(request, request.params.id));
-    await updateLastContact(pool, install.id);
+    const install = await beginPull(pool, getRequestContext(request, request.params.id));
     if (hasClientVersion(request, install.revision)) {
       setVersionTag(response, install.revision).status(304).end();
       return;
@@ -49,8 +40,7 @@ export function createInstallsRouter(context) {
   });
 
   router.post('/installs/:id/bundle-difference', async (request, response) => {
-    const install = await getAssignedInstall(pool, getRequestContext(request, request.params.id));
-    await updateLastContact(pool, install.id);
+    const install = await beginPull(pool, getRequestContext(request, request.params.id));
     const bundle = await getBundleForPhone(pool, install);
     response.json(getBundleDifference(bundle, request.body.digests));
   });

@@ -7,6 +7,7 @@ import {
   changeRole,
   createPasswordLink,
   deactivateAccount,
+  getLinkUrl,
   inviteAccount,
   reactivateAccount,
   updateAccount,
@@ -67,9 +68,7 @@ export function createAccountRouter(context) {
     delete session.newLink;
     response.render('accounts/show', {
       person,
-      linkUrl:
-        newLink?.accountId === person.id &&
-        `${config.publicUrl}/office/set-password?token=${newLink.token}`,
+      linkUrl: newLink?.accountId === person.id && getLinkUrl(config, newLink.token),
     });
   }
 

@@ -2,7 +2,7 @@ import express, { Router } from 'express';
 import { z } from 'zod';
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { getDraft, getFingerprint } from '../../features/drafts/service.js';
+import { getDraft } from '../../features/drafts/service.js';
 import { GUIDE_LIMITS } from '../../features/guide-conversion/limits.js';
 import { findSectionProblems } from '../../features/guide/section-problems.js';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../features/publishing/guide-draft.js';
 import { storeGuideImage } from '../../features/publishing/guide-images.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { diffText } from '../draft-pages.js';
 import { createTextSchema, handleForm, redirectWithMessage } from '../forms.js';
 import { GUIDE_DRAFT_URL, loadGuideDraft, SECTIONS_URL } from '../guide-draft-view.js';

@@ -3,7 +3,6 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import { Router } from 'express';
 import { z } from 'zod';
 import { GUIDE_LIMITS } from '../../features/guide-conversion/limits.js';
@@ -14,6 +13,7 @@ import { formatCount, formatMegabytes } from '../../infrastructure/text-format.j
 import { revisionSchema } from '../draft-pages.js';
 import { createRequiredTextSchema } from '../forms.js';
 import { describeSourceMessage, GUIDE_DRAFT_URL, loadGuideDraft } from '../guide-draft-view.js';
+import { saveSession } from '../session.js';
 
 const PROGRESS_INTERVAL_MS = 250;
 const MAX_SHOWN_PROBLEM_COUNT = 300;
@@ -65,7 +65,7 @@ export function createGuideUploadRouter(context) {
     });
   }
 
-  async function convertUpload({ session }, response, upload) {
+  async function convertUpload(request, response, upload) {
     let progress = { stage: 'documents' };
     // The regular writes also keep the connection from timing out.
     const timer = setInterval(
@@ -74,8 +74,8 @@ export function createGuideUploadRouter(context) {
     );
     try {
       const counts = await importGuideDraft(context, upload, (update) => (progress = update));
-      session.flashMessage = formatSummary(upload.uploadName, counts);
-      await promisify(session.save).call(session);
+      request.session.flashMessage = formatSummary(upload.uploadName, counts);
+      await saveSession(request);
       return { url: GUIDE_DRAFT_URL };
     } catch (error) {
       return describeFailure(error, upload.uploadName);

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { listSurveyedTypes } from '../../../domain/equipment.js';
 import { listActiveTechnicians } from '../../features/accounts/list-queries.js';
 import { removeDevice } from '../../features/device-removal/service.js';
-import { findInstallSummary, listInstalls } from '../../features/installs/list-queries.js';
+import { listInstalls } from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
 import { mayHaveUnsyncedEdits } from '../../features/scheduling/rules.js';
 import {
@@ -12,7 +12,6 @@ import {
   rescheduleInstall,
   undoCancellation,
 } from '../../features/scheduling/service.js';
-import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { getShownValues, handleForm, redirectWithMessage, UNCHANGED_MESSAGE } from '../forms.js';
 import {
   cancellationSchema,
@@ -61,12 +60,10 @@ export function createInstallChangeRouter(context) {
 
   async function submitReassign(request, response) {
     const fields = technicianSchema.parse(request.body);
-    const install = requireRecord(await findInstallSummary(pool, request.params.installId));
-    if (mayHaveUnsyncedEdits(install) && !request.body.wasWarned)
-      throw new AppError('work_under_way');
     const isChanged = await reassignInstall(context, {
       ...getInstallTarget(request, response),
       ...fields,
+      requiresWarning: !request.body.wasWarned,
       shownValues: getShownValues(request),
     });
     const message = fields.technicianId ? 'Install reassigned.' : 'The install is now unassigned.';

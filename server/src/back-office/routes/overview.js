@@ -9,7 +9,7 @@ import { getSetupProgress } from '../../features/overview/setup-queries.js';
 import { findLatestTemplate } from '../../features/templates/queries.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { findPatternWarning } from '../../features/templates/unsafe-patterns.js';
-import { readListQuery } from '../lists.js';
+import { createFilterSchema, readListQuery } from '../lists.js';
 
 const WEEK_COUNTS = [2, 6, 13, 26];
 const DEFAULT_WEEK_COUNT = 6;
@@ -21,9 +21,9 @@ const DECISION_FILTER_SCHEMAS = {
   weekCount: weekCountSchema,
   isFirst: flagSchema,
   hasNoFirm: flagSchema,
-  technicianId: z.guid().nullable().catch(null),
-  firm: z.string().nullable().catch(null),
-  stepId: z.string().nullable().catch(null),
+  technicianId: createFilterSchema(z.guid()),
+  firm: createFilterSchema(z.string()),
+  stepId: createFilterSchema(z.string()),
 };
 
 export function createOverviewRouter(context) {

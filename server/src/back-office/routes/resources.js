@@ -2,9 +2,8 @@ import { Router } from 'express';
 import { findInstall } from '../../features/installs/queries.js';
 import { getIntactMediaFile } from '../../features/media/integrity.js';
 import { createThumbnail } from '../../features/media/thumbnail.js';
+import { IMAGE_KEY } from '../../features/publishing/guide-images.js';
 import { requireRecord } from '../../infrastructure/errors.js';
-
-const GUIDE_IMAGE_KEY = /^[0-9a-f]{64}\.\w+$/;
 
 // Images are immutable, so the response is cacheable.
 const IMAGE_HEADERS = { 'Cache-Control': 'private, max-age=3600' };
@@ -29,7 +28,7 @@ export function createResourceRouter(context) {
   }
 
   function sendGuideImage({ params }, response, next) {
-    if (!GUIDE_IMAGE_KEY.test(params.key)) return next();
+    if (!IMAGE_KEY.test(params.key)) return next();
     return response.sendFile(mediaStore.getGuideImagePath(params.key), IMAGE_OPTIONS);
   }
 

@@ -1,13 +1,13 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { INSTALL_STATUS } from '../../../domain/install-status.js';
-import { getFingerprint } from '../../features/drafts/service.js';
 import { listInstalls } from '../../features/installs/list-queries.js';
 import { listReviewQueue } from '../../features/reviews/queue-queries.js';
 import { createReadyInstallLister } from '../../features/reviews/ready-devices.js';
-import { readListQuery } from '../lists.js';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
+import { createFilterSchema, readListQuery } from '../lists.js';
 
-const FILTER_SCHEMAS = { status: z.literal(INSTALL_STATUS.IN_PROGRESS).nullable().catch(null) };
+const FILTER_SCHEMAS = { status: createFilterSchema(z.literal(INSTALL_STATUS.IN_PROGRESS)) };
 
 export function createReviewQueueRouter(context) {
   const { pool } = context;

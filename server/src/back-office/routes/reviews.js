@@ -16,7 +16,6 @@ import {
 } from '../../features/reviews/rules.js';
 import { approveInstall, returnInstall } from '../../features/reviews/service.js';
 import { approveWithFollowUp } from '../../features/scheduling/follow-up.js';
-import { AppError } from '../../infrastructure/errors.js';
 import { listConflictViews } from '../conflict-view.js';
 import { handleForm, redirectWithMessage } from '../forms.js';
 import { getInstallTarget } from '../install-view.js';
@@ -90,9 +89,8 @@ export function createReviewRouter(context) {
     });
   }
 
-  async function applyDecision(body, { isReturn, ...review }) {
+  function applyDecision(body, { isReturn, ...review }) {
     if (isReturn) return returnInstall(context, review);
-    if (review.flags.length > 0) throw new AppError('flags_on_approval');
     return (isFollowUpDeclined(body) ? approveInstall : approveWithFollowUp)(context, review);
   }
 

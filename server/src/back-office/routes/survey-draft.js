@@ -15,14 +15,14 @@ import { EQUIPMENT_LABELS } from '../../infrastructure/labels.js';
 import { formatCount } from '../../infrastructure/text-format.js';
 import { describeChanges, revisionSchema } from '../draft-pages.js';
 import { handleForm, redirectWithMessage } from '../forms.js';
+import { getStepName } from '../labels.js';
 import { describeStep, getStepUrl, loadSurveysDraft, SURVEYS_URL } from '../survey-draft-view.js';
 import { createSurveyStepRouter } from './survey-steps.js';
 
 function describeProblem({ stepIndex, message }, steps) {
   const step = steps[stepIndex];
   if (!step) return { location: 'Surveys', message, url: SURVEYS_URL };
-  const location = `${EQUIPMENT_LABELS[step.equipmentType]} · ${step.label}`;
-  return { location, message, url: getStepUrl(step) };
+  return { location: getStepName(step), message, url: getStepUrl(step) };
 }
 
 function requireEquipmentType({ params }, _response, next) {

@@ -6,7 +6,6 @@ import { formatNumber } from '../../../domain/setpoint.js';
 import { findTranslation, getOptionLabel, localizeStep } from '../../../domain/step-text.js';
 import { getStepsOfType } from '../../../domain/steps.js';
 import { WIRE_COLORS } from '../../../domain/wiring.js';
-import { getFingerprint } from '../../features/drafts/service.js';
 import { GUIDE_LIMITS } from '../../features/guide-conversion/limits.js';
 import { findGuideImage } from '../../features/publishing/guide-images.js';
 import { findPatternProblem } from '../../features/templates/pattern-check.js';
@@ -19,6 +18,7 @@ import {
   saveDraftStep,
 } from '../../features/surveys/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { diffText, revisionSchema } from '../draft-pages.js';
 import { createTextSchema, handleForm, redirectWithMessage } from '../forms.js';
 import { assertStepFormValid, readRenamedOptions, readStepForm } from '../step-form.js';

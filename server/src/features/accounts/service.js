@@ -19,23 +19,6 @@ import {
 } from './queries.js';
 import { createSecret, hashSecret } from './secrets.js';
 
-/**
- * Creates an account that can sign in at once.
- * @param {{ email: string, displayName: string, role: string, password: string, orgId?: string }} fields
- * @throws {import('../../infrastructure/errors.js').AppError} email_taken
- */
-export async function createAccount({ pool }, { password, ...fields }) {
-  const passwordHash = await hashPassword(password);
-  return withTransaction(pool, async (client) => {
-    const account = await insertAccount(client, { ...fields, passwordHash });
-    await recordAuditEvent(client, {
-      type: 'account_created',
-      detail: { accountId: account.id, email: account.email, role: account.role },
-    });
-    return account;
-  });
-}
-
 export const ACCOUNT_LIMITS = Object.freeze({ displayName: 80, firm: 80 });
 
 const LINK_LIFETIME_HOURS = { invitation: 7 * 24, password_reset: 24 };
@@ -45,6 +28,20 @@ function recordAccountEvent(client, { type, actorId, account, ...detail }) {
     type,
     actorId,
     detail: { accountId: account.id, email: account.email, ...detail },
+  });
+}
+
+/**
+ * Creates an account that can sign in at once.
+ * @param {{ email: string, displayName: string, role: string, password: string, orgId?: string }} fields
+ * @throws {AppError} email_taken
+ */
+export async function createAccount({ pool }, { password, ...fields }) {
+  const passwordHash = await hashPassword(password);
+  return withTransaction(pool, async (client) => {
+    const account = await insertAccount(client, { ...fields, passwordHash });
+    await recordAccountEvent(client, { type: 'account_created', account, role: account.role });
+    return account;
   });
 }
 
@@ -61,6 +58,11 @@ export async function issueLink(client, { account, actorId }) {
   });
   await recordAccountEvent(client, { type: `${kind}_created`, actorId, account });
   return { accountId: account.id, token };
+}
+
+/** Returns the address of an invitation or a password reset. */
+export function getLinkUrl({ publicUrl }, token) {
+  return `${publicUrl}/office/set-password?token=${token}`;
 }
 
 async function assertNotLastAdmin(client, accountId) {

@@ -1,4 +1,4 @@
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { createRateLimiter } from '../../infrastructure/database/rate-limiter.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { hashSecret } from './secrets.js';
 
@@ -10,15 +10,10 @@ const MAX_FAILURES_PER_EMAIL = 100;
 const MAX_FAILING_EMAILS_PER_ADDRESS = 200;
 
 function createCounter(pool, maxCount, name) {
-  const limiter = new RateLimiterPostgres({
-    storeClient: pool,
-    storeType: 'pool',
-    tableName: 'rate_limits',
-    tableCreated: true,
-    clearExpiredByTimeout: false,
+  const limiter = createRateLimiter(pool, {
     keyPrefix: 'sign-in',
-    duration: WINDOW_SECONDS,
-    points: maxCount,
+    maxCount,
+    windowSeconds: WINDOW_SECONDS,
   });
   const key = hashSecret(name);
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { createRateLimiter } from '../../infrastructure/database/rate-limiter.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { createSecret, hashSecret } from '../accounts/secrets.js';
@@ -80,15 +80,10 @@ export function recordKeyAuditEvent(client, key, { type, text }) {
  * limit, which all instances share. It throws `api_key_invalid` or `rate_limited`.
  */
 export function createApiKeyVerifier({ pool }) {
-  const limiter = new RateLimiterPostgres({
-    storeClient: pool,
-    storeType: 'pool',
-    tableName: 'rate_limits',
-    tableCreated: true,
-    clearExpiredByTimeout: false,
+  const limiter = createRateLimiter(pool, {
     keyPrefix: 'api-key',
-    duration: 60,
-    points: MAX_REQUESTS_PER_MINUTE,
+    maxCount: MAX_REQUESTS_PER_MINUTE,
+    windowSeconds: 60,
   });
 
   return async (secret) => {

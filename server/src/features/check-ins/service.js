@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { removeSeparators } from '../../../domain/identifier.js';
 import { isInstallActive } from '../../../domain/install-status.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
+import { publishNotification } from '../../infrastructure/events/publish.js';
 import { isPlatformConnected, markCheckInsSent } from '../api-keys/queries.js';
 import { recordKeyAuditEvent } from '../api-keys/service.js';
 import { findBindings, getHeardTimes, listCheckInsOfInstall, upsertCheckIns } from './queries.js';
@@ -63,14 +64,14 @@ async function storeCheckIns(client, checkIns) {
 }
 
 /** Sends one event for each install that a technician is still working on. */
-function publishCheckIns({ events }, checkIns) {
+function publishCheckIns(context, checkIns) {
   const technicianIds = new Map(
     checkIns
       .filter(({ status, technicianId }) => technicianId && isInstallActive(status))
       .map(({ installId, technicianId }) => [installId, technicianId]),
   );
   for (const [id, accountId] of technicianIds) {
-    events.emit('notification', { accountId, name: 'install:check-ins', payload: { id } });
+    publishNotification(context, accountId, 'install:check-ins', { id });
   }
 }
 

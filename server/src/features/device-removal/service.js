@@ -3,12 +3,8 @@ import { findDeleteDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordDeviceChanges } from '../change-feed/recording.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
-import {
-  countDevices,
-  deleteDeviceRow,
-  findDevice,
-  markDeviceRemoved,
-} from '../devices/queries.js';
+import { markDeviceRemoved } from '../devices/planning-queries.js';
+import { countDevices, deleteDeviceRow, findDevice } from '../devices/queries.js';
 import { listDeviceIncidentIds } from '../incidents/queries.js';
 import { assertStatus } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { findGuide, findLatestGuide } from '../guide/queries.js';
 import { findLatestTemplate, findTemplate } from '../templates/queries.js';
 import { findDraftRow, lockPublishing, updateDraft } from './queries.js';
@@ -70,14 +70,8 @@ async function lockDraft(client, kind, expectedRevision) {
   return draft;
 }
 
-/** Identifies the state of one section or step, so that edits to different ones do not conflict. */
-export function getFingerprint(item) {
-  return createHash('sha256')
-    .update(JSON.stringify(item ?? null))
-    .digest('base64url');
-}
-
 /**
+ * Checks one section or step, so that edits to different ones do not conflict.
  * @param {object | undefined} item the draft's section or step, if it is still there
  * @param {string} expectedFingerprint that of the item as the editor saw it
  * @throws {AppError} draft_changed

@@ -7,7 +7,11 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_CHAPTER_LENGTH = 80;
 export const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 
-const createTextSchema = (maxLength) => z.string().trim().min(1).max(maxLength);
+export const idSchema = z
+  .string()
+  .max(MAX_ID_LENGTH)
+  .regex(ID_PATTERN, 'Expected lower-case letters and digits joined by hyphens');
+export const createTextSchema = (maxLength) => z.string().trim().min(1).max(maxLength);
 const equipmentTypesSchema = z.array(z.enum(EQUIPMENT_TYPES));
 
 const passageExamplesSchema = z.strictObject({
@@ -17,10 +21,7 @@ const passageExamplesSchema = z.strictObject({
 
 /** The front matter of a file that is one section. */
 export const frontMatterSchema = z.strictObject({
-  id: z
-    .string()
-    .max(MAX_ID_LENGTH)
-    .regex(ID_PATTERN, 'Expected lower-case letters and digits joined by hyphens'),
+  id: idSchema,
   title: createTextSchema(MAX_TITLE_LENGTH),
   chapter: createTextSchema(MAX_CHAPTER_LENGTH),
   equipmentTypes: equipmentTypesSchema.optional(),

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
 
 /** 72 bits in base64. The phone sends every digest with each pull, so they are kept short. */
 const DIGEST_LENGTH = 12;
@@ -31,8 +31,7 @@ function splitField(field, value) {
 }
 
 function addDigest(part) {
-  const digest = createHash('sha256').update(JSON.stringify(part)).digest('base64url');
-  return { ...part, digest: digest.slice(0, DIGEST_LENGTH) };
+  return { ...part, digest: getFingerprint(part).slice(0, DIGEST_LENGTH) };
 }
 
 /**

@@ -1,3 +1,4 @@
+import { publishNotification } from '../../infrastructure/events/publish.js';
 import { findInstall } from './queries.js';
 
 /** Long enough for a bulk change to commit and publish. */
@@ -9,22 +10,15 @@ function listJustUnassignedIds({ formerTechnicianIds, assignmentEnds }) {
   );
 }
 
-// Call these after the commit. The socket server relays them to the phones on every instance.
-
 /**
  * Tells the install's assignee that it changed, which makes their phone pull. An account that has
- * just lost the install is told too, without the reviewer's comment.
+ * just lost the install is told too, without the reviewer's comment. Call it after the commit.
  */
-export async function publishInstallStatus({ pool, events }, installId) {
-  const install = await findInstall(pool, installId);
+export async function publishInstallStatus(context, installId) {
+  const install = await findInstall(context.pool, installId);
   const { id, technicianId, status } = install;
   const notify = (accountId, reviewComment) =>
-    events.emit('notification', {
-      accountId,
-      name: 'install:status',
-      payload: { id, status, reviewComment },
-    });
-
+    publishNotification(context, accountId, 'install:status', { id, status, reviewComment });
   if (technicianId) notify(technicianId, install.reviewComment);
   listJustUnassignedIds(install).forEach((accountId) => notify(accountId, null));
 }

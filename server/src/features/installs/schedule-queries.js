@@ -50,3 +50,10 @@ export async function listIdsSharingSite(client, installIds) {
   );
   return rows.map(({ id }) => id);
 }
+
+export async function findFollowUpId(client, installId) {
+  const { rows } = await client.query('SELECT id FROM installs WHERE follow_up_of_id = $1', [
+    installId,
+  ]);
+  return rows[0]?.id ?? null;
+}

@@ -4,6 +4,7 @@ import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { COMMISSION_STEP_ID } from '../../../domain/steps.js';
 import { WIRE_COLORS } from '../../../domain/wiring.js';
+import { createTextSchema, idSchema } from '../guide/section-schema.js';
 
 /** The fields that only one kind of step may set. */
 export const FIELDS_BY_KIND = {
@@ -15,13 +16,8 @@ export const FIELDS_BY_KIND = {
   note: [],
 };
 
-const createTextSchema = (maxLength) => z.string().trim().min(1).max(maxLength);
 const defaultToNull = (schema) => schema.nullable().default(null);
 
-const slugSchema = z
-  .string()
-  .max(64)
-  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected lower-case letters and digits joined by hyphens');
 const terminalIdSchema = createTextSchema(8);
 const shortTextSchema = createTextSchema(80);
 const longTextSchema = createTextSchema(300);
@@ -37,14 +33,14 @@ const wiringRuleSchema = z.strictObject({
   terminal: terminalIdSchema,
   needs: terminalIdSchema,
   message: longTextSchema,
-  guideSectionId: defaultToNull(slugSchema),
+  guideSectionId: defaultToNull(idSchema),
 });
 
 const gapRuleSchema = z.strictObject({
-  stepId: slugSchema,
+  stepId: idSchema,
   minGap: z.number().min(0),
   message: longTextSchema,
-  guideSectionId: defaultToNull(slugSchema),
+  guideSectionId: defaultToNull(idSchema),
 });
 
 const imageSchema = z.strictObject({
@@ -56,7 +52,7 @@ const imageSchema = z.strictObject({
 
 export const stepSchema = z
   .strictObject({
-    id: slugSchema.refine(
+    id: idSchema.refine(
       (id) => id !== COMMISSION_STEP_ID,
       `"${COMMISSION_STEP_ID}" is reserved for the last page of every device`,
     ),
@@ -67,9 +63,9 @@ export const stepSchema = z
     label: shortTextSchema,
     hint: defaultToNull(longTextSchema),
     required: z.boolean(),
-    guideSectionId: defaultToNull(slugSchema),
+    guideSectionId: defaultToNull(idSchema),
     showWhen: defaultToNull(
-      z.strictObject({ stepId: slugSchema, options: z.array(shortTextSchema).min(1) }),
+      z.strictObject({ stepId: idSchema, options: z.array(shortTextSchema).min(1) }),
     ),
     pattern: defaultToNull(longTextSchema),
     formatHint: defaultToNull(shortTextSchema),
@@ -85,7 +81,7 @@ export const stepSchema = z
     options: defaultToNull(z.array(shortTextSchema)),
     isFunctionalCheck: z.boolean().default(false),
     outcomes: defaultToNull(z.record(shortTextSchema, z.enum(CHECK_OUTCOMES))),
-    troubleshootingSectionId: defaultToNull(slugSchema),
+    troubleshootingSectionId: defaultToNull(idSchema),
     terminals: z.array(terminalSchema).default([]),
     wiringRules: z.array(wiringRuleSchema).default([]),
     translations: defaultToNull(z.strictObject({ es: z.record(z.string(), longTextSchema) })),

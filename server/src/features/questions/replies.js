@@ -4,7 +4,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { loadSharp } from '../../infrastructure/sharp.js';
-import { publishQuestionReply } from '../../infrastructure/events/publish.js';
+import { publishNotification } from '../../infrastructure/events/publish.js';
 import { lockPublishing } from '../drafts/queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { findInstall } from '../installs/queries.js';
@@ -46,8 +46,12 @@ function assertConversationSeen({ messages }, seenMessageCount) {
 /** Notifies the phone of the install's current assignee. */
 export async function publishReply(context, { installId, questionId }) {
   const { technicianId } = await findInstall(context.pool, installId);
-  const question = await findEscalatedQuestion(context.pool, { installId, questionId });
-  if (technicianId) publishQuestionReply(context, { ...question, accountId: technicianId });
+  if (!technicianId) return;
+  const { id, status, reply } = await findEscalatedQuestion(context.pool, {
+    installId,
+    questionId,
+  });
+  publishNotification(context, technicianId, 'question:reply', { id, status, reply });
 }
 
 async function storeReply(

@@ -3,7 +3,7 @@ import { listAttachmentsOf } from '../../../domain/attachments.js';
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { isChangedSinceFlag } from '../../../domain/flags.js';
 import { canSendAdvice } from '../../../domain/install-status.js';
-import { getFingerprint } from '../drafts/service.js';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
 
 /**
  * A device can get advice while the technician is on site, once it is commissioned and its photos

@@ -56,9 +56,10 @@ function decideInstall(context, { submittedAt, event, comment, flags, onDecided,
   });
 }
 
-/** @param {Decision} approval */
-export function approveInstall(context, { comment = null, ...approval }) {
-  return decideInstall(context, { ...approval, event: 'approve', comment, flags: [] });
+/** @param {Decision & { flags?: import('./flags.js').Flag[] }} approval rejected if it has flags */
+export async function approveInstall(context, { comment = null, flags = [], ...approval }) {
+  if (flags.length > 0) throw new AppError('flags_on_approval');
+  await decideInstall(context, { ...approval, event: 'approve', comment, flags });
 }
 
 /** @param {Decision & { flags: import('./flags.js').Flag[] }} rejection */

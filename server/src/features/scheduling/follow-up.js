@@ -1,9 +1,10 @@
 import { listSurveyedTypes } from '../../../domain/equipment.js';
+import { addCalendarDays, getToday } from '../../infrastructure/calendar.js';
 import { approveInstall } from '../reviews/service.js';
 import { findLatestTemplate, findTemplate } from '../templates/queries.js';
 import { createInstalls } from './service.js';
 
-const FOLLOW_UP_DELAY_MS = 7 * 24 * 60 * 60 * 1000;
+const FOLLOW_UP_DELAY_DAYS = 7;
 
 /** Returns the newest template, or the install's own when the newest has no survey for a device. */
 async function chooseTemplate(client, install, devices) {
@@ -27,7 +28,7 @@ export function approveWithFollowUp(context, approval) {
     const plan = {
       siteId: install.siteId,
       technicianId: null,
-      scheduledDate: new Date(Date.now() + FOLLOW_UP_DELAY_MS).toISOString().slice(0, 10),
+      scheduledDate: addCalendarDays(getToday(), FOLLOW_UP_DELAY_DAYS),
       followUpOfId: install.id,
       devices,
     };
@@ -35,11 +36,4 @@ export function approveWithFollowUp(context, approval) {
     await createInstalls(client, [plan], approval.actorId, template);
   }
   return approveInstall(context, { ...approval, onDecided: createFollowUp });
-}
-
-export async function findFollowUpId(client, installId) {
-  const { rows } = await client.query('SELECT id FROM installs WHERE follow_up_of_id = $1', [
-    installId,
-  ]);
-  return rows[0]?.id ?? null;
 }

@@ -4,8 +4,12 @@ import { LIMITS } from '../../../domain/limits.js';
 import { normalizeText } from '../../../domain/text.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { getDefaultDeviceLabel, getEquipmentNoun } from '../../infrastructure/labels.js';
-import { listDeviceLabels, updatePlannedLabel } from '../devices/planning-queries.js';
-import { insertPlannedDevices, markDeviceRemoved } from '../devices/queries.js';
+import {
+  insertPlannedDevices,
+  listDeviceLabels,
+  markDeviceRemoved,
+  updatePlannedLabel,
+} from '../devices/planning-queries.js';
 import { assertPlannable } from '../installs/access.js';
 import { findTemplate } from '../templates/queries.js';
 

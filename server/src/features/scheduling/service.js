@@ -4,8 +4,8 @@ import { AppError, assertNoError, requireRecord } from '../../infrastructure/err
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { getTechnicianNames } from '../accounts/list-queries.js';
 import { recordAuditEvents } from '../audit/queries.js';
-import { insertPlannedDevices } from '../devices/queries.js';
-import { listInstallIds } from '../installs/list-queries.js';
+import { insertPlannedDevices } from '../devices/planning-queries.js';
+import { findInstallSummary, listInstallIds } from '../installs/list-queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { findInstall } from '../installs/queries.js';
 import { insertInstalls, listIdsSharingSite } from '../installs/schedule-queries.js';
@@ -19,7 +19,7 @@ import {
   assertSurveyed,
   findLabelError,
 } from './planned-devices.js';
-import { assertPlausibleDate } from './rules.js';
+import { assertPlausibleDate, mayHaveUnsyncedEdits } from './rules.js';
 
 /**
  * @typedef {{ id?: string, siteId: string, technicianId: string | null, scheduledDate: string,
@@ -107,9 +107,19 @@ export function rescheduleInstall(context, { scheduledDate, shownValues, ...targ
   });
 }
 
-/** @returns {Promise<boolean>} whether the assignee changed */
-export function reassignInstall(context, { technicianId, shownValues, ...target }) {
-  return changeInstall(context, target, (client, install) => {
+/**
+ * @param {{ requiresWarning?: boolean }} change `requiresWarning` rejects the change if the assignee's
+ *   phone may have unsynced edits, for a form that has not warned of that
+ * @returns {Promise<boolean>} whether the assignee changed
+ */
+export function reassignInstall(
+  context,
+  { technicianId, shownValues, requiresWarning, ...target },
+) {
+  return changeInstall(context, target, async (client, install) => {
+    if (requiresWarning && mayHaveUnsyncedEdits(await findInstallSummary(client, install.id))) {
+      throw new AppError('unsynced_edits_possible');
+    }
     assertUnchanged(install, { technicianId }, shownValues);
     return changeTechnician(technicianId)(client, install);
   });

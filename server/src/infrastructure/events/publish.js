@@ -1,10 +1,6 @@
-/** @param {{ id: string, accountId: string, status: string, reply: string }} question */
-export function publishQuestionReply({ events }, { id, accountId, status, reply }) {
-  events.emit('notification', {
-    accountId,
-    name: 'question:reply',
-    payload: { id, status, reply },
-  });
+/** Sends a socket event to the account's phones, on every instance. Call it after the commit. */
+export function publishNotification({ events }, accountId, name, payload) {
+  events.emit('notification', { accountId, name, payload });
 }
 
 /** Disconnects the account's sockets, after a deactivation, a role change or a password reset. */

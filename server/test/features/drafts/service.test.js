@@ -4,11 +4,11 @@ import {
   assertItemUnchanged,
   changeDraft,
   getDraft,
-  getFingerprint,
   publishDraft,
   resetDraft,
 } from '../../../src/features/drafts/service.js';
 import { insertTemplate } from '../../../src/features/templates/queries.js';
+import { getFingerprint } from '../../../src/infrastructure/fingerprint.js';
 import { createTestContext } from '../../support/environment.js';
 import { createTestAccount } from '../../support/factories.js';
 

@@ -8,7 +8,7 @@ import { extractText } from 'unpdf';
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { buildReadBack } from '../../../domain/read-back.js';
 import { insertAccount } from '../../../src/features/accounts/queries.js';
-import { markDeviceRemoved } from '../../../src/features/devices/queries.js';
+import { markDeviceRemoved } from '../../../src/features/devices/planning-queries.js';
 import { getBundle } from '../../../src/features/installs/bundle.js';
 import { markInstallReviewed } from '../../../src/features/installs/queries.js';
 import { insertMedia } from '../../../src/features/media/queries.js';

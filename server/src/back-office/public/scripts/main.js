@@ -1,12 +1,12 @@
 import { enhanceForms } from './forms.js';
 import { attachGuideUpload } from './guide-upload.js';
 import { startLiveUpdates } from './live-lists.js';
-import { watchRevision } from './live-updates.js';
 import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
 import { removeSentDraft } from './review-draft.js';
 import { reportPresence } from './review-presence.js';
 import { attachReviewForm } from './review.js';
+import { watchRevision } from './revision-notice.js';
 import { enableRings } from './rings.js';
 import { attachDraftQuestion, attachSectionEditor } from './section-editor.js';
 import { attachStepEditor } from './step-editor.js';
