@@ -17,7 +17,7 @@ const LOCAL_FAILURE_CODES = ['token_unavailable', 'storage_full', 'storage_faile
  * Sends the outbox while the phone is online.
  * @param {import('./index.js').SyncContext} context
  * @param {(installIds: string[]) => void} onDrained called when nothing more can be sent for now,
- *   with the installs whose items were sent or refused
+ *   with the installs whose items were sent or rejected
  */
 export function createOutboxRunner(context, onDrained) {
   const { account, connection, report } = context;

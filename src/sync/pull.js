@@ -12,7 +12,7 @@ import { getBundle, getGuide, getValue } from '@repositories/storage/tables.js';
 
 import { downloadExamplePhotos } from './examplePhotoDownload.js';
 import { createGuideDownloader, GUIDE_DOWNLOAD_ID } from './guideDownload.js';
-import { coalesceRuns, waitForAll } from './promises.js';
+import { coalesceRuns, coalesceRunsByKey, waitForAll } from './promises.js';
 import { findPullNotices } from './pullNotices.js';
 import { pullQuestions } from './questionPull.js';
 
@@ -27,7 +27,7 @@ export function createPuller(context, onOutboxChanged) {
   const { account, api, report } = context;
   const { getTables } = account.database;
   const ensureGuide = createGuideDownloader(context);
-  const installPulls = new Map();
+  const pullInstall = coalesceRunsByKey(transferInstall);
   let announcedTables = getTables();
 
   function announceChanges() {
@@ -56,16 +56,6 @@ export function createPuller(context, onOutboxChanged) {
     if (bundle) await storeBundle(account, bundle, tablesAtRequest).finally(onOutboxChanged);
     announceChanges();
     await markInstallsPulled(account, [installId]);
-  }
-
-  function pullInstall(installId) {
-    if (!installPulls.has(installId)) {
-      installPulls.set(
-        installId,
-        coalesceRuns(() => transferInstall(installId)),
-      );
-    }
-    return installPulls.get(installId)();
   }
 
   /** Resolves to null when the install was assigned again after the list was read. */

@@ -4,7 +4,7 @@ import { addCalendarDays, getWeekStart } from '../../../server/src/infrastructur
 import { ACCOUNTS } from '../accounts.js';
 import { SURVEYS } from '../surveys.js';
 
-export const ROLLOUT_SITE_COUNT = 400;
+const ROLLOUT_SITE_COUNT = 400;
 
 const PAST_WEEK_COUNT = 5;
 const WEEK_COUNT = 10;

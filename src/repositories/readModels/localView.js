@@ -87,7 +87,7 @@ function mergeAnswers(serverAnswers, records) {
 }
 
 /** Returns a photo's or a signature's file location. `record` is undefined for the server's copy. */
-export function locateMedia({ installId, mediaId, record, uploads }) {
+function locateMedia({ installId, mediaId, record, uploads }) {
   if (record && isUnsent(record)) {
     return { path: record.payload.path, remoteKey: null, uploadState: 'pending' };
   }
@@ -98,10 +98,12 @@ export function locateMedia({ installId, mediaId, record, uploads }) {
   };
 }
 
-function mergePhotos({ installId, deviceId, serverPhotos, records, uploads }) {
-  const toPhoto = (id, { stepId, bytes, takenAt }, record) => {
+/** Lists one owner's photos, oldest first. A step's has a `stepId`, and an attachment an `ownerId`. */
+export function mergePhotos({ installId, deviceId, serverPhotos, records, uploads }) {
+  const toPhoto = (id, { stepId, ownerId, bytes, takenAt }, record) => {
     const { path, ...location } = locateMedia({ installId, mediaId: id, record, uploads });
-    return { id, deviceId, stepId, bytes, takenAt, localUri: path, attempts: 0, ...location };
+    const fields = { deviceId, stepId, ownerId, bytes, takenAt };
+    return { id, ...fields, localUri: path, attempts: 0, ...location };
   };
   const recordIds = new Set(records.map(({ id }) => id));
   return [

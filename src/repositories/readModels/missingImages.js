@@ -9,7 +9,7 @@ import { getDeviceViews, getSignature } from './localView.js';
 const findMissingImages = weakMapMemoize((deviceViews, attachments, signature) => [
   ...[...deviceViews.flatMap(({ photos }) => photos), ...attachments]
     .filter(({ localUri }) => !localUri)
-    .map(({ id, deviceId = null, bytes }) => ({ kind: 'photo', id, deviceId, bytes })),
+    .map(({ id, deviceId, bytes }) => ({ kind: 'photo', id, deviceId, bytes })),
   ...(signature && !signature.imageUri
     ? [{ kind: 'signature', id: signature.id, deviceId: null }]
     : []),
