@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import AppText from '@components/atoms/AppText';
 import Card from '@components/atoms/Card';
-import Icon from '@components/atoms/Icon';
 import Touchable from '@components/atoms/Touchable';
+import ActionTile from '@components/molecules/ActionTile';
 import ConfirmButton from '@components/molecules/ConfirmButton';
 import MediaImage from '@components/molecules/MediaImage';
 import { useAction } from '@hooks/useAction';
@@ -80,12 +80,12 @@ const SignatureBox = ({ installId, isEditable }) => {
   }
   if (!isEditable) return null;
   return (
-    <Touchable onPress={handleSign} style={styles.emptyTile}>
-      <Icon icon={faSignature} color="primary" size={36} />
-      <AppText variant="bodyStrong" color="primary">
-        {t('signOff.sign')}
-      </AppText>
-    </Touchable>
+    <ActionTile
+      icon={faSignature}
+      label={t('signOff.sign')}
+      onPress={handleSign}
+      style={styles.emptyTile}
+    />
   );
 };
 

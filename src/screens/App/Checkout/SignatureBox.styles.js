@@ -1,18 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius, sizes }) =>
+export const createStyles = ({ colors, spacing, sizes }) =>
   StyleSheet.create({
-    emptyTile: {
-      minHeight: 160,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-      borderWidth: 2,
-      borderStyle: 'dashed',
-      borderColor: colors.primary,
-      borderRadius: radius.md,
-      backgroundColor: colors.primaryContainer,
-    },
+    emptyTile: { minHeight: 160 },
     paper: { padding: spacing.xl, backgroundColor: colors.paper },
     image: { height: 110 },
     footer: {

@@ -6,9 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import AppText from '@components/atoms/AppText';
-import Icon from '@components/atoms/Icon';
-import Touchable from '@components/atoms/Touchable';
+import ActionTile from '@components/molecules/ActionTile';
 import { useStyles } from '@hooks/useStyles';
 import MessagePhotos from '@screens/App/Questions/MessagePhotos';
 import { selectFlags, selectStepPhotos } from '@store/selectors';
@@ -36,15 +34,12 @@ const FlaggedPhotos = ({ target, canRetake }) => {
           <MessagePhotos installId={installId} photoIds={[id]} rings={rings} size={size} />
         </View>
         {canRetake && (
-          <Touchable
+          <ActionTile
+            icon={faCamera}
+            label={t('retake.action')}
             onPress={() => navigation.navigate('Camera', { ...target, replacedPhotoId: id })}
             style={styles.retake}
-          >
-            <Icon icon={faCamera} color="primary" size={28} />
-            <AppText variant="bodyStrong" color="primary" style={styles.centered}>
-              {t('retake.action')}
-            </AppText>
-          </Touchable>
+          />
         )}
       </Fragment>
     ));

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AppText from '@components/atoms/AppText';
-import Icon from '@components/atoms/Icon';
 import ProgressBar from '@components/atoms/ProgressBar';
 import SectionTitle from '@components/atoms/SectionTitle';
-import Touchable from '@components/atoms/Touchable';
+import ActionTile from '@components/molecules/ActionTile';
 import Notice from '@components/molecules/Notice';
 import { getMinPhotos } from '@domain/answer';
 import { LIMITS } from '@domain/limits';
@@ -64,15 +62,12 @@ const PhotoStep = ({ target, step, isEditable }) => {
           />
         ))}
         {isEditable && !isFull && !isCameraDenied && (
-          <Touchable
+          <ActionTile
+            icon={faCamera}
+            label={t('photo.take')}
             onPress={() => navigation.navigate('Camera', target)}
-            style={[styles.addTile, photos.length > 0 ? styles.tile : styles.firstAddTile]}
-          >
-            <Icon icon={faCamera} color="primary" size={32} />
-            <AppText variant="bodyStrong" color="primary">
-              {t('photo.take')}
-            </AppText>
-          </Touchable>
+            style={photos.length > 0 ? styles.tile : styles.firstAddTile}
+          />
         )}
       </View>
     </>

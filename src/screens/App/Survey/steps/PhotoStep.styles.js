@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius }) =>
+export const createStyles = ({ spacing, radius }) =>
   StyleSheet.create({
     countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     count: { flex: 1 },
@@ -12,14 +12,5 @@ export const createStyles = ({ colors, spacing, radius }) =>
       rowGap: spacing.md,
     },
     tile: { width: '48.3%', aspectRatio: 1, borderRadius: radius.md },
-    firstAddTile: { width: '100%', minHeight: 172, borderRadius: radius.md },
-    addTile: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-      borderWidth: 2,
-      borderStyle: 'dashed',
-      borderColor: colors.primary,
-      backgroundColor: colors.primaryContainer,
-    },
+    firstAddTile: { width: '100%', minHeight: 172 },
   });
