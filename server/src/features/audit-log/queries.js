@@ -21,7 +21,7 @@ export async function listEventTypes(client) {
 }
 
 /** Returns one condition for each way in which an event can match, so that each uses its own index. */
-async function getSearchConditions(client, { search, types, includesCommandLine }, parameters) {
+async function getSearchQuery(client, { search, types, includesCommandLine }, parameters) {
   const { add } = parameters;
   const pattern = toSearchPattern(search);
   const siteSearch = await searchSites(client, search);
@@ -29,13 +29,14 @@ async function getSearchConditions(client, { search, types, includesCommandLine 
     `SELECT id FROM accounts WHERE ${matchesSearch('display_name')}`,
     [pattern],
   );
-  return [
+  const searchConditions = [
     `search_text LIKE normalize_text(${add(pattern)})`,
     `install_id IN (SELECT id FROM installs WHERE ${siteSearch.getCondition('site_id', parameters)})`,
     ...types.map((type) => `type = ${add(type)}`),
     actors.length > 0 && `actor_id = ANY (${add(actors.map(({ id }) => id))})`,
     includesCommandLine && `(actor_id IS NULL AND NOT detail ? 'actorName')`,
   ].filter(Boolean);
+  return { searchConditions, isBroadSearch: siteSearch.isBroad };
 }
 
 /**
@@ -50,7 +51,7 @@ export async function listAuditEvents(client, query) {
     {
       columns: EVENT_COLUMNS,
       from: 'audit_events',
-      where: query.search ? await getSearchConditions(client, query, parameters) : 'true',
+      ...(query.search && (await getSearchQuery(client, query, parameters))),
       values: parameters.values,
       sortKeys: ['created_at', 'id'],
       isDescending: true,

@@ -59,32 +59,38 @@ export const VIEWS = {
 /**
  * Runs the filters' site search, and adds their values to `parameters`.
  * @param {InstallFilters} filters
- * @returns SQL conditions on `installs`: `getCondition()` for all the filters, and for counting
- *   several views, `sharedCondition` and `getViewCondition(view)`
+ * @returns SQL conditions on `installs`: `getCondition()` for all the filters,
+ *   `getPageConditions()` for the same as fields of a `PageQuery`, and for counting several views,
+ *   `sharedCondition` and `getViewCondition(view)`
  */
 export async function resolveFilters(client, filters, parameters) {
   const { today, search, status, from, to, technicianId, firm, siteId } = filters;
   const { add } = parameters;
   const siteSearch = await searchSites(client, search);
-  const conditions = [
-    siteSearch.getCondition('site_id', parameters),
+  const searchCondition = siteSearch.getCondition('site_id', parameters);
+  const fieldCondition = joinConditions([
     status && `installs.status = ${add(status)}`,
     from && `scheduled_date >= ${add(from)}`,
     to && `scheduled_date <= ${add(to)}`,
     technicianId && `technician_id = ${add(technicianId)}`,
     firm && `technician_id IN (SELECT id FROM accounts WHERE firm = ${add(firm)})`,
     siteId && `site_id = ${add(siteId)}`,
-  ];
+  ]);
   const getViewCondition = (view) =>
     joinConditions([
       VIEWS[view].getCondition(() => add(today)),
       status && view !== 'cancelled' && 'cancelled_at IS NULL',
     ]);
-  const sharedCondition = joinConditions(conditions);
+  const sharedCondition = `${searchCondition} AND ${fieldCondition}`;
+  const selectedView = filters.view ?? 'all';
   return {
     sharedCondition,
     getViewCondition,
-    getCondition: () => `${sharedCondition} AND ${getViewCondition(filters.view ?? 'all')}`,
-    isBroad: siteSearch.isBroad,
+    getCondition: () => `${sharedCondition} AND ${getViewCondition(selectedView)}`,
+    getPageConditions: () => ({
+      where: `${fieldCondition} AND ${getViewCondition(selectedView)}`,
+      searchConditions: [searchCondition],
+      isBroadSearch: siteSearch.isBroad,
+    }),
   };
 }

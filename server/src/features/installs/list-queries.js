@@ -9,15 +9,13 @@ import { IS_DEVICE_COUNTED } from './queries.js';
 export const MAX_COUNT = 1000;
 
 const DEVICES_OF_INSTALL = `devices WHERE install_id = installs.id AND ${IS_DEVICE_COUNTED}`;
-const TECHNICIAN_NAME = '(SELECT display_name FROM accounts WHERE id = installs.technician_id)';
 
 export const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   installs.scheduled_date AS "scheduledDate", installs.submitted_at AS "submittedAt",
   installs.last_contact_at AS "lastContactAt", installs.cancelled_at AS "cancelledAt",
   installs.follow_up_of_id AS "followUpOfId", installs.reviewed_at IS NOT NULL AS "wasReviewed",
   sites.name AS "siteName", sites.city, sites.state, sites.store_number AS "storeNumber",
-  installs.technician_id AS "technicianId", ${TECHNICIAN_NAME} AS "technicianName",
-  (SELECT firm FROM accounts WHERE id = installs.technician_id) AS firm,
+  installs.technician_id AS "technicianId", assignees.display_name AS "technicianName", assignees.firm,
   ${NEEDS_REASSIGNMENT} AS "needsReassignment",
   (SELECT ${EARLY_DEPARTURE_JSON} FROM installs i WHERE i.id = installs.id)
     AS "earlyDeparture",
@@ -25,12 +23,13 @@ export const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL} AND commission_state = 'commissioned')
     AS "commissionedCount"`;
 
-export const INSTALLS_WITH_SITES = 'installs JOIN sites ON sites.id = installs.site_id';
+export const SUMMARY_TABLES = `installs JOIN sites ON sites.id = installs.site_id
+  LEFT JOIN accounts AS assignees ON assignees.id = installs.technician_id`;
 
 export const SORT_KEYS = {
   date: ['installs.scheduled_date', 'installs.id'],
   site: ['sites.name', 'installs.id'],
-  technician: [`coalesce(${TECHNICIAN_NAME}, '')`, 'installs.scheduled_date', 'installs.id'],
+  technician: [`coalesce(assignees.display_name, '')`, 'installs.scheduled_date', 'installs.id'],
 };
 
 /** Returns the sort order. By default, history is listed latest first and all else earliest first. */
@@ -41,15 +40,15 @@ export function getSortOrder({ view = 'all', status, sort, direction }) {
 
 async function selectInstallPage(client, filters, order) {
   const parameters = createParameters();
-  const { getCondition, isBroad } = await resolveFilters(client, filters, parameters);
+  const { getPageConditions } = await resolveFilters(client, filters, parameters);
   const query = {
     columns: SUMMARY_COLUMNS,
-    from: INSTALLS_WITH_SITES,
-    where: getCondition(),
+    from: SUMMARY_TABLES,
+    ...getPageConditions(),
     values: parameters.values,
     ...order,
   };
-  return { ...(await selectPage(client, query, filters)), isBroad };
+  return { ...(await selectPage(client, query, filters)), isBroad: query.isBroadSearch };
 }
 
 /** @param {import('./filters.js').InstallFilters} query with a sort order and a cursor */
@@ -92,7 +91,7 @@ export async function listInstallIds(client, filters, limit) {
 /** Lists the summaries of the installs with these ids, earliest first. */
 export async function listInstallSummaries(client, installIds) {
   const { rows } = await client.query(
-    `SELECT ${SUMMARY_COLUMNS} FROM ${INSTALLS_WITH_SITES}
+    `SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES}
      WHERE installs.id = ANY ($1) ORDER BY scheduled_date, sites.name, installs.id`,
     [installIds],
   );

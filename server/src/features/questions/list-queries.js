@@ -33,7 +33,9 @@ export async function listEscalatedQuestions(client, { search, status, ...positi
     {
       columns: QUESTION_COLUMNS,
       from: 'questions',
-      where: searchConditions.map((condition) => `${hasStatus} AND ${condition}`),
+      where: hasStatus,
+      searchConditions,
+      isBroadSearch: Boolean(search),
       values: parameters.values,
       sortKeys: ['questions.created_at', 'questions.install_id', 'questions.id'],
       isDescending: status === 'replied',

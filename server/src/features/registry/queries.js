@@ -21,7 +21,7 @@ export function listRegistryEntries(client, prefixes, position) {
     {
       columns: ENTRY_COLUMNS,
       from: 'registry_serials',
-      where: prefixes.map((_prefix, index) => `serial LIKE $${index + 1}`),
+      searchConditions: prefixes.map((_prefix, index) => `serial LIKE $${index + 1}`),
       values: prefixes.map((prefix) => `${escapeLikePattern(prefix)}%`),
       sortKeys: ['serial'],
     },

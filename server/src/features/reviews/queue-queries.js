@@ -2,7 +2,7 @@ import { INSTALL_STATUS } from '../../../domain/install-status.js';
 import { selectPage } from '../../infrastructure/database/pagination.js';
 import { createParameters } from '../../infrastructure/database/parameters.js';
 import { IS_AWAITING_REVIEW, resolveFilters } from '../installs/filters.js';
-import { INSTALLS_WITH_SITES, SUMMARY_COLUMNS } from '../installs/list-queries.js';
+import { SUMMARY_TABLES, SUMMARY_COLUMNS } from '../installs/list-queries.js';
 import { IS_PHONE_ONLINE, listOnlineAccountIds, PRESENT_REVIEWERS } from '../presence/queries.js';
 
 /** A technician whose phone is online may still be on site, so their install goes first. */
@@ -19,22 +19,23 @@ const QUEUE_COLUMNS = `${SUMMARY_COLUMNS}, ${IS_PHONE_ONLINE} AS "isPhoneOnline"
 export async function listReviewQueue(client, query) {
   const parameters = createParameters();
   const filters = { ...query, view: 'awaitingReview' };
-  const condition = (await resolveFilters(client, filters, parameters)).getCondition();
+  const { getCondition, getPageConditions } = await resolveFilters(client, filters, parameters);
+  const conditions = getPageConditions();
   const onlineIds = await listOnlineAccountIds(client);
   const isOnline = `technician_id = ANY (${parameters.add(onlineIds)})`;
   const { values } = parameters;
   const sortKeys = QUEUE_ORDER.slice(1);
-  const where = `${condition} AND (${isOnline}) IS NOT TRUE`;
+  const where = `${conditions.where} AND (${isOnline}) IS NOT TRUE`;
   const page = await selectPage(
     client,
-    { columns: QUEUE_COLUMNS, from: INSTALLS_WITH_SITES, where, values, sortKeys },
+    { columns: QUEUE_COLUMNS, from: SUMMARY_TABLES, ...conditions, where, values, sortKeys },
     query,
   );
   if (page.previousCursor || onlineIds.length === 0) return page;
 
   const { rows: onlineRows } = await client.query(
-    `SELECT ${QUEUE_COLUMNS} FROM ${INSTALLS_WITH_SITES}
-     WHERE ${condition} AND ${isOnline} ORDER BY ${sortKeys}`,
+    `SELECT ${QUEUE_COLUMNS} FROM ${SUMMARY_TABLES}
+     WHERE ${getCondition()} AND ${isOnline} ORDER BY ${sortKeys}`,
     values,
   );
   return { ...page, rows: [...onlineRows, ...page.rows] };
@@ -71,7 +72,7 @@ export async function findQueuePosition(client, installId) {
 /** Lists the installs in progress, heard from this week, with a commissioned device that is not cleared. */
 export async function listUnclearedInstalls(client, limit) {
   const { rows } = await client.query(
-    `SELECT ${QUEUE_COLUMNS} FROM ${INSTALLS_WITH_SITES}
+    `SELECT ${QUEUE_COLUMNS} FROM ${SUMMARY_TABLES}
      WHERE installs.id IN (
        SELECT id FROM installs
        WHERE status = $1 AND cancelled_at IS NULL AND last_contact_at > now() - interval '7 days'
