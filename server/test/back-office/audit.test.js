@@ -6,7 +6,7 @@ import { verifyMediaFiles } from '../../src/features/media/integrity.js';
 import { createTestAccount } from '../support/factories.js';
 import { startOfficeServer } from '../support/office-client.js';
 import { createPlannedInstall } from '../support/rollout.js';
-import { createCompleteInstall } from '../support/scenarios.js';
+import { createAssignedInstall, createCompleteInstall } from '../support/scenarios.js';
 
 const server = await startOfficeServer();
 after(server.close);
@@ -51,4 +51,11 @@ test('does not attribute the server’s own check of a file to the command line'
   const html = await office.readPage('/audit?search=image+damaged');
 
   assert.match(html, /Image damaged.*<td>Lineset<\/td>/s);
+});
+
+test('does not attribute a signature of an unknown author to the command line', async () => {
+  const { phone } = await createAssignedInstall(server);
+  await phone.uploadSignature({ managerName: 'Lee Resent', authorId: actorId }).expect(200);
+
+  assert.match(await office.readPage('/audit?search=lee+resent'), /<td>A technician<\/td>/);
 });

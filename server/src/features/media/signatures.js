@@ -15,7 +15,10 @@ async function insertSignature({ client, install }, signature) {
     type: 'signed',
     actorId: signature.authorId,
     installId: install.id,
-    detail: { text: signature.managerName.trim() || undefined },
+    detail: {
+      text: signature.managerName.trim() || undefined,
+      actorName: signature.authorId ? undefined : 'A technician',
+    },
   });
 }
 
