@@ -81,11 +81,11 @@ async function insertQuestion(visit, { deviceLabel, stepId, text, reply = null }
   await client.query(
     `WITH question AS (
      INSERT INTO questions (install_id, id, account_id, device_id, step_id, text, created_at,
-       status, reply, replied_by, replied_at)
-     VALUES ($1, gen_random_uuid(), $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       status, reply, replied_at)
+     VALUES ($1, gen_random_uuid(), $2, $3, $4, $5, $6, $7, $8, $10)
      RETURNING *)
      INSERT INTO messages (install_id, id, thread_id, author_id, is_from_team, text, created_at)
-     SELECT install_id, gen_random_uuid(), id, replied_by, true, reply, replied_at
+     SELECT install_id, gen_random_uuid(), id, $9::uuid, true, reply, replied_at
      FROM question WHERE reply IS NOT NULL`,
     [
       installId,

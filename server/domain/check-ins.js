@@ -6,7 +6,7 @@
  */
 
 /** Three check-ins missed, at one every five minutes. */
-export const SILENCE_LIMIT_MS = 15 * 60 * 1000;
+const SILENCE_LIMIT_MS = 15 * 60 * 1000;
 
 /**
  * Returns whether the maker's platform hears the device, as of `checkedAt`.

@@ -19,7 +19,7 @@ export const OPEN_STATUSES = Object.freeze([ASSIGNED, IN_PROGRESS, RETURNED]);
 export const ACTIVE_STATUSES = Object.freeze([...OPEN_STATUSES, SUBMITTED]);
 
 /** The statuses that a reviewer's decision sets. */
-export const REVIEW_DECISIONS = Object.freeze([APPROVED, RETURNED]);
+const REVIEW_DECISIONS = Object.freeze([APPROVED, RETURNED]);
 
 /** The next status, by event and current status. An event that has no entry is not allowed. */
 const TRANSITIONS = {

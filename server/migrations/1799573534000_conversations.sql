@@ -41,7 +41,14 @@ INSERT INTO messages (install_id, id, thread_id, author_id, is_from_team, text, 
 SELECT install_id, gen_random_uuid(), id, replied_by, true, reply, replied_at
 FROM questions WHERE reply IS NOT NULL;
 
+ALTER TABLE questions DROP COLUMN replied_by;
+
 -- Down Migration
+
+ALTER TABLE questions ADD COLUMN replied_by uuid REFERENCES accounts;
+UPDATE questions q SET replied_by = m.author_id FROM messages m
+WHERE m.install_id = q.install_id AND m.thread_id = q.id AND m.is_from_team
+  AND m.created_at = q.replied_at::timestamptz(3);
 
 DROP TABLE question_reads, messages;
 ALTER TABLE questions

@@ -23,14 +23,14 @@ const FIELD_NAMES_BY_ERROR_CODE = {
 };
 
 /** Browsers submit line breaks as CRLF, and PostgreSQL cannot store NUL. */
-function normalizeText(text) {
+function cleanFormText(text) {
   return text.replaceAll('\r\n', '\n').replaceAll('\0', '').trim();
 }
 
 export function createTextSchema(maxLength) {
   return z
     .string()
-    .overwrite(normalizeText)
+    .overwrite(cleanFormText)
     .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters.`)
     .prefault('');
 }

@@ -52,7 +52,7 @@ export function formatDayAndMonth(calendarDate) {
 }
 
 /** Formats a duration, such as "35 min", "4 h" or "2 days". */
-export function formatDuration(durationMs) {
+function formatDuration(durationMs) {
   const minuteCount = Math.max(1, Math.floor(durationMs / 60_000));
   if (minuteCount < 60) return `${minuteCount} min`;
   const hourCount = Math.floor(minuteCount / 60);

@@ -38,7 +38,9 @@ function chooseLevels(headings, isOnlyDocument) {
     return { chapterLevel: 0, sectionLevel: first };
   }
 
-  const parentCount = levels.filter((level, i) => level === second && levels[i + 1] > level).length;
+  const parentCount = levels.filter(
+    (level, index) => level === second && levels[index + 1] > level,
+  ).length;
   const hasChaptersBelowName =
     isOnlyDocument &&
     countLevel(first) === 1 &&
@@ -79,8 +81,8 @@ function splitAtHeadings({ blocks }, documentName, { chapterLevel, sectionLevel 
 }
 
 /**
- * Merges each part with no text into a neighbour. Its heading stays as bold text, unless it lives
- * on as that neighbour's chapter.
+ * Merges each part with no text into a neighbour. Its heading stays as bold text, unless it
+ * becomes that neighbour's chapter.
  */
 function mergeEmptyParts(parts) {
   const sections = [];

@@ -21,13 +21,13 @@ export function createPathLookup(entries) {
   }
 
   function findEntry(documentPath, reference) {
-    const namesakes = entriesByName.get(path.basename(foldPath(reference))) ?? [];
+    const sameNameEntries = entriesByName.get(path.basename(foldPath(reference))) ?? [];
     const targetPath = path.join(path.dirname(documentPath), reference.replaceAll('\\', '/'));
     const match =
-      namesakes.find((entry) => entry.path === targetPath) ??
-      namesakes.find((entry) => foldPath(entry.path) === foldPath(targetPath));
+      sameNameEntries.find((entry) => entry.path === targetPath) ??
+      sameNameEntries.find((entry) => foldPath(entry.path) === foldPath(targetPath));
     if (match || !reference.startsWith('/')) return match;
-    const matches = namesakes.filter((entry) =>
+    const matches = sameNameEntries.filter((entry) =>
       foldPath(`/${entry.path}`).endsWith(foldPath(reference)),
     );
     return matches.length === 1 ? matches[0] : undefined;

@@ -22,7 +22,7 @@ const EXTENSIONS_BY_FORMAT = {
 const LINKED_SVG_IMAGE = /<image\b[^<>]*\bhref\s*=\s*["'](?!data:)/;
 const UNREADABLE_MESSAGE = 'It is damaged, or is not a PNG, JPEG, GIF, WebP or SVG picture.';
 
-export function createImageKey(content, extension) {
+function createImageKey(content, extension) {
   return `${createHash('sha256').update(content).digest('hex')}.${extension}`;
 }
 

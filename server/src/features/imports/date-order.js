@@ -18,13 +18,13 @@ function findCommonOrders(readingLists) {
  * Decides how a column's numeric dates are read.
  * @returns {{ orders?: string[], question?: { text: string, readings: object[] }, note?: string }}
  */
-function settleOrder(readingsByText, chosenOrder) {
+function resolveDateOrder(readingsByText, chosenOrder) {
   const ambiguousEntries = [...readingsByText].filter(([, each]) => getDates(each).size > 1);
   if (chosenOrder) {
     return { orders: [chosenOrder], note: `Dates are read as ${DATE_ORDERS[chosenOrder]}.` };
   }
   const orders = findCommonOrders([...readingsByText.values()]);
-  // A column that mixes orders settles nothing, so each of its ambiguous dates is an error.
+  // A column that mixes orders determines none, so each of its ambiguous dates is an error.
   if (ambiguousEntries.length === 0 || orders.length === 0) return {};
 
   for (const [text, allReadings] of ambiguousEntries) {
@@ -45,7 +45,7 @@ export function parseDateColumn(table, key, { today, dateOrder }) {
   // A schedule repeats few dates, and each one is tried against a dozen formats.
   const texts = new Set(table.rows.map((row) => row[key]));
   const readingsByText = new Map([...texts].map((text) => [text, findDateReadings(text, today)]));
-  const { orders, question = null, note = null } = settleOrder(readingsByText, dateOrder);
+  const { orders, question = null, note = null } = resolveDateOrder(readingsByText, dateOrder);
   Object.assign(table, { dateQuestion: question, dateNote: note });
 
   if (question) {

@@ -84,12 +84,12 @@ export async function applyInstallRows(client, plannedRows, { actorId }) {
   }
 
   // One event makes a phone pull its whole list, so one install stands for each technician's.
-  const installIdsByAudience = new Map();
+  const installIdsByRecipient = new Map();
   for (const batch of getBatches(rows.filter((row) => row.action === 'add'))) {
     const installs = await createInstalls(client, batch.map(toInstallPlan), actorId);
     for (const [index, install] of installs.entries()) {
       batch[index].install = install;
-      installIdsByAudience.set(install.technicianId, install.id);
+      installIdsByRecipient.set(install.technicianId, install.id);
     }
   }
   for (const row of rows.filter(({ action }) => action === 'update')) {
@@ -97,13 +97,13 @@ export async function applyInstallRows(client, plannedRows, { actorId }) {
     for (const change of listInstallChanges(row)) {
       await applyInstallChange(client, { installId, actorId }, change);
     }
-    installIdsByAudience.set(`${technicianEmail} ${row.technician?.email}`, installId);
+    installIdsByRecipient.set(`${technicianEmail} ${row.technician?.email}`, installId);
   }
   for (const { site, siteChanges } of rows.filter((row) => row.siteChanges)) {
     const fields = { ...(await lockSite(client, site.id)), ...siteChanges };
     const installIds = await applySiteChange(client, { siteId: site.id, actorId, fields });
-    installIds.forEach((installId) => installIdsByAudience.set(installId, installId));
+    installIds.forEach((installId) => installIdsByRecipient.set(installId, installId));
   }
   for (const batch of getBatches(rows)) await recordImportedValues(client, batch);
-  return { installIds: [...new Set(installIdsByAudience.values())] };
+  return { installIds: [...new Set(installIdsByRecipient.values())] };
 }

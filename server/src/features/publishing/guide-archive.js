@@ -10,7 +10,7 @@ function createSectionFile({ body, imageKeys, version, ...frontMatter }) {
   return `---\n${stringify(frontMatter, { lineWidth: 0 })}---\n\n${markdown}\n`;
 }
 
-const formatNumber = (index) => String(index + 1).padStart(2, '0');
+const formatOrdinal = (index) => String(index + 1).padStart(2, '0');
 
 /**
  * Returns a stream of the guide as a zip of section files and images, which `import-guide` reads.
@@ -22,9 +22,9 @@ export function createGuideArchive({ mediaStore }, { sections, images }) {
   zip.on('error', (error) => zip.outputStream.destroy(error));
   for (const [chapterIndex, chapter] of groupChapters(sections).entries()) {
     const name = chapter[0].chapter.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-    const directory = [formatNumber(chapterIndex), ...name].join('-');
+    const directory = [formatOrdinal(chapterIndex), ...name].join('-');
     for (const [index, section] of chapter.entries()) {
-      const filePath = `${directory}/${formatNumber(index)}-${section.id}.md`;
+      const filePath = `${directory}/${formatOrdinal(index)}-${section.id}.md`;
       // Compressing starts at once for every buffer, which would fill the thread pool.
       zip.addBuffer(Buffer.from(createSectionFile(section)), filePath, { compress: false });
     }

@@ -1,5 +1,5 @@
 export const GAP_PERIOD_DAYS = 90;
-export const MAX_GAP_QUESTION_COUNT = 10;
+const MAX_GAP_QUESTION_COUNT = 10;
 
 /**
  * Groups by step the recent questions that went to the team, withdrawn ones included. A question is

@@ -3,7 +3,6 @@ import {
   EMPTY_MESSAGE,
   findMessageError,
   getStateAfterMessage,
-  hasMessageContent,
 } from '../../../domain/conversation.js';
 import { clampToReceipt } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
@@ -23,8 +22,7 @@ export function assertTextValid(error) {
 async function appendMessage(client, question, authorId, message) {
   const thread = { installId: question.installId, threadId: question.id, authorId };
   if (!(await insertMessage(client, thread, message))) return;
-  const repliedBy = message.isFromTeam && hasMessageContent(message) ? authorId : null;
-  await updateQuestionState(client, question, getStateAfterMessage(question, message), repliedBy);
+  await updateQuestionState(client, question, getStateAfterMessage(question, message));
 }
 
 /**

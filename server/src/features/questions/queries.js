@@ -80,13 +80,11 @@ export async function getQuestionList(client, accountId) {
   };
 }
 
-/** @param {string | null} repliedBy the author of a new reply, or null to keep the stored one */
-export async function updateQuestionState(client, { installId, id }, state, repliedBy) {
+export async function updateQuestionState(client, { installId, id }, state) {
   await client.query(
     `UPDATE questions
-     SET status = $3, reply = $4, replied_at = $5, closed_at = $6,
-       replied_by = coalesce($7, replied_by), updated_at = clock_timestamp()
+     SET status = $3, reply = $4, replied_at = $5, closed_at = $6, updated_at = clock_timestamp()
      WHERE install_id = $1 AND id = $2`,
-    [installId, id, state.status, state.reply, state.repliedAt, state.closedAt, repliedBy],
+    [installId, id, state.status, state.reply, state.repliedAt, state.closedAt],
   );
 }

@@ -1,7 +1,7 @@
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { getBundle } from '../installs/bundle.js';
 import { listUnclearedInstalls } from './queue-queries.js';
-import { isReadyToLookAt } from './rules.js';
+import { isReadyForReview } from './rules.js';
 
 /** Online phones come first, and then the installs that were heard from last. */
 export const MAX_READY_INSTALL_COUNT = 50;
@@ -9,7 +9,7 @@ export const MAX_READY_INSTALL_COUNT = 50;
 async function listReadyDevices(client, installId) {
   const bundle = await getBundle(client, installId);
   return evaluateInstall(bundle)
-    .devices.filter((evaluation) => isReadyToLookAt(bundle, evaluation))
+    .devices.filter((evaluation) => isReadyForReview(bundle, evaluation))
     .map(({ device }) => device);
 }
 

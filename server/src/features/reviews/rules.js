@@ -41,7 +41,7 @@ export function getDeviceFingerprint({ answers, photos, attachments }, { device,
 }
 
 /** A complete device waits for a reviewer until it is cleared, except while advice is unanswered. */
-export function isReadyToLookAt(bundle, deviceEvaluation) {
+export function isReadyForReview(bundle, deviceEvaluation) {
   const isOfDevice = ({ deviceId }) => deviceId === deviceEvaluation.device.id;
   const isUnanswered = (flag) =>
     flag.messages.length === 0 &&
