@@ -3,7 +3,7 @@ import { readFlags, renderFlags, showFlags } from './review-flags.js';
 // The browser stores the review form until it is sent, for each reviewer and install. So unsent flags
 // survive paging, Back, a reload and a closed tab.
 
-const EMPTY_DRAFT = { flags: [], comment: '' };
+const EMPTY_DRAFT = { flags: [], comment: '', isFollowUpDeclined: false };
 
 const getStorageKey = (draftKey) => `review-draft:${draftKey}`;
 
@@ -39,18 +39,25 @@ function confirmLeaving(form) {
 export function attachDraft(form) {
   const storageKey = getStorageKey(form.dataset.draftKey);
   const { submission } = form.dataset;
-  const commentField = form.elements.comment;
+  const { comment: commentField, hasFollowUp: followUpBox } = form.elements;
 
   function saveDraft(postedFor) {
-    const draft = { flags: readFlags(form), comment: commentField?.value ?? '', postedFor };
-    if (draft.flags.length === 0 && !draft.comment) localStorage.removeItem(storageKey);
+    const draft = {
+      flags: readFlags(form),
+      comment: commentField?.value ?? '',
+      isFollowUpDeclined: followUpBox?.checked === false,
+      postedFor,
+    };
+    const isEmpty = draft.flags.length === 0 && !draft.comment && !draft.isFollowUpDeclined;
+    if (isEmpty) localStorage.removeItem(storageKey);
     else localStorage.setItem(storageKey, JSON.stringify(draft));
   }
 
   /** Stores nothing, because a second tab's write would replace what is being typed in the first. */
-  function showDraft({ flags, comment }) {
+  function showDraft({ flags, comment, isFollowUpDeclined }) {
     showFlags(form, flags);
     if (commentField) commentField.value = comment;
+    if (followUpBox) followUpBox.checked = !isFollowUpDeclined;
     renderFlags(form);
   }
 

@@ -65,9 +65,10 @@ function choosePoint(dialog, source) {
     'keydown',
     (event) => {
       const nextPoint = getPointAfterKey(point, event.key);
-      if (!nextPoint) return;
+      if (!nextPoint && event.key !== 'Enter') return;
       event.preventDefault();
-      movePoint(nextPoint);
+      if (nextPoint) movePoint(nextPoint);
+      else dialog.close('add');
     },
     options,
   );
@@ -115,6 +116,7 @@ function removeItem(item) {
   const form = item.closest('form');
   const fileIndex = listUploadItems(form).indexOf(item);
   item.remove();
+  form.querySelector('textarea').focus();
   if (fileIndex === -1) return;
   const input = form.querySelector('[type="file"]');
   const transfer = new DataTransfer();
