@@ -17,7 +17,7 @@
 export class Model {
   /** @type {ModelEdit[]} */
   edits = [];
-  /** `{ text, phone, isDiscarded }` */
+  /** `{ text, phone, isDiscarded }`. A reply to a flag adds `{ isFlagReply, deviceId, mayBeLost }`. */
   questions = [];
   /** `{ deviceId, mediaId, phone, isDiscarded }`; `mediaId` is undefined for a whole device. */
   deletions = [];
@@ -87,8 +87,9 @@ export class Model {
   markDiscarded(phone, deviceId) {
     this.wasDiscarded = true;
     for (const entry of [...this.edits, ...this.questions, ...this.deletions, ...this.incidents]) {
-      const isAffected = entry.phone === phone && (entry.deviceId ?? null) === deviceId;
-      if (isAffected) entry.isDiscarded = true;
+      // A reply becomes a question, which belongs to the install, when a restore loses its flag.
+      const ownerIds = [entry.deviceId ?? null, ...(entry.isFlagReply ? [null] : [])];
+      if (entry.phone === phone && ownerIds.includes(deviceId)) entry.isDiscarded = true;
     }
   }
 }

@@ -20,6 +20,10 @@ const EXPECTED_ERROR_CODES = [
 
 const MAX_DELIVERY_COUNT = 1000;
 
+export const isBundleRequest = ({ name }) => name.endsWith('/bundle-difference');
+export const isWriteRequest = (request) =>
+  !/^(GET|HEAD)|\/auth\//.test(request.name) && !isBundleRequest(request);
+
 /**
  * A phone whose requests wait in `pendingRequests` until a step decides their outcome, so the steps
  * alone determine the order of events. Its timers are manual, and its wall clock is the true time
@@ -32,6 +36,7 @@ export class SimulatedPhone extends TestPhone {
   lateRequests = [];
   portalStatus = null;
   isTokenExpired = false;
+  hasCorruptRow = false;
   hasClockJumped = false;
   forwardJumpMs = 0;
   overrideAdapters = ({ clock }) => ({
@@ -86,6 +91,16 @@ export class SimulatedPhone extends TestPhone {
   /** Removes and returns one pending request, or undefined when there is none. */
   takePendingRequest(index) {
     return this.pendingRequests.splice(index % this.pendingRequests.length, 1)[0];
+  }
+
+  /** Delivers other requests until one matches, and then removes and returns that one, if any. */
+  async takeMatchingRequest(matches) {
+    while (this.pendingRequests.length > 0) {
+      const index = this.pendingRequests.findIndex(({ request }) => matches(request));
+      if (index >= 0) return this.takePendingRequest(index);
+      await this.deliver(this.takePendingRequest(0));
+    }
+    return undefined;
   }
 
   async deliver(pending) {

@@ -1,14 +1,13 @@
 import {
   assertAssigneeWorkIsKept,
+  assertReviewHasImages,
   assertReviewIsValid,
   countSubmissions,
 } from './invariants/continuous.js';
 import { Model } from './Model.js';
-import { SimulatedPhone } from './SimulatedPhone.js';
+import { isWriteRequest, SimulatedPhone } from './SimulatedPhone.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
-
-const isWriteRequest = ({ name }) => !/^(GET|HEAD)|\/auth\/|\/bundle-difference$/.test(name);
 
 /** Returns the id of the install that a write names in its body or its path. */
 function getInstallId({ name, init: { body } }) {
@@ -90,6 +89,7 @@ export class SimulationContext {
     if (!isAssignee) assertAssigneeWorkIsKept(before, after);
     if (countSubmissions(after) > countSubmissions(before)) {
       assertReviewIsValid(model, request.init.headers['Idempotency-Key'], after);
+      if (!before.install.reviewedAt) await assertReviewHasImages(this.backend, model, after);
       Object.assign(model, { isUnderReview: true, wasSubmitted: true });
       this.counts.reviewCount += 1;
     }

@@ -43,6 +43,9 @@ async function syncPhones(context) {
 }
 
 async function stopFaults(context) {
+  for (const { installId } of context.models.filter(({ wasDamaged }) => wasDamaged)) {
+    await context.backend.verifyMedia(installId);
+  }
   for (const phone of context.phones) {
     phone.disk.writesUntilTermination = Infinity;
     await recoverEnvironment({ phone }, 0);

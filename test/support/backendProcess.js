@@ -111,6 +111,9 @@ const COMMANDS = {
     if (isDetected) await verifyMediaFiles(context, installId);
   },
 
+  /** Does what the server's periodic check of its files does. */
+  verifyMedia: (installId) => verifyMediaFiles(context, installId),
+
   ...(await createInstallBackups(context)),
   backUpServer: () => backUpServer(server),
   async restoreServer(directory) {

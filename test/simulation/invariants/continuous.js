@@ -82,6 +82,15 @@ export function assertReviewIsValid(model, itemId, bundle) {
   }
 }
 
+/** Holds for a first review, before which the technician can still take a damaged image again. */
+export async function assertReviewHasImages(backend, { installId, edits }, { photos, signature }) {
+  for (const { id: mediaId } of [...photos, signature]) {
+    const { base64 } = edits.find(({ value }) => value === mediaId);
+    const stored = await backend.readMedia({ installId, mediaId });
+    assert.ok(stored === base64, `The review started with damaged image ${mediaId}`);
+  }
+}
+
 /** Holds for a write by a former assignee. */
 export function assertAssigneeWorkIsKept(before, after) {
   const afterSnapshot = getServerSnapshot(after);

@@ -126,7 +126,11 @@ async function assertQuestionsAreStored(context, model) {
   assert.equal(new Set(texts).size, texts.length, 'A question or message is stored twice');
   for (const question of model.questions) {
     const isExcused =
-      question.isDiscarded || model.mayBeExpired(question) || isInOutbox(context, model, {});
+      question.isDiscarded ||
+      question.mayBeLost ||
+      model.mayBeExpired(question) ||
+      isInOutbox(context, model, question) ||
+      isInOutbox(context, model, {});
     assert.ok(isExcused || texts.includes(question.text), `Question ${question.text} is lost`);
   }
 }

@@ -23,8 +23,22 @@ async function sendMessage(scope, choice) {
   }
 }
 
+async function replyToFlag(scope, choice) {
+  const listFlags = () => select(scope, selectors.selectFlags);
+  const flag = pickElement(listFlags(), choice);
+  if (!flag) return;
+  const text = scope.context.createUniqueText();
+  const isShown = () =>
+    listFlags().some(({ messages }) => messages.some((each) => each.text === text));
+  if (await saveEdit(scope, thunks.replyToFlag, { flag, text }, isShown)) {
+    const { deviceId } = flag;
+    scope.model.questions.push({ phone: scope.phone, text, deviceId, isFlagReply: true });
+  }
+}
+
 /** By name: `[weight, step]`. */
 export const CONVERSATION_STEPS = {
   escalateQuestion: [2, onInstall(escalateQuestion)],
+  replyToFlag: [3, onInstall(replyToFlag)],
   sendMessage: [2, onInstall(sendMessage)],
 };

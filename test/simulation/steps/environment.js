@@ -1,7 +1,9 @@
 import { createPageFault, respondWithServerError } from '../../fakes/faultyNetwork.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../support/visit.js';
+import { isBundleRequest, isWriteRequest } from '../SimulatedPhone.js';
 import { pickElement } from './scope.js';
 
+const TYPING_PAUSE_MS = SECOND_MS;
 const WAIT_DURATIONS_MS = [SECOND_MS, SECOND_MS, 6 * SECOND_MS, 45 * SECOND_MS, 3 * MINUTE_MS];
 const CLOCK_JUMPS_MS = [-DAY_MS, -MINUTE_MS, 20 * MINUTE_MS, DAY_MS, 8 * DAY_MS, 365 * DAY_MS];
 
@@ -10,13 +12,19 @@ const asFault = (step) => (scope, choice) => {
   return step(scope, choice);
 };
 
-/** Runs `step` on one of the requests that the phone is waiting for, if there is any. */
-const onRequest = (step) => async (scope, choice) => {
-  const pending = scope.phone.takePendingRequest(choice);
-  if (pending) await step(scope, pending);
-};
+async function deliverOne({ phone }, choice) {
+  const pending = phone.takePendingRequest(choice);
+  if (pending) await phone.deliver(pending);
+}
 
-const onRequestAsFault = (step) => onRequest(asFault(step));
+/** Most requests are for lists, so a fault that took any request would seldom meet the others. */
+const FAULT_TARGETS = [() => true, isWriteRequest, isWriteRequest, isBundleRequest];
+
+const onRequestAsFault = (step) => async (scope, choice) => {
+  await scope.phone.runTimers(TYPING_PAUSE_MS);
+  const pending = await scope.phone.takeMatchingRequest(pickElement(FAULT_TARGETS, choice));
+  if (pending) await asFault(step)(scope, pending);
+};
 
 const failRequest = ({ reject }) => reject(new TypeError('Network request failed'));
 
@@ -73,7 +81,7 @@ function jumpClock({ phone }, choice) {
 
 /** By name: `[weight, step]`. */
 export const ENVIRONMENT_STEPS = {
-  deliverOne: [14, onRequest(({ phone }, pending) => phone.deliver(pending))],
+  deliverOne: [14, deliverOne],
   deliverAll: [14, ({ phone }) => phone.deliverAll()],
   wait: [11, ({ phone }, choice) => phone.runTimers(pickElement(WAIT_DURATIONS_MS, choice))],
   returnToForeground: [5, ({ phone }) => phone.appLifecycle.setActive(true)],

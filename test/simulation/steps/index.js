@@ -30,6 +30,14 @@ const createSequence = (names) => async (scope, choice) => {
 const SEQUENCES = {
   sync: [6, ['recoverEnvironment', 'returnToForeground', 'deliverAll']],
   review: [3, ['recoverEnvironment', 'finishInstall', 'duplicateWrites', 'reviewInstall']],
+  replyAfterReturn: [1, ['review', 'sync', 'replyToFlag']],
+  deleteOnFullDisk: [
+    1,
+    ['addPhoto', 'fillDisk', 'deletePhoto', 'recoverEnvironment', 'editAnswer', 'relaunch'],
+  ],
+  damageNewPhoto: [1, ['addPhoto', 'sync', 'damageImage']],
+  restoreAfterWork: [2, ['editAnswer', 'addPhoto', 'sync', 'restoreBackup']],
+  editNoteOnBoth: [1, ['reportFinding', 'sync', 'other:sync', 'editNote', 'other:editNote']],
   answerOnBoth: [5, ['editAnswer', 'other:editAnswer']],
   renameOnBoth: [1, ['renameDevice', 'other:renameDevice']],
   signOnBoth: [1, ['signInstall', 'other:signInstall']],

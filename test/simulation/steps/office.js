@@ -73,7 +73,7 @@ async function damageImage({ context, backend, model, installId, bundle }, choic
   if (!mediaId) return;
   context.counts.faultCount += 1;
   model.wasDamaged = true;
-  await backend.damageMedia({ installId, mediaId });
+  await backend.damageMedia({ installId, mediaId, isDetected: choice % 4 === 0 });
 }
 
 async function createInstall({ context }) {
@@ -82,11 +82,19 @@ async function createInstall({ context }) {
   context.phones.forEach((phone) => phone.socket.emitChange());
 }
 
+/** A phone keeps a sent reply only while its flag is open, and cannot send the flag again. */
+async function markStoredFlagReplies(backend, { installId, questions }) {
+  const replies = questions.filter(({ isFlagReply }) => isFlagReply);
+  const texts = replies.length > 0 ? await backend.listTechnicianTexts(installId) : [];
+  replies.forEach((reply) => (reply.mayBeLost ||= texts.includes(reply.text)));
+}
+
 /** The server is stopped for a restore, so no request or response outlives it. */
 async function restoreBackup({ context }, choice) {
   const { backend, phones, models, backupId } = context;
   const pendingRequests = phones.flatMap((phone) => phone.pendingRequests.splice(0));
   phones.forEach((phone) => phone.lateRequests.splice(0));
+  for (const model of models) await markStoredFlagReplies(backend, model);
   const installIds = context.listInstallIds();
   await backend.restoreInstalls({
     backupId,
@@ -102,7 +110,7 @@ async function restoreBackup({ context }, choice) {
 /** By name: `[weight, step]`. */
 export const OFFICE_STEPS = {
   reviewInstall: [6, onBundle(reviewInstall)],
-  flagStep: [1, onBundle(flagStep)],
+  flagStep: [2, onBundle(flagStep)],
   removeDevice: [1, onBundle(removeDevice)],
   replyToQuestion: [1, onBundle(replyToQuestion)],
   reassignInstall: [3, onBundle(reassignInstall)],
