@@ -12,6 +12,8 @@
  * @property {Set<ModelEdit>} ancestors the edits that it replaces
  * @property {boolean} [isReplaced] a later edit replaces or deletes it
  * @property {boolean} [isDiscarded] a Discard may have dropped it
+ * @property {string[]} laterNames the names that a signature was given after it was drawn
+ * @property {Set<string>} seenNames the signature names that its author had seen
  * @property {string} [base64] an image's content
  */
 export class Model {
@@ -50,7 +52,7 @@ export class Model {
   }
 
   /** @param {unknown[]} shownValues the current value and its conflicts, before the edit */
-  addEdit({ phone, shownValues = [], ...fields }) {
+  addEdit({ phone, shownValues = [], shownNames = [], ...fields }) {
     const parents = this.listEdits(fields.key).filter(
       (edit) => edit.phone === phone || shownValues.some((value) => isSameValue(edit.value, value)),
     );
@@ -62,7 +64,11 @@ export class Model {
         .flatMap((parent) => [parent, ...parent.ancestors]),
     );
     const times = { savedAtMs: Date.now(), isClockKnown: !phone.hasClockJumped };
-    this.edits.push({ ...fields, ...times, phone, ancestors });
+    const seenNames = new Set([
+      ...shownNames,
+      ...parents.flatMap((parent) => [...parent.seenNames]),
+    ]);
+    this.edits.push({ ...fields, ...times, phone, ancestors, seenNames, laterNames: [] });
   }
 
   isDeleted({ deviceId, value }) {
@@ -92,6 +98,18 @@ export class Model {
       if (entry.phone === phone && ownerIds.includes(deviceId)) entry.isDiscarded = true;
     }
   }
+}
+
+/**
+ * Whether `edit` must win over `other`. Another account's edit can stand beside the one that replaced
+ * it, and naming a signature is a new edit, which is concurrent with those that did not see the name.
+ */
+export function isReplacementOf(edit, other) {
+  return (
+    edit.ancestors.has(other) &&
+    edit.phone.technician === other.phone.technician &&
+    other.laterNames.every((name) => edit.seenNames.has(name))
+  );
 }
 
 export function isSameValue(first, second) {

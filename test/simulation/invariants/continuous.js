@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 
 import { assertPhoneShowsOwnIncidents } from './incidents.js';
-import { isSameValue, KEYS } from '../Model.js';
+import { isReplacementOf, isSameValue, KEYS } from '../Model.js';
 import { getPhoneSnapshot, getServerSnapshot, listValues } from '../snapshots.js';
 
 // The invariants that hold after every step and every request.
 
 export const describeEdit = ({ key, value }) => `${key} = ${JSON.stringify(value)}`;
-
-const isByOneAccount = (first, second) => first.phone.technician === second.phone.technician;
 
 /** A phone shows each of its own saved edits, or one that is concurrent with it or replaced it. */
 function assertPhoneShowsOwnEdits(phone, model, snapshot) {
@@ -19,7 +17,7 @@ function assertPhoneShowsOwnEdits(phone, model, snapshot) {
     const values = listValues(snapshot, edit.key);
     assert.ok(values.length > 0, `A saved edit has left its phone: ${describeEdit(edit)}`);
     const shown = model.findEdit(edit.key, values[0]);
-    const isReverted = edit.ancestors.has(shown) && isByOneAccount(edit, shown);
+    const isReverted = isReplacementOf(edit, shown);
     assert.ok(!isReverted, `A saved edit has reverted on its phone: ${describeEdit(edit)}`);
   }
 }

@@ -4,7 +4,7 @@ import * as selectors from '@store/selectors/index.js';
 
 import { assertIncidentsAreStored, assertPhoneHasServerIncidents } from './incidents.js';
 import { describeEdit } from './continuous.js';
-import { isSameValue, KEYS } from '../Model.js';
+import { isReplacementOf, isSameValue, KEYS } from '../Model.js';
 import { getPhoneSnapshot, getServerSnapshot, listValues } from '../snapshots.js';
 
 // The invariants that hold once the faults have stopped, with no Retry.
@@ -92,9 +92,7 @@ function assertNothingIsFalse(context, model, snapshot) {
     for (const [index, edit] of edits.entries()) {
       assert.ok(edit, `No phone saved ${describeEdit({ key, ...namedEntries[index] })}`);
       assertEvidenceIsTrue(context, model, edit, namedEntries[index]);
-      const isReplaced = edits.some(
-        (other) => other.ancestors.has(edit) && other.phone.technician === edit.phone.technician,
-      );
+      const isReplaced = edits.some((other) => isReplacementOf(other, edit));
       assert.ok(!isReplaced, `A replaced edit is stored: ${describeEdit(edit)}`);
     }
 

@@ -5,6 +5,7 @@ import * as thunks from '@store/thunks/index.js';
 
 import { createUniqueSignature } from '../../support/TestPhone.js';
 import { KEYS } from '../Model.js';
+import { getPhoneSnapshot } from '../snapshots.js';
 import { addPhoto, commissionDevice, createSetpoint, createWiring, saveAnswer } from './devices.js';
 import {
   getDevice,
@@ -28,6 +29,7 @@ function recordSignatureName(scope, previous) {
     return;
   assert.equal(previous.managerName, '', 'A named signature was given another name');
   model.signatureNames.get(signature.id).push(signature.managerName);
+  model.findEdit(KEYS.signature, signature.id).laterNames.push(signature.managerName);
   // Naming a signature also prefers it to this phone's own earlier ones.
   for (const edit of model.listEdits(KEYS.signature)) {
     edit.isReplaced ||= edit.phone === phone && edit.value !== signature.id;
@@ -46,11 +48,22 @@ async function signInstall(scope) {
   const key = KEYS.signature;
   const base64 = createUniqueSignature();
   const shownValues = getShownValues(scope, key);
+  const shownNames = (getPhoneSnapshot(phone, model.installId).get(key) ?? []).map(
+    (signature) => signature.managerName,
+  );
   const managerName = select(scope, selectors.selectManagerName);
   const findNewId = () => getShownValues(scope, key).find((id) => !model.findEdit(key, id));
   if (await saveEdit(scope, thunks.saveSignature, { base64Png: base64 }, findNewId)) {
     model.signatureNames.set(findNewId(), [managerName]);
-    model.addEdit({ phone, key, deviceId: null, value: findNewId(), base64, shownValues });
+    model.addEdit({
+      phone,
+      key,
+      deviceId: null,
+      value: findNewId(),
+      base64,
+      shownValues,
+      shownNames,
+    });
   }
 }
 
