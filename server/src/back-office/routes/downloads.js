@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { z } from 'zod';
 import { generateCsv } from '../../features/exports/service.js';
@@ -7,6 +6,7 @@ import { PAPER_SIZES } from '../../features/reports/paper-sizes.js';
 import { createHandoverReport } from '../../features/reports/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { readInstallQuery } from '../install-filters.js';
+import { sendStream } from '../send-stream.js';
 
 const paperSchema = z
   .string()
@@ -15,17 +15,6 @@ const paperSchema = z
   .default('letter');
 
 export function createDownloadRouter(context) {
-  // A failure destroys the response, so the browser reports it instead of saving a partial file.
-  async function sendStream(source, response) {
-    try {
-      await pipeline(source, response);
-    } catch (error) {
-      const isCancelled = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-      const url = response.req.originalUrl;
-      if (!isCancelled) context.logger.error({ err: error, url }, 'download failed');
-    }
-  }
-
   async function sendCsv(request, response) {
     const { tableName } = request.params;
     requireRecord(Object.hasOwn(EXPORT_TABLES, tableName));

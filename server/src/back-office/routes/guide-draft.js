@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { z } from 'zod';
 import { getDraft } from '../../features/drafts/service.js';
@@ -26,6 +25,7 @@ import {
   SECTIONS_URL,
 } from '../guide-draft-view.js';
 import { chapterSchema, formatSection, getEquipmentValues } from '../section-form.js';
+import { sendStream } from '../send-stream.js';
 
 const MOVE_FUNCTIONS = { section: moveSection, chapter: moveChapter };
 
@@ -127,7 +127,7 @@ export function createGuideDraftRouter(context) {
 
   async function sendArchive(_request, response) {
     const { content } = await getDraft(context.pool, 'guide');
-    await pipeline(createGuideArchive(context, content), response.attachment('guide-draft.zip'));
+    await sendStream(createGuideArchive(context, content), response.attachment('guide-draft.zip'));
   }
 
   return Router()

@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { getMinPhotos } from '../../../domain/answer.js';
 import { getStepsOfType } from '../../../domain/steps.js';
@@ -11,6 +10,7 @@ import { findPatternWarning } from '../../features/templates/unsafe-patterns.js'
 import { requireRecord } from '../../infrastructure/errors.js';
 import { DRAFT_PAGES } from '../draft-pages.js';
 import { renderGuideSection } from '../guide-markdown.js';
+import { sendStream } from '../send-stream.js';
 
 export function createPublishedRouter(context) {
   const { pool } = context;
@@ -45,7 +45,7 @@ export function createPublishedRouter(context) {
   async function sendGuideArchive({ params }, response) {
     const guide = requireRecord(await findGuide(pool, params.version));
     response.attachment(`guide-version-${guide.version}.zip`);
-    await pipeline(createGuideArchive(context, guide), response);
+    await sendStream(createGuideArchive(context, guide), response);
   }
 
   async function sendTemplateFile({ params }, response) {
