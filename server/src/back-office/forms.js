@@ -1,11 +1,11 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 import { AppError } from '../infrastructure/errors.js';
+import { createJsonSchema } from './form-schemas.js';
 import { redirectWithSession } from './session.js';
 
 export const EMPTY_FORM = Object.freeze({ values: {}, fieldErrors: {}, message: null });
 export const UNCHANGED_MESSAGE = 'Nothing changed.';
-export const MAX_COMMENT_LENGTH = 2000;
 
 /** Returns the view's `form` for values that were typed, and neither checked nor saved. */
 export function createDraftForm(values, message = null) {
@@ -22,43 +22,6 @@ const FIELD_NAMES_BY_ERROR_CODE = {
   technician_unavailable: 'technicianId',
 };
 
-/** Browsers submit line breaks as CRLF, and PostgreSQL cannot store NUL. */
-function cleanFormText(text) {
-  return text.replaceAll('\r\n', '\n').replaceAll('\0', '').trim();
-}
-
-export function createTextSchema(maxLength) {
-  return z
-    .string()
-    .overwrite(cleanFormText)
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters.`)
-    .prefault('');
-}
-
-export function createRequiredTextSchema(maxLength, emptyMessage) {
-  return createTextSchema(maxLength).refine((text) => text !== '', emptyMessage);
-}
-
-/** Parses empty text as `null`. */
-export function createOptionalTextSchema(maxLength) {
-  return createTextSchema(maxLength).transform((text) => text || null);
-}
-
-/** A form or a query repeats a field's name for each of its values. */
-export const toList = (value) => [value ?? []].flat();
-
-export function createListSchema(itemSchema) {
-  return z.preprocess(toList, z.array(itemSchema));
-}
-
-/** Returns a text area's lines that are not blank, trimmed. */
-export function splitLines(text) {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean);
-}
-
 /**
  * Wraps a multer middleware. An error with one of `rejectionCodes` sets `isUploadRejected`, and the
  * form then shows it. Mount it ahead of the CSRF check, whose token precedes the files.
@@ -71,17 +34,6 @@ export function createUploadParser(parseMultipartForm, rejectionCodes) {
       return next(Object.assign(error, { status: 400 }));
     });
   };
-}
-
-/** Returns the schema of a hidden field that holds JSON. */
-export function createJsonSchema(schema) {
-  return z.preprocess((text) => {
-    try {
-      return JSON.parse(text);
-    } catch {
-      return undefined;
-    }
-  }, schema);
 }
 
 /** Returns the stored values that an edit form showed, from the `shown-values` partial. */

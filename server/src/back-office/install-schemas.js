@@ -7,7 +7,7 @@ import {
   createTextSchema,
   MAX_COMMENT_LENGTH,
   splitLines,
-} from './forms.js';
+} from './form-schemas.js';
 
 const COUNT_MESSAGE = `Enter a number from 0 to ${LIMITS.devicesPerInstall}.`;
 

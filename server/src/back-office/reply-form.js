@@ -3,12 +3,8 @@ import { z } from 'zod';
 import { MAX_MESSAGE_PHOTO_COUNT } from '../../domain/conversation.js';
 import { LIMITS } from '../../domain/limits.js';
 import { AppError } from '../infrastructure/errors.js';
-import {
-  createRequiredTextSchema,
-  createTextSchema,
-  createUploadParser,
-  MAX_COMMENT_LENGTH,
-} from './forms.js';
+import { createRequiredTextSchema, createTextSchema, MAX_COMMENT_LENGTH } from './form-schemas.js';
+import { createUploadParser } from './forms.js';
 import { readRings } from './rings.js';
 
 const UPLOAD_ERROR_CODES = ['LIMIT_FILE_SIZE', 'LIMIT_UNEXPECTED_FILE'];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_MESSAGE_PHOTO_COUNT } from '../../domain/conversation.js';
-import { createJsonSchema, createOptionalTextSchema, MAX_COMMENT_LENGTH } from './forms.js';
+import { createJsonSchema, createOptionalTextSchema, MAX_COMMENT_LENGTH } from './form-schemas.js';
 import { ringSchema } from './rings.js';
 
 // A flag is three fields, `flag:<key>`, `reason:<key>` and `rings:<key>`. See `getFlagKey`.

@@ -19,7 +19,7 @@ import {
   createTextSchema,
   splitLines,
   toList,
-} from './forms.js';
+} from './form-schemas.js';
 
 const MAX_BODY_LENGTH = 200_000;
 const PASSAGE_LABEL_LENGTH = 90;

@@ -7,7 +7,7 @@ import {
   USUAL_FORMATS,
 } from '../features/surveys/identifier-formats.js';
 import { stepSchema } from '../features/publishing/schemas.js';
-import { createListSchema, createTextSchema } from './forms.js';
+import { createListSchema, createTextSchema } from './form-schemas.js';
 
 // The step form has a field `<name>Es` for each translatable `<name>`, and repeats the fields of a
 // row (an option, a terminal, a rule) once for each row.

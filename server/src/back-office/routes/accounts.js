@@ -17,11 +17,8 @@ import {
   createOptionalTextSchema,
   createRequiredTextSchema,
   createTextSchema,
-  getShownValues,
-  handleForm,
-  redirectWithMessage,
-  UNCHANGED_MESSAGE,
-} from '../forms.js';
+} from '../form-schemas.js';
+import { getShownValues, handleForm, redirectWithMessage, UNCHANGED_MESSAGE } from '../forms.js';
 import { ROLES } from '../labels.js';
 import { readListQuery } from '../lists.js';
 

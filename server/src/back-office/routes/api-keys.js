@@ -8,13 +8,8 @@ import {
   revokeApiKey,
 } from '../../features/api-keys/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
-import {
-  createRequiredTextSchema,
-  getIdempotencyKey,
-  handleForm,
-  redirectWithMessage,
-  UNCHANGED_MESSAGE,
-} from '../forms.js';
+import { createRequiredTextSchema } from '../form-schemas.js';
+import { getIdempotencyKey, handleForm, redirectWithMessage, UNCHANGED_MESSAGE } from '../forms.js';
 
 const ACCESS_LEVELS = {
   read: {

@@ -8,14 +8,8 @@ import {
   previewBulkChange,
 } from '../../features/scheduling/bulk.js';
 import { formatCount } from '../../infrastructure/text-format.js';
-import {
-  createDraftForm,
-  createJsonSchema,
-  createListSchema,
-  getIdempotencyKey,
-  handleForm,
-  redirectWithMessage,
-} from '../forms.js';
+import { createJsonSchema, createListSchema } from '../form-schemas.js';
+import { createDraftForm, getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { readInstallQuery } from '../install-filters.js';
 import { cancellationSchema, scheduleSchema, technicianSchema } from '../install-schemas.js';
 

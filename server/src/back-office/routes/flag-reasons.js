@@ -10,11 +10,9 @@ import { requireRecord } from '../../infrastructure/errors.js';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
-  getShownValues,
-  handleForm,
   MAX_COMMENT_LENGTH,
-  redirectWithMessage,
-} from '../forms.js';
+} from '../form-schemas.js';
+import { getShownValues, handleForm, redirectWithMessage } from '../forms.js';
 
 const LIST_URL = '/office/flag-reasons';
 const SCOPE_LABELS = { photo: 'Photos', answer: 'Wiring and answers', any: 'Every step' };

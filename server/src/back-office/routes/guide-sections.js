@@ -15,7 +15,8 @@ import { storeGuideImage } from '../../features/publishing/guide-images.js';
 import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { diffText } from '../draft-pages.js';
-import { createTextSchema, handleForm, redirectWithMessage } from '../forms.js';
+import { createTextSchema } from '../form-schemas.js';
+import { handleForm, redirectWithMessage } from '../forms.js';
 import { GUIDE_DRAFT_URL, loadGuideDraft, SECTIONS_URL } from '../guide-draft-view.js';
 import { renderGuideSection } from '../guide-markdown.js';
 import {

@@ -11,7 +11,7 @@ import { ContentError } from '../../features/publishing/index.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { formatCount, formatMegabytes } from '../../infrastructure/text-format.js';
 import { revisionSchema } from '../draft-pages.js';
-import { createRequiredTextSchema } from '../forms.js';
+import { createRequiredTextSchema } from '../form-schemas.js';
 import { describeSourceMessage, GUIDE_DRAFT_URL, loadGuideDraft } from '../guide-draft-view.js';
 import { saveSession } from '../session.js';
 

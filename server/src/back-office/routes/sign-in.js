@@ -5,7 +5,8 @@ import { verifyCredentials } from '../../features/accounts/credentials.js';
 import { MAX_EMAIL_LENGTH } from '../../features/accounts/email.js';
 import { isTimeZone } from '../../infrastructure/calendar.js';
 import { AppError } from '../../infrastructure/errors.js';
-import { createRequiredTextSchema, handleForm } from '../forms.js';
+import { createRequiredTextSchema } from '../form-schemas.js';
+import { handleForm } from '../forms.js';
 import { redirectWithSession, verifyCsrfToken, verifySignOutForm } from '../session.js';
 
 const signInSchema = z.object({

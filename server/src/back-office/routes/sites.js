@@ -6,14 +6,8 @@ import { findSite } from '../../features/sites/queries.js';
 import { listSites } from '../../features/sites/search.js';
 import { createSite, isDialable, SITE_LIMITS } from '../../features/sites/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
-import {
-  createOptionalTextSchema,
-  createRequiredTextSchema,
-  getShownValues,
-  handleForm,
-  redirectWithMessage,
-  UNCHANGED_MESSAGE,
-} from '../forms.js';
+import { createOptionalTextSchema, createRequiredTextSchema } from '../form-schemas.js';
+import { getShownValues, handleForm, redirectWithMessage, UNCHANGED_MESSAGE } from '../forms.js';
 import { readListQuery } from '../lists.js';
 
 const siteSchema = z.object({

@@ -20,7 +20,8 @@ import {
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { diffText, revisionSchema } from '../draft-pages.js';
-import { createTextSchema, handleForm, redirectWithMessage } from '../forms.js';
+import { createTextSchema } from '../form-schemas.js';
+import { handleForm, redirectWithMessage } from '../forms.js';
 import { assertStepFormValid, readRenamedOptions, readStepForm } from '../step-form.js';
 import {
   formatStep,
