@@ -12,8 +12,8 @@ const { context, office } = server;
 const { installId, deviceId, technician } = await createCompleteInstall(server);
 await context.pool.query(`UPDATE sites SET store_number = '0214'`);
 await context.pool.query(
-  `INSERT INTO incidents (install_id, id, kind, device_id, note, version, author_id, recorded_at)
-   VALUES ($1, gen_random_uuid(), 'finding', $2, 'Cracked duct', 1, $3, now())`,
+  `INSERT INTO incidents (install_id, id, kind, device_id, note, updated_at, author_id, recorded_at)
+   VALUES ($1, gen_random_uuid(), 'finding', $2, 'Cracked duct', now(), $3, now())`,
   [installId, deviceId, technician.id],
 );
 await createCompleteInstall(server);

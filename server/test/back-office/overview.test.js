@@ -48,8 +48,8 @@ await context.pool.query(`
     FROM visits;
   INSERT INTO devices (install_id, equipment_type, label, origin)
     SELECT id, 'thermostat', label, 'office' FROM visits, unnest(ARRAY['Kitchen', 'Bar']) label;
-  INSERT INTO incidents (install_id, id, kind, reason, note, version, author_id, recorded_at, withdrawn_at)
-    SELECT id, id, 'early_departure', 'no_access', 'Locked', 1, submitter_id, now(),
+  INSERT INTO incidents (install_id, id, kind, reason, note, updated_at, author_id, recorded_at, withdrawn_at)
+    SELECT id, id, 'early_departure', 'no_access', 'Locked', now(), submitter_id, now(),
       CASE WHEN day_offset = -1 THEN now() END
     FROM visits WHERE day_offset < 0;
   INSERT INTO audit_events (install_id, type, actor_id, created_at)

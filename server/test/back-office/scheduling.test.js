@@ -88,8 +88,8 @@ test('says so when the new date is the present one', async () => {
 async function createEarlyDeparture(siteName) {
   const installId = await createPlannedInstall(context, { siteName });
   await context.pool.query(
-    `INSERT INTO incidents (install_id, id, kind, reason, note, version, author_id, recorded_at)
-     VALUES ($1, gen_random_uuid(), 'early_departure', 'no_access', 'Roof locked', 1, $2, now())`,
+    `INSERT INTO incidents (install_id, id, kind, reason, note, updated_at, author_id, recorded_at)
+     VALUES ($1, gen_random_uuid(), 'early_departure', 'no_access', 'Roof locked', now(), $2, now())`,
     [installId, office.account.id],
   );
   return installId;
