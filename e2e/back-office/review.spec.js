@@ -160,3 +160,52 @@ test('an open review says when the install has changed', async ({ openBackOffice
 
   await expect(review.content.getByRole('link', { name: 'Show the latest' })).toBeVisible();
 });
+
+test('a declined follow-up stays declined on the next page', async ({ openBackOffice }) => {
+  const page = await openBackOffice();
+  const review = await openReview(page, SAMPLE_INSTALLS.withExceptions.site.name);
+  await review.getField('follow-up').uncheck();
+
+  await page.reload();
+
+  await expect(review.getField('follow-up')).not.toBeChecked();
+});
+
+test('an unsent flag survives a second visit to the URL that follows a post', async ({
+  openBackOffice,
+}) => {
+  const page = await openBackOffice();
+  const review = await openReview(page, SUBMITTED_SITE);
+  await review.flagStep(FLAG);
+  const draftKey = await page.locator('#decision').getAttribute('data-draft-key');
+
+  await page.goto(`${page.url()}?sent=${draftKey}`);
+
+  await expect(review.getFlagEditor(FLAG.deviceLabel, FLAG.stepLabel)).toBeVisible();
+});
+
+test('a form that awaits its response is not submitted again', async ({ openBackOffice }) => {
+  const page = await openBackOffice();
+  await openReview(page, SUBMITTED_SITE);
+
+  const results = await page.locator('#decision').evaluate((form) => {
+    const submitForm = () =>
+      form.dispatchEvent(new Event('submit', { bubbles: true, cancelable: true }));
+    return [submitForm(), submitForm()];
+  });
+
+  expect(results).toEqual([true, false]);
+});
+
+test('the queue says when it has stopped updating', async ({ openBackOffice, consoleErrors }) => {
+  const page = await openBackOffice();
+  await page.clock.install();
+  await page.goto('/office/reviews');
+  await page.context().clearCookies();
+
+  await page.clock.fastForward(5_000);
+
+  await expect(page.getByText('This page has stopped updating')).toBeVisible();
+  // The browser logs the refused redirect.
+  consoleErrors.splice(0);
+});

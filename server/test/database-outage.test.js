@@ -9,6 +9,7 @@ import { withTransaction } from '../src/infrastructure/database/transaction.js';
 import { startServer } from '../src/server.js';
 import { assertErrorResponse, waitUntil } from './support/assertions.js';
 import { startDatabaseProxy } from './support/database-proxy.js';
+import { signInToOffice } from './support/office-client.js';
 import { createAssignedInstall } from './support/scenarios.js';
 import { connectSocket } from './support/socket.js';
 import { startTestServer } from './support/test-server.js';
@@ -66,6 +67,14 @@ test('responds with 500, not 401, while the database is down', async () => {
     500,
     'internal_error',
   );
+});
+
+test('offers to send an office form again that failed while the database was down', async () => {
+  const { agent } = await signInToOffice(server);
+
+  const response = await runWithDatabaseDown(() => agent.post('/office/sites/new').expect(500));
+
+  assert.match(response.text, /data-reload>Try again/);
 });
 
 test('accepts the retry of a write that failed while the database was down', async () => {

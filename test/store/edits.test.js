@@ -209,3 +209,12 @@ test('the upload summary counts the media and the bytes that remain', async () =
     remainingBytes: bytes,
   });
 });
+
+test('an install’s deviceCount leaves out a device that is not installed', async () => {
+  const app = await launchSampleApp();
+  const { deviceCount } = app.select(selectors.selectInstall);
+
+  await app.run(thunks.saveIncident, { kind: 'not_installed', reason: 'damaged' });
+
+  expect(app.select(selectors.selectInstall).deviceCount).toBe(deviceCount - 1);
+});

@@ -12,7 +12,13 @@ const FOLD_ORDER = [null, 'cleared', 'unchanged'];
 export function arrangeDevices(devices, { bundle, lastReturn, changesSinceReturn }) {
   const { status } = bundle.install;
   const isResubmitted = Boolean(lastReturn) && isAwaitingReview(status);
-  const changedIds = new Set(changesSinceReturn.map(({ device }) => device.id));
+  const changedIds = new Set([
+    ...changesSinceReturn.map(({ device }) => device.id),
+    // A problem can be reported on a device that was not flagged.
+    ...bundle.incidents
+      .filter(({ updatedAt }) => isResubmitted && new Date(updatedAt) > lastReturn.createdAt)
+      .map(({ deviceId }) => deviceId),
+  ]);
   const entries = devices.map((evaluation) => {
     const { id } = evaluation.device;
     const clearance = bundle.clearances.find(({ deviceId }) => deviceId === id);

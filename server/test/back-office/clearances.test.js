@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
+import { createOfficeDevice } from '../support/factories.js';
 import { startOfficeServer } from '../support/office-client.js';
 import {
   clearDevice,
@@ -14,6 +15,7 @@ import {
   createAnsweredInstall,
   createCompleteInstall,
   createSubmittedInstall,
+  markDeviceRemoved,
 } from '../support/scenarios.js';
 
 const server = await startOfficeServer();
@@ -132,6 +134,35 @@ test('folds a cleared device in the final review', async () => {
 
   const html = await office.readPage(getReviewPath(scenario));
   assert.match(html, /<details class="fold">[^]*1 device cleared[^]*id="device-/);
+});
+
+/** Returns an install for a flag on a second device, and removes that device. */
+async function createInstallWithUnflaggedDevice() {
+  const scenario = await createSubmittedInstall(server);
+  const deviceId = await createOfficeDevice(server.context, scenario.installId);
+  await postDecision(office, scenario, {
+    decision: 'return',
+    ...getFlagFields({ deviceId }, 'note'),
+  });
+  await markDeviceRemoved(server.context, deviceId);
+  return scenario;
+}
+
+test('folds a device that is unchanged since the return', async () => {
+  const scenario = await createInstallWithUnflaggedDevice();
+
+  await scenario.phone.submit(scenario.uploads).expect(200);
+
+  assert.match(await office.readPage(getReviewPath(scenario)), /unchanged since the return/);
+});
+
+test('does not fold a device with a problem that was reported after the return', async () => {
+  const scenario = await createInstallWithUnflaggedDevice();
+  await scenario.phone.saveIncident().expect(200);
+
+  await scenario.phone.submit(scenario.uploads).expect(200);
+
+  assert.doesNotMatch(await office.readPage(getReviewPath(scenario)), /unchanged since the return/);
 });
 
 test('removes the mark of a device that a return flags', async () => {

@@ -67,7 +67,15 @@ test('lists the installs that are not yet approved', async () => {
 
 for (const [status, bundle] of Object.entries(bundles)) {
   test(`keeps the bundle of the ${status} install`, async () => {
-    assertRelease1Fields(await createInstallPhone(bundle).readBundle(), bundle);
+    // The upgrade turns this install's open request into a device that is not installed.
+    const deviceCount = bundle.install.deviceCount - (status === 'in_progress' ? 1 : 0);
+
+    const upgradedBundle = await createInstallPhone(bundle).readBundle();
+
+    assertRelease1Fields(upgradedBundle, {
+      ...bundle,
+      install: { ...bundle.install, deviceCount },
+    });
   });
 
   test(`shows the ${status} install in the back office`, async () => {

@@ -22,6 +22,7 @@
 }
 .card-header > .media {
   flex: 1 1 160px;
+  overflow-wrap: anywhere;
 }
 .card-footer {
   padding: 16px 20px;
@@ -183,6 +184,7 @@ progress::-moz-progress-bar {
 .timeline li {
   position: relative;
   padding: 0 0 16px 28px;
+  overflow-wrap: anywhere;
 }
 .timeline li:last-child {
   padding-bottom: 0;

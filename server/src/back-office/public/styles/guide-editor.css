@@ -100,7 +100,7 @@
   field-sizing: content;
 }
 html:has(.editor-actions) {
-  scroll-padding-bottom: 96px;
+  scroll-padding-bottom: 160px;
 }
 .editor-actions {
   position: sticky;

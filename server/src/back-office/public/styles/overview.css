@@ -6,7 +6,7 @@
 
 .figure {
   display: grid;
-  align-content: start;
+  align-content: space-between;
   padding: 14px clamp(12px, 1.6vw, 20px);
   color: inherit;
   text-decoration: none;

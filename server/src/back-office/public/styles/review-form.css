@@ -4,6 +4,7 @@
   gap: 12px;
   max-height: calc(100vh - 32px);
   overflow-y: auto;
+  overflow-wrap: anywhere;
 }
 .review-panel > * {
   flex: none;

@@ -108,7 +108,7 @@ div.spanish-text {
   flex: 0 1 96px;
 }
 .editor-row-fields > select.narrow-control {
-  flex-basis: 120px;
+  flex-basis: 148px;
 }
 .editor-row-fields > :is(.spanish-text, [name='ruleMessage']) {
   flex-basis: 100%;
