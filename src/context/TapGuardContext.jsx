@@ -17,8 +17,8 @@ const TAP_GUARD_MS = 500;
 const TapGuardContext = createContext(null);
 
 /**
- * Covers the app with a transparent view for TAP_GUARD_MS after its content changes, so that the
- * second tap of a double tap cannot reach a control that has just appeared under the finger.
+ * Covers the app with a transparent view for TAP_GUARD_MS after a button is pressed or the content
+ * changes, so that the second tap of a double tap cannot reach what is then under the finger.
  */
 export const TapGuardProvider = ({ children }) => {
   const { clock } = useAdapters();

@@ -1,5 +1,6 @@
 import { TouchableRipple } from 'react-native-paper';
 
+import { useStartTapGuard } from '@context/TapGuardContext';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
@@ -39,15 +40,22 @@ const Button = ({
   isLarge = false,
   isDisabled = false,
   isBusy = false,
+  onPress,
   style,
   ...touchableProps
 }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const startTapGuard = useStartTapGuard();
   const { color, background, border } = getVariantTokens(variant, isDisabled);
   const colorStyle = {
     backgroundColor: colors[background] ?? 'transparent',
     borderColor: colors[border] ?? 'transparent',
+  };
+
+  const handlePress = () => {
+    startTapGuard();
+    return onPress();
   };
 
   return (
@@ -58,6 +66,7 @@ const Button = ({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      onPress={handlePress}
       style={[styles.button, isLarge && styles.large, colorStyle, style]}
       {...touchableProps}
     >

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import IconButton from '@components/atoms/IconButton';
 import TextField from '@components/molecules/TextField';
+import { useStartTapGuard } from '@context/TapGuardContext';
 import { useStyles } from '@hooks/useStyles';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
 
@@ -34,6 +35,7 @@ const MessageComposer = ({
 }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
+  const startTapGuard = useStartTapGuard();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
 
@@ -50,6 +52,7 @@ const MessageComposer = ({
       setError({ ...textError, length: trimmedText.length });
       return;
     }
+    startTapGuard();
     handleChangeText('');
     if (!(await onSubmit(trimmedText))) handleChangeText(trimmedText);
   };
