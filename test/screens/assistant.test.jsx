@@ -289,6 +289,14 @@ describe('with no sure answer', () => {
     expect(screen.getByRole('heading', { name: 'Thermostat terminals' })).toBeOnTheScreen();
   });
 
+  test('a suggestion shows its closest passage', async () => {
+    await renderSheet();
+
+    await askQuestion(QUESTION);
+
+    expect(screen.getByText(ANSWER)).toBeOnTheScreen();
+  });
+
   test('the question can be withdrawn after reading a suggestion', async () => {
     const { api } = await renderSheet();
     await askQuestion(QUESTION);

@@ -55,6 +55,18 @@ function getPassageReference({ section, passageMatch }) {
   return { sectionId: section.id, passageIndex: passageMatch.passage.passageIndex };
 }
 
+/** Ranks the sections by their passages about the question's equipment. */
+function rankForQuestion(guideIndex, question) {
+  const scope = createScope(guideIndex, question);
+  const query = parseQuestion(guideIndex, question.text, scope);
+  const isInScope = (section, passage) => isPassageInScope(scope, query, section, passage);
+  const rankedMatches = rankSections(guideIndex, query, {
+    getBoost: (sectionId) => getSectionBoost(scope, query, sectionId),
+    includesPassage: isInScope,
+  });
+  return { scope, query, isInScope, rankedMatches };
+}
+
 /**
  * Answers with a quotation from the guide, or with null below the confidence threshold.
  * @param {import('./guide-index.js').GuideIndex} guideIndex
@@ -71,13 +83,7 @@ function getPassageReference({ section, passageMatch }) {
  *   empty for a general answer. `suggestions` are the closest sections when there is no answer.
  */
 export function answerQuestion(guideIndex, question) {
-  const scope = createScope(guideIndex, question);
-  const query = parseQuestion(guideIndex, question.text, scope);
-  const isInScope = (section, passage) => isPassageInScope(scope, query, section, passage);
-  const rankedMatches = rankSections(guideIndex, query, {
-    getBoost: (sectionId) => getSectionBoost(scope, query, sectionId),
-    includesPassage: isInScope,
-  });
+  const { scope, query, isInScope, rankedMatches } = rankForQuestion(guideIndex, question);
   const matches = rankedMatches.filter(({ passageMatch }) => passageMatch?.isEligible);
 
   if (!isConfident(guideIndex, query, matches)) {
@@ -102,4 +108,15 @@ export function answerQuestion(guideIndex, question) {
     equipmentTypes: getPassageEquipment(scope, query, section, passageMatch.passage),
     suggestions: [],
   };
+}
+
+/**
+ * Lists the closest passage of each section that matches `question`, which is as for
+ * `answerQuestion`. A passage about other equipment is never listed.
+ * @returns {{ sectionId: string, passageIndex: number, text: string }[]}
+ */
+export function listClosestPassages(guideIndex, question) {
+  return rankForQuestion(guideIndex, question)
+    .rankedMatches.filter(({ passageMatch }) => passageMatch?.isEligible)
+    .map((match) => ({ ...getPassageReference(match), text: match.passageMatch.passage.text }));
 }

@@ -1,4 +1,4 @@
-export { answerQuestion } from './answer.js';
+export { answerQuestion, listClosestPassages } from './answer.js';
 export {
   addExampleQuestion,
   findDetachedExamples,

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { answerQuestion, buildGuideIndex } from '../../../domain/guide-search/index.js';
+import {
+  answerQuestion,
+  buildGuideIndex,
+  listClosestPassages,
+} from '../../../domain/guide-search/index.js';
 
 // The chapters are tasks, and most titles name no equipment, so only the steps identify it.
 const SECTIONS = [
@@ -128,4 +132,15 @@ test("takes the equipment from the step's section when no steps are given", () =
 
 test('suggests no section about other equipment', () => {
   assert.deepEqual(askOnStep('puck', 'mount on a suspended gantry').suggestions, ['puck']);
+});
+
+test("lists no passage from another equipment's table in a section that covers several", () => {
+  const hasPassage = (stepId) =>
+    listClosestPassages(buildGuideIndex(SECTIONS), {
+      text: 'polarity reversed',
+      stepId,
+      steps: STEPS,
+    }).some(({ text }) => text.includes('E11'));
+
+  assert.deepEqual(['panel-wiring', 'wall-wiring'].map(hasPassage), [true, false]);
 });

@@ -6,22 +6,32 @@ import AppText from '@components/atoms/AppText';
 import Card from '@components/atoms/Card';
 import IconTile from '@components/atoms/IconTile';
 import ListRow from '@components/molecules/ListRow';
-import { selectGuide } from '@store/selectors';
+import { listClosestPassages } from '@domain/guide-search/index';
+import { selectGuide, selectGuideIndex, selectSteps } from '@store/selectors';
 
-/**
- * The sections closest to a question that has no answer. They are links with no quotation, because
- * a section's closest passage may be about other equipment.
- */
-const SuggestionList = ({ ask, title, onOpen }) => {
+/** A passage is cut only at its end, because its start can hold a condition or a "never". */
+const SNIPPET_LINE_COUNT = 2;
+
+/** Returns the suggested sections that this phone's guide has, each with its closest passage, if any. */
+function useSuggestions(ask) {
   const guide = useSelector(selectGuide);
-  const sections = useMemo(
-    () =>
-      ask.result.suggestions.flatMap(
-        (sectionId) => guide?.sections.find(({ id }) => id === sectionId) ?? [],
-      ),
-    [ask, guide],
-  );
-  if (sections.length === 0) return null;
+  const guideIndex = useSelector(selectGuideIndex);
+  const steps = useSelector((state) => selectSteps(state, ask.installId));
+
+  return useMemo(() => {
+    const passages = listClosestPassages(guideIndex, { ...ask, steps });
+    return ask.result.suggestions.flatMap((sectionId) => {
+      const section = guide?.sections.find(({ id }) => id === sectionId);
+      const passage = passages.find((each) => each.sectionId === sectionId);
+      return section ? { section, passage } : [];
+    });
+  }, [ask, guide, guideIndex, steps]);
+}
+
+/** The sections closest to a question that has no answer. */
+const SuggestionList = ({ ask, title, onOpen }) => {
+  const suggestions = useSuggestions(ask);
+  if (suggestions.length === 0) return null;
 
   return (
     <>
@@ -29,15 +39,18 @@ const SuggestionList = ({ ask, title, onOpen }) => {
         {title}
       </AppText>
       <Card isDivided>
-        {sections.map((section) => (
+        {suggestions.map(({ section, passage }) => (
           <ListRow
             key={section.id}
             role="link"
             title={section.title}
-            subtitle={section.chapter}
             leading={<IconTile icon={faBookOpen} />}
-            onPress={() => onOpen({ sectionId: section.id })}
-          />
+            onPress={() => onOpen({ sectionId: section.id, passageIndex: passage?.passageIndex })}
+          >
+            <AppText variant="caption" color="textMuted" numberOfLines={SNIPPET_LINE_COUNT}>
+              {passage?.text ?? section.chapter}
+            </AppText>
+          </ListRow>
         ))}
       </Card>
     </>
