@@ -67,13 +67,13 @@ test('rejects commissioning with a faulty serial', async () => {
   assertErrorResponse(await phone.commission(serial), 422, 'serial_faulty');
 });
 
-test('shows both serials in the history', async () => {
+test('names only the old unit in the history', async () => {
   const scenario = await createCompleteInstall(server);
 
-  const serial = await replaceUnit(scenario);
+  await replaceUnit(scenario);
 
   const { history } = await scenario.phone.readBundle();
-  assert.equal(history.at(-1).detail, `Dining room: ${scenario.serial} → ${serial}`);
+  assert.equal(history.at(-1).detail, `Dining room (${scenario.serial})`);
 });
 
 test("replaces the unit of a returned install's device that is flagged on another step", async () => {

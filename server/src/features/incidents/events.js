@@ -6,8 +6,9 @@ const RECORDED_EVENT_TYPES = {
 
 const WITHDRAWN_EVENT_TYPES = { not_installed: 'device_reinstated', early_departure: 'resumed' };
 
-function describeSubject({ kind, note, previousSerial, serial, isWithdrawn }, device) {
-  if (kind === 'replacement') return `${device.label}: ${previousSerial} → ${serial}`;
+/** A replacement names only the old unit, because the new serial can be corrected and an event cannot. */
+function describeSubject({ kind, note, previousSerial, isWithdrawn }, device) {
+  if (kind === 'replacement') return `${device.label} (${previousSerial})`;
   return device?.label ?? (isWithdrawn ? undefined : note);
 }
 
