@@ -84,6 +84,15 @@ test('offline, the value says how old it is', async () => {
   );
 });
 
+test('check-ins that the first request did not bring show within a minute', async () => {
+  const app = await renderCommissionedDevice();
+
+  app.api.server.checkIns = [];
+  await advanceTime(app, MINUTE_MS);
+
+  expect(screen.getByText('Not heard from yet')).toBeOnTheScreen();
+});
+
 test('the card goes when the platform is disconnected', async () => {
   const app = await renderCommissionedDevice();
   await app.checkIn([{ device: app.device }]);

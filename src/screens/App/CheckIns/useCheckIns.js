@@ -22,7 +22,7 @@ export function useCheckIns(installId) {
   }, [dispatch, installId, isActive]);
   useInterval(
     () => dispatch(refreshCheckIns({ installId })),
-    isActive && checkIns ? REFRESH_INTERVAL_MS : null,
+    isActive ? REFRESH_INTERVAL_MS : null,
   );
   return checkIns;
 }
