@@ -47,3 +47,25 @@ test('does not call a cancelled install submitted when it rejects an edit', asyn
 
   expect(screen.getByText(/can't be changed/)).not.toHaveTextContent(/submitted/);
 });
+
+describe('the pages of a cancelled install', () => {
+  function renderCancelledScreen(name, stepId) {
+    const bundle = buildBundle(SAMPLE_INSTALLS.small);
+    bundle.install.cancellation = CANCELLATION;
+    const params = { installId: bundle.install.id, deviceId: bundle.devices[0].id, stepId };
+    return renderApp({ bundles: [bundle], routes: [{ name, params }] });
+  }
+
+  test('Commission says why it has no button', async () => {
+    await renderCancelledScreen('Survey', 'commission');
+
+    expect(screen.getByText('The install team cancelled this install.')).toBeOnTheScreen();
+  });
+
+  test('Checkout does not offer to fill in the blanks', async () => {
+    await renderCancelledScreen('Checkout');
+
+    expect(screen.getByText(/blank items\.$/)).toBeOnTheScreen();
+    expect(screen.queryByText(/fill it in/)).toBeNull();
+  });
+});

@@ -53,6 +53,15 @@ test('does not offer to submit by itself while the signature is missing', async 
   expect(queryButton(AUTO_SUBMIT)).toBeNull();
 });
 
+test('a step does not call a queued submit submitted', async () => {
+  await renderQueuedCheckout();
+  await press(AUTO_SUBMIT);
+
+  await press(/^Back office/);
+
+  expect(screen.getByText(/^This install is queued to be submitted/)).toBeOnTheScreen();
+});
+
 test('submits by itself once commissioning succeeds', async () => {
   const app = await leaveAndReconnect();
 

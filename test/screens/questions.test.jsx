@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { selectUnreadReplyCount } from '@store/selectors';
 
+import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { buildQuestion } from '../../dev/fakes/questions';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, renderApp, setOnline } from '../support/renderApp';
+import { flushPromises, press, renderApp, setOnline } from '../support/renderApp';
 
 const pharmacy = buildBundle(SAMPLE_INSTALLS.small);
 const grill = buildBundle(SAMPLE_INSTALLS.reference);
@@ -82,4 +83,30 @@ test("labels a report that a device can't be installed", async () => {
   await renderQuestions([buildGatewayQuestion(pharmacy, { kind: 'cannot_install' })]);
 
   expect(screen.getByText("Northgate Pharmacy · Can't install")).toBeOnTheScreen();
+});
+
+describe('after a reassignment', () => {
+  async function reassignInstall({ api, socket }) {
+    const reject = () => Promise.reject(createClientError(403, 'install_reassigned', 'Moved.'));
+    Object.assign(api, { getInstallStatus: reject, getBundle: reject });
+    api.server.bundles.shift();
+    await act(socket.emitChange);
+    await flushPromises();
+  }
+  const params = { installId: pharmacy.install.id };
+
+  test('the list does not say that nothing was asked', async () => {
+    await reassignInstall(await renderQuestions([buildGatewayQuestion(pharmacy)], params));
+
+    expect(screen.getByText(/^The questions stay with the install/)).toBeOnTheScreen();
+  });
+
+  test('an open conversation promises no reply', async () => {
+    const app = await renderQuestions([buildGatewayQuestion(pharmacy)], params);
+    await press(/Which port/);
+
+    await reassignInstall(app);
+
+    expect(screen.getByText('This install is no longer assigned to you.')).toBeOnTheScreen();
+  });
 });

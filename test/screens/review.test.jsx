@@ -114,6 +114,54 @@ test('asks before Next drops a reply that was typed and not sent', async () => {
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
 
+test('asks before the page of a device that is not installed drops a typed reply', async () => {
+  const bundle = buildBundle({
+    ...SAMPLE_INSTALLS.withExceptions,
+    status: 'returned',
+    review: { flags: [{ deviceLabel: 'Pie case', stepId: 'sensor-id', comment: 'Why?' }] },
+  });
+  await renderScreen(bundle, 'Survey', { deviceId: bundle.flags[0].deviceId });
+  await press('Reply to the reviewer');
+  await typeText('Your reply', 'The case is cracked.');
+
+  await press('Checkout');
+
+  expect(screen.getByText(/^Your reply to the reviewer hasn't been sent/)).toBeOnTheScreen();
+});
+
+test('does not ask about a typed reply whose flag has been withdrawn', async () => {
+  const app = await renderRingedFlag();
+  await press('Reply to the reviewer');
+  await typeText('Your reply', 'That is a reflection.');
+  await changeInOffice(app, app.serverBundle.install.id, ({ flags }) => flags.shift());
+
+  await press('Next');
+
+  expect(screen.queryByText('Leave without saving?')).toBeNull();
+});
+
+test('asks for a reply, not a question, when an empty one is sent', async () => {
+  await renderRingedFlag();
+
+  await sendReply(' ');
+
+  expect(screen.getByText('Type your reply first.')).toBeOnTheScreen();
+});
+
+test('gives a new date in the history as the calendar does', async () => {
+  const bundle = buildBundle(SAMPLE_INSTALLS.submitted);
+  bundle.history.push({
+    ...bundle.history[0],
+    id: 'move',
+    type: 'rescheduled',
+    detail: '2027-01-08',
+  });
+
+  await renderScreen(bundle, 'Install');
+
+  expect(screen.getByText('Fri 8 Jan')).toBeOnTheScreen();
+});
+
 test('follows the queue until a reviewer opens the install', async () => {
   const app = await renderAwaitingReview({ reviewerName: null, aheadCount: 2 });
   expect(await screen.findByText('2 installs are ahead of yours.')).toBeOnTheScreen();

@@ -1,3 +1,5 @@
+import { COMMISSION_STEP_ID } from '@domain/steps';
+
 function cancelInstall({ api, socket, installId }) {
   api.updateBundle(installId, ({ install }) => {
     install.cancellation = {
@@ -13,10 +15,16 @@ export const CANCELLATION_STATES = {
     await app.launch();
     await cancelInstall(app);
     await app.show();
+    await app.scrollToControl(app.bundle.install.site.name);
   },
   async 'install-cancelled'(app) {
     await app.launch({ completedCount: 3 });
     await cancelInstall(app);
     await app.showScreen('Install');
+  },
+  async 'commission-cancelled'(app) {
+    await app.launch({ completedCount: 3 });
+    await cancelInstall(app);
+    await app.showStep('Bar', COMMISSION_STEP_ID);
   },
 };

@@ -7,9 +7,10 @@ async function showContents(app, launchOptions) {
   await app.show({ name: 'Guide' });
 }
 
-const createSearchState = (query) => async (app) => {
+const createSearchState = (query, expectedText) => async (app) => {
   await showContents(app);
   await app.typeText('guide:search', query);
+  await app.waitForText(...expectedText);
 };
 
 const createSectionState = (sectionId) => async (app) => {
@@ -50,8 +51,11 @@ const createDownloadState = (breakFakes) => async (app) => {
 
 export const GUIDE_STATES = {
   'guide-contents': showContents,
-  'guide-search-results': createSearchState('common wire'),
-  'guide-search-no-match': createSearchState('parking'),
+  'guide-search-results': createSearchState('common wire', [
+    'guide:resultCount_other',
+    { count: '' },
+  ]),
+  'guide-search-no-match': createSearchState('parking', ['guide:noMatch.title']),
   'guide-section': createSectionState('thermostat-terminals'),
   'guide-table': createSectionState('error-codes'),
   'guide-converted-section': showConvertedSection,

@@ -122,6 +122,10 @@ export const INCIDENT_STATES = {
     await attachPhoto(app, await leaveDeviceOut(app));
     await app.showStep('Line reach-in', 'sensor-id');
   },
+  async 'incident-not-installed-undo'(app) {
+    await INCIDENT_STATES['incident-not-installed'](app);
+    await app.tap('incidents:not_installed.undo');
+  },
   'incident-replace-reason': (app) => showForm(app, 'replacement', 'Kitchen'),
   async 'incident-replace-scanned'(app) {
     await showForm(app, 'replacement', 'Kitchen');

@@ -35,6 +35,10 @@ export const REVIEW_STATES = {
     await app.tap('review:retake.action');
   },
   'review-replying': startReply,
+  async 'review-leave-unsent-reply'(app) {
+    await startReply(app);
+    await app.tap('survey:next');
+  },
   async 'review-reply-offline'(app) {
     await startReply(app);
     app.setOnline(false);

@@ -53,6 +53,7 @@ export const SITES_STATES = {
     app.api.getBundle = failWithServerError;
     await Promise.allSettled([app.dispatch(downloadInstall({ installId: app.installId }))]);
     await app.show();
+    await app.scrollToControl(app.bundle.install.site.name);
   },
   'sites-search': createSearchState('ma'),
   'sites-search-no-match': createSearchState('Spokane'),

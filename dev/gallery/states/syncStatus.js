@@ -52,6 +52,26 @@ async function rejectSubmit(app) {
   await app.dispatch(flushOutbox());
 }
 
+async function queueSubmitBehindRejection(app) {
+  await rejectUploads(app);
+  await queueSubmit(app);
+}
+
+/** A photo that another phone took is damaged on the server, which rejects the submit. */
+async function damagePhoto(app) {
+  await app.launch({ ...COMPLETE, downloadedNames: [] });
+  const { installId } = app;
+  app.api.downloadMedia = failWithServerError;
+  app.api.submitInstall = async () => {
+    throw createClientError(422, 'uploads_missing', 'Some photos haven’t reached the server yet.');
+  };
+  app.api.updateBundle(installId, ({ photos }) => Object.assign(photos[0], { isDamaged: true }));
+  await app.dispatch(downloadInstall({ installId }));
+  await signInstall(app);
+  await app.dispatch(submitInstall({ installId }));
+  await app.dispatch(flushOutbox());
+}
+
 async function rejectName(app) {
   app.api.uploadSignature = async () => {
     throw createClientError(409, 'signature_name_locked', 'This signature already has a name.');
@@ -90,7 +110,10 @@ const damageRecord = (app) =>
   });
 
 const SCREENS = {
-  sites: (app) => app.show(),
+  async sites(app) {
+    await app.show();
+    await app.scrollToControl(app.bundle.install.site.name);
+  },
   overview: (app) => app.showScreen('Install'),
   outbox: (app) => app.showScreen('Outbox'),
   async checkout(app) {
@@ -143,6 +166,7 @@ export const SYNC_STATUS_STATES = {
   ...createStates('name-rejected', rejectName, ['overview']),
   ...createStates('gone', removeInstall, ['overview']),
   ...createStates('submit-queued', queueSubmit, ['sites']),
+  ...createStates('submit-blocked', queueSubmitBehindRejection, ['overview']),
   ...createStates('submit-rejected', rejectSubmit, ['sites', 'overview']),
   async 'sync-server-failing-commission'(app) {
     await app.launch({ completedCount: 0 });
@@ -150,6 +174,15 @@ export const SYNC_STATUS_STATES = {
     app.api.commissionDevice = failWithServerError;
     await app.showStep('Network closet', COMMISSION_STEP_ID);
     await app.tap('survey:commission.action');
+  },
+  async 'sync-damaged-photo'(app) {
+    await damagePhoto(app);
+    await SCREENS.overview(app);
+  },
+  async 'sync-submit-queued-step'(app) {
+    await app.launch(COMPLETE);
+    await queueSubmit(app);
+    await app.showStep('Kitchen', 'thermostat-wiring');
   },
   async 'sync-missing-photos'(app) {
     await launchWithoutImages(app);

@@ -28,6 +28,7 @@ import { useStyles } from '@hooks/useStyles';
 import { useSyncConditionText } from '@hooks/useSyncConditionText';
 import {
   selectInstallUnsentCount,
+  selectIsSubmitBlocked,
   selectSubmitBlockers,
   selectSyncStatus,
   selectUploadSummary,
@@ -118,7 +119,9 @@ const QueuedSubmitCard = ({ install }) => {
     (state) => selectSubmitBlockers(state, install.id).find(isSelfResolving)?.count,
   );
 
+  const isBlocked = useSelector((state) => selectIsSubmitBlocked(state, install.id));
   const getMessage = () => {
+    if (isBlocked) return t('status.queuedBehindRejection');
     if (queuedCount) return t('checkout:autoSubmit.queued', { count: queuedCount });
     return remainingCount > 0
       ? t('status.queuedWithUploads', { count: remainingCount })

@@ -32,7 +32,7 @@ const ScreenHeader = ({ title, subtitle, actions, children }) => {
       <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
         <View style={styles.bar}>
           <LeadingButton />
-          <View style={styles.titles}>
+          <View style={[styles.titles, !actions && styles.titlesWithoutActions]}>
             <AppText role="heading" variant="title" color="onHeader" numberOfLines={2}>
               {title}
             </AppText>

@@ -16,5 +16,6 @@ export const createStyles = ({ colors, spacing }) =>
       paddingVertical: 6,
     },
     titles: { flex: 1, paddingRight: spacing.xs },
+    titlesWithoutActions: { paddingRight: spacing.md },
     extension: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   });

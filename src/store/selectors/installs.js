@@ -30,9 +30,10 @@ import { selectInstallDownload } from './app.js';
  * @property {{ state: 'none' | 'queued' | 'sending', canCancel: boolean, error: object | null }} submit
  */
 
+/** A queued submit is `none` once another phone has submitted the install. */
 function selectSubmitState({ tables, activity }, installId) {
   const record = findSubmitRecord(tables, installId);
-  if (!record) return 'none';
+  if (!record || !isInstallOpen(tables.installs[installId].summary.status)) return 'none';
   return record.itemId in activity.sendProgress ? 'sending' : 'queued';
 }
 

@@ -5,11 +5,12 @@ import { getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
 import { listMissingInstalls } from '@repositories/pulls/unlistedInstalls.js';
 import { getDroppedItems } from '@repositories/storage/droppedItems.js';
 import { getOutboxItems, listAllOutboxItems } from '@repositories/storage/tables.js';
+import { isBlockingSubmit } from '@sync/outboxSchedule.js';
 
 import { selectLanguageCode } from './app.js';
 import { selectInstall } from './installs.js';
 
-// Every statement about what has reached the server comes from `selectSyncStatus`, so that no two
+// Every statement about what has reached the server comes from this file, so that no two
 // screens can disagree. To add a condition, add a finder here and its text to syncStatus.json.
 
 /**
@@ -130,3 +131,22 @@ export const selectSyncStatus = createSelector(
     };
   },
 );
+
+/**
+ * Returns the failure that delays some of an install's outbox items, or null. A rejection applies
+ * only to its own item, and a failing server to all of them.
+ * @param {(item: import('@repositories/storage/records.js').OutboxItem) => boolean} isOwnItem
+ * @returns {SyncCondition | null}
+ */
+export function selectSendFailure({ tables, activity: { isOnline } }, installId, isOwnItem) {
+  const items = getOutboxItems(tables, installId).filter(
+    (item) => !item.isRefused || isOwnItem(item),
+  );
+  const [condition] = findOutboxConditions({ items, isOnline });
+  return condition?.error ? condition : null;
+}
+
+/** Whether a queued submit has to wait for an item that the server rejected. */
+export function selectIsSubmitBlocked({ tables }, installId) {
+  return getOutboxItems(tables, installId).some((item) => item.isRefused && isBlockingSubmit(item));
+}

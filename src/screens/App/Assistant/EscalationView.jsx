@@ -10,7 +10,7 @@ import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useStyles } from '@hooks/useStyles';
 import TeamReply from '@screens/App/Questions/TeamReply';
-import { useSendFailureText } from '@screens/App/Questions/useStatusHint';
+import { useQuestionFailureText } from '@screens/App/Questions/useStatusHint';
 import { sendMessage } from '@store/thunks';
 
 import { createStyles } from './AssistantSheet.styles';
@@ -18,7 +18,7 @@ import { createStyles } from './AssistantSheet.styles';
 const StatusNotice = ({ question }) => {
   const { t } = useTranslation('assistant');
   const { status } = question;
-  const failureText = useSendFailureText(question);
+  const failureText = useQuestionFailureText(question);
   const title = t(`escalation.${status}.title`);
   useAnnouncement(title);
   return (

@@ -11,7 +11,7 @@ import { getOrderedDevices } from '@screens/App/Survey/surveyOrder';
 const MAX_DEVICE_COUNT = 4;
 
 /** The first devices that have blanks, each a link to its first one. The read-back has them all. */
-const BlankSummary = ({ evaluation, onOpenStep }) => {
+const BlankSummary = ({ evaluation, isEditable, onOpenStep }) => {
   const { t } = useTranslation('checkout');
   const { blankCount } = evaluation;
   if (blankCount === 0) return null;
@@ -24,7 +24,7 @@ const BlankSummary = ({ evaluation, onOpenStep }) => {
         tone="error"
         isAnnounced={false}
         title={t('blanks.title', { count: blankCount })}
-        message={t('blanks.message', { count: blankCount })}
+        message={isEditable && t('blanks.message', { count: blankCount })}
       />
       <Card isDivided>
         {devices.slice(0, MAX_DEVICE_COUNT).map(({ device, steps }) => {

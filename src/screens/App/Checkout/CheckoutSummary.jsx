@@ -28,7 +28,7 @@ const CheckoutSummary = ({ install, onOpenStep }) => {
         title={t('checkout.tellManager')}
         exceptions={exceptions.filter(({ type }) => type !== 'unrated')}
       />
-      <BlankSummary evaluation={evaluation} onOpenStep={onOpenStep} />
+      <BlankSummary evaluation={evaluation} isEditable={install.isOpen} onOpenStep={onOpenStep} />
       <UnheardDeviceList install={install} evaluation={evaluation} onOpenStep={onOpenStep} />
       <UnratedChecks
         checks={exceptions.filter(({ type }) => type === 'unrated')}

@@ -55,6 +55,7 @@ const MediaProgress = ({ installId }) => {
       size: remainingBytes > 0 && formatBytes(remainingBytes),
     };
   });
+  if (total === 0) return null;
   const progressText = t('uploads.progress', { done, total });
   return (
     <AppText variant="caption" color="textMuted">

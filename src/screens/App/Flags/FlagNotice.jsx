@@ -1,6 +1,6 @@
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -20,13 +20,24 @@ import { createStyles } from './Flags.styles';
 const FLAG_TONES = { return: 'error', advice: 'warning' };
 const TEXT_ONLY_DRAFT = { photoIds: [], rings: [], canTakePhoto: false };
 
-/** A reviewer's comment, with the technician's replies and a way to add one. */
-const FlagNotice = ({ installId, flag, onReplyChange }) => {
+const findReplyError = (text) => (text ? findQuestionError(text) : { code: 'reply_empty' });
+
+/**
+ * A reviewer's comment, with the technician's replies and a way to add one. `registerUnsentReply`
+ * is from `useUnsavedGuard`.
+ */
+const FlagNotice = ({ installId, flag, registerUnsentReply }) => {
   const { t } = useTranslation('review');
   const styles = useStyles(createStyles);
   const runAction = useAction();
   const canReply = useSelector((state) => selectInstall(state, installId).isOpen);
   const [isReplying, setIsReplying] = useState(false);
+  const [draftText, setDraftText] = useState('');
+  const hasUnsentReply = canReply && draftText.trim() !== '';
+  useEffect(
+    () => (hasUnsentReply ? registerUnsentReply() : undefined),
+    [hasUnsentReply, registerUnsentReply],
+  );
 
   const handleSubmit = async (text) => {
     const isSaved = await runAction(replyToFlag({ installId, flag, text }));
@@ -67,8 +78,9 @@ const FlagNotice = ({ installId, flag, onReplyChange }) => {
           label={t('reply.field')}
           placeholder={t('reply.field')}
           sendLabel={t('reply.send')}
-          findError={findQuestionError}
-          onTextChange={onReplyChange}
+          initialText={draftText}
+          findError={findReplyError}
+          onTextChange={setDraftText}
           onSubmit={handleSubmit}
         />
       )}

@@ -37,7 +37,7 @@ const InstallHistory = ({ installId }) => {
   const { t } = useTranslation('install');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
   const history = useSelector((state) => selectHistory(state, installId));
   if (history.length === 0) return null;
 
@@ -57,7 +57,9 @@ const InstallHistory = ({ installId }) => {
                   : t(`history.event.${type}`)}
               </AppText>
               {detail && EVENTS_WITH_DETAIL.includes(type) ? (
-                <AppText variant="caption">{detail}</AppText>
+                <AppText variant="caption">
+                  {type === 'rescheduled' ? formatDate(detail) : detail}
+                </AppText>
               ) : null}
               <AppText variant="caption" color="textMuted">
                 {formatDateTime(at)}

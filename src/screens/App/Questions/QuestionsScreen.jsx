@@ -20,6 +20,8 @@ const QuestionsScreen = ({ route }) => {
   const contentStyle = useScreenContentStyle();
   const questions = useSelector((state) => selectQuestions(state, installId));
   const siteName = useSelector((state) => installId && selectInstall(state, installId)?.site.name);
+  const isReassigned = useSelector((state) => selectInstall(state, installId)?.isReassigned);
+  const emptyKey = isReassigned ? 'reassigned' : 'empty';
 
   return (
     <Screen>
@@ -30,7 +32,11 @@ const QuestionsScreen = ({ route }) => {
         renderItem={({ item }) => <QuestionCard question={item} isSiteShown={!installId} />}
         refreshControl={<PullToRefresh />}
         ListEmptyComponent={
-          <EmptyState icon={faComments} title={t('empty.title')} message={t('empty.message')} />
+          <EmptyState
+            icon={faComments}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
         }
         contentContainerStyle={contentStyle}
       />

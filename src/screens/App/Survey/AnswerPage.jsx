@@ -1,6 +1,7 @@
 import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
@@ -10,6 +11,7 @@ import CheckFinding from '@screens/App/Incidents/CheckFinding';
 import IncidentButton from '@screens/App/Incidents/IncidentButton';
 import { useCheckFindingForm } from '@screens/App/Incidents/useCheckFindingForm';
 import { selectIsStepEditable } from '@store/selectors';
+import { spacing } from '@themes/metrics';
 
 import { isStepCopyable } from './sameAs/copyPlan';
 import SameAsButton from './sameAs/SameAsButton';
@@ -51,13 +53,13 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
   const findingForm = useCheckFindingForm(target, findCheckFinding(evaluation.incidents, step.id));
   const isFinding = stepEvaluation.outcome === 'problem';
   const forms = isFinding ? [form, findingForm] : [form];
-  const [hasUnsentReply, setHasUnsentReply] = useState(false);
-  const { leaveStep, dialogProps } = useUnsavedGuard(forms, hasUnsentReply);
+  const { leaveStep, registerUnsentReply, dialogProps } = useUnsavedGuard(forms);
   const { openStep, openPreviousStep, openNextStep, openNextUnansweredStep } =
     useSurveyNavigation(target);
   const [initialCommissionState] = useState(evaluation.device.commissionState);
   const [wasBlank] = useState(stepEvaluation.isBlank);
   const [advanceRequest, setAdvanceRequest] = useState(null);
+  const [findingOffset, setFindingOffset] = useState(null);
   const StepComponent = STEP_COMPONENTS[step.kind];
   const isValid = form.status === 'valid';
 
@@ -90,7 +92,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
       saveState={forms.find(({ saveState }) => saveState !== 'saved')?.saveState}
       onBack={() => leaveStep(openPreviousStep)}
       onOpenStep={(stepId) => leaveStep(() => openStep(stepId))}
-      shouldRevealEnd={isFinding && advanceRequest !== null}
+      scrollOffset={isFinding && advanceRequest !== null ? findingOffset : null}
       autoAdvance={
         shouldAdvance ? { delayMs: AUTO_ADVANCE_DELAYS_MS[step.kind], onAdvance: handleNext } : null
       }
@@ -100,7 +102,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
         target={target}
         form={form}
         isEditable={isEditable}
-        onReplyChange={(text) => setHasUnsentReply(text.trim() !== '')}
+        registerUnsentReply={registerUnsentReply}
       />
       <StepHeading target={target} step={step} />
       <StepComponent
@@ -113,16 +115,22 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
         setAutoAdvance={setAutoAdvance}
       />
       {isFinding && (
-        <CheckFinding
-          target={target}
-          step={step}
-          answer={stepEvaluation.value}
-          form={findingForm}
-          isEditable={isEditable}
-        />
+        <View onLayout={({ nativeEvent }) => setFindingOffset(nativeEvent.layout.y - spacing.md)}>
+          <CheckFinding
+            target={target}
+            step={step}
+            answer={stepEvaluation.value}
+            form={findingForm}
+            isEditable={isEditable}
+          />
+        </View>
       )}
       {isEditable && isStepCopyable(step) && (
-        <SameAsButton target={target} form={form} onCopiedAll={openNextUnansweredStep} />
+        <SameAsButton
+          target={target}
+          form={form}
+          onCopiedAll={() => leaveStep(openNextUnansweredStep)}
+        />
       )}
       {stepEvaluation === evaluation.steps[0] &&
         evaluation.device.commissionState !== 'commissioned' && (

@@ -17,21 +17,17 @@ import { COMMISSION_STEP_ID } from '@domain/steps';
 import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useFormatters } from '@hooks/useFormatters';
+import { useSendFailureText } from '@hooks/useSendFailureText';
 import { useStyles } from '@hooks/useStyles';
-import { useSyncConditionText } from '@hooks/useSyncConditionText';
 import ConnectionCard from '@screens/App/CheckIns/ConnectionCard';
 import DeviceIncidents from '@screens/App/Incidents/DeviceIncidents';
-import {
-  selectInstall,
-  selectIsCommissionSending,
-  selectIsOnline,
-  selectSyncStatus,
-} from '@store/selectors';
+import { selectInstall, selectIsCommissionSending, selectIsOnline } from '@store/selectors';
 import { commissionDevice } from '@store/thunks';
 
 import CommissionChecklist from './CommissionChecklist';
 import { createStyles } from './CommissionPage.styles';
 import { getCommissionStatus, needsCommissioning } from './commissionStatus';
+import ReadOnlyNotice from './ReadOnlyNotice';
 import SurveyLayout from './SurveyLayout';
 import { useCommissionError } from './useCommissionError';
 import { useNextIncompleteStep } from './useNextIncompleteStep';
@@ -47,6 +43,8 @@ const STATUS_APPEARANCE = {
 };
 
 const NEXT_DEVICE_DELAY_MS = 2000;
+/** A commissioning request waits for the creation of its device. */
+const COMMISSIONING_ITEM_KINDS = ['device', 'commission'];
 
 /** The last page of a device: queues its commissioning, shows the state, then opens the next one. */
 const CommissionPage = ({ installId, evaluation }) => {
@@ -63,8 +61,10 @@ const CommissionPage = ({ installId, evaluation }) => {
   const siteName = useSelector((state) => selectInstall(state, installId).site.name);
   const isSending = useSelector((state) => selectIsCommissionSending(state, installId, device.id));
   const isOnline = useSelector(selectIsOnline);
-  const [condition] = useSelector((state) => selectSyncStatus(state, installId)).conditions;
-  const getConditionText = useSyncConditionText();
+  const failureText = useSendFailureText(
+    installId,
+    ({ deviceId, kind }) => deviceId === device.id && COMMISSIONING_ITEM_KINDS.includes(kind),
+  );
   const [isFirstAttempt, setIsFirstAttempt] = useState(false);
   const nextStep = useNextIncompleteStep(installId, device.id);
   const status = getCommissionStatus(evaluation, isSending);
@@ -73,10 +73,7 @@ const CommissionPage = ({ installId, evaluation }) => {
   useAnnouncement(title);
 
   const getMessage = () => {
-    if (status === 'queued' && condition?.error) {
-      const text = getConditionText(condition);
-      return `${text.title} ${text.message}`;
-    }
+    if (status === 'queued' && failureText) return failureText;
     return isFailed
       ? commissionError.message
       : t(`commission.${status}.message`, { device: device.label, site: siteName });
@@ -130,6 +127,7 @@ const CommissionPage = ({ installId, evaluation }) => {
         shouldAdvance ? { delayMs: NEXT_DEVICE_DELAY_MS, onAdvance: openNextDevice } : null
       }
     >
+      {!isInstallOpen && status !== 'commissioned' && <ReadOnlyNotice installId={installId} />}
       <EmptyState
         {...STATUS_APPEARANCE[status]}
         title={title}

@@ -14,7 +14,7 @@ import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
 import { useAutoAdvance } from './useAutoAdvance';
-import { useRevealEnd } from './useRevealEnd';
+import { useScrollToOffset } from './useScrollToOffset';
 
 /**
  * The header, sheets and docked buttons around a survey page. `primary` is Button props, and
@@ -29,7 +29,7 @@ const SurveyLayout = ({
   primary,
   dockCaption,
   autoAdvance,
-  shouldRevealEnd = false,
+  scrollOffset = null,
   children,
 }) => {
   const { t } = useTranslation('survey');
@@ -40,7 +40,7 @@ const SurveyLayout = ({
       ? evaluation.totalStepCount - 1
       : getPageIndex(evaluation, target.stepId);
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
-  const scrollProps = useRevealEnd(shouldRevealEnd);
+  const scrollViewRef = useScrollToOffset(scrollOffset);
   useAndroidBack(onBack);
   useAutoAdvance(openSheet ? null : autoAdvance);
 
@@ -60,7 +60,7 @@ const SurveyLayout = ({
           onPress={() => setOpenSheet('steps')}
         />
       </ScreenHeader>
-      <ScreenScrollView {...scrollProps}>{children}</ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>{children}</ScreenScrollView>
       <ActionDock
         caption={dockCaption}
         secondary={{ label: t('back'), onPress: onBack }}

@@ -14,7 +14,7 @@ const SurveyScreen = ({ route }) => {
   const evaluation = useSelector((state) => selectDeviceEvaluation(state, installId, deviceId));
   if (!evaluation) return <MissingDeviceView />;
   if (evaluation.notInstalled)
-    return <NotInstalledPage installId={installId} evaluation={evaluation} />;
+    return <NotInstalledPage key={deviceId} installId={installId} evaluation={evaluation} />;
 
   const stepEvaluation = evaluation.steps[getPageIndex(evaluation, stepId)];
   if (!stepEvaluation) {

@@ -9,8 +9,8 @@ import Card from '@components/atoms/Card';
 import BottomSheet from '@components/organisms/BottomSheet';
 import { formatAnswer } from '@domain/read-back';
 import { useStyles } from '@hooks/useStyles';
+import { formatWiring } from '@utils/wiringText';
 
-import { getColorName } from '../steps/wiringPairs';
 import { createStyles } from './SameAsSheet.styles';
 
 /** Shows the values of one of `plans` for the technician to confirm before they are copied. */
@@ -21,9 +21,7 @@ const SameAsSheet = ({ plans, onCopyStep, onCopyAll, onClose }) => {
   const { device, copies } = selectedPlan;
 
   const formatValue = ({ step, value }) =>
-    step.kind === 'wiring'
-      ? value.map(({ terminal, color }) => `${terminal}\u00A0${getColorName(color, t)}`).join(' · ')
-      : formatAnswer(step, value);
+    step.kind === 'wiring' ? formatWiring(t, value) : formatAnswer(step, value);
 
   const footer = (
     <>

@@ -5,16 +5,16 @@ import AppText from '@components/atoms/AppText';
 import ListRow from '@components/molecules/ListRow';
 import { getWireColorHex } from '@domain/wiring';
 import { useStyles } from '@hooks/useStyles';
+import { getColorName } from '@utils/wiringText';
 
 import { createStyles } from './WireRow.styles';
-import { getColorName } from './wiringPairs';
 
 /** A terminal block, its wire, and the colour's name. `color` is `null` without a wire. */
 const WireRow = ({ terminal, color, onPress }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const hex = getWireColorHex(color);
-  const title = getColorName(color, t) ?? (onPress ? t('wiring.chooseColor') : t('wiring.noWire'));
+  const title = getColorName(t, color) ?? (onPress ? t('wiring.chooseColor') : t('wiring.noWire'));
 
   return (
     <ListRow

@@ -1,9 +1,4 @@
-import { getUsualWiring, getWireColorHex } from '@domain/wiring';
-
-/** Translates a palette colour with the survey namespace's `t`; a typed name stays as typed. */
-export function getColorName(color, t) {
-  return getWireColorHex(color) ? t(`wireColor.${color}`) : color;
-}
+import { getUsualWiring } from '@domain/wiring';
 
 /** Returns the colour on a terminal, or `null` when it has no wire. */
 export function getTerminalColor(pairs, terminalId) {
