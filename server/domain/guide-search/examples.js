@@ -35,13 +35,6 @@ export function getPassageExcerpt(passages, passageIndex) {
   return words.join(' ');
 }
 
-/** Returns the example questions of `passages[passageIndex]`. */
-export function getExampleQuestions(passages, examples, passageIndex) {
-  return examples
-    .filter(({ passage }) => findPassageIndex(passages, passage) === passageIndex)
-    .flatMap(({ questions }) => questions);
-}
-
 /** Returns the entries of `section.examples` that identify no passage of its body. */
 export function findDetachedExamples({ body, examples = [] }) {
   const passages = splitPassages(body);

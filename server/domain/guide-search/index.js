@@ -3,7 +3,6 @@ export {
   addExampleQuestion,
   findDetachedExamples,
   findPassageIndex,
-  getExampleQuestions,
   getPassageExcerpt,
 } from './examples.js';
 export { buildGuideIndex } from './guide-index.js';
