@@ -66,7 +66,8 @@ export default [
         {
           patterns: [
             {
-              regex: '^(?!\\.|(markdown-it|minisearch|porter2)(/|$))|/(src|test|dev)/',
+              regex:
+                '^(?!\\.|(@eslint-community/regexpp|markdown-it|minisearch|porter2)(/|$))|/(src|test|dev)/',
               message:
                 'domain/ also runs on the phone: import only libraries that the app lists too.',
             },

@@ -1,4 +1,5 @@
 import { readLabelFields } from './barcode.js';
+import { compilePattern } from './pattern.js';
 
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 const DASHES = /[\u2010-\u2015\u2212]/g;
@@ -19,15 +20,14 @@ export function removeSeparators(text) {
 const normalizeText = (text) =>
   text.replace(FORMAT_CHARACTERS, '').replace(DASHES, '-').trim().toUpperCase();
 
-const matchValue = (value, expression) =>
-  [value, removeSeparators(value)].find((candidate) => expression.test(candidate));
+const matchValue = (value, isMatch) => [value, removeSeparators(value)].find(isMatch);
 
 /**
  * Splits a field that does not match into its words, as in `S/N 1234 MADE IN MX`. The caption
  * marks only the first word. Groups of hex digits are one value, which is never split.
  */
-function splitField(field, expression) {
-  if (HEX_GROUPS.test(field.value) || matchValue(field.value, expression)) return [field];
+function splitField(field, isMatch) {
+  if (HEX_GROUPS.test(field.value) || matchValue(field.value, isMatch)) return [field];
   const [firstWord = '', ...otherWords] = field.value.match(WORD) ?? [];
   return [
     { role: field.role, value: firstWord },
@@ -52,16 +52,16 @@ function listCandidateFields(fields) {
  */
 export function parseIdentifier(text, pattern) {
   const label = normalizeText(text);
-  const expression = new RegExp(`^(?=.)(?:${pattern ?? '.+'})$`, 'i');
-  if (pattern && expression.test(label)) return label;
+  const isMatch = compilePattern(pattern ?? '.+');
+  if (pattern && isMatch(label)) return label;
 
-  const fields = readLabelFields(label).flatMap((field) => splitField(field, expression));
+  const fields = readLabelFields(label).flatMap((field) => splitField(field, isMatch));
   const isPlainText = fields.length > 1 && fields.every(({ role }) => role === 'unmarked');
-  if (!pattern && isPlainText) return matchValue(label, expression) ?? null;
+  if (!pattern && isPlainText) return matchValue(label, isMatch) ?? null;
 
   const matches = new Set(
     listCandidateFields(fields)
-      .map(({ value }) => matchValue(value, expression))
+      .map(({ value }) => matchValue(value, isMatch))
       .filter(Boolean),
   );
   return matches.size === 1 ? [...matches][0] : null;

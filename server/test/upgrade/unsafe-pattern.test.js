@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { evaluateInstall } from '../../domain/evaluation.js';
 import { previewImport } from '../../src/features/imports/service.js';
 import { insertTemplate } from '../../src/features/templates/queries.js';
 import { importSerialLines } from '../support/file-fixtures.js';
@@ -29,10 +30,11 @@ test('saves an answer that matches', async () => {
   assert.equal((await phone.readBundle()).answers[0].value, 'TS-1234');
 });
 
-test('rejects an answer that would freeze the server', async () => {
-  const { text } = await phone.saveAnswer('serial', MISTYPED_SERIAL);
+test('saves a mistyped answer, which counts as blank', async () => {
+  await phone.saveAnswer('serial', MISTYPED_SERIAL);
 
-  assert.match(text, /answer_malformed/);
+  const { devices } = evaluateInstall(await phone.readBundle());
+  assert.equal(devices[0].steps[0].problem.code, 'identifier_mismatch');
 });
 
 test('rejects an imported serial that would freeze the server', async () => {

@@ -1,6 +1,5 @@
 import { parseIdentifier } from '../../../domain/identifier.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { runWithMatchTimeout } from '../templates/unsafe-patterns.js';
 import {
   assertIntactText,
   CellError,
@@ -16,14 +15,10 @@ const DECIMAL_NUMBER = /^\d+[.,]\d{1,2}$/;
 // A spreadsheet keeps 15 significant digits and writes zeros for the rest.
 const ROUNDED_NUMBER = /^[1-9]\d{14}0+$/;
 
-function parseSerial(text, pattern) {
-  return runWithMatchTimeout(pattern, () => parseIdentifier(text, pattern)) ?? null;
-}
-
 function matchesWithLeadingZeros(text, pattern) {
   if (!DIGITS.test(text)) return false;
   for (let zeroCount = 1; zeroCount <= MAX_LOST_ZERO_COUNT; zeroCount += 1) {
-    if (parseSerial('0'.repeat(zeroCount) + text, pattern)) return true;
+    if (parseIdentifier('0'.repeat(zeroCount) + text, pattern)) return true;
   }
   return false;
 }
@@ -49,7 +44,7 @@ export function parseSerialCell(cellText) {
  * @returns {{ serial?: string, error?: string, warning?: string }}
  */
 export function checkSerial(text, { pattern, formatHint }) {
-  const serial = parseSerial(text, pattern);
+  const serial = parseIdentifier(text, pattern);
   if (serial === null && matchesWithLeadingZeros(text, pattern)) {
     return {
       error: `${quoteCell(text)} is too short. A spreadsheet probably removed its leading zeros. ${FORMAT_ADVICE}`,
@@ -66,7 +61,7 @@ export function checkSerial(text, { pattern, formatHint }) {
       warning: `${quoteCell(text)} may have been rounded: spreadsheets keep only 15 digits. Compare it with the original.`,
     };
   }
-  if (/^[1-9]\d*$/.test(text) && parseSerial(`0${text}`, pattern)) {
+  if (/^[1-9]\d*$/.test(text) && parseIdentifier(`0${text}`, pattern)) {
     return {
       serial,
       warning: `${quoteCell(text)} may have lost leading zeros in a spreadsheet. Compare it with the original.`,

@@ -1,6 +1,5 @@
 import { parseIdentifier, removeSeparators } from '../../../domain/identifier.js';
 import { findLatestTemplate } from '../templates/queries.js';
-import { runWithMatchTimeout } from '../templates/unsafe-patterns.js';
 import { listRegistryEntries } from './queries.js';
 
 /** Finds serials by their start, or by a whole label, which is read as the phone's scanner reads it. */
@@ -10,9 +9,7 @@ export async function searchRegistry(client, { search, ...position }) {
   const typedPrefix = parseIdentifier(search, null) ?? search.toUpperCase();
   const otherPrefixes = [
     removeSeparators(typedPrefix),
-    ...patterns.map((pattern) =>
-      runWithMatchTimeout(pattern, () => parseIdentifier(search, pattern)),
-    ),
+    ...patterns.map((pattern) => parseIdentifier(search, pattern)),
   ].filter(Boolean);
   return listRegistryEntries(client, [...new Set([typedPrefix, ...otherPrefixes])], position);
 }

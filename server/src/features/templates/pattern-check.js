@@ -1,22 +1,13 @@
 import { isSafePattern } from 'redos-detector';
+import { isAtMostQuadratic } from '../../../domain/pattern.js';
 
 const REGULAR_EXPRESSION_LITERAL = /^\/(.+)\/[dgimsuvy]*$/;
 /** Bounds the analysis, which takes seconds for some unsafe patterns with the default. */
 const MAX_ANALYSIS_STEPS = 1000;
 
 export const BACKTRACKING_PROBLEM =
-  'This pattern can match one text in many ways, so a mistyped value could freeze the phone ' +
-  'and the server. Avoid a repeat inside a repeat: write [A-Z0-9]+(-[A-Z0-9]+)*, not ([A-Z0-9]+-?)+';
-
-/**
- * The detector assumes input of any length, so it also reports `[A-Z]*[A-Z0-9]+`. With no group and
- * two choices, a pattern is at worst quadratic, which an identifier's length limit makes harmless.
- */
-function isAtMostQuadratic(pattern) {
-  const repetitionCount = pattern.match(/[*+]|\{\d+,/g)?.length ?? 0;
-  const optionCount = pattern.match(/[?|]/g)?.length ?? 0;
-  return !pattern.includes('(') && repetitionCount <= 2 && optionCount <= 2;
-}
+  'This pattern can match one text in many ways, so a mistyped value could freeze an older ' +
+  'version of the app. Avoid a repeat inside a repeat: write [A-Z0-9]+(-[A-Z0-9]+)*, not ([A-Z0-9]+-?)+';
 
 function canBacktrackBadly(pattern) {
   // The detector's parser has no named groups, and a name makes no difference to a match.
@@ -30,6 +21,7 @@ export function findPatternProblem(pattern) {
   if (source) return `Write the pattern without its slashes and flags: ${source}`;
   try {
     new RegExp(pattern);
+    // The detector assumes input of any length, so it also reports `[A-Z]*[A-Z0-9]+`.
     if (isAtMostQuadratic(pattern) || !canBacktrackBadly(pattern)) return null;
   } catch (error) {
     return error.message;
