@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { crc32 } from 'node:zlib';
 import { LIMITS } from '../../domain/limits.js';
 
 const WRITE_BUFFER_BYTES = 512 * 1024;
@@ -95,11 +97,17 @@ export function createMediaStore(rootDirectory) {
 
     /**
      * @param {import('node:stream').Readable | Buffer[]} source
-     * @returns {Promise<{ fileName: string, bytes: number }>}
+     * @returns {Promise<{ fileName: string, bytes: number, checksum: number }>} `checksum` is a CRC-32
      */
     async saveUpload(source) {
       const fileName = randomUUID();
-      return { fileName, bytes: await writeDurably(getUploadPath(fileName), source) };
+      const stream = Array.isArray(source) ? Readable.from(source) : source;
+      let checksum = 0;
+      stream.on('data', (chunk) => {
+        checksum = crc32(chunk, checksum);
+      });
+      const bytes = await writeDurably(getUploadPath(fileName), stream);
+      return { fileName, bytes, checksum };
     },
 
     removeUpload: (fileName) => fs.rm(getUploadPath(fileName), { force: true }),

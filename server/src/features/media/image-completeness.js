@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import { crc32 } from 'node:zlib';
 import { loadSharp } from '../../infrastructure/sharp.js';
 
 const JPEG_START_OF_SCAN = 0xda;
@@ -44,15 +45,17 @@ export async function isImageComplete(content, contentType) {
 }
 
 /**
- * Whether a stored file exists, has its recorded size, and holds a complete image.
- * @param {{ bytes: number, contentType: string }} media
+ * Whether a stored file exists, has its recorded size, and holds a complete image. With a
+ * `checksum`, the whole file is read and compared.
+ * @param {{ bytes: number, contentType: string, checksum: number | null }} media
  */
-export async function isFileIntact(filePath, { bytes, contentType }) {
+export async function isFileIntact(filePath, { bytes, contentType, checksum }) {
   let file;
   try {
     file = await fs.open(filePath);
     const { size } = await file.stat();
     if (size < Math.max(bytes - JPEG_END.length, TAIL_BYTES)) return false;
+    if (checksum !== null && size === bytes) return crc32(await file.readFile()) === checksum;
     const { buffer } = await file.read(Buffer.alloc(TAIL_BYTES), 0, TAIL_BYTES, size - TAIL_BYTES);
     return hasEndMarker(buffer) || (await isImageComplete(await file.readFile(), contentType));
   } catch (error) {

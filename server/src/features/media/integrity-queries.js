@@ -1,6 +1,9 @@
 import { ACTIVE_STATUSES } from '../../../domain/install-status.js';
 
-/** @typedef {{ id: string, fileName: string, contentType: string, bytes: number, isDamaged: boolean }} StoredFile */
+/**
+ * @typedef {{ id: string, fileName: string, contentType: string, bytes: number,
+ *   checksum: number | null, isDamaged: boolean }} StoredFile
+ */
 
 /**
  * Lists the files of an install, or only that of `mediaId`.
@@ -8,7 +11,7 @@ import { ACTIVE_STATUSES } from '../../../domain/install-status.js';
  */
 export async function listStoredFiles(client, installId, mediaId = null) {
   const { rows } = await client.query(
-    `SELECT id, file_name AS "fileName", content_type AS "contentType", bytes,
+    `SELECT id, file_name AS "fileName", content_type AS "contentType", bytes, checksum,
        is_damaged AS "isDamaged"
      FROM media WHERE install_id = $1 AND ($2::uuid IS NULL OR id = $2)`,
     [installId, mediaId],
@@ -19,8 +22,9 @@ export async function listStoredFiles(client, installId, mediaId = null) {
 /** @param {StoredFile[]} files */
 export async function updateStoredFiles(client, files) {
   await client.query(
-    `UPDATE media SET is_damaged = file."isDamaged", bytes = file.bytes
-     FROM json_to_recordset($1) AS file ("fileName" uuid, "isDamaged" boolean, bytes integer)
+    `UPDATE media SET is_damaged = file."isDamaged", bytes = file.bytes, checksum = file.checksum
+     FROM json_to_recordset($1)
+       AS file ("fileName" uuid, "isDamaged" boolean, bytes integer, checksum bigint)
      WHERE file_name = file."fileName"`,
     [JSON.stringify(files)],
   );

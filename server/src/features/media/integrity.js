@@ -22,6 +22,11 @@ async function isFileDamaged({ mediaStore }, file) {
   return !((await mediaStore.restoreUpload(file.fileName)) && (await isIntact()));
 }
 
+/** Skips reading a whole file, unless only that can show that it is still damaged. */
+function omitChecksum(file) {
+  return file.isDamaged ? file : { ...file, checksum: null };
+}
+
 /** Stores the files' new state under a new revision, so that the technician's phone pulls it. */
 function recordFileStates(context, installId, files) {
   return changeInstall(context, { installId, actorId: null }, async (client) => {
@@ -33,13 +38,17 @@ function recordFileStates(context, installId, files) {
 
 /**
  * Checks the files of an install, or only that of `mediaId`, and records each change of state.
+ * @param {{ mediaId?: string, verifyChecksums?: boolean }} [options]
  * @returns {Promise<import('./integrity-queries.js').StoredFile[]>}
  */
-export async function verifyMediaFiles(context, installId, mediaId) {
+export async function verifyMediaFiles(context, installId, { mediaId, verifyChecksums } = {}) {
   const storedFiles = await listStoredFiles(context.pool, installId, mediaId);
   const files = await pMap(
     storedFiles,
-    async (file) => ({ ...file, isDamaged: await isFileDamaged(context, file) }),
+    async (file) => ({
+      ...file,
+      isDamaged: await isFileDamaged(context, verifyChecksums ? file : omitChecksum(file)),
+    }),
     { concurrency: CONCURRENT_FILE_COUNT },
   );
   const changedFiles = files.filter(
@@ -54,7 +63,7 @@ export async function verifyMediaFiles(context, installId, mediaId) {
  * @throws {AppError} media_not_found, also for a damaged file
  */
 export async function getIntactMediaFile(context, installId, mediaId) {
-  const [file] = await verifyMediaFiles(context, installId, mediaId);
+  const [file] = await verifyMediaFiles(context, installId, { mediaId, verifyChecksums: true });
   if (!file || file.isDamaged) throw new AppError('media_not_found');
   const filePath = context.mediaStore.getUploadPath(file.fileName);
   return { filePath, contentType: file.contentType };
@@ -82,15 +91,17 @@ export async function verifyMediaForSubmit(context, { accountId, installId }) {
 /** Checks every file that a phone may still be able to replace. */
 export async function verifyRepairableMedia(context) {
   for (const installId of await listRepairableInstallIds(context.pool, PHONE_RETENTION_DAYS)) {
-    await verifyMediaFiles(context, installId);
+    await verifyMediaFiles(context, installId, { verifyChecksums: true });
   }
 }
 
 /**
  * Keeps another picture from taking a damaged one's place in the record. A copy has the recorded
- * size or, where the first upload was already incomplete, starts with the stored bytes.
+ * checksum. Of a release 1 file, it has the size or, where the first upload was already incomplete,
+ * starts with the stored bytes.
  */
 async function isCopyOf({ mediaStore }, file, upload) {
+  if (file.checksum !== null) return upload.checksum === file.checksum;
   if (upload.bytes === file.bytes) return true;
   const readContent = ({ fileName }) => fs.readFile(mediaStore.getUploadPath(fileName));
   const storedContent = await readContent(file).catch(() => null);
@@ -99,7 +110,7 @@ async function isCopyOf({ mediaStore }, file, upload) {
 
 /**
  * Replaces a damaged file with a repeated upload of the same image, whatever the install's status.
- * @param {{ installId: string, id: string, fileName: string, bytes: number }} upload
+ * @param {{ installId: string, id: string, fileName: string, bytes: number, checksum: number }} upload
  * @returns {Promise<boolean>} whether the install has a new revision
  */
 export async function repairMediaFile(context, upload) {
@@ -108,6 +119,11 @@ export async function repairMediaFile(context, upload) {
   if (!(await isCopyOf(context, file, upload))) return false;
 
   await context.mediaStore.replaceUpload(file.fileName, upload.fileName);
-  const repairedFile = { ...file, bytes: upload.bytes, isDamaged: false };
+  const repairedFile = {
+    ...file,
+    bytes: upload.bytes,
+    checksum: upload.checksum,
+    isDamaged: false,
+  };
   return recordFileStates(context, upload.installId, [repairedFile]);
 }

@@ -14,8 +14,8 @@ export async function insertMedia(client, media) {
   await client.query({
     name: 'insert-media',
     text: `INSERT INTO media (install_id, id, kind, file_name, content_type, bytes, captured_at,
-             device_id, step_id, manager_name, read_back, author_id, owner_id, time_zone)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)`,
+             device_id, step_id, manager_name, read_back, author_id, owner_id, time_zone, checksum)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
     values: [
       media.installId,
       media.id,
@@ -31,6 +31,7 @@ export async function insertMedia(client, media) {
       media.authorId,
       media.ownerId,
       media.timeZone,
+      media.checksum,
     ],
   });
 }

@@ -38,12 +38,13 @@ function applyUpload(context, write, fields, file) {
 /**
  * Records an upload whose file is already on disk, so the install's lock is held only for SQL.
  * @param {object} fields the API's MediaRequest
- * @param {{ fileName: string, bytes: number, imageHeader?: object }} file
+ * @param {{ fileName: string, bytes: number, checksum: number, imageHeader?: object }} file
  */
-export async function saveMedia(context, requestContext, fields, { fileName, bytes, imageHeader }) {
+export async function saveMedia(context, requestContext, fields, file) {
+  const { fileName, bytes, checksum, imageHeader } = file;
   const { installId, mediaId: id, kind } = fields;
   const contentType = await checkImage(imageHeader, context.mediaStore.getUploadPath(fileName));
-  const media = { installId, id, kind, fileName, bytes, contentType };
+  const media = { installId, id, kind, fileName, bytes, checksum, contentType };
 
   const { unusedFileNames, ...result } = await withInstallWrite(
     context,

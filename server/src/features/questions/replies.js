@@ -61,8 +61,8 @@ async function storeReply(
   uploads,
 ) {
   const id = randomUUID();
-  for (const { id: mediaId, fileName, bytes } of uploads) {
-    const file = { fileName, bytes, contentType: 'image/jpeg', capturedAt: new Date() };
+  for (const { id: mediaId, fileName, bytes, checksum } of uploads) {
+    const file = { fileName, bytes, checksum, contentType: 'image/jpeg', capturedAt: new Date() };
     const owner = { installId: key.installId, ownerId: id, authorId: key.actorId };
     await insertMedia(client, { ...file, ...owner, id: mediaId, kind: 'attachment' });
   }

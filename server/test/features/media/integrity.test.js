@@ -19,6 +19,7 @@ const PHOTO = await createNoise().jpeg().toBuffer();
 const PROGRESSIVE_PHOTO = await createNoise().jpeg({ progressive: true }).toBuffer();
 
 const getFirstHalf = (content) => content.subarray(0, Math.floor(content.length / 2));
+const corrupt = (content) => Buffer.from(content).fill(0, 2000, 2100);
 
 /** Inserts an APP1 segment that holds a whole JPEG, as a camera's thumbnail does. */
 function addThumbnail(photo) {
@@ -80,6 +81,7 @@ for (const [state, damage] of Object.entries({
   missing: fs.rm,
   empty: (path) => fs.truncate(path, 0),
   truncated: (path) => fs.truncate(path, 2000),
+  corrupt: (path) => fs.writeFile(path, corrupt(PHOTO)),
 })) {
   test(`does not serve a ${state} file`, async () => {
     const { phone, installId, mediaId } = await createDamagedInstall(damage);
@@ -99,7 +101,9 @@ for (const [state, damage] of Object.entries({
 
 test('repairs a file that was already truncated when it was stored', async () => {
   const { phone, mediaId, upload } = await createDamagedInstall((path) => fs.truncate(path, 2000));
-  await context.pool.query('UPDATE media SET bytes = 2000 WHERE id = $1', [mediaId]);
+  await context.pool.query('UPDATE media SET bytes = 2000, checksum = NULL WHERE id = $1', [
+    mediaId,
+  ]);
 
   await phone.uploadPhoto(upload).expect(200);
 
@@ -109,9 +113,19 @@ test('repairs a file that was already truncated when it was stored', async () =>
 test('does not put another picture in the place of a damaged one', async () => {
   const { phone, mediaId } = await createDamagedInstall(fs.rm, { isSubmitted: true });
 
-  await phone.uploadPhoto({ mediaId, file: JPEG });
+  await phone.uploadPhoto({ mediaId, file: corrupt(PHOTO) });
 
   await phone.downloadMedia(mediaId).expect(404);
+});
+
+test('finds a corrupt file in the cleanup, and a submit does not clear that', async () => {
+  const { phone, uploads } = await createDamagedInstall((path) =>
+    fs.writeFile(path, corrupt(PHOTO)),
+  );
+
+  await runMaintenance(context);
+
+  assertErrorResponse(await phone.submit(uploads), 422, 'uploads_missing');
 });
 
 test('rejects a submit until its damaged photo is repaired', async () => {
