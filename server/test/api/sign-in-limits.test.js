@@ -78,3 +78,15 @@ test('ends a lockout when the password is reset', async () => {
 
   await attemptFrom('192.0.2.6', email).expect(303);
 });
+
+test('lets an account past the lockout of its address when its password is reset', async () => {
+  const { id, email } = await createLogin();
+  await recordFailures('192.0.2.7', { emailCount: 200, failureCount: 1 });
+
+  const { token } = await createPasswordLink(context, { accountId: id, actorId: null });
+  await setPasswordByLink(context, { token, password: PASSWORD });
+
+  await attemptFrom('192.0.2.7', email, 'wrong').expect(401);
+  await attemptFrom('192.0.2.7', email).expect(303);
+  await attemptFrom('192.0.2.7', (await createLogin()).email).expect(429);
+});

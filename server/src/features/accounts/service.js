@@ -18,6 +18,7 @@ import {
   updateRole,
 } from './queries.js';
 import { createSecret, hashSecret } from './secrets.js';
+import { recordPasswordReset } from './sign-in-limits.js';
 
 export const ACCOUNT_LIMITS = Object.freeze({ displayName: 80, firm: 80 });
 
@@ -108,6 +109,7 @@ export async function setPasswordByLink(context, { token, password }) {
     await recordAccountEvent(client, { type: 'password_set', actorId: account.id, account });
     return usedLink;
   });
+  await recordPasswordReset(context.pool, link.email);
   publishAccessRevoked(context, link.accountId);
   return link;
 }

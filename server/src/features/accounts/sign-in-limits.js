@@ -25,6 +25,7 @@ function createCounter(pool, maxCount, name) {
   }
 
   return {
+    isEmpty: async () => (await limiter.get(key)) === null,
     assertNotFull: async () => assertAtMost(await limiter.get(key), maxCount - 1),
     async increment() {
       const state = await limiter.penalty(key);
@@ -34,6 +35,16 @@ function createCounter(pool, maxCount, name) {
     decrement: () => limiter.reward(key),
     reset: () => limiter.delete(key),
   };
+}
+
+const createResetCounter = (pool, email) =>
+  createCounter(pool, Number.MAX_SAFE_INTEGER, `reset ${email}`);
+
+/** Exempts an email from the limit of any address, for as long as a lockout can last. */
+export async function recordPasswordReset(pool, email) {
+  const counter = createResetCounter(pool, email);
+  await counter.reset();
+  await counter.increment();
 }
 
 /**
@@ -50,15 +61,24 @@ export function createSignInLimits(pool, { email, passwordHash = '', ipAddress }
   );
   const account = createCounter(pool, MAX_FAILURES_PER_EMAIL, `email ${login}`);
   const address = createCounter(pool, MAX_FAILING_EMAILS_PER_ADDRESS, `address ${ipAddress}`);
+  const resets = createResetCounter(pool, email);
+
+  async function ignoreAfterReset(error) {
+    if (error.code !== 'too_many_attempts' || (await resets.isEmpty())) throw error;
+  }
 
   return {
     /** @throws {AppError} too_many_attempts */
     async assertAllowed() {
-      await Promise.all([pair, account, address].map((counter) => counter.assertNotFull()));
+      await Promise.all([
+        pair.assertNotFull(),
+        account.assertNotFull(),
+        address.assertNotFull().catch(ignoreAfterReset),
+      ]);
     },
     /** @throws {AppError} too_many_attempts, when parallel attempts have filled a counter */
     async recordFailure() {
-      if ((await pair.increment()) === 1) await address.increment();
+      if ((await pair.increment()) === 1) await address.increment().catch(ignoreAfterReset);
       await account.increment();
     },
     async recordSuccess() {
