@@ -46,6 +46,10 @@ END $$;
 CREATE TRIGGER renew_revision_token BEFORE UPDATE OF revision ON installs
   FOR EACH ROW EXECUTE FUNCTION renew_revision_token();
 
+-- The copy of the database that the server last started on: see features/installs/restore.js.
+CREATE TABLE last_database (identity text NOT NULL, recorded_at timestamptz NOT NULL);
+INSERT INTO last_database SELECT '', coalesce(min(created_at), now()) FROM installs;
+
 -- Existing rows.
 
 CREATE FUNCTION pg_temp.get_time_version(instant timestamptz) RETURNS json LANGUAGE sql
@@ -84,6 +88,7 @@ WHERE i.id = d.install_id AND i.status <> 'assigned' AND d.commission_state = 'n
 
 -- Down Migration
 
+DROP TABLE last_database;
 ALTER TABLE installs ADD COLUMN signature_updated_at timestamptz;
 DELETE FROM media WHERE is_conflict;
 UPDATE installs i SET signature_updated_at = coalesce(m.updated_at, m.captured_at)

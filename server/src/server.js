@@ -3,6 +3,7 @@ import { isIPv6 } from 'node:net';
 import { attachSocketServer } from './api/socket-server.js';
 import { createApp } from './app.js';
 import { createContext } from './context.js';
+import { raiseRevisionsAfterRestore } from './features/installs/restore.js';
 import { scheduleMaintenance } from './features/maintenance/service.js';
 import { migrateDatabase } from './infrastructure/database/migrate.js';
 import { createHttpServer } from './infrastructure/http/http-server.js';
@@ -17,6 +18,7 @@ export async function startServer(config) {
   await migrateDatabase(config.databaseUrl);
   const context = createContext(config);
   await context.mediaStore.createDirectories();
+  await raiseRevisionsAfterRestore(context.pool);
 
   const { httpServer, drainConnections } = createHttpServer(createApp(context));
   const socketServer = await attachSocketServer(context, httpServer);

@@ -6,14 +6,19 @@ import { startBackend } from '../support/backend.js';
 import { startVisit } from '../support/visit.js';
 
 let backend;
-let backupDirectory;
+const backupDirectories = [];
 beforeAll(async () => {
   backend = await startBackend();
 });
 afterAll(async () => {
   await backend.stop();
-  await fs.rm(backupDirectory, { recursive: true });
+  for (const directory of backupDirectories) await fs.rm(directory, { recursive: true });
 });
+
+async function backUpServer() {
+  backupDirectories.push(await backend.backUpServer());
+  return backupDirectories.at(-1);
+}
 
 /** Reads what a technician entered, and the images' content. */
 async function readServerWork(visit) {
@@ -41,7 +46,7 @@ test('a phone resends a submitted install that pg_restore has taken back to its 
   // The registry is restored too, so the serials are registered before the backup.
   const serials = [await backend.registerSerial(), await backend.registerSerial()];
   const visit = await startVisit({ ...backend, registerSerial: async () => serials.pop() });
-  backupDirectory = await backend.backUpServer();
+  const backupDirectory = await backUpServer();
   visit.deviceIds.push(await visit.addDevice());
   await visit.completeInstall();
   await visit.run(thunks.submitInstall);
@@ -54,4 +59,20 @@ test('a phone resends a submitted install that pg_restore has taken back to its 
   await visit.phone.advanceTime(60_000);
 
   expect(await readServerWork(visit)).toEqual({ ...expectedWork, status: 'submitted' });
+});
+
+// The 1.0.0 app ignores a revision that is lower than one it has seen.
+test('revisions only rise, also when one dump is restored twice', async () => {
+  const visit = await startVisit(backend);
+  const getRevision = async () => (await visit.getServerBundle()).install.revision;
+  const directory = await backUpServer();
+
+  for (const note of ['Before the first restore', 'Before the second restore']) {
+    await visit.saveAnswer('note', note);
+    await visit.waitForSync();
+    const seenRevision = await getRevision();
+    await backend.restoreServer(directory);
+
+    expect(await getRevision()).toBeGreaterThan(seenRevision);
+  }
 });

@@ -23,6 +23,16 @@ test('adds a device that the bundle then lists', async () => {
   assert.deepEqual((await phone.readBundle()).devices.at(-1), body.device);
 });
 
+test('keeps both devices that two offline phones gave one name', async () => {
+  const { phone } = await createAssignedInstall(server);
+
+  await phone.saveDevice(randomUUID(), { label: 'Patio', version: { a: 1 } });
+  await phone.saveDevice(randomUUID(), { label: 'Patio', version: { b: 1 } });
+
+  const { devices } = await phone.readBundle();
+  assert.equal(devices.filter(({ label }) => label === 'Patio').length, 2);
+});
+
 test('keeps the label with the greater updatedAt', async () => {
   const { phone, deviceId } = await createAssignedInstall(server);
   const updatedAt = createTimestamp();

@@ -72,9 +72,10 @@ for (const [status, bundle] of Object.entries(bundles)) {
 
     const upgradedBundle = await createInstallPhone(bundle).readBundle();
 
+    assert.ok(upgradedBundle.install.revision > bundle.install.revision);
     assertRelease1Fields(upgradedBundle, {
       ...bundle,
-      install: { ...bundle.install, deviceCount },
+      install: { ...bundle.install, deviceCount, revision: upgradedBundle.install.revision },
     });
   });
 

@@ -35,15 +35,3 @@ export async function findEventToken(client, position) {
   ]);
   return rows[0]?.token ?? null;
 }
-
-/**
- * Identifies this copy of the feed by values that are in no dump: the cluster's id, and the object
- * ids of the database and the table. Every pg_restore changes at least one of them.
- */
-export async function getFeedIdentity(client) {
-  const { rows } = await client.query(
-    `SELECT concat_ws('/', system_identifier, d.oid, 'feed_events'::regclass::oid) AS identity
-     FROM pg_control_system(), pg_database d WHERE d.datname = current_database()`,
-  );
-  return rows[0].identity;
-}

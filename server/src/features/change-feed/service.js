@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
+import { getDatabaseIdentity } from '../../infrastructure/database/identity.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { formatEvent } from './event-format.js';
-import { assignPositions, findEventToken, getFeedIdentity, listEventsAfter } from './queries.js';
+import { assignPositions, findEventToken, listEventsAfter } from './queries.js';
 
 const FEED_START = { position: 0, token: null };
 
 /**
- * A cursor is a position and a digest. The feed's identity in the digest reveals a restored dump,
+ * A cursor is a position and a digest. The database's identity in the digest reveals a restored dump,
  * and the event's token a restored disk image, which keeps the identity but reuses positions.
  */
 function createCursor(identity, { position, token }) {
@@ -28,7 +29,7 @@ async function resolveCursor(pool, identity, cursor) {
  */
 export async function listChanges(context, { cursor, limit }) {
   const { pool } = context;
-  const identity = await getFeedIdentity(pool);
+  const identity = await getDatabaseIdentity(pool);
   const start = cursor ? await resolveCursor(pool, identity, cursor) : FEED_START;
   await assignPositions(pool, limit + 1);
   const events = await listEventsAfter(pool, start.position, limit + 1);

@@ -1,0 +1,11 @@
+/**
+ * Identifies this copy of the database by values that are in no dump: the cluster's id, and the
+ * object ids of the database and a table. Every pg_restore changes at least one of them.
+ */
+export async function getDatabaseIdentity(client) {
+  const { rows } = await client.query(
+    `SELECT concat_ws('/', system_identifier, d.oid, 'installs'::regclass::oid) AS identity
+     FROM pg_control_system(), pg_database d WHERE d.datname = current_database()`,
+  );
+  return rows[0].identity;
+}
