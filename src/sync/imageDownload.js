@@ -1,7 +1,6 @@
-import { isInstallReturned } from '@domain/install-status.js';
 import { listMissingImages } from '@repositories/readModels/missingImages.js';
-import { removeUnusedFiles } from '@repositories/storage/mediaFiles.js';
-import { getBundle, putRow } from '@repositories/storage/tables.js';
+import { isInstallInUse, removeUnusedFiles } from '@repositories/storage/mediaFiles.js';
+import { putRow } from '@repositories/storage/tables.js';
 
 import { coalesceRuns } from './promises.js';
 
@@ -15,12 +14,6 @@ export function createImageDownloader({ account, api, connection }) {
   const pendingInstallIds = new Set();
   const listMissing = (installId) => listMissingImages(database.getTables(), installId);
   const isMissing = (installId, image) => listMissing(installId).some(({ id }) => id === image.id);
-
-  const getRevisions = (tables) =>
-    new Map(
-      Object.keys(tables.installs).map((id) => [id, getBundle(tables, id)?.install.revision]),
-    );
-  let checkedRevisions = getRevisions(database.getTables());
 
   async function downloadImage(installId, image) {
     const { kind, id, deviceId, bytes } = image;
@@ -50,18 +43,11 @@ export function createImageDownloader({ account, api, connection }) {
       return downloadPendingImages();
     },
 
-    /**
-     * Call after a pull. An unchanged install is skipped unless it is returned, so that the files
-     * whose retention has ended stay deleted.
-     */
-    downloadChangedImages() {
-      const tables = database.getTables();
-      const revisions = getRevisions(tables);
-      for (const [id, revision] of revisions) {
-        const isReturned = isInstallReturned(tables.installs[id].summary.status);
-        if (isReturned || revision !== checkedRevisions.get(id)) pendingInstallIds.add(id);
-      }
-      checkedRevisions = revisions;
+    /** Call after a pull. Skips the other installs, so that their expired files stay deleted. */
+    downloadImagesInUse() {
+      Object.values(database.getTables().installs)
+        .filter((install) => isInstallInUse(install, clock.now()))
+        .forEach(({ id }) => pendingInstallIds.add(id));
       return downloadPendingImages();
     },
   };

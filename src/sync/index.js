@@ -57,7 +57,7 @@ export function startSync({ account, api, socket, connectivity, appLifecycle, re
     if (connection.isOnline()) socket.connect();
     await removeExpiredUploads(account);
     startPendingDownloads();
-    trackPull(images.downloadChangedImages());
+    trackPull(images.downloadImagesInUse());
   }
 
   /**

@@ -281,6 +281,21 @@ describe('photo retention', () => {
     expect(listPaths(visit, 'media')).toEqual([visit.getPhotos()[0].localUri]);
   });
 
+  test('keeps an older photo while its install is open and still changing', async () => {
+    const visit = await startVisit(backend);
+    await visit.addPhoto();
+    await visit.waitForSync();
+    await relaunchAfter(visit, 6 * DAY_MS);
+    await visit.saveAnswer('note', 'Second visit');
+    await visit.waitForSync();
+    await visit.phone.setOnline(false);
+    await visit.phone.setOnline(true);
+
+    await relaunchAfter(visit, 2 * DAY_MS);
+
+    expect(listPaths(visit, 'media')).toHaveLength(1);
+  });
+
   test('displays a photo from the server once its file has expired', async () => {
     const visit = await startVisit(backend);
     const photo = await visit.addPhoto();

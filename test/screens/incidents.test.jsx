@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { selectDeviceEvaluation, selectEarlyDeparture, selectOutboxItems } from '@store/selectors';
-import { commissionDevice, saveAnswer, saveIncident } from '@store/thunks';
+import { closeAccount, commissionDevice, saveAnswer, saveIncident } from '@store/thunks';
 
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
@@ -62,9 +62,8 @@ describe('a check that fails', () => {
 });
 
 describe('a problem with the site', () => {
-  async function openForm() {
-    const bundle = buildReference(0);
-    const app = await renderOverview(bundle);
+  async function openForm(bundle = buildReference(0), options) {
+    const app = await renderOverview(bundle, options);
     await setOnline(app, false);
     await press('More actions');
     await press('Report a problem with the site');
@@ -86,6 +85,22 @@ describe('a problem with the site', () => {
     await press('Save problem');
 
     expect(screen.getAllByText('Say what is wrong.')).not.toHaveLength(0);
+  });
+
+  test('gets its note and photo back when the form was closed by a termination', async () => {
+    const bundle = buildReference(0);
+    const { store, adapters } = await openForm(bundle);
+    await typeText('What is wrong?', 'The roof leaks.');
+    await press('Add photo');
+    await press('Shutter');
+    await act(() => store.dispatch(closeAccount()));
+    screen.unmount();
+
+    const { keyValueStorage, files } = adapters;
+    await openForm(bundle, { adapters: { keyValueStorage, files } });
+
+    expect(screen.getByDisplayValue('The roof leaks.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Photo 1/)).toBeOnTheScreen();
   });
 
   test('deletes its photo when the form is discarded', async () => {

@@ -128,11 +128,12 @@ export function storeBundle(account, pulledBundle, tablesAtRequest) {
     const tables = getTables();
     const stored = tables.installs[installId];
     const summary = getNewestSummary(tables, tablesAtRequest, bundle);
+    const changedAtMs = account.clock.now();
     const changes = [
       ...getRequeueChanges(tables, bundle),
       ...getDeletionChanges(tables, bundle),
       putRow('documents', { id: bundlePath, content: bundle }),
-      putSummary({ ...stored, bundlePath, isDownloadRequested: false }, summary),
+      putSummary({ ...stored, bundlePath, changedAtMs, isDownloadRequested: false }, summary),
       ...getDocumentRemovals(stored?.bundlePath),
       ...getConfirmedRecords().map((record) => removeRow('records', record)),
     ];

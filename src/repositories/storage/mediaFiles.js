@@ -1,4 +1,4 @@
-import { isInstallReturned } from '@domain/install-status.js';
+import { isInstallOpen, isInstallReturned } from '@domain/install-status.js';
 import { listExamplePhotos } from '@domain/steps.js';
 
 import { wrapStorageErrors } from '../errors.js';
@@ -100,15 +100,25 @@ function isAwaitingUpload(tables, upload) {
 }
 
 /**
- * Removes local copies 7 days after their upload or download, except those of a returned install,
- * which the technician must visit again. A file that has not uploaded has no such row. Call after
- * a pull, which queues any file that the server has lost.
+ * Whether the technician is still working on an install, so that the phone must have all of its
+ * images: it is returned, or it is open and has changed in the last 7 days.
+ * @param {import('./tables.js').InstallRow | undefined} install
+ */
+export function isInstallInUse(install, nowMs) {
+  if (!install || !isInstallOpen(install.summary.status)) return false;
+  return isInstallReturned(install.summary.status) || nowMs - install.changedAtMs < RETENTION_MS;
+}
+
+/**
+ * Removes local copies 7 days after their upload or download, except those of an install in use. A
+ * file that has not uploaded has no such row. Call after a pull, which queues any file that the
+ * server has lost.
  */
 export function removeExpiredUploads(account) {
   return account.database.runExclusive(async (tables, commit) => {
     const expiredUploads = listAllRows(tables.uploads)
       .filter(({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS)
-      .filter(({ installId }) => !isInstallReturned(tables.installs[installId]?.summary.status))
+      .filter(({ installId }) => !isInstallInUse(tables.installs[installId], account.clock.now()))
       .filter(({ installId }) => tables.installs[installId]?.unlisting?.reason !== 'missing')
       .filter((upload) => !isAwaitingUpload(tables, upload));
     await commit(expiredUploads.map((upload) => removeRow('uploads', upload)));

@@ -21,6 +21,8 @@
  * @property {{ itemCount: number, missingImageCount: number } | null} resend what the server had
  *   lost, until the technician has read the notice
  * @property {string | null} bundlePath
+ * @property {number} [changedAtMs] when the bundle was stored
+ * @property {object[]} [incidentDrafts] each new incident's form, as it was at its last photo
  * @property {string | null} lastSyncedAt
  * @property {string} managerNameDraft
  * @property {object | null} submitError

@@ -28,6 +28,17 @@ export function selectIncident({ tables }, installId, incidentId) {
   return getIncidents(tables, installId).find(({ id }) => id === incidentId);
 }
 
+/** Returns the form of a new incident that has photos and was neither saved nor discarded. */
+export function selectIncidentDraft(state, installId, { kind, deviceId }) {
+  return state.tables.installs[installId]?.incidentDrafts?.find(
+    (draft) =>
+      draft.kind === kind &&
+      draft.deviceId === deviceId &&
+      !selectIncident(state, installId, draft.id) &&
+      selectAttachments(state, installId, draft.id).length > 0,
+  );
+}
+
 /** @param {{ kind: string, deviceId?: string | null }} incident a stored one, or one to record */
 export function selectIsIncidentEditable({ tables }, installId, incident) {
   return (

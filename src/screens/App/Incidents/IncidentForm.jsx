@@ -16,7 +16,7 @@ import { isNoteRequired } from '@domain/incidents';
 import { useAction } from '@hooks/useAction';
 import AttachmentField from '@screens/App/Attachments/AttachmentField';
 import { selectAttachments, selectIsIncidentEditable } from '@store/selectors';
-import { deleteAttachmentsOf, saveIncident } from '@store/thunks';
+import { deleteAttachmentsOf, saveIncident, saveIncidentDraft } from '@store/thunks';
 
 import ArrivalQuestion from './ArrivalQuestion';
 import ReasonField from './ReasonField';
@@ -49,6 +49,7 @@ const IncidentForm = ({ installId, incident, isNew, subject }) => {
   });
   const { reason, note } = formik.values;
   const setReason = (newReason) => formik.setFieldValue('reason', newReason);
+  const saveDraft = () => runAction(saveIncidentDraft({ installId, draft: formik.values }));
   const saveButton = {
     label: isNew ? t(`${kind}.action`) : t('save'),
     isBusy: formik.isSubmitting,
@@ -88,6 +89,7 @@ const IncidentForm = ({ installId, incident, isNew, subject }) => {
           ownerId={id}
           title={subject}
           isEditable={isEditable}
+          onBeforeAdd={isNew ? saveDraft : undefined}
         />
         <AppText variant="caption" color="textMuted">
           {isFinding ? t('audience') : t(`${kind}.explanation`)}

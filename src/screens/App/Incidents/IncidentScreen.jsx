@@ -5,18 +5,28 @@ import InstallGoneView from '@components/organisms/InstallGoneView';
 import { useAdapters } from '@context/AdaptersContext';
 import { INCIDENT_DEFAULTS } from '@domain/incidents';
 import MissingDeviceView from '@screens/App/Survey/MissingDeviceView';
-import { selectDeviceEvaluation, selectIncident, selectInstall } from '@store/selectors';
+import {
+  selectDeviceEvaluation,
+  selectIncident,
+  selectIncidentDraft,
+  selectInstall,
+} from '@store/selectors';
 
 import IncidentForm from './IncidentForm';
 import ReplacementForm from './ReplacementForm';
 
 /**
  * Edits the incident `incidentId`, or records a new one of `kind`, on the device `deviceId` or on
- * the site. The param `reason` presets a new one's reason.
+ * the site. The param `reason` presets a new one's reason. A new one resumes an interrupted draft.
  */
 const IncidentScreen = ({ route }) => {
   const { installId, incidentId, kind, deviceId = null, reason = null } = route.params;
-  const [newId] = useState(useAdapters().createId);
+  const { createId } = useAdapters();
+  const draft = useSelector((state) => selectIncidentDraft(state, installId, { kind, deviceId }));
+  const [newIncident] = useState(() => ({
+    ...(draft ?? { ...INCIDENT_DEFAULTS, id: createId(), kind, deviceId }),
+    ...(reason && { reason }),
+  }));
   const site = useSelector((state) => selectInstall(state, installId)?.site);
   const stored = useSelector((state) => selectIncident(state, installId, incidentId));
   const evaluation = useSelector((state) =>
@@ -25,7 +35,7 @@ const IncidentScreen = ({ route }) => {
   if (!site) return <InstallGoneView />;
   if (deviceId && !evaluation) return <MissingDeviceView />;
 
-  const incident = stored ?? { ...INCIDENT_DEFAULTS, id: newId, kind, deviceId, reason };
+  const incident = stored ?? newIncident;
   if (kind === 'replacement') {
     return <ReplacementForm installId={installId} incident={incident} evaluation={evaluation} />;
   }
