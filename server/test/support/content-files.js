@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
+import { rmSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { after } from 'node:test';
 import { EQUIPMENT_TYPES } from '../../domain/equipment.js';
 import { ContentError } from '../../src/features/publishing/index.js';
 
 const rootDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'lineset-content-'));
-after(() => fs.rm(rootDirectory, { recursive: true }));
+process.once('exit', () => rmSync(rootDirectory, { recursive: true }));
 
 /** Writes `{ relativePath: content }` to a new directory, and returns its path. */
 export async function writeDirectory(contentByPath) {
