@@ -53,3 +53,8 @@ export function getPhoneSnapshot(phone, installId) {
 export function listValues(snapshot, key) {
   return (snapshot?.get(key) ?? []).map(({ value }) => value);
 }
+
+/** Lists an incident's current note, and then its conflicts' notes. */
+export function listNotes(incident) {
+  return incident ? listEntries(incident, 'note').map(({ value }) => value) : [];
+}

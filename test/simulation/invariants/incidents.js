@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { getIncidents } from '@repositories/readModels/localView.js';
 
 import { KEYS } from '../Model.js';
+import { listNotes } from '../snapshots.js';
 
 const getPhoneIncidents = (phone, installId) =>
   getIncidents(phone.store.getState().tables, installId);
@@ -43,9 +44,13 @@ export function assertPhoneShowsOwnIncidents(phone, model) {
 }
 
 export function assertIncidentsAreStored(model, { incidents, devices }, isInOutbox) {
-  listRequiredEdits(model)
-    .filter((edit) => !isInOutbox(edit))
-    .forEach((edit) => assertIncludesEdit(model, incidents, edit, 'on the server'));
+  for (const edit of listRequiredEdits(model).filter((each) => !isInOutbox(each))) {
+    assertIncludesEdit(model, incidents, edit, 'on the server');
+    const incident = incidents.find(({ id }) => id === edit.id);
+    const isKept =
+      edit.isReplaced || incident.isWithdrawn || listNotes(incident).includes(edit.note);
+    assert.ok(isKept, `Note ${edit.note} of incident ${edit.id} is lost`);
+  }
 
   for (const { kind, deviceId, isWithdrawn } of incidents) {
     const serial = devices.find(({ id }) => id === deviceId)?.serial;
@@ -56,7 +61,9 @@ export function assertIncidentsAreStored(model, { incidents, devices }, isInOutb
 
 export function assertPhoneHasServerIncidents(phone, { install, incidents, devices }) {
   const toStates = (list) =>
-    Object.fromEntries(list.map(({ id, note, isWithdrawn }) => [id, { note, isWithdrawn }]));
+    Object.fromEntries(
+      list.map((incident) => [incident.id, [incident.isWithdrawn, listNotes(incident)]]),
+    );
   const isShown = ({ deviceId }) => !deviceId || devices.some(({ id }) => id === deviceId);
   assert.deepEqual(
     toStates(getPhoneIncidents(phone, install.id)),

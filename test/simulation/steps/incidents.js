@@ -5,6 +5,7 @@ import * as thunks from '@store/thunks/index.js';
 
 import { createUniquePicture } from '../../support/TestPhone.js';
 import { KEYS } from '../Model.js';
+import { listNotes } from '../snapshots.js';
 import { getShownValues, onDevice, onInstall, pickElement, saveEdit, select } from './scope.js';
 
 /**
@@ -14,6 +15,7 @@ import { getShownValues, onDevice, onInstall, pickElement, saveEdit, select } fr
  * @property {string | null} deviceId
  * @property {object} phone
  * @property {string} [note] unique; absent from a withdrawal
+ * @property {boolean} [isReplaced] a later note replaces it
  * @property {boolean} [isDiscarded]
  */
 
@@ -34,9 +36,14 @@ async function saveIncident(scope, fields, createThunk = thunks.saveIncident) {
   const { id = crypto.randomUUID(), deviceId = null } = fields;
   const note = scope.context.createUniqueText();
   const isShown = () => findIncident(scope, id)?.note === note;
-  if (await saveEdit(scope, createThunk, { ...fields, id, note }, isShown)) {
-    scope.model.incidents.push({ id, deviceId, phone: scope.phone, note });
+  const shownNotes = listNotes(findIncident(scope, id));
+  if (!(await saveEdit(scope, createThunk, { ...fields, id, note }, isShown))) return;
+
+  const { phone, model } = scope;
+  for (const edit of model.incidents.filter((each) => each.id === id)) {
+    edit.isReplaced ||= edit.phone === phone || shownNotes.includes(edit.note);
   }
+  model.incidents.push({ id, deviceId, phone, note });
 }
 
 async function editNote(scope, choice) {
