@@ -324,6 +324,7 @@ paths:
                 id: { $ref: '#/components/schemas/Id' }
                 text: { type: string, pattern: '^[^\u0000]*$', description: 1 to 1000 characters. }
                 createdAt: { $ref: '#/components/schemas/Instant' }
+                authorId: { $ref: '#/components/schemas/AuthorId' }
       responses:
         '200':
           description: The install's revision.

@@ -151,6 +151,15 @@ test('lists a reply to advice first in the final review', async () => {
   assert.match(html, /Look at these first[^]*Reply to advice[^]*That is a reflection/);
 });
 
+test('does not credit a technician with a reply that they resent for another', async () => {
+  const scenario = await createFlaggedInstall('photos');
+  const [{ id: flagId }] = await readFlags(scenario);
+
+  await replyToFlag(scenario, flagId, { authorId: randomUUID() }).expect(200);
+
+  assert.match(await office.readPage(getReviewPath(scenario)), /Unknown technician:/);
+});
+
 test('stores a repeated reply once', async () => {
   const scenario = await createFlaggedInstall('photos');
   const [{ id: flagId }] = await readFlags(scenario);

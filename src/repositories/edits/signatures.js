@@ -159,6 +159,15 @@ function handleRejectedName({ tables, item, record }) {
   return { changes: [dropped, ...getRecordRemovals(tables, item.installId, [record])] };
 }
 
+/** The phone has no file of the signature, so no upload row may offer one for a repair. */
+function getNameOnlyChanges(context, { revision }) {
+  const { installId, payload } = context.item;
+  return [
+    ...getUploadRemovals(context.tables, { installId, mediaId: payload.mediaId }),
+    ...getSyncedChanges(context, { revision }),
+  ];
+}
+
 /** Also removes earlier unsent signatures, which are obsolete and would block a submit. */
 export function handleSignatureResponse(context, response) {
   if (response.error) return handleRejectedName(context);
@@ -175,7 +184,7 @@ export function handleSignatureResponse(context, response) {
     response.outcome === 'superseded' &&
     otherRecords.every(({ sequence }) => sequence < item.sequence);
   const syncedChanges = response.isNameOnly
-    ? getSyncedChanges(context, { revision: response.revision })
+    ? getNameOnlyChanges(context, response)
     : handleUploadResponse(context, response).changes;
   return {
     changes: [...syncedChanges, ...getRecordRemovals(tables, item.installId, replacedRecords)],

@@ -58,8 +58,8 @@ function toIncidentRecord(incident) {
 }
 
 function listFlagReplyRecords({ id: flagId, deviceId, stepId, messages }) {
-  return messages.map(({ id, text, createdAt }) => {
-    const payload = { id, flagId, stepId, text, createdAt };
+  return messages.map(({ id, text, createdAt, authorId }) => {
+    const payload = { id, flagId, stepId, text, createdAt, authorId };
     return createRecord('flagReply', RECORD_IDS.message(id), deviceId, payload);
   });
 }

@@ -6,6 +6,7 @@ import { clampToReceipt } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { assertPlannable } from '../installs/access.js';
 import { getBundle } from '../installs/bundle.js';
+import { getAuthorId } from '../installs/edits.js';
 import { markInstallReviewed } from '../installs/queries.js';
 import { changeInstall, withInstallWrite } from '../installs/write.js';
 import { insertMessage } from '../questions/message-queries.js';
@@ -103,13 +104,15 @@ export function addToReturn(context, { flags, comment: addedComment, ...target }
 
 /**
  * Stores a technician's answer to a flag, in the flag's thread. A closed flag still takes it.
- * @param {{ id: string, text: string, createdAt: string }} reply
+ * @param {{ id: string, text: string, createdAt: string, authorId?: string | null }} reply
  */
-export function replyToFlag(context, requestContext, flagId, { id, text, createdAt }) {
-  async function applyWrite({ client, install, accountId, receivedAt, markChanged }) {
+export function replyToFlag(context, requestContext, flagId, reply) {
+  const { id, text, createdAt } = reply;
+  async function applyWrite(write) {
+    const { client, install, receivedAt, markChanged } = write;
     assertTextValid(findQuestionError(text));
     if (!(await hasFlag(client, install.id, flagId))) throw new AppError('flag_not_found');
-    const thread = { installId: install.id, threadId: flagId, authorId: accountId };
+    const thread = { installId: install.id, threadId: flagId, authorId: getAuthorId(write, reply) };
     const message = {
       ...EMPTY_MESSAGE,
       id,
