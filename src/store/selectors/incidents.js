@@ -7,7 +7,7 @@ import { canEditInstall, getEditingState } from '@repositories/readModels/localE
 import { getIncidents, getSiteIncidents } from '@repositories/readModels/localView.js';
 import { getBundle, getOutboxItems } from '@repositories/storage/tables.js';
 
-import { addUploadState } from './survey.js';
+import { addUploadState } from './outbox.js';
 
 /** Lists the photos of one incident or message, each with its upload state. */
 export const selectAttachments = createSelector(

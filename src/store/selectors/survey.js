@@ -8,11 +8,11 @@ import {
 } from '@repositories/readModels/localEvaluation.js';
 import { getDeviceView } from '@repositories/readModels/localView.js';
 import { getClearance, getFlags } from '@repositories/readModels/reviewFeedback.js';
-import { isItemFailed } from '@repositories/edits/outbox.js';
 import { findRecord, RECORD_IDS } from '@repositories/storage/records.js';
 import { EMPTY_ARRAY, getOutboxItems } from '@repositories/storage/tables.js';
 
 import { selectLanguageCode } from './app.js';
+import { addUploadState } from './outbox.js';
 
 export function selectEvaluation(state, installId) {
   return getEvaluation(state.tables, installId, selectLanguageCode(state));
@@ -46,21 +46,6 @@ export function selectIsStepEditable({ tables }, installId, deviceId, stepId) {
 export function selectIsCommissionSending({ tables, activity }, installId, deviceId) {
   const record = findRecord(tables, { installId, deviceId }, RECORD_IDS.commission(deviceId));
   return record !== undefined && record.itemId in activity.sendProgress;
-}
-
-/** @returns {'queued' | 'uploading' | 'failed'} */
-export function getItemState(item, sendProgress) {
-  if (item.id in sendProgress) return 'uploading';
-  return isItemFailed(item) ? 'failed' : 'queued';
-}
-
-/** Adds the state of its outbox item to a photo or a signature that has not uploaded. */
-export function addUploadState(media, items, sendProgress) {
-  if (media.uploadState === 'uploaded') return media;
-  const item = items.find(({ refId }) => refId === RECORD_IDS.media(media.id));
-  const itemState = getItemState(item, sendProgress);
-  const uploadState = itemState === 'queued' ? 'pending' : itemState;
-  return { ...media, attempts: item.attempts, uploadState };
 }
 
 export const selectStepPhotos = createSelector(
