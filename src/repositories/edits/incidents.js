@@ -22,7 +22,6 @@ import { putRow } from '../storage/tables.js';
 import { createAnswerEdit } from './answers.js';
 import { deleteAttachmentsOf } from './attachments.js';
 import { assertInstallEditable, assertWriteAllowed } from './guards.js';
-import { getSyncedChanges } from './outbox.js';
 
 const EDITABLE_FIELDS = ['reason', 'note', 'isWithdrawn'];
 const RELEASING_KINDS = ['not_installed', 'replacement'];
@@ -138,10 +137,6 @@ export function resumeVisit(account, { installId }) {
   return withdrawAll(account, installId, (tables) =>
     listActiveIncidents(getSiteIncidents(tables, installId), 'early_departure'),
   );
-}
-
-export function handleIncidentResponse(context, { revision }) {
-  return { changes: getSyncedChanges(context, { revision }) };
 }
 
 /**

@@ -3,7 +3,6 @@ import { findRecord } from '../storage/records.js';
 import { handleAnswerResponse } from './answers.js';
 import { handleCommissionResponse } from './commissioning.js';
 import { handleDeletionResponse, handleDeviceResponse } from './devices.js';
-import { handleIncidentResponse } from './incidents.js';
 import { findQueuedItems, getSyncedChanges } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
 import { handleQuestionResponse } from './questions.js';
@@ -31,7 +30,7 @@ const RESPONSE_HANDLERS = {
   question: handleQuestionResponse,
   message: handleQuestionResponse,
   flagReply: handleRevisionResponse,
-  incident: handleIncidentResponse,
+  incident: handleRevisionResponse,
   submit: handleSubmitResponse,
 };
 
