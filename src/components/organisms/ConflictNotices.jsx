@@ -1,18 +1,13 @@
 import { faCodeMerge } from '@fortawesome/free-solid-svg-icons/faCodeMerge';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
 import { selectConflicts } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
 import { describeIncidentReason } from '@utils/incidentText';
-
-import { createStyles } from './SyncNotices.styles';
 
 function quoteText(t, text) {
   return text ? t('conflict.quoted', { text }) : t('conflict.blank');
@@ -39,7 +34,6 @@ function getTitle(t, { type, device, step, incident }) {
 
 const ConflictNotice = ({ conflict, title, action }) => {
   const { t } = useTranslation('records');
-  const styles = useStyles(createStyles);
   const { formatDateTime } = useFormatters();
   const { type, edit, authorName } = conflict;
 
@@ -52,13 +46,8 @@ const ConflictNotice = ({ conflict, title, action }) => {
         ...describeContents(t, conflict),
         source: [authorName, formatDateTime(edit.updatedAt)].filter(Boolean).join(', '),
       })}
-    >
-      {action && (
-        <View style={styles.actions}>
-          <Button variant="outlined" {...action} />
-        </View>
-      )}
-    </Notice>
+      action={action}
+    />
   );
 };
 

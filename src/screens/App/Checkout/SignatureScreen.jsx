@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useTheme } from '@context/ThemeContext';
 import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useStyles } from '@hooks/useStyles';
 import { useTemperatureUnit } from '@hooks/useTemperatureUnit';
 import { selectInstall, selectManagerName } from '@store/selectors';
@@ -39,9 +39,8 @@ const SignatureScreen = ({ route, navigation }) => {
   const [isInvalid, setIsInvalid] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [hasStrokes, setHasStrokes] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
+  const { dialogProps } = useDiscardGuard(hasStrokes && !isSaving);
 
-  usePreventRemove(hasStrokes && !isSaving, ({ data }) => setBlockedAction(data.action));
   useAnnouncement(isInvalid && t('pad.invalid'));
 
   const handleClear = () => {
@@ -105,14 +104,11 @@ const SignatureScreen = ({ route, navigation }) => {
         primary={{ label: t('common:done'), isBusy: isSaving, onPress: handleDone }}
       />
       <ConfirmDialog
-        isVisible={blockedAction !== null}
-        isDestructive
+        {...dialogProps}
         title={t('pad.leaveTitle')}
         message={t('pad.leaveMessage')}
         confirmLabel={t('survey:unsaved.leave')}
         cancelLabel={t('survey:unsaved.stay')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
       />
     </Screen>
   );

@@ -4,18 +4,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { EMPTY_MESSAGE } from '@domain/conversation';
 import { findQuestionError } from '@domain/question';
 import { useAction } from '@hooks/useAction';
-import { useStyles } from '@hooks/useStyles';
 import MessageBubble from '@screens/App/Questions/MessageBubble';
 import MessageComposer from '@screens/App/Questions/MessageComposer';
 import { selectInstall } from '@store/selectors';
 import { replyToFlag } from '@store/thunks';
-
-import { createStyles } from './Flags.styles';
 
 const FLAG_TONES = { return: 'error', advice: 'warning' };
 const TEXT_ONLY_DRAFT = { photoIds: [], rings: [], canTakePhoto: false };
@@ -28,7 +24,6 @@ const findReplyError = (text) => (text ? findQuestionError(text) : { code: 'repl
  */
 const FlagNotice = ({ installId, flag, registerUnsentReply }) => {
   const { t } = useTranslation('review');
-  const styles = useStyles(createStyles);
   const runAction = useAction();
   const canReply = useSelector((state) => selectInstall(state, installId).isOpen);
   const [isReplying, setIsReplying] = useState(false);
@@ -38,6 +33,12 @@ const FlagNotice = ({ installId, flag, registerUnsentReply }) => {
     () => (hasUnsentReply ? registerUnsentReply() : undefined),
     [hasUnsentReply, registerUnsentReply],
   );
+
+  const replyAction = {
+    icon: faReply,
+    label: t('reply.action'),
+    onPress: () => setIsReplying(true),
+  };
 
   const handleSubmit = async (text) => {
     const isSaved = await runAction(replyToFlag({ installId, flag, text }));
@@ -52,17 +53,8 @@ const FlagNotice = ({ installId, flag, registerUnsentReply }) => {
         icon={faFlag}
         title={t(`survey:flag.${flag.kind}`)}
         message={flag.comment}
-      >
-        {canReply && !isReplying && (
-          <Button
-            variant="outlined"
-            icon={faReply}
-            label={t('reply.action')}
-            onPress={() => setIsReplying(true)}
-            style={styles.replyButton}
-          />
-        )}
-      </Notice>
+        action={canReply && !isReplying && replyAction}
+      />
       {flag.messages.map((message) => (
         <MessageBubble
           key={message.id}

@@ -4,5 +4,4 @@ export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     photo: { alignItems: 'center' },
     retake: { minHeight: 96, padding: spacing.md },
-    replyButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
   });

@@ -9,7 +9,7 @@ import IncidentButton from './IncidentButton';
 import { createStyles } from './Incidents.styles';
 
 /** What went wrong with a device, and what can be done about it, for its Commission page. */
-const DeviceIncidents = ({ installId, evaluation, isStuck }) => {
+const DeviceIncidents = ({ installId, evaluation, isCommissioningBlocked }) => {
   const { t } = useTranslation('incidents');
   const styles = useStyles(createStyles);
   const target = { installId, deviceId: evaluation.device.id };
@@ -23,7 +23,7 @@ const DeviceIncidents = ({ installId, evaluation, isStuck }) => {
       />
       <View style={styles.deviceActions}>
         {evaluation.serial !== null && <IncidentButton {...target} kind="replacement" />}
-        {isStuck && <IncidentButton {...target} kind="not_installed" />}
+        {isCommissioningBlocked && <IncidentButton {...target} kind="not_installed" />}
       </View>
     </>
   );

@@ -14,6 +14,7 @@ import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { isNoteRequired } from '@domain/incidents';
 import { useAction } from '@hooks/useAction';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import AttachmentField from '@screens/App/Attachments/AttachmentField';
 import { selectAttachments, selectIsIncidentEditable } from '@store/selectors';
 import { deleteAttachmentsOf, saveIncident, saveIncidentDraft } from '@store/thunks';
@@ -21,7 +22,6 @@ import { deleteAttachmentsOf, saveIncident, saveIncidentDraft } from '@store/thu
 import ArrivalQuestion from './ArrivalQuestion';
 import ReasonField from './ReasonField';
 import RemoveFindingButton from './RemoveFindingButton';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useIncidentForm } from './useIncidentForm';
 
 /** The reason, note and photos of a reported problem, a device left out, or an early departure. */

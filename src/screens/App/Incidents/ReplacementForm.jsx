@@ -15,6 +15,7 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { parseIdentifier } from '@domain/identifier';
 import { isNoteRequired } from '@domain/incidents';
 import { LIMITS } from '@domain/limits';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { findSerialOwner } from '@screens/App/Survey/scanBatch';
 import { selectEvaluation } from '@store/selectors';
 import { replaceUnit } from '@store/thunks';
@@ -22,7 +23,6 @@ import { typography } from '@themes/typography';
 
 import ReasonField from './ReasonField';
 import ReplacementScanner from './ReplacementScanner';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useIncidentForm } from './useIncidentForm';
 
 /** Swaps a device's unit for another: the reason first, and then the new unit's serial. */

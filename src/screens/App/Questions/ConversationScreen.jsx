@@ -17,9 +17,9 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { useTheme } from '@context/ThemeContext';
 import { findMessageError } from '@domain/conversation';
 import { useAction } from '@hooks/useAction';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
-import { useDiscardGuard } from '@screens/App/Incidents/useDiscardGuard';
 import { selectConversation, selectInstall } from '@store/selectors';
 import { sendMessage } from '@store/thunks';
 

@@ -151,7 +151,7 @@ const CommissionPage = ({ installId, evaluation }) => {
       <DeviceIncidents
         installId={installId}
         evaluation={evaluation}
-        isStuck={isFailed || status === 'blocked'}
+        isCommissioningBlocked={isFailed || status === 'blocked'}
       />
     </SurveyLayout>
   );

@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import Button from '@components/atoms/Button';
 import Notice from '@components/molecules/Notice';
 import { StepConflictNotices } from '@components/organisms/ConflictNotices';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import FlaggedPhotos from '@screens/App/Flags/FlaggedPhotos';
 import FlagNotice from '@screens/App/Flags/FlagNotice';
 import { selectFlags } from '@store/selectors';
-import { spacing } from '@themes/metrics';
 
 import ReadOnlyNotice from './ReadOnlyNotice';
-
-const RETRY_BUTTON_STYLE = { alignSelf: 'flex-start', marginTop: spacing.xs };
 
 /** The reviewer's flags on a step, its conflicts, why it is read-only, and a failed save. */
 const StepNotices = ({ target, form, isEditable, registerUnsentReply }) => {
@@ -37,14 +33,11 @@ const StepNotices = ({ target, form, isEditable, registerUnsentReply }) => {
       <StepConflictNotices target={target} isEditable={isEditable} />
       {!isEditable && <ReadOnlyNotice installId={installId} />}
       {form.saveError && (
-        <Notice tone="error" message={getErrorMessage(form.saveError)}>
-          <Button
-            variant="outlined"
-            label={t('saveAgain')}
-            onPress={form.retrySave}
-            style={RETRY_BUTTON_STYLE}
-          />
-        </Notice>
+        <Notice
+          tone="error"
+          message={getErrorMessage(form.saveError)}
+          action={{ label: t('saveAgain'), onPress: form.retrySave }}
+        />
       )}
     </>
   );

@@ -1,6 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 
 /**
  * Requires confirmation before leaving a page whose save failed, or that has an unsent reply.
@@ -11,8 +12,6 @@ import { useTranslation } from 'react-i18next';
  */
 export function useUnsavedGuard(forms = []) {
   const { t } = useTranslation('survey');
-  const navigation = useNavigation();
-  const [blockedExit, setBlockedExit] = useState(null);
   const [unsentReplyCount, setUnsentReplyCount] = useState(0);
   const hasUnsentReply = unsentReplyCount > 0;
 
@@ -22,25 +21,20 @@ export function useUnsavedGuard(forms = []) {
   }, []);
 
   const hasFailedSave = forms.some(({ saveError }) => saveError !== null);
-  usePreventRemove((hasFailedSave || hasUnsentReply) && !blockedExit, ({ data }) =>
-    setBlockedExit({ navigate: () => navigation.dispatch(data.action) }),
-  );
+  const guard = useDiscardGuard(hasFailedSave || hasUnsentReply);
 
   const leaveStep = async (navigate) => {
     const results = await Promise.all(forms.map((form) => form.waitForSave()));
     if (results.every(Boolean) && !hasUnsentReply) navigate();
-    else setBlockedExit({ navigate });
+    else guard.askBeforeExit(navigate);
   };
 
   const dialogProps = {
-    isVisible: blockedExit !== null,
-    isDestructive: true,
+    ...guard.dialogProps,
     title: t('unsaved.title'),
     message: hasFailedSave ? t('unsaved.message') : t('unsaved.replyMessage'),
     confirmLabel: t('unsaved.leave'),
     cancelLabel: t('unsaved.stay'),
-    onConfirm: () => blockedExit.navigate(),
-    onCancel: () => setBlockedExit(null),
   };
   return { leaveStep, registerUnsentReply, dialogProps };
 }

@@ -3,19 +3,22 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /**
- * Asks before the technician leaves a form that has unsaved input.
- * @returns {{ allowExit: () => void, dialogProps: object }} call `allowExit` before navigating after
- *   a save; `dialogProps` is for a ConfirmDialog
+ * Asks before the technician leaves a screen that has unsaved input.
+ * @returns {{ allowExit: () => void, askBeforeExit: (navigate: () => void) => void,
+ *   dialogProps: object }} `allowExit` precedes the navigation after a save. `askBeforeExit` is for
+ *   an exit that keeps the route, which is not detected. `dialogProps` is for a ConfirmDialog.
  */
 export function useDiscardGuard(hasUnsavedInput, onDiscard) {
-  const { t } = useTranslation('incidents');
+  const { t } = useTranslation('common');
   const navigation = useNavigation();
   const isExitAllowedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
+  const [blockedExit, setBlockedExit] = useState(null);
+
+  const askBeforeExit = (navigate) => setBlockedExit({ navigate });
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
     if (isExitAllowedRef.current) navigation.dispatch(action);
-    else setBlockedAction(action);
+    else askBeforeExit(() => navigation.dispatch(action));
   });
 
   const allowExit = () => {
@@ -23,7 +26,7 @@ export function useDiscardGuard(hasUnsavedInput, onDiscard) {
   };
 
   const dialogProps = {
-    isVisible: blockedAction !== null,
+    isVisible: blockedExit !== null,
     isDestructive: true,
     title: t('discard.title'),
     message: t('discard.message'),
@@ -31,9 +34,10 @@ export function useDiscardGuard(hasUnsavedInput, onDiscard) {
     cancelLabel: t('discard.cancel'),
     onConfirm: () => {
       onDiscard?.();
-      navigation.dispatch(blockedAction);
+      allowExit();
+      blockedExit.navigate();
     },
-    onCancel: () => setBlockedAction(null),
+    onCancel: () => setBlockedExit(null),
   };
-  return { allowExit, dialogProps };
+  return { allowExit, askBeforeExit, dialogProps };
 }
