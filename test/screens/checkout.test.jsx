@@ -192,6 +192,15 @@ test('offers a jump to the sign-off when nothing else is missing', async () => {
   expect(screen.getByRole('button', { name: 'Sign-off' })).toBeEnabled();
 });
 
+test('asks before it submits a returned install with no flagged step changed', async () => {
+  const { api } = await renderCheckout(buildBundle(SAMPLE_INSTALLS.returned));
+
+  await press(SUBMIT);
+
+  expect(screen.getByText('Submit without a fix?')).toBeOnTheScreen();
+  expect(api.server.bundles[0].install.status).toBe('returned');
+});
+
 test('opens a flagged step of a returned install', async () => {
   await renderCheckout(buildBundle(SAMPLE_INSTALLS.returned));
 

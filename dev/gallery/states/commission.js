@@ -38,5 +38,13 @@ export const COMMISSION_STATES = {
     return queueRequest(app);
   }),
   'commission-done': createPageState(sendRequest),
+  'commission-released': createPageState(async (app) => {
+    await sendRequest(app);
+    await app.changeInOffice(({ install, devices }) => {
+      const device = devices.find(({ label }) => label === DEVICE);
+      install.status = 'approved';
+      device.serialReleasedAt = device.commissionAttemptedAt;
+    });
+  }),
   'commission-failed': createPageState(sendRequest, REJECTED_SERIAL),
 };

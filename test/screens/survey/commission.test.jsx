@@ -28,6 +28,17 @@ test('a blocked device links to the step that it needs', async () => {
   expect(await findHeading('Scan the gateway ID')).toBeOnTheScreen();
 });
 
+test('does not call a device registered once the office has released its serial', async () => {
+  const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount: 1 });
+  const [device] = bundle.devices;
+  device.serialReleasedAt = device.commissionAttemptedAt;
+
+  await renderStep(device.label, 'commission', { bundle });
+
+  expect(screen.getByText(/released its serial/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Registered to/)).toBeNull();
+});
+
 test('shows Queued while offline', async () => {
   await setOnline(await renderReadyDevice({ completedCount: 2 }), false);
 

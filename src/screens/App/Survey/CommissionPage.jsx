@@ -74,6 +74,9 @@ const CommissionPage = ({ installId, evaluation }) => {
 
   const getMessage = () => {
     if (status === 'queued' && failureText) return failureText;
+    if (device.serialReleasedAt) {
+      return t('commission.released', { time: formatRecentTime(device.serialReleasedAt) });
+    }
     return isFailed
       ? commissionError.message
       : t(`commission.${status}.message`, { device: device.label, site: siteName });
