@@ -110,13 +110,20 @@ async function isCopyOf({ mediaStore }, file, upload) {
 
 /**
  * Replaces a damaged file with a repeated upload of the same image, whatever the install's status.
+ * A phone uploads for as long as the file is marked as damaged, so this clears the mark or rejects.
  * @param {{ installId: string, id: string, fileName: string, bytes: number, checksum: number }} upload
  * @returns {Promise<boolean>} whether the install has a new revision
  */
 export async function repairMediaFile(context, upload) {
   const [file] = await listStoredFiles(context.pool, upload.installId, upload.id);
-  if (!file || !(await isFileDamaged(context, file))) return false;
-  if (!(await isCopyOf(context, file, upload))) return false;
+  if (!file) return false;
+  if (!(await isFileDamaged(context, file))) {
+    const intactFile = { ...file, isDamaged: false };
+    return file.isDamaged && recordFileStates(context, upload.installId, [intactFile]);
+  }
+  if (!(await isCopyOf(context, file, upload))) {
+    throw new AppError('id_conflict', { field: 'mediaId' });
+  }
 
   await context.mediaStore.replaceUpload(file.fileName, upload.fileName);
   const repairedFile = {

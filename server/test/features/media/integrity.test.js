@@ -128,6 +128,22 @@ test('finds a corrupt file in the cleanup, and a submit does not clear that', as
   assertErrorResponse(await phone.submit(uploads), 422, 'uploads_missing');
 });
 
+test('rejects a repair with another picture, so that the phone stops sending it', async () => {
+  const { phone, mediaId } = await createDamagedInstall(fs.rm);
+
+  assertErrorResponse(await phone.uploadPhoto({ mediaId, file: JPEG }), 409, 'id_conflict');
+});
+
+test('clears the damage mark at a repeated upload, when the file was put back', async () => {
+  const { phone, mediaId, upload, readPhoto } = await createDamagedInstall(fs.rm);
+  await phone.downloadMedia(mediaId).expect(404);
+  await fs.writeFile(await getFilePath(mediaId), PHOTO);
+
+  await phone.uploadPhoto(upload).expect(200);
+
+  assert.equal((await readPhoto()).isDamaged, false);
+});
+
 test('rejects a submit until its damaged photo is repaired', async () => {
   const { phone, uploads, upload } = await createDamagedInstall();
 
