@@ -150,6 +150,18 @@ describe('a row that cannot be parsed', () => {
     expect(visit.phone.disk.contents.has(localUri)).toBe(true);
   });
 
+  test("keeps an uploaded photo's file", async () => {
+    const visit = await startVisit(backend);
+    await visit.addPhoto();
+    await visit.waitForSync();
+    const [{ localUri }] = visit.getPhotos();
+    await visit.phone.setOnline(false);
+
+    await damageRows(visit, /\/uploads\//);
+
+    expect(visit.phone.disk.contents.has(localUri)).toBe(true);
+  });
+
   test('asks for sign-in, and keeps the work, when it is the session', async () => {
     const visit = await startOfflineVisit();
     await visit.saveAnswer('note', 'Door seal worn');

@@ -67,10 +67,10 @@ export async function createFile(account, path, writeFile) {
   }
 }
 
-/** The file of an unreadable record can be the only copy of an image. */
+/** The file of an unreadable record or upload row can be the only copy of an image. */
 function isFileOfUnreadableRow(tables, path) {
   const [mediaId] = path.split('/').pop().split('.');
-  return Object.keys(tables.unreadableRows).some((key) => key.endsWith(`media:${mediaId}`));
+  return Object.keys(tables.unreadableRows).some((key) => key.endsWith(mediaId));
 }
 
 /** Removes the files that a termination left between writing a file and writing its row. */
