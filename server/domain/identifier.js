@@ -17,7 +17,7 @@ export function removeSeparators(text) {
   return text.replace(SEPARATORS, '');
 }
 
-const normalizeText = (text) =>
+const normalizeLabel = (text) =>
   text.replace(FORMAT_CHARACTERS, '').replace(DASHES, '-').trim().toUpperCase();
 
 const matchValue = (value, isMatch) => [value, removeSeparators(value)].find(isMatch);
@@ -51,7 +51,7 @@ function listCandidateFields(fields) {
  * @returns {string | null} the upper-case identifier; `null` when no field matches, or two do
  */
 export function parseIdentifier(text, pattern) {
-  const label = normalizeText(text);
+  const label = normalizeLabel(text);
   const isMatch = compilePattern(pattern ?? '.+');
   if (pattern && isMatch(label)) return label;
 
@@ -69,7 +69,7 @@ export function parseIdentifier(text, pattern) {
 
 /** Returns the only field of an invalid text that can be the identifier, or null. */
 function reduceInvalidText(text, pattern) {
-  const label = normalizeText(text);
+  const label = normalizeLabel(text);
   const fields = readLabelFields(label);
   const isOneValue = fields.length <= 1 && fields.every(({ role }) => role !== 'other');
   if (isOneValue || SINGLE_VALUE.test(label)) return text;
@@ -87,6 +87,6 @@ export function removeOtherLabelFields(step, value) {
   if (step.kind !== 'identifier' || typeof value !== 'string') return value;
   const identifier = parseIdentifier(value, step.pattern);
   if (identifier === null) return reduceInvalidText(value, step.pattern);
-  const isOnlyIdentifier = removeSeparators(normalizeText(value)) === removeSeparators(identifier);
+  const isOnlyIdentifier = removeSeparators(normalizeLabel(value)) === removeSeparators(identifier);
   return isOnlyIdentifier ? value : identifier;
 }

@@ -24,6 +24,7 @@ export const API_ERRORS = {
     403,
     'This install was reassigned to someone else. Your work stays on this phone.',
   ],
+  team_photo_read_only: [403, 'The install team sent this photo, so it can’t be deleted.'],
 
   not_found: [404, 'There is nothing at this address.'],
   install_not_found: [404, 'This install isn’t assigned to you.'],

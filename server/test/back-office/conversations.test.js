@@ -79,6 +79,16 @@ test('sends an uploaded photo, with its ring, that the phone can download', asyn
   assert.equal(response.type, 'image/jpeg');
 });
 
+test('rejects a technician’s deletion of a reply’s photo', async () => {
+  const conversation = await createConversation(server);
+  await postReplyWithFile(conversation, PNG);
+  const [mediaId] = (await conversation.readQuestion()).messages[0].photoIds;
+
+  const response = await conversation.phone.deleteMedia(mediaId);
+
+  assert.equal(response.body.code, 'team_photo_read_only');
+});
+
 test('keeps the typed reply when its file is not a photo', async () => {
   const response = await postReplyWithFile(await createConversation(server), Buffer.from('text'));
 

@@ -6,6 +6,8 @@ import { deleteMediaRow, findMedia, insertMedia } from './queries.js';
 async function getOwner(client, install, ownerId) {
   const { rows } = await client.query(
     `SELECT EXISTS (SELECT FROM incidents WHERE install_id = $1 AND id = $2) AS "isIncident",
+       EXISTS (SELECT FROM messages WHERE install_id = $1 AND id = $2 AND is_from_team)
+         AS "isTeamMessage",
        (SELECT count(*) FROM media WHERE install_id = $1 AND owner_id = $2) AS "attachmentCount"`,
     [install.id, ownerId],
   );
@@ -38,7 +40,9 @@ export async function applyAttachment({ client, install, markChanged }, attachme
 
 /** Returns the file names that are no longer referenced. */
 export async function deleteAttachment({ client, install, markChanged }, attachment) {
-  assertNoError(findDeleteAttachmentError(await getOwner(client, install, attachment.ownerId)));
+  const owner = await getOwner(client, install, attachment.ownerId);
+  if (owner.isTeamMessage) throw new AppError('team_photo_read_only');
+  assertNoError(findDeleteAttachmentError(owner));
   await deleteMediaRow(client, install.id, attachment.id);
   await markChanged();
   return [attachment.fileName];
