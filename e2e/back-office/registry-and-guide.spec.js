@@ -1,3 +1,4 @@
+import { ACCOUNTS } from '../../dev/seed/accounts.js';
 import { expect, test } from '../support/fixtures.js';
 import { OfficePage } from './pages/OfficePage.js';
 
@@ -56,4 +57,19 @@ test('an unknown guide section is not found', async ({ openBackOffice }) => {
 
   await expect(office.heading).toHaveText('We can’t find that page');
   await office.expectAccessible();
+});
+
+test('leaving the guide editor with an edited title asks first', async ({ openBackOffice }) => {
+  const page = await openBackOffice(ACCOUNTS.admin);
+  await page.goto('/office/drafts/guide/sections/tools');
+  await page.getByLabel('Title').pressSequentially('New ');
+  const dialogTypes = [];
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+
+  await page.getByRole('link', { name: 'Sites' }).click();
+
+  expect(dialogTypes).toEqual(['beforeunload']);
 });

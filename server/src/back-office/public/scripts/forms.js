@@ -21,6 +21,24 @@ function guardUnsentText() {
   });
 }
 
+/** Asks before a navigation discards a change to any field of an editor, except `ignoredNames`. */
+export function guardUnsavedForm(form, ignoredNames = []) {
+  function serializeValues() {
+    const values = new URLSearchParams(new FormData(form));
+    ignoredNames.forEach((name) => values.delete(name));
+    return values.toString();
+  }
+
+  const savedValues = form.hasAttribute('data-unsent') ? null : serializeValues();
+  let isSaving = false;
+  form.addEventListener('submit', () => {
+    isSaving = true;
+  });
+  window.addEventListener('beforeunload', (event) => {
+    if (!isSaving && serializeValues() !== savedValues) event.preventDefault();
+  });
+}
+
 /** Prevents a second submit, whose error (such as "already used") would replace the first result. */
 function ignoreDoubleClicks() {
   document.addEventListener('click', (event) => {

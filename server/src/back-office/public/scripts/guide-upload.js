@@ -1,6 +1,6 @@
 const STAGE_LABELS = { documents: 'Reading the text', images: 'Preparing pictures' };
 const CONNECTION_MESSAGE =
-  'The upload didn’t finish. Check your connection and that you’re still signed in, then reload this page.';
+  'The server’s answer didn’t arrive. Check your connection and that you’re still signed in, then look at the draft before you try again.';
 
 /** Returns the last complete line of a JSON Lines response that may still be arriving. */
 function parseLastLine(request) {
@@ -62,7 +62,10 @@ export function attachGuideUpload(root) {
     progressPanel.hidden = !isBusy;
   }
 
-  function showProblems(problems) {
+  /** Without a response, the server may still have imported the file. */
+  function showProblems(problems, { isRejected = true } = {}) {
+    problemPanel.querySelector('[data-rejection]').hidden = !isRejected;
+    problemPanel.querySelector('[data-interruption]').hidden = isRejected;
     problemPanel.querySelector('ul').replaceChildren(...problems.map(createProblemItem));
     problemPanel.hidden = false;
     problemPanel.focus();
@@ -82,6 +85,8 @@ export function attachGuideUpload(root) {
     const { url, problems } = await sendFile(form, file, showProgress);
     setBusy(false);
     if (url) window.location.assign(url);
-    else showProblems(problems ?? [{ location: file.name, message: CONNECTION_MESSAGE }]);
+    else if (problems) showProblems(problems);
+    else
+      showProblems([{ location: file.name, message: CONNECTION_MESSAGE }], { isRejected: false });
   });
 }

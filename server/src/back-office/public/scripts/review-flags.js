@@ -139,7 +139,8 @@ function handleEditorClick(form, { target }) {
   if (reasonButton) toggleReason(editor, reasonButton);
   if (target.closest('[data-remove-rings]')) writeRings(editor, []);
   if (target.closest('.flag-remove')) {
-    findFlagButton(editor)?.focus({ preventScroll: true });
+    // The step can be on another page, or removed.
+    (findFlagButton(editor) ?? document.getElementById('content')).focus({ preventScroll: true });
     editor.remove();
   }
   notifyChange(form);

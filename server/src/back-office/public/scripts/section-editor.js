@@ -1,4 +1,5 @@
 import { OFFLINE_MESSAGE, post, uploadPicture } from './editor-requests.js';
+import { guardUnsavedForm } from './forms.js';
 import { getSelectedText, insertBlock, insertText, TEXT_FORMATS } from './text-formats.js';
 
 const PREVIEW_DELAY_MS = 200;
@@ -105,6 +106,7 @@ export function attachSectionEditor(root) {
   attachPreview(root, form);
   attachPictures(form);
   attachTools(form);
+  guardUnsavedForm(form);
 }
 
 export function attachDraftQuestion(form) {

@@ -1,4 +1,5 @@
 import { post, uploadPicture } from './editor-requests.js';
+import { guardUnsavedForm } from './forms.js';
 
 const PREVIEW_DELAY_MS = 200;
 const TRIAL_FIELDS = ['language', 'sampleLabel'];
@@ -27,23 +28,6 @@ function updateVisibility(form) {
     const [name, expectedValue] = element.dataset.shownWhen.split('=');
     element.hidden = expectedValue ? values.get(name) !== expectedValue : !values.get(name);
   }
-}
-
-function serializeStep(form) {
-  const values = new URLSearchParams(new FormData(form));
-  TRIAL_FIELDS.forEach((name) => values.delete(name));
-  return values.toString();
-}
-
-function guardUnsavedStep(form) {
-  const savedValues = form.hasAttribute('data-unsent') ? null : serializeStep(form);
-  let isSaving = false;
-  form.addEventListener('submit', () => {
-    isSaving = true;
-  });
-  window.addEventListener('beforeunload', (event) => {
-    if (!isSaving && serializeStep(form) !== savedValues) event.preventDefault();
-  });
 }
 
 function attachPreview(root, form) {
@@ -106,6 +90,6 @@ export function attachStepEditor(root) {
   updateVisibility(form);
   attachPreview(root, form);
   attachExamplePhoto(form);
-  guardUnsavedStep(form);
+  guardUnsavedForm(form, TRIAL_FIELDS);
   if (form.elements.language.value === 'es') form.dispatchEvent(new Event('input'));
 }
