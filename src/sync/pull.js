@@ -94,13 +94,16 @@ export function createPuller(context, onOutboxChanged) {
       .map(({ id }) => id);
     const outdatedIds = downloadedIds.filter((id) => !currentIds.includes(id));
     const hasGuide = getValue(tables, 'guidePath') !== null;
+    const needsGuide = guideVersion !== null && (hasGuide || downloaded.length > 0);
     await waitForAll([
       markInstallsPulled(account, currentIds),
       ...outdatedIds.map(pullInstall),
       ...unlistedIds.map(pullUnlistedInstall),
-      hasGuide && guideVersion !== null && ensureGuide(guideVersion),
+      needsGuide && ensureGuide(guideVersion),
     ]);
-    report.downloadsPulled(hasGuide ? [...downloadedIds, GUIDE_DOWNLOAD_ID] : downloadedIds);
+    report.downloadsPulled(
+      needsGuide || hasGuide ? [...downloadedIds, GUIDE_DOWNLOAD_ID] : downloadedIds,
+    );
   }
 
   /** Lost questions are queued last, when the phone knows which installs the server still has. */

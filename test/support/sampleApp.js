@@ -11,9 +11,13 @@ export const SERIAL = 'A4C1380F72B9';
  * Launches the store on the fake API, with downloaded installs, offline. The returned actions
  * default to the first install and its first device.
  */
-export async function launchSampleApp({ installCount = 1, deviceCount = 2 } = {}) {
+export async function launchSampleApp({
+  installCount = 1,
+  deviceCount = 2,
+  guide = SAMPLE_GUIDE,
+} = {}) {
   const bundles = Array.from({ length: installCount }, () => createSampleBundle({ deviceCount }));
-  const { store, ...fakes } = await launchFakeApp({ bundles, guide: SAMPLE_GUIDE });
+  const { store, ...fakes } = await launchFakeApp({ bundles, guide });
   const { clock, connectivity } = fakes.adapters;
   const installId = bundles[0].install.id;
   const deviceIds = bundles[0].devices.map(({ id }) => id);

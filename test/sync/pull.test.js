@@ -90,6 +90,15 @@ test("launch picks up the technician's changed name", async () => {
   expect(selectors.selectSession(store.getState()).technician.displayName).toBe('Dana Reyes');
 });
 
+test('downloads a first guide that is published after an install was downloaded', async () => {
+  const app = await launchSampleApp({ guide: null });
+  app.api.server.guide = SAMPLE_GUIDE;
+
+  await app.setOnline(true);
+
+  expect(app.select(selectors.selectGuide)?.version).toBe(1);
+});
+
 describe('a new guide version', () => {
   test('replaces the stored one', async () => {
     const app = await launchSampleApp();
