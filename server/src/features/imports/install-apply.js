@@ -94,10 +94,10 @@ export async function applyInstallRows(client, plannedRows, { actorId }) {
   }
   for (const row of rows.filter(({ action }) => action === 'update')) {
     const { id: installId, technicianEmail } = row.install;
-    for (const change of listInstallChanges(row)) {
-      await applyInstallChange(client, { installId, actorId }, change);
-    }
-    installIdsByRecipient.set(`${technicianEmail} ${row.technician?.email}`, installId);
+    await applyInstallChange(client, { installId, actorId }, ...listInstallChanges(row));
+    installIdsByRecipient.set(technicianEmail, installId);
+    const { technicianEmail: newEmail } = row.installChanges;
+    if (newEmail) installIdsByRecipient.set(newEmail, installId);
   }
   for (const { site, siteChanges } of rows.filter((row) => row.siteChanges)) {
     const fields = { ...(await lockSite(client, site.id)), ...siteChanges };

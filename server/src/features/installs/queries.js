@@ -58,10 +58,11 @@ export async function lockInstall(client, installId) {
 
 /** Call after any change to what the bundle holds. Returns the new revision. */
 export async function incrementRevision(client, installId) {
-  const { rows } = await client.query(
-    'UPDATE installs SET revision = revision + 1 WHERE id = $1 RETURNING revision',
-    [installId],
-  );
+  const { rows } = await client.query({
+    name: 'increment-revision',
+    text: 'UPDATE installs SET revision = revision + 1 WHERE id = $1 RETURNING revision',
+    values: [installId],
+  });
   return rows[0].revision;
 }
 

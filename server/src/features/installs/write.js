@@ -1,7 +1,7 @@
 import { getNextStatus, isInstallStarted } from '../../../domain/install-status.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
-import { recordAuditEvent } from '../audit/queries.js';
+import { recordAuditEvent, recordAuditEvents } from '../audit/queries.js';
 import { recordInstallChanges } from '../change-feed/recording.js';
 import { assertAssignee, assertContributor } from './access.js';
 import { publishInstallStatus } from './notifications.js';
@@ -99,23 +99,28 @@ export function withInstallWrite({ pool }, requestContext, applyWrite, options) 
 }
 
 /**
- * Applies a change by the office in the caller's transaction, with a new revision, an audit event,
- * and its events in the change feed.
+ * Applies changes by the office in the caller's transaction, with one new revision, an audit event
+ * for each, and their events in the change feed.
  * @param {ChangeTarget} target
- * @param {ApplyChange} applyChange
+ * @param {...ApplyChange} changes each receives the install as it was before the first
  * @returns {Promise<boolean>} whether the install changed; if so, publish its status after the commit
  */
-export async function applyInstallChange(client, { actorId, ...target }, applyChange) {
+export async function applyInstallChange(client, { actorId, ...target }, ...changes) {
   const { install, isReplay } = await beginInstallWrite(client, {
     ...target,
     authorize: requireRecord,
   });
-  const event = isReplay ? null : await applyChange(client, install);
-  if (!event) return false;
+  if (isReplay) return false;
+  const events = [];
+  for (const applyChange of changes) {
+    const event = await applyChange(client, install);
+    if (event) events.push({ ...event, installId: install.id, actorId });
+  }
+  if (events.length === 0) return false;
 
   await incrementRevision(client, install.id);
   await recordInstallChanges(client, install.id);
-  await recordAuditEvent(client, { ...event, installId: install.id, actorId });
+  await recordAuditEvents(client, events);
   return true;
 }
 

@@ -48,7 +48,8 @@ export async function saveMedia(context, requestContext, fields, file) {
 
   const { unusedFileNames, ...result } = await withInstallWrite(
     context,
-    requestContext,
+    // The stored media id reveals a replay, so the item's id is not recorded.
+    { ...requestContext, itemId: undefined },
     (write) => applyUpload(context, write, fields, media),
     { allowFormerAssignee: true },
   );
