@@ -12,6 +12,7 @@ import { includesEdit } from './versions.js';
  * @property {object} edit the edit that lost
  * @property {string | null} text its content, for display; null for a cleared answer
  * @property {string | null} keptText the content that won
+ * @property {unknown} [keptValue] the answer that won
  * @property {string | null} authorName
  */
 
@@ -32,6 +33,7 @@ function listAnswerConflicts({ steps, devices, answers }) {
         edit,
         text: format(edit.value),
         keptText: format(value),
+        keptValue: value,
       };
     }),
   );

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deletePhoto, flushOutbox } from '@store/thunks';
 
+import { createFakeSystem } from '../../dev/fakes/adapters';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { changeInOffice, press } from '../support/renderApp';
@@ -53,6 +54,18 @@ test('replaces an answer with the one that lost to it', async () => {
   await act(() => app.store.dispatch(flushOutbox()));
 
   expect(app.api.server.bundles[0].answers.at(-1)).toMatchObject({ value, conflicts: [] });
+});
+
+test('names the colours of a wiring conflict in Spanish', async () => {
+  const bundle = buildFinishedBundle();
+  const answer = bundle.answers.find(({ stepId }) => stepId === 'thermostat-wiring');
+  const value = [{ terminal: 'R', color: 'black' }];
+  answer.conflicts = [{ value, updatedAt: answer.updatedAt, version: { other: 1 } }];
+  await renderOverview(bundle, { adapters: { system: createFakeSystem({ languageCode: 'es' }) } });
+
+  await press('Cierre');
+
+  expect(screen.getByText(/R Rojo, C Azul.*R Negro/)).toBeOnTheScreen();
 });
 
 describe('Fix next step', () => {

@@ -8,6 +8,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { selectConflicts } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
 import { describeIncidentReason } from '@utils/incidentText';
+import { formatWiring } from '@utils/wiringText';
 
 function quoteText(t, text) {
   return text ? t('conflict.quoted', { text }) : t('conflict.blank');
@@ -19,7 +20,11 @@ function describeIncidentEdit(t, kind, { reason, note, isWithdrawn }) {
   return quoteText(t, parts.filter(Boolean).join(' · '));
 }
 
-function describeContents(t, { incident, edit, text, keptText }) {
+function describeContents(t, { step, incident, edit, text, keptText, keptValue }) {
+  if (step?.kind === 'wiring') {
+    const quoteWiring = (pairs) => quoteText(t, pairs && formatWiring(t, pairs));
+    return { text: quoteWiring(edit.value), keptText: quoteWiring(keptValue) };
+  }
   if (!incident) return { text: quoteText(t, text), keptText: quoteText(t, keptText) };
   return {
     text: describeIncidentEdit(t, incident.kind, edit),
