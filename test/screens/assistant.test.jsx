@@ -55,6 +55,15 @@ describe('online', () => {
     expect(screen.getByText('Sales floor · Wiring')).toBeOnTheScreen();
   });
 
+  test('a double tap on Send shows no error', async () => {
+    await renderSheet();
+    await askQuestion('c wire');
+
+    await press('Send question');
+
+    expect(screen.queryByText('Type a question first.')).toBeNull();
+  });
+
   test('a suggestion asks about a terminal of the step', async () => {
     await renderSheet();
 

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import IconButton from '@components/atoms/IconButton';
 import TextField from '@components/molecules/TextField';
-import { useStartTapGuard } from '@context/TapGuardContext';
 import { useStyles } from '@hooks/useStyles';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
 
@@ -35,13 +34,14 @@ const MessageComposer = ({
 }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
-  const startTapGuard = useStartTapGuard();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
+  const [isJustSent, setIsJustSent] = useState(false);
 
   const handleChangeText = (nextText) => {
     setText(nextText);
     setError(null);
+    setIsJustSent(false);
     onTextChange?.(nextText);
   };
 
@@ -49,11 +49,12 @@ const MessageComposer = ({
     const trimmedText = text.trim();
     const textError = findError(trimmedText);
     if (textError) {
-      setError({ ...textError, length: trimmedText.length });
+      // The second tap of a double tap finds the field empty, which is not an error.
+      if (!isJustSent) setError({ ...textError, length: trimmedText.length });
       return;
     }
-    startTapGuard();
     handleChangeText('');
+    setIsJustSent(true);
     if (!(await onSubmit(trimmedText))) handleChangeText(trimmedText);
   };
 
