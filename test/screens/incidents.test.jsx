@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { selectDeviceEvaluation, selectEarlyDeparture, selectOutboxItems } from '@store/selectors';
 import { closeAccount, commissionDevice, saveAnswer, saveIncident } from '@store/thunks';
+import { spacing } from '@themes/metrics';
 
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
@@ -38,6 +40,15 @@ describe('a check that fails', () => {
     await advanceTime(await failCheck(), 1000);
 
     expect(await screen.findByText('Was it like this when you arrived?')).toBeOnTheScreen();
+  });
+
+  test('scrolls to the top of its details', async () => {
+    await failCheck();
+    ScrollView.prototype.scrollTo.mockClear();
+
+    fireEvent(screen.getByText(/^Problem:$/), 'layout', { nativeEvent: { layout: { y: 412 } } });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 412 - spacing.md });
   });
 
   test('saves the answer on arrival and the note in one finding', async () => {
@@ -133,6 +144,16 @@ describe('a device that is not installed', () => {
     await press('Mark as not installed');
 
     expect(await findHeading('Not installed')).toBeOnTheScreen();
+  });
+
+  test('asks before an undo deletes its note', async () => {
+    await renderStep('Pie case', 'sensor-id', {
+      bundle: buildBundle({ ...SAMPLE_INSTALLS.withExceptions, status: 'in_progress' }),
+    });
+
+    await press('Undo: install this device');
+
+    expect(screen.getByText('Install this device after all?')).toBeOnTheScreen();
   });
 
   test('is skipped by Continue', async () => {
