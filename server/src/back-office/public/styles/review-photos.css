@@ -71,6 +71,9 @@
   bottom: 8px;
   left: 8px;
 }
+.photos > li:has(.damaged-image) {
+  grid-column: 1 / -1;
+}
 .damaged-image {
   display: grid;
   gap: 4px;

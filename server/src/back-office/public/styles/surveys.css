@@ -98,7 +98,7 @@ div.spanish-text {
   min-width: 0;
 }
 .editor-row-fields > * {
-  flex: 3 1 210px;
+  flex: 3 1 150px;
   min-width: 0;
 }
 .editor-row-fields > select {
