@@ -12,7 +12,11 @@ const stepsByVersion = new Map();
  * @returns {object | null} null when this version is not indexed and `guide` has no `sections`
  */
 export function answerFromIndex({ guide, template, question }) {
-  if (guide.sections) indexed = { version: guide.version, index: buildGuideIndex(guide.sections) };
+  if (guide.sections) {
+    // Two indexes of a large guide would not fit in the worker's heap.
+    indexed = null;
+    indexed = { version: guide.version, index: buildGuideIndex(guide.sections) };
+  }
   if (indexed?.version !== guide.version) return null;
 
   if (!stepsByVersion.has(template.version)) stepsByVersion.set(template.version, template.steps);
