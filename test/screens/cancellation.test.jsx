@@ -62,6 +62,12 @@ describe('the pages of a cancelled install', () => {
     expect(screen.getByText('The install team cancelled this install.')).toBeOnTheScreen();
   });
 
+  test('Commission does not ask to finish the steps', async () => {
+    await renderCancelledScreen('Survey', 'commission');
+
+    expect(screen.queryByText(/^Finish the steps/)).toBeNull();
+  });
+
   test('Checkout does not offer to fill in the blanks', async () => {
     await renderCancelledScreen('Checkout');
 

@@ -101,6 +101,7 @@ export const RECORD_STATES = {
     await app.tap('auth:signOut');
   },
   'records-reassigned': createState('Install', reassignInstall),
+  'records-reassigned-questions': createState('Questions', reassignInstall),
   'records-conflict-step': createState('Survey', addConflict),
   'records-conflict-incident': createState('Checkout', addIncidentConflict),
   'records-conflict-checkout': createState('Checkout', addConflict),

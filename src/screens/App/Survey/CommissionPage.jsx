@@ -77,9 +77,10 @@ const CommissionPage = ({ installId, evaluation }) => {
     if (device.serialReleasedAt) {
       return t('commission.released', { time: formatRecentTime(device.serialReleasedAt) });
     }
-    return isFailed
-      ? commissionError.message
-      : t(`commission.${status}.message`, { device: device.label, site: siteName });
+    if (isFailed) return commissionError.message;
+    // These two messages are instructions, which a read-only install cannot follow.
+    if (!isInstallOpen && ['blocked', 'ready'].includes(status)) return null;
+    return t(`commission.${status}.message`, { device: device.label, site: siteName });
   };
 
   const handleCommission = () => {
