@@ -1284,6 +1284,10 @@ components:
             photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         deletedDeviceIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
         deletedMediaIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
+        closedFlagIds:
+          type: array
+          description: The flags that `flags` omits, because they are closed or their device was removed.
+          items: { $ref: '#/components/schemas/Id' }
         authors:
           type: array
           description: The current and the former assignees.
@@ -1517,6 +1521,10 @@ components:
         installs: { type: array, items: { $ref: '#/components/schemas/Install' } }
         guideVersion: { type: [integer, 'null'] }
         serverTime: { $ref: '#/components/schemas/Instant' }
+        restoredAt:
+          type: string
+          format: date-time
+          description: The server's first start on this copy of the database. A restore changes it.
 
     InstallState:
       type: object

@@ -185,6 +185,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         markEdited(bundle);
         const status = getNextStatus(install.status, 'submit');
         Object.assign(install, { status, reviewComment: null, flagCount: 0 });
+        bundle.flags.forEach(({ id }) => addTombstone(bundle, 'closedFlagIds', id));
         bundle.flags = [];
         withdrawEarlyDepartures(bundle);
       }

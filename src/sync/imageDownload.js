@@ -1,4 +1,5 @@
 import { listMissingImages } from '@repositories/readModels/missingImages.js';
+import { getCorrectedTimeMs } from '@repositories/storage/evidenceTime.js';
 import { isInstallInUse, removeUnusedFiles } from '@repositories/storage/mediaFiles.js';
 import { putRow } from '@repositories/storage/tables.js';
 
@@ -12,6 +13,7 @@ import { coalesceRuns } from './promises.js';
 export function createImageDownloader({ account, api, connection }) {
   const { database, paths, clock } = account;
   const pendingInstallIds = new Set();
+  const getNowMs = () => getCorrectedTimeMs(database.getTables(), clock);
   const listMissing = (installId) => listMissingImages(database.getTables(), installId);
   const isMissing = (installId, image) => listMissing(installId).some(({ id }) => id === image.id);
 
@@ -22,7 +24,7 @@ export function createImageDownloader({ account, api, connection }) {
     await database.runExclusive((_tables, commit) => {
       // The technician can delete the image during its download.
       if (!isMissing(installId, image)) return removeUnusedFiles(account, [path]);
-      const uploadedAt = new Date(clock.now()).toISOString();
+      const uploadedAt = new Date(getNowMs()).toISOString();
       return commit([putRow('uploads', { id, installId, deviceId, path, uploadedAt })]);
     });
   }
@@ -46,7 +48,7 @@ export function createImageDownloader({ account, api, connection }) {
     /** Call after a pull. Skips the other installs, so that their expired files stay deleted. */
     downloadImagesInUse() {
       Object.values(database.getTables().installs)
-        .filter((install) => isInstallInUse(install, clock.now()))
+        .filter((install) => isInstallInUse(install, getNowMs()))
         .forEach(({ id }) => pendingInstallIds.add(id));
       return downloadPendingImages();
     },

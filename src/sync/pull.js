@@ -6,7 +6,7 @@ import {
   storeBundle,
 } from '@repositories/pulls/bundles.js';
 import { resendLostQuestions } from '@repositories/pulls/lostQuestions.js';
-import { markInstallUnlisted } from '@repositories/pulls/unlistedInstalls.js';
+import { markInstallUnlisted, resendAfterRestore } from '@repositories/pulls/unlistedInstalls.js';
 import { storeInstallList } from '@repositories/storage/installs.js';
 import { getBundle, getGuide, getValue } from '@repositories/storage/tables.js';
 
@@ -72,7 +72,10 @@ export function createPuller(context, onOutboxChanged) {
 
   async function pullUnlistedInstall(installId) {
     const unlisting = await findUnlisting(installId);
-    if (unlisting) await markInstallUnlisted(account, { installId, ...unlisting });
+    if (unlisting) {
+      await resendAfterRestore(account, { installId, ...unlisting });
+      await markInstallUnlisted(account, { installId, ...unlisting });
+    }
     announceChanges();
   }
 

@@ -38,11 +38,15 @@ async function sendSignature({ api, account }, item, uploadOptions) {
   }
 }
 
-/** A reply to a flag that a restore has lost reaches the install team as a question on its step. */
-function sendFlagReply({ api }, item) {
-  const { flagId, ...reply } = toRequest(item);
-  return api.replyToFlag({ ...reply, flagId }).catch((error) => {
+/**
+ * A reply to a flag that a restore has lost reaches the install team as a question on its step.
+ * Another account's would be stored under this one, so it is left to its author's phone.
+ */
+function sendFlagReply({ api, account }, item) {
+  const { flagId, authorId = account.accountId, ...reply } = toRequest(item);
+  return api.replyToFlag({ ...reply, flagId, authorId }).catch((error) => {
     if (error.code !== 'flag_not_found') throw error;
+    if (authorId !== account.accountId) return { error };
     return api.escalateQuestion({ ...reply, kind: 'question' });
   });
 }

@@ -54,6 +54,18 @@ export function createDelayFault(stage) {
   return { fault, release };
 }
 
+/** Returns a fault that reports the server's time as `offsetMs` later in the install list. */
+export function createServerTimeFault(offsetMs) {
+  return async (request, forward) => {
+    const reply = await forward(request);
+    const serverTime = new Date(Date.now() + offsetMs).toISOString();
+    reply.headers.set('Server-Time', serverTime);
+    if (reply.status !== 200) return reply;
+    const body = { ...JSON.parse(reply.bytes), serverTime };
+    return { ...reply, bytes: Buffer.from(JSON.stringify(body)) };
+  };
+}
+
 async function encodeForm(form) {
   const encoded = new Response(form);
   const body = Buffer.from(await encoded.arrayBuffer());

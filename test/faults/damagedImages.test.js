@@ -17,7 +17,7 @@ async function submitWithDamagedPhoto({ isCopyRetained }) {
   const [photo] = visit.getPhotos();
   const content = await visit.readServerMedia(photo.id);
   if (!isCopyRetained) {
-    visit.phone.clock.shiftWallClock(8 * DAY_MS);
+    visit.phone.skipTime(8 * DAY_MS);
     await visit.phone.dispatch(thunks.refreshAll());
   }
   await backend.damageMedia({ installId: visit.installId, mediaId: photo.id, isDetected: false });

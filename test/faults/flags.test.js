@@ -2,7 +2,7 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { startBackend } from '../support/backend.js';
-import { startVisit } from '../support/visit.js';
+import { startSecondPhone, startVisit } from '../support/visit.js';
 
 let backend;
 beforeAll(async () => {
@@ -84,4 +84,42 @@ test('a reply to a flag that a restore lost goes to the install team, and the su
     { text: 'It is tight', status: 'open', deviceId, stepId: 'wiring' },
   ]);
   expect(visit.getInstall().status).toBe('submitted');
+});
+
+describe('a delivered reply to a flag that a restore lost', () => {
+  async function replyAfterBackup() {
+    const visit = await startVisit(backend);
+    const installIds = [visit.installId];
+    await visit.completeInstall();
+    const backupId = await backend.backUpInstalls(installIds);
+    await submitAndReturn(visit);
+    await replyToFlag(visit, 'It is tight');
+    await pullAll(visit);
+    return { visit, restore: () => backend.restoreInstalls({ backupId, installIds }) };
+  }
+
+  test('goes to the install team, once', async () => {
+    const { visit, restore } = await replyAfterBackup();
+    await restore();
+
+    await pullAll(visit);
+    await pullAll(visit);
+
+    expect(await backend.listQuestions(visit.installId)).toMatchObject([{ text: 'It is tight' }]);
+    expect(visit.getInstall().resend.itemCount).toBe(1);
+  });
+
+  test("is not sent as another account's question", async () => {
+    const { visit, restore } = await replyAfterBackup();
+    const technician = await backend.createAccount();
+    const assignment = { installId: visit.installId, technicianId: technician.id };
+    await backend.reassignInstall(assignment);
+    const newVisit = await startSecondPhone(backend, { ...visit, technician });
+    await restore();
+    await backend.reassignInstall(assignment);
+
+    await pullAll(newVisit);
+
+    expect(await backend.listQuestions(visit.installId)).toEqual([]);
+  });
 });

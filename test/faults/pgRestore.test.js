@@ -1,9 +1,10 @@
 import fs from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import * as thunks from '@store/thunks/index.js';
 
 import { startBackend } from '../support/backend.js';
-import { startVisit } from '../support/visit.js';
+import { SECOND_MS, startVisit } from '../support/visit.js';
 
 let backend;
 const backupDirectories = [];
@@ -61,18 +62,39 @@ test('a phone resends a submitted install that pg_restore has taken back to its 
   expect(await readServerWork(visit)).toEqual({ ...expectedWork, status: 'submitted' });
 });
 
+test("a former assignee's phone resends the work that a restore has lost", async () => {
+  const visit = await startVisit(backend);
+  const { phone, installId } = visit;
+  await phone.setOnline(false);
+  await visit.saveAnswer('note', 'Sent late');
+  const photo = await visit.addPhoto();
+  await backend.reassignInstall({ installId, technicianId: (await backend.createAccount()).id });
+  const directory = await backUpServer();
+  await phone.setOnline(true);
+  await visit.waitForSync();
+  await backend.restoreServer(directory);
+
+  await phone.dispatch(thunks.refreshAll());
+  await phone.advanceTime(60_000);
+
+  expect(await visit.getServerValue('note')).toBe('Sent late');
+  expect(await visit.readServerMedia(photo.id)).toBe(photo.base64);
+  expect(visit.getOutboxItems()).toEqual([]);
+});
+
 // The 1.0.0 app ignores a revision that is lower than one it has seen.
 test('revisions only rise, also when one dump is restored twice', async () => {
   const visit = await startVisit(backend);
   const getRevision = async () => (await visit.getServerBundle()).install.revision;
   const directory = await backUpServer();
+  await backend.restoreServer(directory);
+  await visit.saveAnswer('note', 'Between the restores');
+  await visit.waitForSync();
+  const seenRevision = await getRevision();
+  // The increment grows by one each second, and must pass the one edit.
+  await setTimeout(2 * SECOND_MS);
 
-  for (const note of ['Before the first restore', 'Before the second restore']) {
-    await visit.saveAnswer('note', note);
-    await visit.waitForSync();
-    const seenRevision = await getRevision();
-    await backend.restoreServer(directory);
+  await backend.restoreServer(directory);
 
-    expect(await getRevision()).toBeGreaterThan(seenRevision);
-  }
+  expect(await getRevision()).toBeGreaterThan(seenRevision);
 });

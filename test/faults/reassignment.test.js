@@ -132,7 +132,7 @@ describe('a queued submit', () => {
 
   test('keeps the install on the phone past 7 days', async () => {
     const visit = await reassignWithQueuedSubmit();
-    visit.phone.clock.shiftWallClock(8 * DAY_MS);
+    visit.phone.skipTime(8 * DAY_MS);
 
     await refreshAll(visit);
 
@@ -168,13 +168,24 @@ test('with nothing unsent, its rows and files are removed after 7 days', async (
   await visit.completeInstall();
   await reassignAway(visit);
   await refreshAll(visit);
-  visit.phone.clock.shiftWallClock(7 * DAY_MS);
+  visit.phone.skipTime(7 * DAY_MS);
 
   await refreshAll(visit);
 
   const { entries, contents } = visit.phone.disk;
   expect([...entries.keys()].join()).not.toContain(visit.installId);
   expect([...contents.keys()].filter((path) => !path.includes('/guide/'))).toEqual([]);
+});
+
+test("the copy stays when the phone's clock jumps past the 7 days", async () => {
+  const visit = await startVisit(backend);
+  await reassignAway(visit);
+  await refreshAll(visit);
+  visit.phone.clock.shiftWallClock(365 * DAY_MS);
+
+  await refreshAll(visit);
+
+  expect(visit.getInstall()).toMatchObject({ isReassigned: true });
 });
 
 test('a rejected answer that a later one in its request replaced stays out of the outbox', async () => {

@@ -168,7 +168,7 @@ describe('after a restore', () => {
     await visit.addPhoto();
     await visit.waitForSync();
     await pullAll(visit);
-    visit.phone.clock.shiftWallClock(8 * DAY_MS);
+    visit.phone.skipTime(8 * DAY_MS);
     await pullAll(visit);
     await restore();
 
@@ -177,13 +177,28 @@ describe('after a restore', () => {
     expect(visit.getInstall().resend).toEqual({ itemCount: 0, missingImageCount: 1 });
   });
 
+  test("an image is resent although the phone's clock has jumped past its retention", async () => {
+    const visit = await startVisit(backend);
+    const restore = await backUp(visit);
+    const photo = await visit.addPhoto();
+    await visit.waitForSync();
+    await pullAll(visit);
+    visit.phone.clock.shiftWallClock(365 * DAY_MS);
+    await pullAll(visit);
+    await restore();
+
+    await pullAll(visit);
+
+    expect(await visit.readServerMedia(photo.id)).toBe(photo.base64);
+  });
+
   test('a retained image outlasts its 7 days until the phone has pulled', async () => {
     const visit = await startVisit(backend);
     const restore = await backUp(visit);
     const photo = await visit.addPhoto();
     await visit.waitForSync();
     await restore();
-    visit.phone.clock.shiftWallClock(8 * DAY_MS);
+    visit.phone.skipTime(8 * DAY_MS);
 
     await visit.phone.launch();
 
@@ -216,7 +231,7 @@ describe('an install that was created after the backup', () => {
 
   test('keeps its files past 7 days', async () => {
     const { visit, photo } = await startMissingVisit();
-    visit.phone.clock.shiftWallClock(30 * DAY_MS);
+    visit.phone.skipTime(30 * DAY_MS);
 
     await pullAll(visit);
 

@@ -143,7 +143,7 @@ describe('the images that another phone took', () => {
     const otherVisit = await startSecondPhone(backend, visit);
     await otherVisit.phone.setOnline(false);
 
-    otherVisit.phone.clock.shiftWallClock(8 * DAY_MS);
+    otherVisit.phone.skipTime(8 * DAY_MS);
     await otherVisit.phone.launch();
 
     expect(readImages(otherVisit)).toEqual(readImages(visit));

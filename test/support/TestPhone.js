@@ -12,7 +12,12 @@ import { createFakeSocket } from '../../dev/fakes/socket.js';
 import { createFakeAppLifecycle, createFakeConnectivity } from '../../dev/fakes/subscriptions.js';
 import { createFakeTransfer } from '../../dev/fakes/transfer.js';
 import { createFaultyDisk } from '../fakes/faultyDisk.js';
-import { createFaultyNetwork, createHttpAdapter, dropRequest } from '../fakes/faultyNetwork.js';
+import {
+  createFaultyNetwork,
+  createHttpAdapter,
+  createServerTimeFault,
+  dropRequest,
+} from '../fakes/faultyNetwork.js';
 
 /** Decoders ignore what follows an image's end marker, so a random suffix makes it unique. */
 function appendRandomBytes(base64) {
@@ -112,6 +117,12 @@ export class TestPhone {
 
   advanceTime(durationMs) {
     return this.clock.advanceTime(durationMs, () => this.waitUntilIdle());
+  }
+
+  /** Moves the phone's and the server's time forward, and runs no timer. Call it once in a test. */
+  skipTime(durationMs) {
+    this.clock.shiftWallClock(durationMs);
+    this.network.addRule(/^GET .*\/installs$/, createServerTimeFault(durationMs));
   }
 
   /** `isSilent` changes the coverage without the OS reporting it. */

@@ -1,8 +1,10 @@
 import { findQuestionError } from '@domain/question.js';
 
 import { getEvidenceTime } from '../storage/evidenceTime.js';
-import { getEditChanges, RECORD_IDS } from '../storage/records.js';
+import { getEditChanges, getRecordRemovals, RECORD_IDS } from '../storage/records.js';
 import { assertInstallEditable, assertWriteAllowed } from './guards.js';
+import { getSyncedChanges } from './outbox.js';
+import { handleQuestionResponse } from './questions.js';
 
 /** Answers a reviewer's flag in words. A submit waits for it, so the next review has it. */
 export function replyToFlag(account, { installId, flag, text }) {
@@ -17,4 +19,12 @@ export function replyToFlag(account, { installId, flag, text }) {
       { id, installId, deviceId, kind: 'flagReply', payload, createdAt },
     ]);
   });
+}
+
+/** A reply whose flag a restore has lost became a question, unless it is another account's. */
+export function handleFlagReplyResponse(context, response) {
+  const { tables, item, record } = context;
+  if (response.question) return handleQuestionResponse(context, response);
+  if (response.error) return { changes: getRecordRemovals(tables, item.installId, [record]) };
+  return { changes: getSyncedChanges(context, { revision: response.revision }) };
 }

@@ -1,8 +1,10 @@
+import { getCorrectedTimeMs } from '../storage/evidenceTime.js';
 import { commitAndRemoveFiles } from '../storage/mediaFiles.js';
 import { findRecord } from '../storage/records.js';
 import { handleAnswerResponse } from './answers.js';
 import { handleCommissionResponse } from './commissioning.js';
 import { handleDeletionResponse, handleDeviceResponse } from './devices.js';
+import { handleFlagReplyResponse } from './flagReplies.js';
 import { findQueuedItems, getSyncedChanges } from './outbox.js';
 import { handleUploadResponse } from './photos.js';
 import { handleQuestionResponse } from './questions.js';
@@ -29,7 +31,7 @@ const RESPONSE_HANDLERS = {
   commission: handleCommissionResponse,
   question: handleQuestionResponse,
   message: handleQuestionResponse,
-  flagReply: handleRevisionResponse,
+  flagReply: handleFlagReplyResponse,
   incident: handleRevisionResponse,
   submit: handleSubmitResponse,
 };
@@ -43,7 +45,7 @@ const RESPONSE_HANDLERS = {
  */
 export function storeResponses(account, items, responses) {
   return account.database.runExclusive(async (tables, commit) => {
-    const now = new Date(account.clock.now()).toISOString();
+    const now = new Date(getCorrectedTimeMs(tables, account.clock)).toISOString();
     const outcomes = findQueuedItems(tables, items)
       .filter(({ id }) => responses.has(id))
       .map((item) => {

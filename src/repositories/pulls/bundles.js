@@ -1,16 +1,10 @@
 import { getStateChangeRequeues } from '../edits/outbox.js';
 import { putDroppedItems } from '../storage/droppedItems.js';
-import { getEvidenceTime } from '../storage/evidenceTime.js';
-import { getDocumentRemovals, putResendCounts, putSummary } from '../storage/installs.js';
+import { getCorrectedTimeMs } from '../storage/evidenceTime.js';
+import { getDocumentRemovals, putSummary } from '../storage/installs.js';
 import { commitAndRemoveFiles, createFile } from '../storage/mediaFiles.js';
 import { upgradeBundle } from '../storage/migration.js';
-import {
-  findDeviceRecord,
-  findRecord,
-  getEditChanges,
-  getRecordRemovals,
-  isUnsent,
-} from '../storage/records.js';
+import { findDeviceRecord, findRecord, getRecordRemovals, isUnsent } from '../storage/records.js';
 import {
   getBundle,
   getOutboxItems,
@@ -18,7 +12,7 @@ import {
   putRow,
   removeRow,
 } from '../storage/tables.js';
-import { findLostWork } from './lostWork.js';
+import { getResendChanges } from './resends.js';
 import { isMoveOverUnsentWork } from './templateMoves.js';
 
 /** A restore reuses revision numbers, so the tokens must match too. */
@@ -42,35 +36,6 @@ function listConfirmedRecords(tables, tablesAtRequest, installId) {
     (record) =>
       !isUnsent(record) && findRecord(tables, record, record.id)?.itemId === record.itemId,
   );
-}
-
-/** Queues what the server has lost or damaged. An image can be sent only from its retained file. */
-function getResendChanges(account, tables, bundle, confirmedRecords) {
-  const { id: installId, reviewedAt } = bundle.install;
-  const { lostRecords, damagedRecords } = findLostWork(tables, bundle, confirmedRecords);
-  const paths = new Map(
-    listInstallRows(tables.uploads, installId).map(({ id, path }) => [id, path]),
-  );
-  const isImage = ({ kind, payload }) => kind !== 'deletion' && payload.mediaId !== undefined;
-  const canSend = (record) => !isImage(record) || paths.has(record.payload.mediaId);
-
-  const createdAt = getEvidenceTime(tables, account.clock);
-  const edits = [...lostRecords, ...damagedRecords].filter(canSend).map((record) => ({
-    ...record,
-    installId,
-    createdAt,
-    payload: {
-      ...record.payload,
-      ...(isImage(record) && { path: paths.get(record.payload.mediaId) }),
-      ...(record.kind === 'submit' && { reviewedAt }),
-    },
-  }));
-  const changes = edits.length > 0 ? getEditChanges(account, tables, edits) : [];
-  if (lostRecords.length === 0) return changes;
-
-  const itemCount = lostRecords.filter(canSend).length;
-  const counts = { itemCount, missingImageCount: lostRecords.length - itemCount };
-  return [...changes, putResendCounts(tables.installs[installId], counts)];
 }
 
 /** Removes the records and files of whatever has a tombstone, and reports the work that this drops. */
@@ -128,7 +93,7 @@ export function storeBundle(account, pulledBundle, tablesAtRequest) {
     const tables = getTables();
     const stored = tables.installs[installId];
     const summary = getNewestSummary(tables, tablesAtRequest, bundle);
-    const changedAtMs = account.clock.now();
+    const changedAtMs = getCorrectedTimeMs(tables, account.clock);
     const changes = [
       ...getRequeueChanges(tables, bundle),
       ...getDeletionChanges(tables, bundle),

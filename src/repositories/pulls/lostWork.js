@@ -4,7 +4,7 @@ import { isSubmitOutdated } from '@domain/submit.js';
 import { includesEdit, listEdits } from '@domain/versions.js';
 
 import { getEvaluation } from '../readModels/localEvaluation.js';
-import { RECORD_IDS } from '../storage/records.js';
+import { isUnsent, RECORD_IDS } from '../storage/records.js';
 import { getBundle, listInstallRows } from '../storage/tables.js';
 import { indexServerRecords } from './serverRecords.js';
 
@@ -13,14 +13,27 @@ import { indexServerRecords } from './serverRecords.js';
 /** The kinds that are resent first, in this order. A submit waits for every other item anyway. */
 const LEADING_KINDS = ['deletion', 'device'];
 
+/** The kinds that the server accepts from a former assignee, in sending order. */
+const FORMER_ASSIGNEE_KINDS = ['device', 'answer', 'incident', 'photo', 'signature'];
+
+/**
+ * A bundle has no closed flags, and so none of their replies. A reply whose flag is lost is sent
+ * as a question, which only its author can ask.
+ */
+function canResendFlagReply(reply, { install, flags, closedFlagIds }) {
+  const { flagId, authorId = install.technicianId } = reply;
+  if (flags.some(({ id }) => id === flagId)) return true;
+  return !closedFlagIds.includes(flagId) && authorId === install.technicianId;
+}
+
 /** Returns whether the server has `record`, or something that replaced it. */
-function isOnServer(record, serverRecord, { install, flags }) {
+function isOnServer(record, serverRecord, bundle) {
+  const { install } = bundle;
   if (record.kind === 'submit') {
     return !isInstallOpen(install.status) || isSubmitOutdated(install, record.payload.reviewedAt);
   }
   if (record.kind === 'flagReply') {
-    // A bundle has no closed flags, and so none of their replies.
-    return Boolean(serverRecord) || !flags.some(({ id }) => id === record.payload.flagId);
+    return Boolean(serverRecord) || !canResendFlagReply(record.payload, bundle);
   }
   if (!serverRecord) return false;
   if (serverRecord.kind === 'deletion') return true;
@@ -63,6 +76,25 @@ function listLostCommissionings(tables, bundle, lostRecords) {
     }));
 }
 
+/** Indexes the stored bundle's content by record id, with the local records on top. */
+function indexKnownRecords(tables, installId) {
+  const knownRecords = indexServerRecords(getBundle(tables, installId));
+  listInstallRows(tables.records, installId).forEach((record) =>
+    knownRecords.set(record.id, record),
+  );
+  return knownRecords;
+}
+
+/** Lists the work that the server has acknowledged and that a former assignee can send again. */
+export function listDeliveredWork(tables, installId) {
+  const knownRecords = indexKnownRecords(tables, installId);
+  const records = [...knownRecords.values()]
+    .filter((record) => !isUnsent(record))
+    .filter(({ deviceId }) => knownRecords.get(RECORD_IDS.device(deviceId))?.kind !== 'deletion')
+    .map(({ kind, id, deviceId, payload }) => ({ kind, id, deviceId, payload }));
+  return FORMER_ASSIGNEE_KINDS.flatMap((kind) => records.filter((record) => record.kind === kind));
+}
+
 /**
  * Compares what the phone knows the server to have had with a bundle that it has just pulled.
  * @param {object} bundle
@@ -72,9 +104,8 @@ function listLostCommissionings(tables, bundle, lostRecords) {
 export function findLostWork(tables, bundle, confirmedRecords) {
   const installId = bundle.install.id;
   const serverRecords = indexServerRecords(bundle);
-  const knownRecords = indexServerRecords(getBundle(tables, installId));
+  const knownRecords = indexKnownRecords(tables, installId);
   const localRecords = listInstallRows(tables.records, installId);
-  localRecords.forEach((record) => knownRecords.set(record.id, record));
 
   // A record that was still unsent at the request replaces whatever the server has for its id.
   const pendingIds = new Set(localRecords.map(({ id }) => id));

@@ -1,15 +1,29 @@
 import { getStateChangeRequeues } from '../edits/outbox.js';
 import { putDroppedItems } from '../storage/droppedItems.js';
+import { getCorrectedTimeMs } from '../storage/evidenceTime.js';
 import { getInstallRemovals } from '../storage/installs.js';
 import { commitAndRemoveFiles, RETENTION_MS } from '../storage/mediaFiles.js';
 import { isUnsent } from '../storage/records.js';
 import { getOutboxItems, listInstallRows, putRow } from '../storage/tables.js';
+import { getFullResendChanges } from './resends.js';
 
 /**
  * How long an install stays on the phone after it has left the list, by reason. When the server no
  * longer has it, the phone's copy is the only one.
  */
 const UNLISTED_RETENTION_MS = { expired: 0, reassigned: RETENTION_MS, missing: Infinity };
+
+/** Queues a former assignee's copy again after a restore, once the server accepts its work. */
+export function resendAfterRestore(account, { installId, revisionToken }) {
+  return account.database.update((tables) => {
+    const install = tables.installs[installId];
+    if (!install?.isResendDue || !revisionToken) return [];
+    return [
+      ...getFullResendChanges(account, tables, install),
+      putRow('installs', { ...install, isResendDue: false }),
+    ];
+  });
+}
 
 /**
  * Records why the server does not list an install, and removes it once its retention has ended and
@@ -21,7 +35,7 @@ export function markInstallUnlisted(account, { installId, reason, revisionToken 
   return account.database.runExclusive(async (tables, commit) => {
     const install = tables.installs[installId];
     if (!install) return;
-    const nowMs = account.clock.now();
+    const nowMs = getCorrectedTimeMs(tables, account.clock);
     const isKnown = install.unlisting?.reason === reason;
     const elapsedMs = isKnown ? nowMs - install.unlisting.atMs : 0;
 

@@ -10,12 +10,17 @@ export function putServerTime(clock, serverTime) {
 }
 
 /**
- * Returns the time to record for an edit: the phone's, corrected by its last known offset from the
- * server, and never earlier than the last contact. Edits are ordered by `sequence`, not by this.
+ * Returns the phone's time, corrected by its last known offset from the server, and never earlier
+ * than the last contact. Retention uses it, so that a wrong clock deletes nothing.
  */
-export function getEvidenceTime(tables, clock) {
+export function getCorrectedTimeMs(tables, clock) {
   const { serverTimeMs, offsetMs } = getValue(tables, 'serverClock') ?? {};
-  const timeMs = Math.max(clock.now() + (offsetMs ?? 0), serverTimeMs ?? 0);
+  return Math.max(clock.now() + (offsetMs ?? 0), serverTimeMs ?? 0);
+}
+
+/** Returns the time to record for an edit. Edits are ordered by `sequence`, not by this. */
+export function getEvidenceTime(tables, clock) {
+  const timeMs = getCorrectedTimeMs(tables, clock);
   const adjustmentMs = Date.parse(getValue(tables, 'lastEdit')?.createdAt) + 1 - timeMs;
   const isAdjusted = adjustmentMs > 0 && adjustmentMs <= MAX_ADJUSTMENT_MS;
   return new Date(isAdjusted ? timeMs + adjustmentMs : timeMs).toISOString();

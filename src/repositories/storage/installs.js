@@ -1,7 +1,14 @@
 import { getCheckInRemovals } from './checkIns.js';
 import { putServerTime } from './evidenceTime.js';
 import { commitAndRemoveFiles } from './mediaFiles.js';
-import { getOutboxItems, listInstallRows, putRow, putValue, removeRow } from './tables.js';
+import {
+  getOutboxItems,
+  getValue,
+  listInstallRows,
+  putRow,
+  putValue,
+  removeRow,
+} from './tables.js';
 
 const NEW_INSTALL = {
   bundlePath: null,
@@ -41,11 +48,22 @@ export function getInstallRemovals(tables, install) {
   ];
 }
 
+/** An unlisted install has no new bundle to compare with, so a restore marks it for a resend. */
+function getRestoreChanges(tables, unlistedInstalls, restoredAt) {
+  const knownRestoredAt = getValue(tables, 'restoredAt');
+  if (!restoredAt || restoredAt === knownRestoredAt) return [];
+  const dueInstalls = knownRestoredAt ? unlistedInstalls : [];
+  return [
+    ...dueInstalls.map((install) => putRow('installs', { ...install, isResendDue: true })),
+    putValue('restoredAt', restoredAt),
+  ];
+}
+
 /**
  * Stores the list of assigned installs. One that it lacks is removed only if it was never downloaded.
  * @returns {Promise<string[]>} the ids of the others that it lacks
  */
-export function storeInstallList(account, { installs: summaries, serverTime }) {
+export function storeInstallList(account, { installs: summaries, serverTime, restoredAt }) {
   const timeChanges = serverTime ? [putServerTime(account.clock, serverTime)] : [];
   return account.database.runExclusive(async (tables, commit) => {
     const listedIds = new Set(summaries.map(({ id }) => id));
@@ -57,6 +75,7 @@ export function storeInstallList(account, { installs: summaries, serverTime }) {
       ...unlisted.flatMap((install) =>
         hasCopy(install) ? [] : getInstallRemovals(tables, install),
       ),
+      ...getRestoreChanges(tables, unlisted.filter(hasCopy), restoredAt),
       ...(tables.values.hasInstallList ? [] : [putValue('hasInstallList', true)]),
     ]);
     return unlisted.filter(hasCopy).map(({ id }) => id);

@@ -2,6 +2,7 @@ import { isInstallOpen, isInstallReturned } from '@domain/install-status.js';
 import { listExamplePhotos } from '@domain/steps.js';
 
 import { wrapStorageErrors } from '../errors.js';
+import { getCorrectedTimeMs } from './evidenceTime.js';
 import { findRecord, isUnsent, RECORD_IDS } from './records.js';
 import {
   getBundle,
@@ -116,9 +117,10 @@ export function isInstallInUse(install, nowMs) {
  */
 export function removeExpiredUploads(account) {
   return account.database.runExclusive(async (tables, commit) => {
+    const nowMs = getCorrectedTimeMs(tables, account.clock);
     const expiredUploads = listAllRows(tables.uploads)
-      .filter(({ uploadedAt }) => account.clock.now() - Date.parse(uploadedAt) >= RETENTION_MS)
-      .filter(({ installId }) => !isInstallInUse(tables.installs[installId], account.clock.now()))
+      .filter(({ uploadedAt }) => nowMs - Date.parse(uploadedAt) >= RETENTION_MS)
+      .filter(({ installId }) => !isInstallInUse(tables.installs[installId], nowMs))
       .filter(({ installId }) => tables.installs[installId]?.unlisting?.reason !== 'missing')
       .filter((upload) => !isAwaitingUpload(tables, upload));
     await commit(expiredUploads.map((upload) => removeRow('uploads', upload)));

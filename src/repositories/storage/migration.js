@@ -62,6 +62,7 @@ export function upgradeBundle(bundle) {
     attachments: [],
     authors: [],
     clearances: [],
+    closedFlagIds: [],
     conflictingSignatures: [],
     deletedDeviceIds: [],
     deletedMediaIds: [],

@@ -20,6 +20,7 @@
  *   revisionToken?: string | null } | null} unlisting
  * @property {{ itemCount: number, missingImageCount: number } | null} resend what the server had
  *   lost, until the technician has read the notice
+ * @property {boolean} [isResendDue] the server was restored while the install was unlisted
  * @property {string | null} bundlePath
  * @property {number} [changedAtMs] when the bundle was stored
  * @property {object[]} [incidentDrafts] each new incident's form, as it was at its last photo

@@ -6,6 +6,7 @@ import { getAssignedInstall } from '../../features/installs/access.js';
 import { getBundleDifference } from '../../features/installs/bundle-difference.js';
 import { beginPull, getBundleForPhone } from '../../features/installs/pulls.js';
 import { listAssignedInstalls } from '../../features/installs/queries.js';
+import { getRestoreTime } from '../../features/installs/restore.js';
 import { replyToFlag } from '../../features/reviews/flags.js';
 import { findQueuePosition } from '../../features/reviews/queue-queries.js';
 import { submitInstall } from '../../features/reviews/submit.js';
@@ -24,6 +25,7 @@ export function createInstallsRouter(context) {
         request.query.includeCancelled,
       ),
       guideVersion: await findLatestGuideVersion(pool),
+      restoredAt: await getRestoreTime(pool),
       serverTime: new Date().toISOString(),
     };
     sendIfModified(request, response, list, 'serverTime');

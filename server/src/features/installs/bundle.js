@@ -80,6 +80,9 @@ const BUNDLE_QUERY = `
      FROM flags f
      WHERE f.install_id = $1 AND f.closed_at IS NULL
        AND f.device_id IN (SELECT id FROM current_devices)) AS flags,
+    ARRAY(SELECT id FROM flags WHERE install_id = $1
+      AND (closed_at IS NOT NULL OR device_id NOT IN (SELECT id FROM current_devices))
+      ORDER BY id) AS "closedFlagIds",
     (SELECT coalesce(json_agg(json_build_object('deviceId', c.device_id,
        'clearedAt', format_instant(c.cleared_at),
        'reviewerName', (SELECT display_name FROM accounts WHERE id = c.reviewer_id))

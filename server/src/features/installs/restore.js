@@ -23,3 +23,12 @@ export function raiseRevisionsAfterRestore(pool) {
     await client.query('UPDATE last_database SET identity = $1, recorded_at = now()', [identity]);
   });
 }
+
+/** Returns the instant of the server's first start on this copy of the database. */
+export async function getRestoreTime(client) {
+  const { rows } = await client.query({
+    name: 'get-restore-time',
+    text: 'SELECT format_instant(recorded_at) AS "restoredAt" FROM last_database',
+  });
+  return rows[0].restoredAt;
+}
