@@ -55,6 +55,14 @@ test('dates no history in the future', async () => {
   assert.deepEqual(rows, []);
 });
 
+test('records the author of every answer and image', async () => {
+  const { rowCount } = await context.pool.query(
+    `SELECT FROM answers WHERE author_id IS NULL UNION ALL SELECT FROM media WHERE author_id IS NULL`,
+  );
+
+  assert.equal(rowCount, 0);
+});
+
 for (const status of ['submitted', 'returned', 'approved']) {
   test(`the ${status} install meets the submit conditions`, async () => {
     assert.deepEqual(getBlockers(await getSampleBundle(SAMPLE_INSTALLS[status])), []);

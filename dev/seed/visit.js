@@ -39,13 +39,14 @@ export async function insertHistoryEvent({ client, installId }, { type, actor, a
   );
 }
 
-export async function storeMedia({ client, mediaStore, installId }, content, fields) {
+export async function storeMedia({ client, mediaStore, installId, accounts }, content, fields) {
   const file = await mediaStore.saveUpload([content]);
-  await insertMedia(client, { installId, id: randomUUID(), ...file, ...fields });
+  const authorId = accounts.technician.id;
+  await insertMedia(client, { installId, id: randomUUID(), authorId, ...file, ...fields });
 }
 
 async function completeDevice(visit, { label, equipmentType, answers, photos }) {
-  const { client, installId, images, advanceClock } = visit;
+  const { client, installId, accounts, images, advanceClock } = visit;
   const deviceId = visit.deviceIdsByLabel[label];
   const serial = visit.availableSerials[equipmentType].shift();
 
@@ -53,9 +54,16 @@ async function completeDevice(visit, { label, equipmentType, answers, photos }) 
     const value = step.isSerial ? serial : answers[step.id];
     if (value !== undefined) {
       await client.query(
-        `INSERT INTO answers (install_id, device_id, step_id, value, updated_at)
-         VALUES ($1, $2, $3, $4, $5)`,
-        [installId, deviceId, step.id, JSON.stringify(value), advanceClock(4)],
+        `INSERT INTO answers (install_id, device_id, step_id, value, updated_at, author_id)
+         VALUES ($1, $2, $3, $4, $5, $6)`,
+        [
+          installId,
+          deviceId,
+          step.id,
+          JSON.stringify(value),
+          advanceClock(4),
+          accounts.technician.id,
+        ],
       );
     }
     for (const photoId of photos[step.id] ?? []) {

@@ -3,13 +3,20 @@ import { isInstallReturned } from '../../domain/install-status.js';
 import { findChangesSinceSigning } from '../../domain/read-back.js';
 import { getInstallCheckIns } from '../features/check-ins/service.js';
 import { listFlagReasons } from '../features/flag-reasons/queries.js';
-import { getQueueCounts, MAX_COUNT } from '../features/installs/list-queries.js';
+import { getQueueCounts, listInstalls, MAX_COUNT } from '../features/installs/list-queries.js';
 import { findPresence } from '../features/presence/queries.js';
 import { findChangesSinceReturn } from '../features/reviews/changes-since-return.js';
 import { listAnsweredAdvice, listReviews } from '../features/reviews/queries.js';
 import { loadInstallView } from './install-view.js';
 import { listReviewExceptions } from './review-exceptions.js';
 import { arrangeDevices, getDevicePage } from './review-pages.js';
+
+/** Lists the site's other unfinished installs, when approval could add a follow-up to them. */
+async function listOtherActiveInstalls(pool, { install, evaluation }) {
+  if (!evaluation.allDevices.some(({ notInstalled }) => notInstalled)) return [];
+  const { rows } = await listInstalls(pool, { view: 'active', siteId: install.siteId });
+  return rows.filter(({ id }) => id !== install.id);
+}
 
 /** Loads what the review page shows. `deviceId` selects the page of devices. */
 export async function loadReviewView(pool, installId, deviceId) {
@@ -45,6 +52,7 @@ export async function loadReviewView(pool, installId, deviceId) {
     changesSinceReturn,
     changesSinceSigning,
     flagReasons,
+    otherActiveInstalls: await listOtherActiveInstalls(pool, view),
     presence,
     reviewCount,
     photosByDeviceId: groupByDeviceId([...bundle.photos, ...bundle.removed.photos]),

@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { startOfficeServer } from '../support/office-client.js';
+import { getFlagFields, getReviewPath, postDecision } from '../support/reviews.js';
 import {
   createAnsweredInstall,
   createCompleteInstall,
   createReturnedInstall,
+  createSubmittedInstall,
+  reassignInstall,
 } from '../support/scenarios.js';
 
 const server = await startOfficeServer();
@@ -78,4 +81,27 @@ test('offers no advice form on a device that is not commissioned', async () => {
   const html = await server.office.readPage(`/installs/${installId}/review`);
 
   assert.doesNotMatch(html, /Flag this step/);
+});
+
+test('does not show advice on an unassigned install as sent', async () => {
+  const scenario = await createCompleteInstall(server);
+  await reassignInstall(server.context, scenario.installId, null);
+
+  await postAdvice(scenario);
+
+  const page = await server.office.readPage(getReviewPath(scenario));
+  assert.match(page, /Advice for the next technician:<\/strong> Check R/);
+});
+
+test('says that the return of an unassigned install needs a technician', async () => {
+  const scenario = await createSubmittedInstall(server);
+  await reassignInstall(server.context, scenario.installId, null);
+
+  await postDecision(server.office, scenario, {
+    decision: 'return',
+    ...getFlagFields(scenario, 'wiring'),
+  });
+
+  const page = await server.office.readPage(getReviewPath(scenario));
+  assert.match(page, /Returned, and needs a technician/);
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { getBundle } from '../../src/features/installs/bundle.js';
 import { findFollowUpId } from '../../src/features/installs/schedule-queries.js';
-import { createOfficeDevice, registerSerial } from '../support/factories.js';
+import { createInstall, createOfficeDevice, registerSerial } from '../support/factories.js';
 import { readFieldValue, startOfficeServer } from '../support/office-client.js';
 import { createAssignedInstall, createCompleteInstall } from '../support/scenarios.js';
 
@@ -32,6 +32,19 @@ test('approval creates an unassigned follow-up for the device that was left out'
 
   const { install } = await getBundle(context.pool, await findFollowUpId(context.pool, installId));
   assert.deepEqual([install.technicianId, install.deviceCount], [null, 1]);
+});
+
+test('the follow-up checkbox names another open install of the site', async () => {
+  const { installId } = await submitWithDeviceLeftOut();
+  const otherId = await createInstall(context, null);
+  await context.pool.query(
+    'UPDATE installs SET site_id = (SELECT site_id FROM installs WHERE id = $1) WHERE id = $2',
+    [installId, otherId],
+  );
+
+  const page = await office.readPage(`/installs/${installId}/review`);
+
+  assert.match(page, new RegExp(`already has an open install[^]*/installs/${otherId}`));
 });
 
 test('approval creates no follow-up when the reviewer clears the checkbox', async () => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
 import { collectNotifications, startOfficeServer } from '../support/office-client.js';
-import { createAnsweredInstall } from '../support/scenarios.js';
+import { createAnsweredInstall, reassignInstall } from '../support/scenarios.js';
 
 const server = await startOfficeServer();
 after(server.close);
@@ -97,3 +97,13 @@ for (const search of ['condensate', 'tacoma']) {
     assert.match(await server.office.readPage(`/questions?search=${search}`), RegExp(questionId));
   });
 }
+
+test('notifies the technician who asked after the install was taken from them', async () => {
+  const { technician, installId, postReply } = await createQuestion('Which breaker?');
+  await reassignInstall(server.context, installId, null);
+  const notifications = collectNotifications(server, technician.id);
+
+  await postReply('Number 12');
+
+  assert.equal(notifications.at(-1).reply, 'Number 12');
+});

@@ -111,3 +111,14 @@ test('stops listing a visit that ended early once it is rescheduled', async () =
 
   assert.doesNotMatch(await office.readPage('/installs?view=endedEarly'), /Rebooked Deli/);
 });
+
+test('does not list an early departure that arrives after the visit was rescheduled', async () => {
+  const installId = await createEarlyDeparture('Offline Deli');
+  await office.postForm(`/installs/${installId}/reschedule`, { scheduledDate: getToday() });
+
+  await context.pool.query('UPDATE incidents SET received_at = now() WHERE install_id = $1', [
+    installId,
+  ]);
+
+  assert.doesNotMatch(await office.readPage('/installs?view=endedEarly'), /Offline Deli/);
+});

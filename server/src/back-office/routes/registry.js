@@ -44,7 +44,7 @@ export function createRegistryRouter(context) {
     await redirectWithMessage(
       response,
       `/office/registry/${encodeURIComponent(serial)}`,
-      'Fault cleared. The serial can be commissioned again.',
+      'Fault cleared.',
     );
   }
 

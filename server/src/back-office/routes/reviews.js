@@ -16,6 +16,8 @@ import {
 } from '../../features/reviews/rules.js';
 import { approveInstall, returnInstall } from '../../features/reviews/service.js';
 import { approveWithFollowUp } from '../../features/scheduling/follow-up.js';
+import { hasActiveTechnician } from '../../features/scheduling/rules.js';
+import { capitalizeText } from '../../infrastructure/text-format.js';
 import { listConflictViews } from '../conflict-view.js';
 import { handleForm, redirectWithMessage } from '../forms.js';
 import { getInstallTarget } from '../install-view.js';
@@ -44,6 +46,7 @@ const VIEW_FUNCTIONS = {
   getFlagLabel,
   getFlagScope,
   getWireColorHex,
+  hasActiveTechnician,
   isDeviceComplete,
   listConflictViews,
   listTypedFlags,
@@ -67,6 +70,12 @@ function redirectToDevice({ params, query }, response, deviceId) {
 /** Returns the query that makes the next page discard the browser's copy of the posted form. */
 function getSentQuery({ installId, actorId }) {
   return new URLSearchParams({ sent: getDraftKey(actorId, installId) });
+}
+
+function describeReturn(install) {
+  return hasActiveTechnician(install)
+    ? 'returned to the technician'
+    : 'returned, and needs a technician';
 }
 
 export function createReviewRouter(context) {
@@ -94,11 +103,9 @@ export function createReviewRouter(context) {
     return (isFollowUpDeclined(body) ? approveInstall : approveWithFollowUp)(context, review);
   }
 
-  async function redirectToNextReview(response, target, isReturn) {
-    const { siteName } = await findInstallSummary(pool, target.installId);
+  async function redirectToNextReview(response, target, message) {
     const nextId = await findNextReviewId(pool, target.actorId);
     const path = nextId ? `/office/installs/${nextId}/review` : '/office/reviews';
-    const message = `${siteName} is ${isReturn ? 'returned to the technician' : 'approved'}.`;
     await redirectWithMessage(response, `${path}?${getSentQuery(target)}`, message);
   }
 
@@ -111,8 +118,11 @@ export function createReviewRouter(context) {
     const target = getInstallTarget(request, response);
     const { opensNext, ...decision } = parseDecisionForm(request.body);
     await applyDecision(request.body, { ...target, ...decision });
-    if (opensNext) return redirectToNextReview(response, target, decision.isReturn);
-    const message = decision.isReturn ? 'Returned to the technician.' : 'Install approved.';
+    const install = await findInstallSummary(pool, target.installId);
+    const outcome = decision.isReturn ? describeReturn(install) : 'approved';
+    if (opensNext)
+      return redirectToNextReview(response, target, `${install.siteName} is ${outcome}.`);
+    const message = decision.isReturn ? `${capitalizeText(outcome)}.` : 'Install approved.';
     return redirectToReview(response, target, message);
   }
 

@@ -5,7 +5,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { STATUS_LABELS } from '../../infrastructure/labels.js';
 import { listActiveTechnicians } from '../accounts/list-queries.js';
 import { findLabelError } from '../scheduling/planned-devices.js';
-import { isPlausibleDate } from '../scheduling/rules.js';
+import { isPlausibleDate, mayHaveUnsyncedEdits } from '../scheduling/rules.js';
 import { lockSiteIdentities } from '../sites/queries.js';
 import { findTemplate } from '../templates/queries.js';
 import { getPatternWarning } from '../templates/unsafe-patterns.js';
@@ -95,6 +95,31 @@ function* findRowErrors(row, template) {
   }
 }
 
+function takesWorkFromPhone({ install, installChanges: { technicianEmail, devices } }) {
+  const hasRemoval = devices.some(({ removed }) => removed.length > 0);
+  return mayHaveUnsyncedEdits(install) && (technicianEmail !== undefined || hasRemoval);
+}
+
+/** Yields `[column key, message]` for each thing to check in a row that is added or applied. */
+function* findRowWarnings(row, medianDate) {
+  const { scheduledDate } = row.values;
+  if (!row.install && !isPlausibleDate(scheduledDate, medianDate)) {
+    yield ['scheduledDate', `${scheduledDate} is far from the file’s other dates. Check its year.`];
+  }
+  if (row.install && takesWorkFromPhone(row)) {
+    const message = `This install is already on the phone of ${row.install.technicianEmail}, and work may be under way. The phone shows the change at its next sync.`;
+    yield [null, message];
+  }
+  if (countResultingDevices(row) === 0) {
+    yield [null, 'This install has no devices. The technician can add them on site.'];
+  }
+}
+
+function getMedianDate(rows) {
+  const dates = rows.map(({ values }) => values.scheduledDate).sort();
+  return dates[Math.floor(dates.length / 2)];
+}
+
 function describeLockedInstall({ status, isCancelled, scheduledDate }) {
   const state = isCancelled ? 'cancelled' : STATUS_LABELS[status].toLowerCase();
   const advice =
@@ -104,7 +129,7 @@ function describeLockedInstall({ status, isCancelled, scheduledDate }) {
   return `The install of ${scheduledDate} is ${state}, so it stays as it is. ${advice}`;
 }
 
-function planRow(row, table, template) {
+function planRow(row, table, { template, medianDate }) {
   // Planning creates an object for each device, and a count can be a misplaced phone number.
   const listedCount = countListedDevices(row.values);
   if (listedCount > LIMITS.devicesPerInstall) {
@@ -119,9 +144,8 @@ function planRow(row, table, template) {
   for (const [key, message] of findRowErrors(row, template)) {
     table.errors.add(createProblem(table, row, key, message));
   }
-  if (countResultingDevices(row) === 0) {
-    const message = 'This install has no devices. The technician can add them on site.';
-    table.warnings.add(createProblem(table, row, null, message));
+  for (const [key, message] of findRowWarnings(row, medianDate)) {
+    table.warnings.add(createProblem(table, row, key, message));
   }
   return { action: row.install ? 'update' : 'add' };
 }
@@ -158,6 +182,7 @@ export const installImporter = {
     const technicians = await listActiveTechnicians(client);
     const techniciansByEmail = new Map(technicians.map((account) => [account.email, account]));
     const templatesByVersion = { [options.template.version]: options.template };
+    const medianDate = getMedianDate(table.rows);
     const plannedRows = [];
     const message = getPatternWarning(options.template.steps);
     if (message) table.warnings.add({ rowNumber: null, column: null, message });
@@ -172,7 +197,10 @@ export const installImporter = {
           row.isNewSite = !site.stored;
           const version = row.install?.templateVersion ?? options.template.version;
           templatesByVersion[version] ??= await findTemplate(client, version);
-          Object.assign(row, planRow(row, table, templatesByVersion[version]));
+          Object.assign(
+            row,
+            planRow(row, table, { template: templatesByVersion[version], medianDate }),
+          );
           plannedRows.push(row);
         }
         planSiteDetails(site, rows, table);

@@ -54,7 +54,8 @@ const KNOWN_VALUES_JSON = `json_build_object(
 export async function listInstallsOfSites(client, siteIds) {
   const { rows } = await client.query(
     `SELECT i.id, i.site_id AS "siteId", i.scheduled_date AS "scheduledDate", i.status,
-       i.template_version AS "templateVersion",
+       i.template_version AS "templateVersion", i.technician_id AS "technicianId",
+       i.last_contact_at AS "lastContactAt",
        i.cancelled_at IS NOT NULL AS "isCancelled", i.follow_up_of_id IS NOT NULL AS "isFollowUp",
        (SELECT email FROM accounts WHERE id = i.technician_id) AS "technicianEmail",
        (SELECT coalesce(json_agg(json_build_object(

@@ -30,13 +30,16 @@ export const IS_AWAITING_REVIEW = `installs.status = '${INSTALL_STATUS.SUBMITTED
 export const NEEDS_REASSIGNMENT = `${IS_ACTIVE} AND technician_id IN (
   SELECT id FROM accounts WHERE role <> 'technician' OR NOT is_active)`;
 
-/** The technician left before finishing, and nobody has resumed or rescheduled the visit since. */
+/**
+ * The technician left before finishing, and nobody has resumed or rescheduled the visit since. An
+ * offline phone can report the departure after the office has rescheduled.
+ */
 const ENDED_EARLY = `installs.id IN (
   SELECT install_id FROM incidents
   WHERE kind = 'early_departure' AND withdrawn_at IS NULL AND NOT EXISTS (
     SELECT FROM audit_events AS later
     WHERE later.install_id = incidents.install_id AND later.type = 'rescheduled'
-      AND later.created_at > incidents.received_at))`;
+      AND later.created_at > incidents.recorded_at))`;
 
 /** The named subsets of installs. One that `isHistory` is listed latest first. */
 export const VIEWS = {

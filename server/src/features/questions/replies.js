@@ -43,15 +43,16 @@ function assertConversationSeen({ messages }, seenMessageCount) {
     : new AppError('conversation_changed', { authorName });
 }
 
-/** Notifies the phone of the install's current assignee. */
+/** Notifies the technician who asked, and the install's assignee if that is someone else. */
 export async function publishReply(context, { installId, questionId }) {
   const { technicianId } = await findInstall(context.pool, installId);
-  if (!technicianId) return;
-  const { id, status, reply } = await findEscalatedQuestion(context.pool, {
+  const { id, accountId, status, reply } = await findEscalatedQuestion(context.pool, {
     installId,
     questionId,
   });
-  publishNotification(context, technicianId, 'question:reply', { id, status, reply });
+  for (const recipientId of new Set([accountId, technicianId].filter(Boolean))) {
+    publishNotification(context, recipientId, 'question:reply', { id, status, reply });
+  }
 }
 
 async function storeReply(

@@ -5,6 +5,11 @@ import { subMonths } from 'date-fns/subMonths';
 import { isInstallStarted } from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
 
+/** Returns whether an unfinished install has an assignee who can use the app. */
+export function hasActiveTechnician({ technicianId, needsReassignment }) {
+  return technicianId !== null && !needsReassignment;
+}
+
 /** Returns whether a phone has downloaded the install, and so may have edits that the server lacks. */
 export function mayHaveUnsyncedEdits({ status, technicianId, lastContactAt }) {
   return technicianId !== null && (isInstallStarted(status) || lastContactAt !== null);

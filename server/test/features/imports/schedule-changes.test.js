@@ -235,6 +235,35 @@ test('rejects a move to a mistyped year', async () => {
   assert.match(errors[0].message, /Check its year/);
 });
 
+test('warns of a new install whose year differs from the rest of the file', async () => {
+  const rows = ['2017-03-15', '2027-03-15', '2027-03-16'].map((date) =>
+    createScheduleRow({ Date: date }),
+  );
+
+  const { warnings } = await previewImport(context, createFile(rows));
+
+  assert.deepEqual(
+    warnings.map(({ rowNumber, column }) => [rowNumber, column]),
+    [[2, 'Date']],
+  );
+});
+
+for (const [change, cells] of [
+  ['reassigns', { 'Technician email': second.email }],
+  ['removes a device from', { Thermostats: 1 }],
+]) {
+  test(`warns when a row ${change} an install that a phone has downloaded`, async () => {
+    const { row, installId } = await importRow();
+    await context.pool.query('UPDATE installs SET last_contact_at = now() WHERE id = $1', [
+      installId,
+    ]);
+
+    const { warnings } = await previewImport(context, createFile([{ ...row, ...cells }]));
+
+    assert.match(warnings[0].message, /work may be under way/);
+  });
+}
+
 test('applies nothing when the plan is no longer the one that was previewed', async () => {
   const { row, installId } = await importRow();
   const file = createFile([{ ...row, Date: '2027-03-22' }]);

@@ -28,6 +28,11 @@
   position: relative;
   border-top: 1px solid var(--border);
 }
+/* A name with no spaces wraps, and ordinary words keep enough width not to. */
+.table td:not(.nowrap, .align-end, :has(> input, > label, > .chip, > .button)) {
+  min-width: 6rem;
+  overflow-wrap: anywhere;
+}
 .table small {
   display: block;
   color: var(--text-muted);

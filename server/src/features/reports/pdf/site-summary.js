@@ -66,7 +66,7 @@ export function createSiteBlocks(report) {
   const { site } = install;
   const address = [site.storeNumber && `Store ${site.storeNumber}`, formatAddress(site)];
   const facts = [
-    { label: 'Install date', text: formatDate(install.scheduledDate) },
+    { label: 'Scheduled date', text: formatDate(install.scheduledDate) },
     {
       label: technicianNames.length > 1 ? 'Technicians' : 'Technician',
       text: technicianNames.join('\n') || 'Unassigned',
