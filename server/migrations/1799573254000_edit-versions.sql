@@ -68,6 +68,12 @@ UPDATE installs i SET assignment_ends = (
   FROM audit_events WHERE install_id = i.id AND type = 'reassigned' AND detail ->> 'from' IS NOT NULL)
 WHERE former_technician_ids <> '{}';
 
+-- Only an assignee could write, so an install that never changed hands has one author.
+UPDATE answers a SET author_id = i.technician_id FROM installs i
+WHERE i.id = a.install_id AND i.former_technician_ids = '{}';
+UPDATE media m SET author_id = i.technician_id FROM installs i
+WHERE i.id = m.install_id AND i.former_technician_ids = '{}';
+
 UPDATE media m SET version = pg_temp.get_time_version(i.signature_updated_at),
   updated_at = least(i.signature_updated_at, m.created_at)
 FROM installs i WHERE i.id = m.install_id AND m.kind = 'signature' AND i.signature_updated_at IS NOT NULL;

@@ -1,3 +1,4 @@
+import { listShownAttachments } from '../../domain/attachments.js';
 import { groupByEquipmentType } from '../../domain/equipment.js';
 import { evaluateInstall } from '../../domain/evaluation.js';
 import { getBundle } from '../features/installs/bundle.js';
@@ -19,6 +20,7 @@ export async function loadInstallView(pool, installId) {
     installUrl: `/office/installs/${summary.id}`,
     evaluation,
     exceptions: listExceptionViews(bundle, evaluation),
+    earlyDepartureAttachments: listShownAttachments(bundle, bundle.install.earlyDeparture?.id),
     followUpId: await findFollowUpId(pool, installId),
     devices: groupByEquipmentType(evaluation.allDevices).flatMap((group) => group.devices),
   };

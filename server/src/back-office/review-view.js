@@ -1,12 +1,14 @@
-import { groupByDeviceId } from '../../domain/evaluation.js';
+import { evaluateInstall, groupByDeviceId } from '../../domain/evaluation.js';
 import { isInstallReturned } from '../../domain/install-status.js';
 import { findChangesSinceSigning } from '../../domain/read-back.js';
 import { getInstallCheckIns } from '../features/check-ins/service.js';
 import { listFlagReasons } from '../features/flag-reasons/queries.js';
 import { getQueueCounts, listInstalls, MAX_COUNT } from '../features/installs/list-queries.js';
+import { listUnownedAttachmentIds } from '../features/media/queries.js';
 import { findPresence } from '../features/presence/queries.js';
 import { findChangesSinceReturn } from '../features/reviews/changes-since-return.js';
 import { listAnsweredAdvice, listReviews } from '../features/reviews/queries.js';
+import { listExceptionViews } from './exception-view.js';
 import { loadInstallView } from './install-view.js';
 import { listReviewExceptions } from './review-exceptions.js';
 import { arrangeDevices, getDevicePage } from './review-pages.js';
@@ -18,17 +20,31 @@ async function listOtherActiveInstalls(pool, { install, evaluation }) {
   return rows.filter(({ id }) => id !== install.id);
 }
 
+/** Lists the devices that the office removed and that have work on them. */
+function listRemovedDevices(bundle) {
+  const evaluation = evaluateInstall({ ...bundle, ...bundle.removed });
+  const exceptions = listExceptionViews(bundle, evaluation).filter(({ incident }) => incident);
+  return evaluation.allDevices
+    .map(({ device, steps }) => ({
+      device,
+      answeredSteps: steps.filter(({ status }) => status !== 'empty'),
+      exceptions: exceptions.filter((exception) => exception.device === device),
+    }))
+    .filter((entry) => entry.answeredSteps.length > 0 || entry.exceptions.length > 0);
+}
+
 /** Loads what the review page shows. `deviceId` selects the page of devices. */
 export async function loadReviewView(pool, installId, deviceId) {
   const view = await loadInstallView(pool, installId);
   const { bundle, evaluation } = view;
-  const [reviews, answeredAdvice, flagReasons, presence, checkIns, { reviewCount }] =
+  const [reviews, answeredAdvice, flagReasons, presence, checkIns, unownedIds, { reviewCount }] =
     await Promise.all([
       listReviews(pool, installId),
       listAnsweredAdvice(pool, installId),
       listFlagReasons(pool),
       findPresence(pool, installId),
       getInstallCheckIns(pool, installId),
+      listUnownedAttachmentIds(pool, installId),
       getQueueCounts(pool, MAX_COUNT + 2),
     ]);
   const lastReview = reviews.at(-1);
@@ -55,6 +71,8 @@ export async function loadReviewView(pool, installId, deviceId) {
     otherActiveInstalls: await listOtherActiveInstalls(pool, view),
     presence,
     reviewCount,
+    removedDevices: listRemovedDevices(bundle),
+    unownedAttachments: bundle.attachments.filter(({ id }) => unownedIds.includes(id)),
     photosByDeviceId: groupByDeviceId([...bundle.photos, ...bundle.removed.photos]),
     answersByDeviceId: groupByDeviceId([...bundle.answers, ...bundle.removed.answers]),
     flagsByDeviceId: groupByDeviceId(bundle.flags),

@@ -35,6 +35,52 @@ test('shows the work that arrived for a removed device', async () => {
   );
 });
 
+test('shows the problem that arrived for a removed device, with its photo', async () => {
+  const { phone, installId, deviceId } = await createAssignedInstall(server);
+  const [id, mediaId] = [randomUUID(), randomUUID()];
+  await markDeviceRemoved(server.context, deviceId);
+  await phone.saveIncident({ id, note: 'Late problem' });
+  await phone.uploadAttachment(id, { mediaId });
+
+  assert.match(
+    await readReview(installId),
+    new RegExp(`Removed.*Late problem.*${mediaId}/thumbnail`, 's'),
+  );
+});
+
+test('shows a photo whose problem or message never arrived', async () => {
+  const { phone, installId } = await createAssignedInstall(server);
+  const mediaId = randomUUID();
+  await phone.uploadAttachment(randomUUID(), { mediaId });
+
+  assert.match(await readReview(installId), new RegExp(`Other photos.*${mediaId}/thumbnail`, 's'));
+});
+
+test("does not list a question's photo under Other photos", async () => {
+  const { phone, installId } = await createAssignedInstall(server);
+  const [id, mediaId] = [randomUUID(), randomUUID()];
+  await phone.uploadAttachment(id, { mediaId });
+  await phone.escalate('What is this?', { id, photoIds: [mediaId] });
+
+  assert.doesNotMatch(await readReview(installId), /Other photos/);
+});
+
+test('shows the photo of an early departure that lost to a concurrent one', async () => {
+  const { phone, installId } = await createAssignedInstall(server);
+  const [id, mediaId] = [randomUUID(), randomUUID()];
+  const departure = { kind: 'early_departure', deviceId: null, reason: 'no_access' };
+  await phone.saveIncident({ ...departure, version: { a: 1 } });
+  await phone.saveIncident({
+    ...departure,
+    id,
+    version: { b: 1 },
+    updatedAt: '2020-01-01T00:00:00Z',
+  });
+  await phone.uploadAttachment(id, { mediaId });
+
+  assert.ok((await readReview(installId)).includes(mediaId));
+});
+
 test("credits a former assignee's answer", async () => {
   const { phone, installId } = await createAssignedInstall(server);
   const { id: technicianId } = await createTestAccount(server.context);
@@ -45,11 +91,8 @@ test("credits a former assignee's answer", async () => {
 });
 
 test('does not credit the assignee with work that it resent for another account', async () => {
-  const { phone, installId, technician } = await createAssignedInstall(server);
+  const { phone, installId } = await createAssignedInstall(server);
   const { id: authorId } = await createTestAccount(server.context);
-  for (const technicianId of [authorId, technician.id]) {
-    await reassignInstall(server.context, { installId, technicianId, actorId: null });
-  }
   await phone.saveAnswer('note', 'Resent note', { authorId });
 
   assert.match(await readReview(installId), /Resent note.*Entered by an unknown technician/s);

@@ -86,6 +86,13 @@ for (const [status, bundle] of Object.entries(bundles)) {
   });
 }
 
+test('credits the assignee with the work of an install that never changed hands', async () => {
+  const { install, answers, photos } = await createInstallPhone(bundles.submitted).readBundle();
+
+  const authorIds = new Set([...answers, ...photos].map(({ authorId }) => authorId));
+  assert.deepEqual([...authorIds], [install.technicianId]);
+});
+
 test('keeps the reason of a removed device', async () => {
   assert.match(
     await office.readPage(`/installs/${bundles.approved.install.id}`),

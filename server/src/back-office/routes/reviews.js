@@ -1,7 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { findAuthorName } from '../../../domain/conflicts.js';
-import { evaluateInstall } from '../../../domain/evaluation.js';
 import { formatAnswer } from '../../../domain/read-back.js';
 import { getWireColorHex } from '../../../domain/wiring.js';
 import { findInstallSummary } from '../../features/installs/list-queries.js';
@@ -37,7 +36,6 @@ import { loadReviewView } from '../review-view.js';
 
 const VIEW_FUNCTIONS = {
   canAdviseOnDevice,
-  evaluateInstall,
   findAuthorName,
   formatAnswer,
   getDeviceFingerprint,

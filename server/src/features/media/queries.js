@@ -87,3 +87,19 @@ export async function listUnreferencedFileNames(client, fileNames) {
   );
   return rows.map(({ name }) => name);
 }
+
+/**
+ * Lists the ids of the attachments that no incident, question or message shows: their owner has not
+ * arrived, or was removed by a phone that had not seen them. A resumed early departure keeps its own.
+ */
+export async function listUnownedAttachmentIds(client, installId) {
+  const { rows } = await client.query(
+    `SELECT id FROM media WHERE install_id = $1 AND kind = 'attachment' AND owner_id NOT IN (
+       SELECT id FROM incidents
+       WHERE install_id = $1 AND (withdrawn_at IS NULL OR kind = 'early_departure')
+       UNION ALL SELECT id FROM questions WHERE install_id = $1
+       UNION ALL SELECT id FROM messages WHERE install_id = $1)`,
+    [installId],
+  );
+  return rows.map(({ id }) => id);
+}
