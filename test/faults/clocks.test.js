@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { createDelayFault } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { DAY_MS, MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
 
@@ -164,4 +165,21 @@ describe('of two concurrent edits', () => {
     expect(signatureConflict).toMatchObject({ type: 'signature', ...conflict });
     expect(await visit.readServerMedia(signatureConflict.edit.id)).not.toBeNull();
   });
+});
+
+test('a clock that jumps ahead during a pull deletes no photo from the phone', async () => {
+  const visit = await startVisit(backend);
+  const { phone } = visit;
+  await visit.addPhoto();
+  await visit.waitForSync();
+  const { fault, release } = createDelayFault('response');
+  phone.network.addRule(/^GET \/questions$/, fault, 1);
+  const pull = refreshAll(visit);
+  await phone.waitUntilIdle();
+
+  phone.clock.shiftWallClock(YEAR_MS);
+  release();
+  await pull;
+
+  expect(visit.getPhotos()[0].localUri).not.toBeNull();
 });

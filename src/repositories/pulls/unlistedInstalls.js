@@ -1,6 +1,6 @@
 import { getStateChangeRequeues } from '../edits/outbox.js';
 import { putDroppedItems } from '../storage/droppedItems.js';
-import { getCorrectedTimeMs } from '../storage/evidenceTime.js';
+import { getLastPullTimeMs } from '../storage/evidenceTime.js';
 import { getInstallRemovals } from '../storage/installs.js';
 import { commitAndRemoveFiles, RETENTION_MS } from '../storage/mediaFiles.js';
 import { isUnsent } from '../storage/records.js';
@@ -35,7 +35,7 @@ export function markInstallUnlisted(account, { installId, reason, revisionToken 
   return account.database.runExclusive(async (tables, commit) => {
     const install = tables.installs[installId];
     if (!install) return;
-    const nowMs = getCorrectedTimeMs(tables, account.clock);
+    const nowMs = getLastPullTimeMs(tables, account.clock);
     const isKnown = install.unlisting?.reason === reason;
     const elapsedMs = isKnown ? nowMs - install.unlisting.atMs : 0;
 

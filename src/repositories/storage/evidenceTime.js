@@ -9,9 +9,14 @@ export function putServerTime(clock, serverTime) {
   return putValue('serverClock', { serverTimeMs, offsetMs: serverTimeMs - clock.now() });
 }
 
+/** Returns the server's time at the last pull. Retention ends by it, so a wrong clock deletes nothing. */
+export function getLastPullTimeMs(tables, clock) {
+  return getValue(tables, 'serverClock')?.serverTimeMs ?? clock.now();
+}
+
 /**
  * Returns the phone's time, corrected by its last known offset from the server, and never earlier
- * than the last contact. Retention uses it, so that a wrong clock deletes nothing.
+ * than the last contact.
  */
 export function getCorrectedTimeMs(tables, clock) {
   const { serverTimeMs, offsetMs } = getValue(tables, 'serverClock') ?? {};

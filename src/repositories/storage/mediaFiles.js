@@ -2,7 +2,7 @@ import { isInstallOpen, isInstallReturned } from '@domain/install-status.js';
 import { listExamplePhotos } from '@domain/steps.js';
 
 import { wrapStorageErrors } from '../errors.js';
-import { getCorrectedTimeMs } from './evidenceTime.js';
+import { getLastPullTimeMs } from './evidenceTime.js';
 import { findRecord, isUnsent, RECORD_IDS } from './records.js';
 import {
   getBundle,
@@ -117,7 +117,7 @@ export function isInstallInUse(install, nowMs) {
  */
 export function removeExpiredUploads(account) {
   return account.database.runExclusive(async (tables, commit) => {
-    const nowMs = getCorrectedTimeMs(tables, account.clock);
+    const nowMs = getLastPullTimeMs(tables, account.clock);
     const expiredUploads = listAllRows(tables.uploads)
       .filter(({ uploadedAt }) => nowMs - Date.parse(uploadedAt) >= RETENTION_MS)
       .filter(({ installId }) => !isInstallInUse(tables.installs[installId], nowMs))
