@@ -1,9 +1,8 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
-import { createPageFault } from '../fakes/faultyNetwork.js';
+import { createPageFault, createServerTimeFault } from '../fakes/faultyNetwork.js';
 import { TestPhone } from '../support/TestPhone.js';
-import { DAY_MS } from '../support/visit.js';
 
 /** The codes with which the app may reject an edit. Any other rejection is a violation. */
 const EXPECTED_ERROR_CODES = [
@@ -38,7 +37,8 @@ export class SimulatedPhone extends TestPhone {
   isTokenExpired = false;
   hasCorruptRow = false;
   hasClockJumped = false;
-  forwardJumpMs = 0;
+  /** Added to the time that the server reports to this phone. */
+  skippedMs = 0;
   overrideAdapters = ({ clock }) => ({
     clock: { ...clock, now: () => Date.now() + this.clockSkewMs },
   });
@@ -59,7 +59,7 @@ export class SimulatedPhone extends TestPhone {
   }
 
   get hasSkippedRetention() {
-    return this.forwardJumpMs >= 7 * DAY_MS;
+    return this.skippedMs > 0;
   }
 
   isSignedIn() {
@@ -83,8 +83,10 @@ export class SimulatedPhone extends TestPhone {
 
   /** Sends a request to the real server. */
   forward(request) {
+    const hasServerTime = this.hasSkippedRetention && request.name === 'GET /installs';
+    const send = hasServerTime ? createServerTimeFault(this.skippedMs) : this.network.forward;
     return this.observeRequest(this, request, async () =>
-      this.network.forward(await this.#replaceExpiredToken(request)),
+      send(await this.#replaceExpiredToken(request), this.network.forward),
     );
   }
 

@@ -38,8 +38,9 @@ export async function createInstallBackups({ pool, mediaStore }) {
     },
 
     /**
-     * `isRevisionRaised` adds the statement that release 1's procedure ends with. `isRevisionRepeated`
-     * keeps each revision number, as when other phones' work has brought it back to where it was.
+     * `isRevisionRaised` does what release 1's procedure and the server's next start do.
+     * `isRevisionRepeated` keeps each revision number, as when other phones' work has brought it
+     * back to where it was.
      */
     async restoreInstalls({ backupId, installIds, isRevisionRaised, isRevisionRepeated }) {
       const { rowsByTable, files } = backups[backupId];
@@ -62,6 +63,7 @@ export async function createInstallBackups({ pool, mediaStore }) {
         await pool.query('UPDATE installs SET revision = $2 WHERE id = $1', [id, revision]);
       }
       if (isRevisionRaised) {
+        await pool.query('UPDATE last_database SET recorded_at = now()');
         await pool.query('UPDATE installs SET revision = revision + 1000000 WHERE id = ANY ($1)', [
           installIds,
         ]);

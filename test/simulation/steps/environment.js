@@ -73,10 +73,15 @@ function revokeSessions({ context, phone }) {
 }
 
 function jumpClock({ phone }, choice) {
-  const jumpMs = pickElement(CLOCK_JUMPS_MS, choice);
-  phone.clockSkewMs += jumpMs;
+  phone.clockSkewMs += pickElement(CLOCK_JUMPS_MS, choice);
   phone.hasClockJumped = true;
-  phone.forwardJumpMs += Math.max(jumpMs, 0);
+}
+
+/** The server's own clock cannot move, so the days pass for one phone, and its copies expire. */
+function skipRetention({ phone }) {
+  phone.skippedMs += 8 * DAY_MS;
+  phone.clockSkewMs += 8 * DAY_MS;
+  phone.hasClockJumped = true;
 }
 
 /** By name: `[weight, step]`. */
@@ -86,6 +91,7 @@ export const ENVIRONMENT_STEPS = {
   wait: [11, ({ phone }, choice) => phone.runTimers(pickElement(WAIT_DURATIONS_MS, choice))],
   returnToForeground: [5, ({ phone }) => phone.appLifecycle.setActive(true)],
   recoverEnvironment: [12, recoverEnvironment],
+  skipRetention: [1, skipRetention],
 
   dropRequest: [2, onRequestAsFault((_scope, pending) => failRequest(pending))],
   dropResponse: [6, onRequestAsFault(dropResponse)],

@@ -37,6 +37,10 @@ const SEQUENCES = {
   ],
   damageNewPhoto: [1, ['addPhoto', 'sync', 'damageImage']],
   restoreAfterWork: [2, ['editAnswer', 'addPhoto', 'sync', 'restoreBackup']],
+  restoreAfterReassignment: [
+    1,
+    ['editAnswer', 'addPhoto', 'reassignInstall', 'createBackup', 'sync', 'restoreBackup', 'sync'],
+  ],
   editNoteOnBoth: [1, ['reportFinding', 'sync', 'other:sync', 'editNote', 'other:editNote']],
   answerOnBoth: [5, ['editAnswer', 'other:editAnswer']],
   renameOnBoth: [1, ['renameDevice', 'other:renameDevice']],

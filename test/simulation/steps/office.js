@@ -99,8 +99,8 @@ async function restoreBackup({ context }, choice) {
   await backend.restoreInstalls({
     backupId,
     installIds,
-    isRevisionRaised: choice % 3 === 0,
-    isRevisionRepeated: choice % 3 === 1,
+    isRevisionRaised: choice % 2 === 0,
+    isRevisionRepeated: choice % 4 === 1,
   });
   pendingRequests.forEach(({ reject }) => reject(new TypeError('Network request failed')));
   models.forEach((model) => (model.wasRestored = true));
