@@ -18,7 +18,7 @@ function removeFromServer({ api, socket, installId }) {
 
 /** Makes the fake server treat the technician as a former assignee whose 7 days have ended. */
 export function reassignInstall(app) {
-  const message = 'This install was reassigned to someone else. Your work stays on this phone.';
+  const message = 'This install is no longer assigned to you. Your work stays on this phone.';
   const reject = () => Promise.reject(createClientError(403, 'install_reassigned', message));
   Object.assign(app.api, { getInstallStatus: reject, getBundle: reject, sendAnswers: reject });
   return removeFromServer(app);

@@ -1,4 +1,4 @@
-import { diffWordsWithSpace } from 'diff';
+import { diffLines, diffWordsWithSpace } from 'diff';
 import { z } from 'zod';
 import { formatCount } from '../infrastructure/text-format.js';
 
@@ -37,9 +37,10 @@ function abridgeUnchangedText(part) {
   return { value: `${value.slice(0, CONTEXT_LENGTH)} … ${value.slice(-CONTEXT_LENGTH)}` };
 }
 
-/** Returns the `{ value, added?, removed? }` parts that `drafts/_diff` shows. */
+/** Returns the `{ value, added?, removed? }` parts of `drafts/_diff`: by word, or for a large edit by line. */
 export function diffText(before, after) {
-  const parts = diffWordsWithSpace(before, after, { maxEditLength: MAX_EDIT_LENGTH });
+  const options = { maxEditLength: MAX_EDIT_LENGTH };
+  const parts = diffWordsWithSpace(before, after, options) ?? diffLines(before, after, options);
   return (
     parts?.map(abridgeUnchangedText) ?? [
       { value: before, removed: true },

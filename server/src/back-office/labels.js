@@ -33,9 +33,9 @@ export { REASON_LABELS } from '../infrastructure/incident-labels.js';
 
 /** @param {import('../../domain/evaluation.js').DeviceEvaluation} deviceEvaluation */
 export function getDeviceChip({ device, notInstalled }) {
-  return notInstalled
-    ? { label: 'Not installed', icon: 'ban', tone: 'neutral' }
-    : COMMISSION_STATES[device.commissionState];
+  if (notInstalled) return { label: 'Not installed', icon: 'ban', tone: 'neutral' };
+  if (device.serialReleasedAt) return { label: 'Serial released', icon: 'minus', tone: 'warning' };
+  return COMMISSION_STATES[device.commissionState];
 }
 
 export const ROLES = {

@@ -22,7 +22,7 @@ export const API_ERRORS = {
   no_installer_access: [403, 'This account has no installer access'],
   install_reassigned: [
     403,
-    'This install was reassigned to someone else. Your work stays on this phone.',
+    'This install is no longer assigned to you. Your work stays on this phone.',
   ],
   team_photo_read_only: [403, 'The install team sent this photo, so it can’t be deleted.'],
 
@@ -34,7 +34,7 @@ export const API_ERRORS = {
   method_not_allowed: [405, 'This address doesn’t accept that method.'],
 
   install_read_only: [409, 'This install has been submitted and can’t be changed.'],
-  install_cancelled: [409, 'The install team cancelled this install.'],
+  install_cancelled: [409, 'This was sent while the install was cancelled.'],
   step_not_editable: [409, 'Only the steps that the reviewer flagged can be changed.'],
   device_not_deletable: [409, 'Only the install team can remove a device that they planned.'],
   signature_name_locked: [

@@ -34,6 +34,15 @@ test('approval creates an unassigned follow-up for the device that was left out'
   assert.deepEqual([install.technicianId, install.deviceCount], [null, 1]);
 });
 
+test('a follow-up links to the install that left its device out', async () => {
+  const { installId, decide } = await submitWithDeviceLeftOut();
+  await decide({ decision: 'approve' });
+
+  const page = await office.readPage(`/installs/${await findFollowUpId(context.pool, installId)}`);
+
+  assert.match(page, new RegExp(`/installs/${installId}">Follows up an earlier visit`));
+});
+
 test('the follow-up checkbox names another open install of the site', async () => {
   const { installId } = await submitWithDeviceLeftOut();
   const otherId = await createInstall(context, null);

@@ -170,6 +170,15 @@ test('the review marks the words that changed', async () => {
   assert.match(await office.readPage(`${DRAFT_PATH}/review`), /<del>off<\/del><ins>on<\/ins>/);
 });
 
+test('the review marks only the new paragraph when it is long', async () => {
+  const [{ title, chapter, body }] = await getSections();
+  await saveSection('safety', { title, chapter, body: `${body}\n\n${'Cap it. '.repeat(100)}` });
+
+  const page = await office.readPage(`${DRAFT_PATH}/review`);
+
+  assert.doesNotMatch(/<ins>(.*?)<\/ins>/s.exec(page)[1], new RegExp(title));
+});
+
 test('two editors can save different sections', async () => {
   const saveSafety = await openForm('/sections/safety');
   await saveSection('wiring', { body: 'Theirs' });

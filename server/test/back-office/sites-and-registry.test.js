@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 
 import { registerSerial } from '../support/factories.js';
 import { startOfficeServer } from '../support/office-client.js';
+import { getReviewPath, postDecision } from '../support/reviews.js';
 import {
   createAnsweredInstall,
   createAssignedInstall,
@@ -83,6 +84,16 @@ test('rejects a release when the serial has since been bound elsewhere', async (
   await phone.commission(scenario.serial).expect(200);
 
   assert.equal((await postRelease(scenario)).status, 409);
+});
+
+test('shows a serial that was released after approval as released', async () => {
+  const scenario = await createSubmittedInstall(server);
+  await postDecision(server.office, scenario, { decision: 'approve' });
+
+  await postRelease(scenario);
+
+  const page = await server.office.readPage(getReviewPath(scenario));
+  assert.match(page, /Thermostat · Serial released/);
 });
 
 test('rejects to release a serial of a submission', async () => {

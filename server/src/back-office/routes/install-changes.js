@@ -60,13 +60,15 @@ export function createInstallChangeRouter(context) {
 
   async function submitReassign(request, response) {
     const fields = technicianSchema.parse(request.body);
+    const shownValues = getShownValues(request);
     const isChanged = await reassignInstall(context, {
       ...getInstallTarget(request, response),
       ...fields,
       requiresWarning: !request.body.wasWarned,
-      shownValues: getShownValues(request),
+      shownValues,
     });
-    const message = fields.technicianId ? 'Install reassigned.' : 'The install is now unassigned.';
+    const verb = shownValues?.technicianId === null ? 'assigned' : 'reassigned';
+    const message = fields.technicianId ? `Install ${verb}.` : 'The install is now unassigned.';
     await redirectToInstall(request, response, isChanged ? message : UNCHANGED_MESSAGE);
   }
 
