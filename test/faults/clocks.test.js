@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { saveManagerName } from '../../dev/thunks.js';
 import { createDelayFault } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { DAY_MS, MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
@@ -157,7 +158,7 @@ describe('of two concurrent edits', () => {
 
   test('the earlier signature is kept with its image', async () => {
     const { visit } = await editOnBothPhones(async (each, managerName) => {
-      await each.run(thunks.saveManagerName, { managerName });
+      await each.run(saveManagerName, { managerName });
       await each.signWithoutName();
     });
 

@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { escalateQuestion } from '../../dev/thunks.js';
 import { startBackend } from '../support/backend.js';
 import { startSecondPhone, startVisit } from '../support/visit.js';
 
@@ -39,7 +40,7 @@ test('a kept question can be sent after the restart', async () => {
 test('a reply that was read offline is not unread on the next phone', async () => {
   const visit = await startVisit(backend);
   const { phone, installId } = visit;
-  const questionId = await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+  const questionId = await visit.run(escalateQuestion, { text: 'Which breaker?' });
   await phone.waitUntilIdle();
   await backend.replyToQuestion({ installId, questionId, reply: 'No. 4' });
   await phone.dispatch(thunks.refreshAll());
@@ -58,7 +59,7 @@ test('a reply that was read offline is not unread on the next phone', async () =
 test("a reassigned install's question is no longer shown to its former technician", async () => {
   const visit = await startVisit(backend);
   const { phone, installId } = visit;
-  await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+  await visit.run(escalateQuestion, { text: 'Which breaker?' });
   await phone.waitUntilIdle();
   await backend.reassignInstall({ installId, technicianId: (await backend.createAccount()).id });
 

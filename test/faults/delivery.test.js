@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { escalateQuestion } from '../../dev/thunks.js';
 import { createDelayFault, dropResponse } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS, startVisit } from '../support/visit.js';
@@ -85,7 +86,7 @@ describe('when the server commits and its response is lost', () => {
     const visit = await startVisit(backend);
 
     await actWithLostResponse(visit, /POST \/questions/, () =>
-      visit.run(thunks.escalateQuestion, { text: 'Which breaker?' }),
+      visit.run(escalateQuestion, { text: 'Which breaker?' }),
     );
 
     expect(await backend.listQuestions(visit.installId)).toHaveLength(1);

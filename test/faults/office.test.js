@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { saveManagerName } from '../../dev/thunks.js';
 import { dropRequest } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
@@ -143,7 +144,7 @@ describe("when the technician's other phone has edited too", () => {
     await visit.waitForSync();
     const otherVisit = await startSecondPhone(backend, visit);
 
-    await otherVisit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
+    await otherVisit.run(saveManagerName, { managerName: 'Dana Ortiz-Lee' });
     await otherVisit.waitForSync();
 
     expect((await visit.getServerBundle()).signature.managerName).toBe('Dana Ortiz-Lee');
@@ -161,7 +162,7 @@ describe("when the technician's other phone has edited too", () => {
     }
 
     async function saveName(visit) {
-      await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
+      await visit.run(saveManagerName, { managerName: 'Dana Ortiz-Lee' });
       await visit.waitForSync();
     }
 

@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { escalateQuestion, saveManagerName } from '../../dev/thunks.js';
 import { startBackend } from '../support/backend.js';
 import { DAY_MS, MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
 
@@ -41,7 +42,7 @@ test("the former assignee's unsent work is stored under their name", async () =>
   await visit.saveAnswer('note', 'Unsent');
   await visit.addPhoto();
   await visit.sign();
-  await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+  await visit.run(escalateQuestion, { text: 'Which breaker?' });
   await reassignAway(visit);
 
   await visit.phone.setOnline(true);
@@ -81,7 +82,7 @@ test("the former assignee's name for a signature is stored without the file", as
   await visit.phone.setOnline(false);
   const { imageUri } = visit.phone.select(selectors.selectSignature, visit.installId);
   visit.phone.disk.contents.delete(imageUri);
-  await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz' });
+  await visit.run(saveManagerName, { managerName: 'Dana Ortiz' });
   await reassignAway(visit);
 
   await visit.phone.setOnline(true);

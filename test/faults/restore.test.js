@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { escalateQuestion } from '../../dev/thunks.js';
 import { dropRequest } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { createVisit, DAY_MS, startSecondPhone, startVisit } from '../support/visit.js';
@@ -101,7 +102,7 @@ describe('after a restore', () => {
   test('a question is sent again', async () => {
     const visit = await startVisit(backend);
     const restore = await backUp(visit);
-    await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+    await visit.run(escalateQuestion, { text: 'Which breaker?' });
     await visit.waitForSync();
     await restore();
 
@@ -115,7 +116,7 @@ describe('after a restore', () => {
   test('a message that arrives before its lost question is sent without Retry', async () => {
     const visit = await startVisit(backend);
     const restore = await backUp(visit);
-    const questionId = await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+    const questionId = await visit.run(escalateQuestion, { text: 'Which breaker?' });
     await visit.waitForSync();
     await restore();
     await visit.run(thunks.sendMessage, { questionId, text: 'Found it' });
@@ -215,7 +216,7 @@ describe('an install that was created after the backup', () => {
     const visit = createVisit({ backend, phone, technician, ...install });
     await visit.run(thunks.downloadInstall);
     const photo = await visit.addPhoto();
-    await visit.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+    await visit.run(escalateQuestion, { text: 'Which breaker?' });
     await saveNote(visit, 'Only here');
     await restore({ laterIds: [install.installId] });
     await pullAll(visit);

@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { saveManagerName } from '../../dev/thunks.js';
 import { startBackend } from '../support/backend.js';
 import { DAY_MS, startSecondPhone, startVisit } from '../support/visit.js';
 
@@ -68,7 +69,7 @@ describe("a signature's name", () => {
     const visit = await startVisit(backend);
     await visit.sign();
 
-    await expect(visit.run(thunks.saveManagerName, { managerName: 'Lee' })).rejects.toMatchObject({
+    await expect(visit.run(saveManagerName, { managerName: 'Lee' })).rejects.toMatchObject({
       code: 'signature_name_locked',
     });
   });
@@ -78,11 +79,11 @@ describe("a signature's name", () => {
     await visit.signWithoutName();
     await visit.waitForSync();
     const otherVisit = await startSecondPhone(backend, visit);
-    await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz' });
+    await visit.run(saveManagerName, { managerName: 'Dana Ortiz' });
     await visit.waitForSync();
 
     await otherVisit.phone.advanceTime(5000);
-    await otherVisit.run(thunks.saveManagerName, { managerName: 'Lee Park' });
+    await otherVisit.run(saveManagerName, { managerName: 'Lee Park' });
     await otherVisit.waitForSync();
 
     const select = (selector) => otherVisit.phone.select(selector, visit.installId);

@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { saveManagerName } from '../../dev/thunks.js';
 import { startBackend } from '../support/backend.js';
 import { createUniquePicture } from '../support/TestPhone.js';
 import { createVisit, DAY_MS, MINUTE_MS, startVisit } from '../support/visit.js';
@@ -267,7 +268,7 @@ describe('when the disk is full', () => {
 
 describe('photo retention', () => {
   async function relaunchAfter(visit, durationMs) {
-    visit.phone.clock.shiftWallClock(durationMs);
+    visit.phone.skipTime(durationMs);
     await visit.phone.launch();
   }
 
@@ -301,7 +302,7 @@ describe('photo retention', () => {
     const photo = await visit.addPhoto();
     await visit.waitForSync();
 
-    await relaunchAfter(visit, 7 * DAY_MS);
+    await relaunchAfter(visit, 7 * DAY_MS + MINUTE_MS);
 
     const source = await visit.phone.dispatch(thunks.getMediaSource(visit.getPhotos()[0]));
     const response = await fetch(source.uri, { headers: source.headers });
@@ -314,7 +315,7 @@ describe('photo retention', () => {
     await visit.signWithoutName();
     await visit.waitForSync();
     await visit.phone.setOnline(false);
-    await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz-Lee' });
+    await visit.run(saveManagerName, { managerName: 'Dana Ortiz-Lee' });
 
     await relaunchAfter(visit, 8 * DAY_MS);
 

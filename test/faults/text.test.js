@@ -1,5 +1,6 @@
 import * as thunks from '@store/thunks/index.js';
 
+import { saveManagerName } from '../../dev/thunks.js';
 import { startBackend } from '../support/backend.js';
 import { startVisit } from '../support/visit.js';
 
@@ -27,7 +28,7 @@ describe('text with NUL and a lone surrogate', () => {
     const visit = await startVisit(backend);
 
     await visit.run(thunks.renameDevice, { label: PASTED_NAME });
-    await visit.run(thunks.saveManagerName, { managerName: PASTED_NAME });
+    await visit.run(saveManagerName, { managerName: PASTED_NAME });
     await visit.signWithoutName();
     await visit.waitForSync();
 

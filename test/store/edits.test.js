@@ -3,6 +3,7 @@ import * as thunks from '@store/thunks/index.js';
 
 import { waitForever } from '../../dev/fakes/faults.js';
 import { SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
+import { saveManagerName } from '../../dev/thunks.js';
 import { launchSampleApp, SERIAL } from '../support/sampleApp.js';
 
 async function launchCompletedApp() {
@@ -132,7 +133,7 @@ describe('the signature', () => {
     await app.setOnline(true);
     await app.setOnline(false);
 
-    for (const managerName of ['A', 'Al']) await app.run(thunks.saveManagerName, { managerName });
+    for (const managerName of ['A', 'Al']) await app.run(saveManagerName, { managerName });
 
     expect(app.getOutboxItems()).toMatchObject([{ kind: 'signature' }]);
     expect(app.select(selectors.selectSignature).managerName).toBe('Al');

@@ -1,8 +1,9 @@
 import { selectInstall, selectIsSubmitBlocked, selectSendFailure } from '@store/selectors/index.js';
-import { escalateQuestion, flushOutbox, refreshAll, submitInstall } from '@store/thunks/index.js';
+import { flushOutbox, refreshAll, submitInstall } from '@store/thunks/index.js';
 
 import { createClientError } from '../../dev/fakes/api.js';
 import { failWithServerError } from '../../dev/fakes/faults.js';
+import { escalateQuestion } from '../../dev/thunks.js';
 import { launchSampleApp } from '../support/sampleApp.js';
 
 const isQuestion = ({ kind }) => kind === 'question';

@@ -56,6 +56,8 @@ export class TestPhone {
   accountId = null;
   /** Called with each process's adapters, to replace some. */
   overrideAdapters = () => ({});
+  #skippedMs = 0;
+  #removeServerTimeRule = null;
 
   constructor(backend) {
     this.backend = backend;
@@ -119,10 +121,13 @@ export class TestPhone {
     return this.clock.advanceTime(durationMs, () => this.waitUntilIdle());
   }
 
-  /** Moves the phone's and the server's time forward, and runs no timer. Call it once in a test. */
+  /** Moves the phone's and the server's time forward, and runs no timer. */
   skipTime(durationMs) {
     this.clock.shiftWallClock(durationMs);
-    this.network.addRule(/^GET .*\/installs$/, createServerTimeFault(durationMs));
+    this.#skippedMs += durationMs;
+    this.#removeServerTimeRule?.();
+    const fault = createServerTimeFault(this.#skippedMs);
+    this.#removeServerTimeRule = this.network.addRule(/^GET .*\/installs$/, fault);
   }
 
   /** `isSilent` changes the coverage without the OS reporting it. */

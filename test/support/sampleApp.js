@@ -3,6 +3,7 @@ import * as thunks from '@store/thunks/index.js';
 
 import { launchFakeApp } from '../../dev/fakes/app.js';
 import { SAMPLE_PICTURE, SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
+import { saveManagerName } from '../../dev/thunks.js';
 import { createSampleBundle, SAMPLE_GUIDE } from './sampleData.js';
 
 export const SERIAL = 'A4C1380F72B9';
@@ -44,7 +45,7 @@ export async function launchSampleApp({
       await addPhoto({ deviceId: id });
       await run(thunks.commissionDevice, { deviceId: id });
     }
-    await run(thunks.saveManagerName, { managerName: 'Dana Ortiz' });
+    await run(saveManagerName, { managerName: 'Dana Ortiz' });
     await run(thunks.saveSignature, SAMPLE_SIGNATURE);
     await setOnline(true);
     await setOnline(false);

@@ -1,6 +1,7 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { saveManagerName } from '../../dev/thunks.js';
 import { createUniquePicture, createUniqueSignature, TestPhone } from './TestPhone.js';
 
 export const SECOND_MS = 1000;
@@ -54,7 +55,7 @@ export function createVisit({ backend, phone, technician, installId, deviceIds }
     signWithoutName: () => visit.run(thunks.saveSignature, { base64Png: createUniqueSignature() }),
 
     async sign() {
-      await visit.run(thunks.saveManagerName, { managerName: 'Dana Ortiz' });
+      await visit.run(saveManagerName, { managerName: 'Dana Ortiz' });
       await visit.signWithoutName();
     },
 

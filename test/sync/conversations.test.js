@@ -2,13 +2,14 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { addMessage } from '../../dev/fakes/questions.js';
+import { escalateQuestion } from '../../dev/thunks.js';
 import { launchSampleApp } from '../support/sampleApp.js';
 
 /** Returns an online app with one sent question, and a backup of the server from before it. */
 async function launchWithQuestion() {
   const app = await launchSampleApp();
   await app.setOnline(true);
-  const questionId = await app.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+  const questionId = await app.run(escalateQuestion, { text: 'Which breaker?' });
   await app.run(thunks.flushOutbox);
 
   async function sendMessage(text) {

@@ -5,6 +5,7 @@ import * as thunks from '@store/thunks/index.js';
 import { createClientError } from '../../dev/fakes/api.js';
 import { waitForever } from '../../dev/fakes/faults.js';
 import { SAMPLE_SIGNATURE } from '../../dev/fakes/images.js';
+import { escalateQuestion } from '../../dev/thunks.js';
 import { launchSampleApp, SERIAL } from '../support/sampleApp.js';
 
 const SERVER_ERROR = new ApiError('server_error', 'Server error');
@@ -115,7 +116,7 @@ describe('sending', () => {
     const app = await launchSampleApp();
     await app.completeInstall();
     app.api.escalateQuestion = () => Promise.reject(CLIENT_ERROR);
-    await app.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+    await app.run(escalateQuestion, { text: 'Which breaker?' });
     await app.run(thunks.submitInstall);
 
     await app.setOnline(true);

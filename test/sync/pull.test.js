@@ -4,6 +4,7 @@ import * as thunks from '@store/thunks/index.js';
 import { createClientError, FAKE_TECHNICIAN } from '../../dev/fakes/api.js';
 import { launchFakeApp } from '../../dev/fakes/app.js';
 import { failWithServerError } from '../../dev/fakes/faults.js';
+import { escalateQuestion } from '../../dev/thunks.js';
 import { launchSampleApp } from '../support/sampleApp.js';
 import { SAMPLE_GUIDE } from '../support/sampleData.js';
 
@@ -123,7 +124,7 @@ describe('a new guide version', () => {
 describe('questions', () => {
   async function launchWithReply() {
     const app = await launchSampleApp();
-    await app.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+    await app.run(escalateQuestion, { text: 'Which breaker?' });
     await app.setOnline(true);
     const repliedAt = new Date(app.clock.now()).toISOString();
     Object.assign(app.api.server.questions[0], { status: 'replied', reply: 'No. 4', repliedAt });
@@ -133,7 +134,7 @@ describe('questions', () => {
 
   test('one that is asked offline is pending until it is sent', async () => {
     const app = await launchSampleApp();
-    await app.run(thunks.escalateQuestion, { text: 'Which breaker?' });
+    await app.run(escalateQuestion, { text: 'Which breaker?' });
     expect(app.select(selectors.selectQuestions)).toMatchObject([{ status: 'pending_send' }]);
 
     await app.setOnline(true);

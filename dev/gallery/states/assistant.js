@@ -1,7 +1,6 @@
-import { escalateQuestion } from '@store/thunks';
-
 import { failWithServerError, waitForever } from '../../fakes/faults';
 import { addMessage, buildQuestion } from '../../fakes/questions';
+import { escalateQuestion } from '../../thunks';
 import { getInstant } from '../sampleData';
 
 const GUIDE_QUESTION = 'What goes on terminal C?';

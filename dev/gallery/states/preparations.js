@@ -1,7 +1,8 @@
-import { saveManagerName, saveSignature } from '@store/thunks';
+import { saveSignature } from '@store/thunks';
 
 import { SAMPLE_INSTALLS } from '../../seed/installs';
 import { UNUSED_SERIALS } from '../../seed/serials';
+import { saveManagerName } from '../../thunks';
 import { getInstant } from '../sampleData';
 
 /** Answers a device of the reference site as the sample does, and leaves it not commissioned. */

@@ -54,18 +54,14 @@ function getQuestionChanges(tables, question) {
 
 /**
  * Queues a question for the install team.
- * @param {{ questionId?: string }} question has the id of an earlier ask, when there was one, and
- *   that ask's `answer`, `citations`, `photoIds` and `rings`
- * @returns {Promise<string>} the question's id
+ * @param {{ questionId: string }} question has an ask's id, `answer`, `citations`, `photoIds` and `rings`
  */
-export async function escalateQuestion(account, { questionId, ...question }) {
-  const id = questionId ?? account.createId();
+export async function escalateQuestion(account, { questionId: id, ...question }) {
   assertQuestionValid(question.text);
   await account.database.update((tables) => {
     const createdAt = getEvidenceTime(tables, account.clock);
     return getEditChanges(account, tables, [createQuestionEdit({ ...question, id, createdAt })]);
   });
-  return id;
 }
 
 /** Queues a message. With `isClosing` it closes the question, or withdraws one with no reply. */

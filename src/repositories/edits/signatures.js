@@ -107,12 +107,6 @@ export function applyManagerNameDraft(account, { installId }) {
   });
 }
 
-/** Saves a complete name. */
-export async function saveManagerName(account, edit) {
-  await saveManagerNameDraft(account, edit);
-  await applyManagerNameDraft(account, edit);
-}
-
 /** Lists the id of every signature that the server has or is about to get, the current one last. */
 function listSignatureIds(tables, installId) {
   const { signature, conflictingSignatures } = getBundle(tables, installId);

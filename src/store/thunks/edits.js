@@ -59,7 +59,6 @@ export const renameDevice = createEditThunk(devices.renameDevice);
 export const deleteDevice = createEditThunk(devices.deleteDevice);
 export const commissionDevice = createEditThunk(withResumedVisit(commissioning.commissionDevice));
 export const deletePhoto = createEditThunk(photos.deletePhoto);
-export const saveManagerName = createEditThunk(signatures.saveManagerName);
 export const applyManagerNameDraft = createEditThunk(signatures.applyManagerNameDraft);
 export const saveSignature = createEditThunk(withResumedVisit(signatures.saveSignature));
 export const deleteSignature = createEditThunk(signatures.deleteSignature);
@@ -69,7 +68,6 @@ export const saveIncidentDraft = createEditThunk(incidents.saveIncidentDraft);
 export const withdrawIncident = createEditThunk(incidents.withdrawIncident);
 export const resumeVisit = createEditThunk(incidents.resumeVisit);
 export const cancelSubmit = createEditThunk(submits.cancelSubmit);
-export const escalateQuestion = createEditThunk(questions.escalateQuestion);
 export const replyToFlag = createEditThunk(flagReplies.replyToFlag);
 export const sendMessage = createEditThunk(questions.sendMessage);
 

@@ -1,12 +1,13 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { escalateQuestion } from '../../../dev/thunks.js';
 import { onInstall, pickElement, saveEdit, select } from './scope.js';
 
-async function escalateQuestion(scope) {
+async function sendQuestion(scope) {
   const text = scope.context.createUniqueText();
   const isShown = () => select(scope, selectors.selectQuestions).some((each) => each.text === text);
-  if (await saveEdit(scope, thunks.escalateQuestion, { text }, isShown)) {
+  if (await saveEdit(scope, escalateQuestion, { text }, isShown)) {
     scope.model.questions.push({ phone: scope.phone, text });
   }
 }
@@ -38,7 +39,7 @@ async function replyToFlag(scope, choice) {
 
 /** By name: `[weight, step]`. */
 export const CONVERSATION_STEPS = {
-  escalateQuestion: [2, onInstall(escalateQuestion)],
+  sendQuestion: [2, onInstall(sendQuestion)],
   replyToFlag: [3, onInstall(replyToFlag)],
   sendMessage: [2, onInstall(sendMessage)],
 };

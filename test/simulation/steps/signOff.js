@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
+import { saveManagerName } from '../../../dev/thunks.js';
 import { createUniqueSignature } from '../../support/TestPhone.js';
 import { KEYS } from '../Model.js';
 import { getPhoneSnapshot } from '../snapshots.js';
@@ -39,7 +40,7 @@ function recordSignatureName(scope, previous) {
 async function typeManagerName(scope) {
   const previous = getSignature(scope);
   const managerName = scope.context.createUniqueText();
-  await saveEdit(scope, thunks.saveManagerName, { managerName }, () => true);
+  await saveEdit(scope, saveManagerName, { managerName }, () => true);
   recordSignatureName(scope, previous);
 }
 
