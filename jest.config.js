@@ -15,9 +15,11 @@ const moduleNameMapper = {
   '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
 };
 
-/** Directories under test/ whose subjects have no React Native import. */
-const NODE_TEST_DIRECTORIES =
-  'contract|faults|i18n|repositories|simulation|store|sync|themes|utils';
+/** The tests whose subjects have no React Native import. */
+const NODE_TEST_PATTERNS = [
+  '**/test/@(contract|faults|i18n|repositories|simulation|store|sync|themes|utils)/**/*.test.js',
+  '**/test/combined/faults.test.js',
+];
 
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -32,6 +34,24 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
 ].join('|');
 
+/** Libraries' files that Node runs as they are, and that take Babel long to read. */
+const COMMONJS_PATTERNS = [
+  '/node_modules/.+/lib/commonjs/.+\\.js$',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+/** Transpiles as a phone's bundle is: for Hermes, and with only the Paper components in use. */
+const createTransform = (platform) => ({
+  '\\.[jt]sx?$': [
+    'babel-jest',
+    {
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+      plugins: ['react-native-paper/babel'],
+    },
+  ],
+});
+
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper,
@@ -42,10 +62,8 @@ const createPhoneProject = (platform, testOptions) => ({
   ...testOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  transformIgnorePatterns: [
-    `/node_modules/(?!${UNTRANSPILED_PACKAGES})`,
-    '/node_modules/@react-native/babel-preset/',
-  ],
+  transform: createTransform(platform),
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES})`, ...COMMONJS_PATTERNS],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeModules.js'],
 });
 
@@ -53,13 +71,17 @@ const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
   testEnvironment: 'node',
-  testMatch: [`<rootDir>/test/@(${NODE_TEST_DIRECTORIES})/**/*.test.js`],
+  transform: createTransform(),
+  testMatch: NODE_TEST_PATTERNS,
 };
 
 // Screens have no platform branch except the back button, so they run under one preset.
 const iosProject = createPhoneProject('ios', {
-  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-  testPathIgnorePatterns: [`<rootDir>/test/(${NODE_TEST_DIRECTORIES})/`, '\\.android\\.test\\.'],
+  testMatch: [
+    '<rootDir>/test/**/*.test.{js,jsx}',
+    ...NODE_TEST_PATTERNS.map((pattern) => `!${pattern}`),
+    '!**/*.android.test.*',
+  ],
 });
 
 const androidProject = createPhoneProject('android', {

@@ -1,12 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-/**
- * Starts the real server and a temporary database in a child process, because Jest cannot load the
- * server's ES modules. Returns its `url`, `stop`, and one method for each of the commands in
- * backendProcess.js, which act as the office and read what the server has stored.
- */
-export async function startBackend() {
+let sharedProcess = null;
+
+async function forkBackendProcess() {
   // Nothing here outlives a PostgreSQL crash, so no commit needs to wait for the disk.
   const env = { ...process.env, PGOPTIONS: '-c synchronous_commit=off' };
   const child = fork('test/support/backendProcess.js', { env, execArgv: [] });
@@ -14,7 +11,7 @@ export async function startBackend() {
   const failure = exit.then(([code]) => {
     throw new Error(`The server process exited with code ${code}`);
   });
-  const [{ url, commandNames }] = await Promise.race([once(child, 'message'), failure]);
+  const [commandNames] = await Promise.race([once(child, 'message'), failure]);
 
   const pendingCalls = new Map();
   let nextCallId = 0;
@@ -33,11 +30,34 @@ export async function startBackend() {
     });
 
   return {
-    url,
-    ...Object.fromEntries(commandNames.map((name) => [name, createCommand(name)])),
+    commands: Object.fromEntries(commandNames.map((name) => [name, createCommand(name)])),
     async stop() {
       child.disconnect();
       await exit;
+    },
+  };
+}
+
+/** Makes later backends run in one child process, one at a time, until the result's `stop`. */
+export async function startSharedProcess() {
+  sharedProcess = await forkBackendProcess();
+  return sharedProcess;
+}
+
+/**
+ * Starts the real server and a temporary database in a child process, because Jest cannot load the
+ * server's ES modules. Returns its `url`, `stop`, and one method for each of the commands in
+ * backendProcess.js, which act as the office and read what the server has stored.
+ */
+export async function startBackend() {
+  const backendProcess = sharedProcess ?? (await forkBackendProcess());
+  const { startServer, stopServer, ...commands } = backendProcess.commands;
+  return {
+    url: await startServer(),
+    ...commands,
+    async stop() {
+      await stopServer();
+      if (backendProcess !== sharedProcess) await backendProcess.stop();
     },
   };
 }

@@ -31,15 +31,31 @@ import { upgradeRelease1Server } from './release1Server.js';
 
 // Runs the real server on a temporary database, and the commands that backend.js sends it.
 
-let server = await startTestServer();
-let { context } = server;
-await publishGuide(context, fileURLToPath(new URL('../fixtures/guide', import.meta.url)));
-const createReviewer = () => factories.createTestAccount(context, { role: 'reviewer' });
-let reviewer = await createReviewer();
+const GUIDE_DIRECTORY = fileURLToPath(new URL('../fixtures/guide', import.meta.url));
 
-const asReviewer = (service) => (input) => service(context, { ...input, actorId: reviewer.id });
+let server;
+let context;
+let reviewer;
+let installBackups;
+
+const createReviewer = () => factories.createTestAccount(context, { role: 'reviewer' });
+const createReviewerCommand = (service) => (input) =>
+  service(context, { ...input, actorId: reviewer.id });
 
 const COMMANDS = {
+  async startServer() {
+    server = await startTestServer();
+    context = server.context;
+    await publishGuide(context, GUIDE_DIRECTORY);
+    reviewer = await createReviewer();
+    installBackups = await createInstallBackups(context);
+    return server.url;
+  },
+  async stopServer() {
+    await server?.close();
+    server = null;
+  },
+
   createAccount: (fields) => factories.createTestAccount(context, fields),
   registerSerial: () => factories.registerSerial(context),
 
@@ -62,16 +78,16 @@ const COMMANDS = {
   createExpiredToken: (account) => createAccessToken(context, account, '-1m'),
   revokeSessions: (accountId) => revokeAccountSessions(context.pool, accountId),
 
-  approveInstall: asReviewer(approveInstall),
-  returnInstall: asReviewer(returnInstall),
-  flagStep: asReviewer((serverContext, { installId, actorId, ...flag }) =>
+  approveInstall: createReviewerCommand(approveInstall),
+  returnInstall: createReviewerCommand(returnInstall),
+  flagStep: createReviewerCommand((serverContext, { installId, actorId, ...flag }) =>
     sendAdvice(serverContext, { installId, actorId, flags: [flag] }),
   ),
-  reassignInstall: asReviewer(reassignInstall),
-  cancelInstall: asReviewer(cancelInstall),
-  undoCancellation: asReviewer(undoCancellation),
-  removeDevice: asReviewer(removeDevice),
-  replyToQuestion: asReviewer((serverContext, { reply: text, ...target }) =>
+  reassignInstall: createReviewerCommand(reassignInstall),
+  cancelInstall: createReviewerCommand(cancelInstall),
+  undoCancellation: createReviewerCommand(undoCancellation),
+  removeDevice: createReviewerCommand(removeDevice),
+  replyToQuestion: createReviewerCommand((serverContext, { reply: text, ...target }) =>
     replyToQuestion(serverContext, target, { text, seenMessageCount: Infinity }),
   ),
 
@@ -114,7 +130,8 @@ const COMMANDS = {
   /** Does what the server's periodic check of its files does. */
   verifyMedia: (installId) => verifyMediaFiles(context, installId),
 
-  ...(await createInstallBackups(context)),
+  backUpInstalls: (installIds) => installBackups.backUpInstalls(installIds),
+  restoreInstalls: (options) => installBackups.restoreInstalls(options),
   backUpServer: () => backUpServer(server),
   async restoreServer(directory) {
     server = await restoreServer(server, directory);
@@ -154,5 +171,5 @@ process.on('message', async ({ id, name, input }) => {
     process.send({ id, error: { name: error.name, code: error.code, message: error.message } });
   }
 });
-process.once('disconnect', () => server.close());
-process.send({ url: server.url, commandNames: Object.keys(COMMANDS) });
+process.once('disconnect', COMMANDS.stopServer);
+process.send(Object.keys(COMMANDS));

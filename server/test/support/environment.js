@@ -5,6 +5,7 @@ import { readConfig } from '../../src/config.js';
 import { createContext } from '../../src/context.js';
 import { migrateDatabase } from '../../src/infrastructure/database/migrate.js';
 import { createTemporaryDatabase } from './database.js';
+import { shareWorkerPool } from './worker-pool.js';
 
 export const REDIRECT_URI = 'lineset://auth';
 
@@ -36,6 +37,7 @@ export async function createTestContext(overrides) {
   const { env, remove } = await createTestEnvironment(overrides);
   await migrateDatabase(env.DATABASE_URL);
   const context = createContext(readConfig(env));
+  shareWorkerPool(context);
   await context.mediaStore.createDirectories();
   return {
     context,

@@ -8,7 +8,6 @@ import {
   readGuide,
 } from '../../../src/features/publishing/index.js';
 import { findLatestTemplate } from '../../../src/features/templates/queries.js';
-import { createWorkerPool } from '../../../src/infrastructure/workers/worker-pool.js';
 import {
   captureProblems,
   createSectionText,
@@ -26,14 +25,9 @@ const WIRING = {
 };
 const LINKED_STEP = createStep({ guideSectionId: 'wiring' });
 
-// Shared, because each new worker thread loads the guide's converter again.
-const workerPool = createWorkerPool();
 let context;
 let close;
-beforeEach(async () => {
-  ({ context, close } = await createTestContext());
-  context.workerPool = workerPool;
-});
+beforeEach(async () => ({ context, close } = await createTestContext()));
 afterEach(() => close());
 
 const publishFiles = async (files) => publishGuide(context, await writeDirectory(files));

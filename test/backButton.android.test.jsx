@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { buildBundle } from '../../dev/fakes/bundles';
-import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, pressInDrawer, renderApp, flushPromises } from '../support/renderApp';
-import { queryButton, renderStep } from '../support/survey';
+import { buildBundle } from '../dev/fakes/bundles';
+import { SAMPLE_INSTALLS } from '../dev/seed/installs';
+import { press, pressInDrawer, renderApp, flushPromises } from './support/renderApp';
+import { queryButton, renderStep } from './support/survey';
 
 async function pressBackButton() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
