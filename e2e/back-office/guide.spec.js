@@ -40,8 +40,14 @@ test('a maker publishes its own manual, and a technician reads it offline', asyn
     await expect(guide.successNotice).toContainText('6 sections and 2 pictures');
   });
 
-  await test.step('add a Markdown file, whose long code line wraps', async () => {
+  await test.step('lose the response to an upload', async () => {
     await guide.followLink('Upload a manual');
+    await guide.page.route('**/upload*', (route) => route.abort(), { times: 1 });
+    await guide.uploadManual(createFile('defrost.md', MARKDOWN_MANUAL));
+    await expect(guide.errorNotice).toContainText('look at the draft before you try again');
+  });
+
+  await test.step('add a Markdown file, whose long code line wraps', async () => {
     await guide.uploadManual(createFile('defrost.md', MARKDOWN_MANUAL));
     await expect(guide.content).toContainText('defrost.md, line 3');
     await guide.expectAccessible();

@@ -184,6 +184,23 @@ test('an unsent flag survives a second visit to the URL that follows a post', as
   await expect(review.getFlagEditor(FLAG.deviceLabel, FLAG.stepLabel)).toBeVisible();
 });
 
+test('a second tab shows a flag without overwriting what is typed', async ({ openBackOffice }) => {
+  const page = await openBackOffice();
+  const review = await openReview(page, SUBMITTED_SITE);
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(page.url());
+  await page.evaluate(() => {
+    window.storageEventCount = 0;
+    window.addEventListener('storage', () => (window.storageEventCount += 1));
+  });
+
+  await review.flagStep(FLAG);
+
+  const editor = new ReviewPage(secondTab).getFlagEditor(FLAG.deviceLabel, FLAG.stepLabel);
+  await expect(editor.getByRole('textbox')).toHaveValue(FLAG.comment);
+  expect(await page.evaluate(() => window.storageEventCount)).toBe(0);
+});
+
 test('a form that awaits its response is not submitted again', async ({ openBackOffice }) => {
   const page = await openBackOffice();
   await openReview(page, SUBMITTED_SITE);

@@ -29,7 +29,7 @@
   border-top: 1px solid var(--border);
 }
 /* A name with no spaces wraps, and ordinary words keep enough width not to. */
-.table td:not(.nowrap, .align-end, :has(> input, > label, > .chip, > .button)) {
+.table td:where(:not(.nowrap, .align-end, :has(> .chip, > .button))) {
   min-width: 6rem;
   overflow-wrap: anywhere;
 }
