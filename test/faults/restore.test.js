@@ -2,7 +2,7 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { escalateQuestion } from '../../dev/thunks.js';
-import { dropRequest } from '../fakes/faultyNetwork.js';
+import { createDelayFault, dropRequest } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { createVisit, DAY_MS, startSecondPhone, startVisit } from '../support/visit.js';
 
@@ -125,6 +125,29 @@ describe('after a restore', () => {
     await pullAll(visit);
 
     expect(visit.getOutboxItems()).toEqual([]);
+  });
+
+  test('a lost message is sent again when its missing install is back', async () => {
+    const visit = await startVisit(backend);
+    const { phone, installId } = visit;
+    const questionId = await visit.run(escalateQuestion, { text: 'Which breaker?' });
+    await visit.waitForSync();
+    const restore = await backUp(visit);
+    await visit.run(thunks.sendMessage, { questionId, text: 'Found it' });
+    await visit.waitForSync();
+    const emptyBackupId = await backend.backUpInstalls([]);
+    await backend.restoreInstalls({ backupId: emptyBackupId, installIds: [installId] });
+    await pullAll(visit);
+    await restore();
+    const { fault, release } = createDelayFault('response');
+    phone.network.addRule(/^GET \/installs$/, fault, 1);
+
+    const pull = pullAll(visit);
+    await phone.waitUntilIdle();
+    release();
+    await pull;
+
+    expect(await backend.listTechnicianTexts(installId)).toContain('Found it');
   });
 
   test('a queued submit waits for the lost work', async () => {

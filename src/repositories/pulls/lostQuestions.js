@@ -22,14 +22,11 @@ export function listLostMessageEdits({ accountId }, question, serverMessages) {
     );
 }
 
-/** Returns the changes that queue those of `lostEdits` that can be sent and are not queued yet. */
+/** Returns the changes that queue those of `lostEdits` that are not queued yet. */
 export function getResendChanges(account, tables, lostEdits) {
   const createdAt = getEvidenceTime(tables, account.clock);
   const edits = lostEdits
-    .filter(
-      (edit) =>
-        acceptsWrites(tables.installs[edit.installId]) && !findRecord(tables, edit, edit.id),
-    )
+    .filter((edit) => edit.installId in tables.installs && !findRecord(tables, edit, edit.id))
     .map((edit) => ({ ...edit, createdAt }));
   if (edits.length === 0) return [];
 
@@ -56,6 +53,7 @@ export function resendLostQuestions(account, { questions, withdrawnQuestions }, 
   return account.database.update((tables) => {
     // Another account's question would be stored under this one, so its author's phone resends it.
     const edits = missingQuestions
+      .filter(({ installId }) => acceptsWrites(tables.installs[installId]))
       .filter(({ authorId }) => (authorId ?? account.accountId) === account.accountId)
       .flatMap((question) => [
         createQuestionEdit(question),
