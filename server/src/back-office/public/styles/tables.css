@@ -75,6 +75,10 @@
   }
 }
 
+.table td.email-cell {
+  min-width: 15rem;
+}
+
 .table-fixed {
   min-width: 600px;
   table-layout: fixed;
