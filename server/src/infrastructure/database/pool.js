@@ -13,6 +13,8 @@ export function createPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'lineset',
+    // A statement with several subqueries takes far longer to compile than to run.
+    options: '-c jit=off',
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
