@@ -131,3 +131,49 @@ test('sends a reply to the install’s new assignee', async () => {
 
   assert.equal(notifications.at(-1).reply, 'Port 7');
 });
+
+/** Returns the first assignee's conversation, and a function that posts as the second. */
+async function createReassignedConversation() {
+  const conversation = await createConversation(server);
+  const { installId } = conversation;
+  const { technician, phone } = await createAssignedInstall(server);
+  await server.context.pool.query(
+    'UPDATE installs SET assignment_ends = jsonb_build_object(technician_id, now()) WHERE id = $1',
+    [installId],
+  );
+  await reassignInstall(server.context, installId, technician.id);
+  const postAsAssignee = (path, fields) =>
+    phone
+      .send('post', path, randomUUID())
+      .send({ id: randomUUID(), installId, createdAt: new Date().toISOString(), ...fields })
+      .expect(200);
+  return { ...conversation, postAsAssignee };
+}
+
+test('lists no message of the new assignee for the former one', async () => {
+  const { questionId, postAsAssignee, readQuestion } = await createReassignedConversation();
+
+  await postAsAssignee(`/questions/${questionId}/messages`, { text: 'The door code is 4410' });
+
+  assert.deepEqual((await readQuestion()).messages, []);
+});
+
+test('lists a later reply to the former assignee’s own question', async () => {
+  const { postReply, readQuestion } = await createReassignedConversation();
+
+  await postReply('Port 7');
+
+  assert.equal((await readQuestion()).messages[0].text, 'Port 7');
+});
+
+test('answers a former assignee’s message with no message of the new one', async () => {
+  const { questionId, postAsAssignee, sendMessage } = await createReassignedConversation();
+  await postAsAssignee(`/questions/${questionId}/messages`, { text: 'The door code is 4410' });
+
+  const { body } = await sendMessage({ text: 'Thanks' }).expect(200);
+
+  assert.deepEqual(
+    body.question.messages.map(({ text }) => text),
+    ['Thanks'],
+  );
+});

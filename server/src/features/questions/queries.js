@@ -1,7 +1,8 @@
+import { getStateAfterMessage } from '../../../domain/conversation.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { MESSAGES_OF_QUESTION } from './message-queries.js';
 
-/** The API's Question. `$1` is the account whose read state it has. */
+/** The input of `toQuestion`. `$1` is the reader's account. */
 const QUESTION_COLUMNS = `id, install_id AS "installId", device_id AS "deviceId",
   step_id AS "stepId", kind, text, answer, citations, escalated, status, reply,
   format_instant(replied_at) AS "repliedAt", format_instant(created_at) AS "createdAt",
@@ -11,7 +12,31 @@ const QUESTION_COLUMNS = `id, install_id AS "installId", device_id AS "deviceId"
   (SELECT format_instant(replied_at) FROM question_reads
    WHERE install_id = questions.install_id AND question_id = questions.id AND account_id = $1)
     AS "readRepliedAt",
+  (SELECT format_instant((assignment_ends ->> $1::text)::timestamptz) FROM installs
+   WHERE id = questions.install_id AND technician_id IS DISTINCT FROM $1) AS "assignmentEndedAt",
   ${MESSAGES_OF_QUESTION} AS messages`;
+
+const OPEN_STATE = {
+  status: 'open',
+  escalated: true,
+  reply: null,
+  repliedAt: null,
+  closedAt: null,
+};
+
+/**
+ * Returns the API's Question. Of what others have written since the reassignment, a former assignee
+ * gets only the team's replies to its own question.
+ */
+function toQuestion({ assignmentEndedAt, ...question }, accountId) {
+  if (!assignmentEndedAt) return question;
+  const messages = question.messages.filter(
+    ({ authorId, createdAt, isFromTeam }) =>
+      createdAt <= assignmentEndedAt || accountId === (isFromTeam ? question.authorId : authorId),
+  );
+  if (messages.length === question.messages.length) return question;
+  return { ...question, ...messages.reduce(getStateAfterMessage, OPEN_STATE), messages };
+}
 
 /**
  * Inserts the question, or updates one that only the assistant has answered. An escalated question
@@ -54,7 +79,7 @@ export async function findQuestion(client, { installId, id, accountId }) {
     `SELECT ${QUESTION_COLUMNS} FROM questions WHERE install_id = $2 AND id = $3`,
     [accountId, installId, id],
   );
-  return rows[0] ?? null;
+  return rows[0] ? toQuestion(rows[0], accountId) : null;
 }
 
 /** Returns the API's QuestionList: the questions of the account's installs, and those that it asked. */
@@ -74,9 +99,10 @@ export async function getQuestionList(client, accountId) {
      ORDER BY created_at DESC`,
     [accountId, LIMITS.listedQuestions],
   );
+  const questions = rows.map((row) => toQuestion(row, accountId));
   return {
-    questions: rows.filter(({ escalated }) => escalated),
-    withdrawnQuestions: rows.filter(({ escalated }) => !escalated),
+    questions: questions.filter(({ escalated }) => escalated),
+    withdrawnQuestions: questions.filter(({ escalated }) => !escalated),
   };
 }
 
