@@ -132,7 +132,7 @@ test('reads numbers with a decimal comma and a typographic minus sign', async ()
 test('shows a standard value outside the range beside its field', async () => {
   const response = await saveStep('heat', { ...HEAT_FIELDS, standardValue: '45' });
 
-  assert.match(response.text, /id="standardValue-error">Expected 10 to 30, received 45/);
+  assert.match(response.text, /id="standardValue-error">45 is outside the range of 10 to 30/);
 });
 
 test('keeps the typed rows of a step that is rejected', async () => {

@@ -46,10 +46,11 @@ export async function listOnlineAccountIds(client) {
   return rows.map(({ id }) => id);
 }
 
-/** @returns {Promise<{ isPhoneOnline: boolean, reviewers: object[] } | null>} */
+/** @returns {Promise<{ isAssigned: boolean, isPhoneOnline: boolean, reviewers: object[] } | null>} */
 export async function findPresence(client, installId) {
   const { rows } = await client.query(
-    `SELECT ${IS_PHONE_ONLINE} AS "isPhoneOnline", ${PRESENT_REVIEWERS} AS reviewers
+    `SELECT technician_id IS NOT NULL AS "isAssigned", ${IS_PHONE_ONLINE} AS "isPhoneOnline",
+       ${PRESENT_REVIEWERS} AS reviewers
      FROM installs WHERE id = $1`,
     [installId],
   );

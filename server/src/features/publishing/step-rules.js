@@ -39,11 +39,11 @@ function* findSetpointProblems(step) {
   const missingFields = ['min', 'max', 'unit'].filter((field) => step[field] === null);
   for (const field of missingFields) yield [field, `A setpoint step needs ${field}`];
   if (missingFields.length === 0 && step.min >= step.max) {
-    yield ['min', `Expected less than max (${step.max}), received ${step.min}`];
+    yield ['min', `The lowest value, ${step.min}, must be below the highest, ${step.max}`];
   }
   const { standardValue, min, max } = step;
   if (standardValue !== null && (standardValue < min || standardValue > max)) {
-    yield ['standardValue', `Expected ${min} to ${max}, received ${standardValue}`];
+    yield ['standardValue', `${standardValue} is outside the range of ${min} to ${max}`];
   }
   if (step.isDifference && !TEMPERATURE_UNITS.includes(step.unit)) {
     yield ['isDifference', `Applies to a step in °C or °F, not in ${step.unit}`];
@@ -64,7 +64,7 @@ function* findCheckProblems({ isFunctionalCheck, outcomes }, options) {
 function* findChoiceProblems(step) {
   const options = step.options ?? [];
   if (options.length < 2) {
-    yield ['options', `A choice step needs at least 2 options, received ${options.length}`];
+    yield ['options', `A choice step needs at least 2 options, and has ${options.length}`];
   }
   yield* findDuplicates(options, (index) => `options[${index}]`);
   yield* findCheckProblems(step, options);
