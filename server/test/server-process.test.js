@@ -25,7 +25,7 @@ after(close);
 
 const startServer = async (t) => ({ ...(await startServerProcess(t, env)), context });
 
-test('rejects to start without a required variable, naming it', async (t) => {
+test('refuses to start without a required variable, naming it', async (t) => {
   const server = spawnServer(t, { ...env, TOKEN_SECRET: '' });
 
   assert.equal(await server.exited, 1);

@@ -2,9 +2,9 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { saveManagerName } from '../../dev/thunks.js';
-import { createDelayFault } from '../fakes/faultyNetwork.js';
+import { createDelayFault, dropResponse } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
-import { DAY_MS, MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS, startSecondPhone, startVisit } from '../support/visit.js';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -14,21 +14,15 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-const refreshAll = ({ phone }) => phone.dispatch(thunks.refreshAll());
 const selectConflicts = ({ phone, installId }) =>
   phone.select(selectors.selectConflicts, installId);
 const getErrorMs = (instant) => Math.abs(Date.parse(instant) - Date.now());
-
-async function saveNote(visit, text) {
-  await visit.saveAnswer('note', text);
-  await visit.waitForSync();
-}
 
 describe('with a clock that is a year ahead', () => {
   test('a photo has the true time once the phone has pulled', async () => {
     const visit = await startVisit(backend);
     visit.phone.clock.shiftWallClock(YEAR_MS);
-    await refreshAll(visit);
+    await visit.refreshAll();
     await visit.phone.setOnline(false);
 
     await visit.addPhoto();
@@ -61,11 +55,11 @@ describe('with a clock that is a year ahead', () => {
   test('another phone that has seen the answer replaces it', async () => {
     const visit = await startVisit(backend);
     visit.phone.clock.shiftWallClock(YEAR_MS);
-    await saveNote(visit, 'A year ahead');
+    await visit.syncNote('A year ahead');
     const otherVisit = await startSecondPhone(backend, visit);
     otherVisit.phone.clock.shiftWallClock(-DAY_MS);
 
-    await saveNote(otherVisit, 'Corrected');
+    await otherVisit.syncNote('Corrected');
 
     expect((await visit.getServerBundle()).answers).toMatchObject([
       { value: 'Corrected', conflicts: [] },
@@ -84,7 +78,7 @@ describe('of two concurrent edits', () => {
     await edit(otherVisit, 'Later');
     await otherVisit.waitForSync();
     await visit.phone.setOnline(true);
-    await refreshAll(otherVisit);
+    await otherVisit.refreshAll();
     return { visit, otherVisit };
   }
 
@@ -100,7 +94,7 @@ describe('of two concurrent edits', () => {
   test('an answer entered after seeing both replaces both', async () => {
     const { visit } = await editOnBothPhones(editNote);
 
-    await saveNote(visit, 'Agreed');
+    await visit.syncNote('Agreed');
 
     expect((await visit.getServerBundle()).answers).toMatchObject([
       { value: 'Agreed', conflicts: [] },
@@ -175,7 +169,7 @@ test('a clock that jumps ahead during a pull deletes no photo from the phone', a
   await visit.waitForSync();
   const { fault, release } = createDelayFault('response');
   phone.network.addRule(/^GET \/questions$/, fault, 1);
-  const pull = refreshAll(visit);
+  const pull = visit.refreshAll();
   await phone.waitUntilIdle();
 
   phone.clock.shiftWallClock(YEAR_MS);
@@ -183,4 +177,46 @@ test('a clock that jumps ahead during a pull deletes no photo from the phone', a
   await pull;
 
   expect(visit.getPhotos()[0].localUri).not.toBeNull();
+});
+
+describe('when the clock goes back a day', () => {
+  test('a correction still wins on the server', async () => {
+    const visit = await startVisit(backend);
+    await visit.saveAnswer('setpoint', { text: '38', unit: '°F' });
+    await visit.waitForSync();
+    visit.phone.clock.shiftWallClock(-DAY_MS);
+    await visit.phone.launch();
+
+    await visit.saveAnswer('setpoint', { text: '36', unit: '°F' });
+    await visit.waitForSync();
+
+    expect(await visit.getServerValue('setpoint')).toEqual({ text: '36', unit: '°F' });
+  });
+
+  test('a retry is not postponed', async () => {
+    const visit = await startVisit(backend);
+    visit.phone.network.addRule(/answers/, dropResponse, 1);
+    await visit.saveAnswer('note', 'A');
+    await visit.waitForSync();
+
+    visit.phone.clock.shiftWallClock(-DAY_MS);
+    await visit.phone.advanceTime(5 * SECOND_MS);
+
+    expect(visit.getOutboxItems()).toEqual([]);
+  });
+
+  test('a signature that follows a deleted one is accepted', async () => {
+    const visit = await startVisit(backend);
+    await visit.sign();
+    await visit.waitForSync();
+    await visit.run(thunks.deleteSignature);
+    await visit.waitForSync();
+    visit.phone.clock.shiftWallClock(-DAY_MS);
+
+    await visit.sign();
+    await visit.phone.advanceTime(MINUTE_MS);
+
+    const { id } = visit.phone.select(selectors.selectSignature, visit.installId);
+    expect((await visit.getServerBundle()).signature.id).toBe(id);
+  });
 });

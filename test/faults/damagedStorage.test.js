@@ -2,19 +2,13 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { startBackend } from '../support/backend.js';
-import { startVisit } from '../support/visit.js';
+import { startOfflineVisit, startVisit } from '../support/visit.js';
 
 let backend;
 beforeAll(async () => {
   backend = await startBackend();
 });
 afterAll(() => backend.stop());
-
-async function startOfflineVisit() {
-  const visit = await startVisit(backend);
-  await visit.phone.setOnline(false);
-  return visit;
-}
 
 describe('a write that fails on a full disk, when a later write succeeds', () => {
   /** Fails `thunk` after `writeCount` writes, saves something else, and relaunches. */
@@ -28,7 +22,7 @@ describe('a write that fails on a full disk, when a later write succeeds', () =>
   }
 
   test.each([0, 1])('deletes no photo, after %i successful writes', async (writeCount) => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     const photo = await visit.addPhoto();
     const deletion = thunks.deletePhoto({ installId: visit.installId, photoId: photo.id });
 
@@ -39,7 +33,7 @@ describe('a write that fails on a full disk, when a later write succeeds', () =>
   });
 
   test('adds no answer', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     const { installId, deviceId } = visit;
 
     await failAndRelaunch(
@@ -51,7 +45,7 @@ describe('a write that fails on a full disk, when a later write succeeds', () =>
   });
 
   test('changes no preference', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
 
     await failAndRelaunch(visit, thunks.setPreference({ name: 'theme', value: 'dark' }));
 
@@ -59,7 +53,7 @@ describe('a write that fails on a full disk, when a later write succeeds', () =>
   });
 
   test('does not sign out', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
 
     await failAndRelaunch(visit, thunks.signOut());
 
@@ -83,7 +77,7 @@ describe('a row that cannot be parsed', () => {
     ['an install', /\/installs\//],
     ['a single value', /\/values\//],
   ])('loses no work when it is %s', async (_name, keyPattern) => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Door seal worn');
     const photo = await visit.addPhoto();
 
@@ -97,7 +91,7 @@ describe('a row that cannot be parsed', () => {
   });
 
   test('keeps later edits after earlier ones when it is the edit counter', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.addPhoto();
     await visit.addPhoto();
     await damageRows(visit, /\/values\/lastEdit$/);
@@ -108,7 +102,7 @@ describe('a row that cannot be parsed', () => {
   });
 
   test('is reported once', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await damageRows(visit, /\/installs\//);
     expect(visit.getNoticeTypes()).toEqual(['rows_unreadable']);
 
@@ -118,7 +112,7 @@ describe('a row that cannot be parsed', () => {
   });
 
   test('is kept when its key is written again', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Door seal worn');
     const [text] = await damageRows(visit, /\/records\//);
 
@@ -130,7 +124,7 @@ describe('a row that cannot be parsed', () => {
   });
 
   test('shows in the sync status when its work cannot be rebuilt', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Door seal worn');
 
     await damageRows(visit, /\/(records|outbox)\//);
@@ -141,7 +135,7 @@ describe('a row that cannot be parsed', () => {
   });
 
   test("keeps its photo's file", async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.addPhoto();
     const [{ localUri }] = visit.getPhotos();
 
@@ -163,7 +157,7 @@ describe('a row that cannot be parsed', () => {
   });
 
   test('asks for sign-in, and keeps the work, when it is the session', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Door seal worn');
 
     await damageRows(visit, /^lineset\/session$/);
@@ -180,7 +174,7 @@ describe('a row that cannot be parsed', () => {
   }
 
   test('is named in the diagnostic log', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await damageRows(visit, /\/installs\//);
 
     expect(await shareLog(visit)).toContain(`installs/${visit.installId}: not a valid row`);

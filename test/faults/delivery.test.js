@@ -1,10 +1,9 @@
-import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { escalateQuestion } from '../../dev/thunks.js';
 import { createDelayFault, dropResponse } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
-import { DAY_MS, MINUTE_MS, SECOND_MS, startVisit } from '../support/visit.js';
+import { SECOND_MS, startVisit } from '../support/visit.js';
 
 let backend;
 beforeAll(async () => {
@@ -260,46 +259,4 @@ test('two commissioned devices can swap serials', async () => {
     { commissionState: 'commissioned', serial: serials[1] },
     { commissionState: 'commissioned', serial: serials[0] },
   ]);
-});
-
-describe('when the clock goes back a day', () => {
-  test('a correction still wins on the server', async () => {
-    const visit = await startVisit(backend);
-    await visit.saveAnswer('setpoint', { text: '38', unit: '°F' });
-    await visit.waitForSync();
-    visit.phone.clock.shiftWallClock(-DAY_MS);
-    await visit.phone.launch();
-
-    await visit.saveAnswer('setpoint', { text: '36', unit: '°F' });
-    await visit.waitForSync();
-
-    expect(await visit.getServerValue('setpoint')).toEqual({ text: '36', unit: '°F' });
-  });
-
-  test('a retry is not postponed', async () => {
-    const visit = await startVisit(backend);
-    visit.phone.network.addRule(/answers/, dropResponse, 1);
-    await visit.saveAnswer('note', 'A');
-    await visit.waitForSync();
-
-    visit.phone.clock.shiftWallClock(-DAY_MS);
-    await visit.phone.advanceTime(5 * SECOND_MS);
-
-    expect(visit.getOutboxItems()).toEqual([]);
-  });
-
-  test('a signature that follows a deleted one is accepted', async () => {
-    const visit = await startVisit(backend);
-    await visit.sign();
-    await visit.waitForSync();
-    await visit.run(thunks.deleteSignature);
-    await visit.waitForSync();
-    visit.phone.clock.shiftWallClock(-DAY_MS);
-
-    await visit.sign();
-    await visit.phone.advanceTime(MINUTE_MS);
-
-    const { id } = visit.phone.select(selectors.selectSignature, visit.installId);
-    expect((await visit.getServerBundle()).signature.id).toBe(id);
-  });
 });

@@ -12,8 +12,6 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-const refreshAll = ({ phone }) => phone.dispatch(thunks.refreshAll());
-
 describe('when the office removes a device', () => {
   test('its unsent items drain, and the server stores them with the removed device', async () => {
     const visit = await startVisit(backend, { deviceCount: 2 });
@@ -100,8 +98,8 @@ describe('review', () => {
     await visit.completeInstall();
     await backend.flagStep({ installId, deviceId, stepId: 'wiring', comment: 'Check R' });
 
-    await refreshAll(visit);
-    await refreshAll(visit);
+    await visit.refreshAll();
+    await visit.refreshAll();
 
     expect(visit.getNoticeTypes().filter((type) => type === 'flag_added')).toHaveLength(1);
   });
@@ -201,7 +199,7 @@ describe('a pull', () => {
     const visit = await startVisit(backend);
 
     const requestNames = await recordRequests(visit, async () => {
-      await refreshAll(visit);
+      await visit.refreshAll();
       await visit.run(thunks.downloadInstall);
     });
 

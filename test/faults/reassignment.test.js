@@ -3,7 +3,13 @@ import * as thunks from '@store/thunks/index.js';
 
 import { escalateQuestion, saveManagerName } from '../../dev/thunks.js';
 import { startBackend } from '../support/backend.js';
-import { DAY_MS, MINUTE_MS, startSecondPhone, startVisit } from '../support/visit.js';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  startOfflineVisit,
+  startSecondPhone,
+  startVisit,
+} from '../support/visit.js';
 
 let backend;
 beforeAll(async () => {
@@ -11,19 +17,11 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-const refreshAll = ({ phone }) => phone.dispatch(thunks.refreshAll());
-
 /** Returns the new assignee. */
 async function reassignAway({ installId }) {
   const technician = await backend.createAccount();
   await backend.reassignInstall({ installId, technicianId: technician.id });
   return technician;
-}
-
-async function startOfflineVisit() {
-  const visit = await startVisit(backend);
-  await visit.phone.setOnline(false);
-  return visit;
 }
 
 test('the former assignee is told, and can no longer edit', async () => {
@@ -37,7 +35,7 @@ test('the former assignee is told, and can no longer edit', async () => {
 });
 
 test("the former assignee's unsent work is stored under their name", async () => {
-  const visit = await startOfflineVisit();
+  const visit = await startOfflineVisit(backend);
   await visit.addDevice();
   await visit.saveAnswer('note', 'Unsent');
   await visit.addPhoto();
@@ -58,7 +56,7 @@ test("the former assignee's unsent work is stored under their name", async () =>
 });
 
 test("the former assignee's later answer does not replace the new assignee's", async () => {
-  const visit = await startOfflineVisit();
+  const visit = await startOfflineVisit(backend);
   const newVisit = await startSecondPhone(backend, {
     ...visit,
     technician: await reassignAway(visit),
@@ -92,7 +90,7 @@ test("the former assignee's name for a signature is stored without the file", as
 });
 
 test('work that a submitted install rejected is sent without Retry once it is returned', async () => {
-  const visit = await startOfflineVisit();
+  const visit = await startOfflineVisit(backend);
   const { installId, deviceId } = visit;
   await visit.saveAnswer('note', 'Unsent');
   const technician = await reassignAway(visit);
@@ -106,7 +104,7 @@ test('work that a submitted install rejected is sent without Retry once it is re
     installId,
     flags: [{ deviceId, stepId: 'note', comment: 'Why?' }],
   });
-  await refreshAll(visit);
+  await visit.refreshAll();
   await visit.waitForSync();
 
   expect(await visit.getServerValue('note')).toBe('Unsent');
@@ -135,7 +133,7 @@ describe('a queued submit', () => {
     const visit = await reassignWithQueuedSubmit();
     visit.phone.skipTime(8 * DAY_MS);
 
-    await refreshAll(visit);
+    await visit.refreshAll();
 
     expect(visit.getInstall()).toMatchObject({ isReassigned: true });
     expect(visit.getOutboxItems()).toHaveLength(1);
@@ -168,10 +166,10 @@ test('with nothing unsent, its rows and files are removed after 7 days', async (
   const visit = await startVisit(backend);
   await visit.completeInstall();
   await reassignAway(visit);
-  await refreshAll(visit);
+  await visit.refreshAll();
   visit.phone.skipTime(7 * DAY_MS);
 
-  await refreshAll(visit);
+  await visit.refreshAll();
 
   const { entries, contents } = visit.phone.disk;
   expect([...entries.keys()].join()).not.toContain(visit.installId);
@@ -181,10 +179,10 @@ test('with nothing unsent, its rows and files are removed after 7 days', async (
 test("the copy stays when the phone's clock jumps past the 7 days", async () => {
   const visit = await startVisit(backend);
   await reassignAway(visit);
-  await refreshAll(visit);
+  await visit.refreshAll();
   visit.phone.clock.shiftWallClock(365 * DAY_MS);
 
-  await refreshAll(visit);
+  await visit.refreshAll();
 
   expect(visit.getInstall()).toMatchObject({ isReassigned: true });
 });

@@ -1,22 +1,15 @@
 import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
-import { saveManagerName } from '../../dev/thunks.js';
 import { startBackend } from '../support/backend.js';
 import { createUniquePicture } from '../support/TestPhone.js';
-import { createVisit, DAY_MS, MINUTE_MS, startVisit } from '../support/visit.js';
+import { createVisit, MINUTE_MS, startOfflineVisit, startVisit } from '../support/visit.js';
 
 let backend;
 beforeAll(async () => {
   backend = await startBackend();
 });
 afterAll(() => backend.stop());
-
-async function startOfflineVisit(options) {
-  const visit = await startVisit(backend, options);
-  await visit.phone.setOnline(false);
-  return visit;
-}
 
 async function downloadAnotherInstall({ phone, technician }) {
   const install = await backend.createInstall({ technicianId: technician.id, deviceCount: 1 });
@@ -34,7 +27,7 @@ describe('when the OS moves or empties directories', () => {
   });
 
   test('images display from the new document directory after an update', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     const { phone } = visit;
     phone.overrideAdapters = mountAt('before');
     await phone.launch();
@@ -53,7 +46,7 @@ describe('when the OS moves or empties directories', () => {
   });
 
   test('a photo uploads after the cache directory is emptied', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     const picture = createUniquePicture();
     const cache = new Map([['file:///cache/resized.jpg', picture.uri]]);
     visit.phone.overrideAdapters = ({ files }) => ({
@@ -71,7 +64,7 @@ describe('when the OS moves or empties directories', () => {
 });
 
 test('a photo lands on its own step when another device is edited during the resize', async () => {
-  const visit = await startOfflineVisit({ deviceCount: 2 });
+  const visit = await startOfflineVisit(backend, { deviceCount: 2 });
   visit.phone.overrideAdapters = ({ clock }) => ({
     imageResizer: {
       resizePhoto: (picture) =>
@@ -90,7 +83,7 @@ test('a photo lands on its own step when another device is edited during the res
 
 describe('when the process is terminated', () => {
   test('the last keystroke of a note is there after launch, and queued', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Door seal wor');
     await visit.saveAnswer('note', 'Door seal worn');
 
@@ -101,12 +94,12 @@ describe('when the process is terminated', () => {
   });
 
   test('a record without its outbox item gets one at launch', async () => {
-    const visit = await startOfflineVisit();
-    const storedKeys = () => [...visit.phone.disk.entries.keys()].join('\n');
+    const visit = await startOfflineVisit(backend);
+    const getStoredKeys = () => [...visit.phone.disk.entries.keys()].join('\n');
     visit.phone.disk.writesUntilTermination = 2;
     await visit.saveAnswer('note', 'Door seal worn');
-    expect(storedKeys()).toContain('/records/');
-    expect(storedKeys()).not.toContain('/outbox/');
+    expect(getStoredKeys()).toContain('/records/');
+    expect(getStoredKeys()).not.toContain('/outbox/');
 
     await visit.phone.launch();
     await visit.phone.setOnline(true);
@@ -130,7 +123,7 @@ describe('when the process is terminated', () => {
   });
 
   test('a half-written photo is removed at launch', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     visit.phone.disk.writesUntilTermination = 0;
     await visit.addPhoto();
     expect(listPaths(visit, 'media')).toHaveLength(1);
@@ -142,7 +135,7 @@ describe('when the process is terminated', () => {
 });
 
 test('the newer of two overlapping writes to one answer wins', async () => {
-  const visit = await startOfflineVisit();
+  const visit = await startOfflineVisit(backend);
 
   await Promise.all([visit.saveAnswer('note', 'older'), visit.saveAnswer('note', 'newer')]);
   await visit.phone.launch();
@@ -170,7 +163,7 @@ describe('when loading', () => {
   });
 
   test('a failed read is reported, and overwrites nothing', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     const { phone } = visit;
     await visit.saveAnswer('note', 'Door seal worn');
     const storedEntries = new Map(phone.disk.entries);
@@ -183,7 +176,7 @@ describe('when loading', () => {
   });
 
   test('trying again after a failed read loads everything', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Door seal worn');
     visit.phone.disk.failingReadCount = 1;
     await visit.phone.launch();
@@ -194,7 +187,7 @@ describe('when loading', () => {
   });
 
   test('an unreadable bundle shows as a failed download', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     visit.phone.disk.contents.set(listPaths(visit, 'bundles')[0], new Uint8Array());
 
     await visit.phone.launch();
@@ -206,7 +199,7 @@ describe('when loading', () => {
   });
 
   test('an unreadable bundle is downloaded again, under the unsent edits', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Door seal worn');
     visit.phone.disk.contents.set(listPaths(visit, 'bundles')[0], new Uint8Array());
     await visit.phone.launch();
@@ -219,7 +212,7 @@ describe('when loading', () => {
 
 describe('when the disk is full', () => {
   test('a photo is refused, and leaves no partial file', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     visit.phone.disk.writesUntilFull = 0;
 
     await expect(visit.addPhoto()).rejects.toMatchObject({ code: 'storage_full' });
@@ -229,7 +222,7 @@ describe('when the disk is full', () => {
   });
 
   test('an edit is refused, and the earlier value stays queued', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Saved');
     visit.phone.disk.writesUntilFull = 0;
 
@@ -253,7 +246,7 @@ describe('when the disk is full', () => {
   });
 
   test('an acknowledgement that cannot be stored is repeated once there is space', async () => {
-    const visit = await startOfflineVisit();
+    const visit = await startOfflineVisit(backend);
     await visit.saveAnswer('note', 'Saved');
     visit.phone.disk.writesUntilFull = 0;
     await visit.phone.setOnline(true);
@@ -263,80 +256,5 @@ describe('when the disk is full', () => {
     await visit.phone.advanceTime(MINUTE_MS);
 
     expect(visit.getOutboxItems()).toEqual([]);
-  });
-});
-
-describe('photo retention', () => {
-  async function relaunchAfter(visit, durationMs) {
-    visit.phone.skipTime(durationMs);
-    await visit.phone.launch();
-  }
-
-  test('keeps an uploaded photo for 7 days', async () => {
-    const visit = await startVisit(backend);
-    await visit.addPhoto();
-    await visit.waitForSync();
-
-    await relaunchAfter(visit, 7 * DAY_MS - MINUTE_MS);
-
-    expect(listPaths(visit, 'media')).toEqual([visit.getPhotos()[0].localUri]);
-  });
-
-  test('keeps an older photo while its install is open and still changing', async () => {
-    const visit = await startVisit(backend);
-    await visit.addPhoto();
-    await visit.waitForSync();
-    await relaunchAfter(visit, 6 * DAY_MS);
-    await visit.saveAnswer('note', 'Second visit');
-    await visit.waitForSync();
-    await visit.phone.setOnline(false);
-    await visit.phone.setOnline(true);
-
-    await relaunchAfter(visit, 2 * DAY_MS);
-
-    expect(listPaths(visit, 'media')).toHaveLength(1);
-  });
-
-  test('displays a photo from the server once its file has expired', async () => {
-    const visit = await startVisit(backend);
-    const photo = await visit.addPhoto();
-    await visit.waitForSync();
-
-    await relaunchAfter(visit, 7 * DAY_MS + MINUTE_MS);
-
-    const source = await visit.phone.dispatch(thunks.getMediaSource(visit.getPhotos()[0]));
-    const response = await fetch(source.uri, { headers: source.headers });
-    expect(listPaths(visit, 'media')).toEqual([]);
-    expect(Buffer.from(await response.arrayBuffer()).toString('base64')).toBe(photo.base64);
-  });
-
-  test('keeps the file of an old signature whose name is unsent', async () => {
-    const visit = await startVisit(backend);
-    await visit.signWithoutName();
-    await visit.waitForSync();
-    await visit.phone.setOnline(false);
-    await visit.run(saveManagerName, { managerName: 'Dana Ortiz-Lee' });
-
-    await relaunchAfter(visit, 8 * DAY_MS);
-
-    expect(listPaths(visit, 'media')).toHaveLength(1);
-  });
-
-  test('keeps unsent photos past 7 days, and review starts only after they upload', async () => {
-    const visit = await startVisit(backend);
-    await visit.completeInstall();
-    await visit.phone.setOnline(false);
-    const unsentPhotos = [await visit.addPhoto(), await visit.addPhoto()];
-    await visit.run(thunks.submitInstall);
-    await relaunchAfter(visit, 8 * DAY_MS);
-    expect(visit.getInstall()).toMatchObject({
-      status: 'in_progress',
-      submit: { state: 'queued' },
-    });
-
-    await visit.phone.setOnline(true);
-
-    for (const { id, base64 } of unsentPhotos) expect(await visit.readServerMedia(id)).toBe(base64);
-    expect(visit.getInstall().status).toBe('submitted');
   });
 });

@@ -11,8 +11,6 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-const refreshAll = ({ phone }) => phone.dispatch(thunks.refreshAll());
-
 /** Resolves to the total size of the response bodies that the phone receives during `act`. */
 async function countBodyBytes({ phone }, act) {
   let byteCount = 0;
@@ -27,11 +25,6 @@ async function countBodyBytes({ phone }, act) {
   return byteCount;
 }
 
-async function saveNote(visit, text) {
-  await visit.saveAnswer('note', text);
-  await visit.waitForSync();
-}
-
 async function expectServerBundle(visit) {
   const bundle = visit.phone.select(({ tables }) => getBundle(tables, visit.installId));
   expect(bundle).toEqual({ ...(await visit.getServerBundle()), partIndex: expect.any(Array) });
@@ -40,9 +33,9 @@ async function expectServerBundle(visit) {
 describe('a refresh with nothing new', () => {
   test('transfers no body', async () => {
     const visit = await startVisit(backend);
-    await refreshAll(visit);
+    await visit.refreshAll();
 
-    expect(await countBodyBytes(visit, () => refreshAll(visit))).toBe(0);
+    expect(await countBodyBytes(visit, () => visit.refreshAll())).toBe(0);
   });
 
   test('transfers no body while an install waits for review', async () => {
@@ -50,17 +43,17 @@ describe('a refresh with nothing new', () => {
     await visit.completeInstall();
     await visit.run(thunks.submitInstall);
     await visit.waitForSync();
-    await refreshAll(visit);
+    await visit.refreshAll();
 
-    expect(await countBodyBytes(visit, () => refreshAll(visit))).toBe(0);
+    expect(await countBodyBytes(visit, () => visit.refreshAll())).toBe(0);
   });
 
   test("still reads the server's time", async () => {
     const visit = await startVisit(backend);
-    await refreshAll(visit);
+    await visit.refreshAll();
     const requestedAtMs = Date.now();
 
-    await refreshAll(visit);
+    await visit.refreshAll();
 
     const clock = visit.phone.select(({ tables }) => getValue(tables, 'serverClock'));
     expect(clock.serverTimeMs).toBeGreaterThanOrEqual(requestedAtMs);
@@ -69,10 +62,10 @@ describe('a refresh with nothing new', () => {
 
 test('a refresh lists an install that was assigned since the last one', async () => {
   const visit = await startVisit(backend);
-  await refreshAll(visit);
+  await visit.refreshAll();
   const { installId } = await backend.createInstall({ technicianId: visit.technician.id });
 
-  await refreshAll(visit);
+  await visit.refreshAll();
 
   expect(visit.phone.select(selectors.selectInstall, installId)).toMatchObject({ id: installId });
 });
@@ -80,8 +73,8 @@ test('a refresh lists an install that was assigned since the last one', async ()
 describe('the pull of a changed bundle', () => {
   async function countSaveBytes(deviceCount) {
     const visit = await startVisit(backend, { deviceCount });
-    await saveNote(visit, 'First');
-    return countBodyBytes(visit, () => saveNote(visit, 'Second'));
+    await visit.syncNote('First');
+    return countBodyBytes(visit, () => visit.syncNote('Second'));
   }
 
   test('transfers about as much for 45 devices as for one', async () => {
@@ -90,11 +83,11 @@ describe('the pull of a changed bundle', () => {
 
   test('transfers no more after a relaunch', async () => {
     const visit = await startVisit(backend);
-    await saveNote(visit, 'First');
-    const byteCount = await countBodyBytes(visit, () => saveNote(visit, 'Again'));
+    await visit.syncNote('First');
+    const byteCount = await countBodyBytes(visit, () => visit.syncNote('Again'));
     await visit.phone.launch();
 
-    expect(await countBodyBytes(visit, () => saveNote(visit, 'Third'))).toBe(byteCount);
+    expect(await countBodyBytes(visit, () => visit.syncNote('Third'))).toBe(byteCount);
   });
 
   test("rebuilds the server's bundle from the edits of two phones", async () => {
@@ -102,7 +95,7 @@ describe('the pull of a changed bundle', () => {
     const secondVisit = await startSecondPhone(backend, visit);
     await secondVisit.completeInstall();
 
-    await saveNote(visit, 'From the first phone');
+    await visit.syncNote('From the first phone');
 
     await expectServerBundle(visit);
   });
@@ -113,10 +106,10 @@ describe('the pull of a changed bundle', () => {
     const backupId = await backend.backUpInstalls(installIds);
     const { installId, deviceId } = visit;
     await backend.removeDevice({ installId, deviceId, reason: 'Not on site' });
-    await refreshAll(visit);
+    await visit.refreshAll();
     await backend.restoreInstalls({ backupId, installIds });
 
-    await refreshAll(visit);
+    await visit.refreshAll();
 
     await expectServerBundle(visit);
   });

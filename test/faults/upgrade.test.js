@@ -43,7 +43,7 @@ async function upgradeServerAndPhone(addedEntries) {
   };
 }
 
-async function reconnect(visit) {
+async function reconnectPhone(visit) {
   await visit.phone.setOnline(true);
   await visit.waitForSync();
 }
@@ -53,7 +53,7 @@ describe('a release 1 phone with unsent work', () => {
   let submittedVisit;
   beforeAll(async () => {
     ({ visit, submittedVisit } = await upgradeServerAndPhone());
-    await reconnect(visit);
+    await reconnectPhone(visit);
   });
 
   test('sends its answers, devices, photos and commissioning', async () => {
@@ -106,7 +106,7 @@ test('an edit after the upgrade replaces an unsent edit from before it', async (
   const { visit } = await upgradeServerAndPhone();
   await visit.saveAnswer('note', 'Door seal replaced');
 
-  await reconnect(visit);
+  await reconnectPhone(visit);
 
   expect(await visit.getServerValue('note')).toBe('Door seal replaced');
   expect(visit.phone.select(selectors.selectConflicts, OPEN_INSTALL_ID)).toEqual([]);
@@ -121,7 +121,7 @@ test('a submit from before the upgrade does not undo a later return', async () =
   const flags = [{ deviceId: device.id, stepId: 'wiring', comment: 'R is loose' }];
   await backend.returnInstall({ installId: SUBMITTED_INSTALL_ID, comment: 'See wiring', flags });
 
-  await reconnect(submittedVisit);
+  await reconnectPhone(submittedVisit);
 
   expect((await submittedVisit.getServerBundle()).install.status).toBe('returned');
 });
@@ -130,7 +130,7 @@ test('a queued "Can’t install" request leaves its commissioned device out', as
   const request = createRemovalRequestEntry(PLANNED_DEVICE_ID, 'Cracked');
   const { visit } = await upgradeServerAndPhone(request);
 
-  await reconnect(visit);
+  await reconnectPhone(visit);
 
   expect(visit.getEvaluation()).toMatchObject({
     notInstalled: { note: 'Cracked' },

@@ -71,6 +71,14 @@ export function createVisit({ backend, phone, technician, installId, deviceIds }
       await visit.waitForSync();
     },
 
+    /** Saves the first device's note, and lets it sync. */
+    async syncNote(text) {
+      await visit.saveAnswer('note', text);
+      await visit.waitForSync();
+    },
+
+    refreshAll: () => phone.dispatch(thunks.refreshAll()),
+
     /** Lets the typing pause pass, and the requests that follow it finish. */
     waitForSync: () => phone.advanceTime(SECOND_MS),
 
@@ -110,6 +118,13 @@ export async function startVisit(backend, { deviceCount = 1, isDownloaded = true
 
   const visit = createVisit({ backend, phone, technician, ...install });
   if (isDownloaded) await visit.run(thunks.downloadInstall);
+  return visit;
+}
+
+/** As `startVisit`, and the phone then goes offline. */
+export async function startOfflineVisit(backend, options) {
+  const visit = await startVisit(backend, options);
+  await visit.phone.setOnline(false);
   return visit;
 }
 

@@ -52,7 +52,7 @@ test('scopes a device id to its install', async () => {
   assert.equal((await first.phone.readBundle()).devices[0].label, 'Dining room');
 });
 
-test('rejects to change an equipment type', async () => {
+test('refuses to change an equipment type', async () => {
   const { phone, deviceId } = await createAssignedInstall(server);
 
   assertErrorResponse(
@@ -99,7 +99,7 @@ test('does not restore a device that the office removed', async () => {
   assert.equal(body.device, null);
 });
 
-test('rejects to delete a device that the office planned', async () => {
+test('refuses to delete a device that the office planned', async () => {
   const { phone, deviceId } = await createAssignedInstall(server);
 
   assertErrorResponse(await phone.deleteDevice(deviceId), 409, 'device_not_deletable');

@@ -123,7 +123,7 @@ test('accepts a submit only once every photo has arrived', async () => {
   assert.equal((await phone.submit(request)).body.status, 'submitted');
 });
 
-test('rejects to submit before the phone’s signature has arrived', async () => {
+test('refuses to submit before the phone’s signature has arrived', async () => {
   const { phone } = await createCompleteInstall(server);
 
   assertErrorResponse(await phone.submit({ signatureId: randomUUID() }), 422, 'uploads_missing');
@@ -139,7 +139,7 @@ test('does not wait for a photo of a device that the office removed', async () =
   await phone.submit({ photoIds: [mediaId], signatureId }).expect(200);
 });
 
-test('rejects to submit with a setpoint out of range', async () => {
+test('refuses to submit with a setpoint out of range', async () => {
   const { phone, uploads } = await createCompleteInstall(server);
   await phone.saveAnswer('setpoint', { text: '45', unit: '°C' });
 

@@ -35,7 +35,7 @@ async function approveInstall({ installId }) {
   await office.postForm(path, { submittedAt, decision: 'approve' });
 }
 
-const summarize = (changes) => changes.map(({ type, device }) => [type, device.serial]);
+const summarizeChanges = (changes) => changes.map(({ type, device }) => [type, device.serial]);
 
 test('gives a commissioned device with its site, wiring and setpoints', async () => {
   const { changes, phone, serial } = await readChangesOf(
@@ -44,7 +44,7 @@ test('gives a commissioned device with its site, wiring and setpoints', async ()
   );
 
   const [{ device }] = changes;
-  assert.deepEqual(summarize(changes), [['device.commissioned', serial]]);
+  assert.deepEqual(summarizeChanges(changes), [['device.commissioned', serial]]);
   assert.equal(device.platformDeviceId, (await phone.readBundle()).devices[0].platformDeviceId);
   assert.equal(device.site.name, 'Harbor Grill');
   assert.deepEqual(device.wiring, [{ stepId: 'wiring', terminal: 'R', color: 'red' }]);
@@ -112,7 +112,7 @@ for (const [description, release] of Object.entries(RELEASES)) {
   test(`gives a release when ${description}`, async () => {
     const { changes, serial } = await readChangesOf(release);
 
-    assert.deepEqual(summarize(changes), [['device.released', serial]]);
+    assert.deepEqual(summarizeChanges(changes), [['device.released', serial]]);
   });
 }
 
@@ -127,7 +127,7 @@ test('gives a release when the technician deletes their device', async () => {
     await phone.deleteDevice(deviceId).expect(200);
   });
 
-  assert.deepEqual(summarize(changes), [
+  assert.deepEqual(summarizeChanges(changes), [
     ['device.commissioned', serial],
     ['device.released', serial],
   ]);
@@ -143,7 +143,7 @@ test('gives a replacement as the old unit’s release, and then the new unit', a
     await phone.commission(newSerial).expect(200);
   });
 
-  assert.deepEqual(summarize(changes), [
+  assert.deepEqual(summarizeChanges(changes), [
     ['device.released', serial],
     ['device.replaced', newSerial],
   ]);
@@ -169,7 +169,7 @@ test('gives only a release when the office releases a serial of an approved inst
     () => scenario,
   );
 
-  assert.deepEqual(summarize(changes), [['device.released', serial]]);
+  assert.deepEqual(summarizeChanges(changes), [['device.released', serial]]);
 });
 
 test('gives the same changes whatever the page size', async () => {

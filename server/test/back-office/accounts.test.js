@@ -23,7 +23,7 @@ async function readLink({ headers }) {
   return { accountId, linkPath: /\/set-password\?token=[\w-]+/.exec(html)[0] };
 }
 
-async function invite(role = 'reviewer') {
+async function inviteAccount(role = 'reviewer') {
   const email = `${randomUUID()}@example.com`;
   const fields = { email, role, displayName: 'Jo Park' };
   return { email, ...(await readLink(await server.office.postForm('/accounts/new', fields))) };
@@ -38,7 +38,7 @@ async function canSignIn(email, password) {
 }
 
 test('lets an invited reviewer choose a password and sign in', async () => {
-  const invitation = await invite();
+  const invitation = await inviteAccount();
 
   await postPassword(invitation);
 
@@ -46,13 +46,13 @@ test('lets an invited reviewer choose a password and sign in', async () => {
 });
 
 test('shows a link only once', async () => {
-  const { accountId } = await invite();
+  const { accountId } = await inviteAccount();
 
   assert.doesNotMatch(await server.office.readPage(`/accounts/${accountId}`), /token=/);
 });
 
 test('accepts one of two simultaneous uses of a link', async () => {
-  const invitation = await invite();
+  const invitation = await inviteAccount();
 
   const responses = await Promise.all([postPassword(invitation), postPassword(invitation)]);
 
@@ -60,7 +60,7 @@ test('accepts one of two simultaneous uses of a link', async () => {
 });
 
 test('rejects an expired link', async () => {
-  const invitation = await invite();
+  const invitation = await inviteAccount();
   await server.context.pool.query(
     'UPDATE account_links SET expires_at = now() WHERE account_id = $1',
     [invitation.accountId],
@@ -71,7 +71,7 @@ test('rejects an expired link', async () => {
 
 for (const action of ['link', 'deactivate']) {
   test(`invalidates an earlier link on "${action}"`, async () => {
-    const invitation = await invite();
+    const invitation = await inviteAccount();
 
     await postAccountForm(invitation.accountId, action);
 
@@ -80,11 +80,11 @@ for (const action of ['link', 'deactivate']) {
 }
 
 test('shows the error beside a short password', async () => {
-  assert.match((await postPassword(await invite(), 'short')).text, /id="password-error"/);
+  assert.match((await postPassword(await inviteAccount(), 'short')).text, /id="password-error"/);
 });
 
 test('shows the error beside a confirmation that differs', async () => {
-  const response = await postPassword(await invite(), NEW_PASSWORD, 'another password');
+  const response = await postPassword(await inviteAccount(), NEW_PASSWORD, 'another password');
 
   assert.match(response.text, /id="confirmation-error"/);
 });
@@ -154,7 +154,7 @@ test('records who deactivated an account', async () => {
 
 for (const [action, fields] of [['deactivate'], ['role', { role: 'reviewer' }]]) {
   test(`rejects "${action}" for the last admin, although another is invited`, async () => {
-    await invite('admin');
+    await inviteAccount('admin');
 
     const response = await postAccountForm(server.office.account.id.toUpperCase(), action, fields);
 
@@ -177,7 +177,7 @@ test('keeps one admin when two demote each other at once', async (testContext) =
 });
 
 test('ends an unused invitation when the account becomes an admin', async () => {
-  const invitation = await invite('technician');
+  const invitation = await inviteAccount('technician');
 
   await postAccountForm(invitation.accountId, 'role', { role: 'admin' });
 

@@ -69,7 +69,7 @@ test('takes withdrawn advice off the phone', async () => {
   assert.deepEqual((await scenario.phone.readBundle()).flags, []);
 });
 
-test('rejects to withdraw the flag of a return', async () => {
+test('refuses to withdraw the flag of a return', async () => {
   const scenario = await createReturnedInstall(server, 'wiring');
 
   assert.equal((await postWithdrawal(scenario)).status, 409);

@@ -14,15 +14,15 @@ const server = await startOfficeServer();
 after(server.close);
 const { office } = server;
 
-const cancel = ({ installId }, reason = 'Store closed') =>
+const postCancellation = ({ installId }, reason = 'Store closed') =>
   office.postForm(`/installs/${installId}/cancel`, { reason });
-const undo = ({ installId }, fields) =>
+const postUndo = ({ installId }, fields) =>
   office.postForm(`/installs/${installId}/undo-cancellation`, fields);
 
 /** Cancels an install, and schedules another at its site. */
 async function createSupersededInstall() {
   const scenario = await createAssignedInstall(server);
-  await cancel(scenario);
+  await postCancellation(scenario);
   await server.context.pool.query(
     `INSERT INTO installs (site_id, scheduled_date, template_version)
      SELECT site_id, scheduled_date, template_version FROM installs WHERE id = $1`,
@@ -38,7 +38,7 @@ async function listInstalls({ phone }, query = '') {
 test('gives the phone the reason, and keeps the status', async () => {
   const scenario = await createAnsweredInstall(server);
 
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   const [install] = await listInstalls(scenario, '?includeCancelled=true');
   assert.deepEqual([install.status, install.cancellation.reason], ['in_progress', 'Store closed']);
@@ -47,7 +47,7 @@ test('gives the phone the reason, and keeps the status', async () => {
 test('does not list a cancelled install to a client that does not ask for it', async () => {
   const scenario = await createAssignedInstall(server);
 
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   assert.deepEqual(await listInstalls(scenario), []);
 });
@@ -56,20 +56,20 @@ test('notifies the technician', async () => {
   const scenario = await createAssignedInstall(server);
   const notifications = collectNotifications(server, scenario.technician.id);
 
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   assert.equal(notifications[0].id, scenario.installId);
 });
 
 test('requires a reason', async () => {
-  const response = await cancel(await createAssignedInstall(server), ' ');
+  const response = await postCancellation(await createAssignedInstall(server), ' ');
 
   assert.match(response.text, /id="reason-error"/);
 });
 
 test('accepts an answer that arrives after the cancellation', async () => {
   const scenario = await createAssignedInstall(server);
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   const { body } = await scenario.phone.saveAnswer('note', 'Late');
 
@@ -78,36 +78,36 @@ test('accepts an answer that arrives after the cancellation', async () => {
 
 test('rejects commissioning', async () => {
   const scenario = await createAnsweredInstall(server);
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   assertErrorResponse(await scenario.phone.commission(scenario.serial), 409, 'install_cancelled');
 });
 
 test('rejects a submit', async () => {
   const scenario = await createCompleteInstall(server);
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   assertErrorResponse(await scenario.phone.submit(scenario.uploads), 409, 'install_cancelled');
 });
 
 test('accepts a submit once the cancellation is undone', async () => {
   const scenario = await createCompleteInstall(server);
-  await cancel(scenario);
+  await postCancellation(scenario);
 
-  await undo(scenario);
+  await postUndo(scenario);
 
   assert.equal((await scenario.phone.submit(scenario.uploads)).status, 200);
 });
 
 test('does not cancel an install that awaits review', async () => {
-  const response = await cancel(await createSubmittedInstall(server));
+  const response = await postCancellation(await createSubmittedInstall(server));
 
   assert.match(response.text, /is awaiting review, so you can’t cancel it/);
 });
 
 test('does not reschedule a cancelled install', async () => {
   const scenario = await createAssignedInstall(server);
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   const response = await office.postForm(`/installs/${scenario.installId}/reschedule`, {
     scheduledDate: getToday(),
@@ -119,7 +119,7 @@ test('does not reschedule a cancelled install', async () => {
 test('asks before it restores an install at a site with another open one', async () => {
   const scenario = await createSupersededInstall();
 
-  const response = await undo(scenario);
+  const response = await postUndo(scenario);
 
   assert.match(response.text, /This site already has an open install[^]*isDuplicateConfirmed/);
   assert.deepEqual(await listInstalls(scenario), []);
@@ -128,7 +128,7 @@ test('asks before it restores an install at a site with another open one', async
 test('restores an install beside another open one once that is confirmed', async () => {
   const scenario = await createSupersededInstall();
 
-  await undo(scenario, { isDuplicateConfirmed: 'true' });
+  await postUndo(scenario, { isDuplicateConfirmed: 'true' });
 
   assert.equal((await listInstalls(scenario)).length, 1);
 });
@@ -143,7 +143,7 @@ test('marks an install whose site has another open one in a bulk restore’s pre
 
 test('offers no flag on a cancelled install', async () => {
   const scenario = await createCompleteInstall(server);
-  await cancel(scenario);
+  await postCancellation(scenario);
 
   const html = await office.readPage(`/installs/${scenario.installId}/review`);
 

@@ -10,19 +10,20 @@ const server = await startOfficeServer();
 const { office, context } = server;
 after(server.close);
 
-const cancel = (installId) => cancelInstall(context, { installId, reason: 'Store closed' });
+const cancelWithReason = (installId) =>
+  cancelInstall(context, { installId, reason: 'Store closed' });
 
 test('the registry says that a serial’s install is cancelled', async () => {
   const { installId, phone, serial } = await createAnsweredInstall(server);
   await phone.commission(serial).expect(200);
 
-  await cancel(installId);
+  await cancelWithReason(installId);
 
   assert.match(await office.readPage(`/registry/${serial}`), /Cancelled/);
 });
 
 test('a cancelled install does not keep its template version in use', async () => {
-  await cancel((await createAssignedInstall(server)).installId);
+  await cancelWithReason((await createAssignedInstall(server)).installId);
   await insertTemplate(context.pool, { version: 2, steps: TEMPLATE_STEPS });
 
   const templates = await listTemplatesInUse(context.pool);
@@ -34,7 +35,7 @@ test('a cancelled install does not keep its template version in use', async () =
 });
 
 test('publishing surveys does not count a cancelled install as one to move', async () => {
-  await cancel((await createAssignedInstall(server)).installId);
+  await cancelWithReason((await createAssignedInstall(server)).installId);
   await office.postForm('/drafts/surveys/controller');
 
   assert.doesNotMatch(await office.readPage('/drafts/surveys/review'), /moveInstalls/);

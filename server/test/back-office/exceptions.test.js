@@ -21,22 +21,22 @@ async function submitWithDeviceLeftOut() {
 
   const path = `/installs/${installId}/review`;
   const submittedAt = readFieldValue(await office.readPage(path), 'submittedAt');
-  const decide = (fields) => office.postForm(path, { submittedAt, ...fields });
-  return { phone, installId, deviceId, incident, decide };
+  const postDecision = (fields) => office.postForm(path, { submittedAt, ...fields });
+  return { phone, installId, deviceId, incident, postDecision };
 }
 
 test('approval creates an unassigned follow-up for the device that was left out', async () => {
-  const { installId, decide } = await submitWithDeviceLeftOut();
+  const { installId, postDecision } = await submitWithDeviceLeftOut();
 
-  await decide({ decision: 'approve', isFollowUpOffered: 'true', hasFollowUp: 'true' });
+  await postDecision({ decision: 'approve', isFollowUpOffered: 'true', hasFollowUp: 'true' });
 
   const { install } = await getBundle(context.pool, await findFollowUpId(context.pool, installId));
   assert.deepEqual([install.technicianId, install.deviceCount], [null, 1]);
 });
 
 test('a follow-up links to the install that left its device out', async () => {
-  const { installId, decide } = await submitWithDeviceLeftOut();
-  await decide({ decision: 'approve' });
+  const { installId, postDecision } = await submitWithDeviceLeftOut();
+  await postDecision({ decision: 'approve' });
 
   const page = await office.readPage(`/installs/${await findFollowUpId(context.pool, installId)}`);
 
@@ -57,16 +57,16 @@ test('the follow-up checkbox names another open install of the site', async () =
 });
 
 test('approval creates no follow-up when the reviewer clears the checkbox', async () => {
-  const { installId, decide } = await submitWithDeviceLeftOut();
+  const { installId, postDecision } = await submitWithDeviceLeftOut();
 
-  await decide({ decision: 'approve', isFollowUpOffered: 'true' });
+  await postDecision({ decision: 'approve', isFollowUpOffered: 'true' });
 
   assert.equal(await findFollowUpId(context.pool, installId), null);
 });
 
 test('returning a device that was left out reopens all of its steps', async () => {
-  const { phone, deviceId, incident, decide } = await submitWithDeviceLeftOut();
-  await decide({
+  const { phone, deviceId, incident, postDecision } = await submitWithDeviceLeftOut();
+  await postDecision({
     decision: 'return',
     comment: 'One more',
     [`flag:${deviceId}:serial`]: 'Use the spare',

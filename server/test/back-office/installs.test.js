@@ -190,20 +190,20 @@ test('accepts a late photo of a removed device', async () => {
   assert.equal(response.status, 200);
 });
 
-test('rejects to remove a device twice', async () => {
+test('refuses to remove a device twice', async () => {
   const scenario = await createAssignedInstall(server);
   await postRemoval(scenario);
 
   assert.equal((await postRemoval(scenario)).status, 409);
 });
 
-test('rejects to remove a device from a submission', async () => {
+test('refuses to remove a device from a submission', async () => {
   const scenario = await createSubmittedInstall(server);
 
   assert.match((await postRemoval(scenario)).text, /is awaiting review, so you can’t remove/);
 });
 
-test('rejects to remove the last device of a returned install', async () => {
+test('refuses to remove the last device of a returned install', async () => {
   const scenario = await createReturnedInstall(server, 'wiring');
 
   const response = await postRemoval(scenario);

@@ -7,7 +7,7 @@ import { createAssignedInstall } from '../support/scenarios.js';
 const server = await startOfficeServer();
 after(server.close);
 
-const search = (path, text) =>
+const searchList = (path, text) =>
   server.office.readPage(`${path}?${new URLSearchParams({ search: text })}`);
 
 await createTestAccount(server.context, { displayName: 'José O’Neil' });
@@ -16,12 +16,12 @@ await phone.escalate('¿Dónde va el módem?').expect(200);
 
 for (const text of ['jose', "O'Neil", 'JOSÉ  oneil']) {
   test(`finds José O’Neil by ${text}`, async () => {
-    assert.match(await search('/accounts', text), /José O’Neil</);
+    assert.match(await searchList('/accounts', text), /José O’Neil</);
   });
 }
 
 test('finds a question without its accents', async () => {
-  assert.match(await search('/questions', 'modem'), /Dónde va/);
+  assert.match(await searchList('/questions', 'modem'), /Dónde va/);
 });
 
 const serial = await registerSerial(server.context);
@@ -34,6 +34,6 @@ for (const [description, text] of [
   ['an invisible character', `\u200B${serial.slice(0, 8)}`],
 ]) {
   test(`finds a serial that was pasted with ${description}`, async () => {
-    assert.ok((await search('/registry', text)).includes(`/office/registry/${serial}`));
+    assert.ok((await searchList('/registry', text)).includes(`/office/registry/${serial}`));
   });
 }

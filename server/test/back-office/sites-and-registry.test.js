@@ -96,7 +96,7 @@ test('shows a serial that was released after approval as released', async () => 
   assert.match(page, /Thermostat · Serial released/);
 });
 
-test('rejects to release a serial of a submission', async () => {
+test('refuses to release a serial of a submission', async () => {
   const scenario = await createSubmittedInstall(server);
 
   assert.equal((await postRelease(scenario)).status, 409);

@@ -10,8 +10,8 @@ const HEAT = buildStep('heat', 'setpoint', { min: 10, max: 30, unit: '°C' });
 const COOL = { ...HEAT, id: 'cool', gapRule: { stepId: 'heat', minGap: 2, message: 'Too close.' } };
 const DIFFERENTIAL = { ...HEAT, min: 0.5, max: 5, isDifference: true };
 
-const celsius = (text) => ({ text, unit: '°C' });
-const fahrenheit = (text) => ({ text, unit: '°F' });
+const createCelsius = (text) => ({ text, unit: '°C' });
+const createFahrenheit = (text) => ({ text, unit: '°F' });
 
 function evaluateCool(heat, cool) {
   const answers = [buildAnswer('Bar', 'heat', heat), buildAnswer('Bar', 'cool', cool)];
@@ -20,7 +20,10 @@ function evaluateCool(heat, cool) {
 }
 
 test('converts −21 °C to −5.8 °F', () => {
-  assert.deepEqual(convertSetpointValue(SETPOINT_STEP, celsius('-21'), '°F'), fahrenheit('−5.8'));
+  assert.deepEqual(
+    convertSetpointValue(SETPOINT_STEP, createCelsius('-21'), '°F'),
+    createFahrenheit('−5.8'),
+  );
 });
 
 for (const [unit, otherUnit] of [
@@ -45,35 +48,37 @@ test('does not convert a step that is not a temperature', () => {
 });
 
 test('suggests °F for 68 °C', () => {
-  assert.equal(findIntendedUnit(HEAT, celsius('68')), '°F');
+  assert.equal(findIntendedUnit(HEAT, createCelsius('68')), '°F');
 });
 
 test('suggests no unit for a number that is out of range in both', () => {
-  assert.equal(findIntendedUnit(HEAT, celsius('40')), null);
+  assert.equal(findIntendedUnit(HEAT, createCelsius('40')), null);
 });
 
 test('accepts a difference of 2 °F', () => {
-  assert.equal(validateAnswer(DIFFERENTIAL, fahrenheit('2')).status, 'valid');
+  assert.equal(validateAnswer(DIFFERENTIAL, createFahrenheit('2')).status, 'valid');
 });
 
 test('rejects a difference of 36 °F, with a range that has no offset', () => {
-  const { problem } = validateAnswer(DIFFERENTIAL, fahrenheit('36'));
+  const { problem } = validateAnswer(DIFFERENTIAL, createFahrenheit('36'));
 
   assert.deepEqual(problem, { code: 'setpoint_out_of_range', min: 0.9, max: 9, unit: '°F' });
 });
 
 test('warns when Cool is below Heat', () => {
-  assert.deepEqual(evaluateCool(fahrenheit('80'), fahrenheit('60')).warnings, [COOL.gapRule]);
+  assert.deepEqual(evaluateCool(createFahrenheit('80'), createFahrenheit('60')).warnings, [
+    COOL.gapRule,
+  ]);
 });
 
 test('a broken gap rule leaves the answer valid', () => {
-  assert.equal(evaluateCool(celsius('20'), celsius('21')).isBlank, false);
+  assert.equal(evaluateCool(createCelsius('20'), createCelsius('21')).isBlank, false);
 });
 
 test('accepts the exact gap across units', () => {
-  assert.deepEqual(evaluateCool(fahrenheit('68'), celsius('22')).warnings, []);
+  assert.deepEqual(evaluateCool(createFahrenheit('68'), createCelsius('22')).warnings, []);
 });
 
 test('does not warn while the other setpoint is invalid', () => {
-  assert.deepEqual(evaluateCool(celsius('68'), celsius('22')).warnings, []);
+  assert.deepEqual(evaluateCool(createCelsius('68'), createCelsius('22')).warnings, []);
 });

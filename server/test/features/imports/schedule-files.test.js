@@ -11,10 +11,10 @@ const { context, close } = await createTestContext();
 after(close);
 await insertFileTemplate(context);
 
-const preview = (content, options) =>
+const previewFile = (content, options) =>
   previewImport(context, { kind: 'installs', content, options });
 const previewDates = (dates, options) =>
-  preview(formatCsv(dates.map((date) => createScheduleRow({ Date: date }))), options);
+  previewFile(formatCsv(dates.map((date) => createScheduleRow({ Date: date }))), options);
 const getDates = ({ rows }) => rows.map(({ values }) => values.scheduledDate);
 
 const ROW = createScheduleRow();
@@ -63,14 +63,14 @@ test('rejects an ambiguous date in a column that mixes orders', async () => {
 
 for (const line of ['Total,,,,,,2', 'Grand total:,1 site,,,,,2', ',,,,,,2', 'TOTAL,2']) {
   test(`skips the total row ${line} with a note`, async () => {
-    const { errors, warnings } = await preview(Buffer.from(`${formatCsv([ROW])}\n${line}`));
+    const { errors, warnings } = await previewFile(Buffer.from(`${formatCsv([ROW])}\n${line}`));
 
     assert.deepEqual([errors, warnings[0].message], [[], 'This is a total, and is skipped.']);
   });
 }
 
 test('does not take an incomplete row of Total Wine for a total', async () => {
-  const { errors } = await preview(formatCsv([{ ...ROW, Site: 'Total Wine', Date: '' }]));
+  const { errors } = await previewFile(formatCsv([{ ...ROW, Site: 'Total Wine', Date: '' }]));
 
   assert.equal(errors[0].column, 'Date');
 });
@@ -78,14 +78,16 @@ test('does not take an incomplete row of Total Wine for a total', async () => {
 test('reads Technician email beside a Technician column', async () => {
   const { email } = await createTestAccount(context);
 
-  const plan = await preview(formatCsv([{ Technician: 'Sam', ...ROW, 'Technician email': email }]));
+  const plan = await previewFile(
+    formatCsv([{ Technician: 'Sam', ...ROW, 'Technician email': email }]),
+  );
 
   assert.equal(plan.rows[0].values.technicianEmail, email);
 });
 
 test('reads a workbook like the same CSV file', async () => {
-  const workbookPlan = await preview(await createWorkbook({ Schedule: [HEADER, RECORD] }));
-  const csvPlan = await preview(formatCsv([{ ...ROW, Date: '2027-03-04' }]));
+  const workbookPlan = await previewFile(await createWorkbook({ Schedule: [HEADER, RECORD] }));
+  const csvPlan = await previewFile(formatCsv([{ ...ROW, Date: '2027-03-04' }]));
 
   assert.deepEqual(workbookPlan.rows[0].values, csvPlan.rows[0].values);
 });
@@ -93,13 +95,13 @@ test('reads a workbook like the same CSV file', async () => {
 test('numbers a workbook’s rows as the spreadsheet does', async () => {
   const workbook = await createWorkbook({ Schedule: [[], ['March'], [], HEADER, [], RECORD] });
 
-  assert.equal((await preview(workbook)).rows[0].rowNumber, 6);
+  assert.equal((await previewFile(workbook)).rows[0].rowNumber, 6);
 });
 
 test('names the sheets that it leaves out', async () => {
   const workbook = await createWorkbook({ Notes: [['Read me']], Schedule: [HEADER, RECORD] });
 
-  const { warnings } = await preview(workbook);
+  const { warnings } = await previewFile(workbook);
 
   assert.equal(warnings[0].message, 'Only the sheet “Schedule” is imported, not “Notes”.');
 });
@@ -110,7 +112,7 @@ test('rejects a workbook’s #N/A, which is not an empty cell', async () => {
   const errorCell = '<c r="G2" t="e"><f>VLOOKUP(A2,X:Y,2,0)</f><v>#N/A</v></c>';
   parts[sheetPath] = strToU8(strFromU8(parts[sheetPath]).replace(/<c r="G2".*?<\/c>/, errorCell));
 
-  const { errors } = await preview(Buffer.from(zipSync(parts)));
+  const { errors } = await previewFile(Buffer.from(zipSync(parts)));
 
   assert.match(errors[0].message, /#N\/A/);
 });
@@ -131,5 +133,5 @@ test('rejects a serial that a workbook holds as a rounded number', async () => {
 test('rejects a workbook that is cut short', async () => {
   const workbook = await createWorkbook({ Schedule: [HEADER, RECORD] });
 
-  assert.match((await preview(workbook.subarray(0, 500))).errors[0].message, /is damaged/);
+  assert.match((await previewFile(workbook.subarray(0, 500))).errors[0].message, /is damaged/);
 });

@@ -101,7 +101,7 @@ test('corrects the type of an unused serial and keeps its model', async () => {
   assert.deepEqual(await findRegistryRow(serial), { equipmentType: 'controller', model: 'GW-200' });
 });
 
-test('rejects to change the type of a commissioned serial', async () => {
+test('refuses to change the type of a commissioned serial', async () => {
   const email = 'technician@example.com';
   await insertAccount(context.pool, { email, displayName: 'Sam Reyes', role: 'technician' });
   const { deviceIds } = await importThermostatInstall(context, email);

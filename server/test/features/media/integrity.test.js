@@ -19,7 +19,7 @@ const PHOTO = await createNoise().jpeg().toBuffer();
 const PROGRESSIVE_PHOTO = await createNoise().jpeg({ progressive: true }).toBuffer();
 
 const getFirstHalf = (content) => content.subarray(0, Math.floor(content.length / 2));
-const corrupt = (content) => Buffer.from(content).fill(0, 2000, 2100);
+const corruptContent = (content) => Buffer.from(content).fill(0, 2000, 2100);
 
 /** Inserts an APP1 segment that holds a whole JPEG, as a camera's thumbnail does. */
 function addThumbnail(photo) {
@@ -81,7 +81,7 @@ for (const [state, damage] of Object.entries({
   missing: fs.rm,
   empty: (path) => fs.truncate(path, 0),
   truncated: (path) => fs.truncate(path, 2000),
-  corrupt: (path) => fs.writeFile(path, corrupt(PHOTO)),
+  corrupt: (path) => fs.writeFile(path, corruptContent(PHOTO)),
 })) {
   test(`does not serve a ${state} file`, async () => {
     const { phone, installId, mediaId } = await createDamagedInstall(damage);
@@ -113,14 +113,14 @@ test('repairs a file that was already truncated when it was stored', async () =>
 test('does not put another picture in the place of a damaged one', async () => {
   const { phone, mediaId } = await createDamagedInstall(fs.rm, { isSubmitted: true });
 
-  await phone.uploadPhoto({ mediaId, file: corrupt(PHOTO) });
+  await phone.uploadPhoto({ mediaId, file: corruptContent(PHOTO) });
 
   await phone.downloadMedia(mediaId).expect(404);
 });
 
 test('finds a corrupt file in the cleanup, and a submit does not clear that', async () => {
   const { phone, uploads } = await createDamagedInstall((path) =>
-    fs.writeFile(path, corrupt(PHOTO)),
+    fs.writeFile(path, corruptContent(PHOTO)),
   );
 
   await runMaintenance(context);

@@ -163,14 +163,14 @@ test('stores neither the guide nor its images when a section has a problem', asy
   await assert.rejects(fs.stat(context.mediaStore.getGuideImagePath(images[0].key)));
 });
 
-test('rejects to drop a section that the latest template links to', async () => {
+test('refuses to drop a section that the latest template links to', async () => {
   await publishFiles({ ...SAFETY, ...WIRING });
   await publishSteps(LINKED_STEP);
 
   await assert.rejects(publishFiles(SAFETY), /Section "wiring" is missing, but step "extra"/);
 });
 
-test('rejects to drop a section that the template of an open install links to', async () => {
+test('refuses to drop a section that the template of an open install links to', async () => {
   await createInstallOnEarlierTemplate('in_progress');
 
   await assert.rejects(publishFiles(SAFETY), /template version 1 links to it/);
