@@ -68,7 +68,10 @@ test('5. a visit with no signal submits by itself, once a rejected serial is cor
   await test.step('the reviewer approves it, and the report is issued', async () => {
     const office = await openBackOffice();
     const review = new ReviewPage(office);
-    await review.openReview(site.name);
+    await review.openSection('Installs');
+    await review.content.getByRole('link', { name: /^All \d/ }).click();
+    await review.followLink(site.name);
+    await review.followLink('Review');
     await expect(review.getStep(GATEWAY.label, 'ID')).toContainText(GATEWAY.serial);
     await review.approveInstall();
     const installs = new InstallsPage(office);

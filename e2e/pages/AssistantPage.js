@@ -26,10 +26,10 @@ export class AssistantPage extends SurveyPage {
   }
 
   openCitation(sectionTitle) {
-    return this.getButton(`Open in the guide: ${sectionTitle}`).click();
+    return this.getButton(`Open in the guide: ${sectionTitle}`).last().click();
   }
 
   openQuestions() {
-    return this.getButton('See your questions').click();
+    return this.getButton('See your questions').last().click();
   }
 }

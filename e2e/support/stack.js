@@ -8,6 +8,7 @@ import { probePort } from '../../dev/support/ports.js';
 import { createServerEnvironment } from '../../dev/support/serverEnvironment.js';
 import { readConfig } from '../../server/src/config.js';
 import { startServer } from '../../server/src/server.js';
+import { shareWorkerPool } from '../../server/test/support/worker-pool.js';
 import { servePreview } from './previewBuild.js';
 
 /**
@@ -31,6 +32,7 @@ export async function startStack({ isSeeded }) {
     previewOrigins: [previewServer.url],
   });
   const server = await startServer(readConfig(env));
+  shareWorkerPool(server.context);
 
   return {
     url,

@@ -4,8 +4,7 @@ import { OfficePage } from './OfficePage.js';
 
 export class InstallsPage extends OfficePage {
   async openInstall(siteName) {
-    await this.openInstallsTab('All');
-    await this.followLink(siteName);
+    await this.page.goto(await this.findInstallPath(siteName));
     await expect(this.heading).toHaveText(siteName);
   }
 

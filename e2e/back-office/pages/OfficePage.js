@@ -28,10 +28,10 @@ export class OfficePage {
     await expect(this.heading).toHaveText(name);
   }
 
-  /** Opens a tab of the Installs list, whose name is followed by its count. */
-  async openInstallsTab(name) {
-    await this.openSection('Installs');
-    await this.content.getByRole('link', { name: new RegExp(`^${name} \\d`) }).click();
+  /** Resolves with the path of a site's install, from the list of all installs. */
+  async findInstallPath(siteName) {
+    await this.page.goto('/office/installs?view=all');
+    return this.content.getByRole('link', { name: siteName, exact: true }).getAttribute('href');
   }
 
   followLink(name) {

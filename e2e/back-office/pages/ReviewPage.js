@@ -5,10 +5,7 @@ import { OfficePage } from './OfficePage.js';
 export class ReviewPage extends OfficePage {
   /** Opens the review of an install in any status. */
   async openReview(siteName) {
-    await this.openInstallsTab('All');
-    await this.followLink(siteName);
-    await this.followLink('Review');
-    await this.page.waitForURL('**/review');
+    await this.page.goto(`${await this.findInstallPath(siteName)}/review`);
   }
 
   getStep(deviceLabel, stepLabel) {
