@@ -6,9 +6,11 @@ import { publishInstallStatus } from '../src/features/installs/notifications.js'
 import { publishAccessRevoked, publishNotification } from '../src/infrastructure/events/publish.js';
 import { startServer } from '../src/server.js';
 import { createTestEnvironment } from './support/environment.js';
+import { createInstall, createTestAccount } from './support/factories.js';
 import { JPEG } from './support/images.js';
 import { createPhone } from './support/phone.js';
 import { createAssignedInstall, createReturnedInstall } from './support/scenarios.js';
+import { exchangeCode, PASSWORD, requestAuthorizationCode } from './support/sign-in.js';
 import { connectSocket, waitForEvent } from './support/socket.js';
 
 const { env, remove } = await createTestEnvironment();
@@ -43,6 +45,40 @@ test('delivers install:status to a phone on the other instance', async (t) => {
   await publishInstallStatus(first.context, installId);
 
   assert.deepEqual(await event, { id: installId, status: 'returned', reviewComment: 'One fix' });
+});
+
+async function signInOnTwoPhones() {
+  const { id, email } = await createTestAccount(first.context, { password: PASSWORD });
+  const signIn = async () =>
+    (await exchangeCode(first.url, await requestAuthorizationCode(first.url, email))).body;
+  const [writer, other] = [await signIn(), await signIn()];
+  const installId = await createInstall(first.context, id);
+  const phone = createPhone({ url: first.url, accessToken: writer.accessToken, installId });
+  const saveFinding = () =>
+    phone.saveIncident({ kind: 'finding', deviceId: null, note: 'Leak' }).expect(200);
+  return { technicianId: id, installId, writer, other, saveFinding };
+}
+
+test('tells a technician’s other phone about an incident', { timeout: 20_000 }, async (t) => {
+  const { installId, other, saveFinding } = await signInOnTwoPhones();
+  const socket = await connectSocket(t, second.url, other.accessToken);
+  const event = waitForEvent(socket, 'install:status');
+
+  await saveFinding();
+
+  assert.equal((await event).id, installId);
+});
+
+test('sends no event to the phone that saved an incident', async (t) => {
+  const { technicianId, writer, saveFinding } = await signInOnTwoPhones();
+  const socket = await connectSocket(t, first.url, writer.accessToken);
+  const event = waitForEvent(socket, 'install:status');
+  const laterInstallId = await createInstall(first.context, technicianId);
+
+  await saveFinding();
+  await publishInstallStatus(first.context, laterInstallId);
+
+  assert.equal((await event).id, laterInstallId);
 });
 
 test('delivers a reply that is larger than a NOTIFY payload', async (t) => {

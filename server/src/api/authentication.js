@@ -12,18 +12,21 @@ function getBearerToken(request) {
 export function getRequestContext(request, installId) {
   return {
     accountId: request.account.id,
+    chainId: request.chainId,
     installId,
     itemId: request.get('Idempotency-Key'),
     templateVersion: Number(request.get('Template-Version')) || undefined,
   };
 }
 
-/** Returns middleware that sets `request.account` from the Bearer token. */
+/** Returns middleware that sets `request.account` and `request.chainId` from the Bearer token. */
 export function createAuthenticator(context) {
   const verifyToken = createTokenVerifier(context);
 
   return async (request, _response, next) => {
-    request.account = (await verifyToken(getBearerToken(request))).technician;
+    const { technician, chainId } = await verifyToken(getBearerToken(request));
+    request.account = technician;
+    request.chainId = chainId;
     next();
   };
 }

@@ -15,6 +15,7 @@ import { findDevice, findDeviceState } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';
 import { getEditFields } from '../installs/edits.js';
 import { listIncidents } from '../installs/incident-queries.js';
+import { publishInstallStatus } from '../installs/notifications.js';
 import { withInstallWrite } from '../installs/write.js';
 import { markSerialFaulty } from '../registry/faults.js';
 import { describeIncidentEvent } from './events.js';
@@ -128,10 +129,15 @@ export async function applyRemovalRequest(context, write, { id, deviceId, text, 
   }
 }
 
-export function saveIncident(context, requestContext, fields) {
+/** Also makes the assignee's other phones pull, because an incident can undo a commissioning. */
+export async function saveIncident(context, requestContext, fields) {
   const applyWrite = async (write) => {
     if (!write.isReplay) await applyIncident(context, write, fields);
     return {};
   };
-  return withInstallWrite(context, requestContext, applyWrite, { allowFormerAssignee: true });
+  const options = { allowFormerAssignee: true };
+  const result = await withInstallWrite(context, requestContext, applyWrite, options);
+  const { installId, chainId } = requestContext;
+  await publishInstallStatus(context, installId, { excludedChainId: chainId });
+  return result;
 }

@@ -13,12 +13,19 @@ function listJustUnassignedIds({ formerTechnicianIds, assignmentEnds }) {
 /**
  * Tells the install's assignee that it changed, which makes their phone pull. An account that has
  * just lost the install is told too, without the reviewer's comment. Call it after the commit.
+ * @param {{ excludedChainId?: string }} [options] as in `publishNotification`
  */
-export async function publishInstallStatus(context, installId) {
+export async function publishInstallStatus(context, installId, options) {
   const install = await findInstall(context.pool, installId);
   const { id, technicianId, status } = install;
   const notify = (accountId, reviewComment) =>
-    publishNotification(context, accountId, 'install:status', { id, status, reviewComment });
+    publishNotification(
+      context,
+      accountId,
+      'install:status',
+      { id, status, reviewComment },
+      options,
+    );
   if (technicianId) notify(technicianId, install.reviewComment);
   listJustUnassignedIds(install).forEach((accountId) => notify(accountId, null));
 }

@@ -20,8 +20,9 @@ import { insertIdempotencyKey } from './write-queries.js';
  * @property {() => Promise<void>} markEdited call when a technician's write changes the bundle
  * @property {() => Promise<void>} markChanged the same, for a write that does not start the install
  *
- * @typedef {{ accountId: string, installId: string, itemId?: string, templateVersion?: number }}
- *   RequestContext `itemId` is omitted when the written rows record it themselves
+ * @typedef {{ accountId: string, chainId?: string, installId: string, itemId?: string,
+ *   templateVersion?: number }} RequestContext `chainId` names the phone's sign-in.
+ *   `itemId` is omitted when the written rows record it themselves
  * @typedef {{ installId: string, actorId: string, idempotencyKey?: string }} ChangeTarget
  * @typedef {(client: import('pg').PoolClient, install: object) =>
  *   Promise<{ type: string, detail?: object } | null>} ApplyChange resolves with the audit event, or

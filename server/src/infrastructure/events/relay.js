@@ -33,8 +33,9 @@ export async function attachEventRelay(context, httpServer) {
   io.on('connection', (socket) => {
     socket.join([getAccountRoom(socket.data.accountId), getChainRoom(socket.data.chainId)]);
   });
-  events.on('notification', ({ accountId, name, payload }) => {
-    io.to(getAccountRoom(accountId)).emit(name, payload);
+  events.on('notification', ({ accountId, name, payload, excludedChainId }) => {
+    const excludedRooms = excludedChainId ? [getChainRoom(excludedChainId)] : [];
+    io.to(getAccountRoom(accountId)).except(excludedRooms).emit(name, payload);
   });
   events.on('sessionEnded', (chainId) => io.in(getChainRoom(chainId)).disconnectSockets(true));
   events.on('accessRevoked', (accountId) => {
