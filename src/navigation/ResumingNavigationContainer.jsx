@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 
-import { useStartTapGuard } from '@context/TapGuardContext';
+import { useTapGuard } from '@context/TapGuardContext';
 import { selectDeviceEvaluation, selectOpenStep } from '@store/selectors';
 import { rememberOpenStep } from '@store/thunks';
 
@@ -18,12 +18,12 @@ function selectResumableStep(state) {
 /** A NavigationContainer that stores the open survey step, and starts on it after a relaunch. */
 const ResumingNavigationContainer = ({ initialState, ...containerProps }) => {
   const store = useStore();
-  const startTapGuard = useStartTapGuard();
+  const { guardScreen } = useTapGuard();
   const [resumedStep] = useState(() => selectResumableStep(store.getState()));
   const openStepRef = useRef(resumedStep);
 
   const handleStateChange = (navigationState) => {
-    startTapGuard();
+    guardScreen();
     const openStep = findOpenStep(navigationState);
     if (shallowEqual(openStep, openStepRef.current)) return;
     openStepRef.current = openStep;

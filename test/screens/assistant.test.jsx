@@ -317,6 +317,17 @@ describe('with no sure answer', () => {
     expect(api.server.questions).toMatchObject([{ escalated: false }]);
   });
 
+  test('says that the server, not the signal, delays a withdrawal', async () => {
+    const app = await renderSheet();
+    await askQuestion(QUESTION);
+    app.api.sendMessage = failWithServerError;
+
+    await press('That answered it. Withdraw my question');
+    await advanceTime(app, 60_000);
+
+    expect(screen.getByText(/^The server is failing/)).toBeOnTheScreen();
+  });
+
   test('a question that is asked offline is offered in Questions', async () => {
     const app = await renderSheet();
     await setOnline(app, false);

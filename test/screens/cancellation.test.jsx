@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { flushPromises, press, renderApp } from '../support/renderApp';
+import { flushPromises, press, renderApp, typeText } from '../support/renderApp';
 
 const CANCELLATION = { reason: 'The store is closed.', at: '2027-01-08T16:00:00.000Z' };
 const { name: SITE_NAME } = SAMPLE_INSTALLS.small.site;
@@ -66,6 +66,23 @@ describe('the pages of a cancelled install', () => {
     await renderCancelledScreen('Survey', 'commission');
 
     expect(screen.queryByText(/^Finish the steps/)).toBeNull();
+  });
+
+  test('Commission does not ask to fill in the blanks', async () => {
+    await renderCancelledScreen('Survey', 'commission');
+
+    expect(screen.getByText('Left blank')).toBeOnTheScreen();
+  });
+
+  test('the assistant does not say to carry on', async () => {
+    await renderCancelledScreen('Survey', 'gateway-id');
+    await press('Ask');
+    await typeText('Your question', 'Where do I park?');
+
+    await press('Send question');
+
+    expect(screen.getByText('Sent to the install team')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Carry on/)).toBeNull();
   });
 
   test('Checkout does not offer to fill in the blanks', async () => {

@@ -3,9 +3,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectUnreadReplyCount } from '@store/selectors';
 
 import { buildBundle } from '../../dev/fakes/bundles';
+import { failWithServerError } from '../../dev/fakes/faults';
 import { addMessage, buildQuestion } from '../../dev/fakes/questions';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { flushPromises, press, renderApp, setOnline, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  flushPromises,
+  press,
+  renderApp,
+  setOnline,
+  typeText,
+} from '../support/renderApp';
 
 const bundle = buildBundle(SAMPLE_INSTALLS.small);
 const installId = bundle.install.id;
@@ -150,4 +158,14 @@ test("a passage that the team sent opens with its text, though the phone's guide
   await press('Open in the guide: Ports');
 
   expect(screen.getByTestId('cited-passage')).toHaveTextContent('Use port 7.');
+});
+
+test('says that the server, not the signal, delays a closing', async () => {
+  const app = await renderConversation();
+  app.api.sendMessage = failWithServerError;
+
+  await press('That answered it. Close this question');
+  await advanceTime(app, 60_000);
+
+  expect(screen.getByText(/^The server is failing/)).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+
+import { setPreference } from '@store/thunks';
 
 import { createClientError } from '../../dev/fakes/api';
 import { buildBundle } from '../../dev/fakes/bundles';
@@ -141,6 +143,15 @@ describe('a section', () => {
     await renderSection('thermostat-terminals');
 
     await press('Enlarge image: Usual wiring');
+
+    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  });
+
+  test('keeps an image enlarged when the theme changes', async () => {
+    const { store } = await renderSection('thermostat-terminals');
+    await press('Enlarge image: Usual wiring');
+
+    await act(() => store.dispatch(setPreference({ name: 'theme', value: 'dark' })));
 
     expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
   });

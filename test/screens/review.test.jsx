@@ -129,6 +129,22 @@ test('asks before the page of a device that is not installed drops a typed reply
   expect(screen.getByText(/^Your reply to the reviewer hasn't been sent/)).toBeOnTheScreen();
 });
 
+test('asks before "Can’t install this device" drops a typed reply', async () => {
+  const bundle = buildBundle(SAMPLE_INSTALLS.small);
+  const target = { deviceId: bundle.devices[0].id, stepId: 'gateway-id' };
+  const createdAt = new Date().toISOString();
+  bundle.flags = [
+    { ...target, id: crypto.randomUUID(), kind: 'advice', comment: 'Why?', createdAt },
+  ];
+  await renderScreen(bundle, 'Survey', target);
+  await press('Reply to the reviewer');
+  await typeText('Your reply', 'The case is cracked.');
+
+  await press("Can't install this device");
+
+  expect(screen.getByText(/^Your reply to the reviewer hasn't been sent/)).toBeOnTheScreen();
+});
+
 test('does not ask about a typed reply whose flag has been withdrawn', async () => {
   const app = await renderRingedFlag();
   await press('Reply to the reviewer');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBundle, signBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
@@ -8,6 +8,12 @@ import { renderOverview, renderStep } from '../support/survey';
 const TAP_GUARD_MS = 500;
 
 const queryGuard = () => screen.queryByTestId('tap-guard');
+
+/** Starts a touch, as React Native does before it calls `onPress`. */
+function startTouch(pageX, pageY) {
+  const { onStartShouldSetResponderCapture } = screen.getByTestId('tap-guard-area').props;
+  act(() => void onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }));
+}
 
 async function renderUnguardedStep() {
   const app = await renderStep('Kitchen', 'thermostat-id');
@@ -74,4 +80,46 @@ test('covers the button that replaces Submit', async () => {
   await press('Submit for review');
 
   expect(queryGuard()).toBeOnTheScreen();
+});
+
+describe('after a touch at a known position', () => {
+  const AROUND_TOUCH = { left: 160, top: 260, width: 80, height: 80 };
+
+  async function pressOnWiringStep(name) {
+    const answers = { 'thermostat-system': 'Conventional' };
+    await advanceTime(await renderStep('Kitchen', 'thermostat-wiring', { answers }), TAP_GUARD_MS);
+    startTouch(200, 300);
+    await press(name);
+  }
+
+  test('leaves Next free after a button on the page', async () => {
+    await pressOnWiringStep('Usual wiring');
+
+    expect(queryGuard()).toHaveStyle(AROUND_TOUCH);
+  });
+
+  test('leaves the other colours free after a terminal', async () => {
+    await pressOnWiringStep(/^R, /);
+
+    expect(queryGuard()).toHaveStyle(AROUND_TOUCH);
+  });
+
+  test('covers the whole of a new page', async () => {
+    await pressOnWiringStep('Next');
+
+    expect(queryGuard()).toHaveStyle({ left: 0, top: 0, right: 0, bottom: 0 });
+  });
+});
+
+test('leaves a stepper free when its first tap changes the overview behind it', async () => {
+  const flags = [
+    { deviceLabel: 'Sales floor', stepId: 'thermostat-heat-setpoint', comment: 'Low' },
+  ];
+  const bundle = buildBundle({ ...SAMPLE_INSTALLS.returned, review: { flags } });
+  const app = await renderStep('Sales floor', flags[0].stepId, { bundle, hasOverview: true });
+  await advanceTime(app, TAP_GUARD_MS);
+
+  await press('Increase');
+
+  expect(queryGuard()).toBeNull();
 });

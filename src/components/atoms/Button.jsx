@@ -1,6 +1,6 @@
 import { TouchableRipple } from 'react-native-paper';
 
-import { useStartTapGuard } from '@context/TapGuardContext';
+import { useTapGuard } from '@context/TapGuardContext';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
@@ -46,7 +46,7 @@ const Button = ({
 }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const startTapGuard = useStartTapGuard();
+  const { guardLastTouch } = useTapGuard();
   const { color, background, border } = getVariantTokens(variant, isDisabled);
   const colorStyle = {
     backgroundColor: colors[background] ?? 'transparent',
@@ -54,7 +54,7 @@ const Button = ({
   };
 
   const handlePress = () => {
-    startTapGuard();
+    guardLastTouch();
     return onPress();
   };
 

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,9 +22,14 @@ const ActionDock = ({ caption, primary, secondary, alternative }) => {
   const styles = useStyles(createStyles);
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { guardScreen } = useTapGuard();
   const homeBarSpace = Math.max(insets.bottom - spacing.md, 0);
 
-  useTapGuard(primary.label);
+  // The screen below the focused one renders too, and its label can change with any answer.
+  useLayoutEffect(() => {
+    if (navigation.isFocused()) guardScreen();
+  }, [guardScreen, navigation, primary.label]);
 
   return (
     <KeyboardStickyView offset={{ opened: homeBarSpace }}>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -12,8 +12,9 @@ import { useTapGuard } from '@context/TapGuardContext';
 const OverlayHost = ({ children }) => {
   const [openIds, setOpenIds] = useState([]);
   const overlays = useMemo(() => ({ openIds, setOpenIds }), [openIds]);
+  const { guardLastTouch } = useTapGuard();
 
-  useTapGuard(openIds);
+  useLayoutEffect(guardLastTouch, [guardLastTouch, openIds]);
 
   return (
     <OverlayContext value={overlays}>

@@ -1,6 +1,6 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Text, View } from 'react-native';
-import Markdown from 'react-native-markdown-display';
+import Markdown, { parser, renderRules } from 'react-native-markdown-display';
 
 import { useTheme } from '@context/ThemeContext';
 import { createMarkdownParser } from '@domain/markdown';
@@ -10,8 +10,8 @@ import GuideLinkText from './GuideLinkText';
 import { createMarkdownStyles } from './GuideMarkdown.styles';
 
 /** The library lays a line break out as a block, which would split the bold text or link around it. */
-function inlineLineBreaks(parser) {
-  parser.core.ruler.push('inline_line_breaks', ({ tokens }) => {
+function inlineLineBreaks(markdownIt) {
+  markdownIt.core.ruler.push('inline_line_breaks', ({ tokens }) => {
     for (const token of tokens.flatMap(({ children }) => children ?? [])) {
       if (token.type === 'hardbreak') Object.assign(token, { type: 'text', content: '\n' });
     }
@@ -25,6 +25,8 @@ const BLOCK_RULES = ['blockquote', 'fence', 'heading', 'hr', 'list', 'reference'
 const inlineParser = createMarkdownParser().disable(BLOCK_RULES);
 
 const RULES = {
+  // The library gives the root a new key on each render.
+  body: (node, ...rest) => renderRules.body({ ...node, key: 'body' }, ...rest),
   link: ({ key, attributes: { href } }, children, _parents, styles) => (
     <GuideLinkText key={key} href={href} styles={styles}>
       {children}
@@ -48,12 +50,14 @@ const GuideMarkdown = ({ markdown, variant = 'body', color = 'text', isInline = 
     () => createMarkdownStyles(theme, variant, color),
     [theme, variant, color],
   );
+  const markdownIt = isInline ? inlineParser : blockParser;
+  // Each parse assigns new keys, which would remount the images and close an enlarged one.
+  const nodes = useMemo(() => parser(markdown, (tree) => tree, markdownIt), [markdown, markdownIt]);
   return (
-    <Markdown markdownit={isInline ? inlineParser : blockParser} rules={RULES} style={styles}>
-      {markdown}
+    <Markdown markdownit={markdownIt} rules={RULES} style={styles}>
+      {nodes}
     </Markdown>
   );
 };
 
-// Memoized because the library assigns new keys on each render, which remounts the images.
-export default memo(GuideMarkdown);
+export default GuideMarkdown;

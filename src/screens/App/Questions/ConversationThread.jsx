@@ -13,6 +13,7 @@ import { selectSession } from '@store/selectors';
 
 import { createStyles } from './Conversation.styles';
 import MessageBubble from './MessageBubble';
+import { useQuestionFailureText } from './useStatusHint';
 
 const NO_PHOTOS = { photoIds: [], rings: [] };
 
@@ -23,6 +24,7 @@ const ConversationThread = ({ question, onPlaceRing }) => {
   const navigation = useNavigation();
   const { formatRecentTime } = useFormatters();
   const accountId = useSelector((state) => selectSession(state).technician?.id);
+  const failureText = useQuestionFailureText(question);
   const { installId, answer, messages, repliedAt } = question;
 
   const getCaption = ({ isFromTeam, isUnsent, authorId, authorName, createdAt }) => {
@@ -34,7 +36,7 @@ const ConversationThread = ({ question, onPlaceRing }) => {
     return authorName && authorId !== accountId ? `${authorName} · ${time}` : null;
   };
   const getClosingText = ({ isUnsent, authorName: name, createdAt }) => {
-    if (isUnsent) return t('closingUnsent');
+    if (isUnsent) return failureText ?? t('closingUnsent');
     const values = { name, time: formatRecentTime(createdAt) };
     return repliedAt ? t('closedBy', values) : t('withdrawnBy', values);
   };

@@ -5,10 +5,11 @@ import { useSendFailureText } from '@hooks/useSendFailureText';
 import { selectInstall } from '@store/selectors';
 
 /** Returns why a queued question or message is not being sent, or null while nothing has failed. */
-export function useQuestionFailureText({ id, installId, status }) {
+export function useQuestionFailureText({ id, installId, status, messages }) {
   const isOwnItem = ({ payload }) => payload.id === id || payload.questionId === id;
   const failureText = useSendFailureText(installId, isOwnItem);
-  return status === 'pending_send' ? failureText : null;
+  const isQueued = status === 'pending_send' || messages.some(({ isUnsent }) => isUnsent);
+  return isQueued ? failureText : null;
 }
 
 /** Returns what happens next to a question that waits, or null when it has a reply or is closed. */

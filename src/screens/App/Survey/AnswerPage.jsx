@@ -138,6 +138,7 @@ const AnswerPage = ({ installId, evaluation, stepEvaluation }) => {
             installId={installId}
             deviceId={deviceId}
             kind="not_installed"
+            leaveStep={leaveStep}
             style={BOTTOM_ALIGNED_STYLE}
           />
         )}

@@ -31,7 +31,13 @@ const ChecklistRow = ({ installId, deviceId, stepEvaluation, isRejected, onOpenS
 };
 
 /** The steps that commissioning needs, then the other blank steps, each with a link. */
-const CommissionChecklist = ({ installId, evaluation, isSerialRejected, onOpenStep }) => {
+const CommissionChecklist = ({
+  installId,
+  evaluation,
+  isInstallOpen,
+  isSerialRejected,
+  onOpenStep,
+}) => {
   const { t } = useTranslation('survey');
   const { device, steps, commissionBlockers } = evaluation;
   const neededSteps = steps.filter(
@@ -62,7 +68,9 @@ const CommissionChecklist = ({ installId, evaluation, isSerialRejected, onOpenSt
       {renderRows(neededSteps)}
       {otherBlanks.length > 0 && (
         <>
-          <SectionTitle>{t('commission.otherBlanks')}</SectionTitle>
+          <SectionTitle>
+            {isInstallOpen ? t('commission.otherBlanks') : t('commission.leftBlank')}
+          </SectionTitle>
           {renderRows(otherBlanks)}
         </>
       )}

@@ -142,6 +142,7 @@ const CommissionPage = ({ installId, evaluation }) => {
       <CommissionChecklist
         installId={installId}
         evaluation={evaluation}
+        isInstallOpen={isInstallOpen}
         isSerialRejected={Boolean(commissionError?.isSerialRejected)}
         onOpenStep={openStep}
       />

@@ -5,7 +5,13 @@ import { useSelector } from 'react-redux';
 
 import Button from '@components/atoms/Button';
 import { useAction } from '@hooks/useAction';
-import { selectDeviceAnswers, selectEvaluation } from '@store/selectors';
+import { useDeepSelector } from '@hooks/useDeepSelector';
+import {
+  selectDeviceAnswers,
+  selectEvaluation,
+  selectIsStepEditable,
+  selectSteps,
+} from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
 
 import { findCopySources, planDistinctCopies } from './copyPlan';
@@ -15,14 +21,23 @@ import SameAsSheet from './SameAsSheet';
 const SameAsButton = ({ target, form, onCopiedAll }) => {
   const { t } = useTranslation('survey');
   const runAction = useAction();
-  const [plans, setPlans] = useState(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { installId, deviceId, stepId } = target;
   const installEvaluation = useSelector((state) => selectEvaluation(state, installId));
   const answers = useSelector((state) => selectDeviceAnswers(state, installId, deviceId));
-  const offeredPlans =
+  const editableStepIds = useDeepSelector((state) =>
+    selectSteps(state, installId)
+      .map(({ id }) => id)
+      .filter((id) => selectIsStepEditable(state, installId, deviceId, id)),
+  );
+  const plans =
     form.status === 'valid' || form.saveError
       ? []
-      : planDistinctCopies(findCopySources(installEvaluation, deviceId, stepId), answers);
+      : planDistinctCopies(
+          findCopySources(installEvaluation, deviceId, stepId),
+          answers,
+          editableStepIds,
+        );
   const isStepEmpty = form.status === 'empty';
 
   const saveCopy = ({ step, value }) =>
@@ -31,34 +46,33 @@ const SameAsButton = ({ target, form, onCopiedAll }) => {
       : runAction(saveAnswer({ ...target, stepId: step.id, value }));
 
   const handleCopyStep = (copies) => {
-    setPlans(null);
+    setIsSheetOpen(false);
     saveCopy(copies.find(({ step }) => step.id === stepId));
   };
 
   const handleCopyAll = async (copies) => {
-    setPlans(null);
+    setIsSheetOpen(false);
     for (const copy of copies) {
       if (!(await saveCopy(copy))) return;
     }
     if (isStepEmpty) onCopiedAll();
   };
 
+  if (plans.length === 0) return null;
   return (
     <>
-      {offeredPlans.length > 0 && (
-        <Button
-          variant="outlined"
-          icon={faClone}
-          label={t('sameAs.device', { device: offeredPlans[0].device.label })}
-          onPress={() => setPlans(offeredPlans)}
-        />
-      )}
-      {plans && (
+      <Button
+        variant="outlined"
+        icon={faClone}
+        label={t('sameAs.device', { device: plans[0].device.label })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
         <SameAsSheet
           plans={plans}
           onCopyStep={isStepEmpty ? handleCopyStep : undefined}
           onCopyAll={handleCopyAll}
-          onClose={() => setPlans(null)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

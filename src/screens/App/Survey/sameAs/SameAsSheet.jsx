@@ -17,7 +17,8 @@ import { createStyles } from './SameAsSheet.styles';
 const SameAsSheet = ({ plans, onCopyStep, onCopyAll, onClose }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
-  const [selectedPlan, setSelectedPlan] = useState(plans[0]);
+  const [sourceId, setSourceId] = useState(plans[0].device.id);
+  const selectedPlan = plans.find((plan) => plan.device.id === sourceId) ?? plans[0];
   const { device, copies } = selectedPlan;
 
   const formatValue = ({ step, value }) =>
@@ -54,7 +55,7 @@ const SameAsSheet = ({ plans, onCopyStep, onCopyAll, onClose }) => {
               variant={plan === selectedPlan ? 'tonal' : 'outlined'}
               icon={plan === selectedPlan ? faCheck : undefined}
               label={plan.device.label}
-              onPress={() => setSelectedPlan(plan)}
+              onPress={() => setSourceId(plan.device.id)}
               style={styles.source}
             />
           ))}

@@ -23,16 +23,21 @@ export function findCopySources(installEvaluation, deviceId, stepId) {
 
 /**
  * Returns the source's step evaluations to copy, in survey order. The destination's answers are
- * kept, valid or not and visible or not, and a step that they hide is left out.
+ * kept, valid or not and visible or not. A step that they hide, or that is read-only, is left out.
  * @param {import('@domain/evaluation').DeviceEvaluation} source
  * @param {{ stepId: string, value: unknown }[]} destinationAnswers
+ * @param {string[]} editableStepIds
  */
-function planCopy(source, destinationAnswers) {
+function planCopy(source, destinationAnswers, editableStepIds) {
   const findAnswer = (stepId) => destinationAnswers.find((answer) => answer.stepId === stepId);
   const isEmpty = (step) =>
     validateAnswer(step, findAnswer(step.id)?.value ?? null).status === 'empty';
   const candidates = source.steps.filter(
-    ({ step, status }) => status === 'valid' && isStepCopyable(step) && isEmpty(step),
+    ({ step, status }) =>
+      status === 'valid' &&
+      isStepCopyable(step) &&
+      editableStepIds.includes(step.id) &&
+      isEmpty(step),
   );
   const getValue = (stepId) =>
     (candidates.find(({ step }) => step.id === stepId) ?? findAnswer(stepId))?.value;
@@ -47,10 +52,10 @@ function planCopy(source, destinationAnswers) {
  * Returns one plan for each distinct set of values, from the first source that has it.
  * @returns {{ device: object, copies: import('@domain/evaluation').StepEvaluation[] }[]}
  */
-export function planDistinctCopies(sources, destinationAnswers) {
+export function planDistinctCopies(sources, destinationAnswers, editableStepIds) {
   const plansByValues = new Map();
   for (const source of sources) {
-    const copies = planCopy(source, destinationAnswers);
+    const copies = planCopy(source, destinationAnswers, editableStepIds);
     const key = JSON.stringify(copies.map(({ step, value }) => [step.id, value]));
     if (copies.length > 0 && !plansByValues.has(key))
       plansByValues.set(key, { device: source.device, copies });

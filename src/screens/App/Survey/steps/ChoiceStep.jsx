@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import RadioOption from '@components/molecules/RadioOption';
 import { useAdapters } from '@context/AdaptersContext';
-import { useStartTapGuard } from '@context/TapGuardContext';
+import { useTapGuard } from '@context/TapGuardContext';
 import { getCheckOutcome } from '@domain/checks';
 import { getOptionLabel } from '@domain/step-text';
 import { useStyles } from '@hooks/useStyles';
@@ -14,11 +14,11 @@ import ProblemNotice from './ProblemNotice';
 const ChoiceStep = ({ step, form, isEditable, setAutoAdvance }) => {
   const styles = useStyles(createStyles);
   const { haptics } = useAdapters();
-  const startTapGuard = useStartTapGuard();
+  const { guardScreen } = useTapGuard();
 
   const handleSelect = (option) => {
     // A second tap on an optional step's option would clear it.
-    startTapGuard();
+    guardScreen();
     haptics.notifySelection();
     const isClearing = option === form.value && !step.required;
     setAutoAdvance(true);

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBundle } from '../../../dev/fakes/bundles';
+import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
+import { UNUSED_SERIALS } from '../../../dev/seed/serials';
+import { changeInOffice, press } from '../../support/renderApp';
+import { renderStep, scanBarcode } from '../../support/survey';
+
+const [FIRST_SERIAL, SECOND_SERIAL] = UNUSED_SERIALS.thermostat;
+
+/** Returns the change to a bundle that an answer from another phone makes. */
+const createAnswerChange = (label, stepId, value) => (bundle) => {
+  const deviceId = bundle.devices.find((device) => device.label === label).id;
+  bundle.answers.push({ deviceId, stepId, value, updatedAt: new Date().toISOString() });
+};
+
+describe('in the middle of a batch scan', () => {
+  async function changeDuringBatch(changeBundle) {
+    const app = await renderStep('Kitchen', 'thermostat-id');
+    await press('Scan a batch of 3');
+    await changeInOffice(app, app.installId, changeBundle);
+    return app;
+  }
+
+  test('a device that was removed is skipped', async () => {
+    const app = await changeDuringBatch((bundle) => {
+      const removedDevice = bundle.devices.find(({ label }) => label === 'Dining room');
+      bundle.devices = bundle.devices.filter((device) => device !== removedDevice);
+      bundle.deletedDeviceIds = [removedDevice.id];
+    });
+
+    await scanBarcode(app, FIRST_SERIAL);
+
+    expect(screen.getByText('Now scan: Bar')).toBeOnTheScreen();
+  });
+
+  test('a serial from another phone is not overwritten', async () => {
+    const app = await changeDuringBatch(
+      createAnswerChange('Kitchen', 'thermostat-id', FIRST_SERIAL),
+    );
+
+    await scanBarcode(app, SECOND_SERIAL);
+
+    expect(app.getValue()).toBe(FIRST_SERIAL);
+  });
+
+  test('a cancellation closes the camera', async () => {
+    await changeDuringBatch(({ install }) => {
+      install.cancellation = { reason: 'The store is closed.', at: new Date().toISOString() };
+    });
+
+    expect(screen.getByText('The install team cancelled this install.')).toBeOnTheScreen();
+  });
+});
+
+describe('Same as', () => {
+  const SETPOINT = { text: '25', unit: '°C' };
+
+  test('keeps an answer that arrives while its sheet is open', async () => {
+    const bundle = buildBundle(SAMPLE_INSTALLS.reference, { completedCount: 3 });
+    const app = await renderStep('Dining room', 'thermostat-system', { bundle });
+    await press('Same as Kitchen');
+    const change = createAnswerChange('Dining room', 'thermostat-cool-setpoint', SETPOINT);
+    await changeInOffice(app, app.installId, change);
+
+    await press(/^Copy all/);
+
+    expect(app.getValue('thermostat-cool-setpoint')).toEqual(SETPOINT);
+  });
+
+  test('offers only the flagged steps of a returned install', async () => {
+    const stepId = 'thermostat-heat-setpoint';
+    const review = { flags: [{ deviceLabel: 'Bar', stepId, comment: 'Too low' }] };
+    const bundle = buildBundle({ ...SAMPLE_INSTALLS.reference, status: 'returned', review });
+    const [{ deviceId }] = bundle.flags;
+    bundle.answers = bundle.answers.filter(
+      (answer) => answer.deviceId !== deviceId || !answer.stepId.endsWith('setpoint'),
+    );
+    await renderStep('Bar', stepId, { bundle });
+
+    await press(/^Same as/);
+
+    expect(screen.getByRole('button', { name: 'Copy this answer' })).toBeOnTheScreen();
+  });
+});
