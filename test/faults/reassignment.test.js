@@ -129,6 +129,22 @@ describe('a queued submit', () => {
     ]);
   });
 
+  test.each([3, 4, 5])(
+    'resumes when it is assigned back, after a termination at write %i',
+    async (writeCount) => {
+      const visit = await reassignWithQueuedSubmit();
+      const { phone, installId, technician } = visit;
+      await backend.reassignInstall({ installId, technicianId: technician.id });
+      phone.disk.writesUntilTermination = writeCount;
+      await visit.refreshAll();
+      phone.disk.writesUntilTermination = Infinity;
+
+      await phone.launch();
+
+      expect((await visit.getServerBundle()).install.status).toBe('submitted');
+    },
+  );
+
   test('keeps the install on the phone past 7 days', async () => {
     const visit = await reassignWithQueuedSubmit();
     visit.phone.skipTime(8 * DAY_MS);

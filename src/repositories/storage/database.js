@@ -48,13 +48,22 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
   /**
    * The storage has no transactions, so the order of writes is what makes termination safe: it can
    * leave an unsent record without its outbox item, which launch repairs, and never the reverse.
-   * For the same reason an edit is saved once its record is, even if its item fails to write.
+   * For the same reason an edit is saved once its record is, even if its item fails to write. An
+   * update of an item comes first, because a stored bundle would not requeue a rejected item again.
    */
   async function commit(changes) {
     if (changes.length === 0) return;
     const outboxChanges = changes.filter(({ table }) => table === 'outbox');
     const rowChanges = changes.filter(({ table }) => table !== 'outbox' && table !== 'documents');
     const keys = [...rowChanges, ...outboxChanges.filter(({ isRemoval }) => isRemoval)].map(getKey);
+    // A removal wins over a put of the same item, as it does in the store.
+    const removedItemIds = new Set(
+      outboxChanges.filter(({ isRemoval }) => isRemoval).map(({ row }) => row.id),
+    );
+    const itemPuts = outboxChanges.filter(({ row }) => !removedItemIds.has(row.id));
+    const isUpdate = ({ row }) => row.attempts > 0;
+
+    await writePuts(itemPuts.filter(isUpdate)).catch(() => {});
     await wrapStorageErrors(() =>
       writeWithRollback(keyValueStorage, keys, async () => {
         await writeRemovals(outboxChanges);
@@ -62,11 +71,7 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
         await writeRemovals(rowChanges);
       }),
     );
-    // A removal wins over a put of the same item, as it does in the store.
-    const removedItemIds = new Set(
-      outboxChanges.filter(({ isRemoval }) => isRemoval).map(({ row }) => row.id),
-    );
-    await writePuts(outboxChanges.filter(({ row }) => !removedItemIds.has(row.id))).catch(() => {});
+    await writePuts(itemPuts.filter((put) => !isUpdate(put))).catch(() => {});
     onChange(changes);
   }
 
