@@ -157,6 +157,19 @@ test("Checkout mentions another account's unsent work", async () => {
   expect(screen.queryByText(ALL_SENT)).toBeNull();
 });
 
+test("another account's unsent work does not hide that it is safe to leave", async () => {
+  const entries = new Map([['lineset/accounts/other/outbox/item', '{"id":"item"}']]);
+  const bundle = buildBundle({ ...SAMPLE_INSTALLS.submitted, status: 'approved' });
+
+  await renderApp({
+    bundles: [bundle],
+    routes: [{ name: 'Checkout', params: { installId: bundle.install.id } }],
+    adapters: { keyValueStorage: createFakeKeyValueStorage(entries) },
+  });
+
+  expect(screen.getByText(/^Safe to leave/)).toBeOnTheScreen();
+});
+
 describe('a submit', () => {
   const SETPOINT_STEP_ID = 'thermostat-heat-setpoint';
 

@@ -4,7 +4,7 @@ import { buildBundle } from '../../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { UNUSED_SERIALS } from '../../../dev/seed/serials';
 import { changeInOffice, press } from '../../support/renderApp';
-import { renderStep, scanBarcode } from '../../support/survey';
+import { queryButton, renderOverview, renderStep, scanBarcode } from '../../support/survey';
 
 const [FIRST_SERIAL, SECOND_SERIAL] = UNUSED_SERIALS.thermostat;
 
@@ -13,6 +13,35 @@ const createAnswerChange = (label, stepId, value) => (bundle) => {
   const deviceId = bundle.devices.find((device) => device.label === label).id;
   bundle.answers.push({ deviceId, stepId, value, updatedAt: new Date().toISOString() });
 };
+
+function cancelInstall({ install }) {
+  install.cancellation = { reason: 'The store is closed.', at: new Date().toISOString() };
+}
+
+describe('a cancellation', () => {
+  test('closes the sheet of wire colours', async () => {
+    const answers = { 'thermostat-system': 'Conventional' };
+    const app = await renderStep('Kitchen', 'thermostat-wiring', { answers });
+    await press(/^R, /);
+
+    await changeInOffice(app, app.installId, cancelInstall);
+
+    expect(screen.queryByRole('radio', { name: 'Blue' })).toBeNull();
+  });
+
+  test.each([
+    ['Add device', 'Add device'],
+    ["a device's menu", /^Options for Sales floor/],
+  ])('closes the sheet of %s', async (_title, buttonName) => {
+    const bundle = buildBundle(SAMPLE_INSTALLS.small);
+    const app = await renderOverview(bundle);
+    await press(buttonName);
+
+    await changeInOffice(app, bundle.install.id, cancelInstall);
+
+    expect(queryButton('Close')).toBeNull();
+  });
+});
 
 describe('in the middle of a batch scan', () => {
   async function changeDuringBatch(changeBundle) {
@@ -45,9 +74,7 @@ describe('in the middle of a batch scan', () => {
   });
 
   test('a cancellation closes the camera', async () => {
-    await changeDuringBatch(({ install }) => {
-      install.cancellation = { reason: 'The store is closed.', at: new Date().toISOString() };
-    });
+    await changeDuringBatch(cancelInstall);
 
     expect(screen.getByText('The install team cancelled this install.')).toBeOnTheScreen();
   });

@@ -34,7 +34,10 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   const blockerText = useSubmitBlockerText(install.id);
   // While the install is open, routine sending has a fixed caption, so its count is not selected.
   const { condition, isSendingRoutinely } = useDeepSelector((state) => {
-    const [first] = selectSyncStatus(state, install.id).conditions;
+    const { conditions, unsentCount } = selectSyncStatus(state, install.id);
+    // The upload panel still lists what is left, none of which keeps the technician on site.
+    if (isInstallApproved(install.status) && !install.isMissing && unsentCount === 0) return {};
+    const [first] = conditions;
     return install.isOpen && first && !needsAttention(first)
       ? { isSendingRoutinely: true }
       : { condition: first };

@@ -157,10 +157,10 @@ const InstallOverview = ({ installId }) => {
           primary={{ ...checkoutButton, variant: isReadyForCheckout ? 'filled' : 'tonal' }}
         />
       )}
-      {isAddingDevice && (
+      {canEditDevices && isAddingDevice && (
         <AddDeviceSheet installId={installId} onClose={() => setIsAddingDevice(false)} />
       )}
-      {menuDevice && (
+      {install.isOpen && menuDevice && (
         <DeviceMenu
           installId={installId}
           device={menuDevice}

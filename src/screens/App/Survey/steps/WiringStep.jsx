@@ -75,7 +75,7 @@ const WiringStep = ({ target, step, form, isEditable }) => {
           </View>
         </>
       )}
-      {openTerminal && (
+      {isEditable && openTerminal && (
         <WireColorSheet
           terminal={openTerminal}
           color={getTerminalColor(pairs, openTerminal.id)}
