@@ -61,6 +61,19 @@ describe('a write that fails on a full disk, when a later write succeeds', () =>
   });
 });
 
+test('a deletion counts as saved when the disk fills after its record is written', async () => {
+  const visit = await startVisit(backend);
+  const photo = await visit.addPhoto();
+  await visit.waitForSync();
+  await visit.phone.setOnline(false);
+  visit.phone.disk.writesUntilFull = 1;
+
+  await visit.run(thunks.deletePhoto, { photoId: photo.id });
+
+  await visit.phone.launch();
+  expect(visit.getPhotos()).toEqual([]);
+});
+
 describe('a row that cannot be parsed', () => {
   /** Cuts short every entry whose key matches, relaunches, and returns the damaged texts. */
   async function damageRows({ phone }, keyPattern) {

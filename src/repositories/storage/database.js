@@ -48,8 +48,9 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
   /**
    * The storage has no transactions, so the order of writes is what makes termination safe: it can
    * leave an unsent record without its outbox item, which launch repairs, and never the reverse.
-   * For the same reason an edit is saved once its record is, even if its item fails to write. An
-   * update of an item comes first, because a stored bundle would not requeue a rejected item again.
+   * For the same reason an edit is saved once its record is, even if a later write fails: a full disk
+   * can refuse the rollback too. An update of an item comes first, because a stored bundle would not
+   * requeue a rejected item again.
    */
   async function commit(changes) {
     if (changes.length === 0) return;
@@ -61,17 +62,21 @@ export function createDatabase({ accountId, keyValueStorage, getTables, onChange
       outboxChanges.filter(({ isRemoval }) => isRemoval).map(({ row }) => row.id),
     );
     const itemPuts = outboxChanges.filter(({ row }) => !removedItemIds.has(row.id));
-    const isUpdate = ({ row }) => row.attempts > 0;
+    const itemUpdates = itemPuts.filter(({ row }) => row.attempts > 0);
+    const newItems = itemPuts.filter(({ row }) => row.attempts === 0);
+    const isEdit = newItems.length > 0;
 
-    await writePuts(itemPuts.filter(isUpdate)).catch(() => {});
+    await writePuts(itemUpdates).catch(() => {});
     await wrapStorageErrors(() =>
       writeWithRollback(keyValueStorage, keys, async () => {
         await writeRemovals(outboxChanges);
         await writePuts(rowChanges);
-        await writeRemovals(rowChanges);
+        await writeRemovals(rowChanges).catch((error) => {
+          if (!isEdit) throw error;
+        });
       }),
     );
-    await writePuts(itemPuts.filter((put) => !isUpdate(put))).catch(() => {});
+    await writePuts(newItems).catch(() => {});
     onChange(changes);
   }
 
