@@ -24,18 +24,13 @@ async function backUp({ installId }) {
     backend.restoreInstalls({ backupId, installIds: [installId, ...laterIds], ...options });
 }
 
-async function saveNote(visit, text) {
-  await visit.saveAnswer('note', text);
-  await visit.waitForSync();
-}
-
 const hasFile = ({ phone }, mediaId) => [...phone.disk.contents.keys()].join().includes(mediaId);
 
 describe('after a restore', () => {
   test('the phone says what it has sent again', async () => {
     const visit = await startVisit(backend);
     const restore = await backUp(visit);
-    await saveNote(visit, 'After the backup');
+    await visit.syncNote('After the backup');
     await restore();
 
     await pullAll(visit);
@@ -61,7 +56,7 @@ describe('after a restore', () => {
     const visit = await startVisit(backend);
     const otherVisit = await startSecondPhone(backend, visit);
     const restore = await backUp(visit);
-    await saveNote(visit, 'Lost');
+    await visit.syncNote('Lost');
     await restore();
     await otherVisit.saveAnswer('setpoint', { text: '20', unit: '°C' });
     await otherVisit.waitForSync();
@@ -74,10 +69,10 @@ describe('after a restore', () => {
   test('a second restore of the same backup is repaired too', async () => {
     const visit = await startVisit(backend);
     const restore = await backUp(visit);
-    await saveNote(visit, 'First');
+    await visit.syncNote('First');
     await restore();
     await pullAll(visit);
-    await saveNote(visit, 'Second');
+    await visit.syncNote('Second');
     await restore();
 
     await pullAll(visit);
@@ -154,7 +149,7 @@ describe('after a restore', () => {
     const visit = await startVisit(backend);
     await visit.completeInstall();
     const restore = await backUp(visit);
-    await saveNote(visit, 'Lost');
+    await visit.syncNote('Lost');
     await visit.phone.setOnline(false);
     await visit.run(thunks.submitInstall);
     await restore();
@@ -240,7 +235,7 @@ describe('an install that was created after the backup', () => {
     await visit.run(thunks.downloadInstall);
     const photo = await visit.addPhoto();
     await visit.run(escalateQuestion, { text: 'Which breaker?' });
-    await saveNote(visit, 'Only here');
+    await visit.syncNote('Only here');
     await restore({ laterIds: [install.installId] });
     await pullAll(visit);
     return { visit, photo };
