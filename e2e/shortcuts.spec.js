@@ -17,12 +17,21 @@ async function openSiteOffline(phone) {
   return new SurveyPage(phone);
 }
 
-test('a batch scanned and commissioned offline reaches the server', async ({ phone, server }) => {
+test('a batch commissioned offline reaches the server, and a relaunch keeps the open step', async ({
+  phone,
+  server,
+}) => {
   const survey = await openSiteOffline(phone);
   await survey.getButton('Scan a batch, Temperature sensors · 6').click();
   await survey.scanBatch(SENSORS);
   await survey.getButton('Commission 6 ready devices').click();
+  await survey.openDevice('Electrical room');
+  await survey.jumpToStep('Note');
+  await survey.getField('Note (optional)').pressSequentially('Breaker 14, panel B');
+  await survey.getText(/· Saved$/).waitFor();
 
+  await phone.openApp();
+  await expect(survey.getField('Note (optional)')).toHaveValue('Breaker 14, panel B');
   await phone.setAirplaneMode(false);
 
   const getBoundSerials = async () => {
@@ -48,16 +57,4 @@ test('offline, the next device follows Commission and copies the finished one', 
   await survey.getButton('Close camera').click();
   await survey.pressBack();
   await expect(survey.getField('High alarm')).toHaveValue('5');
-});
-
-test('an offline relaunch returns to the open step, with its text', async ({ phone }) => {
-  const survey = await openSiteOffline(phone);
-  await survey.openDevice('Electrical room');
-  await survey.jumpToStep('Note');
-  await survey.getField('Note (optional)').pressSequentially('Breaker 14, panel B');
-  await survey.getText(/· Saved$/).waitFor();
-
-  await phone.openApp();
-
-  await expect(survey.getField('Note (optional)')).toHaveValue('Breaker 14, panel B');
 });

@@ -4,8 +4,6 @@ import { Image, StyleSheet, Text, View } from 'react-native';
 import { getControls, subscribeToControls, updateControls } from '../preview/controls';
 import { SAMPLE_PHOTOS } from '../seed/photos';
 
-// Above the app's 2048 px limit, so that the resize runs as it does on a phone.
-const SENSOR_LONG_EDGE_PIXELS = 2400;
 const REPORT_INTERVAL_MS = 400;
 
 const getPhotoUri = (photo) => `data:image/svg+xml;charset=utf-8,${encodeURIComponent(photo.svg)}`;
@@ -15,7 +13,7 @@ async function renderJpeg(photo) {
   image.src = getPhotoUri(photo);
   await image.decode();
 
-  const scale = SENSOR_LONG_EDGE_PIXELS / Math.max(photo.width, photo.height);
+  const scale = getControls().photoLongEdgePixels / Math.max(photo.width, photo.height);
   const width = Math.round(photo.width * scale);
   const height = Math.round(photo.height * scale);
   const canvas = new OffscreenCanvas(width, height);

@@ -5,6 +5,8 @@ const INITIAL_STATE = {
   cameraPermission: 'granted',
   /** The id of a sample photo; null selects the first. */
   photoId: null,
+  /** Above the app's 2048 px limit, so that the resize runs as it does on a phone. */
+  photoLongEdgePixels: 2400,
   /** The `{ data, type }` in front of the camera, or null. */
   barcode: null,
   /** How many unused serials of each equipment type the panel has handed out. */
@@ -41,6 +43,7 @@ export const previewCommands = {
   setAirplaneMode: (isAirplaneMode) => updateControls({ isAirplaneMode }),
   setCameraPermission: (cameraPermission) => updateControls({ cameraPermission }),
   selectPhoto: (photoId) => updateControls({ photoId }),
+  setPhotoLongEdge: (photoLongEdgePixels) => updateControls({ photoLongEdgePixels }),
   /** Holds a barcode in front of the camera until the scanner closes. */
   showBarcode: (data, type = 'code128') => updateControls({ barcode: { data, type } }),
 };

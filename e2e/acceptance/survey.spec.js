@@ -14,28 +14,32 @@ async function openSite(phone, { site }) {
   return new SurveyPage(phone);
 }
 
-test('4. answers and photos saved offline upload on reconnecting', async ({
-  phone,
-  openBackOffice,
-}) => {
-  const { label, serial, entries } = findSampleSurvey(small, 'Sales floor');
-  const survey = await openSite(phone, small);
-  await phone.setAirplaneMode(true);
-  await survey.openDevice(label);
-  await survey.answerSteps(entries);
-  await survey.leaveSurvey();
-  await survey.getButton('Checkout').click();
-  const unsentCountText = survey.getText(/^\d+ items still on this phone$/);
-  expect(parseInt(await unsentCountText.textContent(), 10)).toBeGreaterThanOrEqual(3);
+test.describe('with photos above the size limit', () => {
+  test.use({ photoLongEdgePixels: 2400 });
 
-  await phone.setAirplaneMode(false);
+  test('4. answers and photos saved offline upload on reconnecting', async ({
+    phone,
+    openBackOffice,
+  }) => {
+    const { label, serial, entries } = findSampleSurvey(small, 'Sales floor');
+    const survey = await openSite(phone, small);
+    await phone.setAirplaneMode(true);
+    await survey.openDevice(label);
+    await survey.answerSteps(entries);
+    await survey.leaveSurvey();
+    await survey.getButton('Checkout').click();
+    const unsentCountText = survey.getText(/^\d+ items still on this phone$/);
+    expect(parseInt(await unsentCountText.textContent(), 10)).toBeGreaterThanOrEqual(3);
 
-  await expect(survey.getText(/still on this phone/)).toBeHidden();
-  const review = new ReviewPage(await openBackOffice());
-  await review.openReview(small.site.name);
-  await expect(review.getStep(label, 'ID')).toContainText(serial);
-  await expect(review.getStep(label, 'Heat check')).toContainText('Warm air at the vents');
-  await expect(review.getStep(label, 'Wiring photos').locator('img')).toHaveCount(2);
+    await phone.setAirplaneMode(false);
+
+    await expect(survey.getText(/still on this phone/)).toBeHidden();
+    const review = new ReviewPage(await openBackOffice());
+    await review.openReview(small.site.name);
+    await expect(review.getStep(label, 'ID')).toContainText(serial);
+    await expect(review.getStep(label, 'Heat check')).toContainText('Warm air at the vents');
+    await expect(review.getStep(label, 'Wiring photos').locator('img')).toHaveCount(2);
+  });
 });
 
 test('5. a setpoint out of range shows an error and is blank in the read-back', async ({

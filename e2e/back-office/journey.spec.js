@@ -128,6 +128,7 @@ test('a maker goes from an empty database to a handover report', async ({
     const installs = new InstallsPage(office);
     await installs.openInstall(SITE_NAME);
     const report = await installs.downloadReport();
+    expect(report.suggestedFilename()).toBe('Handover report - Café Olé 12 - 2027-03-15.pdf');
     expect(await readFile(await report.path(), 'latin1')).toMatch(/^%PDF-/);
   });
 });

@@ -20,7 +20,9 @@ export async function submitCredentials(page, { email, password }) {
 
 /** The preview in a Playwright page, with the controls that stand in for a phone's hardware. */
 export class Phone {
-  constructor(page, previewUrl) {
+  /** @param {{ photoLongEdgePixels?: number }} [options] by default, the preview's size */
+  constructor(page, previewUrl, { photoLongEdgePixels } = {}) {
+    this.photoLongEdgePixels = photoLongEdgePixels;
     this.page = page;
     this.previewUrl = previewUrl;
     this.tapGuard = page.getByTestId('tap-guard');
@@ -37,6 +39,8 @@ export class Phone {
     );
     await this.page.goto(`${this.previewUrl}/app.html`);
     await this.page.locator('#splash').waitFor({ state: 'detached' });
+    if (this.photoLongEdgePixels)
+      await this.#runCommand('setPhotoLongEdge', this.photoLongEdgePixels);
   }
 
   /** Signs in through the server's page, launching the app first if needed. */

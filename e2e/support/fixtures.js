@@ -13,6 +13,9 @@ export const test = baseTest.extend({
   /** `test.use({ isSeeded: false })` starts from an empty database. */
   isSeeded: [true, { option: true }],
 
+  /** The camera's size. A browser takes about a second to resize a photo above 2048 px. */
+  photoLongEdgePixels: [640, { option: true }],
+
   /** This test's own server: `{ url, previewUrl, env, context }`. */
   async server({ isSeeded }, use) {
     const stack = await startStack({ isSeeded });
@@ -33,8 +36,8 @@ export const test = baseTest.extend({
     await use(context);
   },
 
-  async phone({ page, server }, use) {
-    await use(new Phone(page, server.previewUrl));
+  async phone({ page, server, photoLongEdgePixels }, use) {
+    await use(new Phone(page, server.previewUrl, { photoLongEdgePixels }));
   },
 
   /** `openBackOffice(account)` resolves with a desktop page that is signed in to the back office. */
