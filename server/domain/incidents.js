@@ -2,7 +2,7 @@ import { hasReturnFlag, isStepEditable } from './editing.js';
 import { isInstallOpen, isInstallReturned } from './install-status.js';
 import { LIMITS } from './limits.js';
 import { findDeviceStep } from './steps.js';
-import { listEdits, mergeEdit } from './versions.js';
+import { listEdits, mergeEdit, removeRevivedEdits } from './versions.js';
 
 /**
  * Something that went wrong on a visit.
@@ -142,14 +142,17 @@ export function listIncidentEdits(incident) {
  * @param {Incident | undefined} stored
  * @param {Incident} incident
  * @param {string | null} [assigneeId]
+ * @param {boolean} [isFromAssignee] the assignee's phone has `incident`
  */
-export function mergeIncident(stored, incident, assigneeId) {
+export function mergeIncident(stored, incident, assigneeId, isFromAssignee = true) {
   if (stored?.isWithdrawn && (incident.isWithdrawn || stored.kind !== 'finding')) return null;
   const storedEdits = listIncidentEdits(stored);
-  const edits = listIncidentEdits(incident).reduce(
+  const sentEdits = listIncidentEdits(incident);
+  const mergedEdits = sentEdits.reduce(
     (merged, edit) => mergeEdit(merged, edit, assigneeId),
     storedEdits,
   );
+  const edits = isFromAssignee ? removeRevivedEdits(mergedEdits, sentEdits) : mergedEdits;
   const isWithdrawn = stored?.isWithdrawn || incident.isWithdrawn;
   if (edits === storedEdits && isWithdrawn === stored.isWithdrawn) return null;
 

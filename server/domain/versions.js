@@ -64,6 +64,23 @@ export function mergeEdit(edits, edit, assigneeId) {
 }
 
 /**
+ * Removes the edits that a restore has brought back. An edit that another account resends has no
+ * author, so `mergeEdit` keeps the assignee's edit that it had replaced. That one goes when the
+ * assignee's phone shows that it was replaced.
+ * @template {Edit} T
+ * @param {T[]} edits
+ * @param {Edit[]} assigneeEdits the value's edits on a phone of the assignee
+ * @returns {T[]} `edits` itself when it has no such edit
+ */
+export function removeRevivedEdits(edits, assigneeEdits) {
+  const isRevived = (edit) =>
+    edits.some((other) => other !== edit && !other.authorId && includesEdit([other], edit)) &&
+    includesEdit(assigneeEdits, edit) &&
+    !assigneeEdits.some((other) => includesEdit([other], edit) && includesEdit([edit], other));
+  return edits.some(isRevived) ? edits.filter((edit) => !isRevived(edit)) : edits;
+}
+
+/**
  * Returns the version of an edit that was sent without one: it replaces every earlier edit. A
  * stored counter from a clock that was days ahead is skipped, so that the value can be corrected.
  * @param {Edit[]} edits the value's stored edits

@@ -218,3 +218,29 @@ test('a rejected answer that a later one in its request replaced stays out of th
 
   expect(visit.getOutboxItems()).toEqual([]);
 });
+
+test("an older answer does not win when another phone resends the assignee's newer one", async () => {
+  const visit = await startVisit(backend);
+  const { installId, technician } = visit;
+  const otherTechnician = await reassignAway(visit);
+  const assignTo = ({ id }) => backend.reassignInstall({ installId, technicianId: id });
+  const otherVisit = await startSecondPhone(backend, { ...visit, technician: otherTechnician });
+  await assignTo(technician);
+  await visit.saveAnswer('note', 'Older');
+  await visit.waitForSync();
+  const backupId = await backend.backUpInstalls([installId]);
+  await visit.saveAnswer('note', 'Newer');
+  await visit.waitForSync();
+  await assignTo(otherTechnician);
+  await otherVisit.refreshAll();
+  await backend.restoreInstalls({ backupId, installIds: [installId], isRevisionRaised: true });
+
+  for (const each of [otherVisit, visit]) {
+    await each.refreshAll();
+    await each.waitForSync();
+  }
+
+  expect((await visit.getServerBundle()).answers).toMatchObject([
+    { value: 'Newer', conflicts: [] },
+  ]);
+});

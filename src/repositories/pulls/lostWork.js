@@ -1,7 +1,7 @@
 import { mergeIncident } from '@domain/incidents.js';
 import { isInstallOpen } from '@domain/install-status.js';
 import { isSubmitOutdated } from '@domain/submit.js';
-import { includesEdit, listEdits } from '@domain/versions.js';
+import { includesEdit, listEdits, removeRevivedEdits } from '@domain/versions.js';
 
 import { getEvaluation } from '../readModels/localEvaluation.js';
 import { isUnsent, RECORD_IDS } from '../storage/records.js';
@@ -39,9 +39,14 @@ function isOnServer(record, serverRecord, bundle) {
   if (serverRecord.kind === 'deletion') return true;
   if (record.kind === 'deletion') return false;
   if (record.kind === 'incident') return !mergeIncident(serverRecord.payload, record.payload);
-  const serverEdits = listEdits(serverRecord.payload);
   const isVersioned = record.payload.updatedAt !== undefined;
-  return !isVersioned || listEdits(record.payload).every((edit) => includesEdit(serverEdits, edit));
+  if (!isVersioned) return true;
+  const serverEdits = listEdits(serverRecord.payload);
+  const knownEdits = listEdits(record.payload);
+  return (
+    knownEdits.every((edit) => includesEdit(serverEdits, edit)) &&
+    removeRevivedEdits(serverEdits, knownEdits) === serverEdits
+  );
 }
 
 function isCommissioningLost(device, serverDevice, hasLostAnswers) {

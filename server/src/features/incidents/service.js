@@ -92,7 +92,7 @@ async function applyIncident(context, write, fields) {
   if (stored && IDENTITY_FIELDS.some((field) => stored[field] !== received[field])) {
     throw new AppError('id_conflict', { field: 'incidentId' });
   }
-  const incident = mergeIncident(stored, received, install.technicianId);
+  const incident = mergeIncident(stored, received, install.technicianId, write.isAssignee);
   if (!incident) return;
 
   if (!write.isAssignee) await assertOwnWork(write, stored, received);

@@ -1,4 +1,10 @@
-import { clampToReceipt, getVersion, inferVersion, mergeEdit } from '../../../domain/versions.js';
+import {
+  clampToReceipt,
+  getVersion,
+  inferVersion,
+  mergeEdit,
+  removeRevivedEdits,
+} from '../../../domain/versions.js';
 
 /**
  * Returns the author to store. A phone that resends another account's work after a restore names
@@ -30,10 +36,12 @@ export function getEditFields(write, storedEdits, sentEdit) {
  * @returns {object[]} the winner first; `storedEdits` itself when nothing is new
  */
 export function mergeSentEdit(write, storedEdits, sentEdit, field) {
-  return [sentEdit, ...(sentEdit.conflicts ?? [])].reduce((edits, edit) => {
+  const sentEdits = [sentEdit, ...(sentEdit.conflicts ?? [])];
+  const mergedEdits = sentEdits.reduce((edits, edit) => {
     const fields = { [field]: edit[field], ...getEditFields(write, edits, edit) };
     return mergeEdit(edits, fields, write.install.technicianId);
   }, storedEdits);
+  return write.isAssignee ? removeRevivedEdits(mergedEdits, sentEdits) : mergedEdits;
 }
 
 /** Converts merged edits to the fields of their row. The inverse of `listEdits`. */
