@@ -37,10 +37,7 @@ test('a question with a photo is replied to, published, and then answered offlin
   });
 
   await test.step('reply with a ring, and add the reply to the guide', async () => {
-    await office
-      .getQuestion(QUESTION)
-      .getByRole('link', { name: /teach the assistant/ })
-      .click();
+    await office.followLink(/teach the assistant/, office.getQuestion(QUESTION));
     await office.content.getByRole('button', { name: 'Point at a spot' }).first().click();
     await officePage.getByLabel('Ring position').click({ position: { x: 100, y: 100 } });
     await office.pressButton('Add to reply');

@@ -26,6 +26,7 @@ export class OfficePage {
   async openSection(name) {
     await this.page.getByRole('navigation', { name: 'Main' }).getByRole('link', { name }).click();
     await expect(this.heading).toHaveText(name);
+    await this.page.waitForLoadState();
   }
 
   /** Resolves with the path of a site's install, from the list of all installs. */
@@ -34,8 +35,10 @@ export class OfficePage {
     return this.content.getByRole('link', { name: siteName, exact: true }).getAttribute('href');
   }
 
-  followLink(name) {
-    return this.content.getByRole('link', { name, exact: true }).first().click();
+  /** Waits for the next page to load, because some buttons do nothing until its script has run. */
+  async followLink(name, scope = this.content) {
+    await scope.getByRole('link', { name, exact: true }).first().click();
+    await this.page.waitForLoadState();
   }
 
   pressButton(name) {
