@@ -24,9 +24,12 @@ async function sendAnswers({ api }, items) {
   return new Map(results.map((result) => [result.itemId, { ...result, revision }]));
 }
 
-/** A signature that another phone took, or whose retention has ended, is named without its file. */
+/**
+ * A signature that another phone took, or whose retention has ended, is named without its file. With
+ * the file, naming also stores a drawing that the server has lost, so it gives that drawing's author.
+ */
 async function sendSignature({ api, account }, item, uploadOptions) {
-  const request = toRequest(item);
+  const request = { authorId: item.payload.drawingAuthorId, ...toRequest(item) };
   try {
     if (await account.files.exists(request.path)) {
       return await api.uploadSignature({ ...request, ...uploadOptions });

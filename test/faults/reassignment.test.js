@@ -244,3 +244,21 @@ test("an older answer does not win when another phone resends the assignee's new
     { value: 'Newer', conflicts: [] },
   ]);
 });
+
+test("naming another account's signature that a restore has lost does not credit the namer", async () => {
+  const visit = await startVisit(backend);
+  const { installId } = visit;
+  await visit.phone.setOnline(false);
+  await visit.signWithoutName();
+  const technician = await reassignAway(visit);
+  const backupId = await backend.backUpInstalls([installId]);
+  await visit.phone.setOnline(true);
+  const newVisit = await startSecondPhone(backend, { ...visit, technician });
+  await backend.restoreInstalls({ backupId, installIds: [installId] });
+
+  await newVisit.run(saveManagerName, { managerName: 'Dana Ortiz' });
+  await newVisit.waitForSync();
+
+  const { signature } = await visit.getServerBundle();
+  expect(signature).toMatchObject({ managerName: 'Dana Ortiz', authorId: null });
+});

@@ -101,6 +101,7 @@ export function applyManagerNameDraft(account, { installId }) {
       updatedAt: getEvidenceTime(tables, account.clock),
       readBack: signature.readBack,
       path: account.paths.getSignaturePath(signature.id),
+      drawingAuthorId: signature.authorId,
       seenEdits: [signature],
       bytes: 0,
     });

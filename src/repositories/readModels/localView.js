@@ -182,7 +182,7 @@ const buildSignature = weakMapMemoize((bundle, recordsById, uploads) => {
   const record = recordsById[RECORD_IDS.media(id)];
   const { path, ...location } = locateMedia({ installId, mediaId: id, record, uploads });
   const fields = { managerName, signedAt, timeZone, updatedAt, version, readBack, conflicts };
-  return { id, installId, ...fields, imageUri: path, ...location };
+  return { id, installId, ...fields, authorId: current.authorId, imageUri: path, ...location };
 });
 
 /** @returns {DeviceView | null} null for an unknown or deleted device */
