@@ -114,6 +114,16 @@ describe('a row that cannot be parsed', () => {
     expect(visit.getOutboxItems().map(({ kind }) => kind)).toEqual(['photo', 'photo', 'answer']);
   });
 
+  test('is stored again when it is a record that launch has rebuilt', async () => {
+    const visit = await startOfflineVisit(backend);
+    await visit.saveAnswer('note', 'Door seal worn');
+    await damageRows(visit, /\/records\//);
+
+    await damageRows(visit, /\/outbox\//);
+
+    expect(visit.getValue('note')).toBe('Door seal worn');
+  });
+
   test('is reported once', async () => {
     const visit = await startOfflineVisit(backend);
     await damageRows(visit, /\/installs\//);

@@ -1,7 +1,14 @@
 import { readDocuments } from './documents.js';
 import { putDroppedItems } from './droppedItems.js';
 import { putSummary } from './installs.js';
-import { compareBySequence, getRows, listInstallRows, putRow, putValue } from './tables.js';
+import {
+  compareBySequence,
+  getRows,
+  listAllRows,
+  listInstallRows,
+  putRow,
+  putValue,
+} from './tables.js';
 
 // A stored row that cannot be parsed must not block the app. Launch rebuilds it from the other data
 // where it can, and moves its text to the `unreadableRows` table.
@@ -89,15 +96,23 @@ export function listNewUnreadableRows(tables) {
   return Object.values(tables.unreadableRows).filter(({ isMoved }) => !isMoved);
 }
 
-/** Copies each new unreadable row, so that no later write overwrites it, and removes its key. */
+/**
+ * Copies each new unreadable row, so that no later write overwrites it. Its key then gets the rebuilt
+ * record, which must outlast the outbox item that it came from, or is removed.
+ */
 export function moveUnreadableRows({ database }) {
   return database.runExclusive(async (tables, commit) => {
     const rows = listNewUnreadableRows(tables);
     if (rows.length === 0) return;
+    const ids = rows.map(({ id }) => id);
+    const getRowId = ({ installId, id }) => `records/${installId}/${id}`;
+    const rebuiltRecords = listAllRows(tables.records).filter((row) => ids.includes(getRowId(row)));
     await commit([
       ...rows.map((row) => putRow('unreadableRows', { ...row, isMoved: true })),
       putDroppedItems(tables, findLostRecords(tables, rows), 'unreadable'),
+      ...rebuiltRecords.map((record) => putRow('records', record)),
     ]);
-    await database.removeKeys(rows.map(({ id }) => id));
+    const rebuiltIds = rebuiltRecords.map(getRowId);
+    await database.removeKeys(ids.filter((id) => !rebuiltIds.includes(id)));
   });
 }
