@@ -2,6 +2,7 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { saveManagerName } from '../../dev/thunks.js';
+import { respondWithServerError } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import { DAY_MS, startSecondPhone, startVisit } from '../support/visit.js';
 
@@ -92,6 +93,23 @@ describe("a signature's name", () => {
       { type: 'name_rejected' },
     ]);
   });
+});
+
+test('a signature that the phone has not pulled stays on it when its name is rejected', async () => {
+  const visit = await startVisit(backend);
+  visit.phone.network.addRule(/bundle-difference$/, respondWithServerError);
+  await visit.signWithoutName();
+  await visit.waitForSync();
+  const otherVisit = await startSecondPhone(backend, visit);
+  await otherVisit.run(saveManagerName, { managerName: 'Dana Ortiz' });
+  await otherVisit.waitForSync();
+
+  await visit.run(saveManagerName, { managerName: 'Lee Park' });
+  await visit.refreshAll();
+
+  expect(visit.getOutboxItems()).toEqual([]);
+  const signature = visit.phone.select(selectors.selectSignature, visit.installId);
+  expect(signature).toMatchObject({ managerName: '' });
 });
 
 describe('the images that another phone took', () => {

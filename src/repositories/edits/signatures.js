@@ -102,18 +102,23 @@ export function applyManagerNameDraft(account, { installId }) {
       readBack: signature.readBack,
       path: account.paths.getSignaturePath(signature.id),
       drawingAuthorId: signature.authorId,
+      unnamedVersion: signature.version,
       seenEdits: [signature],
       bytes: 0,
     });
   });
 }
 
+function listPulledSignatureIds(tables, installId) {
+  const { signature, conflictingSignatures } = getBundle(tables, installId);
+  return [signature, ...conflictingSignatures].filter(Boolean).map(({ id }) => id);
+}
+
 /** Lists the id of every signature that the server has or is about to get, the current one last. */
 function listSignatureIds(tables, installId) {
-  const { signature, conflictingSignatures } = getBundle(tables, installId);
   const currentId = getSignature(tables, installId).id;
   const ids = [
-    ...[signature, ...conflictingSignatures].filter(Boolean).map(({ id }) => id),
+    ...listPulledSignatureIds(tables, installId),
     ...listSignatureRecords(tables, installId).map(({ payload }) => payload.mediaId),
   ];
   return [...new Set(ids.filter((id) => id !== currentId)), currentId];
@@ -148,10 +153,20 @@ export function deleteSignature(account, { installId }) {
   });
 }
 
-/** The server's signature has another name, so the view falls back to the bundle's. */
-function handleRejectedName({ tables, item, record }) {
+/**
+ * The server's signature has another name, so the view falls back to the bundle's. Until a pull
+ * brings that one, the record is the phone's only copy, and stays without the name.
+ */
+function handleRejectedName(context) {
+  const { tables, item, record } = context;
+  const { mediaId, unnamedVersion: version } = item.payload;
   const dropped = putDroppedItems(tables, [item], 'name_rejected');
-  return { changes: [dropped, ...getRecordRemovals(tables, item.installId, [record])] };
+  if (!version || listPulledSignatureIds(tables, item.installId).includes(mediaId)) {
+    return { changes: [dropped, ...getRecordRemovals(tables, item.installId, [record])] };
+  }
+  const unnamedRecord = { ...record, payload: { ...record.payload, managerName: '', version } };
+  const { changes } = handleUploadResponse({ ...context, record: unnamedRecord }, { revision: 0 });
+  return { changes: [dropped, ...changes] };
 }
 
 /** The phone has no file of the signature, so no upload row may offer one for a repair. */
