@@ -4,10 +4,11 @@ import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { useTheme } from '@context/ThemeContext';
 
 const HEIGHT = 6;
+const UNANIMATED_THEME = { animation: { scale: 0 } };
 
 /**
  * `progress` runs from 0 to 1; `color` and `trackColor` are colour tokens. Without a `label` it is
- * hidden from screen readers, as it must be inside a control.
+ * part of a control, such as a list's row, so it is hidden from screen readers and does not animate.
  */
 const ProgressBar = ({
   progress,
@@ -23,6 +24,7 @@ const ProgressBar = ({
     <View aria-hidden={!label} style={[shape, style]}>
       <PaperProgressBar
         aria-label={label}
+        theme={label ? undefined : UNANIMATED_THEME}
         progress={Math.min(progress, 1)}
         color={colors[color]}
         style={[shape, { backgroundColor: colors[trackColor] }]}
