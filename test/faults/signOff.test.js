@@ -105,7 +105,7 @@ test('a signature that the phone has not pulled stays on it when its name is rej
   await otherVisit.waitForSync();
 
   await visit.run(saveManagerName, { managerName: 'Lee Park' });
-  await visit.refreshAll();
+  await visit.waitForSync();
 
   expect(visit.getOutboxItems()).toEqual([]);
   const signature = visit.phone.select(selectors.selectSignature, visit.installId);
