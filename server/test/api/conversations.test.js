@@ -138,7 +138,8 @@ async function createReassignedConversation() {
   const { installId } = conversation;
   const { technician, phone } = await createAssignedInstall(server);
   await server.context.pool.query(
-    'UPDATE installs SET assignment_ends = jsonb_build_object(technician_id, now()) WHERE id = $1',
+    `UPDATE installs SET assignment_ends = jsonb_build_object(technician_id, now() - interval '1 minute')
+     WHERE id = $1`,
     [installId],
   );
   await reassignInstall(server.context, installId, technician.id);

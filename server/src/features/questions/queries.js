@@ -32,7 +32,7 @@ function toQuestion({ assignmentEndedAt, ...question }, accountId) {
   if (!assignmentEndedAt) return question;
   const messages = question.messages.filter(
     ({ authorId, createdAt, isFromTeam }) =>
-      createdAt <= assignmentEndedAt || accountId === (isFromTeam ? question.authorId : authorId),
+      createdAt < assignmentEndedAt || accountId === (isFromTeam ? question.authorId : authorId),
   );
   if (messages.length === question.messages.length) return question;
   return { ...question, ...messages.reduce(getStateAfterMessage, OPEN_STATE), messages };
