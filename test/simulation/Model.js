@@ -12,8 +12,8 @@
  * @property {Set<ModelEdit>} ancestors the edits that it replaces
  * @property {boolean} [isReplaced] a later edit replaces or deletes it
  * @property {boolean} [isDiscarded] a Discard may have dropped it
- * @property {string[]} laterNames the names that a signature was given after it was drawn
- * @property {Set<string>} seenNames the signature names that its author had seen
+ * @property {{ phone: object, name: string }[]} namings of a signature, after it was drawn
+ * @property {Set<object>} seenNamings the namings of other signatures that its author had seen
  * @property {string} [base64] an image's content
  */
 export class Model {
@@ -52,7 +52,7 @@ export class Model {
   }
 
   /** @param {unknown[]} shownValues the current value and its conflicts, before the edit */
-  addEdit({ phone, shownValues = [], shownNames = [], ...fields }) {
+  addEdit({ phone, shownValues = [], shownNamings = [], ...fields }) {
     const parents = this.listEdits(fields.key).filter(
       (edit) => edit.phone === phone || shownValues.some((value) => isSameValue(edit.value, value)),
     );
@@ -64,11 +64,11 @@ export class Model {
         .flatMap((parent) => [parent, ...parent.ancestors]),
     );
     const times = { savedAtMs: Date.now(), isClockKnown: !phone.hasClockJumped };
-    const seenNames = new Set([
-      ...shownNames,
-      ...parents.flatMap((parent) => [...parent.seenNames]),
+    const seenNamings = new Set([
+      ...shownNamings,
+      ...parents.flatMap((parent) => [...parent.seenNamings]),
     ]);
-    this.edits.push({ ...fields, ...times, phone, ancestors, seenNames, laterNames: [] });
+    this.edits.push({ ...fields, ...times, phone, ancestors, seenNamings, namings: [] });
   }
 
   isDeleted({ deviceId, value }) {
@@ -108,7 +108,7 @@ export function isReplacementOf(edit, other) {
   return (
     edit.ancestors.has(other) &&
     edit.phone.technician === other.phone.technician &&
-    other.laterNames.every((name) => edit.seenNames.has(name))
+    other.namings.every((naming) => edit.seenNamings.has(naming))
   );
 }
 

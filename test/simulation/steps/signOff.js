@@ -30,7 +30,7 @@ function recordSignatureName(scope, previous) {
     return;
   assert.equal(previous.managerName, '', 'A named signature was given another name');
   model.signatureNames.get(signature.id).push(signature.managerName);
-  model.findEdit(KEYS.signature, signature.id).laterNames.push(signature.managerName);
+  model.findEdit(KEYS.signature, signature.id).namings.push({ phone, name: signature.managerName });
   // Naming a signature also prefers it to this phone's own earlier ones.
   for (const edit of model.listEdits(KEYS.signature)) {
     edit.isReplaced ||= edit.phone === phone && edit.value !== signature.id;
@@ -44,14 +44,22 @@ async function typeManagerName(scope) {
   recordSignatureName(scope, previous);
 }
 
+/** Both phones can give one signature the same name, which then shows only this phone's naming. */
+function listShownNamings({ phone, model }) {
+  const entries = getPhoneSnapshot(phone, model.installId).get(KEYS.signature) ?? [];
+  return entries.flatMap(({ value, managerName }) => {
+    const { namings } = model.findEdit(KEYS.signature, value);
+    const shownNamings = namings.filter(({ name }) => name === managerName);
+    return shownNamings.find((naming) => naming.phone === phone) ?? shownNamings;
+  });
+}
+
 async function signInstall(scope) {
   const { phone, model } = scope;
   const key = KEYS.signature;
   const base64 = createUniqueSignature();
   const shownValues = getShownValues(scope, key);
-  const shownNames = (getPhoneSnapshot(phone, model.installId).get(key) ?? []).map(
-    (signature) => signature.managerName,
-  );
+  const shownNamings = listShownNamings(scope);
   const managerName = select(scope, selectors.selectManagerName);
   const findNewId = () => getShownValues(scope, key).find((id) => !model.findEdit(key, id));
   if (await saveEdit(scope, thunks.saveSignature, { base64Png: base64 }, findNewId)) {
@@ -63,7 +71,7 @@ async function signInstall(scope) {
       value: findNewId(),
       base64,
       shownValues,
-      shownNames,
+      shownNamings,
     });
   }
 }
