@@ -46,6 +46,16 @@ describe('a damaged photo that the phone no longer has', () => {
     expect(getDamagedImages(visit)).toEqual([{ deviceLabel: 'Dining room', stepLabel: 'photos' }]);
   });
 
+  test('stays the reason when a termination interrupts the next Submit', async () => {
+    const { visit } = await submitWithDamagedPhoto({ isCopyRetained: false });
+    visit.phone.disk.writesUntilTermination = 1;
+    await visit.run(thunks.submitInstall);
+
+    await visit.phone.launch();
+
+    expect(visit.getInstall().submit.error).toMatchObject({ code: 'uploads_missing' });
+  });
+
   test('stops being the reason once it is deleted', async () => {
     const { visit, photo } = await submitWithDamagedPhoto({ isCopyRetained: false });
 

@@ -46,9 +46,10 @@ export async function submitInstall(account, { installId, isAfterCommissioning =
       createdAt: getEvidenceTime(tables, account.clock),
       isStarted: false,
     };
+    // The error is cleared last, so that a termination cannot leave neither it nor the submit.
     return [
-      putRow('installs', { ...tables.installs[installId], submitError: null }),
       ...getEditChanges(account, tables, [edit]),
+      putRow('installs', { ...tables.installs[installId], submitError: null }),
     ];
   });
 }

@@ -73,7 +73,7 @@ const selectListedInstall = createSelector(
     submit: {
       state: submitState,
       canCancel: submitRecord?.isStarted === false,
-      error: getSubmitError(install),
+      error: submitRecord ? null : getSubmitError(install),
     },
   }),
 );
