@@ -42,7 +42,8 @@ export async function createOfficeDevice({ pool }, installId, equipmentType = 't
 }
 
 export function createSerial() {
-  return randomBytes(6).toString('hex').toUpperCase();
+  // The letters keep it from looking like a number, which an export would escape.
+  return `AB${randomBytes(5).toString('hex').toUpperCase()}`;
 }
 
 export async function registerSerial({ pool }, equipmentType = 'thermostat') {
