@@ -15,10 +15,13 @@ async function discardItem(scope, choice) {
 /** Lists the keys of the rows that launch can rebuild from the other stored data. */
 function listRebuildableKeys({ disk, accountId }) {
   const keyPrefix = `lineset/accounts/${accountId}/`;
-  const isRebuildable = ([key, text]) =>
-    key.startsWith(`${keyPrefix}records/`)
-      ? disk.entries.has(`${keyPrefix}outbox/${JSON.parse(text).itemId}`)
-      : ['outbox/', 'installs/', 'values/lastEdit'].some((id) => key.startsWith(keyPrefix + id));
+  function isRebuildable([key, text]) {
+    const isIn = (table) => key.startsWith(keyPrefix + table);
+    if (isIn('records/')) return disk.entries.has(`${keyPrefix}outbox/${JSON.parse(text).itemId}`);
+    // Only the install's row has the reason of a rejected submit.
+    if (isIn('installs/')) return !JSON.parse(text).submitError;
+    return isIn('outbox/') || isIn('values/lastEdit');
+  }
   return [...disk.entries].filter(isRebuildable).map(([key]) => key);
 }
 
