@@ -1,6 +1,5 @@
 import { serializeError } from '@repositories/errors.js';
-import { findMissingImages, storeGuide } from '@repositories/storage/guide.js';
-import { getGuide } from '@repositories/storage/tables.js';
+import { findMissingImages, isGuideCurrent, storeGuide } from '@repositories/storage/guide.js';
 
 import { coalesceRuns, waitForAll } from './promises.js';
 
@@ -13,12 +12,8 @@ const CONCURRENT_IMAGE_COUNT = 4;
  * @param {import('./index.js').SyncContext} context
  */
 export function createGuideDownloader({ account, api, report }) {
+  const { getTables } = account.database;
   let expectedVersion = null;
-
-  function hasVersion(version) {
-    const guide = getGuide(account.database.getTables());
-    return guide !== null && version !== null && guide.version >= version;
-  }
 
   async function downloadImages(images) {
     for (let index = 0; index < images.length; index += CONCURRENT_IMAGE_COUNT) {
@@ -29,14 +24,15 @@ export function createGuideDownloader({ account, api, report }) {
   }
 
   const downloadIfOutdated = coalesceRuns(async () => {
-    if (hasVersion(expectedVersion)) return;
+    const tablesAtRequest = getTables();
+    if (isGuideCurrent(tablesAtRequest, expectedVersion)) return;
     report.downloadProgressed({ id: GUIDE_DOWNLOAD_ID, progress: 0 });
     try {
       const guide = await api.getGuide();
       await downloadImages(
         await findMissingImages(account, account.paths.guideImageDirectory, guide.images),
       );
-      await storeGuide(account, guide);
+      await storeGuide(account, guide, tablesAtRequest);
       report.downloadFinished(GUIDE_DOWNLOAD_ID);
     } catch (error) {
       report.downloadFailed({ id: GUIDE_DOWNLOAD_ID, error: serializeError(error) });
@@ -49,7 +45,7 @@ export function createGuideDownloader({ account, api, report }) {
    * @param {number | null} version the server's version; null to download whichever it has
    */
   return async function ensureGuide(version) {
-    if (hasVersion(version)) return;
+    if (isGuideCurrent(getTables(), version)) return;
     expectedVersion = version;
     await downloadIfOutdated();
   };

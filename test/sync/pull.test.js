@@ -121,6 +121,40 @@ describe('a new guide version', () => {
   });
 });
 
+describe('the guide after a restore', () => {
+  /** Launches with version 2, and then restores the server, whose latest version is `guide`. */
+  async function launchAndRestore(guide) {
+    const app = await launchSampleApp({ guide: { ...SAMPLE_GUIDE, version: 2 } });
+    const { getInstalls } = app.api;
+    const restoredAt = new Date(app.clock.now()).toISOString();
+    app.api.getInstalls = async () => ({ ...(await getInstalls()), restoredAt });
+    app.api.server.guide = guide;
+    await app.setOnline(true);
+    return app;
+  }
+
+  test("returns to the backup's version", async () => {
+    const app = await launchAndRestore(SAMPLE_GUIDE);
+
+    expect(app.select(selectors.selectGuide).version).toBe(1);
+  });
+
+  test("is replaced by a publication that reuses the lost version's number", async () => {
+    const app = await launchAndRestore(NEW_GUIDE);
+
+    expect(app.select(selectors.selectGuide)).toEqual(NEW_GUIDE);
+  });
+
+  test('is downloaded only once', async () => {
+    const app = await launchAndRestore(NEW_GUIDE);
+    const getGuide = jest.spyOn(app.api, 'getGuide');
+
+    await app.socket.emitChange();
+
+    expect(getGuide).not.toHaveBeenCalled();
+  });
+});
+
 describe('questions', () => {
   async function launchWithReply() {
     const app = await launchSampleApp();

@@ -1,6 +1,6 @@
 import { wrapStorageErrors } from '../errors.js';
 import { createFile, removeUnusedFiles } from './mediaFiles.js';
-import { getValue, putRow, putValue, removeRow } from './tables.js';
+import { getGuide, getValue, putRow, putValue, removeRow } from './tables.js';
 
 async function listFiles({ files }, directory) {
   return wrapStorageErrors(() => files.list(directory));
@@ -15,8 +15,20 @@ export async function findMissingImages(account, directory, images) {
     .filter(({ path, bytes }) => bytesByPath.get(path) !== bytes);
 }
 
-/** Switches to `guide`, whose images must be on the phone, and removes the earlier version. */
-export function storeGuide(account, guide) {
+/**
+ * Returns whether the stored guide is `version` or a later one. A restore of the server reuses
+ * version numbers, so a guide that was downloaded before the last restore is never current.
+ */
+export function isGuideCurrent(tables, version) {
+  const isSameDatabase = getValue(tables, 'guideRestoredAt') === getValue(tables, 'restoredAt');
+  return version !== null && isSameDatabase && getGuide(tables)?.version >= version;
+}
+
+/**
+ * Switches to `guide`, whose images must be on the phone, and removes the earlier version.
+ * @param {import('./tables.js').Tables} tablesAtRequest as they were when it was requested
+ */
+export function storeGuide(account, guide, tablesAtRequest) {
   return account.database.runExclusive(async (tables, commit) => {
     const path = account.paths.getGuidePath(account.createId());
     await createFile(account, path, () => account.files.writeText(path, JSON.stringify(guide)));
@@ -25,6 +37,7 @@ export function storeGuide(account, guide) {
     await commit([
       putRow('documents', { id: path, content: guide }),
       putValue('guidePath', path),
+      putValue('guideRestoredAt', getValue(tablesAtRequest, 'restoredAt')),
       ...(earlierPath ? [removeRow('documents', { id: earlierPath })] : []),
     ]);
 
