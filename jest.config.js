@@ -55,6 +55,8 @@ const createTransform = (platform) => ({
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper,
+  // These run the files of faults/ and screens/ in one process. `npm test` ignores those two instead.
+  testPathIgnorePatterns: ['/test/combined/'],
 };
 
 const createPhoneProject = (platform, testOptions) => ({
