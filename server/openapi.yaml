@@ -1206,6 +1206,10 @@ components:
           properties:
             value: { $ref: '#/components/schemas/AnswerValue' }
             photoIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
+            notInstalledIds:
+              type: array
+              description: The incidents that left the device out. Absent means none.
+              items: { $ref: '#/components/schemas/Id' }
 
     HistoryEvent:
       type: object

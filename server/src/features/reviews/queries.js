@@ -25,7 +25,10 @@ export async function insertFlags(client, { installId, actorId, kind, reviewId =
          'value', (SELECT value FROM answers
                    WHERE install_id = $1 AND device_id = "deviceId" AND step_id = "stepId"),
          'photoIds', (SELECT coalesce(json_agg(id), '[]') FROM media
-                      WHERE install_id = $1 AND device_id = "deviceId" AND step_id = "stepId"))
+                      WHERE install_id = $1 AND device_id = "deviceId" AND step_id = "stepId"),
+         'notInstalledIds', (SELECT coalesce(json_agg(id), '[]') FROM incidents
+                             WHERE install_id = $1 AND device_id = "deviceId"
+                               AND kind = 'not_installed' AND withdrawn_at IS NULL))
      FROM json_to_recordset($5)
        AS flag ("deviceId" uuid, "stepId" text, comment text, rings jsonb, "reasonId" uuid)
      LEFT JOIN flag_reasons AS reason ON reason.id = "reasonId"`,

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import ActionDock from '@components/organisms/ActionDock';
-import { isAwaitingReview, isInstallApproved, isInstallReturned } from '@domain/install-status';
+import { isAwaitingReview, isInstallApproved } from '@domain/install-status';
 import { isSelfResolving } from '@domain/submit';
 import { useAction } from '@hooks/useAction';
 import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useSubmitBlockerText } from '@hooks/useSubmitBlockerText';
 import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
+import { isReturnUnchanged } from '@screens/App/Install/flaggedSteps';
 import { selectSubmitBlockers, selectSyncStatus } from '@store/selectors';
 import { submitInstall } from '@store/thunks';
 
@@ -72,13 +73,9 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
     actionableBlockers.length > 0 &&
     actionableBlockers.every(({ code }) => SIGN_OFF_BLOCKER_CODES.includes(code));
   const readyCaption = isSendingRoutinely ? t('submitHint') : syncTitle;
-  const isUnchanged =
-    isInstallReturned(install.status) &&
-    flaggedSteps.length > 0 &&
-    !flaggedSteps.some(({ isUpdated }) => isUpdated);
   const submitProps = {
     isBusy: isSubmitting,
-    onPress: isUnchanged ? () => setIsConfirming(true) : handleSubmit,
+    onPress: isReturnUnchanged(install, flaggedSteps) ? () => setIsConfirming(true) : handleSubmit,
   };
 
   return (

@@ -1,12 +1,13 @@
-import { isChangedSinceFlag } from '@domain/flags';
+import { isChangedSinceFlag } from '@domain/flags.js';
+import { isInstallReturned } from '@domain/install-status.js';
 
 /** A device that was left out is flagged on its serial step, and putting it back addresses that. */
-function isFlagAddressed(flag, { notInstalled, incidents }, visibleStep) {
+function isFlagAddressed(flag, { notInstalled }, visibleStep) {
   const hasReply = flag.messages.length > 0;
-  if (notInstalled) return hasReply || notInstalled.recordedAt > flag.createdAt;
+  const notInstalledIds = flag.flaggedState?.notInstalledIds ?? [];
+  if (notInstalled) return hasReply || !notInstalledIds.includes(notInstalled.id);
   if (!visibleStep) return true;
-  const isPutBack =
-    visibleStep.step.isSerial && incidents.some(({ kind }) => kind === 'not_installed');
+  const isPutBack = visibleStep.step.isSerial && notInstalledIds.length > 0;
   return (isPutBack || hasReply || isChangedSinceFlag(flag, visibleStep)) && !visibleStep.isBlank;
 }
 
@@ -16,7 +17,7 @@ function isFlagAddressed(flag, { notInstalled, incidents }, visibleStep) {
  * choice now hides it.
  * @param {object[]} flags
  * @param {object[]} steps the install's template steps
- * @param {import('@domain/evaluation').InstallEvaluation} evaluation
+ * @param {import('@domain/evaluation.js').InstallEvaluation} evaluation
  * @returns {{ flag: object, device: object, step: object, updatedAt: string | null,
  *   isUpdated: boolean }[]}
  */
@@ -37,4 +38,13 @@ export function listFlaggedSteps(flags, steps, evaluation) {
       isUpdated: isFlagAddressed(flag, deviceEvaluation, visibleStep),
     };
   });
+}
+
+/** Whether an install is returned and none of its flagged steps is updated, so Submit asks first. */
+export function isReturnUnchanged({ status }, flaggedSteps) {
+  return (
+    isInstallReturned(status) &&
+    flaggedSteps.length > 0 &&
+    !flaggedSteps.some(({ isUpdated }) => isUpdated)
+  );
 }
