@@ -50,6 +50,15 @@ test('spells a firm as its other accounts do', async () => {
   assert.equal((await findAccount(context.pool, account.id)).firm, 'Sound Mechanical');
 });
 
+test('reports no change when only the spelling of a shared firm is typed anew', async () => {
+  await createTestAccount(context, { firm: 'Bay Cooling' });
+  const account = await createTestAccount(context, { firm: 'Bay Cooling' });
+
+  await postDetails(account, { firm: 'BAY COOLING' });
+
+  assert.match(await office.readPage(`/accounts/${account.id}`), /Nothing changed/);
+});
+
 for (const [action, fields, expectedText] of [
   ['role', { role: 'reviewer' }, /You are now a reviewer/],
   ['role', { role: 'technician' }, /You are now a technician/],

@@ -158,6 +158,22 @@ test('corrects the firm of an existing account', async () => {
   assert.match(await office.readPage(`/accounts/${id}`), /Cascade Mechanical/);
 });
 
+test('previews a firm as other accounts spell it', async () => {
+  await createTestAccount(context, { firm: 'Climatización Peña' });
+
+  const { text } = await uploadRows('accounts', [createPerson({ Firm: 'CLIMATIZACION PENA' })]);
+
+  assert.match(text, /<td>Climatización Peña<\/td>/);
+});
+
+test('previews a new firm with the spelling of its first row', async () => {
+  const people = [createPerson({ Firm: 'Polar Air' }), createPerson({ Firm: 'polar air' })];
+
+  const { text } = await uploadRows('accounts', people);
+
+  assert.deepEqual(text.match(/(?<=<td>)polar air/gi), ['Polar Air', 'Polar Air']);
+});
+
 test('refuses to change a role', async () => {
   const { email } = await createTestAccount(context);
 

@@ -69,9 +69,10 @@ export async function listTechnicians(client) {
   return rows;
 }
 
-export async function listFirms(client) {
+export async function listFirms(client, excludedAccountId = null) {
   const { rows } = await client.query(
-    'SELECT DISTINCT firm FROM accounts WHERE firm IS NOT NULL ORDER BY firm',
+    'SELECT DISTINCT firm FROM accounts WHERE firm IS NOT NULL AND id IS DISTINCT FROM $1 ORDER BY firm',
+    [excludedAccountId],
   );
   return rows.map(({ firm }) => firm);
 }

@@ -7,12 +7,6 @@ const ACCOUNT_COLUMNS = `id, org_id AS "orgId", email, display_name AS "displayN
 
 const UNIQUE_VIOLATION = '23505';
 
-/** SQL for a firm's name as another account already spells it, so that one firm has one name. */
-function getStoredFirm(parameter, otherAccounts = 'true') {
-  return `coalesce((SELECT firm FROM accounts
-    WHERE normalize_text(firm) = normalize_text(${parameter}) AND ${otherAccounts} LIMIT 1), ${parameter})`;
-}
-
 /** @throws {AppError} email_taken */
 export async function insertAccount(
   client,
@@ -20,7 +14,7 @@ export async function insertAccount(
 ) {
   const { rows } = await client.query(
     `INSERT INTO accounts (email, display_name, role, password_hash, org_id, firm)
-     VALUES ($1, $2, $3, $4, $5, ${getStoredFirm('$6')})
+     VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT (email) DO NOTHING
      RETURNING ${ACCOUNT_COLUMNS}`,
     [normalizeEmail(email), displayName, role, passwordHash, orgId, firm],
@@ -94,8 +88,7 @@ export async function lockAccount(client, accountId) {
 export async function updateAccountDetails(client, accountId, { displayName, email, firm }) {
   try {
     await client.query(
-      `UPDATE accounts SET display_name = $2, email = $3, firm = ${getStoredFirm('$4', 'id <> $1')}
-       WHERE id = $1`,
+      'UPDATE accounts SET display_name = $2, email = $3, firm = $4 WHERE id = $1',
       [accountId, displayName, email, firm],
     );
   } catch (error) {

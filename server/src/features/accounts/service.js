@@ -4,6 +4,7 @@ import { publishAccessRevoked } from '../../infrastructure/events/publish.js';
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { normalizeEmail } from './email.js';
+import { createFirmResolver } from './firms.js';
 import { deleteLink, lockUsableLink, upsertLink } from './link-queries.js';
 import { findAccount } from './list-queries.js';
 import { hashPassword } from './passwords.js';
@@ -72,10 +73,12 @@ async function assertNotLastAdmin(client, accountId) {
 }
 
 /** @returns {Promise<{ accountId: string, token: string }>} */
-export function inviteAccount({ pool }, { actorId, ...fields }) {
-  return withTransaction(pool, async (client) =>
-    issueLink(client, { account: await insertAccount(client, fields), actorId }),
-  );
+export function inviteAccount({ pool }, { actorId, firm, ...fields }) {
+  return withTransaction(pool, async (client) => {
+    const resolveFirm = await createFirmResolver(client);
+    const account = await insertAccount(client, { ...fields, firm: resolveFirm(firm) });
+    return issueLink(client, { account, actorId });
+  });
 }
 
 /**
@@ -134,10 +137,15 @@ export async function applyAccountDetails(client, { account, details, actorId })
  * @returns {Promise<boolean>} whether a field changed
  */
 export function updateAccount({ pool }, { accountId, actorId, shownValues, ...fields }) {
-  const details = { ...fields, email: normalizeEmail(fields.email) };
   return withTransaction(pool, async (client) => {
     await lockAccount(client, accountId);
     const account = requireRecord(await findAccount(client, accountId));
+    const resolveFirm = await createFirmResolver(client, accountId);
+    const details = {
+      ...fields,
+      email: normalizeEmail(fields.email),
+      firm: resolveFirm(fields.firm),
+    };
     assertUnchanged(account, details, shownValues);
     return applyAccountDetails(client, { account, details, actorId });
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { normalizeText } from '../../../domain/text.js';
 import { acquireAdvisoryLock } from '../../infrastructure/database/transaction.js';
+import { createFirmResolver } from '../accounts/firms.js';
 import { insertAccount } from '../accounts/queries.js';
 import { ACCOUNT_LIMITS, applyAccountDetails, issueLink } from '../accounts/service.js';
 import { CellError, parseEmailCell, parseTextCell, quoteCell } from './cell.js';
@@ -60,11 +60,11 @@ const COLUMNS = [
 ];
 
 /** Returns one row for each email. */
-function getDistinctRows(table) {
+function getDistinctRows(table, resolveFirm) {
   const rowsByEmail = new Map();
   for (const tableRow of table.rows) {
-    const { rowNumber, displayName, email, role = null, firm = null } = tableRow;
-    const values = { displayName, email, role, firm };
+    const { rowNumber, displayName, email, role = null, firm } = tableRow;
+    const values = { displayName, email, role, firm: resolveFirm(firm) };
     const firstRow = rowsByEmail.get(email);
     if (!firstRow) {
       rowsByEmail.set(email, { rowNumber, values, action: 'add', changes: [] });
@@ -94,9 +94,7 @@ function compareWithAccount(row, account) {
   row.details = { displayName: account.displayName, email: account.email, firm: account.firm };
   for (const [field, label] of Object.entries(DETAIL_LABELS)) {
     const value = row.values[field];
-    // A firm keeps the spelling that it already has.
-    const toKey = field === 'firm' ? normalizeText : String;
-    if (value === null || toKey(value) === toKey(account[field] ?? '')) continue;
+    if (value === null || value === account[field]) continue;
     row.changes.push({ label, from: account[field], to: value });
     row.details[field] = value;
   }
@@ -118,7 +116,7 @@ export const accountImporter = {
       table.errors.add({ rowNumber: null, column: null, message });
       return { ...table, rows: [] };
     }
-    const rowsByEmail = getDistinctRows(table);
+    const rowsByEmail = getDistinctRows(table, await createFirmResolver(client));
     for (const account of await listAccountsByEmail(client, [...rowsByEmail.keys()])) {
       compareWithAccount(rowsByEmail.get(account.email), account);
     }
