@@ -4,11 +4,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { readConfig } from '../../src/config.js';
 import { findPresence } from '../../src/features/presence/queries.js';
-import { MAX_READY_INSTALL_COUNT } from '../../src/features/reviews/ready-devices.js';
+import { READY_PAGE_SIZE } from '../../src/features/reviews/ready-devices.js';
 import { startServer } from '../../src/server.js';
 import { signInToOffice, startOfficeServer } from '../support/office-client.js';
 import { getReviewPath, postDecision, reportPresence } from '../support/reviews.js';
-import { createSubmittedInstall } from '../support/scenarios.js';
+import { createCompleteInstall, createSubmittedInstall } from '../support/scenarios.js';
 import { connectSocket } from '../support/socket.js';
 
 // Phones and the second reviewer use another instance than the one that is asked.
@@ -124,16 +124,39 @@ test('grades a long wait', async () => {
   assert.deepEqual(tones, ['error', 'primary']);
 });
 
-test('says when more installs are in progress than it checks for ready devices', async () => {
+test('shows no phone state for an install with no technician', async () => {
+  await pool.query('UPDATE installs SET technician_id = NULL');
+
+  for (const path of ['/reviews', getReviewPath(first)]) {
+    assert.doesNotMatch(await office.readPage(path), /Phone (online|offline)/);
+  }
+});
+
+test('shows the phone state of an assigned install', async () => {
+  for (const path of ['/reviews', getReviewPath(first)]) {
+    assert.match(await office.readPage(path), /Phone offline/);
+  }
+});
+
+test('leads to a ready device that is beyond the first page', async () => {
+  const { installId } = await createCompleteInstall(server);
   await pool.query(
     `WITH copy AS (
        INSERT INTO installs (site_id, scheduled_date, template_version, status, last_contact_at)
-       SELECT site_id, scheduled_date, template_version, 'in_progress', now()
-       FROM installs, generate_series(0, $2) WHERE id = $1 RETURNING id)
+       SELECT site_id, scheduled_date + 1, template_version, 'in_progress', now()
+       FROM installs, generate_series(1, $2) WHERE id = $1 RETURNING id)
      INSERT INTO devices (install_id, equipment_type, label, origin, commission_state)
      SELECT id, 'thermostat', 'Bar', 'office', 'commissioned' FROM copy`,
-    [first.installId, MAX_READY_INSTALL_COUNT],
+    [installId, READY_PAGE_SIZE],
   );
 
-  assert.match(await office.readPage('/reviews'), /More installs are under way/);
+  const [, nextQuery] = /id="ready-next" href="([^"#]+)/.exec(await office.readPage('/reviews'));
+
+  assert.match(await office.readPage(`/reviews${nextQuery}`), new RegExp(`ready-${installId}`));
+});
+
+test('shows the first page of ready devices in place of one that has emptied', async () => {
+  const { installId } = await createCompleteInstall(server);
+
+  assert.match(await office.readPage('/reviews?readyPage=2'), new RegExp(`ready-${installId}`));
 });

@@ -7,7 +7,13 @@ import { createReadyInstallLister } from '../../features/reviews/ready-devices.j
 import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { createFilterSchema, readListQuery } from '../lists.js';
 
-const FILTER_SCHEMAS = { status: createFilterSchema(z.literal(INSTALL_STATUS.IN_PROGRESS)) };
+const MAX_READY_PAGE_NUMBER = 10_000;
+const EMPTY_READY_PAGE = { installs: [], pageNumber: 1, hasNextPage: false };
+
+const FILTER_SCHEMAS = {
+  status: createFilterSchema(z.literal(INSTALL_STATUS.IN_PROGRESS)),
+  readyPage: createFilterSchema(z.coerce.number().int().positive().max(MAX_READY_PAGE_NUMBER)),
+};
 
 export function createReviewQueueRouter(context) {
   const { pool } = context;
@@ -16,16 +22,11 @@ export function createReviewQueueRouter(context) {
   async function showQueue(request, response) {
     const query = readListQuery(request, response, FILTER_SCHEMAS);
     const isWholeQueue = !query.status && !query.search && !query.after;
-    const [page, { readyInstalls, hasMore }] = await Promise.all([
+    const [page, readyPage] = await Promise.all([
       query.status ? listInstalls(pool, query) : listReviewQueue(pool, query),
-      isWholeQueue ? listReadyInstalls() : { readyInstalls: [], hasMore: false },
+      isWholeQueue ? listReadyInstalls(query.readyPage ?? 1) : EMPTY_READY_PAGE,
     ]);
-    response.render('reviews/queue', {
-      page,
-      readyInstalls,
-      hasMoreInProgress: hasMore,
-      getFingerprint,
-    });
+    response.render('reviews/queue', { page, readyPage, getFingerprint });
   }
 
   return Router().get('/reviews', showQueue);

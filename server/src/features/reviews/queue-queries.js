@@ -69,8 +69,11 @@ export async function findQueuePosition(client, installId) {
   return rows[0] ?? null;
 }
 
-/** Lists the installs in progress, heard from this week, with a commissioned device that is not cleared. */
-export async function listUnclearedInstalls(client, limit) {
+/**
+ * Lists the installs in progress, heard from this week, with a commissioned device that is not cleared.
+ * Those whose phone is online come first. No sort key changes with a contact, so pages do not shuffle.
+ */
+export async function listUnclearedInstalls(client, { offset, limit }) {
   const { rows } = await client.query(
     `SELECT ${QUEUE_COLUMNS} FROM ${SUMMARY_TABLES}
      WHERE installs.id IN (
@@ -80,9 +83,9 @@ export async function listUnclearedInstalls(client, limit) {
          SELECT FROM devices
          WHERE install_id = installs.id AND removed_at IS NULL AND commission_state = 'commissioned'
            AND id NOT IN (SELECT device_id FROM device_clearances WHERE install_id = installs.id))
-       ORDER BY ${IS_PHONE_ONLINE} DESC, last_contact_at DESC LIMIT $2)
-     ORDER BY "isPhoneOnline" DESC, sites.name, installs.id`,
-    [INSTALL_STATUS.IN_PROGRESS, limit],
+       ORDER BY ${IS_PHONE_ONLINE} DESC, scheduled_date DESC, id LIMIT $2 OFFSET $3)
+     ORDER BY "isPhoneOnline" DESC, scheduled_date DESC, installs.id`,
+    [INSTALL_STATUS.IN_PROGRESS, limit, offset],
   );
   return rows;
 }

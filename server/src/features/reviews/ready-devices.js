@@ -3,8 +3,8 @@ import { getBundle } from '../installs/bundle.js';
 import { listUnclearedInstalls } from './queue-queries.js';
 import { isReadyForReview } from './rules.js';
 
-/** Online phones come first, and then the installs that were heard from last. */
-export const MAX_READY_INSTALL_COUNT = 50;
+/** The number of installs that one page evaluates. */
+export const READY_PAGE_SIZE = 50;
 
 async function listReadyDevices(client, installId) {
   const bundle = await getBundle(client, installId);
@@ -14,27 +14,35 @@ async function listReadyDevices(client, installId) {
 }
 
 /**
- * Returns a function that lists the installs in progress, each with its `readyDevices`, and says
- * whether it `hasMore` that it did not evaluate. The queue page polls it, so it evaluates an install
- * again only when the install has a new revision.
+ * Returns a function that evaluates one page of the installs in progress, and lists those that have
+ * `readyDevices`. The queue page polls it, so it evaluates an install again only when the install has
+ * a new revision.
+ * @returns {(pageNumber: number) =>
+ *   Promise<{ installs: object[], pageNumber: number, hasNextPage: boolean }>}
  */
 export function createReadyInstallLister({ pool }) {
-  let previousInstalls = [];
+  const installsByPageNumber = new Map();
 
-  return async function listReadyInstalls() {
+  return async function listReadyInstalls(pageNumber) {
+    const offset = (pageNumber - 1) * READY_PAGE_SIZE;
+    const candidates = await listUnclearedInstalls(pool, { offset, limit: READY_PAGE_SIZE + 1 });
+    // Clearing devices shortens the list, so an open page can cease to exist.
+    if (candidates.length === 0 && pageNumber > 1) return listReadyInstalls(1);
+
+    const previousInstalls = installsByPageNumber.get(pageNumber) ?? [];
     const installs = [];
-    const candidates = await listUnclearedInstalls(pool, MAX_READY_INSTALL_COUNT + 1);
-    for (const install of candidates.slice(0, MAX_READY_INSTALL_COUNT)) {
+    for (const install of candidates.slice(0, READY_PAGE_SIZE)) {
       const unchanged = previousInstalls.find(
         ({ id, revision }) => id === install.id && revision === install.revision,
       );
       const readyDevices = unchanged?.readyDevices ?? (await listReadyDevices(pool, install.id));
       installs.push({ ...install, readyDevices });
     }
-    previousInstalls = installs;
+    installsByPageNumber.set(pageNumber, installs);
     return {
-      readyInstalls: installs.filter(({ readyDevices }) => readyDevices.length > 0),
-      hasMore: candidates.length > MAX_READY_INSTALL_COUNT,
+      installs: installs.filter(({ readyDevices }) => readyDevices.length > 0),
+      pageNumber,
+      hasNextPage: candidates.length > READY_PAGE_SIZE,
     };
   };
 }
