@@ -114,6 +114,31 @@ test('a new edition keeps the id of a renamed section, and its links', async () 
   );
 });
 
+test('a new edition that rewrites and renames a linked section cannot be published', async () => {
+  await uploadManual('# Terminals\nC is the common.', { mode: 'replace' });
+
+  const { status, text } = await submitForm('/review');
+
+  assert.equal(status, 422);
+  assert.match(text, /The survey step “Note”.*link name “wiring”/s);
+});
+
+test('a rewritten section takes over a survey’s link through its link name', async () => {
+  await uploadManual('# Terminals\nC is the common.', { mode: 'replace' });
+  await saveSection('terminals', { id: 'wiring' });
+
+  assert.equal((await submitForm('/review')).status, 303);
+});
+
+test('a new edition warns of the example questions that it drops', async () => {
+  const examples = 'examples:\n  - passage: Set it\n    questions: [how long]\nchapter:';
+  await uploadManual(createSectionText('timer', 'Set it.').replace('chapter:', examples));
+
+  await uploadManual('# Clock\nAdjust it.', { mode: 'replace' });
+
+  assert.match(await office.readPage(DRAFT_PATH), /left the draft with its example questions/);
+});
+
 test('an upload updates the section with its heading, whatever that section’s id', async () => {
   await saveSection('wiring', { chapter: 'Cables', title: 'Cables' });
 

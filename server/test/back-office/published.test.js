@@ -12,9 +12,14 @@ import { startOfficeServer } from '../support/office-client.js';
 const { context, office, close } = await startOfficeServer();
 after(close);
 
-for (const body of ['First edition.', 'Second edition.']) {
-  await publishGuide(context, await writeDirectory({ 'a.md': createSectionText('safety', body) }));
-}
+const EDITIONS = [
+  {
+    'a.md': createSectionText('safety', 'First edition.'),
+    'b.md': createSectionText('timer', 'Set the timer.'),
+  },
+  { 'a.md': createSectionText('safety', 'Second edition.') },
+];
+for (const files of EDITIONS) await publishGuide(context, await writeDirectory(files));
 await publishTemplates(context, await writeTemplateFile([createStep({ prompt: 'Any damage?' })]));
 
 test('shows the newest guide version as the current one', async () => {
@@ -23,6 +28,12 @@ test('shows the newest guide version as the current one', async () => {
 
 test('shows an earlier guide version', async () => {
   assert.match(await office.readPage('/published/guide/1'), /First edition/);
+});
+
+test('opens a dropped section in the last version that had it', async () => {
+  const html = await office.readPage('/published/guide/current/timer');
+
+  assert.match(html, /This is an earlier version.*Set the timer/s);
 });
 
 test('shows the steps of a template version', async () => {

@@ -2,7 +2,13 @@ import { Router } from 'express';
 import { getMinPhotos } from '../../../domain/answer.js';
 import { getStepsOfType } from '../../../domain/steps.js';
 import { getDraftSummaries } from '../../features/drafts/queries.js';
-import { findGuide, findLatestGuide, listGuideVersions } from '../../features/guide/queries.js';
+import {
+  findGuide,
+  findLatestGuide,
+  findLatestGuideVersion,
+  findLatestGuideWithSection,
+  listGuideVersions,
+} from '../../features/guide/queries.js';
 import { createGuideArchive } from '../../features/publishing/guide-archive.js';
 import { formatTemplateFile } from '../../features/publishing/template-file.js';
 import { findTemplate, listTemplateVersions } from '../../features/templates/queries.js';
@@ -25,16 +31,22 @@ export function createPublishedRouter(context) {
     });
   }
 
-  async function showGuide({ params: { version, sectionId } }, response) {
-    const guide = requireRecord(
-      version === 'current' ? await findLatestGuide(pool) : await findGuide(pool, version),
-    );
+  /** The survey of a finished install can link to a section that the current guide has dropped. */
+  function findRequestedGuide({ version, sectionId }) {
+    if (version !== 'current') return findGuide(pool, version);
+    return sectionId ? findLatestGuideWithSection(pool, sectionId) : findLatestGuide(pool);
+  }
+
+  async function showGuide({ params }, response) {
+    const { sectionId } = params;
+    const guide = requireRecord(await findRequestedGuide(params));
     const guideSection = requireRecord(
       sectionId ? guide.sections.find(({ id }) => id === sectionId) : guide.sections[0],
     );
     const guideUrl = `/office/published/guide/${guide.version}`;
     const bodyHtml = renderGuideSection(guideSection.body, guideUrl);
-    response.render('published/guide', { guide, guideSection, guideUrl, bodyHtml });
+    const latestVersion = await findLatestGuideVersion(pool);
+    response.render('published/guide', { guide, guideSection, guideUrl, bodyHtml, latestVersion });
   }
 
   async function showTemplates({ params }, response) {

@@ -20,6 +20,17 @@ export async function findLatestGuide(client) {
   return rows[0] ?? null;
 }
 
+/** Returns the newest version that has a section, or null. */
+export async function findLatestGuideWithSection(client, sectionId) {
+  const { rows } = await client.query(
+    `SELECT version, sections, images FROM guide_versions
+     WHERE EXISTS (SELECT FROM json_array_elements(sections) AS section WHERE section ->> 'id' = $1)
+     ORDER BY version DESC LIMIT 1`,
+    [sectionId],
+  );
+  return rows[0] ?? null;
+}
+
 export async function listGuideVersions(client) {
   const { rows } = await client.query(
     `SELECT version, created_at AS "createdAt", json_array_length(sections) AS "sectionCount",

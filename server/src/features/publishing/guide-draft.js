@@ -33,6 +33,17 @@ function keepEditorFields(uploadedSections, draftSections) {
   return uploadedSections.map((section) => ({ ...draftById.get(section.id), ...section }));
 }
 
+/** Warns of each section that an upload drops with example questions, which no document restores. */
+function listDroppedExampleWarnings(sections, draftSections, uploadName) {
+  const ids = new Set(sections.map(({ id }) => id));
+  return draftSections
+    .filter(({ id, examples = [] }) => !ids.has(id) && examples.length > 0)
+    .map(({ title }) => ({
+      file: uploadName,
+      message: `No section has the heading or the text of “${title}”, so it left the draft with its example questions. If it was rewritten, add them to the new section.`,
+    }));
+}
+
 /**
  * Converts an uploaded file into the guide's draft. The draft changes only if all of it succeeds.
  * @param {{ actorId: string, revision: number, mode: 'replace' | 'add', sourcePath: string,
@@ -60,7 +71,11 @@ export async function importGuideDraft(
     replacedCount =
       mode === 'add' ? content.sections.length + uploaded.length - sections.length : 0;
     if (isDeepStrictEqual(sections, publishedContent.sections)) return publishedContent;
-    const warnings = [...((mode === 'add' && content.warnings) || []), ...guide.warnings];
+    const warnings = [
+      ...((mode === 'add' && content.warnings) || []),
+      ...guide.warnings,
+      ...listDroppedExampleWarnings(sections, content.sections, uploadName),
+    ];
     return {
       ...replaceSections(content, sections, images),
       warnings: warnings.slice(-MAX_STORED_WARNING_COUNT),
