@@ -3,7 +3,7 @@ import { INCIDENT_DEFAULTS } from '../../server/domain/incidents.js';
 import { findDevice } from '../../server/src/features/devices/queries.js';
 import { describeIncidentEvent } from '../../server/src/features/incidents/events.js';
 import { upsertIncident } from '../../server/src/features/incidents/queries.js';
-import { markSerialFaulty } from '../../server/src/features/registry/faults.js';
+import { markSerialFaulty } from '../../server/src/features/registry/fault-queries.js';
 import { insertHistoryEvent, storeMedia } from './visit.js';
 
 /** Marks a spare serial as the faulty unit that the device's own one replaced. */

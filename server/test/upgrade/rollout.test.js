@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { listDecisions } from '../../src/features/overview/decisions.js';
+import { listDecisions } from '../../src/features/overview/decision-queries.js';
 import { listSites } from '../../src/features/sites/search.js';
 import { RELEASE_1_RESPONSES, startUpgradedServer } from '../support/release-1.js';
 

@@ -1,9 +1,10 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { releaseSerial } from '../../features/commissioning/release.js';
-import { clearSerialFault, findReplacement } from '../../features/registry/faults.js';
+import { findReplacement } from '../../features/registry/fault-queries.js';
 import { findRegistryEntry } from '../../features/registry/queries.js';
 import { searchRegistry } from '../../features/registry/search.js';
+import { clearSerialFault } from '../../features/registry/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
 import { readListQuery } from '../lists.js';

@@ -17,7 +17,7 @@ import { getEditFields } from '../installs/edits.js';
 import { listIncidents } from '../installs/incident-queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { withInstallWrite } from '../installs/write.js';
-import { markSerialFaulty } from '../registry/faults.js';
+import { markSerialFaulty } from '../registry/fault-queries.js';
 import { describeIncidentEvent } from './events.js';
 import { hasAnswerByAuthor, setCurrentIncident, upsertIncident } from './queries.js';
 

@@ -1,17 +1,11 @@
 import { findAddAttachmentError, findDeleteAttachmentError } from '../../../domain/attachments.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { hasTombstone, insertTombstone } from '../installs/write-queries.js';
+import { deleteAttachmentRows, getOwnerState } from './attachment-queries.js';
 import { deleteMediaRow, findMedia, insertMedia } from './queries.js';
 
 async function getOwner(client, install, ownerId) {
-  const { rows } = await client.query(
-    `SELECT EXISTS (SELECT FROM incidents WHERE install_id = $1 AND id = $2) AS "isIncident",
-       EXISTS (SELECT FROM messages WHERE install_id = $1 AND id = $2 AND is_from_team)
-         AS "isTeamMessage",
-       (SELECT count(*) FROM media WHERE install_id = $1 AND owner_id = $2) AS "attachmentCount"`,
-    [install.id, ownerId],
-  );
-  return { ...rows[0], status: install.status };
+  return { ...(await getOwnerState(client, install.id, ownerId)), status: install.status };
 }
 
 /** Stores an attachment. It never changes, so an id that is already stored is a replay. */
@@ -48,13 +42,12 @@ export async function deleteAttachment({ client, install, markChanged }, attachm
   return [attachment.fileName];
 }
 
-/** Deletes the attachments of deleted owners, and bars late ones. Returns their file names. */
+/**
+ * Deletes the attachments of deleted owners, and returns their file names. The owners get tombstones
+ * too, so that an attachment that arrives later is not stored.
+ */
 export async function deleteAttachmentsOf(client, installId, ownerIds) {
-  const { rows } = await client.query(
-    `DELETE FROM media WHERE install_id = $1 AND owner_id = ANY ($2)
-     RETURNING id, file_name AS "fileName"`,
-    [installId, ownerIds],
-  );
+  const rows = await deleteAttachmentRows(client, installId, ownerIds);
   for (const id of [...ownerIds, ...rows.map((row) => row.id)]) {
     await insertTombstone(client, installId, id);
   }

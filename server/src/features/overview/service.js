@@ -2,8 +2,8 @@ import { addCalendarDays, getWeekStart } from '../../infrastructure/calendar.js'
 import { describeReason } from '../../infrastructure/incident-labels.js';
 import { countInstallsByView, listInstalls } from '../installs/list-queries.js';
 import { getTemplateSteps } from '../templates/service.js';
-import { countFirstDecisions, countReturnsByStep, getMedianWaitMs } from './decisions.js';
-import { countFlagsByReason } from './flag-reasons.js';
+import { countFirstDecisions, countReturnsByStep, getMedianWaitMs } from './decision-queries.js';
+import { countFlagsByReason } from './flag-reason-queries.js';
 import { countInstallsByWeek, getOpenQuestions } from './queries.js';
 
 const UPCOMING_WEEK_COUNT = 4;

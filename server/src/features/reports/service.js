@@ -1,4 +1,4 @@
-import { withTransaction } from '../../infrastructure/database/transaction.js';
+import { withSnapshot } from '../../infrastructure/database/transaction.js';
 import { getBundle } from '../installs/bundle.js';
 import { listCreditedTechnicians } from '../installs/credit-queries.js';
 import { findApproverName, listIntactMediaFiles, listRemovedDevices } from './queries.js';
@@ -19,8 +19,7 @@ import { renderInChildProcess } from './render-process.js';
  * @returns {Promise<ReportRecords | null>}
  */
 export function readReportRecords({ pool, mediaStore }, installId) {
-  return withTransaction(pool, async (client) => {
-    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
+  return withSnapshot(pool, async (client) => {
     const bundle = await getBundle(client, installId);
     if (!bundle) return null;
     const technicians = await listCreditedTechnicians(client, installId);

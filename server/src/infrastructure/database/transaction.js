@@ -24,6 +24,14 @@ export async function withTransaction(pool, callback) {
   }
 }
 
+/** Like `withTransaction`, and every statement of `callback` reads the same snapshot. */
+export function withSnapshot(pool, callback) {
+  return withTransaction(pool, async (client) => {
+    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
+    return callback(client);
+  });
+}
+
 /** Waits for the lock with this name, across all instances, and holds it until the transaction ends. */
 export async function acquireAdvisoryLock(client, name) {
   await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);

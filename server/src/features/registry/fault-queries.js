@@ -1,6 +1,3 @@
-import { withTransaction } from '../../infrastructure/database/transaction.js';
-import { recordAuditEvent } from '../audit/queries.js';
-
 /**
  * Marks a replaced unit, so that it cannot be commissioned. A serial of another type, or one that is
  * bound to another device, was entered by mistake and is left as it is.
@@ -26,15 +23,12 @@ export async function findReplacement(client, serial) {
   return rows[0] ?? null;
 }
 
-/** Makes a faulty serial available again. Any other serial is left as it is. */
-export function clearSerialFault({ pool }, { serial, actorId }) {
-  return withTransaction(pool, async (client) => {
-    const { rowCount } = await client.query(
-      `UPDATE registry_serials SET faulty_at = NULL, fault_reason = NULL
-       WHERE serial = $1 AND faulty_at IS NOT NULL`,
-      [serial],
-    );
-    if (rowCount === 0) return;
-    await recordAuditEvent(client, { type: 'fault_cleared', actorId, detail: { text: serial } });
-  });
+/** @returns {Promise<boolean>} false when the serial was not marked as faulty */
+export async function unmarkSerialFaulty(client, serial) {
+  const { rowCount } = await client.query(
+    `UPDATE registry_serials SET faulty_at = NULL, fault_reason = NULL
+     WHERE serial = $1 AND faulty_at IS NOT NULL`,
+    [serial],
+  );
+  return rowCount > 0;
 }
