@@ -1,8 +1,9 @@
 import { RegExpParser } from '@eslint-community/regexpp';
 
-// RegExp takes exponential time on a pattern such as `([A-Z0-9]+-?)+`, which release 1 could publish,
-// and a phone cannot interrupt it. This matcher advances every partial match at once and merges the
-// equal ones, so its time is polynomial.
+// RegExp takes exponential time on a pattern such as `([A-Z0-9]+-?)+`, and neither a phone nor the
+// server can interrupt it. Publishing rejects such a pattern, but release 1 did not, and an install
+// keeps its template version. RE2 has no lookaround or backreference, which a pattern may use. This
+// matcher advances every partial match at once and merges the equal ones, so its time is polynomial.
 
 /**
  * A partial match. `captures` has the text of each group that a backreference uses, by its offset.
@@ -78,7 +79,10 @@ function matchNode(node, text, states) {
   return states.filter((state) => isLookaroundFound(node, text, state) !== node.negate);
 }
 
-/** With no group and two choices, RegExp is at worst quadratic, which a length limit makes harmless. */
+/**
+ * Whether `pattern` has no group, at most two repetitions and at most two `?` or `|`. RegExp is then at
+ * worst quadratic, which `LIMITS.identifierLength` bounds.
+ */
 export function isAtMostQuadratic(pattern) {
   const repetitionCount = pattern.match(/[*+]|\{\d+,/g)?.length ?? 0;
   const optionCount = pattern.match(/[?|]/g)?.length ?? 0;

@@ -1,5 +1,5 @@
 import { createImportCommand } from './import-command.js';
 
 export const importSerialsCommand = createImportCommand('serials').description(
-  'add shipped serials to the device registry from a CSV file',
+  'add shipped serials to the device registry from a spreadsheet',
 );

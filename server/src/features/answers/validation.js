@@ -1,10 +1,9 @@
+import { removeUnstorableCharacters } from '../../../domain/text.js';
 import { findSaveAnswerError } from '../../../domain/write-guards.js';
 import { AppError } from '../../infrastructure/errors.js';
 
-const NUL_OR_UNPAIRED_SURROGATE = /[\0\p{Cs}]/u;
-
 function hasUnstorableText(value) {
-  if (typeof value === 'string') return NUL_OR_UNPAIRED_SURROGATE.test(value);
+  if (typeof value === 'string') return removeUnstorableCharacters(value) !== value;
   return value !== null && Object.values(value).some(hasUnstorableText);
 }
 

@@ -1,3 +1,4 @@
+import { loadSharp } from '../../infrastructure/sharp.js';
 import { createWorkerPool } from '../../infrastructure/workers/worker-pool.js';
 import { assertNoProblems } from './problems.js';
 
@@ -14,7 +15,7 @@ const CONVERSION_TIMEOUT_MS = 10 * 60_000;
  */
 export async function inspectGuide({ workerPool }, input, onProgress) {
   // libvips must be loaded on the main thread too, or it is unloaded when a worker exits.
-  await import('sharp');
+  await loadSharp();
   const signal = AbortSignal.timeout(CONVERSION_TIMEOUT_MS);
   try {
     return await workerPool.run(CONVERSION_TASK, input, { onProgress, signal });
