@@ -103,13 +103,13 @@ await reassignInstall(context, installId, owner.technician.id);
 const REJECTED_TOKENS = {
   'no token': undefined,
   'an API key': platform.secret,
-  'an expired token': await createAccessToken(context, owner.technician, '-1s'),
-  'a token signed with another secret': await createAccessToken(
+  'an expired token': createAccessToken(context, owner.technician, '-1s'),
+  'a token signed with another secret': createAccessToken(
     { config: { tokenSecret: 'x'.repeat(32) } },
     owner.technician,
   ),
-  'a deactivated account': await createAccessToken(context, deactivated),
-  'an account that is no longer a technician': await createAccessToken(context, {
+  'a deactivated account': createAccessToken(context, deactivated),
+  'an account that is no longer a technician': createAccessToken(context, {
     ...reviewer,
     role: 'technician',
   }),
@@ -117,8 +117,8 @@ const REJECTED_TOKENS = {
 
 const createPhoneWithToken = (accessToken) =>
   createPhone({ url, accessToken, installId, deviceId });
-const otherPhone = createPhoneWithToken(await createAccessToken(context, otherTechnician));
-const formerPhone = createPhoneWithToken(await createAccessToken(context, formerAssignee));
+const otherPhone = createPhoneWithToken(createAccessToken(context, otherTechnician));
+const formerPhone = createPhoneWithToken(createAccessToken(context, formerAssignee));
 
 test('has an entry for every operation in openapi.yaml', async () => {
   const { paths } = YAML.parse(
@@ -178,7 +178,7 @@ for (const [operationId, sendRequest] of Object.entries(PLATFORM_WRITES)) {
 }
 
 test('rejects a token that expires after it was accepted', async (t) => {
-  const phone = createPhoneWithToken(await createAccessToken(context, owner.technician, '1m'));
+  const phone = createPhoneWithToken(createAccessToken(context, owner.technician, '1m'));
   await phone.send('get', '/me').expect(200);
 
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 60_000 });

@@ -32,7 +32,7 @@ test('notifies every technician of a CLI import', { timeout: TEST_TIMEOUT_MS }, 
   );
   const events = [];
   for (const technician of technicians) {
-    const socket = await connectSocket(t, url, await createAccessToken(context, technician));
+    const socket = await connectSocket(t, url, createAccessToken(context, technician));
     events.push(waitForEvent(socket, 'install:status'));
   }
 

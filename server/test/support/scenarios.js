@@ -13,7 +13,7 @@ export const VALID_WIRING = [{ terminal: 'R', color: 'red' }];
 /** A new technician, with one assigned install that has one thermostat, and their phone. */
 export async function createAssignedInstall({ url, context }) {
   const technician = await createTestAccount(context);
-  const accessToken = await createAccessToken(context, technician);
+  const accessToken = createAccessToken(context, technician);
   const installId = await createInstall(context, technician.id);
   const deviceId = await createOfficeDevice(context, installId);
   const phone = createPhone({ url, accessToken, installId, deviceId });

@@ -14,7 +14,7 @@ test('shows a reply to an open flag of release 1 to the reviewer', async () => {
   const { install, flags } = RELEASE_1_RESPONSES.bundles.returned;
   const installId = install.id;
   const technician = await findActiveAccount(server.context.pool, install.technicianId);
-  const accessToken = await createAccessToken(server.context, technician);
+  const accessToken = createAccessToken(server.context, technician);
   const phone = createPhone({ url: server.url, accessToken, installId });
 
   await replyToFlag({ installId, phone }, flags[0].id, { text: 'Tightened it' }).expect(200);

@@ -1,10 +1,12 @@
-import { subtle } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
 import { AppError } from '../../infrastructure/errors.js';
 import { findActiveAccount } from './queries.js';
 
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_LIFETIME = '15m';
+
+const createKey = ({ tokenSecret }) => createSecretKey(Buffer.from(tokenSecret));
 
 /** Returns the API's Technician, or null if the account is missing or has another role. */
 export function toTechnician(account) {
@@ -18,24 +20,18 @@ export function toTechnician(account) {
 /** `account.chainId` names the sign-in's refresh token chain, whose end also ends this token. */
 export function createAccessToken({ config }, account, lifetime = ACCESS_TOKEN_LIFETIME) {
   const { id, role, sessionVersion, chainId } = account;
-  return new SignJWT({ role, sessionVersion, sid: chainId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(id)
-    .setIssuedAt()
-    .setExpirationTime(lifetime)
-    .sign(Buffer.from(config.tokenSecret));
+  return jwt.sign({ role, sessionVersion, sid: chainId }, createKey(config), {
+    algorithm: ALGORITHM,
+    subject: id,
+    expiresIn: lifetime,
+  });
 }
 
-function importVerificationKey({ tokenSecret }) {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  return subtle.importKey('raw', Buffer.from(tokenSecret), algorithm, false, ['verify']);
-}
-
-async function readPayload(key, token) {
+function readPayload(key, token) {
   try {
-    return (await jwtVerify(token, key, { algorithms: [ALGORITHM] })).payload;
-  } catch (error) {
-    throw error instanceof errors.JOSEError ? new AppError('unauthenticated') : error;
+    return jwt.verify(token, key, { algorithms: [ALGORITHM] });
+  } catch {
+    throw new AppError('unauthenticated');
   }
 }
 
@@ -45,9 +41,9 @@ async function readPayload(key, token) {
  * password reset applies at once.
  */
 export function createTokenVerifier({ config, pool }) {
-  const keyPromise = importVerificationKey(config);
+  const key = createKey(config);
   return async (token) => {
-    const payload = await readPayload(await keyPromise, token);
+    const payload = readPayload(key, token);
     const account = await findActiveAccount(pool, payload.sub, payload.sid);
     const technician = toTechnician(account);
     if (!technician || account.sessionVersion !== payload.sessionVersion) {

@@ -42,7 +42,7 @@ export async function createSession(context, { code, codeVerifier, redirectUri }
     chainId,
     generation: 0,
   });
-  const accessToken = await createAccessToken(context, { ...account, chainId });
+  const accessToken = createAccessToken(context, { ...account, chainId });
   return { accessToken, refreshToken, technician };
 }
 
@@ -67,7 +67,7 @@ export function refreshSession(context, refreshToken) {
       tokenHash: hashSecret(successor),
       generation: stored.generation + 1,
     });
-    const accessToken = await createAccessToken(context, { ...account, chainId: stored.chainId });
+    const accessToken = createAccessToken(context, { ...account, chainId: stored.chainId });
     return { accessToken, refreshToken: successor };
   });
 }

@@ -1,5 +1,5 @@
 import fs from 'node:fs/promises';
-import { crc32 } from 'node:zlib';
+import { crc32 } from '@node-rs/crc32';
 import { loadSharp } from '../../infrastructure/sharp.js';
 
 const JPEG_START_OF_SCAN = 0xda;

@@ -21,7 +21,7 @@ const { context, office } = server;
 async function reassignToNewTechnician({ installId, deviceId }) {
   const technician = await createTestAccount(context, { displayName: 'Noor Newcomer' });
   await reassignInstall(context, installId, technician.id);
-  const accessToken = await createAccessToken(context, technician);
+  const accessToken = createAccessToken(context, technician);
   return createPhone({ url: server.url, accessToken, installId, deviceId });
 }
 
