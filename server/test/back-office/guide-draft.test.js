@@ -1,182 +1,24 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { getDraft } from '../../src/features/drafts/service.js';
 import { findLatestGuide } from '../../src/features/guide/queries.js';
-import { publishGuide, publishTemplates } from '../../src/features/publishing/index.js';
-import {
-  createSectionText,
-  createStep,
-  createSvg,
-  writeDirectory,
-  writeTemplateFile,
-} from '../support/content-files.js';
+import { publishGuide } from '../../src/features/publishing/index.js';
+import { createSectionText, writeDirectory } from '../support/content-files.js';
+import { createFields, DRAFT_PATH, FILES, setUpGuideDraft } from '../support/guide-draft.js';
 import { createBitmap, readUpload } from '../support/guide-sources.js';
-import { readFieldValue, signInToOffice, startOfficeServer } from '../support/office-client.js';
+import { signInToOffice, startOfficeServer } from '../support/office-client.js';
 
 const server = await startOfficeServer();
 const { context, office } = server;
 after(server.close);
 
-const DRAFT_PATH = '/drafts/guide';
-const FILES = {
-  '1.md': createSectionText('safety', 'Switch off power. See [wiring](#wiring).').replace(
-    'chapter:',
-    'chapterEquipmentTypes: [gateway]\nchapter:',
-  ),
-  '2.md': createSectionText('wiring', 'Terminal C is the 24 V common.\n\n![Plate](a.svg)'),
-  'a.svg': createSvg(),
-};
-await publishGuide(context, await writeDirectory(FILES));
-await publishTemplates(
-  context,
-  await writeTemplateFile([createStep({ guideSectionId: 'wiring' })]),
-);
-
-const getGuideDraft = () => getDraft(context.pool, 'guide');
-const getSections = async () => (await getGuideDraft()).content.sections;
-const getSectionIds = async () => (await getSections()).map(({ id }) => id);
-
-beforeEach(() =>
-  context.pool.query(
-    'DELETE FROM guide_versions WHERE version > 1; UPDATE drafts SET content = NULL',
-  ),
-);
-
-/** Opens a page, and returns a function that posts its form with its hidden fields. */
-async function openForm(path, client = office) {
-  const html = await client.readPage(DRAFT_PATH + path);
-  const [fingerprint, revision] = ['fingerprint', 'revision'].map((name) =>
-    readFieldValue(html, name),
-  );
-  return (fields) => client.postForm(DRAFT_PATH + path, { fingerprint, revision, ...fields });
-}
-
-const submitForm = async (path, fields) => (await openForm(path))(fields);
-const createFields = (fields) => ({ title: 'Title', chapter: 'Basics', body: 'Text', ...fields });
-const saveSection = (id, fields) => submitForm(`/sections/${id}`, createFields(fields));
-
-async function postFile(path, content, query) {
-  const html = await office.readPage(`${DRAFT_PATH}/upload`);
-  return office.agent
-    .post(`/office${DRAFT_PATH}${path}`)
-    .query({ revision: readFieldValue(html, 'revision'), ...query })
-    .set('X-CSRF-Token', readFieldValue(html, '_csrf'))
-    .type('application/octet-stream')
-    .responseType('blob')
-    .send(Buffer.from(content));
-}
-
-/** Resolves with the last line of the response. */
-async function uploadManual(content, query) {
-  const { body } = await postFile('/upload', content, {
-    mode: 'add',
-    uploadName: 'a.md',
-    ...query,
-  });
-  return JSON.parse(String(body).trim().split('\n').at(-1));
-}
+const { resetGuide, getSections, getSectionIds, openForm, submitForm, saveSection, postFile } =
+  await setUpGuideDraft(server);
+beforeEach(resetGuide);
 
 test('a reviewer cannot open the draft', async () => {
   const reviewer = await signInToOffice(server);
 
   await reviewer.getPage(DRAFT_PATH).expect(403);
-});
-
-test('an upload adds its sections to the draft', async () => {
-  await uploadManual('# Defrost\nText');
-
-  assert.deepEqual(await getSectionIds(), ['safety', 'wiring', 'defrost']);
-});
-
-test('an upload can replace the draft', async () => {
-  await uploadManual('# Defrost\nText', { mode: 'replace' });
-
-  assert.deepEqual(await getSectionIds(), ['defrost']);
-});
-
-test('a new edition keeps the equipment that was set in the editor', async () => {
-  await saveSection('wiring', { equipmentScope: 'some', equipmentTypes: 'thermostat' });
-
-  await uploadManual('# Wiring\nNew text', { mode: 'replace' });
-
-  assert.deepEqual((await getSections())[0].equipmentTypes, ['thermostat']);
-});
-
-test('a new edition keeps the id of a renamed section, and its links', async () => {
-  await uploadManual('# Defrost\nSee [it](#timer).\n# Timer\nSet it.', { mode: 'replace' });
-  const sections = await getSections();
-
-  await uploadManual('# Defrost\nSee [it](#clock).\n# Clock\nSet it.', { mode: 'replace' });
-
-  assert.deepEqual(
-    (await getSections()).map(({ id, body }) => [id, body]),
-    sections.map(({ id, body }) => [id, body]),
-  );
-});
-
-test('a new edition that rewrites and renames a linked section cannot be published', async () => {
-  await uploadManual('# Terminals\nC is the common.', { mode: 'replace' });
-
-  const { status, text } = await submitForm('/review');
-
-  assert.equal(status, 422);
-  assert.match(text, /The survey step “Note”.*link name “wiring”/s);
-});
-
-test('a rewritten section takes over a survey’s link through its link name', async () => {
-  await uploadManual('# Terminals\nC is the common.', { mode: 'replace' });
-  await saveSection('terminals', { id: 'wiring' });
-
-  assert.equal((await submitForm('/review')).status, 303);
-});
-
-test('a new edition warns of the example questions that it drops', async () => {
-  const examples = 'examples:\n  - passage: Set it\n    questions: [how long]\nchapter:';
-  await uploadManual(createSectionText('timer', 'Set it.').replace('chapter:', examples));
-
-  await uploadManual('# Clock\nAdjust it.', { mode: 'replace' });
-
-  assert.match(await office.readPage(DRAFT_PATH), /left the draft with its example questions/);
-});
-
-test('an upload updates the section with its heading, whatever that section’s id', async () => {
-  await saveSection('wiring', { chapter: 'Cables', title: 'Cables' });
-
-  await uploadManual('# Cables\nNew text');
-
-  assert.deepEqual(await getSectionIds(), ['safety', 'wiring']);
-});
-
-test('an added section does not replace another that has the same text', async () => {
-  await saveSection('wiring', { body: 'Call us.' });
-
-  await uploadManual('# Defrost\nCall us.');
-
-  assert.deepEqual(await getSectionIds(), ['safety', 'wiring', 'defrost']);
-});
-
-test('the review lists an upload’s warnings', async () => {
-  await uploadManual('# Defrost\n[Timer](timer.md)');
-
-  assert.match(await office.readPage(`${DRAFT_PATH}/review`), /a\.md, line 2/);
-});
-
-test('a failed upload leaves the draft as it was', async () => {
-  const draft = await getGuideDraft();
-
-  const { problems } = await uploadManual('%PDF', { uploadName: 'a.pdf', mode: 'replace' });
-
-  assert.match(problems[0].message, /A PDF/);
-  assert.deepEqual(await getGuideDraft(), draft);
-});
-
-test('an upload does not replace an edit that was made after its page opened', async () => {
-  const { revision } = await getGuideDraft();
-  await saveSection('safety');
-
-  const { problems } = await uploadManual('# Defrost\nText', { mode: 'replace', revision });
-
-  assert.match(problems[0].message, /Ada Admin changed this draft/);
 });
 
 test('an edit reaches the published guide only through the review', async () => {
