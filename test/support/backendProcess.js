@@ -4,6 +4,10 @@ import { fileURLToPath } from 'node:url';
 import { createAccessToken } from '../../server/src/features/accounts/access-tokens.js';
 import { revokeAccountSessions } from '../../server/src/features/accounts/queries.js';
 import { createSecret, hashSecret } from '../../server/src/features/accounts/secrets.js';
+import {
+  deactivateAccount,
+  reactivateAccount,
+} from '../../server/src/features/accounts/service.js';
 import { issueAuthorizationCode } from '../../server/src/features/accounts/sessions.js';
 import { removeDevice } from '../../server/src/features/device-removal/service.js';
 import { getBundle } from '../../server/src/features/installs/bundle.js';
@@ -28,6 +32,7 @@ import { startTestServer } from '../../server/test/support/test-server.js';
 import { backUpServer, restoreServer } from './databaseRestore.js';
 import { createInstallBackups } from './installBackups.js';
 import { upgradeRelease1Server } from './release1Server.js';
+import { cleanUpAgedFiles, damageFile, readOptionalFile, readStoredFiles } from './storedFiles.js';
 
 // Runs the real server on a temporary database, and the commands that backend.js sends it.
 
@@ -77,13 +82,14 @@ const COMMANDS = {
   },
   createExpiredToken: (account) => createAccessToken(context, account, '-1m'),
   revokeSessions: (accountId) => revokeAccountSessions(context.pool, accountId),
+  deactivateAccount: createReviewerCommand(deactivateAccount),
+  reactivateAccount: createReviewerCommand(reactivateAccount),
 
   approveInstall: createReviewerCommand(approveInstall),
   returnInstall: createReviewerCommand(returnInstall),
   flagStep: createReviewerCommand((serverContext, { installId, actorId, ...flag }) =>
     sendAdvice(serverContext, { installId, actorId, flags: [flag] }),
   ),
-  reassignInstall: createReviewerCommand(reassignInstall),
   cancelInstall: createReviewerCommand(cancelInstall),
   undoCancellation: createReviewerCommand(undoCancellation),
   removeDevice: createReviewerCommand(removeDevice),
@@ -110,6 +116,40 @@ const COMMANDS = {
     return publishTemplates(context, filePath, { shouldMoveInstalls: true });
   },
 
+  /** Resolves to the ids of the accounts whose phones the server notified. */
+  async reassignInstall(input) {
+    const accountIds = [];
+    const addAccountId = ({ accountId }) => accountIds.push(accountId);
+    context.events.on('notification', addAccountId);
+    try {
+      await createReviewerCommand(reassignInstall)(input);
+      return accountIds;
+    } finally {
+      context.events.off('notification', addAccountId);
+    }
+  },
+
+  /** Makes every former assignee's assignment have ended 8 days ago. */
+  async endGracePeriod(installId) {
+    await context.pool.query(
+      `UPDATE installs SET assignment_ends = (
+         SELECT coalesce(jsonb_object_agg(account_id, format_instant(now() - interval '8 days')), '{}')
+         FROM jsonb_object_keys(assignment_ends) AS account_id)
+       WHERE id = $1`,
+      [installId],
+    );
+  },
+
+  /** Stores a note as the upgrade leaves one that release 1 saved with its clock a year ahead. */
+  async storeFutureNote({ installId, deviceId, value, authorId }) {
+    const version = { time: Date.now() + 365 * 24 * 60 * 60 * 1000 };
+    await context.pool.query(
+      `INSERT INTO answers (install_id, device_id, step_id, value, updated_at, version, author_id)
+       VALUES ($1, $2, 'note', $3, $4, $5, $6)`,
+      [installId, deviceId, JSON.stringify(value), new Date(), version, authorId],
+    );
+  },
+
   /** Reassigns in any status, unless the install is unknown or has that assignee. */
   async forceAssignment({ installId, technicianId }) {
     const bundle = await getBundle(context.pool, installId);
@@ -120,15 +160,22 @@ const COMMANDS = {
     });
   },
 
-  /** Empties a stored file, and by default lets the server detect that. */
-  async damageMedia({ installId, mediaId, isDetected = true }) {
+  /** Damages a stored file, and by default lets the server detect that. */
+  async damageMedia({ installId, mediaId, damage = 'empty', isDetected = true }) {
     const { fileName } = await findMedia(context.pool, installId, mediaId);
-    await fs.truncate(context.mediaStore.getUploadPath(fileName));
+    await damageFile(context.mediaStore.getUploadPath(fileName), damage);
     if (isDetected) await verifyMediaFiles(context, installId);
   },
 
   /** Does what the server's periodic check of its files does. */
   verifyMedia: (installId) => verifyMediaFiles(context, installId),
+  cleanUpAgedFiles: (fileNames) => cleanUpAgedFiles(context, fileNames),
+  readStoredFiles: (fileNames) => readStoredFiles(context, fileNames),
+
+  async listFileNames(installIds) {
+    const query = 'SELECT file_name FROM media WHERE install_id = ANY ($1)';
+    return (await context.pool.query(query, [installIds])).rows.map((row) => row.file_name);
+  },
 
   backUpInstalls: (installIds) => installBackups.backUpInstalls(installIds),
   restoreInstalls: (options) => installBackups.restoreInstalls(options),
@@ -157,10 +204,13 @@ const COMMANDS = {
     return (await context.pool.query(query, [installId])).rows.map(({ text }) => text);
   },
 
-  /** Returns the stored file in Base64, or null when the server has no such media. */
+  /** Returns the stored file in Base64, or null when the server has no such media or file. */
   async readMedia({ installId, mediaId }) {
     const media = await findMedia(context.pool, installId, mediaId);
-    return media ? fs.readFile(context.mediaStore.getUploadPath(media.fileName), 'base64') : null;
+    if (!media) return null;
+    return (
+      (await readOptionalFile(context.mediaStore.getUploadPath(media.fileName), 'base64')) ?? null
+    );
   },
 };
 

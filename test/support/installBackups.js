@@ -1,5 +1,7 @@
 import fs from 'node:fs/promises';
 
+import { readOptionalFile } from './storedFiles.js';
+
 // Backs up and restores the rows and files of some installs, so that tests which share a database
 // do not affect each other. test/faults/pgRestore.test.js uses the real tools.
 
@@ -33,8 +35,10 @@ export async function createInstallBackups({ pool, mediaStore }) {
       const [rowsByTable] = (await pool.query(`SELECT ${selections.join(', ')}`, [installIds]))
         .rows;
       const paths = rowsByTable.media.map((row) => mediaStore.getUploadPath(row.file_name));
-      const files = await Promise.all(paths.map(async (path) => [path, await fs.readFile(path)]));
-      return backups.push({ rowsByTable, files }) - 1;
+      const files = await Promise.all(
+        paths.map(async (path) => [path, await readOptionalFile(path)]),
+      );
+      return backups.push({ rowsByTable, files: files.filter(([, content]) => content) }) - 1;
     },
 
     /**
