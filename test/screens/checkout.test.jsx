@@ -7,6 +7,7 @@ import { buildBundle, signBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_PICTURE } from '../../dev/fakes/images';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { changeInOffice, press, renderApp, setOnline, typeText } from '../support/renderApp';
+import { renderOverview } from '../support/survey';
 
 const SUBMIT = 'Submit for review';
 
@@ -41,6 +42,16 @@ async function renderWithRejectedPhoto() {
   app.api.uploadPhoto = uploadPhoto;
   return app;
 }
+
+test('reads back what another phone has changed since the last pull', async () => {
+  const bundle = buildCompleteBundle();
+  const { api } = await renderOverview(bundle);
+  api.updateBundle(bundle.install.id, ({ devices }) => (devices[1].label = 'Stock room'));
+
+  await press('Checkout');
+
+  expect(await screen.findByTestId('read-back-Stock room')).toBeOnTheScreen();
+});
 
 test("reads back a device's identifier and setpoints", async () => {
   const bundle = buildCompleteBundle();

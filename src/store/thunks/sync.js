@@ -9,6 +9,9 @@ import { createAccountThunk } from './accountThunk.js';
 /** Pulls, and restarts waiting items. Resolves when the pull ends, whether or not it succeeded. */
 export const refreshAll = createAccountThunk(({ sync }) => sync.retryAndPull());
 
+/** Pulls if online, and leaves the outbox's retry schedule as it is. It does not reject. */
+export const pullChanges = createAccountThunk(({ sync }) => sync.pullAll());
+
 /** Resolves when nothing more can be sent for now. The background task calls it signed out too. */
 export const flushOutbox =
   () =>

@@ -1,6 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import SectionTitle from '@components/atoms/SectionTitle';
@@ -22,6 +23,7 @@ import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
 import FlagList from '@screens/App/Install/FlagList';
 import { useFlaggedSteps } from '@screens/App/Install/useFlaggedSteps';
 import { selectDeviceGroups, selectInstallDetails } from '@store/selectors';
+import { pullChanges } from '@store/thunks';
 
 import ChangesSinceSigning from './ChangesSinceSigning';
 import { createStyles } from './CheckoutScreen.styles';
@@ -47,11 +49,17 @@ function listReadBackRows(groups) {
 const CheckoutScreen = ({ route, navigation }) => {
   const { installId } = route.params;
   const { t } = useTranslation('checkout');
+  const dispatch = useDispatch();
   const styles = useStyles(createStyles);
   const { listProps, scrollToEnd, scrollToTop } = useScrollToEnd();
   const install = useDeepSelector((state) => selectInstallDetails(state, installId));
   const groups = useDeepSelector((state) => selectDeviceGroups(state, installId, 'devices'));
   const flaggedSteps = useFlaggedSteps(installId);
+
+  // No socket event announces another phone's answers, and the manager signs for this read-back.
+  useEffect(() => {
+    dispatch(pullChanges());
+  }, [dispatch]);
 
   const handleOpenStep = useCallback(
     (deviceId, stepId) => navigation.navigate('Survey', { installId, deviceId, stepId }),
