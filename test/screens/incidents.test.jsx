@@ -2,13 +2,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { selectDeviceEvaluation, selectEarlyDeparture, selectOutboxItems } from '@store/selectors';
-import { closeAccount, commissionDevice, saveAnswer, saveIncident } from '@store/thunks';
+import { commissionDevice, saveAnswer, saveIncident } from '@store/thunks';
 import { spacing } from '@themes/metrics';
 
 import { buildBundle } from '../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { UNUSED_SERIALS } from '../../dev/seed/serials';
-import { advanceTime, press, renderApp, setOnline, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  setOnline,
+  terminateApp,
+  typeText,
+} from '../support/renderApp';
 import {
   fillStorage,
   findHeading,
@@ -100,18 +107,37 @@ describe('a problem with the site', () => {
 
   test('gets its note and photo back when the form was closed by a termination', async () => {
     const bundle = buildReference(0);
-    const { store, adapters } = await openForm(bundle);
+    const app = await openForm(bundle);
     await typeText('What is wrong?', 'The roof leaks.');
     await press('Add photo');
     await press('Shutter');
-    await act(() => store.dispatch(closeAccount()));
-    screen.unmount();
 
-    const { keyValueStorage, files } = adapters;
-    await openForm(bundle, { adapters: { keyValueStorage, files } });
+    await openForm(bundle, { adapters: await terminateApp(app) });
 
     expect(screen.getByDisplayValue('The roof leaks.')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Photo 1/)).toBeOnTheScreen();
+  });
+
+  test('gets a note with no photo back after a termination', async () => {
+    const bundle = buildReference(0);
+    const app = await openForm(bundle);
+    await typeText('What is wrong?', 'The roof leaks.');
+
+    await openForm(bundle, { adapters: await terminateApp(app) });
+
+    expect(screen.getByDisplayValue('The roof leaks.')).toBeOnTheScreen();
+  });
+
+  test('starts empty after a form was discarded', async () => {
+    await openForm();
+    await typeText('What is wrong?', 'The roof leaks.');
+    await press('Go back');
+    await press('Discard');
+
+    await press('More actions');
+    await press('Report a problem with the site');
+
+    expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue('');
   });
 
   test('deletes its photo when the form is discarded', async () => {

@@ -43,6 +43,13 @@ export async function renderApp({ routes, prepare, ...launchOptions } = {}) {
   return app;
 }
 
+/** Terminates the app, and returns the adapters with which `renderApp` relaunches it. */
+export async function terminateApp({ store, adapters: { keyValueStorage, files } }) {
+  await act(() => store.dispatch(closeAccount()));
+  screen.unmount();
+  return { keyValueStorage, files };
+}
+
 /** Advances the app's manual clock, which runs its auto-advance, retry and debounce timers. */
 export function advanceTime({ adapters }, durationMs) {
   return act(() => adapters.clock.advanceTime(durationMs));

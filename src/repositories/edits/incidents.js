@@ -18,7 +18,6 @@ import {
   isUnsent,
   RECORD_IDS,
 } from '../storage/records.js';
-import { putRow } from '../storage/tables.js';
 import { createAnswerEdit } from './answers.js';
 import { deleteAttachmentsOf } from './attachments.js';
 import { assertInstallEditable, assertWriteAllowed } from './guards.js';
@@ -137,17 +136,4 @@ export function resumeVisit(account, { installId }) {
   return withdrawAll(account, installId, (tables) =>
     listActiveIncidents(getSiteIncidents(tables, installId), 'early_departure'),
   );
-}
-
-/**
- * Keeps a new incident's form on the phone, so that its photos have an owner after a termination.
- * @param {{ installId: string, draft: import('@domain/incidents.js').Incident }} edit
- */
-export function saveIncidentDraft(account, { installId, draft }) {
-  return account.database.update(({ installs: { [installId]: install } }) => {
-    const otherDrafts = (install.incidentDrafts ?? []).filter(
-      ({ kind, deviceId }) => kind !== draft.kind || deviceId !== draft.deviceId,
-    );
-    return [putRow('installs', { ...install, incidentDrafts: [...otherDrafts, draft] })];
-  });
 }

@@ -1,4 +1,5 @@
 import { getCheckInRemovals } from './checkIns.js';
+import { getDraftRemovals } from './drafts.js';
 import { putServerTime } from './evidenceTime.js';
 import { commitAndRemoveFiles } from './mediaFiles.js';
 import {
@@ -43,6 +44,7 @@ export function getInstallRemovals(tables, install) {
     ...listInstallRows(tables.records, install.id).map((row) => removeRow('records', row)),
     ...listInstallRows(tables.uploads, install.id).map((row) => removeRow('uploads', row)),
     ...getCheckInRemovals(tables, install.id),
+    ...getDraftRemovals(tables, install.id),
     ...getDocumentRemovals(install.bundlePath),
     removeRow('installs', install),
   ];

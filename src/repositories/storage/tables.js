@@ -5,6 +5,7 @@
  * @property {Record<string, InstallRow>} installs
  * @property {Record<string, object>} questions the escalated questions that the server has
  * @property {Record<string, import('../edits/asks.js').Ask>} asks
+ * @property {Record<string, import('./drafts.js').Draft>} drafts
  * @property {Record<string, { id: string, content: object }>} documents JSON files, by path
  * @property {ByInstallAndOwner<import('./records.js').LocalRecord>} records
  * @property {ByInstallAndOwner<UploadRow>} uploads
@@ -23,7 +24,6 @@
  * @property {boolean} [isResendDue] the server was restored while the install was unlisted
  * @property {string | null} bundlePath
  * @property {number} [changedAtMs] when the bundle was stored
- * @property {object[]} [incidentDrafts] each new incident's form, as it was at its last photo
  * @property {string | null} lastSyncedAt
  * @property {string} managerNameDraft
  * @property {object | null} submitError
@@ -46,6 +46,7 @@ export const EMPTY_TABLES = Object.freeze({
   installs: {},
   questions: {},
   asks: {},
+  drafts: {},
   documents: {},
   records: {},
   uploads: {},

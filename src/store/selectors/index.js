@@ -3,6 +3,7 @@ export * from './checkIns.js';
 export * from './checkout.js';
 export * from './conflicts.js';
 export * from './devices.js';
+export * from './drafts.js';
 export * from './incidents.js';
 export * from './installs.js';
 export * from './outbox.js';

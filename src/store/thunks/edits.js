@@ -64,7 +64,6 @@ export const saveSignature = createEditThunk(withResumedVisit(signatures.saveSig
 export const deleteSignature = createEditThunk(signatures.deleteSignature);
 export const submitInstall = createEditThunk(withResumedVisit(submits.submitInstall));
 export const replaceUnit = createEditThunk(withResumedVisit(incidents.replaceUnit));
-export const saveIncidentDraft = createEditThunk(incidents.saveIncidentDraft);
 export const withdrawIncident = createEditThunk(incidents.withdrawIncident);
 export const resumeVisit = createEditThunk(incidents.resumeVisit);
 export const cancelSubmit = createEditThunk(submits.cancelSubmit);

@@ -1,4 +1,5 @@
 export * from './diagnostics.js';
+export * from './drafts.js';
 export * from './edits.js';
 export * from './images.js';
 export * from './preferences.js';

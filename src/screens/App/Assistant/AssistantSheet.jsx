@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import StatusChip from '@components/atoms/StatusChip';
@@ -11,13 +11,14 @@ import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
 import MessageComposer from '@screens/App/Questions/MessageComposer';
 import { useMessageDraft } from '@screens/App/Questions/useMessageDraft';
+import { DRAFT_IDS } from '@store/selectors';
 
 import { createStyles } from './AssistantSheet.styles';
 import AssistantIntro from './AssistantIntro';
 import ExchangeView from './ExchangeView';
 import { useStepAsks } from './useStepAsks';
 
-/** The assistant for the step `target`. Unsent text and photos last until unmount. */
+/** The assistant for the step `target`. An unsent question stays with its step. */
 const AssistantSheet = ({ isVisible, onOpen, onClose, target }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
@@ -25,8 +26,11 @@ const AssistantSheet = ({ isVisible, onOpen, onClose, target }) => {
   const { createId } = useAdapters();
   const stepContext = useStepContext(target);
   const { asks, waitingIds, askQuestion } = useStepAsks(target, stepContext?.device.equipmentType);
-  const draft = useMessageDraft(target.installId, stepContext?.label);
-  const [draftText, setDraftText] = useState('');
+  const draft = useMessageDraft({
+    installId: target.installId,
+    draftId: DRAFT_IDS.question(target),
+    cameraTitle: stepContext?.label,
+  });
   const scrollViewRef = useRef(null);
 
   const leaveSheet = (routeName, params) => {
@@ -65,11 +69,9 @@ const AssistantSheet = ({ isVisible, onOpen, onClose, target }) => {
           label={t('questionLabel')}
           sendLabel={t('send')}
           placeholder={asks.length > 0 ? t('followUpPlaceholder') : t('placeholder')}
-          initialText={draftText}
           findError={findQuestionError}
-          onTextChange={setDraftText}
           onOpenCamera={handleOpenCamera}
-          onSubmit={(text) => draft.submit((fields) => askQuestion({ ...fields, text }))}
+          onSubmit={askQuestion}
         />
       }
     >

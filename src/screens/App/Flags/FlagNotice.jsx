@@ -1,6 +1,6 @@
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -10,11 +10,11 @@ import { findQuestionError } from '@domain/question';
 import { useAction } from '@hooks/useAction';
 import MessageBubble from '@screens/App/Questions/MessageBubble';
 import MessageComposer from '@screens/App/Questions/MessageComposer';
-import { selectInstall } from '@store/selectors';
+import { useMessageDraft } from '@screens/App/Questions/useMessageDraft';
+import { DRAFT_IDS, selectInstall } from '@store/selectors';
 import { replyToFlag } from '@store/thunks';
 
 const FLAG_TONES = { return: 'error', advice: 'warning' };
-const TEXT_ONLY_DRAFT = { photoIds: [], rings: [], canTakePhoto: false };
 
 const findReplyError = (text) => (text ? findQuestionError(text) : { code: 'reply_empty' });
 
@@ -26,11 +26,12 @@ const FlagNotice = ({ installId, flag, registerUnsentReply }) => {
   const { t } = useTranslation('review');
   const runAction = useAction();
   const canReply = useSelector((state) => selectInstall(state, installId).isOpen);
-  const [isReplying, setIsReplying] = useState(false);
-  const [draftText, setDraftText] = useState('');
-  const hasUnsentReply = canReply && draftText.trim() !== '';
+  const draft = useMessageDraft({ installId, draftId: DRAFT_IDS.flagReply(flag.id) });
+  const [isReplying, setIsReplying] = useState(draft.hasContent);
+  const hasUnsentReply = canReply && draft.hasContent;
+  const discardReply = useEffectEvent(draft.discard);
   useEffect(
-    () => (hasUnsentReply ? registerUnsentReply() : undefined),
+    () => (hasUnsentReply ? registerUnsentReply(() => discardReply()) : undefined),
     [hasUnsentReply, registerUnsentReply],
   );
 
@@ -40,7 +41,7 @@ const FlagNotice = ({ installId, flag, registerUnsentReply }) => {
     onPress: () => setIsReplying(true),
   };
 
-  const handleSubmit = async (text) => {
+  const handleSubmit = async ({ text }) => {
     const isSaved = await runAction(replyToFlag({ installId, flag, text }));
     if (isSaved) setIsReplying(false);
     return isSaved;
@@ -66,13 +67,11 @@ const FlagNotice = ({ installId, flag, registerUnsentReply }) => {
       {canReply && isReplying && (
         <MessageComposer
           autoFocus
-          draft={TEXT_ONLY_DRAFT}
+          draft={draft}
           label={t('reply.field')}
           placeholder={t('reply.field')}
           sendLabel={t('reply.send')}
-          initialText={draftText}
           findError={findReplyError}
-          onTextChange={setDraftText}
           onSubmit={handleSubmit}
         />
       )}

@@ -17,7 +17,7 @@ import { useAction } from '@hooks/useAction';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import AttachmentField from '@screens/App/Attachments/AttachmentField';
 import { selectAttachments, selectIsIncidentEditable } from '@store/selectors';
-import { deleteAttachmentsOf, saveIncident, saveIncidentDraft } from '@store/thunks';
+import { deleteAttachmentsOf, saveIncident } from '@store/thunks';
 
 import ArrivalQuestion from './ArrivalQuestion';
 import ReasonField from './ReasonField';
@@ -39,17 +39,23 @@ const IncidentForm = ({ installId, incident, isNew, subject }) => {
     if (isNew && kind === 'early_departure') navigation.popToTop();
     else navigation.goBack();
   };
-  const { formik, errors } = useIncidentForm({
+  const { formik, errors, hasUnsavedInput, deleteDraft } = useIncidentForm({
+    installId,
     incident,
+    isNew,
     createSaveAction: (values) => saveIncident({ installId, ...values }),
     onSaved: closeForm,
   });
-  const { allowExit, dialogProps } = useDiscardGuard(formik.dirty || (isNew && hasPhotos), () => {
-    if (isNew) runAction(deleteAttachmentsOf({ installId, ownerId: id }));
-  });
+  const { allowExit, dialogProps } = useDiscardGuard(
+    hasUnsavedInput || (isNew && hasPhotos),
+    () => {
+      if (!isNew) return;
+      deleteDraft();
+      runAction(deleteAttachmentsOf({ installId, ownerId: id }));
+    },
+  );
   const { reason, note } = formik.values;
   const setReason = (newReason) => formik.setFieldValue('reason', newReason);
-  const saveDraft = () => runAction(saveIncidentDraft({ installId, draft: formik.values }));
   const saveButton = {
     label: isNew ? t(`${kind}.action`) : t('save'),
     isBusy: formik.isSubmitting,
@@ -89,7 +95,6 @@ const IncidentForm = ({ installId, incident, isNew, subject }) => {
           ownerId={id}
           title={subject}
           isEditable={isEditable}
-          onBeforeAdd={isNew ? saveDraft : undefined}
         />
         <AppText variant="caption" color="textMuted">
           {isFinding ? t('audience') : t(`${kind}.explanation`)}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import InstallGoneView from '@components/organisms/InstallGoneView';
 import { useAdapters } from '@context/AdaptersContext';
@@ -22,11 +22,14 @@ import ReplacementForm from './ReplacementForm';
 const IncidentScreen = ({ route }) => {
   const { installId, incidentId, kind, deviceId = null, reason = null } = route.params;
   const { createId } = useAdapters();
-  const draft = useSelector((state) => selectIncidentDraft(state, installId, { kind, deviceId }));
-  const [newIncident] = useState(() => ({
-    ...(draft ?? { ...INCIDENT_DEFAULTS, id: createId(), kind, deviceId }),
-    ...(reason && { reason }),
-  }));
+  const store = useStore();
+  const [newIncident] = useState(() => {
+    const draft = selectIncidentDraft(store.getState(), { installId, kind, deviceId });
+    return {
+      ...(draft ?? { ...INCIDENT_DEFAULTS, id: createId(), kind, deviceId }),
+      ...(reason && { reason }),
+    };
+  });
   const site = useSelector((state) => selectInstall(state, installId)?.site);
   const stored = useSelector((state) => selectIncident(state, installId, incidentId));
   const evaluation = useSelector((state) =>

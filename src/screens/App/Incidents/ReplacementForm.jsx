@@ -44,7 +44,9 @@ const ReplacementForm = ({ installId, incident, evaluation }) => {
     return t('common:problem.serial_duplicate.long', { otherDeviceLabel: owner.label });
   };
 
-  const { formik, errors } = useIncidentForm({
+  const { formik, errors, hasUnsavedInput, deleteDraft } = useIncidentForm({
+    installId,
+    isNew: true,
     incident: { ...incident, previousSerial, serial: '' },
     findOtherErrors: ({ serial }) => {
       const error = phase !== 'reason' && findSerialError(serial);
@@ -57,7 +59,7 @@ const ReplacementForm = ({ installId, incident, evaluation }) => {
       navigation.goBack();
     },
   });
-  const { allowExit, dialogProps } = useDiscardGuard(formik.dirty);
+  const { allowExit, dialogProps } = useDiscardGuard(hasUnsavedInput, deleteDraft);
   const { reason, note, serial } = formik.values;
 
   const handleScan = (scannedSerial) => {

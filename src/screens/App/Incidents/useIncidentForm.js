@@ -1,21 +1,36 @@
 import { useFormik } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listInvalidIncidentFields } from '@domain/incidents';
 import { useAction } from '@hooks/useAction';
+import { useStoredDraft } from '@hooks/useStoredDraft';
+import { DRAFT_IDS } from '@store/selectors';
 
 /**
- * The form of an incident that is saved by a button.
+ * The form of an incident that is saved by a button. Until then, a new one is a stored draft.
  * @param {object} options
+ * @param {string} options.installId
+ * @param {boolean} options.isNew
  * @param {import('@domain/incidents').Incident} options.incident the initial values
  * @param {(values: object) => Function} options.createSaveAction returns the thunk that saves them
  * @param {() => void} options.onSaved
  * @param {(values: object) => object} [options.findOtherErrors] returns more messages, by field
- * @returns {{ formik: object, errors: object }} `errors` is empty until the first submit
+ * @returns {{ formik: object, errors: object, hasUnsavedInput: boolean, deleteDraft: () => void }}
+ *   `errors` is empty until the first submit
  */
-export function useIncidentForm({ incident, createSaveAction, onSaved, findOtherErrors }) {
+export function useIncidentForm({
+  installId,
+  incident,
+  isNew,
+  createSaveAction,
+  onSaved,
+  findOtherErrors,
+}) {
   const { t } = useTranslation('incidents');
   const runAction = useAction();
+  const draftId = DRAFT_IDS.incident({ installId, ...incident });
+  const { saveValues, deleteValues } = useStoredDraft(installId, draftId);
 
   const formik = useFormik({
     initialValues: incident,
@@ -28,8 +43,22 @@ export function useIncidentForm({ incident, createSaveAction, onSaved, findOther
       };
     },
     onSubmit: async (values) => {
-      if (await runAction(createSaveAction({ ...values, note: values.note.trim() }))) onSaved();
+      const isSaved = await runAction(createSaveAction({ ...values, note: values.note.trim() }));
+      if (!isSaved) return;
+      if (isNew) deleteValues();
+      onSaved();
     },
   });
-  return { formik, errors: formik.submitCount > 0 ? formik.errors : {} };
+
+  const { values } = formik;
+  useEffect(() => {
+    if (isNew) saveValues(values);
+  }, [isNew, values, saveValues]);
+
+  return {
+    formik,
+    errors: formik.submitCount > 0 ? formik.errors : {},
+    hasUnsavedInput: formik.dirty || (isNew && values.note !== ''),
+    deleteDraft: deleteValues,
+  };
 }

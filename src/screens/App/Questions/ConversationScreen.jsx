@@ -1,5 +1,5 @@
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -20,7 +20,7 @@ import { useAction } from '@hooks/useAction';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
-import { selectConversation, selectInstall } from '@store/selectors';
+import { DRAFT_IDS, selectConversation, selectInstall } from '@store/selectors';
 import { sendMessage } from '@store/thunks';
 
 import { createStyles } from './Conversation.styles';
@@ -38,11 +38,14 @@ const ConversationView = ({ question, title }) => {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const runAction = useAction();
   const { id: questionId, installId, closedAt, repliedAt } = question;
-  const draft = useMessageDraft(installId, title);
+  const draft = useMessageDraft({
+    installId,
+    draftId: DRAFT_IDS.message(questionId),
+    cameraTitle: title,
+  });
   const scrollViewRef = useRef(null);
   const statusHint = useStatusHint(question);
-  const [hasText, setHasText] = useState(false);
-  const { dialogProps } = useDiscardGuard(hasText || draft.photoIds.length > 0);
+  const { dialogProps } = useDiscardGuard(draft.hasContent, draft.discard);
   useMarkReplyRead(question);
 
   const send = (content) => runAction(sendMessage({ installId, questionId, ...content }));
@@ -90,10 +93,7 @@ const ConversationView = ({ question, title }) => {
           placeholder={t('message')}
           sendLabel={t('sendMessage')}
           findError={findError}
-          onTextChange={(text) => setHasText(text.trim() !== '')}
-          onSubmit={(text) =>
-            draft.submit(({ id, ...photos }) => send({ messageId: id, text, ...photos }))
-          }
+          onSubmit={({ id, ...content }) => send({ messageId: id, ...content })}
         />
       </View>
       <ConfirmDialog {...dialogProps} />

@@ -15,26 +15,24 @@ import MessagePhotos from './MessagePhotos';
 const DRAFT_PHOTO_SIZE = 96;
 
 /**
- * The box for a question or a message, with the photos of `draft` (from `useMessageDraft`). It owns
- * its text, because a value passed through a sheet's portal arrives one render late and moves the
- * caret; `onTextChange` lets a sheet restore the text on reopening. The text comes back when
- * `onSubmit` resolves to false.
+ * The box for a question or a message, which edits `draft` (from `useMessageDraft`). It has its own
+ * copy of the text, because a value passed through a sheet's portal arrives one render late and
+ * moves the caret. `onSubmit({ id, text, photoIds, rings })` resolves to whether it succeeded; if
+ * not, the draft comes back.
  */
 const MessageComposer = ({
   draft,
   label,
   sendLabel,
   placeholder,
-  initialText = '',
   autoFocus,
   findError,
-  onTextChange,
   onOpenCamera = draft.openCamera,
   onSubmit,
 }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles(createStyles);
-  const [text, setText] = useState(initialText);
+  const [text, setText] = useState(draft.text);
   const [error, setError] = useState(null);
   const [isJustSent, setIsJustSent] = useState(false);
 
@@ -42,7 +40,7 @@ const MessageComposer = ({
     setText(nextText);
     setError(null);
     setIsJustSent(false);
-    onTextChange?.(nextText);
+    draft.setText(nextText);
   };
 
   const handleSubmit = async () => {
@@ -53,9 +51,11 @@ const MessageComposer = ({
       if (!isJustSent) setError({ ...textError, length: trimmedText.length });
       return;
     }
-    handleChangeText('');
+    setText('');
+    setError(null);
     setIsJustSent(true);
-    if (!(await onSubmit(trimmedText))) handleChangeText(trimmedText);
+    const isSaved = await draft.submit((fields) => onSubmit({ ...fields, text: trimmedText }));
+    if (!isSaved) handleChangeText(trimmedText);
   };
 
   return (

@@ -1,68 +1,88 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 
 import { useAdapters } from '@context/AdaptersContext';
 import { MAX_MESSAGE_PHOTO_COUNT } from '@domain/conversation';
 import { useAction } from '@hooks/useAction';
-import { selectAttachments, selectSteps } from '@store/selectors';
+import { useStoredDraft } from '@hooks/useStoredDraft';
+import { selectAttachments, selectDraftValues, selectSteps } from '@store/selectors';
 import { deleteAttachment, deleteAttachmentsOf } from '@store/thunks';
 
 /**
- * Holds the id, photos and rings of the next question or message. Its photos are the attachments
- * of its id and the earlier photos that it puts a ring on. Unsent attachments go on unmount.
- * @param {string} cameraTitle
+ * Holds the id, text, photos and rings of the next question or message, and stores them until it is
+ * sent or discarded. Its photos are the attachments of its id and the earlier photos that it puts a
+ * ring on.
+ * @param {{ installId: string, draftId: string, cameraTitle?: string }} options the draft is text
+ *   only without `cameraTitle`. A new `draftId` needs a remount.
  */
-export function useMessageDraft(installId, cameraTitle) {
-  const dispatch = useDispatch();
+export function useMessageDraft({ installId, draftId, cameraTitle }) {
+  const store = useStore();
   const navigation = useNavigation();
   const runAction = useAction();
   const { createId } = useAdapters();
-  const [id, setId] = useState(createId);
-  const [rings, setRings] = useState([]);
-  const submittedIdRef = useRef(null);
+  const { saveValues, deleteValues } = useStoredDraft(installId, draftId);
+  const createEmptyValues = () => ({ id: createId(), text: '', rings: [] });
+  const [{ id, text, rings }, setValues] = useState(() => ({
+    ...createEmptyValues(),
+    ...selectDraftValues(store.getState(), draftId),
+  }));
   const attachments = useSelector((state) => selectAttachments(state, installId, id));
   const isDownloaded = useSelector((state) => selectSteps(state, installId).length > 0);
   const attachmentIds = attachments.map((attachment) => attachment.id);
   const photoIds = [...new Set([...attachmentIds, ...rings.map(({ mediaId }) => mediaId)])];
   const isFull = photoIds.length >= MAX_MESSAGE_PHOTO_COUNT;
 
-  const discardAttachments = useEffectEvent(() => {
-    if (submittedIdRef.current === id) return;
-    // A failure, as after a sign-out, leaves a photo that nothing shows.
-    dispatch(deleteAttachmentsOf({ installId, ownerId: id })).catch(() => {});
-  });
-  useEffect(() => () => discardAttachments(), []);
+  function changeValues(changes) {
+    setValues((values) => ({ ...values, ...changes }));
+    saveValues(changes);
+  }
+
+  function resetValues() {
+    setValues(createEmptyValues());
+    deleteValues();
+  }
 
   const omitRing = (mediaId) => rings.filter((ring) => ring.mediaId !== mediaId);
 
   return {
     installId,
+    text,
     photoIds,
     rings,
     isFull,
-    canTakePhoto: isDownloaded && !isFull,
-    openCamera: () =>
-      navigation.navigate('AttachmentCamera', { installId, ownerId: id, title: cameraTitle }),
-    placeRing: (ring) => setRings([...omitRing(ring.mediaId), ring]),
+    hasContent: text.trim() !== '' || photoIds.length > 0,
+    canTakePhoto: Boolean(cameraTitle) && isDownloaded && !isFull,
+    setText: (nextText) => changeValues({ text: nextText }),
+    placeRing: (ring) => changeValues({ rings: [...omitRing(ring.mediaId), ring] }),
+
+    /** Stores the id first, so that the photo has its owner after a termination. */
+    openCamera() {
+      saveValues({ id });
+      navigation.navigate('AttachmentCamera', { installId, ownerId: id, title: cameraTitle });
+    },
 
     removePhoto(mediaId) {
-      setRings(omitRing(mediaId));
+      changeValues({ rings: omitRing(mediaId) });
       if (attachmentIds.includes(mediaId)) {
         runAction(deleteAttachment({ installId, attachmentId: mediaId }));
       }
     },
 
-    /** Runs `save({ id, photoIds, rings })`, which resolves to whether it succeeded, and starts a new draft. */
+    discard() {
+      resetValues();
+      runAction(deleteAttachmentsOf({ installId, ownerId: id }));
+    },
+
+    /**
+     * Starts a new draft, and runs `save({ id, photoIds, rings })`, which resolves to whether it
+     * succeeded. In this order, a termination cannot leave a draft with the id of a sent message.
+     */
     async submit(save) {
-      submittedIdRef.current = id;
-      setId(createId());
-      setRings([]);
-      if (await save({ id, photoIds, rings })) return true;
-      submittedIdRef.current = null;
-      setId(id);
-      setRings(rings);
-      return false;
+      resetValues();
+      const isSaved = await save({ id, photoIds, rings });
+      if (!isSaved) changeValues({ id, rings });
+      return isSaved;
     },
   };
 }

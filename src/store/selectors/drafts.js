@@ -1,0 +1,5 @@
+export { DRAFT_IDS } from '@repositories/storage/drafts.js';
+
+export function selectDraftValues({ tables }, draftId) {
+  return tables.drafts[draftId]?.values;
+}
