@@ -30,6 +30,8 @@ ALTER TABLE tombstones ADD COLUMN is_device boolean NOT NULL DEFAULT false;
 ALTER TABLE flags ADD COLUMN flagged_state json;
 
 ALTER TABLE installs
+  -- A restore raises it to the time in microseconds: see features/installs/restore.js.
+  ALTER COLUMN revision TYPE bigint,
   -- Includes every signature's version and outlives them, so that a replaced signature that
   -- arrives late is not accepted after a deletion.
   ADD COLUMN signature_version json,
@@ -48,7 +50,7 @@ CREATE TRIGGER renew_revision_token BEFORE UPDATE OF revision ON installs
 
 -- The copy of the database that the server last started on: see features/installs/restore.js.
 CREATE TABLE last_database (identity text NOT NULL, recorded_at timestamptz NOT NULL);
-INSERT INTO last_database SELECT '', coalesce(min(created_at), now()) FROM installs;
+INSERT INTO last_database VALUES ('', now());
 
 -- Existing rows.
 
@@ -94,6 +96,7 @@ WHERE i.id = d.install_id AND i.status <> 'assigned' AND d.commission_state = 'n
 
 -- Down Migration
 
+-- installs.revision stays a bigint, because its values no longer fit an integer.
 DROP TABLE last_database;
 ALTER TABLE installs ADD COLUMN signature_updated_at timestamptz;
 DELETE FROM media WHERE is_conflict;

@@ -1,10 +1,9 @@
 import fs from 'node:fs/promises';
-import { setTimeout } from 'node:timers/promises';
 
 import * as thunks from '@store/thunks/index.js';
 
 import { startBackend } from '../support/backend.js';
-import { SECOND_MS, startVisit } from '../support/visit.js';
+import { startVisit } from '../support/visit.js';
 
 let backend;
 const backupDirectories = [];
@@ -85,16 +84,20 @@ test("a former assignee's phone resends the work that a restore has lost", async
 // The 1.0.0 app ignores a revision that is lower than one it has seen.
 test('revisions only rise, also when one dump is restored twice', async () => {
   const visit = await startVisit(backend);
-  const getRevision = async () => (await visit.getServerBundle()).install.revision;
+  const revisions = [];
+  const recordRevision = async () =>
+    revisions.push((await visit.getServerBundle()).install.revision);
   const directory = await backUpServer();
-  await backend.restoreServer(directory);
-  await visit.saveAnswer('note', 'Between the restores');
-  await visit.waitForSync();
-  const seenRevision = await getRevision();
-  // The increment grows by one each second, and must pass the one edit.
-  await setTimeout(2 * SECOND_MS);
 
-  await backend.restoreServer(directory);
+  for (const restoreIndex of [0, 1]) {
+    // More edits than there are seconds between the restores.
+    for (let editIndex = 0; editIndex < 10; editIndex += 1) {
+      await visit.syncNote(`Edit ${editIndex} before restore ${restoreIndex}`);
+    }
+    await recordRevision();
+    await backend.restoreServer(directory);
+    await recordRevision();
+  }
 
-  expect(await getRevision()).toBeGreaterThan(seenRevision);
+  expect(revisions).toEqual([...new Set(revisions)].sort((first, second) => first - second));
 });

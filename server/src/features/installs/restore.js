@@ -1,26 +1,23 @@
-import { getDatabaseIdentity } from '../../infrastructure/database/identity.js';
+import { getDatabaseIdentity, getTimelineId } from '../../infrastructure/database/identity.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
-
-/** More revisions than an install gets between a backup and its restore. */
-const RESTORE_INCREMENT = 1_000_000;
 
 /**
  * Raises every revision at the first start on a restored or upgraded database, because the 1.0.0 app
- * ignores a revision that is lower than one it has seen. The increment also grows by one each second,
- * so that a second restore of the same dump passes the first.
+ * ignores a revision that is lower than one it has seen. The new revision is the current time in
+ * microseconds. That rises faster than an install changes, so it exceeds every earlier revision,
+ * also one from after another restore of the same dump.
  */
 export function raiseRevisionsAfterRestore(pool) {
   return withTransaction(pool, async (client) => {
-    const identity = await getDatabaseIdentity(client);
-    const { rows } = await client.query(
-      `SELECT greatest(0, extract(epoch FROM now() - recorded_at))::integer AS "elapsedSeconds"
-       FROM last_database WHERE identity <> $1 FOR UPDATE`,
+    const identity = `${await getDatabaseIdentity(client)}/${await getTimelineId(client)}`;
+    const { rowCount } = await client.query(
+      'UPDATE last_database SET identity = $1, recorded_at = now() WHERE identity <> $1',
       [identity],
     );
-    if (rows.length === 0) return;
-    const increment = RESTORE_INCREMENT + rows[0].elapsedSeconds;
-    await client.query('UPDATE installs SET revision = revision + $1', [increment]);
-    await client.query('UPDATE last_database SET identity = $1, recorded_at = now()', [identity]);
+    if (rowCount === 0) return;
+    await client.query(
+      'UPDATE installs SET revision = greatest(revision + 1, extract(epoch FROM now()) * 1000000)',
+    );
   });
 }
 

@@ -9,3 +9,15 @@ export async function getDatabaseIdentity(client) {
   );
   return rows[0].identity;
 }
+
+/**
+ * Returns the cluster's timeline, which a point-in-time recovery or a standby's promotion changes.
+ * Until the first checkpoint after a promotion, only the recovery state has the new one.
+ */
+export async function getTimelineId(client) {
+  const { rows } = await client.query(
+    `SELECT greatest(timeline_id, min_recovery_end_timeline) AS "timelineId"
+     FROM pg_control_checkpoint(), pg_control_recovery()`,
+  );
+  return rows[0].timelineId;
+}
