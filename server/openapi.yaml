@@ -284,7 +284,7 @@ paths:
   /installs/{id}/submit:
     post:
       operationId: submitInstall
-      summary: Starts the review. Fails with 422 `uploads_missing` or `submit_conditions_unmet`.
+      summary: Starts the review. Fails with 422 `uploads_missing`, `signature_replaced` or `submit_conditions_unmet`.
       description: >-
         With `reviewedAt`, it fails with 409 `submit_outdated` if the install has a later review, and
         a rejection is final: the same Idempotency-Key never starts a review afterwards, and fails
@@ -1288,10 +1288,17 @@ components:
             photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         deletedDeviceIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
         deletedMediaIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
-        closedFlagIds:
+        closedFlags:
           type: array
           description: The flags that `flags` omits, because they are closed or their device was removed.
-          items: { $ref: '#/components/schemas/Id' }
+          items:
+            type: object
+            required: [id, deviceId, stepId, messages]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              deviceId: { $ref: '#/components/schemas/Id' }
+              stepId: { $ref: '#/components/schemas/StepId' }
+              messages: { type: array, items: { $ref: '#/components/schemas/Message' } }
         authors:
           type: array
           description: The current and the former assignees.
@@ -1480,6 +1487,9 @@ components:
         photoIds: { $ref: '#/components/schemas/MessagePhotoIds' }
         rings: { $ref: '#/components/schemas/MessageRings' }
         isClosing: { type: boolean }
+        repliedAt:
+          description: Of a closing, the time of the reply that it follows. The question takes it if a restore has lost its replies.
+          allOf: [{ $ref: '#/components/schemas/Instant' }]
         createdAt: { $ref: '#/components/schemas/Instant' }
 
     ReadState:

@@ -172,11 +172,14 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
       addTombstone(bundle, 'deletedMediaIds', mediaId);
     },
 
-    submitInstall(bundle, { installId, reviewedAt }) {
+    submitInstall(bundle, { installId, signatureId, reviewedAt }) {
       const { install, signature } = bundle;
       if (isInstallOpen(install.status)) {
         if (isSubmitOutdated(install, reviewedAt)) {
           throwIfError({ code: 'submit_outdated', details: { reviewedAt: install.reviewedAt } });
+        }
+        if (signature && bundle.deletedMediaIds?.includes(signatureId)) {
+          throwIfError({ code: 'signature_replaced' });
         }
         const blockers = findSubmitBlockers({ evaluation: evaluateInstall(bundle), signature });
         if (blockers.length > 0) {
@@ -185,7 +188,7 @@ export function createBundleWrites({ rejectedSerials, getNow }) {
         markEdited(bundle);
         const status = getNextStatus(install.status, 'submit');
         Object.assign(install, { status, reviewComment: null, flagCount: 0 });
-        bundle.flags.forEach(({ id }) => addTombstone(bundle, 'closedFlagIds', id));
+        bundle.closedFlags = [...(bundle.closedFlags ?? []), ...bundle.flags];
         bundle.flags = [];
         withdrawEarlyDepartures(bundle);
       }

@@ -81,10 +81,11 @@ export function createQuestionCalls({ server, technician, findBundle, getNow }) 
       };
     },
 
-    sendMessage({ questionId, id, text, photoIds, rings, isClosing, createdAt }) {
+    sendMessage({ questionId, id, text, photoIds, rings, isClosing, repliedAt, createdAt }) {
       const question = findQuestion(questionId);
       if (!question) throw createClientError(404, 'question_not_found', 'No such question.');
       if (question.messages.some((message) => message.id === id)) return { question };
+      if (isClosing && repliedAt) question.repliedAt ??= repliedAt;
       const message = { id, text, photoIds, rings, isClosing, createdAt, isFromTeam: false };
       return { question: addMessage(question, { ...message, ...author }) };
     },

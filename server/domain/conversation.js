@@ -53,6 +53,7 @@ export function getStateAfterMessage(question, message) {
   return { status, escalated: status !== 'answered', reply, repliedAt, closedAt };
 }
 
-export function isReplyUnread({ repliedAt, readRepliedAt }) {
-  return Boolean(repliedAt) && repliedAt > (readRepliedAt ?? '');
+/** A reply that a restore has lost can leave a `repliedAt` with no `reply`. */
+export function isReplyUnread({ reply, repliedAt, readRepliedAt }) {
+  return Boolean(reply) && repliedAt > (readRepliedAt ?? '');
 }

@@ -28,6 +28,7 @@ export const CONDITION_APPEARANCE = {
 const INCOMPLETE_ERROR_CODES = [
   'submit_conditions_unmet',
   'uploads_missing',
+  'signature_replaced',
   'submit_already_rejected',
 ];
 
@@ -73,7 +74,8 @@ export function useSyncConditionText() {
     if (blockers.length > 0) {
       return t('submit.blockers', { blockers: formatSubmitBlockers(blockers, t) });
     }
-    return error.isCauseKnown ? t('submit.ready') : getErrorMessage(error);
+    const isResolved = error.isCauseKnown && error.code !== 'signature_replaced';
+    return isResolved ? t('submit.ready') : getErrorMessage(error);
   };
 
   return (condition) => {

@@ -67,3 +67,73 @@ test("a reassigned install's question is no longer shown to its former technicia
 
   expect(phone.select(selectors.selectQuestions)).toEqual([]);
 });
+
+test('a lost message is sent again when a later message reaches the restored server first', async () => {
+  const visit = await startVisit(backend);
+  const installIds = [visit.installId];
+  const questionId = await visit.run(escalateQuestion, { text: 'Which breaker?' });
+  await visit.waitForSync();
+  const backupId = await backend.backUpInstalls(installIds);
+  await visit.run(thunks.sendMessage, { questionId, text: 'Lost' });
+  await visit.waitForSync();
+  await backend.restoreInstalls({ backupId, installIds });
+  await visit.run(thunks.sendMessage, { questionId, text: 'Later' });
+  await visit.waitForSync();
+
+  await visit.refreshAll();
+  await visit.waitForSync();
+
+  expect(await backend.listTechnicianTexts(visit.installId)).toContain('Lost');
+});
+
+describe.each([
+  ['the reply', true],
+  ['the question and its reply', false],
+])('after a restore has lost %s', (_description, isQuestionInBackup) => {
+  async function restoreAfterReply({ isClosed = false } = {}) {
+    const visit = await startVisit(backend);
+    const { installId, phone } = visit;
+    const installIds = [installId];
+    const emptyBackupId = await backend.backUpInstalls(installIds);
+    const questionId = await visit.run(escalateQuestion, { text: 'Which breaker?' });
+    await visit.waitForSync();
+    const backupId = isQuestionInBackup ? await backend.backUpInstalls(installIds) : emptyBackupId;
+    await backend.replyToQuestion({ installId, questionId, reply: 'No. 4' });
+    await visit.refreshAll();
+    if (isClosed) await visit.run(thunks.sendMessage, { questionId, isClosing: true });
+    await visit.waitForSync();
+    await backend.restoreInstalls({ backupId, installIds });
+    await visit.refreshAll();
+    await visit.waitForSync();
+    return { visit, questionId, listQuestions: () => phone.select(selectors.selectQuestions) };
+  }
+
+  test('the phone keeps the reply, marked as lost', async () => {
+    const { listQuestions } = await restoreAfterReply();
+
+    expect(listQuestions()).toMatchObject([{ messages: [{ text: 'No. 4', isLost: true }] }]);
+  });
+
+  test("the team's next reply follows the lost one", async () => {
+    const { visit, questionId, listQuestions } = await restoreAfterReply();
+    await backend.replyToQuestion({ installId: visit.installId, questionId, reply: 'No. 5' });
+
+    await visit.refreshAll();
+
+    expect(listQuestions()).toMatchObject([
+      { reply: 'No. 5', messages: [{ text: 'No. 4' }, { text: 'No. 5' }] },
+    ]);
+  });
+
+  test('a closed conversation stays closed on the phone', async () => {
+    const { listQuestions } = await restoreAfterReply({ isClosed: true });
+
+    expect(listQuestions()).toMatchObject([{ reply: 'No. 4', closedAt: expect.any(String) }]);
+  });
+
+  test('a closed conversation is not stored as withdrawn', async () => {
+    const { visit } = await restoreAfterReply({ isClosed: true });
+
+    expect(await backend.listQuestions(visit.installId)).toMatchObject([{ status: 'replied' }]);
+  });
+});

@@ -53,6 +53,36 @@ test('a reply to a flag is sent again after a restore', async () => {
   ]);
 });
 
+test('a reply is sent again after a restore, also when the phone has pulled its closed flag', async () => {
+  const visit = await startReturnedVisit();
+  const installIds = [visit.installId];
+  const backupId = await backend.backUpInstalls(installIds);
+  await replyToFlag(visit, 'It is tight');
+  await visit.run(thunks.submitInstall);
+  await pullAll(visit);
+  await backend.restoreInstalls({ backupId, installIds });
+
+  await pullAll(visit);
+
+  expect(await backend.listTechnicianTexts(visit.installId)).toEqual(['It is tight']);
+});
+
+test("a former assignee's reply is sent again after a restore", async () => {
+  const visit = await startReturnedVisit();
+  const { installId, phone } = visit;
+  const installIds = [installId];
+  await phone.setOnline(false);
+  await replyToFlag(visit, 'It is tight');
+  await backend.reassignInstall({ installId, technicianId: (await backend.createAccount()).id });
+  const backupId = await backend.backUpInstalls(installIds);
+  await phone.setOnline(true);
+  await backend.restoreInstalls({ backupId, installIds, isRevisionRaised: true });
+
+  await pullAll(visit);
+
+  expect(await backend.listTechnicianTexts(installId)).toEqual(['It is tight']);
+});
+
 test('a reply is not taken for lost when the submit closes its flag', async () => {
   const visit = await startReturnedVisit();
   await replyToFlag(visit, 'It is tight');
@@ -107,6 +137,17 @@ describe('a delivered reply to a flag that a restore lost', () => {
 
     expect(await backend.listQuestions(visit.installId)).toMatchObject([{ text: 'It is tight' }]);
     expect(visit.getInstall().resend.itemCount).toBe(1);
+  });
+
+  test('goes to the install team also when a submit had closed the flag', async () => {
+    const { visit, restore } = await replyAfterBackup();
+    await visit.run(thunks.submitInstall);
+    await pullAll(visit);
+    await restore();
+
+    await pullAll(visit);
+
+    expect(await backend.listQuestions(visit.installId)).toMatchObject([{ text: 'It is tight' }]);
   });
 
   test("is not sent as another account's question", async () => {

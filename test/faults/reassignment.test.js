@@ -2,6 +2,7 @@ import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { escalateQuestion, saveManagerName } from '../../dev/thunks.js';
+import { dropRequest } from '../fakes/faultyNetwork.js';
 import { startBackend } from '../support/backend.js';
 import {
   DAY_MS,
@@ -244,6 +245,43 @@ test("an older answer does not win when another phone resends the assignee's new
     { value: 'Newer', conflicts: [] },
   ]);
 });
+
+test.each([
+  ['has pulled', false],
+  ['has not pulled', true],
+])(
+  'an older signature does not win when another phone resends the newer one that its author %s',
+  async (_description, isPullDropped) => {
+    const visit = await startVisit(backend);
+    const { installId, technician, phone } = visit;
+    const otherTechnician = await reassignAway(visit);
+    const assignTo = ({ id }) => backend.reassignInstall({ installId, technicianId: id });
+    const otherVisit = await startSecondPhone(backend, { ...visit, technician: otherTechnician });
+    await assignTo(technician);
+    await visit.sign();
+    await visit.waitForSync();
+    const backupId = await backend.backUpInstalls([installId]);
+    const removeFault = isPullDropped ? phone.network.addRule(/bundle/, dropRequest) : null;
+    await visit.sign();
+    await visit.waitForSync();
+    const { signature: newerSignature } = await visit.getServerBundle();
+    await assignTo(otherTechnician);
+    await otherVisit.refreshAll();
+    await otherVisit.waitForSync();
+    await backend.restoreInstalls({ backupId, installIds: [installId], isRevisionRaised: true });
+    removeFault?.();
+
+    for (const each of [otherVisit, visit]) {
+      await each.refreshAll();
+      await each.waitForSync();
+    }
+
+    expect(await visit.getServerBundle()).toMatchObject({
+      signature: { id: newerSignature.id },
+      conflictingSignatures: [],
+    });
+  },
+);
 
 test("naming another account's signature that a restore has lost does not credit the namer", async () => {
   const visit = await startVisit(backend);

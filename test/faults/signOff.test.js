@@ -65,6 +65,41 @@ describe('a submit queued before another phone submitted and the reviewer return
   });
 });
 
+describe('a submit queued before another phone changed the signature', () => {
+  async function sendSubmitAfter(changeSignature) {
+    const visit = await startVisit(backend);
+    await visit.completeInstall();
+    const otherVisit = await startSecondPhone(backend, visit);
+    await visit.phone.setOnline(false);
+    await visit.run(thunks.submitInstall);
+    await changeSignature(otherVisit);
+    await otherVisit.waitForSync();
+    await visit.phone.setOnline(true);
+    return visit;
+  }
+
+  test('says that the signature was replaced', async () => {
+    const visit = await sendSubmitAfter((otherVisit) => otherVisit.sign());
+
+    expect(visit.getInstall().submit.error).toMatchObject({ code: 'signature_replaced' });
+  });
+
+  test('says that a cleared signature is still to do', async () => {
+    const visit = await sendSubmitAfter((otherVisit) => otherVisit.run(thunks.deleteSignature));
+
+    expect(visit.getInstall().submit.error).toMatchObject({ code: 'submit_conditions_unmet' });
+  });
+
+  test('can be submitted again with the new signature', async () => {
+    const visit = await sendSubmitAfter((otherVisit) => otherVisit.sign());
+
+    await visit.run(thunks.submitInstall);
+    await visit.waitForSync();
+
+    expect(visit.getInstall().status).toBe('submitted');
+  });
+});
+
 describe("a signature's name", () => {
   test('cannot be replaced on the phone', async () => {
     const visit = await startVisit(backend);

@@ -63,6 +63,17 @@ test('a reply that the server knows as read is not unread after a new sign-in', 
   expect(selectUnreadReplyCount(store.getState())).toBe(0);
 });
 
+test('a reply that the server has lost stays, and says so', async () => {
+  const { api, socket, getServerQuestion } = await renderConversation();
+  api.server.questions = [{ ...buildPortQuestion(), id: getServerQuestion().id }];
+
+  await act(async () => socket.emitChange());
+  await flushPromises();
+
+  expect(screen.getByText('Port 7.')).toBeOnTheScreen();
+  expect(screen.getByText(/No longer on the server/)).toBeOnTheScreen();
+});
+
 test("a reply's toast opens that conversation", async () => {
   const { api, socket } = await renderApp({ bundles: [bundle], questions: [buildPortQuestion()] });
   addMessage(api.server.questions[0], { text: 'Port 7.' });

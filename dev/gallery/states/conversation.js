@@ -53,6 +53,12 @@ export const CONVERSATION_STATES = {
       const quote = { sectionId: 'thermostat-terminals', title: 'Thermostat terminals', text };
       addMessage(question, { quote, isClosing: true, createdAt: getInstant(10) });
     }),
+  async 'conversation-lost-reply'(app) {
+    await openConversation(app);
+    const question = app.api.server.questions.at(-1);
+    Object.assign(question, { status: 'open', messages: question.messages.slice(0, -1) });
+    await app.socket.emitChange();
+  },
   async 'conversation-missing'(app) {
     await app.launch();
     await app.showScreen('Conversation', { questionId: 'missing' });

@@ -119,6 +119,10 @@ export const API_ERRORS = {
   device_incomplete: [422, 'Finish this device’s identifier and wiring steps first.'],
 
   submit_conditions_unmet: [422, 'This install isn’t complete yet. Checkout lists what’s missing.'],
+  signature_replaced: [
+    422,
+    'The signature was changed on another phone. Check it, then submit again.',
+  ],
   uploads_missing: [422, 'Some photos or the signature haven’t reached the server yet.'],
 
   too_many_attempts: [

@@ -2,6 +2,7 @@ import { findMessageError } from '@domain/conversation.js';
 import { findQuestionError } from '@domain/question.js';
 
 import { createCodedError } from '../errors.js';
+import { addLostMessages } from './lostMessages.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { getEditChanges, getRecordRemovals, RECORD_IDS } from '../storage/records.js';
 import { getOutboxItems, putRow } from '../storage/tables.js';
@@ -21,7 +22,7 @@ export function assertQuestionValid(text) {
  * conversation outlives a deletion of its device.
  * @param {'question' | 'message'} kind
  */
-export function createConversationEdit(kind, installId, payload) {
+function createConversationEdit(kind, installId, payload) {
   const { id, createdAt } = payload;
   return { id: RECORD_IDS[kind](id), installId, deviceId: null, kind, payload, createdAt };
 }
@@ -35,11 +36,21 @@ export function createQuestionEdit({ id, installId, text, createdAt, ...question
   return createConversationEdit('question', installId, payload);
 }
 
+/**
+ * Returns the edit that sends a message. A closing names the reply that it follows, so that it is no
+ * withdrawal on a server that has lost that reply.
+ * @param {{ id: string, installId: string, repliedAt?: string | null }} question
+ */
+export function createMessageEdit({ id: questionId, installId, repliedAt }, message) {
+  const payload = { ...message, questionId, ...(message.isClosing && repliedAt && { repliedAt }) };
+  return createConversationEdit('message', installId, payload);
+}
+
 /** Returns the change that stores the server's copy. The phone's own read state never moves back. */
 export function putQuestion(tables, question) {
   const instants = [question.readRepliedAt, tables.questions[question.id]?.readRepliedAt];
   return putRow('questions', {
-    ...question,
+    ...addLostMessages(tables, question),
     readRepliedAt: instants.filter(Boolean).sort().at(-1) ?? null,
   });
 }
@@ -70,8 +81,11 @@ export async function sendMessage(account, { installId, questionId, messageId, .
   const message = { id: messageId ?? account.createId(), text, photoIds, rings, isClosing };
   assertTextValid(text, findMessageError(message));
   await account.database.update((tables) => {
-    const payload = { ...message, questionId, createdAt: getEvidenceTime(tables, account.clock) };
-    return getEditChanges(account, tables, [createConversationEdit('message', installId, payload)]);
+    const question = tables.questions[questionId] ?? { id: questionId, installId };
+    const createdAt = getEvidenceTime(tables, account.clock);
+    return getEditChanges(account, tables, [
+      createMessageEdit(question, { ...message, createdAt }),
+    ]);
   });
 }
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@domain/limits.js';
 
-import { createConversationEdit, createQuestionEdit } from '../edits/questions.js';
+import { createMessageEdit, createQuestionEdit } from '../edits/questions.js';
 import { getEvidenceTime } from '../storage/evidenceTime.js';
 import { putResendCounts } from '../storage/installs.js';
 import { findRecord, getEditChanges } from '../storage/records.js';
@@ -14,12 +14,7 @@ export function listLostMessageEdits({ accountId }, question, serverMessages) {
       ({ id, authorId }) =>
         authorId === accountId && !serverMessages.some((other) => other.id === id),
     )
-    .map((message) =>
-      createConversationEdit('message', question.installId, {
-        ...message,
-        questionId: question.id,
-      }),
-    );
+    .map((message) => createMessageEdit(question, message));
 }
 
 /** Returns the changes that queue those of `lostEdits` that are not queued yet. */

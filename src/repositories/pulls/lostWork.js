@@ -14,16 +14,24 @@ import { indexServerRecords } from './serverRecords.js';
 const LEADING_KINDS = ['deletion', 'device'];
 
 /** The kinds that the server accepts from a former assignee, in sending order. */
-const FORMER_ASSIGNEE_KINDS = ['device', 'answer', 'incident', 'photo', 'signature'];
+const FORMER_ASSIGNEE_KINDS = ['device', 'answer', 'incident', 'photo', 'signature', 'flagReply'];
+
+/** A reply whose flag is lost is sent as a question, which only its author can ask. */
+function canResendFlagReply(reply, { install, flags, closedFlags }) {
+  const { flagId, authorId = install.technicianId } = reply;
+  const hasFlag = [...flags, ...closedFlags].some(({ id }) => id === flagId);
+  return hasFlag || authorId === install.technicianId;
+}
 
 /**
- * A bundle has no closed flags, and so none of their replies. A reply whose flag is lost is sent
- * as a question, which only its author can ask.
+ * Returns whether a restore has brought back a signature that `record` had replaced. A signature
+ * from a bundle needs no such check, because that bundle has the replaced one's tombstone.
  */
-function canResendFlagReply(reply, { install, flags, closedFlagIds }) {
-  const { flagId, authorId = install.technicianId } = reply;
-  if (flags.some(({ id }) => id === flagId)) return true;
-  return !closedFlagIds.includes(flagId) && authorId === install.technicianId;
+function hasRevivedSignature(record, { signature, conflictingSignatures }) {
+  const isLocalSignature = record.kind === 'signature' && record.itemId !== undefined;
+  if (!isLocalSignature) return false;
+  const signatures = [signature, ...conflictingSignatures];
+  return removeRevivedEdits(signatures, [record.payload]) !== signatures;
 }
 
 /** Returns whether the server has `record`, or something that replaced it. */
@@ -39,6 +47,7 @@ function isOnServer(record, serverRecord, bundle) {
   if (serverRecord.kind === 'deletion') return true;
   if (record.kind === 'deletion') return false;
   if (record.kind === 'incident') return !mergeIncident(serverRecord.payload, record.payload);
+  if (hasRevivedSignature(record, bundle)) return false;
   const isVersioned = record.payload.updatedAt !== undefined;
   if (!isVersioned) return true;
   const serverEdits = listEdits(serverRecord.payload);

@@ -80,7 +80,7 @@ const RECORD_LISTERS = [
   ({ signature, conflictingSignatures }) =>
     [signature, ...conflictingSignatures].filter(Boolean).map(toSignatureRecord),
   ({ incidents }) => incidents.map(toIncidentRecord),
-  ({ flags }) => flags.flatMap(listFlagReplyRecords),
+  ({ flags, closedFlags }) => [...flags, ...closedFlags].flatMap(listFlagReplyRecords),
   listSubmitRecords,
   // A deletion has the id of what it deletes, and comes last to replace it.
   ({ deletedDeviceIds }) =>

@@ -62,7 +62,7 @@ export function upgradeBundle(bundle) {
     attachments: [],
     authors: [],
     clearances: [],
-    closedFlagIds: [],
+    closedFlags: [],
     conflictingSignatures: [],
     deletedDeviceIds: [],
     deletedMediaIds: [],

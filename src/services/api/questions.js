@@ -33,13 +33,14 @@ export function createQuestionsApi({ client }) {
       photoIds,
       rings,
       isClosing,
+      repliedAt,
       createdAt,
     }) =>
       client.request({
         method: 'POST',
         path: `/questions/${questionId}/messages`,
         headers: getIdempotencyHeader(itemId),
-        body: { id, installId, text, photoIds, rings, isClosing, createdAt },
+        body: { id, installId, text, photoIds, rings, isClosing, repliedAt, createdAt },
         expectedField: 'question',
       }),
 

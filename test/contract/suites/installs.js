@@ -52,6 +52,17 @@ export function defineInstallTests(openClient) {
     expect(await getStatus()).toBe('submitted');
   });
 
+  test('rejects a submit whose signature was replaced', async () => {
+    const { completeInstall, uploadSignature, submitInstall } = await openClient();
+    const uploads = await completeInstall();
+    await uploadSignature();
+
+    await expect(submitInstall(uploads)).rejects.toMatchObject({
+      status: 422,
+      code: 'signature_replaced',
+    });
+  });
+
   test('rejects a submit that precedes the latest review', async () => {
     const { completeAndSubmit, returnInstall, submitInstall, deviceId } = await openClient();
     const uploads = await completeAndSubmit();

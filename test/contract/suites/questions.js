@@ -38,6 +38,17 @@ export function defineQuestionTests(openClient) {
     expect((await api.getQuestions()).questions).toEqual([]);
   });
 
+  test('lists a question whose closing follows a reply that the server lacks', async () => {
+    const { api, escalateQuestion, sendMessage } = await openClient();
+    const { question } = await escalateQuestion();
+
+    await sendMessage(question.id, { text: '', isClosing: true, repliedAt: question.createdAt });
+
+    expect((await api.getQuestions()).questions).toMatchObject([
+      { status: 'replied', reply: null },
+    ]);
+  });
+
   test('rejects a message to an unknown question', async () => {
     const { sendMessage } = await openClient();
 

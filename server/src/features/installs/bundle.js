@@ -80,9 +80,12 @@ const BUNDLE_QUERY = `
      FROM flags f
      WHERE f.install_id = $1 AND f.closed_at IS NULL
        AND f.device_id IN (SELECT id FROM current_devices)) AS flags,
-    ARRAY(SELECT id FROM flags WHERE install_id = $1
-      AND (closed_at IS NOT NULL OR device_id NOT IN (SELECT id FROM current_devices))
-      ORDER BY id) AS "closedFlagIds",
+    (SELECT coalesce(json_agg(json_build_object('id', f.id, 'deviceId', f.device_id,
+       'stepId', f.step_id, 'messages', ${getThreadJson('f')}) ORDER BY f.created_at, f.id), '[]')
+     FROM flags f
+     WHERE f.install_id = $1
+       AND (f.closed_at IS NOT NULL OR f.device_id NOT IN (SELECT id FROM current_devices)))
+      AS "closedFlags",
     (SELECT coalesce(json_agg(json_build_object('deviceId', c.device_id,
        'clearedAt', format_instant(c.cleared_at),
        'reviewerName', (SELECT display_name FROM accounts WHERE id = c.reviewer_id))

@@ -1,4 +1,10 @@
-import { getVersion, includesVersion, mergeEdit, mergeVersions } from '../../../domain/versions.js';
+import {
+  getVersion,
+  includesVersion,
+  mergeEdit,
+  mergeVersions,
+  removeRevivedEdits,
+} from '../../../domain/versions.js';
 import { findInstallWriteError, findSignatureNameError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
@@ -22,16 +28,38 @@ async function insertSignature({ client, install }, signature) {
   });
 }
 
+async function deleteSignatures({ client, install }, signatures) {
+  for (const { id } of signatures) {
+    await deleteMediaRow(client, install.id, id);
+    await insertTombstone(client, install.id, id);
+  }
+}
+
+/**
+ * Deletes the signatures that a restore has brought back, when the assignee repeats its own
+ * `signature` that had replaced them. Returns their file names.
+ */
+async function deleteRevivedSignatures(write, storedSignatures, signature) {
+  const { client, install } = write;
+  if (signature.authorId !== install.technicianId) return [];
+  const signatures = removeRevivedEdits(storedSignatures, [signature]);
+  if (signatures === storedSignatures) return [];
+  assertNoError(findInstallWriteError(install));
+
+  const revivedSignatures = storedSignatures.filter((stored) => !signatures.includes(stored));
+  await deleteSignatures(write, revivedSignatures);
+  await setCurrentSignature(client, install.id, signatures[0].id);
+  await write.markEdited();
+  return revivedSignatures.map(({ fileName }) => fileName);
+}
+
 /** Writes `signature`, and deletes those that it replaces. Returns the current and the deleted. */
 async function mergeSignature(write, storedSignatures, signature) {
   const { client, install } = write;
   const others = storedSignatures.filter(({ id }) => id !== signature.id);
   const signatures = mergeEdit(others, signature, install.technicianId);
   const replacedSignatures = others.filter((other) => !signatures.includes(other));
-  for (const { id } of replacedSignatures) {
-    await deleteMediaRow(client, install.id, id);
-    await insertTombstone(client, install.id, id);
-  }
+  await deleteSignatures(write, replacedSignatures);
   if (others.length === storedSignatures.length) await insertSignature(write, signature);
   await updateSignatureEdit(client, install.id, signature);
   await setCurrentSignature(client, install.id, signatures[0].id);
@@ -61,9 +89,13 @@ export async function applySignature(write, upload) {
     ...storedSignatures.map(getVersion),
   ]);
   const previous = storedSignatures.find(({ id }) => id === upload.id);
-  if (includesVersion(previous ? getVersion(previous) : seenVersion, signature.version)) {
-    if (!stored) await insertTombstone(client, install.id, upload.id);
-    return { outcome: stored ? 'applied' : 'superseded', unusedFileNames };
+  if (previous && includesVersion(getVersion(previous), signature.version)) {
+    const revivedFileNames = await deleteRevivedSignatures(write, storedSignatures, signature);
+    return { outcome: 'applied', unusedFileNames: [...unusedFileNames, ...revivedFileNames] };
+  }
+  if (!previous && includesVersion(seenVersion, signature.version)) {
+    await insertTombstone(client, install.id, upload.id);
+    return { outcome: 'superseded', unusedFileNames };
   }
   assertNoError(findInstallWriteError(install));
   assertNoError(findSignatureNameError(stored, signature.managerName));

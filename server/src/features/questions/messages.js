@@ -47,7 +47,11 @@ export function sendMessage(context, requestContext, questionId, fields) {
     assertTextValid(findMessageError(message));
     const question = await findQuestion(client, key);
     if (!question) throw new AppError('question_not_found');
-    await appendMessage(client, question, accountId, message);
+    // A restore can lose the reply that a closing follows, which must not make it a withdrawal.
+    const seenRepliedAt =
+      message.isClosing && fields.repliedAt ? clampToReceipt(fields.repliedAt, receivedAt) : null;
+    const repliedAt = question.repliedAt ?? seenRepliedAt;
+    await appendMessage(client, { ...question, repliedAt }, accountId, message);
     return { question: await findQuestion(client, key) };
   }
 

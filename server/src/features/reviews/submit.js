@@ -20,10 +20,12 @@ async function findSubmitError(client, bundle, { photoIds, signatureId, reviewed
   }
 
   const missingPhotoIds = await listMissingMediaIds(client, install.id, photoIds);
-  const isSignatureMissing = signature?.id !== signatureId;
+  const isSignatureMissing =
+    (await listMissingMediaIds(client, install.id, [signatureId])).length > 0;
   if (missingPhotoIds.length > 0 || isSignatureMissing) {
     return new AppError('uploads_missing', { missingPhotoIds, isSignatureMissing });
   }
+  if (signature && signature.id !== signatureId) return new AppError('signature_replaced');
 
   const blockers = findSubmitBlockers({ evaluation: evaluateInstall(bundle), signature });
   return blockers.length > 0 ? new AppError('submit_conditions_unmet', { blockers }) : null;

@@ -27,7 +27,7 @@ const ConversationThread = ({ question, onPlaceRing }) => {
   const failureText = useQuestionFailureText(question);
   const { installId, answer, messages, repliedAt } = question;
 
-  const getCaption = ({ isFromTeam, isUnsent, authorId, authorName, createdAt }) => {
+  const getSenderCaption = ({ isFromTeam, isUnsent, authorId, authorName, createdAt }) => {
     if (isUnsent) return t('status.pending_send');
     const time = formatRecentTime(createdAt);
     if (isFromTeam) {
@@ -35,6 +35,8 @@ const ConversationThread = ({ question, onPlaceRing }) => {
     }
     return authorName && authorId !== accountId ? `${authorName} · ${time}` : null;
   };
+  const getCaption = (message) =>
+    [getSenderCaption(message), message.isLost && t('lostMessage')].filter(Boolean).join(' · ');
   const getClosingText = ({ isUnsent, authorName: name, createdAt }) => {
     if (isUnsent) return failureText ?? t('closingUnsent');
     const values = { name, time: formatRecentTime(createdAt) };

@@ -27,7 +27,7 @@ const TeamReply = ({ reply, repliedAt }) => {
           </AppText>
         ) : null}
       </View>
-      <AppText>{reply}</AppText>
+      <AppText>{reply ?? t('lostReply')}</AppText>
     </View>
   );
 };
