@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
@@ -27,11 +28,12 @@ async function writeDurably(filePath, source) {
     highWaterMark: WRITE_BUFFER_BYTES,
   });
   const closePromise = new Promise((resolve) => file.once('close', resolve));
-  // `pipeline` would do the same, but it creates and aborts a signal, at 5% of an upload's CPU time.
+  // `pipeline` would do the same, but its abort signal takes a measurable share of an upload's time.
   source.on('error', (error) => file.destroy(error)).pipe(file);
   try {
-    await finished(file);
-    await syncDirectory(directory);
+    await once(file, 'finish');
+    // The stream now syncs the file and closes it. One journal commit can serve both syncs.
+    await Promise.all([finished(file), syncDirectory(directory)]);
     return file.bytesWritten;
   } catch (error) {
     await closePromise;

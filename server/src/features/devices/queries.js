@@ -10,6 +10,17 @@ export async function findDevice(client, installId, deviceId, { includeRemoved =
   return rows[0]?.device ?? null;
 }
 
+/** Returns SQL for the rows of `getDeviceStates`, given the install's id in `$1` and an array of ids. */
+export function selectDeviceStates(deviceIds) {
+  return `SELECT coalesce(d.id, t.record_id) AS id, t.record_id IS NOT NULL AS "isDeleted",
+      t.record_id IS NOT NULL OR d.removed_at IS NOT NULL AS "isRemoved",
+      d.equipment_type AS "equipmentType", d.serial, d.commission_state AS "commissionState"
+    FROM (SELECT * FROM devices WHERE install_id = $1 AND id = ANY (${deviceIds})) d
+    FULL JOIN (
+      SELECT record_id FROM tombstones WHERE install_id = $1 AND record_id = ANY (${deviceIds})
+    ) t ON t.record_id = d.id`;
+}
+
 /**
  * Returns what a write needs to know about each device, by id. `isRemoved` covers both a removal by
  * the office and a deletion, and `isDeleted` only the latter. An id that the server has never seen has no entry.
@@ -19,12 +30,7 @@ export async function findDevice(client, installId, deviceId, { includeRemoved =
 export async function getDeviceStates(client, installId, deviceIds) {
   const { rows } = await client.query({
     name: 'get-device-states',
-    text: `SELECT coalesce(d.id, t.record_id) AS id, t.record_id IS NOT NULL AS "isDeleted",
-             t.record_id IS NOT NULL OR d.removed_at IS NOT NULL AS "isRemoved",
-             d.equipment_type AS "equipmentType", d.serial, d.commission_state AS "commissionState"
-           FROM (SELECT * FROM devices WHERE install_id = $1 AND id = ANY ($2)) d
-           FULL JOIN (SELECT record_id FROM tombstones WHERE install_id = $1 AND record_id = ANY ($2)) t
-             ON t.record_id = d.id`,
+    text: selectDeviceStates('$2'),
     values: [installId, deviceIds],
   });
   return new Map(rows.map((row) => [row.id, row]));

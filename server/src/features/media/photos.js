@@ -1,6 +1,5 @@
 import { findAddPhotoError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
-import { findDeviceState } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { getPhotoUploadState, insertMedia } from './queries.js';
@@ -8,8 +7,11 @@ import { getPhotoUploadState, insertMedia } from './queries.js';
 /** Stores a photo. A photo never changes, so an id that is already stored is a replay. */
 export async function applyPhoto(context, write, photo) {
   const { client } = write;
-  const { installId, deviceId, fileName } = photo;
-  const { storedKind, isDeleted, stepPhotoCount } = await getPhotoUploadState(client, photo);
+  const { installId, fileName } = photo;
+  const { storedKind, isDeleted, stepPhotoCount, device } = await getPhotoUploadState(
+    client,
+    photo,
+  );
   if (storedKind && storedKind !== 'photo') {
     throw new AppError('id_conflict', { field: 'mediaId' });
   }
@@ -17,7 +19,6 @@ export async function applyPhoto(context, write, photo) {
     return { outcome: 'applied', unusedFileNames: [fileName] };
   }
 
-  const device = await findDeviceState(client, installId, deviceId);
   if (isDeleted || device?.isDeleted) {
     // The tombstone tells a later submit that this photo is not a missing upload.
     await insertTombstone(client, installId, photo.id);

@@ -1,3 +1,5 @@
+import { selectDeviceStates } from '../devices/queries.js';
+
 export async function findMedia(client, installId, mediaId) {
   const { rows } = await client.query(
     `SELECT id, kind, file_name AS "fileName", content_type AS "contentType",
@@ -36,7 +38,7 @@ export async function insertMedia(client, media) {
   });
 }
 
-/** Reads, in one statement, the stored state of an upload's id, and its step's photo count. */
+/** Reads, in one statement, the stored state of an upload's id and device, and its step's photo count. */
 export async function getPhotoUploadState(client, { installId, id, deviceId, stepId }) {
   const { rows } = await client.query({
     name: 'get-photo-upload-state',
@@ -44,7 +46,8 @@ export async function getPhotoUploadState(client, { installId, id, deviceId, ste
              (SELECT kind FROM media WHERE install_id = $1 AND id = $2) AS "storedKind",
              EXISTS (SELECT FROM tombstones WHERE install_id = $1 AND record_id = $2) AS "isDeleted",
              (SELECT count(*) FROM media WHERE install_id = $1 AND device_id = $3 AND step_id = $4)
-               AS "stepPhotoCount"`,
+               AS "stepPhotoCount",
+             (SELECT to_json(state) FROM (${selectDeviceStates('ARRAY[$3]')}) state) AS device`,
     values: [installId, id, deviceId, stepId],
   });
   return rows[0];
