@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { createPasswordLink, setPasswordByLink } from '../../src/features/accounts/service.js';
+import { createPasswordLink, setPasswordByLink } from '../../src/features/accounts/links.js';
 import { createSignInLimits } from '../../src/features/accounts/sign-in-limits.js';
 import { createTestAccount } from '../support/factories.js';
 import { PASSWORD, submitSignInForm } from '../support/sign-in.js';

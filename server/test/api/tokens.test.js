@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import supertest from 'supertest';
 import { revokeAccountSessions } from '../../src/features/accounts/queries.js';
-import { createPasswordLink, setPasswordByLink } from '../../src/features/accounts/service.js';
+import { createPasswordLink, setPasswordByLink } from '../../src/features/accounts/links.js';
 import { assertErrorResponse } from '../support/assertions.js';
 import { createTestAccount } from '../support/factories.js';
 import { deactivateAccount } from '../support/scenarios.js';

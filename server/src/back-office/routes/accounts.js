@@ -1,13 +1,12 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { MAX_EMAIL_LENGTH } from '../../features/accounts/email.js';
+import { createPasswordLink, getLinkUrl } from '../../features/accounts/links.js';
 import { findAccount, listAccounts, listFirms } from '../../features/accounts/list-queries.js';
 import {
   ACCOUNT_LIMITS,
   changeRole,
-  createPasswordLink,
   deactivateAccount,
-  getLinkUrl,
   inviteAccount,
   reactivateAccount,
   updateAccount,

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../features/accounts/passwords.js';
-import { getPasswordLink, setPasswordByLink } from '../../features/accounts/service.js';
+import { getPasswordLink, setPasswordByLink } from '../../features/accounts/links.js';
 import { handleForm } from '../forms.js';
 import { verifyCsrfToken } from '../session.js';
 

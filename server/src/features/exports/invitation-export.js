@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { getLinkUrl } from '../accounts/service.js';
+import { getLinkUrl } from '../accounts/links.js';
 import { formatCsvLines } from './csv.js';
 
 /**

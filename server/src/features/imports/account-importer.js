@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { acquireAdvisoryLock } from '../../infrastructure/database/transaction.js';
 import { createFirmResolver } from '../accounts/firms.js';
+import { issueLink } from '../accounts/links.js';
 import { insertAccount } from '../accounts/queries.js';
-import { ACCOUNT_LIMITS, applyAccountDetails, issueLink } from '../accounts/service.js';
+import { ACCOUNT_LIMITS, applyAccountDetails } from '../accounts/service.js';
 import { CellError, parseEmailCell, parseTextCell, quoteCell } from './cell.js';
 import { normalizeName } from './header.js';
 import { createProblem } from './problem-list.js';
