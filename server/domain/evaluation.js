@@ -46,7 +46,8 @@ import { findWiringWarnings } from './wiring.js';
  * @property {number} totalStepCount
  */
 
-const COMMISSIONING_KINDS = ['identifier', 'wiring'];
+/** The kinds of step that must be valid before a device is commissioned. */
+export const COMMISSIONING_KINDS = ['identifier', 'wiring'];
 
 /** Of the devices that share a serial, the one with the highest rank holds it. */
 const HOLDER_RANKS = { commissioned: 2, queued: 1 };

@@ -3,6 +3,7 @@ import { isInstallOpen, isInstallReturned } from './install-status.js';
 import { LIMITS } from './limits.js';
 import { findDeviceStep } from './steps.js';
 import { listEdits, mergeEdit, removeRevivedEdits } from './versions.js';
+import { getLockedError } from './write-guards.js';
 
 /**
  * Something that went wrong on a visit.
@@ -115,9 +116,7 @@ export function findSaveIncidentError(editingState, device, incident) {
   if (stepId && !findDeviceStep(steps, device, stepId)?.isFunctionalCheck) {
     return { code: 'step_not_found', details: { stepId } };
   }
-  if (!isIncidentEditable(editingState, incident)) {
-    return { code: isInstallOpen(status) ? 'step_not_editable' : 'install_read_only' };
-  }
+  if (!isIncidentEditable(editingState, incident)) return getLockedError(status);
   const limit = LIMITS.incidentsPerInstall;
   const isOverLimit = incidents.length >= limit && !incidents.some((other) => other.id === id);
   return isOverLimit ? { code: 'too_many_incidents', details: { limit } } : null;

@@ -14,7 +14,7 @@ import { LIMITS } from './limits.js';
 import { findDeviceStep } from './steps.js';
 import { isSignatureNamed } from './submit.js';
 
-function getLockedError(status) {
+export function getLockedError(status) {
   return { code: isInstallOpen(status) ? 'step_not_editable' : 'install_read_only' };
 }
 

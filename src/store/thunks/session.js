@@ -99,7 +99,7 @@ export const launchApp =
   };
 
 /** Resolves to the technician, or to null when they closed the browser. */
-async function authenticate({ api, browserSignIn }, appearance) {
+async function authenticateTechnician({ api, browserSignIn }, appearance) {
   if (!(await api.checkHealth())) throw createOfflineError();
   const authorization = await browserSignIn.authorize(api.getAuthorizationUrl(), appearance);
   return authorization.type === 'success' ? api.createSession(authorization) : null;
@@ -114,7 +114,7 @@ export const signIn = (appearance) => async (dispatch, getState, dependencies) =
   if (status !== 'signed_out' || signInState === 'waiting') return;
   dispatch(signInStateChanged('waiting'));
   try {
-    const technician = await authenticate(dependencies, appearance);
+    const technician = await authenticateTechnician(dependencies, appearance);
     if (!technician) {
       dispatch(signInStateChanged('cancelled'));
       return;

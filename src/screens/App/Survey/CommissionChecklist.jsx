@@ -4,11 +4,10 @@ import { useSelector } from 'react-redux';
 import AppText from '@components/atoms/AppText';
 import Card from '@components/atoms/Card';
 import SectionTitle from '@components/atoms/SectionTitle';
+import { COMMISSIONING_KINDS } from '@domain/evaluation';
 import { selectIsStepEditable } from '@store/selectors';
 
 import StepRow from './StepRow';
-
-const CHECKED_KINDS = ['identifier', 'wiring'];
 
 const ChecklistRow = ({ installId, deviceId, stepEvaluation, isRejected, onOpenStep }) => {
   const { t } = useTranslation('survey');
@@ -42,7 +41,7 @@ const CommissionChecklist = ({
   const { device, steps, commissionBlockers } = evaluation;
   const neededSteps = steps.filter(
     (candidate) =>
-      CHECKED_KINDS.includes(candidate.step.kind) || commissionBlockers.includes(candidate),
+      COMMISSIONING_KINDS.includes(candidate.step.kind) || commissionBlockers.includes(candidate),
   );
   const otherBlanks = steps.filter(
     (candidate) => candidate.isBlank && !neededSteps.includes(candidate),

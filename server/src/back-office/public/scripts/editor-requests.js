@@ -2,7 +2,7 @@ const IMAGES_URL = '/office/drafts/guide/images';
 export const OFFLINE_MESSAGE = 'Check your connection and that you’re still signed in.';
 
 /** Resolves with the response, or with null when the server or the session is gone. */
-export function post(url, form, body, headers) {
+export function postWithCsrfToken(url, form, body, headers) {
   const options = { method: 'POST', body, redirect: 'error' };
   return fetch(url, {
     ...options,
@@ -19,7 +19,7 @@ export async function uploadPicture(form, file) {
   if (file.size > maxBytes) {
     return { message: `This picture is larger than the limit of ${maxBytes / 1024 / 1024} MB.` };
   }
-  const response = await post(IMAGES_URL, form, file, {
+  const response = await postWithCsrfToken(IMAGES_URL, form, file, {
     'Content-Type': 'application/octet-stream',
   });
   const result = await response?.json().catch(() => null);

@@ -1,4 +1,4 @@
-import { OFFLINE_MESSAGE, post, uploadPicture } from './editor-requests.js';
+import { OFFLINE_MESSAGE, postWithCsrfToken, uploadPicture } from './editor-requests.js';
 import { guardUnsavedForm } from './forms.js';
 import { getSelectedText, insertBlock, insertText, TEXT_FORMATS } from './text-formats.js';
 
@@ -27,7 +27,7 @@ function attachPreview(root, form) {
 
   async function updatePreview() {
     const text = body.value;
-    const response = await post(
+    const response = await postWithCsrfToken(
       `${root.dataset.sectionEditor}/preview`,
       form,
       new URLSearchParams({ body: text }),
@@ -119,7 +119,7 @@ export function attachDraftQuestion(form) {
     const body = new URLSearchParams([...new FormData(sectionForm), ...new FormData(form)]);
     body.delete('_csrf');
     output.textContent = 'Looking in the draft…';
-    const response = await post(form.action, form, body);
+    const response = await postWithCsrfToken(form.action, form, body);
     if (response?.ok) output.innerHTML = await response.text();
     else output.textContent = `The question wasn’t tried. ${OFFLINE_MESSAGE}`;
   });

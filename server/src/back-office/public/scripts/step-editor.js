@@ -1,4 +1,4 @@
-import { post, uploadPicture } from './editor-requests.js';
+import { postWithCsrfToken, uploadPicture } from './editor-requests.js';
 import { guardUnsavedForm } from './forms.js';
 
 const PREVIEW_DELAY_MS = 200;
@@ -36,7 +36,7 @@ function attachPreview(root, form) {
   async function updatePreview() {
     const requestTimer = timer;
     const body = new URLSearchParams(new FormData(form));
-    const response = await post(`${form.getAttribute('action')}/preview`, form, body);
+    const response = await postWithCsrfToken(`${form.getAttribute('action')}/preview`, form, body);
     const html = response?.ok && (await response.text());
     if (requestTimer !== timer) return;
     root.classList.toggle('has-stale-preview', !html);
