@@ -30,6 +30,14 @@ export class Model {
   signatureNames = new Map();
   /** `{ photoIds, reviewedAt }` as the phone showed them, by outbox item id. */
   submits = new Map();
+  /** The submits whose conditions the server found unmet, since the last restore. */
+  rejectedSubmitIds = new Set();
+  /** `{ value, photoIds, notInstalledIds }` as the reviewer saw them, by flag id. */
+  flaggedContents = new Map();
+  /** The 7 days after the last reassignment have passed, and no restore has followed. */
+  isGracePeriodOver = false;
+  wasGracePeriodOver = false;
+  wasReassigned = false;
   /** A review has started, and no reviewer has returned it. A restore does not change this. */
   isUnderReview = false;
   isReviewKnownToPhone = false;

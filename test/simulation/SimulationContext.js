@@ -1,10 +1,15 @@
 import {
   assertAssigneeWorkIsKept,
+  assertRequestIsRejected,
+  assertResponseRevealsNothing,
+} from './invariants/access.js';
+import {
   assertReviewHasImages,
   assertReviewIsValid,
+  assertServedImageIsIntact,
   countSubmissions,
 } from './invariants/continuous.js';
-import { Model } from './Model.js';
+import { KEYS, Model } from './Model.js';
 import { isWriteRequest, SimulatedPhone } from './SimulatedPhone.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
@@ -26,6 +31,8 @@ export class SimulationContext {
   counts = { faultCount: 0, reviewCount: 0, restoreCount: 0, conflictCount: 0 };
   /** The writes that have reached the server. */
   writeCount = 0;
+  deactivatedTechnician = null;
+  #fileNames = new Set();
   #textCount = 0;
 
   /** With `isSameAccount`, one technician has both phones. Otherwise the second starts empty. */
@@ -34,6 +41,7 @@ export class SimulationContext {
     context.backend = backend;
     context.technicians = [await backend.createAccount(), await backend.createAccount()];
     for (const deviceCount of deviceCounts) await context.createInstall(deviceCount);
+    await context.#storeFutureNote(context.models[0]);
 
     for (const [index, clockSkewMs] of clockSkewsMs.entries()) {
       const phone = new SimulatedPhone(
@@ -57,6 +65,37 @@ export class SimulationContext {
     this.models.push(new Model(await this.backend.createInstall({ technicianId, deviceCount })));
   }
 
+  /** Stores a note from an earlier release, whose phone had its clock a year ahead. */
+  async #storeFutureNote(model) {
+    const [technician] = this.technicians;
+    const [deviceId] = model.plannedDeviceIds;
+    const value = this.createUniqueText();
+    await this.backend.storeFutureNote({
+      installId: model.installId,
+      deviceId,
+      value,
+      authorId: technician.id,
+    });
+    model.addEdit({ phone: { technician }, key: KEYS.answer(deviceId, 'note'), deviceId, value });
+  }
+
+  /** Returns each model with the server's bundle, which is null when a restore has lost the install. */
+  loadInstalls() {
+    return Promise.all(
+      this.models.map(async (model) => ({
+        model,
+        bundle: await this.backend.getBundle(model.installId),
+      })),
+    );
+  }
+
+  /** Adds the names of the files that the installs refer to now, and returns all recorded so far. */
+  async recordFileNames() {
+    const fileNames = await this.backend.listFileNames(this.listInstallIds());
+    fileNames.forEach((fileName) => this.#fileNames.add(fileName));
+    return [...this.#fileNames];
+  }
+
   async createBackup() {
     this.backupId = await this.backend.backUpInstalls(this.listInstallIds());
   }
@@ -74,11 +113,35 @@ export class SimulationContext {
     return `Text ${this.createUniqueNumber()}`;
   }
 
-  /** Checks what a write does on the server. */
   async #observeRequest(phone, request, send) {
-    if (!isWriteRequest(request)) return send();
-    this.writeCount += 1;
     const model = this.models.find(({ installId }) => installId === getInstallId(request));
+    const observed = { phone, model, request, send };
+    const reply = await (isWriteRequest(request)
+      ? this.#observeWrite(observed)
+      : this.#observeRead(observed));
+    if (phone.technician === this.deactivatedTechnician && !request.name.endsWith('/health')) {
+      assertRequestIsRejected(request, reply, 'a deactivated account');
+    }
+    return reply;
+  }
+
+  /** Checks what the server returns of an install, and to whom. */
+  async #observeRead({ phone, model, request, send }) {
+    const reply = await send();
+    if (!model || reply.status >= 400) return reply;
+    if (request.name.startsWith('GET /media/')) assertServedImageIsIntact(model, request, reply);
+    if (!model.wasReassigned) return reply;
+
+    const { install } = await this.backend.getBundle(model.installId);
+    if (install.technicianId !== phone.technician.id) {
+      assertRequestIsRejected(request, reply, 'a former assignee');
+    }
+    return reply;
+  }
+
+  /** Checks what a write does on the server. */
+  async #observeWrite({ phone, model, request, send }) {
+    this.writeCount += 1;
     const before = model && (await this.backend.getBundle(model.installId));
     const reply = await send();
     if (!before) return reply;
@@ -86,9 +149,14 @@ export class SimulationContext {
     const isAssignee = before.install.technicianId === phone.technician.id;
     if (isAssignee && !request.name.endsWith('/submit')) return reply;
     const after = await this.backend.getBundle(model.installId);
-    if (!isAssignee) assertAssigneeWorkIsKept(before, after);
+    if (!isAssignee) {
+      assertAssigneeWorkIsKept(model, before, after);
+      assertResponseRevealsNothing(phone, model, request, reply);
+    }
+    const itemId = request.init.headers['Idempotency-Key'];
+    if (reply.bytes.includes('submit_conditions_unmet')) model.rejectedSubmitIds.add(itemId);
     if (countSubmissions(after) > countSubmissions(before)) {
-      assertReviewIsValid(model, request.init.headers['Idempotency-Key'], after);
+      assertReviewIsValid(model, itemId, after);
       if (!before.install.reviewedAt) await assertReviewHasImages(this.backend, model, after);
       Object.assign(model, { isUnderReview: true, wasSubmitted: true });
       this.counts.reviewCount += 1;

@@ -60,13 +60,8 @@ async function stopFaults(context) {
   await syncPhones(context);
 }
 
-async function loadInstalls({ backend, models }) {
-  const bundles = await Promise.all(models.map(({ installId }) => backend.getBundle(installId)));
-  return models.map((model, index) => ({ model, bundle: bundles[index] }));
-}
-
 async function assertOutboxesAreExplained(context) {
-  for (const { model, bundle } of await loadInstalls(context)) {
+  for (const { model, bundle } of await context.loadInstalls()) {
     const questionIds = (await context.backend.listQuestions(model.installId)).map(({ id }) => id);
     context.phones.forEach((phone) =>
       assertOutboxIsExplained(phone, model, { bundle, questionIds }),
@@ -78,12 +73,13 @@ async function assertOutboxesAreExplained(context) {
 async function assignInTurn(context) {
   const technicians = [...new Set(context.phones.map(({ technician }) => technician))];
   for (const { id: technicianId } of technicians.reverse()) {
-    const installIds = (await loadInstalls(context))
+    const models = (await context.loadInstalls())
       .filter(({ bundle }) => bundle && bundle.install.technicianId !== technicianId)
-      .map(({ model }) => model.installId);
-    if (installIds.length === 0) continue;
-    for (const installId of installIds) {
-      await context.backend.forceAssignment({ installId, technicianId });
+      .map(({ model }) => model);
+    if (models.length === 0) continue;
+    for (const model of models) {
+      await context.backend.forceAssignment({ installId: model.installId, technicianId });
+      Object.assign(model, { wasReassigned: true, isGracePeriodOver: false });
     }
     await syncPhones(context);
     await assertOutboxesAreExplained(context);
@@ -105,13 +101,13 @@ export async function recoverAndCheck(context) {
   await assertOutboxesAreExplained(context);
   await assignInTurn(context);
   await assertStepInvariants(context);
-  for (const { model, bundle } of await loadInstalls(context)) {
+  for (const { model, bundle } of await context.loadInstalls()) {
     if (bundle)
       context.counts.conflictCount += await assertServerMatchesModel(context, model, bundle);
   }
 
   await discardRejectedItems(context);
-  for (const { model, bundle } of await loadInstalls(context)) {
+  for (const { model, bundle } of await context.loadInstalls()) {
     context.phones
       .filter(({ technician }) => technician.id === bundle?.install.technicianId)
       .forEach((phone) => assertPhoneMatchesServer(phone, model, bundle));

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
+import { assertFlaggedStepsMatchModel } from './flags.js';
 import { assertPhoneShowsOwnIncidents } from './incidents.js';
-import { isReplacementOf, isSameValue, KEYS } from '../Model.js';
+import { isReplacementOf, KEYS } from '../Model.js';
 import { getPhoneSnapshot, getServerSnapshot, listValues } from '../snapshots.js';
 
 // The invariants that hold after every step and every request.
@@ -32,7 +33,7 @@ function assertPhoneHidesOwnDeletions(phone, model, snapshot) {
   }
 }
 
-function hasImageFile({ disk }, { value: mediaId, base64 }) {
+export function hasImageFile({ disk }, { value: mediaId, base64 }) {
   return [...disk.contents].some(
     ([path, bytes]) => path.includes(mediaId) && Buffer.from(bytes).toString('base64') === base64,
   );
@@ -54,7 +55,9 @@ export async function assertStepInvariants(context) {
       if (!snapshot && phone.hasSkippedRetention) continue;
       assertPhoneShowsOwnEdits(phone, model, snapshot);
       assertPhoneShowsOwnIncidents(phone, model);
-      if (snapshot) assertPhoneHidesOwnDeletions(phone, model, snapshot);
+      if (!snapshot) continue;
+      assertPhoneHidesOwnDeletions(phone, model, snapshot);
+      assertFlaggedStepsMatchModel(phone, model, snapshot);
     }
     await assertImagesHaveCopy(context, model);
   }
@@ -68,6 +71,7 @@ export function countSubmissions({ history }) {
 export function assertReviewIsValid(model, itemId, bundle) {
   assert.ok(bundle.signature, 'The review started without a signature');
   assert.ok(countSubmissions(bundle) <= model.submits.size, 'One submit started two reviews');
+  assert.ok(!model.rejectedSubmitIds.has(itemId), 'A rejected submit started a review later');
   const submit = model.submits.get(itemId);
   if (!submit) return;
 
@@ -89,13 +93,8 @@ export async function assertReviewHasImages(backend, { installId, edits }, { pho
   }
 }
 
-/** Holds for a write by a former assignee. */
-export function assertAssigneeWorkIsKept(before, after) {
-  const afterSnapshot = getServerSnapshot(after);
-  for (const [key, [current]] of getServerSnapshot(before)) {
-    const values = listValues(afterSnapshot, key);
-    assert.ok(values.length > 0, `A former assignee deleted ${key}`);
-    if (current.authorId !== before.install.technicianId) continue;
-    assert.ok(isSameValue(values[0], current.value), `A former assignee replaced ${key}`);
-  }
+/** Holds for a successful download of a photo or a signature. */
+export function assertServedImageIsIntact({ edits }, { name }, { bytes }) {
+  const { value, base64 } = edits.find((edit) => edit.base64 && name.endsWith(edit.value));
+  assert.ok(bytes.toString('base64') === base64, `Damaged image ${value} was served`);
 }

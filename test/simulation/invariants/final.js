@@ -26,7 +26,8 @@ export function assertOutboxIsExplained(phone, model, { bundle, questionIds }) {
     }
     if (code === 'install_not_found') return model.wasRestored && !isAssignee;
     if (code === 'install_reassigned') {
-      return !isAssignee && (model.wasSubmitted || !ADDITIVE_KINDS.includes(kind));
+      const wasClosed = model.wasSubmitted || model.wasGracePeriodOver;
+      return !isAssignee && (wasClosed || !ADDITIVE_KINDS.includes(kind));
     }
     if (code === 'device_not_found')
       return model.wasDiscarded || (model.wasRestored && !isAssignee) || model.wasSubmitted;

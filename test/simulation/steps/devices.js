@@ -1,3 +1,4 @@
+import * as selectors from '@store/selectors/index.js';
 import * as thunks from '@store/thunks/index.js';
 
 import { createUniquePicture } from '../../support/TestPhone.js';
@@ -11,6 +12,7 @@ import {
   onInstall,
   pickElement,
   saveEdit,
+  select,
 } from './scope.js';
 
 /** Saves an answer or a label. */
@@ -69,6 +71,18 @@ async function deletePhoto(scope, deviceId, choice) {
   }
 }
 
+async function fixFlaggedStep(scope, choice) {
+  const { deviceId, stepId } = pickElement(select(scope, selectors.selectFlags), choice) ?? {};
+  if (!listDeviceIds(scope).includes(deviceId)) return;
+  if (stepId !== 'photos') {
+    await saveAnswer(scope, deviceId, stepId, await VALUE_CREATORS[stepId](scope, choice));
+  } else if (listPhotoIds(scope, deviceId).length > 1) {
+    await deletePhoto(scope, deviceId, choice);
+  } else {
+    await addPhoto(scope, deviceId);
+  }
+}
+
 async function addDevice(scope) {
   const value = scope.context.createUniqueText();
   const findNewId = () => listDeviceIds(scope).find((id) => getDevice(scope, id).label === value);
@@ -85,10 +99,17 @@ function renameDevice(scope, deviceId) {
   return saveValue(scope, edit, thunks.renameDevice, { label });
 }
 
+function findLastAddedDeviceId(scope) {
+  return listDeviceIds(scope).findLast((id) => !scope.model.plannedDeviceIds.includes(id));
+}
+
+async function editAddedDevice(scope, choice) {
+  const deviceId = findLastAddedDeviceId(scope);
+  if (deviceId) await (choice % 2 ? addPhoto : editAnswer)(scope, deviceId, choice);
+}
+
 async function deleteDevice(scope) {
-  const deviceId = listDeviceIds(scope).findLast(
-    (id) => !scope.model.plannedDeviceIds.includes(id),
-  );
+  const deviceId = findLastAddedDeviceId(scope);
   const isShown = () => !listDeviceIds(scope).includes(deviceId);
   if (deviceId && (await saveEdit(scope, thunks.deleteDevice, { deviceId }, isShown))) {
     scope.model.deletions.push({ phone: scope.phone, deviceId });
@@ -104,6 +125,8 @@ export const DEVICE_STEPS = {
   editAnswer: [18, onDevice(editAnswer)],
   addPhoto: [6, onDevice(addPhoto)],
   deletePhoto: [4, onDevice(deletePhoto)],
+  fixFlaggedStep: [2, onInstall(fixFlaggedStep)],
+  editAddedDevice: [1, onInstall(editAddedDevice)],
   addDevice: [3, onInstall(addDevice)],
   renameDevice: [3, onDevice(renameDevice)],
   deleteDevice: [2, onInstall(deleteDevice)],

@@ -1,9 +1,11 @@
+import assert from 'node:assert/strict';
+
 import { createPageFault, respondWithServerError } from '../../fakes/faultyNetwork.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../support/visit.js';
 import { isBundleRequest, isWriteRequest } from '../SimulatedPhone.js';
 import { pickElement } from './scope.js';
 
-const TYPING_PAUSE_MS = SECOND_MS;
+export const TYPING_PAUSE_MS = SECOND_MS;
 const WAIT_DURATIONS_MS = [SECOND_MS, SECOND_MS, 6 * SECOND_MS, 45 * SECOND_MS, 3 * MINUTE_MS];
 const CLOCK_JUMPS_MS = [-DAY_MS, -MINUTE_MS, 20 * MINUTE_MS, DAY_MS, 8 * DAY_MS, 365 * DAY_MS];
 
@@ -36,6 +38,23 @@ async function dropResponse({ phone }, pending) {
 async function delayResponse({ phone }, pending) {
   const reply = pending.reply ?? (await phone.forward(pending.request));
   phone.pendingRequests.push({ ...pending, reply });
+}
+
+/** Delivers a well-formed upload that has only the start of its file, and drops the response. */
+async function truncateUpload({ context, phone }, choice) {
+  const pending = await phone.takeMatchingRequest(({ name }) => name === 'POST /media');
+  if (!pending) return;
+  context.counts.faultCount += 1;
+  const { request } = pending;
+  const body = new FormData();
+  request.init.body.forEach((value, name) => body.append(name, value));
+  const file = body.get('file');
+  const byteCount = Math.floor(file.size * pickElement([0, 0.25, 0.5, 0.75, 0.9], choice));
+  body.set('file', file.slice(0, byteCount, file.type), file.name);
+
+  const { status } = await phone.forward({ ...request, init: { ...request.init, body } });
+  assert.ok(status >= 400, `An upload of ${byteCount} of ${file.size} bytes got status ${status}`);
+  failRequest(pending);
 }
 
 /** Delivers everything, and keeps a copy of each write to arrive again later. */
@@ -97,6 +116,7 @@ export const ENVIRONMENT_STEPS = {
   dropResponse: [6, onRequestAsFault(dropResponse)],
   delayRequest: [3, onRequestAsFault(({ phone }, { request }) => phone.lateRequests.push(request))],
   delayResponse: [4, onRequestAsFault(delayResponse)],
+  truncateUpload: [1, truncateUpload],
   duplicateWrites: [5, asFault(duplicateWrites)],
   deliverLateRequests: [2, deliverLateRequests],
   serverError: [2, onRequestAsFault((_scope, { resolve }) => resolve(respondWithServerError()))],

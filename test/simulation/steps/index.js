@@ -3,7 +3,9 @@ import { CONVERSATION_STEPS } from './conversations.js';
 import { DEVICE_STEPS } from './devices.js';
 import { ENVIRONMENT_STEPS } from './environment.js';
 import { INCIDENT_STEPS } from './incidents.js';
+import { NOTICE_STEPS } from './notices.js';
 import { OFFICE_STEPS } from './office.js';
+import { SERVER_FILE_STEPS } from './serverFiles.js';
 import { SIGN_OFF_STEPS } from './signOff.js';
 import { STORAGE_STEPS } from './storage.js';
 
@@ -13,7 +15,9 @@ const BASIC_STEPS = {
   ...CONVERSATION_STEPS,
   ...STORAGE_STEPS,
   ...INCIDENT_STEPS,
+  ...NOTICE_STEPS,
   ...OFFICE_STEPS,
+  ...SERVER_FILE_STEPS,
   ...ENVIRONMENT_STEPS,
 };
 
@@ -29,14 +33,29 @@ const createSequence = (names) => async (scope, choice) => {
 /** By name: `[weight, step names]`. Random steps seldom produce these sequences. */
 const SEQUENCES = {
   sync: [6, ['recoverEnvironment', 'returnToForeground', 'deliverAll']],
-  review: [3, ['recoverEnvironment', 'finishInstall', 'duplicateWrites', 'reviewInstall']],
+  review: [2, ['recoverEnvironment', 'finishInstall', 'duplicateWrites', 'reviewInstall']],
   replyAfterReturn: [1, ['review', 'sync', 'replyToFlag']],
+  fixAfterReturn: [1, ['addPhoto', 'review', 'sync', 'fixFlaggedStep']],
+  editDeletedDevice: [
+    1,
+    [
+      'addDevice',
+      'sync',
+      'other:sync',
+      'other:deleteDevice',
+      'other:sync',
+      'editAddedDevice',
+      'checkPull',
+    ],
+  ],
+  truncateNewPhoto: [1, ['addPhoto', 'truncateUpload']],
   deleteOnFullDisk: [
     1,
     ['addPhoto', 'fillDisk', 'deletePhoto', 'recoverEnvironment', 'editAnswer', 'relaunch'],
   ],
-  damageNewPhoto: [1, ['addPhoto', 'sync', 'damageImage']],
-  restoreAfterWork: [2, ['editAnswer', 'addPhoto', 'sync', 'restoreBackup']],
+  damageNewPhoto: [1, ['addPhoto', 'sync', 'damageImage', 'other:sync']],
+  restoreAfterWork: [2, ['editAnswer', 'addPhoto', 'sync', 'restoreBackup', 'cleanUpFiles']],
+  pullAfterRestore: [1, ['addPhoto', 'sync', 'restoreBackup', 'checkPull']],
   restoreAfterReassignment: [
     1,
     ['editAnswer', 'addPhoto', 'reassignInstall', 'createBackup', 'sync', 'restoreBackup', 'sync'],
@@ -48,6 +67,18 @@ const SEQUENCES = {
   answerAcrossReassignment: [
     2,
     ['reassignInstall', 'other:editAnswer', 'other:sync', 'editAnswer', 'sync'],
+  ],
+  repeatRejectedSubmit: [
+    1,
+    [
+      'finishInstall',
+      'other:addDevice',
+      'other:sync',
+      'duplicateWrites',
+      'other:deleteDevice',
+      'other:sync',
+      'deliverLateRequests',
+    ],
   ],
   submitOnBoth: [
     1,

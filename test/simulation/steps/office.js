@@ -1,3 +1,6 @@
+import assert from 'node:assert/strict';
+
+import { deliverLateRequests, TYPING_PAUSE_MS } from './environment.js';
 import { pickElement } from './scope.js';
 
 const FLAGGABLE_STEP_IDS = ['serial', 'wiring', 'setpoint', 'photos', 'note'];
@@ -12,7 +15,7 @@ export function attemptAction(action) {
 }
 
 /** Runs `step` unless a restore has lost the install, and then announces the change or not. */
-const onBundle = (step) => async (scope, choice) => {
+export const onBundle = (step) => async (scope, choice) => {
   const { context, model } = scope;
   const bundle = await context.backend.getBundle(model.installId);
   if (!bundle) return;
@@ -27,7 +30,25 @@ function pickFlag(bundle, choice) {
   );
 }
 
-async function reviewInstall({ backend, model, installId, bundle }, choice) {
+/** Records what the steps of the install's new flags contain. */
+async function recordFlaggedContents({ backend, model, installId }) {
+  const { flags, answers, photos, incidents } = await backend.getBundle(installId);
+  for (const { id, deviceId, stepId } of flags.filter(
+    (flag) => !model.flaggedContents.has(flag.id),
+  )) {
+    const isOfStep = (row) => row.deviceId === deviceId && row.stepId === stepId;
+    const isLeavingOut = (incident) =>
+      incident.deviceId === deviceId && incident.kind === 'not_installed' && !incident.isWithdrawn;
+    model.flaggedContents.set(id, {
+      value: answers.find(isOfStep)?.value ?? null,
+      photoIds: photos.filter(isOfStep).map((photo) => photo.id),
+      notInstalledIds: incidents.filter(isLeavingOut).map((incident) => incident.id),
+    });
+  }
+}
+
+async function reviewInstall(scope, choice) {
+  const { backend, model, installId, bundle } = scope;
   const flag = pickFlag(bundle, choice);
   if (!flag) return;
   if (choice % 8 === 7) {
@@ -36,12 +57,16 @@ async function reviewInstall({ backend, model, installId, bundle }, choice) {
     await attemptAction(backend.returnInstall({ installId, comment: 'One fix', flags: [flag] }))
   ) {
     Object.assign(model, { isUnderReview: false, isReviewKnownToPhone: false });
+    await recordFlaggedContents(scope);
   }
 }
 
-async function flagStep({ backend, installId, bundle }, choice) {
+async function flagStep(scope, choice) {
+  const { backend, installId, bundle } = scope;
   const flag = pickFlag(bundle, choice);
-  if (flag) await attemptAction(backend.flagStep({ installId, ...flag }));
+  if (flag && (await attemptAction(backend.flagStep({ installId, ...flag })))) {
+    await recordFlaggedContents(scope);
+  }
 }
 
 async function removeDevice({ backend, model, installId, bundle }, choice) {
@@ -59,21 +84,37 @@ async function replyToQuestion({ backend, installId }, choice) {
 }
 
 /** Gives the install to the other technician, whose phone downloads it if it can. */
-async function reassignInstall({ context, backend, installId, bundle }) {
-  const technician = context.technicians.find(({ id }) => id !== bundle.install.technicianId);
-  await attemptAction(backend.reassignInstall({ installId, technicianId: technician.id }));
+async function reassignInstall({ context, backend, model, installId, bundle }) {
+  const formerId = bundle.install.technicianId;
+  const technician = context.technicians.find(({ id }) => id !== formerId);
+  const reassignment = backend.reassignInstall({ installId, technicianId: technician.id });
+  if (await attemptAction(reassignment)) {
+    assert.ok((await reassignment).includes(formerId), 'The former assignee was not notified');
+    Object.assign(model, { wasReassigned: true, isGracePeriodOver: false });
+  }
   const phone = context.phones.find((each) => each.technician === technician);
   phone?.socket.emitChange();
   await phone?.deliverAll();
   await phone?.openInstalls();
 }
 
-async function damageImage({ context, backend, model, installId, bundle }, choice) {
-  const mediaId = pickElement([...bundle.photos, bundle.signature], choice)?.id;
-  if (!mediaId) return;
-  context.counts.faultCount += 1;
-  model.wasDamaged = true;
-  await backend.damageMedia({ installId, mediaId, isDetected: choice % 4 === 0 });
+async function endGracePeriod({ backend, model, installId }) {
+  if (!model.wasReassigned) return;
+  await backend.endGracePeriod(installId);
+  Object.assign(model, { isGracePeriodOver: true, wasGracePeriodOver: true });
+}
+
+/** The phone sends what it has while its account is deactivated, and signs in again afterwards. */
+async function deactivateTemporarily({ context, phone }) {
+  const account = { accountId: phone.technician.id };
+  await context.backend.deactivateAccount(account);
+  context.deactivatedTechnician = phone.technician;
+  await deliverLateRequests({ phone });
+  await phone.runTimers(TYPING_PAUSE_MS);
+  await phone.deliverAll();
+  await context.backend.reactivateAccount(account);
+  context.deactivatedTechnician = null;
+  await phone.openInstalls();
 }
 
 async function createInstall({ context }) {
@@ -95,6 +136,7 @@ async function restoreBackup({ context }, choice) {
   const pendingRequests = phones.flatMap((phone) => phone.pendingRequests.splice(0));
   phones.forEach((phone) => phone.lateRequests.splice(0));
   for (const model of models) await markStoredFlagReplies(backend, model);
+  await context.recordFileNames();
   const installIds = context.listInstallIds();
   await backend.restoreInstalls({
     backupId,
@@ -103,7 +145,10 @@ async function restoreBackup({ context }, choice) {
     isRevisionRepeated: choice % 4 === 1,
   });
   pendingRequests.forEach(({ reject }) => reject(new TypeError('Network request failed')));
-  models.forEach((model) => (model.wasRestored = true));
+  for (const model of models) {
+    Object.assign(model, { wasRestored: true, isGracePeriodOver: false });
+    model.rejectedSubmitIds.clear();
+  }
   context.counts.restoreCount += 1;
 }
 
@@ -114,7 +159,8 @@ export const OFFICE_STEPS = {
   removeDevice: [1, onBundle(removeDevice)],
   replyToQuestion: [1, onBundle(replyToQuestion)],
   reassignInstall: [3, onBundle(reassignInstall)],
-  damageImage: [1, onBundle(damageImage)],
+  endGracePeriod: [1, onBundle(endGracePeriod)],
+  deactivateTemporarily: [1, deactivateTemporarily],
   createInstall: [1, createInstall],
   createBackup: [2, ({ context }) => context.createBackup()],
   restoreBackup: [3, restoreBackup],

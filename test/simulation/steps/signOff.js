@@ -139,6 +139,6 @@ export const SIGN_OFF_STEPS = {
   deleteSignature: [2, onInstall(deleteSignature)],
   submitInstall: [3, onInstall((scope) => submitInstall(scope, {}))],
   cancelSubmit: [1, onInstall(cancelSubmit)],
-  finishInstall: [3, onInstall((scope) => finishInstall(scope, { isAfterCommissioning: false }))],
+  finishInstall: [2, onInstall((scope) => finishInstall(scope, { isAfterCommissioning: false }))],
   finishWithNoSignal: [2, onInstall(finishWithNoSignal)],
 };

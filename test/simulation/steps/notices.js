@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+
+import * as selectors from '@store/selectors/index.js';
+import * as thunks from '@store/thunks/index.js';
+
+import { assertPullIsReported, describeCopy } from '../invariants/notices.js';
+import { recoverEnvironment } from './environment.js';
+
+/** Matches a text that a step has typed, or the start of a JWT. */
+const PRIVATE_TEXT_PATTERN = /Text \d+|eyJ/;
+
+/** Pulls with no fault, and checks what the phone then says of each downloaded install. */
+async function checkPull({ context, phone }, choice) {
+  // A delayed response describes an earlier state of the server.
+  if (phone.pendingRequests.some(({ reply }) => reply)) return;
+  phone.disk.writesUntilTermination = Infinity;
+  await recoverEnvironment({ phone }, choice);
+  const installs = (await context.loadInstalls())
+    .filter(({ model }) => phone.getInstall(model.installId)?.offlineReady)
+    .map((install) => ({ ...install, copy: describeCopy(phone, install.model) }));
+  if (installs.length === 0) return;
+
+  await phone.runOnline(thunks.refreshAll());
+  if (!phone.isSignedIn() || !phone.store.getState().activity.isOnline) return;
+  if (phone.select(selectors.selectPullError)) return;
+  installs.forEach((install) => assertPullIsReported(phone, install));
+}
+
+async function shareDiagnosticLog({ phone }) {
+  await phone.dispatch(thunks.shareDiagnosticLog());
+  assert.doesNotMatch(phone.system.sharedTexts.pop(), PRIVATE_TEXT_PATTERN);
+}
+
+/** By name: `[weight, step]`. */
+export const NOTICE_STEPS = {
+  checkPull: [2, checkPull],
+  shareDiagnosticLog: [1, shareDiagnosticLog],
+};
