@@ -1,6 +1,7 @@
 import { ACCOUNTS } from '../../dev/seed/accounts.js';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs.js';
 import { expect, test } from '../support/fixtures.js';
+import { listSidewaysScrolls } from '../support/sidewaysScrolls.js';
 import { InstallsPage } from './pages/InstallsPage.js';
 
 const SITE = { name: 'Pine Deli', addressLine: '9 Pine St', city: 'Kent', contactName: 'Lee Wu' };
@@ -86,4 +87,14 @@ test('a rejected site keeps its text and focuses the error', async ({ openBackOf
   await expect(sites.getField('City')).toBeFocused();
   await expect(sites.getField('Access notes')).toHaveValue('Ring twice.');
   await sites.expectAccessible('dark');
+});
+
+test('the list and its tabs fit a tablet', async ({ openBackOffice }) => {
+  const page = await openBackOffice();
+  await page.setViewportSize({ width: 768, height: 1024 });
+
+  for (const view of ['awaitingReview', 'active']) {
+    await page.goto(`/office/installs?view=${view}`);
+    expect(await listSidewaysScrolls(page), view).toEqual([]);
+  }
 });

@@ -1,6 +1,7 @@
 import { collectConsoleErrors } from '../../../e2e/support/consoleErrors.js';
 import setUpTestRun from '../../../e2e/support/globalSetup.js';
 import { submitCredentials } from '../../../e2e/support/Phone.js';
+import { listSidewaysScrolls } from '../../../e2e/support/sidewaysScrolls.js';
 import { startStack } from '../../../e2e/support/stack.js';
 import { ACCOUNTS } from '../../seed/accounts.js';
 import { ROUTES } from './backOfficeRoutes.js';
@@ -36,9 +37,7 @@ async function captureVariants(page, pageName, variants) {
     await page.emulateMedia({ colorScheme });
     await page.locator('html').evaluate((element) => element.scrollTo(0, 0));
     await page.screenshot({ path: getScreenshotPath(`${directory}/${pageName}`), fullPage: true });
-    const width = await page.locator('html').evaluate(({ scrollWidth }) => scrollWidth);
-    if (width > viewport.width)
-      problems.push(`${width} px wide in a window of ${viewport.width} px`);
+    problems.push(...(await listSidewaysScrolls(page)));
   }
   await page.setViewportSize(DESKTOP_VIEWPORT);
   return problems;

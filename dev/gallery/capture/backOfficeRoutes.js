@@ -33,6 +33,18 @@ async function damagePhoto(page, { pool, mediaStore }) {
   await truncate(mediaStore.getUploadPath(rows[0].file_name), 100);
 }
 
+const pressButton = (name) => (page) => page.getByRole('button', { name }).click();
+
+const fillField = (label, text) => (page) => page.getByLabel(label, { exact: true }).fill(text);
+
+/** Withdraws the problems of the install whose page is open, which leaves their photos unowned. */
+async function withdrawFindings(page, { pool }) {
+  await pool.query(
+    "UPDATE incidents SET withdrawn_at = now() WHERE install_id = $1 AND kind = 'finding'",
+    [page.url().split('/').at(-1)],
+  );
+}
+
 /**
  * Each page's path under /office, followed by the steps that lead from there to the page. A step is
  * the name of a link, or a function of the Playwright page and the server's context.
@@ -50,10 +62,16 @@ export const ROUTES = {
   'flag-reasons': ['/flag-reasons'],
   'flag-reason': ['/flag-reasons', 'Out of focus'],
   installs: ['/installs'],
+  'installs-awaiting-review': ['/installs?view=awaitingReview'],
   'install-left-early': ['/installs', SAMPLE_INSTALLS.leftEarly.site.name],
   install: ['/installs', SAMPLE_INSTALLS.returned.site.name],
   'install-cancel': ['/installs', SAMPLE_INSTALLS.small.site.name, 'Cancel install'],
   'installs-bulk-move': ['/installs/bulk?action=move&view=due&isAllSelected=on'],
+  'installs-bulk-preview': [
+    '/installs/bulk?action=move&view=all&isAllSelected=on',
+    pressButton('Preview'),
+  ],
+  'install-reassign': ['/installs', SAMPLE_INSTALLS.inProgress.site.name, 'Reassign'],
   'install-site-choice': ['/installs/new'],
   'install-new': ['/installs/new', SAMPLE_INSTALLS.small.site.name],
   questions: ['/questions'],
@@ -96,4 +114,33 @@ export const ROUTES = {
   'api-key-new': ['/api-keys/new'],
   audit: ['/audit'],
   'not-found': ['/missing'],
+  // These change the sample data, so they come last.
+  'review-removed-device': [
+    '/installs',
+    SAMPLE_INSTALLS.inProgress.site.name,
+    'Remove Dough cooler',
+    fillField('Reason', 'The cooler was sold.'),
+    pressButton('Remove device'),
+    'Review',
+  ],
+  'review-other-photos': [
+    '/installs?view=all',
+    SAMPLE_INSTALLS.withExceptions.site.name,
+    withdrawFindings,
+    'Review',
+  ],
+  'install-cancelled': [
+    '/installs',
+    SAMPLE_INSTALLS.small.site.name,
+    'Cancel install',
+    fillField('Reason', 'The store is closed for a remodel.'),
+    pressButton('Cancel install'),
+  ],
+  'guide-review': [
+    '/drafts/guide/sections/thermostat-terminals',
+    fillField('Title', 'Thermostat terminals and wires'),
+    pressButton('Save to draft'),
+    'Review and publish',
+  ],
+  'api-key': ['/api-keys/new', fillField('Name', 'Corvane Cloud'), pressButton('Create key')],
 };

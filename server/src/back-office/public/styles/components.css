@@ -89,11 +89,11 @@
 }
 .tabs {
   display: flex;
+  flex-wrap: wrap;
   gap: 4px;
   max-width: 100%;
   padding: 4px;
   width: fit-content;
-  overflow-x: auto;
   border-radius: var(--radius);
   background: var(--neutral-container);
 }

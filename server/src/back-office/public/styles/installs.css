@@ -143,6 +143,15 @@ html:has(.selection-bar) {
 }
 
 @media (width < 860px) {
+  .table :is(th, td).select-cell,
+  .select-cell label {
+    width: 44px;
+  }
+
+  .table .select-cell + * {
+    min-width: 120px;
+  }
+
   .filters .filters-search {
     flex-basis: 100%;
   }

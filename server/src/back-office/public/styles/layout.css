@@ -128,6 +128,9 @@
   overflow-wrap: anywhere;
 }
 .back-link {
+  display: flex;
+  align-items: center;
+  gap: 6px;
   justify-self: start;
   margin-bottom: 4px;
   font-size: 0.875rem;

@@ -6,6 +6,9 @@
 .step-preview .phone-screen > * {
   flex: none;
 }
+.step-preview .toned > .icon {
+  margin-right: 4px;
+}
 .has-stale-preview .step-preview::after {
   position: absolute;
   inset: auto 0 0;

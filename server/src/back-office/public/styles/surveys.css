@@ -101,6 +101,9 @@ div.spanish-text {
   flex: 3 1 150px;
   min-width: 0;
 }
+.editor-row-fields > [name='option'] {
+  flex-basis: 240px;
+}
 .editor-row-fields > select {
   flex-basis: 130px;
 }

@@ -70,6 +70,9 @@
   .table :is(th, td) {
     padding-inline: 6px;
   }
+  .table :is(th, td):last-child {
+    padding-right: 12px;
+  }
   .table td:first-child {
     min-width: 180px;
   }
