@@ -101,3 +101,20 @@ for (const [description, createPath, firstChanges, secondChanges] of [
     assert.match((await postForm(secondChanges)).text, /Someone else changed this/);
   });
 }
+
+test('does not let Back restore old values beside the current shown ones', async () => {
+  const { id: technicianId } = await createTestAccount(context);
+  const installPath = `/installs/${await createPlannedInstall(context, { technicianId })}`;
+  const accountPath = `/accounts/${technicianId}`;
+
+  for (const path of [
+    `${installPath}/reschedule`,
+    `${installPath}/reassign`,
+    accountPath,
+    `${accountPath}/edit`,
+  ]) {
+    const forms = (await office.readPage(path)).match(/<form.*?<\/form>/gs);
+    const editForm = forms.find((form) => form.includes('name="shownValues"'));
+    assert.match(editForm, /^<form [^>]*autocomplete="off"/, path);
+  }
+});
