@@ -96,6 +96,18 @@ test('a tablet review by keyboard clears, rings, returns and opens the next', as
   ]);
 });
 
+test('J moves on to a removed device', async ({ openBackOffice, server }) => {
+  await server.context.pool.query("UPDATE devices SET removed_at = now() WHERE label = 'Pantry'");
+  const page = await openBackOffice();
+  const review = await openReview(page, SUBMITTED_SITE);
+  await page.waitForLoadState();
+  await page.locator('#signature').focus();
+
+  await page.keyboard.press('j');
+
+  await expect(review.getDevice('Pantry')).toBeFocused();
+});
+
 test('a flag survives paging and Back, until it is sent', async ({ openBackOffice, server }) => {
   const { install } = await getServerBundle(server, SUBMITTED_SITE);
   await server.context.pool.query(

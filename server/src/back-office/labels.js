@@ -48,6 +48,7 @@ export const ROLES = {
 };
 
 const EVENT_LABELS = {
+  templates_published: 'Surveys published',
   api_key_created: 'API key created',
   api_key_renamed: 'API key renamed',
   api_key_revoked: 'API key revoked',
@@ -118,7 +119,7 @@ export function getAccountChip({ isActive, hasPassword, linkExpiresAt }) {
   if (hasPassword) return { label: 'Active', icon: 'check', tone: 'success' };
   return linkExpiresAt
     ? { label: 'Invited', icon: 'envelope', tone: 'primary' }
-    : { label: 'Invitation expired', icon: 'clock', tone: 'warning' };
+    : { label: 'Needs a new link', icon: 'link', tone: 'warning' };
 }
 
 export function getApiKeyChip({ revokedAt }) {

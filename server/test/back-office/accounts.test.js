@@ -184,3 +184,17 @@ test('ends an unused invitation when the account becomes an admin', async () => 
   await postPassword(invitation);
   assert.equal(await canSignIn(invitation.email, NEW_PASSWORD), false);
 });
+
+test('warns that a new role cancels an invitation', async () => {
+  const { accountId } = await inviteAccount();
+
+  assert.match(await server.office.readPage(`/accounts/${accountId}`), /cancels their invitation/);
+});
+
+test('does not call a cancelled invitation expired', async () => {
+  const { accountId } = await inviteAccount();
+
+  await postAccountForm(accountId, 'role', { role: 'technician' });
+
+  assert.match(await server.office.readPage(`/accounts/${accountId}`), /Needs a new link/);
+});

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { MAX_REQUESTS_PER_MINUTE } from '../../src/features/api-keys/service.js';
 import { assertErrorResponse } from '../support/assertions.js';
 import { createSerial } from '../support/factories.js';
-import { signInToOffice, startOfficeServer } from '../support/office-client.js';
+import { readFieldValue, signInToOffice, startOfficeServer } from '../support/office-client.js';
 import { connectPlatform, createPlatformClient } from '../support/platform.js';
 import { createAssignedInstall } from '../support/scenarios.js';
 
@@ -25,6 +25,14 @@ test('shows a working key once, even when the form is posted again', async () =>
     findSecret(await office.readPage(headers.location.replace('/office', ''))),
     undefined,
   );
+});
+
+test('leads a new key’s forms back to that key after a sign-out', async () => {
+  const fields = { name: 'Cloud', access: 'read', _pageUrl: '/office/api-keys/new' };
+
+  const { text } = await office.postForm('/api-keys/new', fields);
+
+  assert.match(readFieldValue(text, '_pageUrl'), /api-keys\/[\da-f-]{36}$/);
 });
 
 test('stores no secret', async () => {

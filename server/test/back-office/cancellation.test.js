@@ -149,3 +149,21 @@ test('offers no flag on a cancelled install', async () => {
 
   assert.doesNotMatch(html, /Flag this step|Review while they’re on site/);
 });
+
+test('offers to discard advice that was typed before a cancellation', async () => {
+  const scenario = await createCompleteInstall(server);
+  await postCancellation(scenario);
+
+  const html = await office.readPage(`/installs/${scenario.installId}/review`);
+
+  assert.match(html, /The install is cancelled, so this can’t be sent.*data-discard-draft/s);
+});
+
+test('says beside a question that its install is cancelled', async () => {
+  const scenario = await createCompleteInstall(server);
+  await scenario.phone.escalate('Which port?').expect(200);
+
+  await postCancellation(scenario);
+
+  assert.match(await office.readPage('/questions'), /install cancelled/);
+});

@@ -104,6 +104,15 @@ test('rejects a reply whose author has not seen the technician’s latest messag
   assert.match(response.text, /wrote while you were typing[^]*Use port 7<\/textarea>/);
 });
 
+test('says that a rejected reply’s photos must be added again', async () => {
+  const conversation = await createConversation(server, 'Which port?');
+  await postReplyWithFile(conversation, PNG);
+
+  const { text } = await postReplyWithFile(conversation, PNG, { 'ring:upload-0': '' });
+
+  assert.match(text, /already replied.*photos that you added weren’t kept/s);
+});
+
 test('does not close a question that has no reply', async () => {
   const { postReply, readQuestion } = await createConversation(server);
 

@@ -197,3 +197,15 @@ test('the review says when a file was published over the draft’s base', async 
     /Version 2 was published from a file/,
   );
 });
+
+test('does not ask to discard a draft that has no changes', async () => {
+  const { headers } = await office.getPage(`${DRAFT_PATH}/reset`);
+
+  assert.equal(headers.location, `/office${DRAFT_PATH}`);
+});
+
+test('does not let Back restore old text over another editor’s save', async () => {
+  for (const path of ['/sections/safety', '/chapters/safety']) {
+    assert.match(await office.readPage(DRAFT_PATH + path), /<form [^>]*autocomplete="off"/, path);
+  }
+});

@@ -158,6 +158,14 @@ test('corrects the firm of an existing account', async () => {
   assert.match(await office.readPage(`/accounts/${id}`), /Cascade Mechanical/);
 });
 
+test('does not offer earlier links again after an import that creates none', async () => {
+  const person = createPerson();
+  await importRows('accounts', [person]);
+  const { post } = await uploadRows('accounts', [{ ...person, Name: 'Jo Parker' }]);
+
+  assert.equal((await post('confirm')).headers.location, '/office/accounts');
+});
+
 test('previews a firm as other accounts spell it', async () => {
   await createTestAccount(context, { firm: 'Climatización Peña' });
 

@@ -268,3 +268,11 @@ test('does not publish a link to a guide section that is missing', async () => {
   assert.equal(response.status, 422);
   assert.equal(await findLatestTemplate(context.pool), null);
 });
+
+test('does not ask again to remove a survey that is gone', async () => {
+  await postWithRevision(`${SURVEY_PATH}/remove`);
+
+  const { headers } = await office.getPage(`${SURVEY_PATH}/remove`);
+
+  assert.equal(headers.location, '/office/drafts/surveys');
+});

@@ -46,7 +46,12 @@ export function createApiKeyRouter(context) {
 
   async function renderKey(response, keyId, secret = null) {
     const apiKey = requireRecord(await findApiKey(pool, keyId));
-    response.render('api-keys/show', { apiKey, secret, ACCESS_LEVELS });
+    response.render('api-keys/show', {
+      apiKey,
+      secret,
+      ACCESS_LEVELS,
+      pageUrl: `/office/api-keys/${keyId}`,
+    });
   }
 
   const showKey = ({ params }, response) => renderKey(response, params.keyId);

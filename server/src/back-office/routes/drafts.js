@@ -16,7 +16,9 @@ function createResetRouter(context, kind) {
   async function showReset({ query }, response) {
     const { version = null } = resetQuerySchema.parse(query);
     const draft = await getDraft(context.pool, kind);
-    response.render('drafts/reset', { draftPage, draft, version });
+    if (!version && !draft.isEdited && !response.locals.form)
+      return response.redirect(draftPage.url);
+    return response.render('drafts/reset', { draftPage, draft, version });
   }
 
   async function submitReset({ body, query }, response) {

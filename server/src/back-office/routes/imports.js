@@ -129,9 +129,10 @@ function createKindRouter(context, kind) {
     if (plan.isOutdated || plan.errors.length > 0) return showPlan(response, upload, plan);
 
     // Only the links' hashes are in the database, so the session holds them for the download.
-    if (plan.invitations?.length > 0) session.invitations = plan.invitations;
-    const url =
-      kind === 'accounts' && session.invitations ? LINKS_URL : `/office/${viewData.section}`;
+    const hasNewLinks = plan.invitations?.length > 0;
+    if (hasNewLinks) session.invitations = plan.invitations;
+    const isRepeat = kind === 'accounts' && session.invitations && countChanges(plan) === 0;
+    const url = hasNewLinks || isRepeat ? LINKS_URL : `/office/${viewData.section}`;
     return redirectWithMessage(response, url, formatSummary(kind, plan.counts));
   }
 

@@ -1,8 +1,13 @@
 import { Router } from 'express';
 import { listSurveyedTypes } from '../../../domain/equipment.js';
+import {
+  canChangeAssignment,
+  canChangeDevices,
+  isInstallOpen,
+} from '../../../domain/install-status.js';
 import { listActiveTechnicians } from '../../features/accounts/list-queries.js';
 import { removeDevice } from '../../features/device-removal/service.js';
-import { listInstalls } from '../../features/installs/list-queries.js';
+import { findInstallSummary, listInstalls } from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
 import { mayHaveUnsyncedEdits } from '../../features/scheduling/rules.js';
 import {
@@ -12,6 +17,7 @@ import {
   rescheduleInstall,
   undoCancellation,
 } from '../../features/scheduling/service.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import { getShownValues, handleForm, redirectWithMessage, UNCHANGED_MESSAGE } from '../forms.js';
 import {
   cancellationSchema,
@@ -21,6 +27,12 @@ import {
   technicianSchema,
 } from '../install-schemas.js';
 import { getInstallTarget, loadInstallView } from '../install-view.js';
+
+const canAssign = ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status);
+const canCancel = ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status);
+const canRestore = ({ cancelledAt }) => Boolean(cancelledAt);
+const canAddDevice = ({ status, cancelledAt }) => !cancelledAt && canChangeDevices(status);
+const canRemoveDevice = ({ status }) => isInstallOpen(status);
 
 function redirectToInstall({ params }, response, message) {
   return redirectWithMessage(response, `/office/installs/${params.installId}`, message);
@@ -135,14 +147,26 @@ export function createInstallChangeRouter(context) {
     await redirectToInstall(request, response, 'Device removed. Checkout no longer waits for it.');
   }
 
+  /** Back, or an old tab, can open a form that the install no longer allows. Typed values keep it open. */
+  function redirectUnless(isAllowed) {
+    return async ({ params }, response, next) => {
+      const install = requireRecord(await findInstallSummary(pool, params.installId));
+      if (isAllowed(install) || response.locals.form) return next();
+      return response.redirect(`/office/installs/${install.id}`);
+    };
+  }
+
   const router = Router();
-  const addForm = (path, showPage, submitForm) =>
-    router.route(`/:installId/${path}`).get(showPage).post(handleForm(submitForm, showPage));
-  addForm('reschedule', showReschedule, submitReschedule);
-  addForm('reassign', showReassign, submitReassign);
-  addForm('cancel', showCancellation, submitCancellation);
-  addForm('undo-cancellation', showUndo, submitUndo);
-  addForm('devices/new', showAddDevice, submitDevice);
-  addForm('devices/:deviceId/remove', showRemoveDevice, submitRemoval);
+  const addForm = (path, isAllowed, showPage, submitForm) =>
+    router
+      .route(`/:installId/${path}`)
+      .get(redirectUnless(isAllowed), showPage)
+      .post(handleForm(submitForm, showPage));
+  addForm('reschedule', canAssign, showReschedule, submitReschedule);
+  addForm('reassign', canAssign, showReassign, submitReassign);
+  addForm('cancel', canCancel, showCancellation, submitCancellation);
+  addForm('undo-cancellation', canRestore, showUndo, submitUndo);
+  addForm('devices/new', canAddDevice, showAddDevice, submitDevice);
+  addForm('devices/:deviceId/remove', canRemoveDevice, showRemoveDevice, submitRemoval);
   return router;
 }

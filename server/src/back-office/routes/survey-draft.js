@@ -51,7 +51,10 @@ export function createSurveyDraftRouter(context) {
   }
 
   async function showRemoval({ params }, response) {
-    response.render('survey-draft/remove', { ...(await loadSurveysDraft(context)), ...params });
+    const view = await loadSurveysDraft(context);
+    const isRemoved = getStepsOfType(view.draft.content.steps, params.equipmentType).length === 0;
+    if (isRemoved) return response.redirect(303, SURVEYS_URL);
+    return response.render('survey-draft/remove', { ...view, ...params });
   }
 
   async function submitRemoval({ body, params: { equipmentType } }, response) {
