@@ -5,6 +5,7 @@ import { createMediaStore } from './infrastructure/media-store.js';
 import { createWorkerPool } from './infrastructure/workers/worker-pool.js';
 
 const SEARCH_IDLE_TIMEOUT_MS = 60 * 60 * 1000;
+const DRAFT_SEARCH_IDLE_TIMEOUT_MS = 10 * 60 * 1000;
 
 /**
  * Builds the dependencies that every service takes as its first argument.
@@ -21,6 +22,11 @@ export function createContext(config) {
     workerPool: createWorkerPool(),
     // One thread, because it keeps the guide's search index between questions.
     searchWorker: createWorkerPool({ maxThreads: 1, idleTimeout: SEARCH_IDLE_TIMEOUT_MS }),
+    // The draft has its own, so that indexing it never delays a technician's question.
+    draftSearchWorker: createWorkerPool({
+      maxThreads: 1,
+      idleTimeout: DRAFT_SEARCH_IDLE_TIMEOUT_MS,
+    }),
     events: new EventEmitter(),
     // Published versions are immutable, so this cache is never stale.
     templatesByVersion: new Map(),

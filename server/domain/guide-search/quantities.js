@@ -1,4 +1,4 @@
-import { getTerm, isStopWord, splitWords } from './terms.js';
+import { getSearchedTerms, getTerm, splitWords } from './terms.js';
 
 // "How far", "how often" and "what size" ask for a quantity, which a passage can state without
 // any word of the question: "60 m", "every 6 hours", "18 AWG".
@@ -24,13 +24,17 @@ const QUANTITIES = [
 const LIST_MARKER_PATTERN = /^\d+\. /gm;
 const NUMBER_PATTERN = /^(?:\d|once$|twice$|every$)/;
 
-/** Returns the terms that follow a number in `text`: the units and the counted nouns. */
-export function findCountedTerms(text) {
-  const words = splitWords(text.replace(LIST_MARKER_PATTERN, ''));
+/**
+ * Returns the terms that follow a number in `text`: the units and the counted nouns.
+ * @param {string[]} textWords The result of `splitWords(text)`.
+ */
+export function findCountedTerms(text, textWords) {
+  const unnumberedText = text.replace(LIST_MARKER_PATTERN, '');
+  const words = unnumberedText === text ? textWords : splitWords(unnumberedText);
   const countedWords = words.flatMap((word, index) =>
     NUMBER_PATTERN.test(getTerm(word)) ? words.slice(index + 1, index + 3) : [],
   );
-  return new Set(countedWords.filter((word) => !isStopWord(word)).map(getTerm));
+  return new Set(getSearchedTerms(countedWords));
 }
 
 /** Returns the units that measure a noun such as "height", or none for any other term. */

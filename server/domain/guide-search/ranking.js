@@ -1,3 +1,4 @@
+import { scoreTerm } from './bm25.js';
 import { measureCoverage } from './coverage.js';
 import { hasAllDesignators, isDefinition } from './designators.js';
 import { hasAskedQuantity } from './quantities.js';
@@ -19,8 +20,7 @@ import { hasAskedQuantity } from './quantities.js';
 
 const MAX_RANKED_SECTION_COUNT = 20;
 
-const BM25_PARAMETERS = { k: 0.7, b: 0.5, d: 0.8 };
-const FIELD_BOOSTS = { titleTerms: 0.8, bodyTerms: 1, bigrams: 0.8 };
+const FIELD_BOOSTS = { title: 0.8, body: 1, bigrams: 0.8 };
 const GENERIC_TERM_BOOST = 0.5;
 
 const PASSAGE_WEIGHTS = {
@@ -108,9 +108,9 @@ function findBestPassage(query, section, includesPassage) {
   return matches.find((match) => match.isEligible) ?? matches[0] ?? null;
 }
 
-function searchSections(guideIndex, query) {
+function getTermBoosts(query) {
   const getBoost = ({ isGeneric }) => (isGeneric ? GENERIC_TERM_BOOST : 1);
-  const termBoosts = new Map([
+  return new Map([
     ...query.bigrams.map((bigram) => [bigram, 1]),
     ...query.terms.flatMap((queryTerm) =>
       queryTerm.alternatives.map((term) => [
@@ -120,14 +120,19 @@ function searchSections(guideIndex, query) {
     ),
     ...query.terms.map((queryTerm) => [queryTerm.term, getBoost(queryTerm)]),
   ]);
-  const results = guideIndex.miniSearch.search([...termBoosts.keys()].join(' '), {
-    boost: FIELD_BOOSTS,
-    boostTerm: (term) => termBoosts.get(term),
-    bm25: BM25_PARAMETERS,
-  });
-  // MiniSearch multiplies a score by the count of matched query terms, which would reward a
-  // section for containing many alternatives of one word.
-  return results.map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length }));
+}
+
+/** Returns the BM25 score of each matching section, summed over the query's terms and its fields. */
+function scoreSections(guideIndex, query) {
+  const scoresById = new Map();
+  for (const [term, termBoost] of getTermBoosts(query)) {
+    for (const [field, fieldBoost] of Object.entries(FIELD_BOOSTS)) {
+      for (const { id, score } of scoreTerm(guideIndex, field, term)) {
+        scoresById.set(id, (scoresById.get(id) ?? 0) + termBoost * fieldBoost * score);
+      }
+    }
+  }
+  return Array.from(scoresById, ([id, score]) => ({ id, score }));
 }
 
 /**
@@ -138,7 +143,7 @@ function searchSections(guideIndex, query) {
  */
 export function rankSections(guideIndex, query, options = {}) {
   const { getBoost = () => 1, includesPassage = () => true } = options;
-  return searchSections(guideIndex, query)
+  return scoreSections(guideIndex, query)
     .map(({ id, score }) => ({ id, score: score * getBoost(id) }))
     .filter(({ score }) => score > 0)
     .sort(compareScores)

@@ -1,3 +1,4 @@
+import { findSections } from './bm25.js';
 import { getBigrams, getTerm, isStopWord } from './terms.js';
 
 // A correction is one edit, and never changes the first letter. Short words differ from other real
@@ -42,7 +43,8 @@ function findCorrection(guideIndex, word) {
 }
 
 function hasPhrase(guideIndex, words) {
-  return guideIndex.bigrams.has(getBigrams(words.map(getTerm))[0]);
+  const [bigram] = getBigrams(words.map(getTerm));
+  return findSections(guideIndex, 'bigrams', bigram).length > 0;
 }
 
 /** Splits "heatpump" when the guide writes "heat pump". */

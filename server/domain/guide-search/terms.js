@@ -92,14 +92,25 @@ export function getTerm(word) {
   return UNSTEMMED_WORDS.includes(canonicalWord) ? canonicalWord : stem(canonicalWord);
 }
 
+/** Returns the index terms of words from `splitWords`, in order and without stop words. */
+export function getSearchedTerms(words) {
+  return words.filter((word) => !isStopWord(word)).map(getTerm);
+}
+
 /** Returns the index terms of `text`, in order. */
 export function extractTerms(text) {
-  return splitWords(text)
-    .filter((word) => !isStopWord(word))
-    .map(getTerm);
+  return getSearchedTerms(splitWords(text));
 }
 
 /** Returns one key per pair of adjacent terms, the same in either word order. */
 export function getBigrams(terms) {
-  return terms.slice(1).map((term, index) => [terms[index], term].sort().join('+'));
+  return terms.slice(1).map((term, index) => {
+    const previous = terms[index];
+    return previous < term ? `${previous}+${term}` : `${term}+${previous}`;
+  });
+}
+
+/** Returns the two terms of a key from `getBigrams`. A single term is returned alone. */
+export function splitBigram(bigram) {
+  return bigram.split('+');
 }

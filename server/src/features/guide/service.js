@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { findGuide, findLatestGuideVersion } from './queries.js';
 
 const ANSWER_TASK = {
@@ -21,5 +22,18 @@ export async function answerFromGuide({ pool, searchWorker }, template, question
   return runExclusive(async () => {
     const result = await runTask({ version });
     return result ?? runTask((await findGuide(pool, version)) ?? { version, sections: [] });
+  });
+}
+
+/**
+ * Answers from unpublished sections and steps. Only the sections that have changed since the
+ * previous question are parsed again.
+ * @param {object} question that of `answerQuestion`, without `steps`
+ */
+export function answerFromDraft({ draftSearchWorker }, { sections, steps }, question) {
+  return draftSearchWorker.run(ANSWER_TASK, {
+    guide: { version: getFingerprint(sections), sections },
+    template: { version: getFingerprint(steps), steps },
+    question,
   });
 }

@@ -1,11 +1,7 @@
-import {
-  answerQuestion,
-  buildGuideIndex,
-  findDetachedExamples,
-} from '../../../domain/guide-search/index.js';
+import { findDetachedExamples } from '../../../domain/guide-search/index.js';
 import { findSectionProblems } from '../guide/section-problems.js';
 
-// These parse every section of a draft, so they run in a worker.
+// This parses every section of a draft, so it runs in a worker.
 
 const describeDetachedExample = ({ passage }) => ({
   message: `No passage has the words “${passage}” any more. Choose the passage for its example questions again.`,
@@ -19,8 +15,4 @@ export function listSectionProblems(sections) {
       ...findDetachedExamples(section).map(describeDetachedExample),
     ].map((problem) => ({ ...problem, sectionId: section.id })),
   );
-}
-
-export function answerFromSections({ sections, question }) {
-  return answerQuestion(buildGuideIndex(sections), question);
 }

@@ -5,14 +5,11 @@ import { GUIDE_LIMITS } from '../guide-conversion/limits.js';
 import { createSectionId, keepSectionIds, renameSectionLinks } from '../guide/section-id.js';
 import { insertIntoChapter, keepChapterEquipment, mergeSections } from '../guide/section-order.js';
 import { listImageSources } from '../guide/section-problems.js';
+import { answerFromDraft } from '../guide/service.js';
 import { findGuideImage, saveGuideImages } from './guide-images.js';
 import { inspectGuide } from './guide-source.js';
 import { assertNoProblems } from './problems.js';
 
-const ANSWER_TASK = {
-  moduleUrl: new URL('guide-draft-tasks.js', import.meta.url),
-  exportName: 'answerFromSections',
-};
 const MAX_STORED_WARNING_COUNT = 5000;
 
 /** Returns draft content with `sections`, and with only the images that they show. */
@@ -176,10 +173,10 @@ export function rearrangeDraftSections(context, edit, getNextSections) {
  *   `unsavedSection` takes the place of the draft's section with its id
  * @returns {Promise<{ sections: object[], result: ReturnType<typeof import('../../../domain/guide-search/index.js').answerQuestion> }>}
  */
-export async function askGuideDraft({ pool, workerPool }, { unsavedSection, ...question }) {
-  const { content } = await getDraft(pool, 'guide');
-  const { steps } = (await getDraft(pool, 'surveys')).content;
+export async function askGuideDraft(context, { unsavedSection, ...question }) {
+  const { content } = await getDraft(context.pool, 'guide');
+  const { steps } = (await getDraft(context.pool, 'surveys')).content;
   const sections = mergeSections(content.sections, unsavedSection ? [unsavedSection] : []);
-  const result = await workerPool.run(ANSWER_TASK, { sections, question: { ...question, steps } });
+  const result = await answerFromDraft(context, { sections, steps }, question);
   return { sections, result };
 }

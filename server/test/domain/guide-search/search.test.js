@@ -55,3 +55,22 @@ test('finds a section with an empty body by its title', () => {
     { sectionId: 'empty', passageIndex: null, snippet: [] },
   ]);
 });
+
+test('builds the same index from cached sections after an edit', () => {
+  const sectionCache = new Map();
+  buildGuideIndex(SECTIONS, sectionCache);
+  const editedSections = SECTIONS.with(0, { ...SECTIONS[0], body: 'Tune the xylophone.' });
+
+  const editedIndex = buildGuideIndex(editedSections, sectionCache);
+
+  assert.deepEqual(editedIndex.sections, buildGuideIndex(editedSections).sections);
+});
+
+test('caches only the sections of the latest build', () => {
+  const sectionCache = new Map();
+  buildGuideIndex(SECTIONS, sectionCache);
+
+  buildGuideIndex(SECTIONS.slice(0, 2), sectionCache);
+
+  assert.equal(sectionCache.size, 2);
+});

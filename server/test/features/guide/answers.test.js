@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { insertGuide } from '../../../src/features/guide/queries.js';
-import { answerFromGuide } from '../../../src/features/guide/service.js';
+import { answerFromDraft, answerFromGuide } from '../../../src/features/guide/service.js';
 import { createTestContext } from '../../support/environment.js';
 
 const { context, close } = await createTestContext();
@@ -10,10 +10,13 @@ after(close);
 const TEMPLATE = { version: 1, steps: [] };
 const QUESTION = { text: 'How high do I mount the thermostat?' };
 
-function publishHeight(version, height) {
+function createSections(height) {
   const body = `Mount the thermostat ${height} high, on an inside wall.`;
-  const sections = [{ id: 'mounting', title: 'Mounting the thermostat', chapter: 'Basics', body }];
-  return insertGuide(context.pool, { version, sections, images: [] });
+  return [{ id: 'mounting', title: 'Mounting the thermostat', chapter: 'Basics', body }];
+}
+
+function publishHeight(version, height) {
+  return insertGuide(context.pool, { version, sections: createSections(height), images: [] });
 }
 
 test('has no answer before a guide is published', async () => {
@@ -27,4 +30,12 @@ test('answers from a version that was published after the previous question', as
   await publishHeight(2, '1.2 m');
 
   assert.match((await answerFromGuide(context, TEMPLATE, QUESTION)).answer, /1\.2 m/);
+});
+
+test('answers from a draft that was edited after the previous question', async () => {
+  const askDraft = (height) =>
+    answerFromDraft(context, { sections: createSections(height), steps: [] }, QUESTION);
+  await askDraft('1.5 m');
+
+  assert.match((await askDraft('1.3 m')).answer, /1\.3 m/);
 });
