@@ -1,6 +1,8 @@
 -- Up Migration
 
 ALTER TABLE accounts ADD COLUMN firm text;
+-- The first key of the install list in technician order.
+CREATE INDEX accounts_sort_name_idx ON accounts (coalesce(display_name, ''));
 
 ALTER TABLE sites
   ADD COLUMN store_number text,
@@ -41,6 +43,7 @@ CREATE INDEX audit_events_search_idx ON audit_events USING gin (search_text gin_
 
 ALTER TABLE audit_events DROP COLUMN search_text;
 CREATE INDEX ON audit_events USING gin (coalesce(detail ->> 'text', detail ->> 'email') gin_trgm_ops);
+DROP INDEX accounts_sort_name_idx;
 DROP INDEX reviews_time_idx, flags_review_idx, audit_events_type_idx, audit_events_actor_idx;
 
 -- This fails while an install is unassigned: assign each one first.

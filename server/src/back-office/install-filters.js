@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { INSTALL_STATUSES } from '../../domain/install-status.js';
 import { VIEWS } from '../features/installs/filters.js';
-import { SORT_KEYS } from '../features/installs/list-queries.js';
+import { SORT_ORDERS } from '../features/installs/list-queries.js';
 import { createFilterSchema, readListQuery } from './lists.js';
 
 const FILTER_SCHEMAS = {
@@ -11,7 +11,7 @@ const FILTER_SCHEMAS = {
   to: createFilterSchema(z.iso.date()),
   technicianId: createFilterSchema(z.guid()),
   firm: createFilterSchema(z.string().min(1)),
-  sort: createFilterSchema(z.enum(Object.keys(SORT_KEYS))),
+  sort: createFilterSchema(z.enum(Object.keys(SORT_ORDERS))),
   direction: createFilterSchema(z.enum(['ascending', 'descending'])),
 };
 

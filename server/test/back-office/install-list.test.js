@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { listInstalls } from '../../src/features/installs/list-queries.js';
 import { addCalendarDays, getToday } from '../../src/infrastructure/calendar.js';
+import { PAGE_SIZE } from '../../src/infrastructure/database/pagination.js';
 import { createTestAccount } from '../support/factories.js';
 import { createOfficeClient, startOfficeServer } from '../support/office-client.js';
 import { createPlannedInstall, readRowTitles } from '../support/rollout.js';
@@ -79,4 +81,23 @@ test('takes today from the time zone that the browser gave at sign-in', async ()
   await client.postForm('/sign-in', { email: office.account.email, password: PASSWORD, timeZone });
 
   assert.deepEqual(readRowTitles(await client.readPage('/installs?view=today')), []);
+});
+
+test('pages through unassigned and assigned installs in technician order', async () => {
+  const dayOffsets = Array.from({ length: PAGE_SIZE - 5 }, (_, index) => 100 + index);
+  const expectedIds = [];
+  for (const technicianId of [undefined, cole.id, maya.id]) {
+    for (const dayOffset of dayOffsets) {
+      expectedIds.push(await createPlannedInstall(context, { technicianId, dayOffset }));
+    }
+  }
+  const ids = [];
+  let page = {};
+  do {
+    const query = { sort: 'technician', from: getDate(100), after: page.nextCursor };
+    page = await listInstalls(context.pool, query);
+    ids.push(...page.rows.map(({ id }) => id));
+  } while (page.nextCursor);
+
+  assert.deepEqual(ids, expectedIds);
 });

@@ -23,13 +23,21 @@ export const SUMMARY_COLUMNS = `installs.id, installs.status, installs.revision,
   (SELECT count(*)::int FROM ${DEVICES_OF_INSTALL} AND commission_state = 'commissioned')
     AS "commissionedCount"`;
 
-export const SUMMARY_TABLES = `installs JOIN sites ON sites.id = installs.site_id
-  LEFT JOIN accounts AS assignees ON assignees.id = installs.technician_id`;
+const SITE_JOIN = 'JOIN sites ON sites.id = installs.site_id';
+const ASSIGNEE_JOIN = 'LEFT JOIN accounts AS assignees ON assignees.id = installs.technician_id';
 
-export const SORT_KEYS = {
-  date: ['installs.scheduled_date', 'installs.id'],
-  site: ['sites.name', 'installs.id'],
-  technician: [`coalesce(assignees.display_name, '')`, 'installs.scheduled_date', 'installs.id'],
+export const SUMMARY_TABLES = `installs ${SITE_JOIN} ${ASSIGNEE_JOIN}`;
+
+/** The `PageQuery` fields of each sort order. */
+export const SORT_ORDERS = {
+  date: { sortKeys: ['installs.scheduled_date', 'installs.id'], keysFrom: 'installs' },
+  site: { sortKeys: ['sites.name', 'installs.id'], keysFrom: `installs ${SITE_JOIN}` },
+  technician: {
+    sortKeys: [`coalesce(assignees.display_name, '')`, 'installs.scheduled_date', 'installs.id'],
+    keysFrom: `installs ${ASSIGNEE_JOIN}`,
+    // Apart from the unassigned ones, installs can be read one technician at a time, in name order.
+    partitions: ['technician_id IS NULL', 'assignees.id IS NOT NULL'],
+  },
 };
 
 /** Returns the sort order. By default, history is listed latest first and all else earliest first. */
@@ -54,7 +62,7 @@ async function selectInstallPage(client, filters, order) {
 /** @param {import('./filters.js').InstallFilters} query with a sort order and a cursor */
 export function listInstalls(client, query) {
   const { sort, isDescending } = getSortOrder(query);
-  return selectInstallPage(client, query, { sortKeys: SORT_KEYS[sort], isDescending });
+  return selectInstallPage(client, query, { ...SORT_ORDERS[sort], isDescending });
 }
 
 /**

@@ -1,4 +1,5 @@
 import { normalizeText } from '../../../domain/text.js';
+import { joinConditions } from './parameters.js';
 
 export const PAGE_SIZE = 25;
 
@@ -30,9 +31,11 @@ export function matchesSearch(column, parameter = '$1') {
  * @typedef {object} PageQuery SQL fragments, which never hold user input
  * @property {string} columns
  * @property {string} from
+ * @property {string} [keysFrom] the tables that `sortKeys` and the conditions need, if fewer than `from`
  * @property {string} [where]
  * @property {string[]} [searchConditions] a row must also meet one of these. Each is planned with
  *   its own index, which an OR across tables prevents.
+ * @property {string[]} [partitions] every row meets one of these, and each is planned apart too
  * @property {boolean} [isBroadSearch] the search can have thousands of matches
  * @property {unknown[]} [values] the parameters of the conditions
  * @property {string[]} sortKeys non-null columns that are unique together
@@ -42,21 +45,34 @@ export function matchesSearch(column, parameter = '$1') {
 /** Selects the page's rows and one more, in the order of travel from the cursor. */
 async function selectRows(client, query, { cursor, isBackward }) {
   const { columns, from, where = 'true', values = [], sortKeys, isDescending = false } = query;
-  const { searchConditions = ['true'], isBroadSearch } = query;
+  const {
+    keysFrom = from,
+    searchConditions = ['true'],
+    partitions = ['true'],
+    isBroadSearch,
+  } = query;
+  const conditions = searchConditions.flatMap((condition) =>
+    partitions.map((partition) => joinConditions([condition, partition])),
+  );
   const [direction, afterOperator, beforeOperator] =
     isDescending === isBackward ? ['ASC', '>', '<'] : ['DESC', '<', '>'];
   const cursorParameters = sortKeys.map((_key, index) => `$${values.length + index + 1}`);
-  const cursorCondition = cursor ? `(${sortKeys}) ${afterOperator} (${cursorParameters})` : 'true';
+  const [firstKey] = sortKeys;
+  // The second comparison is implied, but only it can use an index when the keys span two tables.
+  const cursorCondition = cursor
+    ? `(${sortKeys}) ${afterOperator} (${cursorParameters})
+       AND ${firstKey} ${afterOperator}= ${cursorParameters[0]}`
+    : 'true';
   const orderBy = (keys) => `ORDER BY ${keys.map((key) => `${key} ${direction}`)}`;
   const limit = `LIMIT ${PAGE_SIZE + 1}`;
-  const source = `FROM ${from} WHERE (${where}) AND ${cursorCondition}`;
+  const source = `FROM ${keysFrom} WHERE (${where}) AND ${cursorCondition}`;
   const keysQuery = `SELECT ${sortKeys} ${source}`;
 
   async function selectWith(getKeysQuery) {
     const { rows } = await client.query(
       `SELECT ${columns}, ARRAY[${sortKeys.map((key) => `${key}::text`)}] AS cursor
        FROM ${from}
-       WHERE (${sortKeys}) IN (${searchConditions.map(getKeysQuery).join(' UNION ')})
+       WHERE (${sortKeys}) IN (${conditions.map(getKeysQuery).join(' UNION ')})
        ${orderBy(sortKeys)} ${limit}`,
       cursor ? [...values, ...sortKeys.map((_key, index) => cursor[index])] : values,
     );
@@ -68,7 +84,6 @@ async function selectRows(client, query, { cursor, isBackward }) {
 
   // For many matches, PostgreSQL scans in list order until the page is full, which reads the whole
   // list when they are all at its far end. So that scan is bounded, and then the matches are sorted.
-  const [firstKey] = sortKeys;
   const isWithinBound = `${firstKey} ${beforeOperator}= (
     SELECT ${firstKey} ${source} ${orderBy([firstKey])} OFFSET ${MAX_SCANNED_ROW_COUNT} LIMIT 1)`;
   const rows = await selectWith((condition) => scanInOrder(`(${condition}) AND ${isWithinBound}`));

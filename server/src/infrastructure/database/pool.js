@@ -5,6 +5,14 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 // A new connection costs PostgreSQL a process, and must prepare every statement again.
 const IDLE_TIMEOUT_MS = 60_000;
 
+const SESSION_SETTINGS = [
+  // Compiling a statement, or starting parallel workers for it, takes longer than running it.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default of 4 suits spinning disks, and scans a whole table to join 2% of its rows.
+  'random_page_cost=1.1',
+];
+
 // pg would parse a calendar date as local midnight, and return count(*) as a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -13,8 +21,7 @@ export function createPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'lineset',
-    // A statement with several subqueries takes far longer to compile than to run.
-    options: '-c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
