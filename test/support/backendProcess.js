@@ -11,7 +11,7 @@ import {
 import { issueAuthorizationCode } from '../../server/src/features/accounts/sessions.js';
 import { removeDevice } from '../../server/src/features/device-removal/service.js';
 import { getBundle } from '../../server/src/features/installs/bundle.js';
-import { updateTechnician } from '../../server/src/features/installs/schedule-queries.js';
+import { updateTechnicians } from '../../server/src/features/installs/schedule-queries.js';
 import { changeInstall } from '../../server/src/features/installs/write.js';
 import { verifyMediaFiles } from '../../server/src/features/media/integrity.js';
 import { findMedia } from '../../server/src/features/media/queries.js';
@@ -155,7 +155,7 @@ const COMMANDS = {
     const bundle = await getBundle(context.pool, installId);
     if (!bundle || bundle.install.technicianId === technicianId) return;
     await changeInstall(context, { installId, actorId: reviewer.id }, async (client) => {
-      await updateTechnician(client, installId, technicianId);
+      await updateTechnicians(client, [{ installId, technicianId }]);
       return { type: 'reassigned' };
     });
   },

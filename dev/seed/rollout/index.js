@@ -6,7 +6,7 @@ import {
 import { recordInstallChanges } from '../../../server/src/features/change-feed/recording.js';
 import { applyInstallChange } from '../../../server/src/features/installs/write.js';
 import { upsertSerials } from '../../../server/src/features/registry/queries.js';
-import { addCancellation } from '../../../server/src/features/scheduling/changes.js';
+import { addCancellations } from '../../../server/src/features/scheduling/changes.js';
 import { createInstall } from '../../../server/src/features/scheduling/service.js';
 import { insertSite } from '../../../server/src/features/sites/queries.js';
 import { findLatestTemplate } from '../../../server/src/features/templates/queries.js';
@@ -127,7 +127,10 @@ export async function seedRollout({ pool, mediaStore }, siteCount) {
         await applyInstallChange(
           client,
           { installId: install.id, actorId: reviewer.id },
-          addCancellation('The store is closed for a remodel.'),
+          (_client, lockedInstall) =>
+            addCancellations(client, [
+              { install: lockedInstall, reason: 'The store is closed for a remodel.' },
+            ]),
         );
       } else if (scheduledDate < today && technician) {
         const visit = {

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { changeInstall } from '../../src/features/installs/write.js';
 import { findRegistryEntry } from '../../src/features/registry/queries.js';
-import { changeTechnician } from '../../src/features/scheduling/changes.js';
+import { reassignInstall } from '../../src/features/scheduling/service.js';
 import { assertErrorResponse } from '../support/assertions.js';
 import { createTestAccount, registerSerial } from '../support/factories.js';
 import {
@@ -122,7 +121,7 @@ test('a submit clears an early departure', async () => {
 test("accepts a former assignee's early departure", async () => {
   const { phone, installId } = await createAssignedInstall(server);
   const { id: technicianId } = await createTestAccount(context);
-  await changeInstall(context, { installId, actorId: null }, changeTechnician(technicianId));
+  await reassignInstall(context, { installId, actorId: null, technicianId });
 
   assert.equal((await phone.saveIncident(EARLY_DEPARTURE)).status, 200);
 });

@@ -48,3 +48,14 @@ export async function recordInstallChanges(client, installId) {
     values: [installId],
   });
 }
+
+/** Runs `recordInstallChanges` for those of `installIds` that have, or had, anything to publish. */
+export async function recordChangesOfInstalls(client, installIds) {
+  const { rows } = await client.query(
+    `SELECT install_id AS id FROM feed_events WHERE install_id = ANY ($1)
+     UNION SELECT install_id FROM feed_devices WHERE install_id = ANY ($1)
+     UNION SELECT install_id FROM feed_approvals WHERE install_id = ANY ($1)`,
+    [installIds],
+  );
+  for (const { id } of rows) await recordInstallChanges(client, id);
+}

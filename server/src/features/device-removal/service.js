@@ -3,7 +3,7 @@ import { findDeleteDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordDeviceChanges } from '../change-feed/recording.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
-import { markDeviceRemoved } from '../devices/planning-queries.js';
+import { markDevicesRemoved } from '../devices/planning-queries.js';
 import { countDevices, deleteDeviceRow, findDevice } from '../devices/queries.js';
 import { listDeviceIncidentIds } from '../incidents/queries.js';
 import { assertStatus } from '../installs/access.js';
@@ -48,7 +48,7 @@ export async function removeDevice(context, { deviceId, reason, ...target }) {
   const repliedQuestionIds = [];
   await changeInstall(context, target, async (client, install) => {
     assertStatus(install, isInstallOpen, 'remove a device');
-    const device = await markDeviceRemoved(client, { installId, deviceId, reason });
+    const [device] = await markDevicesRemoved(client, [{ installId, deviceId, reason }]);
     if (!device) throw new AppError('device_already_removed');
     // Submit requires a device, and a returned install accepts no new devices.
     if (!canChangeDevices(install.status) && (await countDevices(client, installId)) === 0) {

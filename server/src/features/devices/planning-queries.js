@@ -1,16 +1,20 @@
-/** @returns {Promise<{ label: string }[]>} */
-export async function listDeviceLabels(client, installId) {
+/** @returns {Promise<Map<string, { label: string }[]>>} an install with no device has no entry */
+export async function getDeviceLabelsByInstallId(client, installIds) {
   const { rows } = await client.query(
-    'SELECT label FROM devices WHERE install_id = $1 AND removed_at IS NULL',
-    [installId],
+    `SELECT install_id AS "installId", json_agg(json_build_object('label', label)) AS devices
+     FROM devices WHERE install_id = ANY ($1) AND removed_at IS NULL GROUP BY install_id`,
+    [installIds],
   );
-  return rows;
+  return new Map(rows.map(({ installId, devices }) => [installId, devices]));
 }
 
-export async function updatePlannedLabel(client, { installId, deviceId, label }) {
+/** @param {{ installId: string, deviceId: string, label: string }[]} changes */
+export async function updatePlannedLabels(client, changes) {
   await client.query(
-    'UPDATE devices SET label = $3, updated_at = now() WHERE install_id = $1 AND id = $2',
-    [installId, deviceId, label],
+    `UPDATE devices SET label = change.label, updated_at = now()
+     FROM json_to_recordset($1) AS change ("installId" uuid, "deviceId" uuid, label text)
+     WHERE install_id = "installId" AND id = "deviceId"`,
+    [JSON.stringify(changes)],
   );
 }
 
@@ -33,13 +37,17 @@ export async function insertPlannedDevices(client, installs) {
   );
 }
 
-/** @returns {Promise<{ label: string } | null>} `null` when the install has no such device */
-export async function markDeviceRemoved(client, { installId, deviceId, reason }) {
+/**
+ * @param {{ installId: string, deviceId: string, reason: string }[]} removals
+ * @returns {Promise<object[]>} the removals whose device was present, each with its `label`
+ */
+export async function markDevicesRemoved(client, removals) {
   const { rows } = await client.query(
-    `UPDATE devices SET removed_at = now(), removal_reason = $3
-     WHERE install_id = $1 AND id = $2 AND removed_at IS NULL
-     RETURNING label`,
-    [installId, deviceId, reason],
+    `UPDATE devices SET removed_at = now(), removal_reason = reason
+     FROM json_to_recordset($1) AS removal ("installId" uuid, "deviceId" uuid, reason text)
+     WHERE install_id = "installId" AND id = "deviceId" AND removed_at IS NULL
+     RETURNING removal.*, label`,
+    [JSON.stringify(removals)],
   );
-  return rows[0] ?? null;
+  return rows;
 }

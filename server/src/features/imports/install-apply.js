@@ -1,15 +1,15 @@
-import { applyInstallChange } from '../installs/write.js';
-import { changeDate, changeTechnician } from '../scheduling/changes.js';
+import { applyInstallChanges } from '../installs/write.js';
+import { changeDates, changeTechnicians } from '../scheduling/changes.js';
 import {
   addDevices,
   planDevices,
-  removePlannedDevice,
-  renamePlannedDevice,
+  removePlannedDevices,
+  renamePlannedDevices,
 } from '../scheduling/planned-devices.js';
 import { createInstalls } from '../scheduling/service.js';
-import { applySiteChange } from '../scheduling/site-changes.js';
+import { applySiteChanges } from '../scheduling/site-changes.js';
 import { getAddressKey } from '../sites/identity.js';
-import { insertSites, lockSite } from '../sites/queries.js';
+import { insertSites, lockSites } from '../sites/queries.js';
 import { getBatches } from './batches.js';
 import { upsertImportedInstalls, upsertImportedSites } from './install-queries.js';
 
@@ -32,19 +32,57 @@ function toInstallPlan(row) {
   };
 }
 
-/** Removals come first, so that the install never exceeds its device limit. */
-function listInstallChanges({ installChanges, technician }) {
-  const { scheduledDate, technicianEmail, devices } = installChanges;
-  const addedDevices = devices.flatMap(({ added }) => added);
-  return [
-    scheduledDate && changeDate(scheduledDate),
-    technicianEmail !== undefined && changeTechnician(technician?.id ?? null),
-    ...devices
-      .flatMap(({ removed }) => removed)
-      .map(({ id }) => removePlannedDevice(id, REMOVAL_REASON)),
-    ...devices.flatMap(({ renamed }) => renamed).map(renamePlannedDevice),
-    addedDevices.length > 0 && addDevices(addedDevices),
-  ].filter(Boolean);
+/**
+ * Returns the arguments of each kind of change.
+ * @param {object[]} installs the locked installs of `rows`
+ */
+function groupInstallChanges(rows, installs) {
+  const installsById = new Map(installs.map((install) => [install.id, install]));
+  const changes = { dates: [], technicians: [], removals: [], labels: [], additions: [] };
+  for (const {
+    install: { id: installId },
+    installChanges,
+    technician,
+  } of rows) {
+    const install = installsById.get(installId);
+    const { scheduledDate, technicianEmail, devices } = installChanges;
+    if (scheduledDate) changes.dates.push({ install, scheduledDate });
+    if (technicianEmail !== undefined) {
+      changes.technicians.push({ install, technicianId: technician?.id ?? null });
+    }
+    for (const { id: deviceId } of devices.flatMap(({ removed }) => removed)) {
+      changes.removals.push({ installId, deviceId, reason: REMOVAL_REASON });
+    }
+    for (const { id: deviceId, label } of devices.flatMap(({ renamed }) => renamed)) {
+      changes.labels.push({ installId, deviceId, label });
+    }
+    const addedDevices = devices.flatMap(({ added }) => added);
+    if (addedDevices.length > 0) changes.additions.push({ install, devices: addedDevices });
+  }
+  return changes;
+}
+
+function updateInstalls(client, rows, actorId) {
+  const installIds = rows.map(({ install }) => install.id);
+  return applyInstallChanges(client, { installIds, actorId }, async (_client, installs) => {
+    const changes = groupInstallChanges(rows, installs);
+    // Removals come before additions, so that no install exceeds its device limit.
+    return [
+      ...(await changeDates(client, changes.dates)),
+      ...(await changeTechnicians(client, changes.technicians)),
+      ...(await removePlannedDevices(client, changes.removals)),
+      ...(await renamePlannedDevices(client, changes.labels)),
+      ...(await addDevices(client, changes.additions)),
+    ];
+  });
+}
+
+/** @returns {Promise<string[]>} the ids of the sites' installs */
+async function updateSites(client, rows, actorId) {
+  const changesById = new Map(rows.map(({ site, siteChanges }) => [site.id, siteChanges]));
+  const storedSites = await lockSites(client, [...changesById.keys()]);
+  const sites = storedSites.map((site) => ({ ...site, ...changesById.get(site.id) }));
+  return applySiteChanges(client, sites, actorId);
 }
 
 /** Stores what the file says, against which the next import finds its changes. */
@@ -92,16 +130,16 @@ export async function applyInstallRows(client, plannedRows, { actorId }) {
       installIdsByRecipient.set(install.technicianId, install.id);
     }
   }
-  for (const row of rows.filter(({ action }) => action === 'update')) {
-    const { id: installId, technicianEmail } = row.install;
-    await applyInstallChange(client, { installId, actorId }, ...listInstallChanges(row));
-    installIdsByRecipient.set(technicianEmail, installId);
-    const { technicianEmail: newEmail } = row.installChanges;
-    if (newEmail) installIdsByRecipient.set(newEmail, installId);
+  for (const batch of getBatches(rows.filter(({ action }) => action === 'update'))) {
+    await updateInstalls(client, batch, actorId);
+    for (const { install, installChanges } of batch) {
+      installIdsByRecipient.set(install.technicianEmail, install.id);
+      const { technicianEmail: newEmail } = installChanges;
+      if (newEmail) installIdsByRecipient.set(newEmail, install.id);
+    }
   }
-  for (const { site, siteChanges } of rows.filter((row) => row.siteChanges)) {
-    const fields = { ...(await lockSite(client, site.id)), ...siteChanges };
-    const installIds = await applySiteChange(client, { siteId: site.id, actorId, fields });
+  for (const batch of getBatches(rows.filter((row) => row.siteChanges))) {
+    const installIds = await updateSites(client, batch, actorId);
     installIds.forEach((installId) => installIdsByRecipient.set(installId, installId));
   }
   for (const batch of getBatches(rows)) await recordImportedValues(client, batch);

@@ -2,7 +2,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { formatMegabytes } from '../../infrastructure/text-format.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { publishInstallStatus } from '../installs/notifications.js';
+import { publishInstallStatuses } from '../installs/notifications.js';
 import { findLatestTemplate } from '../templates/queries.js';
 import { accountImporter } from './account-importer.js';
 import { UnreadableFileError } from './file-error.js';
@@ -108,6 +108,6 @@ export async function runImport(context, { fileName, actorId = null, planHash, .
     }
     return { ...plan, ...outcome };
   });
-  for (const installId of installIds) await publishInstallStatus(context, installId);
+  await publishInstallStatuses(context, installIds);
   return result;
 }

@@ -56,6 +56,29 @@ export async function lockInstall(client, installId) {
   return rows[0] ?? null;
 }
 
+export async function listInstallsByIds(client, installIds) {
+  const { rows } = await client.query(
+    `SELECT ${INSTALL_COLUMNS} FROM installs WHERE id = ANY ($1)`,
+    [installIds],
+  );
+  return rows;
+}
+
+/** Returns and locks the installs in id order, so that two such transactions cannot deadlock. */
+export async function lockInstalls(client, installIds) {
+  const { rows } = await client.query(
+    `SELECT ${INSTALL_COLUMNS} FROM installs WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+    [installIds],
+  );
+  return rows;
+}
+
+export async function incrementRevisions(client, installIds) {
+  await client.query('UPDATE installs SET revision = revision + 1 WHERE id = ANY ($1)', [
+    installIds,
+  ]);
+}
+
 /** Call after any change to what the bundle holds. Returns the new revision. */
 export async function incrementRevision(client, installId) {
   const { rows } = await client.query({

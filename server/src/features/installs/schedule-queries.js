@@ -11,31 +11,41 @@ export async function insertInstalls(client, installs, templateVersion) {
   );
 }
 
-export async function updateTechnician(client, installId, technicianId) {
+/** @param {{ installId: string, technicianId: string | null }[]} changes */
+export async function updateTechnicians(client, changes) {
   await client.query(
-    `UPDATE installs SET technician_id = $2, last_contact_at = NULL,
-       former_technician_ids = array_remove(array_remove(former_technician_ids, $2) || technician_id, NULL),
+    `UPDATE installs SET technician_id = "technicianId", last_contact_at = NULL,
+       former_technician_ids =
+         array_remove(array_remove(former_technician_ids, "technicianId") || technician_id, NULL),
        assignment_ends = CASE WHEN technician_id IS NULL THEN assignment_ends
          ELSE assignment_ends || jsonb_build_object(technician_id, format_instant(now())) END
-     WHERE id = $1`,
-    [installId, technicianId],
+     FROM json_to_recordset($1) AS change ("installId" uuid, "technicianId" uuid)
+     WHERE id = "installId"`,
+    [JSON.stringify(changes)],
   );
 }
 
-export async function updateScheduledDate(client, installId, scheduledDate) {
-  await client.query('UPDATE installs SET scheduled_date = $2 WHERE id = $1', [
-    installId,
-    scheduledDate,
-  ]);
+/** @param {{ installId: string, scheduledDate: string }[]} changes */
+export async function updateScheduledDates(client, changes) {
+  await client.query(
+    `UPDATE installs SET scheduled_date = "scheduledDate"
+     FROM json_to_recordset($1) AS change ("installId" uuid, "scheduledDate" date)
+     WHERE id = "installId"`,
+    [JSON.stringify(changes)],
+  );
 }
 
-/** Cancels the install. A `reason` of null undoes the cancellation. */
-export async function updateCancellation(client, installId, reason) {
+/**
+ * Cancels installs. A `reason` of null undoes the cancellation.
+ * @param {{ installId: string, reason: string | null }[]} changes
+ */
+export async function updateCancellations(client, changes) {
   await client.query(
     `UPDATE installs
-     SET cancellation_reason = $2::text, cancelled_at = CASE WHEN $2 IS NOT NULL THEN now() END
-     WHERE id = $1`,
-    [installId, reason],
+     SET cancellation_reason = reason, cancelled_at = CASE WHEN reason IS NOT NULL THEN now() END
+     FROM json_to_recordset($1) AS change ("installId" uuid, reason text)
+     WHERE id = "installId"`,
+    [JSON.stringify(changes)],
   );
 }
 

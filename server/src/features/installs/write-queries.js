@@ -9,6 +9,16 @@ export async function insertIdempotencyKey(client, installId, itemId) {
   return rowCount === 1;
 }
 
+/** Records one key for each of `installIds`. Returns the ids of those that did not have it yet. */
+export async function insertIdempotencyKeys(client, installIds, itemId) {
+  const { rows } = await client.query(
+    `INSERT INTO idempotency_keys (install_id, item_id) SELECT unnest($1::uuid[]), $2::uuid
+     ON CONFLICT DO NOTHING RETURNING install_id AS "installId"`,
+    [installIds, itemId],
+  );
+  return new Set(rows.map(({ installId }) => installId));
+}
+
 export async function deleteIdempotencyKey(client, installId, itemId) {
   await client.query('DELETE FROM idempotency_keys WHERE install_id = $1 AND item_id = $2', [
     installId,

@@ -1,13 +1,21 @@
 import { getNextStatus, isInstallStarted } from '../../../domain/install-status.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
-import { requireRecord } from '../../infrastructure/errors.js';
+import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent, recordAuditEvents } from '../audit/queries.js';
-import { recordInstallChanges } from '../change-feed/recording.js';
+import { recordChangesOfInstalls } from '../change-feed/recording.js';
 import { assertAssignee, assertContributor } from './access.js';
 import { publishInstallStatus } from './notifications.js';
-import { incrementRevision, lockInstall, markInstallEdited } from './queries.js';
+import {
+  incrementRevision,
+  incrementRevisions,
+  lockInstall,
+  lockInstalls,
+  markInstallEdited,
+} from './queries.js';
 import { restoreTemplateVersion } from './template-queries.js';
-import { insertIdempotencyKey } from './write-queries.js';
+import { insertIdempotencyKey, insertIdempotencyKeys } from './write-queries.js';
+
+// Every write to an install or its records first locks the install, so they run one at a time.
 
 /**
  * @typedef {object} InstallWrite
@@ -24,22 +32,11 @@ import { insertIdempotencyKey } from './write-queries.js';
  *   templateVersion?: number }} RequestContext `chainId` names the phone's sign-in.
  *   `itemId` is omitted when the written rows record it themselves
  * @typedef {{ installId: string, actorId: string, idempotencyKey?: string }} ChangeTarget
+ * @typedef {{ type: string, detail?: object }} ChangeEvent
  * @typedef {(client: import('pg').PoolClient, install: object) =>
- *   Promise<{ type: string, detail?: object } | null>} ApplyChange resolves with the audit event, or
- *   with `null` when there was nothing to change
+ *   Promise<ChangeEvent | ChangeEvent[] | null>} ApplyChange resolves with its audit events, of
+ *   which there is none when there was nothing to change
  */
-
-/**
- * Locks the install, authorizes, and records the idempotency key, in the caller's transaction. Every
- * write to an install or its records starts here, so writes to one install run one at a time.
- */
-async function beginInstallWrite(client, { installId, idempotencyKey, authorize }) {
-  const install = await lockInstall(client, installId);
-  authorize(install);
-  const isReplay =
-    Boolean(idempotencyKey) && !(await insertIdempotencyKey(client, installId, idempotencyKey));
-  return { install, isReplay };
-}
 
 /** An install that a phone began before it was moved to another template returns to the phone's. */
 async function adoptPhoneTemplate(client, install, requestContext) {
@@ -64,11 +61,9 @@ export function withInstallWrite({ pool }, requestContext, applyWrite, options) 
   const { accountId, installId, itemId } = requestContext;
   const assertAccess = options?.allowFormerAssignee ? assertContributor : assertAssignee;
   return withTransaction(pool, async (client) => {
-    const { install: storedInstall, isReplay } = await beginInstallWrite(client, {
-      installId,
-      idempotencyKey: itemId,
-      authorize: (lockedInstall) => assertAccess(lockedInstall, accountId),
-    });
+    const storedInstall = await lockInstall(client, installId);
+    assertAccess(storedInstall, accountId);
+    const isReplay = Boolean(itemId) && !(await insertIdempotencyKey(client, installId, itemId));
     const install = await adoptPhoneTemplate(client, storedInstall, requestContext);
 
     let { revision } = install;
@@ -99,30 +94,55 @@ export function withInstallWrite({ pool }, requestContext, applyWrite, options) 
   });
 }
 
-/**
- * Applies changes by the office in the caller's transaction, with one new revision, an audit event
- * for each, and their events in the change feed.
- * @param {ChangeTarget} target
- * @param {...ApplyChange} changes each receives the install as it was before the first
- * @returns {Promise<boolean>} whether the install changed; if so, publish its status after the commit
- */
-export async function applyInstallChange(client, { actorId, ...target }, ...changes) {
-  const { install, isReplay } = await beginInstallWrite(client, {
-    ...target,
-    authorize: requireRecord,
-  });
-  if (isReplay) return false;
-  const events = [];
-  for (const applyChange of changes) {
-    const event = await applyChange(client, install);
-    if (event) events.push({ ...event, installId: install.id, actorId });
-  }
-  if (events.length === 0) return false;
+/** Locks the installs, and returns those for which the idempotency key, if any, is not a replay. */
+async function lockPendingInstalls(client, { installIds, idempotencyKey }) {
+  const installs = await lockInstalls(client, installIds);
+  if (installs.length < installIds.length) throw new AppError('record_not_found');
+  if (!idempotencyKey) return installs;
+  const pendingIds = await insertIdempotencyKeys(client, installIds, idempotencyKey);
+  return installs.filter(({ id }) => pendingIds.has(id));
+}
 
-  await incrementRevision(client, install.id);
-  await recordInstallChanges(client, install.id);
-  await recordAuditEvents(client, events);
-  return true;
+/**
+ * Applies changes by the office in the caller's transaction. Each install with an audit event gets
+ * one new revision, and its events in the change feed.
+ * @param {{ installIds: string[], actorId: string, idempotencyKey?: string }} target the ids are distinct
+ * @param {(client: import('pg').PoolClient, installs: object[]) =>
+ *   Promise<(ChangeEvent & { installId: string })[]>} applyChanges resolves with its audit events
+ * @returns {Promise<string[]>} the changed installs; publish their status after the commit
+ */
+export async function applyInstallChanges(client, { actorId, ...target }, applyChanges) {
+  const installs = await lockPendingInstalls(client, target);
+  const events = installs.length > 0 ? await applyChanges(client, installs) : [];
+  if (events.length === 0) return [];
+
+  const changedIds = [...new Set(events.map(({ installId }) => installId))];
+  await incrementRevisions(client, changedIds);
+  await recordChangesOfInstalls(client, changedIds);
+  await recordAuditEvents(
+    client,
+    events.map((event) => ({ ...event, actorId })),
+  );
+  return changedIds;
+}
+
+/**
+ * Runs `applyInstallChanges` for one install.
+ * @param {ChangeTarget} target
+ * @param {ApplyChange} applyChange
+ * @returns {Promise<boolean>} whether the install changed
+ */
+export async function applyInstallChange(client, { installId, ...target }, applyChange) {
+  async function applyChanges(_client, [install]) {
+    const events = (await applyChange(client, install)) ?? [];
+    return [events].flat().map((event) => ({ ...event, installId: install.id }));
+  }
+  const changedIds = await applyInstallChanges(
+    client,
+    { ...target, installIds: [installId] },
+    applyChanges,
+  );
+  return changedIds.length > 0;
 }
 
 /** Runs `applyInstallChange` in its own transaction, and then notifies the technician's phone. */

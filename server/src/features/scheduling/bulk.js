@@ -4,10 +4,15 @@ import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { getTechnicianNames } from '../accounts/list-queries.js';
 import { listInstallIds, listInstallSummaries } from '../installs/list-queries.js';
-import { publishInstallStatus } from '../installs/notifications.js';
+import { publishInstallStatuses } from '../installs/notifications.js';
 import { listIdsSharingSite } from '../installs/schedule-queries.js';
-import { applyInstallChange } from '../installs/write.js';
-import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
+import { applyInstallChanges } from '../installs/write.js';
+import {
+  addCancellations,
+  changeDates,
+  changeTechnicians,
+  removeCancellations,
+} from './changes.js';
 import { assertPlausibleDate, mayHaveUnsyncedEdits } from './rules.js';
 
 /** The most installs that one bulk action changes. Their rows stay locked until it commits. */
@@ -26,22 +31,22 @@ const ACTIONS = {
     getFields: (install, { dayCount, scheduledDate }) => ({
       scheduledDate: scheduledDate ?? addCalendarDays(install.scheduledDate, dayCount),
     }),
-    createChange: ({ scheduledDate }) => changeDate(scheduledDate),
+    applyChanges: changeDates,
   },
   reassign: {
     isAllowed: ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status),
     getFields: (_install, { technicianId }) => ({ technicianId }),
-    createChange: ({ technicianId }) => changeTechnician(technicianId),
+    applyChanges: changeTechnicians,
   },
   cancel: {
     isAllowed: ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status),
     getFields: (_install, { reason }) => ({ reason }),
-    createChange: ({ reason }) => addCancellation(reason),
+    applyChanges: addCancellations,
   },
   restore: {
     isAllowed: ({ cancelledAt }) => cancelledAt !== null,
     getFields: () => ({ cancelledAt: null }),
-    createChange: removeCancellation,
+    applyChanges: removeCancellations,
   },
 };
 
@@ -87,16 +92,15 @@ export async function previewBulkChange(client, installs, change) {
   };
 }
 
-function createPreviewedChange(previewed, change) {
-  return (client, install) => {
-    const { outcome, fields } = planChange(install, change);
-    const isAsPreviewed =
-      outcome === 'changed' &&
-      install.scheduledDate === previewed.scheduledDate &&
-      install.technicianId === previewed.technicianId;
-    if (!isAsPreviewed) throw new AppError('selection_changed');
-    return ACTIONS[change.action].createChange(fields)(client, install);
-  };
+/** Returns the fields that `change` sets, unless the install differs from its preview. */
+function getPreviewedFields(install, previewed, change) {
+  const { outcome, fields } = planChange(install, change);
+  const isAsPreviewed =
+    outcome === 'changed' &&
+    install.scheduledDate === previewed.scheduledDate &&
+    install.technicianId === previewed.technicianId;
+  if (!isAsPreviewed) throw new AppError('selection_changed');
+  return fields;
 }
 
 /**
@@ -105,16 +109,18 @@ function createPreviewedChange(previewed, change) {
  *   idempotencyKey?: string }} request
  */
 export async function applyBulkChange(context, { installs, change, ...target }) {
-  // Two bulk actions lock their installs in the same order, so they cannot deadlock.
-  const orderedInstalls = installs.toSorted((first, second) => first.id.localeCompare(second.id));
-  await withTransaction(context.pool, async (client) => {
-    for (const install of orderedInstalls) {
-      await applyInstallChange(
-        client,
-        { ...target, installId: install.id },
-        createPreviewedChange(install, change),
-      );
-    }
-  });
-  for (const { id } of installs) await publishInstallStatus(context, id);
+  const previewedById = new Map(installs.map((install) => [install.id, install]));
+  const installIds = [...previewedById.keys()];
+  const applyChanges = (client, lockedInstalls) =>
+    ACTIONS[change.action].applyChanges(
+      client,
+      lockedInstalls.map((install) => ({
+        install,
+        ...getPreviewedFields(install, previewedById.get(install.id), change),
+      })),
+    );
+  await withTransaction(context.pool, (client) =>
+    applyInstallChanges(client, { ...target, installIds }, applyChanges),
+  );
+  await publishInstallStatuses(context, installIds);
 }

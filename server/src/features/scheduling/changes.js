@@ -2,52 +2,75 @@ import { canChangeAssignment, isInstallOpen } from '../../../domain/install-stat
 import { getTechnicianNames } from '../accounts/list-queries.js';
 import { assertPlannable } from '../installs/access.js';
 import {
-  updateCancellation,
-  updateScheduledDate,
-  updateTechnician,
+  updateCancellations,
+  updateScheduledDates,
+  updateTechnicians,
 } from '../installs/schedule-queries.js';
 
-// Each function returns the `ApplyChange` of `changeInstall` and `applyInstallChange`, so that a
-// form, a bulk action and an import change an install in the same way.
+// Each function changes any number of locked installs with one UPDATE, and returns their audit
+// events. A form, a bulk action and an import all call these, inside `applyInstallChanges`.
 
-export function changeDate(scheduledDate) {
-  return async (client, install) => {
-    assertPlannable(install, canChangeAssignment, 'reschedule it');
-    if (install.scheduledDate === scheduledDate) return null;
-    await updateScheduledDate(client, install.id, scheduledDate);
-    return { type: 'rescheduled', detail: { text: scheduledDate, from: install.scheduledDate } };
-  };
+/** @param {{ install: object, scheduledDate: string }[]} requests */
+export async function changeDates(client, requests) {
+  requests.forEach(({ install }) => assertPlannable(install, canChangeAssignment, 'reschedule it'));
+  const changes = requests.filter(
+    ({ install, scheduledDate }) => install.scheduledDate !== scheduledDate,
+  );
+  await updateScheduledDates(
+    client,
+    changes.map(({ install, scheduledDate }) => ({ installId: install.id, scheduledDate })),
+  );
+  return changes.map(({ install, scheduledDate }) => ({
+    installId: install.id,
+    type: 'rescheduled',
+    detail: { text: scheduledDate, from: install.scheduledDate },
+  }));
 }
 
-/** Sets the assignee, or with `null` removes it. The answers and media on the server are kept. */
-export function changeTechnician(technicianId) {
-  return async (client, install) => {
-    assertPlannable(install, canChangeAssignment, 'reassign it');
-    const from = install.technicianId;
-    if (from === technicianId) return null;
-    const namesById = await getTechnicianNames(client, [technicianId]);
-    await updateTechnician(client, install.id, technicianId);
-    if (!technicianId) return { type: 'unassigned', detail: { from } };
-    return {
-      type: from ? 'reassigned' : 'assigned',
-      detail: { text: namesById.get(technicianId), from },
-    };
-  };
+/**
+ * Sets each assignee, or with `null` removes it. The answers and media on the server are kept.
+ * @param {{ install: object, technicianId: string | null }[]} requests
+ */
+export async function changeTechnicians(client, requests) {
+  requests.forEach(({ install }) => assertPlannable(install, canChangeAssignment, 'reassign it'));
+  const changes = requests.filter(
+    ({ install, technicianId }) => install.technicianId !== technicianId,
+  );
+  const namesById = await getTechnicianNames(
+    client,
+    changes.map(({ technicianId }) => technicianId),
+  );
+  await updateTechnicians(
+    client,
+    changes.map(({ install, technicianId }) => ({ installId: install.id, technicianId })),
+  );
+  return changes.map(({ install: { id: installId, technicianId: from }, technicianId }) => {
+    if (!technicianId) return { installId, type: 'unassigned', detail: { from } };
+    const detail = { text: namesById.get(technicianId), from };
+    return { installId, type: from ? 'reassigned' : 'assigned', detail };
+  });
 }
 
-/** Cancels the install. Its status, work and serial bindings are kept, so that this can be undone. */
-export function addCancellation(reason) {
-  return async (client, install) => {
-    assertPlannable(install, isInstallOpen, 'cancel it');
-    await updateCancellation(client, install.id, reason);
-    return { type: 'cancelled', detail: { text: reason } };
-  };
+/**
+ * Cancels installs. Their status, work and serial bindings are kept, so that this can be undone.
+ * @param {{ install: object, reason: string }[]} requests
+ */
+export async function addCancellations(client, requests) {
+  requests.forEach(({ install }) => assertPlannable(install, isInstallOpen, 'cancel it'));
+  const changes = requests.map(({ install, reason }) => ({ installId: install.id, reason }));
+  await updateCancellations(client, changes);
+  return changes.map(({ installId, reason }) => ({
+    installId,
+    type: 'cancelled',
+    detail: { text: reason },
+  }));
 }
 
-export function removeCancellation() {
-  return async (client, install) => {
-    if (!install.cancelledAt) return null;
-    await updateCancellation(client, install.id, null);
-    return { type: 'cancellation_undone' };
-  };
+/** @param {{ install: object }[]} requests */
+export async function removeCancellations(client, requests) {
+  const changes = requests
+    .filter(({ install }) => install.cancelledAt)
+    .map(({ install }) => ({ installId: install.id, reason: null }));
+  await updateCancellations(client, changes);
+  return changes.map(({ installId }) => ({ installId, type: 'cancellation_undone' }));
 }

@@ -5,10 +5,10 @@ import { normalizeText } from '../../../domain/text.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { getDefaultDeviceLabel, getEquipmentNoun } from '../../infrastructure/labels.js';
 import {
+  getDeviceLabelsByInstallId,
   insertPlannedDevices,
-  listDeviceLabels,
-  markDeviceRemoved,
-  updatePlannedLabel,
+  markDevicesRemoved,
+  updatePlannedLabels,
 } from '../devices/planning-queries.js';
 import { assertPlannable } from '../installs/access.js';
 import { findTemplate } from '../templates/queries.js';
@@ -58,32 +58,64 @@ export function assertSurveyed(devices, steps) {
   }
 }
 
-// Like those in changes.js, the functions below return an `ApplyChange`.
+async function getStepsByVersion(client, versions) {
+  const stepsByVersion = new Map();
+  for (const version of new Set(versions)) {
+    stepsByVersion.set(version, (await findTemplate(client, version)).steps);
+  }
+  return stepsByVersion;
+}
 
-/** @param {{ equipmentType: string, label: string }[]} devices */
-export function addDevices(devices) {
-  return async (client, install) => {
+// Like those in changes.js, the functions below change locked installs and return audit events.
+
+/** @param {{ install: object, devices: { equipmentType: string, label: string }[] }[]} additions */
+export async function addDevices(client, additions) {
+  const installs = additions.map(({ install }) => install);
+  const labelsByInstallId = await getDeviceLabelsByInstallId(
+    client,
+    installs.map(({ id }) => id),
+  );
+  const stepsByVersion = await getStepsByVersion(
+    client,
+    installs.map(({ templateVersion }) => templateVersion),
+  );
+  for (const { install, devices } of additions) {
     assertPlannable(install, canChangeDevices, 'add a device');
-    const otherDevices = await listDeviceLabels(client, install.id);
+    const otherDevices = labelsByInstallId.get(install.id) ?? [];
     assertDeviceCount(otherDevices.length + devices.length);
     assertNoError(findLabelError(devices, otherDevices));
-    assertSurveyed(devices, (await findTemplate(client, install.templateVersion)).steps);
-    await insertPlannedDevices(client, [{ id: install.id, devices }]);
-    return { type: 'device_added', detail: { text: devices.map(({ label }) => label).join(', ') } };
-  };
+    assertSurveyed(devices, stepsByVersion.get(install.templateVersion));
+  }
+  await insertPlannedDevices(
+    client,
+    additions.map(({ install, devices }) => ({ id: install.id, devices })),
+  );
+  return additions.map(({ install, devices }) => ({
+    installId: install.id,
+    type: 'device_added',
+    detail: { text: devices.map(({ label }) => label).join(', ') },
+  }));
 }
 
-/** For an install that has not started, whose devices have no serial, flag or request to close. */
-export function removePlannedDevice(deviceId, reason) {
-  return async (client, install) => {
-    const { label } = await markDeviceRemoved(client, { installId: install.id, deviceId, reason });
-    return { type: 'device_removed', detail: { text: `${label}: ${reason}`, deviceId } };
-  };
+/**
+ * For installs that have not started, whose devices have no serial, flag or request to close.
+ * @param {{ installId: string, deviceId: string, reason: string }[]} removals
+ */
+export async function removePlannedDevices(client, removals) {
+  const removedDevices = await markDevicesRemoved(client, removals);
+  return removedDevices.map(({ installId, deviceId, label, reason }) => ({
+    installId,
+    type: 'device_removed',
+    detail: { text: `${label}: ${reason}`, deviceId },
+  }));
 }
 
-export function renamePlannedDevice({ id: deviceId, label }) {
-  return async (client, install) => {
-    await updatePlannedLabel(client, { installId: install.id, deviceId, label });
-    return { type: 'device_renamed', detail: { text: label, deviceId } };
-  };
+/** @param {{ installId: string, deviceId: string, label: string }[]} changes */
+export async function renamePlannedDevices(client, changes) {
+  await updatePlannedLabels(client, changes);
+  return changes.map(({ installId, deviceId, label }) => ({
+    installId,
+    type: 'device_renamed',
+    detail: { text: label, deviceId },
+  }));
 }

@@ -12,7 +12,12 @@ import { insertInstalls, listIdsSharingSite } from '../installs/schedule-queries
 import { changeInstall } from '../installs/write.js';
 import { lockSite } from '../sites/queries.js';
 import { findLatestTemplate } from '../templates/queries.js';
-import { addCancellation, changeDate, changeTechnician, removeCancellation } from './changes.js';
+import {
+  addCancellations,
+  changeDates,
+  changeTechnicians,
+  removeCancellations,
+} from './changes.js';
 import {
   addDevices,
   assertDeviceCount,
@@ -103,7 +108,7 @@ export function rescheduleInstall(context, { scheduledDate, shownValues, ...targ
   return changeInstall(context, target, (client, install) => {
     assertUnchanged(install, { scheduledDate }, shownValues);
     assertPlausibleDate(scheduledDate, install.scheduledDate);
-    return changeDate(scheduledDate)(client, install);
+    return changeDates(client, [{ install, scheduledDate }]);
   });
 }
 
@@ -121,12 +126,14 @@ export function reassignInstall(
       throw new AppError('unsynced_edits_possible');
     }
     assertUnchanged(install, { technicianId }, shownValues);
-    return changeTechnician(technicianId)(client, install);
+    return changeTechnicians(client, [{ install, technicianId }]);
   });
 }
 
 export function cancelInstall(context, { reason, ...target }) {
-  return changeInstall(context, target, addCancellation(reason));
+  return changeInstall(context, target, (client, install) =>
+    addCancellations(client, [{ install, reason }]),
+  );
 }
 
 export function undoCancellation(context, { isDuplicateConfirmed, ...target }) {
@@ -135,10 +142,13 @@ export function undoCancellation(context, { isDuplicateConfirmed, ...target }) {
     if (install.cancelledAt && isDuplicate && !isDuplicateConfirmed) {
       throw new AppError('site_has_open_install');
     }
-    return removeCancellation()(client, install);
+    return removeCancellations(client, [{ install }]);
   });
 }
 
 export function addPlannedDevice(context, { equipmentType, label, ...target }) {
-  return changeInstall(context, target, addDevices([{ equipmentType, label }]));
+  const devices = [{ equipmentType, label }];
+  return changeInstall(context, target, (client, install) =>
+    addDevices(client, [{ install, devices }]),
+  );
 }

@@ -2,27 +2,35 @@ import { isDeepStrictEqual } from 'node:util';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
-import { recordAuditEvent } from '../audit/queries.js';
-import { recordDeviceChanges } from '../change-feed/recording.js';
-import { publishInstallStatus } from '../installs/notifications.js';
-import { incrementRevision } from '../installs/queries.js';
-import { listInstallIdsOfSite, lockSite, updateSiteRow } from '../sites/queries.js';
+import { recordAuditEvents } from '../audit/queries.js';
+import { recordChangesOfInstalls } from '../change-feed/recording.js';
+import { publishInstallStatuses } from '../installs/notifications.js';
+import { incrementRevisions, lockInstalls } from '../installs/queries.js';
+import { listInstallIdsOfSites, lockSite, updateSiteRows } from '../sites/queries.js';
 import { assertAddressUnused } from '../sites/service.js';
 
 /**
- * Writes a site in the caller's transaction. Every bundle embeds its site, so each install of the
- * site gets a new revision.
+ * Writes sites in the caller's transaction. Every bundle embeds its site, so each install of these
+ * sites gets a new revision.
  * @returns {Promise<string[]>} the ids of those installs
  */
-export async function applySiteChange(client, { siteId, actorId, fields }) {
-  await updateSiteRow(client, siteId, fields);
-  const detail = { text: fields.name, siteId };
-  await recordAuditEvent(client, { type: 'site_updated', actorId, detail });
-  const installIds = await listInstallIdsOfSite(client, siteId);
-  for (const installId of installIds) {
-    await incrementRevision(client, installId);
-    await recordDeviceChanges(client, installId);
-  }
+export async function applySiteChanges(client, sites, actorId) {
+  await updateSiteRows(client, sites);
+  await recordAuditEvents(
+    client,
+    sites.map(({ id, name }) => ({
+      type: 'site_updated',
+      actorId,
+      detail: { text: name, siteId: id },
+    })),
+  );
+  const installIds = await listInstallIdsOfSites(
+    client,
+    sites.map(({ id }) => id),
+  );
+  await lockInstalls(client, installIds);
+  await incrementRevisions(client, installIds);
+  await recordChangesOfInstalls(client, installIds);
   return installIds;
 }
 
@@ -36,8 +44,8 @@ export async function updateSite(context, { siteId, actorId, shownValues, ...fie
     const site = requireRecord(await lockSite(client, siteId));
     assertUnchanged(site, fields, shownValues);
     if (isDeepStrictEqual({ ...site, ...fields }, site)) return null;
-    return applySiteChange(client, { siteId, actorId, fields });
+    return applySiteChanges(client, [{ ...fields, id: siteId }], actorId);
   });
-  for (const installId of installIds ?? []) await publishInstallStatus(context, installId);
+  await publishInstallStatuses(context, installIds ?? []);
   return installIds !== null;
 }

@@ -5,18 +5,29 @@ export const SITE_COLUMNS = `id, name, address_line AS "addressLine", city, cont
   contact_phone AS "contactPhone", access_notes AS "accessNotes", store_number AS "storeNumber",
   state, postal_code AS "postalCode"`;
 
+/** SQL for the rows of a JSON array of sites in `$1`. */
+const SITE_RECORDS = `json_to_recordset($1) AS site (id uuid, name text, "addressLine" text,
+  city text, "contactName" text, "contactPhone" text, "accessNotes" text, "storeNumber" text,
+  state text, "postalCode" text)`;
+
 export async function findSite(client, siteId) {
   const { rows } = await client.query(`SELECT ${SITE_COLUMNS} FROM sites WHERE id = $1`, [siteId]);
   return rows[0] ?? null;
 }
 
-/** Returns the site, or null, and locks it until the transaction ends. */
-export async function lockSite(client, siteId) {
+/** Returns the sites, and locks them until the transaction ends. */
+export async function lockSites(client, siteIds) {
   const { rows } = await client.query(
-    `SELECT ${SITE_COLUMNS} FROM sites WHERE id = $1 FOR NO KEY UPDATE`,
-    [siteId],
+    `SELECT ${SITE_COLUMNS} FROM sites WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+    [siteIds],
   );
-  return rows[0] ?? null;
+  return rows;
+}
+
+/** Returns the site, or null, and locks it likewise. */
+export async function lockSite(client, siteId) {
+  const [site] = await lockSites(client, [siteId]);
+  return site ?? null;
 }
 
 /** Serializes the transactions that create or rename sites, so that none creates a duplicate. */
@@ -28,9 +39,7 @@ export async function insertSites(client, sites) {
   const { rows } = await client.query(
     `INSERT INTO sites (id, name, address_line, city, contact_name, contact_phone, access_notes,
        store_number, state, postal_code)
-     SELECT * FROM json_to_recordset($1) AS site (id uuid, name text, "addressLine" text,
-       city text, "contactName" text, "contactPhone" text, "accessNotes" text,
-       "storeNumber" text, state text, "postalCode" text)
+     SELECT * FROM ${SITE_RECORDS}
      RETURNING ${SITE_COLUMNS}`,
     [JSON.stringify(sites)],
   );
@@ -42,29 +51,19 @@ export async function insertSite(client, fields) {
   return site;
 }
 
-export async function updateSiteRow(client, siteId, site) {
+export async function updateSiteRows(client, sites) {
   await client.query(
-    `UPDATE sites SET name = $2, address_line = $3, city = $4, contact_name = $5, contact_phone = $6,
-       access_notes = $7, store_number = $8, state = $9, postal_code = $10
-     WHERE id = $1`,
-    [
-      siteId,
-      site.name,
-      site.addressLine,
-      site.city,
-      site.contactName,
-      site.contactPhone,
-      site.accessNotes,
-      site.storeNumber,
-      site.state,
-      site.postalCode,
-    ],
+    `UPDATE sites SET name = site.name, address_line = "addressLine", city = site.city,
+       contact_name = "contactName", contact_phone = "contactPhone", access_notes = "accessNotes",
+       store_number = "storeNumber", state = site.state, postal_code = "postalCode"
+     FROM ${SITE_RECORDS} WHERE sites.id = site.id`,
+    [JSON.stringify(sites)],
   );
 }
 
-export async function listInstallIdsOfSite(client, siteId) {
-  const { rows } = await client.query('SELECT id FROM installs WHERE site_id = $1 ORDER BY id', [
-    siteId,
+export async function listInstallIdsOfSites(client, siteIds) {
+  const { rows } = await client.query('SELECT id FROM installs WHERE site_id = ANY ($1)', [
+    siteIds,
   ]);
   return rows.map(({ id }) => id);
 }

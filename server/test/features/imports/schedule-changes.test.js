@@ -1,24 +1,28 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import pg from 'pg';
 import { hashPlan } from '../../../src/features/imports/plan.js';
 import { previewImport, runImport } from '../../../src/features/imports/service.js';
 import { getBundle } from '../../../src/features/installs/bundle.js';
 import { changeInstall } from '../../../src/features/installs/write.js';
-import { addCancellation, changeDate } from '../../../src/features/scheduling/changes.js';
+import { addCancellations, changeDates } from '../../../src/features/scheduling/changes.js';
 import { addDevices } from '../../../src/features/scheduling/planned-devices.js';
 import { createTestContext } from '../../support/environment.js';
 import { createTestAccount } from '../../support/factories.js';
 import { insertFileTemplate } from '../../support/file-fixtures.js';
 import { createScheduleRow, formatCsv } from '../../support/spreadsheets.js';
 
-const { context, close } = await createTestContext();
+const { context, env, close } = await createTestContext();
 after(close);
 await insertFileTemplate(context);
 const [first, second] = [await createTestAccount(context), await createTestAccount(context)];
 
 const createFile = (rows) => ({ kind: 'installs', fileName: 'a.csv', content: formatCsv(rows) });
 const importRows = (...rows) => runImport(context, createFile(rows));
-const changeInOffice = (installId, change) => changeInstall(context, { installId }, change);
+const changeInOffice = (installId, applyChanges, fields) =>
+  changeInstall(context, { installId }, (client, install) =>
+    applyChanges(client, [{ install, ...fields }]),
+  );
 
 async function importRow(cells) {
   const row = createScheduleRow({ 'Technician email': first.email, ...cells });
@@ -82,7 +86,7 @@ test('imports the other rows beside a refused one', async () => {
 
 test('does not book a cancelled site again when its week moves', async () => {
   const { row, installId } = await importRow();
-  await changeInOffice(installId, addCancellation('Store closed'));
+  await changeInOffice(installId, addCancellations, { reason: 'Store closed' });
 
   const plan = await importRows({ ...row, Date: '2027-03-22' });
 
@@ -126,7 +130,7 @@ test('moves the nearer visit when the file has only one of two', async () => {
 
 test('keeps the office’s date while another cell of the row changes', async () => {
   const { row, installId } = await importRow();
-  await changeInOffice(installId, changeDate('2027-04-01'));
+  await changeInOffice(installId, changeDates, { scheduledDate: '2027-04-01' });
 
   await importRows({ ...row, Thermostats: 3 });
 
@@ -136,7 +140,7 @@ test('keeps the office’s date while another cell of the row changes', async ()
 test('keeps the office’s date for an install that no import has seen', async () => {
   const { row, installId } = await importRow();
   await context.pool.query('DELETE FROM imported_installs WHERE install_id = $1', [installId]);
-  await changeInOffice(installId, changeDate('2027-04-01'));
+  await changeInOffice(installId, changeDates, { scheduledDate: '2027-04-01' });
 
   const plan = await importRows(row);
 
@@ -145,8 +149,8 @@ test('keeps the office’s date for an install that no import has seen', async (
 
 test('keeps the office’s second date when the file has caught up with its first', async () => {
   const { row, installId } = await importRow();
-  await changeInOffice(installId, changeDate('2027-04-01'));
-  await changeInOffice(installId, changeDate('2027-04-08'));
+  await changeInOffice(installId, changeDates, { scheduledDate: '2027-04-01' });
+  await changeInOffice(installId, changeDates, { scheduledDate: '2027-04-08' });
 
   await importRows({ ...row, Date: '2027-04-01' });
 
@@ -164,7 +168,9 @@ test('moves an install back when the file returns to its first date', async () =
 
 test('keeps a device that the office added', async () => {
   const { row, installId } = await importRow();
-  await changeInOffice(installId, addDevices([{ equipmentType: 'thermostat', label: 'Patio' }]));
+  await changeInOffice(installId, addDevices, {
+    devices: [{ equipmentType: 'thermostat', label: 'Patio' }],
+  });
 
   await importRows({ ...row, Date: '2027-03-22' });
 
@@ -268,7 +274,7 @@ test('applies nothing when the plan is no longer the one that was previewed', as
   const { row, installId } = await importRow();
   const file = createFile([{ ...row, Date: '2027-03-22' }]);
   const planHash = hashPlan(await previewImport(context, file));
-  await changeInOffice(installId, changeDate('2027-04-01'));
+  await changeInOffice(installId, changeDates, { scheduledDate: '2027-04-01' });
 
   const { isOutdated } = await runImport(context, { ...file, planHash });
 
@@ -282,4 +288,35 @@ test('with skipInvalid, refuses only the invalid rows', async () => {
   const plan = await runImport(context, { ...file, options: { skipInvalid: true } });
 
   assert.deepEqual(plan.counts, { add: 1, update: 0, skip: 0, refuse: 2 });
+});
+
+test('applies each row’s own changes when several rows change', async () => {
+  const [moved, reassigned] = [await importRow(), await importRow()];
+
+  await importRows(
+    { ...moved.row, Date: '2027-03-22', Thermostats: 3 },
+    { ...reassigned.row, 'Technician email': second.email, Thermostats: 1 },
+  );
+
+  const readInstall = async ({ installId }) => {
+    const { install, devices } = await getBundle(context.pool, installId);
+    const thermostats = devices.filter(({ equipmentType }) => equipmentType === 'thermostat');
+    return [install.scheduledDate, install.technicianId, thermostats.length];
+  };
+  assert.deepEqual(await readInstall(moved), ['2027-03-22', first.id, 3]);
+  assert.deepEqual(await readInstall(reassigned), ['2027-03-15', second.id, 1]);
+});
+
+test('runs as many statements for five changed rows as for one', async (testContext) => {
+  async function countStatements(rowCount) {
+    const rows = Array.from({ length: rowCount }, () => createScheduleRow());
+    await importRows(...rows);
+    const cells = { Date: '2027-03-22', 'Technician email': second.email, Thermostats: 3 };
+    const query = testContext.mock.method(pg.Client.prototype, 'query');
+    await importRows(...rows.map((row) => ({ ...row, ...cells, 'Contact name': 'Robin Vale' })));
+    query.mock.restore();
+    return query.mock.calls.filter((call) => env.DATABASE_URL.endsWith(call.this.database)).length;
+  }
+
+  assert.equal(await countStatements(5), await countStatements(1));
 });

@@ -8,7 +8,7 @@ import { extractText } from 'unpdf';
 import { evaluateInstall } from '../../../domain/evaluation.js';
 import { buildReadBack } from '../../../domain/read-back.js';
 import { insertAccount } from '../../../src/features/accounts/queries.js';
-import { markDeviceRemoved } from '../../../src/features/devices/planning-queries.js';
+import { markDevicesRemoved } from '../../../src/features/devices/planning-queries.js';
 import { getBundle } from '../../../src/features/installs/bundle.js';
 import { markInstallReviewed } from '../../../src/features/installs/queries.js';
 import { insertMedia } from '../../../src/features/media/queries.js';
@@ -197,7 +197,9 @@ test('lists what changed after the manager signed', async () => {
 
 test('gives the reason for a removed device', async () => {
   const { installId, deviceIds } = await createInstall({}, { deviceCount: 2 });
-  await markDeviceRemoved(context.pool, { installId, deviceId: deviceIds[1], reason: 'No power' });
+  await markDevicesRemoved(context.pool, [
+    { installId, deviceId: deviceIds[1], reason: 'No power' },
+  ]);
 
   const { text } = await readReport({ installId });
 
