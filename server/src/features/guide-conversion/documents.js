@@ -1,9 +1,10 @@
+import { decodeText } from './decode-text.js';
 import { splitFrontMatter } from './front-matter.js';
 import { parseHtml } from './hast.js';
 import { simplifyHtml } from './html-cleanup.js';
 import { GUIDE_LIMITS } from './limits.js';
 import { renderMarkdown } from './markdown-html.js';
-import { assertCountWithinLimit, SourceError } from './source-error.js';
+import { assertCountWithinLimit } from './source-error.js';
 import { isWordFile } from './source-files.js';
 import { renderWordFile } from './word-html.js';
 import { restoreWordStructure } from './word-structure.js';
@@ -17,19 +18,6 @@ import { restoreWordStructure } from './word-structure.js';
  * @property {string[]} lines The Markdown source, which a block's `data-source` indexes.
  * @property {import('./source-files.js').SourceFile[]} embeddedImages
  */
-
-function decodeText(content) {
-  let text;
-  try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(content);
-  } catch (cause) {
-    throw new SourceError('The file is not UTF-8. Save it with the UTF-8 encoding.', { cause });
-  }
-  if (text.includes('\0')) {
-    throw new SourceError('The file is not text. Save it with the UTF-8 encoding.');
-  }
-  return text.replace(/\r\n?/g, '\n');
-}
 
 /** Sections can be counted only after parsing, whose time and memory these limits bound. */
 function assertParsable(markdown, lines) {

@@ -1,10 +1,10 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { decodeText } from '../guide-conversion/decode-text.js';
 import { renderGuideImage } from '../guide-conversion/render-image.js';
 import { assertNoProblems, ContentError, getSchemaProblems } from './problems.js';
 import { templateFileSchema } from './schemas.js';
 import { inspectSteps } from './template-steps.js';
-import { readTextFile } from './text-file.js';
 
 // A downloaded file embeds its example photos. The name makes each publish unchanged again.
 const EMBEDDED_IMAGE = /^data:image\/\w+(?:;name=([\w.]+))?;base64,/;
@@ -19,7 +19,7 @@ async function readExamplePhoto(source, directory) {
 async function readRawSteps(file) {
   let json;
   try {
-    json = JSON.parse(await readTextFile(file));
+    json = JSON.parse(decodeText(await fs.readFile(file)));
   } catch ({ message }) {
     throw new ContentError([{ file, message }]);
   }
