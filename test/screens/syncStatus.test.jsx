@@ -210,6 +210,20 @@ describe('a submit', () => {
     expect(screen.getByText(/Not submitted\. Still to do: 1 blank item\./)).toBeOnTheScreen();
   });
 
+  test('whose signature another phone has replaced says so', async () => {
+    await renderInstall('Install', async (app, target) => {
+      await queueSubmit(app, target);
+      app.api.updateBundle(target.installId, (bundle) => {
+        bundle.deletedMediaIds = [bundle.signature.id];
+        bundle.signature = { ...bundle.signature, id: crypto.randomUUID() };
+      });
+      app.adapters.connectivity.setOnline(true);
+      await app.store.dispatch(flushOutbox());
+    });
+
+    expect(screen.getByText(/The signature was changed on another phone/)).toBeOnTheScreen();
+  });
+
   test('that is rejected during a Retry is not called sent', async () => {
     const { adapters } = await renderInstall('Checkout', queueIncompleteSubmit);
     adapters.connectivity.setOnline(true, { isSilent: true });

@@ -72,6 +72,17 @@ async function damagePhoto(app) {
   await app.dispatch(flushOutbox());
 }
 
+/** Another phone replaces the signature while the submit is queued. */
+async function replaceSignature(app) {
+  await queueSubmit(app);
+  app.api.updateBundle(app.installId, (bundle) => {
+    bundle.deletedMediaIds = [bundle.signature.id];
+    bundle.signature = { ...bundle.signature, id: crypto.randomUUID() };
+  });
+  app.setOnline(true);
+  await app.dispatch(flushOutbox());
+}
+
 async function rejectName(app) {
   app.api.uploadSignature = async () => {
     throw createClientError(409, 'signature_name_locked', 'This signature already has a name.');
@@ -164,6 +175,7 @@ export const SYNC_STATUS_STATES = {
   ...createStates('other-account', storeOtherAccountWork, ['sign-out']),
   ...createStates('unreadable', damageRecord, ['settings', 'sign-out']),
   ...createStates('name-rejected', rejectName, ['overview']),
+  ...createStates('signature-replaced', replaceSignature, ['overview']),
   ...createStates('gone', removeInstall, ['overview']),
   ...createStates('submit-queued', queueSubmit, ['sites']),
   ...createStates('submit-blocked', queueSubmitBehindRejection, ['overview']),
