@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { hashPassword } from '../../server/src/features/accounts/passwords.js';
 import { insertAccount } from '../../server/src/features/accounts/queries.js';
-import { recordInstallChanges } from '../../server/src/features/change-feed/recording.js';
+import { recordChangesOfInstalls } from '../../server/src/features/change-feed/recording.js';
 import {
   publishGuide,
   publishTemplates,
@@ -91,12 +91,12 @@ async function insertSampleInstall(dependencies, sample) {
   if (sample.status === 'assigned') return;
   await recordWork(visit, sample);
   await recordIncidents(visit, sample);
-  await recordInstallChanges(client, installId);
+  await recordChangesOfInstalls(client, [installId]);
   if (sample.status === 'in_progress') return;
   await recordSubmission(visit, sample);
   if (sample.status === 'submitted') return;
   await recordReview(visit, sample);
-  await recordInstallChanges(client, installId);
+  await recordChangesOfInstalls(client, [installId]);
 }
 
 /**

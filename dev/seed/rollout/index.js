@@ -3,7 +3,7 @@ import {
   findAccountWithPassword,
   insertAccount,
 } from '../../../server/src/features/accounts/queries.js';
-import { recordInstallChanges } from '../../../server/src/features/change-feed/recording.js';
+import { recordChangesOfInstalls } from '../../../server/src/features/change-feed/recording.js';
 import { applyInstallChange } from '../../../server/src/features/installs/write.js';
 import { upsertSerials } from '../../../server/src/features/registry/queries.js';
 import { addCancellations } from '../../../server/src/features/scheduling/changes.js';
@@ -147,7 +147,7 @@ export async function seedRollout({ pool, mediaStore }, siteCount) {
         await recordPastVisit(visit, plan, {
           isRecent: scheduledDate >= addCalendarDays(today, -5),
         });
-        await recordInstallChanges(client, install.id);
+        await recordChangesOfInstalls(client, [install.id]);
       }
     }
   });

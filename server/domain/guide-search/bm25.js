@@ -4,7 +4,7 @@ import { splitBigram } from './terms.js';
 // inverted index, because one of word pairs takes over 50 times the size of the text.
 
 /** `k` saturates a term's count, `b` normalizes a field's length, and `d` is a match's minimum. */
-export const PARAMETERS = { k: 0.7, b: 0.5, d: 0.8 };
+export const BM25_PARAMETERS = { k: 0.7, b: 0.5, d: 0.8 };
 
 /** @typedef {'title' | 'body' | 'bigrams'} Field */
 
@@ -53,7 +53,7 @@ export function findSections({ sectionsByTerm }, field, term) {
  * @returns {{ id: string, score: number }[]}
  */
 export function scoreTerm(guideIndex, field, term) {
-  const { k, b, d } = PARAMETERS;
+  const { k, b, d } = BM25_PARAMETERS;
   const matches = findSections(guideIndex, field, term);
   const otherCount = guideIndex.sections.size - matches.length;
   const rarity = Math.log(1 + (otherCount + 0.5) / (matches.length + 0.5));

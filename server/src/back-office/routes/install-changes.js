@@ -1,15 +1,17 @@
 import { Router } from 'express';
 import { listSurveyedTypes } from '../../../domain/equipment.js';
-import {
-  canChangeAssignment,
-  canChangeDevices,
-  isInstallOpen,
-} from '../../../domain/install-status.js';
 import { listActiveTechnicians } from '../../features/accounts/list-queries.js';
 import { removeDevice } from '../../features/device-removal/service.js';
 import { findInstallSummary, listInstalls } from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
-import { mayHaveUnsyncedEdits } from '../../features/scheduling/rules.js';
+import {
+  canAddDevice,
+  canAssign,
+  canCancel,
+  canRemoveDevice,
+  canUndoCancellation,
+  mayHaveUnsyncedEdits,
+} from '../../features/scheduling/rules.js';
 import {
   addPlannedDevice,
   cancelInstall,
@@ -27,12 +29,6 @@ import {
   technicianSchema,
 } from '../install-schemas.js';
 import { getInstallTarget, loadInstallView } from '../install-view.js';
-
-const canAssign = ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status);
-const canCancel = ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status);
-const canRestore = ({ cancelledAt }) => Boolean(cancelledAt);
-const canAddDevice = ({ status, cancelledAt }) => !cancelledAt && canChangeDevices(status);
-const canRemoveDevice = ({ status }) => isInstallOpen(status);
 
 function redirectToInstall({ params }, response, message) {
   return redirectWithMessage(response, `/office/installs/${params.installId}`, message);
@@ -165,7 +161,7 @@ export function createInstallChangeRouter(context) {
   addForm('reschedule', canAssign, showReschedule, submitReschedule);
   addForm('reassign', canAssign, showReassign, submitReassign);
   addForm('cancel', canCancel, showCancellation, submitCancellation);
-  addForm('undo-cancellation', canRestore, showUndo, submitUndo);
+  addForm('undo-cancellation', canUndoCancellation, showUndo, submitUndo);
   addForm('devices/new', canAddDevice, showAddDevice, submitDevice);
   addForm('devices/:deviceId/remove', canRemoveDevice, showRemoveDevice, submitRemoval);
   return router;

@@ -37,7 +37,7 @@ export async function recordDeviceChanges(client, installId, deviceIds = null) {
 }
 
 /** Like `recordDeviceChanges` for every device, and also appends the install's approval, once. */
-export async function recordInstallChanges(client, installId) {
+async function recordInstallChanges(client, installId) {
   await recordDeviceChanges(client, installId);
   await client.query({
     name: 'insert-approval-event',

@@ -1,4 +1,3 @@
-import { canChangeAssignment, isInstallOpen } from '../../../domain/install-status.js';
 import { addCalendarDays } from '../../infrastructure/calendar.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
@@ -13,7 +12,13 @@ import {
   changeTechnicians,
   removeCancellations,
 } from './changes.js';
-import { assertPlausibleDate, mayHaveUnsyncedEdits } from './rules.js';
+import {
+  assertPlausibleDate,
+  canAssign,
+  canCancel,
+  canUndoCancellation,
+  mayHaveUnsyncedEdits,
+} from './rules.js';
 
 /** The most installs that one bulk action changes. Their rows stay locked until it commits. */
 export const MAX_BULK_COUNT = 1000;
@@ -27,24 +32,24 @@ export const MAX_BULK_COUNT = 1000;
 /** For each action: the installs that allow it, the fields that it sets, and how it is applied. */
 const ACTIONS = {
   move: {
-    isAllowed: ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status),
+    isAllowed: canAssign,
     getFields: (install, { dayCount, scheduledDate }) => ({
       scheduledDate: scheduledDate ?? addCalendarDays(install.scheduledDate, dayCount),
     }),
     applyChanges: changeDates,
   },
   reassign: {
-    isAllowed: ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status),
+    isAllowed: canAssign,
     getFields: (_install, { technicianId }) => ({ technicianId }),
     applyChanges: changeTechnicians,
   },
   cancel: {
-    isAllowed: ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status),
+    isAllowed: canCancel,
     getFields: (_install, { reason }) => ({ reason }),
     applyChanges: addCancellations,
   },
   restore: {
-    isAllowed: ({ cancelledAt }) => cancelledAt !== null,
+    isAllowed: canUndoCancellation,
     getFields: () => ({ cancelledAt: null }),
     applyChanges: removeCancellations,
   },

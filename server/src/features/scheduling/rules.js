@@ -2,8 +2,20 @@ import { addYears } from 'date-fns/addYears';
 import { isWithinInterval } from 'date-fns/isWithinInterval';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
-import { isInstallStarted } from '../../../domain/install-status.js';
+import {
+  canChangeAssignment,
+  canChangeDevices,
+  isInstallOpen,
+  isInstallStarted,
+} from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
+
+/** Applies to a change of the date, and of the technician. */
+export const canAssign = ({ status, cancelledAt }) => !cancelledAt && canChangeAssignment(status);
+export const canCancel = ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status);
+export const canUndoCancellation = ({ cancelledAt }) => Boolean(cancelledAt);
+export const canAddDevice = ({ status, cancelledAt }) => !cancelledAt && canChangeDevices(status);
+export const canRemoveDevice = ({ status }) => isInstallOpen(status);
 
 /** Returns whether an unfinished install has an assignee who can use the app. */
 export function hasActiveTechnician({ technicianId, needsReassignment }) {

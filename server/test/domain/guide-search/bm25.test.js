@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import MiniSearch from 'minisearch';
-import { PARAMETERS, scoreTerm } from '../../../domain/guide-search/bm25.js';
+import { BM25_PARAMETERS, scoreTerm } from '../../../domain/guide-search/bm25.js';
 import { buildGuideIndex } from '../../../domain/guide-search/index.js';
 import { SECTIONS } from './sections.js';
 
@@ -25,7 +25,7 @@ for (const [field, term] of [
   ['bigrams', 'fix+plate'],
 ]) {
   test(`scores "${term}" in the field ${field} as MiniSearch does`, () => {
-    const expected = createReferenceIndex(field).search(term, { bm25: PARAMETERS });
+    const expected = createReferenceIndex(field).search(term, { bm25: BM25_PARAMETERS });
 
     assert.notEqual(expected.length, 0);
     assert.deepEqual(formatScores(scoreTerm(guideIndex, field, term)), formatScores(expected));
