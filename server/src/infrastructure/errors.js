@@ -1,4 +1,5 @@
 import { getEquipmentNoun } from './labels.js';
+import { formatMegabytes } from './text-format.js';
 
 const STATUS_PHRASES = {
   assigned: 'hasn’t been started',
@@ -276,6 +277,11 @@ const ERROR_CATALOGUE = {
       `“${stepLabel}” must come after “${choiceLabel}”, which decides whether it is shown.`,
   ],
   section_id_taken: [422, 'Another section already has this link name.'],
+  guide_too_long: [
+    422,
+    ({ maxBytes, maxLineCount }) =>
+      `A guide can have at most ${formatMegabytes(maxBytes)} of text, in ${maxLineCount.toLocaleString('en')} lines. Shorten or delete some sections first.`,
+  ],
   too_many_sections: [
     422,
     ({ limit }) => `A guide can have at most ${limit.toLocaleString('en')} sections.`,

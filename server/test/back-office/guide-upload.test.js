@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { GUIDE_LIMITS } from '../../src/features/guide-conversion/limits.js';
 import { createSectionText } from '../support/content-files.js';
 import { DRAFT_PATH, setUpGuideDraft } from '../support/guide-draft.js';
 import { startOfficeServer } from '../support/office-client.js';
@@ -25,6 +26,16 @@ async function uploadManual(content, query) {
 test('an upload adds its sections to the draft', async () => {
   await uploadManual('# Defrost\nText');
 
+  assert.deepEqual(await getSectionIds(), ['safety', 'wiring', 'defrost']);
+});
+
+test('an upload cannot add text beyond the limit of the whole guide', async () => {
+  const codeBlock = `~~~\n${'a\n'.repeat(GUIDE_LIMITS.lineCount / 2)}~~~`;
+  await uploadManual(`# Defrost\n${codeBlock}`);
+
+  const { problems } = await uploadManual(`# Alarms\n${codeBlock}`);
+
+  assert.match(problems[0].message, /at most 10 MB of text, in 200,000 lines/);
   assert.deepEqual(await getSectionIds(), ['safety', 'wiring', 'defrost']);
 });
 

@@ -13,6 +13,7 @@ import { createReport } from './report.js';
 import { createSectionBody } from './section-body.js';
 import { assertCountWithinLimit, assertSizeWithinLimit, SourceError } from './source-error.js';
 import { openSource } from './source-files.js';
+import { measureText } from './text-size.js';
 
 const OTHER_DOCUMENT_PATH = /\.(pdf|docx?|odt|rtf|rst|adoc|html?|txt)$/i;
 
@@ -149,8 +150,9 @@ async function convertSource(input, report, onProgress) {
   const images = await resolveImages(sections, { files: source.files, report, onProgress });
   const guideSections = sections.map((section) => createGuideSection(section, report));
   // Repeated cells and reference links can make the result far longer than its source.
-  const textLength = guideSections.reduce((sum, { body }) => sum + body.length, 0);
+  const { textLength, lineCount } = measureText(guideSections);
   assertSizeWithinLimit('The text is', textLength, GUIDE_LIMITS.textBytes);
+  assertCountWithinLimit('lines', lineCount, GUIDE_LIMITS.lineCount);
   return { sections: guideSections, images };
 }
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '../../infrastructure/errors.js';
 import { assertItemUnchanged, changeDraft, getDraft } from '../drafts/service.js';
 import { GUIDE_LIMITS } from '../guide-conversion/limits.js';
+import { measureText } from '../guide-conversion/text-size.js';
 import { createSectionId, keepSectionIds, renameSectionLinks } from '../guide/section-id.js';
 import { insertIntoChapter, keepChapterEquipment, mergeSections } from '../guide/section-order.js';
 import { listImageSources } from '../guide/section-problems.js';
@@ -12,11 +13,22 @@ import { assertNoProblems } from './problems.js';
 
 const MAX_STORED_WARNING_COUNT = 5000;
 
-/** Returns draft content with `sections`, and with only the images that they show. */
-function replaceSections(content, sections, addedImages = []) {
+function assertWithinLimits(sections) {
   if (sections.length > GUIDE_LIMITS.sectionCount) {
     throw new AppError('too_many_sections', { limit: GUIDE_LIMITS.sectionCount });
   }
+  const { textLength, lineCount } = measureText(sections);
+  if (textLength > GUIDE_LIMITS.textBytes || lineCount > GUIDE_LIMITS.lineCount) {
+    throw new AppError('guide_too_long', {
+      maxBytes: GUIDE_LIMITS.textBytes,
+      maxLineCount: GUIDE_LIMITS.lineCount,
+    });
+  }
+}
+
+/** Returns draft content with `sections`, and with only the images that they show. */
+function replaceSections(content, sections, addedImages = []) {
+  assertWithinLimits(sections);
   const imagesByKey = new Map(
     [...content.images, ...addedImages].map((image) => [image.key, image]),
   );
@@ -48,7 +60,7 @@ function listDroppedExampleWarnings(sections, draftSections, uploadName) {
  * @returns {Promise<{ sectionCount: number, imageCount: number, replacedCount: number }>}
  *   `replacedCount` counts the added sections that took the place of one with the same id
  * @throws {import('./problems.js').ContentError}
- * @throws {AppError} draft_changed, too_many_sections
+ * @throws {AppError} draft_changed, too_many_sections, guide_too_long
  */
 export async function importGuideDraft(
   context,
@@ -109,7 +121,7 @@ function renameLinks(sections, previousId, id) {
  * @param {{ actorId: string, sectionId?: string, fingerprint: string, fields: object }} edit
  *   `fields` is the section without `imageKeys`; with no `id`, one is derived from its title
  * @returns {Promise<string>} the section's id
- * @throws {AppError} draft_changed, section_id_taken, too_many_sections
+ * @throws {AppError} draft_changed, section_id_taken, too_many_sections, guide_too_long
  */
 export async function saveDraftSection(context, { actorId, sectionId, fingerprint, fields }) {
   const { section: editedSection, images } = await attachImages(context, fields);

@@ -33,6 +33,7 @@ test('reads a zip of a directory as macOS saves it', async () => {
 });
 
 const INFLATING_TEXT = 'a'.repeat(MEGABYTE);
+const createCodeBlock = (lineCount) => `~~~\n${'a\n'.repeat(lineCount)}~~~`;
 
 for (const [description, fileName, createContent, expectedMessage] of [
   ['a PDF', 'a.pdf', () => '%PDF', /PDF can’t be turned into a guide. Upload .*\.docx/],
@@ -65,6 +66,12 @@ for (const [description, fileName, createContent, expectedMessage] of [
   ['too much text', 'a.md', () => INFLATING_TEXT.repeat(11), /text is larger than .* 10 MB/],
   ['too much markup', 'a.md', () => '*a* '.repeat(500_001), /1,000,000 formatting marks/],
   ['too many lines', 'a.md', () => 'Text\n'.repeat(200_001), /more than 200,000 lines/],
+  [
+    'too many lines in all files together',
+    'a.zip',
+    () => createZip({ 'a.md': createCodeBlock(100_000), 'b.md': createCodeBlock(100_000) }),
+    /more than 200,000 lines/,
+  ],
   ['too many sections', 'a.md', () => '## A\nText\n'.repeat(2001), /more than 2,000 sections/],
 ]) {
   test(`rejects ${description}`, async () => {
