@@ -39,12 +39,19 @@ function listCheckExceptions({ device, steps, incidents }) {
     }));
 }
 
-/** The new serial is read from what followed, because it may have been corrected since. */
+/**
+ * The new serial is read from what followed, because it may have been corrected since. When two
+ * phones replaced the same unit, what follows the first is the old serial again, so it keeps its own.
+ */
 function listReplacements({ device, serial, incidents }) {
-  return listActiveIncidents(incidents, 'replacement').map((incident, index, replacements) => ({
-    ...createIncidentException(device, incident),
-    serial: replacements[index + 1]?.previousSerial ?? serial ?? incident.serial,
-  }));
+  return listActiveIncidents(incidents, 'replacement').map((incident, index, replacements) => {
+    const laterSerial = replacements[index + 1]?.previousSerial ?? serial;
+    const isNewSerial = laterSerial && laterSerial !== incident.previousSerial;
+    return {
+      ...createIncidentException(device, incident),
+      serial: isNewSerial ? laterSerial : incident.serial,
+    };
+  });
 }
 
 /**

@@ -98,6 +98,19 @@ test("a replacement shows the device's serial after a correction", () => {
   assert.equal(listExceptions(evaluateBar({ answer: 'Air', incidents }))[0].serial, SERIAL);
 });
 
+test('a unit that two phones replaced is not its own replacement', () => {
+  const incidents = ['SPARE', SERIAL].map((serial) =>
+    buildIncident('replacement', { id: serial, previousSerial: 'OLD', serial }),
+  );
+
+  const exceptions = listExceptions(evaluateBar({ answer: 'Air', incidents }));
+
+  assert.deepEqual(
+    exceptions.map(({ serial }) => serial),
+    ['SPARE', SERIAL],
+  );
+});
+
 test('the signed read-back holds a problem with its note', () => {
   const incidents = [buildIncident('finding', { stepId: 'fan', note: 'Belt is off' })];
 
