@@ -29,6 +29,28 @@ describe('a cancellation', () => {
     expect(screen.queryByRole('radio', { name: 'Blue' })).toBeNull();
   });
 
+  test('closes the form that replaces a unit', async () => {
+    const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 });
+    const app = await renderStep('Sales floor', 'commission', { bundle });
+    await press('Replace this unit');
+    await press("Won't power up", 'radio');
+
+    await changeInOffice(app, app.installId, cancelInstall);
+
+    expect(queryButton('Scan the new unit')).toBeNull();
+  });
+
+  test('closes the signature pad', async () => {
+    const bundle = buildBundle(SAMPLE_INSTALLS.small);
+    const app = await renderOverview(bundle);
+    await press('Checkout');
+    await press('Tap to sign');
+
+    await changeInOffice(app, bundle.install.id, cancelInstall);
+
+    expect(screen.queryByTestId('signature-pad')).toBeNull();
+  });
+
   test.each([
     ['Add device', 'Add device'],
     ["a device's menu", /^Options for Sales floor/],

@@ -13,6 +13,7 @@ import { FontScaleLimitContext } from '@context/FontScaleLimitContext';
 import { useTheme } from '@context/ThemeContext';
 import { useAction } from '@hooks/useAction';
 import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useCloseWhenReadOnly } from '@hooks/useCloseWhenReadOnly';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useStyles } from '@hooks/useStyles';
 import { useTemperatureUnit } from '@hooks/useTemperatureUnit';
@@ -33,13 +34,15 @@ const SignatureScreen = ({ route, navigation }) => {
   const { signaturePad, system } = useAdapters();
   const { SignaturePad } = signaturePad;
   const siteName = useSelector((state) => selectInstall(state, installId)?.site.name);
+  const isInstallOpen = useSelector((state) => selectInstall(state, installId)?.isOpen);
   const managerName = useSelector((state) => selectManagerName(state, installId));
   const temperatureUnit = useTemperatureUnit();
   const padRef = useRef(null);
   const [isInvalid, setIsInvalid] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [hasStrokes, setHasStrokes] = useState(false);
-  const { dialogProps } = useDiscardGuard(hasStrokes && !isSaving);
+  const { allowExit, dialogProps } = useDiscardGuard(hasStrokes && !isSaving);
+  useCloseWhenReadOnly(isInstallOpen, allowExit);
 
   useAnnouncement(isInvalid && t('pad.invalid'));
 

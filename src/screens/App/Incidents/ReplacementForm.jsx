@@ -2,7 +2,7 @@ import { faBarcode } from '@fortawesome/free-solid-svg-icons/faBarcode';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import ConfirmDialog from '@components/molecules/ConfirmDialog';
@@ -15,9 +15,10 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { parseIdentifier } from '@domain/identifier';
 import { isNoteRequired } from '@domain/incidents';
 import { LIMITS } from '@domain/limits';
+import { useCloseWhenReadOnly } from '@hooks/useCloseWhenReadOnly';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { findSerialOwner } from '@screens/App/Survey/scanBatch';
-import { selectEvaluation } from '@store/selectors';
+import { selectEvaluation, selectIsIncidentEditable } from '@store/selectors';
 import { replaceUnit } from '@store/thunks';
 import { typography } from '@themes/typography';
 
@@ -34,6 +35,7 @@ const ReplacementForm = ({ installId, incident, evaluation }) => {
   const { step } = steps.find((entry) => entry.step.isSerial);
   const [previousSerial] = useState(evaluation.serial);
   const [phase, setPhase] = useState('reason');
+  const isEditable = useSelector((state) => selectIsIncidentEditable(state, installId, incident));
 
   const findSerialError = (text) => {
     const serial = parseIdentifier(text, step.pattern);
@@ -60,6 +62,7 @@ const ReplacementForm = ({ installId, incident, evaluation }) => {
     },
   });
   const { allowExit, dialogProps } = useDiscardGuard(hasUnsavedInput, deleteDraft);
+  useCloseWhenReadOnly(isEditable && !evaluation.notInstalled, allowExit);
   const { reason, note, serial } = formik.values;
 
   const handleScan = (scannedSerial) => {
