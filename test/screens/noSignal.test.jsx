@@ -4,6 +4,7 @@ import { NOT_COMMISSIONED } from '@domain/commissioning';
 import { commissionDevice } from '@store/thunks';
 
 import { buildBundle, signBundle } from '../../dev/fakes/bundles';
+import { failWithServerError } from '../../dev/fakes/faults';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import { press, renderApp, setOnline } from '../support/renderApp';
 import { queryButton } from '../support/survey';
@@ -45,6 +46,15 @@ test('Submit is disabled with the true reason', async () => {
 
   expect(queryButton('Submit for review')).toBeDisabled();
   expect(screen.getByText('2 devices need signal to be commissioned')).toBeOnTheScreen();
+});
+
+test('does not blame the platform for a commissioning that a failing server delays', async () => {
+  const app = await renderQueuedCheckout();
+  app.api.commissionDevice = failWithServerError;
+
+  await setOnline(app, true);
+
+  expect(screen.getByText('2 devices are waiting to be commissioned')).toBeOnTheScreen();
 });
 
 test('does not offer to submit by itself while the signature is missing', async () => {
