@@ -84,6 +84,19 @@ test("a reply's toast opens that conversation", async () => {
   expect(screen.getByRole('heading', { name: 'Back office · ID' })).toBeOnTheScreen();
 });
 
+test("opening a conversation shows another phone's message", async () => {
+  const { api } = await renderApp({
+    bundles: [bundle],
+    questions: [buildPortQuestion()],
+    routes: [{ name: 'Questions', params: { installId } }],
+  });
+  addMessage(api.server.questions[0], { isFromTeam: false, text: 'Both are free.' });
+
+  await press(/Which port/);
+
+  expect(await screen.findByText('Both are free.')).toBeOnTheScreen();
+});
+
 test('a message reaches the team', async () => {
   const { getServerQuestion } = await renderConversation();
 

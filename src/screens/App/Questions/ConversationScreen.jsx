@@ -18,6 +18,7 @@ import { useTheme } from '@context/ThemeContext';
 import { findMessageError } from '@domain/conversation';
 import { useAction } from '@hooks/useAction';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { usePullOnMount } from '@hooks/usePullOnMount';
 import { useStepContext } from '@hooks/useStepContext';
 import { useStyles } from '@hooks/useStyles';
 import { DRAFT_IDS, selectConversation, selectInstall } from '@store/selectors';
@@ -108,6 +109,7 @@ const ConversationScreen = ({ route }) => {
   const question = useSelector((state) => selectConversation(state, questionId));
   const siteName = useSelector((state) => selectInstall(state, installId)?.site.name);
   const title = useStepContext(question ?? {})?.label ?? t('conversationTitle');
+  usePullOnMount();
 
   return (
     <Screen background="surface">

@@ -8,6 +8,7 @@ import OfflineBanner from '@components/molecules/OfflineBanner';
 import PullToRefresh from '@components/molecules/PullToRefresh';
 import Screen from '@components/organisms/Screen';
 import ScreenHeader from '@components/organisms/ScreenHeader';
+import { usePullOnMount } from '@hooks/usePullOnMount';
 import { useScreenContentStyle } from '@hooks/useScreenContentStyle';
 import { selectInstall, selectQuestions } from '@store/selectors';
 
@@ -22,6 +23,7 @@ const QuestionsScreen = ({ route }) => {
   const siteName = useSelector((state) => installId && selectInstall(state, installId)?.site.name);
   const isReassigned = useSelector((state) => selectInstall(state, installId)?.isReassigned);
   const emptyKey = isReassigned ? 'reassigned' : 'empty';
+  usePullOnMount();
 
   return (
     <Screen>
