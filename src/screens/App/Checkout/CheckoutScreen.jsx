@@ -1,7 +1,6 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import AppText from '@components/atoms/AppText';
 import SectionTitle from '@components/atoms/SectionTitle';
@@ -17,13 +16,13 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { isInstallReturned } from '@domain/install-status';
 import { useDeepSelector } from '@hooks/useDeepSelector';
+import { usePullOnMount } from '@hooks/usePullOnMount';
 import { useStyles } from '@hooks/useStyles';
 import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
 import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
 import FlagList from '@screens/App/Install/FlagList';
 import { useFlaggedSteps } from '@screens/App/Install/useFlaggedSteps';
 import { selectDeviceGroups, selectInstallDetails } from '@store/selectors';
-import { pullChanges } from '@store/thunks';
 
 import ChangesSinceSigning from './ChangesSinceSigning';
 import { createStyles } from './CheckoutScreen.styles';
@@ -35,7 +34,13 @@ import SubmitDock from './SubmitDock';
 import UploadPanel from './UploadPanel';
 import { useScrollToEnd } from './useScrollToEnd';
 
-const INITIAL_CARD_COUNT = 4;
+const INITIAL_ROW_COUNT = 5;
+
+/**
+ * A FlatList mounts all its rows while the end of its window is in none of them, as it is within a
+ * long header or a gap. So the summary is a row, and the rows are spaced by padding.
+ */
+const SUMMARY_ROW = { id: 'summary' };
 
 const renderScrollView = (scrollViewProps) => <ScreenScrollView {...scrollViewProps} />;
 
@@ -49,17 +54,12 @@ function listReadBackRows(groups) {
 const CheckoutScreen = ({ route, navigation }) => {
   const { installId } = route.params;
   const { t } = useTranslation('checkout');
-  const dispatch = useDispatch();
   const styles = useStyles(createStyles);
   const { listProps, scrollToEnd, scrollToTop } = useScrollToEnd();
   const install = useDeepSelector((state) => selectInstallDetails(state, installId));
   const groups = useDeepSelector((state) => selectDeviceGroups(state, installId, 'devices'));
   const flaggedSteps = useFlaggedSteps(installId);
-
-  // No socket event announces another phone's answers, and the manager signs for this read-back.
-  useEffect(() => {
-    dispatch(pullChanges());
-  }, [dispatch]);
+  usePullOnMount();
 
   const handleOpenStep = useCallback(
     (deviceId, stepId) => navigation.navigate('Survey', { installId, deviceId, stepId }),
@@ -68,8 +68,23 @@ const CheckoutScreen = ({ route, navigation }) => {
 
   if (!install || !groups) return <InstallGoneView />;
 
-  const renderRow = ({ item: { id, group } }) => (
-    <View style={styles.block}>
+  const renderSummary = () => (
+    <View style={[styles.block, styles.row]}>
+      <ResendNotice install={install} />
+      <ReviewStatus install={install} />
+      <ConflictNotices installId={installId} onOpenStep={handleOpenStep} />
+      <DepartureNotice install={install} />
+      <FlagList
+        flaggedSteps={flaggedSteps}
+        isReturned={isInstallReturned(install.status)}
+        onOpenStep={({ deviceId, stepId }) => handleOpenStep(deviceId, stepId)}
+      />
+      <CheckoutSummary install={install} onOpenStep={handleOpenStep} />
+    </View>
+  );
+
+  const renderDevice = ({ id, group }) => (
+    <View style={[styles.block, styles.row]}>
       {group && (
         <SectionTitle>
           {t(`common:equipmentGroup.${group.equipmentType}`, { total: group.deviceIds.length })}
@@ -90,25 +105,12 @@ const CheckoutScreen = ({ route, navigation }) => {
       <FlatList
         {...listProps}
         testID="read-back-list"
-        data={listReadBackRows(groups)}
-        renderItem={renderRow}
-        initialNumToRender={INITIAL_CARD_COUNT}
+        data={[SUMMARY_ROW, ...listReadBackRows(groups)]}
+        renderItem={({ item }) => (item === SUMMARY_ROW ? renderSummary() : renderDevice(item))}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={LIST_WINDOW_SIZE}
+        contentContainerStyle={styles.content}
         renderScrollComponent={renderScrollView}
-        ListHeaderComponent={
-          <View style={styles.block}>
-            <ResendNotice install={install} />
-            <ReviewStatus install={install} />
-            <ConflictNotices installId={installId} onOpenStep={handleOpenStep} />
-            <DepartureNotice install={install} />
-            <FlagList
-              flaggedSteps={flaggedSteps}
-              isReturned={isInstallReturned(install.status)}
-              onOpenStep={({ deviceId, stepId }) => handleOpenStep(deviceId, stepId)}
-            />
-            <CheckoutSummary install={install} onOpenStep={handleOpenStep} />
-          </View>
-        }
         ListFooterComponent={
           <View style={styles.block}>
             <UploadPanel installId={installId} />

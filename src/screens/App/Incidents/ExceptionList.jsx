@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,7 +15,8 @@ import { describeIncidentReason } from '@utils/incidentText';
 
 import { EXCEPTION_APPEARANCE } from './appearance';
 
-const ExceptionRow = ({ installId, exception }) => {
+/** Compared by content, because every evaluation rebuilds all the exceptions. */
+const ExceptionRow = memo(function ExceptionRow({ installId, exception }) {
   const { t } = useTranslation('incidents');
   const navigation = useNavigation();
   const { type, device, step, incident, serial } = exception;
@@ -47,7 +50,7 @@ const ExceptionRow = ({ installId, exception }) => {
       onPress={openException}
     />
   );
-};
+}, isDeepEqual);
 
 /** Lists exceptions, each of which opens the page that records it. Renders nothing without any. */
 const ExceptionList = ({ installId, title, exceptions }) => {
