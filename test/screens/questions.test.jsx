@@ -63,6 +63,15 @@ test('shows a reply offline, with its markup as text', async () => {
   expect(screen.getByText('Use **port 7**.')).toBeOnTheScreen();
 });
 
+test('says that a reply is lost, on a phone that never had it', async () => {
+  const closedAt = '2027-01-08T11:00:00.000Z';
+
+  await renderQuestions([buildGatewayQuestion(pharmacy, { ...REPLY, reply: null, closedAt })]);
+
+  expect(screen.getByText('The server no longer has this reply.')).toBeOnTheScreen();
+  expect(screen.queryByText('New reply')).toBeNull();
+});
+
 test('a reply stays new until its conversation is opened', async () => {
   const { store } = await renderQuestions([buildGatewayQuestion(pharmacy, REPLY)]);
 

@@ -59,6 +59,13 @@ export const CONVERSATION_STATES = {
     Object.assign(question, { status: 'open', messages: question.messages.slice(0, -1) });
     await app.socket.emitChange();
   },
+  async 'questions-lost-reply'(app) {
+    await openConversation(app, (question) => {
+      Object.assign(question, { messages: [], reply: null });
+      addMessage(question, { isFromTeam: false, isClosing: true, createdAt: getInstant(10) });
+    });
+    await app.showScreen('Questions');
+  },
   async 'conversation-missing'(app) {
     await app.launch();
     await app.showScreen('Conversation', { questionId: 'missing' });
