@@ -119,6 +119,16 @@ test('closes the advice on a device that is cleared', async () => {
   assert.deepEqual((await scenario.phone.readBundle()).flags, []);
 });
 
+test('does not close advice that the page did not show', async () => {
+  const scenario = await createCompleteInstall(server);
+  const pressLooksGood = await openClearance(office, scenario);
+  await sendAdvice(scenario);
+
+  const { status } = await pressLooksGood();
+
+  assert.deepEqual([status, (await scenario.phone.readBundle()).flags.length], [409, 1]);
+});
+
 test('undoes a mark', async () => {
   const { installId, deviceId, phone } = await createClearedInstall();
 

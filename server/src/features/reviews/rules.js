@@ -27,13 +27,17 @@ export function isDeviceComplete({ photos }, { device, blankCount }) {
 }
 
 /** Identifies all that the review page shows of a device. */
-export function getDeviceFingerprint({ answers, photos, attachments }, { device, incidents }) {
+export function getDeviceFingerprint(
+  { answers, photos, attachments, flags },
+  { device, incidents },
+) {
   const { id, label, serial, commissionState } = device;
   const isOfDevice = ({ deviceId }) => deviceId === id;
   return getFingerprint([
     { label, serial, commissionState, incidents },
     answers.filter(isOfDevice),
     photos.filter(isOfDevice),
+    flags.filter(isOfDevice),
     incidents.map((incident) => listAttachmentsOf(attachments, incident.id)),
   ]);
 }
