@@ -96,6 +96,21 @@ test('a tablet review by keyboard clears, rings, returns and opens the next', as
   ]);
 });
 
+test('typing a flag on a tablet does not scroll the page', async ({ openBackOffice }) => {
+  const page = await openBackOffice();
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await openReview(page, SUBMITTED_SITE);
+  await page.waitForLoadState();
+  const getScrollTop = () => page.locator('html').evaluate(({ scrollTop }) => scrollTop);
+  await page.keyboard.press('j');
+  const scrollTop = await getScrollTop();
+
+  await page.keyboard.type('fcBlurred');
+
+  await expect(page.getByLabel('What needs fixing?')).toHaveValue('Blurred');
+  expect(await getScrollTop()).toBe(scrollTop);
+});
+
 test('J moves on to a removed device', async ({ openBackOffice, server }) => {
   await server.context.pool.query("UPDATE devices SET removed_at = now() WHERE label = 'Pantry'");
   const page = await openBackOffice();

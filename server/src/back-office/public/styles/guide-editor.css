@@ -99,7 +99,7 @@
   min-height: 68px;
   field-sizing: content;
 }
-html:has(.editor-actions) {
+html:has(.editor-actions:not(:focus-within)) {
   scroll-padding-bottom: 160px;
 }
 .editor-actions {

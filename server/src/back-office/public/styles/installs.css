@@ -35,7 +35,7 @@
   min-width: 0;
 }
 
-html:has(.selection-bar) {
+html:has(.selection-bar:not(:focus-within)) {
   scroll-padding-top: 76px;
 }
 

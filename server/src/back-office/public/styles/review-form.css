@@ -183,8 +183,9 @@ body:has(button:focus-visible) .flag-reasons button::before {
 
 /* On an upright tablet the form is a sheet that stays at the bottom of the window. */
 @media (width < 960px) {
-  html:has(.review-form) {
-    scroll-padding-bottom: calc(45vh + 16px);
+  /* Scroll padding on the page would count the sheet as hidden, and scroll at each key typed in it. */
+  .page:has(.review-form) :not(.review-form, .review-form *) {
+    scroll-margin-bottom: calc(45vh + 16px);
   }
   .columns:has(.review-panel) {
     display: flex;
