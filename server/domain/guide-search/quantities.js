@@ -22,7 +22,10 @@ const QUANTITIES = [
 });
 
 const LIST_MARKER_PATTERN = /^\d+\. /gm;
-const NUMBER_PATTERN = /^(?:\d|once$|twice$|every$)/;
+const FREQUENCY_WORDS = ['once', 'twice', 'every'];
+
+// The term of a number word, such as "three", is its digits.
+const isNumber = (word) => FREQUENCY_WORDS.includes(word) || /^\d/.test(getTerm(word));
 
 /**
  * Returns the terms that follow a number in `text`: the units and the counted nouns.
@@ -32,7 +35,7 @@ export function findCountedTerms(text, textWords) {
   const unnumberedText = text.replace(LIST_MARKER_PATTERN, '');
   const words = unnumberedText === text ? textWords : splitWords(unnumberedText);
   const countedWords = words.flatMap((word, index) =>
-    NUMBER_PATTERN.test(getTerm(word)) ? words.slice(index + 1, index + 3) : [],
+    isNumber(word) ? words.slice(index + 1, index + 3) : [],
   );
   return new Set(getSearchedTerms(countedWords));
 }

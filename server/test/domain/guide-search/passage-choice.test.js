@@ -51,6 +51,18 @@ test('answers "how often" with a passage that states a time', () => {
   assert.match(getAnswer('how often do I inspect a damper'), /twice a year/);
 });
 
+for (const interval of ['every year', 'once a year']) {
+  test(`takes "${interval}" as an answer to "how often"`, () => {
+    const [dampers, ...others] = SECTIONS;
+    const body = dampers.body.replace('twice a year', interval);
+    const index = buildGuideIndex([{ ...dampers, body }, ...others]);
+
+    const { answer } = answerQuestion(index, { text: 'how often do I inspect a damper' });
+
+    assert.match(answer, new RegExp(interval));
+  });
+}
+
 test('answers "how many" with a passage that counts the noun', () => {
   assert.match(getAnswer('how many dampers'), /three dampers/);
 });
