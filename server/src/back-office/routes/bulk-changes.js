@@ -47,7 +47,14 @@ const selectionSchema = z.object({
 });
 
 const previewedInstallsSchema = z
-  .array(z.object({ id: z.guid(), scheduledDate: z.iso.date(), technicianId: z.guid().nullable() }))
+  .array(
+    z.object({
+      id: z.guid(),
+      scheduledDate: z.iso.date(),
+      technicianId: z.guid().nullable(),
+      isDuplicate: z.boolean().optional(),
+    }),
+  )
   .max(MAX_BULK_COUNT);
 
 /** Moves, reassigns or cancels the installs that the query selects: a form, a preview, a confirmation. */

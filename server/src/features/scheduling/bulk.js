@@ -26,7 +26,8 @@ export const MAX_BULK_COUNT = 1000;
 /**
  * @typedef {{ action: keyof typeof ACTIONS, dayCount?: number, scheduledDate?: string,
  *   technicianId?: string | null, reason?: string }} BulkChange a move has `dayCount` or `scheduledDate`
- * @typedef {{ id: string, scheduledDate: string, technicianId: string | null }} PreviewedInstall
+ * @typedef {{ id: string, scheduledDate: string, technicianId: string | null,
+ *   isDuplicate?: boolean }} PreviewedInstall
  */
 
 /** For each action: the installs that allow it, the fields that it sets, and how it is applied. */
@@ -108,6 +109,14 @@ function getPreviewedFields(install, previewed, change) {
   return fields;
 }
 
+/** Restoring an install beside another open one needs a preview that warned of it. */
+async function assertDuplicatesPreviewed(client, previewedById) {
+  const duplicateIds = await listIdsSharingSite(client, [...previewedById.keys()]);
+  if (duplicateIds.some((id) => !previewedById.get(id).isDuplicate)) {
+    throw new AppError('selection_changed');
+  }
+}
+
 /**
  * Changes every previewed install in one transaction, or none if one has changed since its preview.
  * @param {{ installs: PreviewedInstall[], change: BulkChange, actorId: string,
@@ -116,14 +125,16 @@ function getPreviewedFields(install, previewed, change) {
 export async function applyBulkChange(context, { installs, change, ...target }) {
   const previewedById = new Map(installs.map((install) => [install.id, install]));
   const installIds = [...previewedById.keys()];
-  const applyChanges = (client, lockedInstalls) =>
-    ACTIONS[change.action].applyChanges(
+  async function applyChanges(client, lockedInstalls) {
+    if (change.action === 'restore') await assertDuplicatesPreviewed(client, previewedById);
+    return ACTIONS[change.action].applyChanges(
       client,
       lockedInstalls.map((install) => ({
         install,
         ...getPreviewedFields(install, previewedById.get(install.id), change),
       })),
     );
+  }
   await withTransaction(context.pool, (client) =>
     applyInstallChanges(client, { ...target, installIds }, applyChanges),
   );
