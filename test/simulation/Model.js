@@ -19,7 +19,7 @@
 export class Model {
   /** @type {ModelEdit[]} */
   edits = [];
-  /** `{ text, phone, isDiscarded }`. A reply to a flag adds `{ isFlagReply, deviceId, mayBeLost }`. */
+  /** `{ text, phone, isDiscarded }`. A reply to a flag adds `{ isFlagReply, deviceId }`. */
   questions = [];
   /** `{ deviceId, mediaId, phone, isDiscarded }`; `mediaId` is undefined for a whole device. */
   deletions = [];

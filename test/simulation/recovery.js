@@ -3,6 +3,7 @@ import * as thunks from '@store/thunks/index.js';
 import { MINUTE_MS } from '../support/visit.js';
 import { deliverLateRequests, recoverEnvironment } from './steps/environment.js';
 import {
+  assertLogHasNoPrivateText,
   assertOutboxIsExplained,
   assertPhoneMatchesServer,
   assertServerMatchesModel,
@@ -55,6 +56,8 @@ async function stopFaults(context) {
     await phone.runOnline(thunks.refreshAll());
     await phone.openInstalls();
     await deliverLateRequests({ phone });
+    // The log has only the events since launch.
+    await assertLogHasNoPrivateText(phone);
     await phone.launch();
   }
   await syncPhones(context);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import * as selectors from '@store/selectors/index.js';
+import * as thunks from '@store/thunks/index.js';
 
 import { assertIncidentsAreStored, assertPhoneHasServerIncidents } from './incidents.js';
 import { describeEdit } from './continuous.js';
@@ -13,6 +14,15 @@ import { getPhoneSnapshot, getServerSnapshot, listValues } from '../snapshots.js
 const TIME_TOLERANCE_MS = 100;
 
 const ADDITIVE_KINDS = ['device', 'photo', 'signature', 'question', 'message'];
+
+/** Matches a text that a step has typed, or the start of a JWT. */
+const PRIVATE_TEXT_PATTERN = /Text \d+|eyJ/;
+
+export async function assertLogHasNoPrivateText(phone) {
+  await phone.dispatch(thunks.shareDiagnosticLog());
+  const log = phone.system.sharedTexts.pop();
+  assert.ok(!PRIVATE_TEXT_PATTERN.test(log), `The diagnostic log has an answer or a token: ${log}`);
+}
 
 /** Only an install that is locked, missing or someone else's can leave items in the outbox. */
 export function assertOutboxIsExplained(phone, model, { bundle, questionIds }) {
@@ -126,7 +136,6 @@ async function assertQuestionsAreStored(context, model) {
   for (const question of model.questions) {
     const isExcused =
       question.isDiscarded ||
-      question.mayBeLost ||
       model.mayBeExpired(question) ||
       isInOutbox(context, model, question) ||
       isInOutbox(context, model, {});

@@ -80,6 +80,8 @@ const SEQUENCES = {
       'deliverLateRequests',
     ],
   ],
+  deleteAcrossReassignment: [1, ['addPhoto', 'sync', 'deletePhoto', 'reassignInstall', 'sync']],
+  sendAfterGracePeriod: [1, ['editAnswer', 'reassignInstall', 'endGracePeriod', 'sync']],
   submitOnBoth: [
     1,
     [
