@@ -15,7 +15,8 @@ info:
 
     The office can move an install that has not started to a newer template. A write to such an
     install can carry the header `Template-Version`, with the version that it was made on, and the
-    install then returns to that version. Without it, the last version downloaded is assumed.
+    install then returns to that version. An install that `getBundle` has returned never moves,
+    because the 1.0.0 app uses that operation and does not send the header.
 
     Socket.IO is served on the same origin, with the handshake `auth: { token: accessToken }`. It
     sends `install:status` `{ id, status, reviewComment }` and `question:reply`

@@ -3,8 +3,9 @@ import { isAwaitingReview } from '../../../domain/install-status.js';
 import { getInstallCheckIns } from '../../features/check-ins/service.js';
 import { findLatestGuideVersion } from '../../features/guide/queries.js';
 import { getAssignedInstall } from '../../features/installs/access.js';
+import { getBundle } from '../../features/installs/bundle.js';
 import { getBundleDifference } from '../../features/installs/bundle-difference.js';
-import { beginPull, getBundleForPhone } from '../../features/installs/pulls.js';
+import { beginPull, getPinnedBundle } from '../../features/installs/pulls.js';
 import { listAssignedInstalls } from '../../features/installs/queries.js';
 import { getRestoreTime } from '../../features/installs/restore.js';
 import { replyToFlag } from '../../features/reviews/flags.js';
@@ -37,13 +38,13 @@ export function createInstallsRouter(context) {
       setVersionTag(response, install.revision).status(304).end();
       return;
     }
-    const bundle = await getBundleForPhone(pool, install);
+    const bundle = await getPinnedBundle(pool, install.id);
     setVersionTag(response, bundle.install.revision).json(bundle);
   });
 
   router.post('/installs/:id/bundle-difference', async (request, response) => {
     const install = await beginPull(pool, getRequestContext(request, request.params.id));
-    const bundle = await getBundleForPhone(pool, install);
+    const bundle = await getBundle(pool, install.id);
     response.json(getBundleDifference(bundle, request.body.digests));
   });
 

@@ -1,7 +1,7 @@
 import { getAssignedInstall } from './access.js';
 import { getBundle } from './bundle.js';
 import { updateLastContact } from './queries.js';
-import { markTemplateDownloaded } from './template-queries.js';
+import { pinTemplateVersion } from './template-queries.js';
 
 /** Returns the install that a phone pulls, and records the contact. */
 export async function beginPull(pool, requestContext) {
@@ -10,9 +10,11 @@ export async function beginPull(pool, requestContext) {
   return install;
 }
 
-/** Reads the bundle, and records that a phone now has its template version. */
-export async function getBundleForPhone(pool, install) {
-  const bundle = await getBundle(pool, install.id);
-  if (install.downloadedTemplateVersion) await markTemplateDownloaded(pool, bundle.install);
-  return bundle;
+/**
+ * Reads the whole bundle, as the 1.0.0 app requests it. That app's writes do not name their template
+ * version, so the install must keep the one in this bundle.
+ */
+export async function getPinnedBundle(pool, installId) {
+  await pinTemplateVersion(pool, installId);
+  return getBundle(pool, installId);
 }

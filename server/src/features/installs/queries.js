@@ -14,7 +14,7 @@ const INSTALL_COLUMNS = `id, site_id AS "siteId", technician_id AS "technicianId
   template_version AS "templateVersion", revision, review_comment AS "reviewComment",
   submitted_at AS "submittedAt", cancelled_at AS "cancelledAt",
   signature_version AS "signatureVersion", assignment_ends AS "assignmentEnds",
-  revision_token AS "revisionToken", downloaded_template_version AS "downloadedTemplateVersion"`;
+  revision_token AS "revisionToken"`;
 
 /** SQL for the API's Install, given `installs i`. */
 export const INSTALL_JSON = `json_build_object(

@@ -6,12 +6,13 @@ function hasOnlyTypes(equipmentTypes) {
     WHERE d.install_id = i.id AND d.removed_at IS NULL AND d.equipment_type <> ALL (${equipmentTypes}))`;
 }
 
-/** Counts the installs that have not started, by whether `equipmentTypes` covers their devices. */
+/** Counts the installs that have not started, by whether a move to `equipmentTypes` includes them. */
 export async function countUnstartedInstalls(client, equipmentTypes) {
   const { rows } = await client.query(
-    `SELECT count(*) FILTER (WHERE is_movable)::integer AS "movableCount",
-       count(*) FILTER (WHERE NOT is_movable)::integer AS "unsurveyedCount"
-     FROM (SELECT ${hasOnlyTypes('$2::text[]')} AS is_movable FROM installs i
+    `SELECT count(*) FILTER (WHERE is_surveyed AND NOT is_template_pinned) AS "movableCount",
+       count(*) FILTER (WHERE is_surveyed AND is_template_pinned) AS "pinnedCount",
+       count(*) FILTER (WHERE NOT is_surveyed) AS "unsurveyedCount"
+     FROM (SELECT is_template_pinned, ${hasOnlyTypes('$2::text[]')} AS is_surveyed FROM installs i
        WHERE status = $1 AND cancelled_at IS NULL) unstarted`,
     [INSTALL_STATUS.ASSIGNED, equipmentTypes],
   );
@@ -19,18 +20,19 @@ export async function countUnstartedInstalls(client, equipmentTypes) {
 }
 
 /**
- * Moves the installs that have not started, and whose devices it covers, to a template version. A
- * cancelled install moves too, because its cancellation can be undone, but is not returned.
+ * Moves the unpinned installs that have not started, and whose devices it covers, to a template
+ * version. A cancelled install moves too, because its cancellation can be undone, but is not
+ * returned.
  */
 export async function moveUnstartedInstalls(client, { version, equipmentTypes }) {
   const { rows } = await client.query(
     `UPDATE installs
      SET template_version = $2, revision = revision + 1,
-       former_template_versions = former_template_versions || template_version,
-       downloaded_template_version = coalesce(downloaded_template_version, template_version)
+       former_template_versions = former_template_versions || template_version
      WHERE id IN (
        SELECT id FROM installs i
-       WHERE status = $1 AND template_version < $2 AND ${hasOnlyTypes('$3::text[]')}
+       WHERE status = $1 AND template_version < $2 AND NOT is_template_pinned
+         AND ${hasOnlyTypes('$3::text[]')}
        ORDER BY id FOR NO KEY UPDATE)
      RETURNING id, technician_id AS "technicianId", cancelled_at AS "cancelledAt"`,
     [INSTALL_STATUS.ASSIGNED, version, equipmentTypes],
@@ -38,11 +40,11 @@ export async function moveUnstartedInstalls(client, { version, equipmentTypes })
   return rows.filter(({ cancelledAt }) => !cancelledAt);
 }
 
-/** Records that a phone now has the install's current template version. */
-export async function markTemplateDownloaded(client, { id, templateVersion }) {
+/** Excludes the install from every later move. */
+export async function pinTemplateVersion(client, installId) {
   await client.query(
-    'UPDATE installs SET downloaded_template_version = NULL WHERE id = $1 AND template_version = $2',
-    [id, templateVersion],
+    'UPDATE installs SET is_template_pinned = true WHERE id = $1 AND NOT is_template_pinned',
+    [installId],
   );
 }
 
@@ -56,7 +58,7 @@ export async function restoreTemplateVersion(client, installId, version) {
     FROM template_versions WHERE version = $2)`;
   const { rows } = await client.query(
     `UPDATE installs i
-     SET template_version = $2, revision = revision + 1, downloaded_template_version = NULL,
+     SET template_version = $2, revision = revision + 1,
        former_template_versions = former_template_versions || template_version
      WHERE id = $1 AND $2 = ANY (former_template_versions) AND ${hasOnlyTypes(surveyedTypes)}
      RETURNING template_version AS "templateVersion", revision`,

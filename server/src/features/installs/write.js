@@ -39,8 +39,7 @@ import { insertIdempotencyKey, insertIdempotencyKeys } from './write-queries.js'
  */
 
 /** An install that a phone began before it was moved to another template returns to the phone's. */
-async function adoptPhoneTemplate(client, install, requestContext) {
-  const version = requestContext.templateVersion ?? install.downloadedTemplateVersion;
+async function adoptPhoneTemplate(client, install, { templateVersion: version }) {
   if (!version || version === install.templateVersion || isInstallStarted(install.status)) {
     return install;
   }

@@ -67,23 +67,34 @@ test('leaves an install with a device that the new version has no survey for', a
 test('accepts an answer to a dropped step from a phone that names the former version', async () => {
   const { phone } = await createAssignedInstall(server);
   await publishShortSurvey();
-  await phone.readBundle();
 
   const request = phone.saveAnswer('wiring', VALID_WIRING).set('Template-Version', '1');
 
   assert.equal(await readOutcome(request), 'applied');
 });
 
-test('returns to the former version for a phone that has not downloaded the move', async () => {
-  const install = await createAssignedInstall(server);
+test('accepts a 1.0.0 phone’s answer to a dropped step when its pull arrives first', async () => {
+  const { phone } = await createAssignedInstall(server);
+  await phone.readBundle();
   await publishShortSurvey();
+  await phone.readBundle();
 
-  await install.phone.uploadPhoto().expect(200);
-
-  assert.equal(await readVersion(install), 1);
+  assert.equal(await readOutcome(phone.saveAnswer('wiring', VALID_WIRING)), 'applied');
 });
 
-test('stays on the new version for a phone that has downloaded the move', async () => {
+test('moves an install that a later release of the app has downloaded', async () => {
+  const install = await createAssignedInstall(server);
+  await install.phone
+    .send('post', `/installs/${install.installId}/bundle-difference`)
+    .send({ digests: [] })
+    .expect(200);
+
+  const version = await publishShortSurvey();
+
+  assert.equal(await readVersion(install), version);
+});
+
+test('stays on the new version for a 1.0.0 phone that first downloads it after the move', async () => {
   const install = await createAssignedInstall(server);
   const version = await publishShortSurvey();
   await install.phone.readBundle();
