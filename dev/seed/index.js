@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { hashPassword } from '../../server/src/features/accounts/passwords.js';
 import { insertAccount } from '../../server/src/features/accounts/queries.js';
-import { recordChangesOfInstalls } from '../../server/src/features/change-feed/recording.js';
+import { recordChangesOfInstalls } from '../../server/src/features/change-feed/recording-queries.js';
 import {
   publishGuide,
   publishTemplates,

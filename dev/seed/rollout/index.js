@@ -3,7 +3,7 @@ import {
   findAccountWithPassword,
   insertAccount,
 } from '../../../server/src/features/accounts/queries.js';
-import { recordChangesOfInstalls } from '../../../server/src/features/change-feed/recording.js';
+import { recordChangesOfInstalls } from '../../../server/src/features/change-feed/recording-queries.js';
 import { applyInstallChange } from '../../../server/src/features/installs/write.js';
 import { upsertSerials } from '../../../server/src/features/registry/queries.js';
 import { addCancellations } from '../../../server/src/features/scheduling/changes.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { getQueueCounts, listInstalls } from '../../src/features/installs/list-queries.js';
 import { listReviewQueue } from '../../src/features/reviews/queue-queries.js';
-import { listSites } from '../../src/features/sites/search.js';
+import { listSites } from '../../src/features/sites/search-queries.js';
 import { PAGE_SIZE } from '../../src/infrastructure/database/pagination.js';
 import { createTestContext } from '../support/environment.js';
 import { createInstall, createTestAccount } from '../support/factories.js';

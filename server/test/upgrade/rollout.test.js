@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { listDecisions } from '../../src/features/overview/decision-queries.js';
-import { listSites } from '../../src/features/sites/search.js';
+import { listSites } from '../../src/features/sites/search-queries.js';
 import { RELEASE_1_RESPONSES, startUpgradedServer } from '../support/release-1.js';
 
 const { context, close } = await startUpgradedServer();

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { listInstalls } from '../../features/installs/list-queries.js';
 import { updateSite } from '../../features/scheduling/site-changes.js';
 import { findSite } from '../../features/sites/queries.js';
-import { listSites } from '../../features/sites/search.js';
+import { listSites } from '../../features/sites/search-queries.js';
 import { createSite, isDialable, SITE_LIMITS } from '../../features/sites/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../form-schemas.js';

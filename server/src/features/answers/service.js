@@ -3,7 +3,7 @@ import { isSerialChange, NOT_COMMISSIONED } from '../../../domain/commissioning.
 import { findDeviceStep } from '../../../domain/steps.js';
 import { listEdits } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
-import { recordDeviceChanges } from '../change-feed/recording.js';
+import { recordDeviceChanges } from '../change-feed/recording-queries.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import { getDeviceStates } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';

@@ -5,7 +5,7 @@ import {
 } from '../../infrastructure/database/pagination.js';
 import { createParameters } from '../../infrastructure/database/parameters.js';
 import { EVENT_COLUMNS } from '../audit/list-queries.js';
-import { searchSites } from '../sites/search.js';
+import { searchSites } from '../sites/search-queries.js';
 
 /** Lists the event types that have occurred, with one index lookup for each. */
 export async function listEventTypes(client) {

@@ -3,7 +3,7 @@ import { evaluateInstall } from '../../../domain/evaluation.js';
 import { parseIdentifier } from '../../../domain/identifier.js';
 import { findInstallWriteError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
-import { recordDeviceChanges } from '../change-feed/recording.js';
+import { recordDeviceChanges } from '../change-feed/recording-queries.js';
 import {
   bindSerial,
   findSerialHolder,

@@ -1,7 +1,7 @@
 import { canChangeDevices, isInstallOpen } from '../../../domain/install-status.js';
 import { findDeleteDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
-import { recordDeviceChanges } from '../change-feed/recording.js';
+import { recordDeviceChanges } from '../change-feed/recording-queries.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import { markDevicesRemoved } from '../devices/planning-queries.js';
 import { countDevices, deleteDeviceRow, findDevice } from '../devices/queries.js';

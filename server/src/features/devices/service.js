@@ -1,7 +1,7 @@
 import { clampToReceipt, listEdits } from '../../../domain/versions.js';
 import { findAddDevicesError, findRenameDeviceError } from '../../../domain/write-guards.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
-import { recordDeviceChanges } from '../change-feed/recording.js';
+import { recordDeviceChanges } from '../change-feed/recording-queries.js';
 import { mergeSentEdit, toStoredFields } from '../installs/edits.js';
 import { withInstallWrite } from '../installs/write.js';
 import { countDevices, findDevice, findDeviceState, upsertTechnicianDevice } from './queries.js';

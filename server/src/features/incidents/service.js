@@ -9,7 +9,7 @@ import { INSTALL_STATUS } from '../../../domain/install-status.js';
 import { clampToReceipt, listEdits, mergeEdit } from '../../../domain/versions.js';
 import { AppError, assertNoError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { recordDeviceChanges } from '../change-feed/recording.js';
+import { recordDeviceChanges } from '../change-feed/recording-queries.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
 import { findDevice, findDeviceState } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';

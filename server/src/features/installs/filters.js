@@ -5,7 +5,7 @@ import {
   OPEN_STATUSES,
 } from '../../../domain/install-status.js';
 import { joinConditions } from '../../infrastructure/database/parameters.js';
-import { searchSites } from '../sites/search.js';
+import { searchSites } from '../sites/search-queries.js';
 
 /**
  * @typedef {object} InstallFilters each one is optional

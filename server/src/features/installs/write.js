@@ -2,7 +2,7 @@ import { getNextStatus, isInstallStarted } from '../../../domain/install-status.
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent, recordAuditEvents } from '../audit/queries.js';
-import { recordChangesOfInstalls } from '../change-feed/recording.js';
+import { recordChangesOfInstalls } from '../change-feed/recording-queries.js';
 import { assertAssignee, assertContributor } from './access.js';
 import { publishInstallStatus } from './notifications.js';
 import {

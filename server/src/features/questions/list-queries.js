@@ -4,7 +4,7 @@ import {
   toSearchPattern,
 } from '../../infrastructure/database/pagination.js';
 import { createParameters } from '../../infrastructure/database/parameters.js';
-import { searchSites } from '../sites/search.js';
+import { searchSites } from '../sites/search-queries.js';
 import { MESSAGES_OF_QUESTION } from './message-queries.js';
 
 const QUESTION_COLUMNS = `questions.id, questions.install_id AS "installId", questions.kind,

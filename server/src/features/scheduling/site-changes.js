@@ -3,7 +3,7 @@ import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { assertUnchanged } from '../../infrastructure/stale-edits.js';
 import { recordAuditEvents } from '../audit/queries.js';
-import { recordChangesOfInstalls } from '../change-feed/recording.js';
+import { recordChangesOfInstalls } from '../change-feed/recording-queries.js';
 import { publishInstallStatuses } from '../installs/notifications.js';
 import { incrementRevisions, lockInstalls } from '../installs/queries.js';
 import { listInstallIdsOfSites, lockSite, updateSiteRows } from '../sites/queries.js';

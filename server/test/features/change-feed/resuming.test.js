@@ -3,7 +3,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
-import { recordDeviceChanges } from '../../../src/features/change-feed/recording.js';
+import { recordDeviceChanges } from '../../../src/features/change-feed/recording-queries.js';
 import { withTransaction } from '../../../src/infrastructure/database/transaction.js';
 import { assertErrorResponse } from '../../support/assertions.js';
 import { createTestEnvironment } from '../../support/environment.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { listInstalls } from '../../../src/features/installs/list-queries.js';
 import { insertSite } from '../../../src/features/sites/queries.js';
-import { listSites, MAX_SORTED_MATCH_COUNT } from '../../../src/features/sites/search.js';
+import { listSites, MAX_SORTED_MATCH_COUNT } from '../../../src/features/sites/search-queries.js';
 import { createTestContext } from '../../support/environment.js';
 
 const { context, close } = await createTestContext();
