@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));
+const LOGO_DIRECTORY = fileURLToPath(new URL('../../assets', import.meta.url));
 const FONT_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve('@fontsource-variable/roboto'),
 );
@@ -12,5 +13,6 @@ const FONT_DIRECTORY = path.dirname(
 export function createAssetsRouter() {
   return Router()
     .use('/roboto', express.static(FONT_DIRECTORY, { maxAge: '7d' }))
-    .use(express.static(PUBLIC_DIRECTORY));
+    .use(express.static(PUBLIC_DIRECTORY))
+    .use(express.static(LOGO_DIRECTORY));
 }

@@ -5,7 +5,7 @@ import { COLORS } from './theme.js';
 
 /** @typedef {{ filePath?: string, pixels: number }} Image `pixels` limits its long edge */
 
-const LOGO_PATH = fileURLToPath(new URL('../../../back-office/public/logo.svg', import.meta.url));
+const LOGO_PATH = fileURLToPath(new URL('../../../../assets/logo.svg', import.meta.url));
 
 // A report reads each file once, so libvips' cache would only hold memory and file descriptors.
 sharp.cache(false);
