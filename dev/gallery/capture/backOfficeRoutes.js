@@ -5,6 +5,12 @@ import { SAMPLE_INSTALLS } from '../../seed/installs.js';
 import { SEEDED_SERIALS } from '../../seed/serials.js';
 import { resolveProjectPath } from '../../support/paths.js';
 
+async function previewFile(page, name, text) {
+  const buffer = Buffer.from(text);
+  await page.locator('[type="file"]').setInputFiles({ name, mimeType: 'text/csv', buffer });
+  await page.getByRole('button', { name: 'Preview import' }).click();
+}
+
 /** The sample schedule's own technician has no account, which is an error in each row. */
 function previewSample(kind, technicianEmail = 'technician@example.com') {
   return async (page) => {
@@ -13,10 +19,18 @@ function previewSample(kind, technicianEmail = 'technician@example.com') {
       resolveProjectPath(`server/src/features/imports/samples/${name}`),
       'utf8',
     );
-    const buffer = Buffer.from(sample.replaceAll('technician@example.com', technicianEmail));
-    await page.locator('[type="file"]').setInputFiles({ name, mimeType: 'text/csv', buffer });
-    await page.getByRole('button', { name: 'Preview import' }).click();
+    await previewFile(page, name, sample.replaceAll('technician@example.com', technicianEmail));
   };
+}
+
+/** Previews a schedule that moves an install which has not started, and one which has. */
+async function previewChanges(page) {
+  const lines = [SAMPLE_INSTALLS.small, SAMPLE_INSTALLS.inProgress].map(
+    ({ site }) =>
+      `${site.name},${site.addressLine},${site.city},${site.contactName},2027-03-15,${ACCOUNTS.unassignedTechnician.email},1,2`,
+  );
+  const header = 'Site,Address,City,Contact name,Date,Technician email,Gateways,Thermostats';
+  await previewFile(page, 'schedule.csv', [header, ...lines].join('\n'));
 }
 
 async function flagFirstPhoto(page) {
@@ -88,6 +102,7 @@ export const ROUTES = {
     '/imports/installs',
     previewSample('installs', ACCOUNTS.technician.email),
   ],
+  'import-installs-changes': ['/imports/installs', previewChanges],
   'import-accounts': ['/imports/accounts'],
   'import-accounts-preview': ['/imports/accounts', previewSample('accounts')],
   'import-serials': ['/imports/serials'],

@@ -17,7 +17,7 @@
   padding: 8px 20px;
   border-bottom: 1px solid var(--border);
 }
-.card-header:has(.tile) {
+.card-header:has(.tile, p) {
   padding-block: 12px;
 }
 .card-header > .media {

@@ -195,10 +195,4 @@ legend {
   .search {
     flex-grow: 1;
   }
-  .planned-devices {
-    grid-template-columns: 110px minmax(0, 1fr);
-  }
-  .planned-devices .tile {
-    display: none;
-  }
 }

@@ -33,3 +33,12 @@
 .import-summary > .media {
   flex: 1 1 360px;
 }
+
+@media (width < 860px) {
+  .import-group td:first-child {
+    min-width: 136px;
+  }
+  .import-result {
+    min-width: 220px;
+  }
+}
