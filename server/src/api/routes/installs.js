@@ -38,7 +38,7 @@ export function createInstallsRouter(context) {
       setVersionTag(response, install.revision).status(304).end();
       return;
     }
-    const bundle = await getPinnedBundle(pool, install.id);
+    const bundle = await getPinnedBundle(pool, install);
     setVersionTag(response, bundle.install.revision).json(bundle);
   });
 

@@ -1,3 +1,4 @@
+import { isInstallStarted } from '../../../domain/install-status.js';
 import { getAssignedInstall } from './access.js';
 import { getBundle } from './bundle.js';
 import { updateLastContact } from './queries.js';
@@ -14,7 +15,7 @@ export async function beginPull(pool, requestContext) {
  * Reads the whole bundle, as the 1.0.0 app requests it. That app's writes do not name their template
  * version, so the install must keep the one in this bundle.
  */
-export async function getPinnedBundle(pool, installId) {
-  await pinTemplateVersion(pool, installId);
-  return getBundle(pool, installId);
+export async function getPinnedBundle(pool, { id, status }) {
+  if (!isInstallStarted(status)) await pinTemplateVersion(pool, id);
+  return getBundle(pool, id);
 }
