@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { buildBundle } from '../../dev/fakes/bundles';
 import { buildQuestion } from '../../dev/fakes/questions';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
-import { press, renderApp, setOnline, terminateApp, typeText } from '../support/renderApp';
+import {
+  press,
+  pressInDrawer,
+  renderApp,
+  setOnline,
+  terminateApp,
+  typeText,
+} from '../support/renderApp';
 import { fillStorage, renderStep } from '../support/survey';
 
 describe("a conversation's draft", () => {
@@ -94,6 +101,15 @@ describe("a question's draft", () => {
     await renderIdStep(await terminateApp(app));
 
     expect(await openQuestionField()).toHaveDisplayValue('Is the blue');
+  });
+
+  test('is not deleted by a sign-out without a warning', async () => {
+    await typeQuestion();
+    await press('Go back');
+
+    await pressInDrawer('Sign out');
+
+    expect(screen.getByText(/^You typed a message or a note/)).toBeOnTheScreen();
   });
 
   test('is not on the next step', async () => {

@@ -1,3 +1,5 @@
+import { saveDraft } from '@store/thunks';
+
 import { failWithFullDisk } from '../../fakes/faults';
 import { createFakeKeyValueStorage } from '../../fakes/storage';
 import { launchWithQuestions } from './assistant';
@@ -21,6 +23,12 @@ export const SETTINGS_STATES = {
     await app.launch();
     await openSettings(app);
     await app.scrollToEnd();
+    await app.tap('auth:signOut');
+  },
+  async 'settings-sign-out-draft'(app) {
+    await app.launch();
+    await app.dispatch(saveDraft({ draftId: 'sample', values: { text: 'Which port' } }));
+    await openSettings(app);
     await app.tap('auth:signOut');
   },
   async 'settings-sign-out-blocked'(app) {

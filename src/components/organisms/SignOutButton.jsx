@@ -9,7 +9,7 @@ import ConfirmDialog from '@components/molecules/ConfirmDialog';
 import Notice from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
 import { needsAttention, useSyncConditionText } from '@hooks/useSyncConditionText';
-import { selectKeptQuestionCount, selectSyncStatus } from '@store/selectors';
+import { selectHasDraftText, selectKeptQuestionCount, selectSyncStatus } from '@store/selectors';
 import { signOut } from '@store/thunks';
 
 import DiscardAllButton from './DiscardAllButton';
@@ -21,6 +21,7 @@ const SignOutDialog = ({ onClose }) => {
   const getConditionText = useSyncConditionText();
   const { unsentCount, conditions } = useSelector((state) => selectSyncStatus(state));
   const keptQuestionCount = useSelector(selectKeptQuestionCount);
+  const hasDraftText = useSelector(selectHasDraftText);
   const isSendingByItself = unsentCount > 0 && !needsAttention(conditions[0]);
   const rejectedCount = conditions.find(({ type }) => type === 'rejected')?.count;
   const notices = conditions
@@ -77,7 +78,7 @@ const SignOutDialog = ({ onClose }) => {
       isVisible
       title={t('signOutConfirm.title')}
       message={
-        conditions.length + keptQuestionCount > 0
+        conditions.length + keptQuestionCount > 0 || hasDraftText
           ? t('syncStatus:signOutAnyway')
           : t('signOutConfirm.message')
       }
@@ -92,6 +93,7 @@ const SignOutDialog = ({ onClose }) => {
           message={t('questions:signOutWarning', { count: keptQuestionCount })}
         />
       )}
+      {hasDraftText && <Notice tone="warning" message={t('questions:signOutDraftWarning')} />}
     </ConfirmDialog>
   );
 };
