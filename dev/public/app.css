@@ -21,6 +21,10 @@ input,
 textarea {
   outline: none;
 }
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
 * {
   scrollbar-width: none;
 }

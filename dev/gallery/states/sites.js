@@ -46,7 +46,7 @@ export const SITES_STATES = {
   async 'sites-downloading'(app) {
     await createListState(NOTHING_DOWNLOADED)(app);
     stallGuideDownload(app);
-    await app.tap('sites:reminder.action');
+    await app.tap('sites:reminder.action_other');
   },
   async 'sites-download-failed'(app) {
     await app.launch({ downloadedNames: ['returned', 'inProgress', 'small'] });

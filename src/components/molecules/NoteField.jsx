@@ -4,6 +4,7 @@ import TextField from '@components/molecules/TextField';
 import { LIMITS } from '@domain/limits';
 
 const LENGTH_WARNING_MARGIN = 200;
+const INPUT_STYLE = { minHeight: 80 };
 
 /** A note that counts down as it nears the length limit. The props go to the TextField. */
 const NoteField = ({ value, ...fieldProps }) => {
@@ -18,6 +19,7 @@ const NoteField = ({ value, ...fieldProps }) => {
       }
       value={value}
       maxLength={LIMITS.noteLength}
+      inputStyle={INPUT_STYLE}
       {...fieldProps}
     />
   );

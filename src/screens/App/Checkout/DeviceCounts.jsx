@@ -17,7 +17,11 @@ const DeviceCounts = ({ evaluation, exceptions }) => {
   const installedCount = evaluation.devices.length - unfinishedCount;
   const findingCount = countExceptions(exceptions, 'finding');
   const counts = [
-    { label: t('checkout.installed'), count: installedCount, color: 'success' },
+    {
+      label: t('checkout.installed', { count: installedCount }),
+      count: installedCount,
+      color: 'success',
+    },
     { label: t('checkout.unfinished'), count: unfinishedCount, color: 'primary' },
     {
       label: t('checkout.findings', { count: findingCount }),
@@ -25,7 +29,7 @@ const DeviceCounts = ({ evaluation, exceptions }) => {
       color: 'warning',
     },
     { label: t('not_tested.state'), count: countExceptions(exceptions, 'not_tested') },
-    { label: t('not_installed.state'), count: countExceptions(exceptions, 'not_installed') },
+    { label: t('checkout.notInstalled'), count: countExceptions(exceptions, 'not_installed') },
   ].filter(({ count }, index) => index === 0 || count > 0);
 
   return (

@@ -31,6 +31,7 @@ export const createStyles = ({ colors, spacing, radius, sizes }) =>
     },
     composer: { gap: spacing.sm },
     composerRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+    composerInput: { maxHeight: 2 * sizes.primaryButton, paddingVertical: spacing.lg - 1 },
     composerButton: {
       width: sizes.primaryButton,
       height: sizes.primaryButton,

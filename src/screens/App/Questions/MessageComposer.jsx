@@ -88,10 +88,13 @@ const MessageComposer = ({
           error={error && t(`error.${error.code}`, error)}
           onChangeText={handleChangeText}
           onSubmitEditing={handleSubmit}
+          multiline
+          submitBehavior="blurAndSubmit"
           enterKeyHint="send"
           // Autocorrect rewrites terminals and codes.
           autoCorrect={false}
           style={styles.growing}
+          inputStyle={styles.composerInput}
         />
         <IconButton
           icon={faPaperPlane}

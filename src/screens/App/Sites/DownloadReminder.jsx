@@ -38,7 +38,7 @@ const DownloadReminder = ({ installs, isOnline }) => {
       {isOnline && (
         <Button
           icon={faDownload}
-          label={t('reminder.action')}
+          label={t('reminder.action', { count: installs.length })}
           isBusy={isDownloading}
           onPress={handleDownloadAll}
           style={styles.reminderButton}
