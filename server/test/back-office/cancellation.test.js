@@ -116,6 +116,25 @@ test('does not reschedule a cancelled install', async () => {
   assert.match(response.text, /is cancelled, so you can’t reschedule it/);
 });
 
+test('does not remove a device from a cancelled install', async () => {
+  const scenario = await createAssignedInstall(server);
+  await postCancellation(scenario);
+
+  const response = await office.postForm(
+    `/installs/${scenario.installId}/devices/${scenario.deviceId}/remove`,
+    { reason: 'Not needed' },
+  );
+
+  assert.match(response.text, /is cancelled, so you can’t remove a device/);
+});
+
+test('offers no removal of a device on a cancelled install', async () => {
+  const scenario = await createAssignedInstall(server);
+  await postCancellation(scenario);
+
+  assert.doesNotMatch(await office.readPage(`/installs/${scenario.installId}`), /\/remove"/);
+});
+
 test('asks before it restores an install at a site with another open one', async () => {
   const scenario = await createSupersededInstall();
 

@@ -7,6 +7,12 @@ import {
   listInstalls,
 } from '../../features/installs/list-queries.js';
 import { listOpenQuestionsOfInstall } from '../../features/questions/list-queries.js';
+import {
+  canAddDevice,
+  canAssign,
+  canCancel,
+  canRemoveDevice,
+} from '../../features/scheduling/rules.js';
 import { assignInstall } from '../../features/scheduling/service.js';
 import { findSite } from '../../features/sites/queries.js';
 import { listSites } from '../../features/sites/search-queries.js';
@@ -84,6 +90,10 @@ export function createInstallRouter(context) {
     const view = await loadInstallView(pool, installId);
     response.render('installs/overview', {
       ...view,
+      canAddDevice,
+      canAssign,
+      canCancel,
+      canRemoveDevice,
       events: await listAuditEventsOfInstall(pool, installId),
       openQuestions: await listOpenQuestionsOfInstall(pool, installId),
     });

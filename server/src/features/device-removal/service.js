@@ -6,7 +6,7 @@ import { resetCommissioning } from '../devices/commission-queries.js';
 import { markDevicesRemoved } from '../devices/planning-queries.js';
 import { countDevices, deleteDeviceRow, findDevice } from '../devices/queries.js';
 import { listDeviceIncidentIds } from '../incidents/queries.js';
-import { assertStatus } from '../installs/access.js';
+import { assertPlannable } from '../installs/access.js';
 import { insertTombstone } from '../installs/write-queries.js';
 import { changeInstall, withInstallWrite } from '../installs/write.js';
 import { deleteAttachmentsOf } from '../media/attachments.js';
@@ -47,7 +47,7 @@ export async function removeDevice(context, { deviceId, reason, ...target }) {
   const { installId, actorId } = target;
   const repliedQuestionIds = [];
   await changeInstall(context, target, async (client, install) => {
-    assertStatus(install, isInstallOpen, 'remove a device');
+    assertPlannable(install, isInstallOpen, 'remove a device');
     const [device] = await markDevicesRemoved(client, [{ installId, deviceId, reason }]);
     if (!device) throw new AppError('device_already_removed');
     // Submit requires a device, and a returned install accepts no new devices.

@@ -15,7 +15,7 @@ export const canAssign = ({ status, cancelledAt }) => !cancelledAt && canChangeA
 export const canCancel = ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status);
 export const canUndoCancellation = ({ cancelledAt }) => Boolean(cancelledAt);
 export const canAddDevice = ({ status, cancelledAt }) => !cancelledAt && canChangeDevices(status);
-export const canRemoveDevice = ({ status }) => isInstallOpen(status);
+export const canRemoveDevice = ({ status, cancelledAt }) => !cancelledAt && isInstallOpen(status);
 
 /** Returns whether an unfinished install has an assignee who can use the app. */
 export function hasActiveTechnician({ technicianId, needsReassignment }) {
