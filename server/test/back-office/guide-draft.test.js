@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { findLatestGuide } from '../../src/features/guide/queries.js';
+import { GUIDE_LIMITS } from '../../src/features/guide-conversion/limits.js';
+import { findLatestGuide, insertGuide } from '../../src/features/guide/queries.js';
 import { publishGuide } from '../../src/features/publishing/index.js';
 import { createSectionText, writeDirectory } from '../support/content-files.js';
 import { createFields, DRAFT_PATH, FILES, setUpGuideDraft } from '../support/guide-draft.js';
@@ -209,3 +210,33 @@ test('does not let Back restore old text over another editor’s save', async ()
     assert.match(await office.readPage(DRAFT_PATH + path), /<form [^>]*autocomplete="off"/, path);
   }
 });
+
+/** Publishes a guide as release 1 could, with no limits. The ids are `part-0`, `part-1` and so on. */
+function insertUnlimitedGuide(bodies) {
+  const sections = bodies.map((body, index) =>
+    createFields({ id: `part-${index}`, body, imageKeys: [] }),
+  );
+  return insertGuide(context.pool, { version: 2, sections, images: [] });
+}
+
+for (const [description, bodies] of [
+  ['sections', Array(GUIDE_LIMITS.sectionCount + 2).fill('Text')],
+  ['text', ['Text', 'a'.repeat(GUIDE_LIMITS.textBytes + 1)]],
+  ['lines', ['Text', 'a\n'.repeat(GUIDE_LIMITS.lineCount)]],
+]) {
+  test(`a guide that is over the limit of ${description} can lose a section`, async () => {
+    await insertUnlimitedGuide(bodies);
+
+    await submitForm('/sections/part-0/delete');
+
+    assert.equal((await getSectionIds())[0], 'part-1');
+  });
+
+  test(`a guide that is over the limit of ${description} cannot gain a section`, async () => {
+    await insertUnlimitedGuide(bodies);
+
+    const { text } = await submitForm('/new-section', createFields({ title: 'Another' }));
+
+    assert.match(text, /A guide can have at most/);
+  });
+}

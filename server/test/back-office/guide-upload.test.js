@@ -90,6 +90,19 @@ test('a new edition warns of the example questions that it drops', async () => {
   assert.match(await office.readPage(DRAFT_PATH), /left the draft with its example questions/);
 });
 
+test('an upload warns of the example questions that its own replace', async () => {
+  const createFile = (question) =>
+    createSectionText('timer', 'Set it.').replace(
+      'chapter:',
+      `examples:\n  - passage: Set it\n    questions: [${question}]\nchapter:`,
+    );
+  await uploadManual(createFile('how long'));
+
+  await uploadManual(createFile('when'));
+
+  assert.match(await office.readPage(DRAFT_PATH), /these left the draft: “how long”/);
+});
+
 test('an upload updates the section with its heading, whatever that section’s id', async () => {
   await saveSection('wiring', { chapter: 'Cables', title: 'Cables' });
 

@@ -3,6 +3,7 @@ import { AppError } from '../../infrastructure/errors.js';
 import { assertItemUnchanged, changeDraft, getDraft } from '../drafts/service.js';
 import { GUIDE_LIMITS } from '../guide-conversion/limits.js';
 import { measureText } from '../guide-conversion/text-size.js';
+import { formatQuestions, keepEditorFields, listDroppedExamples } from '../guide/editor-fields.js';
 import { createSectionId, keepSectionIds, renameSectionLinks } from '../guide/section-id.js';
 import { insertIntoChapter, keepChapterEquipment, mergeSections } from '../guide/section-order.js';
 import { listImageSources } from '../guide/section-problems.js';
@@ -13,12 +14,20 @@ import { assertNoProblems } from './problems.js';
 
 const MAX_STORED_WARNING_COUNT = 5000;
 
-function assertWithinLimits(sections) {
-  if (sections.length > GUIDE_LIMITS.sectionCount) {
+const measureGuide = (sections) => ({ sectionCount: sections.length, ...measureText(sections) });
+
+/** Release 1 had no limits, so a guide can already exceed one. It may then shrink, but not grow. */
+function assertWithinLimits(sections, previousSections) {
+  const size = measureGuide(sections);
+  const previousSize = measureGuide(previousSections);
+  const isOverLimit = (name, limit) => size[name] > Math.max(limit, previousSize[name]);
+  if (isOverLimit('sectionCount', GUIDE_LIMITS.sectionCount)) {
     throw new AppError('too_many_sections', { limit: GUIDE_LIMITS.sectionCount });
   }
-  const { textLength, lineCount } = measureText(sections);
-  if (textLength > GUIDE_LIMITS.textBytes || lineCount > GUIDE_LIMITS.lineCount) {
+  if (
+    isOverLimit('textLength', GUIDE_LIMITS.textBytes) ||
+    isOverLimit('lineCount', GUIDE_LIMITS.lineCount)
+  ) {
     throw new AppError('guide_too_long', {
       maxBytes: GUIDE_LIMITS.textBytes,
       maxLineCount: GUIDE_LIMITS.lineCount,
@@ -28,7 +37,7 @@ function assertWithinLimits(sections) {
 
 /** Returns draft content with `sections`, and with only the images that they show. */
 function replaceSections(content, sections, addedImages = []) {
-  assertWithinLimits(sections);
+  assertWithinLimits(sections, content.sections);
   const imagesByKey = new Map(
     [...content.images, ...addedImages].map((image) => [image.key, image]),
   );
@@ -36,21 +45,10 @@ function replaceSections(content, sections, addedImages = []) {
   return { ...content, sections, images: [...keys].map((key) => imagesByKey.get(key)) };
 }
 
-/** A document cannot carry what was added in the editor, so a section with the same id keeps it. */
-function keepEditorFields(uploadedSections, draftSections) {
-  const draftById = new Map(draftSections.map((section) => [section.id, section]));
-  return uploadedSections.map((section) => ({ ...draftById.get(section.id), ...section }));
-}
-
-/** Warns of each section that an upload drops with example questions, which no document restores. */
-function listDroppedExampleWarnings(sections, draftSections, uploadName) {
-  const ids = new Set(sections.map(({ id }) => id));
-  return draftSections
-    .filter(({ id, examples = [] }) => !ids.has(id) && examples.length > 0)
-    .map(({ title }) => ({
-      file: uploadName,
-      message: `No section has the heading or the text of “${title}”, so it left the draft with its example questions. If it was rewritten, add them to the new section.`,
-    }));
+function describeDroppedExamples({ title, questions, isSectionDropped }) {
+  return isSectionDropped
+    ? `No section has the heading or the text of “${title}”, so it left the draft with its example questions. If it was rewritten, add them to the new section: ${formatQuestions(questions)}.`
+    : `The file has its own example questions for “${title}”, so these left the draft: ${formatQuestions(questions)}.`;
 }
 
 /**
@@ -83,7 +81,10 @@ export async function importGuideDraft(
     const warnings = [
       ...((mode === 'add' && content.warnings) || []),
       ...guide.warnings,
-      ...listDroppedExampleWarnings(sections, content.sections, uploadName),
+      ...listDroppedExamples(sections, content.sections).map((dropped) => ({
+        file: uploadName,
+        message: describeDroppedExamples(dropped),
+      })),
     ];
     return {
       ...replaceSections(content, sections, images),

@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
+import { findDetachedExamples } from '../../../domain/guide-search/index.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
 import { incrementDraftRevision, lockPublishing } from '../drafts/queries.js';
 import { publishDraft } from '../drafts/service.js';
+import { formatQuestions, keepEditorFields, listDroppedExamples } from '../guide/editor-fields.js';
 import { findLatestGuide, insertGuide } from '../guide/queries.js';
 import { keepSectionIds } from '../guide/section-id.js';
 import { listTemplatesInUse } from '../templates/queries.js';
@@ -57,9 +59,19 @@ async function insertNextVersion(client, { sections: draftSections, images }, ac
   return { version, isChanged: true, ...counts };
 }
 
+/** A command cannot ask which passage now answers an example whose own passage was rewritten. */
+function removeDetachedExamples(section) {
+  const detachedExamples = section.examples ? findDetachedExamples(section) : [];
+  if (detachedExamples.length === 0) return section;
+  const { examples: allExamples, ...fields } = section;
+  const examples = allExamples.filter((example) => !detachedExamples.includes(example));
+  return { ...fields, ...(examples.length > 0 && { examples }) };
+}
+
 /**
  * Publishes a directory, a zip, a Word file or a Markdown file, unless it equals the latest version.
- * An edited draft is left as it is.
+ * A section keeps what was added to it in the office, and each example question that cannot be kept
+ * is a warning. An edited draft is left as it is.
  * @param {(warning: import('./problems.js').Problem) => void} [onWarning]
  * @returns {Promise<{ version: number, isChanged: boolean, sectionCount: number, imageCount: number }>}
  * @throws {import('./problems.js').ContentError} listing every problem; nothing is changed
@@ -70,8 +82,10 @@ export async function publishGuide(context, sourcePath, { onWarning, onProgress 
 
   return withTransaction(context.pool, async (client) => {
     await lockPublishing(client);
-    const previousSections = (await findLatestGuide(client))?.sections ?? [];
-    const sections = keepSectionIds(guide.sections, previousSections, { isNewEdition: true });
+    const latest = await findLatestGuide(client);
+    const previousSections = latest?.sections ?? [];
+    const matched = keepSectionIds(guide.sections, previousSections, { isNewEdition: true });
+    const sections = keepEditorFields(matched, previousSections).map(removeDetachedExamples);
     // With no section at all, the source itself has already been reported.
     const missingSections = sections.length > 0 ? await listMissingSections(client, sections) : [];
     assertNoProblems([
@@ -81,6 +95,11 @@ export async function publishGuide(context, sourcePath, { onWarning, onProgress 
         message: `Section "${sectionId}" is missing, but step "${step.id}" of template version ${version} links to it`,
       })),
     ]);
+
+    for (const { title, questions } of listDroppedExamples(sections, previousSections)) {
+      const message = `These example questions of “${title}” are dropped, and stay in version ${latest.version}: ${formatQuestions(questions)}`;
+      onWarning?.({ file: sourcePath, message });
+    }
 
     // The files are on disk before the version that lists them commits.
     const images = await saveGuideImages(context, guide.images);

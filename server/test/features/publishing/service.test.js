@@ -183,3 +183,41 @@ test('drops a section that only the template of an approved install links to', a
 
   assert.equal(isChanged, true);
 });
+
+const TAUGHT_FIELDS = `equipmentTypes: [gateway]
+examples:
+  - passage: Set it
+    questions: [how long]
+chapter:`;
+const TAUGHT_TIMER = {
+  'timer.md': createSectionText('timer', 'Set it.').replace('chapter:', TAUGHT_FIELDS),
+};
+
+test('a new edition keeps a section’s equipment and example questions', async () => {
+  await publishFiles(TAUGHT_TIMER);
+
+  await publishFiles({ 'manual.md': '# Basics\n## About timer\nSet it. Then wait.' });
+
+  const [{ equipmentTypes, examples }] = (await findLatestGuide(context.pool)).sections;
+  assert.deepEqual(equipmentTypes, ['gateway']);
+  assert.deepEqual(examples, [{ passage: 'Set it', questions: ['how long'] }]);
+});
+
+for (const [description, files] of [
+  ['whose section is gone', SAFETY],
+  ['whose passage is rewritten', { 'timer.md': createSectionText('timer', 'Turn the dial.') }],
+  ['that the file replaces', { 'timer.md': TAUGHT_TIMER['timer.md'].replace('how long', 'when') }],
+]) {
+  test(`a new edition warns of an example question ${description}`, async () => {
+    await publishFiles(TAUGHT_TIMER);
+    const messages = [];
+
+    await publishGuide(context, await writeDirectory(files), {
+      onWarning: ({ message }) => messages.push(message),
+    });
+
+    assert.deepEqual(messages, [
+      'These example questions of “About timer” are dropped, and stay in version 1: “how long”',
+    ]);
+  });
+}
