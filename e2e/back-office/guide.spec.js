@@ -84,3 +84,20 @@ test('a maker publishes its own manual, and a technician reads it offline', asyn
     await expect(getButton('Enlarge image: Describe the picture')).toBeEnabled();
   });
 });
+
+test('a question that the server fails does not blame the connection', async ({
+  server,
+  openBackOffice,
+  consoleErrors,
+}) => {
+  await createTestAccount(server.context, ADMIN);
+  const guide = new GuidePage(await openBackOffice(ADMIN));
+  await guide.page.goto('/office/drafts/guide/new-section');
+  await guide.page.route('**/answer', (route) => route.fulfill({ status: 500 }));
+
+  const answer = await guide.askDraft('What is terminal D?');
+
+  await expect(answer).toContainText('The server couldn’t finish.');
+  // The browser logs the failed request.
+  consoleErrors.splice(0);
+});

@@ -27,6 +27,15 @@ test('shows the step’s current answer beside a question', async () => {
   assert.match(await server.office.readPage(path), /Current answer<\/dt><dd[^>]*>21 °C/);
 });
 
+test('shows a former assignee’s open question on the install’s page', async () => {
+  const { installId } = await createQuestion('Which port?');
+  await reassignInstall(server.context, installId, null);
+
+  const html = await server.office.readPage(`/installs/${installId}`);
+
+  assert.match(html, /’s question needs a reply: “Which port\?”/);
+});
+
 test('shows a question about a device that has not arrived', async () => {
   const fields = { deviceId: randomUUID(), stepId: 'wiring', kind: 'cannot_install' };
   const { path } = await createQuestion('It arrived broken', fields);

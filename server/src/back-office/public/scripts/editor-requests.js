@@ -1,5 +1,10 @@
 const IMAGES_URL = '/office/drafts/guide/images';
-export const OFFLINE_MESSAGE = 'Check your connection and that you’re still signed in.';
+
+/** @param {Response | null} response a failed request's, or null when none arrived */
+export function describeFailure(response) {
+  if (response?.status >= 500) return 'The server couldn’t finish. Try again in a moment.';
+  return 'Check your connection and that you’re still signed in.';
+}
 
 /** Resolves with the response, or with null when the server or the session is gone. */
 export function postWithCsrfToken(url, form, body, headers) {
@@ -23,5 +28,5 @@ export async function uploadPicture(form, file) {
     'Content-Type': 'application/octet-stream',
   });
   const result = await response?.json().catch(() => null);
-  return result ?? { message: `The picture wasn’t added. ${OFFLINE_MESSAGE}` };
+  return result ?? { message: `The picture wasn’t added. ${describeFailure(response)}` };
 }

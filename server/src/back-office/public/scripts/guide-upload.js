@@ -1,6 +1,6 @@
 const STAGE_LABELS = { documents: 'Reading the text', images: 'Preparing pictures' };
 const CONNECTION_MESSAGE =
-  'The server’s answer didn’t arrive. Check your connection and that you’re still signed in, then look at the draft before you try again.';
+  'The upload wasn’t confirmed. The server may be failing, or you may be offline or signed out, so look at the draft before you try again.';
 
 /** Returns the last complete line of a JSON Lines response that may still be arriving. */
 function parseLastLine(request) {

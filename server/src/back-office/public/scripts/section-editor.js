@@ -1,8 +1,12 @@
-import { OFFLINE_MESSAGE, postWithCsrfToken, uploadPicture } from './editor-requests.js';
+import { describeFailure, postWithCsrfToken, uploadPicture } from './editor-requests.js';
 import { guardUnsavedForm } from './forms.js';
 import { getSelectedText, insertBlock, insertText, TEXT_FORMATS } from './text-formats.js';
 
 const PREVIEW_DELAY_MS = 200;
+
+function describeTextFailure(response) {
+  return response?.status === 400 ? 'The text is too long.' : describeFailure(response);
+}
 
 function showMessages(messages, className = 'field-error') {
   const paragraphs = messages.map((textContent) =>
@@ -35,9 +39,7 @@ function attachPreview(root, form) {
     const preview = response?.ok && (await response.json());
     if (text !== body.value) return;
     if (!preview) {
-      showMessages([
-        `The preview is out of date. ${response?.status === 400 ? 'The text is too long.' : OFFLINE_MESSAGE}`,
-      ]);
+      showMessages([`The preview is out of date. ${describeTextFailure(response)}`]);
       return;
     }
     // The server escapes any HTML in the text.
@@ -121,6 +123,6 @@ export function attachDraftQuestion(form) {
     output.textContent = 'Looking in the draft…';
     const response = await postWithCsrfToken(form.action, form, body);
     if (response?.ok) output.innerHTML = await response.text();
-    else output.textContent = `The question wasn’t tried. ${OFFLINE_MESSAGE}`;
+    else output.textContent = `The question wasn’t tried. ${describeTextFailure(response)}`;
   });
 }

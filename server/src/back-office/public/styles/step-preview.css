@@ -15,7 +15,7 @@
   padding: 24px 16px;
   background: var(--warning-container);
   color: var(--warning);
-  content: 'This preview is out of date. Check your connection and that you’re still signed in.';
+  content: 'This preview is out of date. The server may be failing, or you may be offline or signed out.';
 }
 .preview-progress {
   display: flex;
