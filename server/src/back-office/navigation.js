@@ -1,5 +1,5 @@
 import { getQueueCounts } from '../features/installs/list-queries.js';
-import { isPoll } from './session.js';
+import { isScriptRequest } from './session.js';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -49,7 +49,7 @@ export function createNavigationLoader({ pool }) {
     response.locals.titlePrefix = titlePrefix;
     response.locals.flashMessage = request.session.flashMessage;
     // Another tab's poll can arrive between a redirect and its page.
-    if (!isPoll(request)) delete request.session.flashMessage;
+    if (!isScriptRequest(request)) delete request.session.flashMessage;
     next();
   };
 }

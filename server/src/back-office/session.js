@@ -25,6 +25,11 @@ export function isPoll(request) {
   return (request.method === 'GET' && isScripted) || HEARTBEAT_PATH.test(request.path);
 }
 
+/** A script's request, such as an editor's preview, must leave what the session holds for the next page. */
+export function isScriptRequest(request) {
+  return isPoll(request) || Boolean(request.get('X-CSRF-Token'));
+}
+
 function createSession({ config, pool }, { isRolling }) {
   const isSecure = config.publicUrl.startsWith('https:');
   return session({

@@ -1,6 +1,6 @@
 import querystring from 'node:querystring';
 import { createDraftForm } from './forms.js';
-import { csrf, getPageUrl, isPoll, redirectWithSession } from './session.js';
+import { csrf, getPageUrl, isScriptRequest, redirectWithSession } from './session.js';
 
 // A form that is posted after its session ended is not applied. Its page is shown again with the
 // typed values, after a sign-in if one is needed.
@@ -34,7 +34,7 @@ export function preserveStaleFormValues(request, response, next) {
 }
 
 export function restoreFormValues(request, response, next) {
-  if (isPoll(request)) return next();
+  if (isScriptRequest(request)) return next();
   const { session, originalUrl } = request;
   const { unsentForm } = session;
   delete session.unsentForm;

@@ -6,7 +6,7 @@ import { publishGuide } from '../../src/features/publishing/index.js';
 import { createSectionText, writeDirectory } from '../support/content-files.js';
 import { createFields, DRAFT_PATH, FILES, setUpGuideDraft } from '../support/guide-draft.js';
 import { createBitmap, readUpload } from '../support/guide-sources.js';
-import { signInToOffice, startOfficeServer } from '../support/office-client.js';
+import { readFieldValue, signInToOffice, startOfficeServer } from '../support/office-client.js';
 
 const server = await startOfficeServer();
 const { context, office } = server;
@@ -209,6 +209,20 @@ test('does not let Back restore old text over another editor’s save', async ()
   for (const path of ['/sections/safety', '/chapters/safety']) {
     assert.match(await office.readPage(DRAFT_PATH + path), /<form [^>]*autocomplete="off"/, path);
   }
+});
+
+test('a preview request that overlaps a save leaves its confirmation', async () => {
+  const csrfToken = readFieldValue(await office.readPage(`${DRAFT_PATH}/upload`), '_csrf');
+  await saveSection('safety', { body: 'Lock out.' });
+
+  await office.agent
+    .post(`/office${DRAFT_PATH}/preview`)
+    .set('X-CSRF-Token', csrfToken)
+    .type('form')
+    .send({ body: 'Lock out.' })
+    .expect(200);
+
+  assert.match(await office.readPage(DRAFT_PATH), /Saved to the draft/);
 });
 
 /** Publishes a guide as release 1 could, with no limits. The ids are `part-0`, `part-1` and so on. */
