@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { INCIDENT_DEFAULTS } from '@domain/incidents';
+import { NEW_SERIAL_PULL_INTERVAL_MS } from '@screens/App/Survey/useNewSerialPull';
+
 import { buildBundle } from '../../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
 import { UNUSED_SERIALS } from '../../../dev/seed/serials';
-import { changeInOffice, press } from '../../support/renderApp';
+import { advanceTime, changeInOffice, press } from '../../support/renderApp';
 import { queryButton, renderOverview, renderStep, scanBarcode } from '../../support/survey';
 
 const [FIRST_SERIAL, SECOND_SERIAL] = UNUSED_SERIALS.thermostat;
@@ -63,6 +66,32 @@ describe('a cancellation', () => {
 
     expect(queryButton('Close')).toBeNull();
   });
+});
+
+test("shows the new serial that follows another phone's replacement", async () => {
+  const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 });
+  const app = await renderStep('Sales floor', 'commission', { bundle });
+  const { installId, deviceId } = app;
+  await changeInOffice(app, installId, ({ incidents }) =>
+    incidents.push({
+      ...INCIDENT_DEFAULTS,
+      id: crypto.randomUUID(),
+      kind: 'replacement',
+      deviceId,
+      reason: 'dead',
+      previousSerial: app.getValue('thermostat-id'),
+      serial: FIRST_SERIAL,
+      updatedAt: new Date().toISOString(),
+      version: { otherPhone: 1 },
+    }),
+  );
+  app.api.updateBundle(installId, ({ answers }) => {
+    answers.find(({ stepId }) => stepId === 'thermostat-id').value = FIRST_SERIAL;
+  });
+
+  await advanceTime(app, NEW_SERIAL_PULL_INTERVAL_MS);
+
+  expect(await screen.findByText(FIRST_SERIAL)).toBeOnTheScreen();
 });
 
 describe('in the middle of a batch scan', () => {

@@ -14,6 +14,7 @@ import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
 import { useAutoAdvance } from './useAutoAdvance';
+import { useNewSerialPull } from './useNewSerialPull';
 import { useScrollToOffset } from './useScrollToOffset';
 
 /**
@@ -42,6 +43,7 @@ const SurveyLayout = ({
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
   const scrollViewRef = useScrollToOffset(scrollOffset);
   useAndroidBack(onBack);
+  useNewSerialPull(evaluation);
   useAutoAdvance(openSheet ? null : autoAdvance);
 
   const closeSheet = () => setOpenSheet(null);
