@@ -110,6 +110,9 @@ export async function recoverAndCheck(context) {
   }
 
   await discardRejectedItems(context);
+  // Discarding a device's rejected deletion sends its photos, which a locked install rejects too.
+  await assertOutboxesAreExplained(context);
+  await discardRejectedItems(context);
   for (const { model, bundle } of await context.loadInstalls()) {
     context.phones
       .filter(({ technician }) => technician.id === bundle?.install.technicianId)
