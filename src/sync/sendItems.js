@@ -1,5 +1,5 @@
 import { isInstallStarted } from '@domain/install-status.js';
-import { markSubmitStarted } from '@repositories/edits/submits.js';
+import { markSubmitStarted, renewSubmit } from '@repositories/edits/submits.js';
 import { getBundle, getOutboxItems } from '@repositories/storage/tables.js';
 
 import { isBlockingSubmit } from './outboxSchedule.js';
@@ -62,7 +62,7 @@ async function pullBlockingWork({ account, pullInstall }, installId) {
 
 /**
  * Pulls first, so that no review starts on a server that has lost some of the work. The submit
- * stays queued when the server finds a damaged image that this phone can send again.
+ * is queued again when the server finds a damaged image that this phone can send again.
  */
 async function sendSubmit(context, item) {
   const { api, account } = context;
@@ -70,7 +70,9 @@ async function sendSubmit(context, item) {
   if (!(await markSubmitStarted(account, item))) return null;
   const response = await api.submitInstall(toRequest(item)).catch(mapErrorToResult([409, 422]));
   const isImageMissing = response.error?.code === 'uploads_missing';
-  return isImageMissing && (await pullBlockingWork(context, item.installId)) ? null : response;
+  if (!isImageMissing || !(await pullBlockingWork(context, item.installId))) return response;
+  await renewSubmit(account, item);
+  return null;
 }
 
 const SEND_FUNCTIONS = {

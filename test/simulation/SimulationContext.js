@@ -12,6 +12,8 @@ import {
 import { KEYS, Model } from './Model.js';
 import { isWriteRequest, SimulatedPhone } from './SimulatedPhone.js';
 
+const SUBMIT_REJECTION_CODES = ['submit_conditions_unmet', 'uploads_missing'];
+
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 /** Returns the id of the install that a write names in its body or its path. */
@@ -154,7 +156,8 @@ export class SimulationContext {
       assertResponseRevealsNothing(phone, model, request, reply);
     }
     const itemId = request.init.headers['Idempotency-Key'];
-    if (reply.bytes.includes('submit_conditions_unmet')) model.rejectedSubmitIds.add(itemId);
+    if (SUBMIT_REJECTION_CODES.some((code) => reply.bytes.includes(code)))
+      model.rejectedSubmitIds.add(itemId);
     if (countSubmissions(after) > countSubmissions(before)) {
       assertReviewIsValid(model, itemId, after);
       if (!before.install.reviewedAt) await assertReviewHasImages(this.backend, model, after);

@@ -76,6 +76,15 @@ export function markSubmitStarted(account, item) {
   });
 }
 
+/** Queues a rejected submit again under a new id, because the server's rejection of an id is final. */
+export function renewSubmit(account, item) {
+  return account.database.update((tables) => {
+    const record = findSubmitRecord(tables, item.installId);
+    if (record?.itemId !== item.id) return [];
+    return getEditChanges(account, tables, [{ ...record, isStarted: false }]);
+  });
+}
+
 /**
  * Adds what `selectInstall` needs to tell when the error no longer applies: the review that it
  * follows, and the bundle in which the phone could not see the cause.

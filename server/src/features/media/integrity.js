@@ -1,8 +1,6 @@
 import fs from 'node:fs/promises';
 import pMap from 'p-map';
-import { isInstallInProgress } from '../../../domain/install-status.js';
 import { AppError } from '../../infrastructure/errors.js';
-import { getBundle } from '../installs/bundle.js';
 import { findInstall } from '../installs/queries.js';
 import { changeInstall } from '../installs/write.js';
 import { isFileIntact } from './image-completeness.js';
@@ -69,23 +67,10 @@ export async function getIntactMediaFile(context, installId, mediaId) {
   return { filePath, contentType: file.contentType };
 }
 
-/**
- * Checks the files before a submit. Only a first submit is rejected, because the technician can
- * then still take an image again that no phone has kept.
- * @throws {AppError} uploads_missing
- */
+/** Checks the files before a submit, so that the bundle marks the damaged ones. */
 export async function verifyMediaForSubmit(context, { accountId, installId }) {
   const install = await findInstall(context.pool, installId);
-  if (install?.technicianId !== accountId) return;
-  const files = await verifyMediaFiles(context, installId);
-  if (!isInstallInProgress(install.status) || !files.some((file) => file.isDamaged)) return;
-
-  const { photos, signature } = await getBundle(context.pool, installId);
-  const missingPhotoIds = photos.filter((photo) => photo.isDamaged).map(({ id }) => id);
-  const isSignatureMissing = Boolean(signature?.isDamaged);
-  if (missingPhotoIds.length > 0 || isSignatureMissing) {
-    throw new AppError('uploads_missing', { missingPhotoIds, isSignatureMissing });
-  }
+  if (install?.technicianId === accountId) await verifyMediaFiles(context, installId);
 }
 
 /** Checks every file that a phone may still be able to replace. */

@@ -1,5 +1,9 @@
 import { evaluateInstall } from '../../../domain/evaluation.js';
-import { INSTALL_STATUS, isInstallOpen } from '../../../domain/install-status.js';
+import {
+  INSTALL_STATUS,
+  isInstallInProgress,
+  isInstallOpen,
+} from '../../../domain/install-status.js';
 import { findSubmitBlockers, isSubmitOutdated } from '../../../domain/submit.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
@@ -12,6 +16,16 @@ import { withInstallWrite } from '../installs/write.js';
 import { verifyMediaForSubmit } from '../media/integrity.js';
 import { listMissingMediaIds } from '../media/queries.js';
 import { closeFlags } from './queries.js';
+
+/** A damaged image stops only a first submit, when the technician can still take it again. */
+function findDamageError({ install, photos, signature }) {
+  if (!isInstallInProgress(install.status)) return null;
+  const missingPhotoIds = photos.filter((photo) => photo.isDamaged).map(({ id }) => id);
+  const isSignatureMissing = Boolean(signature?.isDamaged);
+  return missingPhotoIds.length > 0 || isSignatureMissing
+    ? new AppError('uploads_missing', { missingPhotoIds, isSignatureMissing })
+    : null;
+}
 
 async function findSubmitError(client, bundle, { photoIds, signatureId, reviewedAt }) {
   const { install, signature } = bundle;
@@ -44,6 +58,7 @@ async function applySubmit({ client, install, isReplay, markEdited }, accountId,
   }
   assertNotCancelled(install);
   const error =
+    findDamageError(bundle) ??
     (await findSubmitError(client, bundle, request)) ??
     (isReplay ? new AppError('submit_already_rejected') : null);
   if (error && !isRejectionFinal) throw error;

@@ -152,6 +152,17 @@ test('rejects a submit until its damaged photo is repaired', async () => {
   await phone.submit(uploads).expect(200);
 });
 
+test('starts no review from a delayed copy of a submit that a damaged photo stopped', async () => {
+  const { phone, uploads, upload } = await createDamagedInstall();
+  const itemId = randomUUID();
+  const submit = () =>
+    phone.submit({ ...uploads, reviewedAt: null }).set('Idempotency-Key', itemId);
+  await submit().expect(422);
+  await phone.uploadPhoto(upload);
+
+  assertErrorResponse(await submit(), 409, 'submit_already_rejected');
+});
+
 test('shows the reviewer that a photo is damaged', async () => {
   const { installId, mediaId } = await createDamagedInstall(fs.rm, { isSubmitted: true });
 
