@@ -100,6 +100,14 @@ describe('a signature that is not on the phone', () => {
     expect(screen.getByText(MISSING)).toBeOnTheScreen();
   });
 
+  test('has no white paper around its placeholder', async () => {
+    await renderApprovedCheckout(false);
+
+    expect(screen.getByRole('button', { name: IMAGE_LABEL })).not.toHaveStyle({
+      backgroundColor: '#FFFFFF',
+    });
+  });
+
   test('loads on reconnection', async () => {
     const app = await renderApprovedCheckout(false);
 

@@ -17,9 +17,10 @@ import { createStyles } from './MediaImage.styles';
 
 /**
  * A photo or signature, from its local file or else from the server. An image that cannot be shown
- * says why, and loads again on reconnection. Other props go to the `Image`.
+ * says why, and loads again on reconnection. `frameStyle` styles a view around the image, which the
+ * placeholder does not get. Other props go to the `Image`.
  */
-const MediaImage = ({ localUri, remoteKey, style, onLoad, ...imageProps }) => {
+const MediaImage = ({ localUri, remoteKey, style, frameStyle, onLoad, ...imageProps }) => {
   const { t } = useTranslation('syncStatus');
   const styles = useStyles(createStyles);
   const { isNarrow } = useTheme();
@@ -44,7 +45,7 @@ const MediaImage = ({ localUri, remoteKey, style, onLoad, ...imageProps }) => {
       </View>
     );
   }
-  return (
+  const image = (
     <Image
       {...imageProps}
       source={source}
@@ -56,6 +57,7 @@ const MediaImage = ({ localUri, remoteKey, style, onLoad, ...imageProps }) => {
       style={style}
     />
   );
+  return frameStyle ? <View style={frameStyle}>{image}</View> : image;
 };
 
 export default MediaImage;

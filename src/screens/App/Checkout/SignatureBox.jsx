@@ -32,7 +32,6 @@ const SignedCard = ({ installId, signature, isEditable, onSign }) => {
         aria-label={isEditable ? t('signOff.signAgain') : t('signOff.signature')}
         isDisabled={!isEditable}
         onPress={onSign}
-        style={styles.paper}
       >
         <MediaImage
           localUri={signature.imageUri}
@@ -40,6 +39,7 @@ const SignedCard = ({ installId, signature, isEditable, onSign }) => {
           alt={t('signOff.signature')}
           contentFit="contain"
           style={styles.image}
+          frameStyle={styles.paper}
         />
       </Touchable>
       <View style={styles.footer}>
