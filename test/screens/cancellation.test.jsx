@@ -51,6 +51,16 @@ describe('the pages of a cancelled install', () => {
     expect(screen.getByText('The install team cancelled this install.')).toBeOnTheScreen();
   });
 
+  test('Checkout says beside its button why it cannot be submitted', async () => {
+    await renderCancelledScreen('Checkout');
+
+    expect(
+      screen.getByText(
+        'The install team cancelled this install. Everything has reached the server.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
   test('Commission does not ask to finish the steps', async () => {
     await renderCancelledScreen('Survey', 'commission');
 

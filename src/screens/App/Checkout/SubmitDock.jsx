@@ -56,9 +56,11 @@ const SubmitDock = ({ install, flaggedSteps, onOpenSignOff, onSubmitted }) => {
   };
 
   if (!install.isOpen) {
+    const syncText = condition ? syncTitle : getAllSentText(install, t);
     return (
       <ActionDock
-        caption={condition ? syncTitle : getAllSentText(install, t)}
+        // The cancellation's card is at the top of the list, which can be scrolled out of view.
+        caption={install.cancellation ? `${t('sites:cancelled.readOnly')} ${syncText}` : syncText}
         primary={{
           variant: 'tonal',
           label: t('install:gone.action'),
