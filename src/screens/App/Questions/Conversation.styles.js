@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius, sizes }) =>
+export const createStyles = ({ colors, spacing, radius, sizes, isNarrow }) =>
   StyleSheet.create({
     growing: { flex: 1 },
     thread: { gap: spacing.md, padding: spacing.lg },
@@ -33,7 +33,7 @@ export const createStyles = ({ colors, spacing, radius, sizes }) =>
     composerRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     composerInput: { maxHeight: 2 * sizes.primaryButton, paddingVertical: spacing.lg - 1 },
     composerButton: {
-      width: sizes.primaryButton,
+      width: isNarrow ? sizes.touchTarget : sizes.primaryButton,
       height: sizes.primaryButton,
       borderRadius: radius.md,
       backgroundColor: colors.primary,
