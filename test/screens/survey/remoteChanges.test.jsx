@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { INCIDENT_DEFAULTS } from '@domain/incidents';
-import { NEW_SERIAL_PULL_INTERVAL_MS } from '@screens/App/Survey/useNewSerialPull';
+import { NEW_SERIAL_PULL_INTERVAL_MS } from '@hooks/useNewSerialPull';
 
 import { buildBundle } from '../../../dev/fakes/bundles';
 import { SAMPLE_INSTALLS } from '../../../dev/seed/installs';
@@ -68,30 +68,60 @@ describe('a cancellation', () => {
   });
 });
 
-test("shows the new serial that follows another phone's replacement", async () => {
-  const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 });
-  const app = await renderStep('Sales floor', 'commission', { bundle });
-  const { installId, deviceId } = app;
-  await changeInOffice(app, installId, ({ incidents }) =>
-    incidents.push({
-      ...INCIDENT_DEFAULTS,
-      id: crypto.randomUUID(),
-      kind: 'replacement',
-      deviceId,
-      reason: 'dead',
-      previousSerial: app.getValue('thermostat-id'),
-      serial: FIRST_SERIAL,
-      updatedAt: new Date().toISOString(),
-      version: { otherPhone: 1 },
-    }),
-  );
-  app.api.updateBundle(installId, ({ answers }) => {
-    answers.find(({ stepId }) => stepId === 'thermostat-id').value = FIRST_SERIAL;
+describe("the new serial that follows another phone's replacement", () => {
+  const buildFinishedBundle = () => buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 });
+
+  /** Replaces the thermostat. As on the server, only the incident has a socket event. */
+  async function replaceOnOtherPhone(app, { install, answers }) {
+    const isSerialAnswer = ({ stepId }) => stepId === 'thermostat-id';
+    const { deviceId, value: previousSerial } = answers.find(isSerialAnswer);
+    await changeInOffice(app, install.id, ({ incidents }) =>
+      incidents.push({
+        ...INCIDENT_DEFAULTS,
+        id: crypto.randomUUID(),
+        kind: 'replacement',
+        deviceId,
+        reason: 'dead',
+        previousSerial,
+        serial: FIRST_SERIAL,
+        updatedAt: new Date().toISOString(),
+        version: { otherPhone: 1 },
+      }),
+    );
+    app.api.updateBundle(install.id, (bundle) => {
+      bundle.answers.find(isSerialAnswer).value = FIRST_SERIAL;
+    });
+    await advanceTime(app, NEW_SERIAL_PULL_INTERVAL_MS);
+  }
+
+  test('shows on Commission', async () => {
+    const bundle = buildFinishedBundle();
+    const app = await renderStep('Sales floor', 'commission', { bundle });
+
+    await replaceOnOtherPhone(app, bundle);
+
+    expect(await screen.findByText(FIRST_SERIAL)).toBeOnTheScreen();
   });
 
-  await advanceTime(app, NEW_SERIAL_PULL_INTERVAL_MS);
+  test('shows on Checkout', async () => {
+    const bundle = buildFinishedBundle();
+    const app = await renderOverview(bundle);
+    await press('Checkout');
 
-  expect(await screen.findByText(FIRST_SERIAL)).toBeOnTheScreen();
+    await replaceOnOtherPhone(app, bundle);
+
+    expect(await screen.findByText(FIRST_SERIAL)).toBeOnTheScreen();
+  });
+
+  test('is pulled while the overview is open', async () => {
+    const bundle = buildFinishedBundle();
+    const app = await renderOverview(bundle);
+
+    await replaceOnOtherPhone(app, bundle);
+
+    await press(/^Sales floor,/);
+    expect(await screen.findByDisplayValue(FIRST_SERIAL)).toBeOnTheScreen();
+  });
 });
 
 describe('in the middle of a batch scan', () => {

@@ -6,7 +6,7 @@ import { useAdapters } from '@context/AdaptersContext';
 import { selectIsOnline } from '@store/selectors';
 
 import { REFRESH_INTERVAL_MS } from './useCheckIns';
-import { useInterval } from './useInterval';
+import { useInterval } from '@hooks/useInterval';
 
 const TICK_INTERVAL_MS = 5000;
 const AGE_UNITS = [

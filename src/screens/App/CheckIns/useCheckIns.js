@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectCheckIns, selectIsOnline } from '@store/selectors';
 import { refreshCheckIns } from '@store/thunks';
 
-import { useInterval } from './useInterval';
+import { useInterval } from '@hooks/useInterval';
 
 /** A socket event announces each check-in, but nothing announces a silence. */
 export const REFRESH_INTERVAL_MS = 60_000;

@@ -16,6 +16,7 @@ import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { LIST_WINDOW_SIZE } from '@constants/lists';
 import { isInstallReturned } from '@domain/install-status';
 import { useDeepSelector } from '@hooks/useDeepSelector';
+import { useNewSerialPull } from '@hooks/useNewSerialPull';
 import { usePullOnMount } from '@hooks/usePullOnMount';
 import { useStyles } from '@hooks/useStyles';
 import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
@@ -60,6 +61,7 @@ const CheckoutScreen = ({ route, navigation }) => {
   const groups = useDeepSelector((state) => selectDeviceGroups(state, installId, 'devices'));
   const flaggedSteps = useFlaggedSteps(installId);
   usePullOnMount();
+  useNewSerialPull({ installId });
 
   const handleOpenStep = useCallback(
     (deviceId, stepId) => navigation.navigate('Survey', { installId, deviceId, stepId }),

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import InstallGoneView from '@components/organisms/InstallGoneView';
 import { useAction } from '@hooks/useAction';
+import { useNewSerialPull } from '@hooks/useNewSerialPull';
 import { selectInstall, selectIsOnline } from '@store/selectors';
 import { downloadInstall, requestInstallDownload } from '@store/thunks';
 
@@ -15,6 +16,7 @@ const InstallScreen = ({ route }) => {
   const runAction = useAction();
   const install = useSelector((state) => selectInstall(state, installId));
   const isOnline = useSelector(selectIsOnline);
+  useNewSerialPull({ installId });
 
   useEffect(() => {
     // The failure is kept in `install.download`, and an earlier copy stays usable.

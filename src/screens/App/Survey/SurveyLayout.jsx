@@ -7,6 +7,7 @@ import ScreenHeader from '@components/organisms/ScreenHeader';
 import ScreenScrollView from '@components/organisms/ScreenScrollView';
 import { COMMISSION_STEP_ID } from '@domain/steps';
 import { useAndroidBack } from '@hooks/useAndroidBack';
+import { useNewSerialPull } from '@hooks/useNewSerialPull';
 import AssistantSheet from '@screens/App/Assistant/AssistantSheet';
 
 import AskButton from './AskButton';
@@ -14,7 +15,6 @@ import StepListSheet from './StepListSheet';
 import StepProgress from './StepProgress';
 import { getPageIndex } from './surveyOrder';
 import { useAutoAdvance } from './useAutoAdvance';
-import { useNewSerialPull } from './useNewSerialPull';
 import { useScrollToOffset } from './useScrollToOffset';
 
 /**
@@ -43,7 +43,7 @@ const SurveyLayout = ({
   const position = t('position', { number: pageIndex + 1, total: evaluation.totalStepCount });
   const scrollViewRef = useScrollToOffset(scrollOffset);
   useAndroidBack(onBack);
-  useNewSerialPull(evaluation);
+  useNewSerialPull(target);
   useAutoAdvance(openSheet ? null : autoAdvance);
 
   const closeSheet = () => setOpenSheet(null);
