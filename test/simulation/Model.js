@@ -61,14 +61,18 @@ export class Model {
 
   /** @param {unknown[]} shownValues the current value and its conflicts, before the edit */
   addEdit({ phone, shownValues = [], shownNamings = [], ...fields }) {
+    const isShown = (edit) => shownValues.some((value) => isSameValue(edit.value, value));
     const parents = this.listEdits(fields.key).filter(
-      (edit) => edit.phone === phone || shownValues.some((value) => isSameValue(edit.value, value)),
+      (edit) => edit.phone === phone || isShown(edit),
     );
     parents.forEach((parent) => (parent.isReplaced = true));
-    // A null does not identify its edit, so it gives no certain ancestors.
+    // A null does not identify its edit, so it gives no certain ancestors. A phone that has lost its
+    // edit counter writes as a new phone, which replaces only what it shows.
+    const { hasLostCounter } = phone;
     const ancestors = new Set(
       parents
         .filter((parent) => parent.value !== null)
+        .filter((parent) => isShown(parent) || parent.hasLostCounter === hasLostCounter)
         .flatMap((parent) => [parent, ...parent.ancestors]),
     );
     const times = { savedAtMs: Date.now(), isClockKnown: !phone.hasClockJumped };
@@ -76,7 +80,15 @@ export class Model {
       ...shownNamings,
       ...parents.flatMap((parent) => [...parent.seenNamings]),
     ]);
-    this.edits.push({ ...fields, ...times, phone, ancestors, seenNamings, namings: [] });
+    this.edits.push({
+      ...fields,
+      ...times,
+      phone,
+      hasLostCounter,
+      ancestors,
+      seenNamings,
+      namings: [],
+    });
   }
 
   isDeleted({ deviceId, value }) {

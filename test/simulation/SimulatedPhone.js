@@ -36,6 +36,7 @@ export class SimulatedPhone extends TestPhone {
   portalStatus = null;
   isTokenExpired = false;
   hasCorruptRow = false;
+  hasLostCounter = false;
   hasClockJumped = false;
   /** Added to the time that the server reports to this phone. */
   skippedMs = 0;

@@ -32,6 +32,7 @@ async function corruptRow({ context, phone }, choice) {
   if (!key) return;
   context.counts.faultCount += 1;
   phone.hasCorruptRow = true;
+  phone.hasLostCounter = key.endsWith('values/lastEdit');
   const text = phone.disk.entries.get(key).slice(0, -1);
   phone.disk.entries.set(key, text);
 
