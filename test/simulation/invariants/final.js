@@ -31,6 +31,8 @@ export function assertOutboxIsExplained(phone, model, { bundle, questionIds }) {
   const isAssignee = bundle?.install.technicianId === phone.technician.id;
   const isExplained = ({ id, kind, lastError: { code } }) => {
     if (code === 'question_not_found') {
+      // A former assignee cannot read that another account's question has been sent again.
+      if (model.wasRestored && !isAssignee) return true;
       const storedItems = phone.store.getState().tables.outbox[model.installId];
       return !questionIds.includes(storedItems.find((item) => item.id === id).payload.questionId);
     }
