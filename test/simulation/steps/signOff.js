@@ -95,7 +95,8 @@ async function submitInstall(scope, input) {
   await saveEdit(scope, thunks.submitInstall, input, () => true);
   recordSignatureName(scope, previous);
   const item = phone.getOutboxItems(model.installId).find(({ kind }) => kind === 'submit');
-  if (item) model.submits.set(item.id, { photoIds, reviewedAt });
+  // An earlier submit can still be queued on an install that another phone has submitted.
+  if (item && !model.submits.has(item.id)) model.submits.set(item.id, { photoIds, reviewedAt });
 }
 
 function cancelSubmit(scope) {
