@@ -138,6 +138,7 @@ async function assertQuestionsAreStored(context, model) {
   for (const question of model.questions) {
     const isExcused =
       question.isDiscarded ||
+      (question.isFlagReply && model.isDeleted(question)) ||
       model.mayBeExpired(question) ||
       isInOutbox(context, model, question) ||
       isInOutbox(context, model, {});
