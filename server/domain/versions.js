@@ -53,6 +53,7 @@ export function includesEdit(edits, edit) {
  * @returns {T[]} the winner first; `edits` itself when it includes `edit`
  */
 export function mergeEdit(edits, edit, assigneeId) {
+  if (edits.length === 0) return [edit];
   if (includesEdit(edits, edit)) return edits;
   const getRank = ({ authorId }) => (assigneeId && authorId === assigneeId ? 1 : 0);
   const isReplaced = (other) => includesEdit([edit], other) && getRank(edit) >= getRank(other);

@@ -17,11 +17,13 @@ const getDeviceIds = (items) => [...new Set(items.map(({ deviceId }) => deviceId
 
 function findItemError({ isAssignee }, editingState, device, item) {
   if (!isAssignee && item.value === null) return new AppError('install_reassigned');
-  const values = listEdits(item).map(({ value }) => value);
-  const errors = values.map((value) =>
-    validateAnswerItem(editingState, device, { ...item, value }),
-  );
-  return errors.find(Boolean);
+  const validate = ({ value }) =>
+    validateAnswerItem(editingState, device, {
+      deviceId: item.deviceId,
+      stepId: item.stepId,
+      value,
+    });
+  return validate(item) ?? item.conflicts?.map(validate).find(Boolean);
 }
 
 /**
@@ -44,7 +46,8 @@ function mergeItem(write, editingState, { item, device, state }) {
     const error = findItemError(write, editingState, device, item);
     if (error) return error;
     const { deviceId, stepId } = item;
-    state.answer = { deviceId, stepId, ...toStoredFields(edits, 'value') };
+    const { value, updatedAt, version, authorId, conflicts } = toStoredFields(edits, 'value');
+    state.answer = { deviceId, stepId, value, updatedAt, version, authorId, conflicts };
   }
   state.batchValues.push(item.value);
   return null;
@@ -59,39 +62,19 @@ function getResult({ isAssignee }, { item: { itemId }, state, error }) {
   return isApplied ? { itemId, outcome: 'applied' } : { itemId, outcome: 'superseded', answer };
 }
 
-/**
- * Writes the answers, and resets the commissioning of each device whose serial they change.
- * @param {StepState[]} changedStates
- */
-async function writeAnswers(write, changedStates, { steps, devices }) {
-  const { client, install } = write;
-  function resetsCommissioning({ storedAnswer, answer }) {
-    const device = devices.get(answer.deviceId);
-    if (device.commissionState === NOT_COMMISSIONED.commissionState) return false;
-    const step = findDeviceStep(steps, device, answer.stepId);
-    return isSerialChange(step, storedAnswer?.value, answer.value);
-  }
-  const resetAnswers = changedStates.filter(resetsCommissioning).map(({ answer }) => answer);
-  if (resetAnswers.length > 0) {
-    await resetCommissioning(client, install.id, getDeviceIds(resetAnswers));
-  }
-  const answers = changedStates.map(({ answer }) => answer);
-  await upsertAnswers(client, install.id, answers);
-  const commissionedIds = getDeviceIds(answers).filter((deviceId) => devices.get(deviceId).serial);
-  if (commissionedIds.length > 0) await recordDeviceChanges(client, install.id, commissionedIds);
-  await write.markEdited();
+/** @param {StepState} state */
+function resetsCommissioning({ storedAnswer, answer }, { steps }, devices) {
+  const device = devices.get(answer.deviceId);
+  if (device.commissionState === NOT_COMMISSIONED.commissionState) return false;
+  const step = findDeviceStep(steps, device, answer.stepId);
+  return isSerialChange(step, storedAnswer?.value, answer.value);
 }
 
-async function applyAnswers(context, write, items) {
-  const { client, install } = write;
-  const deviceIds = getDeviceIds(items);
-  const editingState = await getEditingState(context, client, install);
-  const devices = await getDeviceStates(client, install.id, deviceIds);
-  const storedAnswers = await listStoredAnswers(client, install.id, deviceIds);
+/** Returns each item's result, the answers to write, and the devices whose serial they change. */
+function mergeItems(write, items, { editingState, devices, storedAnswers }) {
   const statesByKey = new Map(
     storedAnswers.map((answer) => [getAnswerKey(answer), createStepState(answer)]),
   );
-
   const outcomes = items.map((item) => {
     const device = devices.get(item.deviceId);
     if (device?.isDeleted) return { item, state: createStepState() };
@@ -104,10 +87,32 @@ async function applyAnswers(context, write, items) {
   const changedStates = [...statesByKey.values()].filter(
     ({ answer, storedAnswer }) => answer !== storedAnswer,
   );
-  if (changedStates.length > 0) {
-    await writeAnswers(write, changedStates, { steps: editingState.steps, devices });
-  }
-  return outcomes.map((outcome) => getResult(write, outcome));
+  const resetStates = changedStates.filter((state) =>
+    resetsCommissioning(state, editingState, devices),
+  );
+  return {
+    results: outcomes.map((outcome) => getResult(write, outcome)),
+    answers: changedStates.map(({ answer }) => answer),
+    resetDeviceIds: getDeviceIds(resetStates.map(({ answer }) => answer)),
+  };
+}
+
+async function applyAnswers(context, write, items) {
+  const { client, install } = write;
+  const deviceIds = getDeviceIds(items);
+  const editingState = await getEditingState(context, client, install);
+  const devices = await getDeviceStates(client, install.id, deviceIds);
+  const storedAnswers = await listStoredAnswers(client, install.id, deviceIds);
+  const stored = { editingState, devices, storedAnswers };
+  const { results, answers, resetDeviceIds } = mergeItems(write, items, stored);
+  if (answers.length === 0) return results;
+
+  if (resetDeviceIds.length > 0) await resetCommissioning(client, install.id, resetDeviceIds);
+  await upsertAnswers(client, install.id, answers);
+  const commissionedIds = getDeviceIds(answers).filter((deviceId) => devices.get(deviceId).serial);
+  if (commissionedIds.length > 0) await recordDeviceChanges(client, install.id, commissionedIds);
+  await write.markEdited();
+  return results;
 }
 
 /**

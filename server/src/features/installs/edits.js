@@ -38,7 +38,8 @@ export function getEditFields(write, storedEdits, sentEdit) {
 export function mergeSentEdit(write, storedEdits, sentEdit, field) {
   const sentEdits = [sentEdit, ...(sentEdit.conflicts ?? [])];
   const mergedEdits = sentEdits.reduce((edits, edit) => {
-    const fields = { [field]: edit[field], ...getEditFields(write, edits, edit) };
+    const fields = getEditFields(write, edits, edit);
+    fields[field] = edit[field];
     return mergeEdit(edits, fields, write.install.technicianId);
   }, storedEdits);
   return write.isAssignee ? removeRevivedEdits(mergedEdits, sentEdits) : mergedEdits;
@@ -52,5 +53,6 @@ export function toStoredFields(edits, field) {
     version: getVersion(edit),
     authorId: edit.authorId,
   }));
-  return { ...current, conflicts };
+  current.conflicts = conflicts;
+  return current;
 }
