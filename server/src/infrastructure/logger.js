@@ -8,9 +8,6 @@ function serializeError(error) {
 
 export const LOG_SERIALIZERS = { err: serializeError };
 
-// One write for many lines saves a trip through the thread pool on each request. pino flushes on exit.
-const OUTPUT_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
-
 export function createLogger(level) {
-  return pino({ level, serializers: LOG_SERIALIZERS }, pino.destination(OUTPUT_OPTIONS));
+  return pino({ level, serializers: LOG_SERIALIZERS });
 }
