@@ -6,14 +6,20 @@ function hasOnlyTypes(equipmentTypes) {
     WHERE d.install_id = i.id AND d.removed_at IS NULL AND d.equipment_type <> ALL (${equipmentTypes}))`;
 }
 
-/** Counts the installs that have not started, by whether a move to `equipmentTypes` includes them. */
+/**
+ * Counts the installs that have not started, by whether a move to `equipmentTypes` includes them.
+ * Cancelled installs count only in `cancelledCount`, and only if the move includes them.
+ */
 export async function countUnstartedInstalls(client, equipmentTypes) {
   const { rows } = await client.query(
-    `SELECT count(*) FILTER (WHERE is_surveyed AND NOT is_template_pinned) AS "movableCount",
-       count(*) FILTER (WHERE is_surveyed AND is_template_pinned) AS "pinnedCount",
-       count(*) FILTER (WHERE NOT is_surveyed) AS "unsurveyedCount"
-     FROM (SELECT is_template_pinned, ${hasOnlyTypes('$2::text[]')} AS is_surveyed FROM installs i
-       WHERE status = $1 AND cancelled_at IS NULL) unstarted`,
+    `SELECT count(*) FILTER (WHERE NOT is_cancelled AND is_surveyed AND NOT is_pinned) AS "movableCount",
+       count(*) FILTER (WHERE is_cancelled AND is_surveyed AND NOT is_pinned) AS "cancelledCount",
+       count(*) FILTER (WHERE NOT is_cancelled AND is_surveyed AND is_pinned) AS "pinnedCount",
+       count(*) FILTER (WHERE NOT is_cancelled AND NOT is_surveyed) AS "unsurveyedCount"
+     FROM (
+       SELECT cancelled_at IS NOT NULL AS is_cancelled, is_template_pinned AS is_pinned,
+         ${hasOnlyTypes('$2::text[]')} AS is_surveyed
+       FROM installs i WHERE status = $1) unstarted`,
     [INSTALL_STATUS.ASSIGNED, equipmentTypes],
   );
   return rows[0];
