@@ -23,9 +23,13 @@ async function printSections(sourcePath) {
   );
 }
 
-async function publishSource(sourcePath) {
+async function publishSource(sourcePath, { replaceOfficeEdits }) {
   const { version, isChanged, sectionCount, imageCount } = await withContext((context) =>
-    publishGuide(context, sourcePath, { onWarning: printWarning, onProgress: printProgress }),
+    publishGuide(context, sourcePath, {
+      shouldReplaceOfficeEdits: replaceOfficeEdits,
+      onWarning: printWarning,
+      onProgress: printProgress,
+    }),
   );
   console.log(
     isChanged
@@ -38,6 +42,7 @@ export const importGuideCommand = new Command('import-guide')
   .description('check the install guide and publish it as a new version')
   .argument('<path>', 'a .docx, a Markdown file, or a zip or directory of Markdown and images')
   .option('--dry-run', 'convert it and print its sections as JSON Lines, changing nothing')
-  .action((sourcePath, { dryRun }) =>
-    dryRun ? printSections(sourcePath) : publishSource(sourcePath),
+  .option('--replace-office-edits', 'publish even if that undoes edits made in the back office')
+  .action((sourcePath, options) =>
+    options.dryRun ? printSections(sourcePath) : publishSource(sourcePath, options),
   );

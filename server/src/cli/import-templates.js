@@ -6,9 +6,13 @@ export const importTemplatesCommand = new Command('import-templates')
   .description('check survey templates and publish them as a new version')
   .argument('<file>', 'a JSON file of steps')
   .option('--move-installs', 'also move the installs that have not started to that version')
-  .action(async (filePath, { moveInstalls }) => {
+  .option('--replace-office-edits', 'publish even if that undoes edits made in the back office')
+  .action(async (filePath, { moveInstalls, replaceOfficeEdits }) => {
     const { version, isChanged, stepCount, movedCount } = await withContext((context) =>
-      publishTemplates(context, filePath, { shouldMoveInstalls: moveInstalls }),
+      publishTemplates(context, filePath, {
+        shouldMoveInstalls: moveInstalls,
+        shouldReplaceOfficeEdits: replaceOfficeEdits,
+      }),
     );
     console.log(
       isChanged

@@ -43,7 +43,7 @@ export async function setUpGuideDraft({ context, office }) {
 
   const resetGuide = () =>
     context.pool.query(
-      'DELETE FROM guide_versions WHERE version > 1; UPDATE drafts SET content = NULL',
+      'DELETE FROM guide_versions WHERE version > 1; UPDATE drafts SET content = NULL, office_base_version = NULL',
     );
 
   /** Opens a page, and returns a function that posts its form with its hidden fields. */

@@ -9,8 +9,15 @@ const MAX_EDIT_LENGTH = 400;
  * @typedef {{ type: 'added' | 'changed' | 'moved' | 'removed', id: string, before?: Item, after?: Item }} Change
  */
 
-/** Returns the fewest ids whose moves explain the difference between two orders of the same ids. */
-function findMovedIds(beforeIds, afterIds) {
+function listSharedIds(items, otherItems) {
+  const otherIds = new Set(otherItems.map(({ id }) => id));
+  return items.map(({ id }) => id).filter((id) => otherIds.has(id));
+}
+
+/** Returns the fewest ids whose moves explain how two lists order the items that both have. */
+function findMovedIds(beforeItems, afterItems) {
+  const beforeIds = listSharedIds(beforeItems, afterItems);
+  const afterIds = listSharedIds(afterItems, beforeItems);
   const parts = diffArrays(beforeIds, afterIds, { maxEditLength: MAX_EDIT_LENGTH });
   return new Set(
     parts?.flatMap(({ added, value }) => (added ? value : [])) ??
@@ -28,10 +35,7 @@ function findMovedIds(beforeIds, afterIds) {
 export function listChanges(publishedItems, draftItems) {
   const publishedById = new Map(publishedItems.map((item) => [item.id, item]));
   const draftIds = new Set(draftItems.map(({ id }) => id));
-  const movedIds = findMovedIds(
-    [...publishedById.keys()].filter((id) => draftIds.has(id)),
-    [...draftIds].filter((id) => publishedById.has(id)),
-  );
+  const movedIds = findMovedIds(publishedItems, draftItems);
 
   const changes = draftItems.flatMap((after) => {
     const { id } = after;
@@ -44,4 +48,31 @@ export function listChanges(publishedItems, draftItems) {
     .filter(({ id }) => !draftIds.has(id))
     .map((before) => ({ type: 'removed', id: before.id, before }));
   return [...changes, ...removals];
+}
+
+function isChangeUndone({ type, before, after }, replacement) {
+  if (type === 'removed') return Boolean(replacement);
+  if (!replacement) return true;
+  const fieldNames = Object.keys({ ...before, ...after });
+  return fieldNames.some(
+    (name) =>
+      !isDeepStrictEqual(before?.[name], after[name]) &&
+      !isDeepStrictEqual(replacement[name], after[name]),
+  );
+}
+
+/**
+ * Lists the changes from `baseItems` to `editedItems` that `replacementItems` would undo. A
+ * replacement may differ in any field that the edit left alone.
+ * @template {{ id: string }} Item
+ * @returns {Change<Item>[]}
+ */
+export function listUndoneChanges(baseItems, editedItems, replacementItems) {
+  const replacementsById = new Map(replacementItems.map((item) => [item.id, item]));
+  const isOrderKept = findMovedIds(editedItems, replacementItems).size === 0;
+  const undoneMoveIds = isOrderKept ? new Set() : findMovedIds(baseItems, editedItems);
+  return listChanges(baseItems, editedItems).filter(
+    (change) =>
+      undoneMoveIds.has(change.id) || isChangeUndone(change, replacementsById.get(change.id)),
+  );
 }

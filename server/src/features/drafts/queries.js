@@ -38,6 +38,28 @@ export async function incrementDraftRevision(client, kind) {
   );
 }
 
+/** Records a publication in the office on top of `version`, unless an earlier one is recorded. */
+export async function setOfficeBaseVersion(client, kind, version) {
+  await client.query(
+    'UPDATE drafts SET office_base_version = $2 WHERE kind = $1 AND office_base_version IS NULL',
+    [kind, version ?? 0],
+  );
+}
+
+/** @returns {Promise<number | null>} null if the office has published nothing since the last import */
+export async function findOfficeBaseVersion(client, kind) {
+  const { rows } = await client.query(
+    'SELECT office_base_version AS version FROM drafts WHERE kind = $1',
+    [kind],
+  );
+  return rows[0].version;
+}
+
+/** Call it when the latest version equals an imported file. */
+export async function clearOfficeBaseVersion(client, kind) {
+  await client.query('UPDATE drafts SET office_base_version = NULL WHERE kind = $1', [kind]);
+}
+
 /** Returns `{ guide, surveys }`, each with `isEdited`, `updatedAt` and `updatedByName`. */
 export async function getDraftSummaries(client) {
   const { rows } = await client.query(

@@ -4,7 +4,7 @@ import { AppError, requireRecord } from '../../infrastructure/errors.js';
 import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { findGuide, findLatestGuide } from '../guide/queries.js';
 import { findLatestTemplate, findTemplate } from '../templates/queries.js';
-import { findDraftRow, lockPublishing, updateDraft } from './queries.js';
+import { findDraftRow, lockPublishing, setOfficeBaseVersion, updateDraft } from './queries.js';
 
 /**
  * @typedef {'guide' | 'surveys'} DraftKind
@@ -129,9 +129,10 @@ export function resetDraft({ pool }, kind, { version, ...edit }) {
  */
 export function publishDraft({ pool }, kind, { actorId, revision }, publishContent) {
   return withTransaction(pool, async (client) => {
-    const { content } = await lockDraft(client, kind, revision);
+    const { content, publishedVersion } = await lockDraft(client, kind, revision);
     const result = await publishContent(client, content);
     await updateDraft(client, kind, { content: null, actorId });
+    await setOfficeBaseVersion(client, kind, publishedVersion);
     return result;
   });
 }

@@ -3,7 +3,11 @@ import { findDetachedExamples } from '../../../domain/guide-search/index.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { incrementDraftRevision, lockPublishing } from '../drafts/queries.js';
+import {
+  clearOfficeBaseVersion,
+  incrementDraftRevision,
+  lockPublishing,
+} from '../drafts/queries.js';
 import { publishDraft } from '../drafts/service.js';
 import { formatQuestions, keepEditorFields, listDroppedExamples } from '../guide/editor-fields.js';
 import { findLatestGuide, insertGuide } from '../guide/queries.js';
@@ -11,6 +15,7 @@ import { keepSectionIds } from '../guide/section-id.js';
 import { listTemplatesInUse } from '../templates/queries.js';
 import { saveGuideImages } from './guide-images.js';
 import { inspectGuide } from './guide-source.js';
+import { assertOfficeEditsKept } from './office-edits.js';
 import { assertNoProblems } from './problems.js';
 import { getSectionLinks } from './step-rules.js';
 
@@ -72,11 +77,14 @@ function removeDetachedExamples(section) {
  * Publishes a directory, a zip, a Word file or a Markdown file, unless it equals the latest version.
  * A section keeps what was added to it in the office, and each example question that cannot be kept
  * is a warning. An edited draft is left as it is.
- * @param {(warning: import('./problems.js').Problem) => void} [onWarning]
+ * @param {{ shouldReplaceOfficeEdits?: boolean, onProgress?: Function,
+ *   onWarning?: (warning: import('./problems.js').Problem) => void }} [options]
  * @returns {Promise<{ version: number, isChanged: boolean, sectionCount: number, imageCount: number }>}
  * @throws {import('./problems.js').ContentError} listing every problem; nothing is changed
+ * @throws {import('./office-edits.js').OfficeEditsError} unless `shouldReplaceOfficeEdits`
  */
-export async function publishGuide(context, sourcePath, { onWarning, onProgress } = {}) {
+export async function publishGuide(context, sourcePath, options = {}) {
+  const { shouldReplaceOfficeEdits, onWarning, onProgress } = options;
   const guide = await inspectGuide(context, { sourcePath }, onProgress);
   for (const warning of guide.warnings) onWarning?.(warning);
 
@@ -95,6 +103,7 @@ export async function publishGuide(context, sourcePath, { onWarning, onProgress 
         message: `Section "${sectionId}" is missing, but step "${step.id}" of template version ${version} links to it`,
       })),
     ]);
+    if (!shouldReplaceOfficeEdits) await assertOfficeEditsKept(client, 'guide', { sections });
 
     for (const { title, questions } of listDroppedExamples(sections, previousSections)) {
       const message = `These example questions of “${title}” are dropped, and stay in version ${latest.version}: ${formatQuestions(questions)}`;
@@ -105,6 +114,7 @@ export async function publishGuide(context, sourcePath, { onWarning, onProgress 
     const images = await saveGuideImages(context, guide.images);
     const result = await insertNextVersion(client, { sections, images });
     if (result.isChanged) await incrementDraftRevision(client, 'guide');
+    await clearOfficeBaseVersion(client, 'guide');
     return result;
   });
 }

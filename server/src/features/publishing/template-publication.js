@@ -2,12 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 import { listSurveyedTypes } from '../../../domain/equipment.js';
 import { withTransaction } from '../../infrastructure/database/transaction.js';
 import { recordAuditEvent } from '../audit/queries.js';
-import { incrementDraftRevision, lockPublishing } from '../drafts/queries.js';
+import {
+  clearOfficeBaseVersion,
+  incrementDraftRevision,
+  lockPublishing,
+} from '../drafts/queries.js';
 import { findLatestGuide } from '../guide/queries.js';
 import { publishInstallStatus } from '../installs/notifications.js';
 import { moveUnstartedInstalls } from '../installs/template-queries.js';
 import { findLatestTemplate, insertTemplate } from '../templates/queries.js';
 import { saveGuideImages } from './guide-images.js';
+import { assertOfficeEditsKept } from './office-edits.js';
 import { stepSchema } from './schemas.js';
 import { assertNoStepProblems, loadTemplateFile } from './template-file.js';
 import { inspectSteps } from './template-steps.js';
@@ -62,16 +67,21 @@ export async function notifyMovedInstalls(context, movedInstalls) {
 
 /**
  * Publishes a template file.
+ * @param {{ shouldMoveInstalls?: boolean, shouldReplaceOfficeEdits?: boolean }} [options]
  * @returns {Promise<{ version: number, isChanged: boolean, stepCount: number, movedCount: number }>}
  * @throws {import('./problems.js').ContentError} listing every problem; nothing is changed
+ * @throws {import('./office-edits.js').OfficeEditsError} unless `shouldReplaceOfficeEdits`
  */
-export async function publishTemplates(context, filePath, { shouldMoveInstalls } = {}) {
+export async function publishTemplates(context, filePath, options = {}) {
+  const { shouldMoveInstalls, shouldReplaceOfficeEdits } = options;
   const file = await loadTemplateFile(filePath);
   const { movedInstalls, ...result } = await withTransaction(context.pool, async (client) => {
     await lockPublishing(client);
     const { steps, problems } = await inspectPublication(client, file.rawSteps);
     assertNoStepProblems(filePath, [...file.problems, ...problems]);
+    if (!shouldReplaceOfficeEdits) await assertOfficeEditsKept(client, 'surveys', { steps });
     await saveGuideImages(context, file.images);
+    await clearOfficeBaseVersion(client, 'surveys');
     return publishSteps(client, { steps, shouldMoveInstalls });
   });
   await notifyMovedInstalls(context, movedInstalls);
