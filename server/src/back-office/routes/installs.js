@@ -35,8 +35,9 @@ export function createInstallRouter(context) {
     const tabViews = Object.keys(VIEW_PAGES).filter(
       (view) => VIEW_PAGES[view].isTab || view === query.view,
     );
-    const [page, technicians] = await Promise.all([
+    const [page, counts, technicians] = await Promise.all([
       listInstalls(pool, query),
+      countInstallsByView(pool, query, tabViews),
       listTechnicians(pool),
     ]);
     response.render('installs/list', {
@@ -44,8 +45,7 @@ export function createInstallRouter(context) {
       technicians,
       view: query.view,
       tabViews,
-      // Counting the matches of a broad search would read far more rows than its page does.
-      counts: page.isBroad ? {} : await countInstallsByView(pool, query, tabViews),
+      counts,
       sortOrder: getSortOrder(query),
       isFiltered: hasFilters(query),
       VIEW_PAGES,

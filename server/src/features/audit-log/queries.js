@@ -24,19 +24,22 @@ export async function listEventTypes(client) {
 async function getSearchQuery(client, { search, types, includesCommandLine }, parameters) {
   const { add } = parameters;
   const pattern = toSearchPattern(search);
-  const siteSearch = await searchSites(client, search);
+  const siteSearch = await searchSites(client, search, { isInDateOrder: true });
   const { rows: actors } = await client.query(
     `SELECT id FROM accounts WHERE ${matchesSearch('display_name')}`,
     [pattern],
   );
+  const siteCondition = siteSearch.getCondition(parameters);
   const searchConditions = [
     `search_text LIKE normalize_text(${add(pattern)})`,
-    `install_id IN (SELECT id FROM installs WHERE ${siteSearch.getCondition('site_id', parameters)})`,
+    siteSearch.isBroad
+      ? siteCondition
+      : `install_id IN (SELECT id FROM installs WHERE ${siteCondition})`,
     ...types.map((type) => `type = ${add(type)}`),
     actors.length > 0 && `actor_id = ANY (${add(actors.map(({ id }) => id))})`,
     includesCommandLine && `(actor_id IS NULL AND NOT detail ? 'actorName')`,
   ].filter(Boolean);
-  return { searchConditions, isBroadSearch: siteSearch.isBroad };
+  return { searchConditions, gistCondition: siteSearch.isBroad ? siteCondition : null };
 }
 
 /**

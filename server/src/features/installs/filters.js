@@ -62,15 +62,16 @@ export const VIEWS = {
 /**
  * Runs the filters' site search, and adds their values to `parameters`.
  * @param {InstallFilters} filters
+ * @param {{ isInDateOrder?: boolean }} [options] whether the query is ordered by `scheduled_date`
  * @returns SQL conditions on `installs`: `getCondition()` for all the filters,
  *   `getPageConditions()` for the same as fields of a `PageQuery`, and for counting several views,
- *   `sharedCondition` and `getViewCondition(view)`
+ *   `searchCondition`, `fieldCondition` and `getViewCondition(view)`
  */
-export async function resolveFilters(client, filters, parameters) {
+export async function resolveFilters(client, filters, parameters, { isInDateOrder = false } = {}) {
   const { today, search, status, from, to, technicianId, firm, siteId } = filters;
   const { add } = parameters;
-  const siteSearch = await searchSites(client, search);
-  const searchCondition = siteSearch.getCondition('site_id', parameters);
+  const siteSearch = await searchSites(client, search, { isInDateOrder });
+  const searchCondition = siteSearch.getCondition(parameters);
   const fieldCondition = joinConditions([
     status && `installs.status = ${add(status)}`,
     from && `scheduled_date >= ${add(from)}`,
@@ -84,16 +85,18 @@ export async function resolveFilters(client, filters, parameters) {
       VIEWS[view].getCondition(() => add(today)),
       status && view !== 'cancelled' && 'cancelled_at IS NULL',
     ]);
-  const sharedCondition = `${searchCondition} AND ${fieldCondition}`;
-  const selectedView = filters.view ?? 'all';
+  const getFilterCondition = () =>
+    `${fieldCondition} AND ${getViewCondition(filters.view ?? 'all')}`;
   return {
-    sharedCondition,
+    searchCondition,
+    fieldCondition,
     getViewCondition,
-    getCondition: () => `${sharedCondition} AND ${getViewCondition(selectedView)}`,
+    getCondition: () => `${searchCondition} AND ${getFilterCondition()}`,
     getPageConditions: () => ({
-      where: `${fieldCondition} AND ${getViewCondition(selectedView)}`,
+      where: getFilterCondition(),
       searchConditions: [searchCondition],
       isBroadSearch: siteSearch.isBroad,
+      gistCondition: isInDateOrder && siteSearch.isBroad ? searchCondition : null,
     }),
   };
 }

@@ -46,43 +46,51 @@ export function getSortOrder({ view = 'all', status, sort, direction }) {
   return { sort: 'date', isDescending: Boolean(VIEWS[view].isHistory) && !isInstallActive(status) };
 }
 
-async function selectInstallPage(client, filters, order) {
+/** @param {import('./filters.js').InstallFilters} query with a sort order and a cursor */
+export async function listInstalls(client, query) {
+  const { sort, isDescending } = getSortOrder(query);
   const parameters = createParameters();
-  const { getPageConditions } = await resolveFilters(client, filters, parameters);
-  const query = {
+  const options = { isInDateOrder: sort === 'date' };
+  const { getPageConditions } = await resolveFilters(client, query, parameters, options);
+  const pageQuery = {
     columns: SUMMARY_COLUMNS,
     from: SUMMARY_TABLES,
     ...getPageConditions(),
     values: parameters.values,
-    ...order,
+    ...SORT_ORDERS[sort],
+    isDescending,
   };
-  return { ...(await selectPage(client, query, filters)), isBroad: query.isBroadSearch };
-}
-
-/** @param {import('./filters.js').InstallFilters} query with a sort order and a cursor */
-export function listInstalls(client, query) {
-  const { sort, isDescending } = getSortOrder(query);
-  return selectInstallPage(client, query, { ...SORT_ORDERS[sort], isDescending });
+  return selectPage(client, pageQuery, query);
 }
 
 /**
  * Counts the installs that match the filters in each of `views`. A count above `MAX_COUNT` is not
- * exact. The search, if any, must not be broad.
+ * exact, and a search that matches more installs than that has no counts.
  * @returns {Promise<Record<string, number>>}
  */
 export async function countInstallsByView(client, filters, views) {
   const parameters = createParameters();
-  const { sharedCondition, getViewCondition } = await resolveFilters(client, filters, parameters);
-  // A search's matches are few enough to read once. Otherwise each view has its own index and limit.
-  const countMatches = (view) => `count(*) FILTER (WHERE ${getViewCondition(view)}) AS "${view}"`;
+  const { searchCondition, fieldCondition, getViewCondition } = await resolveFilters(
+    client,
+    filters,
+    parameters,
+    { isInDateOrder: true },
+  );
+  const getCondition = (view) => `${fieldCondition} AND ${getViewCondition(view)}`;
+  const limit = `LIMIT ${MAX_COUNT + 1}`;
+  // A search's matches are read once. Otherwise each view has its own index and limit.
+  const countMatches = (view) => `count(*) FILTER (WHERE ${getCondition(view)}) AS "${view}"`;
   const countUpToLimit = (view) => `(SELECT count(*) FROM (
-    SELECT FROM installs WHERE ${sharedCondition} AND ${getViewCondition(view)} LIMIT ${MAX_COUNT + 1}
-  ) AS matches) AS "${view}"`;
+    SELECT FROM installs WHERE ${getCondition(view)} ${limit}) AS matches) AS "${view}"`;
+  // Ordering by distance selects the GiST index. A broad search would otherwise scan the table.
   const text = filters.search
-    ? `SELECT ${views.map(countMatches)} FROM installs WHERE ${sharedCondition}`
+    ? `SELECT ${views.map(countMatches)} FROM (
+         SELECT * FROM installs WHERE ${searchCondition}
+         ORDER BY scheduled_date <-> current_date ${limit}) AS installs
+       HAVING count(*) <= ${MAX_COUNT}`
     : `SELECT ${views.map(countUpToLimit)}`;
   const { rows } = await client.query(text, parameters.values);
-  return rows[0];
+  return rows[0] ?? {};
 }
 
 /** Lists the ids of up to `limit` installs that match the filters. */

@@ -25,7 +25,7 @@ export async function listEscalatedQuestions(client, { search, status, ...positi
   const searchConditions = search
     ? [
         matchesSearch('questions.text', parameters.add(toSearchPattern(search))),
-        `questions.install_id IN (SELECT id FROM installs WHERE ${getCondition('site_id', parameters)})`,
+        `questions.install_id IN (SELECT id FROM installs WHERE ${getCondition(parameters)})`,
       ]
     : ['true'];
   return selectPage(

@@ -7,8 +7,11 @@ import {
 import { createParameters } from '../../infrastructure/database/parameters.js';
 import { SITE_COLUMNS } from './queries.js';
 
-/** A search with more matches than this is "broad": its matches are not collected or sorted by name. */
+/** A search with more matching sites is "broad": its matches are not collected and sorted. */
 export const MAX_SORTED_MATCH_COUNT = 1000;
+
+/** The same for a query in date order, in which a GiST index returns a broad search's matches. */
+export const MAX_DATE_SORTED_MATCH_COUNT = 100;
 
 /** A search too short for the trigram index matches the start of a field, which follows a line break. */
 function toSitePattern(search) {
@@ -16,46 +19,58 @@ function toSitePattern(search) {
   return `%${text.length < TRIGRAM_LENGTH ? '\n' : ''}${escapeLikePattern(text)}%`;
 }
 
+/** Returns the ids of the sites that match `pattern`, or null if they are more than `maxCount`. */
+async function findSiteIds(client, pattern, maxCount) {
+  // Ids are random, so a scan in id order meets matches at an even rate, whatever their names.
+  const { rows } = await client.query(
+    `SELECT CASE WHEN count(*) <= $2 THEN coalesce(json_agg(id), '[]') END AS ids
+     FROM (SELECT id FROM sites WHERE search_text LIKE $1 ORDER BY id LIMIT $2 + 1) AS matches`,
+    [pattern, maxCount],
+  );
+  return rows[0].ids;
+}
+
 /**
- * Finds the sites that match a search, at a cost that does not grow with the number of matches.
- * @returns {Promise<{ isBroad: boolean, getCondition: (siteIdColumn: string,
- *   parameters: ReturnType<typeof createParameters>) => string }>} `getCondition` returns the SQL
- *   condition that a column holds the id of a matching site
+ * The subquery hides the number of ids from the planner, which then looks each one up. It would
+ * otherwise scan in list order, which is slow when all the matches are far down the list.
  */
-export async function searchSites(client, search) {
+function matchesAnyId(column, ids, { add }) {
+  return `${column} = ANY ((SELECT ${add(ids)}::uuid[])::uuid[])`;
+}
+
+/**
+ * Prepares a search of installs by their site.
+ * @param {{ isInDateOrder?: boolean }} [options]
+ * @returns {Promise<{ isBroad: boolean,
+ *   getCondition: (parameters: ReturnType<typeof createParameters>) => string }>} `getCondition`
+ *   returns an SQL condition on `installs`. A broad search's reads only `site_search_text`, so it
+ *   also applies to `audit_events`.
+ */
+export async function searchSites(client, search, { isInDateOrder = false } = {}) {
   if (!search) return { isBroad: false, getCondition: () => 'true' };
 
   const pattern = toSitePattern(search);
-  // Ids are random, so a scan in id order meets matches at an even rate, whatever their names.
-  const { rows } = await client.query(
-    `SELECT count(*) > $2 AS "isBroad", CASE WHEN count(*) <= $2 THEN array_agg(id)::text END AS ids
-     FROM (SELECT id FROM sites WHERE search_text LIKE $1 ORDER BY id LIMIT $2 + 1) AS matches`,
-    [pattern, MAX_SORTED_MATCH_COUNT],
-  );
-  const [{ isBroad, ids }] = rows;
+  const maxCount = isInDateOrder ? MAX_DATE_SORTED_MATCH_COUNT : MAX_SORTED_MATCH_COUNT;
+  const ids = await findSiteIds(client, pattern, maxCount);
   return {
-    isBroad,
-    // The subquery hides the number of ids from the planner, which then looks each one up. It would
-    // otherwise scan in list order, which is slow when all the matches are far down the list.
-    getCondition: (siteIdColumn, { add }) =>
-      isBroad
-        ? `${siteIdColumn} IN (SELECT id FROM sites WHERE search_text LIKE ${add(pattern)})`
-        : `${siteIdColumn} = ANY ((SELECT ${add(ids ?? '{}')}::uuid[])::uuid[])`,
+    isBroad: !ids,
+    getCondition: (parameters) =>
+      ids
+        ? matchesAnyId('site_id', ids, parameters)
+        : `site_search_text LIKE ${parameters.add(pattern)}`,
   };
 }
 
-/** Lists sites in name order, or the matches of a broad search in id order. */
+/** Lists sites in name order, or in id order when the search has too many matches to sort. */
 export async function listSites(client, { search, ...position }) {
-  const { isBroad, getCondition } = await searchSites(client, search);
   const parameters = createParameters();
-  const query = {
-    columns: SITE_COLUMNS,
-    from: 'sites',
-    where: isBroad
-      ? `search_text LIKE ${parameters.add(toSitePattern(search))}`
-      : getCondition('id', parameters),
-    values: parameters.values,
-    sortKeys: isBroad ? ['id'] : ['name', 'id'],
-  };
-  return { ...(await selectPage(client, query, position)), isBroad };
+  const query = { columns: SITE_COLUMNS, from: 'sites', values: parameters.values };
+  if (!search) return selectPage(client, { ...query, sortKeys: ['name', 'id'] }, position);
+
+  const pattern = toSitePattern(search);
+  const ids = await findSiteIds(client, pattern, MAX_SORTED_MATCH_COUNT);
+  const matchQuery = ids
+    ? { where: matchesAnyId('id', ids, parameters), sortKeys: ['name', 'id'] }
+    : { where: `search_text LIKE ${parameters.add(pattern)}`, sortKeys: ['id'] };
+  return { ...(await selectPage(client, { ...query, ...matchQuery }, position)), isBroad: !ids };
 }

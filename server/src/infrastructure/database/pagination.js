@@ -3,6 +3,9 @@ import { joinConditions } from './parameters.js';
 
 export const PAGE_SIZE = 25;
 
+/** One more row than a page, which shows whether another page follows. */
+const ROW_LIMIT = PAGE_SIZE + 1;
+
 const MAX_SCANNED_ROW_COUNT = 1000;
 
 export const TRIGRAM_LENGTH = 3;
@@ -37,64 +40,79 @@ export function matchesSearch(column, parameter = '$1') {
  *   its own index, which an OR across tables prevents.
  * @property {string[]} [partitions] every row meets one of these, and each is planned apart too
  * @property {boolean} [isBroadSearch] the search can have thousands of matches
+ * @property {string} [gistCondition] the one of `searchConditions` that has a GiST index whose
+ *   first column is the first sort key
  * @property {unknown[]} [values] the parameters of the conditions
  * @property {string[]} sortKeys non-null columns that are unique together
  * @property {boolean} [isDescending]
  */
 
-/** Selects the page's rows and one more, in the order of travel from the cursor. */
-async function selectRows(client, query, { cursor, isBackward }) {
-  const { columns, from, where = 'true', values = [], sortKeys, isDescending = false } = query;
-  const {
-    keysFrom = from,
-    searchConditions = ['true'],
-    partitions = ['true'],
-    isBroadSearch,
-  } = query;
-  const conditions = searchConditions.flatMap((condition) =>
-    partitions.map((partition) => joinConditions([condition, partition])),
-  );
-  const [direction, afterOperator, beforeOperator] =
-    isDescending === isBackward ? ['ASC', '>', '<'] : ['DESC', '<', '>'];
-  const cursorParameters = sortKeys.map((_key, index) => `$${values.length + index + 1}`);
+function getOrderBy(keys, direction) {
+  return `ORDER BY ${keys.map((key) => `${key} ${direction}`)}`;
+}
+
+/** Returns SQL for a set of keys that includes those of the page's rows and of one more. */
+function getKeysQuery(query, { cursorParameters, direction }) {
+  const { from, keysFrom = from, where = 'true', sortKeys, isBroadSearch, gistCondition } = query;
+  const { searchConditions = ['true'], partitions = ['true'] } = query;
   const [firstKey] = sortKeys;
+  const [afterOperator, beforeOperator] = direction === 'ASC' ? ['>', '<'] : ['<', '>'];
   // The second comparison is implied, but only it can use an index when the keys span two tables.
-  const cursorCondition = cursor
+  const cursorCondition = cursorParameters
     ? `(${sortKeys}) ${afterOperator} (${cursorParameters})
        AND ${firstKey} ${afterOperator}= ${cursorParameters[0]}`
     : 'true';
-  const orderBy = (keys) => `ORDER BY ${keys.map((key) => `${key} ${direction}`)}`;
-  const limit = `LIMIT ${PAGE_SIZE + 1}`;
   const source = `FROM ${keysFrom} WHERE (${where}) AND ${cursorCondition}`;
-  const keysQuery = `SELECT ${sortKeys} ${source}`;
-
-  async function selectWith(getKeysQuery) {
-    const { rows } = await client.query(
-      `SELECT ${columns}, ARRAY[${sortKeys.map((key) => `${key}::text`)}] AS cursor
-       FROM ${from}
-       WHERE (${sortKeys}) IN (${conditions.map(getKeysQuery).join(' UNION ')})
-       ${orderBy(sortKeys)} ${limit}`,
-      cursor ? [...values, ...sortKeys.map((_key, index) => cursor[index])] : values,
-    );
-    return rows;
-  }
-  const scanInOrder = (condition) =>
-    `(${keysQuery} AND (${condition}) ${orderBy(sortKeys)} ${limit})`;
-  if (!isBroadSearch) return selectWith(scanInOrder);
-
-  // For many matches, PostgreSQL scans in list order until the page is full, which reads the whole
-  // list when they are all at its far end. So that scan is bounded, and then the matches are sorted.
-  const isWithinBound = `${firstKey} ${beforeOperator}= (
-    SELECT ${firstKey} ${source} ${orderBy([firstKey])} OFFSET ${MAX_SCANNED_ROW_COUNT} LIMIT 1)`;
-  const rows = await selectWith((condition) => scanInOrder(`(${condition}) AND ${isWithinBound}`));
-  if (rows.length > PAGE_SIZE) return rows;
-
-  // OFFSET 0 hides the limit from the subquery's plan.
+  const selectMatches = (condition) => `SELECT ${sortKeys} ${source} AND ${condition}`;
   const keyPositions = sortKeys.map((_key, index) => index + 1);
-  return selectWith(
-    (condition) => `(SELECT * FROM (${keysQuery} AND (${condition}) OFFSET 0) AS matches
-      ${orderBy(keyPositions)} ${limit})`,
+  const pageOrder = `${getOrderBy(keyPositions, direction)} LIMIT ${ROW_LIMIT}`;
+  const firstKeyOrder = getOrderBy([firstKey], direction);
+
+  const scanInOrder = (condition) => `${selectMatches(condition)} ${pageOrder}`;
+  // OFFSET 0 hides the limit from the subquery's plan.
+  const sortMatches = (condition) =>
+    `SELECT * FROM (${selectMatches(condition)} OFFSET 0) AS matches ${pageOrder}`;
+  // GiST orders only by distance, here from the start of the list, and only by the first key.
+  const scanGistIndex = (condition) => `SELECT * FROM (${selectMatches(condition)}
+    ORDER BY ${firstKey} <-> (SELECT ${firstKey} FROM ${keysFrom} ${firstKeyOrder} LIMIT 1)
+    FETCH FIRST ${ROW_LIMIT} ROWS WITH TIES) AS matches ${pageOrder}`;
+
+  const getUnion = (getScan) =>
+    searchConditions
+      .flatMap((condition) =>
+        partitions.map((partition) => getScan(condition)(joinConditions([condition, partition]))),
+      )
+      .map((scan) => `(${scan})`)
+      .join(' UNION ');
+  const defaultScan = isBroadSearch ? sortMatches : scanInOrder;
+  const allKeys = getUnion((condition) =>
+    condition === gistCondition ? scanGistIndex : defaultScan,
   );
+  if (!isBroadSearch) return allKeys;
+
+  // A scan in list order is fastest for many matches, unless they are all at the list's far end. So
+  // it is bounded, and `allKeys` is evaluated only when it does not fill the page.
+  const isWithinBound = `${firstKey} ${beforeOperator}= (
+    SELECT ${firstKey} ${source} ${firstKeyOrder} OFFSET ${MAX_SCANNED_ROW_COUNT} LIMIT 1)`;
+  const scanWithinBound = (condition) => scanInOrder(`${condition} AND ${isWithinBound}`);
+  return `WITH first_keys AS (${getUnion(() => scanWithinBound)})
+    SELECT * FROM first_keys UNION
+    SELECT * FROM (${allKeys}) AS all_keys WHERE (SELECT count(*) FROM first_keys) < ${ROW_LIMIT}`;
+}
+
+/** Selects the page's rows and one more, in the order of travel from the cursor. */
+async function selectRows(client, query, { cursor, isBackward }) {
+  const { columns, from, values = [], sortKeys, isDescending = false } = query;
+  const direction = isDescending === isBackward ? 'ASC' : 'DESC';
+  const cursorParameters = cursor && sortKeys.map((_key, index) => `$${values.length + index + 1}`);
+  const { rows } = await client.query(
+    `SELECT ${columns}, ARRAY[${sortKeys.map((key) => `${key}::text`)}] AS cursor
+     FROM ${from}
+     WHERE (${sortKeys}) IN (${getKeysQuery(query, { cursorParameters, direction })})
+     ${getOrderBy(sortKeys, direction)} LIMIT ${ROW_LIMIT}`,
+    cursor ? [...values, ...sortKeys.map((_key, index) => cursor[index])] : values,
+  );
+  return rows;
 }
 
 /**
