@@ -1,12 +1,13 @@
-import { fas } from '@fortawesome/free-solid-svg-icons';
+import { createRequire } from 'node:module';
 import ejs from 'ejs';
 import { MAX_COUNT } from '../features/installs/list-queries.js';
 import { formatCount } from '../infrastructure/text-format.js';
 
+const require = createRequire(import.meta.url);
+
 const HOUR_MS = 60 * 60_000;
 const DAY_MS = 24 * HOUR_MS;
 
-const ICONS_BY_NAME = new Map(Object.values(fas).map(({ iconName, icon }) => [iconName, icon]));
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' };
 const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { ...DATE_OPTIONS, weekday: 'short' });
 const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', { ...DATE_OPTIONS, year: undefined });
@@ -19,8 +20,10 @@ const TIME_FORMAT = new Intl.DateTimeFormat('en-GB', {
 
 /** Returns the inline SVG of a FontAwesome solid icon, such as `circle-check`. */
 export function renderIcon(name) {
-  const [width, height, , , path] = ICONS_BY_NAME.get(name);
-  return `<svg class="icon" viewBox="0 0 ${width} ${height}" aria-hidden="true"><path d="${path}"/></svg>`;
+  // Each icon has its own module. The package's index would keep all of them in memory.
+  const moduleName = `fa-${name}`.replace(/-(.)/g, (_match, initial) => initial.toUpperCase());
+  const { width, height, svgPathData } = require(`@fortawesome/free-solid-svg-icons/${moduleName}`);
+  return `<svg class="icon" viewBox="0 0 ${width} ${height}" aria-hidden="true"><path d="${svgPathData}"/></svg>`;
 }
 
 /** Returns escaped HTML attributes. `true` gives a boolean attribute, and `false` omits it. */
