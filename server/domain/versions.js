@@ -85,7 +85,7 @@ export function removeRevivedEdits(edits, assigneeEdits) {
  * Returns the version of an edit that was sent without one: it replaces every earlier edit. A
  * stored counter from a clock that was days ahead is skipped, so that the value can be corrected.
  * @param {Edit[]} edits the value's stored edits
- * @param {{ updatedAt: string, receivedAt: string }} times
+ * @param {{ updatedAt: string, receivedAt: Date }} times
  */
 export function inferVersion(edits, { updatedAt, receivedAt }) {
   const updatedAtMs = Date.parse(updatedAt);
@@ -93,12 +93,16 @@ export function inferVersion(edits, { updatedAt, receivedAt }) {
   const earlierEdits = edits.filter((edit) => Date.parse(edit.updatedAt) < updatedAtMs);
   const seenVersion = mergeVersions(earlierEdits.map(getVersion));
   const seenCounter = seenVersion[UNVERSIONED_WRITER_ID];
-  const isFuture = (timeMs) => timeMs > Date.parse(receivedAt) + DAY_MS;
+  const isFuture = (timeMs) => timeMs > receivedAt.getTime() + DAY_MS;
   const counter = isFuture(seenCounter) && !isFuture(updatedAtMs) ? seenCounter + 1 : updatedAtMs;
   return { ...seenVersion, [UNVERSIONED_WRITER_ID]: counter };
 }
 
-/** Returns the time to store as evidence: the phone's, but never later than the server's receipt. */
+/**
+ * Returns the time to store as evidence: the phone's, but never later than the server's receipt.
+ * @param {string} instant
+ * @param {Date} receivedAt
+ */
 export function clampToReceipt(instant, receivedAt) {
-  return Date.parse(instant) > Date.parse(receivedAt) ? receivedAt : instant;
+  return Date.parse(instant) > receivedAt.getTime() ? receivedAt.toISOString() : instant;
 }

@@ -1,3 +1,4 @@
+import { selectDeviceStates } from '../devices/queries.js';
 import { ANSWER_JSON } from '../installs/bundle.js';
 
 /** Writes the items in one statement. No two of them may have the same device and step. */
@@ -17,13 +18,15 @@ export async function upsertAnswers(client, installId, items) {
   });
 }
 
-/** Lists the devices' answers, each as the API's Answer. */
-export async function listStoredAnswers(client, installId, deviceIds) {
+/** Lists the `DeviceState` of each known device, with its `answers` as the API's Answers. */
+export async function listDevicesWithAnswers(client, installId, deviceIds) {
   const { rows } = await client.query({
-    name: 'list-stored-answers',
-    text: `SELECT ${ANSWER_JSON} AS answer
-           FROM answers a WHERE a.install_id = $1 AND a.device_id = ANY ($2)`,
+    name: 'list-devices-with-answers',
+    text: `SELECT state.*, (
+             SELECT coalesce(json_agg(${ANSWER_JSON}), '[]')
+             FROM answers a WHERE a.install_id = $1 AND a.device_id = state.id) AS answers
+           FROM (${selectDeviceStates('$2')}) state`,
     values: [installId, deviceIds],
   });
-  return rows.map(({ answer }) => answer);
+  return rows;
 }

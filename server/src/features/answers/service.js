@@ -5,15 +5,11 @@ import { listEdits } from '../../../domain/versions.js';
 import { AppError } from '../../infrastructure/errors.js';
 import { recordDeviceChanges } from '../change-feed/recording-queries.js';
 import { resetCommissioning } from '../devices/commission-queries.js';
-import { getDeviceStates } from '../devices/queries.js';
 import { getEditingState } from '../installs/access.js';
 import { mergeSentEdit, toStoredFields } from '../installs/edits.js';
 import { withInstallWrite } from '../installs/write.js';
-import { listStoredAnswers, upsertAnswers } from './queries.js';
+import { listDevicesWithAnswers, upsertAnswers } from './queries.js';
 import { validateAnswerItem } from './validation.js';
-
-const getAnswerKey = ({ deviceId, stepId }) => `${deviceId}:${stepId}`;
-const getDeviceIds = (items) => [...new Set(items.map(({ deviceId }) => deviceId))];
 
 function findItemError({ isAssignee }, editingState, device, item) {
   if (!isAssignee && item.value === null) return new AppError('install_reassigned');
@@ -36,6 +32,15 @@ function findItemError({ isAssignee }, editingState, device, item) {
 /** @returns {StepState} */
 function createStepState(storedAnswer) {
   return { storedAnswer, answer: storedAnswer, batchValues: [] };
+}
+
+/** Returns the state of a device's step, and adds it to `stepStates` at the step's first item. */
+function getStepState({ device, stepStates }, stepId) {
+  if (!stepStates.has(stepId)) {
+    const storedAnswer = device.answers.find((answer) => answer.stepId === stepId);
+    stepStates.set(stepId, createStepState(storedAnswer));
+  }
+  return stepStates.get(stepId);
 }
 
 /** Merges an item into its step's state, unless it returns an error. */
@@ -62,54 +67,52 @@ function getResult({ isAssignee }, { item: { itemId }, state, error }) {
   return isApplied ? { itemId, outcome: 'applied' } : { itemId, outcome: 'superseded', answer };
 }
 
-/** @param {StepState} state */
-function resetsCommissioning({ storedAnswer, answer }, { steps }, devices) {
-  const device = devices.get(answer.deviceId);
-  if (device.commissionState === NOT_COMMISSIONED.commissionState) return false;
-  const step = findDeviceStep(steps, device, answer.stepId);
-  return isSerialChange(step, storedAnswer?.value, answer.value);
-}
-
-/** Returns each item's result, the answers to write, and the devices whose serial they change. */
-function mergeItems(write, items, { editingState, devices, storedAnswers }) {
-  const statesByKey = new Map(
-    storedAnswers.map((answer) => [getAnswerKey(answer), createStepState(answer)]),
+/** Returns each item's result, and the changed steps of each device that has any. */
+function mergeItems(write, editingState, devices, items) {
+  const batchesByDeviceId = new Map(
+    devices.map((device) => [device.id, { device, stepStates: new Map() }]),
   );
   const outcomes = items.map((item) => {
-    const device = devices.get(item.deviceId);
+    const batch = batchesByDeviceId.get(item.deviceId);
+    const device = batch?.device;
     if (device?.isDeleted) return { item, state: createStepState() };
-    const key = getAnswerKey(item);
-    const state = statesByKey.get(key) ?? createStepState();
-    statesByKey.set(key, state);
+    const state = batch ? getStepState(batch, item.stepId) : createStepState();
     return { item, state, error: mergeItem(write, editingState, { item, device, state }) };
   });
 
-  const changedStates = [...statesByKey.values()].filter(
-    ({ answer, storedAnswer }) => answer !== storedAnswer,
-  );
-  const resetStates = changedStates.filter((state) =>
-    resetsCommissioning(state, editingState, devices),
-  );
+  const isChanged = ({ answer, storedAnswer }) => answer !== storedAnswer;
   return {
     results: outcomes.map((outcome) => getResult(write, outcome)),
-    answers: changedStates.map(({ answer }) => answer),
-    resetDeviceIds: getDeviceIds(resetStates.map(({ answer }) => answer)),
+    changes: [...batchesByDeviceId.values()]
+      .map(({ device, stepStates }) => ({
+        device,
+        changedStates: [...stepStates.values()].filter(isChanged),
+      }))
+      .filter(({ changedStates }) => changedStates.length > 0),
   };
+}
+
+function resetsCommissioning({ steps }, { device, changedStates }) {
+  if (device.commissionState === NOT_COMMISSIONED.commissionState) return false;
+  return changedStates.some(({ storedAnswer, answer }) =>
+    isSerialChange(findDeviceStep(steps, device, answer.stepId), storedAnswer?.value, answer.value),
+  );
 }
 
 async function applyAnswers(context, write, items) {
   const { client, install } = write;
-  const deviceIds = getDeviceIds(items);
   const editingState = await getEditingState(context, client, install);
-  const devices = await getDeviceStates(client, install.id, deviceIds);
-  const storedAnswers = await listStoredAnswers(client, install.id, deviceIds);
-  const stored = { editingState, devices, storedAnswers };
-  const { results, answers, resetDeviceIds } = mergeItems(write, items, stored);
-  if (answers.length === 0) return results;
+  const deviceIds = [...new Set(items.map(({ deviceId }) => deviceId))];
+  const devices = await listDevicesWithAnswers(client, install.id, deviceIds);
+  const { results, changes } = mergeItems(write, editingState, devices, items);
+  if (changes.length === 0) return results;
 
-  if (resetDeviceIds.length > 0) await resetCommissioning(client, install.id, resetDeviceIds);
+  const listChangedIds = (predicate) => changes.filter(predicate).map(({ device }) => device.id);
+  const resetIds = listChangedIds((change) => resetsCommissioning(editingState, change));
+  if (resetIds.length > 0) await resetCommissioning(client, install.id, resetIds);
+  const answers = changes.flatMap(({ changedStates }) => changedStates.map(({ answer }) => answer));
   await upsertAnswers(client, install.id, answers);
-  const commissionedIds = getDeviceIds(answers).filter((deviceId) => devices.get(deviceId).serial);
+  const commissionedIds = listChangedIds(({ device }) => device.serial);
   if (commissionedIds.length > 0) await recordDeviceChanges(client, install.id, commissionedIds);
   await write.markEdited();
   return results;

@@ -10,7 +10,14 @@ export async function findDevice(client, installId, deviceId, { includeRemoved =
   return rows[0]?.device ?? null;
 }
 
-/** Returns SQL for the rows of `getDeviceStates`, given the install's id in `$1` and an array of ids. */
+/**
+ * What a write needs to know about a device. `isRemoved` covers both a removal by the office and a
+ * deletion, and `isDeleted` only the latter.
+ * @typedef {{ id: string, isRemoved: boolean, isDeleted: boolean, equipmentType: string | null,
+ *   serial: string | null, commissionState: string | null }} DeviceState
+ */
+
+/** Returns SQL for `DeviceState` rows, given the install's id in `$1` and an array of ids. */
 export function selectDeviceStates(deviceIds) {
   return `SELECT coalesce(d.id, t.record_id) AS id, t.record_id IS NOT NULL AS "isDeleted",
       t.record_id IS NOT NULL OR d.removed_at IS NOT NULL AS "isRemoved",
@@ -21,23 +28,14 @@ export function selectDeviceStates(deviceIds) {
     ) t ON t.record_id = d.id`;
 }
 
-/**
- * Returns what a write needs to know about each device, by id. `isRemoved` covers both a removal by
- * the office and a deletion, and `isDeleted` only the latter. An id that the server has never seen has no entry.
- * @returns {Promise<Map<string, { id: string, isRemoved: boolean, isDeleted: boolean,
- *   equipmentType: string | null, serial: string | null, commissionState: string | null }>>}
- */
-export async function getDeviceStates(client, installId, deviceIds) {
-  const { rows } = await client.query({
-    name: 'get-device-states',
-    text: selectDeviceStates('$2'),
-    values: [installId, deviceIds],
-  });
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
+/** @returns {Promise<DeviceState | null>} null for an id that the server has never seen */
 export async function findDeviceState(client, installId, deviceId) {
-  return (await getDeviceStates(client, installId, [deviceId])).get(deviceId) ?? null;
+  const { rows } = await client.query({
+    name: 'find-device-state',
+    text: selectDeviceStates('ARRAY[$2::uuid]'),
+    values: [installId, deviceId],
+  });
+  return rows[0] ?? null;
 }
 
 export async function countDevices(client, installId) {

@@ -23,7 +23,7 @@ import { insertIdempotencyKey, insertIdempotencyKeys } from './write-queries.js'
  * @property {object} install as it was before the write
  * @property {string} accountId the author
  * @property {boolean} isAssignee false for a former assignee, whose response must reveal nothing
- * @property {string} receivedAt
+ * @property {Date} receivedAt
  * @property {boolean} isReplay the key was applied before: write nothing, and return the current state
  * @property {() => Promise<void>} markEdited call when a technician's write changes the bundle
  * @property {() => Promise<void>} markChanged the same, for a write that does not start the install
@@ -84,7 +84,7 @@ export function withInstallWrite({ pool }, requestContext, applyWrite, options) 
       install,
       accountId,
       isAssignee: install.technicianId === accountId,
-      receivedAt: new Date().toISOString(),
+      receivedAt: new Date(),
       isReplay,
       markEdited,
       markChanged,
