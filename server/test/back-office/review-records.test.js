@@ -4,7 +4,12 @@ import { after, test } from 'node:test';
 import { reassignInstall } from '../../src/features/scheduling/service.js';
 import { createTestAccount } from '../support/factories.js';
 import { startOfficeServer } from '../support/office-client.js';
-import { createAssignedInstall, markDeviceRemoved } from '../support/scenarios.js';
+import {
+  createAssignedInstall,
+  createCompleteInstall,
+  createSubmittedInstall,
+  markDeviceRemoved,
+} from '../support/scenarios.js';
 
 const server = await startOfficeServer();
 after(server.close);
@@ -48,19 +53,42 @@ test('shows the problem that arrived for a removed device, with its photo', asyn
   );
 });
 
-test('shows a photo whose problem or message never arrived', async () => {
-  const { phone, installId } = await createAssignedInstall(server);
+test('shows a photo whose problem or message had not arrived by the submit', async () => {
+  const { phone, installId, uploads } = await createCompleteInstall(server);
   const mediaId = randomUUID();
   await phone.uploadAttachment(randomUUID(), { mediaId });
+  await phone.submit(uploads).expect(200);
+
+  assert.match(await readReview(installId), new RegExp(`Other photos.*${mediaId}/thumbnail`, 's'));
+});
+
+for (const [period, createInstall] of [
+  ['the visit', createAssignedInstall],
+  ['the review', createSubmittedInstall],
+]) {
+  test(`does not show the photo of a draft that is being written during ${period}`, async () => {
+    const { phone, installId } = await createInstall(server);
+    await phone.uploadAttachment(randomUUID()).expect(200);
+
+    assert.doesNotMatch(await readReview(installId), /Other photos/);
+  });
+}
+
+test('shows the photo of a removed problem during the visit', async () => {
+  const { phone, installId } = await createAssignedInstall(server);
+  const [id, mediaId] = [randomUUID(), randomUUID()];
+  await phone.saveIncident({ id, note: 'Leak', isWithdrawn: true }).expect(200);
+  await phone.uploadAttachment(id, { mediaId });
 
   assert.match(await readReview(installId), new RegExp(`Other photos.*${mediaId}/thumbnail`, 's'));
 });
 
 test("does not list a question's photo under Other photos", async () => {
-  const { phone, installId } = await createAssignedInstall(server);
+  const { phone, installId, uploads } = await createCompleteInstall(server);
   const [id, mediaId] = [randomUUID(), randomUUID()];
   await phone.uploadAttachment(id, { mediaId });
   await phone.escalate('What is this?', { id, photoIds: [mediaId] });
+  await phone.submit(uploads).expect(200);
 
   assert.doesNotMatch(await readReview(installId), /Other photos/);
 });

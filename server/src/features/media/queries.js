@@ -92,12 +92,18 @@ export async function listUnreferencedFileNames(client, fileNames) {
 }
 
 /**
- * Lists the ids of the attachments that no incident, question or message shows: their owner has not
+ * Lists the ids of the attachments that no incident, question or message shows: their owner never
  * arrived, or was removed by a phone that had not seen them. A resumed early departure keeps its own.
+ * A draft's photo uploads before its owner, so one with no owner is listed only once the install
+ * has been submitted after it, approved or cancelled.
  */
 export async function listUnownedAttachmentIds(client, installId) {
   const { rows } = await client.query(
-    `SELECT id FROM media WHERE install_id = $1 AND kind = 'attachment' AND owner_id NOT IN (
+    `SELECT media.id FROM media JOIN installs ON installs.id = media.install_id
+     WHERE install_id = $1 AND kind = 'attachment' AND (
+       media.created_at <= submitted_at OR status = 'approved' OR cancelled_at IS NOT NULL
+       OR owner_id IN (SELECT id FROM incidents WHERE install_id = $1)
+     ) AND owner_id NOT IN (
        SELECT id FROM incidents
        WHERE install_id = $1 AND (withdrawn_at IS NULL OR kind = 'early_departure')
        UNION ALL SELECT id FROM questions WHERE install_id = $1
