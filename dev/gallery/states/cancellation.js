@@ -22,6 +22,14 @@ export const CANCELLATION_STATES = {
     await cancelInstall(app);
     await app.showScreen('Install');
   },
+  async 'signature-cancelled'(app) {
+    await app.launch({ completedCount: 13 });
+    await app.showScreen('Signature');
+    // The preview's pad ends a stroke at this event.
+    const strokeEnd = new PointerEvent('lostpointercapture', { bubbles: true });
+    document.querySelector('canvas').dispatchEvent(strokeEnd);
+    await cancelInstall(app);
+  },
   async 'commission-cancelled'(app) {
     await app.launch({ completedCount: 3 });
     await cancelInstall(app);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { INCIDENT_DEFAULTS } from '@domain/incidents';
 import { NEW_SERIAL_PULL_INTERVAL_MS } from '@hooks/useNewSerialPull';
@@ -43,15 +43,40 @@ describe('a cancellation', () => {
     expect(queryButton('Scan the new unit')).toBeNull();
   });
 
-  test('closes the signature pad', async () => {
-    const bundle = buildBundle(SAMPLE_INSTALLS.small);
-    const app = await renderOverview(bundle);
-    await press('Checkout');
-    await press('Tap to sign');
+  describe('on the signature pad', () => {
+    async function cancelOnPad({ hasStrokes }) {
+      const bundle = buildBundle(SAMPLE_INSTALLS.small);
+      const installId = bundle.install.id;
+      const app = await renderOverview(bundle);
+      await press('Checkout');
+      await press('Tap to sign');
+      if (hasStrokes) act(() => app.adapters.signaturePad.drawStrokes());
+      await changeInOffice(app, installId, cancelInstall);
+      return { ...app, installId };
+    }
 
-    await changeInOffice(app, bundle.install.id, cancelInstall);
+    test('closes an empty pad', async () => {
+      await cancelOnPad({ hasStrokes: false });
 
-    expect(screen.queryByTestId('signature-pad')).toBeNull();
+      expect(screen.queryByTestId('signature-pad')).toBeNull();
+    });
+
+    test('says that a drawing is not saved, and why', async () => {
+      await cancelOnPad({ hasStrokes: true });
+
+      expect(
+        screen.getByText('This signature is not saved. The install team cancelled this install.'),
+      ).toBeOnTheScreen();
+    });
+
+    test('lets the drawing be saved once it is undone', async () => {
+      const app = await cancelOnPad({ hasStrokes: true });
+
+      await changeInOffice(app, app.installId, ({ install }) => (install.cancellation = null));
+      await press('Done');
+
+      expect(queryButton('Sign again')).toBeOnTheScreen();
+    });
   });
 
   test.each([

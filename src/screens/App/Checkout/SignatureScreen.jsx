@@ -17,6 +17,7 @@ import { useCloseWhenReadOnly } from '@hooks/useCloseWhenReadOnly';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useStyles } from '@hooks/useStyles';
 import { useTemperatureUnit } from '@hooks/useTemperatureUnit';
+import ReadOnlyNotice from '@screens/App/Survey/ReadOnlyNotice';
 import { selectInstall, selectManagerName } from '@store/selectors';
 import { saveSignature } from '@store/thunks';
 import { COMPACT_FONT_SCALE } from '@themes/typography';
@@ -41,10 +42,14 @@ const SignatureScreen = ({ route, navigation }) => {
   const [isInvalid, setIsInvalid] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [hasStrokes, setHasStrokes] = useState(false);
-  const { allowExit, dialogProps } = useDiscardGuard(hasStrokes && !isSaving);
-  useCloseWhenReadOnly(isInstallOpen, allowExit);
+  const { allowExit, dialogProps } = useDiscardGuard(hasStrokes && !isSaving && isInstallOpen);
+  // A drawing stays on screen in a read-only install, so that nobody takes it for saved.
+  const isLocked = hasStrokes && isInstallOpen === false;
+  useCloseWhenReadOnly(isInstallOpen || isLocked, allowExit);
 
   useAnnouncement(isInvalid && t('pad.invalid'));
+
+  const hint = isInvalid ? t('pad.invalid') : t('pad.hint');
 
   const handleClear = () => {
     padRef.current.clear();
@@ -79,7 +84,11 @@ const SignatureScreen = ({ route, navigation }) => {
       <ScreenHeader title={t('signOff.title')} subtitle={siteName} />
       <FontScaleLimitContext value={COMPACT_FONT_SCALE}>
         <View style={styles.content}>
-          <AppText color="textMuted">{t('pad.statement')}</AppText>
+          {isLocked ? (
+            <ReadOnlyNotice installId={installId} title={t('pad.notSaved')} />
+          ) : (
+            <AppText color="textMuted">{t('pad.statement')}</AppText>
+          )}
           <View testID="signature-pad" style={[styles.frame, isInvalid && styles.invalidFrame]}>
             <SignaturePad
               ref={padRef}
@@ -98,14 +107,18 @@ const SignatureScreen = ({ route, navigation }) => {
             color={isInvalid ? 'error' : 'textMuted'}
             style={styles.hint}
           >
-            {isInvalid ? t('pad.invalid') : t('pad.hint')}
+            {!isLocked && hint}
           </AppText>
         </View>
       </FontScaleLimitContext>
-      <ActionDock
-        secondary={{ label: t('signOff.clear'), onPress: handleClear }}
-        primary={{ label: t('common:done'), isBusy: isSaving, onPress: handleDone }}
-      />
+      {isLocked ? (
+        <ActionDock primary={{ label: t('common:close'), onPress: () => navigation.goBack() }} />
+      ) : (
+        <ActionDock
+          secondary={{ label: t('signOff.clear'), onPress: handleClear }}
+          primary={{ label: t('common:done'), isBusy: isSaving, onPress: handleDone }}
+        />
+      )}
       <ConfirmDialog
         {...dialogProps}
         title={t('pad.leaveTitle')}

@@ -14,11 +14,19 @@ function getMessage(t, { isMissing, isReassigned, cancellation, submit, status }
   return isReviewDecided(status) ? t(`readOnly.${status}`) : t('readOnly.submitted');
 }
 
-/** Says why a page of a device cannot be changed. */
-const ReadOnlyNotice = ({ installId }) => {
+/** Says why a page cannot be changed. */
+const ReadOnlyNotice = ({ installId, title }) => {
   const { t } = useTranslation('survey');
   const message = useSelector((state) => getMessage(t, selectInstall(state, installId)));
-  return <Notice tone="neutral" icon={faLock} message={message} />;
+  return (
+    <Notice
+      tone="neutral"
+      icon={faLock}
+      title={title}
+      message={message}
+      isAnnounced={Boolean(title)}
+    />
+  );
 };
 
 export default ReadOnlyNotice;
