@@ -5,3 +5,9 @@ export function describeIncidentReason(t, { kind, reason }) {
     ? t(`incidents:finding.summary.${reason}`)
     : t(`incidents:${kind}.reason.${reason}`);
 }
+
+/** Returns an incident's reason and note as one quotation. */
+export function quoteIncidentDetails(t, { kind, reason, note }) {
+  const text = [describeIncidentReason(t, { kind, reason }), note].filter(Boolean).join(' · ');
+  return text ? t('records:conflict.quoted', { text }) : t('records:conflict.blank');
+}

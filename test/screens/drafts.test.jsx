@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBundle } from '../../dev/fakes/bundles';
+import { failWithFullDisk } from '../../dev/fakes/faults';
 import { buildQuestion } from '../../dev/fakes/questions';
 import { SAMPLE_INSTALLS } from '../../dev/seed/installs';
 import {
@@ -11,100 +12,170 @@ import {
   terminateApp,
   typeText,
 } from '../support/renderApp';
-import { fillStorage, renderStep } from '../support/survey';
+import { fillStorage, renderOverview, renderStep } from '../support/survey';
 
-describe("a conversation's draft", () => {
-  const bundle = buildBundle(SAMPLE_INSTALLS.small);
-  const installId = bundle.install.id;
-  const question = buildQuestion({ installId, text: 'Which port?' });
-  const renderConversation = (adapters) =>
+const TYPED_TEXT = 'Half typed';
+
+const bundle = buildBundle(SAMPLE_INSTALLS.small, { completedCount: 2 });
+const installId = bundle.install.id;
+const question = buildQuestion({ installId, text: 'Which port?' });
+const flag = {
+  id: crypto.randomUUID(),
+  deviceId: bundle.devices[0].id,
+  stepId: 'gateway-id',
+  kind: 'advice',
+  comment: 'Why?',
+  createdAt: new Date().toISOString(),
+};
+
+// Each form has the `label` of its field, and the `buttonNames` that lead to it after `render`.
+
+const MESSAGE_FORM = {
+  label: 'Message',
+  buttonNames: [],
+  render: (adapters) =>
     renderApp({
       adapters,
       bundles: [bundle],
       questions: [question],
       routes: [{ name: 'Conversation', params: { installId, questionId: question.id } }],
-    });
+    }),
+};
 
-  async function typeMessage() {
-    const app = await renderConversation();
-    await typeText('Message', 'The switch has 8 ports.');
-    return app;
-  }
+const QUESTION_FORM = {
+  label: 'Your question',
+  buttonNames: ['Ask'],
+  render: (adapters) => renderStep('Back office', 'gateway-id', { bundle, adapters }),
+};
 
-  test('has its text after a termination', async () => {
-    const app = await typeMessage();
+const REPLY_FORM = {
+  label: 'Your reply',
+  buttonNames: ['Reply to the reviewer'],
+  render: (adapters) =>
+    renderStep('Back office', 'gateway-id', { bundle: { ...bundle, flags: [flag] }, adapters }),
+};
 
-    await renderConversation(await terminateApp(app));
+const RENAME_FORM = {
+  label: 'Device name',
+  buttonNames: ['Options for Sales floor', 'Rename'],
+  render: (adapters) => renderOverview(bundle, { adapters }),
+};
 
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('The switch has 8 ports.');
+const WIRE_COLOR_FORM = {
+  label: 'Another colour',
+  buttonNames: [/^C, /],
+  render: (adapters) => renderStep('Sales floor', 'thermostat-wiring', { bundle, adapters }),
+};
+
+async function openForm({ render, buttonNames }, adapters) {
+  const app = await render(adapters);
+  for (const name of buttonNames) await press(name);
+  return app;
+}
+
+async function typeInForm(form) {
+  const app = await openForm(form);
+  await typeText(form.label, TYPED_TEXT);
+  return app;
+}
+
+const relaunchInForm = async (form, app) => openForm(form, await terminateApp(app));
+
+const getField = ({ label }) => screen.getByLabelText(label);
+
+test.each([MESSAGE_FORM, QUESTION_FORM, RENAME_FORM, WIRE_COLOR_FORM])(
+  'the field $label has its text after a termination',
+  async (form) => {
+    await relaunchInForm(form, await typeInForm(form));
+
+    expect(getField(form)).toHaveDisplayValue(TYPED_TEXT);
+  },
+);
+
+describe.each([
+  { ...MESSAGE_FORM, sendName: 'Send message' },
+  { ...QUESTION_FORM, sendName: 'Send question' },
+])('a termination during $sendName', (form) => {
+  test('keeps the text until it is stored', async () => {
+    const app = await typeInForm(form);
+    const freeStorage = fillStorage(app);
+    await press(form.sendName);
+    freeStorage();
+
+    await relaunchInForm(form, app);
+
+    expect(getField(form)).toHaveDisplayValue(TYPED_TEXT);
   });
 
+  test('does not bring back a text that is stored', async () => {
+    const app = await typeInForm(form);
+    await setOnline(app, false);
+    const spy = jest.spyOn(app.adapters.keyValueStorage, 'removeItems');
+    spy.mockImplementation(failWithFullDisk);
+    await press(form.sendName);
+    spy.mockRestore();
+
+    await relaunchInForm(form, app);
+
+    expect(getField(form)).toHaveDisplayValue('');
+  });
+});
+
+describe("a conversation's draft", () => {
   test('has its photo after a termination', async () => {
-    const app = await renderConversation();
+    const app = await openForm(MESSAGE_FORM);
     await setOnline(app, false);
     await press('Add photo');
     await press('Shutter');
 
-    await renderConversation(await terminateApp(app));
+    await relaunchInForm(MESSAGE_FORM, app);
 
     expect(screen.getByRole('button', { name: 'Open photo 1' })).toBeOnTheScreen();
   });
 
-  test('does not come back once it is sent', async () => {
-    const app = await typeMessage();
+  test('is not dropped by Back without a question', async () => {
+    await typeInForm(MESSAGE_FORM);
+
+    await press('Go back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('does not stop Back once it is sent', async () => {
+    await typeInForm(MESSAGE_FORM);
     await press('Send message');
 
-    await renderConversation(await terminateApp(app));
+    await press('Go back');
 
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+    expect(screen.queryByText('Leave without saving?')).toBeNull();
   });
 
   test('does not come back once it is discarded', async () => {
-    const app = await typeMessage();
+    const app = await typeInForm(MESSAGE_FORM);
     await press('Go back');
     await press('Discard');
 
-    await renderConversation(await terminateApp(app));
+    await relaunchInForm(MESSAGE_FORM, app);
 
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+    expect(getField(MESSAGE_FORM)).toHaveDisplayValue('');
   });
 
   test('stays in its field when a full disk refuses the message', async () => {
-    fillStorage(await typeMessage());
+    fillStorage(await typeInForm(MESSAGE_FORM));
 
     await press('Send message');
 
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('The switch has 8 ports.');
+    expect(getField(MESSAGE_FORM)).toHaveDisplayValue(TYPED_TEXT);
   });
 });
 
 describe("a question's draft", () => {
-  const bundle = buildBundle(SAMPLE_INSTALLS.small);
-  const renderIdStep = (adapters) => renderStep('Back office', 'gateway-id', { bundle, adapters });
-
-  async function typeQuestion() {
-    const app = await renderIdStep();
-    await press('Ask');
-    await typeText('Your question', 'Is the blue');
+  beforeEach(async () => {
+    await typeInForm(QUESTION_FORM);
     await press('Close');
-    return app;
-  }
-
-  async function openQuestionField() {
-    await press('Ask');
-    return screen.getByLabelText('Your question');
-  }
-
-  test('has its text after a termination', async () => {
-    const app = await typeQuestion();
-
-    await renderIdStep(await terminateApp(app));
-
-    expect(await openQuestionField()).toHaveDisplayValue('Is the blue');
   });
 
   test('is not deleted by a sign-out without a warning', async () => {
-    await typeQuestion();
     await press('Go back');
 
     await pressInDrawer('Sign out');
@@ -113,54 +184,52 @@ describe("a question's draft", () => {
   });
 
   test('is not on the next step', async () => {
-    await typeQuestion();
-
     await press('Next');
+    await press('Ask');
 
-    expect(await openQuestionField()).toHaveDisplayValue('');
+    expect(getField(QUESTION_FORM)).toHaveDisplayValue('');
   });
 
   test('is still on its step after a visit to the next one', async () => {
-    await typeQuestion();
-
     await press('Next');
     await press('Back');
+    await press('Ask');
 
-    expect(await openQuestionField()).toHaveDisplayValue('Is the blue');
+    expect(getField(QUESTION_FORM)).toHaveDisplayValue(TYPED_TEXT);
   });
 });
 
 describe("the draft of a reply to a reviewer's flag", () => {
-  const bundle = buildBundle(SAMPLE_INSTALLS.small);
-  const target = { deviceId: bundle.devices[0].id, stepId: 'gateway-id' };
-  const createdAt = new Date().toISOString();
-  bundle.flags = [
-    { ...target, id: crypto.randomUUID(), kind: 'advice', comment: 'Why?', createdAt },
-  ];
-  const renderFlag = (adapters) => renderStep('Back office', 'gateway-id', { bundle, adapters });
+  test('is open after a termination', async () => {
+    const app = await typeInForm(REPLY_FORM);
 
-  async function typeReply() {
-    const app = await renderFlag();
-    await press('Reply to the reviewer');
-    await typeText('Your reply', 'The label is torn.');
-    return app;
-  }
+    await REPLY_FORM.render(await terminateApp(app));
 
-  test('has its text after a termination', async () => {
-    const app = await typeReply();
-
-    await renderFlag(await terminateApp(app));
-
-    expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('The label is torn.');
+    expect(getField(REPLY_FORM)).toHaveDisplayValue(TYPED_TEXT);
   });
 
   test('does not come back once the technician has left without it', async () => {
-    await typeReply();
+    await typeInForm(REPLY_FORM);
     await press('Next');
     await press('Leave');
 
     await press('Back');
 
-    expect(screen.queryByLabelText('Your reply')).toBeNull();
+    expect(screen.queryByLabelText(REPLY_FORM.label)).toBeNull();
   });
+});
+
+test("the draft of a device's name says that it is not saved", async () => {
+  await relaunchInForm(RENAME_FORM, await typeInForm(RENAME_FORM));
+
+  expect(screen.getByText('Not saved yet. Its name is still Sales floor.')).toBeOnTheScreen();
+});
+
+test("the draft of a wire's colour ends when a colour is picked", async () => {
+  await typeInForm(WIRE_COLOR_FORM);
+  await press('Green', 'radio');
+
+  await press(/^C, /);
+
+  expect(getField(WIRE_COLOR_FORM)).toHaveDisplayValue('');
 });

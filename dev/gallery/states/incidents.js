@@ -1,6 +1,6 @@
 import { getOptionLabel } from '@domain/step-text';
-import { selectSteps } from '@store/selectors';
-import { addAttachment, replaceUnit, saveIncident } from '@store/thunks';
+import { DRAFT_IDS, selectSteps } from '@store/selectors';
+import { addAttachment, flushOutbox, replaceUnit, saveDraft, saveIncident } from '@store/thunks';
 
 import { previewCommands } from '../../preview/controls';
 import { SAMPLE_INSTALLS } from '../../seed/installs';
@@ -76,6 +76,24 @@ async function openLeaveEarly(app) {
   await app.tap('incidents:early_departure.title');
 }
 
+/** Types over the note of a saved problem, and then applies `changeBundle` on the server. */
+async function editFinding(app, changeBundle) {
+  await app.launch();
+  const incidentId = await addIncident(app, null, { kind: 'finding', note: 'The roof leaks.' });
+  await app.dispatch(flushOutbox());
+  await app.show(
+    { name: 'Install', params: { installId: app.installId } },
+    { name: 'Incident', params: { installId: app.installId, kind: 'finding', incidentId } },
+  );
+  await app.typeText('incidents:finding.note', 'The roof leaks above the till.');
+  await app.changeInOffice(changeBundle);
+}
+
+const changeFinding =
+  (fields) =>
+  ({ incidents: [finding] }) =>
+    Object.assign(finding, fields, { version: { ...finding.version, otherPhone: 1 } });
+
 export const INCIDENT_STATES = {
   async 'incident-failed-check'(app) {
     await app.launch({ completedCount: 4 });
@@ -110,6 +128,23 @@ export const INCIDENT_STATES = {
     const incidentId = await addIncident(app, null, finding);
     await app.changeInOffice(({ install }) => Object.assign(install, { status: 'submitted' }));
     await app.showScreen('Incident', { kind: 'finding', incidentId });
+  },
+  'incident-edit-changed': (app) => editFinding(app, changeFinding({ note: 'It is a pipe.' })),
+  'incident-edit-removed': (app) => editFinding(app, changeFinding({ isWithdrawn: true })),
+  'incident-edit-read-only': (app) =>
+    editFinding(app, ({ install }) => Object.assign(install, { status: 'submitted' })),
+  async 'incident-draft-read-only'(app) {
+    await INCIDENT_STATES['incident-edit-read-only'](app);
+    await app.tap('common:done');
+  },
+  async 'incident-draft'(app) {
+    await app.launch();
+    const { installId, deviceId } = app.getTarget('Bar');
+    const target = { kind: 'finding', deviceId };
+    const draftId = DRAFT_IDS.incident({ installId, ...target });
+    const values = { ...target, id: crypto.randomUUID(), note: LONG_NOTE, original: null };
+    await app.dispatch(saveDraft({ installId, draftId, values }));
+    await app.showScreen('Install');
   },
   async 'incident-discard'(app) {
     await showForm(app, 'finding');

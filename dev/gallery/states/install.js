@@ -81,6 +81,13 @@ export const INSTALL_STATES = {
     await openDeviceMenu(app);
     await app.tap('install:rename.title');
   },
+  async 'install-rename-draft'(app) {
+    await INSTALL_STATES['install-rename'](app);
+    await app.typeText('install:rename.label', 'Main dining ro');
+    await app.tap('common:close');
+    await app.tap('install:device.menu', { device: app.getDevice('Dining room').label });
+    await app.tap('install:rename.title');
+  },
   async 'install-delete-device'(app) {
     await app.launch();
     const { installId } = app;

@@ -7,7 +7,7 @@ import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { selectConflicts } from '@store/selectors';
 import { saveAnswer } from '@store/thunks';
-import { describeIncidentReason } from '@utils/incidentText';
+import { quoteIncidentDetails } from '@utils/incidentText';
 import { formatWiring } from '@utils/wiringText';
 
 function quoteText(t, text) {
@@ -15,9 +15,9 @@ function quoteText(t, text) {
 }
 
 function describeIncidentEdit(t, kind, { reason, note, isWithdrawn }) {
-  if (isWithdrawn) return t('conflict.incident.removed');
-  const parts = [describeIncidentReason(t, { kind, reason }), note];
-  return quoteText(t, parts.filter(Boolean).join(' · '));
+  return isWithdrawn
+    ? t('conflict.incident.removed')
+    : quoteIncidentDetails(t, { kind, reason, note });
 }
 
 function describeContents(t, { step, incident, edit, text, keptText, keptValue }) {

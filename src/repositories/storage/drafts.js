@@ -12,13 +12,13 @@ export const DRAFT_IDS = {
   message: (questionId) => `message:${questionId}`,
   flagReply: (flagId) => `flagReply:${flagId}`,
   incident: ({ installId, kind, deviceId }) => `incident:${installId}:${kind}:${deviceId}`,
+  incidentEdit: (incidentId) => `incidentEdit:${incidentId}`,
+  deviceLabel: (deviceId) => `deviceLabel:${deviceId}`,
+  wireColor: ({ deviceId, stepId }, terminalId) => `wireColor:${deviceId}:${stepId}:${terminalId}`,
 };
 
-/** Merges `values` into the stored ones. */
 export function saveDraft(account, { installId, draftId, values }) {
-  return account.database.update(({ drafts }) => [
-    putRow('drafts', { id: draftId, installId, values: { ...drafts[draftId]?.values, ...values } }),
-  ]);
+  return account.database.update(() => [putRow('drafts', { id: draftId, installId, values })]);
 }
 
 export function deleteDraft(account, { draftId }) {

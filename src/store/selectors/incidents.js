@@ -7,7 +7,6 @@ import { canEditInstall, getEditingState } from '@repositories/readModels/localE
 import { getIncidents, getSiteIncidents } from '@repositories/readModels/localView.js';
 import { getBundle, getOutboxItems } from '@repositories/storage/tables.js';
 
-import { DRAFT_IDS, selectDraftValues } from './drafts.js';
 import { addUploadState } from './outbox.js';
 
 /** Lists the photos of one incident or message, each with its upload state. */
@@ -27,15 +26,6 @@ export const selectAttachments = createSelector(
 
 export function selectIncident({ tables }, installId, incidentId) {
   return getIncidents(tables, installId).find(({ id }) => id === incidentId);
-}
-
-/** Returns the form of a new incident that has a note or photos, and was neither saved nor discarded. */
-export function selectIncidentDraft(state, { installId, kind, deviceId }) {
-  const values = selectDraftValues(state, DRAFT_IDS.incident({ installId, kind, deviceId }));
-  // A termination after the save can leave the draft.
-  if (!values || selectIncident(state, installId, values.id)) return undefined;
-  const hasPhotos = selectAttachments(state, installId, values.id).length > 0;
-  return values.note || hasPhotos ? values : undefined;
 }
 
 /** @param {{ kind: string, deviceId?: string | null }} incident a stored one, or one to record */

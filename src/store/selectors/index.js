@@ -4,6 +4,7 @@ export * from './checkout.js';
 export * from './conflicts.js';
 export * from './devices.js';
 export * from './drafts.js';
+export * from './incidentDrafts.js';
 export * from './incidents.js';
 export * from './installs.js';
 export * from './outbox.js';

@@ -6,6 +6,8 @@ import { isInstallOwned, listConversations } from '@repositories/readModels/conv
 import { getGuideIndex } from '@repositories/readModels/guideIndex.js';
 import { listInstallRows } from '@repositories/storage/tables.js';
 
+import { selectDraftValues } from './drafts.js';
+
 const getLastActivity = ({ messages, createdAt }) => messages.at(-1)?.createdAt ?? createdAt;
 
 const isUnsent = ({ status }) => status === 'pending_send' || status === 'not_sent';
@@ -31,6 +33,17 @@ export const selectQuestions = createSelector(
 /** Returns one conversation, even a withdrawn one, or undefined. */
 export function selectConversation(state, questionId) {
   return selectConversations(state).find(({ id }) => id === questionId);
+}
+
+/** Ignores a draft that was sent, which a termination just after the save can leave. */
+export function selectMessageDraft(state, draftId) {
+  const values = selectDraftValues(state, draftId);
+  if (!values) return undefined;
+  const hasDraftId = ({ id }) => id === values.id;
+  const isSent =
+    values.id in state.tables.asks ||
+    selectConversations(state).some(({ messages }) => messages.some(hasDraftId));
+  return isSent ? undefined : values;
 }
 
 /** Counts the questions that wait for the technician to send them. */

@@ -20,6 +20,7 @@ import { useNewSerialPull } from '@hooks/useNewSerialPull';
 import { usePullOnMount } from '@hooks/usePullOnMount';
 import { useStyles } from '@hooks/useStyles';
 import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
+import IncidentDraftNotices from '@screens/App/Incidents/IncidentDraftNotices';
 import SiteMenuButton from '@screens/App/Incidents/SiteMenuButton';
 import FlagList from '@screens/App/Install/FlagList';
 import { useFlaggedSteps } from '@screens/App/Install/useFlaggedSteps';
@@ -76,6 +77,7 @@ const CheckoutScreen = ({ route, navigation }) => {
       <ReviewStatus install={install} />
       <ConflictNotices installId={installId} onOpenStep={handleOpenStep} />
       <DepartureNotice install={install} />
+      <IncidentDraftNotices installId={installId} />
       <FlagList
         flaggedSteps={flaggedSteps}
         isReturned={isInstallReturned(install.status)}

@@ -8,4 +8,5 @@ export const createStyles = ({ spacing }) =>
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     lineText: { flexShrink: 1 },
     deviceActions: { marginTop: 'auto' },
+    noticeButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
   });

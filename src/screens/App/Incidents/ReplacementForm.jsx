@@ -27,15 +27,16 @@ import ReplacementScanner from './ReplacementScanner';
 import { useIncidentForm } from './useIncidentForm';
 
 /** Swaps a device's unit for another: the reason first, and then the new unit's serial. */
-const ReplacementForm = ({ installId, incident, evaluation }) => {
+const ReplacementForm = ({ target, evaluation }) => {
   const { t } = useTranslation('incidents');
   const navigation = useNavigation();
   const store = useStore();
+  const { installId } = target;
   const { device, steps } = evaluation;
   const { step } = steps.find((entry) => entry.step.isSerial);
   const [previousSerial] = useState(evaluation.serial);
-  const [phase, setPhase] = useState('reason');
-  const isEditable = useSelector((state) => selectIsIncidentEditable(state, installId, incident));
+  const [isScanning, setIsScanning] = useState(false);
+  const isEditable = useSelector((state) => selectIsIncidentEditable(state, installId, target));
 
   const findSerialError = (text) => {
     const serial = parseIdentifier(text, step.pattern);
@@ -46,55 +47,59 @@ const ReplacementForm = ({ installId, incident, evaluation }) => {
     return t('common:problem.serial_duplicate.long', { otherDeviceLabel: owner.label });
   };
 
-  const { formik, errors, hasUnsavedInput, deleteDraft } = useIncidentForm({
-    installId,
-    isNew: true,
-    incident: { ...incident, previousSerial, serial: '' },
+  const { formik, errors, hasUnsavedInput, discardDraft } = useIncidentForm({
+    target,
+    presetValues: { previousSerial },
     findOtherErrors: ({ serial }) => {
-      const error = phase !== 'reason' && findSerialError(serial);
+      const error = serial !== null && findSerialError(serial);
       return error && { serial: error };
     },
     createSaveAction: (values) =>
-      replaceUnit({ installId, ...values, serial: parseIdentifier(values.serial, step.pattern) }),
+      replaceUnit({ ...values, serial: parseIdentifier(values.serial, step.pattern) }),
     onSaved: () => {
       allowExit();
       navigation.goBack();
     },
   });
-  const { allowExit, dialogProps } = useDiscardGuard(hasUnsavedInput, deleteDraft);
+  const { allowExit, dialogProps } = useDiscardGuard(hasUnsavedInput, discardDraft);
   useCloseWhenReadOnly(isEditable && !evaluation.notInstalled, allowExit);
   const { reason, note, serial } = formik.values;
+  // `serial` is null until the scanner has been opened and closed.
+  const hasSerialField = serial !== null;
+
+  const closeScanner = (newSerial) => {
+    formik.setFieldValue('serial', newSerial);
+    setIsScanning(false);
+  };
 
   const handleScan = (scannedSerial) => {
     const error = findSerialError(scannedSerial);
     if (error) return error;
-    formik.setFieldValue('serial', scannedSerial);
-    setPhase('confirm');
+    closeScanner(scannedSerial);
     return null;
   };
 
-  const scanButton = { icon: faBarcode, onPress: () => setPhase('scan') };
-  const dockProps =
-    phase === 'reason'
-      ? { primary: { ...scanButton, label: t('replacement.scan'), isDisabled: reason === null } }
-      : {
-          caption: errors.note ?? errors.serial,
-          secondary: { ...scanButton, label: t('replacement.scanAgain') },
-          primary: {
-            label: t('replacement.action'),
-            isBusy: formik.isSubmitting,
-            onPress: formik.submitForm,
-          },
-        };
+  const scanButton = { icon: faBarcode, onPress: () => setIsScanning(true) };
+  const dockProps = !hasSerialField
+    ? { primary: { ...scanButton, label: t('replacement.scan'), isDisabled: reason === null } }
+    : {
+        caption: errors.note ?? errors.serial,
+        secondary: { ...scanButton, label: t('replacement.scanAgain') },
+        primary: {
+          label: t('replacement.action'),
+          isBusy: formik.isSubmitting,
+          onPress: formik.submitForm,
+        },
+      };
 
-  if (phase === 'scan') {
+  if (isScanning) {
     return (
       <>
         <ReplacementScanner
           step={step}
           deviceLabel={device.label}
           onScan={handleScan}
-          onClose={() => setPhase('confirm')}
+          onClose={() => closeScanner(serial ?? '')}
         />
         <ConfirmDialog {...dialogProps} />
       </>
@@ -104,7 +109,7 @@ const ReplacementForm = ({ installId, incident, evaluation }) => {
     <Screen>
       <ScreenHeader title={t('replacement.title')} subtitle={device.label} />
       <ScreenScrollView>
-        {phase === 'confirm' && (
+        {hasSerialField && (
           <TextField
             label={t('replacement.serial')}
             value={serial}

@@ -20,6 +20,7 @@ import { useDeepSelector } from '@hooks/useDeepSelector';
 import { useStyles } from '@hooks/useStyles';
 import DepartureNotice from '@screens/App/Incidents/DepartureNotice';
 import ExceptionList from '@screens/App/Incidents/ExceptionList';
+import IncidentDraftNotices from '@screens/App/Incidents/IncidentDraftNotices';
 import { findIncompleteStepId } from '@screens/App/Survey/surveyOrder';
 import { useNextIncompleteStep } from '@screens/App/Survey/useNextIncompleteStep';
 import { selectDeviceGroups, selectEvaluation, selectInstallDetails } from '@store/selectors';
@@ -111,6 +112,7 @@ const InstallOverview = ({ installId }) => {
             <ReviewStatus install={install} />
             <SyncNotices installId={installId} />
             <DepartureNotice install={install} />
+            <IncidentDraftNotices installId={installId} />
             <FlagList
               flaggedSteps={flaggedSteps}
               isReturned={isReturned}

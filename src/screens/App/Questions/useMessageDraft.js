@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { useAdapters } from '@context/AdaptersContext';
 import { MAX_MESSAGE_PHOTO_COUNT } from '@domain/conversation';
 import { useAction } from '@hooks/useAction';
 import { useStoredDraft } from '@hooks/useStoredDraft';
-import { selectAttachments, selectDraftValues, selectSteps } from '@store/selectors';
+import { selectAttachments, selectMessageDraft, selectSteps } from '@store/selectors';
 import { deleteAttachment, deleteAttachmentsOf } from '@store/thunks';
 
 /**
@@ -17,16 +17,16 @@ import { deleteAttachment, deleteAttachmentsOf } from '@store/thunks';
  *   only without `cameraTitle`. A new `draftId` needs a remount.
  */
 export function useMessageDraft({ installId, draftId, cameraTitle }) {
-  const store = useStore();
   const navigation = useNavigation();
   const runAction = useAction();
   const { createId } = useAdapters();
-  const { saveValues, deleteValues } = useStoredDraft(installId, draftId);
+  const { restoredValues, saveValues, deleteValues } = useStoredDraft(
+    installId,
+    draftId,
+    selectMessageDraft,
+  );
   const createEmptyValues = () => ({ id: createId(), text: '', rings: [] });
-  const [{ id, text, rings }, setValues] = useState(() => ({
-    ...createEmptyValues(),
-    ...selectDraftValues(store.getState(), draftId),
-  }));
+  const [{ id, text, rings }, setValues] = useState(() => restoredValues ?? createEmptyValues());
   const attachments = useSelector((state) => selectAttachments(state, installId, id));
   const isDownloaded = useSelector((state) => selectSteps(state, installId).length > 0);
   const attachmentIds = attachments.map((attachment) => attachment.id);
@@ -35,12 +35,7 @@ export function useMessageDraft({ installId, draftId, cameraTitle }) {
 
   function changeValues(changes) {
     setValues((values) => ({ ...values, ...changes }));
-    saveValues(changes);
-  }
-
-  function resetValues() {
-    setValues(createEmptyValues());
-    deleteValues();
+    saveValues({ id, text, rings, ...changes });
   }
 
   const omitRing = (mediaId) => rings.filter((ring) => ring.mediaId !== mediaId);
@@ -58,7 +53,7 @@ export function useMessageDraft({ installId, draftId, cameraTitle }) {
 
     /** Stores the id first, so that the photo has its owner after a termination. */
     openCamera() {
-      saveValues({ id });
+      saveValues({ id, text, rings });
       navigation.navigate('AttachmentCamera', { installId, ownerId: id, title: cameraTitle });
     },
 
@@ -70,18 +65,20 @@ export function useMessageDraft({ installId, draftId, cameraTitle }) {
     },
 
     discard() {
-      resetValues();
+      setValues(createEmptyValues());
+      deleteValues();
       runAction(deleteAttachmentsOf({ installId, ownerId: id }));
     },
 
     /**
-     * Starts a new draft, and runs `save({ id, photoIds, rings })`, which resolves to whether it
-     * succeeded. In this order, a termination cannot leave a draft with the id of a sent message.
+     * Empties the form, and runs `save({ id, photoIds, rings })`, which resolves to whether it
+     * succeeded. The stored draft stays until then, so that a termination loses nothing.
      */
     async submit(save) {
-      resetValues();
+      setValues(createEmptyValues());
       const isSaved = await save({ id, photoIds, rings });
-      if (!isSaved) changeValues({ id, rings });
+      if (isSaved) deleteValues();
+      else setValues({ id, text, rings });
       return isSaved;
     },
   };

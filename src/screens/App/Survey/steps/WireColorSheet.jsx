@@ -9,11 +9,13 @@ import TextField from '@components/molecules/TextField';
 import BottomSheet from '@components/organisms/BottomSheet';
 import { LIMITS } from '@domain/limits';
 import { getWireColorHex, WIRE_COLORS } from '@domain/wiring';
+import { useStoredDraft } from '@hooks/useStoredDraft';
 import { useStyles } from '@hooks/useStyles';
+import { DRAFT_IDS } from '@store/selectors';
 
 import { createStyles } from './WireColorSheet.styles';
 
-const OtherColorField = ({ initialName, onSubmit }) => {
+const OtherColorField = ({ initialName, onChangeName, onSubmit }) => {
   const { t } = useTranslation('survey');
   const formik = useFormik({
     initialValues: { name: initialName },
@@ -21,12 +23,17 @@ const OtherColorField = ({ initialName, onSubmit }) => {
   });
   const hasName = formik.values.name.trim() !== '';
 
+  const handleChangeText = (name) => {
+    formik.setFieldValue('name', name);
+    onChangeName(name);
+  };
+
   return (
     <TextField
       label={t('wiring.otherColor')}
       placeholder={t('wiring.otherColorPlaceholder')}
       value={formik.values.name}
-      onChangeText={formik.handleChange('name')}
+      onChangeText={handleChangeText}
       onSubmitEditing={hasName ? formik.submitForm : undefined}
       maxLength={LIMITS.wireColorLength}
       enterKeyHint="done"
@@ -38,9 +45,16 @@ const OtherColorField = ({ initialName, onSubmit }) => {
 };
 
 /** Picks or types one terminal's wire colour. `onChange(null)` removes the wire. */
-const WireColorSheet = ({ terminal, color, onChange, onClose }) => {
+const WireColorSheet = ({ target, terminal, color, onChange, onClose }) => {
   const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
+  const draft = useStoredDraft(target.installId, DRAFT_IDS.wireColor(target, terminal.id));
+  const savedName = color && !getWireColorHex(color) ? color : '';
+
+  const changeColor = (newColor) => {
+    onChange(newColor);
+    draft.deleteValues();
+  };
 
   return (
     <BottomSheet isVisible title={`${terminal.id} · ${terminal.description}`} onClose={onClose}>
@@ -50,7 +64,7 @@ const WireColorSheet = ({ terminal, color, onChange, onClose }) => {
             key={name}
             role="radio"
             aria-checked={name === color}
-            onPress={() => onChange(name)}
+            onPress={() => changeColor(name)}
             style={[styles.option, name === color && styles.selectedOption]}
           >
             <View style={[styles.swatch, { backgroundColor: hex }]} />
@@ -61,11 +75,12 @@ const WireColorSheet = ({ terminal, color, onChange, onClose }) => {
         ))}
       </View>
       <OtherColorField
-        initialName={color && !getWireColorHex(color) ? color : ''}
-        onSubmit={onChange}
+        initialName={draft.restoredValues?.name ?? savedName}
+        onChangeName={(name) => draft.saveValues({ name })}
+        onSubmit={changeColor}
       />
       {color !== null && (
-        <Button variant="danger" label={t('wiring.removeWire')} onPress={() => onChange(null)} />
+        <Button variant="danger" label={t('wiring.removeWire')} onPress={() => changeColor(null)} />
       )}
     </BottomSheet>
   );

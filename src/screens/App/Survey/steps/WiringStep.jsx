@@ -77,6 +77,7 @@ const WiringStep = ({ target, step, form, isEditable }) => {
       )}
       {isEditable && openTerminal && (
         <WireColorSheet
+          target={target}
           terminal={openTerminal}
           color={getTerminalColor(pairs, openTerminal.id)}
           onChange={handleColorChange}
