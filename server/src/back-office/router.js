@@ -8,6 +8,7 @@ import { AppError } from '../infrastructure/errors.js';
 import { disableCaching } from '../infrastructure/http/cache-control.js';
 import { describeReadBackChange, EQUIPMENT_LABELS } from '../infrastructure/labels.js';
 import { capitalizeText, formatCount } from '../infrastructure/text-format.js';
+import { ASSETS_PATH } from './assets.js';
 import { showErrorPage } from './error-page.js';
 import { EMPTY_FORM } from './forms.js';
 import * as labels from './labels.js';
@@ -66,6 +67,7 @@ export function createBackOfficeRouter(context) {
   const office = express().disable('x-powered-by').enable('view cache');
   office.engine('ejs', renderView).set('view engine', 'ejs').set('views', VIEWS_DIRECTORY);
   Object.assign(office.locals, viewHelpers, labels, installStatus, {
+    ASSETS_PATH,
     capitalizeText,
     describeReadBackChange,
     EQUIPMENT_LABELS,
