@@ -33,6 +33,11 @@ export function buildPreview({
   });
 }
 
+/** Latin-1 keeps each byte as it is, which is much faster than decoding and encoding UTF-8. */
+function replaceApiUrl(bundle, apiUrl) {
+  return Buffer.from(bundle.toString('latin1').replaceAll(API_URL_PLACEHOLDER, apiUrl), 'latin1');
+}
+
 /** Serves a built preview on a free loopback port, with `apiUrl` as its server's address. */
 export async function servePreview({
   directory = PREVIEW_DIRECTORY,
@@ -47,9 +52,7 @@ export async function servePreview({
       return;
     }
     response.setHeader('Content-Type', CONTENT_TYPES[extension] ?? 'application/octet-stream');
-    response.end(
-      extension === '.bundle' ? String(content).replaceAll(API_URL_PLACEHOLDER, apiUrl) : content,
-    );
+    response.end(extension === '.bundle' ? replaceApiUrl(content, apiUrl) : content);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

@@ -1,17 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const SERIOUS_IMPACTS = ['serious', 'critical'];
+import { listAxeViolations } from '../../support/axe.js';
 
-/**
- * Preloading copies stylesheets into inline styles, which the content security policy blocks.
- * Legacy mode skips cross-origin frames, which these pages do not have, and opens no extra page.
- */
-function createAxeBuilder(page) {
-  return new AxeBuilder({ page })
-    .options({ preload: false, resultTypes: ['violations'] })
-    .setLegacyMode();
-}
+const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 /** What every back-office page has: the navigation, notices, a search and rows. */
 export class OfficePage {
@@ -64,7 +55,7 @@ export class OfficePage {
     const { page } = this;
     await page.waitForLoadState();
     await page.emulateMedia({ colorScheme });
-    const { violations } = await createAxeBuilder(page).analyze();
+    const violations = await listAxeViolations(page);
 
     const findings = violations
       .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
