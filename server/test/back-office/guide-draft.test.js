@@ -191,7 +191,8 @@ test('a downloaded draft imports as the same content', async () => {
 test('the review says when a file was published over the draft’s base', async () => {
   await saveSection('safety');
 
-  await publishGuide(context, await writeDirectory({ ...FILES, '3.md': createSectionText('c') }));
+  const directory = await writeDirectory({ ...FILES, '3.md': createSectionText('c') });
+  await publishGuide(context, directory, { shouldReplaceOfficeEdits: true });
 
   assert.match(
     await office.readPage(`${DRAFT_PATH}/review`),

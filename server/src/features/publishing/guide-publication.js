@@ -76,7 +76,7 @@ function removeDetachedExamples(section) {
 /**
  * Publishes a directory, a zip, a Word file or a Markdown file, unless it equals the latest version.
  * A section keeps what was added to it in the office, and each example question that cannot be kept
- * is a warning. An edited draft is left as it is.
+ * is a warning. The draft is never changed.
  * @param {{ shouldReplaceOfficeEdits?: boolean, onProgress?: Function,
  *   onWarning?: (warning: import('./problems.js').Problem) => void }} [options]
  * @returns {Promise<{ version: number, isChanged: boolean, sectionCount: number, imageCount: number }>}

@@ -1,7 +1,7 @@
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
 import { getStepsOfType } from '../../../domain/steps.js';
-import { listUndoneChanges } from '../drafts/changes.js';
-import { findOfficeBaseVersion } from '../drafts/queries.js';
+import { listChanges, listUndoneChanges } from '../drafts/changes.js';
+import { findDraftRow, findOfficeBaseVersion } from '../drafts/queries.js';
 import { findGuide, findLatestGuide } from '../guide/queries.js';
 import { findLatestTemplate, findTemplate } from '../templates/queries.js';
 import { stepSchema } from './schemas.js';
@@ -19,44 +19,77 @@ const CONTENT_TYPES = {
     findVersion: findTemplate,
     listItems: ({ steps }) =>
       EQUIPMENT_TYPES.flatMap((type) => getStepsOfType(steps, type)).map((step) => ({
-        ...stepSchema.parse(step),
+        ...(stepSchema.safeParse(step).data ?? step),
         order: null,
       })),
     describeItem: ({ id, label }) => `Step "${id}" (${label})`,
   },
 };
 
-/** Rejects an import. Its message lists each edit that it would undo, and both ways forward. */
+/** Rejects an import. Its message lists the office's edits, and the ways forward. */
 export class OfficeEditsError extends Error {
-  constructor(editDescriptions, version) {
-    const lines = [
-      'Nothing was published, because this import would undo what was done in the back office:',
-      ...editDescriptions.map((description) => `  ${description}`),
-      `To keep that work, download version ${version} under Guide and surveys, and copy it into your source.`,
-      `To replace it, add --replace-office-edits. Version ${version} stays there, and "Use as draft" restores it.`,
-    ];
-    super(lines.join('\n'));
+  constructor({ reason, editDescriptions, remedies }) {
+    const edits = editDescriptions.map((description) => `  ${description}`);
+    super([`Nothing was published, because ${reason}:`, ...edits, ...remedies].join('\n'));
     this.name = 'OfficeEditsError';
   }
 }
 
+function describeChanges(kind, changes) {
+  const { describeItem } = CONTENT_TYPES[kind];
+  return changes.map(({ type, before, after }) => `${describeItem(after ?? before)} was ${type}`);
+}
+
+function listItems(kind, content) {
+  return content ? CONTENT_TYPES[kind].listItems(content) : [];
+}
+
+async function assertPublishedEditsKept(client, kind, importedItems) {
+  const baseVersion = await findOfficeBaseVersion(client, kind);
+  if (baseVersion === null) return;
+
+  const { findLatest, findVersion } = CONTENT_TYPES[kind];
+  const baseItems = listItems(kind, await findVersion(client, baseVersion));
+  const latest = await findLatest(client);
+  const changes = listUndoneChanges(baseItems, listItems(kind, latest), importedItems);
+  if (changes.length === 0) return;
+  throw new OfficeEditsError({
+    reason: 'this import would undo what was published in the back office',
+    editDescriptions: describeChanges(kind, changes),
+    remedies: [
+      `To keep that work, download version ${latest.version} under Guide and surveys, and copy it into your source.`,
+      `To replace it, add --replace-office-edits. Version ${latest.version} stays there, and "Use as draft" restores it.`,
+    ],
+  });
+}
+
+/** A draft is a whole copy, so publishing one that predates the import would undo the import. */
+async function assertDraftKeepsImport(client, kind, importedItems) {
+  const { content } = await findDraftRow(client, kind);
+  if (!content) return;
+
+  const latestItems = listItems(kind, await CONTENT_TYPES[kind].findLatest(client));
+  const draftItems = listItems(kind, content);
+  if (listUndoneChanges(latestItems, importedItems, draftItems).length === 0) return;
+  throw new OfficeEditsError({
+    reason: 'the back office has an edited draft, whose publication would undo this import',
+    editDescriptions: describeChanges(kind, listChanges(latestItems, draftItems)),
+    remedies: [
+      'Publish or discard the draft under Guide and surveys, and then import again.',
+      'To import now and leave the draft as it is, add --replace-office-edits.',
+    ],
+  });
+}
+
 /**
- * Checks that imported content has every edit that the office has published since the last import.
- * Call it under the publishing lock.
+ * Checks that imported content has every edit that the office has published since the last import,
+ * and that no draft is left behind by it. Call it under the publishing lock.
  * @param {import('../drafts/service.js').DraftKind} kind
  * @param {{ sections: object[] } | { steps: object[] }} content
  * @throws {OfficeEditsError}
  */
 export async function assertOfficeEditsKept(client, kind, content) {
-  const baseVersion = await findOfficeBaseVersion(client, kind);
-  if (baseVersion === null) return;
-
-  const { findLatest, findVersion, listItems, describeItem } = CONTENT_TYPES[kind];
-  const base = await findVersion(client, baseVersion);
-  const latest = await findLatest(client);
-  const baseItems = base ? listItems(base) : [];
-  const descriptions = listUndoneChanges(baseItems, listItems(latest), listItems(content)).map(
-    ({ type, before, after }) => `${describeItem(after ?? before)} was ${type}`,
-  );
-  if (descriptions.length > 0) throw new OfficeEditsError(descriptions, latest.version);
+  const importedItems = listItems(kind, content);
+  await assertPublishedEditsKept(client, kind, importedItems);
+  await assertDraftKeepsImport(client, kind, importedItems);
 }

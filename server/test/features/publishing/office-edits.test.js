@@ -120,6 +120,25 @@ test('imports any guide once the office’s version has been downloaded and impo
   assert.equal((await importGuide(FILES)).version, 3);
 });
 
+const removeWiringInDraft = () =>
+  changeDraft(context, 'guide', {}, (content) => ({ ...content, sections: [content.sections[0]] }));
+
+test('rejects a guide that publishing the edited draft would undo', async () => {
+  await importGuide(FILES);
+  await removeWiringInDraft();
+
+  const request = importGuide({ ...FILES, '1.md': createSectionText('safety', 'New.') });
+
+  await assert.rejects(request, /edited draft[^]*"wiring".* was removed/);
+});
+
+test('imports an unchanged guide while the draft is edited', async () => {
+  await importGuide(FILES);
+  await removeWiringInDraft();
+
+  assert.equal((await importGuide(FILES)).isChanged, false);
+});
+
 test('import-guide --replace-office-edits replaces an edit', async () => {
   await importGuide(FILES);
   await publishSafetyInOffice({ body: OFFICE_TEXT });
