@@ -106,6 +106,12 @@ test('prints accented names', async () => {
   assert.match(text, /Café Ångström .* Łukasz Nguyễn/);
 });
 
+test('prints every code point of a long site name in a script that has no font', async () => {
+  const { text } = await readReport(await createInstall({}, { name: `${'ꕙ'.repeat(60)}ꔤ` }));
+
+  assert.match(text, /\[U\+A524\]/);
+});
+
 test('names the colour of each wire, in terminal order', async () => {
   const wiring = [
     { terminal: 'Y1', color: 'tan' },

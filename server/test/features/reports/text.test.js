@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumWidths } from '../../../src/features/reports/pdf/text-runs.js';
 import { layOutText } from '../../../src/features/reports/pdf/text.js';
+import { TEXT_STYLES } from '../../../src/features/reports/pdf/theme.js';
 
 const WIDTH = 200;
 
@@ -30,6 +31,19 @@ const NAMES_BY_SCRIPT = {
   Khmer: 'ស្រីពៅ',
   Lao: 'ສົມພອນ',
   Myanmar: 'အောင်ဆန်း',
+  Oriya: 'ସୁବ୍ରତ',
+  'Ol Chiki': 'ᱨᱚᱜᱷᱩ',
+  'Meetei Mayek': 'ꯃꯤꯇꯩ',
+  Tibetan: 'བསྟན་འཛིན',
+  Mongolian: 'ᠪᠠᠲᠤ',
+  Thaana: 'މުޙައްމަދު',
+  Syriac: 'ܐܦܪܝܡ',
+  'N’Ko': 'ߞߊ߲ߕߍ',
+  Tifinagh: 'ⵎⴰⵙⵉⵏ',
+  Cherokee: 'ᏍᏏᏉᏯ',
+  'Canadian syllabics': 'ᐃᓄᒃᑎᑐᑦ',
+  'extended Latin': 'Ɔsɛe Ɗanjuma Ọláṣùpọ̀',
+  'technical symbols': '⌀ ⏚ ⎓ ∓ ⏻',
   emoji: '👍',
 };
 
@@ -40,18 +54,31 @@ const listRunTexts = (text) => layOutText({ text }, WIDTH)[0].runs.map((run) => 
 
 for (const [script, text] of Object.entries(NAMES_BY_SCRIPT)) {
   test(`has a glyph for each character of ${script}`, () => {
-    const [{ runs }] = layOutText({ text }, WIDTH);
+    const [{ runs }] = layOutText({ text, style: TEXT_STYLES.strong }, WIDTH);
 
     const glyphIds = runs
       .flatMap((run) => run.font.face.layout(run.text).glyphs)
       .map(({ id }) => id);
 
     assert.ok(glyphIds.length > 0 && !glyphIds.includes(0), `glyph ids: ${glyphIds}`);
+    assert.doesNotMatch(getLineText({ runs }), /U\+/);
   });
 }
 
 test('orders Hebrew words from right to left', () => {
   assert.deepEqual(listRunTexts('שרה כהן'), ['כהן', ' ', 'שרה']);
+});
+
+test('orders Syriac words from right to left', () => {
+  assert.deepEqual(listRunTexts('ܐܦܪ ܣܘ'), ['ܣܘ', ' ', 'ܐܦܪ']);
+});
+
+test('prints the code point of a character that no font has', () => {
+  assert.equal(listRunTexts('𠮷田').join(''), '[U+20BB7]田');
+});
+
+test('keeps a letter whose combining mark no font has with it', () => {
+  assert.equal(listRunTexts('ж\u0E31').join(''), 'ж[U+0E31]');
 });
 
 test('mirrors brackets in right-to-left text, and keeps a number in order', () => {

@@ -12,6 +12,7 @@ import { createSignOffBlock } from './sign-off.js';
 import { createSiteBlocks } from './site-summary.js';
 
 const MAX_ROW_COUNT = 12;
+const ABRIDGED_NAME_LINE_COUNT = 3;
 
 function createSection(title, blocks, emptyText) {
   const content = blocks.length > 0 ? blocks : [createMutedParagraph(emptyText)];
@@ -35,13 +36,14 @@ function describeNoProblems(report) {
 
 /**
  * Lays out what was installed, the problems, what was not installed and the signature within
- * `height`. To fit, the equipment table first becomes a summary, and then the lists are shortened.
+ * `height`. To fit, the equipment table first becomes a summary, then the lists are shortened, and only
+ * then the site's names.
  * @param {import('./report.js').Report} report
  * @returns {{ blocks: import('./layout.js').Block[], deferredTable: import('./layout.js').Block[] }}
  *   `deferredTable` is the equipment table if it did not fit, and otherwise empty
  */
 export function createFirstPage(report, height) {
-  const siteBlocks = createSiteBlocks(report);
+  const fullSiteBlocks = createSiteBlocks(report);
   const table = createEquipmentTable(report);
   const problemRows = filterExceptions(report, PROBLEM_TYPES).map(createBriefExceptionRow);
   const notInstalledRows = [
@@ -51,7 +53,7 @@ export function createFirstPage(report, height) {
   const signOffBlock = createSignOffBlock(report);
   // Until the work is submitted, the list includes devices that are only planned.
   const equipmentTitle = isInstallOpen(report.install.status) ? 'Equipment' : 'Installed';
-  const createBlocks = (equipmentBlocks, rowCount) => [
+  const createBlocks = (equipmentBlocks, rowCount, siteBlocks = fullSiteBlocks) => [
     ...siteBlocks,
     ...createSection(equipmentTitle, equipmentBlocks, 'No device is installed.'),
     ...createSection('Problems', limitRows(problemRows, rowCount), describeNoProblems(report)),
@@ -69,6 +71,8 @@ export function createFirstPage(report, height) {
   for (let rowCount = MAX_ROW_COUNT; rowCount >= 0; rowCount -= 1) {
     candidates.push(createBlocks(shortSummary, rowCount));
   }
-  const blocks = candidates.find((each) => sumHeights(each) <= height) ?? candidates.at(-1);
+  const blocks =
+    candidates.find((each) => sumHeights(each) <= height) ??
+    createBlocks(shortSummary, 0, createSiteBlocks(report, ABRIDGED_NAME_LINE_COUNT));
   return { blocks, deferredTable: table };
 }

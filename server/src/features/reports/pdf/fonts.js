@@ -7,6 +7,7 @@ const require = createRequire(import.meta.url);
 // A character takes the first font that has it. A font is read on first use, so the large and the rare
 // ones are last.
 const FALLBACK_FAMILIES = [
+  'Noto Sans',
   'Noto Sans Arabic',
   'Noto Sans Hebrew',
   'Noto Sans Devanagari',
@@ -28,10 +29,33 @@ const FALLBACK_FAMILIES = [
   'Noto Sans Khmer',
   'Noto Sans Lao',
   'Noto Sans Myanmar',
+  'Noto Sans Oriya',
+  'Noto Sans Ol Chiki',
+  'Noto Sans Meetei Mayek',
+  'Noto Serif Tibetan',
+  'Noto Sans Mongolian',
+  'Noto Sans Thaana',
+  'Noto Sans Syriac',
+  'Noto Sans NKo',
+  'Noto Sans Tifinagh',
+  'Noto Sans Cherokee',
+  'Noto Sans Canadian Aboriginal',
+  'Noto Sans Math',
+  'Noto Sans Symbols',
+  'Noto Sans Symbols 2',
 ];
 
-function listFontPaths(families, weight) {
+const FAMILIES_WITHOUT_BOLD = new Set([
+  'Noto Sans Mongolian',
+  'Noto Sans NKo',
+  'Noto Sans Tifinagh',
+  'Noto Sans Math',
+  'Noto Sans Symbols 2',
+]);
+
+function listFontPaths(families, preferredWeight) {
   return [...families, ...FALLBACK_FAMILIES].map((family) => {
+    const weight = FAMILIES_WITHOUT_BOLD.has(family) ? '400Regular' : preferredWeight;
     const packageName = `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}`;
     return `${packageName}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`;
   });
@@ -59,13 +83,13 @@ function loadFont(fontPath) {
 /**
  * @param {keyof typeof FONT_PATHS} fontName
  * @param {string} cluster a character with its combining marks
- * @returns {Font} the primary font when none has the cluster, which then prints as a box
+ * @returns {Font | null} null when no font has the whole cluster
  */
-export function selectFont(fontName, cluster) {
+export function findFont(fontName, cluster) {
   const codePoints = Array.from(cluster.replace(/\p{DI}/gu, ''), (each) => each.codePointAt(0));
   const hasCluster = ({ face }) => codePoints.every((each) => face.hasGlyphForCodePoint(each));
-  const fontPaths = FONT_PATHS[fontName];
-  return loadFont(fontPaths.find((fontPath) => hasCluster(loadFont(fontPath))) ?? fontPaths[0]);
+  const fontPath = FONT_PATHS[fontName].find((each) => hasCluster(loadFont(each)));
+  return fontPath ? loadFont(fontPath) : null;
 }
 
 /** Returns the width of `text` in ems. It is shaped word by word, as pdfkit shapes it. */

@@ -54,14 +54,17 @@ function getStatusNotice(report) {
     : { tone: 'warning', title: `Approved, with ${caveats.join(', ')}`, text };
 }
 
-function getTitle(text) {
+function getTitle(text, maxLineCount) {
   const title = { text, style: TEXT_STYLES.title };
   const isLong = layOutText(title, CONTENT_WIDTH).length > 1;
-  return isLong ? { text, style: TEXT_STYLES.heading, maxLineCount: 3 } : title;
+  return isLong ? { text, style: TEXT_STYLES.heading, maxLineCount } : title;
 }
 
-/** The site's access notes are left out, because they can hold door and alarm codes. */
-export function createSiteBlocks(report) {
+/**
+ * The site's access notes are left out, because they can hold door and alarm codes.
+ * @param {number} [maxLineCount] of each name and of the address
+ */
+export function createSiteBlocks(report, maxLineCount) {
   const { install, technicianNames } = report;
   const { site } = install;
   const address = [site.storeNumber && `Store ${site.storeNumber}`, formatAddress(site)];
@@ -75,11 +78,11 @@ export function createSiteBlocks(report) {
       label: 'Site contact',
       text: [site.contactName, site.contactPhone].filter(Boolean).join(' · '),
     },
-  ].map((fact) => ({ ...fact, maxLineCount: 6 }));
+  ].map((fact) => ({ ...fact, maxLineCount }));
   return [
     createParagraph([
-      getTitle(site.name),
-      { text: address.filter(Boolean).join(' · '), style: TEXT_STYLES.muted, maxLineCount: 3 },
+      getTitle(site.name, maxLineCount),
+      { text: address.filter(Boolean).join(' · '), style: TEXT_STYLES.muted, maxLineCount },
     ]),
     ...createFactRows(facts, facts.length),
     createSpacer(4),

@@ -1,18 +1,33 @@
 import createBidi from 'bidi-js';
-import { measureText, selectFont } from './fonts.js';
+import { findFont, measureText } from './fonts.js';
 
 /** @typedef {{ text: string, font: import('./fonts.js').Font, width: number }} Run */
 
 const bidi = createBidi();
 
 const CLUSTER = /.[\p{M}\p{Join_Control}]*/gsu;
-const RIGHT_TO_LEFT_SCRIPT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const RIGHT_TO_LEFT_SCRIPT =
+  /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}\p{Script=Nko}]/u;
+
+function formatCodePoint(character) {
+  return `[U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]`;
+}
+
+/** Replaces each character that no font has with its code point, such as `[U+20BB7]`. */
+export function escapeUnprintableText(text, fontName) {
+  return text.replace(CLUSTER, (cluster) => {
+    if (findFont(fontName, cluster)) return cluster;
+    const [base, ...marks] = cluster;
+    const printableBase = findFont(fontName, base) ? base : formatCodePoint(base);
+    return printableBase + marks.map(formatCodePoint).join('');
+  });
+}
 
 /** Splits a line wherever the font or the bidirectional embedding level changes. */
 function splitIntoRuns(text, fontName, levels) {
   const runs = [];
   for (const { 0: cluster, index } of text.matchAll(CLUSTER)) {
-    const font = selectFont(fontName, cluster);
+    const font = findFont(fontName, cluster);
     const level = levels?.[index] ?? 0;
     const lastRun = runs.at(-1);
     if (lastRun?.font === font && lastRun.level === level) lastRun.text += cluster;
@@ -44,7 +59,10 @@ export function getDirection(paragraph) {
   return RIGHT_TO_LEFT_SCRIPT.test(/\p{L}/u.exec(paragraph)?.[0] ?? '') ? 'rtl' : 'ltr';
 }
 
-/** @returns {Run[]} the pieces of one line, from left to right, each in a font that can print it */
+/**
+ * @param {string} text one line of what `escapeUnprintableText` returned
+ * @returns {Run[]} its pieces, from left to right, each in a font that can print it
+ */
 export function listRuns(text, { font: fontName, size }, direction = 'ltr') {
   const runs = RIGHT_TO_LEFT_SCRIPT.test(text)
     ? listBidirectionalRuns(text, fontName, direction)

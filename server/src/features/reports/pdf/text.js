@@ -1,7 +1,7 @@
 // pdfkit's own text layout has no font fallback and no right-to-left order, and it takes quadratic
 // time on a long word. So lines are broken here, and pdfkit only draws their runs.
 import { LineBreaker } from 'linebreak';
-import { getDirection, listRuns, sumWidths } from './text-runs.js';
+import { escapeUnprintableText, getDirection, listRuns, sumWidths } from './text-runs.js';
 import { TEXT_STYLES } from './theme.js';
 
 /**
@@ -83,7 +83,8 @@ export function layOutText(
   if (!text) return [];
   const lines = splitIntoParagraphs(text).flatMap((paragraph) => {
     const direction = getDirection(paragraph);
-    return wrapParagraph(paragraph, style, width).map((line) => ({ text: line, direction }));
+    const printableText = escapeUnprintableText(paragraph, style.font);
+    return wrapParagraph(printableText, style, width).map((line) => ({ text: line, direction }));
   });
   const shownLines = lines.slice(0, maxLineCount);
   if (lines.length > maxLineCount) shownLines.push(addEllipsis(shownLines.pop(), style, width));
