@@ -51,9 +51,35 @@ test('asks about an unknown header and an ambiguous date', async ({ openBackOffi
   await new OfficePage(page).expectAccessible();
   await page.getByLabel('Restaurant').selectOption('name');
   await page.getByRole('button', { name: 'Use these columns' }).click();
-  await page.getByRole('button', { name: 'day/month/year' }).click();
+  await page.getByRole('link', { name: 'day/month/year' }).click();
 
   await expect(page.getByRole('row', { name: /Cedar Street Market/ })).toContainText('3 Apr 2027');
+});
+
+test('Back shows an import’s preview, and once confirmed, its result', async ({
+  openBackOffice,
+}) => {
+  const page = await openPage(openBackOffice, '/office/imports/installs');
+  await previewFile(page, await downloadInstallsSample(page));
+  await page.getByRole('link', { name: 'Cancel' }).click();
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Import 3 installs' }).click();
+  await page.waitForURL('/office/installs');
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'march.csv is already imported' })).toBeVisible();
+});
+
+test('Back to a rejected form shows the form', async ({ openBackOffice }) => {
+  const page = await openPage(openBackOffice, '/office/imports/installs');
+  await page.getByRole('button', { name: 'Preview import' }).click();
+  await expect(page.getByText('Choose a CSV file')).toBeVisible();
+  await page.getByRole('link', { name: 'Cancel' }).click();
+
+  await page.goBack();
+
+  await expect(page.getByRole('button', { name: 'Preview import' })).toBeVisible();
 });
 
 test('exports the installed devices', async ({ openBackOffice }) => {

@@ -39,8 +39,20 @@ ALTER TABLE audit_events ADD COLUMN search_text text
   GENERATED ALWAYS AS (normalize_text(coalesce(detail ->> 'text', detail ->> 'email'))) STORED;
 CREATE INDEX audit_events_search_idx ON audit_events USING gin (search_text gin_trgm_ops);
 
+-- A bulk change that a planner has previewed. It gives the preview a URL, and is applied only once.
+CREATE TABLE bulk_previews (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  account_id uuid NOT NULL REFERENCES accounts,
+  selection json NOT NULL, -- The action, and the list's filters or ticked installs.
+  form_values json NOT NULL,
+  applied_at timestamptz,
+  applied_count integer,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+
 -- Down Migration
 
+DROP TABLE bulk_previews;
 ALTER TABLE audit_events DROP COLUMN search_text;
 CREATE INDEX ON audit_events USING gin (coalesce(detail ->> 'text', detail ->> 'email') gin_trgm_ops);
 DROP INDEX accounts_sort_name_idx;

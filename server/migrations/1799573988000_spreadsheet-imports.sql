@@ -37,13 +37,12 @@ CREATE TABLE import_column_matches (
   PRIMARY KEY (kind, header)
 );
 
-ALTER TABLE import_uploads
-  ADD COLUMN options json NOT NULL DEFAULT '{}',
-  ADD COLUMN plan_hash text; -- Of the preview that was shown last.
+-- Both are set when the upload is imported, which also empties its content.
+ALTER TABLE import_uploads ADD COLUMN applied_at timestamptz, ADD COLUMN summary text;
 
 -- Down Migration
 
-ALTER TABLE import_uploads DROP COLUMN options, DROP COLUMN plan_hash;
+ALTER TABLE import_uploads DROP COLUMN applied_at, DROP COLUMN summary;
 DROP TABLE import_column_matches, imported_installs, imported_sites;
 DROP INDEX sites_address_key_idx, sites_store_key_idx;
 CREATE INDEX ON sites (lower(name), lower(address_line), lower(city));

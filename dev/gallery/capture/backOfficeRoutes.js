@@ -47,6 +47,11 @@ async function damagePhoto(page, { pool, mediaStore }) {
   await truncate(mediaStore.getUploadPath(rows[0].file_name), 100);
 }
 
+async function returnToPreview(page) {
+  await page.waitForURL((url) => !url.pathname.includes('/imports/'));
+  await page.goBack();
+}
+
 const pressButton = (name) => (page) => page.getByRole('button', { name }).click();
 
 const fillField = (label, text) => (page) => page.getByLabel(label, { exact: true }).fill(text);
@@ -156,6 +161,17 @@ export const ROUTES = {
     fillField('Title', 'Thermostat terminals and wires'),
     pressButton('Save to draft'),
     'Review and publish',
+  ],
+  'surveys-review-cancelled-install': [
+    '/drafts/surveys/thermostat/steps/thermostat-photos/delete',
+    pressButton('Delete'),
+    'Review and publish',
+  ],
+  'import-applied': [
+    '/imports/serials',
+    previewSample('serials'),
+    pressButton(/^Import \d/),
+    returnToPreview,
   ],
   'api-key': ['/api-keys/new', fillField('Name', 'Corvane Cloud'), pressButton('Create key')],
 };

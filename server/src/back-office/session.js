@@ -99,6 +99,7 @@ export function createAccountLoader({ pool }) {
     const account = accountId ? await findActiveAccount(pool, accountId) : null;
     response.locals.account = account?.sessionVersion === sessionVersion ? account : null;
     response.locals.pageUrl = getPageUrl(request);
+    response.locals.isPost = request.method === 'POST';
     response.locals.today = getToday(request.session.timeZone);
     response.locals.getCsrfToken = () => csrf.generateToken(request);
     next();

@@ -181,7 +181,11 @@ const ERROR_CATALOGUE = {
   ],
   selection_changed: [
     409,
-    'An install changed after your preview, so nothing was saved. Preview it again.',
+    'An install changed after your preview, so nothing was saved. Check this new preview.',
+  ],
+  preview_expired: [
+    410,
+    'A preview is kept for a day. Select the installs again to make a new one.',
   ],
   record_changed: [
     409,

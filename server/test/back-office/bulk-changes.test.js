@@ -4,8 +4,8 @@ import { findInstall } from '../../src/features/installs/queries.js';
 import { addCalendarDays, getToday } from '../../src/infrastructure/calendar.js';
 import { PAGE_SIZE } from '../../src/infrastructure/database/pagination.js';
 import { createTestAccount } from '../support/factories.js';
-import { postFormTwice, startOfficeServer } from '../support/office-client.js';
-import { createPlannedInstall, readHiddenValue } from '../support/rollout.js';
+import { signInToOffice, startOfficeServer } from '../support/office-client.js';
+import { createPlannedInstall, previewBulkChange } from '../support/rollout.js';
 
 const server = await startOfficeServer();
 after(server.close);
@@ -27,14 +27,11 @@ async function createInstalls(...fieldSets) {
   };
 }
 
-/** Previews a change, and returns the fields that confirm it. */
-async function previewChange(path, fields) {
-  const { text } = await office.postForm(path, fields);
-  return { ...fields, previewedInstalls: readHiddenValue(text, 'previewedInstalls') };
-}
+const previewChange = (path, fields) => previewBulkChange(office, path, fields);
 
 async function applyChange(path, fields) {
-  return office.postForm(path, await previewChange(path, fields));
+  const { confirmChange } = await previewChange(path, fields);
+  return confirmChange();
 }
 
 function readField(ids, name) {
@@ -70,8 +67,9 @@ test('moves only the selected rows', async () => {
 
 test('moves once when the confirmation is posted twice', async () => {
   const { ids, getPath } = await createInstalls({ dayOffset: 1 });
+  const { confirmChange } = await previewChange(getPath('move'), WEEK_LATER);
 
-  await postFormTwice(office, getPath('move'), await previewChange(getPath('move'), WEEK_LATER));
+  await Promise.all([confirmChange(), confirmChange()]);
 
   assert.deepEqual(await readField(ids, 'scheduledDate'), [getDate(8)]);
 });
@@ -79,10 +77,10 @@ test('moves once when the confirmation is posted twice', async () => {
 test('changes none when one install changed after the preview', async () => {
   const { ids, getPath } = await createInstalls({ dayOffset: 1 }, { dayOffset: 1 });
   ids.sort();
-  const confirmation = await previewChange(getPath('move'), WEEK_LATER);
+  const { confirmChange } = await previewChange(getPath('move'), WEEK_LATER);
   await office.postForm(`/installs/${ids[1]}/reschedule`, { scheduledDate: getDate(3) });
 
-  const response = await office.postForm(getPath('move'), confirmation);
+  const response = await confirmChange();
 
   assert.match(response.text, /changed after your preview/);
   assert.deepEqual(await readField(ids, 'scheduledDate'), [getDate(1), getDate(3)]);
@@ -125,4 +123,36 @@ test('rejects a move to a mistyped year', async () => {
   });
 
   assert.match(response.text, /Check the year/);
+});
+
+test('a confirmed preview says that its change is made', async () => {
+  const { getPath } = await createInstalls({});
+  const { path, confirmChange } = await previewChange(getPath('move'), WEEK_LATER);
+  await confirmChange();
+
+  assert.match(await office.readPage(path), /already made[^]*1 install moved/);
+});
+
+test('Back on a preview opens the form with its values', async () => {
+  const { getPath } = await createInstalls({});
+  const { path } = await previewChange(getPath('cancel'), { reason: 'Contract ended' });
+
+  assert.match(await office.readPage(`${path}/edit`), />Contract ended<\/textarea>/);
+});
+
+test('a preview whose technician was deactivated since shows the form with that error', async () => {
+  const { getPath } = await createInstalls({});
+  const { id: technicianId } = await createTestAccount(context);
+  const { confirmChange } = await previewChange(getPath('reassign'), { technicianId });
+  await context.pool.query('UPDATE accounts SET is_active = false WHERE id = $1', [technicianId]);
+
+  assert.match((await confirmChange()).text, /id="technicianId-error"/);
+});
+
+test('another account cannot open a preview', async () => {
+  const { getPath } = await createInstalls({});
+  const { path } = await previewChange(getPath('move'), WEEK_LATER);
+  const reviewer = await signInToOffice(server);
+
+  assert.equal((await reviewer.getPage(path)).status, 410);
 });

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { getToday } from '../../src/infrastructure/calendar.js';
 import { assertErrorResponse } from '../support/assertions.js';
 import { collectNotifications, startOfficeServer } from '../support/office-client.js';
+import { previewBulkChange } from '../support/rollout.js';
 import {
   createAnsweredInstall,
   createAssignedInstall,
@@ -155,9 +156,12 @@ test('restores an install beside another open one once that is confirmed', async
 test('marks an install whose site has another open one in a bulk restore’s preview', async () => {
   const { installId } = await createSupersededInstall();
 
-  const response = await office.postForm(`/installs/bulk?action=restore&installId=${installId}`);
+  const { html } = await previewBulkChange(
+    office,
+    `/installs/bulk?action=restore&installId=${installId}`,
+  );
 
-  assert.match(response.text, /Its site has another open install/);
+  assert.match(html, /Its site has another open install/);
 });
 
 test('offers no flag on a cancelled install', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createTestAccount } from '../support/factories.js';
 import { startOfficeServer } from '../support/office-client.js';
-import { createPlannedInstall, readHiddenValue } from '../support/rollout.js';
+import { createPlannedInstall, previewBulkChange } from '../support/rollout.js';
 import { deactivateAccount } from '../support/scenarios.js';
 
 const { context, office, close } = await startOfficeServer();
@@ -56,11 +56,7 @@ test('promises no sync to the phone of a deactivated technician', async () => {
 /** Previews a bulk restore, and returns a function that confirms it. */
 async function previewRestore(installId) {
   const path = `/installs/bulk?action=restore&installId=${installId}`;
-  const previewedInstalls = readHiddenValue(
-    (await office.postForm(path)).text,
-    'previewedInstalls',
-  );
-  return () => office.postForm(path, { previewedInstalls });
+  return (await previewBulkChange(office, path)).confirmChange;
 }
 
 const addInstallAtSameSite = (installId) =>

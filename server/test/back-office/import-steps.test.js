@@ -4,12 +4,8 @@ import { after, test } from 'node:test';
 import Papa from 'papaparse';
 import { createTestAccount } from '../support/factories.js';
 import { insertFileTemplate } from '../support/file-fixtures.js';
-import {
-  createOfficeClient,
-  readFieldValue,
-  signInToOffice,
-  startOfficeServer,
-} from '../support/office-client.js';
+import { previewUpload } from '../support/import-preview.js';
+import { createOfficeClient, signInToOffice, startOfficeServer } from '../support/office-client.js';
 import { createScheduleRow, formatCsv } from '../support/spreadsheets.js';
 
 const server = await startOfficeServer();
@@ -17,22 +13,11 @@ after(server.close);
 const { office, context } = server;
 await insertFileTemplate(context);
 
-/** Uploads rows. `post` sends one of the resulting page's forms. */
-async function uploadRows(kind, rows) {
-  const csrfToken = readFieldValue(await office.readPage(`/imports/${kind}`), '_csrf');
-  const { text } = await office.agent
-    .post(`/office/imports/${kind}`)
-    .field('_csrf', csrfToken)
-    .attach('file', formatCsv(rows), 'file.csv');
-  const uploadId = readFieldValue(text, 'uploadId');
-  const post = (action, fields) =>
-    office.postForm(`/imports/${kind}/${action}`, { uploadId, ...fields });
-  return { text, post };
-}
+const uploadRows = (kind, rows) => previewUpload(office, kind, formatCsv(rows));
 
 async function importRows(kind, rows) {
-  const { post } = await uploadRows(kind, rows);
-  assert.equal((await post('confirm')).status, 303);
+  const { confirmImport } = await uploadRows(kind, rows);
+  assert.equal((await confirmImport()).status, 303);
 }
 
 function createRowWithHeader(header) {
@@ -52,17 +37,17 @@ async function downloadLinks() {
 }
 
 test('previews a file once its unknown header is matched', async () => {
-  const { text, post } = await uploadRows('installs', [createRowWithHeader('Restaurant')]);
+  const { text, matchColumns } = await uploadRows('installs', [createRowWithHeader('Restaurant')]);
   assert.match(text, /no column named “Site”[^]*Match columns/);
 
-  const response = await post('columns', { column0: 'name' });
+  const response = await matchColumns({ column0: 'name' });
 
   assert.match(response.text, /1 install to add/);
 });
 
 test('remembers a matched header for the next file', async () => {
-  const { post } = await uploadRows('installs', [createRowWithHeader('Outlet')]);
-  await post('columns', { column0: 'name' });
+  const { matchColumns } = await uploadRows('installs', [createRowWithHeader('Outlet')]);
+  await matchColumns({ column0: 'name' });
 
   const { text } = await uploadRows('installs', [createRowWithHeader('OUTLET')]);
 
@@ -70,10 +55,10 @@ test('remembers a matched header for the next file', async () => {
 });
 
 test('still reads a required column alone after another file left it out', async () => {
-  const { post } = await uploadRows('installs', [
+  const { matchColumns } = await uploadRows('installs', [
     createScheduleRow({ 'Install date': '2027-04-01' }),
   ]);
-  assert.match((await post('columns', { column4: '' })).text, /1 install to add/);
+  assert.match((await matchColumns({ column4: '' })).text, /1 install to add/);
 
   const { text } = await uploadRows('installs', [createScheduleRow()]);
 
@@ -82,11 +67,11 @@ test('still reads a required column alone after another file left it out', async
 
 test('imports dates in the order that the planner chose', async () => {
   const row = createScheduleRow({ Date: '03/04/2027' });
-  const { text, post } = await uploadRows('installs', [row]);
+  const { text, chooseOptions } = await uploadRows('installs', [row]);
   assert.match(text, /Which day is 03\/04\/2027\?/);
 
-  await post('options', { dateOrder: 'dmy' });
-  await post('confirm');
+  const { confirmImport } = await chooseOptions({ dateOrder: 'dmy' });
+  await confirmImport();
 
   const { rows } = await context.pool.query(
     'SELECT scheduled_date FROM installs JOIN sites ON sites.id = site_id WHERE name = $1',
@@ -100,19 +85,19 @@ test('sorts the preview into refused, changed, new and unchanged rows', async ()
   await importRows('installs', [moved, unchanged]);
   const invalid = createScheduleRow({ Date: 'soon' });
   const rows = [unchanged, createScheduleRow(), { ...moved, Date: '2027-03-22' }, invalid];
-  const { post } = await uploadRows('installs', rows);
+  const { chooseOptions } = await uploadRows('installs', rows);
 
-  const { text } = await post('options', { skipInvalid: 'true' });
+  const { text } = await chooseOptions({ skipInvalid: 'true' });
 
   assert.match(text, /Refused[^]*“soon”[^]*Changed[^]*15[^<]*→[^]*New site[^]*Unchanged/);
 });
 
 test('shows a new preview when Lineset changed before the confirmation', async () => {
   const row = createScheduleRow();
-  const { post } = await uploadRows('installs', [row]);
+  const { confirmImport } = await uploadRows('installs', [row]);
   await importRows('installs', [{ ...row, Date: '2027-03-22' }]);
 
-  const response = await post('confirm');
+  const response = await confirmImport();
 
   assert.equal(response.status, 409);
   assert.match(response.text, /something changed in Lineset[^]*1 install to update/);
@@ -161,9 +146,9 @@ test('corrects the firm of an existing account', async () => {
 test('does not offer earlier links again after an import that creates none', async () => {
   const person = createPerson();
   await importRows('accounts', [person]);
-  const { post } = await uploadRows('accounts', [{ ...person, Name: 'Jo Parker' }]);
+  const { confirmImport } = await uploadRows('accounts', [{ ...person, Name: 'Jo Parker' }]);
 
-  assert.equal((await post('confirm')).headers.location, '/office/accounts');
+  assert.equal((await confirmImport()).headers.location, '/office/accounts');
 });
 
 test('previews a firm as other accounts spell it', async () => {
@@ -194,4 +179,32 @@ test('keeps a reviewer out of the account import', async () => {
   const reviewer = await signInToOffice(server);
 
   assert.equal((await reviewer.getPage('/imports/accounts')).status, 403);
+});
+
+test('keeps links that were not downloaded when another file is imported', async () => {
+  const people = [createPerson(), createPerson()];
+
+  for (const person of people) await importRows('accounts', [person]);
+
+  const emails = (await downloadLinks()).map(({ Email }) => Email);
+  assert.deepEqual(
+    emails.slice(-2),
+    people.map(({ Email }) => Email),
+  );
+});
+
+test('leads from the preview of imported accounts to their links', async () => {
+  const { path, confirmImport } = await uploadRows('accounts', [createPerson()]);
+  await confirmImport();
+
+  assert.match(await office.readPage(path), /links">Get the invitation links/);
+});
+
+test('rejects a confirmation whose preview was reloaded in another tab since', async () => {
+  const row = createScheduleRow();
+  const { path, confirmImport } = await uploadRows('installs', [row]);
+  await importRows('installs', [{ ...row, Date: '2027-03-22' }]);
+  await office.readPage(path);
+
+  assert.equal((await confirmImport()).status, 409);
 });

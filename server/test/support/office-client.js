@@ -10,6 +10,11 @@ export function readFieldValue(html, name) {
   return new RegExp(`name="${name}" value="([^"]*)"`).exec(html)?.[1];
 }
 
+/** Returns the path under `/office` to which a response redirects. */
+export function getRedirectPath({ headers }) {
+  return headers.location.replace(/^\/office/, '');
+}
+
 /** A browser's requests to the back office: it keeps cookies, and posts forms with their token. */
 export function createOfficeClient(url) {
   const agent = supertest.agent(url).set('Sec-Fetch-Site', 'same-origin');

@@ -1,6 +1,6 @@
 import { addCalendarDays, getToday } from '../../src/infrastructure/calendar.js';
 import { createInstall } from './factories.js';
-import { readFieldValue } from './office-client.js';
+import { getRedirectPath, readFieldValue } from './office-client.js';
 
 /** Creates an install at a site of its own. `dayOffset` is its date in days from today. */
 export async function createPlannedInstall(
@@ -33,4 +33,12 @@ export function readRowTitles(html) {
 /** Returns a hidden field's value as a browser would post it. */
 export function readHiddenValue(html, name) {
   return readFieldValue(html, name).replaceAll('&#34;', '"').replaceAll('&amp;', '&');
+}
+
+/** Sends a bulk change's form. Returns its preview, and a function that confirms it. */
+export async function previewBulkChange(office, formPath, fields) {
+  const path = getRedirectPath(await office.postForm(formPath, fields));
+  const html = await office.readPage(path);
+  const previewedInstalls = readHiddenValue(html, 'previewedInstalls');
+  return { path, html, confirmChange: () => office.postForm(path, { previewedInstalls }) };
 }

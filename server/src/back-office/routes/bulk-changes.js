@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { Router } from 'express';
 import { z } from 'zod';
 import { listActiveTechnicians } from '../../features/accounts/list-queries.js';
@@ -7,12 +8,15 @@ import {
   MAX_BULK_COUNT,
   previewBulkChange,
 } from '../../features/scheduling/bulk.js';
+import { findBulkPreview, insertBulkPreview } from '../../features/scheduling/preview-queries.js';
+import { AppError } from '../../infrastructure/errors.js';
 import { formatCount } from '../../infrastructure/text-format.js';
 import { createJsonSchema, createListSchema } from '../form-schemas.js';
-import { createDraftForm, getIdempotencyKey, handleForm, redirectWithMessage } from '../forms.js';
+import { EMPTY_FORM, handleForm, redirectWithMessage } from '../forms.js';
 import { readInstallQuery } from '../install-filters.js';
 import { cancellationSchema, scheduleSchema, technicianSchema } from '../install-schemas.js';
 
+const BULK_URL = '/office/installs/bulk';
 const MAX_DAY_COUNT = 365;
 const DAY_COUNT_MESSAGE = `Enter a whole number of days, from -${MAX_DAY_COUNT} to ${MAX_DAY_COUNT}.`;
 
@@ -57,55 +61,112 @@ const previewedInstallsSchema = z
   )
   .max(MAX_BULK_COUNT);
 
+const formatResult = (count, pastTense) => `${formatCount(count, 'install')} ${pastTense}.`;
+
+/** Gives the views the action and the URLs of a selection, which is the form's query. */
+function readSelection(query, response) {
+  const { action, isAllSelected, installId } = selectionSchema.parse(query);
+  const filters = readInstallQuery({ query }, response);
+  Object.assign(response.locals, {
+    action,
+    ...ACTION_PAGES[action],
+    formUrl: `${BULK_URL}?${querystring.stringify(query)}`,
+    listUrl: `/office/installs${response.locals.getListUrl({})}`,
+  });
+  return { filters, installIds: isAllSelected ? undefined : installId };
+}
+
+function parseChange({ locals: { action, schema } }, formValues) {
+  return { ...schema.parse(formValues), action };
+}
+
+function showAppliedPreview({ appliedAt, appliedCount }, response) {
+  const { pastTense, listUrl } = response.locals;
+  const title = 'This change is already made';
+  response.render('applied', {
+    title,
+    section: 'installs',
+    heading: title,
+    summary: formatResult(appliedCount, pastTense),
+    appliedAt,
+    link: { href: listUrl, label: 'Go to Installs' },
+  });
+}
+
 /** Moves, reassigns or cancels the installs that the query selects: a form, a preview, a confirmation. */
 export function createBulkChangeRouter(context) {
   const { pool } = context;
 
-  async function loadSelection(request, response, next) {
-    const { action, isAllSelected, installId } = selectionSchema.parse(request.query);
-    const filters = readInstallQuery(request, response);
-    Object.assign(response.locals, {
-      action,
-      ...ACTION_PAGES[action],
-      installs: await listSelectedInstalls(pool, {
-        filters,
-        installIds: isAllSelected ? undefined : installId,
-      }),
-      listUrl: `/office/installs${response.locals.getListUrl({})}`,
-    });
+  async function loadSelection({ query }, response, next) {
+    response.locals.installs = await listSelectedInstalls(pool, readSelection(query, response));
     next();
   }
 
-  async function showForm(_request, response) {
-    response.render('installs/bulk', { technicians: await listActiveTechnicians(pool) });
-  }
-
-  async function submitForm(request, response) {
-    const { action, schema, installs, pastTense, listUrl, account } = response.locals;
-    const { previewedInstalls, _isEdit, ...values } = request.body;
-    if (_isEdit) {
-      response.locals.form = createDraftForm(values);
-      return showForm(request, response);
-    }
-    const change = { ...schema.parse(values), action };
-    if (!previewedInstalls) {
-      const preview = await previewBulkChange(pool, installs, change);
-      return response.render('installs/bulk-preview', { ...preview, change, values });
-    }
-
-    const confirmedInstalls = createJsonSchema(previewedInstallsSchema).parse(previewedInstalls);
-    await applyBulkChange(context, {
-      installs: confirmedInstalls,
-      change,
-      actorId: account.id,
-      idempotencyKey: getIdempotencyKey(request),
+  async function loadPreview({ params: { previewId } }, response, next) {
+    const preview = await findBulkPreview(pool, {
+      previewId,
+      accountId: response.locals.account.id,
     });
-    return redirectWithMessage(
-      response,
-      listUrl,
-      `${formatCount(confirmedInstalls.length, 'install')} ${pastTense}.`,
-    );
+    if (!preview) throw new AppError('preview_expired');
+    const selection = readSelection(preview.selection, response);
+    if (preview.appliedAt) return showAppliedPreview(preview, response);
+    Object.assign(response.locals, {
+      preview,
+      previewUrl: `${BULK_URL}/${previewId}`,
+      installs: await listSelectedInstalls(pool, selection),
+    });
+    return next();
   }
 
-  return Router().use(loadSelection).get('/', showForm).post('/', handleForm(submitForm, showForm));
+  /** Starts with the values of the preview, if there is one. */
+  async function showForm(_request, response) {
+    const { preview, form = EMPTY_FORM } = response.locals;
+    response.render('installs/bulk', {
+      form: { ...form, values: { ...preview?.formValues, ...form.values } },
+      technicians: await listActiveTechnicians(pool),
+    });
+  }
+
+  async function submitForm({ body, query }, response) {
+    const { account, installs } = response.locals;
+    const { _csrf, _formId, _pageUrl, ...formValues } = body;
+    // Throws what the form must show, such as a date that is out of range.
+    await previewBulkChange(pool, installs, parseChange(response, formValues));
+    const id = await insertBulkPreview(pool, {
+      accountId: account.id,
+      selection: query,
+      formValues,
+    });
+    response.redirect(303, `${BULK_URL}/${id}`);
+  }
+
+  async function renderPreview(_request, response) {
+    const { installs, preview } = response.locals;
+    const change = parseChange(response, preview.formValues);
+    const result = await previewBulkChange(pool, installs, change);
+    response.render('installs/bulk-preview', { ...result, change });
+  }
+
+  /** A change that is no longer valid, such as one to a deactivated technician, shows its form. */
+  const showPreview = handleForm(renderPreview, showForm);
+
+  async function submitConfirmation({ body }, response) {
+    const { account, preview, previewUrl, pastTense, listUrl } = response.locals;
+    const installs = createJsonSchema(previewedInstallsSchema).parse(body.previewedInstalls);
+    const isApplied = await applyBulkChange(context, {
+      previewId: preview.id,
+      installs,
+      change: parseChange(response, preview.formValues),
+      actorId: account.id,
+    });
+    if (!isApplied) return response.redirect(303, previewUrl);
+    return redirectWithMessage(response, listUrl, formatResult(installs.length, pastTense));
+  }
+
+  return Router()
+    .get('/', loadSelection, showForm)
+    .post('/', loadSelection, handleForm(submitForm, showForm))
+    .get('/:previewId', loadPreview, showPreview)
+    .post('/:previewId', loadPreview, handleForm(submitConfirmation, showPreview))
+    .get('/:previewId/edit', loadPreview, showForm);
 }

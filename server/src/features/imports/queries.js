@@ -10,7 +10,7 @@ export async function insertUpload(client, { accountId, kind, fileName, content 
 
 export async function findUpload(client, { uploadId, accountId, kind }) {
   const { rows } = await client.query(
-    `SELECT id, kind, file_name AS "fileName", content, options, plan_hash AS "planHash"
+    `SELECT id, kind, file_name AS "fileName", content, applied_at AS "appliedAt", summary
      FROM import_uploads
      WHERE id = $1 AND account_id = $2 AND kind = $3`,
     [uploadId, accountId, kind],
@@ -18,12 +18,19 @@ export async function findUpload(client, { uploadId, accountId, kind }) {
   return rows[0] ?? null;
 }
 
-export async function updateUpload(client, { id, options, planHash }) {
-  await client.query('UPDATE import_uploads SET options = $2, plan_hash = $3 WHERE id = $1', [
-    id,
-    JSON.stringify(options),
-    planHash,
-  ]);
+export async function isUploadApplied(client, uploadId) {
+  const { rowCount } = await client.query(
+    'SELECT FROM import_uploads WHERE id = $1 AND applied_at IS NOT NULL',
+    [uploadId],
+  );
+  return rowCount > 0;
+}
+
+export async function markUploadApplied(client, uploadId, summary) {
+  await client.query(
+    "UPDATE import_uploads SET applied_at = now(), summary = $2, content = '' WHERE id = $1",
+    [uploadId, summary],
+  );
 }
 
 export async function deleteExpiredUploads(client) {

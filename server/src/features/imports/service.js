@@ -9,7 +9,12 @@ import { UnreadableFileError } from './file-error.js';
 import { normalizeName } from './header.js';
 import { installImporter } from './install-importer.js';
 import { countChanges, createPlan, createRejectedPlan, hashPlan } from './plan.js';
-import { getColumnMatches, replaceColumnMatches } from './queries.js';
+import {
+  getColumnMatches,
+  isUploadApplied,
+  markUploadApplied,
+  replaceColumnMatches,
+} from './queries.js';
 import { serialImporter } from './serial-importer.js';
 import { formatSummary } from './summary.js';
 
@@ -84,30 +89,53 @@ export function previewImport(context, file) {
   return planImport(context, context.pool, file, false);
 }
 
-/**
- * Applies a file's plan in one transaction. Applies nothing when the plan has an error, or differs
- * from the preview whose `planHash` is given, in which case `isOutdated` is true.
- * @param {ImportFile & { fileName: string, actorId?: string | null, planHash?: string }} file
- * @returns {Promise<ImportPlan & { isOutdated?: boolean, invitations?: object[] }>}
- */
-export async function runImport(context, { fileName, actorId = null, planHash, ...file }) {
-  const importer = IMPORTERS[file.kind];
-  const { installIds = [], ...result } = await withTransaction(context.pool, async (client) => {
-    await importer.acquireLock(client);
-    const plan = await planImport(context, client, file, true);
-    if (plan.errors.length > 0) return plan;
-    // A repeated confirmation finds every row unchanged, which is not a difference to report.
-    const hasEffect = plan.counts.skip < plan.rows.length;
-    if (planHash && hasEffect && planHash !== hashPlan(plan)) return { ...plan, isOutdated: true };
+/** Applies a plan that has no error, under the importer's lock. */
+async function applyPlan(client, plan, { kind, fileName, actorId = null }) {
+  const importer = IMPORTERS[kind];
+  const outcome = await importer.applyImport(client, plan.rows, { actorId });
+  if (countChanges(plan) > 0) {
+    const text = `${fileName}: ${formatSummary(kind, plan.counts)}`;
+    const detail = { text, fileName, ...plan.counts };
+    await recordAuditEvent(client, { type: importer.auditEventType, actorId, detail });
+  }
+  return { ...plan, ...outcome };
+}
 
-    const outcome = await importer.applyImport(client, plan.rows, { actorId });
-    if (countChanges(plan) > 0) {
-      const text = `${fileName}: ${formatSummary(file.kind, plan.counts)}`;
-      const detail = { text, fileName, ...plan.counts };
-      await recordAuditEvent(client, { type: importer.auditEventType, actorId, detail });
-    }
-    return { ...plan, ...outcome };
+/** Runs `runSteps` in a transaction under the importer's lock, and then notifies the phones. */
+async function withImportLock(context, kind, runSteps) {
+  const { installIds = [], ...result } = await withTransaction(context.pool, async (client) => {
+    await IMPORTERS[kind].acquireLock(client);
+    return runSteps(client);
   });
   await publishInstallStatuses(context, installIds);
   return result;
+}
+
+/**
+ * Applies a file's plan in one transaction, or nothing when the plan has an error.
+ * @param {ImportFile & { fileName: string, actorId?: string | null }} file
+ * @returns {Promise<ImportPlan & { invitations?: object[] }>}
+ */
+export function runImport(context, file) {
+  return withImportLock(context, file.kind, async (client) => {
+    const plan = await planImport(context, client, file, true);
+    return plan.errors.length > 0 ? plan : applyPlan(client, plan, file);
+  });
+}
+
+/**
+ * Like `runImport`, for a stored upload. It applies the upload once, and only as it was previewed.
+ * @param {ImportFile & { id: string, fileName: string, actorId: string, planHash: string }} upload
+ * @returns {Promise<{ isRepeat: true } | ImportPlan & { isOutdated?: true, invitations?: object[] }>}
+ */
+export function confirmUpload(context, upload) {
+  return withImportLock(context, upload.kind, async (client) => {
+    if (await isUploadApplied(client, upload.id)) return { isRepeat: true };
+    const plan = await planImport(context, client, upload, true);
+    if (plan.errors.length > 0 || hashPlan(plan) !== upload.planHash) {
+      return { ...plan, isOutdated: true };
+    }
+    await markUploadApplied(client, upload.id, formatSummary(upload.kind, plan.counts));
+    return applyPlan(client, plan, upload);
+  });
 }

@@ -3,6 +3,7 @@ import { deleteExpiredUploads } from '../imports/queries.js';
 import { quarantineOrphanedUploads } from '../media/cleanup.js';
 import { verifyRepairableMedia } from '../media/integrity.js';
 import { deleteExpiredPresences } from '../presence/queries.js';
+import { deleteExpiredBulkPreviews } from '../scheduling/preview-queries.js';
 import { quarantineUnusedGuideImages } from './guide-images.js';
 
 const FIRST_RUN_DELAY_MS = 5 * 60 * 1000;
@@ -12,6 +13,7 @@ const RUN_INTERVAL_MS = 6 * 60 * 60 * 1000;
 export async function runMaintenance(context) {
   await deleteExpiredCredentials(context.pool);
   await deleteExpiredUploads(context.pool);
+  await deleteExpiredBulkPreviews(context.pool);
   await deleteExpiredPresences(context.pool);
   const orphanCount = await quarantineOrphanedUploads(context);
   await quarantineUnusedGuideImages(context);

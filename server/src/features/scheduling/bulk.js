@@ -12,6 +12,7 @@ import {
   changeTechnicians,
   removeCancellations,
 } from './changes.js';
+import { markBulkPreviewApplied } from './preview-queries.js';
 import {
   assertPlausibleDate,
   canAssign,
@@ -119,10 +120,11 @@ async function assertDuplicatesPreviewed(client, previewedById) {
 
 /**
  * Changes every previewed install in one transaction, or none if one has changed since its preview.
- * @param {{ installs: PreviewedInstall[], change: BulkChange, actorId: string,
- *   idempotencyKey?: string }} request
+ * @param {{ previewId: string, installs: PreviewedInstall[], change: BulkChange,
+ *   actorId: string }} request
+ * @returns {Promise<boolean>} false, and changes nothing, if the preview was applied before
  */
-export async function applyBulkChange(context, { installs, change, ...target }) {
+export async function applyBulkChange(context, { previewId, installs, change, actorId }) {
   const previewedById = new Map(installs.map((install) => [install.id, install]));
   const installIds = [...previewedById.keys()];
   async function applyChanges(client, lockedInstalls) {
@@ -135,8 +137,11 @@ export async function applyBulkChange(context, { installs, change, ...target }) 
       })),
     );
   }
-  await withTransaction(context.pool, (client) =>
-    applyInstallChanges(client, { ...target, installIds }, applyChanges),
-  );
-  await publishInstallStatuses(context, installIds);
+  const isApplied = await withTransaction(context.pool, async (client) => {
+    if (!(await markBulkPreviewApplied(client, previewId, installIds.length))) return false;
+    await applyInstallChanges(client, { actorId, installIds }, applyChanges);
+    return true;
+  });
+  if (isApplied) await publishInstallStatuses(context, installIds);
+  return isApplied;
 }

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import pg from 'pg';
 import { hashPlan } from '../../../src/features/imports/plan.js';
-import { previewImport, runImport } from '../../../src/features/imports/service.js';
+import { confirmUpload, previewImport, runImport } from '../../../src/features/imports/service.js';
 import { getBundle } from '../../../src/features/installs/bundle.js';
 import { changeInstall } from '../../../src/features/installs/write.js';
 import { addCancellations, changeDates } from '../../../src/features/scheduling/changes.js';
@@ -276,7 +277,7 @@ test('applies nothing when the plan is no longer the one that was previewed', as
   const planHash = hashPlan(await previewImport(context, file));
   await changeInOffice(installId, changeDates, { scheduledDate: '2027-04-01' });
 
-  const { isOutdated } = await runImport(context, { ...file, planHash });
+  const { isOutdated } = await confirmUpload(context, { ...file, id: randomUUID(), planHash });
 
   assert.deepEqual([isOutdated, await listDates(row)], [true, ['2027-04-01']]);
 });

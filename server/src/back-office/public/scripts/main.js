@@ -1,5 +1,6 @@
 import { enhanceForms } from './forms.js';
 import { attachGuideUpload } from './guide-upload.js';
+import { reloadWhenRestored, replacePostEntry } from './history.js';
 import { startLiveUpdates } from './live-lists.js';
 import { localizeTimes } from './local-time.js';
 import { attachPhotoViewer } from './photo-viewer.js';
@@ -24,6 +25,8 @@ function revealCurrentLink(link) {
 
 localizeTimes();
 document.querySelectorAll('nav > [aria-current]').forEach(revealCurrentLink);
+document.querySelectorAll('meta[name="form-page-url"]').forEach(replacePostEntry);
+if (document.querySelector('[data-preview]')) reloadWhenRestored();
 removeSentDraft();
 document.querySelectorAll('.review-form').forEach(attachReviewForm);
 document.querySelectorAll('[data-presence-url]').forEach(reportPresence);

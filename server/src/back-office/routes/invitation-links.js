@@ -1,0 +1,39 @@
+import { Router } from 'express';
+import { formatInvitationCsv } from '../../features/exports/invitation-export.js';
+import { requireRecord } from '../../infrastructure/errors.js';
+import { saveSession } from '../session.js';
+
+// Only the links' hashes are in the database, so the session holds an import's links for the download.
+
+export const LINKS_URL = '/office/imports/accounts/links';
+
+/** Stores an import's links, after those of earlier imports that have not been downloaded. */
+export function storeInvitations(session, uploadId, invitations) {
+  const newEmails = new Set(invitations.map(({ email }) => email));
+  const keptInvitations = (session.invitations ?? []).filter(
+    ({ email, isDownloaded }) => !isDownloaded && !newEmails.has(email),
+  );
+  session.invitations = [...keptInvitations, ...invitations.map((each) => ({ ...each, uploadId }))];
+}
+
+export function createInvitationLinkRouter({ config }) {
+  function showLinks({ session }, response) {
+    const invitations = requireRecord(session.invitations);
+    response.render('imports/links', {
+      title: 'Invitation links',
+      section: 'accounts',
+      invitations,
+    });
+  }
+
+  async function sendLinks(request, response) {
+    const invitations = requireRecord(request.session.invitations);
+    request.session.invitations = invitations.map((each) => ({ ...each, isDownloaded: true }));
+    await saveSession(request);
+    response
+      .attachment('lineset-invitation-links.csv')
+      .send(formatInvitationCsv(config, invitations));
+  }
+
+  return Router().get('/links', showLinks).get('/links.csv', sendLinks);
+}
