@@ -1,7 +1,7 @@
 import { validateAnswer } from './answer.js';
 import { getCheckOutcome } from './checks.js';
 import { parseIdentifier } from './identifier.js';
-import { findActiveIncident, listActiveIncidents } from './incidents.js';
+import { findActiveIncident } from './incidents.js';
 import { isGapTooSmall } from './setpoint.js';
 import {
   countLongestPath,
@@ -44,6 +44,8 @@ import { findWiringWarnings } from './wiring.js';
  * @property {number} queuedCount the uncommissioned devices whose request a phone has queued
  * @property {number} doneStepCount
  * @property {number} totalStepCount
+ *
+ * @typedef {{ serial: string, device: object, updatedAt: string }} SerialClaim
  */
 
 /** The kinds of step that must be valid before a device is commissioned. */
@@ -150,42 +152,46 @@ export function evaluateDevice({
 }
 
 /**
+ * Returns a device's valid serial, for `findDuplicateSerials`. One that is not installed has none.
+ * @param {{ device: object, steps: object[], answers: object[], incidents: object[] }} input as in
+ *   `evaluateDevice`
+ * @returns {SerialClaim | null}
+ */
+export function getSerialClaim({ device, steps, answers, incidents }) {
+  const step = steps.find(
+    ({ isSerial, equipmentType }) => isSerial && equipmentType === device.equipmentType,
+  );
+  const answer = answers.find(({ stepId }) => stepId === step?.id);
+  if (!answer?.value || findActiveIncident(incidents, 'not_installed')) return null;
+  const serial = parseIdentifier(answer.value, step.pattern);
+  return serial === null ? null : { serial, device, updatedAt: answer.updatedAt };
+}
+
+function compareSerialClaims(first, second) {
+  const getRank = ({ device }) => HOLDER_RANKS[device.commissionState] ?? 0;
+  return (
+    getRank(second) - getRank(first) ||
+    Date.parse(first.updatedAt) - Date.parse(second.updatedAt) ||
+    (first.device.id < second.device.id ? -1 : 1)
+  );
+}
+
+/**
  * Finds the devices whose serial another device holds: one that is commissioned or queued with it,
- * or else the one that was answered first. A device that is not installed holds none.
- * @param {{ devices: object[], steps: object[], answers: object[], incidents?: object[] }} install
- *   only the answers to serial steps are read
+ * or else the one that was answered first.
+ * @param {SerialClaim[]} claims
  * @returns {Map<string, string>} the holder's label, by the other device's id
  */
-export function findDuplicateSerials({ devices, steps, answers, incidents = [] }) {
-  const serialSteps = new Map(steps.filter((step) => step.isSerial).map((step) => [step.id, step]));
-  const labels = new Map(devices.map((device) => [device.id, device.label]));
-  listActiveIncidents(incidents, 'not_installed').forEach(({ deviceId }) =>
-    labels.delete(deviceId),
-  );
-  const ranks = new Map(
-    devices.map(({ id, commissionState }) => [id, HOLDER_RANKS[commissionState] ?? 0]),
-  );
-  const serialAnswers = answers
-    .filter(
-      ({ deviceId, stepId, value }) => value && serialSteps.has(stepId) && labels.has(deviceId),
-    )
-    .sort(
-      (first, second) =>
-        ranks.get(second.deviceId) - ranks.get(first.deviceId) ||
-        Date.parse(first.updatedAt) - Date.parse(second.updatedAt) ||
-        (first.deviceId < second.deviceId ? -1 : 1),
-    );
-
-  const firstLabelsBySerial = new Map();
+export function findDuplicateSerials(claims) {
+  const holdersBySerial = new Map();
+  for (const claim of claims) {
+    const holder = holdersBySerial.get(claim.serial);
+    if (!holder || compareSerialClaims(claim, holder) < 0) holdersBySerial.set(claim.serial, claim);
+  }
   const duplicates = new Map();
-  for (const { deviceId, stepId, value } of serialAnswers) {
-    const serial = parseIdentifier(value, serialSteps.get(stepId).pattern);
-    if (serial === null) continue;
-    if (firstLabelsBySerial.has(serial)) {
-      duplicates.set(deviceId, firstLabelsBySerial.get(serial));
-    } else {
-      firstLabelsBySerial.set(serial, labels.get(deviceId));
-    }
+  for (const claim of claims) {
+    const holder = holdersBySerial.get(claim.serial);
+    if (holder !== claim) duplicates.set(claim.device.id, holder.device.label);
   }
   return duplicates;
 }
@@ -228,20 +234,20 @@ export function groupByDeviceId(records) {
  * @returns {InstallEvaluation}
  */
 export function evaluateInstall({ steps, devices, answers, photos, incidents = [] }) {
-  const duplicates = findDuplicateSerials({ devices, steps, answers, incidents });
   const answersByDeviceId = groupByDeviceId(answers);
   const photosByDeviceId = groupByDeviceId(photos);
   const incidentsByDeviceId = groupByDeviceId(incidents);
+  const inputs = devices.map((device) => ({
+    device,
+    steps,
+    answers: answersByDeviceId.get(device.id) ?? [],
+    photos: photosByDeviceId.get(device.id) ?? [],
+    incidents: incidentsByDeviceId.get(device.id) ?? [],
+  }));
+  const duplicates = findDuplicateSerials(inputs.map(getSerialClaim).filter(Boolean));
   return summarizeEvaluations(
-    devices.map((device) =>
-      evaluateDevice({
-        device,
-        steps,
-        answers: answersByDeviceId.get(device.id) ?? [],
-        photos: photosByDeviceId.get(device.id) ?? [],
-        incidents: incidentsByDeviceId.get(device.id) ?? [],
-        duplicateOfLabel: duplicates.get(device.id),
-      }),
+    inputs.map((input) =>
+      evaluateDevice({ ...input, duplicateOfLabel: duplicates.get(input.device.id) }),
     ),
     incidentsByDeviceId.get(null) ?? [],
   );

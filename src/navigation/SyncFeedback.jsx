@@ -6,7 +6,7 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useAdapters } from '@context/AdaptersContext';
 import { isInstallApproved } from '@domain/install-status';
-import { selectIsOnline, selectNotices, selectSyncStatus } from '@store/selectors';
+import { selectHasSyncConditions, selectIsOnline, selectNotices } from '@store/selectors';
 import { dismissNotice } from '@store/thunks';
 import { showToast } from '@utils/toast';
 
@@ -48,7 +48,7 @@ function useNoticeToasts() {
 function useSyncAnnouncements() {
   const { t } = useTranslation('common');
   const isOnline = useSelector(selectIsOnline);
-  const hasUnsentItems = useSelector((state) => selectSyncStatus(state).conditions.length > 0);
+  const hasUnsentItems = useSelector(selectHasSyncConditions);
   const previousIsOnline = useRef(isOnline);
   const hasOfflineBacklog = useRef(false);
 

@@ -1,7 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { isStepEditable } from '@domain/editing.js';
-import { evaluateDevice, findDuplicateSerials, summarizeEvaluations } from '@domain/evaluation.js';
+import {
+  evaluateDevice,
+  findDuplicateSerials,
+  getSerialClaim,
+  summarizeEvaluations,
+} from '@domain/evaluation.js';
 import { isInstallOpen } from '@domain/install-status.js';
 import { localizeStep } from '@domain/step-text.js';
 import { findSubmitBlockers } from '@domain/submit.js';
@@ -25,13 +30,12 @@ const localizeSteps = weakMapMemoize((steps, language) =>
     : steps,
 );
 
+const getViewSerialClaim = weakMapMemoize((deviceView, steps) =>
+  getSerialClaim({ ...deviceView, steps }),
+);
+
 const findDuplicates = weakMapMemoize((deviceViews, steps) =>
-  findDuplicateSerials({
-    devices: deviceViews.map(({ device }) => device),
-    answers: deviceViews.flatMap(({ answers }) => answers),
-    incidents: deviceViews.flatMap(({ incidents }) => incidents),
-    steps,
-  }),
+  findDuplicateSerials(deviceViews.map((view) => getViewSerialClaim(view, steps)).filter(Boolean)),
 );
 
 const evaluateDeviceView = weakMapMemoize((deviceView, steps, duplicateOfLabel) =>

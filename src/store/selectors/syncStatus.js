@@ -4,7 +4,11 @@ import { listUnrepairableImages } from '@repositories/readModels/damagedImages.j
 import { getSubmitBlockers } from '@repositories/readModels/localEvaluation.js';
 import { listMissingInstalls } from '@repositories/pulls/unlistedInstalls.js';
 import { getDroppedItems } from '@repositories/storage/droppedItems.js';
-import { getOutboxItems, listAllOutboxItems } from '@repositories/storage/tables.js';
+import {
+  countOutboxItems,
+  getOutboxItems,
+  listAllOutboxItems,
+} from '@repositories/storage/tables.js';
 import { isBlockingSubmit } from '@sync/outboxSchedule.js';
 
 import { selectLanguageCode } from './app.js';
@@ -131,6 +135,11 @@ export const selectSyncStatus = createSelector(
     };
   },
 );
+
+/** Whether the phone has any condition. An outbox item always gives one, so no item is read. */
+export function selectHasSyncConditions(state) {
+  return countOutboxItems(state.tables) > 0 || selectSyncStatus(state).conditions.length > 0;
+}
 
 /**
  * Returns the failure that delays some of an install's outbox items, or null. A rejection applies
