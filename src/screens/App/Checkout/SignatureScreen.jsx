@@ -98,7 +98,7 @@ const SignatureScreen = ({ route, navigation }) => {
             />
             <View style={styles.baseline}>
               <AppText variant="caption" color="brand" numberOfLines={1}>
-                {managerName.trim() || t('pad.signHere')}
+                {managerName.trim() || (!isLocked && t('pad.signHere'))}
               </AppText>
             </View>
           </View>
