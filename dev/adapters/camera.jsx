@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useSyncExternalStore } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 
 import { getControls, subscribeToControls, updateControls } from '../preview/controls';
@@ -41,6 +47,10 @@ const CameraPreview = ({ ref, style, isTorchOn, onReady, onBarcode }) => {
   const { photoId, barcode } = useSyncExternalStore(subscribeToControls, getControls);
   const photo = SAMPLE_PHOTOS.find(({ id }) => id === photoId) ?? SAMPLE_PHOTOS[0];
   const isScanning = Boolean(onBarcode);
+  const centerRef = useRef(null);
+  const handleLayout = ({ nativeEvent: { layout } }) => {
+    centerRef.current = { x: layout.width / 2, y: layout.height / 2 };
+  };
 
   useImperativeHandle(ref, () => ({ takePicture: () => renderJpeg(photo) }));
 
@@ -50,7 +60,7 @@ const CameraPreview = ({ ref, style, isTorchOn, onReady, onBarcode }) => {
   }, []);
 
   // A real scanner reports a barcode for as long as it is in view.
-  const reportBarcode = useEffectEvent(() => onBarcode(barcode));
+  const reportBarcode = useEffectEvent(() => onBarcode({ ...barcode, center: centerRef.current }));
   useEffect(() => {
     if (!isScanning || !barcode) return undefined;
     const timerId = setInterval(() => reportBarcode(), REPORT_INTERVAL_MS);
@@ -60,7 +70,7 @@ const CameraPreview = ({ ref, style, isTorchOn, onReady, onBarcode }) => {
   useEffect(() => (isScanning ? () => updateControls({ barcode: null }) : undefined), [isScanning]);
 
   return (
-    <View style={[styles.viewfinder, style]}>
+    <View onLayout={handleLayout} style={[styles.viewfinder, style]}>
       {!isScanning && (
         <Image source={{ uri: getPhotoUri(photo) }} style={StyleSheet.absoluteFill} />
       )}

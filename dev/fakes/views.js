@@ -42,7 +42,7 @@ export function createFakeCamera({
     setPermission(nextPermission) {
       currentPermission = nextPermission;
     },
-    scanBarcode: ({ data, type = 'code128', center = null }) =>
+    scanBarcode: ({ data, type = 'code128', center = { x: 0, y: 0 } }) =>
       previewProps?.onBarcode?.({ data, type, center }),
     /** Returns the mounted preview's props, or null while the camera is closed. */
     getPreviewProps: () => previewProps,

@@ -57,6 +57,13 @@ export const CAMERA_STATES = {
     previewCommands.showBarcode('A4C1380F72B9');
     await app.waitForText('survey:batch.prompt', { device: app.getDevice('Bar').label });
   },
+  async 'camera-scan-no-position'(app) {
+    const camera = createFakeCamera();
+    await app.launch({ adapters: { camera } });
+    await app.showScreen('Camera', app.getTarget('Dining room', IDENTIFIER_STEP_ID));
+    camera.scanBarcode({ data: 'A4C1380F72B9', type: 'code39', center: null });
+    await app.waitForText('survey:camera.useCandidate');
+  },
   async 'camera-start-failed'(app) {
     const camera = createFakeCamera();
     await app.launch({ adapters: { camera } });

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Notice from '@components/molecules/Notice';
@@ -12,9 +13,17 @@ import Viewfinder from './Viewfinder';
  * is as in `useBarcodeScan`, and `successNotice` is Notice props. Other props go to the Viewfinder.
  */
 const ScanViewfinder = ({ step, saveIdentifier, successNotice, ...viewfinderProps }) => {
+  const { t } = useTranslation('survey');
   const styles = useStyles(createStyles);
   const scan = useBarcodeScan(step, saveIdentifier);
-  const notice = scan.errorMessage ? { tone: 'error', message: scan.errorMessage } : successNotice;
+  const candidateNotice = scan.candidate && {
+    isAnnounced: true,
+    tone: 'primary',
+    title: t('camera.checkCandidate', { identifier: scan.candidate }),
+    action: { label: t('camera.useCandidate'), onPress: scan.confirmCandidate },
+  };
+  const errorNotice = scan.errorMessage && { tone: 'error', message: scan.errorMessage };
+  const notice = candidateNotice || errorNotice || successNotice;
 
   return (
     <Viewfinder
