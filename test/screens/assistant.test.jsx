@@ -55,6 +55,12 @@ describe('online', () => {
     expect(screen.getByText('Sales floor · Wiring')).toBeOnTheScreen();
   });
 
+  test('does not offer the step’s section when the guide no longer has it', async () => {
+    await renderSheet({ guide: { ...GUIDE, sections: [] } });
+
+    expect(screen.queryByLabelText(/^Open in the guide/)).toBeNull();
+  });
+
   test('a double tap on Send shows no error', async () => {
     await renderSheet();
     await askQuestion('c wire');

@@ -18,7 +18,7 @@ const AssistantIntro = ({ step, onAsk, onOpenSection }) => {
   const styles = useStyles(createStyles);
   const isOnline = useSelector(selectIsOnline);
   const sectionId = step?.guideSectionId;
-  const sectionTitle = useSelector((state) => selectGuideSection(state, sectionId)?.title);
+  const section = useSelector((state) => selectGuideSection(state, sectionId));
   const suggestions = (step?.terminals ?? [])
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ id }) => t('terminalSuggestion', { terminal: id }));
@@ -26,12 +26,9 @@ const AssistantIntro = ({ step, onAsk, onOpenSection }) => {
   return (
     <>
       <AppText color="textMuted">{isOnline ? t('intro') : t('offlineIntro')}</AppText>
-      {sectionId ? (
-        <CitationChip
-          title={sectionTitle ?? t('guide:title')}
-          onPress={() => onOpenSection({ sectionId })}
-        />
-      ) : null}
+      {section && (
+        <CitationChip title={section.title} onPress={() => onOpenSection({ sectionId })} />
+      )}
       {suggestions.length > 0 && (
         <View style={styles.wrappingRow}>
           {suggestions.map((text) => (
