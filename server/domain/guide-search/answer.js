@@ -1,3 +1,4 @@
+import { getSectionTerms } from './bm25.js';
 import { isConfident, measureSupport } from './confidence.js';
 import { hasTerm } from './coverage.js';
 import { isDefinition, isDesignatorQuery } from './designators.js';
@@ -42,7 +43,7 @@ function selectSuggestions(query, { stepSectionId, equipmentBySectionId }, match
   if (specificTerms.length === 0)
     return equipmentBySectionId.has(stepSectionId) ? [stepSectionId] : [];
   return matches
-    .filter(({ section }) => specificTerms.some((term) => hasTerm(section.terms, term)))
+    .filter(({ section }) => specificTerms.some((term) => hasTerm(getSectionTerms(section), term)))
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ section }) => section.id);
 }

@@ -1,7 +1,8 @@
-import { splitBigram } from './terms.js';
+import { countPassagePairs } from './passage-terms.js';
+import { countAdjacentPairs, splitBigram } from './terms.js';
 
-// BM25+ (Lv and Zhai, 2011) over the fields of a section's `termCounts`. Only single terms have an
-// inverted index, because one of word pairs takes over 50 times the size of the text.
+// BM25+ (Lv and Zhai, 2011) over the fields of a section. Only single terms are indexed. Word pairs
+// are counted in the sections that have both terms, because storing them takes most of the memory.
 
 /** `k` saturates a term's count, `b` normalizes a field's length, and `d` is a match's minimum. */
 export const BM25_PARAMETERS = { k: 0.7, b: 0.5, d: 0.8 };
@@ -18,13 +19,22 @@ export function countTerms(terms) {
   return counts;
 }
 
+/** Returns the terms of a section's chapter, title and body, as `hasTerm` takes them. */
+export function getSectionTerms({ chapterTerms, termCounts }) {
+  return {
+    has: (term) =>
+      termCounts.body.has(term) || termCounts.title.has(term) || chapterTerms.includes(term),
+  };
+}
+
 /** Returns the sections that contain each term, in guide order. */
 export function groupSectionsByTerm(sections) {
   const sectionsByTerm = new Map();
   for (const section of sections) {
-    for (const term of section.terms) {
-      if (!sectionsByTerm.has(term)) sectionsByTerm.set(term, []);
-      sectionsByTerm.get(term).push(section);
+    const { chapterTerms, titleTerms, termCounts } = section;
+    for (const term of new Set([...chapterTerms, ...titleTerms, ...termCounts.body.keys()])) {
+      if (sectionsByTerm.has(term)) sectionsByTerm.get(term).push(section);
+      else sectionsByTerm.set(term, [section]);
     }
   }
   return sectionsByTerm;
@@ -33,18 +43,33 @@ export function groupSectionsByTerm(sections) {
 /** Returns the mean length of each field, which is its number of distinct terms. */
 export function getAverageLengths(sections) {
   const getAverage = (field) =>
-    sections.reduce((sum, { termCounts }) => sum + termCounts[field].size, 0) / sections.length;
+    sections.reduce((sum, { fieldLengths }) => sum + fieldLengths[field], 0) / sections.length;
   return { title: getAverage('title'), body: getAverage('body'), bigrams: getAverage('bigrams') };
 }
 
+function countSectionPairs(section, pair) {
+  if (!pair.every(getSectionTerms(section).has)) return 0;
+  return section.passages.reduce(
+    (count, passage) => count + countPassagePairs(passage, pair),
+    countAdjacentPairs(section.titleTerms, pair),
+  );
+}
+
 /**
- * Returns the sections whose `field` contains `term`, which may be a bigram.
+ * Counts `term`, which may be a bigram, in each section whose `field` contains it.
  * @param {Field} field
+ * @returns {{ section: object, count: number }[]}
  */
-export function findSections({ sectionsByTerm }, field, term) {
-  const [firstTerm] = splitBigram(term);
-  const candidates = sectionsByTerm.get(firstTerm) ?? [];
-  return candidates.filter(({ termCounts }) => termCounts[field].has(term));
+export function findOccurrences({ sectionsByTerm }, field, term) {
+  const terms = splitBigram(term);
+  const isBigram = terms.length === 2;
+  if (isBigram !== (field === 'bigrams')) return [];
+  return (sectionsByTerm.get(terms[0]) ?? [])
+    .map((section) => ({
+      section,
+      count: isBigram ? countSectionPairs(section, terms) : section.termCounts[field].get(term),
+    }))
+    .filter(({ count }) => count > 0);
 }
 
 /**
@@ -54,12 +79,11 @@ export function findSections({ sectionsByTerm }, field, term) {
  */
 export function scoreTerm(guideIndex, field, term) {
   const { k, b, d } = BM25_PARAMETERS;
-  const matches = findSections(guideIndex, field, term);
+  const matches = findOccurrences(guideIndex, field, term);
   const otherCount = guideIndex.sections.size - matches.length;
   const rarity = Math.log(1 + (otherCount + 0.5) / (matches.length + 0.5));
-  return matches.map(({ id, termCounts }) => {
-    const count = termCounts[field].get(term);
-    const lengthFactor = 1 - b + (b * termCounts[field].size) / guideIndex.averageLengths[field];
+  return matches.map(({ section: { id, fieldLengths }, count }) => {
+    const lengthFactor = 1 - b + (b * fieldLengths[field]) / guideIndex.averageLengths[field];
     return { id, score: rarity * (d + (count * (k + 1)) / (count + k * lengthFactor)) };
   });
 }

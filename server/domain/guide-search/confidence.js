@@ -1,5 +1,7 @@
+import { getSectionTerms } from './bm25.js';
 import { hasTerm, measureCoverage } from './coverage.js';
 import { getNamedDesignators } from './designators.js';
+import { getContextTerms, getOwnTerms, hasBigram, toTermLookup } from './passage-terms.js';
 
 // Every measure here is a share or a scaled weight, never a raw BM25 score, so the thresholds do
 // not depend on the size of the guide.
@@ -27,7 +29,7 @@ export function measureSupport(query, { section, passageMatch }) {
   );
   return (
     PASSAGE_COVERAGE_WEIGHT * passageMatch.coverage +
-    (1 - PASSAGE_COVERAGE_WEIGHT) * measureCoverage(query, section.terms) +
+    (1 - PASSAGE_COVERAGE_WEIGHT) * measureCoverage(query, getSectionTerms(section)) +
     MATCHED_WEIGHT_BONUS.weight * (matchedWeight - MATCHED_WEIGHT_BONUS.neutral)
   );
 }
@@ -58,17 +60,18 @@ function matchesByStemOnly({ terms, stemOnlyTerms, totalWeight }) {
  * "heats with gas or oil, and uses its compressor" contains "compressor oil".
  */
 function isIncidentalMatch(query, { section, passageMatch }) {
-  const { titleTerms, subjectTerms, contextTerms, bigrams } = passageMatch.passage;
+  const { passage } = passageMatch;
   const specificTerms = query.terms.filter(({ isGeneric }) => !isGeneric);
-  const matchedTerms = specificTerms.filter((term) => hasTerm(contextTerms, term));
+  const matchedTerms = specificTerms.filter((term) => hasTerm(getContextTerms(passage), term));
   const isOnSubject = matchedTerms.some(
-    (term) => hasTerm(titleTerms, term) || hasTerm(subjectTerms, term),
+    (term) =>
+      hasTerm(passage.titleTerms, term) || hasTerm(toTermLookup(passage.subjectTerms), term),
   );
   if (isOnSubject || matchedTerms.length > MAX_INCIDENTAL_TERM_COUNT) return false;
   const hasPhrase =
     specificTerms.length === 1 ||
     query.stepEquipmentSections.includes(section) ||
-    query.bigrams.some((bigram) => bigrams.includes(bigram));
+    query.bigrams.some((bigram) => hasBigram(passage, bigram));
   return matchedTerms.length < specificTerms.length || !hasPhrase;
 }
 
@@ -78,10 +81,9 @@ function isIncidentalMatch(query, { section, passageMatch }) {
  */
 function getExampleAdjustment(query, [best, second]) {
   const { passage, coverage } = best.passageMatch;
-  const ownTerms = new Set([...passage.titleTerms, ...passage.terms]);
-  if (measureCoverage(query, ownTerms) === coverage) return 0;
+  if (measureCoverage(query, getOwnTerms(passage)) === coverage) return 0;
   const missingWeights = query.terms
-    .filter((term) => !term.isGeneric && !hasTerm(passage.contextTerms, term))
+    .filter((term) => !term.isGeneric && !hasTerm(getContextTerms(passage), term))
     .map(({ weight }) => weight);
   return (
     EXAMPLE_ADJUSTMENTS.base +

@@ -1,3 +1,4 @@
+import { getContextTerms, hasBigram } from './passage-terms.js';
 import { getBigrams, isStopWord } from './terms.js';
 import { COMMON_WORDS } from './vocabulary.js';
 
@@ -70,14 +71,14 @@ export function isDesignatorQuery(query) {
 export function isDefinition(query, passage) {
   return (
     isDesignatorQuery(query) &&
-    getNamedDesignators(query).every((term) => passage.subjectTerms.has(term))
+    getNamedDesignators(query).every((term) => passage.subjectTerms.includes(term))
   );
 }
 
 /** Whether the passage, with its heading and titles, names every designator of the query. */
 export function hasAllDesignators(query, passage) {
   const { designators } = query;
-  const hasTerm = (term) => passage.contextTerms.has(term);
+  const hasTerm = getContextTerms(passage).has;
   if (designators.length === 0) return true;
   const hasDesignator = (term) => [term, ...getDesignatorAlternatives(term)].some(hasTerm);
   if (!designators.every(hasDesignator)) return false;
@@ -87,6 +88,6 @@ export function hasAllDesignators(query, passage) {
     WIRING_TERMS.some(hasTerm) &&
     designators
       .filter(isNumber)
-      .every((number) => passage.bigrams.includes(getBigrams(['terminal', number])[0]))
+      .every((number) => hasBigram(passage, getBigrams(['terminal', number])[0]))
   );
 }

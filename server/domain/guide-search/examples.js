@@ -12,33 +12,55 @@ const MIN_EXCERPT_WORD_COUNT = 4;
 const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
 
 /**
+ * Returns `findPassageIndex` for one list of passages, which reads them once for any number of excerpts.
+ * @param {import('./passages.js').Passage[]} passages
+ * @returns {(excerpt: string) => number}
+ */
+export function createPassageFinder(passages) {
+  const texts = passages.map((passage) =>
+    passage.kind === 'heading' ? '' : collapseWhitespace(passage.text),
+  );
+  return (excerpt) => {
+    const text = collapseWhitespace(excerpt);
+    const index = texts.indexOf(text);
+    return index === -1 ? texts.findIndex((candidate) => candidate.includes(text)) : index;
+  };
+}
+
+/**
  * Returns the index of the passage that `excerpt` identifies, or -1. A passage that equals the
  * excerpt is preferred to an earlier one that contains it.
  * @param {import('./passages.js').Passage[]} passages
  */
 export function findPassageIndex(passages, excerpt) {
-  const text = collapseWhitespace(excerpt);
-  const texts = passages.map((passage) =>
-    passage.kind === 'heading' ? '' : collapseWhitespace(passage.text),
-  );
-  const index = texts.indexOf(text);
-  return index === -1 ? texts.findIndex((candidate) => candidate.includes(text)) : index;
+  return createPassageFinder(passages)(excerpt);
 }
 
-/** Returns the fewest opening words that identify `passages[passageIndex]`. */
-export function getPassageExcerpt(passages, passageIndex) {
+function findExcerpt(passages, passageIndex, findIndex) {
   const words = collapseWhitespace(passages[passageIndex].text).split(' ');
   for (let count = MIN_EXCERPT_WORD_COUNT; count < words.length; count += 1) {
     const excerpt = words.slice(0, count).join(' ');
-    if (findPassageIndex(passages, excerpt) === passageIndex) return excerpt;
+    if (findIndex(excerpt) === passageIndex) return excerpt;
   }
   return words.join(' ');
 }
 
+/** Returns the fewest opening words that identify `passages[passageIndex]`. */
+export function getPassageExcerpt(passages, passageIndex) {
+  return findExcerpt(passages, passageIndex, createPassageFinder(passages));
+}
+
+/** Returns `getPassageExcerpt` of each passage. */
+export function listPassageExcerpts(passages) {
+  const findIndex = createPassageFinder(passages);
+  return passages.map((_passage, index) => findExcerpt(passages, index, findIndex));
+}
+
 /** Returns the entries of `section.examples` that identify no passage of its body. */
 export function findDetachedExamples({ body, examples = [] }) {
-  const passages = splitPassages(body);
-  return examples.filter(({ passage }) => findPassageIndex(passages, passage) === -1);
+  if (examples.length === 0) return [];
+  const findIndex = createPassageFinder(splitPassages(body));
+  return examples.filter(({ passage }) => findIndex(passage) === -1);
 }
 
 /** Returns `section` with `question` as an example of one passage. Adding it twice has no effect. */

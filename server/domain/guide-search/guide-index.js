@@ -17,6 +17,7 @@ import { COMMON_WORDS } from './vocabulary.js';
  */
 
 function indexSections(guideSections, sectionCache) {
+  if (!sectionCache) return guideSections.map(indexSection);
   const keys = guideSections.map((section) => JSON.stringify(section));
   // Unused entries are deleted first, so that the cache never holds two guides.
   const usedKeys = new Set(keys);
@@ -39,6 +40,15 @@ function addEquipment(section, markedTypesByChapter, equipmentByModel) {
   };
 }
 
+function indexWords(sections) {
+  const knownWords = new Set();
+  for (const { joinedWords } of sections) {
+    for (const word of joinedWords.match(/[^ ]+/g) ?? []) knownWords.add(word);
+  }
+  for (const word of COMMON_WORDS) knownWords.add(word);
+  return SearchableMap.from(Array.from(knownWords, (word) => [word, getTerm(word)]));
+}
+
 /**
  * Builds the search index of one guide version.
  * @param {{ id: string, title: string, chapter?: string, body: string, equipmentTypes?: string[],
@@ -47,7 +57,7 @@ function addEquipment(section, markedTypesByChapter, equipmentByModel) {
  *   only its changed sections are parsed again.
  * @returns {GuideIndex}
  */
-export function buildGuideIndex(guideSections, sectionCache = new Map()) {
+export function buildGuideIndex(guideSections, sectionCache) {
   const indexedSections = indexSections(guideSections, sectionCache);
   const markedTypesByChapter = new Map(
     guideSections
@@ -59,10 +69,9 @@ export function buildGuideIndex(guideSections, sectionCache = new Map()) {
     addEquipment(section, markedTypesByChapter, equipmentByModel),
   );
   const sectionsByTerm = groupSectionsByTerm(sections);
-  const knownWords = new Set([...sections.flatMap(({ words }) => words), ...COMMON_WORDS]);
 
   return {
-    words: SearchableMap.from([...knownWords].map((word) => [word, getTerm(word)])),
+    words: indexWords(sections),
     sections: new Map(sections.map((section) => [section.id, section])),
     sectionsByTerm,
     sectionCounts: new Map(Array.from(sectionsByTerm, ([term, { length }]) => [term, length])),

@@ -1,5 +1,6 @@
 import { findEquipmentTypes, parseEquipmentCell } from './equipment-names.js';
 import { measureCoverage } from './coverage.js';
+import { toTermLookup } from './passage-terms.js';
 import { extractTerms } from './terms.js';
 
 // In a section that covers several kinds of equipment, each passage has its own equipment types.
@@ -17,7 +18,7 @@ function indexSentences(text, equipmentByModel) {
     if (findEquipmentTypes(terms.slice(0, SUBJECT_TERM_COUNT), equipmentByModel).length > 0) {
       subjectTypes = namedTypes;
     }
-    return { terms: new Set(terms), equipmentTypes: findFirstNonEmpty([namedTypes, subjectTypes]) };
+    return { terms, equipmentTypes: findFirstNonEmpty([namedTypes, subjectTypes]) };
   });
 }
 
@@ -50,8 +51,8 @@ export function addPassageEquipment(passages, equipmentByModel) {
  */
 export function findStatedEquipment(query, { labelTypes, sentences }) {
   if (labelTypes.length > 0) return labelTypes;
-  const coverages = sentences.map(({ terms }) => measureCoverage(query, terms));
-  const maxCoverage = Math.max(...coverages);
+  const coverages = sentences.map(({ terms }) => measureCoverage(query, toTermLookup(terms)));
+  const maxCoverage = coverages.reduce((max, coverage) => Math.max(max, coverage), 0);
   const bestSentences = sentences.filter((_, index) => coverages[index] === maxCoverage);
   return [...new Set(bestSentences.flatMap(({ equipmentTypes }) => equipmentTypes))];
 }

@@ -18,6 +18,9 @@ const PASSAGE_KINDS = {
   blockquote_open: 'callout',
 };
 
+/** Each row repeats its table's headings, so a longer one could multiply a section's size. */
+const MAX_REPEATED_HEADING_LENGTH = 500;
+
 /** Groups a flat markdown-it token stream into one array per top-level block. */
 function groupBlocks(tokens) {
   const blocks = [];
@@ -65,11 +68,16 @@ function splitTable(block) {
     if (token.type === 'inline') rows.at(-1).push(token);
   }
   const headings = rows[0].map(getInlineText);
+  const labels = headings.map((heading) =>
+    heading.length > MAX_REPEATED_HEADING_LENGTH
+      ? `${heading.slice(0, MAX_REPEATED_HEADING_LENGTH).replace(/\s*\S*$/, '')}…`
+      : heading,
+  );
   return rows.slice(1).map((cells, index) => ({
     kind: 'tableRow',
     text: cells
       .map(getInlineText)
-      .map((text, column) => (text && headings[column] ? `${headings[column]}: ${text}` : text))
+      .map((text, column) => (text && labels[column] ? `${labels[column]}: ${text}` : text))
       .filter(Boolean)
       .join('\n'),
     subject: getInlineText(cells[0]),

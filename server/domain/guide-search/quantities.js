@@ -37,7 +37,7 @@ export function findCountedTerms(text, textWords) {
   const countedWords = words.flatMap((word, index) =>
     isNumber(word) ? words.slice(index + 1, index + 3) : [],
   );
-  return new Set(getSearchedTerms(countedWords));
+  return getSearchedTerms(countedWords);
 }
 
 /** Returns the units that measure a noun such as "height", or none for any other term. */
@@ -69,6 +69,6 @@ export function findAskedQuantity(words) {
 export function hasAskedQuantity({ quantity }, { countedTerms }) {
   if (!quantity) return true;
   return quantity.units.length === 0
-    ? countedTerms.size > 0
-    : quantity.units.some((unit) => countedTerms.has(unit));
+    ? countedTerms.length > 0
+    : quantity.units.some((unit) => countedTerms.includes(unit));
 }

@@ -1,3 +1,4 @@
+import { getSectionTerms } from './bm25.js';
 import { EVERYDAY_WORDS, GENERIC_WORDS } from './common-words.js';
 import {
   findDesignators,
@@ -121,7 +122,7 @@ function createQuery(guideIndex, typedWords, { completions = [], scope } = {}) {
   const stepEquipmentSections = scope?.stepEquipmentSections ?? [];
   const isUsedTerm = (term) =>
     stepEquipmentSections.length > 0
-      ? stepEquipmentSections.some((section) => section.terms.has(term))
+      ? stepEquipmentSections.some((section) => getSectionTerms(section).has(term))
       : guideIndex.sectionCounts.has(term);
   const sequence = searchedWords.map(getTerm);
 

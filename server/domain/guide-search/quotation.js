@@ -1,4 +1,5 @@
 import { hasTerm } from './coverage.js';
+import { getContextTerms } from './passage-terms.js';
 
 const MAX_QUOTED_ROW_COUNT = 5;
 
@@ -14,7 +15,8 @@ function getTableRows(section, { row }) {
  */
 function findAlternativeRows(query, section, bestRow) {
   if (query.designators.length > 0) return [];
-  const getMatchedTerms = (row) => query.terms.filter((term) => hasTerm(row.contextTerms, term));
+  const getMatchedTerms = (row) =>
+    query.terms.filter((term) => hasTerm(getContextTerms(row), term));
   const bestTerms = getMatchedTerms(bestRow);
   return getTableRows(section, bestRow).filter((row) => {
     const terms = getMatchedTerms(row);

@@ -1,6 +1,7 @@
 import { scoreTerm } from './bm25.js';
 import { measureCoverage } from './coverage.js';
 import { hasAllDesignators, isDefinition } from './designators.js';
+import { getContextTerms, hasBigram, toTermLookup } from './passage-terms.js';
 import { hasAskedQuantity } from './quantities.js';
 
 /**
@@ -53,11 +54,11 @@ function compareScores(first, second) {
  * step's equipment.
  */
 function measureSimilarity(query, example, { titleTerms }) {
-  const coverage = measureCoverage(query, example.terms);
+  const coverage = measureCoverage(query, toTermLookup(example.terms));
   if (coverage === 0) return 0;
   let coveredWeight = 0;
   let totalWeight = 0;
-  for (const term of example.terms) {
+  for (const term of new Set(example.terms)) {
     const isCovered = query.matchedTerms.has(term);
     if (!isCovered && (titleTerms.has(term) || query.impliedTerms.includes(term))) continue;
     const weight = query.getWeight(term);
@@ -69,20 +70,20 @@ function measureSimilarity(query, example, { titleTerms }) {
 
 /** @returns {PassageMatch} */
 function matchPassage(query, passage) {
-  const coverage = measureCoverage(query, passage.contextTerms);
-  const bigramCount = query.bigrams.filter((bigram) => passage.bigrams.includes(bigram)).length;
-  const similarity = Math.max(
+  const coverage = measureCoverage(query, getContextTerms(passage));
+  const bigramCount = query.bigrams.filter((bigram) => hasBigram(passage, bigram)).length;
+  const similarity = passage.examples.reduce(
+    (max, example) => Math.max(max, measureSimilarity(query, example, passage)),
     0,
-    ...passage.examples.map((example) => measureSimilarity(query, example, passage)),
   );
 
   const score =
     PASSAGE_WEIGHTS.context * coverage +
-    PASSAGE_WEIGHTS.text * measureCoverage(query, passage.textTerms) +
+    PASSAGE_WEIGHTS.text * measureCoverage(query, toTermLookup(passage.terms)) +
     PASSAGE_WEIGHTS.bigrams * (bigramCount / Math.max(query.bigrams.length, 1)) +
-    PASSAGE_WEIGHTS.subject * measureCoverage(query, passage.subjectTerms) +
+    PASSAGE_WEIGHTS.subject * measureCoverage(query, toTermLookup(passage.subjectTerms)) +
     PASSAGE_WEIGHTS.example * similarity ** 2 +
-    (query.impliedTerms.some((term) => passage.subjectTerms.has(term))
+    (query.impliedTerms.some((term) => passage.subjectTerms.includes(term))
       ? PASSAGE_WEIGHTS.equipment
       : 0) +
     (isDefinition(query, passage) ? PASSAGE_WEIGHTS.definition : 0);

@@ -2,6 +2,7 @@ import { hasTerm } from './coverage.js';
 import { isDesignatorTerm } from './designators.js';
 import { getEquipmentTerm } from './equipment-names.js';
 import { findStatedEquipment } from './passage-equipment.js';
+import { getContextTerms } from './passage-terms.js';
 import { getEquipmentBySectionId } from './section-equipment.js';
 import { extractTerms } from './terms.js';
 
@@ -84,7 +85,7 @@ export function getPassageEquipment(scope, query, section, passage) {
   if (statedTypes.length > 0) return statedTypes;
   if (sectionTypes.length > 0) return sectionTypes;
   const terminals = scope.terminals.filter(
-    ({ term }) => passage.textTerms.has(term) && isDesignatorTerm(term),
+    ({ term }) => passage.terms.includes(term) && isDesignatorTerm(term),
   );
   return [...new Set(terminals.map(({ equipmentType }) => equipmentType))];
 }
@@ -108,7 +109,7 @@ function isAboutAskedEquipment({ stepTypes }, query, passage, types) {
   const nameTerms = namedTypes.map(getEquipmentTerm);
   return query.terms
     .filter(({ term }) => nameTerms.includes(term))
-    .every((queryTerm) => hasTerm(passage.contextTerms, queryTerm));
+    .every((queryTerm) => hasTerm(getContextTerms(passage), queryTerm));
 }
 
 /**
@@ -116,7 +117,7 @@ function isAboutAskedEquipment({ stepTypes }, query, passage, types) {
  * question that names the terminal, or the section's title, is exempt.
  */
 function describesAbsentTerminal({ stepSectionId, absentTerminals }, query, section, passage) {
-  const terms = absentTerminals.filter((term) => passage.textTerms.has(term));
+  const terms = absentTerminals.filter((term) => passage.terms.includes(term));
   return (
     terms.length > 0 &&
     section.id !== stepSectionId &&

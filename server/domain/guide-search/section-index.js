@@ -1,25 +1,31 @@
 import { countTerms } from './bm25.js';
-import { findPassageIndex } from './examples.js';
+import { createPassageFinder } from './examples.js';
 import { splitPassages } from './passages.js';
 import { findCountedTerms } from './quantities.js';
 import { extractTerms, getBigrams, getSearchedTerms, splitWords } from './terms.js';
 
 const OPENING_TERM_COUNT = 3;
 
+const getUnique = (values) => [...new Set(values)];
+
+/** Returns the example questions of each passage that has any, by passage index. */
 function indexExamples(passages, examples) {
-  return examples.flatMap(({ passage, questions }) => {
-    const passageIndex = findPassageIndex(passages, passage);
-    if (passageIndex === -1) return [];
-    return questions.map((question) => {
-      const terms = extractTerms(question);
-      return { passageIndex, terms: new Set(terms), bigrams: getBigrams(terms) };
-    });
-  });
+  const findPassageIndex = createPassageFinder(passages);
+  const examplesByIndex = new Map();
+  for (const { passage, questions } of examples) {
+    const passageIndex = findPassageIndex(passage);
+    const indexedQuestions = questions.map((question) => ({ terms: extractTerms(question) }));
+    examplesByIndex.set(
+      passageIndex,
+      (examplesByIndex.get(passageIndex) ?? []).concat(indexedQuestions),
+    );
+  }
+  return examplesByIndex;
 }
 
-function indexPassages({ body, examples: sectionExamples }, sectionTitleTerms) {
+function indexPassages({ body, examples }, sectionTitleTerms) {
   const passages = splitPassages(body);
-  const allExamples = indexExamples(passages, sectionExamples ?? []);
+  const examplesByIndex = examples ? indexExamples(passages, examples) : new Map();
   let titleTerms = new Set(sectionTitleTerms);
   return passages.map(({ kind, text, subject, row }, passageIndex) => {
     const words = splitWords(text);
@@ -27,28 +33,23 @@ function indexPassages({ body, examples: sectionExamples }, sectionTitleTerms) {
     if (kind === 'heading') titleTerms = new Set([...sectionTitleTerms, ...terms]);
     // Without bold text or a first cell, a passage's opening words name its subject.
     const subjectTerms = subject ? extractTerms(subject) : terms.slice(0, OPENING_TERM_COUNT);
-    const examples = allExamples.filter((example) => example.passageIndex === passageIndex);
-    const exampleTerms = examples.flatMap((example) => [...example.terms]);
     return {
       passageIndex,
       kind,
       text,
       row,
       terms,
-      examples,
-      exampleTerms,
-      bigrams: [...getBigrams(terms), ...examples.flatMap((example) => example.bigrams)],
+      examples: examplesByIndex.get(passageIndex) ?? [],
       titleTerms,
-      textTerms: new Set(terms),
-      contextTerms: new Set([...titleTerms, ...terms, ...exampleTerms]),
       // Title terms are excluded, because every passage of the section shares them.
-      subjectTerms: new Set(subjectTerms.filter((term) => !titleTerms.has(term))),
-      countedTerms: findCountedTerms(text, words),
+      subjectTerms: getUnique(subjectTerms.filter((term) => !titleTerms.has(term))),
+      countedTerms: getUnique(findCountedTerms(text, words)),
     };
   });
 }
 
-function getSectionText({ title, body, examples }) {
+/** Returns all the text of a section whose words are indexed. */
+export function getSectionText({ title, body, examples }) {
   return [title, body, ...(examples ?? []).flatMap(({ questions }) => questions)].join('\n');
 }
 
@@ -58,10 +59,14 @@ export function indexSection(section) {
   const titleTerms = extractTerms(title);
   const chapterTerms = extractTerms(chapter ?? '');
   const passages = indexPassages(section, [...chapterTerms, ...titleTerms]);
-  const bodyCounts = countTerms(
-    passages.flatMap((passage) => [...passage.terms, ...passage.exampleTerms]),
-  );
+  const examples = passages.flatMap((passage) => passage.examples);
+  const bodyCounts = countTerms([
+    ...passages.flatMap(({ terms }) => terms),
+    ...examples.flatMap(({ terms }) => getUnique(terms)),
+  ]);
+  const titleCounts = countTerms(titleTerms);
   const titleBigrams = getBigrams(titleTerms);
+  const bodyBigrams = [...passages, ...examples].flatMap(({ terms }) => getBigrams(terms));
   return {
     id,
     title,
@@ -71,12 +76,13 @@ export function indexSection(section) {
     titleTerms,
     chapterTerms,
     titleBigrams,
-    termCounts: {
-      title: countTerms(titleTerms),
-      body: bodyCounts,
-      bigrams: countTerms([...titleBigrams, ...passages.flatMap((passage) => passage.bigrams)]),
+    termCounts: { title: titleCounts, body: bodyCounts },
+    fieldLengths: {
+      title: titleCounts.size,
+      body: bodyCounts.size,
+      bigrams: new Set([...titleBigrams, ...bodyBigrams]).size,
     },
-    terms: new Set([...chapterTerms, ...titleTerms, ...bodyCounts.keys()]),
-    words: [...new Set(splitWords(getSectionText(section)))],
+    // One string is a fraction of the size of an array of strings.
+    joinedWords: getUnique(splitWords(getSectionText(section))).join(' '),
   };
 }

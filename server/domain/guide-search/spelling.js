@@ -1,4 +1,4 @@
-import { findSections } from './bm25.js';
+import { findOccurrences } from './bm25.js';
 import { getBigrams, getTerm, isStopWord } from './terms.js';
 
 // A correction is one edit, and never changes the first letter. Short words differ from other real
@@ -44,7 +44,7 @@ function findCorrection(guideIndex, word) {
 
 function hasPhrase(guideIndex, words) {
   const [bigram] = getBigrams(words.map(getTerm));
-  return findSections(guideIndex, 'bigrams', bigram).length > 0;
+  return findOccurrences(guideIndex, 'bigrams', bigram).length > 0;
 }
 
 /** Splits "heatpump" when the guide writes "heat pump". */

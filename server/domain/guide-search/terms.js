@@ -4,6 +4,9 @@ import { UNSTEMMED_WORDS, WORD_VARIANTS } from './vocabulary.js';
 
 const STOP_WORD_SET = new Set(STOP_WORDS);
 
+const MAX_CACHED_WORD_COUNT = 50_000;
+const termsByWord = new Map();
+
 const CANONICAL_WORDS = new Map(
   Object.entries(WORD_VARIANTS).flatMap(([word, variants]) =>
     variants.map((variant) => [variant, word]),
@@ -82,14 +85,34 @@ export function splitWords(text) {
   return applyRules(markedText.toLowerCase(), REWRITE_RULES).match(WORD_PATTERN) ?? [];
 }
 
+/** Counts the different words of `texts`, as they are written but ignoring case. */
+export function countDistinctWords(texts) {
+  const words = new Set();
+  for (const text of texts) {
+    for (const word of text.normalize('NFD').toLowerCase().match(WORD_PATTERN) ?? [])
+      words.add(word);
+  }
+  return words.size;
+}
+
 export function isStopWord(word) {
   return STOP_WORD_SET.has(word);
 }
 
-/** Returns the index term of a word from `splitWords`. */
+/**
+ * Returns the index term of a word from `splitWords`. The cache saves the stemming, and makes all
+ * occurrences of a word share one string.
+ */
 export function getTerm(word) {
-  const canonicalWord = CANONICAL_WORDS.get(word) ?? word;
-  return UNSTEMMED_WORDS.includes(canonicalWord) ? canonicalWord : stem(canonicalWord);
+  if (!termsByWord.has(word)) {
+    if (termsByWord.size >= MAX_CACHED_WORD_COUNT) termsByWord.clear();
+    const canonicalWord = CANONICAL_WORDS.get(word) ?? word;
+    termsByWord.set(
+      word,
+      UNSTEMMED_WORDS.includes(canonicalWord) ? canonicalWord : stem(canonicalWord),
+    );
+  }
+  return termsByWord.get(word);
 }
 
 /** Returns the index terms of words from `splitWords`, in order and without stop words. */
@@ -108,6 +131,16 @@ export function getBigrams(terms) {
     const previous = terms[index];
     return previous < term ? `${previous}+${term}` : `${term}+${previous}`;
   });
+}
+
+/** Counts how often two terms are adjacent in `terms`, in either order. */
+export function countAdjacentPairs(terms, [first, second]) {
+  let count = 0;
+  for (let index = terms.indexOf(first); index !== -1; index = terms.indexOf(first, index + 1)) {
+    if (terms[index + 1] === second) count += 1;
+    if (first !== second && terms[index - 1] === second) count += 1;
+  }
+  return count;
 }
 
 /** Returns the two terms of a key from `getBigrams`. A single term is returned alone. */

@@ -1,7 +1,7 @@
 import {
   addExampleQuestion,
   findPassageIndex,
-  getPassageExcerpt,
+  listPassageExcerpts,
   splitPassages,
 } from '../../../domain/guide-search/index.js';
 import { AppError } from '../../infrastructure/errors.js';
@@ -39,10 +39,9 @@ function findOrAppendPassage(section, { excerpt, newText }) {
 export function listPassageChoices(sections) {
   return sections.map(({ id, title, body }) => {
     const passages = splitPassages(body);
+    const excerpts = listPassageExcerpts(passages);
     const choices = passages.flatMap(({ kind, text }, index) =>
-      kind === 'heading' || text === ''
-        ? []
-        : { text, excerpt: getPassageExcerpt(passages, index) },
+      kind === 'heading' || text === '' ? [] : { text, excerpt: excerpts[index] },
     );
     return { id, title, passages: choices };
   });

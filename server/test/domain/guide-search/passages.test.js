@@ -38,3 +38,9 @@ test('omits the heading of an empty cell', () => {
 test("uses an image's description as its text", () => {
   assert.equal(splitPassages('![Blue on C](a.png)')[0].text, 'Blue on C');
 });
+
+test('a table row repeats only the start of a very long heading', () => {
+  const [{ text }] = splitPassages(`| ${'word '.repeat(1000)} |\n| - |\n| E1 |`);
+
+  assert.equal(text, `${'word '.repeat(100).trim()}…: E1`);
+});
