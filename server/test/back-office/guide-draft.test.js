@@ -5,7 +5,7 @@ import { findLatestGuide, insertGuide } from '../../src/features/guide/queries.j
 import { publishGuide } from '../../src/features/publishing/index.js';
 import { createSectionText, writeDirectory } from '../support/content-files.js';
 import { createFields, DRAFT_PATH, FILES, setUpGuideDraft } from '../support/guide-draft.js';
-import { createBitmap, readUpload } from '../support/guide-sources.js';
+import { createBitmap, createNumberSections, readUpload } from '../support/guide-sources.js';
 import { readFieldValue, signInToOffice, startOfficeServer } from '../support/office-client.js';
 
 const server = await startOfficeServer();
@@ -255,3 +255,23 @@ for (const [description, bodies] of [
     assert.match(text, /A guide can have at most/);
   });
 }
+
+test('a draft that is over the limit of different words cannot be published', async () => {
+  for (const [index, body] of createNumberSections(GUIDE_LIMITS.wordCount).entries()) {
+    await submitForm('/new-section', createFields({ title: `Parts ${index}`, body }));
+  }
+
+  const { status, text } = await submitForm('/review');
+
+  assert.equal(status, 422);
+  assert.match(text, /different words, numbers and codes/);
+});
+
+test('a guide that is over the limit of different words can be published as large', async () => {
+  await insertUnlimitedGuide(createNumberSections(GUIDE_LIMITS.wordCount + 1));
+  await submitForm('/new-section', createFields({ id: 'wiring', body: '1 2 3' }));
+
+  await submitForm('/review');
+
+  assert.equal((await findLatestGuide(context.pool)).version, 3);
+});

@@ -30,13 +30,13 @@ test('an upload adds its sections to the draft', async () => {
 });
 
 test('an upload cannot add text beyond the limit of the whole guide', async () => {
-  const codeBlock = `~~~\n${'a\n'.repeat(GUIDE_LIMITS.lineCount / 2)}~~~`;
-  await uploadManual(`# Defrost\n${codeBlock}`);
+  const codeBlock = `~~~\n${'a\n'.repeat(GUIDE_LIMITS.lineCount / 4)}~~~`;
+  await uploadManual(`# Defrost\n${codeBlock}\n# Timer\n${codeBlock}`);
 
-  const { problems } = await uploadManual(`# Alarms\n${codeBlock}`);
+  const { problems } = await uploadManual(`# Alarms\n${codeBlock}\n# Codes\n${codeBlock}`);
 
   assert.match(problems[0].message, /at most 10 MB of text, in 200,000 lines/);
-  assert.deepEqual(await getSectionIds(), ['safety', 'wiring', 'defrost']);
+  assert.deepEqual(await getSectionIds(), ['safety', 'wiring', 'a-defrost', 'a-timer']);
 });
 
 test('an upload can replace the draft', async () => {

@@ -20,6 +20,14 @@ export function createZip(contentByPath) {
   return buffer(zip.outputStream);
 }
 
+/** Returns ten section bodies that together hold at least `wordCount` different numbers. */
+export function createNumberSections(wordCount) {
+  const length = Math.ceil(wordCount / 10);
+  return Array.from({ length: 10 }, (_section, sectionIndex) =>
+    Array.from({ length }, (_word, index) => sectionIndex * length + index).join(' '),
+  );
+}
+
 /** Converts on this thread, with each warning as the CLI prints it. Rejects on a problem. */
 async function readSource(input) {
   const { problems, warnings, ...guide } = await convertGuide(input);

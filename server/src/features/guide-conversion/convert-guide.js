@@ -5,6 +5,7 @@ import { documentFieldsSchema, frontMatterSchema } from '../guide/section-schema
 import { readDocument } from './documents.js';
 import { findByTagName, hasContent } from './hast.js';
 import { resolveImages } from './images.js';
+import { listIndexSizeProblems, measureIndex } from './index-size.js';
 import { GUIDE_LIMITS } from './limits.js';
 import { resolveLinks } from './links.js';
 import { splitDocument } from './outline.js';
@@ -137,6 +138,22 @@ function createGuideSection(section, report) {
   return guideSection;
 }
 
+/** Repeated cells and reference links can make the result far longer than its source. */
+function assertGuideWithinLimits(sections) {
+  const { textLength, lineCount } = measureText(sections);
+  const textSubject = 'With each table’s headings counted once for every row, the text is';
+  assertSizeWithinLimit(textSubject, textLength, GUIDE_LIMITS.textBytes);
+  assertCountWithinLimit('lines', lineCount, GUIDE_LIMITS.lineCount);
+  const longSection = sections.find(({ body }) => body.length > GUIDE_LIMITS.sectionLength);
+  if (longSection) {
+    throw new SourceError(
+      `The section “${longSection.title}” has more than ${GUIDE_LIMITS.sectionLength.toLocaleString('en')} characters. Split it with headings of its own level.`,
+    );
+  }
+  const problems = listIndexSizeProblems(measureIndex(sections));
+  if (problems.length > 0) throw new SourceError(problems.join(' '));
+}
+
 async function convertSource(input, report, onProgress) {
   const source = await openSource(input);
   const documents = await readDocuments(source, report, onProgress);
@@ -149,10 +166,7 @@ async function convertSource(input, report, onProgress) {
   resolveLinks(sections, report);
   const images = await resolveImages(sections, { files: source.files, report, onProgress });
   const guideSections = sections.map((section) => createGuideSection(section, report));
-  // Repeated cells and reference links can make the result far longer than its source.
-  const { textLength, lineCount } = measureText(guideSections);
-  assertSizeWithinLimit('The text is', textLength, GUIDE_LIMITS.textBytes);
-  assertCountWithinLimit('lines', lineCount, GUIDE_LIMITS.lineCount);
+  assertGuideWithinLimits(guideSections);
   return { sections: guideSections, images };
 }
 

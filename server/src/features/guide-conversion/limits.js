@@ -17,5 +17,10 @@ export const GUIDE_LIMITS = Object.freeze({
   headingCount: 20_000,
   markCount: 1_000_000,
   sectionCount: 2000,
+  /** The characters of one section's body. */
+  sectionLength: 200_000,
+  /** Of all sections together, as is `wordCount`: see `measureIndex`. */
+  passageCount: 50_000,
+  wordCount: 100_000,
   imageCount: 5000,
 });

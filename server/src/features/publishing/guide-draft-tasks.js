@@ -1,4 +1,5 @@
 import { findDetachedExamples } from '../../../domain/guide-search/index.js';
+import { measureIndex } from '../guide-conversion/index-size.js';
 import { findSectionProblems } from '../guide/section-problems.js';
 
 // This parses every section of a draft, so it runs in a worker.
@@ -7,7 +8,7 @@ const describeDetachedExample = ({ passage }) => ({
   message: `No passage has the words “${passage}” any more. Choose the passage for its example questions again.`,
 });
 
-export function listSectionProblems(sections) {
+function listSectionProblems(sections) {
   const sectionIds = new Set(sections.map(({ id }) => id));
   return sections.flatMap((section) =>
     [
@@ -15,4 +16,8 @@ export function listSectionProblems(sections) {
       ...findDetachedExamples(section).map(describeDetachedExample),
     ].map((problem) => ({ ...problem, sectionId: section.id })),
   );
+}
+
+export function checkSections(sections) {
+  return { problems: listSectionProblems(sections), indexSize: measureIndex(sections) };
 }

@@ -9,6 +9,7 @@ import {
   lockPublishing,
 } from '../drafts/queries.js';
 import { publishDraft } from '../drafts/service.js';
+import { listIndexSizeProblems } from '../guide-conversion/index-size.js';
 import { formatQuestions, keepEditorFields, listDroppedExamples } from '../guide/editor-fields.js';
 import { findLatestGuide, insertGuide } from '../guide/queries.js';
 import { keepSectionIds } from '../guide/section-id.js';
@@ -21,7 +22,11 @@ import { getSectionLinks } from './step-rules.js';
 
 const CHECK_TASK = {
   moduleUrl: new URL('guide-draft-tasks.js', import.meta.url),
-  exportName: 'listSectionProblems',
+  exportName: 'checkSections',
+};
+const MEASURE_TASK = {
+  moduleUrl: new URL('../guide-conversion/index-size.js', import.meta.url),
+  exportName: 'measureIndex',
 };
 
 /**
@@ -119,12 +124,21 @@ export async function publishGuide(context, sourcePath, options = {}) {
   });
 }
 
+/** Release 1 had no limits, so the published guide can exceed one. The draft may then be as large. */
+async function listSizeProblems(workerPool, client, indexSize) {
+  if (listIndexSizeProblems(indexSize).length === 0) return [];
+  const published = await findLatestGuide(client);
+  const publishedSize = await workerPool.run(MEASURE_TASK, published?.sections ?? []);
+  return listIndexSizeProblems(indexSize, publishedSize).map((message) => ({ message }));
+}
+
 /**
  * Returns what prevents the guide's draft from being published.
  * @returns {Promise<{ sectionId?: string, line?: number, message: string }[]>}
  */
 export async function listGuideDraftProblems({ workerPool }, client, { sections }) {
-  const problems = await workerPool.run(CHECK_TASK, sections);
+  const { problems, indexSize } = await workerPool.run(CHECK_TASK, sections);
+  problems.push(...(await listSizeProblems(workerPool, client, indexSize)));
   if (sections.length === 0) problems.push({ message: 'The guide needs at least one section.' });
   for (const { sectionId, step, version } of await listMissingSections(client, sections)) {
     const message =

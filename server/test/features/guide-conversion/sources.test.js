@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createBitmap, createZip, readUpload } from '../../support/guide-sources.js';
+import {
+  createBitmap,
+  createNumberSections,
+  createZip,
+  readUpload,
+} from '../../support/guide-sources.js';
 
 const MEGABYTE = 1024 * 1024;
 const CENTRAL_HEADER = Buffer.from('PK\x01\x02', 'latin1');
@@ -71,6 +76,27 @@ for (const [description, fileName, createContent, expectedMessage] of [
     'a.zip',
     () => createZip({ 'a.md': createCodeBlock(100_000), 'b.md': createCodeBlock(100_000) }),
     /more than 200,000 lines/,
+  ],
+  [
+    'a section that is too long',
+    'a.md',
+    () => `# Wiring\n${'a'.repeat(200_001)}`,
+    /“Wiring” has more than 200,000 characters/,
+  ],
+  [
+    'a table whose headings, once for each row, are too much text',
+    'a.md',
+    () => `# A\n| ${'a'.repeat(100_000)} |\n| - |\n${'| b |\n'.repeat(110)}`,
+    /headings counted once for every row, the text is larger than .* 10 MB/,
+  ],
+  [
+    'too many different words',
+    'a.md',
+    () =>
+      createNumberSections(100_001)
+        .map((body) => `## A\n${body}\n`)
+        .join(''),
+    /different words, numbers and codes. Phones can search at most 100,000/,
   ],
   ['too many sections', 'a.md', () => '## A\nText\n'.repeat(2001), /more than 2,000 sections/],
 ]) {
