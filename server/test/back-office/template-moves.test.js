@@ -35,3 +35,13 @@ test('publishing surveys offers the move when only a cancelled install can move'
   const { templateVersion, cancelledAt } = await findInstall(server.context.pool, installId);
   assert.deepEqual({ templateVersion, cancelledAt }, { templateVersion: 2, cancelledAt: null });
 });
+
+test('the message after publishing counts the installs that the checkbox counted', async () => {
+  await createPlannedInstall(server.context, { cancellationReason: 'Closed' });
+  await office.postForm('/drafts/surveys/refrigeration_unit');
+  const revision = readFieldValue(await office.readPage('/drafts/surveys/review'), 'revision');
+
+  await office.postForm('/drafts/surveys/review', { revision, moveInstalls: 'on' });
+
+  assert.match(await office.readPage('/published'), /1 cancelled install moved to it/);
+});

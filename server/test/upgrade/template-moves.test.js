@@ -10,5 +10,10 @@ after(close);
 test('pins the template of an unstarted install that a release 1 phone has downloaded', async () => {
   const counts = await countUnstartedInstalls(context.pool, EQUIPMENT_TYPES);
 
-  assert.deepEqual(counts, { movableCount: 0, pinnedCount: 1, unsurveyedCount: 0 });
+  assert.deepEqual(counts, {
+    movableCount: 0,
+    cancelledCount: 0,
+    pinnedCount: 1,
+    unsurveyedCount: 0,
+  });
 });

@@ -30,6 +30,18 @@ function requireEquipmentType({ params }, _response, next) {
   next();
 }
 
+function formatPublicationMessage(version, movedInstalls) {
+  const cancelledCount = movedInstalls.filter(({ cancelledAt }) => cancelledAt).length;
+  const activeCount = movedInstalls.length - cancelledCount;
+  const movedText = [
+    activeCount > 0 && formatCount(activeCount, 'install'),
+    cancelledCount > 0 && formatCount(cancelledCount, 'cancelled install'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+  return `Surveys version ${version} is published${movedText && `, and ${movedText} moved to it`}.`;
+}
+
 /** The pages that act on whole surveys: the list, adding and removing one, and publishing. */
 export function createSurveyDraftRouter(context) {
   const { pool } = context;
@@ -83,8 +95,7 @@ export function createSurveyDraftRouter(context) {
       actorId: response.locals.account.id,
       shouldMoveInstalls: 'moveInstalls' in body,
     });
-    const movedText = `, and ${formatCount(movedInstalls.length, 'install')} moved to it`;
-    const message = `Surveys version ${version} is published${movedInstalls.length > 0 ? movedText : ''}.`;
+    const message = formatPublicationMessage(version, movedInstalls);
     await redirectWithMessage(response, '/office/published', message);
   }
 

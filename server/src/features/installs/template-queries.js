@@ -27,8 +27,7 @@ export async function countUnstartedInstalls(client, equipmentTypes) {
 
 /**
  * Moves the unpinned installs that have not started, and whose devices it covers, to a template
- * version. A cancelled install moves too, because its cancellation can be undone, but is not
- * returned.
+ * version. A cancelled install moves too, because its cancellation can be undone.
  */
 export async function moveUnstartedInstalls(client, { version, equipmentTypes }) {
   const { rows } = await client.query(
@@ -43,7 +42,7 @@ export async function moveUnstartedInstalls(client, { version, equipmentTypes })
      RETURNING id, technician_id AS "technicianId", cancelled_at AS "cancelledAt"`,
     [INSTALL_STATUS.ASSIGNED, version, equipmentTypes],
   );
-  return rows.filter(({ cancelledAt }) => !cancelledAt);
+  return rows;
 }
 
 /** Excludes the install from every later move. */

@@ -61,7 +61,8 @@ export async function publishSteps(client, { steps, actorId, shouldMoveInstalls 
 
 /** Tells each technician about one of their moved installs, which makes their phone pull all. */
 export async function notifyMovedInstalls(context, movedInstalls) {
-  const idsByTechnician = new Map(movedInstalls.map(({ id, technicianId }) => [technicianId, id]));
+  const activeInstalls = movedInstalls.filter(({ cancelledAt }) => !cancelledAt);
+  const idsByTechnician = new Map(activeInstalls.map(({ id, technicianId }) => [technicianId, id]));
   for (const installId of idsByTechnician.values()) await publishInstallStatus(context, installId);
 }
 
