@@ -8,6 +8,8 @@ CREATE TABLE drafts (
   -- The version that preceded the office's first publication since the last import of a file, or 0 if
   -- there was none. NULL when the office has published nothing since that import.
   office_base_version integer,
+  -- The office's example questions that the last import kept in the guide, though its file lacks them.
+  carried_questions text[] NOT NULL DEFAULT '{}',
   revision integer NOT NULL DEFAULT 0,
   updated_by uuid REFERENCES accounts, -- NULL for a CLI command.
   updated_at timestamptz NOT NULL DEFAULT now()

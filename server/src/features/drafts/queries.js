@@ -60,6 +60,16 @@ export async function clearOfficeBaseVersion(client, kind) {
   await client.query('UPDATE drafts SET office_base_version = NULL WHERE kind = $1', [kind]);
 }
 
+/** @returns {Promise<string[]>} the office's example questions that the last imported guide lacked */
+export async function getCarriedQuestions(client) {
+  const { rows } = await client.query("SELECT carried_questions FROM drafts WHERE kind = 'guide'");
+  return rows[0].carried_questions;
+}
+
+export async function setCarriedQuestions(client, questions) {
+  await client.query("UPDATE drafts SET carried_questions = $1 WHERE kind = 'guide'", [questions]);
+}
+
 /** Returns `{ guide, surveys }`, each with `isEdited`, `updatedAt` and `updatedByName`. */
 export async function getDraftSummaries(client) {
   const { rows } = await client.query(

@@ -16,7 +16,7 @@ import { keepSectionIds } from '../guide/section-id.js';
 import { listTemplatesInUse } from '../templates/queries.js';
 import { saveGuideImages } from './guide-images.js';
 import { inspectGuide } from './guide-source.js';
-import { assertOfficeEditsKept } from './office-edits.js';
+import { assertOfficeEditsKept, recordCarriedQuestions } from './office-edits.js';
 import { assertNoProblems } from './problems.js';
 import { getSectionLinks } from './step-rules.js';
 
@@ -119,6 +119,7 @@ export async function publishGuide(context, sourcePath, options = {}) {
     const images = await saveGuideImages(context, guide.images);
     const result = await insertNextVersion(client, { sections, images });
     if (result.isChanged) await incrementDraftRevision(client, 'guide');
+    await recordCarriedQuestions(client, { previousSections, sourceSections: matched, sections });
     await clearOfficeBaseVersion(client, 'guide');
     return result;
   });

@@ -1,7 +1,13 @@
 import { EQUIPMENT_TYPES } from '../../../domain/equipment.js';
 import { getStepsOfType } from '../../../domain/steps.js';
 import { listChanges, listUndoneChanges } from '../drafts/changes.js';
-import { findDraftRow, findOfficeBaseVersion } from '../drafts/queries.js';
+import {
+  findDraftRow,
+  findOfficeBaseVersion,
+  getCarriedQuestions,
+  setCarriedQuestions,
+} from '../drafts/queries.js';
+import { formatQuestions, listDroppedExamples } from '../guide/editor-fields.js';
 import { findGuide, findLatestGuide } from '../guide/queries.js';
 import { findLatestTemplate, findTemplate } from '../templates/queries.js';
 import { stepSchema } from './schemas.js';
@@ -63,6 +69,29 @@ async function assertPublishedEditsKept(client, kind, importedItems) {
   });
 }
 
+/** An import carries the office's example questions over, so they outlive its base version. */
+async function assertCarriedQuestionsKept(client, sections) {
+  const carriedQuestions = new Set(await getCarriedQuestions(client));
+  if (carriedQuestions.size === 0) return;
+
+  const latest = await findLatestGuide(client);
+  const editDescriptions = listDroppedExamples(sections, latest.sections).flatMap(
+    ({ title, questions }) => {
+      const droppedQuestions = questions.filter((question) => carriedQuestions.has(question));
+      return droppedQuestions.length > 0 ? `${title}: ${formatQuestions(droppedQuestions)}` : [];
+    },
+  );
+  if (editDescriptions.length === 0) return;
+  throw new OfficeEditsError({
+    reason: 'this import would drop example questions that were added in the back office',
+    editDescriptions,
+    remedies: [
+      'To keep them, upload this edition under Guide and surveys, and give them a passage in the editor.',
+      `To drop them, add --replace-office-edits. They stay in version ${latest.version}.`,
+    ],
+  });
+}
+
 /** A draft is a whole copy, so publishing one that predates the import would undo the import. */
 async function assertDraftKeepsImport(client, kind, importedItems) {
   const { content } = await findDraftRow(client, kind);
@@ -91,5 +120,37 @@ async function assertDraftKeepsImport(client, kind, importedItems) {
 export async function assertOfficeEditsKept(client, kind, content) {
   const importedItems = listItems(kind, content);
   await assertPublishedEditsKept(client, kind, importedItems);
+  if (kind === 'guide') await assertCarriedQuestionsKept(client, content.sections);
   await assertDraftKeepsImport(client, kind, importedItems);
+}
+
+/** Returns the example questions of `sections` that `otherSections` lacks. */
+function listExtraQuestions(sections, otherSections) {
+  return listDroppedExamples(otherSections, sections).flatMap(({ questions }) => questions);
+}
+
+/**
+ * Records which of the office's example questions an import carries over. Call it before
+ * `clearOfficeBaseVersion`.
+ * @param {{ previousSections: object[], sourceSections: object[], sections: object[] }} guideImport
+ *   the latest version's sections, the file's, and the file's with what was carried over
+ */
+export async function recordCarriedQuestions(
+  client,
+  { previousSections, sourceSections, sections },
+) {
+  const baseVersion = await findOfficeBaseVersion(client, 'guide');
+  const baseSections =
+    baseVersion === null
+      ? previousSections
+      : listItems('guide', await findGuide(client, baseVersion));
+  const officeQuestions = new Set([
+    ...(await getCarriedQuestions(client)),
+    ...listExtraQuestions(previousSections, baseSections),
+  ]);
+  const carriedQuestions = listExtraQuestions(sections, sourceSections);
+  await setCarriedQuestions(
+    client,
+    carriedQuestions.filter((question) => officeQuestions.has(question)),
+  );
 }

@@ -24,7 +24,7 @@ after(close);
 beforeEach(() =>
   context.pool.query(
     `DELETE FROM guide_versions; DELETE FROM template_versions;
-     UPDATE drafts SET content = NULL, office_base_version = NULL`,
+     UPDATE drafts SET content = NULL, office_base_version = NULL, carried_questions = '{}'`,
   ),
 );
 
@@ -118,6 +118,43 @@ test('imports any guide once the office’s version has been downloaded and impo
   await publishGuide(context, `${await writeDirectory({ 'guide.zip': zip })}/guide.zip`);
 
   assert.equal((await importGuide(FILES)).version, 3);
+});
+
+const createEdition = (text) => ({ ...FILES, '1.md': createSectionText('safety', text) });
+
+/** Adds an example question in the office, and imports two editions that keep its passage. */
+async function carryOverOfficeQuestion() {
+  await importGuide(createEdition('Lock it out.'));
+  await publishSafetyInOffice({ examples: [{ passage: 'Lock it', questions: ['is it off'] }] });
+  await importGuide(createEdition('Lock it out first.'));
+  await importGuide(createEdition('Lock it out, and tag it.'));
+}
+
+for (const [description, files] of [
+  ['rewrites the passage', createEdition('Switch off.')],
+  ['removes the section', { '2.md': FILES['2.md'] }],
+]) {
+  test(`rejects a later guide that ${description} of the office’s example question`, async () => {
+    await carryOverOfficeQuestion();
+
+    await assert.rejects(importGuide(files), /About safety.*“is it off”/);
+  });
+}
+
+test('drops the office’s example question with shouldReplaceOfficeEdits', async () => {
+  await carryOverOfficeQuestion();
+
+  await importGuide(createEdition('Switch off.'), { shouldReplaceOfficeEdits: true });
+
+  assert.equal((await findLatestGuide(context.pool)).sections[0].examples, undefined);
+});
+
+test('lets a source drop an example question that it has stated itself', async () => {
+  await carryOverOfficeQuestion();
+  const zip = await buffer(createGuideArchive(context, await findLatestGuide(context.pool)));
+  await publishGuide(context, `${await writeDirectory({ 'guide.zip': zip })}/guide.zip`);
+
+  assert.equal((await importGuide(createEdition('Switch off.'))).isChanged, true);
 });
 
 const removeWiringInDraft = () =>
