@@ -68,5 +68,5 @@ export function readCsv(content, columnIndex) {
     );
   }
   const delimiter = findDelimiter(text, columnIndex);
-  return { getRecordBatches: () => parseRecordBatches(text, delimiter), warning: null };
+  return { getRecordBatches: () => parseRecordBatches(text, delimiter), warnings: [] };
 }

@@ -14,7 +14,7 @@ const MAX_TOTAL_ROW_REQUIRED_CELL_COUNT = 2;
 /**
  * @typedef {object} Sheet The cells of a file, as text.
  * @property {() => Iterable<string[][]>} getRecordBatches
- * @property {string | null} warning
+ * @property {string[]} warnings
  *
  * @typedef {object} Table
  * @property {object[]} rows The valid rows: `rowNumber`, and a value for each column in the file.
@@ -75,7 +75,7 @@ function createFileWarnings(sheet, headers) {
   const messages = headers
     .filter(({ key }) => !key)
     .map(({ name }) => `The column “${name}” is not one that Lineset imports, and is left out.`);
-  for (const message of [sheet.warning, ...messages].filter(Boolean)) {
+  for (const message of [...sheet.warnings, ...messages]) {
     warnings.add({ rowNumber: null, column: null, message });
   }
   return warnings;

@@ -6,6 +6,8 @@ const MAX_UNZIPPED_BYTES = 100 * 1024 * 1024;
 const WORKBOOK_PART = /\.(xml|rels)$/;
 const WORKSHEET_PART = /worksheets\/[^/]+\.xml$/;
 const ERROR_CELL_TYPE = /(<(?:\w+:)?c [^>]*\bt=)"e"/g;
+/** Captures the start and end tags of a row that is hidden, by hand or by a filter. */
+const HIDDEN_ROW = /(<(?:\w+:)?row [^>]*\bhidden="(?:1|true)"[^>/]*>).*?(<\/(?:\w+:)?row>)/gs;
 /** A spreadsheet keeps 15 digits, so a larger number is no longer what was typed. */
 const MAX_EXACT_NUMBER = 1e15;
 
@@ -23,16 +25,38 @@ function unzipParts(content) {
   });
 }
 
+/** Returns a copy of `parts` in which each match of `pattern` in a worksheet is replaced. */
+function replaceInWorksheets(parts, pattern, replacement) {
+  const entries = Object.entries(parts).map(([name, part]) => [
+    name,
+    WORKSHEET_PART.test(name) ? strToU8(strFromU8(part).replace(pattern, replacement)) : part,
+  ]);
+  return Object.fromEntries(entries);
+}
+
 /**
  * Retypes error cells such as #N/A as text. The library reads them as empty, which would turn a
  * failed lookup into "no technician" or "no devices".
  */
-function keepErrorCells(content) {
-  const parts = unzipParts(content);
-  for (const name of Object.keys(parts).filter((each) => WORKSHEET_PART.test(each))) {
-    parts[name] = strToU8(strFromU8(parts[name]).replace(ERROR_CELL_TYPE, '$1"str"'));
-  }
-  return Buffer.from(zipSync(parts, { level: 0 }));
+function keepErrorCells(parts) {
+  return replaceInWorksheets(parts, ERROR_CELL_TYPE, '$1"str"');
+}
+
+function hasHiddenRows(parts) {
+  return Object.entries(parts).some(
+    ([name, part]) => WORKSHEET_PART.test(name) && strFromU8(part).search(HIDDEN_ROW) !== -1,
+  );
+}
+
+function readSheets(parts) {
+  return readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
+}
+
+function listRemovedRowNumbers(rows, remainingRows) {
+  const hasValue = (row = []) => row.some((value) => value !== null);
+  return rows.flatMap((row, index) =>
+    hasValue(row) && !hasValue(remainingRows[index]) ? index + 1 : [],
+  );
 }
 
 /** Returns a cell's value as a CSV file would hold it. */
@@ -44,10 +68,22 @@ function formatCell(value) {
     .normalize('NFC');
 }
 
-/** @returns {Promise<{ name: string, records: string[][] }[]>} the sheets that have a cell */
+/**
+ * @returns {Promise<{ name: string, records: string[][], hiddenRowNumbers: number[] }[]>} the sheets
+ *   that have a cell
+ */
 export async function parseWorkbook(content) {
-  const sheets = await readExcelFile(keepErrorCells(content));
+  const parts = keepErrorCells(unzipParts(content));
+  const sheets = await readSheets(parts);
+  // The library does not report hidden rows, so they are found by reading a copy without their cells.
+  const visibleSheets = hasHiddenRows(parts)
+    ? await readSheets(replaceInWorksheets(parts, HIDDEN_ROW, '$1$2'))
+    : sheets;
   return sheets
-    .filter(({ data }) => data.length > 0)
-    .map(({ sheet, data }) => ({ name: sheet, records: data.map((row) => row.map(formatCell)) }));
+    .map(({ sheet, data }, index) => ({
+      name: sheet,
+      records: data.map((row) => row.map(formatCell)),
+      hiddenRowNumbers: listRemovedRowNumbers(data, visibleSheets[index].data),
+    }))
+    .filter(({ records }) => records.length > 0);
 }

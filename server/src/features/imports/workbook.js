@@ -1,3 +1,4 @@
+import { formatCount } from '../../infrastructure/text-format.js';
 import { getBatches } from './batches.js';
 import { UnreadableFileError } from './file-error.js';
 import { findHeaderRecord } from './header.js';
@@ -25,6 +26,21 @@ async function parseSheets(content, workerPool) {
   }
 }
 
+function describeOtherSheets(sheet, sheets) {
+  const otherNames = sheets.filter((other) => other !== sheet).map(({ name }) => `“${name}”`);
+  if (otherNames.length === 0) return null;
+  return `Only the sheet “${sheet.name}” is imported, not ${otherNames.join(', ')}.`;
+}
+
+/** A filter is often left on by accident, so its hidden rows are read, as in a CSV file saved from it. */
+function describeHiddenRows({ records, hiddenRowNumbers }, columnIndex) {
+  const headerRowNumber = findHeaderRecord(records, columnIndex).index + 1;
+  const rowNumbers = hiddenRowNumbers.filter((rowNumber) => rowNumber > headerRowNumber);
+  if (rowNumbers.length === 0) return null;
+  const rowsText = formatCount(rowNumbers.length, 'row that is', 'rows that are');
+  return `This import includes ${rowsText} hidden or filtered out in the sheet. The first is row ${rowNumbers[0]}. To import only what you see, copy the visible rows to a new workbook.`;
+}
+
 /**
  * Reads the sheet of an .xlsx file whose header names the most columns.
  * @returns {Promise<import('./table.js').Sheet>}
@@ -36,12 +52,10 @@ export async function readWorkbook(content, columnIndex, workerPool) {
 
   const scores = sheets.map(({ records }) => findHeaderRecord(records, columnIndex).score);
   const sheet = sheets[scores.indexOf(Math.max(...scores))];
-  const otherNames = sheets.filter((other) => other !== sheet).map(({ name }) => `“${name}”`);
   return {
     getRecordBatches: () => getBatches(sheet.records),
-    warning:
-      otherNames.length > 0
-        ? `Only the sheet “${sheet.name}” is imported, not ${otherNames.join(', ')}.`
-        : null,
+    warnings: [describeOtherSheets(sheet, sheets), describeHiddenRows(sheet, columnIndex)].filter(
+      Boolean,
+    ),
   };
 }

@@ -106,13 +106,39 @@ test('names the sheets that it leaves out', async () => {
   assert.equal(warnings[0].message, 'Only the sheet “Schedule” is imported, not “Notes”.');
 });
 
-test('rejects a workbook’s #N/A, which is not an empty cell', async () => {
-  const parts = unzipSync(await createWorkbook({ Schedule: [HEADER, RECORD] }));
+/** Previews a workbook of one sheet, whose XML `editXml` has changed. */
+async function previewEditedSheet(records, editXml) {
+  const parts = unzipSync(await createWorkbook({ Schedule: records }));
   const sheetPath = 'xl/worksheets/sheet1.xml';
-  const errorCell = '<c r="G2" t="e"><f>VLOOKUP(A2,X:Y,2,0)</f><v>#N/A</v></c>';
-  parts[sheetPath] = strToU8(strFromU8(parts[sheetPath]).replace(/<c r="G2".*?<\/c>/, errorCell));
+  parts[sheetPath] = strToU8(editXml(strFromU8(parts[sheetPath])));
+  return previewFile(Buffer.from(zipSync(parts)));
+}
 
-  const { errors } = await previewFile(Buffer.from(zipSync(parts)));
+test('says that it includes the rows that a filter hides', async () => {
+  const records = Array.from({ length: 4 }, () => Object.values(createScheduleRow()));
+
+  const { rows, warnings } = await previewEditedSheet([HEADER, ...records], (xml) =>
+    xml.replace(/<row r="[35]"/g, '$& hidden="1"'),
+  );
+
+  assert.equal(rows.length, 4);
+  assert.match(warnings[0].message, /includes 2 rows that are hidden.*first is row 3/);
+});
+
+test('does not count a hidden title or a hidden empty row', async () => {
+  const { warnings } = await previewEditedSheet([['March'], HEADER, [], RECORD], (xml) =>
+    xml.replace(/<row r="[13]"/g, '$& hidden="1"'),
+  );
+
+  assert.deepEqual(warnings, []);
+});
+
+test('rejects a workbook’s #N/A, which is not an empty cell', async () => {
+  const errorCell = '<c r="G2" t="e"><f>VLOOKUP(A2,X:Y,2,0)</f><v>#N/A</v></c>';
+
+  const { errors } = await previewEditedSheet([HEADER, RECORD], (xml) =>
+    xml.replace(/<c r="G2".*?<\/c>/, errorCell),
+  );
 
   assert.match(errors[0].message, /#N\/A/);
 });
