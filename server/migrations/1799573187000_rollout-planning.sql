@@ -49,6 +49,8 @@ CREATE TABLE bulk_previews (
   applied_count integer,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+-- An edit replaces the unconfirmed preview. A selection can be too long for an index, so it is hashed.
+CREATE UNIQUE INDEX ON bulk_previews (account_id, md5(selection::text)) WHERE applied_at IS NULL;
 
 -- Down Migration
 

@@ -18,7 +18,7 @@ const PAGES_BY_STATUS = {
 const TITLES_BY_ERROR_CODE = {
   admin_required: 'Admins only',
   selection_too_large: 'That’s too many at once',
-  preview_expired: 'This preview has expired',
+  preview_not_found: 'This preview isn’t available',
   link_expired: 'This link no longer works',
 };
 

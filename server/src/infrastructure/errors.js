@@ -183,9 +183,13 @@ const ERROR_CATALOGUE = {
     409,
     'An install changed after your preview, so nothing was saved. Check this new preview.',
   ],
-  preview_expired: [
+  preview_edited: [
+    409,
+    'You edited this change after that preview, so nothing was saved. Check this new preview.',
+  ],
+  preview_not_found: [
     410,
-    'A preview is kept for a day. Select the installs again to make a new one.',
+    'A preview is kept for a day, and opens only for the person who made it. Select the installs to make a new one.',
   ],
   record_changed: [
     409,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { findInstall } from '../../src/features/installs/queries.js';
+import { runMaintenance } from '../../src/features/maintenance/service.js';
 import { addCalendarDays, getToday } from '../../src/infrastructure/calendar.js';
 import { PAGE_SIZE } from '../../src/infrastructure/database/pagination.js';
 import { createTestAccount } from '../support/factories.js';
@@ -154,5 +155,46 @@ test('another account cannot open a preview', async () => {
   const { path } = await previewChange(getPath('move'), WEEK_LATER);
   const reviewer = await signInToOffice(server);
 
-  assert.equal((await reviewer.getPage(path)).status, 410);
+  const response = await reviewer.getPage(path).expect(410);
+
+  assert.match(response.text, /only for the person who made it/);
+});
+
+test('maintenance deletes a preview after a day', async () => {
+  const { getPath } = await createInstalls({});
+  const { path } = await previewChange(getPath('move'), WEEK_LATER);
+  await context.pool.query("UPDATE bulk_previews SET created_at = now() - interval '25 hours'");
+
+  await runMaintenance(context);
+
+  assert.equal((await office.getPage(path)).status, 410);
+});
+
+test('an edited preview shows the edit at its earlier URL', async () => {
+  const { getPath } = await createInstalls({});
+  const { path } = await previewChange(getPath('cancel'), { reason: 'Contract ended' });
+
+  await previewChange(getPath('cancel'), { reason: 'Store closed' });
+
+  assert.match(await office.readPage(path), /Reason: Store closed/);
+});
+
+test('changes nothing when a page from before the edit is confirmed', async () => {
+  const { ids, getPath } = await createInstalls({ dayOffset: 1 });
+  const { confirmChange } = await previewChange(getPath('move'), WEEK_LATER);
+  await previewChange(getPath('move'), { ...WEEK_LATER, dayCount: '14' });
+
+  const response = await confirmChange();
+
+  assert.match(response.text, /You edited this change/);
+  assert.deepEqual(await readField(ids, 'scheduledDate'), [getDate(1)]);
+});
+
+test('makes the same change again after its preview was confirmed', async () => {
+  const { ids, getPath } = await createInstalls({ dayOffset: 1 });
+  await applyChange(getPath('move'), WEEK_LATER);
+
+  await applyChange(getPath('move'), WEEK_LATER);
+
+  assert.deepEqual(await readField(ids, 'scheduledDate'), [getDate(15)]);
 });

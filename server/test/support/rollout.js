@@ -35,10 +35,17 @@ export function readHiddenValue(html, name) {
   return readFieldValue(html, name).replaceAll('&#34;', '"').replaceAll('&amp;', '&');
 }
 
+/** Returns the fields that a bulk change's preview posts. */
+export function readConfirmationFields(html) {
+  return {
+    fingerprint: readHiddenValue(html, 'fingerprint'),
+    previewedInstalls: readHiddenValue(html, 'previewedInstalls'),
+  };
+}
+
 /** Sends a bulk change's form. Returns its preview, and a function that confirms it. */
 export async function previewBulkChange(office, formPath, fields) {
   const path = getRedirectPath(await office.postForm(formPath, fields));
   const html = await office.readPage(path);
-  const previewedInstalls = readHiddenValue(html, 'previewedInstalls');
-  return { path, html, confirmChange: () => office.postForm(path, { previewedInstalls }) };
+  return { path, html, confirmChange: () => office.postForm(path, readConfirmationFields(html)) };
 }

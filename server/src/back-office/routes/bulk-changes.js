@@ -8,8 +8,9 @@ import {
   MAX_BULK_COUNT,
   previewBulkChange,
 } from '../../features/scheduling/bulk.js';
-import { findBulkPreview, insertBulkPreview } from '../../features/scheduling/preview-queries.js';
+import { findBulkPreview, saveBulkPreview } from '../../features/scheduling/preview-queries.js';
 import { AppError } from '../../infrastructure/errors.js';
+import { getFingerprint } from '../../infrastructure/fingerprint.js';
 import { formatCount } from '../../infrastructure/text-format.js';
 import { createJsonSchema, createListSchema } from '../form-schemas.js';
 import { EMPTY_FORM, handleForm, redirectWithMessage } from '../forms.js';
@@ -107,7 +108,7 @@ export function createBulkChangeRouter(context) {
       previewId,
       accountId: response.locals.account.id,
     });
-    if (!preview) throw new AppError('preview_expired');
+    if (!preview) throw new AppError('preview_not_found');
     const selection = readSelection(preview.selection, response);
     if (preview.appliedAt) return showAppliedPreview(preview, response);
     Object.assign(response.locals, {
@@ -132,7 +133,7 @@ export function createBulkChangeRouter(context) {
     const { _csrf, _formId, _pageUrl, ...formValues } = body;
     // Throws what the form must show, such as a date that is out of range.
     await previewBulkChange(pool, installs, parseChange(response, formValues));
-    const id = await insertBulkPreview(pool, {
+    const id = await saveBulkPreview(pool, {
       accountId: account.id,
       selection: query,
       formValues,
@@ -144,7 +145,8 @@ export function createBulkChangeRouter(context) {
     const { installs, preview } = response.locals;
     const change = parseChange(response, preview.formValues);
     const result = await previewBulkChange(pool, installs, change);
-    response.render('installs/bulk-preview', { ...result, change });
+    const fingerprint = getFingerprint(preview.formValues);
+    response.render('installs/bulk-preview', { ...result, change, fingerprint });
   }
 
   /** A change that is no longer valid, such as one to a deactivated technician, shows its form. */
@@ -152,6 +154,8 @@ export function createBulkChangeRouter(context) {
 
   async function submitConfirmation({ body }, response) {
     const { account, preview, previewUrl, pastTense, listUrl } = response.locals;
+    if (body.fingerprint !== getFingerprint(preview.formValues))
+      throw new AppError('preview_edited');
     const installs = createJsonSchema(previewedInstallsSchema).parse(body.previewedInstalls);
     const isApplied = await applyBulkChange(context, {
       previewId: preview.id,

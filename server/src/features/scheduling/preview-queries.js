@@ -1,8 +1,11 @@
-/** Stores a bulk change for its preview, and returns the preview's id. */
-export async function insertBulkPreview(client, { accountId, selection, formValues }) {
+/** Stores a bulk change in place of an unconfirmed one of that selection, and returns its id. */
+export async function saveBulkPreview(client, { accountId, selection, formValues }) {
   const { rows } = await client.query(
     `INSERT INTO bulk_previews (account_id, selection, form_values)
-     VALUES ($1, $2, $3) RETURNING id`,
+     VALUES ($1, $2, $3)
+     ON CONFLICT (account_id, md5(selection::text)) WHERE applied_at IS NULL
+       DO UPDATE SET form_values = excluded.form_values, created_at = now()
+     RETURNING id`,
     [accountId, JSON.stringify(selection), JSON.stringify(formValues)],
   );
   return rows[0].id;
