@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import Papa from 'papaparse';
+import { runMaintenance } from '../../src/features/maintenance/service.js';
 import { createTestAccount } from '../support/factories.js';
 import { insertFileTemplate } from '../support/file-fixtures.js';
 import { previewUpload } from '../support/import-preview.js';
@@ -191,6 +192,26 @@ test('keeps links that were not downloaded when another file is imported', async
     emails.slice(-2),
     people.map(({ Email }) => Email),
   );
+});
+
+test('stores no readable invitation link in the database', async () => {
+  await importRows('accounts', [createPerson()]);
+  const token = new URL((await downloadLinks()).at(-1)['Invitation link']).searchParams.get(
+    'token',
+  );
+
+  const { rows } = await context.pool.query('SELECT sess FROM office_sessions');
+
+  assert.equal(JSON.stringify(rows).includes(token), false);
+});
+
+test('maintenance deletes an uploaded file after a day', async () => {
+  const { path } = await uploadRows('accounts', [createPerson()]);
+  await context.pool.query("UPDATE import_uploads SET created_at = now() - interval '25 hours'");
+
+  await runMaintenance(context);
+
+  assert.equal((await office.getPage(path)).status, 410);
 });
 
 test('leads from the preview of imported accounts to their links', async () => {

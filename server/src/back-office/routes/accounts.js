@@ -20,6 +20,7 @@ import {
 import { getShownValues, handleForm, redirectWithMessage, UNCHANGED_MESSAGE } from '../forms.js';
 import { ROLES } from '../labels.js';
 import { readListQuery } from '../lists.js';
+import { decryptToken, encryptToken } from '../session-tokens.js';
 
 const roleSchema = z.object({ role: z.enum(Object.keys(ROLES), 'Choose a role.') });
 
@@ -57,21 +58,28 @@ export function createAccountRouter(context) {
     response.render('accounts/invite', { firms: await listFirms(pool) });
   }
 
+  function storePasswordLink(session, { accountId, token }) {
+    session.passwordLink = { accountId, encryptedToken: encryptToken(config, token) };
+  }
+
   /** Shows a link that was just created once: afterwards only its hash is stored. */
   async function showAccount({ params, session }, response) {
     const person = requireRecord(await findAccount(pool, params.accountId));
-    const { newLink } = session;
-    delete session.newLink;
+    const { passwordLink } = session;
+    delete session.passwordLink;
     response.render('accounts/show', {
       person,
-      linkUrl: newLink?.accountId === person.id && getLinkUrl(config, newLink.token),
+      linkUrl:
+        passwordLink?.accountId === person.id &&
+        getLinkUrl(config, decryptToken(config, passwordLink.encryptedToken)),
     });
   }
 
   async function submitInvitation({ body, session }, response) {
     const actorId = response.locals.account.id;
-    session.newLink = await inviteAccount(context, { ...invitationSchema.parse(body), actorId });
-    await redirectToAccount(response, session.newLink, 'Account created.');
+    const link = await inviteAccount(context, { ...invitationSchema.parse(body), actorId });
+    storePasswordLink(session, link);
+    await redirectToAccount(response, link, 'Account created.');
   }
 
   async function showDetailsForm({ params }, response) {
@@ -93,10 +101,8 @@ export function createAccountRouter(context) {
   }
 
   async function submitLink(request, response) {
-    request.session.newLink = await createPasswordLink(
-      context,
-      getAccountTarget(request, response),
-    );
+    const link = await createPasswordLink(context, getAccountTarget(request, response));
+    storePasswordLink(request.session, link);
     await redirectToAccount(
       response,
       request.params,

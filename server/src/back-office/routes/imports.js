@@ -25,6 +25,8 @@ const PAGES = {
   accounts: { title: 'Import accounts', section: 'accounts', sectionLabel: 'Accounts' },
 };
 
+const NOT_FOUND_MESSAGE =
+  'A preview is kept for a day, and opens only for the person who made it. Choose the file to make a new one.';
 const OUTDATED_MESSAGE =
   'Nothing was imported, because something changed in Lineset after your preview. Check this new one.';
 
@@ -90,7 +92,7 @@ function createKindRouter(context, kind) {
       const accountId = response.locals.account.id;
       const upload = await findUpload(pool, { uploadId, accountId, kind });
       if (!upload) {
-        return showFileError(response, 410, 'That preview has expired. Choose the file again.');
+        return showFileError(response, 410, NOT_FOUND_MESSAGE);
       }
       if (upload.appliedAt) return showAppliedUpload(upload, request, response);
       return handle({ ...upload, options: optionsSchema.parse(request.query) }, request, response);
@@ -147,7 +149,7 @@ function createKindRouter(context, kind) {
     }
 
     const hasLinks = result.invitations?.length > 0;
-    if (hasLinks) storeInvitations(session, upload.id, result.invitations);
+    if (hasLinks) storeInvitations(context.config, session, upload.id, result.invitations);
     const summary = formatSummary(kind, result.counts);
     return redirectWithMessage(response, hasLinks ? LINKS_URL : listUrl, summary);
   }

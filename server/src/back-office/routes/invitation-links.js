@@ -1,19 +1,25 @@
 import { Router } from 'express';
 import { formatInvitationCsv } from '../../features/exports/invitation-export.js';
 import { requireRecord } from '../../infrastructure/errors.js';
+import { decryptToken, encryptToken } from '../session-tokens.js';
 import { saveSession } from '../session.js';
 
-// Only the links' hashes are in the database, so the session holds an import's links for the download.
+// `account_links` has only a link's hash, so the session holds an import's links for the download.
 
 export const LINKS_URL = '/office/imports/accounts/links';
 
 /** Stores an import's links, after those of earlier imports that have not been downloaded. */
-export function storeInvitations(session, uploadId, invitations) {
+export function storeInvitations(config, session, uploadId, invitations) {
   const newEmails = new Set(invitations.map(({ email }) => email));
   const keptInvitations = (session.invitations ?? []).filter(
     ({ email, isDownloaded }) => !isDownloaded && !newEmails.has(email),
   );
-  session.invitations = [...keptInvitations, ...invitations.map((each) => ({ ...each, uploadId }))];
+  const newInvitations = invitations.map(({ token, ...person }) => ({
+    ...person,
+    encryptedToken: encryptToken(config, token),
+    uploadId,
+  }));
+  session.invitations = [...keptInvitations, ...newInvitations];
 }
 
 export function createInvitationLinkRouter({ config }) {
@@ -30,9 +36,11 @@ export function createInvitationLinkRouter({ config }) {
     const invitations = requireRecord(request.session.invitations);
     request.session.invitations = invitations.map((each) => ({ ...each, isDownloaded: true }));
     await saveSession(request);
-    response
-      .attachment('lineset-invitation-links.csv')
-      .send(formatInvitationCsv(config, invitations));
+    const links = invitations.map((each) => ({
+      ...each,
+      token: decryptToken(config, each.encryptedToken),
+    }));
+    response.attachment('lineset-invitation-links.csv').send(formatInvitationCsv(config, links));
   }
 
   return Router().get('/links', showLinks).get('/links.csv', sendLinks);
