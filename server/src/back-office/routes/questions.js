@@ -54,7 +54,7 @@ export function createQuestionRouter(context) {
     const { content } = await getDraft(pool, 'guide');
     response.render('questions/show', {
       question,
-      guideSections: listPassageChoices(content.sections),
+      guideSections: await listPassageChoices(context, content.sections),
       typedRings: readRings(response.locals.form?.values ?? {}),
     });
   }

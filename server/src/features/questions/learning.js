@@ -1,7 +1,6 @@
 import {
   addExampleQuestion,
   findPassageIndex,
-  listPassageExcerpts,
   splitPassages,
 } from '../../../domain/guide-search/index.js';
 import { AppError } from '../../infrastructure/errors.js';
@@ -9,6 +8,11 @@ import { applyDraftChange } from '../drafts/service.js';
 
 // What the team teaches goes into the guide's draft and is never published from here, because a
 // question can contain a customer's details.
+
+const CHOICE_TASK = {
+  moduleUrl: new URL('passage-choice-task.js', import.meta.url),
+  exportName: 'getPassageChoices',
+};
 
 /**
  * @typedef {object} Lesson
@@ -36,15 +40,8 @@ function findOrAppendPassage(section, { excerpt, newText }) {
 }
 
 /** Lists the passages that a reply can point to, by section. */
-export function listPassageChoices(sections) {
-  return sections.map(({ id, title, body }) => {
-    const passages = splitPassages(body);
-    const excerpts = listPassageExcerpts(passages);
-    const choices = passages.flatMap(({ kind, text }, index) =>
-      kind === 'heading' || text === '' ? [] : { text, excerpt: excerpts[index] },
-    );
-    return { id, title, passages: choices };
-  });
+export function listPassageChoices({ workerPool }, sections) {
+  return workerPool.run(CHOICE_TASK, sections);
 }
 
 /**
