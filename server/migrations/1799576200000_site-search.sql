@@ -49,8 +49,6 @@ END $$;
 CREATE TRIGGER update_search_text_copies AFTER UPDATE ON sites FOR EACH ROW
   WHEN (OLD.search_text <> NEW.search_text) EXECUTE FUNCTION update_search_text_copies();
 
-ANALYZE installs, audit_events;
-
 -- Down Migration
 
 DROP TRIGGER update_search_text_copies ON sites;
