@@ -205,6 +205,15 @@ test('stores no readable invitation link in the database', async () => {
   assert.equal(JSON.stringify(rows).includes(token), false);
 });
 
+test('keeps the chosen columns of a form from an earlier session', async () => {
+  const { path } = await uploadRows('installs', [createScheduleRow()]);
+  const form = { _csrf: 'earlier', _pageUrl: `/office${path}`, column3: 'accessNotes' };
+
+  await office.postForm(`${path}/columns`, form);
+
+  assert.match(await office.readPage(path), /open>[^]*value="accessNotes" selected/);
+});
+
 test('maintenance deletes an uploaded file after a day', async () => {
   const { path } = await uploadRows('accounts', [createPerson()]);
   await context.pool.query("UPDATE import_uploads SET created_at = now() - interval '25 hours'");

@@ -1,6 +1,10 @@
 /** After this long, a submission may have been stopped, or answered with a download. */
 const SUBMIT_TIMEOUT_MS = 10_000;
 
+/** Long text, and the fields of a rejected form, which neither Back nor a reload restores. */
+const GUARDED_FIELDS = `textarea:not([data-is-stored]),
+  .page:has(.notice-error, [aria-invalid="true"]) input[data-unsent]`;
+
 function hasUnsentText(field) {
   const isEdited = field.value !== field.defaultValue || field.hasAttribute('data-unsent');
   return isEdited && field.value.trim() !== '';
@@ -13,7 +17,7 @@ function guardUnsentText() {
     submittedForm = event.target;
   });
   window.addEventListener('beforeunload', (event) => {
-    const fields = [...document.querySelectorAll('textarea:not([data-is-stored])')];
+    const fields = [...document.querySelectorAll(GUARDED_FIELDS)];
     if (fields.some((field) => field.form !== submittedForm && hasUnsentText(field))) {
       event.preventDefault();
     }
