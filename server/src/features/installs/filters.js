@@ -65,7 +65,7 @@ export const VIEWS = {
  * @param {{ isInDateOrder?: boolean }} [options] whether the query is ordered by `scheduled_date`
  * @returns SQL conditions on `installs`: `getCondition()` for all the filters,
  *   `getPageConditions()` for the same as fields of a `PageQuery`, and for counting several views,
- *   `searchCondition`, `fieldCondition` and `getViewCondition(view)`
+ *   `isBroadSearch`, `sharedCondition` and `getViewCondition(view)`
  */
 export async function resolveFilters(client, filters, parameters, { isInDateOrder = false } = {}) {
   const { today, search, status, from, to, technicianId, firm, siteId } = filters;
@@ -88,8 +88,8 @@ export async function resolveFilters(client, filters, parameters, { isInDateOrde
   const getFilterCondition = () =>
     `${fieldCondition} AND ${getViewCondition(filters.view ?? 'all')}`;
   return {
-    searchCondition,
-    fieldCondition,
+    isBroadSearch: siteSearch.isBroad,
+    sharedCondition: `${searchCondition} AND ${fieldCondition}`,
     getViewCondition,
     getCondition: () => `${searchCondition} AND ${getFilterCondition()}`,
     getPageConditions: () => ({

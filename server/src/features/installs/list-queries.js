@@ -65,32 +65,28 @@ export async function listInstalls(client, query) {
 
 /**
  * Counts the installs that match the filters in each of `views`. A count above `MAX_COUNT` is not
- * exact, and a search that matches more installs than that has no counts.
+ * exact, and a broad search has no counts, which would read far more rows than its page does.
  * @returns {Promise<Record<string, number>>}
  */
 export async function countInstallsByView(client, filters, views) {
   const parameters = createParameters();
-  const { searchCondition, fieldCondition, getViewCondition } = await resolveFilters(
+  const { isBroadSearch, sharedCondition, getViewCondition } = await resolveFilters(
     client,
     filters,
     parameters,
-    { isInDateOrder: true },
   );
-  const getCondition = (view) => `${fieldCondition} AND ${getViewCondition(view)}`;
-  const limit = `LIMIT ${MAX_COUNT + 1}`;
-  // A search's matches are read once. Otherwise each view has its own index and limit.
-  const countMatches = (view) => `count(*) FILTER (WHERE ${getCondition(view)}) AS "${view}"`;
+  if (isBroadSearch) return {};
+
+  // A search's matches are few enough to read once. Otherwise each view has its own index and limit.
+  const countMatches = (view) => `count(*) FILTER (WHERE ${getViewCondition(view)}) AS "${view}"`;
   const countUpToLimit = (view) => `(SELECT count(*) FROM (
-    SELECT FROM installs WHERE ${getCondition(view)} ${limit}) AS matches) AS "${view}"`;
-  // Ordering by distance selects the GiST index. A broad search would otherwise scan the table.
+    SELECT FROM installs WHERE ${sharedCondition} AND ${getViewCondition(view)} LIMIT ${MAX_COUNT + 1}
+  ) AS matches) AS "${view}"`;
   const text = filters.search
-    ? `SELECT ${views.map(countMatches)} FROM (
-         SELECT * FROM installs WHERE ${searchCondition}
-         ORDER BY scheduled_date <-> current_date ${limit}) AS installs
-       HAVING count(*) <= ${MAX_COUNT}`
+    ? `SELECT ${views.map(countMatches)} FROM installs WHERE ${sharedCondition}`
     : `SELECT ${views.map(countUpToLimit)}`;
   const { rows } = await client.query(text, parameters.values);
-  return rows[0] ?? {};
+  return rows[0];
 }
 
 /** Lists the ids of up to `limit` installs that match the filters. */

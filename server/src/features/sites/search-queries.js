@@ -13,18 +13,35 @@ export const MAX_SORTED_MATCH_COUNT = 1000;
 /** The same for a query in date order, in which a GiST index returns a broad search's matches. */
 export const MAX_DATE_SORTED_MATCH_COUNT = 100;
 
+const SAMPLE_SIZE = 500;
+const MIN_COMMON_SHARE = 0.03;
+
 /** A search too short for the trigram index matches the start of a field, which follows a line break. */
 function toSitePattern(search) {
   const text = normalizeText(search);
   return `%${text.length < TRIGRAM_LENGTH ? '\n' : ''}${escapeLikePattern(text)}%`;
 }
 
+/** Estimates the share of sites that match. Ids are random, so the lowest are a random sample. */
+async function estimateMatchShare(client, pattern) {
+  const { rows } = await client.query(
+    `SELECT coalesce(avg((search_text LIKE $1)::int), 0)::float AS share
+     FROM (SELECT search_text FROM sites ORDER BY id LIMIT $2) AS sample`,
+    [pattern, SAMPLE_SIZE],
+  );
+  return rows[0].share;
+}
+
 /** Returns the ids of the sites that match `pattern`, or null if they are more than `maxCount`. */
 async function findSiteIds(client, pattern, maxCount) {
-  // Ids are random, so a scan in id order meets matches at an even rate, whatever their names.
+  // A scan in id order soon reaches the limit for a common pattern, and the trigram index is faster
+  // for any other. The planner's estimate is too coarse to choose, so MATERIALIZED hides the limit.
+  const isCommon = (await estimateMatchShare(client, pattern)) >= MIN_COMMON_SHARE;
   const { rows } = await client.query(
-    `SELECT CASE WHEN count(*) <= $2 THEN coalesce(json_agg(id), '[]') END AS ids
-     FROM (SELECT id FROM sites WHERE search_text LIKE $1 ORDER BY id LIMIT $2 + 1) AS matches`,
+    `WITH matches AS MATERIALIZED (
+       SELECT id FROM sites WHERE search_text LIKE $1 ${isCommon ? 'ORDER BY id LIMIT $2 + 1' : ''})
+     SELECT CASE WHEN count(*) <= $2 THEN coalesce(json_agg(id), '[]') END AS ids
+     FROM (SELECT id FROM matches LIMIT $2 + 1) AS first_matches`,
     [pattern, maxCount],
   );
   return rows[0].ids;

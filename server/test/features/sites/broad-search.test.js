@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { listAuditEvents } from '../../../src/features/audit-log/queries.js';
+import { countInstallsByView, listInstalls } from '../../../src/features/installs/list-queries.js';
 import {
-  countInstallsByView,
-  listInstalls,
-  MAX_COUNT,
-} from '../../../src/features/installs/list-queries.js';
-import { MAX_DATE_SORTED_MATCH_COUNT } from '../../../src/features/sites/search-queries.js';
+  MAX_DATE_SORTED_MATCH_COUNT,
+  MAX_SORTED_MATCH_COUNT,
+} from '../../../src/features/sites/search-queries.js';
 import { createTestContext } from '../../support/environment.js';
 
 const { context, close } = await createTestContext();
@@ -21,7 +20,7 @@ await pool.query(
    INSERT INTO sites (id, name, address_line, city, contact_name)
      SELECT md5(n::text)::uuid, CASE WHEN n <= ${MATCH_COUNT} THEN 'Willow ' ELSE 'Summit ' END || n,
        'Pier Ave', 'Kent', 'Lee'
-     FROM generate_series(1, ${MATCH_COUNT + MAX_COUNT + 100}) AS n;
+     FROM generate_series(1, ${MATCH_COUNT + MAX_SORTED_MATCH_COUNT + 100}) AS n;
    INSERT INTO installs (site_id, scheduled_date, template_version)
      SELECT id, date '2020-01-01' + split_part(name, ' ', 2)::int / 30, 1 FROM sites;
    INSERT INTO audit_events (install_id, type, created_at)
@@ -81,13 +80,13 @@ test('goes back to the same page of a broad search', async () => {
   assert.deepEqual(page, secondPage);
 });
 
-test('counts the installs of a broad search in each view', async () => {
+test('counts the installs of a search in each view', async () => {
   const counts = await countInstallsByView(pool, { search: 'willow' }, ['all', 'cancelled']);
 
   assert.deepEqual(counts, { all: MATCH_COUNT, cancelled: 0 });
 });
 
-test('has no counts for a search that matches more installs than the limit', async () => {
+test('has no counts for a search that matches more sites than the limit', async () => {
   assert.deepEqual(await countInstallsByView(pool, { search: 'summit' }, ['all']), {});
 });
 
