@@ -288,7 +288,7 @@ const ERROR_CATALOGUE = {
   guide_too_long: [
     422,
     ({ maxBytes, maxLineCount }) =>
-      `A guide can have at most ${formatMegabytes(maxBytes)} of text, in ${maxLineCount.toLocaleString('en')} lines. Shorten or delete some sections first.`,
+      `A guide can have at most ${formatMegabytes(maxBytes)} of text, in ${maxLineCount.toLocaleString('en')} lines. A table’s headings count once for every row. Shorten or delete some sections first.`,
   ],
   too_many_sections: [
     422,
