@@ -21,10 +21,10 @@ async function runOnCluster(statement) {
   }
 }
 
-/** Creates an empty database with no schema. */
-export async function createTemporaryDatabase() {
+/** Creates a copy of the database `templateName`. By default it has no schema. */
+export async function createTemporaryDatabase(templateName = 'template0') {
   const name = `lineset_test_${randomUUID().replaceAll('-', '')}`;
-  await runOnCluster(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runOnCluster(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
   const url = new URL(CLUSTER_URL);
   url.pathname = name;
   return { name, url: url.href, drop: () => runOnCluster(`DROP DATABASE ${name} WITH (FORCE)`) };

@@ -9,9 +9,18 @@ import { shareWorkerPool } from './worker-pool.js';
 
 export const REDIRECT_URI = 'lineset://auth';
 
-/** Creates an empty database and media directory, and the variables that point a server at them. */
-export async function createTestEnvironment(overrides = {}) {
+let migratedTemplate;
+
+async function createMigratedTemplate() {
   const database = await createTemporaryDatabase();
+  process.once('beforeExit', database.drop);
+  await migrateDatabase(database.url);
+  return database;
+}
+
+/** Creates an empty database and media directory, and the variables that point a server at them. */
+export async function createTestEnvironment(overrides = {}, templateName) {
+  const database = await createTemporaryDatabase(templateName);
   const mediaDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'lineset-media-'));
   return {
     env: {
@@ -32,10 +41,15 @@ export async function createTestEnvironment(overrides = {}) {
   };
 }
 
+/** Like `createTestEnvironment`, with a copy of the schema that this process has migrated once. */
+export async function createMigratedEnvironment(overrides) {
+  migratedTemplate ??= createMigratedTemplate();
+  return createTestEnvironment(overrides, (await migratedTemplate).name);
+}
+
 /** Returns a context on a migrated temporary database, for tests that need no HTTP server. */
 export async function createTestContext(overrides) {
-  const { env, remove } = await createTestEnvironment(overrides);
-  await migrateDatabase(env.DATABASE_URL);
+  const { env, remove } = await createMigratedEnvironment(overrides);
   const context = createContext(readConfig(env));
   shareWorkerPool(context);
   await context.mediaStore.createDirectories();

@@ -1,6 +1,6 @@
 import { readConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
-import { createTestEnvironment } from './environment.js';
+import { createMigratedEnvironment } from './environment.js';
 import { shareWorkerPool } from './worker-pool.js';
 
 /** Starts the real server in a test environment. A response that breaks openapi.yaml becomes a 500. */
@@ -23,5 +23,5 @@ export async function startTestServerIn({ env, remove }) {
  * @param {Record<string, string>} [overrides] environment variables
  */
 export async function startTestServer(overrides) {
-  return startTestServerIn(await createTestEnvironment(overrides));
+  return startTestServerIn(await createMigratedEnvironment(overrides));
 }
