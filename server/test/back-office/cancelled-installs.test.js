@@ -34,9 +34,11 @@ test('a cancelled install does not keep its template version in use', async () =
   );
 });
 
-test('publishing surveys does not count a cancelled install as one to move', async () => {
+test('publishing surveys does not count a cancelled install as one that has not started', async () => {
   await cancelWithReason((await createAssignedInstall(server)).installId);
   await office.postForm('/drafts/surveys/controller');
 
-  assert.doesNotMatch(await office.readPage('/drafts/surveys/review'), /moveInstalls/);
+  const page = await office.readPage('/drafts/surveys/review');
+
+  assert.match(page, /Move \d+ cancelled installs? to this version/);
 });
