@@ -20,18 +20,29 @@ import { createSessionRouter } from './routes/sessions.js';
 const API_SPEC_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
 const COMPRESSED_PATHS = ['/installs', '/installs/:id/bundle', '/guide', '/questions'];
 
-/** The JSON API of openapi.yaml. A request is authenticated before its body is read. */
-export function createApiRouter(context) {
-  const validateRequest = [
-    express.json({ limit: LIMITS.jsonBodyBytes }),
-    createValidator({
+const validatorsByMode = new Map();
+
+/** A validator holds only compiled schemas, which are slow to build, so a process builds it once. */
+function getValidator({ validateResponses = false }) {
+  if (!validatorsByMode.has(validateResponses)) {
+    const validator = createValidator({
       apiSpec: API_SPEC_PATH,
       ajvFormats: { mode: 'full' },
       fileUploader: false,
       validateSecurity: false,
       validateRequests: { allowUnknownQueryParameters: true },
-      validateResponses: context.config.validateResponses ?? false,
-    }),
+      validateResponses,
+    });
+    validatorsByMode.set(validateResponses, validator);
+  }
+  return validatorsByMode.get(validateResponses);
+}
+
+/** The JSON API of openapi.yaml. A request is authenticated before its body is read. */
+export function createApiRouter(context) {
+  const validateRequest = [
+    express.json({ limit: LIMITS.jsonBodyBytes }),
+    getValidator(context.config),
   ];
   const router = Router();
 
