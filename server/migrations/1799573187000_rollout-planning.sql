@@ -28,6 +28,9 @@ ALTER TABLE installs
 CREATE INDEX ON installs (follow_up_of_id) WHERE follow_up_of_id IS NOT NULL;
 CREATE INDEX installs_due_idx ON installs (scheduled_date, id) INCLUDE (status, technician_id, site_id)
   WHERE cancelled_at IS NULL AND status IN ('assigned', 'in_progress', 'returned');
+-- Counts a firm's due installs without reading the other firms'.
+CREATE INDEX installs_due_by_technician_idx ON installs (technician_id) INCLUDE (status, scheduled_date)
+  WHERE cancelled_at IS NULL AND status IN ('assigned', 'in_progress', 'returned');
 CREATE INDEX installs_cancelled_idx ON installs (scheduled_date, id) WHERE cancelled_at IS NOT NULL;
 
 CREATE INDEX reviews_time_idx ON reviews (created_at, id);
