@@ -4,7 +4,7 @@ const NAVY = '#0B3560';
 export default {
   name: 'Lineset',
   slug: 'lineset',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'lineset',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -20,13 +20,13 @@ export default {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     // A restored backup would replay an old outbox on another phone.
     allowBackup: false,
     adaptiveIcon: {

@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Lineset API
-  version: 1.0.0
+  version: 2.0.0
   description: |
     The API of the Lineset phone app and, under `/platform`, of the maker's platform. The server
     validates every request against this file.
